@@ -1,0 +1,37 @@
+// Route names, each with the params it takes.
+
+export const Routes = {
+  SignIn: 'SignIn',
+  Opening: 'Opening',
+  Onboarding: 'Onboarding',
+
+  Tabs: 'Tabs',
+  Today: 'Today',
+  Plan: 'Plan',
+  Chat: 'Chat',
+  Library: 'Library',
+  Progress: 'Progress',
+
+  BlockForm: 'BlockForm', // { blockId? }
+  BlockDetail: 'BlockDetail', // { blockId }
+  PlanCheck: 'PlanCheck', // { blockId }
+  SessionEditor: 'SessionEditor', // { blockId, sessionId?, date?, templateId? }
+  GenerateAsk: 'GenerateAsk', // { blockId, mode?, sessionId? }
+  Generation: 'Generation', // { blockId }
+
+  LogSession: 'LogSession', // { plannedSessionId? } or { logId }
+  LogRace: 'LogRace', // { plannedSessionId? } or { logId }
+  History: 'History', // { exerciseId? }
+  Patterns: 'Patterns',
+  Metric: 'Metric', // { metric }
+
+  ExerciseDetail: 'ExerciseDetail', // { exerciseId }
+  ExerciseForm: 'ExerciseForm', // { exerciseId? }
+
+  Settings: 'Settings',
+  EditProfile: 'EditProfile',
+  EditBaseline: 'EditBaseline',
+  EditTargets: 'EditTargets',
+  Sync: 'Sync',
+  DataUse: 'DataUse',
+};

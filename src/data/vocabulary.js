@@ -1,0 +1,64 @@
+// The fixed choices stored in records, each with the words athletes see.
+
+export const SESSION_TYPES = {
+  run: 'Run',
+  compromisedRun: 'Compromised run',
+  stations: 'Stations',
+  strength: 'Strength',
+  recovery: 'Recovery',
+  mixed: 'Mixed',
+};
+
+/** Hard is a planned RPE of 7 or more. */
+export const INTENSITIES = { easy: 'Easy', moderate: 'Moderate', hard: 'Hard' };
+
+export const PURPOSES = {
+  training: 'Training',
+  test: 'Test',
+  simulation: 'Simulation',
+  race: 'Race',
+};
+
+export const PHASES = {
+  base: 'Base',
+  build: 'Build',
+  specific: 'Specific',
+  taper: 'Taper',
+  recovery: 'Recovery',
+};
+
+export const CATEGORIES = {
+  run: 'Run',
+  station: 'Station',
+  strength: 'Strength',
+  conditioning: 'Conditioning',
+  mobility: 'Mobility',
+};
+
+export const MEASURES = { reps: 'Reps', distance: 'Distance', time: 'Time', load: 'Load' };
+
+export const EQUIPMENT = {
+  skiErg: 'SkiErg',
+  rower: 'Rower',
+  sled: 'Sled',
+  wallBall: 'Wall ball',
+  sandbag: 'Sandbag',
+  weights: 'Kettlebells or dumbbells',
+  barbell: 'Barbell',
+  pullUpBar: 'Pull-up bar',
+  bike: 'Bike',
+  box: 'Box or bench',
+  bands: 'Bands or cables',
+};
+
+export const MOVEMENTS = {
+  running: 'Running',
+  jumping: 'Jumping',
+  squatting: 'Squatting',
+  lunging: 'Lunging',
+  hinging: 'Hinging',
+  pushing: 'Pushing',
+  pulling: 'Pulling',
+  overhead: 'Overhead',
+  carrying: 'Carrying',
+};

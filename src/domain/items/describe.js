@@ -1,0 +1,53 @@
+// Items in words. `view` is { library, units }, with units as { weightUnit, distanceUnit }.
+import { formatDuration, formatSpan } from '../../utils/durations.js';
+import { formatDistance, formatLoad, formatPace } from '../../utils/units.js';
+import { countOf } from '../../utils/words.js';
+import { groupItems } from './items.js';
+
+const LONGEST_TRACK_M = 1000;
+
+/** Runs follow the athlete's unit, except track distances. Stations and ergs are in metres. */
+export const distanceUnitOf = (exercise, { distanceM, units }) =>
+  exercise?.category === 'run' && distanceM > LONGEST_TRACK_M ? units.distanceUnit : 'm';
+
+export const paceUnitOf = (exercise, units) => (exercise?.erg ? '500 m' : units.distanceUnit);
+
+/** The exercise's name today, or the one saved with the item when the exercise is gone. */
+export const itemName = (item, library) => library.get(item.exerciseId)?.name ?? item.exerciseName;
+
+function describeParts(item, { library, units }) {
+  const exercise = library.get(item.exerciseId);
+  const { sets, reps, distanceM, durationSec, loadKg, paceSecPerKm, restSec } = item;
+  const work = [
+    reps && (sets > 1 ? String(reps) : countOf(reps, 'rep')),
+    distanceM && formatDistance(distanceM, distanceUnitOf(exercise, { distanceM, units })),
+  ].filter(Boolean);
+  const timeIsTheWork = work.length === 0 && item.exerciseId !== 'race';
+  if (timeIsTheWork && durationSec) work.push(formatSpan(durationSec));
+  if (sets > 1) work[0] = work[0] ? `${sets} × ${work[0]}` : `${sets} sets`;
+  return [
+    ...work,
+    loadKg && formatLoad(loadKg, units.weightUnit),
+    paceSecPerKm && formatPace(paceSecPerKm, paceUnitOf(exercise, units)),
+    !timeIsTheWork && durationSec && formatDuration(durationSec),
+    restSec && `${formatSpan(restSec)} rest`,
+    item.easy && 'easy',
+  ].filter(Boolean);
+}
+
+/** "4 × 800 m · 5:15/km · 90 s rest". */
+export const describeItem = (item, view) => describeParts(item, view).join(' · ');
+
+/** A session's main work in one line, passing over its warm-up and cool-down. */
+export function summariseItems(items, view) {
+  const main = items.filter((item) => !item.easy);
+  const runs = groupItems(main.length ? main : items);
+  return runs
+    .map(({ group, items: members }) => {
+      const names = [...new Set(members.map((item) => itemName(item, view.library)))].join(', ');
+      if (group) return `${countOf(group.rounds, 'round')} · ${names}`;
+      const parts = describeParts(members[0], view).slice(0, runs.length > 1 ? 1 : 2);
+      return `${names} ${parts.join(' · ')}`.trim();
+    })
+    .join(' · ');
+}

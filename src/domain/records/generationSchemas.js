@@ -1,0 +1,21 @@
+// What is remembered about AI generation, in the profile and in a block.
+import * as v from 'valibot';
+import { EQUIPMENT, MOVEMENTS } from '../../data/vocabulary.js';
+import { amount, oneOf, orNull, whole } from './fields.js';
+import { LIMITS } from './limits.js';
+
+const someOf = (choices) =>
+  v.pipe(v.array(oneOf(choices)), v.maxLength(Object.keys(choices).length));
+
+/** What the athlete last asked a generated block for. Null leaves the choice to the outline. */
+export const PlanPrefs = v.object({
+  sessionsPerWeek: whole(2, 7),
+  trainingDays: orNull(v.pipe(v.array(whole(1, 7)), v.maxLength(7))),
+  sessionMinutes: orNull(whole(20, 180)),
+  equipment: orNull(someOf(EQUIPMENT)),
+  avoid: v.optional(someOf(MOVEMENTS), () => []),
+  weeklyRunM: orNull(amount(0, LIMITS.distanceM)),
+  longestRunM: orNull(amount(0, LIMITS.distanceM)),
+});
+
+export const Generation = v.looseObject({});

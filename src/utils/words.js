@@ -1,0 +1,10 @@
+// Small pieces of English.
+
+/** "1 session", "3 sessions". */
+export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+/** "running, lunges and wall balls". */
+export function listOf(words, joiner = 'and') {
+  if (words.length < 2) return words.join('');
+  return `${words.slice(0, -1).join(', ')} ${joiner} ${words.at(-1)}`;
+}
