@@ -1,0 +1,31 @@
+// The kinds of session an outline is made of.
+
+const kind = (label, type, values) => ({
+  label,
+  type,
+  purpose: 'training',
+  intensity: 'easy',
+  zone: 'easy',
+  ...values,
+});
+const hard = (zone, purpose = 'training') => ({ intensity: 'hard', zone, purpose });
+
+/** `zone` is the pace of the session's main running. */
+export const SLOT_KINDS = {
+  easyRun: kind('Easy run', 'run'),
+  longRun: kind('Long easy run', 'run'),
+  threshold: kind('Threshold run', 'run', hard('threshold')),
+  intervals: kind('Intervals', 'run', hard('interval')),
+  compromised: kind('Compromised run', 'compromisedRun', hard('compromised')),
+  stations: kind('Station work', 'stations', { intensity: 'moderate' }),
+  strength: kind('Strength', 'strength', { intensity: 'moderate' }),
+  runAndStrength: kind('Easy run and strength', 'mixed', { intensity: 'moderate' }),
+  test: kind('Benchmark test', 'mixed', hard('interval', 'test')),
+  halfSimulation: kind('Half simulation', 'mixed', hard('compromised', 'simulation')),
+  simulation: kind('Full simulation', 'mixed', hard('compromised', 'simulation')),
+  racePace: kind('Race-pace touch', 'compromisedRun', {
+    intensity: 'moderate',
+    zone: 'compromised',
+  }),
+  recovery: kind('Recovery', 'recovery'),
+};
