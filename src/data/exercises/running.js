@@ -1,0 +1,61 @@
+// Running in its forms. Everything here adds to a week's running distance.
+import { COVERED, PACED } from './fields.js';
+
+export const RUNNING = {
+  run: {
+    name: 'Run',
+    aliases: [
+      'running',
+      'jog',
+      'jogging',
+      'easy run',
+      'recovery run',
+      'long run',
+      'tempo run',
+      'threshold run',
+      'interval run',
+      'run intervals',
+      'track run',
+      'road run',
+      'treadmill',
+      'treadmill run',
+      'compromised run',
+    ],
+    cue: 'Run tall with quick, quiet steps and loose shoulders.',
+    measure: 'distance',
+    fields: PACED,
+    movements: ['running'],
+  },
+  strides: {
+    name: 'Strides',
+    aliases: ['pick-ups', 'accelerations'],
+    cue: 'Build smoothly to fast and relaxed, then walk back.',
+    measure: 'distance',
+    fields: COVERED,
+    movements: ['running'],
+  },
+  hillRepeat: {
+    name: 'Hill repeats',
+    aliases: ['hills', 'hill reps', 'hill sprints', 'hill run'],
+    cue: 'Drive the arms on the way up and jog down to recover.',
+    measure: 'time',
+    fields: COVERED,
+    movements: ['running'],
+  },
+  shuttleRun: {
+    name: 'Shuttle run',
+    aliases: ['shuttles'],
+    cue: 'Stay low into each turn and push off hard, as you would out of a station.',
+    measure: 'distance',
+    fields: COVERED,
+    movements: ['running'],
+  },
+  trailRun: {
+    name: 'Trail run',
+    aliases: ['trail running', 'off-road run'],
+    cue: 'Hold the effort steady and let the ground set the pace.',
+    measure: 'distance',
+    fields: PACED,
+    movements: ['running'],
+  },
+};

@@ -1,0 +1,66 @@
+// The athlete's library: a Map by id of the built-in exercises with their own laid over them.
+import { BUILT_IN_EXERCISES, NO_TRAITS } from '../../data/exercises.js';
+import { COUNTED, HAULED, HELD, LIFTED, PACED } from '../../data/exercises/fields.js';
+import { LIMITS } from '../records/limits.js';
+import { guessKind } from './guess.js';
+import { nameKey } from './names.js';
+
+export const BUILT_IN_LIBRARY = new Map(BUILT_IN_EXERCISES.map((each) => [each.id, each]));
+
+function withTraits(stored) {
+  const original = BUILT_IN_LIBRARY.get(stored.id);
+  if (!original) return { ...NO_TRAITS, ...stored, standsInFor: stored.stationCode ?? null };
+  // Templates and the model go on calling a renamed built-in by its first name.
+  const renamed = nameKey(stored.name) !== nameKey(original.name);
+  const aliases = renamed ? [original.name, ...original.aliases] : original.aliases;
+  return { ...original, ...stored, aliases };
+}
+
+export function buildLibrary(storedExercises) {
+  const library = new Map(BUILT_IN_LIBRARY);
+  for (const stored of storedExercises) library.set(stored.id, withTraits(stored));
+  return library;
+}
+
+const indexes = new WeakMap();
+
+/** Exercises by name key. A name beats an alias, and an exercise in use beats an archived one. */
+export function nameIndex(library) {
+  if (!indexes.has(library)) {
+    const exercises = [...library.values()].sort((a, b) => b.archived - a.archived);
+    const byAlias = exercises.flatMap((each) => each.aliases.map((name) => [nameKey(name), each]));
+    const byName = exercises.map((each) => [nameKey(each.name), each]);
+    indexes.set(library, new Map([...byAlias, ...byName]));
+  }
+  return indexes.get(library);
+}
+
+/** The exercise with this name or alias, archived or not, whatever the case, plural or hyphen. */
+export const findExercise = (library, name) => nameIndex(library).get(nameKey(name)) ?? null;
+
+/** Its id comes from its name, so two devices that meet the same new exercise store one. */
+export function exerciseFromAi(written, { now }) {
+  const name = written.trim().replace(/\s+/g, ' ');
+  const slug = nameKey(name).replace(
+    /[^a-z\d]/gu,
+    (mark) => `_${mark.codePointAt(0).toString(36)}`,
+  );
+  return {
+    id: `ai-${slug}`.slice(0, LIMITS.id),
+    name,
+    ...guessKind(name),
+    stationCode: null,
+    notes: 'Added by AI',
+    archived: false,
+    createdAt: now,
+  };
+}
+
+const FIELDS_BY_MEASURE = { reps: COUNTED, distance: HAULED, time: HELD, load: LIFTED };
+
+/** The item fields to show first. A built-in keeps its own until its measure is changed. */
+export function fieldsOf({ id, category, measure }) {
+  const original = BUILT_IN_LIBRARY.get(id);
+  if (original?.measure === measure) return original.fields;
+  return category === 'run' ? PACED : FIELDS_BY_MEASURE[measure];
+}

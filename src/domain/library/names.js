@@ -1,0 +1,19 @@
+// When two spellings name the same exercise.
+import deburr from 'lodash/deburr.js';
+
+/** Lower case, without accents or the apostrophes inside words. */
+export const foldText = (text) =>
+  deburr(text.normalize('NFC'))
+    .toLowerCase()
+    .replace(/(?<=\p{L})['’]/gu, '');
+
+export const singularOf = (word) =>
+  word
+    .replace(/(?<=..)(ies?|yes?)$/, 'y')
+    .replace(/(?<=ss|sh|ch|x)es$/, '')
+    .replace(/(?<=[^s\d])s$/, '');
+
+export const wordsOf = (name) => foldText(name).match(/[\p{L}\p{M}]+|\p{N}+/gu) ?? [];
+
+/** The same for "Wall-Ball", "wall balls" and "wallballs". A name of symbols alone is its own key. */
+export const nameKey = (name) => wordsOf(name).map(singularOf).join('') || name.trim();
