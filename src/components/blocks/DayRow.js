@@ -1,0 +1,61 @@
+// A row of a block's calendar: the day, an icon, a title over one line, and anything at its end.
+import { StyleSheet, View } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
+import AppText from '../kit/AppText.js';
+import Card from '../kit/Card.js';
+import Column from '../kit/Column.js';
+import IconDisc from '../kit/IconDisc.js';
+import Tap from '../kit/Tap.js';
+import DayMark from './DayMark.js';
+
+/** `trailing` is part of the row; `action` is a button of its own beside it. */
+export default function DayRow({
+  day,
+  look,
+  title,
+  detail,
+  label,
+  trailing,
+  action,
+  onPress,
+  ...card
+}) {
+  const Body = onPress ? Tap : View;
+  return (
+    <Card {...card} style={[styles.card, card.selected && styles.selected]}>
+      <Body {...(onPress && { label, onPress })} style={[styles.body, !action && styles.padded]}>
+        <DayMark day={day} />
+        <IconDisc {...look} />
+        <Column grow style={styles.words}>
+          <AppText
+            variant="heading"
+            tone={look.tone === 'muted' ? 'muted' : 'text'}
+            numberOfLines={1}
+          >
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="secondary" numberOfLines={1}>
+            {detail}
+          </AppText>
+        </Column>
+        {trailing}
+      </Body>
+      {action}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 1 },
+  selected: { padding: 0 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Spacing.sm,
+    paddingLeft: Spacing.sm,
+    paddingVertical: Spacing.md,
+  },
+  padded: { paddingRight: Spacing.md },
+  words: { gap: 2, marginLeft: 2 },
+});

@@ -1,0 +1,40 @@
+// Asks which day a session should be moved or copied to.
+import { useState } from 'react';
+import { nearestDayIn } from '../../domain/blocks/weeks.js';
+import { useRecord } from '../../hooks/useRecords.js';
+import { formatDay } from '../../utils/days.js';
+import { listOf } from '../../utils/words.js';
+import AppButton from '../kit/AppButton.js';
+import AppText from '../kit/AppText.js';
+import Sheet from '../kit/Sheet.js';
+import WeekDayPicker from './WeekDayPicker.js';
+
+/** `onChoose(day)` resolves to whether it was saved. */
+export default function SessionDaySheet({ verb, session, sessions, firstDay, onChoose, onClose }) {
+  const block = useRecord('blocks', session.blockId);
+  const [chosen, setChosen] = useState(firstDay);
+  if (!block) return null;
+
+  const day = nearestDayIn(block, chosen);
+  const titles = sessions
+    .filter((other) => other.date === day && !other.skipped)
+    .map((other) => other.title);
+
+  async function confirm() {
+    if (await onChoose(day)) onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={`${verb} “${session.title}”`}
+      onClose={onClose}
+      footer={<AppButton label={`${verb} to ${formatDay(day)}`} onPress={confirm} />}
+    >
+      <WeekDayPicker block={block} sessions={sessions} value={day} onChange={setChosen} />
+      <AppText variant="small" tone="secondary" align="center">
+        {titles.length ? `That day already has ${listOf(titles)}.` : 'No session that day yet.'}
+      </AppText>
+    </Sheet>
+  );
+}

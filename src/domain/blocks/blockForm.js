@@ -1,0 +1,71 @@
+// The Block Form's rules: its starting values, and the changes that saving it makes.
+import pick from 'lodash/pick.js';
+import { addDays, daysBetween } from '../../utils/days.js';
+import { countOf } from '../../utils/words.js';
+import { put } from '../records/changes.js';
+import { checkForm } from '../records/fields.js';
+import { LIMITS } from '../records/limits.js';
+import { Block } from '../records/schemas.js';
+import { refitSessions } from './stranded.js';
+
+export const WEEK_CHOICES = [4, 8, 12, 16];
+const USUAL_WEEKS = 12;
+const FIELDS = ['name', 'description', 'startDate', 'endDate', 'source'];
+
+const endAfter = (startDate, weeks) => addDays(startDate, weeks * 7 - 1);
+
+/** Whether one block can run from this day through race day. */
+export const canReachRace = (startDate, raceDate) =>
+  Boolean(raceDate) && raceDate >= startDate && daysBetween(startDate, raceDate) < LIMITS.blockDays;
+
+// `weeks` is a length chosen by chip, which a new start date keeps.
+export const withLength = ({ startDate }, weeks) => ({
+  weeks,
+  endDate: endAfter(startDate, weeks),
+});
+export const withEnd = (endDate) => ({ weeks: null, endDate });
+export const withStart = ({ weeks }, startDate) => ({
+  startDate,
+  ...(weeks && withLength({ startDate }, weeks)),
+});
+
+function defaultEnd(today, raceDate) {
+  if (!raceDate || raceDate <= today) return withLength({ startDate: today }, USUAL_WEEKS);
+  return withEnd(canReachRace(today, raceDate) ? raceDate : addDays(today, LIMITS.blockDays - 1));
+}
+
+/** The form for a block, or for a new one that runs from today through race day. */
+export function blockToForm(block, { today, raceDate }) {
+  const values = block
+    ? { ...pick(block, FIELDS), weeks: null }
+    : {
+        name: '',
+        description: '',
+        source: 'manual',
+        startDate: today,
+        ...defaultEnd(today, raceDate),
+      };
+  return { ...values, shiftDays: 0, fixes: [] };
+}
+
+/**
+ * Reads the form over `block`, which for a new one is just { id, createdAt }. Gives `errors` by
+ * field, or else the `changes` to commit; and, once the dates are valid, the sessions' `refit`.
+ */
+export function readBlockForm(form, { block, sessions }) {
+  const fields = { ...pick(form, FIELDS), description: form.description.trim() };
+  const { value, errors = {} } = checkForm(Block, {
+    genStatus: 'none',
+    ...block,
+    ...fields,
+    source: block.source ?? form.source,
+  });
+  if (errors.startDate || errors.endDate) return { errors };
+
+  const refit = refitSessions(sessions, form);
+  if (refit.unsettled) {
+    errors.sessions = `Move or delete ${countOf(refit.unsettled, 'session')} before saving`;
+  }
+  if (Object.keys(errors).length) return { errors, refit };
+  return { changes: [put('blocks', value), ...refit.changes], refit };
+}

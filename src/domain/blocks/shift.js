@@ -1,0 +1,40 @@
+// Shifting what is left of a block by some days.
+import { addDays, daysBetween } from '../../utils/days.js';
+import { put, remove } from '../records/changes.js';
+import { LIMITS } from '../records/limits.js';
+import { coversDay } from './weeks.js';
+
+function stretchedOver(block, days) {
+  const all = [block.startDate, block.endDate, ...days].sort();
+  const [startDate, endDate] = [all[0], all.at(-1)];
+  return daysBetween(startDate, endDate) < LIMITS.blockDays
+    ? { ...block, startDate, endDate }
+    : null;
+}
+
+/**
+ * Moves every unlogged session from `fromDate` on. Those that would leave the block (`outside`) are
+ * deleted, unless `stretch` is set and the block can grow to hold them (`stretched`, else null).
+ */
+export function shiftSessions({ block, sessions, loggedIds, fromDate, days, stretch }) {
+  const moves = sessions
+    .filter((session) => session.date >= fromDate && !loggedIds.has(session.id))
+    .map((session) => ({ session, date: addDays(session.date, days) }));
+  const outsideDays = moves.map(({ date }) => date).filter((date) => !coversDay(block, date));
+  const stretched = outsideDays.length ? stretchedOver(block, outsideDays) : null;
+  const holder = (stretch && stretched) || block;
+
+  const changes = moves.map(({ session, date }) =>
+    coversDay(holder, date)
+      ? put('plannedSessions', { ...session, date })
+      : remove('plannedSessions', session),
+  );
+  const deleted = holder === block ? outsideDays.length : 0;
+  return {
+    changes: holder === block ? changes : [put('blocks', holder), ...changes],
+    moved: moves.length - deleted,
+    deleted,
+    outside: outsideDays.length,
+    stretched,
+  };
+}
