@@ -1,0 +1,105 @@
+// From the race-day times an athlete has to the finish they point at.
+import clamp from 'lodash/clamp.js';
+import mapValues from 'lodash/mapValues.js';
+import pickBy from 'lodash/pickBy.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { STATION_CODES } from '../../data/race.js';
+import { finishWhere, SPLIT_METRICS, sumSplits, typicalSplits } from './curves.js';
+import { interpolate } from './solve.js';
+
+// The standard deviation, in log space, of the finish that one time implies.
+const SPREAD = {
+  run1k: 0.078,
+  skiErg: 0.181,
+  sledPush: 0.221,
+  sledPull: 0.148,
+  burpeeBroadJump: 0.135,
+  row: 0.144,
+  farmersCarry: 0.208,
+  sandbagLunge: 0.134,
+  wallBall: 0.147,
+};
+
+// Where 80% of real finishes lay around the projection, by which times were known.
+const MEASURED_RANGES = [
+  { known: SPLIT_METRICS, under: 0.02, over: 0.031 },
+  { known: ['run1k', 'row', 'wallBall'], under: 0.045, over: 0.063 },
+  { known: STATION_CODES, under: 0.075, over: 0.094 },
+  { known: ['run1k'], under: 0.076, over: 0.11 },
+  { known: ['row'], under: 0.15, over: 0.2 },
+];
+const MIDFIELD_SPLITS = typicalSplits('openMen', 5100);
+
+// The run factors in use, 1.15 to 1.32, lie about this far either side of ours.
+const FRESH_DOUBT = 0.07;
+// How far a race's untimed parts may be assumed to lie from those typical of its finish.
+const UNTIMED_LEEWAY = 1.25;
+
+const weightOf = (metric) => SPREAD[metric] ** -2;
+const knownOf = (times) => pickBy(times, (sec, metric) => sec > 0 && metric in SPREAD);
+
+/** Grows with the share of the race that is guessed, and with how loosely its level is known. */
+const doubtOf = (metrics) =>
+  sumSplits(pickBy(MIDFIELD_SPLITS, (_, segment) => !metrics.includes(segment))) /
+  sumBy(metrics, weightOf) ** 0.25;
+
+function rangeSide(metrics, side) {
+  const points = MEASURED_RANGES.map((range) => [doubtOf(range.known), range[side]]);
+  return interpolate(points, doubtOf(metrics));
+}
+
+function finishFromField(division, known) {
+  const metrics = Object.keys(known);
+  const logFinishOf = (metric) =>
+    Math.log(finishWhere(division, { measure: (splits) => splits[metric], sec: known[metric] }));
+  const logLevel =
+    sumBy(metrics, (metric) => weightOf(metric) * logFinishOf(metric)) / sumBy(metrics, weightOf);
+  return sumSplits({ ...typicalSplits(division, Math.exp(logLevel)), ...known });
+}
+
+/** The baseline race, moved by as much as each known time differs from its part of that race. */
+function finishFromBaseline(division, { known, baseline }) {
+  const { raceSec } = baseline;
+  const timed = knownOf(baseline.raceDaySec);
+  const measure = (splits) => sumSplits({ ...splits, ...timed });
+  const levelSec = clamp(
+    finishWhere(division, { measure, sec: raceSec }),
+    raceSec / UNTIMED_LEEWAY,
+    raceSec * UNTIMED_LEEWAY,
+  );
+  const then = { ...typicalSplits(division, levelSec), ...timed };
+  return raceSec + sumSplits({ ...then, ...known }) - sumSplits(then);
+}
+
+/**
+ * { sec, lowSec, highSec }, or null with nothing to go on. `estimated` lists the metrics whose
+ * time was converted from a fresh one. `baseline`, as { raceSec, raceDaySec }, calibrates to a race.
+ */
+export function projectFinish({ division, raceDaySec, estimated = [], baseline = null }) {
+  const known = knownOf(raceDaySec);
+  // A real race accounts for every segment, timed or not.
+  const covered = baseline ? SPLIT_METRICS : Object.keys(known);
+  if (covered.length === 0) return null;
+
+  const finishOf = (times) =>
+    baseline
+      ? finishFromBaseline(division, { known: times, baseline })
+      : finishFromField(division, times);
+  const sec = finishOf(known);
+  const doubted = mapValues(known, (time, metric) =>
+    estimated.includes(metric) ? time * (1 + FRESH_DOUBT) : time,
+  );
+  const freshDoubt = estimated.length ? finishOf(doubted) / sec - 1 : 0;
+  return {
+    sec: Math.round(sec),
+    lowSec: Math.round(sec * (1 - Math.hypot(rangeSide(covered, 'under'), freshDoubt))),
+    highSec: Math.round(sec * (1 + Math.hypot(rangeSide(covered, 'over'), freshDoubt))),
+  };
+}
+
+/** The untimed metric that would narrow a projection most, or null when all are timed. */
+export function mostTellingTest(timed) {
+  const untimed = SPLIT_METRICS.filter((metric) => !timed.includes(metric));
+  return sortBy(untimed, (metric) => doubtOf([...timed, metric]))[0] ?? null;
+}

@@ -1,0 +1,59 @@
+// What each metric is in a division, and which times stand for race day.
+import { DIVISIONS, METRICS, STATIONS } from '../../data/race.js';
+import { formatDistance, formatLoad } from '../../utils/units.js';
+
+/** Coaches' rules of thumb for how much slower an effort is in a race than fresh. */
+export const RACE_DAY_FACTOR = {
+  run1k: 1.25,
+  skiErg: 1.13,
+  sledPush: 1.15,
+  sledPull: 1.15,
+  burpeeBroadJump: 1.2,
+  row: 1.13,
+  farmersCarry: 1.12,
+  sandbagLunge: 1.25,
+  wallBall: 1.22,
+};
+
+/** In Doubles a station's target is the pair's, so one athlete's time says nothing about it. */
+export const isTeamStation = (metric, division) =>
+  DIVISIONS[division].doubles && metric in STATIONS;
+
+/** A time of kind 'raceDay' as it is, a 'fresh' one converted, and null for a 'solo' one. */
+export function raceDayEquivalent(metric, { sec, kind }) {
+  if (kind === 'solo') return null;
+  return kind === 'fresh' ? Math.round(sec * RACE_DAY_FACTOR[metric]) : sec;
+}
+
+/** Whether a time set in division `from` measures the same work in division `to`. */
+export function comparesAcross({ metric, kind }, { from, to }) {
+  const [before, after] = [DIVISIONS[from], DIVISIONS[to]];
+  if (kind === 'raceDay' && before.doubles !== after.doubles) return false;
+  const loaded = metric === 'raceTotal' ? Object.keys(before.loadsKg) : [metric];
+  return loaded.every((station) => before.loadsKg[station] === after.loadsKg[station]);
+}
+
+/** A metric's short name inside a sentence: "wall balls", but "SkiErg". */
+export const metricInSentence = (metric) =>
+  metric === 'skiErg' ? METRICS[metric].short : METRICS[metric].short.toLowerCase();
+
+/** "1,000 m" or "100 reps". */
+export function describeWork(metric) {
+  const { distanceM, reps } = METRICS[metric];
+  return reps ? `${reps} reps` : formatDistance(distanceM, 'm');
+}
+
+/** "152 kg", "2 × 24 kg", or null for work without a load. */
+export function describeLoad(metric, { division, weightUnit }) {
+  const loadKg = DIVISIONS[division].loadsKg[metric];
+  if (!loadKg) return null;
+  return `${metric === 'farmersCarry' ? '2 × ' : ''}${formatLoad(loadKg, weightUnit)}`;
+}
+
+/** "50 m · 152 kg". */
+export function describeStandard(metric, { division, weightUnit }) {
+  if (metric === 'raceTotal') return '8 runs and 8 stations';
+  return [describeWork(metric), describeLoad(metric, { division, weightUnit })]
+    .filter(Boolean)
+    .join(' · ');
+}
