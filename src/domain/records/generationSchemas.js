@@ -1,21 +1,23 @@
-// What is remembered about AI generation, in the profile and in a block.
+// What a block remembers of its generation, so that any device can finish it later.
 import * as v from 'valibot';
-import { EQUIPMENT, MOVEMENTS } from '../../data/vocabulary.js';
-import { amount, oneOf, orNull, whole } from './fields.js';
+import { OutlineOptions, Slot } from '../plan/outlineSchemas.js';
+import { flag, id, moment, text } from './fields.js';
 import { LIMITS } from './limits.js';
 
-const someOf = (choices) =>
-  v.pipe(v.array(oneOf(choices)), v.maxLength(Object.keys(choices).length));
+export { PlanPrefs } from './planPrefs.js';
 
-/** What the athlete last asked a generated block for. Null leaves the choice to the outline. */
-export const PlanPrefs = v.object({
-  sessionsPerWeek: whole(2, 7),
-  trainingDays: orNull(v.pipe(v.array(whole(1, 7)), v.maxLength(7))),
-  sessionMinutes: orNull(whole(20, 180)),
-  equipment: orNull(someOf(EQUIPMENT)),
-  avoid: v.optional(someOf(MOVEMENTS), () => []),
-  weeklyRunM: orNull(amount(0, LIMITS.distanceM)),
-  longestRunM: orNull(amount(0, LIMITS.distanceM)),
+/** A slot without its session. In a replan, `replaces` names the versions it takes over from. */
+const Opening = v.object({
+  slot: Slot,
+  replaces: v.array(v.object({ id, updatedAt: moment })),
+  skipped: flag,
 });
 
-export const Generation = v.looseObject({});
+/** `round` counts the block's outlines. `openings` is as of the last start or end of a run. */
+export const Generation = v.object({
+  round: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
+  options: OutlineOptions,
+  focusNote: text(LIMITS.focusNote),
+  openings: v.pipe(v.array(Opening), v.maxLength(LIMITS.blockDays)),
+  startedAt: moment,
+});

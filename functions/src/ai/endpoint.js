@@ -1,0 +1,64 @@
+// What both AI functions share: the guards, and an answer in lines that always has a closing line.
+import { onRequest } from 'firebase-functions/v2/https';
+import { AiFailure } from '../../../src/domain/ai/failures.js';
+import { chargeAllowance, readBody, requireConsent, verifyCaller } from './guards.js';
+import { logFailure } from './logFailure.js';
+import { configuredModel, MODEL_API_KEY } from './provider.js';
+
+const HEARTBEAT_MS = 10_000;
+const CLOSING_SEC = 10;
+
+const STATUS = {
+  invalid: 400,
+  signedOut: 401,
+  closed: 403,
+  consent: 403,
+  tooLarge: 413,
+  allowance: 429,
+  model: 502,
+};
+
+/**
+ * Makes an HTTP function of `answer({ uid, body, signal, takeModel })`, an async generator of lines.
+ * `takeModel(requests)` charges the allowance and is the only way to get the model. A caller's abort
+ * may never arrive, so `signal` also ends the work just before the function's own timeout.
+ */
+export function aiEndpoint({ schema, maxBodyBytes, timeoutSeconds, answer }) {
+  async function* linesFor(request, signal) {
+    try {
+      const uid = await verifyCaller(request);
+      const body = readBody(request, { schema, maxBodyBytes });
+      await requireConsent(uid);
+      const takeModel = async (requests) => {
+        const model = configuredModel();
+        await chargeAllowance(uid, requests);
+        return model;
+      };
+      yield* answer({ uid, body, signal, takeModel });
+      yield { type: 'done' };
+    } catch (error) {
+      logFailure('An AI request failed', error);
+      const { code, message } = error instanceof AiFailure ? error : new AiFailure('server');
+      yield { type: 'error', code, message };
+    }
+  }
+
+  const options = { cors: true, memory: '512MiB', secrets: [MODEL_API_KEY], timeoutSeconds };
+  return onRequest(options, async (request, response) => {
+    const work = new AbortController();
+    const deadline = setTimeout(() => work.abort(), (timeoutSeconds - CLOSING_SEC) * 1000);
+    const heartbeat = setInterval(() => response.write('\n'), HEARTBEAT_MS);
+    response.on('close', () => work.abort());
+    response.setHeader('Content-Type', 'application/x-ndjson; charset=utf-8');
+    response.setHeader('Cache-Control', 'no-store, no-transform');
+    for await (const line of linesFor(request, work.signal)) {
+      if (line.type === 'error' && !response.headersSent) {
+        response.statusCode = STATUS[line.code] ?? 500;
+      }
+      response.write(`${JSON.stringify(line)}\n`);
+    }
+    clearTimeout(deadline);
+    clearInterval(heartbeat);
+    response.end();
+  });
+}

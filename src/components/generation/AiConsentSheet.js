@@ -1,0 +1,52 @@
+// Says what AI features send and to whom, and asks.
+import ConfirmSheet from '../kit/ConfirmSheet.js';
+import AppText from '../kit/AppText.js';
+import Column from '../kit/Column.js';
+import IconDisc from '../kit/IconDisc.js';
+import Row from '../kit/Row.js';
+
+const POINTS = [
+  {
+    icon: 'paper-plane',
+    title: 'What is sent',
+    detail:
+      'Your targets, division, plan, exercises and recent logs with their debriefs, plus what you type for the AI.',
+  },
+  {
+    icon: 'server',
+    title: 'Who gets it',
+    detail: 'Sledline’s server, and the third-party AI provider that writes the answer.',
+  },
+  {
+    icon: 'lock-closed',
+    title: 'What the provider never gets',
+    detail: 'Your email address or your sign-in.',
+  },
+];
+
+export default function AiConsentSheet({ visible, onAllow, onClose }) {
+  return (
+    <ConfirmSheet
+      visible={visible}
+      title="Share your training with AI?"
+      message="Generated blocks and the coach need it. Everything else works without it, and you can switch it off in Settings."
+      kind="primary"
+      confirmLabel="Allow"
+      cancelLabel="Not now"
+      onConfirm={onAllow}
+      onClose={onClose}
+    >
+      {POINTS.map(({ icon, title, detail }) => (
+        <Row key={title} gap="md" align="flex-start">
+          <IconDisc icon={icon} size={36} />
+          <Column grow>
+            <AppText variant="heading">{title}</AppText>
+            <AppText variant="small" tone="secondary">
+              {detail}
+            </AppText>
+          </Column>
+        </Row>
+      ))}
+    </ConfirmSheet>
+  );
+}
