@@ -6,9 +6,9 @@ import { groupItems } from './items.js';
 
 const LONGEST_TRACK_M = 1000;
 
-/** Runs follow the athlete's unit, except track distances. Stations and ergs are in metres. */
+/** Runs and rides follow the athlete's unit, except track distances. Stations and ergs are in metres. */
 export const distanceUnitOf = (exercise, { distanceM, units }) =>
-  exercise?.category === 'run' && distanceM > LONGEST_TRACK_M ? units.distanceUnit : 'm';
+  exercise?.category !== 'station' && distanceM > LONGEST_TRACK_M ? units.distanceUnit : 'm';
 
 export const paceUnitOf = (exercise, units) => (exercise?.erg ? '500 m' : units.distanceUnit);
 

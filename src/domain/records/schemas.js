@@ -13,7 +13,7 @@ import { daysBetween } from '../../utils/days.js';
 import { day, flag, id, moment, name, oneOf, orNull, seconds, text, whole } from './fields.js';
 import { Generation, PlanPrefs } from './generationSchemas.js';
 import { LIMITS } from './limits.js';
-import { ProposedAction } from './actionSchemas.js';
+import { actionOn } from './actionSchemas.js';
 import { Debrief, Item } from './workSchemas.js';
 
 export const PROFILE_ID = 'me';
@@ -107,6 +107,8 @@ export const LoggedSession = v.object({
   title: text(LIMITS.sessionTitle),
   type: orNull(oneOf(SESSION_TYPES)),
   source: v.picklist(['form', 'chat']),
+  // The division that a race or simulation was done in.
+  division: orNull(oneOf(DIVISIONS)),
   debrief: orNull(Debrief),
   createdAt: moment,
 });
@@ -116,7 +118,7 @@ export const ChatMessage = v.object({
   role: v.picklist(['user', 'assistant']),
   text: text(LIMITS.chatText),
   status: v.optional(v.picklist(['sent', 'stopped', 'failed']), 'sent'),
-  proposedAction: orNull(ProposedAction),
+  proposedAction: orNull(actionOn(LoggedSession)),
   actionState: v.optional(
     v.picklist(['none', 'pending', 'confirmed', 'cancelled', 'failed']),
     'none',

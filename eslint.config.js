@@ -1,0 +1,53 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const PURE = ['domain', 'data', 'utils'];
+const UI = ['components', 'hooks', 'constants', ...PURE];
+
+// What each folder of src may import, beside itself. docs/architecture.md gives the reasons.
+const MAY_IMPORT = {
+  navigation: ['screens', 'components', 'hooks', 'constants'],
+  screens: UI,
+  components: UI,
+  hooks: ['constants', ...PURE],
+  stores: PURE,
+  services: ['domain', 'utils'],
+  domain: PURE,
+  data: [],
+  utils: [],
+  constants: [],
+  config: ['utils'],
+};
+
+const only = (folders) => ({ from: './src', except: folders.map((folder) => `./${folder}`) });
+const zones = [
+  ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+    target: `./src/${folder}`,
+    ...only([folder, ...allowed]),
+  })),
+  { target: './functions/src', ...only(PURE) },
+  { target: ['./src', './functions', './App.js', './index.js'], from: ['./dev', './test'] },
+];
+
+export default defineConfig([
+  globalIgnores(['.local', '.expo', 'dist', 'functions/lib', 'ios', 'android']),
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // These parse every imported package, which takes minutes.
+      'import/namespace': 'off',
+      'no-empty': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['dev/**', 'test/**', 'functions/**', '*.config.*'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/screens/**', 'test/support/**'], languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,15 @@
+// Jest runs the screen tests, once as each phone. Everything else runs on node:test.
+const UNTRANSPILED =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|gifted-charts|standard-navigation';
+
+export default {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['<rootDir>/test/screens/**/*.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],
+  })),
+};

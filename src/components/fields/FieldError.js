@@ -1,0 +1,15 @@
+// An inline error, announced when it appears.
+import AppText from '../kit/AppText.js';
+import Icon from '../kit/Icon.js';
+import Row from '../kit/Row.js';
+
+export default function FieldError({ children }) {
+  return (
+    <Row gap="xs" align="flex-start">
+      <Icon name="alert-circle" size={16} tone="error" />
+      <AppText role="alert" aria-live="polite" variant="caption" tone="error" grow>
+        {children}
+      </AppText>
+    </Row>
+  );
+}

@@ -1,0 +1,36 @@
+// One choice among a few. `choices` maps each value to its label.
+import { StyleSheet } from 'react-native';
+import { Colors, Radius, Spacing } from '../../constants/theme.js';
+import Chip from '../kit/Chip.js';
+import Field from './Field.js';
+import Row from '../kit/Row.js';
+
+export default function Segments({ choices, value, onChange, ...field }) {
+  return (
+    <Field {...field}>
+      <Row role="radiogroup" aria-label={field.label} gap="xs" align="stretch" style={styles.track}>
+        {Object.entries(choices).map(([choice, label]) => (
+          <Chip
+            key={choice}
+            label={label}
+            selected={choice === value}
+            onPress={() => onChange(choice)}
+            style={styles.segment}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { backgroundColor: Colors.card, borderRadius: Radius.card, padding: Spacing.xs },
+  segment: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: Spacing.xs,
+    borderRadius: Radius.input,
+    borderWidth: 0,
+    backgroundColor: Colors.card,
+  },
+});

@@ -1,0 +1,31 @@
+// The app's one time field. Digits fill from the right; `readDuration` reads the text it holds.
+import { fillFromRight, formatDuration, readDuration } from '../../utils/durations.js';
+import Cell from './Cell.js';
+
+export default function TimeCell({ value, onChange, onBlur, ...cell }) {
+  const shown = fillFromRight(value);
+
+  // The colons drawn between bare digits were never typed, so they are kept out of the value.
+  function change(text) {
+    if (text.startsWith(shown)) onChange(value + text.slice(shown.length));
+    else if (text === shown.slice(0, -1)) onChange(value.slice(0, -1));
+    else onChange(text);
+  }
+
+  function tidy() {
+    const { value: seconds } = readDuration(value);
+    if (seconds && formatDuration(seconds) !== shown) onChange(formatDuration(seconds));
+    onBlur?.();
+  }
+
+  return (
+    <Cell
+      inputMode="numeric"
+      placeholder="–:––"
+      value={shown}
+      onChange={change}
+      onBlur={tidy}
+      {...cell}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+// The pill button. While a promise from `onPress` is open it spins and ignores further taps.
+import { useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button } from 'react-native-paper';
+import { Colors, Fonts, Radius, Size, Spacing, Type } from '../../constants/theme.js';
+import Icon from './Icon.js';
+
+const KINDS = {
+  primary: { mode: 'contained', buttonColor: Colors.accentFill, textColor: Colors.onAccent },
+  secondary: { mode: 'outlined', buttonColor: Colors.surface, textColor: Colors.text },
+  danger: { mode: 'contained', buttonColor: Colors.error, textColor: Colors.onAccent },
+  text: { mode: 'text', textColor: Colors.accent },
+};
+
+export default function AppButton({
+  label,
+  spokenLabel,
+  kind = 'primary',
+  icon,
+  busy,
+  disabled,
+  grow,
+  onPress,
+  style,
+}) {
+  const pressed = useRef(false);
+  const [waiting, setWaiting] = useState(false);
+
+  async function press() {
+    if (busy || pressed.current) return;
+    const outcome = onPress();
+    if (!outcome?.then) return;
+    pressed.current = true;
+    setWaiting(true);
+    await outcome.finally(() => {
+      pressed.current = false;
+      setWaiting(false);
+    });
+  }
+
+  const spinning = busy || waiting;
+  const drawIcon = ({ color }) =>
+    spinning ? (
+      <ActivityIndicator aria-hidden size={20} color={color} />
+    ) : (
+      <Icon name={icon} color={color} />
+    );
+
+  return (
+    <Button
+      {...KINDS[kind]}
+      compact
+      accessibilityLabel={spokenLabel ?? label}
+      icon={spinning || icon ? drawIcon : undefined}
+      disabled={disabled}
+      onPress={press}
+      maxFontSizeMultiplier={1.3}
+      style={[styles.pill, grow && styles.grow, style]}
+      contentStyle={styles.content}
+      labelStyle={styles.label}
+    >
+      {label}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: Radius.pill },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  content: { minHeight: Size.control, paddingHorizontal: Spacing.sm },
+  label: { ...Type.heading, fontFamily: Fonts.bold, letterSpacing: 0 },
+});

@@ -1,0 +1,44 @@
+// All text. `variant` is a key of Type, `tone` of Colors and `weight` of Fonts.
+import { StyleSheet, Text } from 'react-native';
+import { Colors, Fonts, Type } from '../../constants/theme.js';
+
+const LARGE = new Set(['hero', 'display', 'figure']);
+
+export default function AppText({
+  variant = 'body',
+  tone = 'text',
+  weight,
+  align,
+  tabular = variant === 'hero' || variant === 'figure',
+  grow,
+  style,
+  ...props
+}) {
+  return (
+    <Text
+      maxFontSizeMultiplier={LARGE.has(variant) ? 1.2 : 1.6}
+      style={[
+        styles[variant],
+        styles[`tone-${tone}`],
+        weight && styles[weight],
+        align && styles[align],
+        tabular && styles.tabular,
+        grow && styles.grow,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...Type,
+  ...Object.fromEntries(Object.entries(Colors).map(([tone, color]) => [`tone-${tone}`, { color }])),
+  regular: { fontFamily: Fonts.regular },
+  semibold: { fontFamily: Fonts.semibold },
+  bold: { fontFamily: Fonts.bold },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+  grow: { flex: 1 },
+});

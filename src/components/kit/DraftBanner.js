@@ -1,0 +1,27 @@
+// Says that a form reopened with unsaved work, and offers to start again.
+import { StyleSheet } from 'react-native';
+import AppText from './AppText.js';
+import Card from './Card.js';
+import Icon from './Icon.js';
+import Tap from './Tap.js';
+
+export default function DraftBanner({ draft }) {
+  if (!draft.restored) return null;
+  return (
+    <Card tone="accent" gap="sm" style={styles.banner}>
+      <Icon name="document-text-outline" size={18} tone="accent" />
+      <AppText variant="small" grow>
+        Your unsaved draft is back
+      </AppText>
+      <Tap label="Discard draft" onPress={draft.discard}>
+        <AppText variant="small" weight="bold" tone="accent">
+          Discard
+        </AppText>
+      </Tap>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0 },
+});

@@ -1,0 +1,47 @@
+// The scrolling body of a screen or sheet. It brings the focused field above the keyboard.
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { Keyboard, ScrollView, StyleSheet, TextInput } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
+
+export default function FormScroll({ ref, contentStyle, ...props }) {
+  const scroll = useRef(null);
+  const offset = useRef(0);
+  useImperativeHandle(ref, () => scroll.current);
+
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        scroll.current.getInnerViewRef(),
+        (left, top, width, height) =>
+          scroll.current?.getNativeScrollRef().measure((x, y, viewWidth, viewHeight) => {
+            const clear = top + height + Spacing.xxl - viewHeight;
+            if (clear > offset.current) scroll.current.scrollTo({ y: clear });
+          }),
+      );
+    });
+    return () => shown.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scroll}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.y;
+      }}
+      contentContainerStyle={[styles.content, contentStyle]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: Spacing.md,
+    paddingHorizontal: Spacing.gutter,
+    paddingBottom: Spacing.lg,
+  },
+});

@@ -1,0 +1,80 @@
+// Shows the snackbar that `useNotice` asks for, above whatever is at the foot of the screen.
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Colors, Radius, Size, Spacing } from '../../constants/theme.js';
+import { NoticeContext } from '../../hooks/useNotice.js';
+import Appear from './Appear.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import Row from './Row.js';
+import Tap from './Tap.js';
+
+const BRIEF_MS = 3500;
+const LONG_MS = 8000;
+const FOOT_HEIGHT = 84;
+
+function Snackbar({ notice, onDone }) {
+  const { message, tone = 'ahead', action } = notice;
+  const icon = notice.icon ?? (tone === 'error' ? 'alert-circle' : 'checkmark-circle');
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(notice.message);
+    const lasts = notice.action || notice.tone ? LONG_MS : BRIEF_MS;
+    const timer = setTimeout(() => onDone(null), lasts);
+    return () => clearTimeout(timer);
+  }, [notice, onDone]);
+
+  function act() {
+    onDone(null);
+    action.onPress();
+  }
+
+  return (
+    <Appear role="status" style={[styles.bar, { bottom: insets.bottom + FOOT_HEIGHT }]}>
+      <Row grow style={styles.words}>
+        <Icon name={icon} tone={tone} />
+        <AppText variant="small" weight="semibold" grow>
+          {message}
+        </AppText>
+      </Row>
+      {action && (
+        <Tap onPress={act}>
+          <AppText variant="small" weight="bold" tone="accent" align="right">
+            {action.label}
+          </AppText>
+        </Tap>
+      )}
+    </Appear>
+  );
+}
+
+export default function Notices({ children }) {
+  const [notice, setNotice] = useState(null);
+  return (
+    <NoticeContext value={setNotice}>
+      {children}
+      {notice && <Snackbar key={notice.message} notice={notice} onDone={setNotice} />}
+    </NoticeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: Spacing.gutter,
+    right: Spacing.gutter,
+    minHeight: Size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Spacing.sm,
+    paddingHorizontal: Spacing.lg,
+    borderRadius: Radius.card,
+    borderWidth: 1,
+    borderColor: Colors.edgeInput,
+    backgroundColor: Colors.edge,
+    boxShadow: `0 6px 24px ${Colors.page}`,
+  },
+  words: { paddingVertical: Spacing.md },
+});

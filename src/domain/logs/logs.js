@@ -1,0 +1,42 @@
+// The rules of a log, the same whether it comes from the form or the chat.
+import { PURPOSES } from '../../data/vocabulary.js';
+import { itemName } from '../items/describe.js';
+import { numberItems } from '../items/items.js';
+import { checkForm } from '../records/fields.js';
+import { LoggedSession } from '../records/schemas.js';
+
+const saysSomething = (debrief) =>
+  Boolean(debrief?.note?.trim()) ||
+  (debrief?.rpe ?? debrief?.energy ?? debrief?.sleepHours ?? null) !== null;
+
+/** Gives { value }, ready to commit, or { errors } by field. */
+export function checkLog(log, { today, library }) {
+  const debrief = saysSomething(log.debrief) ? log.debrief : null;
+  const items = numberItems(
+    log.items.map((item) => ({ ...item, exerciseName: itemName(item, library) })),
+  );
+  const { value, errors = {} } = checkForm(LoggedSession, { ...log, items, debrief });
+  if (log.date > today) errors.date ??= 'A log cannot be dated in the future';
+  if (items.length === 0 && !debrief) errors.form = 'Add an exercise, or write a debrief';
+  if (items.some((item) => !item.exerciseName))
+    errors.form = 'That exercise is not in your library';
+  return Object.keys(errors).length ? { errors } : { value };
+}
+
+export const newestFirst = (logs) =>
+  [...logs].sort((a, b) =>
+    a.date === b.date ? b.createdAt - a.createdAt : a.date < b.date ? 1 : -1,
+  );
+
+/** A race or full simulation: a total, and whichever of the 16 splits are known. */
+export const isRaceLog = (log) =>
+  (log.purpose === 'race' || log.purpose === 'simulation') && log.items[0]?.exerciseId === 'race';
+
+/** The log's own title, else one made from what it holds. */
+export function logTitle(log, library) {
+  if (log.title) return log.title;
+  if (log.items.length === 0) return 'Rest-day note';
+  if (isRaceLog(log)) return PURPOSES[log.purpose];
+  const names = [...new Set(log.items.map((item) => itemName(item, library)))];
+  return names.length > 2 ? `${names[0]}, ${names[1]} + ${names.length - 2}` : names.join(' + ');
+}

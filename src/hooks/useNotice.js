@@ -1,0 +1,7 @@
+// Snackbars.
+import { createContext, use } from 'react';
+
+export const NoticeContext = createContext(null);
+
+/** Gives `notify({ message, tone, icon, action: { label, onPress } })`. */
+export const useNotice = () => use(NoticeContext);

@@ -1,0 +1,33 @@
+// The athlete's records, and what every screen derives from them.
+import { useMemo } from 'react';
+import { buildLibrary } from '../domain/library/library.js';
+import { newestFirst } from '../domain/logs/logs.js';
+import { PROFILE_ID } from '../domain/records/schemas.js';
+import { oncePer } from '../utils/oncePer.js';
+import { useStoreState } from './useStores.js';
+
+const listOf = oncePer((records) => [...records.values()]);
+const libraryOf = oncePer((exercises) => buildLibrary(exercises.values()));
+const historyOf = oncePer((logs) => newestFirst(listOf(logs)));
+
+/** A Map by id, replaced only when a record of that kind changes. */
+export const useRecords = (kind) => useStoreState('records', (state) => state[kind]);
+export const useRecordList = (kind) => listOf(useRecords(kind));
+export const useRecord = (kind, id) => useStoreState('records', (state) => state[kind].get(id));
+
+export const useProfile = () => useRecord('profile', PROFILE_ID);
+export const useLibrary = () => libraryOf(useRecords('exercises'));
+/** Every log, newest first. */
+export const useLogs = () => historyOf(useRecords('loggedSessions'));
+
+export function useUnits() {
+  const { weightUnit = 'kg', distanceUnit = 'km' } = useProfile() ?? {};
+  return useMemo(() => ({ weightUnit, distanceUnit }), [weightUnit, distanceUnit]);
+}
+
+/** { library, units }: what it takes to put an item into words. */
+export function useView() {
+  const library = useLibrary();
+  const units = useUnits();
+  return useMemo(() => ({ library, units }), [library, units]);
+}

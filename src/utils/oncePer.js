@@ -1,0 +1,5 @@
+// Derivations that are worked out once for each version of their source.
+import memoize from 'lodash/memoize.js';
+
+/** Remembers `derive(source)` for as long as that source object lives. */
+export const oncePer = (derive) => Object.assign(memoize(derive), { cache: new WeakMap() });
