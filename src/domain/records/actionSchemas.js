@@ -17,5 +17,3 @@ export function actionOn(Log) {
     action('debrief', v.nullable(Log), Log),
   ]);
 }
-
-export const ProposedAction = v.looseObject({});

@@ -1,0 +1,82 @@
+// What Confirm and Cancel write.
+import isEqual from 'lodash/isEqual.js';
+import uniqBy from 'lodash/uniqBy.js';
+import * as v from 'valibot';
+import { exerciseFromAi } from '../library/library.js';
+import { checkLog } from '../logs/logs.js';
+import { put, remove } from '../records/changes.js';
+import { LoggedSession } from '../records/schemas.js';
+import { doneFor } from './messages.js';
+
+export const logIdOf = ({ before, after }) => (before ?? after).id;
+
+// Saving refreshes each item's copy of its exercise's name, which changes nothing that was logged.
+function contentOf(log) {
+  if (!log) return null;
+  const content = v.parse(LoggedSession, log);
+  return { ...content, items: content.items.map((item) => ({ ...item, exerciseName: '' })) };
+}
+
+/**
+ * How an action stands against its log as that is now: 'ready', 'stale', or 'written' when the app
+ * was closed between saving the log and settling the card.
+ */
+export function actionStanding({ before, after }, log) {
+  if (isEqual(contentOf(log), contentOf(before))) return 'ready';
+  return log && (!before || isEqual(contentOf(log), contentOf(after))) ? 'written' : 'stale';
+}
+
+function unknownItems({ before, after }, library) {
+  const logged = new Set(before?.items.map((item) => item.exerciseId));
+  const isUnknown = ({ exerciseId }) => !library.has(exerciseId) && !logged.has(exerciseId);
+  return uniqBy(after?.items.filter(isUnknown), 'exerciseId');
+}
+
+/** The exercises that the model named and Confirm would add to the library. */
+export const newExerciseNames = (action, library) =>
+  unknownItems(action, library).map((item) => item.exerciseName);
+
+function logChanges(action, { log, library, today, now }) {
+  const standing = actionStanding(action, log);
+  if (standing === 'written') return { changes: [] };
+  if (standing === 'stale') {
+    return { problem: `This log ${log ? 'has changed' : 'was deleted'} since the card was made.` };
+  }
+  if (!action.after) return { changes: [remove('loggedSessions', log)] };
+
+  const changes = [];
+  for (const { exerciseId, exerciseName } of unknownItems(action, library)) {
+    const exercise = exerciseFromAi(exerciseName, { now });
+    if (exercise.id !== exerciseId) return { problem: `${exerciseName} has left your library.` };
+    changes.push(put('exercises', exercise));
+  }
+  const { value, errors } = checkLog(action.after, { today, library });
+  if (errors) return { problem: `${Object.values(errors)[0]}.` };
+  return { changes: [...changes, put('loggedSessions', value)] };
+}
+
+/**
+ * The changes for Confirm on a pending card, given { logs (a Map), library, today, now }. The log
+ * comes before the card, so a card never says "confirmed" of something that was not saved.
+ */
+export function confirmChanges(card, { logs, ...facts }) {
+  const action = card.proposedAction;
+  const { changes, problem } = logChanges(action, { log: logs.get(logIdOf(action)), ...facts });
+  if (problem) {
+    const proposedAction = { ...action, problem };
+    return [put('chatMessages', { ...card, proposedAction, actionState: 'failed' })];
+  }
+  return [
+    ...changes,
+    put('chatMessages', { ...card, actionState: 'confirmed' }),
+    put('chatMessages', doneFor(card)),
+  ];
+}
+
+/** The changes for Cancel, which is too late once an interrupted Confirm has written the log. */
+export function cancelChanges(card, facts) {
+  const action = card.proposedAction;
+  return actionStanding(action, facts.logs.get(logIdOf(action))) === 'written'
+    ? confirmChanges(card, facts)
+    : [put('chatMessages', { ...card, actionState: 'cancelled' })];
+}

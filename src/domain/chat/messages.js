@@ -1,0 +1,42 @@
+// Chat messages. The coach's ids derive from the message they answer, so a retry or a repeated
+// Confirm replaces a record and never adds one.
+import sortBy from 'lodash/sortBy.js';
+
+export const newMessage = (fields) => ({
+  role: 'assistant',
+  text: '',
+  status: 'sent',
+  proposedAction: null,
+  actionState: 'none',
+  ...fields,
+});
+
+export const adviceTo = (question, text) =>
+  newMessage({ id: `${question.id}-advice`, text, createdAt: question.createdAt + 1 });
+
+export const replyTo = (question) =>
+  newMessage({ id: `${question.id}-reply`, createdAt: question.createdAt + 2 });
+
+/** It sorts straight after its card, where the athlete is looking. */
+export const doneFor = (card) =>
+  newMessage({ id: `${card.id}-done`, text: 'Done', createdAt: card.createdAt });
+
+export const isAdvice = (message) => message.id.endsWith('-advice');
+export const isDone = (message) => message.id.endsWith('-done');
+
+export const inOrder = (messages) => sortBy([...messages], ['createdAt', 'id']);
+
+const ROOM_FOR_ANSWERS_MS = 3;
+
+/** A time after the whole conversation, even when another phone's clock ran ahead of this one. */
+export const timeAfter = (conversation, now) =>
+  Math.max(now, (conversation.at(-1)?.createdAt ?? 0) + ROOM_FOR_ANSWERS_MS);
+
+/** The athlete's last message, when its reply failed or the app was closed before one came. */
+export function unansweredIn(conversation) {
+  const question = conversation.findLast(({ role }) => role === 'user');
+  if (!question) return null;
+  const replyId = replyTo(question).id;
+  const reply = conversation.findLast(({ id }) => id === replyId);
+  return !reply || reply.status === 'failed' ? question : null;
+}

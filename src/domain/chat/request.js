@@ -1,0 +1,82 @@
+// What the app sends to coachChat, and the lines that come back.
+import compact from 'lodash/compact.js';
+import uniq from 'lodash/uniq.js';
+import * as v from 'valibot';
+import { METRIC_CODES } from '../../data/race.js';
+import { day, id, name, orNull, text, whole } from '../records/fields.js';
+import { LIMITS } from '../records/limits.js';
+import { ChatMessage, Profile } from '../records/schemas.js';
+import { buildRows } from '../scoreboard/scoreboard.js';
+import { logIdOf } from './actions.js';
+import { summariseAction } from './cards.js';
+import { isDone } from './messages.js';
+
+const RECENT_TURNS = 12;
+const TURN_LENGTH = LIMITS.chatInput;
+// Leaves room for the ids that are derived from a message's.
+const LONGEST_MESSAGE_ID = 100;
+
+export const ChatInput = name(LIMITS.chatInput, 'Write a message');
+
+const Turn = v.object({
+  role: ChatMessage.entries.role,
+  text: text(TURN_LENGTH),
+  card: orNull(
+    v.object({ logId: id, summary: text(TURN_LENGTH), state: ChatMessage.entries.actionState }),
+  ),
+});
+
+const upTo = (count, schema) => v.optional(v.pipe(v.array(schema), v.maxLength(count)), []);
+
+export const ChatRequest = v.object({
+  messageId: v.pipe(id, v.maxLength(LONGEST_MESSAGE_ID)),
+  message: ChatInput,
+  today: day,
+  units: v.pick(Profile, ['weightUnit', 'distanceUnit']),
+  turns: upTo(RECENT_TURNS, Turn),
+  bestLogIds: upTo(METRIC_CODES.length * 2, id),
+  unsyncedLogs: v.optional(whole(0, Number.MAX_SAFE_INTEGER), 0),
+});
+
+export const ChatLine = v.variant('type', [
+  v.object({ type: v.picklist(['advice', 'text']), text: text(LIMITS.chatText) }),
+  v.object({ type: v.literal('action'), proposedAction: ChatMessage.entries.proposedAction }),
+]);
+
+// Cut at a word's end, so that no emoji is halved.
+const shorten = (words) =>
+  words.length > TURN_LENGTH
+    ? `${words.slice(0, TURN_LENGTH - 1).replace(/\S{1,40}$/, '')}…`
+    : words;
+
+function turnOf({ role, text: words, proposedAction, actionState }, view) {
+  const card = proposedAction && {
+    logId: logIdOf(proposedAction),
+    summary: shorten(summariseAction(proposedAction, view)),
+    state: actionState,
+  };
+  return { role, text: shorten(words), card };
+}
+
+/** A best time can be years old. Naming its log spares the server reading a whole history. */
+function bestLogIdsOf(scored) {
+  const rows = Object.values(buildRows(scored));
+  return uniq(compact(rows.flatMap(({ latest, best }) => [latest?.logId, best?.logId])));
+}
+
+export function chatRequest(question, { conversation, profile, targets, logs, library, ...rest }) {
+  const { weightUnit, distanceUnit, division } = profile;
+  const units = { weightUnit, distanceUnit };
+  const turns = conversation
+    .filter((message) => message.createdAt < question.createdAt && !isDone(message))
+    .filter((message) => message.text || message.proposedAction)
+    .slice(-RECENT_TURNS);
+  return {
+    messageId: question.id,
+    message: question.text,
+    units,
+    turns: turns.map((message) => turnOf(message, { library, units })),
+    bestLogIds: bestLogIdsOf({ division, targets, logs }),
+    ...rest,
+  };
+}
