@@ -33,7 +33,7 @@ export const STRENGTH = {
   },
   deadlift: {
     name: 'Deadlift',
-    aliases: ['DL', 'deads', 'barbell deadlift', 'conventional deadlift'],
+    aliases: ['DL', 'barbell deadlift', 'conventional deadlift'],
     cue: 'Take the slack out of the bar and stand up with it close.',
     measure: 'load',
     fields: LIFTED,

@@ -13,7 +13,9 @@ export const singularOf = (word) =>
     .replace(/(?<=ss|sh|ch|x)es$/, '')
     .replace(/(?<=[^s\d])s$/, '');
 
-export const wordsOf = (name) => foldText(name).match(/[\p{L}\p{M}]+|\p{N}+/gu) ?? [];
+export const WORD = /[\p{L}\p{M}]+|\p{N}+/gu;
+
+export const wordsOf = (name) => foldText(name).match(WORD) ?? [];
 
 /** The same for "Wall-Ball", "wall balls" and "wallballs". A name of symbols alone is its own key. */
 export const nameKey = (name) => wordsOf(name).map(singularOf).join('') || name.trim();

@@ -1,0 +1,81 @@
+// A clause's amounts, each with what the words around it say about it.
+import { quote, refuse } from './refusal.js';
+
+const AMOUNT_TYPES = ['number', 'sets', 'repeats', 'reps', 'distance', 'time', 'pace', 'load'];
+const WORK = ['number', 'reps', 'distance', 'time'];
+
+/** The types of amount that each tag can qualify. */
+const TAGGED = {
+  rest: ['time', 'number', 'distance'],
+  pace: ['time', 'pace'],
+  average: ['time', 'pace'],
+  each: [...WORK, 'load', 'pace'],
+  perRep: ['time'],
+  total: [...WORK, 'load'],
+  perHand: ['load'],
+  perSide: [...WORK, 'load'],
+  kit: ['load'],
+};
+
+/** The types of amount that may follow each link. "On 2:00" is a start interval, so `on` has none. */
+const LINKED = {
+  in: ['time', 'number', 'distance', 'pace'],
+  at: ['time', 'number', 'pace', 'load'],
+  for: [...WORK, 'sets', 'repeats'],
+  with: ['load', 'pace'],
+  on: [],
+};
+
+const isAmount = (token) => AMOUNT_TYPES.includes(token?.type);
+
+function taggedBy(tokens, index) {
+  const { kind } = tokens[index];
+  const fitting = (token) => (TAGGED[kind].includes(token?.type) ? token : null);
+  const before = fitting(tokens[tokens[index - 1]?.kind === 'of' ? index - 2 : index - 1]);
+  const after = fitting(tokens[index + 1]);
+  if (before && after && ['rest', 'pace', 'average'].includes(kind)) {
+    const introduced = before.lead === (kind === 'rest' ? 'with' : 'at');
+    return introduced || (tokens[index + 2]?.type === 'tag' && tokens[index + 2].kind !== kind)
+      ? before
+      : after;
+  }
+  return (
+    before ?? after ?? (tokens[index + 1]?.type === 'link' ? fitting(tokens[index + 2]) : null)
+  );
+}
+
+/**
+ * Each amount gains `lead` (the kind of link or pause in front of it), a Set of `tags`, and the
+ * tokens `before` and `after` it. A multiplication sign is passed over, and sets `multiplies`.
+ */
+export function listAmounts(clauseTokens) {
+  const tokens = clauseTokens.map((token) => ({ ...token, tags: new Set() }));
+  tokens.forEach((token, index) => {
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    token.lead = ['link', 'pause'].includes(previous?.type) ? previous.kind : null;
+    token.multiplies = next?.kind === 'times';
+    token.before = token.lead === 'times' ? tokens[index - 2] : previous;
+    token.after = token.multiplies ? tokens[index + 2] : next;
+  });
+  tokens.forEach((token, index) => {
+    if (token.type === 'tag') {
+      const amount = taggedBy(tokens, index) ?? refuse(`${quote(token)} needs an amount beside it`);
+      amount.tags.add(token.kind);
+    }
+    const dangles =
+      token.kind === 'times'
+        ? !isAmount(token.before) && !isAmount(token.after)
+        : ['in', 'at'].includes(token.kind) &&
+          !isAmount(token.after) &&
+          token.after?.type !== 'tag';
+    if (dangles) refuse(`${quote(token)} needs an amount after it`);
+  });
+  const amounts = tokens.filter(isAmount);
+  for (const { lead, tags, type, before, text } of amounts) {
+    const explained = ['rest', 'pace', 'average'].some((kind) => tags.has(kind));
+    if (!explained && LINKED[lead]?.includes(type) === false) {
+      refuse(`Can’t read ${quote({ text: `${before.text} ${text}` })}`);
+    }
+  }
+  return amounts;
+}

@@ -1,0 +1,72 @@
+// What a number without a unit means, from where it stands and which exercise it is for.
+import { toKg } from '../../utils/units.js';
+import { fieldsOf } from '../library/library.js';
+import { quote, refuse } from './refusal.js';
+import { isPaced } from './speeds.js';
+
+const MOST_USUAL_SETS = 10;
+const EMPTY_BAR = 20;
+
+export const isCarry = (exercise) => exercise.movements.includes('carrying');
+
+const isCountable = (exercise) =>
+  fieldsOf(exercise).includes('reps') ||
+  ['burpeeBroadJump', 'sandbagLunge', 'dumbbellLunge'].includes(exercise.id);
+
+const refuseBare = (number) =>
+  refuse(`What is ${quote(number)}? Add a unit, such as reps, m, min, kg or lb`);
+
+/** The 3 of "3 x 5", the 5 of "3 x 5 x 100kg" or the 2 of "2 x 24kg". */
+function readMultiplier(number, exercise) {
+  const { count, lead, before, after } = number;
+  const product = { text: `${number.text} x ${after?.text ?? ''}`.trim() };
+  if (after?.type === 'load') {
+    if (lead === 'times' && before?.type === 'number') return { reps: count };
+    if (count === 2 && isCarry(exercise)) return {};
+    refuse(
+      `Is ${quote(product)} sets, reps or a pair of weights? Write it like 3 x 5 at ${after.text}`,
+    );
+  }
+  const reversed = after?.type === 'number' && count > MOST_USUAL_SETS && count > after.count;
+  if (reversed || lead === 'times') {
+    refuse(`Which part of ${quote(product)} is the sets? Write it like 3 sets of 12`);
+  }
+  return { sets: count };
+}
+
+function readBareLoad(number, units) {
+  // 135, 185 and 225 are what pound plates add up to, whichever unit the profile has.
+  const soundsLikePounds = number.count >= 135 && number.count % 10 === 5;
+  if (!units || number.count < EMPTY_BAR || (units.weightUnit === 'kg' && soundsLikePounds)) {
+    refuseBare(number);
+  }
+  return { loadKg: toKg(number.count, units.weightUnit) };
+}
+
+/** The fields that a bare number sets. `alone` says that nothing else in its clause is work. */
+export function readCount(number, { exercise, units, values, alone }) {
+  const { count, lead, before, after } = number;
+  const setsSaid = lead === 'of' ? before.before : before;
+  const followsSets =
+    ['sets', 'repeats'].includes(setsSaid?.type) || (lead === 'times' && before?.type === 'number');
+
+  if (number.multiplies || (lead === 'times' && !followsSets)) {
+    if (!alone || (number.multiplies && after?.type === 'load')) {
+      if (before?.type === 'load' && lead === 'times' && isCarry(exercise)) refuseBare(number);
+      return number.multiplies ? readMultiplier(number, exercise) : { sets: count };
+    }
+    const plainlyReps = count > MOST_USUAL_SETS || (lead === 'times' && before?.type === 'load');
+    if (isCountable(exercise) && plainlyReps) return { reps: count };
+    refuse(`Is ${quote(number)} sets or reps? Say which`);
+  }
+
+  if (isPaced(exercise) && lead !== 'at' && count >= 100 && count % 50 === 0) {
+    return { distanceM: count };
+  }
+  if (exercise.measure === 'load' && values.reps && [null, 'at'].includes(lead)) {
+    return readBareLoad(number, units);
+  }
+  const counted = (after?.kind === 'of' ? after.after : after)?.type === 'exercise';
+  const isReps = followsSets || counted || lead === 'for' || exercise.measure === 'reps';
+  return isCountable(exercise) && isReps && lead !== 'at' ? { reps: count } : refuseBare(number);
+}

@@ -1,0 +1,42 @@
+// Typed or pasted text as tidy lines, keeping what its layout says about structure.
+import { foldText } from '../library/names.js';
+
+const MARGIN = /^\s*(?:[-–—•◦▪‣·>]\s*|\*\s+|(?:\d\d?|[a-h]\d?)[.)]\s+)?(?:\[[ x]?\]\s*)?/;
+const CIRCUIT = String.raw`[([]([^()[\]]*(?:[+&]|, | and | / )[^()[\]]*)[)\]]`;
+const COUNT_FIRST = new RegExp(String.raw`\b(\d+) ?(?:x|rounds(?: of)?) ?${CIRCUIT}`, 'g');
+const COUNT_LAST = new RegExp(String.raw`${CIRCUIT} ?x ?(\d+)(?: rounds)?(?![.,:]?\w)`, 'g');
+
+const tidy = (text) =>
+  text
+    .replace(/\*\*|__/g, '')
+    .replace(/[×✕*]/g, 'x')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+// Rounds reach to the end of their line, so a bracketed circuit gets a line to itself.
+const unbracket = (text) =>
+  text
+    .replace(COUNT_FIRST, '\n$1 rounds $2\n')
+    .replace(COUNT_LAST, '\n$2 rounds $1\n')
+    .split('\n')
+    .map(tidy)
+    .filter(Boolean);
+
+/**
+ * The lines that hold anything: `text` to read, `typed` as it came, its `number`, the `depth` of
+ * its indent and bullet, and the `gap` in lines from the one before.
+ */
+export function splitLines(pasted) {
+  const lines = [];
+  const visible = pasted.replace(/\p{Cf}|\uFE0F/gu, '');
+  visible.split(/\r\n|[\n\r\u2028\u2029]/).forEach((typed, index) => {
+    const folded = foldText(typed);
+    const depth = MARGIN.exec(folded)[0].length;
+    const number = index + 1;
+    for (const text of unbracket(tidy(folded.slice(depth)))) {
+      const gap = number - (lines.at(-1)?.number ?? 0);
+      lines.push({ text, typed: typed.trim(), number, depth, gap });
+    }
+  });
+  return lines;
+}

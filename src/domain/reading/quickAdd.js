@@ -1,0 +1,77 @@
+// Quick add: a typed line or a pasted session becomes items, or a sentence saying what is unclear.
+import takeWhile from 'lodash/takeWhile.js';
+import { formatNumber } from '../../utils/numbers.js';
+import { findExercise } from '../library/library.js';
+import { MONTH } from './dayRules.js';
+import { splitLines } from './lines.js';
+import { orRefusal, quote, refuse } from './refusal.js';
+import { buildGrammar, tokenise } from './tokenise.js';
+import { readWork } from './work.js';
+
+const MOST_CHARACTERS = 4000;
+const GRAMMAR = buildGrammar();
+
+const SECTION =
+  /^(main( set| work)?|workout|strength|conditioning|stations|core|accessor\w+|finisher)$/;
+const MARKED = /^#|^\*\*.*\*\*$|:$/;
+const LABEL_NUMBERS = new RegExp(
+  [
+    String.raw`\b(week|wk|w|day|d|session|workout|block|part|phase) ?#?\d+( of \d+)?`,
+    String.raw`\d+[-/.]\d+[-/.]\d+`,
+    String.raw`\d\d?(st|nd|rd|th)? ${MONTH}|\b${MONTH} \d\d?\b`,
+    String.raw`\b20[2-9]\d\b`,
+  ].join('|'),
+  'g',
+);
+
+const hasAmounts = ({ text }) => /\d/.test(text.replace(LABEL_NUMBERS, ''));
+
+/** A heading has no amounts, stands above work, and is at the top unless it is marked as one. */
+function isHeading(line, { atTop, next, library }) {
+  if (!next || hasAmounts(line)) return false;
+  const marked = MARKED.test(line.typed) || SECTION.test(line.text);
+  const typesIn = (text) => tokenise(text, { grammar: GRAMMAR, library }).map(({ type }) => type);
+  if (findExercise(library, line.text)) {
+    // "Warm-up:" heads "10 min jog", but "Back squat:" is the exercise of "3x5 100kg".
+    return marked && typesIn(next.text).some((type) => type === 'exercise' || type === 'rounds');
+  }
+  const types = typesIn(line.text.replace(LABEL_NUMBERS, '#'));
+  return (
+    (marked || atTop) &&
+    types.some((type) => type === 'unknown' || type === 'filler') &&
+    !types.some((type) => ['rounds', 'number', 'distance', 'time'].includes(type))
+  );
+}
+
+function workTokens(line, { library, numbered }) {
+  const tokens = tokenise(line.text, { grammar: GRAMMAR, library });
+  const start = tokens.findIndex(({ type }) => type === 'unknown');
+  if (start < 0) return tokens.filter(({ type }) => type !== 'filler');
+  const unknown = takeWhile(tokens.slice(start), ({ type }) => type === 'unknown');
+  const words = quote({ text: unknown.map(({ text }) => text).join(' ') });
+  const { advice = 'Use an exercise from your library, with amounts like 3x10, 400m or 20kg' } =
+    unknown[0];
+  return refuse(`Can’t read ${words}${numbered ? ` on line ${line.number}` : ''}. ${advice}`);
+}
+
+/** { items, headings } with the headings that were passed over, or { error }. Blank has no items. */
+export const readQuickAdd = (text, { library, units }) =>
+  orRefusal(() => {
+    if (text.length > MOST_CHARACTERS)
+      refuse(`Keep this to ${formatNumber(MOST_CHARACTERS)} characters`);
+    const lines = splitLines(text);
+    const numbered = lines.at(-1)?.number > 1;
+    const headings = [];
+    const work = [];
+    lines.forEach((line, index) => {
+      const place = { atTop: work.length === 0, next: lines[index + 1], library };
+      if (isHeading(line, place)) headings.push(line);
+      else {
+        const headed = index > 0 && headings.at(-1) === lines[index - 1];
+        work.push({ ...line, headed, tokens: workTokens(line, { library, numbered }) });
+      }
+    });
+    const items = readWork(work, { library, units });
+    if (lines.length > 0 && items.length === 0) refuse('Name an exercise, like 100 wall balls 6kg');
+    return { items, headings: headings.map(({ typed }) => typed) };
+  });

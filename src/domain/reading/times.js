@@ -1,0 +1,91 @@
+// What a time means: how long one set took, a pace, or a total that cannot be shared out.
+import uniq from 'lodash/uniq.js';
+import { readDuration } from '../../utils/durations.js';
+import { toPacePerKm } from '../../utils/units.js';
+import { quote, refuse } from './refusal.js';
+import { fastestSec, isBelievablePace, isBelievableTime, isPaced } from './speeds.js';
+
+const FAST_MILE_SEC = 360;
+const SHORTEST_HOUR_M = 5000;
+
+function paceUnits({ sec }, { exercise, units, distanceUnit }) {
+  if (exercise.erg) return ['500 m'];
+  if (distanceUnit === 'mi') return uniq(['mi', units?.distanceUnit ?? 'mi']);
+  if (units) return [units.distanceUnit];
+  return sec < FAST_MILE_SEC ? ['km'] : ['km', 'mi'];
+}
+
+const paceExample = (time, context) =>
+  `${time.text}/${paceUnits(time, context)[0].replace(' ', '')}`;
+
+/** "@4:30" and "4:30 pace": every believable meaning must come to the same thing. */
+function readPaceOrTime(time, context) {
+  const { exercise, values } = context;
+  const paces = paceUnits(time, context)
+    .map((per) => toPacePerKm(time.sec, per))
+    .filter((secPerKm) => isBelievablePace(secPerKm, { exercise }));
+  const mayBeTime =
+    !time.tags.has('pace') &&
+    values.distanceM &&
+    !values.durationSec &&
+    isBelievableTime(time.sec, { exercise, ...values });
+  if (mayBeTime && paces.length === 0) return { durationSec: Math.round(time.sec) };
+  const agrees = !mayBeTime || Math.abs((paces[0] * values.distanceM) / 1000 - time.sec) < 1;
+  if (paces.length === 1 && agrees) return { paceSecPerKm: paces[0] };
+  return refuse(
+    `Is ${quote(time)} a pace or a time? Write ${paceExample(time, context)}, or “in ${time.text}”`,
+  );
+}
+
+function checkIsPerSet(time, { exercise, values, repeats }) {
+  const isWork = !values.distanceM && !values.reps;
+  if (isWork && !time.tags.has('total') && time.lead !== 'in') return;
+  // Runners write the recovery as "6 x 400m (90s)" or "6 x 400m, 90s easy".
+  const mayBeRest = ['pause', 'line'].includes(time.lead) || time.after?.type === 'easy';
+  const mayBeTotal = time.tags.has('total') || time.sec >= fastestSec(exercise, values) * repeats;
+  if (mayBeTotal || mayBeRest) {
+    const other = mayBeTotal ? 'all of them' : 'the rest';
+    refuse(`Is ${quote(time)} for one set or ${other}? Give one set’s time, followed by “each”`);
+  }
+}
+
+/** The fields that a time sets, given the `values` read so far and how often they `repeats`. */
+export function readTime(time, context) {
+  const { exercise, values, repeats } = context;
+  const { sec, lead, tags } = time;
+  // The app's own lines put a dot in front of one set's time.
+  if (lead === 'dot') return { durationSec: Math.round(sec) };
+  if (tags.has('perRep') && !values.distanceM) refuse('Give the time of a whole set, not of a rep');
+
+  const isRate = lead === 'at' || tags.has('average');
+  const perSet = tags.has('each') || tags.has('perRep');
+  if (isPaced(exercise) && (tags.has('pace') || (isRate && !perSet))) {
+    return readPaceOrTime(time, context);
+  }
+  if (tags.has('pace')) refuse(`Give the pace a unit, like ${time.text}/km`);
+  if (repeats > 1 && !perSet && !isRate) checkIsPerSet(time, context);
+
+  const believable = (each) => isBelievableTime(each, { exercise, ...values });
+  if (believable(sec)) return { durationSec: Math.round(sec) };
+  const mayBePace =
+    isPaced(exercise) && isBelievablePace(exercise.erg ? sec * 2 : sec, { exercise });
+  if (mayBePace) refuse(`Is ${quote(time)} a pace? Write ${paceExample(time, context)}`);
+  const inHours = time.twoPart && values.distanceM >= SHORTEST_HOUR_M && believable(sec * 60);
+  return inHours
+    ? { durationSec: Math.round(sec * 60) }
+    : refuse(`${quote(time)} doesn’t fit that much work. Check the time and its unit`);
+}
+
+/** "In 25" or "4.05" as a time, when only one unit is believable. Null for any other number. */
+export function asTime(number, { exercise, values }) {
+  const { text, count, lead } = number;
+  const dotted = /^\d+[.,][0-5]\d$/.test(text);
+  if (lead !== 'in' && !(dotted && isPaced(exercise) && values.distanceM)) return null;
+  if (dotted) return { ...number, sec: readDuration(text).value, twoPart: true };
+  const readings = [count, count * 60].filter((sec) =>
+    isBelievableTime(sec, { exercise, ...values }),
+  );
+  return readings.length === 1 && isPaced(exercise) && Number.isInteger(count)
+    ? { ...number, sec: readings[0] }
+    : refuse(`Is ${quote(number)} minutes or seconds? Add min or s`);
+}

@@ -1,0 +1,58 @@
+// Turns text into lines of tokens. Every character lands in a token, if only an `unknown` one.
+import { nameIndex } from '../library/library.js';
+import { foldText, singularOf, WORD } from '../library/names.js';
+import { LIMITS } from '../records/limits.js';
+import { AMOUNT_RULES } from './amountRules.js';
+import { WORD_RULES } from './wordRules.js';
+
+const UNKNOWN_RULE = [String.raw`[\p{L}\p{M}]+|\S`, () => ({ type: 'unknown' })];
+
+/** The rules for work, with any that a caller adds. The longest match wins, then the first. */
+export const buildGrammar = (ownRules = []) =>
+  [...AMOUNT_RULES, ...WORD_RULES, ...ownRules, UNKNOWN_RULE].map(([source, toToken]) => ({
+    pattern: new RegExp(source, 'uy'),
+    toToken,
+  }));
+
+function exerciseAt(text, library) {
+  let key = '';
+  let found = null;
+  for (const { 0: word, index } of text.matchAll(WORD)) {
+    if ((key === '' && index > 0) || index > LIMITS.exerciseName) break;
+    key += singularOf(word);
+    const exercise = nameIndex(library).get(key);
+    if (!exercise) continue;
+    const written = text.slice(0, index + word.length);
+    const marks = written.match(/[,;+./&]/g) ?? [];
+    if (marks.every((mark) => exercise.name.includes(mark))) {
+      found = { type: 'exercise', exerciseId: exercise.id, text: written };
+    }
+  }
+  return found;
+}
+
+function tokenAt(text, { position, grammar, library }) {
+  let best = null;
+  for (const { pattern, toToken } of grammar) {
+    pattern.lastIndex = position;
+    const match = pattern.exec(text);
+    if (match && match[0].length > (best?.match[0].length ?? 0)) best = { match, toToken };
+  }
+  const [written, ...groups] = best.match;
+  const named = exerciseAt(text.slice(position), library);
+  return named?.text.length >= written.length
+    ? named
+    : { ...best.toToken(...groups), text: written };
+}
+
+/** The tokens of one line's `text`, each with its `type` and its own `text`. */
+export function tokenise(text, { grammar, library }) {
+  const tokens = [];
+  let position = 0;
+  while (position < text.length) {
+    tokens.push(tokenAt(text, { position, grammar, library }));
+    position += tokens.at(-1).text.length;
+    if (text[position] === ' ') position += 1;
+  }
+  return tokens;
+}

@@ -1,0 +1,97 @@
+// The reader that quick add and the chat share: lines of tokens in, valid items out.
+import { checkForm } from '../records/fields.js';
+import { LIMITS } from '../records/limits.js';
+import { Item } from '../records/workSchemas.js';
+import { readClause } from './clauseItem.js';
+import { splitClauses } from './clauses.js';
+import { refuse } from './refusal.js';
+import { fastestSec } from './speeds.js';
+
+const FIELD_NAMES = {
+  sets: 'sets',
+  reps: 'reps',
+  distanceM: 'metres',
+  durationSec: 'seconds',
+  loadKg: 'kilograms',
+  paceSecPerKm: 'seconds per km',
+  restSec: 'seconds of rest',
+  'group.rounds': 'rounds',
+  'group.restSec': 'seconds of rest',
+};
+
+const hasWork = ({ distanceM, reps }) => Boolean(distanceM || reps);
+
+/** "4 x 800m run + 25 wall balls" repeats the run, or both. */
+function checkReachOfSets(first, second) {
+  if (!['plus', 'pause'].includes(second.joiner) || first.group) return;
+  if ([first, second].some(({ exercise }) => exercise.category === 'mobility')) return;
+  const opens = first.tokens[0].type === 'sets' || first.tokens[1]?.kind === 'times';
+  const closes =
+    ['sets', 'repeats'].includes(second.tokens.at(-1).type) ||
+    (second.tokens.at(-2)?.kind === 'times' && second.tokens.at(-3)?.type !== 'number');
+  const mayReach = (from, to) =>
+    from.item.sets > 1 && !to.item.sets && !from.item.restSec && from.exercise.measure !== 'load';
+  if ((opens && mayReach(first, second)) || (closes && mayReach(second, first))) {
+    const sets = first.item.sets ?? second.item.sets;
+    refuse(
+      `Do both exercises repeat? Start with “${sets} rounds” if so, or put “then” between them`,
+    );
+  }
+}
+
+/** "1k run + 50 wall balls in 8:00" times the wall balls, or both. */
+function checkReachOfTime(first, second) {
+  const kinds = second.tokens.map(({ kind }) => kind);
+  const apart = second.joiner === 'line' && !kinds.includes('line') && !kinds.includes('total');
+  if (apart || kinds.includes('dot') || !hasWork(second.item) || !second.item.durationSec) return;
+  const { durationSec, paceSecPerKm } = first.item;
+  const untimed =
+    hasWork(first.item) && !durationSec && !paceSecPerKm && first.exercise.measure !== 'load';
+  const bothSec = fastestSec(first.exercise, first.item) + fastestSec(second.exercise, second.item);
+  const saysTotal = kinds.includes('total') && !second.item.loadKg;
+  if (saysTotal || (untimed && second.item.durationSec >= bothSec)) {
+    refuse(
+      `Is that time for ${second.exercise.name} alone? If so, put them on a line of their own`,
+    );
+  }
+}
+
+/** Rounds of one exercise are its sets, and rest after a round's last exercise is the round's. */
+function withGroup(clause, clauses) {
+  const { item, group } = clause;
+  if (!group) return item;
+  const members = clauses.filter((other) => other.group === group);
+  if (members.length === 1 && !item.sets) return { ...item, sets: group.rounds };
+  const last = members.at(-1).item;
+  const restSec = last.sets > 1 ? null : last.restSec;
+  return {
+    ...item,
+    restSec: item === last && restSec !== null ? null : item.restSec,
+    group: { id: `g${clauses.indexOf(members[0]) + 1}`, rounds: group.rounds, restSec },
+  };
+}
+
+export function checkLimits(item) {
+  const { errors = {} } = checkForm(Item, { ...item, id: 'i1', order: 0 });
+  for (const [field, message] of Object.entries(errors)) {
+    refuse(`${message} for the ${FIELD_NAMES[field]} of ${item.exerciseName}`);
+  }
+}
+
+/** Items for lines whose tokens are all about work. It refuses whatever has two meanings. */
+export function readWork(lines, view) {
+  const split = splitClauses(lines);
+  if (split.length > LIMITS.sessionItems)
+    refuse(`A session holds at most ${LIMITS.sessionItems} items`);
+  const clauses = split.map((clause) => {
+    const item = readClause(clause, view);
+    return { ...clause, item, exercise: view.library.get(item.exerciseId) };
+  });
+  clauses.slice(1).forEach((clause, index) => {
+    checkReachOfSets(clauses[index], clause);
+    checkReachOfTime(clauses[index], clause);
+  });
+  const items = clauses.map((clause) => withGroup(clause, clauses));
+  items.forEach(checkLimits);
+  return items;
+}
