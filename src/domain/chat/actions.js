@@ -11,7 +11,7 @@ import { doneFor } from './messages.js';
 export const logIdOf = ({ before, after }) => (before ?? after).id;
 
 // Saving refreshes each item's copy of its exercise's name, which changes nothing that was logged.
-function contentOf(log) {
+function whatWasLogged(log) {
   if (!log) return null;
   const content = v.parse(LoggedSession, log);
   return { ...content, items: content.items.map((item) => ({ ...item, exerciseName: '' })) };
@@ -22,8 +22,10 @@ function contentOf(log) {
  * was closed between saving the log and settling the card.
  */
 export function actionStanding({ before, after }, log) {
-  if (isEqual(contentOf(log), contentOf(before))) return 'ready';
-  return log && (!before || isEqual(contentOf(log), contentOf(after))) ? 'written' : 'stale';
+  if (isEqual(whatWasLogged(log), whatWasLogged(before))) return 'ready';
+  return log && (!before || isEqual(whatWasLogged(log), whatWasLogged(after)))
+    ? 'written'
+    : 'stale';
 }
 
 function unknownItems({ before, after }, library) {
@@ -76,7 +78,8 @@ export function confirmChanges(card, { logs, ...facts }) {
 /** The changes for Cancel, which is too late once an interrupted Confirm has written the log. */
 export function cancelChanges(card, facts) {
   const action = card.proposedAction;
-  return actionStanding(action, facts.logs.get(logIdOf(action))) === 'written'
-    ? confirmChanges(card, facts)
-    : [put('chatMessages', { ...card, actionState: 'cancelled' })];
+  const log = facts.logs.get(logIdOf(action));
+  const tooLate = action.after ? actionStanding(action, log) === 'written' : !log;
+  if (tooLate) return confirmChanges(card, facts);
+  return [put('chatMessages', { ...card, actionState: 'cancelled' })];
 }

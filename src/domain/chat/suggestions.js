@@ -3,16 +3,18 @@ import { addDays } from '../../utils/days.js';
 import { metricInSentence } from '../race/standards.js';
 
 const MOST_SUGGESTIONS = 4;
+const RECENT_MESSAGES = 4;
 const RACE_IS_NEAR_DAYS = 14;
 
-/** Takes { sessions, logs, scoreboard, raceDate, today } and gives the most useful first. */
-export function suggestPrompts({ sessions, logs, scoreboard, raceDate, today }) {
+/** The most useful first, leaving out what has only just been asked. */
+export function suggestPrompts({ conversation, sessions, logs, scoreboard, raceDate, today }) {
   const weekAgo = addDays(today, -7);
   const recent = logs.filter((log) => log.date > weekAgo);
   const done = new Set(recent.map((log) => log.plannedSessionId));
   const isDue = (day) =>
     sessions.some(({ id, date, skipped }) => date === day && !skipped && !done.has(id));
   const raceIsNear = raceDate >= today && raceDate <= addDays(today, RACE_IS_NEAR_DAYS);
+  const asked = new Set(conversation.slice(-RECENT_MESSAGES).map(({ text }) => text));
   const [gap] = scoreboard.gaps;
 
   return [
@@ -27,6 +29,6 @@ export function suggestPrompts({ sessions, logs, scoreboard, raceDate, today }) 
     'What are my race weights?',
     !raceIsNear && 'What splits do I need for my goal?',
   ]
-    .filter(Boolean)
+    .filter((prompt) => prompt && !asked.has(prompt))
     .slice(0, MOST_SUGGESTIONS);
 }

@@ -1,0 +1,48 @@
+// Cancel and Confirm. A delete asks once more.
+import { useState } from 'react';
+import { useNotice } from '../../hooks/useNotice.js';
+import { useStores } from '../../hooks/useStores.js';
+import AppButton from '../kit/AppButton.js';
+import AppText from '../kit/AppText.js';
+import Column from '../kit/Column.js';
+import { feelSuccess } from '../kit/haptics.js';
+import Row from '../kit/Row.js';
+
+export default function ActionButtons({ cardId, deletes }) {
+  const { chat } = useStores();
+  const notify = useNotice();
+  const [askingAgain, setAskingAgain] = useState(false);
+
+  async function settle(choice) {
+    try {
+      if ((await chat.getState()[choice](cardId)) === 'confirmed') feelSuccess();
+    } catch (error) {
+      notify({ message: error.message, tone: 'error' });
+    }
+  }
+
+  if (askingAgain) {
+    // "Keep it" takes Confirm's place, so a double tap deletes nothing.
+    return (
+      <Column gap="sm">
+        <AppText role="alert" variant="small" weight="semibold">
+          Delete this whole log? This can’t be undone.
+        </AppText>
+        <Row>
+          <AppButton grow kind="danger" label="Delete" onPress={() => settle('confirm')} />
+          <AppButton grow kind="secondary" label="Keep it" onPress={() => setAskingAgain(false)} />
+        </Row>
+      </Column>
+    );
+  }
+  return (
+    <Row>
+      <AppButton grow kind="secondary" label="Cancel" onPress={() => settle('cancel')} />
+      <AppButton
+        grow
+        label="Confirm"
+        onPress={() => (deletes ? setAskingAgain(true) : settle('confirm'))}
+      />
+    </Row>
+  );
+}

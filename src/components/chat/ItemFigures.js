@@ -1,0 +1,37 @@
+// One item's values as large figures.
+import { StyleSheet } from 'react-native';
+import { itemFigures } from '../../domain/chat/cards.js';
+import { useView } from '../../hooks/useRecords.js';
+import AppText from '../kit/AppText.js';
+import Column from '../kit/Column.js';
+import Row from '../kit/Row.js';
+
+export default function ItemFigures({ item, tone }) {
+  const figures = itemFigures(item, useView());
+  return (
+    <Column gap="sm">
+      <Row wrap style={styles.figures}>
+        {figures.map(({ label, value }) => (
+          <Column key={label} accessible align="center" style={figures.length > 3 && styles.half}>
+            <AppText variant="figure" tone={tone}>
+              {value}
+            </AppText>
+            <AppText variant="caption" tone="secondary">
+              {label}
+            </AppText>
+          </Column>
+        ))}
+      </Row>
+      {(item.note !== '' || figures.length === 0) && (
+        <AppText variant="small" tone="secondary">
+          {item.note || 'No sets, distance or time'}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { justifyContent: 'space-around' },
+  half: { minWidth: '45%' },
+});

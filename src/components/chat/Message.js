@@ -1,0 +1,68 @@
+// One message: the athlete's on the right, and the coach's with any card on the left.
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Colors, Radius, Spacing } from '../../constants/theme.js';
+import { isAdvice, isDone } from '../../domain/chat/messages.js';
+import AppText from '../kit/AppText.js';
+import Badge from '../kit/Badge.js';
+import Column from '../kit/Column.js';
+import Icon from '../kit/Icon.js';
+import Row from '../kit/Row.js';
+import WaitingDots from '../kit/WaitingDots.js';
+import ActionCard from './ActionCard.js';
+import RichText from './RichText.js';
+import SafetyNote from './SafetyNote.js';
+
+const UNFINISHED = {
+  stopped: { label: 'Stopped', icon: 'stop', tone: 'secondary' },
+  failed: { label: 'Reply failed', icon: 'alert-circle', tone: 'error' },
+};
+
+function Message({ message, streaming }) {
+  const { role, text, status, proposedAction } = message;
+  if (role === 'user') {
+    return (
+      <View style={[styles.bubble, styles.athlete]}>
+        <AppText selectable>{text}</AppText>
+      </View>
+    );
+  }
+  if (isAdvice(message)) return <SafetyNote text={text} />;
+  if (isDone(message)) {
+    return (
+      <Row role="status" style={[styles.bubble, styles.coach]}>
+        <Icon name="checkmark-circle" tone="ahead" />
+        <AppText>{text}</AppText>
+      </Row>
+    );
+  }
+  return (
+    <Column gap="sm" align="flex-start">
+      {(text !== '' || streaming) && (
+        <View style={[styles.bubble, styles.coach]}>
+          {text ? <RichText text={text} /> : <WaitingDots label="The coach is replying" />}
+        </View>
+      )}
+      {proposedAction && <ActionCard message={message} />}
+      {UNFINISHED[status] && <Badge {...UNFINISHED[status]} />}
+    </Column>
+  );
+}
+
+export default memo(Message);
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '88%',
+    paddingHorizontal: Spacing.lg,
+    paddingVertical: Spacing.sm + 2,
+    borderRadius: Radius.card,
+  },
+  athlete: { alignSelf: 'flex-end', maxWidth: '80%', backgroundColor: Colors.accentDeep },
+  coach: {
+    alignSelf: 'flex-start',
+    backgroundColor: Colors.surface,
+    borderWidth: 1,
+    borderColor: Colors.edge,
+  },
+});

@@ -1,0 +1,213 @@
+// The conversation with the coach. Finished messages are records; this holds what is in flight.
+import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
+import { AiFailure } from '../domain/ai/failures.js';
+import { cancelChanges, confirmChanges } from '../domain/chat/actions.js';
+import {
+  adviceTo,
+  inOrder,
+  newMessage,
+  replyTo,
+  timeAfter,
+  unansweredIn,
+} from '../domain/chat/messages.js';
+import { ChatInput, ChatLine, chatRequest } from '../domain/chat/request.js';
+import { safetyAdvice } from '../domain/chat/safety.js';
+import { buildLibrary } from '../domain/library/library.js';
+import { put } from '../domain/records/changes.js';
+import { LIMITS } from '../domain/records/limits.js';
+import { PROFILE_ID } from '../domain/records/schemas.js';
+import { toDay } from '../utils/days.js';
+import { CHAT_KEPT } from './sync/pull.js';
+
+const PAGE_SIZE = 30;
+
+const AT_REST = {
+  /** The reply as it streams in. */
+  reply: null,
+  /** Why the last reply failed. */
+  failure: null,
+  /** Messages too old to be kept on the device, by id. */
+  earlier: new Map(),
+  /** Holds `loading`, an `error` sentence or `reachedStart`, as each applies. */
+  paging: {},
+};
+
+export function createChatStore({ services, account, records, sync }) {
+  const { ai, newId, now } = services;
+  const settling = new Map();
+  let exchange = null;
+
+  const store = createStore(() => ({
+    ...AT_REST,
+    send,
+    retry,
+    stop: () => exchange?.stopper.abort(),
+    confirm: (cardId) => settle(cardId, { changesFor: confirmChanges, looksFirst: true }),
+    cancel: (cardId) => settle(cardId, { changesFor: cancelChanges }),
+    loadEarlier,
+  }));
+  const { getState: get, setState: set } = store;
+
+  const conversation = () => inOrder(records.getState().chatMessages.values());
+
+  account.subscribe(({ user, status }, before) => {
+    if (user?.uid === before.user?.uid && status !== 'deleting') return;
+    exchange?.stopper.abort();
+    exchange = null;
+    set(AT_REST);
+  });
+
+  /** Resolves once the message is on the device, to whether it was taken. The reply follows. */
+  async function send(typed) {
+    if (exchange) return false;
+    const text = v.parse(ChatInput, typed);
+    const createdAt = timeAfter(conversation(), now());
+    const question = newMessage({ id: newId(), role: 'user', text, createdAt });
+    // The server advises too, but only if it can be reached.
+    const advice = safetyAdvice(text);
+    const messages = advice ? [question, adviceTo(question, advice)] : [question];
+    const mine = beginExchange(question);
+    try {
+      await mine.commit(messages.map((message) => put('chatMessages', message)));
+    } catch (error) {
+      endExchange(mine);
+      throw error;
+    }
+    answer(mine);
+    return true;
+  }
+
+  function retry() {
+    const question = !exchange && unansweredIn(conversation());
+    if (question) answer(beginExchange(question));
+  }
+
+  // `commit` belongs to the athlete it was taken from, and refuses once they have signed out.
+  function beginExchange(question) {
+    exchange = { question, stopper: new AbortController(), commit: records.getState().commit };
+    set({ reply: replyTo(question), failure: null });
+    return exchange;
+  }
+
+  function endExchange(mine, failure = null) {
+    if (exchange !== mine) return;
+    exchange = null;
+    set({ reply: null, failure });
+  }
+
+  const unsynced = () =>
+    [...records.getState().pending.values()].filter(({ kind }) => kind !== 'chatMessages');
+
+  /** The coach reads the server's copy, so whatever is newer here goes there first. */
+  async function requestFor({ question, stopper }) {
+    if (unsynced().length > 0) {
+      await new Promise((resolve) => {
+        stopper.signal.addEventListener('abort', resolve);
+        sync.getState().syncNow().then(resolve);
+      });
+    }
+    if (stopper.signal.aborted) return null;
+    const { profile, targets, loggedSessions, exercises } = records.getState();
+    return chatRequest(question, {
+      conversation: conversation(),
+      profile: profile.get(PROFILE_ID),
+      targets,
+      logs: [...loggedSessions.values()],
+      library: buildLibrary(exercises.values()),
+      // "Today" in a message retried after midnight still means the day it was written.
+      today: toDay(Math.min(question.createdAt, now())),
+      unsyncedLogs: unsynced().filter(({ kind }) => kind === 'loggedSessions').length,
+    });
+  }
+
+  async function receive(mine) {
+    const { question, stopper, commit } = mine;
+    // Withdrawn consent holds at once, even before the server has heard of it.
+    if (!records.getState().profile.get(PROFILE_ID)?.aiConsentAt) throw new AiFailure('consent');
+    const request = await requestFor(mine);
+    let proposedAction = null;
+    for await (const received of ai.stream('coachChat', request, { signal: stopper.signal })) {
+      const { success, output: line } = v.safeParse(ChatLine, received);
+      if (!success) throw new AiFailure('server');
+      if (line.type === 'action') {
+        proposedAction = line.proposedAction;
+      } else if (line.type === 'advice') {
+        await commit([put('chatMessages', adviceTo(question, line.text))]);
+      } else {
+        const text = (get().reply.text + line.text).trimStart();
+        if (text.length > LIMITS.chatText) throw new AiFailure('model');
+        set({ reply: { ...get().reply, text } });
+      }
+    }
+    if (stopper.signal.aborted) return { status: 'stopped' };
+    return { proposedAction, actionState: proposedAction ? 'pending' : 'none' };
+  }
+
+  async function answer(mine) {
+    let failure = null;
+    const noteFailure = (error) => {
+      failure = error.message;
+      return { status: 'failed' };
+    };
+    const ending = await receive(mine).catch(noteFailure);
+    if (exchange !== mine) return;
+    await mine.commit([put('chatMessages', { ...get().reply, ...ending })]).catch(noteFailure);
+    endExchange(mine, failure);
+  }
+
+  /** A second tap, on either button, joins the first. */
+  function settle(cardId, choice) {
+    if (!settling.has(cardId)) {
+      const work = settleOnce(cardId, choice).finally(() => settling.delete(cardId));
+      settling.set(cardId, work);
+    }
+    return settling.get(cardId);
+  }
+
+  const messageById = (id) => records.getState().chatMessages.get(id) ?? get().earlier.get(id);
+
+  /** Resolves to the card's state afterwards. */
+  async function settleOnce(cardId, { changesFor, looksFirst }) {
+    const { commit } = records.getState();
+    const { online, syncNow } = sync.getState();
+    // Another phone may have changed the log, and the card was made from the server's copy.
+    if (looksFirst && online && messageById(cardId)?.proposedAction?.before) await syncNow();
+    const card = messageById(cardId);
+    if (card?.actionState !== 'pending') return card?.actionState;
+    const { loggedSessions: logs, exercises } = records.getState();
+    const library = buildLibrary(exercises.values());
+    const changes = changesFor(card, { logs, library, today: toDay(now()), now: now() });
+    await commit(changes);
+    const settled = messageById(cardId);
+    if (get().earlier.has(cardId)) set({ earlier: new Map(get().earlier).set(cardId, settled) });
+    return settled?.actionState;
+  }
+
+  async function withEarlierPage(shown) {
+    // A card and its "Done" share a moment, so the page includes the oldest one again.
+    const before = inOrder(shown.values())[0].createdAt + 1;
+    const page = await sync.getState().loadEarlierChat({ before, limit: PAGE_SIZE });
+    return {
+      earlier: new Map([...page.map((message) => [message.id, message]), ...shown]),
+      paging: { reachedStart: page.length < PAGE_SIZE },
+    };
+  }
+
+  /** Fetches the page before the oldest message shown, if there can be one. */
+  async function loadEarlier() {
+    const { chatMessages } = records.getState();
+    const { loading, reachedStart } = get().paging;
+    if (loading || reachedStart || chatMessages.size < CHAT_KEPT) return;
+    const paging = { loading: true };
+    set({ paging });
+    // The device's messages are held too, so that no hole opens as it lets its oldest go.
+    const next = await withEarlierPage(new Map([...get().earlier, ...chatMessages])).catch(
+      (error) => ({ paging: { error: error.message } }),
+    );
+    const isSameAthlete = get().paging === paging;
+    if (isSameAthlete) set(next);
+  }
+
+  return store;
+}
