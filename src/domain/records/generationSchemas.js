@@ -9,7 +9,7 @@ export { PlanPrefs } from './planPrefs.js';
 /** A slot without its session. In a replan, `replaces` names the versions it takes over from. */
 const Opening = v.object({
   slot: Slot,
-  replaces: v.array(v.object({ id, updatedAt: moment })),
+  replaces: v.array(v.object({ id, writeId: v.string() })),
   skipped: flag,
 });
 

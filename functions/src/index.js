@@ -1,0 +1,4 @@
+export { openAccount } from './openAccount.js';
+export { deleteAccount } from './deleteAccount.js';
+export { generateBlock } from './generateBlock.js';
+export { coachChat } from './coachChat.js';

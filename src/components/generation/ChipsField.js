@@ -1,0 +1,29 @@
+// Any number of choices as chips. `choices` maps each value to its label; `fill` keeps them in one row.
+import { StyleSheet } from 'react-native';
+import Field from '../fields/Field.js';
+import Chip from '../kit/Chip.js';
+import Row from '../kit/Row.js';
+
+export default function ChipsField({ choices, values, onChange, fill, ...field }) {
+  const toggle = (choice) =>
+    onChange(Object.keys(choices).filter((each) => values.includes(each) !== (each === choice)));
+  return (
+    <Field {...field}>
+      <Row role="group" aria-label={field.label} gap={fill ? 'xs' : 'sm'} wrap>
+        {Object.entries(choices).map(([choice, label]) => (
+          <Chip
+            key={choice}
+            role="checkbox"
+            label={label}
+            icon={!fill && values.includes(choice) ? 'checkmark' : undefined}
+            selected={values.includes(choice)}
+            onPress={() => toggle(choice)}
+            style={fill && styles.filling}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ filling: { flexGrow: 1, maxWidth: 68, paddingHorizontal: 0 } });

@@ -1,0 +1,59 @@
+// The shape of the block that the current answers would give.
+import max from 'lodash/max.js';
+import sumBy from 'lodash/sumBy.js';
+import { memo } from 'react';
+import { METRICS } from '../../data/race.js';
+import { inWeeks } from '../../domain/generation/progress.js';
+import { useUnits } from '../../hooks/useRecords.js';
+import { formatDay, formatDayRange } from '../../utils/days.js';
+import { formatMinutes } from '../../utils/durations.js';
+import { formatDistance } from '../../utils/units.js';
+import { countOf, listOf } from '../../utils/words.js';
+import VolumeStrip from '../blocks/VolumeStrip.js';
+import AppText from '../kit/AppText.js';
+import Card from '../kit/Card.js';
+import Column from '../kit/Column.js';
+import Icon from '../kit/Icon.js';
+import Row from '../kit/Row.js';
+
+function pointsOf({ options, openings }, { weeks, distanceUnit }) {
+  const peakRunM = max(weeks.map(({ entries }) => sumBy(entries, 'runM')));
+  const running = peakRunM ? `, ${formatDistance(peakRunM, distanceUnit, 0)} of running` : '';
+  const gaps = options.gaps.slice(0, 2).map(({ metric }) => METRICS[metric].short);
+  const tapers = openings.some(({ slot }) => slot.phase === 'taper');
+  const replaced = sumBy(openings, ({ replaces }) => replaces.length);
+  return Object.entries({
+    'trending-up': `Peak week: ${formatMinutes(max(weeks.map((week) => week.minutes)))}${running}`,
+    locate: gaps.length > 0 && `Biggest gaps: ${listOf(gaps)}`,
+    flag: tapers && `Tapers for your race on ${formatDay(options.raceDate)}`,
+    'swap-horizontal':
+      replaced > 0 && `Replaces ${countOf(replaced, 'session')}. Past and logged ones stay.`,
+  }).filter(([, point]) => point);
+}
+
+export default memo(function OutlinePreview({ outline }) {
+  const { distanceUnit } = useUnits();
+  const slots = outline.openings.map(({ slot }) => slot);
+  const weeks = inWeeks(outline.options, slots);
+  return (
+    <Card gap="md" label="Outline">
+      <Row spread wrap align="baseline">
+        <AppText variant="figure">{countOf(slots.length, 'session')}</AppText>
+        <AppText variant="small" tone="secondary">
+          {formatDayRange(slots[0].date, slots.at(-1).date)}
+        </AppText>
+      </Row>
+      <VolumeStrip weeks={weeks.map((week) => ({ ...week, lit: true }))} />
+      <Column gap="xs">
+        {pointsOf(outline, { weeks, distanceUnit }).map(([icon, point]) => (
+          <Row key={icon}>
+            <Icon name={icon} size={16} tone="accent" />
+            <AppText variant="small" tone="secondary" grow>
+              {point}
+            </AppText>
+          </Row>
+        ))}
+      </Column>
+    </Card>
+  );
+});

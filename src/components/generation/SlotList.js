@@ -1,0 +1,76 @@
+// The outline week by week. It follows the newest session until the athlete scrolls for themselves.
+import { useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Size, Spacing } from '../../constants/theme.js';
+import { PHASES } from '../../data/vocabulary.js';
+import { useMotion } from '../../hooks/useMotion.js';
+import SectionTitle from '../kit/SectionTitle.js';
+import SlotRow from './SlotRow.js';
+
+const rowsOf = (weeks) =>
+  weeks.flatMap(({ number, phase, entries }) => [
+    {
+      key: `week-${number}`,
+      heading: [`Week ${number}`, PHASES[phase]].filter(Boolean).join(' · '),
+    },
+    ...entries.map((entry) => ({ ...entry, key: entry.session?.id ?? entry.date })),
+  ]);
+
+export default function SlotList({ weeks, newestDay, nextDay, onOpen }) {
+  const list = useRef(null);
+  const scroll = useRef({ follows: true, furthest: 0 });
+  const animated = useMotion().duration > 0;
+  const rows = rowsOf(weeks);
+  const newestIndex = rows.findIndex((row) => row.session && row.date === newestDay);
+
+  useEffect(() => {
+    if (newestIndex < 0 || !scroll.current.follows) return;
+    list.current.scrollToIndex({ index: newestIndex, viewPosition: 0.7, animated });
+  }, [newestIndex, animated]);
+
+  function notePosition({ nativeEvent: { contentOffset } }) {
+    scroll.current.furthest = Math.max(scroll.current.furthest, contentOffset.y);
+    if (contentOffset.y < scroll.current.furthest - Size.touch) scroll.current.follows = false;
+  }
+
+  const renderRow = ({ item, index }) =>
+    item.heading ? (
+      <SectionTitle small title={item.heading} />
+    ) : (
+      <View style={styles.row}>
+        <SlotRow
+          session={item.session}
+          slot={item.slot}
+          skipped={item.skipped}
+          isNewest={index === newestIndex}
+          isNext={item.date === nextDay}
+          onOpen={onOpen}
+        />
+      </View>
+    );
+
+  return (
+    <FlatList
+      ref={list}
+      role="group"
+      aria-label="Sessions"
+      tabIndex={0}
+      data={rows}
+      renderItem={renderRow}
+      windowSize={5}
+      scrollEventThrottle={50}
+      onScroll={notePosition}
+      onScrollBeginDrag={() => {
+        scroll.current.follows = false;
+      }}
+      onScrollToIndexFailed={() => list.current.scrollToEnd({ animated })}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.sm },
+  row: { paddingBottom: Spacing.sm },
+});

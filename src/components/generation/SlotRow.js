@@ -1,0 +1,46 @@
+// One place in the outline: dashed while it is empty, then the session that landed in it.
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Colors, SessionLook } from '../../constants/theme.js';
+import { SLOT_KINDS } from '../../domain/plan/kinds.js';
+import { formatMinutes } from '../../utils/durations.js';
+import DayRow from '../blocks/DayRow.js';
+import SessionRow from '../blocks/SessionRow.js';
+import Appear from '../kit/Appear.js';
+import Badge from '../kit/Badge.js';
+import WaitingDots from '../kit/WaitingDots.js';
+
+export default memo(function SlotRow({ session, slot, skipped, isNewest, isNext, onOpen }) {
+  if (session) {
+    return (
+      <Appear>
+        <SessionRow
+          session={session}
+          highlighted={isNewest}
+          trailing={isNewest && <Badge label="New" />}
+          onPress={() => onOpen(session)}
+        />
+      </Appear>
+    );
+  }
+  return (
+    <DayRow
+      day={slot.date}
+      look={{ icon: SessionLook[slot.type].icon, tone: 'muted' }}
+      title={SLOT_KINDS[slot.kind].label}
+      detail={skipped ? 'The AI’s session was unusable' : formatMinutes(slot.minutes)}
+      trailing={
+        skipped ? (
+          <Badge label="Skipped" tone="behind" />
+        ) : (
+          isNext && <WaitingDots label="Writing" />
+        )
+      }
+      style={styles.empty}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  empty: { backgroundColor: Colors.page, borderColor: Colors.edgeStrong, borderStyle: 'dashed' },
+});

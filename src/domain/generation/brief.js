@@ -1,0 +1,33 @@
+// Everything the model is told about the athlete and one week. It travels as JSON, apart from the
+// instructions, and what every week shares comes first so that a provider can cache it.
+import pick from 'lodash/pick.js';
+import { DIVISIONS, STATIONS } from '../../data/race.js';
+import { weekCountOf } from '../blocks/weeks.js';
+import { buildLibrary } from '../library/library.js';
+import { allowedExercises } from '../plan/substitutes.js';
+
+export function briefOf(request, { slots, problems = [] }) {
+  const { options, units, targets, recentLogs, focusNote, rewrite } = request;
+  const allowed = allowedExercises(buildLibrary(request.exercises), options);
+  return {
+    athlete: {
+      ...pick(options, ['division', 'raceDate', 'equipment', 'avoid', 'paces', 'gaps']),
+      units,
+      targets,
+    },
+    raceStandards: Object.entries(STATIONS).map(([station, { label, distanceM, reps }]) => ({
+      station,
+      name: label,
+      distanceM,
+      reps,
+      loadKg: DIVISIONS[options.division].loadsKg[station],
+    })),
+    exercises: allowed.map(({ name }) => name),
+    recentLogs,
+    focusNote,
+    rewrite,
+    week: { number: slots[0].week, count: weekCountOf(options) },
+    slots,
+    problems,
+  };
+}

@@ -1,0 +1,38 @@
+// How far a block's generation has come.
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { countOf } from '../../utils/words.js';
+import { weekNumberOf } from '../blocks/weeks.js';
+import { emptyOpenings, writtenSessions } from './openings.js';
+
+/** Groups slots or sessions in date order into the block's weeks, each in the phase of its middle. */
+export const inWeeks = (block, entries) =>
+  Object.entries(groupBy(entries, ({ date }) => weekNumberOf(block, date))).map(
+    ([number, members]) => ({
+      number: Number(number),
+      phase: members[Math.floor(members.length / 2)].phase,
+      minutes: sumBy(members, 'minutes'),
+      entries: members,
+    }),
+  );
+
+/** Every entry is a written `session`, or a `slot` that is still empty and may have been `skipped`. */
+export function progressOf(plan, skippedDays = []) {
+  const entryOf = ({ date, phase, minutes }, rest) => ({ date, phase, minutes, ...rest });
+  const written = writtenSessions(plan).map((session) => entryOf(session, { session }));
+  const empty = emptyOpenings(plan).map(({ slot, skipped }) =>
+    entryOf(slot, { slot, skipped: skipped || skippedDays.includes(slot.date) }),
+  );
+  return {
+    entries: sortBy([...written, ...empty], 'date'),
+    written: written.length,
+    empty: empty.length,
+    skipped: empty.filter(({ skipped }) => skipped).length,
+    nextSlot: empty.find(({ skipped }) => !skipped)?.slot ?? null,
+  };
+}
+
+/** "7 of 58 sessions". */
+export const describeProgress = ({ written, entries }) =>
+  `${written} of ${countOf(entries.length, 'session')}`;

@@ -1,0 +1,89 @@
+// What the app sends to generateBlock.
+import orderBy from 'lodash/orderBy.js';
+import * as v from 'valibot';
+import { METRIC_CODES } from '../../data/race.js';
+import { addDays } from '../../utils/days.js';
+import { coversDay } from '../blocks/weeks.js';
+import { describeItem, itemName } from '../items/describe.js';
+import { OutlineOptions, Slot } from '../plan/outlineSchemas.js';
+import { orNull, text } from '../records/fields.js';
+import { LIMITS } from '../records/limits.js';
+import { Exercise, LoggedSession, Profile, Target } from '../records/schemas.js';
+import { Debrief } from '../records/workSchemas.js';
+import { shorten } from './shorten.js';
+
+/** 26 weeks are two turns of 13, each of two model calls at most, each of 120 s at most. */
+export const GENERATION_TIMEOUT_SEC = 540;
+
+const RECENT_DAYS = 28;
+const MOST_LOGS = 60;
+const MOST_EXERCISES = 500;
+const LONGEST_SUMMARY = 500;
+
+const listOf = (schema, most) => v.pipe(v.array(schema), v.maxLength(most));
+const summary = text(LONGEST_SUMMARY);
+
+const RecentLog = v.object({
+  ...v.pick(LoggedSession, ['date', 'title', 'minutes']).entries,
+  work: summary,
+  rpe: Debrief.entries.rpe,
+  note: summary,
+});
+
+export const BlockRequest = v.pipe(
+  v.object({
+    options: OutlineOptions,
+    slots: v.pipe(listOf(Slot, LIMITS.blockDays), v.nonEmpty()),
+    focusNote: text(LIMITS.focusNote),
+    rewrite: orNull(
+      v.object({ note: text(LIMITS.focusNote), title: text(LIMITS.sessionTitle), work: summary }),
+    ),
+    units: v.pick(Profile, ['weightUnit', 'distanceUnit']),
+    targets: listOf(v.pick(Target, ['metric', 'baselineSec', 'targetSec']), METRIC_CODES.length),
+    // The server has the built-in exercises, so only the athlete's own and edited ones travel.
+    exercises: listOf(v.omit(Exercise, ['notes', 'createdAt']), MOST_EXERCISES),
+    recentLogs: listOf(RecentLog, MOST_LOGS),
+  }),
+  v.check(({ options, slots }) =>
+    slots.every(({ date }, at) => coversDay(options, date) && date > (slots[at - 1]?.date ?? '')),
+  ),
+);
+
+function describeWork(items, view) {
+  const lines = items.map((item) => {
+    const rounds = item.group ? ` (${item.group.rounds} rounds)` : '';
+    return `${itemName(item, view.library)} ${describeItem(item, view)}${rounds}`;
+  });
+  return shorten(lines.join('; '), LONGEST_SUMMARY);
+}
+
+function recentLogsOf(logs, { today, view }) {
+  const since = addDays(today, -RECENT_DAYS);
+  const recent = logs.filter(({ date }) => date > since && date <= today);
+  return orderBy(recent, 'date')
+    .slice(-MOST_LOGS)
+    .map((log) => ({
+      ...log,
+      work: describeWork(log.items, view),
+      rpe: log.debrief?.rpe,
+      note: shorten(log.debrief?.note ?? '', LONGEST_SUMMARY),
+    }));
+}
+
+/** `rewrite` is { session, note } when one session is to be written again. */
+export function buildRequest({ units, targets, logs, library, today, rewrite, ...outline }) {
+  const view = { library, units };
+  const stored = [...library.values()].filter((each) => !each.builtIn || each.updatedAt);
+  return v.parse(BlockRequest, {
+    ...outline,
+    rewrite: rewrite && {
+      note: rewrite.note,
+      title: rewrite.session.title,
+      work: describeWork(rewrite.session.items, view),
+    },
+    units,
+    targets: [...targets.values()],
+    exercises: stored.slice(0, MOST_EXERCISES),
+    recentLogs: recentLogsOf(logs, { today, view }),
+  });
+}

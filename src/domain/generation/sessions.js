@@ -1,0 +1,42 @@
+// Turns a streamed session into records.
+import uniqBy from 'lodash/uniqBy.js';
+import * as v from 'valibot';
+import { exerciseFromAi, findExercise } from '../library/library.js';
+import { put } from '../records/changes.js';
+import { PlannedSession } from '../records/schemas.js';
+
+/** What the model decides about a session. The rest comes from its slot. */
+export const WrittenSession = v.pipe(
+  v.pick(PlannedSession, ['date', 'title', 'notes', 'items']),
+  v.check(({ items }) => items.length > 0),
+);
+
+/** Derived, so a slot that is written twice, or on two devices, is still one session. */
+export const sessionIdOf = ({ blockId, round = 1, date }) => `${blockId}-${round}-${date}`;
+
+export function plannedSessionOf(written, { blockId, round, slot }) {
+  const { date, type, purpose, phase, minutes, intensity } = slot;
+  const id = sessionIdOf({ blockId, round, date });
+  const fromSlot = { id, blockId, date, type, purpose, phase, minutes, intensity };
+  return v.parse(PlannedSession, { ...written, ...fromSlot });
+}
+
+/** The changes that save a session, after adding any exercise the library lacks. */
+export function sessionChanges(session, { library, now }) {
+  const exercises = session.items.map(
+    ({ exerciseId, exerciseName }) =>
+      library.get(exerciseId) ??
+      findExercise(library, exerciseName) ??
+      exerciseFromAi(exerciseName, { now }),
+  );
+  const added = uniqBy(exercises, 'id').filter(({ id }) => !library.has(id));
+  const items = session.items.map((item, at) => ({
+    ...item,
+    exerciseId: exercises[at].id,
+    exerciseName: exercises[at].name,
+  }));
+  return [
+    ...added.map((exercise) => put('exercises', exercise)),
+    put('plannedSessions', { ...session, items }),
+  ];
+}

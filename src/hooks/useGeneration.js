@@ -1,0 +1,51 @@
+// A block's generation, and what an outline starts from.
+import { useMemo } from 'react';
+import { planOf } from '../domain/generation/openings.js';
+import { progressOf } from '../domain/generation/progress.js';
+import { athleteFacts } from '../domain/plan/athlete.js';
+import { useLibrary, useProfile, useRecordList, useRecords } from './useRecords.js';
+import { useStoreState } from './useStores.js';
+import { useToday } from './useToday.js';
+
+export function usePlan(blockId) {
+  const blocks = useRecords('blocks');
+  const plannedSessions = useRecords('plannedSessions');
+  const loggedSessions = useRecords('loggedSessions');
+  const today = useToday();
+  return useMemo(
+    () => planOf({ blocks, plannedSessions, loggedSessions }, { blockId, today }),
+    [blocks, plannedSessions, loggedSessions, blockId, today],
+  );
+}
+
+/**
+ * `progressOf` the block, with this device's run. `stage` is 'writing', 'elsewhere' while another
+ * device writes, or 'ended'. Null for a block that AI never wrote.
+ */
+export function useGeneration(blockId) {
+  const plan = usePlan(blockId);
+  const run = useStoreState('generation', (state) => state.runs.get(blockId));
+  return useMemo(() => {
+    if (!plan?.block.generation) return null;
+    const isElsewhere = plan.block.genStatus === 'generating' && !run?.error;
+    return {
+      ...progressOf(plan, run?.skipped),
+      block: plan.block,
+      stage: (run?.running && 'writing') || (isElsewhere ? 'elsewhere' : 'ended'),
+      newestDay: run?.running ? run.landed.at(-1) : null,
+      error: run?.error,
+    };
+  }, [plan, run]);
+}
+
+export function useAthleteFacts() {
+  const profile = useProfile();
+  const targets = useRecords('targets');
+  const logs = useRecordList('loggedSessions');
+  const library = useLibrary();
+  const today = useToday();
+  return useMemo(
+    () => athleteFacts({ profile, targets, logs, library, today }),
+    [profile, targets, logs, library, today],
+  );
+}

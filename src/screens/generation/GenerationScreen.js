@@ -1,0 +1,99 @@
+// A block being written: its outline at once, then each session as it is saved.
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+import FootNote from '../../components/generation/FootNote.js';
+import ProgressCard from '../../components/generation/ProgressCard.js';
+import RetryButton from '../../components/generation/RetryButton.js';
+import SlotList from '../../components/generation/SlotList.js';
+import AppButton from '../../components/kit/AppButton.js';
+import Banner from '../../components/kit/Banner.js';
+import Column from '../../components/kit/Column.js';
+import EmptyState from '../../components/kit/EmptyState.js';
+import { feelSuccess } from '../../components/kit/haptics.js';
+import Screen from '../../components/kit/Screen.js';
+import { Routes } from '../../constants/routes.js';
+import { Spacing } from '../../constants/theme.js';
+import { inWeeks } from '../../domain/generation/progress.js';
+import { useGeneration } from '../../hooks/useGeneration.js';
+import { useNotice } from '../../hooks/useNotice.js';
+import { useOnline, useStores } from '../../hooks/useStores.js';
+import { countOf } from '../../utils/words.js';
+
+const LINGER_MS = 1500;
+
+export default function GenerationScreen({ navigation, route }) {
+  const { blockId } = route.params;
+  const stores = useStores();
+  const generation = useGeneration(blockId);
+  const online = useOnline();
+  const focused = useIsFocused();
+  const notify = useNotice();
+
+  const showBlock = () => navigation.popTo(Routes.BlockDetail, { blockId });
+  const openSession = useCallback(
+    ({ id }) => navigation.navigate(Routes.SessionEditor, { blockId, sessionId: id }),
+    [navigation, blockId],
+  );
+
+  const isDone = generation?.stage === 'ended' && generation.empty === 0;
+  const moveOn = useEffectEvent(() => {
+    notify({ message: `${countOf(generation.written, 'session')} saved` });
+    showBlock();
+  });
+  useEffect(() => {
+    if (!isDone || !focused) return undefined;
+    feelSuccess();
+    const timer = setTimeout(moveOn, LINGER_MS);
+    return () => clearTimeout(timer);
+  }, [isDone, focused]);
+
+  if (!generation) {
+    return (
+      <Screen title="Generation">
+        <EmptyState icon="trash-outline" title="This block is gone" message="It was deleted." />
+      </Screen>
+    );
+  }
+
+  const { block, stage, empty, error, nextSlot } = generation;
+  const weeks = inWeeks(block, generation.entries);
+  const canRetry = stage === 'ended' && empty > 0;
+  const header = (
+    <Column gap="sm" style={styles.header}>
+      <ProgressCard generation={generation} weeks={weeks} />
+      {canRetry && error && <Banner tone="error" title={error} />}
+    </Column>
+  );
+  const footer =
+    stage === 'writing' ? (
+      <>
+        <AppButton
+          kind="secondary"
+          icon="stop"
+          label="Stop"
+          onPress={() => stores.generation.getState().stop(blockId)}
+        />
+        <FootNote>Sessions are saved as they arrive</FootNote>
+      </>
+    ) : (
+      <>
+        {canRetry && <RetryButton blockId={blockId} />}
+        {canRetry && !online && <FootNote warns>Retrying needs a connection</FootNote>}
+        <AppButton kind={isDone ? 'primary' : 'secondary'} label="View block" onPress={showBlock} />
+      </>
+    );
+
+  return (
+    <Screen title={block.name} onBack={showBlock} scroll={false} header={header} footer={footer}>
+      <SlotList
+        weeks={weeks}
+        newestDay={generation.newestDay}
+        nextDay={stage === 'writing' ? nextSlot?.date : null}
+        onOpen={openSession}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: Spacing.gutter } });

@@ -1,0 +1,180 @@
+// Runs AI generation. A run belongs to the store, so it carries on when its screen closes.
+import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
+import { AiFailure } from '../domain/ai/failures.js';
+import { emptyOpenings, planOf, settledBlock } from '../domain/generation/openings.js';
+import { buildRequest, GENERATION_TIMEOUT_SEC } from '../domain/generation/request.js';
+import { rewrittenSession } from '../domain/generation/rewrite.js';
+import { sessionChanges, WrittenSession } from '../domain/generation/sessions.js';
+import { buildLibrary } from '../domain/library/library.js';
+import { put } from '../domain/records/changes.js';
+import { PROFILE_ID } from '../domain/records/schemas.js';
+import { toDay } from '../utils/days.js';
+import { landSessions } from './generationRun.js';
+
+const markerOf = (blockId) => `generating/${blockId}`;
+
+/** `runs` maps a block's id to { running, landed, skipped, error }, the two lists holding days. */
+export function createGenerationStore({ services, account, records, sync, drafts }) {
+  const stoppers = new Map();
+  let signedIn = new AbortController();
+
+  const athlete = {
+    now: services.now,
+    profile: () => records.getState().profile.get(PROFILE_ID),
+    library: () => buildLibrary(records.getState().exercises.values()),
+    plan: (blockId) => planOf(records.getState(), { blockId, today: toDay(services.now()) }),
+    commit: (changes) => records.getState().commit(changes),
+  };
+
+  async function* askServer(outline, signal) {
+    const { targets, loggedSessions } = records.getState();
+    const request = buildRequest({
+      ...outline,
+      units: athlete.profile(),
+      targets,
+      logs: [...loggedSessions.values()],
+      library: athlete.library(),
+      today: toDay(services.now()),
+    });
+    const stream = () => services.ai.stream('generateBlock', request, { signal });
+    try {
+      yield* stream();
+    } catch (error) {
+      // Consent given a moment ago may not have reached the server yet.
+      if (error.code !== 'consent' || !athlete.profile()?.aiConsentAt) throw error;
+      await sync.getState().syncNow();
+      yield* stream();
+    }
+  }
+
+  const runOf = (blockId) => store.getState().runs.get(blockId);
+  const setRun = (blockId, fields) =>
+    store.setState(({ runs }) => ({
+      runs: new Map(runs).set(blockId, { ...runs.get(blockId), ...fields }),
+    }));
+
+  async function finishRun(block, { signal, tenure }) {
+    const note = (list) => (day) =>
+      tenure.aborted || setRun(block.id, { [list]: [...runOf(block.id)[list], day] });
+    const { options, focusNote, openings } = block.generation;
+    const lines = askServer(
+      { options, focusNote, slots: openings.map(({ slot }) => slot) },
+      signal,
+    );
+    let error = null;
+    const fail = ({ message }) => (error ??= message);
+
+    await landSessions(lines, {
+      block,
+      athlete,
+      signal,
+      onLanded: note('landed'),
+      onSkipped: note('skipped'),
+    }).catch(fail);
+    if (tenure.aborted) return;
+    const plan = athlete.plan(block.id);
+    if (plan?.block.generation?.round === block.generation.round) {
+      await settle(plan, runOf(block.id)).catch(fail);
+    }
+    if (!tenure.aborted) setRun(block.id, { running: false, error });
+  }
+
+  async function settle(plan, run) {
+    const tenure = signedIn.signal;
+    await athlete.commit([put('blocks', settledBlock(plan, run))]);
+    if (!tenure.aborted) drafts.getState().clear(markerOf(plan.block.id));
+  }
+
+  /** Resolves once the block is marked as generating. The run goes on from there. */
+  async function beginRun(from, { generation, alsoSave = [] }) {
+    if (runOf(from.id)?.running) return;
+    const startedAt = services.now();
+    const block = { ...from, genStatus: 'generating', generation: { ...generation, startedAt } };
+    const stopper = new AbortController();
+    const tenure = signedIn.signal;
+    stoppers.set(block.id, stopper);
+    setRun(block.id, { running: true, landed: [], skipped: [], error: null });
+    drafts.getState().write(markerOf(block.id), startedAt);
+    try {
+      await athlete.commit([put('blocks', block), ...alsoSave]);
+    } catch (error) {
+      if (!tenure.aborted) setRun(block.id, { running: false });
+      throw error;
+    }
+    finishRun(block, { signal: stopper.signal, tenure });
+  }
+
+  const store = createStore(() => ({
+    runs: new Map(),
+
+    /** Writes an outline from `outlinePlan`, and remembers `prefs` for next time. */
+    async start(blockId, { outline, prefs, focusNote = '' }) {
+      const { block } = athlete.plan(blockId);
+      await beginRun(block, {
+        generation: { ...outline, focusNote, round: (block.generation?.round ?? 0) + 1 },
+        alsoSave: [put('profile', { ...athlete.profile(), planPrefs: prefs })],
+      });
+    },
+
+    async retry(blockId) {
+      const plan = athlete.plan(blockId);
+      const openings = emptyOpenings(plan).map((opening) => ({ ...opening, skipped: false }));
+      if (openings.length === 0) return;
+      await beginRun(plan.block, { generation: { ...plan.block.generation, openings } });
+    },
+
+    /** Resolves to the changes that undo it, or to null when it was stopped. */
+    async rewrite(session, { options, slot, note }) {
+      const stopper = new AbortController();
+      stoppers.get(session.id)?.abort();
+      stoppers.set(session.id, stopper);
+      const outline = { options, slots: [slot], rewrite: { session, note } };
+      for await (const line of askServer(outline, stopper.signal)) {
+        if (!v.is(WrittenSession, line.session)) continue;
+        const plan = athlete.plan(session.blockId);
+        const next = rewrittenSession(session, { written: line.session, slot, plan });
+        const changes = sessionChanges(next, { library: athlete.library(), now: services.now() });
+        return athlete.commit(changes);
+      }
+      if (stopper.signal.aborted) return null;
+      throw new AiFailure('model', 'The AI could not write a usable session. Try another note.');
+    },
+
+    /** Stops a block's run or a session's rewrite. */
+    stop: (id) => stoppers.get(id)?.abort(),
+  }));
+
+  /** This device's run died with the app. Another device's is over once no function could still be at it. */
+  function isAbandoned({ id, genStatus, generation }) {
+    if (genStatus !== 'generating' || !generation || runOf(id)?.running) return false;
+    const overAt = generation.startedAt + (GENERATION_TIMEOUT_SEC + 60) * 1000;
+    const beganHere = drafts.getState().read(markerOf(id)) === generation.startedAt;
+    return beganHere || sync.getState().lastSyncedAt > overAt;
+  }
+
+  const tried = new WeakSet();
+  function settleAbandoned() {
+    if (account.getState().status !== 'ready') return;
+    for (const block of records.getState().blocks.values()) {
+      if (tried.has(block) || !isAbandoned(block)) continue;
+      tried.add(block);
+      settle(athlete.plan(block.id)).catch(({ message }) =>
+        setRun(block.id, { running: false, landed: [], skipped: [], error: message }),
+      );
+    }
+  }
+
+  account.subscribe(({ status, user }, before) => {
+    if (before.status === 'ready' && (status !== 'ready' || user.uid !== before.user.uid)) {
+      [signedIn, ...stoppers.values()].forEach((controller) => controller.abort());
+      signedIn = new AbortController();
+      store.setState({ runs: new Map() });
+    }
+    settleAbandoned();
+  });
+  records.subscribe(({ blocks }, before) => blocks === before.blocks || settleAbandoned());
+  sync.subscribe(settleAbandoned);
+
+  return store;
+}
