@@ -17,15 +17,19 @@ export const SLOT_KINDS = {
   threshold: kind('Threshold run', 'run', hard('threshold')),
   intervals: kind('Intervals', 'run', hard('interval')),
   compromised: kind('Compromised run', 'compromisedRun', hard('compromised')),
+  steadyCompromised: kind('Steady compromised run', 'compromisedRun', {
+    intensity: 'moderate',
+    zone: 'compromised',
+  }),
   stations: kind('Station work', 'stations', { intensity: 'moderate' }),
   strength: kind('Strength', 'strength', { intensity: 'moderate' }),
   runAndStrength: kind('Easy run and strength', 'mixed', { intensity: 'moderate' }),
   test: kind('Benchmark test', 'mixed', hard('interval', 'test')),
   halfSimulation: kind('Half simulation', 'mixed', hard('compromised', 'simulation')),
   simulation: kind('Full simulation', 'mixed', hard('compromised', 'simulation')),
-  racePace: kind('Race-pace touch', 'compromisedRun', {
-    intensity: 'moderate',
-    zone: 'compromised',
-  }),
+  racePace: kind('Race-pace touch', 'compromisedRun', hard('compromised')),
+  shakeout: kind('Shakeout', 'run'),
   recovery: kind('Recovery', 'recovery'),
 };
+
+export const isHardKind = (name) => SLOT_KINDS[name].intensity === 'hard';

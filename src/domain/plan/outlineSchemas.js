@@ -4,7 +4,7 @@ import { DIVISIONS, METRICS, METRIC_CODES, STATIONS } from '../../data/race.js';
 import { INTENSITIES, PHASES, PURPOSES, SESSION_TYPES } from '../../data/vocabulary.js';
 import { daysBetween } from '../../utils/days.js';
 import { amount, day, oneOf, orNull, whole } from '../records/fields.js';
-import { PlanPrefs } from '../records/generationSchemas.js';
+import { PlanPrefs } from '../records/planPrefs.js';
 import { LIMITS } from '../records/limits.js';
 import { SLOT_KINDS } from './kinds.js';
 import { PACE_ZONES } from './paces.js';

@@ -1,0 +1,66 @@
+// What an athlete's times and logs say about the training they can start from.
+import maxBy from 'lodash/maxBy.js';
+import pickBy from 'lodash/pickBy.js';
+import range from 'lodash/range.js';
+import sumBy from 'lodash/sumBy.js';
+import { STATION_CODES } from '../../data/race.js';
+import { addDays, daysBetween } from '../../utils/days.js';
+import { RACE_DAY_FACTOR, raceDayEquivalent } from '../race/standards.js';
+import { buildScoreboard } from '../scoreboard/scoreboard.js';
+import { pacesFrom } from './paces.js';
+import { GROWTH_WEEKS, LONGEST_RUN_DAYS, RETURN, TESTED_METRICS } from './thresholds.js';
+import { plannedRunM, sessionMinutes } from './volume.js';
+
+// Volume from before a longer break than this is no guide to what the athlete can do now.
+const FITNESS_KEPT_DAYS = 42;
+
+// In Doubles a solo effort is no team time, but it is the right one to train by.
+function trainingSecOf({ metric, latest, raceDaySec }) {
+  if (latest?.kind !== 'solo') return raceDaySec;
+  return raceDayEquivalent(metric, { sec: latest.sec, kind: 'fresh' });
+}
+
+/** A figure the logs do not give is left out, so that it never overwrites one the athlete stated. */
+function recentVolume(logs, { today, library, paces }) {
+  const trained = logs.filter(({ date, items }) => date <= today && items.length > 0);
+  const lastDate = maxBy(trained, 'date')?.date;
+  const daysMissed = lastDate ? Math.max(0, daysBetween(lastDate, today) - 1) : 0;
+  if (!lastDate || daysMissed > FITNESS_KEPT_DAYS) return { daysMissed };
+
+  const loggedIn = (dayCount, last) => {
+    const before = addDays(last, -dayCount);
+    return trained.filter(({ date }) => date > before && date <= last);
+  };
+  const weeks = range(GROWTH_WEEKS).map((back) => loggedIn(7, addDays(lastDate, -7 * back)));
+  const runM = (log) => plannedRunM(log.items, { library, paces });
+  const minutes = weeks.map((week) => sumBy(week, (log) => sessionMinutes(log, library)));
+  const highest = (values) => Math.round(Math.max(...values));
+  return {
+    daysMissed,
+    ...pickBy({
+      weeklyRunM: highest(weeks.map((week) => sumBy(week, runM))),
+      longestRunM: highest(loggedIn(LONGEST_RUN_DAYS, lastDate).map(runM)),
+      weeklyMinutes: daysMissed >= RETURN.missedDays ? minutes[0] : highest(minutes),
+    }),
+  };
+}
+
+/** Plain JSON for the options of `outlineBlock` and `checkPlan`. Paces never come from a goal. */
+export function athleteFacts({ profile, targets, logs, library, today }) {
+  const { division, raceDate } = profile;
+  const { rows, gaps } = buildScoreboard({ division, targets, logs });
+  const raceKmSec = rows.run1k.raceDaySec;
+  const paces = raceKmSec ? pacesFrom(raceKmSec / RACE_DAY_FACTOR.run1k) : null;
+  return {
+    today,
+    division,
+    raceDate,
+    paces,
+    gaps,
+    untested: TESTED_METRICS.filter((metric) => !rows[metric].latestSec),
+    stationSec: pickBy(
+      Object.fromEntries(STATION_CODES.map((code) => [code, trainingSecOf(rows[code])])),
+    ),
+    ...recentVolume(logs, { today, library, paces }),
+  };
+}

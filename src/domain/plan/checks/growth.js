@@ -1,0 +1,134 @@
+// Rules 3, 4, 5 and the return of rule 16: how fast the load rises, and when it eases.
+import maxBy from 'lodash/maxBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { formatMinutes } from '../../../utils/durations.js';
+import { formatDistance } from '../../../utils/units.js';
+import {
+  DELOAD_SHARE,
+  GROWTH_WEEKS,
+  LONGEST_RUN_DAYS,
+  LONG_BLOCK_DAYS,
+  MOST_LOADING_WEEKS,
+  RETURN,
+  longestRunLimitM,
+  usualWeek,
+  weeklyMinutesLimit,
+  weeklyRunLimitM,
+} from '../thresholds.js';
+import { entriesFrom, percent } from './survey.js';
+
+// Less than the 0.1 km to which the advice is rounded.
+const SLACK_M = 50;
+
+const distanceIn = (units) => (metres) => formatDistance(metres, units.distanceUnit, 1);
+
+export function* weeklyGrowth({ weeks, options, units, today }) {
+  const far = distanceIn(units);
+  const opening = weeks.find(({ planned }) => planned);
+  const usualUntil = Math.max(today, opening?.firstDay) + 7 * (GROWTH_WEEKS + 1);
+  for (const [index, week] of weeks.entries()) {
+    if (!week.planned) continue;
+    const usual = usualWeek(options, week.entries.length);
+    const before = weeks
+      .slice(Math.max(0, index - GROWTH_WEEKS), index)
+      .filter((one) => one.planned);
+    const known = before.length === 0 || week.firstDay < usualUntil ? [...before, usual] : before;
+
+    const guessed = before.length === 0 && !usual.runKnown;
+    const highestM = maxBy(known, 'runM').runM;
+    const limitM = guessed ? highestM : weeklyRunLimitM(highestM);
+    if (week.runM > limitM + SLACK_M) {
+      const from = guessed ? 'with no running logged' : `after ${far(highestM)}`;
+      yield {
+        rule: 3,
+        entry: maxBy(week.entries, 'runM'),
+        weeks: [week],
+        message: 'Running jumps too fast',
+        advice: `That is ${far(week.runM)} ${from}. Keep the week to ${far(limitM)}.`,
+      };
+    }
+
+    const highest = maxBy(known, 'minutes')?.minutes;
+    if (highest && week.minutes > Math.ceil(weeklyMinutesLimit(highest))) {
+      const [now, was, limit] = [week.minutes, highest, weeklyMinutesLimit(highest)].map(
+        formatMinutes,
+      );
+      yield {
+        rule: 3,
+        entry: maxBy(week.entries, 'minutes'),
+        weeks: [week],
+        message: 'Training time jumps too fast',
+        advice: `That is ${now} after ${was}. Keep the week to ${limit}.`,
+      };
+    }
+  }
+}
+
+export function* longestRun({ entries, options, units, today }) {
+  const far = distanceIn(units);
+  const runs = entries.filter(({ runM }) => runM > 0);
+  const { longestRunM } = usualWeek(options, 0);
+  for (const entry of runs) {
+    const first = entry.day - LONGEST_RUN_DAYS;
+    const recent = entriesFrom(runs, { first, dayCount: LONGEST_RUN_DAYS }).map(({ runM }) => runM);
+    const remembered = recent.length === 0 || first < Math.max(today, runs[0].day);
+    const longestM = Math.max(...recent, remembered ? longestRunM : 0);
+    const limitM = longestRunLimitM(longestM);
+    if (entry.runM <= limitM + SLACK_M) continue;
+    const advice = `That is ${far(entry.runM)} in one session, up from ${far(longestM)}. Keep it to ${far(limitM)}.`;
+    yield { rule: 4, entry, message: 'Longest run jumps too far', advice };
+  }
+}
+
+export function* deloads({ weeks, calendar }) {
+  if (calendar.dayCount < LONG_BLOCK_DAYS) return;
+  let loaded = 0;
+  for (const [index, week] of weeks.entries()) {
+    const share = week.minutes / weeks[index - 1]?.minutes;
+    const judged = week.full && week.planned && week.loading && week.minutes > 0;
+    const finding = { rule: 5, entry: maxBy(week.entries, 'minutes'), weeks: [week] };
+    if (judged && loaded > 1 && share < DELOAD_SHARE.least && weeks[index + 1]?.planned) {
+      const advice = `It holds ${percent(share)} of the week before; 60–80% is rest enough.`;
+      yield { ...finding, message: 'A very deep drop in training', advice };
+    }
+    loaded = judged && !(share <= DELOAD_SHARE.most) ? loaded + 1 : 0;
+    if (loaded > MOST_LOADING_WEEKS) {
+      const advice = 'After four weeks of loading, cut one to 60–80% of the week before.';
+      yield { ...finding, message: 'A lighter week is due', advice };
+      loaded = 0;
+    }
+  }
+}
+
+// A break is either the one the logs show up to today, or one that the plan itself leaves.
+function* comebacks({ entries, options, today }) {
+  const next = entries.find(({ day }) => day >= today);
+  if (next && options.daysMissed >= RETURN.missedDays && today >= -7) {
+    const count = entriesFrom(entries, { first: next.day, dayCount: 7 }).length;
+    yield { first: next.day, fullMinutes: usualWeek(options, count).minutes };
+  }
+  for (const [index, { day }] of entries.entries()) {
+    const lastDay = entries[index - 1]?.day;
+    if (!(day - lastDay > RETURN.missedDays)) continue;
+    const lastWeek = entriesFrom(entries, { first: lastDay - 6, dayCount: 7 });
+    const raced = entries[index - 1].daysOut > 0 && entries[index].daysOut < 0;
+    if (lastWeek.length < 2) continue;
+    yield { first: day, fullMinutes: raced ? null : sumBy(lastWeek, 'minutes') };
+  }
+}
+
+export function* returnAfterBreak(survey) {
+  for (const { first, fullMinutes } of comebacks(survey)) {
+    const week = entriesFrom(survey.entries, { first, dayCount: 7 });
+    const early = week.find(({ hard, day }) => hard && day < first + RETURN.quietDays);
+    if (early) {
+      const advice = 'After a week or more off, keep your first 3 days back easy.';
+      yield { rule: 16, entry: early, message: 'A hard day straight after a break', advice };
+    }
+    if (fullMinutes && sumBy(week, 'minutes') > fullMinutes * RETURN.share) {
+      const advice = `Keep your first 7 days back to ${formatMinutes(fullMinutes * RETURN.share)}.`;
+      const entry = maxBy(week, 'minutes');
+      yield { rule: 16, entry, message: 'Too much straight after a break', advice };
+    }
+  }
+}

@@ -1,0 +1,149 @@
+// Rules 1, 6, 8, 10 and 12: the days of a block that are trained, and the kind of session on each.
+import countBy from 'lodash/countBy.js';
+import minBy from 'lodash/minBy.js';
+import range from 'lodash/range.js';
+import sortBy from 'lodash/sortBy.js';
+import { isHardKind } from '../kinds.js';
+import { weekOfDay } from '../phases.js';
+import {
+  LIGHTER_WEEK_FROM_SESSIONS,
+  NO_HEAVY_LEGS_DAYS,
+  QUIET_DAYS,
+  RETURN,
+  TOUCH_DAYS_OUT,
+  hardDayLimit,
+} from '../thresholds.js';
+import { placeBenchmarks } from './benchmarks.js';
+import { deloadWeeks } from './deloads.js';
+
+const TOUCH_AIM_DAYS_OUT = 4.4;
+const EXTRA_REST_FROM_SESSIONS = 6;
+// Hard kinds in the order they keep their place, each with what it becomes when it cannot.
+const SOFTENED = new Map([
+  ['racePace', 'steadyCompromised'],
+  ['simulation', 'steadyCompromised'],
+  ['halfSimulation', 'steadyCompromised'],
+  ['test', 'stations'],
+  ['compromised', 'steadyCompromised'],
+  ['threshold', 'easyRun'],
+  ['intervals', 'easyRun'],
+]);
+
+function qualityKind({ phase, week }, perWeek) {
+  // Three sessions leave one day for running alone, which the long run and the hard run share.
+  if (perWeek === 3 && week % 2 === 1 && phase !== 'taper') return 'longRun';
+  if (phase === 'base') return 'threshold';
+  const turn = perWeek === 3 ? Math.floor(week / 2) : week;
+  return turn % 2 === 1 ? 'intervals' : 'threshold';
+}
+
+function usualKind(draft, perWeek) {
+  const { role, phase, week, deload } = draft;
+  if (role === 'quality') return qualityKind(draft, perWeek);
+  if (role === 'strength') return perWeek <= 3 ? 'runAndStrength' : 'strength';
+  if (role !== 'compromised') return { long: 'longRun', easy: 'easyRun' }[role] ?? role;
+  if (phase === 'base' && week % 2 === 0 && !draft.endsBase) {
+    return perWeek >= 5 ? 'runAndStrength' : 'stations';
+  }
+  return deload ? 'steadyCompromised' : 'compromised';
+}
+
+function kindOf(draft, perWeek) {
+  const { role, phase, daysOut } = draft;
+  if (phase === 'recovery' || role === 'recovery') return 'recovery';
+  if (phase !== 'taper' || daysOut > NO_HEAVY_LEGS_DAYS) return usualKind(draft, perWeek);
+  if (daysOut === QUIET_DAYS && perWeek >= 5) return 'recovery';
+  if (daysOut <= QUIET_DAYS) return 'shakeout';
+  return role === 'strength' && perWeek > 2 ? 'stations' : 'easyRun';
+}
+
+function placeRacePaceTouch(drafts, { calendar, isQuiet }) {
+  // When the block ends first, the touch belongs to the days after it.
+  if (calendar.raceDay - TOUCH_DAYS_OUT.most >= calendar.dayCount) return;
+  const open = drafts.filter(
+    ({ phase, daysOut }) => phase === 'taper' && daysOut >= TOUCH_DAYS_OUT.least,
+  );
+  const touch = minBy(open, (one) => Math.abs(one.daysOut - TOUCH_AIM_DAYS_OUT) + isQuiet(one));
+  if (touch) touch.kind = 'racePace';
+}
+
+// A busy week gives up one session in a deload, and one in the last days before the race.
+function withRestDays(drafts, perWeek) {
+  const counts = countBy(drafts, 'week');
+  const beforeRace = drafts.filter(
+    ({ phase, daysOut, kind, week, day }) =>
+      phase === 'taper' &&
+      daysOut <= 3 &&
+      kind !== 'racePace' &&
+      counts[week] === perWeek &&
+      day > 0,
+  );
+  const raceRest =
+    perWeek >= LIGHTER_WEEK_FROM_SESSIONS &&
+    minBy(beforeRace, ({ daysOut }) => Math.abs(daysOut - QUIET_DAYS));
+  const deloadRest = ({ deload, role }) =>
+    deload && role === 'easy' && perWeek >= EXTRA_REST_FROM_SESSIONS;
+  return drafts.filter((draft) => draft !== raceRest && !deloadRest(draft));
+}
+
+// The limit holds in any 7 days, and in a block week that has fewer sessions than usual.
+function limitHardDays(drafts, { perWeek, isQuiet }) {
+  const counts = countBy(drafts, 'week');
+  const order = [...SOFTENED.keys()];
+  const wanted = drafts.filter(({ kind }) => isHardKind(kind));
+  const kept = [];
+  for (const draft of sortBy(wanted, ({ kind }) => order.indexOf(kind))) {
+    const near = kept.filter(({ day }) => Math.abs(day - draft.day) < 7);
+    const countFrom = (first) => near.filter(({ day }) => day >= first && day < first + 7).length;
+    const fits =
+      !isQuiet(draft) &&
+      near.every(({ day }) => Math.abs(day - draft.day) > 1) &&
+      countFrom((draft.week - 1) * 7) < hardDayLimit(counts[draft.week]) &&
+      range(7).every((back) => countFrom(draft.day - back) < hardDayLimit(perWeek));
+    if (fits) kept.push(draft);
+    else draft.kind = SOFTENED.get(draft.kind);
+  }
+}
+
+function strengthOf(draft, next) {
+  if (draft.sharesStrength) return 'light';
+  if (draft.kind !== 'strength' && draft.kind !== 'runAndStrength') return 'none';
+  const beforeHard = next?.day === draft.day + 1 && isHardKind(next.kind);
+  const light = beforeHard || draft.deload || draft.phase === 'taper' || draft.role !== 'strength';
+  return light ? 'light' : 'heavy';
+}
+
+/** A draft for each session of the whole block, which the later steps add to. */
+export function scheduleSessions(plan) {
+  const { calendar, pattern, returnDay } = plan;
+  const perWeek = pattern.size;
+  const deloads = deloadWeeks(calendar);
+  const isQuiet = ({ day }) => day >= returnDay && day < returnDay + RETURN.quietDays;
+
+  const trained = range(calendar.dayCount)
+    .filter((day) => pattern.has(day % 7) && day !== calendar.raceDay)
+    .map((day) => {
+      const week = weekOfDay(day);
+      const draft = {
+        day,
+        week,
+        daysOut: calendar.raceDay - day,
+        role: pattern.get(day % 7),
+        phase: calendar.phaseOn(day),
+        endsBase: calendar.phaseOn(week * 7 - 1) === 'build',
+        deload: deloads.includes(week),
+      };
+      return { ...draft, kind: kindOf(draft, perWeek) };
+    });
+  placeRacePaceTouch(trained, { calendar, isQuiet });
+
+  const drafts = withRestDays(trained, perWeek);
+  placeBenchmarks(drafts, plan);
+  limitHardDays(drafts, { perWeek, isQuiet });
+  const counts = countBy(drafts, 'week');
+  return drafts.map((draft, index) => ({
+    ...draft,
+    weekSize: counts[draft.week],
+    strength: strengthOf(draft, drafts[index + 1]),
+  }));
+}

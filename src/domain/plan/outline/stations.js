@@ -1,0 +1,122 @@
+// Rules 9 and 14: the stations each session trains, and at what load.
+import clamp from 'lodash/clamp.js';
+import sortBy from 'lodash/sortBy.js';
+import union from 'lodash/union.js';
+import { DIVISIONS, STATION_CODES } from '../../../data/race.js';
+import { SLOT_KINDS } from '../kinds.js';
+import { isLoadingPhase } from '../phases.js';
+import { RACE_LOAD, STATION_CYCLE_DAYS, isSled, weakestStations } from '../thresholds.js';
+
+const HEAVY = ['sledPush', 'sledPull', 'farmersCarry', 'sandbagLunge'];
+const ENGINE = ['skiErg', 'row', 'wallBall', 'burpeeBroadJump'];
+// Simplest to pace and safest to do flat out first.
+const TEST_ORDER = union(['row', 'farmersCarry', 'sledPush', 'skiErg', 'wallBall'], STATION_CODES);
+
+const carrier = (minutesEach, most, suits = []) => ({ minutesEach, most, suits });
+const CARRIERS = {
+  compromised: carrier(14, 4),
+  steadyCompromised: carrier(14, 3),
+  stations: carrier(14, 4, ENGINE),
+  strength: carrier(20, 2, HEAVY),
+  runAndStrength: carrier(22, 2, HEAVY),
+  racePace: carrier(8, 3, ['skiErg', 'row', 'wallBall']),
+};
+
+// The steps in which gyms stock each load.
+const LOAD_STEP_KG = { sledPush: 5, sledPull: 5, farmersCarry: 4, sandbagLunge: 2.5, wallBall: 1 };
+const LIGHTER_BALL_KG = { 4: 3, 6: 4, 9: 6 };
+const OVERLOAD_SHARE = 1.1;
+
+const isSimulation = ({ kind }) => SLOT_KINDS[kind].purpose === 'simulation';
+const carries = (draft) => draft.kind in CARRIERS || isSimulation(draft);
+
+function testedStations(draft, { timed, toTest, weakest }) {
+  const room = clamp(Math.floor((draft.minutes - 15) / 10), 1, 3);
+  const missing = TEST_ORDER.filter((code) => toTest.has(code));
+  return union(missing, weakest, ['row', 'wallBall'], TEST_ORDER)
+    .filter((code) => timed.includes(code))
+    .slice(0, room);
+}
+
+// What cannot wait for the next session comes first, then what has waited longest.
+function trainedStations(draft, { later, lastDays, trainable, weakest, calendar }) {
+  const { minutesEach, most, suits } = CARRIERS[draft.kind];
+  const dueOn = (code) => lastDays.get(code) + STATION_CYCLE_DAYS;
+  const overdue = trainable.filter((code) => dueOn(code) < (later[0]?.day ?? calendar.dayCount));
+  const lastChance = later[0]?.week !== draft.week || !isLoadingPhase(later[0].phase);
+  const weekly = weakest.filter(
+    (code) =>
+      (draft.phase !== 'base' || draft.endsBase) &&
+      lastDays.get(code) < (draft.week - 1) * 7 &&
+      (lastChance || suits.length === 0 || suits.includes(code)),
+  );
+  const needed = isLoadingPhase(draft.phase) ? union(overdue, weekly) : [];
+  const waiting = sortBy(trainable, (code) => lastDays.get(code) - (suits.includes(code) ? 6 : 0));
+  const room = clamp(Math.round(draft.minutes / minutesEach), 2, most);
+  const preferred = draft.kind === 'racePace' ? suits.filter((one) => trainable.includes(one)) : [];
+  return union(needed, preferred, waiting).slice(0, Math.max(room, needed.length));
+}
+
+function shareOfRaceLoad(draft, code) {
+  if (SLOT_KINDS[draft.kind].purpose !== 'training' || draft.kind === 'racePace') return 1;
+  if (draft.deload || (draft.phase === 'taper' && draft.kind !== 'compromised')) return 0.75;
+  const heavySled = isSled(code) && draft.strength === 'heavy';
+  if (draft.phase === 'base') return Math.min(0.65 + 0.05 * draft.week, 0.85) + 0.1 * heavySled;
+  if (draft.phase === 'build') return isSled(code) && !heavySled ? 0.9 : 1;
+  return heavySled ? OVERLOAD_SHARE : 1;
+}
+
+function loadAt(share, { code, raceKg }) {
+  if (share === 1) return raceKg;
+  if (code === 'wallBall') return LIGHTER_BALL_KG[raceKg];
+  return Math.round((raceKg * share) / LOAD_STEP_KG[code]) * LOAD_STEP_KG[code];
+}
+
+function withLoads(drafts, { options, calendar }) {
+  const raceLoads = DIVISIONS[options.division].loadsKg;
+  const rehearsing = drafts.filter(
+    ({ phase, deload, day }) =>
+      phase !== 'base' && isLoadingPhase(phase) && day < calendar.span && !deload,
+  );
+  const rehearsals = (code) =>
+    rehearsing.filter(({ stations }) => stations.includes(code)).slice(-RACE_LOAD.sessions);
+  const atRaceLoad = new Map(STATION_CODES.map((code) => [code, rehearsals(code)]));
+  const loadOf = (draft, code) => {
+    const least = atRaceLoad.get(code).includes(draft) ? 1 : 0;
+    const share = Math.max(shareOfRaceLoad(draft, code), least);
+    return [code, loadAt(share, { code, raceKg: raceLoads[code] })];
+  };
+  return drafts.map((draft) => ({
+    ...draft,
+    loadsKg: Object.fromEntries(
+      draft.stations.filter((code) => code in raceLoads).map((code) => loadOf(draft, code)),
+    ),
+  }));
+}
+
+/** The drafts with `stations`, in race order, and `loadsKg`. */
+export function assignStations(drafts, plan) {
+  const { options, calendar, trainable, timed, untested, firstDay } = plan;
+  const weakest = weakestStations(options).filter((code) => trainable.includes(code));
+  const lastDays = new Map(trainable.map((code) => [code, -1]));
+  const toTest = new Set(untested);
+  const carriers = drafts.filter(carries);
+
+  function stationsOf(draft) {
+    if (draft.kind === 'test') return testedStations(draft, { timed, toTest, weakest });
+    if (isSimulation(draft)) return trainable;
+    if (!carries(draft)) return [];
+    const later = carriers.slice(carriers.indexOf(draft) + 1);
+    return trainedStations(draft, { later, lastDays, trainable, weakest, calendar });
+  }
+
+  const assigned = drafts.map((draft) => {
+    const chosen = stationsOf(draft);
+    for (const code of chosen) {
+      lastDays.set(code, draft.day);
+      if (draft.kind === 'test' && draft.day >= firstDay) toTest.delete(code);
+    }
+    return { ...draft, stations: STATION_CODES.filter((code) => chosen.includes(code)) };
+  });
+  return withLoads(assigned, plan);
+}

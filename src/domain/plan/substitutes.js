@@ -1,0 +1,82 @@
+// Rules 15 and 16: what an athlete can do with their kit and the movements they avoid.
+import intersection from 'lodash/intersection.js';
+import maxBy from 'lodash/maxBy.js';
+import { METRICS, STATION_CODES } from '../../data/race.js';
+import { TESTED_METRICS } from './thresholds.js';
+
+// Only built-in exercises are tagged, so the athlete's and the model's own are read by name.
+const KIT_WORDS = {
+  skiErg: /\bski[ -]?erg/i,
+  rower: /\b(rower|rowing|row[ -]?erg)/i,
+  sled: /\b(sleds?|prowler)\b/i,
+  wallBall: /\b(wall|med|medicine)[ -]?ball/i,
+  sandbag: /\bsand[ -]?bag/i,
+  weights: /\b(kettlebells?|dumbbells?|kb|db|goblet)\b/i,
+  barbell: /\b(barbell|trap[ -]bar|landmine)/i,
+  pullUpBar: /\b((pull|chin|muscle)[ -]?up|toes[ -]to[ -]bar|hanging)/i,
+  bike: /bike|\bcycling/i,
+  box: /\b(box|bench)\b/i,
+  bands: /\b(bands?|banded|cables?)\b/i,
+};
+const MOVEMENT_WORDS = {
+  running: /\b(runs?|running|jogs?|jogging|sprints?|fartlek|strides)\b/i,
+  jumping: /\b(jump|hops?\b|bound|plyo|skip|pogo|burpee|double[ -]?under)/i,
+  squatting: /\b(squat|thruster|wall[ -]?ball|leg press|pistol)/i,
+  lunging: /\b(lunge|split squat|step[ -]?up)/i,
+  hinging: /\b(deadlift|rdl|swing|good morning|clean|snatch|hinge)/i,
+  pushing: /\b(push|press|dips?\b)/i,
+  pulling: /\b(pull|chin[ -]?up|row(s|ing|er)?\b)/i,
+  overhead: /\b(overhead|snatch|jerk|thruster|wall[ -]?ball|handstand|(shoulder|military) press)/i,
+  carrying: /\b(carry|carries|farmer|yoke|ruck)/i,
+};
+
+const namedIn = (name, words) => Object.keys(words).filter((key) => words[key].test(name));
+
+/** The first movement in this exercise that the athlete avoids. */
+export function avoidedIn(exercise, { avoid }) {
+  if (!avoid?.length) return undefined;
+  const movements = exercise.builtIn ? exercise.movements : namedIn(exercise.name, MOVEMENT_WORDS);
+  return movements.find((movement) => avoid.includes(movement));
+}
+
+/** The first piece of kit it needs and the athlete lacks. With no list, they have everything. */
+export function kitMissingFor(exercise, { equipment }) {
+  if (!equipment) return undefined;
+  const needed = exercise.builtIn ? exercise.equipment : namedIn(exercise.name, KIT_WORDS);
+  return needed.find((kit) => !equipment.includes(kit));
+}
+
+const isAllowed = (exercise, options) =>
+  !exercise.archived && !avoidedIn(exercise, options) && !kitMissingFor(exercise, options);
+
+export const allowedExercises = (library, options) =>
+  [...library.values()].filter((exercise) => isAllowed(exercise, options));
+
+/** The station an exercise is, or stands in for. */
+export const stationOf = (exercise) =>
+  STATION_CODES.includes(exercise.id) ? exercise.id : (exercise.standsInFor ?? null);
+
+/** The station itself, else its closest substitute that the athlete can do, else null. */
+export function exerciseForStation(code, { library, options }) {
+  const station = library.get(code);
+  if (isAllowed(station, options)) return station;
+  const substitutes = allowedExercises(library, options).filter((one) => one.standsInFor === code);
+  const likeness = ({ movements, equipment }) =>
+    2 * intersection(movements, station.movements).length + Math.sign(equipment.length);
+  return maxBy(substitutes, likeness) ?? null;
+}
+
+/**
+ * The stations an athlete can train in some form, those they can do for a time, and the missing
+ * baselines that a test could therefore give. With nothing known, every baseline is missing.
+ */
+export function stationChoices({ library, options }) {
+  const timeable = (id) => isAllowed(library.get(id), options);
+  return {
+    trainable: STATION_CODES.filter((code) => exerciseForStation(code, { library, options })),
+    timed: STATION_CODES.filter(timeable),
+    untested: intersection(options.untested ?? TESTED_METRICS, TESTED_METRICS).filter((metric) =>
+      timeable(METRICS[metric].exerciseId),
+    ),
+  };
+}

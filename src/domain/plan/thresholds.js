@@ -1,0 +1,97 @@
+// The numbers of the plan rules, shared by the outline, the item check and Plan check.
+import { METRIC_CODES, STATION_CODES } from '../../data/race.js';
+import { paceOf } from './paces.js';
+
+// Rules 1 and 2
+export const RECOVERY_DAYS = 7;
+export const RACE_REACH_DAYS = 21;
+export const PHASED_FROM_DAYS = 70;
+export const PHASE_SHARE = { least: 0.25, most: 0.45 };
+export const SPECIFIC_DAYS = { least: 14, most: 28 };
+export const LIGHTER_WEEK_FROM_SESSIONS = 4;
+
+// Rules 3 and 4
+export const weeklyRunLimitM = (highestM) => Math.max(highestM * 1.1, highestM + 2000);
+export const weeklyMinutesLimit = (highest) => highest * 1.15;
+export const longestRunLimitM = (longestM) => longestM * 1.1;
+export const GROWTH_WEEKS = 3;
+export const LONGEST_RUN_DAYS = 30;
+
+// Rules 5 and 11 apply to blocks of this length and more.
+export const LONG_BLOCK_DAYS = 56;
+
+// Rule 5
+export const MOST_LOADING_WEEKS = 4;
+export const DELOAD_SHARE = { least: 0.6, aim: 0.7, most: 0.8 };
+
+// Rule 6
+export function hardDayLimit(sessionCount) {
+  if (sessionCount <= 2) return 1;
+  return sessionCount <= 5 ? 2 : 3;
+}
+
+// Rule 7
+export const BALANCE_WEEKS = 4;
+export const leastEasyShare = (sessionsPerWeek) => (sessionsPerWeek <= 4 ? 0.5 : 0.65);
+export const LEAST_RUN_SHARE = 0.45;
+
+// Rule 8
+export const NO_HEAVY_LEGS_DAYS = 7;
+
+// Rule 9
+export const STATION_CYCLE_DAYS = 14;
+export const weakestStations = ({ gaps }) =>
+  (gaps ?? [])
+    .filter(({ metric, sec }) => sec > 0 && STATION_CODES.includes(metric))
+    .slice(0, 2)
+    .map(({ metric }) => metric);
+
+// Rule 10
+export const COMPROMISED = { leastChanges: 3, leastRunM: 400, mostPerWeek: 2 };
+
+// Rule 11. The race total needs no test: a simulation gives it.
+export const FIRST_TEST_DAYS = 10;
+export const TEST_GAP_DAYS = { least: 21, most: 42 };
+export const SIMULATION_DAYS_OUT = { least: 14, aim: 21, most: 42 };
+export const TESTED_METRICS = METRIC_CODES.filter((metric) => metric !== 'raceTotal');
+
+// Rule 12
+export const TAPER_DAYS = 14;
+export const TAPER_WEEKS = [
+  { daysOut: { least: 8, most: 14 }, share: { least: 0.6, aim: 0.7, most: 0.8 } },
+  { daysOut: { least: 1, most: 7 }, share: { least: 0.4, aim: 0.5, most: 0.59 } },
+];
+export const TOUCH_DAYS_OUT = { least: 3, most: 6 };
+export const QUIET_DAYS = 2;
+
+// Rule 14
+export const RACE_LOAD = { share: 0.98, sessions: 2, fromWeeks: 4 };
+export const isSled = (code) => code === 'sledPush' || code === 'sledPull';
+export const loadShareOf = (code) => ({ least: 0.6, most: isSled(code) ? 1.25 : 1.1 });
+
+// Rule 16
+export const RETURN = { missedDays: 7, share: 0.7, quietDays: 3 };
+
+export const within = (value, { least, most }) => value >= least && value <= most;
+
+/** However little was done before, a week may average this much a session. */
+export const STARTER_SESSION_MINUTES = 35;
+const STARTER = { weeklyRunM: 4000, longestRunM: 2000 };
+const UNKNOWN = { weeklyRunM: 15_000, longestRunM: 5000 };
+
+/** What the athlete is used to, which growth starts from. `minutes` is null with no logs. */
+export function usualWeek({ weeklyRunM, longestRunM, weeklyMinutes, paces }, sessionsPerWeek) {
+  const runM = Math.max(weeklyRunM ?? UNKNOWN.weeklyRunM, STARTER.weeklyRunM);
+  const runKnown = Number.isFinite(weeklyRunM);
+  const longestM = longestRunM ?? (runKnown ? weeklyRunM / 3 : UNKNOWN.longestRunM);
+  // Stated running may never have been logged.
+  const runMinutes = ((weeklyRunM ?? 0) * paceOf(paces, 'easy')) / 60_000;
+  return {
+    runKnown,
+    runM,
+    longestRunM: Math.max(longestM, STARTER.longestRunM),
+    minutes: weeklyMinutes
+      ? Math.max(weeklyMinutes, runMinutes, sessionsPerWeek * STARTER_SESSION_MINUTES)
+      : null,
+  };
+}
