@@ -1,0 +1,30 @@
+// Points the app's real services at the emulators. Runs in the dev app and in Node.
+import { GoogleAuthProvider, connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore/lite';
+import upperFirst from 'lodash/upperFirst.js';
+import { PROJECT_ID, REGION, portsBeside } from './ports.js';
+
+/** The Auth emulator takes plain claims in place of a Google ID token. 'sam-4f2a' is named Sam. */
+export const googleTokenFor = (login) =>
+  JSON.stringify({
+    sub: login,
+    name: upperFirst(login.split('-')[0]),
+    email: `${login}@example.com`,
+    email_verified: true,
+  });
+
+export function emulatorWiring({ host, appPort, login, ports = portsBeside(appPort) }) {
+  return {
+    settings: {
+      firebase: { apiKey: 'emulator', projectId: PROJECT_ID },
+      functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`,
+    },
+    credentials: {
+      obtain: async () => ({ credential: GoogleAuthProvider.credential(googleTokenFor(login)) }),
+    },
+    connect({ auth, firestore }) {
+      connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+      connectFirestoreEmulator(firestore, host, ports.firestore);
+    },
+  };
+}

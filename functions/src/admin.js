@@ -1,0 +1,9 @@
+// The Admin SDK, which security rules do not apply to.
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+const app = initializeApp();
+
+export const auth = getAuth(app);
+export const firestore = getFirestore(app);

@@ -1,0 +1,31 @@
+// Mends what two devices can break between them: one deletes a record while the other builds on it.
+import { exerciseFromAi } from '../library/library.js';
+import { put, remove } from '../records/changes.js';
+import { replacedEdit } from './replaced.js';
+
+const isDeleted = (entries, id) => entries.get(id)?.record.deleted === true;
+
+/** Sessions that outlived their block, because whoever deleted it had not seen them. */
+export const orphanedSessions = (held) =>
+  [...held.plannedSessions.values()].filter(
+    ({ record }) => !record.deleted && isDeleted(held.blocks, record.blockId),
+  );
+
+/** An orphan follows its block but can be restored. A deleted exercise in use returns archived. */
+export function repairChanges(held, now) {
+  const changes = orphanedSessions(held).flatMap((entry) => [
+    put('replaced', replacedEdit(entry, now)),
+    remove(entry.kind, entry.record),
+  ]);
+  for (const { record } of [...held.plannedSessions.values(), ...held.loggedSessions.values()]) {
+    if (record.deleted || isDeleted(held.blocks, record.blockId)) continue;
+    for (const { exerciseId: id, exerciseName } of record.items) {
+      if (!isDeleted(held.exercises, id)) continue;
+      const guessed = exerciseFromAi(exerciseName, { now });
+      changes.push(
+        put('exercises', { ...guessed, id, name: exerciseName, notes: '', archived: true }),
+      );
+    }
+  }
+  return changes;
+}

@@ -1,0 +1,2 @@
+// Where Firebase Auth keeps the signed-in user in a browser.
+export { browserLocalPersistence as persistence } from 'firebase/auth';

@@ -1,0 +1,25 @@
+// All of the app's input and output, built once and handed to the stores.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomValues } from 'expo-crypto';
+import { createBackend } from './backend/createBackend.js';
+import { startFirebase } from './backend/firebase.js';
+import { persistence } from './backend/persistence';
+import { createConnection } from './connection.js';
+import { createDevice } from './deviceCopy.js';
+import { schedule } from './time.js';
+
+/** 100 random bits in 20 characters: ids repeat in every key and entry, so a UUID's 36 add up. */
+const newId = () =>
+  Array.from(getRandomValues(new Uint8Array(20)), (byte) => (byte % 32).toString(32)).join('');
+
+export function createServices({ settings, credentials, connect }) {
+  const firebase = startFirebase({ settings, persistence, connect });
+  return {
+    ...createBackend({ firebase, settings, credentials, schedule, newId }),
+    device: createDevice(AsyncStorage),
+    connection: createConnection(),
+    schedule,
+    newId,
+    now: () => Date.now(),
+  };
+}

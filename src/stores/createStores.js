@@ -1,0 +1,23 @@
+// Builds every store from the services.
+import { createAccountStore } from './accountStore.js';
+import { createChatStore } from './chatStore.js';
+import { createDraftsStore } from './draftsStore.js';
+import { createGenerationStore } from './generationStore.js';
+import { createRecordsStore } from './recordsStore.js';
+import { createSyncStore } from './syncStore.js';
+
+export function createStores(services) {
+  const parts = [createRecordsStore(), createDraftsStore(services), createSyncStore(services)];
+  const [records, drafts, sync] = parts.map((part) => part.store);
+  const account = createAccountStore({ services, parts, records, sync });
+  return {
+    account,
+    records,
+    sync,
+    drafts,
+    generation: createGenerationStore({ services, account, records, sync, drafts }),
+    chat: createChatStore({ services, account, records, sync }),
+    newId: services.newId,
+    now: services.now,
+  };
+}
