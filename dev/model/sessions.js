@@ -1,0 +1,84 @@
+// The stand-in model's session writer. It sees only the brief, as a real model would, and gives the
+// same sessions for the same brief.
+import meanBy from 'lodash/meanBy.js';
+import pick from 'lodash/pick.js';
+import pickBy from 'lodash/pickBy.js';
+import { groupItems } from '../../src/domain/items/items.js';
+import { listOf } from '../../src/utils/words.js';
+import { deskFor } from './sessions/desk.js';
+import { stations, strength } from './sessions/gym.js';
+import { compromised, racePace, simulation, test } from './sessions/racing.js';
+import { easyRun, intervals, longRun, recovery, shakeout, threshold } from './sessions/running.js';
+
+const WRITERS = {
+  easyRun,
+  longRun,
+  threshold,
+  intervals,
+  shakeout,
+  recovery,
+  compromised,
+  steadyCompromised: compromised,
+  racePace,
+  halfSimulation: simulation,
+  simulation,
+  test,
+  stations,
+  strength,
+  runAndStrength: strength,
+};
+const ITEM_FIELDS = [
+  'sets',
+  'reps',
+  'distanceM',
+  'durationSec',
+  'loadKg',
+  'paceSecPerKm',
+  'restSec',
+  'easy',
+  'note',
+];
+const WORN_RPE = 8;
+
+function personalNotes(items, { desk, brief }) {
+  const { wishes, slot } = desk;
+  const rated = brief.recentLogs.filter(({ rpe }) => rpe).slice(-3);
+  const asked = items.find(({ exerciseId }) => wishes.more.includes(exerciseId));
+  return [
+    slot.deload && 'This is a lighter week: add nothing.',
+    asked && slot.purpose === 'training' && `${asked.exerciseName}: the focus you asked for.`,
+    wishes.soreSpots.length > 0 &&
+      `Written to spare your ${listOf(wishes.soreSpots)}. Stop if it hurts, and have it seen if it lasts.`,
+    slot.week === 1 &&
+      meanBy(rated, 'rpe') >= WORN_RPE &&
+      'Your last sessions felt very hard, so stay at the easy end today.',
+  ].filter(Boolean);
+}
+
+// Lone items that follow one another share a part.
+function partsOf(items) {
+  const written = (item) => ({ exercise: item.exerciseName, ...pickBy(pick(item, ITEM_FIELDS)) });
+  const parts = [];
+  for (const { group, items: members } of groupItems(items)) {
+    const last = parts.at(-1);
+    if (!group && last && !last.rounds) last.items.push(...members.map(written));
+    else parts.push({ ...pickBy(pick(group, ['rounds', 'restSec'])), items: members.map(written) });
+  }
+  return parts;
+}
+
+/** One session for each of the brief's slots, in the shape that the model is asked for. */
+export function writeSessions(brief) {
+  return brief.slots.map((slot) => {
+    const desk = deskFor(slot, brief);
+    const { title, notes, items } = WRITERS[slot.kind](desk);
+    const worded = (text) =>
+      desk.runs ? text : text.replace(/\brun(s?)\b/g, 'effort$1').replace(/^Run\b/, 'Work');
+    return {
+      date: slot.date,
+      title: worded(title),
+      notes: [worded(notes), ...personalNotes(items, { desk, brief })].join(' '),
+      parts: partsOf(items),
+    };
+  });
+}

@@ -1,0 +1,84 @@
+// What the writer has to hand for one slot. Like a model it knows the common exercises, and it
+// uses only those that the brief offers by name.
+import sumBy from 'lodash/sumBy.js';
+import { BUILT_IN_EXERCISES } from '../../../src/data/exercises.js';
+import { newItem } from '../../../src/domain/items/items.js';
+import { PACE_ZONES, paceOf } from '../../../src/domain/plan/paces.js';
+import { elapsedSeconds } from '../../../src/domain/plan/volume.js';
+import { readWishes } from './wishes.js';
+
+const SHORTER_SHARE = 0.7;
+// For an athlete who cannot run: the share of a session that goes to a machine instead.
+const ENGINE_SHARES = {
+  easyRun: 0.85,
+  longRun: 0.9,
+  threshold: 0.8,
+  intervals: 0.7,
+  shakeout: 0.7,
+  strength: 0,
+  recovery: 0,
+};
+
+export const roundBy = (amount, step) => Math.max(step, Math.round(amount / step) * step);
+
+function knownExercises(brief, { banned, spared }) {
+  const isOut = ({ id, name, movements }) =>
+    !brief.exercises.includes(name) ||
+    banned.includes(id) ||
+    movements.some((movement) => spared.includes(movement));
+  return new Map(BUILT_IN_EXERCISES.map((each) => [each.id, { ...each, archived: isOut(each) }]));
+}
+
+export function deskFor(slot, brief) {
+  const { paces, division, avoid, units } = brief.athlete;
+  const wishes = readWishes([brief.focusNote, brief.rewrite?.note.toLowerCase() ?? '']);
+  const library = knownExercises(brief, wishes);
+  const can = (id) => !library.get(id).archived;
+  const item = (id, values) => newItem(library.get(id), values);
+  const share = wishes.shorter ? SHORTER_SHARE : 1;
+  const totalSec = slot.minutes * 60 * share;
+  const machine = ['bike', 'row', 'skiErg', 'airBike'].find(can) ?? 'walk';
+  const runs = !avoid.includes('running') && !wishes.noRunning;
+  const engineM = (totalSec * (ENGINE_SHARES[slot.kind] ?? 0.45) * 1000) / paceOf(paces, 'easy');
+  const turn = slot.week + (brief.rewrite ? 1 : 0);
+
+  /** Running in a pace zone, or the same time on a machine. `legM` is the distance either way. */
+  function run(zone, { distanceM, note, ...values }) {
+    const { effort } = PACE_ZONES[zone];
+    const shared = { ...values, legM: distanceM, easy: zone === 'easy' };
+    if (!runs) {
+      const seconds = (distanceM * paceOf(paces, zone)) / 1000;
+      const durationSec = roundBy(seconds, seconds < 240 ? 30 : 60);
+      return item(machine, { ...shared, durationSec, note: note === '' ? '' : effort });
+    }
+    const paceSecPerKm = paces?.[zone] ?? null;
+    return item('run', { ...shared, distanceM, paceSecPerKm, note: note ?? (paces ? '' : effort) });
+  }
+
+  return {
+    slot,
+    wishes,
+    library,
+    units,
+    can,
+    item,
+    run,
+    runs,
+    machine,
+    totalSec,
+    runM: Math.floor((runs ? slot.runM * share : engineM) / 100) * 100,
+    doubles: /doubles/i.test(division),
+    standards: new Map(brief.raceStandards.map((standard) => [standard.station, standard])),
+    /** Takes the choices in turn, week by week. */
+    vary: (choices, every = 1) => choices[Math.floor((turn - 1) / every) % choices.length],
+    secondsOf: (items) => elapsedSeconds(items, { library, paces }),
+    metresOf: (items) =>
+      sumBy(items, ({ legM = 0, sets, group }) => legM * (sets ?? 1) * (group?.rounds ?? 1)),
+  };
+}
+
+export function inRounds(items, { rounds, restSec = null }) {
+  if (rounds < 2) return items;
+  const group = { id: items.map(({ exerciseId }) => exerciseId).join(), rounds, restSec };
+  return items.map((item) => ({ ...item, group }));
+}

@@ -1,0 +1,54 @@
+// Puts a warm-up and a cool-down round a session's main work, out of the running and time it leaves.
+import clamp from 'lodash/clamp.js';
+import { roundBy } from './desk.js';
+
+const DRILLS = {
+  running: 'Brisk walk, leg swings, ankle rolls and high knees.',
+  gym: 'Raise your pulse, open hips and shoulders, then one light set of each exercise.',
+};
+const STRIDE_M = 100;
+const TOP_UP_FROM_SEC = 420;
+
+/** The least time that the drills and the cool-down need. */
+export const frameSeconds = ({ totalSec }) => clamp(roundBy(totalSec * 0.15, 60), 240, 540);
+
+function jogsFor(spareM, desk) {
+  if (spareM <= 0) return [];
+  if (spareM < 400 && desk.runs && desk.can('strides')) {
+    const note = 'Build smoothly to a fast, relaxed run. Walk back.';
+    return [
+      desk.item('strides', { sets: spareM / STRIDE_M, distanceM: STRIDE_M, easy: true, note }),
+    ];
+  }
+  const afterM = spareM < 1200 ? 0 : Math.floor((spareM * 0.45) / 500) * 500;
+  return [
+    desk.run('easy', {
+      distanceM: spareM - afterM,
+      note: 'Warm-up jog. Pick it up in the last minute.',
+    }),
+    afterM > 0 && desk.run('easy', { distanceM: afterM, note: 'Cool-down jog.' }),
+  ];
+}
+
+export function framed(main, desk, drills = 'running') {
+  const [before, after] = jogsFor(desk.runM - desk.metresOf(main), desk);
+  const work = [before, ...main, after].filter(Boolean);
+  const spareSec = desk.totalSec - desk.secondsOf(work);
+  const extraSec = spareSec - frameSeconds(desk);
+  const topUpSec = extraSec >= TOP_UP_FROM_SEC ? roundBy(extraSec, 300) : 0;
+  const warmSec = clamp(roundBy((spareSec - topUpSec) * 0.55, 60), 180, 600);
+  const coolSec = clamp(roundBy(spareSec - topUpSec - warmSec, 60), 120, 600);
+  const timed = (id, durationSec, note) => desk.item(id, { durationSec, easy: true, note });
+  return [
+    timed('warmUp', warmSec, DRILLS[drills]),
+    ...work,
+    topUpSec > 0 && timed(desk.machine, topUpSec, 'Easy aerobic time without the pounding.'),
+    timed('coolDown', coolSec, 'Walk until your breathing settles, then stretch calves and hips.'),
+  ].filter(Boolean);
+}
+
+/** Seconds left for other work once these items, the rest of the running and the frame are done. */
+export function secondsLeft(items, desk) {
+  const jogs = jogsFor(desk.runM - desk.metresOf(items), desk).filter(Boolean);
+  return desk.totalSec - frameSeconds(desk) - desk.secondsOf([...jogs, ...items]);
+}

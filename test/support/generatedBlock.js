@@ -1,0 +1,28 @@
+// A request's block as the app would save it, through everything in generation but the network.
+import groupBy from 'lodash/groupBy.js';
+import { writeSessions } from '../../dev/model/sessions.js';
+import { readAnswer } from '../../src/domain/generation/answer.js';
+import { briefOf } from '../../src/domain/generation/brief.js';
+import { plannedSessionOf } from '../../src/domain/generation/sessions.js';
+import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
+
+/** The arguments of `checkPlan`, with the `breaches` found in the sessions as written. */
+export function generatedBlock(request) {
+  const { options, slots, units } = request;
+  const answers = Object.values(groupBy(slots, 'week')).flatMap((week) =>
+    writeSessions(briefOf(request, { slots: week })),
+  );
+  const read = slots.map((slot, index) => {
+    const { session, breaches, problem } = readAnswer(answers[index], { slot, options, library });
+    if (problem) throw new Error(`The ${slot.kind} of ${slot.date} is unusable: ${problem}`);
+    return { breaches, session: plannedSessionOf(session, { blockId: 'b', slot }) };
+  });
+  return {
+    block: { id: 'b', startDate: options.startDate, endDate: options.endDate, source: 'ai' },
+    sessions: read.map(({ session }) => session),
+    breaches: read.flatMap(({ breaches }) => breaches),
+    library,
+    units,
+    options,
+  };
+}
