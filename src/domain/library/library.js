@@ -1,9 +1,10 @@
 // The athlete's library: a Map by id of the built-in exercises with their own laid over them.
 import { BUILT_IN_EXERCISES, NO_TRAITS } from '../../data/exercises.js';
 import { COUNTED, HAULED, HELD, LIFTED, PACED } from '../../data/exercises/fields.js';
+import { oncePer } from '../../utils/oncePer.js';
 import { LIMITS } from '../records/limits.js';
 import { guessKind } from './guess.js';
-import { nameKey } from './names.js';
+import { nameKey, tidyName } from './names.js';
 
 export const BUILT_IN_LIBRARY = new Map(BUILT_IN_EXERCISES.map((each) => [each.id, each]));
 
@@ -22,25 +23,20 @@ export function buildLibrary(storedExercises) {
   return library;
 }
 
-const indexes = new WeakMap();
-
 /** Exercises by name key. A name beats an alias, and an exercise in use beats an archived one. */
-export function nameIndex(library) {
-  if (!indexes.has(library)) {
-    const exercises = [...library.values()].sort((a, b) => b.archived - a.archived);
-    const byAlias = exercises.flatMap((each) => each.aliases.map((name) => [nameKey(name), each]));
-    const byName = exercises.map((each) => [nameKey(each.name), each]);
-    indexes.set(library, new Map([...byAlias, ...byName]));
-  }
-  return indexes.get(library);
-}
+export const nameIndex = oncePer((library) => {
+  const exercises = [...library.values()].sort((a, b) => b.archived - a.archived);
+  const byAlias = exercises.flatMap((each) => each.aliases.map((name) => [nameKey(name), each]));
+  const byName = exercises.map((each) => [nameKey(each.name), each]);
+  return new Map([...byAlias, ...byName]);
+});
 
 /** The exercise with this name or alias, archived or not, whatever the case, plural or hyphen. */
 export const findExercise = (library, name) => nameIndex(library).get(nameKey(name)) ?? null;
 
 /** Its id comes from its name, so two devices that meet the same new exercise store one. */
 export function exerciseFromAi(written, { now }) {
-  const name = written.trim().replace(/\s+/g, ' ');
+  const name = tidyName(written);
   const slug = nameKey(name).replace(
     /[^a-z\d]/gu,
     (mark) => `_${mark.codePointAt(0).toString(36)}`,

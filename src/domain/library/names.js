@@ -19,3 +19,5 @@ export const wordsOf = (name) => foldText(name).match(WORD) ?? [];
 
 /** The same for "Wall-Ball", "wall balls" and "wallballs". A name of symbols alone is its own key. */
 export const nameKey = (name) => wordsOf(name).map(singularOf).join('') || name.trim();
+
+export const tidyName = (name) => name.trim().replace(/\s+/g, ' ');

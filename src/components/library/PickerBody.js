@@ -1,0 +1,55 @@
+// The inside of the exercise picker. It mounts as the sheet opens, so each search starts afresh.
+import { useDeferredValue, useMemo, useState } from 'react';
+import { exerciseSections } from '../../domain/library/sections.js';
+import { recentExerciseIds } from '../../domain/library/usage.js';
+import { useLibrary, useLogs, useRecordList } from '../../hooks/useRecords.js';
+import EmptyState from '../kit/EmptyState.js';
+import ExerciseList from './ExerciseList.js';
+import ExerciseSearch from './ExerciseSearch.js';
+import NewExerciseCard from './NewExerciseCard.js';
+
+export default function PickerBody({ only, onPick }) {
+  const library = useLibrary();
+  const logs = useLogs();
+  const sessions = useRecordList('plannedSessions');
+  // Fixed while the sheet is open, so that a sync never moves a row from under a thumb.
+  const [recentIds] = useState(() => recentExerciseIds({ logs, sessions }));
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed).trim();
+
+  const list = useMemo(() => {
+    const offered = [...library.values()].filter(({ id, archived }) =>
+      only ? only.has(id) : !archived,
+    );
+    return (
+      <ExerciseList
+        sections={exerciseSections(offered, { query, recentIds })}
+        actionIcon={only ? 'chevron-forward' : 'add'}
+        onPress={onPick}
+        ListEmptyComponent={
+          only && (
+            <EmptyState
+              icon="search"
+              title="No exercise found"
+              message="Only exercises that you have logged are listed here."
+            />
+          )
+        }
+        ListFooterComponent={
+          !only && query ? <NewExerciseCard name={query} onPick={onPick} /> : null
+        }
+      />
+    );
+  }, [library, only, query, recentIds, onPick]);
+
+  return (
+    <>
+      <ExerciseSearch
+        value={typed}
+        onChange={setTyped}
+        placeholder={only ? 'Search exercises' : 'Search, or name a new one'}
+      />
+      {list}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+// Finds exercises from the first few letters of a name or an alias.
+import sortBy from 'lodash/sortBy.js';
+import { STATIONS } from '../../data/race.js';
+import { CATEGORIES, EQUIPMENT } from '../../data/vocabulary.js';
+import { oncePer } from '../../utils/oncePer.js';
+import { nameKey, singularOf, wordsOf } from './names.js';
+
+/** A phrase's words and the phrase run together, each as written and in the singular. */
+const spellings = (phrase) => {
+  const words = wordsOf(phrase);
+  return { whole: [nameKey(phrase), words.join('')], words: [...words, ...words.map(singularOf)] };
+};
+
+const termsOf = oncePer(({ name, aliases, category, equipment, standsInFor }) => ({
+  name: spellings(name),
+  aliases: aliases.map(spellings),
+  about: [
+    CATEGORIES[category],
+    STATIONS[standsInFor]?.label,
+    ...equipment.map((kit) => EQUIPMENT[kit]),
+  ]
+    .filter(Boolean)
+    .map(spellings),
+}));
+
+/** Best first: the exact name or alias, names, aliases, then kit, category and station. */
+export function searchExercises(exercises, query) {
+  const key = nameKey(query);
+  const typed = wordsOf(query).map(singularOf);
+  const equals = ({ whole }) => whole.includes(key);
+  const opens = ({ whole }) => whole.some((each) => each.startsWith(key));
+  const holds = ({ words }) =>
+    typed.length > 0 && typed.every((part) => words.some((word) => word.startsWith(part)));
+  const fits = (phrase) => opens(phrase) || holds(phrase);
+
+  const ranked = exercises.map((exercise) => {
+    const { name, aliases, about } = termsOf(exercise);
+    const tests = [
+      [name, ...aliases].some(equals),
+      opens(name),
+      holds(name),
+      aliases.some(fits),
+      about.some(fits),
+    ];
+    return { exercise, rank: tests.indexOf(true) };
+  });
+  return sortBy(
+    ranked.filter(({ rank }) => rank >= 0),
+    'rank',
+  ).map(({ exercise }) => exercise);
+}
