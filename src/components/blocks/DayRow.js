@@ -18,11 +18,12 @@ export default function DayRow({
   trailing,
   action,
   onPress,
+  style,
   ...card
 }) {
   const Body = onPress ? Tap : View;
   return (
-    <Card {...card} style={[styles.card, card.selected && styles.selected]}>
+    <Card {...card} style={[styles.card, card.selected && styles.selected, style]}>
       <Body {...(onPress && { label, onPress })} style={[styles.body, !action && styles.padded]}>
         <DayMark day={day} />
         <IconDisc {...look} />

@@ -1,7 +1,7 @@
 // The Block Form's rules: its starting values, and the changes that saving it makes.
 import pick from 'lodash/pick.js';
 import { addDays, daysBetween } from '../../utils/days.js';
-import { countOf } from '../../utils/words.js';
+import { countOf, listOf } from '../../utils/words.js';
 import { put } from '../records/changes.js';
 import { checkForm } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
@@ -68,4 +68,18 @@ export function readBlockForm(form, { block, sessions }) {
   }
   if (Object.keys(errors).length) return { errors, refit };
   return { changes: [put('blocks', value), ...refit.changes], refit };
+}
+
+/** "11 weeks and 6 days, ending on race day". */
+export function describeLength({ startDate, endDate }, raceDate) {
+  const days = daysBetween(startDate, endDate) + 1;
+  const length = listOf(
+    [
+      days >= 7 && countOf(Math.floor(days / 7), 'week'),
+      days % 7 && countOf(days % 7, 'day'),
+    ].filter(Boolean),
+  );
+  if (endDate === raceDate) return `${length}, ending on race day`;
+  if (!raceDate || raceDate < endDate) return length;
+  return `${length}, ending ${countOf(daysBetween(endDate, raceDate), 'day')} before your race`;
 }

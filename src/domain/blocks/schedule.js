@@ -1,8 +1,16 @@
 // Putting sessions on days.
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { daysOfWeek } from './weeks.js';
+import { daysOfWeek, weekNumberOf } from './weeks.js';
 
 export const inDateOrder = (sessions) => sortBy(sessions, 'date', 'order', 'id');
+
+/** The phase that most of these sessions are in, or null. */
+export function commonPhase(sessions) {
+  const phases = groupBy(sessions.map((session) => session.phase).filter(Boolean));
+  return maxBy(Object.values(phases), 'length')?.[0] ?? null;
+}
 
 /** The session on `date`, after whichever of the block's `sessions` that day already holds. */
 export function placeOn(session, { date, sessions }) {
@@ -11,18 +19,24 @@ export function placeOn(session, { date, sessions }) {
   return { ...session, date, order: Math.max(-1, ...sameDay.map((other) => other.order)) + 1 };
 }
 
+/** A new session of the block. Unless it names a phase, it joins its week's. */
+export function addSession(session, { block, date, sessions }) {
+  const days = daysOfWeek(block, weekNumberOf(block, date));
+  const phase = session.phase ?? commonPhase(sessions.filter((other) => days.includes(other.date)));
+  return placeOn({ ...session, blockId: block.id, phase }, { date, sessions });
+}
+
 /** Giving a skipped session a new day means that it is on again. */
 export const moveSession = (session, place) => placeOn({ ...session, skipped: false }, place);
 
 export const copySession = (session, { id, ...place }) => moveSession({ ...session, id }, place);
 
-/** The day to offer for a new session in a week: the first free one, preferably from `fromDate`. */
-export function suggestDay({ block, sessions, weekNumber, fromDate, raceDate }) {
+/**
+ * The day to offer for a new session in a week: the next free one from today or, while the athlete
+ * is working through the week, from the day they last added to.
+ */
+export function suggestDay({ days, sessions }, { today, raceDate, lastAddedDay }) {
   const taken = new Set([raceDate, ...sessions.map((session) => session.date)]);
-  const [day] = sortBy(
-    daysOfWeek(block, weekNumber),
-    (candidate) => candidate < fromDate,
-    (candidate) => taken.has(candidate),
-  );
-  return day;
+  const fromDate = days.includes(lastAddedDay) ? lastAddedDay : today;
+  return sortBy(days, [(day) => day < fromDate, (day) => taken.has(day)])[0];
 }

@@ -1,5 +1,6 @@
 // Shifting what is left of a block by some days.
 import { addDays, daysBetween } from '../../utils/days.js';
+import { countOf } from '../../utils/words.js';
 import { put, remove } from '../records/changes.js';
 import { LIMITS } from '../records/limits.js';
 import { coversDay } from './weeks.js';
@@ -16,7 +17,7 @@ function stretchedOver(block, days) {
  * Moves every unlogged session from `fromDate` on. Those that would leave the block (`outside`) are
  * deleted, unless `stretch` is set and the block can grow to hold them (`stretched`, else null).
  */
-export function shiftSessions({ block, sessions, loggedIds, fromDate, days, stretch }) {
+export function shiftSessions({ block, sessions, loggedIds, fromDate, days, stretch, raceDate }) {
   const moves = sessions
     .filter((session) => session.date >= fromDate && !loggedIds.has(session.id))
     .map((session) => ({ session, date: addDays(session.date, days) }));
@@ -30,11 +31,21 @@ export function shiftSessions({ block, sessions, loggedIds, fromDate, days, stre
       : remove('plannedSessions', session),
   );
   const deleted = holder === block ? outsideDays.length : 0;
+  const crossesRace = ({ session, date }) =>
+    raceDate && session.date < raceDate && date >= raceDate && coversDay(holder, date);
   return {
     changes: holder === block ? changes : [put('blocks', holder), ...changes],
     moved: moves.length - deleted,
     deleted,
     outside: outsideDays.length,
     stretched,
+    pastRace: moves.filter(crossesRace).length,
   };
+}
+
+/** "3 days later", "2 weeks earlier". */
+export function describeShift(days) {
+  const size = Math.abs(days);
+  const span = size % 7 ? countOf(size, 'day') : countOf(size / 7, 'week');
+  return `${span} ${days > 0 ? 'later' : 'earlier'}`;
 }

@@ -4,6 +4,7 @@ import { TEMPLATES } from '../../data/templates.js';
 import { fromKg, fromMetres, toKg, toMetres } from '../../utils/units.js';
 import { distanceUnitOf } from '../items/describe.js';
 import { newItem, numberItems } from '../items/items.js';
+import { toStep } from './steps.js';
 
 const PLATE_STEP = { kg: 5, lb: 10 };
 const MILE_STEP = 0.25;
@@ -15,8 +16,6 @@ const EFFORTS = {
   threshold: 'Comfortably hard, 7 out of 10.',
   interval: 'Effort 8 to 9 out of 10.',
 };
-
-const toStep = (amount, step) => Math.round(amount / step) * step;
 
 /** Race load exactly, or a share of it that can be made from plates. */
 function loadOf({ exerciseId, loadShare }, { division, units: { weightUnit } }) {

@@ -1,0 +1,121 @@
+// A block's weeks and sessions as a virtualised list. Its ref has `jumpTo(weekNumber)`.
+import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
+import { DIVISIONS } from '../../data/race.js';
+import { sessionState } from '../../domain/blocks/status.js';
+import { sessionMinutes } from '../../domain/plan/volume.js';
+import { useSessionLogs } from '../../hooks/useBlocks.js';
+import { useLibrary, useProfile } from '../../hooks/useRecords.js';
+import { useToday } from '../../hooks/useToday.js';
+import RoundButton from '../kit/RoundButton.js';
+import { layOutCalendar } from './calendarRows.js';
+import DayRow from './DayRow.js';
+import SessionRow from './SessionRow.js';
+import WeekHeading from './WeekHeading.js';
+
+const RACE_LOOK = { icon: 'flag', tone: 'behind' };
+// A week counts as the one shown a little before its heading reaches the top.
+const LEAD = 60;
+
+const CalendarSession = memo(function CalendarSession({ session, state, actions }) {
+  return (
+    <SessionRow
+      session={session}
+      state={state}
+      minutes={sessionMinutes(session, useLibrary())}
+      highlighted={state === 'today'}
+      onPress={() => actions.open(session)}
+      action={
+        <RoundButton
+          plain
+          icon="ellipsis-vertical"
+          label={`Options for ${session.title}`}
+          onPress={() => actions.showMenu(session)}
+        />
+      }
+    />
+  );
+});
+
+function BlockCalendar({ ref, weeks, firstWeek, actions, onShowWeek }) {
+  const list = useRef(null);
+  const today = useToday();
+  const logs = useSessionLogs();
+  const { raceDate, division } = useProfile();
+  const { fontScale, height: windowHeight } = useWindowDimensions();
+  const [height, setHeight] = useState(windowHeight);
+
+  const { rows, headings, lastWeekHeight } = useMemo(
+    () => layOutCalendar(weeks, { raceDate, fontScale }),
+    [weeks, raceDate, fontScale],
+  );
+  const [firstIndex] = useState(() => headings[firstWeek - 1].index);
+
+  useImperativeHandle(ref, () => ({
+    jumpTo: (weekNumber) =>
+      list.current.scrollToOffset({ offset: headings[weekNumber - 1].offset, animated: false }),
+  }));
+
+  function follow({ nativeEvent }) {
+    const top = Math.max(0, nativeEvent.contentOffset.y) + LEAD;
+    onShowWeek(headings.findLast((heading) => heading.offset <= top).week.number);
+  }
+
+  const drawRow = useCallback(
+    ({ item: { week, session, day, length } }) => (
+      <View style={[styles.row, { minHeight: length }]}>
+        {week && (
+          <WeekHeading
+            week={week}
+            onAdd={() => actions.add(week.number)}
+            onRepeat={() => actions.repeat(week.number)}
+          />
+        )}
+        {session && (
+          <CalendarSession
+            session={session}
+            state={sessionState(session, { today, logged: logs.has(session.id) })}
+            actions={actions}
+          />
+        )}
+        {day && !session && (
+          <DayRow
+            tone="behind"
+            day={day}
+            look={RACE_LOOK}
+            title="Race day"
+            detail={DIVISIONS[division].label}
+          />
+        )}
+      </View>
+    ),
+    [actions, today, logs, division],
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      role="region"
+      aria-label="Weeks"
+      data={rows}
+      renderItem={drawRow}
+      getItemLayout={(_, index) => rows[index]}
+      initialScrollIndex={Math.min(firstIndex, rows.length - 1)}
+      initialNumToRender={7}
+      windowSize={5}
+      showsVerticalScrollIndicator={false}
+      scrollEventThrottle={50}
+      onScroll={follow}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+      // Room for the last week to reach the top like any other.
+      ListFooterComponent={<View style={{ height: Math.max(0, height - lastWeekHeight) }} />}
+    />
+  );
+}
+
+export default memo(BlockCalendar);
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.sm },
+});

@@ -1,0 +1,81 @@
+// What can be done with a whole block, and the sheets that those actions lead to.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Routes } from '../../constants/routes.js';
+import { blockStatus } from '../../domain/blocks/status.js';
+import { remove } from '../../domain/records/changes.js';
+import { useSave } from '../../hooks/useSave.js';
+import { useOnline } from '../../hooks/useStores.js';
+import { useToday } from '../../hooks/useToday.js';
+import { countOf } from '../../utils/words.js';
+import ConfirmSheet from '../kit/ConfirmSheet.js';
+import MenuSheet from '../kit/MenuSheet.js';
+import ShiftSheet from './ShiftSheet.js';
+
+export default function BlockMenu({ block, sessions, visible, onClose }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const online = useOnline();
+  const save = useSave();
+  const [asking, setAsking] = useState(null);
+  const stopAsking = () => setAsking(null);
+  const open = (route, params) => navigation.navigate(route, { blockId: block.id, ...params });
+
+  async function deleteBlock() {
+    const changes = [
+      ...sessions.map((session) => remove('plannedSessions', session)),
+      remove('blocks', block),
+    ];
+    if (await save(changes, { message: 'Block deleted', undo: true })) navigation.goBack();
+  }
+
+  const filled = sessions.length > 0;
+  const canReplan =
+    filled && block.genStatus !== 'generating' && blockStatus(block, today) !== 'finished';
+  const actions = [
+    {
+      icon: 'create-outline',
+      title: 'Edit block',
+      detail: block.description || 'Name, description and dates',
+      onPress: () => open(Routes.BlockForm),
+    },
+    filled && {
+      icon: 'swap-horizontal',
+      title: 'Shift remaining sessions',
+      detail: 'After illness, travel or a moved race',
+      onPress: () => setAsking('shift'),
+    },
+    canReplan && {
+      icon: 'sparkles',
+      title: 'Replan from today',
+      detail: online ? 'AI rewrites what is left' : 'Replanning needs a connection',
+      disabled: !online,
+      onPress: () => open(Routes.GenerateAsk, { mode: 'replan' }),
+    },
+    {
+      icon: 'trash-outline',
+      tone: 'error',
+      title: 'Delete block',
+      onPress: () => setAsking('delete'),
+    },
+  ];
+
+  return (
+    <>
+      <MenuSheet title={block.name} {...{ visible, actions, onClose }} />
+      {asking === 'shift' && <ShiftSheet block={block} sessions={sessions} onClose={stopAsking} />}
+      <ConfirmSheet
+        visible={asking === 'delete'}
+        title={`Delete “${block.name}”?`}
+        message={
+          filled
+            ? `This also deletes its ${countOf(sessions.length, 'planned session')}. What you logged stays in History.`
+            : 'It has no sessions.'
+        }
+        confirmLabel="Delete block"
+        onConfirm={deleteBlock}
+        onClose={stopAsking}
+      />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+// A block with no sessions, and the two ways to fill it.
+import { useNavigation } from '@react-navigation/native';
+import { Routes } from '../../constants/routes.js';
+import { useOnline } from '../../hooks/useStores.js';
+import AppButton from '../kit/AppButton.js';
+import AppText from '../kit/AppText.js';
+import EmptyState from '../kit/EmptyState.js';
+import FormScroll from '../kit/FormScroll.js';
+
+export default function EmptyBlock({ block }) {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const canGenerate = block.genStatus !== 'generating';
+  return (
+    <FormScroll>
+      <EmptyState
+        icon="copy-outline"
+        title="Plan one week, then repeat it"
+        message="Add a week of sessions from templates or from scratch. One more step copies it across the block."
+      >
+        {canGenerate && (
+          <AppButton
+            kind="text"
+            icon="sparkles"
+            label="Generate with AI"
+            disabled={!online}
+            onPress={() => navigation.navigate(Routes.GenerateAsk, { blockId: block.id })}
+          />
+        )}
+        {canGenerate && !online && (
+          <AppText variant="caption" tone="secondary" align="center">
+            Generating needs a connection
+          </AppText>
+        )}
+      </EmptyState>
+    </FormScroll>
+  );
+}

@@ -1,0 +1,138 @@
+// Repeats one week over others, showing the block's new shape before anything is saved.
+import xor from 'lodash/xor.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { buildWeeks } from '../../domain/blocks/calendar.js';
+import {
+  BUILD_UP,
+  isLighterWeek,
+  openWeeks,
+  repeatWeek,
+  suggestWeeks,
+} from '../../domain/blocks/repeatWeek.js';
+import { useSessionLogs } from '../../hooks/useBlocks.js';
+import { useProfile, useView } from '../../hooks/useRecords.js';
+import { useSave } from '../../hooks/useSave.js';
+import { useStores } from '../../hooks/useStores.js';
+import { useToday } from '../../hooks/useToday.js';
+import { countOf } from '../../utils/words.js';
+import Field from '../fields/Field.js';
+import Segments from '../fields/Segments.js';
+import AppButton from '../kit/AppButton.js';
+import Card from '../kit/Card.js';
+import Chip from '../kit/Chip.js';
+import Row from '../kit/Row.js';
+import Sheet from '../kit/Sheet.js';
+import VolumeStrip from './VolumeStrip.js';
+
+const VOLUMES = { same: 'Keep it the same', buildUp: 'Build up' };
+const CLASHES = { replace: 'Replace them', keep: 'Keep both' };
+
+function describeBuildUp({ chosen, tapers }) {
+  return [
+    `The main work grows about ${Math.round(BUILD_UP.step * 100)}% a week, at the same paces and loads.`,
+    chosen.some(isLighterWeek) && 'Every fourth week is lighter.',
+    tapers && 'The last two weeks before your race taper.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export default function RepeatWeekSheet({ block, sessions, weeks, source, onClose }) {
+  const today = useToday();
+  const view = useView();
+  const loggedIds = useSessionLogs();
+  const { raceDate } = useProfile();
+  const { newId } = useStores();
+  const save = useSave();
+  const [chosen, setChosen] = useState(() => suggestWeeks(weeks, { source, today }));
+  const [volume, setVolume] = useState('same');
+  const [clash, setClash] = useState('replace');
+
+  const open = openWeeks(weeks, { source, today });
+  const targets = open.filter((week) => chosen.includes(week.number));
+  const allChosen = targets.length === open.length;
+  const buildUp = volume === 'buildUp';
+  const { changes, added, replaced, tapers } = repeatWeek({
+    ...{ source, targets, buildUp, loggedIds, today, raceDate, view, newId },
+    replace: clash === 'replace',
+  });
+  const preview = buildWeeks({
+    block,
+    sessions: [...sessions.filter((session) => !replaced.includes(session)), ...added],
+    library: view.library,
+  });
+
+  async function confirm() {
+    const message = `Added ${countOf(added.length, 'session')}`;
+    if (await save(changes, { message, undo: true })) onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={`Repeat week ${source.number}`}
+      onClose={onClose}
+      footer={
+        <AppButton
+          label={added.length ? `Add ${countOf(added.length, 'session')}` : 'Choose a week'}
+          disabled={added.length === 0}
+          onPress={confirm}
+        />
+      }
+    >
+      <Card>
+        <VolumeStrip
+          height={56}
+          weeks={preview.map((week) => ({ ...week, lit: chosen.includes(week.number) }))}
+        />
+      </Card>
+      <Field
+        label="Into weeks"
+        hint={
+          open.length === 0 && 'This block has no other week left. Give it a later end date first.'
+        }
+      >
+        <Row wrap gap="xs" role="group" aria-label="Into weeks">
+          {open.map(({ number }) => (
+            <Chip
+              key={number}
+              role="checkbox"
+              label={String(number)}
+              spokenLabel={`Week ${number}`}
+              selected={chosen.includes(number)}
+              onPress={() => setChosen(xor(chosen, [number]))}
+              style={styles.week}
+            />
+          ))}
+          {open.length > 1 && (
+            <Chip
+              label={allChosen ? 'None' : 'All'}
+              onPress={() => setChosen(allChosen ? [] : open.map((week) => week.number))}
+            />
+          )}
+        </Row>
+      </Field>
+      <Segments
+        label="Volume"
+        choices={VOLUMES}
+        value={volume}
+        onChange={setVolume}
+        hint={
+          buildUp ? describeBuildUp({ chosen, tapers }) : 'The same sessions on the same weekdays.'
+        }
+      />
+      {targets.some((week) => week.sessions.length > 0) && (
+        <Segments
+          label="Sessions already in those weeks"
+          choices={CLASHES}
+          value={clash}
+          onChange={setClash}
+          hint={`Replaces ${countOf(replaced.length, 'session')}. Past and logged ones always stay.`}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ week: { paddingHorizontal: 0 } });

@@ -1,0 +1,106 @@
+// What can be done with a planned session, and the sheets that those actions lead to.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Routes } from '../../constants/routes.js';
+import { copySession } from '../../domain/blocks/schedule.js';
+import { reasonToKeep } from '../../domain/generation/openings.js';
+import { put, remove } from '../../domain/records/changes.js';
+import { useBlockSessions, useSessionLogs } from '../../hooks/useBlocks.js';
+import { useOpenLog } from '../../hooks/useOpenLog.js';
+import { useSave } from '../../hooks/useSave.js';
+import { useOnline, useStores } from '../../hooks/useStores.js';
+import { useToday } from '../../hooks/useToday.js';
+import { addDays, formatDay } from '../../utils/days.js';
+import MenuSheet from '../kit/MenuSheet.js';
+import MoveSessionSheet from './MoveSessionSheet.js';
+import SessionDaySheet from './SessionDaySheet.js';
+
+const OFFLINE = { disabled: true, detail: 'Rewriting needs a connection' };
+const UNSAVED = { disabled: true, detail: 'Save your changes first' };
+
+/** `unsaved` holds back the actions that would use the session without the editor's changes. */
+export default function SessionMenu({ session, visible, unsaved, onDeleted, onClose }) {
+  const navigation = useNavigation();
+  const { id: sessionId, blockId, skipped } = session;
+  const sessions = useBlockSessions(blockId);
+  const log = useSessionLogs().get(sessionId);
+  const today = useToday();
+  const online = useOnline();
+  const { startLog, openLog } = useOpenLog();
+  const { newId } = useStores();
+  const save = useSave();
+  const [asking, setAsking] = useState(null);
+  const stopAsking = () => setAsking(null);
+
+  const store = (record, message) =>
+    save([put('plannedSessions', record)], { message, undo: true });
+  const duplicate = (date) =>
+    store(copySession(session, { id: newId(), date, sessions }), `Copied to ${formatDay(date)}`);
+
+  async function deleteSession() {
+    const notice = { message: 'Session deleted', undo: true };
+    if (await save([remove('plannedSessions', session)], notice)) onDeleted?.();
+  }
+
+  const actions = [
+    log && {
+      icon: 'checkmark-circle',
+      tone: 'ahead',
+      title: 'Open its log',
+      onPress: () => openLog(log),
+    },
+    !log &&
+      session.date <= today && {
+        icon: 'play',
+        title: 'Start/Log',
+        onPress: () => startLog(session),
+        ...(unsaved && UNSAVED),
+      },
+    !log && {
+      icon: 'calendar-outline',
+      title: 'Move',
+      onPress: () => setAsking('move'),
+      ...(unsaved && UNSAVED),
+    },
+    {
+      icon: 'copy-outline',
+      title: 'Duplicate',
+      onPress: () => setAsking('copy'),
+      ...(unsaved && UNSAVED),
+    },
+    !log && {
+      icon: skipped ? 'arrow-undo' : 'play-skip-forward-outline',
+      title: skipped ? 'Put back in the plan' : 'Skip',
+      onPress: () =>
+        store({ ...session, skipped: !skipped }, skipped ? 'Back in the plan' : 'Session skipped'),
+    },
+    !reasonToKeep(session, { logs: log ? [log] : [], today }) && {
+      icon: 'sparkles',
+      title: 'Rewrite with AI',
+      onPress: () =>
+        navigation.navigate(Routes.GenerateAsk, { blockId, mode: 'rewrite', sessionId }),
+      ...(unsaved && UNSAVED),
+      ...(!online && OFFLINE),
+    },
+    { icon: 'trash-outline', tone: 'error', title: 'Delete session', onPress: deleteSession },
+  ];
+
+  return (
+    <>
+      <MenuSheet
+        title={`${session.title} · ${formatDay(session.date)}`}
+        {...{ visible, actions, onClose }}
+      />
+      <MoveSessionSheet session={asking === 'move' ? session : null} onClose={stopAsking} />
+      {asking === 'copy' && (
+        <SessionDaySheet
+          verb="Duplicate"
+          firstDay={addDays(session.date, 7)}
+          onChoose={duplicate}
+          onClose={stopAsking}
+          {...{ session, sessions }}
+        />
+      )}
+    </>
+  );
+}

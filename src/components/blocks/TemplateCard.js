@@ -1,0 +1,55 @@
+// A template in the chooser. Opened, it shows every item as this athlete would do it.
+import { StyleSheet } from 'react-native';
+import { SessionLook, Spacing } from '../../constants/theme.js';
+import { INTENSITIES } from '../../data/vocabulary.js';
+import { summariseItems } from '../../domain/items/describe.js';
+import { sessionMinutes } from '../../domain/plan/volume.js';
+import { useView } from '../../hooks/useRecords.js';
+import { formatMinutes } from '../../utils/durations.js';
+import ItemLines from '../items/ItemLines.js';
+import AppButton from '../kit/AppButton.js';
+import AppText from '../kit/AppText.js';
+import Card from '../kit/Card.js';
+import Column from '../kit/Column.js';
+import IconDisc from '../kit/IconDisc.js';
+import RoundButton from '../kit/RoundButton.js';
+import Row from '../kit/Row.js';
+import Tap from '../kit/Tap.js';
+
+export default function TemplateCard({ session, open, onToggle, onAdd, onEdit }) {
+  const view = useView();
+  const minutes = formatMinutes(sessionMinutes(session, view.library));
+
+  return (
+    <Card gap="md" selected={open} style={open ? styles.open : styles.closed}>
+      <Row>
+        <Tap aria-expanded={open} onPress={onToggle} style={styles.head}>
+          <IconDisc {...SessionLook[session.type]} />
+          <Column grow>
+            <AppText variant="heading">{session.title}</AppText>
+            <AppText variant="caption" tone="secondary" numberOfLines={2}>
+              {minutes} · {INTENSITIES[session.intensity]}
+              {!open && ` · ${summariseItems(session.items, view)}`}
+            </AppText>
+          </Column>
+        </Tap>
+        <RoundButton icon="add" label={`Add ${session.title}`} onPress={onAdd} />
+      </Row>
+      {open && (
+        <>
+          <AppText variant="small" tone="secondary">
+            {session.notes}
+          </AppText>
+          <ItemLines notes items={session.items} />
+          <AppButton kind="secondary" icon="create-outline" label="Edit first" onPress={onEdit} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  closed: { padding: Spacing.md },
+  open: { padding: Spacing.md - 1 },
+  head: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: Spacing.md },
+});

@@ -1,0 +1,26 @@
+// A block laid out in weeks, with each week's totals.
+import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { runningMetres } from '../items/items.js';
+import { sessionMinutes } from '../plan/volume.js';
+import { commonPhase } from './schedule.js';
+import { daysOfWeek, nearestDayIn, weekCountOf } from './weeks.js';
+
+/** Each week as { number, days, sessions, phase, minutes, runM }. Totals leave out what is skipped. */
+export function buildWeeks({ block, sessions, library }) {
+  // Edits on two phones can leave a session outside its block. It is listed at the nearer end.
+  const byDay = groupBy(sessions, (session) => nearestDayIn(block, session.date));
+  return Array.from({ length: weekCountOf(block) }, (_, index) => {
+    const days = daysOfWeek(block, index + 1);
+    const own = days.flatMap((day) => byDay[day] ?? []);
+    const counted = own.filter((session) => !session.skipped);
+    return {
+      number: index + 1,
+      days,
+      sessions: own,
+      phase: commonPhase(own),
+      minutes: sumBy(counted, (session) => sessionMinutes(session, library)),
+      runM: sumBy(counted, (session) => runningMetres(session.items, library)),
+    };
+  });
+}

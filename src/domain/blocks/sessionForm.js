@@ -1,0 +1,53 @@
+// The Session Editor's rules: a planned session as a form, and the form read back.
+import pick from 'lodash/pick.js';
+import { formatDayRange } from '../../utils/days.js';
+import { readNumber } from '../../utils/numbers.js';
+import { workFrom } from '../items/workForm.js';
+import { checkForm } from '../records/fields.js';
+import { PlannedSession } from '../records/schemas.js';
+import { coversDay } from './weeks.js';
+
+export const NO_PHASE = 'none';
+const FIELDS = ['title', 'type', 'purpose', 'intensity', 'notes'];
+
+export const BLANK_SESSION = {
+  title: '',
+  type: 'mixed',
+  purpose: 'training',
+  intensity: 'moderate',
+  notes: '',
+  items: [],
+};
+
+/** Each saved session has a draft of its own, and so has each way of starting a new one. */
+export const sessionDraftKey = ({ blockId, sessionId, templateId }) =>
+  `session/${blockId}/${sessionId ?? templateId ?? 'blank'}`;
+
+/** With no `date` the form follows the session's own, so an old draft does not undo a move. */
+export const sessionToForm = (session, { date = null, view }) => ({
+  ...pick(session, FIELDS),
+  date,
+  phase: session.phase ?? NO_PHASE,
+  minutes: String(session.minutes ?? ''),
+  work: workFrom(session.items, view),
+});
+
+/** Reads every field but the work over `session`. Gives { value } with no items, or { errors }. */
+export function readSessionForm(form, { session, block }) {
+  const date = form.date ?? session.date;
+  const minutes = readNumber(form.minutes);
+  const { value, errors = {} } = checkForm(PlannedSession, {
+    ...session,
+    ...pick(form, FIELDS),
+    date,
+    notes: form.notes.trim(),
+    phase: form.phase === NO_PHASE ? null : form.phase,
+    minutes: minutes.value,
+    items: [],
+  });
+  if (minutes.error) errors.minutes = minutes.error;
+  if (!coversDay(block, date)) {
+    errors.date = `Choose a day inside the block, ${formatDayRange(block.startDate, block.endDate)}`;
+  }
+  return Object.keys(errors).length ? { errors } : { value };
+}
