@@ -57,3 +57,7 @@ export function percentAhead(division, finishSec) {
   const ranks = SPLIT_MODEL[division].rankSec.map((sec, index) => [sec, RANK_PERCENTS[index]]);
   return Math.min(Math.max(Math.round(interpolate(ranks, finishSec)), 1), 99);
 }
+
+/** The finish in the middle of the division's results, or null when unknown. */
+export const medianFinish = (division) =>
+  SPLIT_MODEL[division]?.rankSec[RANK_PERCENTS.indexOf(50)] ?? null;

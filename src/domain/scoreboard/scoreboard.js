@@ -64,9 +64,9 @@ export function buildRows({ division, targets, logs }) {
   );
 }
 
-function project(rows, division) {
+function project(rows, { division, timed }) {
   const raceSec = rows.raceTotal.baselineSec;
-  const estimated = SPLIT_METRICS.filter((metric) => rows[metric].best?.kind === 'fresh');
+  const estimated = timed.filter((metric) => rows[metric].best.kind === 'fresh');
   const projection = projectFinish({
     division,
     raceDaySec: mapValues(rows, 'raceDaySec'),
@@ -75,7 +75,7 @@ function project(rows, division) {
   });
   if (!projection) return null;
   if (projection.highSec - projection.lowSec > projection.sec * WIDEST_USEFUL_RANGE) return null;
-  return { ...projection, calibrated: Boolean(raceSec), estimated };
+  return { ...projection, calibrated: Boolean(raceSec), timed, estimated };
 }
 
 /**
@@ -97,7 +97,7 @@ export function buildScoreboard({ division, targets, logs }) {
   return {
     rows,
     gaps,
-    projection: project(rows, division),
+    projection: project(rows, { division, timed }),
     nextTest: mostTellingTest([...new Set([...timed, ...untestable])]),
   };
 }

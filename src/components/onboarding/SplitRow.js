@@ -1,0 +1,125 @@
+// One split of the goal. It shows the suggestion until it is tapped, and then takes a typed goal.
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Colors, Size, Spacing } from '../../constants/theme.js';
+import { METRICS, RUN_COUNT } from '../../data/race.js';
+import { timeOrDash } from '../../domain/scoreboard/wording.js';
+import { useTimeVerdict } from '../../hooks/useTimeVerdict.js';
+import { formatDuration } from '../../utils/durations.js';
+import TimeCell from '../fields/TimeCell.js';
+import AppText from '../kit/AppText.js';
+import Column from '../kit/Column.js';
+import RoundButton from '../kit/RoundButton.js';
+import Row from '../kit/Row.js';
+import Tap from '../kit/Tap.js';
+import TimeVerdict from '../scoreboard/TimeVerdict.js';
+
+function Suggestion({ name, now, sec }) {
+  return (
+    <Row gap="md" style={styles.line}>
+      <AppText variant="small" grow>
+        {name}
+      </AppText>
+      <AppText variant="caption" tone="secondary" tabular>
+        {now}
+      </AppText>
+      <AppText
+        weight="bold"
+        tone={sec > 0 ? 'accent' : 'muted'}
+        align="right"
+        tabular
+        style={styles.time}
+      >
+        {timeOrDash(sec)}
+      </AppText>
+    </Row>
+  );
+}
+
+function TypedGoal({ metric, name, now, sec, text, division, refused, onChange, ...cell }) {
+  const { verdict, settle } = useTimeVerdict(text, { metric, division, refused });
+  const { label } = METRICS[metric];
+  return (
+    <Column gap="xs" style={styles.typed}>
+      <Row gap="none">
+        <Column grow>
+          <AppText variant="small">{name}</AppText>
+          <AppText variant="caption" tone="secondary" tabular>
+            {now ? `Your goal · ${now}` : 'Your goal'}
+          </AppText>
+        </Column>
+        {text !== '' && (
+          <RoundButton
+            plain
+            icon="refresh"
+            label={`Use the suggested ${label} split`}
+            onPress={() => onChange('')}
+          />
+        )}
+        <TimeCell
+          {...cell}
+          label={`${label} goal`}
+          placeholder={timeOrDash(sec)}
+          value={text}
+          invalid={Boolean(verdict?.error)}
+          onChange={onChange}
+          onBlur={() => {
+            settle();
+            cell.onBlur();
+          }}
+          style={styles.cell}
+        />
+      </Row>
+      <TimeVerdict verdict={verdict} onUse={(likelySec) => onChange(formatDuration(likelySec))} />
+    </Column>
+  );
+}
+
+function SplitRow({ segment, now, sec, text, change, ...judging }) {
+  const [editing, setEditing] = useState(false);
+  if (segment === 'transitions') {
+    return (
+      <Column accessible style={styles.row}>
+        <Suggestion name="Transitions" now={now} sec={sec} />
+      </Column>
+    );
+  }
+
+  const { label, short } = METRICS[segment];
+  const split = { name: segment === 'run1k' ? `${short} × ${RUN_COUNT}` : short, now, sec };
+  return (
+    <Column style={styles.row}>
+      {editing || text !== '' ? (
+        <TypedGoal
+          {...split}
+          {...judging}
+          metric={segment}
+          text={text}
+          autoFocus={editing}
+          onFocus={() => setEditing(true)}
+          onBlur={() => setEditing(false)}
+          onChange={(next) => change(({ goals }) => ({ goals: { ...goals, [segment]: next } }))}
+        />
+      ) : (
+        <Tap
+          label={[`Change ${label} split`, sec && formatDuration(sec), now]
+            .filter(Boolean)
+            .join(', ')}
+          onPress={() => setEditing(true)}
+        >
+          <Suggestion {...split} />
+        </Tap>
+      )}
+    </Column>
+  );
+}
+
+export default memo(SplitRow);
+
+const styles = StyleSheet.create({
+  row: { borderTopWidth: 1, borderTopColor: Colors.edgeStrong },
+  line: { minHeight: Size.touch },
+  time: { minWidth: 48 },
+  typed: { paddingVertical: Spacing.xs },
+  cell: { width: '28%', minWidth: 72 },
+});

@@ -1,0 +1,36 @@
+// On a change of division: names the baselines that no longer compare, and offers to clear them.
+import { DIVISIONS, METRICS } from '../../data/race.js';
+import AppButton from '../kit/AppButton.js';
+import AppText from '../kit/AppText.js';
+import Card from '../kit/Card.js';
+import Row from '../kit/Row.js';
+import Sheet from '../kit/Sheet.js';
+
+export default function StaleBaselinesSheet({ form, metrics, onSave, onClose }) {
+  const footer = (
+    <>
+      <AppButton label="Clear them and save" onPress={() => onSave(metrics)} />
+      <AppButton kind="secondary" label="Keep them and save" onPress={() => onSave([])} />
+    </>
+  );
+  return (
+    <Sheet visible title="These baselines no longer compare" footer={footer} onClose={onClose}>
+      <AppText tone="secondary">
+        {DIVISIONS[form.division].label} asks for different work, so these times would mislead your
+        targets and projection.
+      </AppText>
+      <Card gap="sm">
+        {metrics.map((metric) => (
+          <Row key={metric} accessible>
+            <AppText variant="small" grow>
+              {METRICS[metric].label}
+            </AppText>
+            <AppText variant="small" weight="semibold" tabular>
+              {form.times[metric]}
+            </AppText>
+          </Row>
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,89 @@
+// The third part of setup: the goal, the race date, and splits that add up to the goal.
+import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
+import { SPLIT_METRICS } from '../../domain/race/curves.js';
+import { describeNow, explainSplits, planGoal } from '../../domain/targets/goal.js';
+import { choicesOf } from '../../domain/targets/setupForm.js';
+import { useToday } from '../../hooks/useToday.js';
+import { daysBetween, formatDay } from '../../utils/days.js';
+import { formatDuration } from '../../utils/durations.js';
+import { countOf } from '../../utils/words.js';
+import DateField from '../fields/DateField.js';
+import FieldError from '../fields/FieldError.js';
+import AppText from '../kit/AppText.js';
+import Card from '../kit/Card.js';
+import Column from '../kit/Column.js';
+import Row from '../kit/Row.js';
+import GoalCard from './GoalCard.js';
+import SplitRow from './SplitRow.js';
+
+const SEGMENTS = [...SPLIT_METRICS, 'transitions'];
+
+function describeWait(days) {
+  if (days <= 0) return days === 0 ? 'Today' : 'Past';
+  return `${days < 14 ? countOf(days, 'day') : countOf(Math.round(days / 7), 'week')} away`;
+}
+
+export default function TargetFields({ form, change, errors }) {
+  const today = useToday();
+  const choices = choicesOf(form);
+  const { splits, problem } = planGoal(choices);
+  const now = describeNow(choices);
+
+  return (
+    <>
+      <GoalCard
+        text={form.goal}
+        {...{ choices, errors }}
+        splits={problem ? null : splits}
+        onChange={(goal) => change({ goal })}
+      />
+      <DateField
+        label="Race date"
+        hideLabel
+        clearable
+        icon="flag-outline"
+        placeholder="Race date (optional)"
+        min={today}
+        format={(day) => formatDay(day, 'EEE d MMM yyyy')}
+        aside={form.raceDate && describeWait(daysBetween(today, form.raceDate))}
+        value={form.raceDate}
+        error={errors.raceDate}
+        onChange={(raceDate) => change({ raceDate })}
+      />
+      <Card label="Splits" style={styles.splits}>
+        <Column gap="sm" style={styles.head}>
+          <Row spread wrap gap="xs">
+            <AppText role="heading" variant="heading" weight="bold">
+              {splits ? `Your splits for ${formatDuration(choices.goalSec)}` : 'Your splits'}
+            </AppText>
+            <AppText variant="caption" tone="secondary">
+              {splits ? 'Tap to change' : 'They follow your goal'}
+            </AppText>
+          </Row>
+          {problem ? <FieldError>{problem}</FieldError> : null}
+        </Column>
+        {SEGMENTS.map((segment) => (
+          <SplitRow
+            key={segment}
+            segment={segment}
+            now={now[segment]}
+            sec={splits?.[segment]}
+            text={form.goals[segment]}
+            division={form.division}
+            refused={segment in errors}
+            change={change}
+          />
+        ))}
+      </Card>
+      <AppText variant="caption" tone="secondary">
+        {explainSplits(choices)}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  splits: { paddingBottom: Spacing.xs },
+  head: { paddingBottom: Spacing.md },
+});

@@ -1,0 +1,47 @@
+// A metric's Latest as a headline, with its gap and target beside it.
+import { StyleSheet } from 'react-native';
+import { Type } from '../../constants/theme.js';
+import { NOT_TESTED, timeOrDash } from '../../domain/scoreboard/wording.js';
+import { formatDuration, formatGap } from '../../utils/durations.js';
+import AppText from '../kit/AppText.js';
+import Column from '../kit/Column.js';
+import Row from '../kit/Row.js';
+
+export default function Standing({ row }) {
+  const { latestSec, targetSec, gapSec, standing } = row;
+  if (!latestSec) {
+    return (
+      <Row spread wrap align="baseline">
+        <AppText variant="title" tone="secondary">
+          {NOT_TESTED}
+        </AppText>
+        <AppText variant="small" tone="secondary" style={styles.loneTarget}>
+          Target{' '}
+          <AppText variant="display" tone="accent" tabular>
+            {timeOrDash(targetSec)}
+          </AppText>
+        </AppText>
+      </Row>
+    );
+  }
+  return (
+    <Row spread wrap gap="xs">
+      <AppText variant="hero" tone="accent">
+        {formatDuration(latestSec)}
+      </AppText>
+      <Column align="flex-end" style={styles.beside}>
+        <AppText variant="title" weight="bold" tone={standing ?? 'secondary'} tabular>
+          {formatGap(gapSec)}
+        </AppText>
+        <AppText variant="small" tone="secondary" tabular>
+          Target {timeOrDash(targetSec)}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  loneTarget: { lineHeight: Type.display.lineHeight },
+  beside: { flexGrow: 1 },
+});

@@ -1,0 +1,138 @@
+// One metric's times over a chosen range. With `onChooseMetric`, its title picks the metric.
+import mapValues from 'lodash/mapValues.js';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Size } from '../../constants/theme.js';
+import { METRICS } from '../../data/race.js';
+import { describeStandard } from '../../domain/race/standards.js';
+import { buildTrend } from '../../domain/scoreboard/trend.js';
+import { describeChange, describeTrend, trendNotes } from '../../domain/scoreboard/wording.js';
+import { useProfile } from '../../hooks/useRecords.js';
+import { useEfforts, useScoreboard } from '../../hooks/useScoreboard.js';
+import { useToday } from '../../hooks/useToday.js';
+import { addDays, toDay } from '../../utils/days.js';
+import { formatDuration } from '../../utils/durations.js';
+import ChoicePicker from '../fields/ChoicePicker';
+import AppText from '../kit/AppText.js';
+import Badge from '../kit/Badge.js';
+import Card from '../kit/Card.js';
+import Chip from '../kit/Chip.js';
+import Divider from '../kit/Divider.js';
+import EmptyState from '../kit/EmptyState.js';
+import Icon from '../kit/Icon.js';
+import Row from '../kit/Row.js';
+import TrendChart from './TrendChart.js';
+import TrendReadout from './TrendReadout.js';
+
+const RANGE_DAYS = { '4 weeks': 28, '3 months': 91, All: null };
+const METRIC_CHOICES = mapValues(METRICS, 'label');
+
+function Title({ metric, onChoose }) {
+  if (!onChoose) {
+    return (
+      <AppText role="heading" variant="heading">
+        Trend
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.picker}>
+      <ChoicePicker
+        label="Chart metric"
+        choices={METRIC_CHOICES}
+        value={metric}
+        onChange={onChoose}
+      >
+        <Row gap="xs" style={styles.choice}>
+          <AppText variant="heading">{METRICS[metric].short}</AppText>
+          <Icon name="chevron-down" size={18} tone="secondary" />
+        </Row>
+      </ChoicePicker>
+    </View>
+  );
+}
+
+function Trend({ metric, trend, targetSec }) {
+  const [picked, setPicked] = useState(null);
+  const { points } = trend;
+  const selection = {
+    selected: points.includes(picked) ? picked : points.at(-1),
+    onSelect: setPicked,
+  };
+  const label = describeTrend(trend, { metric, targetSec });
+  const notes = trendNotes(trend);
+  return (
+    <>
+      <TrendChart {...{ label, trend, targetSec }} {...selection} />
+      <Divider />
+      <TrendReadout points={points} {...selection} />
+      {notes ? (
+        <AppText variant="caption" tone="muted">
+          {notes}
+        </AppText>
+      ) : null}
+    </>
+  );
+}
+
+export default function TrendCard({ metric, onChooseMetric }) {
+  const today = useToday();
+  const profile = useProfile();
+  const efforts = useEfforts(metric);
+  const { baseline, latest, targetSec } = useScoreboard().rows[metric];
+  const [range, setRange] = useState('3 months');
+
+  const trend = useMemo(
+    () =>
+      buildTrend({
+        efforts,
+        baseline: baseline && { ...baseline, date: toDay(profile.onboardedAt) },
+        targetSec,
+        since: RANGE_DAYS[range] ? addDays(today, -RANGE_DAYS[range]) : undefined,
+      }),
+    [efforts, baseline, profile.onboardedAt, targetSec, range, today],
+  );
+  const test = `Log a timed effort (${describeStandard(metric, profile)})`;
+
+  return (
+    <Card gap="md" label="Trend">
+      <Row spread wrap>
+        <Title metric={metric} onChoose={onChooseMetric} />
+        {trend?.changeSec ? (
+          <Badge
+            tone={trend.changeSec < 0 ? 'ahead' : 'behind'}
+            label={describeChange(trend.changeSec)}
+          />
+        ) : null}
+      </Row>
+      {latest && (
+        <Row wrap role="radiogroup" aria-label="Chart range">
+          {Object.keys(RANGE_DAYS).map((label) => (
+            <Chip
+              key={label}
+              label={label}
+              selected={label === range}
+              onPress={() => setRange(label)}
+            />
+          ))}
+        </Row>
+      )}
+      {trend ? (
+        <Trend {...{ metric, trend, targetSec }} />
+      ) : (
+        <EmptyState
+          compact
+          icon="trending-down"
+          title={latest ? `Nothing in the last ${range}` : 'No times yet'}
+          message={`${test} to see it against your ${formatDuration(targetSec)} target.`}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The picker is thumb-high without making the heading taller than its text.
+  picker: { marginVertical: -11 },
+  choice: { minHeight: Size.touch },
+});

@@ -1,0 +1,72 @@
+// How today's work relates to race day.
+import sumBy from 'lodash/sumBy.js';
+import { daysBetween, formatDay } from '../../utils/days.js';
+import { formatDuration } from '../../utils/durations.js';
+import { countOf, listOf } from '../../utils/words.js';
+import { SPLIT_METRICS } from '../race/curves.js';
+import { metricInSentence } from '../race/standards.js';
+import { metricOfExercise } from './efforts.js';
+import { describeGap, workName } from './wording.js';
+
+const MAX_NAMED = 4;
+
+function metricsTrainedBy({ exerciseId }, library) {
+  const metric = metricOfExercise(exerciseId);
+  if (metric) return metric === 'raceTotal' ? SPLIT_METRICS : metric;
+  const exercise = library.get(exerciseId);
+  return exercise?.category === 'run' ? 'run1k' : (exercise?.stationCode ?? exercise?.standsInFor);
+}
+
+/** The metrics that these items train, in race order, and the seconds of gap that lie in them. */
+export function contributionOf(items, { library, gaps }) {
+  const touched = new Set(items.flatMap((item) => metricsTrainedBy(item, library)));
+  const open = gaps.filter(({ metric }) => touched.has(metric));
+  return { metrics: SPLIT_METRICS.filter((each) => touched.has(each)), sec: sumBy(open, 'sec') };
+}
+
+function nameWork(metrics) {
+  if (metrics.length === SPLIT_METRICS.length) return 'the whole race';
+  if (metrics.length <= MAX_NAMED) return listOf(metrics.map(workName));
+  const running = metrics.includes('run1k');
+  return running ? `running and ${metrics.length - 1} stations` : `${metrics.length} stations`;
+}
+
+function restDayLine({ gaps: [largest], nextTest }) {
+  if (largest) {
+    const cost = `: ${formatDuration(largest.sec)} over the race.`;
+    return ['No race work today. Your biggest gap is ', workName(largest.metric), cost];
+  }
+  if (nextTest) return ['Time your ', metricInSentence(nextTest), ' next, to see where you stand.'];
+  return ['No race work today. ', 'Every timed split is on target', '.'];
+}
+
+/**
+ * Today's sentence as [before, stressed, after]. `result` is the race effort logged on the race
+ * date, if there is one.
+ */
+export function describeToday({ scoreboard, contribution, today, raceDate, result }) {
+  const { raceTotal, run1k } = scoreboard.rows;
+  const { metrics, sec } = contribution;
+  if (result && (raceDate === today || metrics.length === 0)) {
+    const day = raceDate === today ? 'today' : `on ${formatDay(raceDate)}`;
+    const gap = describeGap(result.sec - raceTotal.targetSec);
+    return ['You raced ', formatDuration(result.sec), ` ${day}: ${gap}.`];
+  }
+  if (raceDate === today) {
+    const pace = `${formatDuration(run1k.targetSec)} per km`;
+    return ['Settle into ', pace, ' from the first run, and hold your station splits.'];
+  }
+  if (metrics.length === 0) return restDayLine(scoreboard);
+  return [
+    'Today works on ',
+    nameWork(metrics),
+    sec ? `: ${formatDuration(sec)} of your gap.` : '.',
+  ];
+}
+
+/** "49 days to go", "Race day" or "Race was 3 days ago". */
+export function describeCountdown({ today, raceDate }) {
+  const days = daysBetween(today, raceDate);
+  if (days === 0) return 'Race day';
+  return days > 0 ? `${countOf(days, 'day')} to go` : `Race was ${countOf(-days, 'day')} ago`;
+}

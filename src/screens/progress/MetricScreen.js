@@ -1,0 +1,74 @@
+// One row of the scoreboard opened up: where its numbers came from, and what did not count.
+import AppButton from '../../components/kit/AppButton.js';
+import AppText from '../../components/kit/AppText.js';
+import Card from '../../components/kit/Card.js';
+import Column from '../../components/kit/Column.js';
+import Divider from '../../components/kit/Divider.js';
+import RoundButton from '../../components/kit/RoundButton.js';
+import Screen from '../../components/kit/Screen.js';
+import MetricEfforts from '../../components/scoreboard/MetricEfforts.js';
+import MetricSources from '../../components/scoreboard/MetricSources.js';
+import Standing from '../../components/scoreboard/Standing.js';
+import TrendCard from '../../components/scoreboard/TrendCard.js';
+import { Routes } from '../../constants/routes.js';
+import { METRICS } from '../../data/race.js';
+import { describeLatest, describeWhatCounts } from '../../domain/scoreboard/wording.js';
+import { useOpenLog } from '../../hooks/useOpenLog.js';
+import { useProfile, useRecords } from '../../hooks/useRecords.js';
+import { useScoreboard } from '../../hooks/useScoreboard.js';
+
+export default function MetricScreen({ navigation, route }) {
+  const { metric } = route.params;
+  const { label, exerciseId } = METRICS[metric];
+  const profile = useProfile();
+  const logs = useRecords('loggedSessions');
+  const row = useScoreboard().rows[metric];
+  const { openLog } = useOpenLog();
+  const openLogById = (id) => openLog(logs.get(id));
+
+  const history = (
+    <RoundButton
+      icon="time-outline"
+      label={`${label} history`}
+      onPress={() => navigation.navigate(Routes.History, { exerciseId })}
+    />
+  );
+  const footer =
+    metric === 'raceTotal' ? (
+      <AppButton
+        label="Log a race or simulation"
+        onPress={() => navigation.navigate(Routes.LogRace)}
+      />
+    ) : (
+      <AppButton
+        icon="stopwatch"
+        label="Log a test"
+        onPress={() => navigation.navigate(Routes.LogSession, { testMetric: metric })}
+      />
+    );
+
+  return (
+    <Screen title={label} action={history} footer={footer}>
+      <Card gap="md" label="Standing">
+        <Column>
+          <AppText variant="overline" tone="secondary">
+            Latest
+          </AppText>
+          <Standing row={row} />
+          {row.latest && (
+            <AppText variant="small" tone="secondary">
+              {describeLatest(row)}
+            </AppText>
+          )}
+        </Column>
+        <Divider />
+        <AppText variant="caption" tone="secondary">
+          {describeWhatCounts(metric, profile)}
+        </AppText>
+      </Card>
+      <MetricSources row={row} onOpenLog={openLogById} />
+      <TrendCard metric={metric} />
+      <MetricEfforts metric={metric} onOpenLog={openLogById} />
+    </Screen>
+  );
+}

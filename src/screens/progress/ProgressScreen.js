@@ -1,0 +1,38 @@
+// The scoreboard, what it projects, where the time is, the trend, and patterns in the debriefs.
+import { useState } from 'react';
+import RoundButton from '../../components/kit/RoundButton.js';
+import Screen from '../../components/kit/Screen.js';
+import PatternsSection from '../../components/patterns/PatternsSection.js';
+import GapsCard from '../../components/scoreboard/GapsCard.js';
+import ProjectionCard from '../../components/scoreboard/ProjectionCard.js';
+import ScoreboardTable from '../../components/scoreboard/ScoreboardTable.js';
+import TrendCard from '../../components/scoreboard/TrendCard.js';
+import { Routes } from '../../constants/routes.js';
+import { metricToChart } from '../../domain/scoreboard/trend.js';
+import { useScoreboard } from '../../hooks/useScoreboard.js';
+
+function ChosenTrend({ rows }) {
+  const [chosen, setChosen] = useState(null);
+  return <TrendCard metric={chosen ?? metricToChart(rows)} onChooseMetric={setChosen} />;
+}
+
+export default function ProgressScreen({ navigation }) {
+  const scoreboard = useScoreboard();
+  const openMetric = (metric) => navigation.navigate(Routes.Metric, { metric });
+  const history = (
+    <RoundButton
+      icon="time-outline"
+      label="History"
+      onPress={() => navigation.navigate(Routes.History)}
+    />
+  );
+  return (
+    <Screen tab title="Progress" action={history}>
+      <ScoreboardTable rows={scoreboard.rows} onOpen={openMetric} />
+      <ProjectionCard scoreboard={scoreboard} onOpen={openMetric} />
+      <GapsCard scoreboard={scoreboard} onOpen={openMetric} />
+      <ChosenTrend rows={scoreboard.rows} />
+      <PatternsSection />
+    </Screen>
+  );
+}
