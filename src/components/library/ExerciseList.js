@@ -1,4 +1,5 @@
 // Sections of exercises, virtualised. Other props go to the SectionList.
+import { memo, useEffect, useRef } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { useProfile } from '../../hooks/useRecords.js';
@@ -7,10 +8,18 @@ import ExerciseRow from './ExerciseRow.js';
 
 const drawTitle = ({ section }) => <SectionTitle small title={section.title} />;
 
-export default function ExerciseList({ actionIcon = 'chevron-forward', onPress, ...list }) {
+function ExerciseList({ query, actionIcon = 'chevron-forward', onPress, ...props }) {
   const profile = useProfile();
+  const list = useRef(null);
+
+  // The best match is at the top.
+  useEffect(() => {
+    list.current.getScrollResponder().scrollTo({ y: 0, animated: false });
+  }, [query]);
+
   return (
     <SectionList
+      ref={list}
       renderSectionHeader={drawTitle}
       renderItem={({ item, index, section }) => (
         <ExerciseRow
@@ -25,10 +34,12 @@ export default function ExerciseList({ actionIcon = 'chevron-forward', onPress, 
       initialNumToRender={14}
       windowSize={5}
       contentContainerStyle={styles.content}
-      {...list}
+      {...props}
     />
   );
 }
+
+export default memo(ExerciseList);
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.md },

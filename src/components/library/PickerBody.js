@@ -23,6 +23,7 @@ export default function PickerBody({ only, onPick }) {
     );
     return (
       <ExerciseList
+        query={query}
         sections={exerciseSections(offered, { query, recentIds })}
         actionIcon={only ? 'chevron-forward' : 'add'}
         onPress={onPick}

@@ -1,13 +1,16 @@
 // An exercise in a few words.
-import { EQUIPMENT, MEASURES } from '../../data/vocabulary.js';
+import { DIVISIONS, STATIONS } from '../../data/race.js';
+import { EQUIPMENT, MEASURES, MOVEMENTS } from '../../data/vocabulary.js';
 import { describeStandard, metricInSentence } from '../race/standards.js';
 import { metricOfExercise } from '../scoreboard/efforts.js';
 
+const ALIASES_SHOWN = 4;
+
 /** Labels as one phrase: "Barbell, box or bench". */
-export const joinLabels = ([first, ...others]) =>
+const joinLabels = ([first, ...others]) =>
   [first, ...others.map((label) => label.toLowerCase())].join(', ');
 
-export const describeKit = ({ equipment }) =>
+const describeKit = ({ equipment }) =>
   equipment.length > 0 ? joinLabels(equipment.map((kit) => EQUIPMENT[kit])) : 'No kit';
 
 /** The line under a name: the race's standard, the station it replaces, or what it takes. */
@@ -18,4 +21,20 @@ export function describeExercise(exercise, { division, weightUnit }) {
   if (exercise.standsInFor) return `Substitute for ${metricInSentence(exercise.standsInFor)}`;
   if (exercise.builtIn) return describeKit(exercise);
   return `Measured by ${MEASURES[exercise.measure].toLowerCase()}`;
+}
+
+/** Pairs of label and value for an exercise's own page. */
+export function factsAbout(exercise, { division, weightUnit }) {
+  const { id, builtIn, standsInFor, movements, aliases, measure } = exercise;
+  return [
+    [
+      `${DIVISIONS[division].label} race`,
+      id in STATIONS && describeStandard(id, { division, weightUnit }),
+    ],
+    ['Substitute for', STATIONS[standsInFor]?.label],
+    ['Default measure', MEASURES[measure]],
+    ['Kit', builtIn && describeKit(exercise)],
+    ['Movements', joinLabels(movements.map((movement) => MOVEMENTS[movement]))],
+    ['Also called', aliases.slice(0, ALIASES_SHOWN).join(', ')],
+  ].filter(([, value]) => value);
 }
