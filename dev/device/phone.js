@@ -41,6 +41,7 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
     network,
     /** How far this phone's clock is ahead. */
     skewMs: 0,
+    sharedFiles: [],
     services: null,
     stores: null,
 
@@ -66,6 +67,8 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
         ...timing,
         now: () => now() + phone.skewMs,
         device: createDevice(storageOn(phone.disk, isAlive)),
+        shareFile: async (file) => void phone.sharedFiles.push(file),
+        forgetSharedFile: () => phone.sharedFiles.splice(0),
         connection: {
           onOnline(listener) {
             mine.onOnline.push(listener);

@@ -6,6 +6,7 @@ import { startFirebase } from './backend/firebase.js';
 import { persistence } from './backend/persistence';
 import { createConnection } from './connection.js';
 import { createDevice } from './deviceCopy.js';
+import { forgetSharedFile, shareFile } from './shareFile';
 import { schedule } from './time.js';
 
 /** 100 random bits in 20 characters: ids repeat in every key and entry, so a UUID's 36 add up. */
@@ -18,6 +19,8 @@ export function createServices({ settings, credentials, connect }) {
     ...createBackend({ firebase, settings, credentials, schedule, newId }),
     device: createDevice(AsyncStorage),
     connection: createConnection(),
+    shareFile,
+    forgetSharedFile,
     schedule,
     newId,
     now: () => Date.now(),

@@ -2,6 +2,7 @@
 import { createAccountStore } from './accountStore.js';
 import { createChatStore } from './chatStore.js';
 import { createDraftsStore } from './draftsStore.js';
+import { createDataExport } from './exportData.js';
 import { createGenerationStore } from './generationStore.js';
 import { createRecordsStore } from './recordsStore.js';
 import { createSyncStore } from './syncStore.js';
@@ -17,6 +18,7 @@ export function createStores(services) {
     drafts,
     generation: createGenerationStore({ services, account, records, sync, drafts }),
     chat: createChatStore({ services, account, records, sync }),
+    exportData: createDataExport({ services, account, records, sync }),
     newId: services.newId,
     now: services.now,
   };

@@ -30,6 +30,8 @@ export function createDraftsStore({ connection, schedule }) {
       cancelFlush ??= schedule(flush, WRITE_EVERY_MS);
     },
 
+    flush,
+
     clear(key) {
       unwritten.delete(key);
       if (active?.drafts.delete(key)) active.copy.removeDraft(key).catch(noop);

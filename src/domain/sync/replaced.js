@@ -1,4 +1,5 @@
 // Edits that lost to another device's, and how they come back.
+import clamp from 'lodash/clamp.js';
 import { put, remove } from '../records/changes.js';
 import { contentOf } from './versions.js';
 
@@ -15,8 +16,9 @@ export const replacedEdit = ({ kind, record }, replacedAt) => ({
 /** A restored or dismissed edit is a tombstone, which expires in its turn. */
 export const expiryOf = (edit) => (edit.replacedAt ?? edit.updatedAt) + REPLACED_DAYS * DAY_MS;
 
+/** Only the server's clock ends an edit, so a phone with the wrong date cannot hide one early. */
 export const daysLeft = (edit, now) =>
-  Math.min(REPLACED_DAYS, Math.ceil((expiryOf(edit) - now) / DAY_MS));
+  clamp(Math.ceil((expiryOf(edit) - now) / DAY_MS), 1, REPLACED_DAYS);
 
 /** The changes that make a replaced edit the current version again. */
 export function restoreChanges(edit, { blocks, now }) {

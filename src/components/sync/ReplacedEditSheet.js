@@ -1,0 +1,53 @@
+// A replaced edit beside the version that stands, with the choice between them.
+import { remove } from '../../domain/records/changes.js';
+import { restoreChanges } from '../../domain/sync/replaced.js';
+import { useRecord, useRecords } from '../../hooks/useRecords.js';
+import { useSave } from '../../hooks/useSave.js';
+import { useStores } from '../../hooks/useStores.js';
+import AppButton from '../kit/AppButton.js';
+import Row from '../kit/Row.js';
+import Sheet from '../kit/Sheet.js';
+import VersionCard from './VersionCard.js';
+
+const DELETED = { deleted: true };
+
+export default function ReplacedEditSheet({ edit, onClose }) {
+  const { kind, record } = edit;
+  const { now } = useStores();
+  const save = useSave();
+  const blocks = useRecords('blocks');
+  const current = useRecord(kind, record.id) ?? DELETED;
+
+  function choose(changes, message) {
+    onClose();
+    save(changes, { message, undo: true });
+  }
+
+  const footer = (
+    <Row gap="md">
+      <AppButton
+        grow
+        kind="secondary"
+        label="Keep current"
+        onPress={() => choose([remove('replaced', edit)], 'Replaced edit removed')}
+      />
+      <AppButton
+        grow
+        label={record.deleted ? 'Delete again' : 'Restore'}
+        onPress={() =>
+          choose(
+            restoreChanges(edit, { blocks, now: now() }),
+            record.deleted ? 'Deleted' : 'Edit restored',
+          )
+        }
+      />
+    </Row>
+  );
+
+  return (
+    <Sheet visible title="Compare versions" onClose={onClose} footer={footer}>
+      <VersionCard label="Replaced" kind={kind} record={record} other={current} selected />
+      <VersionCard label="Current" kind={kind} record={current} other={record} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+// A record of any kind in the Sync screen's lists, with a line on where it stands.
+import { describeVersion } from '../../domain/sync/describe.js';
+import { useLibrary } from '../../hooks/useRecords.js';
+import AppText from '../kit/AppText.js';
+import Card from '../kit/Card.js';
+import Column from '../kit/Column.js';
+import Icon from '../kit/Icon.js';
+import IconDisc from '../kit/IconDisc.js';
+import Row from '../kit/Row.js';
+
+const ICONS = {
+  profile: 'person',
+  targets: 'flag',
+  exercises: 'barbell',
+  blocks: 'calendar',
+  plannedSessions: 'clipboard',
+  loggedSessions: 'create',
+  chatMessages: 'chatbubble',
+  replaced: 'git-compare',
+};
+
+export default function SyncRecordCard({ version, note, noteTone, onPress }) {
+  const { title, detail } = describeVersion(version, useLibrary());
+  return (
+    <Card label={`${title}, ${detail}. ${note}`} onPress={onPress}>
+      <Row gap="md">
+        <IconDisc icon={ICONS[version.kind]} />
+        <Column grow>
+          <AppText variant="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="small" tone="secondary">
+            {detail}
+          </AppText>
+          <AppText variant="small" tone={noteTone}>
+            {note}
+          </AppText>
+        </Column>
+        {onPress && <Icon name="chevron-forward" size={18} tone="secondary" />}
+      </Row>
+    </Card>
+  );
+}

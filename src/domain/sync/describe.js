@@ -1,0 +1,97 @@
+// Any version of any record in words, for the athlete to recognise it and tell it from another.
+import { DIVISIONS, METRICS } from '../../data/race.js';
+import { CATEGORIES, MEASURES, SESSION_TYPES } from '../../data/vocabulary.js';
+import { formatDay, formatDayRange } from '../../utils/days.js';
+import { formatDuration, formatMinutes } from '../../utils/durations.js';
+import { logTitle } from '../logs/logs.js';
+
+const DESCRIPTIONS = {
+  profile: {
+    noun: 'Profile',
+    title: () => 'Your profile',
+    facts: (profile) => ({
+      Name: profile.displayName,
+      Division: DIVISIONS[profile.division].label,
+      Units: `${profile.weightUnit}, ${profile.distanceUnit}`,
+      'Race date': profile.raceDate && formatDay(profile.raceDate),
+      'AI features': profile.aiConsentAt ? 'Allowed' : 'Off',
+    }),
+  },
+  targets: {
+    noun: 'Target',
+    title: (target) => METRICS[target.metric].label,
+    facts: (target) => ({
+      Baseline: target.baselineSec && formatDuration(target.baselineSec),
+      Target: formatDuration(target.targetSec),
+    }),
+  },
+  exercises: {
+    noun: 'Exercise',
+    title: (exercise) => exercise.name,
+    facts: (exercise) => ({
+      Category: CATEGORIES[exercise.category],
+      Measure: MEASURES[exercise.measure],
+      Archived: exercise.archived ? 'Yes' : null,
+      Notes: exercise.notes,
+    }),
+  },
+  blocks: {
+    noun: 'Block',
+    title: (block) => block.name,
+    facts: (block) => ({
+      Dates: formatDayRange(block.startDate, block.endDate),
+      Description: block.description,
+    }),
+  },
+  plannedSessions: {
+    noun: 'Planned session',
+    title: (session) => session.title,
+    facts: (session) => ({
+      Date: formatDay(session.date),
+      Type: SESSION_TYPES[session.type],
+      Length: session.minutes && formatMinutes(session.minutes),
+      Skipped: session.skipped ? 'Yes' : null,
+      Notes: session.notes,
+    }),
+  },
+  loggedSessions: {
+    noun: 'Log',
+    title: logTitle,
+    facts: ({ date, minutes, debrief }) => ({
+      Date: formatDay(date),
+      Length: minutes && formatMinutes(minutes),
+      RPE: debrief?.rpe,
+      Energy: debrief?.energy,
+      'Hours of sleep': debrief?.sleepHours,
+      Note: debrief?.note,
+    }),
+  },
+  chatMessages: {
+    noun: 'Chat message',
+    title: (message) => (message.role === 'user' ? 'Your message' : 'The coach’s reply'),
+    facts: ({ text, actionState }) => ({
+      Text: text,
+      Action: actionState === 'none' ? null : actionState,
+    }),
+  },
+  replaced: { noun: 'Replaced edit', title: () => 'An earlier version', facts: () => ({}) },
+};
+
+/** Gives { title, detail, facts }, where facts are [label, value] pairs with the blanks left out. */
+export function describeVersion({ kind, record }, library) {
+  const { noun, title, facts } = DESCRIPTIONS[kind];
+  if (record.deleted) return { title: `Deleted ${noun.toLowerCase()}`, detail: noun, facts: [] };
+  return {
+    title: title(record, library),
+    detail: record.date ? `${noun} · ${formatDay(record.date)}` : noun,
+    facts: Object.entries(facts(record)).filter(([, value]) => (value ?? '') !== ''),
+  };
+}
+
+/** Why a pending entry has not reached the server. */
+export function unsyncedReason({ refusal }, { online, phase }) {
+  if (refusal === 'refused') return 'The server refused it. Retry, or edit it and save again.';
+  if (refusal === 'contended') return 'Another device is changing it too.';
+  if (!online) return 'Waiting for a connection.';
+  return phase === 'waiting' ? 'The server could not be reached.' : 'Sending…';
+}
