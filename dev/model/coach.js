@@ -1,0 +1,31 @@
+// The stand-in coach. It knows only what a real model would: the messages of the request.
+import { safetyAdvice } from '../../src/domain/chat/safety.js';
+import { foldText } from '../../src/domain/library/names.js';
+import { answerQuestion } from './coachAnswers.js';
+import { proposeCall } from './coachCalls.js';
+
+const POLITE_REQUEST = /^(please|(can|could|would|will) you)\b/;
+const QUESTION = /\?|^(how|what|whats|why|when|where|which|should|is|are|am|do|(did|can|have) i)\b/;
+const NOT_MY_RESULT =
+  /\b(dont|do not|never) (log|delete|remove|change)|^i (didnt|havent|want|need|plan|hope)\b|\b(going to|gonna|tomorrow|ill|he|she|my (mate|friend|partner|wife|husband|coach))\b/;
+
+const GET_HELP =
+  'I can’t judge that from here, and it matters more than any session. Please follow the advice ' +
+  'above. Your plan can wait.';
+
+export function answerCoach({ messages }) {
+  const [data, ...turns] = messages.filter(({ role }) => role !== 'system');
+  const context = JSON.parse(data.content);
+  const [message, lastReply, earlier] = turns.map(({ content }) => content).reverse();
+  const words = foldText(message);
+  if (safetyAdvice(message)) return { text: GET_HELP, toolCall: null };
+
+  const asksOnly =
+    (QUESTION.test(words) && !POLITE_REQUEST.test(words)) || NOT_MY_RESULT.test(words);
+  const answersWhich = lastReply?.includes('Which one do you mean?');
+  const proposal =
+    !asksOnly &&
+    (proposeCall({ message }, context) ??
+      (answersWhich && proposeCall({ message: earlier, choice: words }, context)));
+  return proposal || { text: answerQuestion(words, context), toolCall: null };
+}
