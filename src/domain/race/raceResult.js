@@ -10,15 +10,19 @@ const TOO_LONG = 'That text is over 100 kB. Copy only the result page or its tab
 
 const isTime = (token) => token.type === 'time';
 const isLabel = (token) => token.type === 'label';
+const isTotal = (token) => token.name === 'total';
 const isCell = (token) => isTime(token) || token.type === 'dash';
 
-/** Puts each label before its time in a list that is written "4:35 SkiErg". */
-function labelsFirst(tokens) {
-  const marks = tokens.filter((token) => isTime(token) || isLabel(token));
-  const timeLeads = (token, i) =>
-    !isLabel(token) || (i > 0 && isTime(marks[i - 1]) && marks[i - 1].line === token.line);
-  if (!marks.every(timeLeads) || marks.length === 0 || isTime(marks.at(-1))) return tokens;
-  return marks.flatMap((token, i) => (isLabel(token) ? [token, marks[i - 1]] : []));
+/** Joins lines of tokens, turning them round if most are written as "4:35 SkiErg". */
+function labelsFirst(lines) {
+  const rows = lines.filter((line) => line.filter(isLabel).length === 1 && line.some(isTime));
+  const backwards = new Set(
+    rows.filter((row) => row.findLastIndex(isTime) < row.findIndex(isLabel)),
+  );
+  if (backwards.size * 2 <= rows.length || backwards.size < 2) return lines.flat();
+  return lines.flatMap((line) =>
+    backwards.has(line) ? [line.find(isLabel), line.find(isTime)] : line,
+  );
 }
 
 /** Each stretch of labels with all that follows it: a row of a table, or its whole columns. */
@@ -47,18 +51,26 @@ function isColumns({ labels, rest }) {
   return times[0].line !== last.line || previous.line === last.line;
 }
 
-function pairRow({ labels, rest }) {
+function timeOfRow({ labels, rest }) {
+  // Under its heading, the overall time can stand a whole column of details from its label.
+  if (labels.length > 1 && labels.slice(-2).every(isTotal)) {
+    return rest.find((token) => isTime(token) && isPossibleTime('raceTotal', token.sec));
+  }
   // A word is a label we do not know, and the time after it is its own.
-  const time = takeWhile(rest, (token) => token.type !== 'word').find(isTime);
-  return { rows: labels.map((label) => ({ ...label, sec: label === labels.at(-1) && time?.sec })) };
+  const cells = takeWhile(rest, (token) => token.type !== 'word').filter(isCell);
+  return cells.find((cell) => isTime(cell) && cell.line === cells[0].line);
 }
+
+const pairRow = (group) => ({
+  rows: [...group.labels.slice(0, -1), { ...group.labels.at(-1), sec: timeOfRow(group)?.sec }],
+});
 
 function pairColumns({ labels, rest }) {
   // The overall time and its heading stand above the table, among ranks and blank rulings.
-  const above = takeWhile(labels, (label) => label.name === 'total');
+  const above = takeWhile(labels, isTotal);
   const first = rest.find(isTime);
   const hasTotal = above.length > 0 && isPossibleTime('raceTotal', first.sec);
-  const names = labels.slice(above.length);
+  const names = takeWhile(labels.slice(above.length), (label) => label.name !== 'replay');
   const below = hasTotal ? rest.slice(rest.indexOf(first) + 1) : rest;
   const column = below.slice(below.findIndex(isCell));
   const cells = takeWhile(column, isCell);
@@ -66,7 +78,8 @@ function pairColumns({ labels, rest }) {
   // With no heading over the places, a run's blank place looks like the last of the times.
   const runsIntoPlaces = column[cells.length]?.type === 'number' && names[0]?.name === 'run';
   if (runsIntoPlaces && cells.at(-1)?.type === 'dash') cells.pop();
-  if (names.length > 0 && (cells.length < names.length || cells.slice(names.length).some(isTime))) {
+  const spare = names.at(-1) === labels.at(-1) && cells.slice(names.length).some(isTime);
+  if (cells.length < names.length || spare) {
     const times = countOf(cells.filter(isTime).length, 'time');
     return {
       error: `Found ${countOf(names.length, 'split name')} but ${times}, so they can’t be matched up. Give each name one time, or a dash where it has none.`,

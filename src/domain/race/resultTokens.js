@@ -51,7 +51,7 @@ function toToken(match, line) {
   return value ? { type: 'time', sec: value, line } : { type: 'dash', line };
 }
 
-/** Tokens of type label (with `name`), time (with `sec`), dash, number, places or word. */
+/** Each line's tokens, of type label (with `name`), time (with `sec`), dash, number, places or word. */
 export function tokeniseResult(text) {
   return text
     .normalize('NFKC')
@@ -59,6 +59,9 @@ export function tokeniseResult(text) {
     .replace(/[\u00ad\u200b-\u200f\u2060]/g, '')
     .replace(/[ _]+/g, ' ')
     .split(/[\r\n\u2028]+/)
-    .flatMap((row, line) => Array.from(row.matchAll(TOKEN), (match) => toToken(match, line)))
-    .filter((token) => token.type !== 'filler');
+    .map((row, line) =>
+      Array.from(row.matchAll(TOKEN), (match) => toToken(match, line)).filter(
+        (token) => token.type !== 'filler',
+      ),
+    );
 }

@@ -1,0 +1,89 @@
+// The scoreboard mid-block, with nothing timed, for a Doubles pair on race day, and after a race.
+import { put } from '../../src/domain/records/changes.js';
+import { addDays, listDays, toDay } from '../../src/utils/days.js';
+import { effort, effortLog, raceLog } from '../athletes/efforts.js';
+import { onboardedAthlete } from '../athletes/onboarded.js';
+import { RACE_RESULT, RACED_BASELINES } from '../athletes/raceResult.js';
+import { button, choice, tab } from '../browser.js';
+
+const ago = (days) => addDays(toDay(Date.now()), -days);
+
+const athlete = (options, logs = []) => ({
+  changes: [...onboardedAthlete(options), ...logs.map((log) => put('loggedSessions', log))],
+});
+
+const scrollTo = (page, name) =>
+  page.getByRole('group', { name, exact: true }).evaluate((card) => card.scrollIntoView());
+
+const midBlock = {
+  open: () =>
+    athlete({ today: ago(37), raceDate: ago(-49), baselines: RACED_BASELINES }, [
+      effortLog(ago(29), [effort('wallBall', 392), effort('sledPull', 280)]),
+      effortLog(ago(21), [effort('run1k', 319), effort('skiErg', 262), effort('wallBall', 470)], {
+        type: 'compromisedRun',
+      }),
+      effortLog(ago(12), [effort('wallBall', 330, { loadKg: 4 })]),
+      effortLog(ago(7), [effort('wallBall', 370, { loadKg: 6 })]),
+      effortLog(ago(2), [effort('wallBall', 52, { sets: 5, reps: 20, loadKg: 6 })]),
+    ]),
+  async tour({ page, shot }) {
+    await shot('today-rest');
+    await tab(page, 'Progress').click();
+    await shot('table');
+    await scrollTo(page, 'Projected finish');
+    await shot('projection');
+    await scrollTo(page, 'Trend');
+    await shot('trend');
+    await button(page, /^Wall balls, baseline/).click();
+    await shot('metric');
+    await scrollTo(page, 'Did not count');
+    await shot('metric-efforts');
+  },
+};
+
+const nothingTimed = {
+  open: () => athlete({ baselines: {} }),
+  async tour({ page, shot }) {
+    await shot('today-day-one');
+    await tab(page, 'Progress').click();
+    await shot('table-empty');
+    await scrollTo(page, 'Projected finish');
+    await shot('projection-empty');
+    await button(page, /^Time your 1 km run next/).click();
+    await shot('metric-empty');
+  },
+};
+
+const doublesRaceDay = {
+  open: () =>
+    athlete({ division: 'doublesMixed', weightUnit: 'lb', raceDate: ago(0) }, [
+      effortLog(ago(9), [effort('sledPush', 170)]),
+    ]),
+  async tour({ page, shot }) {
+    await shot('today-race-day');
+    await tab(page, 'Progress').click();
+    await shot('table-doubles');
+    await scrollTo(page, 'Where the time is');
+    await shot('trend-one-point');
+  },
+};
+
+const afterTheRace = {
+  open: () =>
+    athlete({ today: ago(504), raceDate: ago(3) }, [
+      ...listDays(ago(503), 500).map((day, index) =>
+        effortLog(day, [effort('row', Math.round(290 - index / 10 + 6 * Math.sin(index / 15)))]),
+      ),
+      raceLog(ago(3), RACE_RESULT),
+    ]),
+  async tour({ page, shot }) {
+    await shot('today-after-race');
+    await tab(page, 'Progress').click();
+    await button(page, /^Row, latest/).click();
+    await choice(page, 'All').click();
+    await scrollTo(page, 'Trend');
+    await shot('trend-500-points');
+  },
+};
+
+export default [midBlock, nothingTimed, doublesRaceDay, afterTheRace];
