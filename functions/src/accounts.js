@@ -2,6 +2,7 @@
 import { HttpsError } from 'firebase-functions/https';
 import { ACCOUNT_DELETED, NEW_ACCOUNT } from '../../src/domain/sync/account.js';
 
+const MOST_BODY_BYTES = 256;
 const USER_GONE = 'auth/user-not-found';
 const BAD_TOKEN = [
   'auth/argument-error',
@@ -14,6 +15,12 @@ const BAD_TOKEN = [
 const signedOut = () => new HttpsError('unauthenticated', 'Sign in again to continue.');
 const deleted = () =>
   new HttpsError('unauthenticated', 'This account has been deleted.', ACCOUNT_DELETED);
+
+/** Neither function takes any input, so whose account it is can come only from the token. */
+export function callerOf(request) {
+  if (request.rawRequest.rawBody.length <= MOST_BODY_BYTES) return request.auth;
+  throw new HttpsError('invalid-argument', 'This request is too large.');
+}
 
 /** A callable checks only a token's signature and age, and a token outlives its user by an hour. */
 async function callerExists(caller, { auth }) {

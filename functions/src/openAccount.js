@@ -1,8 +1,8 @@
 // The callable that creates users/{uid}, which no client may write.
 import { onCall } from 'firebase-functions/https';
-import { openAccountOf } from './accounts.js';
+import { callerOf, openAccountOf } from './accounts.js';
 import { auth, firestore } from './admin.js';
 
 export const openAccount = onCall({ cors: true }, (request) =>
-  openAccountOf(request.auth, { auth, firestore }),
+  openAccountOf(callerOf(request), { auth, firestore }),
 );
