@@ -20,7 +20,10 @@ const MAY_IMPORT = {
   config: ['utils'],
 };
 
-const only = (folders) => ({ from: './src', except: folders.map((folder) => `./${folder}`) });
+const only = (folders) => ({
+  from: './src',
+  except: [...new Set(folders)].map((folder) => `./${folder}`),
+});
 const zones = [
   ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
     target: `./src/${folder}`,

@@ -4,6 +4,7 @@
 export const HOST = '127.0.0.1';
 export const PROJECT_ID = 'demo-sledline';
 export const REGION = 'us-central1';
+export const SAMPLE_LOGIN = 'sam-sample';
 
 const SERVICES = [
   'app',
@@ -22,3 +23,4 @@ export const portsBeside = (appPort) =>
   Object.fromEntries(SERVICES.map((service, offset) => [service, appPort + offset]));
 
 export const PORTS = portsBeside(Number(process.env.SLEDLINE_PORT ?? 8400));
+export const APP_URL = `http://${HOST}:${PORTS.app}`;

@@ -19,14 +19,14 @@ export const Routes = {
   GenerateAsk: 'GenerateAsk', // { blockId, mode?, sessionId? }
   Generation: 'Generation', // { blockId }
 
-  LogSession: 'LogSession', // { plannedSessionId? } or { logId }
+  LogSession: 'LogSession', // { plannedSessionId? }, { testMetric } or { logId }
   LogRace: 'LogRace', // { plannedSessionId? } or { logId }
   History: 'History', // { exerciseId? }
   Patterns: 'Patterns',
   Metric: 'Metric', // { metric }
 
   ExerciseDetail: 'ExerciseDetail', // { exerciseId }
-  ExerciseForm: 'ExerciseForm', // { exerciseId? }
+  ExerciseForm: 'ExerciseForm', // { exerciseId? } or { name }
 
   Settings: 'Settings',
   EditProfile: 'EditProfile',

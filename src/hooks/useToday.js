@@ -3,21 +3,17 @@ import { createContext, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { toDay } from '../utils/days.js';
 
-export const TodayContext = createContext(null);
-
-export const useToday = () => use(TodayContext);
-
 const MINUTE_MS = 60_000;
 
-/** The source of TodayContext. It looks on every minute, so a changed clock or zone is caught too. */
-export function useDayClock(now) {
-  const [today, setToday] = useState(() => toDay(now()));
+/** `read(now())`, looked at on every minute, so that a changed clock or zone is caught too. */
+export function useClock(now, read = toDay) {
+  const [value, setValue] = useState(() => read(now()));
 
   useEffect(() => {
     let timer;
     function look() {
       clearTimeout(timer);
-      setToday(toDay(now()));
+      setValue(read(now()));
       timer = setTimeout(look, MINUTE_MS - (now() % MINUTE_MS));
     }
     look();
@@ -26,7 +22,11 @@ export function useDayClock(now) {
       clearTimeout(timer);
       waking.remove();
     };
-  }, [now]);
+  }, [now, read]);
 
-  return today;
+  return value;
 }
+
+export const TodayContext = createContext(null);
+
+export const useToday = () => use(TodayContext);

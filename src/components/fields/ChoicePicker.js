@@ -1,6 +1,6 @@
 // Android and web: the system's picker lies unseen over whatever draws the current choice.
 import { Picker } from '@react-native-picker/picker';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 export default function ChoicePicker({ label, choices, value, onChange, children }) {
   return (
@@ -23,5 +23,10 @@ export default function ChoicePicker({ label, choices, value, onChange, children
 
 // Android's screen reader skips a view that is wholly transparent.
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.011 },
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: Platform.select({ android: 0.011, web: 0 }),
+  },
 });

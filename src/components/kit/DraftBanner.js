@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import AppText from './AppText.js';
 import Card from './Card.js';
 import Icon from './Icon.js';
-import Tap from './Tap.js';
+import TextButton from './TextButton.js';
 
 export default function DraftBanner({ draft }) {
   if (!draft.restored) return null;
@@ -13,11 +13,7 @@ export default function DraftBanner({ draft }) {
       <AppText variant="small" grow>
         Your unsaved draft is back
       </AppText>
-      <Tap label="Discard draft" onPress={draft.discard}>
-        <AppText variant="small" weight="bold" tone="accent">
-          Discard
-        </AppText>
-      </Tap>
+      <TextButton label="Discard" spokenLabel="Discard draft" onPress={draft.discard} />
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import Appear from './Appear.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
-import Tap from './Tap.js';
+import TextButton from './TextButton.js';
 
 const BRIEF_MS = 3500;
 const LONG_MS = 8000;
@@ -39,13 +39,7 @@ function Snackbar({ notice, onDone }) {
           {message}
         </AppText>
       </Row>
-      {action && (
-        <Tap onPress={act}>
-          <AppText variant="small" weight="bold" tone="accent" align="right">
-            {action.label}
-          </AppText>
-        </Tap>
-      )}
+      {action && <TextButton label={action.label} onPress={act} />}
     </Appear>
   );
 }

@@ -1,0 +1,111 @@
+// Sam: one race behind them, and five weeks into a 12-week block that ends on the next.
+import mapValues from 'lodash/mapValues.js';
+import { readAnswer } from '../../src/domain/generation/answer.js';
+import { briefOf } from '../../src/domain/generation/brief.js';
+import { buildRequest } from '../../src/domain/generation/request.js';
+import { plannedSessionOf } from '../../src/domain/generation/sessions.js';
+import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
+import { newLog } from '../../src/domain/logs/logForm.js';
+import { raceFormFrom, readRaceForm, withResult } from '../../src/domain/logs/raceForm.js';
+import { athleteFacts } from '../../src/domain/plan/athlete.js';
+import { outlineBlock } from '../../src/domain/plan/outline.js';
+import { put } from '../../src/domain/records/changes.js';
+import { addDays, toDate, toDay, weekdayOf } from '../../src/utils/days.js';
+import { writeSessions } from '../model/sessions.js';
+import { onboardedAthlete } from './onboarded.js';
+import { logOf } from './trainingLogs.js';
+
+export const LAST_RACE_SEC = {
+  raceTotal: 5500,
+  run1k: 328,
+  skiErg: 276,
+  sledPush: 192,
+  sledPull: 331,
+  burpeeBroadJump: 352,
+  row: 297,
+  farmersCarry: 134,
+  sandbagLunge: 330,
+  wallBall: 485,
+};
+const SIMULATION = {
+  totalSec: 5300,
+  runsSec: [301, 312, 322, 321, 323, 318, 324, 331],
+  stationsSec: {
+    skiErg: 268,
+    sledPush: 185,
+    sledPull: 318,
+    burpeeBroadJump: 338,
+    row: 287,
+    farmersCarry: 128,
+    sandbagLunge: 321,
+    wallBall: 452,
+  },
+};
+// Days from today, so that today always has a session and yesterday a log.
+const TRAINING_DAYS = [0, -1, -3, -4, -5];
+
+/** A block's sessions as the stand-in model writes them, for the athlete these changes make. */
+export function writtenSessions(block, { athlete, ...prefs }) {
+  const [profile, ...targetList] = athlete.map(({ record }) => record);
+  const targets = new Map(targetList.map((target) => [target.id, target]));
+  const known = { targets, logs: [], library, today: block.startDate };
+  const { id: blockId, startDate, endDate } = block;
+  const options = { ...athleteFacts({ profile, ...known }), startDate, endDate, ...prefs };
+  const { slots } = outlineBlock(options);
+  const request = buildRequest({ ...known, units: profile, options, slots });
+  return slots.map((slot) => {
+    const [answer] = writeSessions(briefOf(request, { slots: [slot] }));
+    const { session } = readAnswer(answer, { slot, options: request.options, library });
+    return plannedSessionOf(session, { blockId, slot });
+  });
+}
+
+function simulationLog(date, profile) {
+  const log = newLog({ id: 'simulation', now: toDate(date).getTime(), today: date });
+  const form = raceFormFrom({ ...log, title: 'Club simulation', purpose: 'simulation' }, profile);
+  const filled = { ...form, ...withResult(form, SIMULATION) };
+  return readRaceForm(filled, { today: date, view: { library } }).value;
+}
+
+export function sampleAthlete({ today = toDay(Date.now()), ...profile } = {}) {
+  const startDate = addDays(today, -33);
+  const block = {
+    id: 'spring',
+    name: 'Spring race build',
+    description: 'Twelve weeks to 1:25. Fix the wall balls and run better off the sleds.',
+    startDate,
+    endDate: addDays(startDate, 83),
+    source: 'ai',
+    genStatus: 'complete',
+    createdAt: toDate(startDate).getTime(),
+  };
+  const athlete = onboardedAthlete({
+    today: startDate,
+    raceDate: block.endDate,
+    baselines: mapValues(LAST_RACE_SEC, (sec) => ({ sec, kind: 'raceDay' })),
+    ...profile,
+  });
+  const sessions = writtenSessions(block, {
+    athlete,
+    sessionsPerWeek: TRAINING_DAYS.length,
+    trainingDays: TRAINING_DAYS.map((days) => weekdayOf(addDays(today, days))),
+    weeklyRunM: 24_000,
+    longestRunM: 10_000,
+  });
+  const logs = sessions
+    .filter(({ date }, turn) => date < today && turn !== 12)
+    .map((session, turn) =>
+      logOf(session, {
+        turn,
+        raceDaySec: mapValues(LAST_RACE_SEC, (sec) => sec * (0.995 - turn / 800)),
+      }),
+    );
+  return [
+    ...athlete,
+    put('blocks', block),
+    ...sessions.map((session) => put('plannedSessions', session)),
+    ...[...logs, simulationLog(addDays(today, -9), athlete[0].record)].map((log) =>
+      put('loggedSessions', log),
+    ),
+  ];
+}

@@ -1,0 +1,88 @@
+// Opens the running app in Chromium as a fresh athlete, and finds things as that athlete would.
+import { randomUUID } from 'node:crypto';
+import { launchChromium } from './chromium.js';
+import { APP_URL } from './ports.js';
+import { seedAthlete } from './seed.js';
+
+const PHONE = { width: 390, height: 844 };
+const PATIENCE_MS = 60_000;
+// Printed by React Navigation's own views, in development builds only.
+const LIBRARY_NOTICE = /props\.pointerEvents is deprecated|"shadow\*" style props are deprecated/;
+// The browser's own line for a request that failed or was refused.
+const NETWORK_NOTICE = /^Failed to load resource/;
+
+// The open sheet when there is one, else the whole page.
+const top = (page) => page.locator('body:not(:has([role=dialog])), [role=dialog]').last();
+const byRole = (role) => (page, name) => top(page).getByRole(role, { name, exact: true });
+
+export const button = byRole('button');
+export const tab = byRole('tab');
+export const choice = (page, name) =>
+  byRole('radio')(page, name).or(byRole('checkbox')(page, name));
+
+const onScreen = (page, locator) => locator.and(page.locator(':visible:not([aria-hidden=true] *)'));
+export const field = (page, label) =>
+  onScreen(page, top(page).getByLabel(label, { exact: true })).and(
+    page.locator('input, textarea, select'),
+  );
+export const text = (page, words) => onScreen(page, page.getByText(words)).first();
+
+let browser = null;
+let pagesOpen = 0;
+
+/**
+ * Seeds `changes`, signs in, and waits for Today, or for Onboarding when there are none.
+ * `problems` collects page errors and console complaints.
+ */
+export async function openApp({
+  changes,
+  login = `sam-${randomUUID().slice(0, 8)}`,
+  signIn = true,
+  now,
+  ...options
+} = {}) {
+  pagesOpen += 1;
+  browser ??= launchChromium();
+  const [launched, seeded] = await Promise.all([
+    browser,
+    changes && seedAthlete({ login, changes }),
+  ]);
+  const context = await launched.newContext({
+    viewport: PHONE,
+    reducedMotion: 'reduce',
+    ...options,
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+
+  async function close() {
+    await context.close();
+    pagesOpen -= 1;
+    if (pagesOpen > 0) return;
+    browser = null;
+    await launched.close();
+  }
+
+  const page = await context.newPage();
+  const problems = [];
+  page.on('pageerror', (error) => problems.push(error.stack));
+  page.on('console', (message) => {
+    const words = message.text();
+    const expected = LIBRARY_NOTICE.test(words) || NETWORK_NOTICE.test(words);
+    if (['error', 'warning'].includes(message.type()) && !expected) problems.push(words);
+  });
+
+  try {
+    // Keeps Metro from reloading the page when a file is saved.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
+    if (now) await page.clock.install({ time: now });
+    await page.goto(`${APP_URL}/?athlete=${login}`);
+    if (signIn) {
+      await button(page, 'Continue with Google').click();
+      await (changes?.length ? tab(page, 'Today') : text(page, 'Step 1 of 3')).waitFor();
+    }
+  } catch (error) {
+    await close();
+    throw new Error([error.message, ...problems].join('\n'));
+  }
+  return { page, login, uid: seeded?.uid, problems, close };
+}

@@ -1,0 +1,38 @@
+// `npm run screenshots [-- subject… --width 320 --audit --running]`: every screen as a PNG.
+import { parseArgs } from 'node:util';
+import { installChromium } from './chromium.js';
+import { startBuiltApp } from './stack/app.js';
+import { startBackend } from './stack/backend.js';
+import { stopAll } from './stack/processes.js';
+import { audit } from './tour/audit.js';
+import { playScenes, SUBJECTS } from './tour/scenes.js';
+
+const HEIGHTS = { 320: 640, 430: 932 };
+const SETTLE_MS = 250;
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    width: { type: 'string', default: '390' },
+    audit: { type: 'boolean' },
+    running: { type: 'boolean' },
+  },
+});
+const viewport = { width: Number(values.width), height: HEIGHTS[values.width] ?? 844 };
+
+async function onShot(page, name) {
+  const path = `screenshots/${values.width}/${name}.png`;
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(SETTLE_MS);
+  await page.screenshot({ path });
+  console.log([path, ...(values.audit ? await audit(page) : [])].join('\n  '));
+}
+
+installChromium();
+if (!values.running) await Promise.all([startBackend(), startBuiltApp()]);
+for (const subject of positionals.length ? positionals : SUBJECTS) {
+  const problems = await playScenes(subject, { viewport, onShot });
+  for (const problem of problems) console.error(`${subject}: ${problem}`);
+  if (problems.length) process.exitCode = 1;
+}
+await stopAll();

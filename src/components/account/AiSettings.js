@@ -1,0 +1,67 @@
+// AI consent, and how much of today's allowance is used.
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
+import { allowanceOf } from '../../domain/ai/allowance.js';
+import { useAiConsent } from '../../hooks/useAiConsent.js';
+import { useOnline, useStores } from '../../hooks/useStores.js';
+import { formatMinutes } from '../../utils/durations.js';
+import AiConsentSheet from '../generation/AiConsentSheet.js';
+import Card from '../kit/Card.js';
+import Column from '../kit/Column.js';
+import ListRow from '../kit/ListRow.js';
+import ProgressBar from '../kit/ProgressBar.js';
+import SwitchMark from '../kit/SwitchMark.js';
+
+function useAllowance() {
+  const { account, now } = useStores();
+  const online = useOnline();
+  const [allowance, setAllowance] = useState({ words: 'Checking…' });
+
+  useEffect(() => {
+    function show(document) {
+      const { used, limit, resetsAt } = allowanceOf(document, now());
+      const wait = formatMinutes(Math.ceil((resetsAt - now()) / 60_000));
+      setAllowance({
+        share: used / limit,
+        words: `${used} of ${limit} requests used\nResets in ${wait}`,
+      });
+    }
+    account
+      .getState()
+      .readAccount()
+      .then(show)
+      .catch(() => setAllowance({ words: 'Needs a connection' }));
+  }, [account, now, online]);
+
+  return allowance;
+}
+
+export default function AiSettings() {
+  const { consented, setConsent, withConsent, sheet } = useAiConsent();
+  const { share = 0, words } = useAllowance();
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        role="switch"
+        label="Share training with AI"
+        aria-checked={consented}
+        icon="sparkles"
+        title="Share training with AI"
+        detail={consented ? 'On, for the coach and generated blocks' : 'Off: nothing is sent'}
+        trailing={<SwitchMark on={consented} />}
+        onPress={() => (consented ? setConsent(false) : withConsent(() => {}))}
+      />
+      <Column style={styles.allowance}>
+        <ListRow divided icon="speedometer" title="Today’s allowance" detail={words} />
+        <ProgressBar label="Allowance used" share={share} />
+      </Column>
+      <AiConsentSheet {...sheet} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: Spacing.xs },
+  allowance: { paddingBottom: Spacing.md },
+});

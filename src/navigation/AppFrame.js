@@ -1,0 +1,42 @@
+// What surrounds everything: fonts, theme, the error boundary, and a centred column on wide screens.
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from '../components/kit/ErrorBoundary.js';
+import Icon from '../components/kit/Icon.js';
+import { Colors, Size } from '../constants/theme.js';
+import { paperTheme } from './themes.js';
+
+const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
+const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
+
+export default function AppFrame({ children }) {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.page}>
+      <StatusBar style="light" />
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        <View role="main" style={styles.column}>
+          <ErrorBoundary>{fontsLoaded || fontError ? children : null}</ErrorBoundary>
+        </View>
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: Colors.page },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: Size.column,
+    alignSelf: 'center',
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,85 @@
+// One stack over the tabs. The account's state decides which screens exist.
+import { createStackNavigator } from '@react-navigation/stack';
+import { Platform, StyleSheet } from 'react-native';
+import { Routes } from '../constants/routes.js';
+import { useMotion } from '../hooks/useMotion.js';
+import { useStoreState } from '../hooks/useStores.js';
+import DataUseScreen from '../screens/account/DataUseScreen.js';
+import OpeningScreen from '../screens/account/OpeningScreen.js';
+import SettingsScreen from '../screens/account/SettingsScreen.js';
+import SignInScreen from '../screens/account/SignInScreen.js';
+import SyncScreen from '../screens/account/SyncScreen.js';
+import BlockDetailScreen from '../screens/blocks/BlockDetailScreen.js';
+import BlockFormScreen from '../screens/blocks/BlockFormScreen.js';
+import PlanCheckScreen from '../screens/blocks/PlanCheckScreen.js';
+import SessionEditorScreen from '../screens/blocks/SessionEditorScreen.js';
+import GenerateAskScreen from '../screens/generation/GenerateAskScreen.js';
+import GenerationScreen from '../screens/generation/GenerationScreen.js';
+import ExerciseDetailScreen from '../screens/library/ExerciseDetailScreen.js';
+import ExerciseFormScreen from '../screens/library/ExerciseFormScreen.js';
+import MetricScreen from '../screens/progress/MetricScreen.js';
+import PatternsScreen from '../screens/progress/PatternsScreen.js';
+import EditBaselineScreen from '../screens/targets/EditBaselineScreen.js';
+import EditProfileScreen from '../screens/targets/EditProfileScreen.js';
+import EditTargetsScreen from '../screens/targets/EditTargetsScreen.js';
+import OnboardingScreen from '../screens/targets/OnboardingScreen.js';
+import HistoryScreen from '../screens/training/HistoryScreen.js';
+import LogRaceScreen from '../screens/training/LogRaceScreen.js';
+import LogSessionScreen from '../screens/training/LogSessionScreen.js';
+import Tabs from './Tabs.js';
+
+const Stack = createStackNavigator();
+
+const SIGNED_IN = {
+  [Routes.Tabs]: Tabs,
+  [Routes.BlockForm]: BlockFormScreen,
+  [Routes.BlockDetail]: BlockDetailScreen,
+  [Routes.PlanCheck]: PlanCheckScreen,
+  [Routes.SessionEditor]: SessionEditorScreen,
+  [Routes.GenerateAsk]: GenerateAskScreen,
+  [Routes.Generation]: GenerationScreen,
+  [Routes.LogSession]: LogSessionScreen,
+  [Routes.LogRace]: LogRaceScreen,
+  [Routes.History]: HistoryScreen,
+  [Routes.Patterns]: PatternsScreen,
+  [Routes.Metric]: MetricScreen,
+  [Routes.ExerciseDetail]: ExerciseDetailScreen,
+  [Routes.ExerciseForm]: ExerciseFormScreen,
+  [Routes.Settings]: SettingsScreen,
+  [Routes.EditProfile]: EditProfileScreen,
+  [Routes.EditBaseline]: EditBaselineScreen,
+  [Routes.EditTargets]: EditTargetsScreen,
+  [Routes.Sync]: SyncScreen,
+  [Routes.DataUse]: DataUseScreen,
+};
+const OPENING = { [Routes.Opening]: OpeningScreen };
+const SCREENS_BY_STATUS = {
+  starting: OPENING,
+  opening: OPENING,
+  unreachable: OPENING,
+  deleting: OPENING,
+  signedOut: { [Routes.SignIn]: SignInScreen, [Routes.DataUse]: DataUseScreen },
+  onboarding: { [Routes.Onboarding]: OnboardingScreen },
+  ready: SIGNED_IN,
+};
+
+export default function RootStack() {
+  const status = useStoreState('account', (account) => account.status);
+  const moves = useMotion().duration > 0 && Platform.OS !== 'web';
+  const options = {
+    headerShown: false,
+    cardStyle: styles.card,
+    animation: moves ? 'default' : 'none',
+  };
+
+  // The key drops one state's screens at once, so none of them renders without its athlete.
+  return (
+    <Stack.Navigator key={status} screenOptions={options}>
+      {Object.entries(SCREENS_BY_STATUS[status]).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 } });

@@ -1,0 +1,51 @@
+// The bar of tabs: the open one has a filled icon in the accent colour.
+import { StyleSheet, View } from 'react-native';
+import AppText from '../components/kit/AppText.js';
+import Icon from '../components/kit/Icon.js';
+import Tap from '../components/kit/Tap.js';
+import { Routes } from '../constants/routes.js';
+import { Colors, Spacing } from '../constants/theme.js';
+
+const ICONS = {
+  [Routes.Today]: 'today',
+  [Routes.Plan]: 'calendar',
+  [Routes.Chat]: 'chatbubbles',
+  [Routes.Library]: 'barbell',
+  [Routes.Progress]: 'stats-chart',
+};
+
+export default function TabBar({ state, navigation, insets }) {
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ name }, index) => {
+        const open = index === state.index;
+        const tone = open ? 'accent' : 'secondary';
+        return (
+          <Tap
+            key={name}
+            role="tab"
+            label={name}
+            aria-selected={open}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon name={open ? ICONS[name] : `${ICONS[name]}-outline`} size={24} tone={tone} />
+            <AppText variant="caption" tone={tone} maxFontSizeMultiplier={1.2}>
+              {name}
+            </AppText>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: Colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: Colors.edge,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: Spacing.sm + 2 },
+});

@@ -1,0 +1,25 @@
+// The five tabs.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Routes } from '../constants/routes.js';
+import PlanScreen from '../screens/blocks/PlanScreen.js';
+import ChatScreen from '../screens/chat/ChatScreen.js';
+import LibraryScreen from '../screens/library/LibraryScreen.js';
+import ProgressScreen from '../screens/progress/ProgressScreen.js';
+import TodayScreen from '../screens/training/TodayScreen.js';
+import TabBar from './TabBar.js';
+
+const Tab = createBottomTabNavigator();
+
+const drawTabBar = (props) => <TabBar {...props} />;
+
+export default function Tabs() {
+  return (
+    <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name={Routes.Today} component={TodayScreen} />
+      <Tab.Screen name={Routes.Plan} component={PlanScreen} />
+      <Tab.Screen name={Routes.Chat} component={ChatScreen} />
+      <Tab.Screen name={Routes.Library} component={LibraryScreen} />
+      <Tab.Screen name={Routes.Progress} component={ProgressScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,46 @@
+// Between sign-in and the app: waiting for the account, or asking to try again.
+import { StyleSheet } from 'react-native';
+import Logo from '../../components/account/Logo.js';
+import AppButton from '../../components/kit/AppButton.js';
+import AppText from '../../components/kit/AppText.js';
+import EmptyState from '../../components/kit/EmptyState.js';
+import Screen from '../../components/kit/Screen.js';
+import WaitingDots from '../../components/kit/WaitingDots.js';
+import { useStoreState } from '../../hooks/useStores.js';
+
+const WAITS = { opening: 'Fetching your training', deleting: 'Deleting your account and data' };
+
+export default function OpeningScreen() {
+  const { status, error, retry, signOut } = useStoreState('account');
+
+  if (status === 'starting') return null;
+  if (error) {
+    const footer = (
+      <>
+        <AppButton icon="refresh" label="Retry" onPress={retry} />
+        <AppButton kind="text" label="Sign out" onPress={() => signOut({ force: true })} />
+      </>
+    );
+    return (
+      <Screen footer={footer}>
+        <EmptyState
+          icon="cloud-offline"
+          tone="behind"
+          title={status === 'deleting' ? 'Deleting was interrupted' : 'Your account did not open'}
+          message={error}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen contentStyle={styles.centre}>
+      <Logo />
+      <AppText tone="secondary">{WAITS[status]}</AppText>
+      <WaitingDots label={WAITS[status]} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { justifyContent: 'center', alignItems: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,103 @@
+// Settings: the athlete, the AI, their data and their account.
+import { StyleSheet } from 'react-native';
+import AccountActions from '../../components/account/AccountActions.js';
+import AiSettings from '../../components/account/AiSettings.js';
+import AppText from '../../components/kit/AppText.js';
+import Card from '../../components/kit/Card.js';
+import ListRow from '../../components/kit/ListRow.js';
+import Screen from '../../components/kit/Screen.js';
+import SectionTitle from '../../components/kit/SectionTitle.js';
+import { Routes } from '../../constants/routes.js';
+import { Spacing } from '../../constants/theme.js';
+import { DIVISIONS } from '../../data/race.js';
+import { useNotice } from '../../hooks/useNotice.js';
+import { useProfile, useRecord, useRecordList } from '../../hooks/useRecords.js';
+import { useStores } from '../../hooks/useStores.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { formatDay } from '../../utils/days.js';
+import { formatDuration } from '../../utils/durations.js';
+
+export default function SettingsScreen({ navigation }) {
+  const { displayName, division, weightUnit, distanceUnit, raceDate } = useProfile();
+  const targets = useRecordList('targets');
+  const goalSec = useRecord('targets', 'raceTotal')?.targetSec;
+  const syncStatus = useSyncStatus();
+  const { exportData } = useStores();
+  const notify = useNotice();
+  const timed = targets.filter((target) => target.baselineSec).length;
+  const open = (route) => () => navigation.navigate(route);
+  const goal = [
+    goalSec && formatDuration(goalSec),
+    raceDate ? formatDay(raceDate, 'd MMM yyyy') : 'No race date',
+  ];
+
+  return (
+    <Screen title="Settings">
+      <Card style={styles.rows}>
+        <ListRow
+          icon="person"
+          title="Profile and units"
+          detail={`${displayName} · ${DIVISIONS[division].label} · ${weightUnit}, ${distanceUnit}`}
+          onPress={open(Routes.EditProfile)}
+        />
+        <ListRow
+          divided
+          icon="stopwatch"
+          title="Baseline"
+          detail={`${timed} of ${targets.length} timed`}
+          onPress={open(Routes.EditBaseline)}
+        />
+        <ListRow
+          divided
+          icon="flag"
+          title="Targets"
+          detail={goal.filter(Boolean).join(' · ')}
+          onPress={open(Routes.EditTargets)}
+        />
+      </Card>
+
+      <SectionTitle small title="AI" />
+      <AiSettings />
+
+      <SectionTitle small title="Your data" />
+      <Card style={styles.rows}>
+        <ListRow
+          icon={syncStatus.icon}
+          tone={syncStatus.needsAttention ? 'behind' : 'accent'}
+          title="Sync"
+          detail={syncStatus.label}
+          onPress={open(Routes.Sync)}
+        />
+        <ListRow
+          divided
+          icon="download"
+          title="Export my data"
+          detail="Everything, as one JSON file"
+          onPress={() =>
+            exportData().catch(({ message }) =>
+              notify({ message: `Nothing was exported. ${message}`, tone: 'error' }),
+            )
+          }
+        />
+        <ListRow
+          divided
+          icon="shield-checkmark"
+          title="How your data is used"
+          onPress={open(Routes.DataUse)}
+        />
+      </Card>
+
+      <SectionTitle small title="Account" />
+      <AccountActions />
+
+      <AppText variant="caption" tone="muted" align="center" style={styles.legal}>
+        Sledline is independent. It is not affiliated with or endorsed by HYROX.
+      </AppText>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { paddingVertical: Spacing.xs },
+  legal: { padding: Spacing.md },
+});

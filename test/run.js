@@ -1,0 +1,61 @@
+// `npm test [-- part…]`: every check, or only the parts named.
+import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+
+// Set before the stack's modules read it, so that tests can run beside `npm start`.
+process.env.SLEDLINE_PORT ??= '8500';
+const { installChromium } = await import('../dev/chromium.js');
+const { startBuiltApp } = await import('../dev/stack/app.js');
+const { startBackend } = await import('../dev/stack/backend.js');
+const { quit, run, stopAll } = await import('../dev/stack/processes.js');
+
+const FAST_TOKENS_PER_SEC = 20_000;
+const SIDE_BY_SIDE = Math.max(2, availableParallelism() - 1);
+
+function nodeTests(folder) {
+  const files = readdirSync(`test/${folder}`, { recursive: true })
+    .filter((file) => file.endsWith('.test.js'))
+    .map((file) => `test/${folder}/${file}`);
+  return run([
+    'node',
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${SIDE_BY_SIDE}`,
+    ...files,
+  ]);
+}
+
+let backend;
+const needBackend = () => (backend ??= startBackend({ tokensPerSec: FAST_TOKENS_PER_SEC }));
+
+const PARTS = {
+  lint: () => run(['npx', 'eslint', '--max-warnings', '0', '.']),
+  format: () => run(['npx', 'prettier', '--check', '.']),
+  knip: () => run(['npx', 'knip']),
+  domain: () => nodeTests('domain'),
+  stores: () => nodeTests('stores'),
+  screens: () => run(['npx', 'jest', `--maxWorkers=${SIDE_BY_SIDE}`]),
+  release: () => nodeTests('release'),
+  emulator: () => needBackend().then(() => nodeTests('emulator')),
+  async acceptance() {
+    installChromium();
+    await Promise.all([needBackend(), startBuiltApp()]);
+    return nodeTests('acceptance');
+  },
+};
+
+const names = Object.keys(PARTS);
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : names;
+const unknown = chosen.find((name) => !names.includes(name));
+if (unknown) await quit(`There is no part “${unknown}”. The parts are ${names.join(', ')}.`);
+
+const results = [];
+for (const name of chosen) {
+  console.log(`\n── ${name}`);
+  const began = Date.now();
+  const passed = await PARTS[name]();
+  results.push({ part: name, passed, seconds: Math.round((Date.now() - began) / 1000) });
+}
+await stopAll();
+console.table(results);
+process.exit(results.every(({ passed }) => passed) ? 0 : 1);

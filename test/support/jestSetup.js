@@ -1,0 +1,35 @@
+// Stands in for native modules, and fails any screen test that logs an error or a warning.
+import 'react-native-gesture-handler/jestSetup.js';
+import { format } from 'node:util';
+import { configure } from '@testing-library/react-native';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  open: jest.fn(),
+}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
+// Animations would outlive their test.
+jest.mock('../../src/hooks/useMotion.js', () => ({ useMotion: () => ({ duration: 0 }) }));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+let complaints;
+beforeEach(() => {
+  complaints = [];
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(format(...words)));
+  }
+});
+afterEach(() => expect(complaints).toEqual([]));

@@ -1,0 +1,26 @@
+// The whole app under Jest, on services that need no network.
+import { act, render } from '@testing-library/react-native';
+import { Routes } from '../../src/constants/routes.js';
+import AppFrame from '../../src/navigation/AppFrame.js';
+import AppShell from '../../src/navigation/AppShell.js';
+import { openMemoryDevice } from './memoryServices.js';
+
+const TABS = [Routes.Today, Routes.Plan, Routes.Chat, Routes.Library, Routes.Progress];
+
+const stateAt = (route) => ({
+  routes: TABS.includes(route.name)
+    ? [{ name: Routes.Tabs, state: { routes: [route] } }]
+    : [{ name: Routes.Tabs }, route],
+});
+
+/** Opens at `route` and gives the device. Other options go to `openMemoryDevice`. */
+export async function renderApp({ route, params, ...options } = {}) {
+  const device = await openMemoryDevice(options);
+  render(
+    <AppFrame>
+      <AppShell stores={device.stores} initialState={route && stateAt({ name: route, params })} />
+    </AppFrame>,
+  );
+  await act(async () => {});
+  return device;
+}
