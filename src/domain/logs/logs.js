@@ -29,14 +29,14 @@ export const newestFirst = (logs) =>
   );
 
 /** A race or full simulation: a total, and whichever of the 16 splits are known. */
-export const isRaceLog = (log) =>
-  (log.purpose === 'race' || log.purpose === 'simulation') && log.items[0]?.exerciseId === 'race';
+export const isFullRace = ({ purpose, items }) =>
+  (purpose === 'race' || purpose === 'simulation') && items[0]?.exerciseId === 'race';
 
 /** The log's own title, else one made from what it holds. */
 export function logTitle(log, library) {
   if (log.title) return log.title;
   if (log.items.length === 0) return 'Rest-day note';
-  if (isRaceLog(log)) return PURPOSES[log.purpose];
+  if (isFullRace(log)) return PURPOSES[log.purpose];
   const names = [...new Set(log.items.map((item) => itemName(item, library)))];
   return names.length > 2 ? `${names[0]}, ${names[1]} + ${names.length - 2}` : names.join(' + ');
 }

@@ -1,0 +1,60 @@
+// The rest of an item, one tap away: its note, effort, distance unit and rounds.
+import { joinGroup, leaveGroup, startGroup } from '../../domain/items/arrange.js';
+import { unitsOf } from '../../domain/items/entry.js';
+import { readingOf } from '../../domain/items/workForm.js';
+import TextField from '../fields/TextField.js';
+import Chip from '../kit/Chip.js';
+import Row from '../kit/Row.js';
+
+const UNIT_WORDS = { m: 'metres', km: 'km', mi: 'miles' };
+
+export default function ItemOptions({ entry, afterGroup, onUpdate, onArrange }) {
+  const otherUnit = unitsOf(entry).distanceM === 'm' ? entry.units.longDistance : 'm';
+  return (
+    <>
+      <TextField
+        hideLabel
+        multiline
+        label="Note"
+        placeholder="A note on this exercise"
+        value={entry.note}
+        error={readingOf(entry).errors.note}
+        onChange={(note) => onUpdate(() => ({ note }))}
+      />
+      <Row wrap>
+        <Chip
+          role="checkbox"
+          icon="leaf-outline"
+          label="Easy effort"
+          selected={entry.easy}
+          onPress={() => onUpdate(({ easy }) => ({ easy: !easy }))}
+        />
+        {entry.group ? (
+          <Chip
+            icon="exit-outline"
+            label="Take out of rounds"
+            onPress={() => onArrange(leaveGroup)}
+          />
+        ) : (
+          <Chip icon="repeat" label="Do in rounds" onPress={() => onArrange(startGroup)} />
+        )}
+        {afterGroup && !entry.group && (
+          <Chip
+            icon="enter-outline"
+            label="Add to rounds above"
+            onPress={() => onArrange(joinGroup)}
+          />
+        )}
+        {entry.text.distanceM !== '' && (
+          <Chip
+            icon="swap-horizontal"
+            label={`I meant ${UNIT_WORDS[otherUnit]}`}
+            onPress={() =>
+              onUpdate(({ units }) => ({ units: { ...units, chosenDistance: otherUnit } }))
+            }
+          />
+        )}
+      </Row>
+    </>
+  );
+}

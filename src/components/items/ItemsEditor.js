@@ -1,0 +1,78 @@
+// A session's item cards, its quick-add line and its exercise picker.
+// `change` is the draft's, whose form holds `work`; `remarks` are extra props for each card in turn.
+import { Fragment, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
+import { restoreEntry } from '../../domain/items/arrange.js';
+import { itemName } from '../../domain/items/describe.js';
+import { groupItems, newItem } from '../../domain/items/items.js';
+import { addItems, hasRoomFor, TOO_MANY_ITEMS } from '../../domain/items/workForm.js';
+import { useView } from '../../hooks/useRecords.js';
+import FieldError from '../fields/FieldError.js';
+import Card from '../kit/Card.js';
+import Divider from '../kit/Divider.js';
+import TextButton from '../kit/TextButton.js';
+import ExercisePicker from '../library/ExercisePicker.js';
+import ItemCard from './ItemCard.js';
+import QuickAdd from './QuickAdd.js';
+import RoundsHeader from './RoundsHeader.js';
+
+export default function ItemsEditor({ work, change, picking, onPicked, remarks }) {
+  const view = useView();
+  const { entries, removed } = work;
+  const full = !hasRoomFor(work, 1);
+
+  const edit = useCallback(
+    (rule, options) => change((form) => ({ work: rule(form.work, options) })),
+    [change],
+  );
+
+  function pick(exercise) {
+    if (!full) edit((now) => addItems(now, [newItem(exercise)], view));
+    onPicked();
+  }
+
+  function drawEntry(entry) {
+    const index = entries.indexOf(entry);
+    return (
+      <Fragment key={entry.key}>
+        {entry.group && <Divider />}
+        <ItemCard
+          entry={entry}
+          ordinal={index + 1}
+          last={index === entries.length - 1}
+          afterGroup={Boolean(entries[index - 1]?.group)}
+          edit={edit}
+          {...remarks?.[index]}
+        />
+      </Fragment>
+    );
+  }
+
+  return (
+    <>
+      {groupItems(entries).map(({ group, items }) => (
+        <Card
+          key={Math.min(...items.map(({ key }) => key))}
+          selected={Boolean(group)}
+          style={styles.card}
+        >
+          {group && <RoundsHeader group={group} edit={edit} />}
+          {items.map(drawEntry)}
+        </Card>
+      ))}
+      {removed && !full && (
+        <TextButton
+          icon="arrow-undo"
+          label={`Put back ${itemName(removed.entry, view.library)}`}
+          onPress={() => edit(restoreEntry)}
+        />
+      )}
+      {full && !work.line && <FieldError>{TOO_MANY_ITEMS}</FieldError>}
+      <QuickAdd work={work} edit={edit} />
+      <ExercisePicker visible={picking} onPick={pick} onClose={onPicked} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingTop: Spacing.xs, paddingBottom: 0 } });

@@ -1,0 +1,60 @@
+// One typed line, shown as the items it would become before they are added.
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Size, Spacing } from '../../constants/theme.js';
+import { addItems, readLine } from '../../domain/items/workForm.js';
+import { usePause } from '../../hooks/usePause.js';
+import { useView } from '../../hooks/useRecords.js';
+import TextField from '../fields/TextField.js';
+import Card from '../kit/Card.js';
+import Column from '../kit/Column.js';
+import TextButton from '../kit/TextButton.js';
+import ItemLines from './ItemLines.js';
+
+const ONE_LINE_CHARACTERS = 28;
+
+export default function QuickAdd({ work, edit }) {
+  const view = useView();
+  const { items = [], error } = useMemo(() => readLine(work, view), [work, view]);
+  const { paused, settle } = usePause(work.line);
+  const short = work.line.length <= ONE_LINE_CHARACTERS && !work.line.includes('\n');
+
+  function add() {
+    if (items.length) edit((now) => ({ ...addItems(now, items, view), line: '' }));
+  }
+
+  // Multiline, so that a pasted workout keeps its line breaks; Return still adds.
+  return (
+    <Column gap="sm">
+      <TextField
+        hideLabel
+        multiline
+        blurOnSubmit
+        rows={short ? 1 : 3}
+        icon="flash"
+        label="Quick add"
+        placeholder="Quick add: 5x1k run @4:30"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        value={work.line}
+        error={paused && error}
+        onBlur={settle}
+        onChange={(line) => edit((now) => ({ ...now, line }))}
+        onSubmitEditing={add}
+        inputStyle={styles.line}
+        trailing={items.length > 0 && <TextButton label="Add" onPress={add} />}
+      />
+      {items.length > 0 && (
+        <Card tone="ahead" label="Preview" style={styles.preview}>
+          <ItemLines items={items} />
+        </Card>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: Size.touch },
+  preview: { paddingVertical: Spacing.md },
+});

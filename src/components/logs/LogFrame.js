@@ -1,0 +1,46 @@
+// The screen around either log form: its date at the top, its debrief, and Save at the foot.
+import { useToday } from '../../hooks/useToday.js';
+import DateField from '../fields/DateField.js';
+import FieldError from '../fields/FieldError.js';
+import AppButton from '../kit/AppButton.js';
+import DraftBanner from '../kit/DraftBanner.js';
+import { feelSuccess } from '../kit/haptics.js';
+import RoundButton from '../kit/RoundButton.js';
+import Row from '../kit/Row.js';
+import Screen from '../kit/Screen.js';
+import DebriefCard from './DebriefCard.js';
+
+export default function LogFrame({ title, editing, beside, after, children }) {
+  const { draft, errors, problem, submit, setLog, deleteLog } = editing;
+  const today = useToday();
+
+  const footer = (
+    <>
+      {problem && <FieldError>{problem}</FieldError>}
+      <Row gap="md">
+        {beside}
+        <AppButton grow label="Save" onPress={async () => (await submit()) && feelSuccess()} />
+      </Row>
+    </>
+  );
+  const action = deleteLog && (
+    <RoundButton icon="trash-outline" tone="error" label="Delete log" onPress={deleteLog} />
+  );
+
+  return (
+    <Screen title={title} action={action} footer={footer}>
+      <DraftBanner draft={draft} />
+      <DateField
+        hideLabel
+        label="Date"
+        value={draft.form.log.date}
+        max={today}
+        error={errors.date}
+        onChange={(date) => setLog({ date })}
+      />
+      {children}
+      <DebriefCard debrief={draft.form.debrief} change={draft.change} />
+      {after}
+    </Screen>
+  );
+}

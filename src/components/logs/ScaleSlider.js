@@ -1,0 +1,73 @@
+// A score from 1 up, which starts unset and can be cleared. `words` name each step.
+import Slider from '@react-native-community/slider';
+import clamp from 'lodash/clamp.js';
+import { StyleSheet } from 'react-native';
+import { Colors, Size, Spacing } from '../../constants/theme.js';
+import AppText from '../kit/AppText.js';
+import Column from '../kit/Column.js';
+import { feelChoice } from '../kit/haptics.js';
+import RoundButton from '../kit/RoundButton.js';
+import Row from '../kit/Row.js';
+
+const KEY_STEPS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
+
+export default function ScaleSlider({ label, words, value, onChange }) {
+  const max = words.length;
+  const isSet = value !== null;
+
+  function choose(next) {
+    if (next === value) return;
+    feelChoice();
+    onChange(next);
+  }
+
+  return (
+    <Column>
+      <Row>
+        <AppText tone="secondary">{label}</AppText>
+        <AppText variant="small" tone="secondary" align="right" grow>
+          {isSet ? words[value - 1] : 'Not set'}
+        </AppText>
+        {isSet && (
+          <AppText weight="bold" tabular>
+            {`${value}/${max}`}
+          </AppText>
+        )}
+      </Row>
+      <Row gap="xs" style={styles.track}>
+        <Slider
+          tapToSeek
+          accessibilityLabel={label}
+          aria-valuemin={1}
+          aria-valuemax={max}
+          aria-valuenow={value ?? 1}
+          aria-valuetext={isSet ? `${value} of ${max}` : 'Not set'}
+          tabIndex={0}
+          minimumValue={1}
+          maximumValue={max}
+          step={1}
+          value={value ?? 1}
+          minimumTrackTintColor={Colors.accentFill}
+          maximumTrackTintColor={Colors.edgeInput}
+          thumbTintColor={isSet ? Colors.text : Colors.edgeInput}
+          onValueChange={(next) => (isSet || next > 1) && choose(next)}
+          onSlidingComplete={choose}
+          onKeyDown={({ key }) => key in KEY_STEPS && choose(clamp(value + KEY_STEPS[key], 1, max))}
+          style={styles.slider}
+        />
+        <RoundButton
+          plain
+          icon="close-circle-outline"
+          label={`Clear ${label}`}
+          disabled={!isSet}
+          onPress={() => onChange(null)}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { marginRight: -Spacing.md },
+  slider: { flex: 1, height: Size.touch },
+});

@@ -1,0 +1,58 @@
+// Today's planned sessions and a recently missed one, with moving and skipping them.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Routes } from '../../constants/routes.js';
+import { put } from '../../domain/records/changes.js';
+import { useSave } from '../../hooks/useSave.js';
+import MoveSessionSheet from '../blocks/MoveSessionSheet.js';
+import SessionRow from '../blocks/SessionRow.js';
+import MenuSheet from '../kit/MenuSheet.js';
+import MissedCard from './MissedCard.js';
+import PlannedCard from './PlannedCard.js';
+
+export default function TodaySessions({ due, skipped, missed }) {
+  const navigation = useNavigation();
+  const save = useSave();
+  const [chosen, setChosen] = useState(null);
+  const [moving, setMoving] = useState(null);
+
+  const toggleSkip = (session) =>
+    save([put('plannedSessions', { ...session, skipped: !session.skipped })], {
+      message: session.skipped ? 'Back in the plan' : 'Session skipped',
+      undo: true,
+    });
+  const edit = ({ blockId, id }) =>
+    navigation.navigate(Routes.SessionEditor, { blockId, sessionId: id });
+
+  return (
+    <>
+      {due.map((session) => (
+        <PlannedCard key={session.id} session={session} onOptions={() => setChosen(session)} />
+      ))}
+      {skipped.map((session) => (
+        <SessionRow
+          key={session.id}
+          session={session}
+          state="skipped"
+          onPress={() => setChosen(session)}
+        />
+      ))}
+      {missed && <MissedCard session={missed} onMove={setMoving} onSkip={toggleSkip} />}
+      <MenuSheet
+        visible={Boolean(chosen)}
+        title={chosen?.title}
+        onClose={() => setChosen(null)}
+        actions={[
+          { icon: 'create', title: 'Edit session', onPress: () => edit(chosen) },
+          { icon: 'calendar', title: 'Move to another day', onPress: () => setMoving(chosen) },
+          {
+            icon: chosen?.skipped ? 'arrow-undo' : 'play-skip-forward',
+            title: chosen?.skipped ? 'Do it after all' : 'Skip',
+            onPress: () => toggleSkip(chosen),
+          },
+        ]}
+      />
+      <MoveSessionSheet session={moving} onClose={() => setMoving(null)} />
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+// The rules that stand on their own, for use outside the app. The app imports each by its path.
+export { outlineBlock } from './plan/outline.js';
+export { projectFinish } from './race/projection.js';
+export { readRaceResult } from './race/raceResult.js';
+export { suggestTargets } from './race/splits.js';
+export { readLogMessage } from './reading/logMessage.js';

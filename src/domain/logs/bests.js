@@ -1,0 +1,57 @@
+// A log beside the ones before it: last time's values, what counts, and what is a new best.
+import { METRICS } from '../../data/race.js';
+import { formatDuration } from '../../utils/durations.js';
+import { describeItem } from '../items/describe.js';
+import { countingEfforts, judgeItems } from '../scoreboard/efforts.js';
+
+/** The latest item of each exercise in these logs, newest first, up to a day. */
+export function lastItems(logs, day) {
+  const latest = new Map();
+  for (const { date, items } of logs) {
+    if (date > day) continue;
+    for (const item of items) {
+      const key = lastItemKey(item);
+      if (!latest.has(key)) latest.set(key, item);
+    }
+  }
+  return latest;
+}
+
+// A warm-up jog is no guide to an interval, nor the reverse.
+const lastItemKey = ({ exerciseId, easy }) => (easy ? `${exerciseId} easy` : exerciseId);
+
+/** The time to beat, the baseline included, or null. `rows` are the board's without this log. */
+function bestSec(rows, metric) {
+  const { baselineSec, latestSec } = rows[metric];
+  return latestSec && Math.min(latestSec, baselineSec ?? latestSec);
+}
+
+/** For each item, { lastTime, verdict, reason }: what its card says beneath the figures. */
+export function itemRemarks(log, { rows, last, division, view }) {
+  const efforts = judgeItems(log, { division, units: view.units });
+  return log.items.map((item, index) => {
+    const before = last.get(lastItemKey(item));
+    const figures = before && describeItem({ ...before, easy: false }, view);
+    const lastTime = figures ? `Last time ${figures}` : null;
+    const effort = efforts[index];
+    if (!effort) return { lastTime, reason: 'Training only: not part of the race' };
+    if (!effort.counts) return { lastTime, reason: effort.reason };
+    const beaten = effort.sec < bestSec(rows, effort.metric);
+    return {
+      lastTime,
+      verdict: beaten ? 'New best · on your scoreboard' : 'Counts for your scoreboard',
+    };
+  });
+}
+
+/** The words for the bests that a log sets, or null. `rows` are the board's before it is saved. */
+export function celebration(log, { rows, division }) {
+  const bests = countingEfforts(log, division).filter(
+    ({ metric, sec }) => sec < bestSec(rows, metric),
+  );
+  if (bests.length === 0) return null;
+  const [{ metric, sec }] = bests;
+  const gain = formatDuration(bestSec(rows, metric) - sec);
+  const others = bests.length > 1 ? `, and ${bests.length - 1} more` : '';
+  return `New best: ${METRICS[metric].label} ${formatDuration(sec)}, ${gain} faster${others}`;
+}

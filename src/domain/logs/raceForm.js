@@ -1,0 +1,128 @@
+// A race or full simulation while it is being edited: a total and 16 splits, as the text typed.
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
+import sum from 'lodash/sum.js';
+import { DIVISIONS, METRICS, STATION_CODES } from '../../data/race.js';
+import { formatDuration, readDuration } from '../../utils/durations.js';
+import { newItem } from '../items/items.js';
+import { BUILT_IN_LIBRARY } from '../library/library.js';
+import { judgeTimeText } from '../targets/setupChecks.js';
+import { debriefFormFrom } from './debriefForm.js';
+import { finishLog } from './logForm.js';
+import { isFullRace } from './logs.js';
+
+// Official splits are rounded one by one, so together they can pass the total.
+const ROUNDING_SEC = 12;
+
+export const TOTAL = { key: 'total', metric: 'raceTotal', label: 'Total time' };
+/** The eight pairs of a run and its station. */
+export const LEGS = STATION_CODES.map((code, index) => [
+  { key: `run${index + 1}`, metric: 'run1k', label: `Run ${index + 1}` },
+  { key: code, metric: code, label: METRICS[code].short },
+]);
+const SPLITS = LEGS.flat();
+const TIMES = [TOTAL, ...SPLITS];
+
+// A run's note says which of the eight it was, since those before it may be missing.
+const noteOf = ({ metric, label }) => (metric === 'run1k' ? label : '');
+const byKey = (valueOf) => Object.fromEntries(TIMES.map((time) => [time.key, valueOf(time)]));
+const show = (sec) => (sec ? formatDuration(sec) : '');
+
+/** An untimed item of a metric's own work, at the division's load. */
+export function raceEffort(metric, division) {
+  const { exerciseId, distanceM = null, reps = null } = METRICS[metric];
+  const loadKg = DIVISIONS[division]?.loadsKg[metric] ?? null;
+  return newItem(BUILT_IN_LIBRARY.get(exerciseId), { distanceM, reps, loadKg });
+}
+
+const itemsFor = (seconds, division) =>
+  TIMES.filter((time) => time === TOTAL || seconds[time.key]).map((time) => ({
+    ...raceEffort(time.metric, division),
+    durationSec: seconds[time.key] ?? null,
+    note: noteOf(time),
+  }));
+
+const secondsIn = (items) =>
+  byKey((time) => {
+    const { exerciseId } = METRICS[time.metric];
+    return items.find((item) => item.exerciseId === exerciseId && item.note === noteOf(time))
+      ?.durationSec;
+  });
+
+/** Whether this form can show all that the log holds. Any other opens as an ordinary session. */
+export function fitsRaceForm(log) {
+  const figures = (items) =>
+    items.map((item) =>
+      pick(
+        item,
+        'exerciseId',
+        'reps',
+        'distanceM',
+        'durationSec',
+        'loadKg',
+        'easy',
+        'note',
+        'group',
+      ),
+    );
+  return (
+    isFullRace(log) &&
+    isEqual(figures(log.items), figures(itemsFor(secondsIn(log.items), log.division)))
+  );
+}
+
+export function raceFormFrom({ items, debrief, ...log }, { division }) {
+  const seconds = secondsIn(items);
+  return {
+    log: {
+      ...log,
+      purpose: log.purpose === 'simulation' ? 'simulation' : 'race',
+      division: log.division ?? division,
+    },
+    times: byKey(({ key }) => show(seconds[key])),
+    pastedTransitionsSec: null,
+    debrief: debriefFormFrom(debrief),
+  };
+}
+
+/** The form's fields once a pasted result is applied. A time it lacks stays as typed. */
+export function withResult({ times }, { totalSec, runsSec, stationsSec, transitionsSec }) {
+  const runs = LEGS.map(([run], index) => [run.key, runsSec[index]]);
+  const seconds = { total: totalSec, ...Object.fromEntries(runs), ...stationsSec };
+  return {
+    times: byKey(({ key }) => show(seconds[key]) || times[key]),
+    pastedTransitionsSec: transitionsSec,
+  };
+}
+
+/**
+ * The `seconds` and `verdicts` of each time. With all 16 splits there is also `transitionsSec`, or
+ * else the `impliedTotalSec` that pasted transitions would make.
+ */
+export function readRaceTimes({ times, log, pastedTransitionsSec }) {
+  const seconds = byKey(({ key }) => readDuration(times[key]).value ?? null);
+  const verdicts = byKey(({ key, metric }) => judgeTimeText(metric, times[key], log));
+  const splits = SPLITS.map(({ key }) => seconds[key]).filter(Boolean);
+  const splitsSec = sum(splits);
+  if (seconds.total && !verdicts.total?.error && splitsSec > seconds.total + ROUNDING_SEC) {
+    verdicts.total = { error: `The splits add up to ${show(splitsSec)}, more than this total` };
+  }
+  const whole = splits.length === SPLITS.length;
+  return {
+    seconds,
+    verdicts,
+    splitCount: splits.length,
+    transitionsSec: whole && seconds.total ? Math.max(0, seconds.total - splitsSec) : null,
+    impliedTotalSec:
+      whole && !seconds.total && pastedTransitionsSec ? splitsSec + pastedTransitionsSec : null,
+  };
+}
+
+export function readRaceForm(form, { today, view }) {
+  const { seconds, verdicts, splitCount } = readRaceTimes(form);
+  const faulty = TIMES.find(({ key }) => verdicts[key]?.error);
+  if (faulty) return { problem: `Check “${faulty.label}”` };
+  if (!seconds.total && !splitCount) return { problem: 'Enter the total time, or some splits' };
+  const items = itemsFor(seconds, form.log.division);
+  return finishLog(form, { fields: { items }, today, library: view.library });
+}

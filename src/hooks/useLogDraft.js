@@ -1,0 +1,70 @@
+// What both log forms share: which log is open, its draft, and saving it.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { celebration } from '../domain/logs/bests.js';
+import { newLog } from '../domain/logs/logForm.js';
+import { put, remove } from '../domain/records/changes.js';
+import { useDraft } from './useDraft.js';
+import { useProfile, useRecord, useView } from './useRecords.js';
+import { useSave } from './useSave.js';
+import { useScoreboard } from './useScoreboard.js';
+import { useStores } from './useStores.js';
+import { useToday } from './useToday.js';
+
+/**
+ * `formFrom(log, planned)` opens the form, given the planned session of a new log, and `readForm`
+ * reads it. Its `errors` and `problem` are shown from the first attempt to save.
+ */
+export function useLogDraft({
+  name,
+  params: { logId, plannedSessionId } = {},
+  formFrom,
+  readForm,
+}) {
+  const navigation = useNavigation();
+  const { newId, now } = useStores();
+  const today = useToday();
+  const view = useView();
+  const save = useSave();
+  const { division } = useProfile();
+  const { rows } = useScoreboard();
+  const stored = useRecord('loggedSessions', logId);
+  const planned = useRecord('plannedSessions', plannedSessionId);
+  const [attempted, setAttempted] = useState(false);
+  const draft = useDraft(`${name}-${logId ?? plannedSessionId ?? 'new'}`, () =>
+    formFrom(stored ?? newLog({ id: newId(), now: now(), today, planned }), planned),
+  );
+  const read = () => readForm(draft.form, { today, view });
+
+  async function leaveWith(change, notice) {
+    if (!(await save([change], notice))) return false;
+    draft.finish();
+    navigation.goBack();
+    return true;
+  }
+
+  async function submit() {
+    const { value } = read();
+    if (!value) {
+      setAttempted(true);
+      return false;
+    }
+    const best = celebration(value, { rows, division });
+    const notice = best
+      ? { message: best, icon: 'trophy', tone: 'behind' }
+      : { message: 'Log saved' };
+    return leaveWith(put('loggedSessions', value), notice);
+  }
+
+  const { errors = {}, problem } = attempted ? read() : {};
+  return {
+    draft,
+    errors,
+    problem,
+    submit,
+    setLog: (fields) => draft.change(({ log }) => ({ log: { ...log, ...fields } })),
+    deleteLog:
+      stored &&
+      (() => leaveWith(remove('loggedSessions', stored), { message: 'Log deleted', undo: true })),
+  };
+}
