@@ -9,8 +9,8 @@ const LANDING_GAP_MS = 40;
 
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
-/** `athlete` reads and writes the live records, which can change between any two lines. */
-export async function landSessions(lines, { block, athlete, signal, onLanded, onSkipped }) {
+/** `athlete` reads the live records, which can change between any two lines. */
+export async function landSessions(lines, { block, athlete, commit, signal, onDay }) {
   const { round, openings } = block.generation;
   const awaited = new Map(openings.map((opening) => [opening.slot.date, opening]));
   let gap = null;
@@ -21,7 +21,7 @@ export async function landSessions(lines, { block, athlete, signal, onLanded, on
     const { slot } = opening;
     const written = v.safeParse(WrittenSession, line.session);
     if (!written.success) {
-      onSkipped(slot.date);
+      onDay('skipped', slot.date);
       continue;
     }
 
@@ -32,11 +32,11 @@ export async function landSessions(lines, { block, athlete, signal, onLanded, on
     if (!isEmpty(opening, plan)) continue;
 
     const session = plannedSessionOf(written.output, { blockId: block.id, round, slot });
-    await athlete.commit([
+    await commit([
       ...sessionChanges(session, { library: athlete.library(), now: athlete.now() }),
       ...replacedBy(opening, plan).map((old) => remove('plannedSessions', old)),
     ]);
     awaited.delete(slot.date);
-    onLanded(slot.date);
+    onDay('landed', slot.date);
   }
 }

@@ -12,19 +12,19 @@ import { PROFILE_ID } from '../domain/records/schemas.js';
 import { toDay } from '../utils/days.js';
 import { landSessions } from './generationRun.js';
 
+const NO_RUN = { running: false, landed: [], skipped: [], error: null };
+
 const markerOf = (blockId) => `generating/${blockId}`;
 
 /** `runs` maps a block's id to { running, landed, skipped, error }, the two lists holding days. */
 export function createGenerationStore({ services, account, records, sync, drafts }) {
   const stoppers = new Map();
-  let signedIn = new AbortController();
 
   const athlete = {
     now: services.now,
     profile: () => records.getState().profile.get(PROFILE_ID),
     library: () => buildLibrary(records.getState().exercises.values()),
     plan: (blockId) => planOf(records.getState(), { blockId, today: toDay(services.now()) }),
-    commit: (changes) => records.getState().commit(changes),
   };
 
   async function* askServer(outline, signal) {
@@ -54,36 +54,27 @@ export function createGenerationStore({ services, account, records, sync, drafts
       runs: new Map(runs).set(blockId, { ...runs.get(blockId), ...fields }),
     }));
 
-  async function finishRun(block, { signal, tenure }) {
-    const note = (list) => (day) =>
-      tenure.aborted || setRun(block.id, { [list]: [...runOf(block.id)[list], day] });
-    const { options, focusNote, openings } = block.generation;
-    const lines = askServer(
-      { options, focusNote, slots: openings.map(({ slot }) => slot) },
-      signal,
-    );
+  async function settle(plan, run) {
+    await records.getState().commit([put('blocks', settledBlock(plan, run))]);
+    drafts.getState().clear(markerOf(plan.block.id));
+  }
+
+  /** Gives the run's first error, or null. */
+  async function writeOpenings(block, { commit, signal, isCurrent }) {
+    const { round, options, focusNote, openings } = block.generation;
+    const slots = openings.map(({ slot }) => slot);
+    const onDay = (list, day) =>
+      isCurrent() && setRun(block.id, { [list]: [...runOf(block.id)[list], day] });
     let error = null;
     const fail = ({ message }) => (error ??= message);
 
-    await landSessions(lines, {
-      block,
-      athlete,
-      signal,
-      onLanded: note('landed'),
-      onSkipped: note('skipped'),
-    }).catch(fail);
-    if (tenure.aborted) return;
+    const lines = askServer({ options, focusNote, slots }, signal);
+    await landSessions(lines, { block, athlete, commit, signal, onDay }).catch(fail);
     const plan = athlete.plan(block.id);
-    if (plan?.block.generation?.round === block.generation.round) {
+    if (isCurrent() && plan?.block.generation?.round === round) {
       await settle(plan, runOf(block.id)).catch(fail);
     }
-    if (!tenure.aborted) setRun(block.id, { running: false, error });
-  }
-
-  async function settle(plan, run) {
-    const tenure = signedIn.signal;
-    await athlete.commit([put('blocks', settledBlock(plan, run))]);
-    if (!tenure.aborted) drafts.getState().clear(markerOf(plan.block.id));
+    return error;
   }
 
   /** Resolves once the block is marked as generating. The run goes on from there. */
@@ -91,18 +82,21 @@ export function createGenerationStore({ services, account, records, sync, drafts
     if (runOf(from.id)?.running) return;
     const startedAt = services.now();
     const block = { ...from, genStatus: 'generating', generation: { ...generation, startedAt } };
+    // This athlete's own commit, which refuses once they have signed out.
+    const { commit } = records.getState();
     const stopper = new AbortController();
-    const tenure = signedIn.signal;
+    const isCurrent = () => stoppers.get(block.id) === stopper;
+    const end = (error) => isCurrent() && setRun(block.id, { running: false, error });
+
     stoppers.set(block.id, stopper);
-    setRun(block.id, { running: true, landed: [], skipped: [], error: null });
+    setRun(block.id, { ...NO_RUN, running: true });
     drafts.getState().write(markerOf(block.id), startedAt);
-    try {
-      await athlete.commit([put('blocks', block), ...alsoSave]);
-    } catch (error) {
-      if (!tenure.aborted) setRun(block.id, { running: false });
+    await drafts.getState().flush();
+    await commit([put('blocks', block), ...alsoSave]).catch((error) => {
+      end(null);
       throw error;
-    }
-    finishRun(block, { signal: stopper.signal, tenure });
+    });
+    writeOpenings(block, { commit, signal: stopper.signal, isCurrent }).then(end);
   }
 
   const store = createStore(() => ({
@@ -126,6 +120,7 @@ export function createGenerationStore({ services, account, records, sync, drafts
 
     /** Resolves to the changes that undo it, or to null when it was stopped. */
     async rewrite(session, { options, slot, note }) {
+      const { commit } = records.getState();
       const stopper = new AbortController();
       stoppers.get(session.id)?.abort();
       stoppers.set(session.id, stopper);
@@ -135,7 +130,7 @@ export function createGenerationStore({ services, account, records, sync, drafts
         const plan = athlete.plan(session.blockId);
         const next = rewrittenSession(session, { written: line.session, slot, plan });
         const changes = sessionChanges(next, { library: athlete.library(), now: services.now() });
-        return athlete.commit(changes);
+        return commit(changes);
       }
       if (stopper.signal.aborted) return null;
       throw new AiFailure('model', 'The AI could not write a usable session. Try another note.');
@@ -160,15 +155,15 @@ export function createGenerationStore({ services, account, records, sync, drafts
       if (tried.has(block) || !isAbandoned(block)) continue;
       tried.add(block);
       settle(athlete.plan(block.id)).catch(({ message }) =>
-        setRun(block.id, { running: false, landed: [], skipped: [], error: message }),
+        setRun(block.id, { ...NO_RUN, error: message }),
       );
     }
   }
 
   account.subscribe(({ status, user }, before) => {
     if (before.status === 'ready' && (status !== 'ready' || user.uid !== before.user.uid)) {
-      [signedIn, ...stoppers.values()].forEach((controller) => controller.abort());
-      signedIn = new AbortController();
+      stoppers.forEach((stopper) => stopper.abort());
+      stoppers.clear();
       store.setState({ runs: new Map() });
     }
     settleAbandoned();

@@ -2,24 +2,24 @@
 import max from 'lodash/max.js';
 import sumBy from 'lodash/sumBy.js';
 import { memo } from 'react';
-import { METRICS } from '../../data/race.js';
 import { inWeeks } from '../../domain/generation/progress.js';
+import { metricInSentence } from '../../domain/race/standards.js';
 import { useUnits } from '../../hooks/useRecords.js';
 import { formatDay, formatDayRange } from '../../utils/days.js';
 import { formatMinutes } from '../../utils/durations.js';
 import { formatDistance } from '../../utils/units.js';
 import { countOf, listOf } from '../../utils/words.js';
-import VolumeStrip from '../blocks/VolumeStrip.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
 import Icon from '../kit/Icon.js';
 import Row from '../kit/Row.js';
+import OutlineStrip from './OutlineStrip.js';
 
 function pointsOf({ options, openings }, { weeks, distanceUnit }) {
   const peakRunM = max(weeks.map(({ entries }) => sumBy(entries, 'runM')));
   const running = peakRunM ? `, ${formatDistance(peakRunM, distanceUnit, 0)} of running` : '';
-  const gaps = options.gaps.slice(0, 2).map(({ metric }) => METRICS[metric].short);
+  const gaps = options.gaps.slice(0, 2).map(({ metric }) => metricInSentence(metric));
   const tapers = openings.some(({ slot }) => slot.phase === 'taper');
   const replaced = sumBy(openings, ({ replaces }) => replaces.length);
   return Object.entries({
@@ -27,7 +27,7 @@ function pointsOf({ options, openings }, { weeks, distanceUnit }) {
     locate: gaps.length > 0 && `Biggest gaps: ${listOf(gaps)}`,
     flag: tapers && `Tapers for your race on ${formatDay(options.raceDate)}`,
     'swap-horizontal':
-      replaced > 0 && `Replaces ${countOf(replaced, 'session')}. Past and logged ones stay.`,
+      replaced > 0 && `Replaces ${countOf(replaced, 'session')}, none past or logged`,
   }).filter(([, point]) => point);
 }
 
@@ -43,7 +43,7 @@ export default memo(function OutlinePreview({ outline }) {
           {formatDayRange(slots[0].date, slots.at(-1).date)}
         </AppText>
       </Row>
-      <VolumeStrip weeks={weeks.map((week) => ({ ...week, lit: true }))} />
+      <OutlineStrip weeks={weeks} />
       <Column gap="xs">
         {pointsOf(outline, { weeks, distanceUnit }).map(([icon, point]) => (
           <Row key={icon}>

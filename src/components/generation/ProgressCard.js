@@ -1,22 +1,21 @@
 // The head of the Generation screen: how many sessions are done, over the outline lighting up.
 import { describeProgress } from '../../domain/generation/progress.js';
-import VolumeStrip from '../blocks/VolumeStrip.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import ProgressBar from '../kit/ProgressBar.js';
 import Row from '../kit/Row.js';
+import OutlineStrip from './OutlineStrip.js';
 
-function headlineOf({ stage, nextSlot, written, error }) {
+function headlineOf({ stage, nextSlot, written, skipped, error }) {
   if (stage === 'elsewhere') return 'Writing on another device';
   if (stage === 'writing') return nextSlot ? `Writing week ${nextSlot.week}` : 'Finishing';
   if (written === 0) return 'Nothing written yet';
-  if (!nextSlot) return 'Your block is ready';
+  if (!nextSlot) return skipped ? 'Finished' : 'Your block is ready';
   return error ? 'Interrupted' : 'Stopped';
 }
 
 export default function ProgressCard({ generation, weeks }) {
-  const { entries, written, skipped, empty } = generation;
-  const lit = weeks.map((week) => ({ ...week, lit: week.entries.some((each) => each.session) }));
+  const { entries, written, skipped, empty, error } = generation;
   return (
     <Card gap="md">
       <Row spread wrap gap="xs">
@@ -32,7 +31,9 @@ export default function ProgressCard({ generation, weeks }) {
         share={entries.length && written / entries.length}
         tone={empty === 0 ? 'ahead' : 'accentFill'}
       />
-      {weeks.length > 0 && <VolumeStrip weeks={lit} />}
+      {weeks.length > 0 && !error && (
+        <OutlineStrip weeks={weeks} isLit={({ session }) => session} />
+      )}
     </Card>
   );
 }

@@ -18,13 +18,10 @@ import Segments from '../fields/Segments.js';
 import TextField from '../fields/TextField.js';
 import ItemLines from '../items/ItemLines.js';
 import AppButton from '../kit/AppButton.js';
-import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
-import Column from '../kit/Column.js';
+import CardHeading from '../kit/CardHeading.js';
 import DraftBanner from '../kit/DraftBanner.js';
 import { feelSuccess } from '../kit/haptics.js';
-import IconDisc from '../kit/IconDisc.js';
-import Row from '../kit/Row.js';
 import Screen from '../kit/Screen.js';
 import WaitingDots from '../kit/WaitingDots.js';
 import AiConsentSheet from './AiConsentSheet.js';
@@ -94,16 +91,13 @@ export default function RewriteAsk({ block, session, onLeave }) {
     <Screen title="Rewrite session" footer={footer} contentStyle={styles.content}>
       <DraftBanner draft={draft} />
       <Card gap="md" selected={writing}>
-        <Row gap="md">
-          <IconDisc {...SessionLook[session.type]} />
-          <Column grow>
-            <AppText variant="heading">{session.title}</AppText>
-            <AppText variant="caption" tone="secondary">
-              {formatDay(session.date)} · {SESSION_TYPES[session.type]}
-            </AppText>
-          </Column>
+        <CardHeading
+          {...SessionLook[session.type]}
+          title={session.title}
+          detail={`${formatDay(session.date)} · ${SESSION_TYPES[session.type]}`}
+        >
           {writing && <WaitingDots label="Rewriting" />}
-        </Row>
+        </CardHeading>
         <ItemLines items={session.items} />
       </Card>
       <TextField

@@ -1,9 +1,9 @@
 // The outline week by week. It follows the newest session until the athlete scrolls for themselves.
 import { useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Size, Spacing } from '../../constants/theme.js';
+import { Size } from '../../constants/theme.js';
 import { PHASES } from '../../data/vocabulary.js';
 import { useMotion } from '../../hooks/useMotion.js';
+import CardList from '../kit/CardList.js';
 import SectionTitle from '../kit/SectionTitle.js';
 import SlotRow from './SlotRow.js';
 
@@ -37,40 +37,32 @@ export default function SlotList({ weeks, newestDay, nextDay, onOpen }) {
     item.heading ? (
       <SectionTitle small title={item.heading} />
     ) : (
-      <View style={styles.row}>
-        <SlotRow
-          session={item.session}
-          slot={item.slot}
-          skipped={item.skipped}
-          isNewest={index === newestIndex}
-          isNext={item.date === nextDay}
-          onOpen={onOpen}
-        />
-      </View>
+      <SlotRow
+        session={item.session}
+        slot={item.slot}
+        skipped={item.skipped}
+        isNewest={index === newestIndex}
+        isNext={item.date === nextDay}
+        onOpen={onOpen}
+      />
     );
 
   return (
-    <FlatList
+    <CardList
       ref={list}
       role="group"
       aria-label="Sessions"
-      tabIndex={0}
       data={rows}
       renderItem={renderRow}
-      windowSize={5}
+      initialNumToRender={10}
+      maxToRenderPerBatch={10}
+      windowSize={3}
       scrollEventThrottle={50}
       onScroll={notePosition}
       onScrollBeginDrag={() => {
         scroll.current.follows = false;
       }}
       onScrollToIndexFailed={() => list.current.scrollToEnd({ animated })}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.sm },
-  row: { paddingBottom: Spacing.sm },
-});

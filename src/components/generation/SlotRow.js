@@ -28,7 +28,7 @@ export default memo(function SlotRow({ session, slot, skipped, isNewest, isNext,
       day={slot.date}
       look={{ icon: SessionLook[slot.type].icon, tone: 'muted' }}
       title={SLOT_KINDS[slot.kind].label}
-      detail={skipped ? 'The AI’s session was unusable' : formatMinutes(slot.minutes)}
+      detail={skipped ? 'No usable answer' : formatMinutes(slot.minutes)}
       trailing={
         skipped ? (
           <Badge label="Skipped" tone="behind" />

@@ -1,0 +1,162 @@
+// The guards that generateBlock and coachChat share, each run against both.
+import { after, test } from 'node:test';
+import { expect } from 'expect';
+import countBy from 'lodash/countBy.js';
+import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
+import { ATHLETES, requestFor } from '../../dev/eval/blockAthletes.js';
+import { STAND_IN, watchModel } from '../../dev/model/faults.js';
+import { PROVIDER_ERROR } from '../../dev/model/wire.js';
+import { admin, seedAthlete } from '../../dev/seed.js';
+import { createModel } from '../../functions/src/ai/provider.js';
+import { allowanceOf } from '../../src/domain/ai/allowance.js';
+import { serveAiFunctions } from '../support/aiFunctions.js';
+
+const DAY_MS = 86_400_000;
+const block = requestFor(ATHLETES[0], '2027-01-11');
+const BODIES = {
+  generateBlock: (words) => ({ ...block, slots: block.slots.slice(0, 1), focusNote: words }),
+  coachChat: (words) => ({
+    messageId: 'm1',
+    message: words,
+    today: '2027-01-11',
+    units: block.units,
+  }),
+};
+
+const served = await serveAiFunctions();
+after(served.close);
+
+const newAthlete = (aiConsentAt = 1) => seedAthlete({ changes: onboardedAthlete({ aiConsentAt }) });
+const accountOf = ({ uid }) => admin.firestore.doc(`users/${uid}`);
+const usedBy = async (athlete) => (await accountOf(athlete).get()).get('aiUsage')?.used ?? 0;
+
+/** The Auth emulator's tokens are unsigned, so one can be aged by editing its claims. */
+function expired(idToken) {
+  const [header, claims] = idToken.split('.');
+  const { iat, ...rest } = JSON.parse(Buffer.from(claims, 'base64url'));
+  const aged = JSON.stringify({ ...rest, iat: iat - 7200, exp: iat - 3600 });
+  return `${header}.${Buffer.from(aged).toString('base64url')}.`;
+}
+
+for (const [name, bodyWith] of Object.entries(BODIES)) {
+  async function call({ idToken }, body) {
+    const response = await fetch(`${served.url}/${name}`, {
+      method: 'POST',
+      headers: idToken ? { Authorization: `Bearer ${idToken}` } : {},
+      body: typeof body === 'string' ? body : JSON.stringify(body),
+    });
+    const text = await response.text();
+    return { status: response.status, text, ...JSON.parse(text.trim().split('\n').at(-1)) };
+  }
+
+  function question(wishes) {
+    const model = watchModel({ pace: 50_000, ...wishes });
+    return { model, body: bodyWith(`Why is my left knee sore? ${model.tag}`) };
+  }
+
+  test(`${name} refuses no token, a malformed one, an expired one and a deleted user’s`, async () => {
+    const [athlete, deleted] = await Promise.all([newAthlete(), newAthlete()]);
+    await admin.auth.deleteUser(deleted.uid);
+    const { model, body } = question();
+    for (const idToken of [null, 'not.a.token', expired(athlete.idToken), deleted.idToken]) {
+      expect(await call({ idToken }, body)).toMatchObject({ status: 401, code: 'signedOut' });
+    }
+    expect(await model.calls()).toEqual([]);
+    expect(await call(athlete, body)).toMatchObject({ status: 200, type: 'done' });
+  });
+
+  test(`${name} needs consent and an open account, and ignores a uid in the body`, async () => {
+    const [athlete, unwilling] = await Promise.all([newAthlete(), newAthlete(null)]);
+    const { model, body } = question();
+    const naming = ({ uid }) => ({ ...body, uid, userId: uid });
+    expect(await call(unwilling, naming(athlete))).toMatchObject({ status: 403, code: 'consent' });
+    expect(await call(athlete, naming(unwilling))).toMatchObject({ type: 'done' });
+    expect([await usedBy(athlete), await usedBy(unwilling)]).toEqual([1, 0]);
+
+    await accountOf(athlete).update({ state: 'deleting' });
+    expect(await call(athlete, body)).toMatchObject({ status: 403, code: 'closed' });
+    expect(await model.calls()).toHaveLength(1);
+  });
+
+  test(`${name} refuses an oversized, deeply nested or misshapen body at no cost`, async () => {
+    const athlete = await newAthlete();
+    const { model, body } = question();
+    const withExtra = (json) => `{"extra":${json},${JSON.stringify(body).slice(1)}`;
+    for (const extra of [`"${'x'.repeat(600_000)}"`, '['.repeat(10_000) + ']'.repeat(10_000)]) {
+      expect(await call(athlete, withExtra(extra))).toMatchObject({ status: 413 });
+    }
+    for (const wrong of ['[]', '{}', bodyWith('x'.repeat(2001))]) {
+      expect(await call(athlete, wrong)).toMatchObject({ status: 400 });
+    }
+    expect([await model.calls(), await usedBy(athlete)]).toEqual([[], 0]);
+  });
+
+  test(`${name} cannot pass the allowance with 20 calls at once`, async () => {
+    const athlete = await newAthlete();
+    // Dated a day ahead, so that midnight cannot reset it in the middle of the test.
+    const { limit, resetsAt } = allowanceOf({ plan: 'free' }, Date.now() + DAY_MS);
+    await accountOf(athlete).update({ aiUsage: { used: limit - 2, resetsAt } });
+    const { model, body } = question();
+
+    const replies = await Promise.all(Array.from({ length: 20 }, () => call(athlete, body)));
+    expect(countBy(replies, ({ type, code }) => code ?? type)).toEqual({ done: 2, allowance: 18 });
+    expect(replies.find(({ code }) => code).message).toMatch(/It resets in \d/);
+    expect(await model.calls()).toHaveLength(2);
+    expect(await usedBy(athlete)).toBe(limit);
+  });
+
+  test(`${name} keeps athlete text, tokens, the key and provider errors out of logs and replies`, async (t) => {
+    const athlete = await newAthlete();
+    const outputs = [process.stdout, process.stderr].map((to) => t.mock.method(to, 'write'));
+    const replies = [await call(athlete, bodyWith('left knee '.repeat(300)))];
+    for (const fault of [401, 429, 'error', 'drop', 'content_filter']) {
+      replies.push(await call(athlete, question({ fault }).body));
+    }
+    await call({ idToken: expired(athlete.idToken) }, question().body);
+
+    const logged = outputs
+      .flatMap(({ mock }) => mock.calls.map((each) => each.arguments[0]))
+      .join('');
+    expect(logged).toContain('"statusCode":429');
+    expect(replies.map(({ type }) => type)).toEqual(Array(6).fill('error'));
+    const said = logged + replies.map(({ text }) => text).join('');
+    for (const secret of [
+      'left knee',
+      athlete.idToken.slice(0, 30),
+      STAND_IN.apiKey,
+      PROVIDER_ERROR,
+    ]) {
+      expect(said).not.toContain(secret);
+    }
+  });
+
+  test(`${name} has the settings the emulator hides: a timeout, CORS and a revocation check`, async (t) => {
+    const { timeoutSeconds, secretEnvironmentVariables } = served.functions[name].__endpoint;
+    expect(timeoutSeconds).toBeGreaterThan({ generateBlock: 480, coachChat: 120 }[name]);
+    expect(secretEnvironmentVariables).toEqual([{ key: 'MODEL_API_KEY' }]);
+
+    const { headers } = await fetch(`${served.url}/${name}`, {
+      method: 'OPTIONS',
+      headers: { Origin: served.url, 'Access-Control-Request-Headers': 'authorization' },
+    });
+    expect(headers.get('Access-Control-Allow-Origin')).toBe(served.url);
+    expect(headers.get('Access-Control-Allow-Headers')).toBe('authorization');
+
+    const verify = t.mock.method(served.auth, 'verifyIdToken');
+    await call({ idToken: 'any' }, {});
+    expect(verify.mock.calls[0].arguments).toEqual(['any', true]);
+  });
+}
+
+test('the model has no default address, and one off this machine must be HTTPS', () => {
+  const creating = (baseUrl) => () => createModel({ ...STAND_IN, baseUrl });
+  for (const address of [
+    '',
+    'model.invalid/v1',
+    'http://model.invalid',
+    'http://localhost.invalid',
+  ]) {
+    expect(creating(address)).toThrow('AI is not set up');
+  }
+  expect(creating('https://model.invalid/v1')).not.toThrow();
+});
