@@ -27,6 +27,7 @@ const DELETION_SIGNED_OUT =
 export function createAccountStore({ services, parts, records, sync }) {
   const { accounts, auth, connection, device, schedule } = services;
   const inTurn = createTurns();
+  let authUser = null;
   let session = null;
   let deletionToken = null;
 
@@ -88,7 +89,10 @@ export function createAccountStore({ services, parts, records, sync }) {
     await (wipe ? copy.wipe() : copy.removeSynced()).finally(device.clearSession);
   }
 
-  const leave = (options) => Promise.all([forgetUser(options), auth.signOut()]);
+  function leave(options) {
+    authUser = null;
+    return Promise.all([forgetUser(options), auth.signOut()]);
+  }
 
   async function start() {
     const stored = await device.readSession();
@@ -182,11 +186,10 @@ export function createAccountStore({ services, parts, records, sync }) {
 
   // Auth asks its server before it names a stored user, which can take a minute on a poor network.
   // So the last athlete's copy opens first, and Auth's latest word is followed when it comes.
-  let signedIn = null;
   inTurn(start);
   auth.onUser((user) => {
-    signedIn = user;
-    inTurn(() => followAuth(signedIn));
+    authUser = user;
+    inTurn(() => followAuth(authUser));
   });
   records.subscribe(() => get().status === 'onboarding' && session?.isUsable() && show('ready'));
   connection.onOnline((online) => online && get().status === 'deleting' && get().error && retry());

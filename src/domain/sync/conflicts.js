@@ -5,11 +5,11 @@ import { sameContent } from './versions.js';
 export const UNEDITED = 0;
 
 /** Gives the version that stands and, when that would lose an edit, the `loser` to keep. */
-export function settle({ record: mine, builtOn }, theirs) {
+export function settle({ kind, record: mine, builtOn }, theirs) {
   if (!theirs || builtOn.includes(theirs.writeId)) return { winner: mine };
   if (theirs.writeId === mine.writeId) return { winner: theirs };
 
   const [winner, loser] = mine.updatedAt > theirs.updatedAt ? [mine, theirs] : [theirs, mine];
-  if (loser.updatedAt === UNEDITED || sameContent(winner, loser)) return { winner };
-  return { winner, loser };
+  const isEdit = kind !== 'replaced' && loser.updatedAt !== UNEDITED;
+  return isEdit && !sameContent(winner, loser) ? { winner, loser } : { winner };
 }
