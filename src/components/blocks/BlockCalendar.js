@@ -50,7 +50,7 @@ function BlockCalendar({ ref, weeks, firstWeek, actions, onShowWeek }) {
     () => layOutCalendar(weeks, { raceDate, fontScale }),
     [weeks, raceDate, fontScale],
   );
-  const [firstIndex] = useState(() => headings[firstWeek - 1].index);
+  const [firstIndex, setFirstIndex] = useState(() => headings[firstWeek - 1].index);
 
   useImperativeHandle(ref, () => ({
     jumpTo: (weekNumber) =>
@@ -58,16 +58,19 @@ function BlockCalendar({ ref, weeks, firstWeek, actions, onShowWeek }) {
   }));
 
   function follow({ nativeEvent }) {
-    const top = Math.max(0, nativeEvent.contentOffset.y) + LEAD;
-    onShowWeek(headings.findLast((heading) => heading.offset <= top).week.number);
+    const top = Math.max(0, nativeEvent.contentOffset.y);
+    // At offset 0 the web list takes its first scroll as still to come, and draws nothing new.
+    if (top === 0) setFirstIndex(0);
+    onShowWeek(headings.findLast((heading) => heading.offset <= top + LEAD).week.number);
   }
 
   const drawRow = useCallback(
-    ({ item: { week, session, day, length } }) => (
+    ({ item: { week, beforeGap, session, day, length } }) => (
       <View style={[styles.row, { minHeight: length }]}>
         {week && (
           <WeekHeading
             week={week}
+            beforeGap={beforeGap}
             onAdd={() => actions.add(week.number)}
             onRepeat={() => actions.repeat(week.number)}
           />

@@ -17,10 +17,14 @@ export default function BlockDatesFields({ form, errors, raceDate, change }) {
   const lengths = WEEK_CHOICES.map((weeks) => ({
     label: `${weeks} weeks`,
     dates: withLength(form, weeks),
+    style: styles.weeks,
   }));
   if (canReachRace(form.startDate, raceDate)) {
     lengths.push({ label: 'Through race day', icon: 'flag', dates: withEnd(raceDate) });
   }
+  // Race day can fall exactly on one of the lengths.
+  const matching = lengths.filter(({ dates }) => dates.endDate === form.endDate);
+  const chosen = matching.find(({ dates }) => dates.weeks === form.weeks) ?? matching[0];
 
   return (
     <>
@@ -37,14 +41,13 @@ export default function BlockDatesFields({ form, errors, raceDate, change }) {
         hint={describeLength(form, raceDate)}
         onChange={(endDate) => change(withEnd(endDate))}
       />
-      <Row wrap gap="xs" role="radiogroup" aria-label="Length">
+      <Row wrap role="radiogroup" aria-label="Length">
         {lengths.map(({ dates, ...chip }) => (
           <Chip
             key={chip.label}
             {...chip}
-            selected={dates.endDate === form.endDate}
+            selected={dates === chosen?.dates}
             onPress={() => change(dates)}
-            style={styles.length}
           />
         ))}
       </Row>
@@ -52,4 +55,4 @@ export default function BlockDatesFields({ form, errors, raceDate, change }) {
   );
 }
 
-const styles = StyleSheet.create({ length: { flexGrow: 1, paddingHorizontal: Spacing.sm } });
+const styles = StyleSheet.create({ weeks: { flexGrow: 1, paddingHorizontal: Spacing.sm } });

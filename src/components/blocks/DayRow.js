@@ -14,7 +14,6 @@ export default function DayRow({
   look,
   title,
   detail,
-  label,
   trailing,
   action,
   onPress,
@@ -24,7 +23,7 @@ export default function DayRow({
   const Body = onPress ? Tap : View;
   return (
     <Card {...card} style={[styles.card, card.selected && styles.selected, style]}>
-      <Body {...(onPress && { label, onPress })} style={[styles.body, !action && styles.padded]}>
+      <Body {...(onPress && { onPress })} style={[styles.body, !action && styles.padded]}>
         <DayMark day={day} />
         <IconDisc {...look} />
         <Column grow style={styles.words}>

@@ -1,4 +1,6 @@
 // Everything Plan check has to say about a block, each finding leading to its session.
+import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
 import { usePlanCheck } from '../../hooks/usePlanCheck.js';
 import { formatDay } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
@@ -6,9 +8,24 @@ import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
 import Divider from '../kit/Divider.js';
-import EmptyState from '../kit/EmptyState.js';
 import Icon from '../kit/Icon.js';
+import ListRow from '../kit/ListRow.js';
 import Row from '../kit/Row.js';
+import SectionTitle from '../kit/SectionTitle.js';
+
+// The numbers are those of docs/plan-rules.md.
+const AREAS = [
+  { title: 'Calendar', detail: 'Training days, race day and phases', rules: [1, 2] },
+  { title: 'Growth', detail: 'Weekly volume, long runs and lighter weeks', rules: [3, 4, 5] },
+  { title: 'Hard and easy', detail: 'Rest, and room between hard days', rules: [6, 7] },
+  { title: 'Race work', detail: 'Strength, stations and compromised runs', rules: [8, 9, 10] },
+  { title: 'Run-in', detail: 'Tests, a simulation and the taper', rules: [11, 12] },
+  {
+    title: 'Made for you',
+    detail: 'Paces, loads, equipment and time off',
+    rules: [13, 14, 15, 16],
+  },
+];
 
 function FindingCard({ finding, session, onPress }) {
   return (
@@ -35,25 +52,18 @@ function FindingCard({ finding, session, onPress }) {
 
 export default function PlanFindings({ block, sessions, onOpen }) {
   const findings = usePlanCheck(block, sessions);
-  if (findings.length === 0) {
-    return (
-      <EmptyState
-        icon="checkmark-circle"
-        tone="ahead"
-        title="All clear"
-        message="Nothing in the days ahead breaks the rules on growth, hard days, rest, stations or taper."
-      />
-    );
-  }
+  const clearAreas = AREAS.filter(
+    ({ rules }) => !findings.some(({ rule }) => rules.includes(rule)),
+  );
 
   return (
     <>
       <Column gap="xs">
         <AppText role="heading" variant="display">
-          {countOf(findings.length, 'thing')} to look at
+          {findings.length ? `${countOf(findings.length, 'thing')} to look at` : 'All clear'}
         </AppText>
         <AppText variant="small" tone="secondary">
-          A coach’s rules of thumb applied to {block.name}, most important first. It is only advice.
+          A coach’s rules of thumb, applied to the days ahead. It is advice, and the plan is yours.
         </AppText>
       </Column>
       {findings.map((finding) => (
@@ -64,6 +74,24 @@ export default function PlanFindings({ block, sessions, onOpen }) {
           onPress={() => onOpen(finding.sessionId)}
         />
       ))}
+      {clearAreas.length > 0 && (
+        <>
+          <SectionTitle small title="Nothing to flag" />
+          <Card style={styles.areas}>
+            {clearAreas.map(({ title, detail }, index) => (
+              <ListRow
+                key={title}
+                icon="checkmark"
+                tone="ahead"
+                divided={index > 0}
+                {...{ title, detail }}
+              />
+            ))}
+          </Card>
+        </>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ areas: { paddingVertical: Spacing.xs } });

@@ -3,13 +3,7 @@ import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { buildWeeks } from '../../domain/blocks/calendar.js';
-import {
-  BUILD_UP,
-  isLighterWeek,
-  openWeeks,
-  repeatWeek,
-  suggestWeeks,
-} from '../../domain/blocks/repeatWeek.js';
+import { BUILD_UP, openWeeks, repeatWeek, suggestWeeks } from '../../domain/blocks/repeatWeek.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useProfile, useView } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
@@ -28,15 +22,7 @@ import VolumeStrip from './VolumeStrip.js';
 const VOLUMES = { same: 'Keep it the same', buildUp: 'Build up' };
 const CLASHES = { replace: 'Replace them', keep: 'Keep both' };
 
-function describeBuildUp({ chosen, tapers }) {
-  return [
-    `The main work grows about ${Math.round(BUILD_UP.step * 100)}% a week, at the same paces and loads.`,
-    chosen.some(isLighterWeek) && 'Every fourth week is lighter.',
-    tapers && 'The last two weeks before your race taper.',
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
+const BUILD_UP_HINT = `Building up adds about ${Math.round(BUILD_UP.step * 100)}% a week to the main work, at the same paces and loads. Every fourth week is lighter`;
 
 export default function RepeatWeekSheet({ block, sessions, weeks, source, onClose }) {
   const today = useToday();
@@ -53,7 +39,7 @@ export default function RepeatWeekSheet({ block, sessions, weeks, source, onClos
   const targets = open.filter((week) => chosen.includes(week.number));
   const allChosen = targets.length === open.length;
   const buildUp = volume === 'buildUp';
-  const { changes, added, replaced, tapers } = repeatWeek({
+  const { changes, added, replaced } = repeatWeek({
     ...{ source, targets, buildUp, loggedIds, today, raceDate, view, newId },
     replace: clash === 'replace',
   });
@@ -118,11 +104,9 @@ export default function RepeatWeekSheet({ block, sessions, weeks, source, onClos
         choices={VOLUMES}
         value={volume}
         onChange={setVolume}
-        hint={
-          buildUp ? describeBuildUp({ chosen, tapers }) : 'The same sessions on the same weekdays.'
-        }
+        hint={`${BUILD_UP_HINT}${raceDate >= today ? ', and the two before your race taper' : ''}.`}
       />
-      {targets.some((week) => week.sessions.length > 0) && (
+      {open.some((week) => week.sessions.length > 0) && (
         <Segments
           label="Sessions already in those weeks"
           choices={CLASHES}

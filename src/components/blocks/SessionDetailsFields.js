@@ -39,7 +39,7 @@ export default function SessionDetailsFields({ form, errors, estimatedMinutes, c
         label="Minutes"
         icon="time-outline"
         inputMode="numeric"
-        placeholder={estimatedMinutes ? `About ${estimatedMinutes}` : undefined}
+        placeholder={estimatedMinutes ? `About ${estimatedMinutes}` : 'Optional'}
         hint="Left blank, it is worked out from the items."
         {...bind('minutes')}
       />

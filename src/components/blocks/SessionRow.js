@@ -1,20 +1,25 @@
 // A planned session in a calendar list.
+import { View } from 'react-native';
 import { SessionLook } from '../../constants/theme.js';
 import { SESSION_TYPES } from '../../data/vocabulary.js';
 import { summariseItems } from '../../domain/items/describe.js';
 import { useView } from '../../hooks/useRecords.js';
-import { formatDay } from '../../utils/days.js';
 import { formatMinutes } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Icon from '../kit/Icon.js';
 import DayRow from './DayRow.js';
 
-const STATES = {
-  logged: { word: 'Logged', tone: 'ahead', icon: 'checkmark-circle' },
+const WORDED_STATES = {
   today: { word: 'Today', tone: 'accent' },
-  missed: { word: 'Missed', tone: 'behind', icon: 'alert-circle' },
-  skipped: { word: 'Skipped', tone: 'secondary', icon: 'play-skip-forward-circle' },
+  missed: { word: 'Missed', tone: 'behind' },
+  skipped: { word: 'Skipped', tone: 'text' },
 };
+
+const LOGGED_TICK = (
+  <View role="img" aria-label="Logged">
+    <Icon name="checkmark-circle" size={22} tone="ahead" />
+  </View>
+);
 
 export default function SessionRow({
   session,
@@ -24,7 +29,7 @@ export default function SessionRow({
   ...row
 }) {
   const view = useView();
-  const { word, tone, icon } = STATES[state] ?? {};
+  const { word, tone } = WORDED_STATES[state] ?? {};
   const work = summariseItems(session.items, view) || SESSION_TYPES[session.type];
   const summary = minutes ? `${formatMinutes(minutes)} · ${work}` : work;
 
@@ -43,8 +48,7 @@ export default function SessionRow({
           {word ? ` · ${summary}` : summary}
         </>
       }
-      label={[session.title, formatDay(session.date), word, summary].filter(Boolean).join(', ')}
-      trailing={icon && <Icon name={icon} size={22} tone={tone} />}
+      trailing={state === 'logged' && LOGGED_TICK}
       selected={highlighted}
       {...row}
     />

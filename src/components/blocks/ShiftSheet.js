@@ -6,7 +6,7 @@ import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatDayRange } from '../../utils/days.js';
+import { formatDay, formatDayRange } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
 import DateField from '../fields/DateField.js';
 import Field from '../fields/Field.js';
@@ -34,6 +34,7 @@ export default function ShiftSheet({ block, sessions, onClose }) {
 
   const stretch = overflow === 'stretch';
   const shift = shiftSessions({ block, sessions, loggedIds, fromDate, days, stretch, raceDate });
+  const { first } = shift;
   const outside = `${countOf(shift.outside, 'session')} would fall outside the block`;
   // There is no shift of no days, so a step passes over zero.
   const step = (by) => setDays(days + by || by);
@@ -47,6 +48,7 @@ export default function ShiftSheet({ block, sessions, onClose }) {
   return (
     <Sheet
       visible
+      tall
       title="Shift remaining sessions"
       onClose={onClose}
       footer={
@@ -65,7 +67,13 @@ export default function ShiftSheet({ block, sessions, onClose }) {
         max={block.endDate}
         onChange={setFromDate}
       />
-      <Field label="By">
+      <Field
+        label="By"
+        hint={
+          first &&
+          `${first.session.title} is first: ${formatDay(first.session.date)} becomes ${formatDay(first.date)}.`
+        }
+      >
         <Card>
           <Row>
             <RoundButton icon="remove" label="A day earlier" onPress={() => step(-1)} />

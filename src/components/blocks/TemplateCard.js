@@ -27,10 +27,14 @@ export default function TemplateCard({ session, open, onToggle, onAdd, onEdit })
           <IconDisc {...SessionLook[session.type]} />
           <Column grow>
             <AppText variant="heading">{session.title}</AppText>
-            <AppText variant="caption" tone="secondary" numberOfLines={2}>
+            <AppText variant="caption" tone="secondary">
               {minutes} · {INTENSITIES[session.intensity]}
-              {!open && ` · ${summariseItems(session.items, view)}`}
             </AppText>
+            {!open && (
+              <AppText variant="caption" tone="secondary" numberOfLines={1}>
+                {summariseItems(session.items, view)}
+              </AppText>
+            )}
           </Column>
         </Tap>
         <RoundButton icon="add" label={`Add ${session.title}`} onPress={onAdd} />

@@ -38,8 +38,8 @@ export default function TemplateList({ onAdd, onEdit, children }) {
         <SectionTitle small title="Templates" />
         <AppText variant="caption" tone="secondary">
           {facts.paces
-            ? 'With your paces and your division’s loads. Tap one to see it all.'
-            : 'With your division’s loads. Runs go by effort until you time a kilometre.'}
+            ? 'At your paces and loads. Tap one to see what it holds.'
+            : 'At your division’s loads. Runs go by effort until you time a kilometre.'}
         </AppText>
       </Column>
       <ScrollView

@@ -1,6 +1,6 @@
 // Chooses a day of a block, a week at a time, showing what each day already holds.
 import { StyleSheet, View } from 'react-native';
-import { Colors, Radius, SessionLook, Spacing } from '../../constants/theme.js';
+import { Colors, Radius, SessionLook, Size } from '../../constants/theme.js';
 import { daysOfWeek, nearestDayIn, weekCountOf, weekNumberOf } from '../../domain/blocks/weeks.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -110,9 +110,9 @@ export default function WeekDayPicker({ block, sessions, value, onChange }) {
 
 const styles = StyleSheet.create({
   title: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  // Seven thumb-wide days need some of the gutter on a 320-point phone.
-  days: { flexDirection: 'row', marginHorizontal: 6 - Spacing.gutter },
-  cell: { width: `${100 / 7}%`, paddingHorizontal: 3 },
+  // On the narrowest phones, seven thumb-wide days take some of the gutter.
+  days: { flexDirection: 'row', alignSelf: 'center', width: '101%', minWidth: 7 * Size.touch },
+  cell: { width: `${100 / 7}%`, paddingHorizontal: 2 },
   pill: {
     alignItems: 'center',
     paddingVertical: 6,

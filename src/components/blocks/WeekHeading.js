@@ -8,11 +8,13 @@ import { formatMinutes } from '../../utils/durations.js';
 import { formatDistance } from '../../utils/units.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
+import Chip from '../kit/Chip.js';
 import Column from '../kit/Column.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 
-export default function WeekHeading({ week, onAdd, onRepeat }) {
+/** `beforeGap` spells Repeat out, since with the next week empty it is the likely next step. */
+export default function WeekHeading({ week, beforeGap, onAdd, onRepeat }) {
   const { distanceUnit } = useUnits();
   const { number, days, phase, minutes, runM, sessions } = week;
   const totals = [
@@ -21,6 +23,7 @@ export default function WeekHeading({ week, onAdd, onRepeat }) {
     minutes && formatMinutes(minutes),
     sessions.length === 0 && 'Nothing planned',
   ];
+  const repeatLabel = `Repeat week ${number}`;
 
   return (
     <Row gap="xs" style={styles.row}>
@@ -35,9 +38,12 @@ export default function WeekHeading({ week, onAdd, onRepeat }) {
           {totals.filter(Boolean).join(' · ')}
         </AppText>
       </Column>
-      {sessions.length > 0 && (
-        <RoundButton icon="copy-outline" label={`Repeat week ${number}`} onPress={onRepeat} />
-      )}
+      {sessions.length > 0 &&
+        (beforeGap ? (
+          <Chip icon="copy-outline" label="Repeat" spokenLabel={repeatLabel} onPress={onRepeat} />
+        ) : (
+          <RoundButton icon="copy-outline" label={repeatLabel} onPress={onRepeat} />
+        ))}
       <RoundButton icon="add" label={`Add to week ${number}`} onPress={onAdd} />
     </Row>
   );

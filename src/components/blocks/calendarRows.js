@@ -22,7 +22,8 @@ export function layOutCalendar(weeks, { raceDate, fontScale }) {
   }
 
   const headings = weeks.map((week) => {
-    const heading = add({ key: `week/${week.number}`, week }, HEADING);
+    const beforeGap = weeks[week.number]?.sessions.length === 0;
+    const heading = add({ key: `week/${week.number}`, week, beforeGap }, HEADING);
     const days = week.sessions.map((session) => ({ key: session.id, day: session.date, session }));
     if (week.days.includes(raceDate)) days.unshift({ key: 'race/day', day: raceDate });
     sortBy(days, 'day').forEach((row) => add(row, DAY));

@@ -10,7 +10,7 @@ import { refitSessions } from './stranded.js';
 
 export const WEEK_CHOICES = [4, 8, 12, 16];
 const USUAL_WEEKS = 12;
-const FIELDS = ['name', 'description', 'startDate', 'endDate', 'source'];
+const FIELDS = ['name', 'description', 'startDate', 'endDate', 'source', 'writeId'];
 
 const endAfter = (startDate, weeks) => addDays(startDate, weeks * 7 - 1);
 
@@ -67,7 +67,7 @@ export function readBlockForm(form, { block, sessions }) {
     errors.sessions = `Move or delete ${countOf(refit.unsettled, 'session')} before saving`;
   }
   if (Object.keys(errors).length) return { errors, refit };
-  return { changes: [put('blocks', value), ...refit.changes], refit };
+  return { changes: [put('blocks', { ...value, writeId: form.writeId }), ...refit.changes], refit };
 }
 
 /** "11 weeks and 6 days, ending on race day". */

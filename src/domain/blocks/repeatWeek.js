@@ -5,11 +5,12 @@ import { put, remove } from '../records/changes.js';
 import { scaleSession } from './scaleSession.js';
 import { copySession } from './schedule.js';
 
-// Shares of the main work. Warm-ups stay whole, so a week's minutes move by less than these.
+// Shares of the main work; `taper` is the last week before the race, then the one before it.
+// Warm-ups stay whole, so a week's minutes move by less than these.
 export const BUILD_UP = { step: 0.06, most: 1.5, lighter: 0.65, taper: [0.35, 0.62] };
 
 /** Every fourth week of the block, so that separate repeats share one rhythm. */
-export const isLighterWeek = (weekNumber) => weekNumber % 4 === 0;
+const isLighterWeek = (weekNumber) => weekNumber % 4 === 0;
 
 /** The weeks that a repeat can still change. */
 export const openWeeks = (weeks, { source, today }) =>
@@ -46,8 +47,8 @@ function planBuildUp({ source, targets, raceDate }) {
 
 /**
  * `source` and `targets` are weeks from `buildWeeks`, in order. Days already past, race day and
- * logged sessions are left alone; `replace` clears the rest first. Gives the `changes`, the
- * sessions `added` and `replaced`, and whether any were eased for the race (`tapers`).
+ * logged sessions are left alone; `replace` clears the rest first. Gives the `changes`, and the
+ * sessions `added` and `replaced`.
  */
 export function repeatWeek(options) {
   const { source, targets, buildUp, replace, loggedIds, today, raceDate, view, newId } = options;
@@ -75,7 +76,6 @@ export function repeatWeek(options) {
   return {
     added,
     replaced,
-    tapers: added.some(({ date }) => plan.has(date) && raceShare(date, raceDate)),
     changes: [
       ...replaced.map((session) => remove('plannedSessions', session)),
       ...added.map((session) => put('plannedSessions', session)),

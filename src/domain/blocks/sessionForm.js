@@ -3,12 +3,15 @@ import pick from 'lodash/pick.js';
 import { formatDayRange } from '../../utils/days.js';
 import { readNumber } from '../../utils/numbers.js';
 import { workFrom } from '../items/workForm.js';
+import { put } from '../records/changes.js';
 import { checkForm } from '../records/fields.js';
 import { PlannedSession } from '../records/schemas.js';
+import { addSession, moveSession } from './schedule.js';
 import { coversDay } from './weeks.js';
 
 export const NO_PHASE = 'none';
-const FIELDS = ['title', 'type', 'purpose', 'intensity', 'notes'];
+// The form keeps the `writeId` it opened on, so that saving over a newer version is noticed.
+const FIELDS = ['title', 'type', 'purpose', 'intensity', 'notes', 'writeId'];
 
 export const BLANK_SESSION = {
   title: '',
@@ -49,5 +52,13 @@ export function readSessionForm(form, { session, block }) {
   if (!coversDay(block, date)) {
     errors.date = `Choose a day inside the block, ${formatDayRange(block.startDate, block.endDate)}`;
   }
-  return Object.keys(errors).length ? { errors } : { value };
+  return Object.keys(errors).length ? { errors } : { value: { ...value, writeId: form.writeId } };
+}
+
+/** The changes that save an edited session, over the `stored` one if there is one. */
+export function sessionChanges(edited, { stored, block, sessions }) {
+  const { date } = edited;
+  if (date === stored?.date) return [put('plannedSessions', edited)];
+  const place = stored ? moveSession : addSession;
+  return [put('plannedSessions', place(edited, { block, date, sessions }))];
 }

@@ -37,6 +37,7 @@ export function shiftSessions({ block, sessions, loggedIds, fromDate, days, stre
     changes: holder === block ? changes : [put('blocks', holder), ...changes],
     moved: moves.length - deleted,
     deleted,
+    first: moves[0],
     outside: outsideDays.length,
     stretched,
     pastRace: moves.filter(crossesRace).length,

@@ -11,15 +11,17 @@ import SelectField from '../../components/fields/SelectField.js';
 import TextField from '../../components/fields/TextField.js';
 import ItemsEditor from '../../components/items/ItemsEditor.js';
 import AppButton from '../../components/kit/AppButton.js';
+import Card from '../../components/kit/Card.js';
 import DraftBanner from '../../components/kit/DraftBanner.js';
+import EmptyState from '../../components/kit/EmptyState.js';
 import RoundButton from '../../components/kit/RoundButton.js';
 import Row from '../../components/kit/Row.js';
 import Screen from '../../components/kit/Screen.js';
 import { SESSION_TYPES } from '../../data/vocabulary.js';
-import { addSession, moveSession } from '../../domain/blocks/schedule.js';
 import {
   BLANK_SESSION,
   readSessionForm,
+  sessionChanges,
   sessionDraftKey,
   sessionToForm,
 } from '../../domain/blocks/sessionForm.js';
@@ -27,7 +29,6 @@ import { sessionFromTemplate } from '../../domain/blocks/templates.js';
 import { nearestDayIn } from '../../domain/blocks/weeks.js';
 import { readWork } from '../../domain/items/workForm.js';
 import { sessionMinutes } from '../../domain/plan/volume.js';
-import { put } from '../../domain/records/changes.js';
 import { useBlockSessions } from '../../hooks/useBlocks.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useAthleteFacts } from '../../hooks/useGeneration.js';
@@ -71,11 +72,8 @@ function SessionEditor({ block, stored, params, navigation }) {
     else if (errors.notes || errors.minutes) scroll.current.scrollToEnd();
     if (!value || !items) return;
 
-    const edited = { ...value, items };
-    const place = stored ? moveSession : addSession;
-    const session =
-      value.date === stored?.date ? edited : place(edited, { block, date: value.date, sessions });
-    if (!(await save([put('plannedSessions', session)], { message: 'Session saved' }))) return;
+    const changes = sessionChanges({ ...value, items }, { stored, block, sessions });
+    if (!(await save(changes, { message: 'Session saved' }))) return;
     draft.finish();
     navigation.goBack();
   }
@@ -138,6 +136,16 @@ function SessionEditor({ block, stored, params, navigation }) {
           style={styles.type}
         />
       </Row>
+      {form.work.entries.length === 0 && (
+        <Card>
+          <EmptyState
+            compact
+            icon="barbell"
+            title="No exercises yet"
+            message="Pick one with Exercise below, or type a line such as “4 rounds 800m run + 25 wall balls”."
+          />
+        </Card>
+      )}
       <ItemsEditor
         work={form.work}
         change={change}
@@ -152,7 +160,7 @@ function SessionEditor({ block, stored, params, navigation }) {
         <SessionMenu
           session={stored}
           visible={menuOpen}
-          unsaved={menuOpen && !isEqual(form, makeForm())}
+          unsaved={menuOpen && !isEqual(form, { ...makeForm(), writeId: form.writeId })}
           onDeleted={navigation.goBack}
           onClose={() => setMenuOpen(false)}
         />
