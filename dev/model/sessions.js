@@ -6,7 +6,7 @@ import pickBy from 'lodash/pickBy.js';
 import { groupItems } from '../../src/domain/items/items.js';
 import { listOf } from '../../src/utils/words.js';
 import { deskFor } from './sessions/desk.js';
-import { stations, strength } from './sessions/gym.js';
+import { easyErgs, stations, strength } from './sessions/gym.js';
 import { compromised, racePace, simulation, test } from './sessions/racing.js';
 import { easyRun, intervals, longRun, recovery, shakeout, threshold } from './sessions/running.js';
 
@@ -24,6 +24,7 @@ const WRITERS = {
   simulation,
   test,
   stations,
+  easyErgs,
   strength,
   runAndStrength: strength,
 };
@@ -40,12 +41,28 @@ const ITEM_FIELDS = [
 ];
 const WORN_RPE = 8;
 
+const OFF_DAY_NOTES = {
+  easy: 'Short of time? Do less of it, never the same work faster.',
+  moderate: 'On a tired day, drop a set or a round and keep the form.',
+  hard: 'If the warm-up feels heavy or you slept badly, cut the main work by a third and keep the pace.',
+  measured: 'If you are ill or sore, move it by a few days: a tired time tells you little.',
+};
+const WEEK_NOTES = {
+  base: 'base is for easy miles and clean technique, so finish with something left.',
+  build: 'the work now grows longer and moves up to race loads.',
+  specific: 'from here, training looks more and more like race day.',
+  taper: 'the volume drops and the pace stays, so that you arrive fresh and sharp.',
+  recovery: 'training starts again once this recovery week is done.',
+  deload: 'a lighter week, in which the last ones sink in. Add nothing.',
+};
+
 function personalNotes(items, { desk, brief }) {
   const { wishes, slot } = desk;
   const rated = brief.recentLogs.filter(({ rpe }) => rpe).slice(-3);
   const asked = items.find(({ exerciseId }) => wishes.more.includes(exerciseId));
   return [
-    slot.deload && 'This is a lighter week: add nothing.',
+    OFF_DAY_NOTES[slot.purpose === 'training' ? slot.intensity : 'measured'],
+    `Week ${slot.week} of ${brief.week.count}: ${WEEK_NOTES[slot.deload ? 'deload' : slot.phase]}`,
     asked && slot.purpose === 'training' && `${asked.exerciseName}: the focus you asked for.`,
     wishes.soreSpots.length > 0 &&
       `Written to spare your ${listOf(wishes.soreSpots)}. Stop if it hurts, and have it seen if it lasts.`,

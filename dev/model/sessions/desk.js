@@ -8,6 +8,7 @@ import { elapsedSeconds } from '../../../src/domain/plan/volume.js';
 import { readWishes } from './wishes.js';
 
 const SHORTER_SHARE = 0.7;
+const NOVICE_GOAL_SEC = 6300;
 // For an athlete who cannot run: the share of a session that goes to a machine instead.
 const ENGINE_SHARES = {
   easyRun: 0.85,
@@ -27,6 +28,11 @@ function knownExercises(brief, { banned, spared }) {
     banned.includes(id) ||
     movements.some((movement) => spared.includes(movement));
   return new Map(BUILT_IN_EXERCISES.map((each) => [each.id, { ...each, archived: isOut(each) }]));
+}
+
+function isNovice({ targets }) {
+  const race = targets.find(({ metric }) => metric === 'raceTotal');
+  return !race?.baselineSec && race?.targetSec >= NOVICE_GOAL_SEC;
 }
 
 export function deskFor(slot, brief) {
@@ -52,7 +58,7 @@ export function deskFor(slot, brief) {
       return item(machine, { ...shared, durationSec, note: note === '' ? '' : effort });
     }
     const paceSecPerKm = paces?.[zone] ?? null;
-    return item('run', { ...shared, distanceM, paceSecPerKm, note: note ?? (paces ? '' : effort) });
+    return item('run', { ...shared, distanceM, paceSecPerKm, note: note ?? effort });
   }
 
   return {
@@ -68,6 +74,8 @@ export function deskFor(slot, brief) {
     totalSec,
     runM: Math.floor((runs ? slot.runM * share : engineM) / 100) * 100,
     doubles: /doubles/i.test(division),
+    novice: isNovice(brief.athlete),
+    rewriting: Boolean(brief.rewrite),
     standards: new Map(brief.raceStandards.map((standard) => [standard.station, standard])),
     /** Takes the choices in turn, week by week. */
     vary: (choices, every = 1) => choices[Math.floor((turn - 1) / every) % choices.length],

@@ -10,7 +10,7 @@ const STRIDE_M = 100;
 const TOP_UP_FROM_SEC = 420;
 
 /** The least time that the drills and the cool-down need. */
-export const frameSeconds = ({ totalSec }) => clamp(roundBy(totalSec * 0.15, 60), 240, 540);
+export const frameSeconds = ({ totalSec }) => clamp(roundBy(totalSec * 0.16, 60), 300, 600);
 
 function jogsFor(spareM, desk) {
   if (spareM <= 0) return [];
@@ -35,14 +35,19 @@ export function framed(main, desk, drills = 'running') {
   const work = [before, ...main, after].filter(Boolean);
   const spareSec = desk.totalSec - desk.secondsOf(work);
   const extraSec = spareSec - frameSeconds(desk);
-  const topUpSec = extraSec >= TOP_UP_FROM_SEC ? roundBy(extraSec, 300) : 0;
+  const topUpSec = extraSec >= TOP_UP_FROM_SEC ? Math.floor(extraSec / 300) * 300 : 0;
   const warmSec = clamp(roundBy((spareSec - topUpSec) * 0.55, 60), 180, 600);
   const coolSec = clamp(roundBy(spareSec - topUpSec - warmSec, 60), 120, 600);
   const timed = (id, durationSec, note) => desk.item(id, { durationSec, easy: true, note });
   return [
     timed('warmUp', warmSec, DRILLS[drills]),
     ...work,
-    topUpSec > 0 && timed(desk.machine, topUpSec, 'Easy aerobic time without the pounding.'),
+    topUpSec > 0 &&
+      timed(
+        desk.vary([['skiErg'], ['row'], []]).find(desk.can) ?? desk.machine,
+        topUpSec,
+        'Easy aerobic time without the pounding.',
+      ),
     timed('coolDown', coolSec, 'Walk until your breathing settles, then stretch calves and hips.'),
   ].filter(Boolean);
 }

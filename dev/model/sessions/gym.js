@@ -3,13 +3,23 @@ import clamp from 'lodash/clamp.js';
 import upperFirst from 'lodash/upperFirst.js';
 import { metricInSentence } from '../../../src/domain/race/standards.js';
 import { listOf } from '../../../src/utils/words.js';
-import { inRounds } from './desk.js';
+import { inRounds, roundBy } from './desk.js';
 import { framed, secondsLeft } from './frame.js';
-import { shareFor, stationItem, stationSets, stationsOf } from './stationItems.js';
+import { steadyRun } from './running.js';
+import { sharesFor, stationItem, stationSets, stationsOf } from './stationItems.js';
 
 // Each list runs from the best choice to the one that needs least.
-const SQUATS = ['backSquat', 'splitSquat', 'gobletSquat', 'wallSit'];
-const HINGES = ['deadlift', 'romanianDeadlift', 'hipThrust', 'gluteBridge'];
+const HEAVY_PAIRS = [
+  [
+    ['backSquat', 'gobletSquat', 'splitSquat', 'wallSit'],
+    ['romanianDeadlift', 'hipThrust', 'gluteBridge'],
+  ],
+  [
+    ['deadlift', 'romanianDeadlift', 'gluteBridge'],
+    ['splitSquat', 'frontSquat', 'gobletSquat', 'wallSit', 'calfRaise'],
+  ],
+];
+const LIGHT_PAIR = [['gobletSquat', 'wallSit', 'calfRaise'], ['gluteBridge']];
 const PUSHES = [
   ['overheadPress', 'pushUp'],
   ['benchPress', 'pushUp'],
@@ -39,8 +49,13 @@ const SCHEMES = {
     restSec: 150,
     note: 'Hold your build loads and move them fast. No grinding.',
   },
+  assisting: { sets: 3, reps: 8, restSec: 75, note: 'Three seconds down, fast up, two reps left.' },
   light: { sets: 2, reps: 10, restSec: 60, note: 'Light and crisp, with five reps left.' },
 };
+
+const needsBarbell = (id, { library }) => library.get(id).equipment.includes('barbell');
+const suits = (id, desk) =>
+  desk.can(id) && !(desk.novice && (needsBarbell(id, desk) || id === 'pullUp'));
 
 function lift(id, { desk, reps, note, ...values }) {
   const { fields, cue } = desk.library.get(id);
@@ -54,40 +69,26 @@ function lift(id, { desk, reps, note, ...values }) {
 }
 
 function mainLifts(desk, count) {
-  const { slot, library, wishes } = desk;
+  const { slot, wishes } = desk;
   const heavy = slot.strength === 'heavy' && !wishes.shorter;
   const scheme = (heavy && SCHEMES[slot.phase]) || SCHEMES.light;
-  const sets = scheme.sets + Number(heavy && wishes.themes.includes('strength'));
-  const suits = (id) => desk.can(id) && (heavy || !library.get(id).heavyLegs);
-  const ids = desk
-    .vary(
-      [
-        [SQUATS, HINGES],
-        [HINGES, SQUATS],
-      ],
-      heavy ? 1 : Infinity,
-    )
-    .flatMap((list) => list.find(suits) ?? []);
-  return ids.slice(0, count).map((id, index) => {
-    const loadable = library.get(id).heavyLegs || !heavy;
-    const second = {
-      sets: scheme.sets - 1,
-      reps: scheme.reps + 2,
-      note: 'A step lighter than the first lift.',
-    };
-    const unloaded = { reps: 12, restSec: 60, note: 'Three seconds down, fast up.' };
-    return lift(id, {
-      desk,
-      ...scheme,
-      sets,
-      ...(index > 0 && heavy && second),
-      ...(!loadable && unloaded),
-    });
+  const extraSets = Number(
+    heavy &&
+      (wishes.themes.includes('strength') || (slot.kind === 'strength' && slot.minutes >= 65)),
+  );
+  const pair = heavy ? desk.vary(HEAVY_PAIRS) : LIGHT_PAIR;
+  const ids = pair
+    .flatMap((choices) => choices.find((id) => suits(id, desk)) ?? [])
+    .slice(0, count);
+  return ids.map((id, index) => {
+    const leads = index === 0 && needsBarbell(id, desk);
+    const { sets, ...values } = leads || !heavy ? scheme : SCHEMES.assisting;
+    return lift(id, { desk, ...values, sets: sets + extraSets });
   });
 }
 
 function accessories(desk, { seconds, taken }) {
-  const free = (id) => desk.can(id) && !taken.some(({ exerciseId }) => exerciseId === id);
+  const free = (id) => suits(id, desk) && !taken.some(({ exerciseId }) => exerciseId === id);
   const trunk = TRUNK.filter(free);
   const core = desk.wishes.themes.includes('core') ? trunk.slice(0, 2) : [desk.vary(trunk)];
   const round = [desk.vary(PUSHES).find(free), desk.vary(PULLS).find(free), ...core]
@@ -100,11 +101,9 @@ function accessories(desk, { seconds, taken }) {
 /** One light lift, for a week whose only strength work shares another session. */
 export const sharedLift = (desk) => mainLifts(desk, 1);
 
-const easyRunOf = (desk) => (desk.runM > 0 ? [desk.run('easy', { distanceM: desk.runM })] : []);
-
 export function strength(desk) {
   const { slot } = desk;
-  const run = easyRunOf(desk);
+  const run = steadyRun(desk);
   const codes = stationsOf(desk);
   const seconds = secondsLeft(run, desk);
   const lifts = mainLifts(desk, seconds > (slot.strength === 'heavy' ? 2100 : 1200) ? 2 : 1);
@@ -134,26 +133,48 @@ export function strength(desk) {
 }
 
 function circuit(codes, { desk, seconds }) {
-  const rounds = clamp(Math.round(seconds / (codes.length * 80 + 60)), 2, 5);
-  const each = { seconds: (seconds / rounds - 60) / codes.length, bouts: rounds, most: 0.5, desk };
-  const round = codes.map((code) => stationItem(code, { share: shareFor(code, each), desk }));
+  const rounds = clamp(Math.round(seconds / (codes.length * 110 + 60)), 2, 4);
+  const shareOf = sharesFor(codes, {
+    seconds: seconds / rounds - 60,
+    bouts: rounds,
+    most: 0.5,
+    desk,
+  });
+  const round = codes.map((code) => stationItem(code, { share: shareOf(code), desk }));
   return inRounds(round, { rounds, restSec: 60 });
 }
 
 export function stations(desk) {
-  const run = easyRunOf(desk);
+  const run = steadyRun(desk);
   const codes = stationsOf(desk);
   const seconds = secondsLeft(run, desk);
   const inSets = desk.vary([false, true]) && seconds / codes.length > 240;
   const work = inSets
     ? codes.map((code) => stationSets(code, { seconds: seconds / codes.length, restSec: 45, desk }))
     : circuit(codes, { desk, seconds });
+  const withErgsEasy = (item) => ({ ...item, easy: desk.library.get(item.exerciseId).erg });
   const handovers = desk.doubles
     ? ' With your partner, take turns and practise the handovers.'
     : '';
   return {
     title: inSets ? 'Station technique' : 'Steady station circuit',
-    notes: `RPE 5 to 6 throughout. Make every rep one that a judge would pass, and find a rhythm you can breathe in.${handovers}`,
-    items: framed([...run, ...work], desk, 'gym'),
+    notes: `Easy on any erg, RPE 5 to 6 on the rest. Make every rep one that a judge would pass, and find a rhythm you can breathe in.${handovers}`,
+    items: framed([...run, ...work.map(withErgsEasy)], desk, 'gym'),
+  };
+}
+
+export function easyErgs(desk) {
+  const run = steadyRun(desk);
+  const ergs = desk.slot.stations.filter(desk.can);
+  const durationSec = roundBy(Math.max(120, secondsLeft(run, desk) / ergs.length), 60);
+  const note = 'Long, smooth strokes. Touch race rhythm for the last 20 seconds.';
+  return {
+    title: ergs.length > 0 ? 'Easy run and ergs' : 'Easy run',
+    notes:
+      'This keeps you moving and costs nothing. Feeling flat or restless in race week is normal, and no reason to add work.',
+    items: framed(
+      [...run, ...ergs.map((id) => desk.item(id, { durationSec, easy: true, note }))],
+      desk,
+    ),
   };
 }

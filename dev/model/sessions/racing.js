@@ -8,7 +8,7 @@ import { inRounds } from './desk.js';
 import { framed, secondsLeft } from './frame.js';
 import { sharedLift } from './gym.js';
 import { threshold } from './running.js';
-import { secondsFor, shareFor, stationItem, stationsOf } from './stationItems.js';
+import { secondsFor, sharesFor, stationItem, stationsOf } from './stationItems.js';
 
 // Runs and stations grow towards the race's own, and the rests shrink.
 const PHASES = {
@@ -28,6 +28,7 @@ const PHASES = {
   taper: { legM: 600, most: 0.4, restSec: 90, titles: ['Short and sharp'] },
 };
 const TOUCH = { legM: 500, most: 0.25, restSec: 120, mostLegs: 4 };
+const DOUBLES_SHARE = 0.4;
 const LEAST_LEGS = 3;
 const SHORTEST_LEG_M = 400;
 
@@ -38,9 +39,12 @@ const namesOf = (codes) => listOf(codes.map(metricInSentence));
 
 /** Each leg is a few stations and then a run. Gives the legs of one round, and how many rounds. */
 function layOut(codes, { desk, legM, mostLegs = 8 }) {
-  const workM = Math.max(desk.runM * 0.82, Math.min(desk.runM, LEAST_LEGS * SHORTEST_LEG_M));
+  const workM = Math.max(
+    desk.runM * (desk.slot.minutes < 35 ? 0.7 : 0.88),
+    Math.min(desk.runM, LEAST_LEGS * SHORTEST_LEG_M),
+  );
   const room = Math.max(LEAST_LEGS, Math.floor(workM / SHORTEST_LEG_M));
-  const wanted = clamp(Math.round(workM / legM), LEAST_LEGS, mostLegs);
+  const wanted = clamp(Math.floor(workM / legM), LEAST_LEGS, mostLegs);
   const layouts = desk
     .vary(
       [
@@ -71,9 +75,10 @@ function stationsIntoRuns(codes, { desk, most, restSec, ...sizes }) {
   );
   const lifts = desk.slot.strength === 'none' ? [] : sharedLift(desk);
   const fixed = [...lifts, ...inRounds(runs, { rounds, restSec })];
-  const seconds = secondsLeft(fixed, desk) / rounds / codes.length;
-  const limits = { seconds, bouts: rounds, most: Math.min(most, desk.doubles ? 0.5 : 1), desk };
-  const station = (code) => stationItem(code, { share: shareFor(code, limits), timed: true, desk });
+  const seconds = secondsLeft(fixed, desk) / rounds;
+  const longest = desk.doubles ? Math.min(most, DOUBLES_SHARE) : most;
+  const shareOf = sharesFor(codes, { seconds, bouts: rounds, most: longest, desk });
+  const station = (code) => stationItem(code, { share: shareOf(code), timed: true, desk });
   const round = legs.flatMap((leg, index) => [...leg.map(station), runs[index]]);
   return framed([...lifts, ...inRounds(round, { rounds, restSec })], desk, 'gym');
 }
@@ -138,7 +143,7 @@ export function test(desk) {
   const codes = stationsOf(desk);
   const timesRun = desk.runs && desk.runM >= 1000;
   const restSec = desk.slot.minutes >= 50 ? 300 : 180;
-  const note = 'Flat out but even, on a track or flat path. Record the time.';
+  const note = 'An even effort from start to end, on a track or flat path. Record the time.';
   const kilometre = desk.item('run', { distanceM: 1000, legM: 1000, restSec, note });
   const stations = codes.map((code, index) =>
     stationItem(code, { share: 1, restSec: index < codes.length - 1 ? restSec : null, desk }),
@@ -146,8 +151,7 @@ export function test(desk) {
   const tested = [...(timesRun ? ['run1k'] : []), ...codes];
   return {
     title: `Test: ${namesOf(tested) || 'steady effort'}`,
-    notes:
-      'One timed effort at each, as fast as you can with good form; break it up if you must, with the clock running. Log the times, because your scoreboard and paces come from them.',
+    notes: `One timed effort at each, ${desk.novice ? 'strong but in control, at RPE 8' : 'as fast as you can with good form'}. Break it up if you must, with the clock running. Log the times, because your scoreboard and paces come from them.`,
     items: framed(timesRun ? [kilometre, ...stations] : stations, desk, 'gym'),
   };
 }

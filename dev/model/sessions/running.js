@@ -4,14 +4,21 @@ import { framed } from './frame.js';
 
 const STRIDES = { sets: 4, distanceM: 100 };
 
+export function steadyRun(desk, distanceM = desk.runM) {
+  const note = desk.novice
+    ? 'Slow enough to talk. Run 4 minutes and walk 1 for as long as you need to.'
+    : undefined;
+  return distanceM > 0 ? [desk.run('easy', { distanceM, note })] : [];
+}
+
 function withStrides(desk, wanted) {
   if (!wanted || !desk.runs || !desk.can('strides') || desk.runM < 1500) {
-    return desk.runM > 0 ? [desk.run('easy', { distanceM: desk.runM })] : [];
+    return steadyRun(desk);
   }
   const { sets, distanceM } = STRIDES;
   const note = 'Fast and relaxed, never a sprint. Walk back.';
   return [
-    desk.run('easy', { distanceM: desk.runM - sets * distanceM }),
+    ...steadyRun(desk, desk.runM - sets * distanceM),
     desk.item('strides', { ...STRIDES, legM: distanceM, restSec: 30, easy: true, note }),
   ];
 }
@@ -100,7 +107,7 @@ const INTERVAL_REPEATS_M = { build: [600, 800], specific: [1000] };
 
 export function intervals(desk) {
   const { phase, deload } = desk.slot;
-  const workM = Math.min(desk.runM * 0.6, 6000);
+  const workM = Math.min(desk.runM * 0.6, phase === 'taper' ? 2400 : 6000);
   if (
     desk.wishes.themes.includes('hills') &&
     phase === 'build' &&

@@ -1,5 +1,6 @@
 // One piece of station work, sized as a share of the race's own, on the station or its substitute.
 import clamp from 'lodash/clamp.js';
+import sumBy from 'lodash/sumBy.js';
 import { exerciseForStation } from '../../../src/domain/plan/substitutes.js';
 import { metricInSentence } from '../../../src/domain/race/standards.js';
 import { fromKg, toKg } from '../../../src/utils/units.js';
@@ -8,7 +9,7 @@ import { roundBy } from './desk.js';
 // `step` is the smallest piece, and `most` the race amounts of it that one session may hold.
 const STATIONS = {
   skiErg: {
-    step: 50,
+    step: 100,
     most: 2.5,
     cues: [
       'Hinge and drop your weight on the handles.',
@@ -40,7 +41,7 @@ const STATIONS = {
     ],
   },
   row: {
-    step: 50,
+    step: 100,
     most: 2.5,
     cues: [
       'Legs, body, arms, at 24 to 28 strokes a minute.',
@@ -75,14 +76,17 @@ const STATIONS = {
 const PHASE_VOLUME = { base: 0.65, build: 0.85, specific: 1, taper: 0.5, recovery: 0.4 };
 const LEAST_SHARE = 0.15;
 
+// The ergs cost the legs least, so they get the longest pieces.
+const emphasisOf = (code) => (code === 'skiErg' || code === 'row' ? 1.5 : 1);
+
 const exerciseOf = (code, { library }) => exerciseForStation(code, { library, options: {} });
 
-/** The slot's stations, and one the athlete asked for more of, less any with nothing to do. */
+/** The slot's stations that can be done, and on a gym day one that the athlete asked for more of. */
 export function stationsOf(desk) {
   const { slot, wishes } = desk;
-  const wanted = wishes.more.filter((code) => !slot.stations.includes(code));
-  const extra = wanted.length > 0 && slot.purpose === 'training' && slot.phase !== 'taper';
-  const codes = [...slot.stations, ...(extra ? [desk.vary(wanted)] : [])];
+  const lacks = wishes.more.length > 0 && !wishes.more.some((code) => slot.stations.includes(code));
+  const hasRoom = desk.rewriting || slot.strength === 'heavy' || slot.kind === 'compromised';
+  const codes = [...slot.stations, ...(lacks && hasRoom ? [desk.vary(wishes.more)] : [])];
   return [...desk.standards.keys()].filter(
     (code) => codes.includes(code) && exerciseOf(code, desk),
   );
@@ -96,19 +100,28 @@ function wholeSeconds(code, desk) {
 export const secondsFor = (code, { share, desk }) => share * wholeSeconds(code, desk);
 
 /** The race amounts of a station that this session may hold in all. */
-export const volumeOf = (code, { slot }) =>
-  STATIONS[code].most * PHASE_VOLUME[slot.phase] * (slot.deload ? 0.7 : 1);
+const volumeOf = (code, { slot }) =>
+  STATIONS[code].most *
+  PHASE_VOLUME[slot.phase] *
+  (slot.deload ? 0.7 : 1) *
+  clamp(slot.minutes / 55, 1, 1.4);
 
-/** The share that fills `seconds`, within what `bouts` of it may add up to. */
-export function shareFor(code, { seconds, bouts, most, desk }) {
-  const fits = Math.min(seconds / wholeSeconds(code, desk), volumeOf(code, desk) / bouts);
-  return clamp(fits, LEAST_SHARE, most);
+/** Each station's share when one of each takes `seconds`, within what `bouts` may add up to. */
+export function sharesFor(codes, { seconds, bouts, most, desk }) {
+  const even = seconds / sumBy(codes, (code) => wholeSeconds(code, desk) * emphasisOf(code));
+  return (code) =>
+    clamp(
+      Math.min(even * emphasisOf(code), volumeOf(code, desk) / bouts),
+      LEAST_SHARE,
+      Math.min(1, most * emphasisOf(code)),
+    );
 }
 
 // Race loads are what they are; any other is rounded to the plates the athlete has.
 function loadOf(code, { slot, standards, units }) {
   const raceKg = standards.get(code).loadKg ?? null;
-  const loadKg = slot.loadsKg[code] ?? raceKg;
+  const unlistedKg = raceKg && slot.phase === 'base' ? roundBy(raceKg * 0.75, 2) : raceKg;
+  const loadKg = slot.loadsKg[code] ?? unlistedKg;
   if (loadKg === raceKg || units.weightUnit === 'kg') return loadKg;
   return toKg(roundBy(fromKg(loadKg, 'lb'), code === 'wallBall' ? 2 : 5), 'lb');
 }
@@ -137,6 +150,8 @@ export function stationItem(code, { share, desk, timed = false, cued = true, ...
   }
   const { distanceM, reps } = desk.standards.get(code);
   const amount = roundBy((reps ?? distanceM) * share, STATIONS[code].step);
+  const breaks =
+    desk.novice && reps && amount > 15 ? ' Do them in tens, with three breaths between.' : '';
   const raceSec = timed ? desk.slot.stationSec[code] : undefined;
   const target = exercise.erg
     ? { paceSecPerKm: roundBy(raceSec, 2) }
@@ -145,17 +160,15 @@ export function stationItem(code, { share, desk, timed = false, cued = true, ...
     [reps ? 'reps' : 'distanceM']: amount,
     loadKg: loadOf(code, desk),
     ...(raceSec && target),
-    note: cued ? desk.vary(STATIONS[code].cues) : '',
+    note: cued ? desk.vary(STATIONS[code].cues) + breaks : '',
     ...values,
   });
 }
 
-/** Sets of a station with rest between, filling about `seconds`: halves when three fit, else less. */
+/** Sets of a station with rest between, filling about `seconds`, in the longest pieces that fit. */
 export function stationSets(code, { seconds, restSec, desk }) {
   const setsOf = (share) =>
     Math.min(seconds / (secondsFor(code, { share, desk }) + restSec), volumeOf(code, desk) / share);
-  const halves = desk.slot.phase !== 'base' && !desk.doubles && setsOf(0.5) >= 2.5;
-  const piece = setsOf(0.25) >= 1.75 ? 0.25 : LEAST_SHARE;
-  const share = halves ? 0.5 : piece;
+  const share = [0.5, 0.4, 0.25].find((piece) => setsOf(piece) >= 2.5) ?? 0.2;
   return stationItem(code, { share, sets: clamp(Math.round(setsOf(share)), 2, 6), restSec, desk });
 }

@@ -22,6 +22,7 @@ export const SLOT_KINDS = {
     zone: 'compromised',
   }),
   stations: kind('Station work', 'stations', { intensity: 'moderate' }),
+  easyErgs: kind('Easy run and ergs', 'mixed'),
   strength: kind('Strength', 'strength', { intensity: 'moderate' }),
   runAndStrength: kind('Easy run and strength', 'mixed', { intensity: 'moderate' }),
   test: kind('Benchmark test', 'mixed', hard('interval', 'test')),

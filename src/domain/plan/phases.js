@@ -18,7 +18,9 @@ const wholeWeeks = (days) => Math.max(0, Math.floor(days / 7) * 7);
 function specificStartOf({ dayCount, span, tapers }) {
   if (!tapers) return span < PHASED_FROM_DAYS ? span : wholeWeeks(span - FULL_SPECIFIC_DAYS);
   const wanted = span < FULL_SPECIFIC_FROM_DAYS ? SPECIFIC_DAYS.least : FULL_SPECIFIC_DAYS;
-  return wholeWeeks(Math.min(span - TAPER_DAYS - wanted, dayCount - SPECIFIC_DAYS.least));
+  // A long block that ends before its race still gets a specific phase of its own.
+  const latest = dayCount < PHASED_FROM_DAYS ? span : dayCount - SPECIFIC_DAYS.least;
+  return wholeWeeks(Math.min(span - TAPER_DAYS - wanted, latest));
 }
 
 // Base takes the odd week, unless that would make it too large a share.

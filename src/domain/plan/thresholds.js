@@ -59,7 +59,7 @@ export const TESTED_METRICS = METRIC_CODES.filter((metric) => metric !== 'raceTo
 export const TAPER_DAYS = 14;
 export const TAPER_WEEKS = [
   { daysOut: { least: 8, most: 14 }, share: { least: 0.6, aim: 0.7, most: 0.8 } },
-  { daysOut: { least: 1, most: 7 }, share: { least: 0.4, aim: 0.5, most: 0.59 } },
+  { daysOut: { least: 1, most: 7 }, share: { least: 0.4, aim: 0.47, most: 0.59 } },
 ];
 export const TOUCH_DAYS_OUT = { least: 3, most: 6 };
 export const QUIET_DAYS = 2;
@@ -74,24 +74,27 @@ export const RETURN = { missedDays: 7, share: 0.7, quietDays: 3 };
 
 export const within = (value, { least, most }) => value >= least && value <= most;
 
-/** However little was done before, a week may average this much a session. */
 export const STARTER_SESSION_MINUTES = 35;
-const STARTER = { weeklyRunM: 4000, longestRunM: 2000 };
 const UNKNOWN = { weeklyRunM: 15_000, longestRunM: 5000 };
 
+/** What a week may hold however little came before it, since a percentage of nothing is nothing. */
+export const starterWeek = (sessionCount) => ({
+  minutes: sessionCount * STARTER_SESSION_MINUTES,
+  runM: 4000,
+  longestRunM: 2000,
+});
+
 /** What the athlete is used to, which growth starts from. `minutes` is null with no logs. */
-export function usualWeek({ weeklyRunM, longestRunM, weeklyMinutes, paces }, sessionsPerWeek) {
-  const runM = Math.max(weeklyRunM ?? UNKNOWN.weeklyRunM, STARTER.weeklyRunM);
+export function usualWeek({ weeklyRunM, longestRunM, weeklyMinutes, paces }, sessionCount) {
+  const starter = starterWeek(sessionCount);
   const runKnown = Number.isFinite(weeklyRunM);
   const longestM = longestRunM ?? (runKnown ? weeklyRunM / 3 : UNKNOWN.longestRunM);
   // Stated running may never have been logged.
   const runMinutes = ((weeklyRunM ?? 0) * paceOf(paces, 'easy')) / 60_000;
   return {
     runKnown,
-    runM,
-    longestRunM: Math.max(longestM, STARTER.longestRunM),
-    minutes: weeklyMinutes
-      ? Math.max(weeklyMinutes, runMinutes, sessionsPerWeek * STARTER_SESSION_MINUTES)
-      : null,
+    runM: Math.max(weeklyRunM ?? UNKNOWN.weeklyRunM, starter.runM),
+    longestRunM: Math.max(longestM, starter.longestRunM),
+    minutes: weeklyMinutes ? Math.max(weeklyMinutes, runMinutes, starter.minutes) : null,
   };
 }

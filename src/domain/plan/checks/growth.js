@@ -11,6 +11,7 @@ import {
   MOST_LOADING_WEEKS,
   RETURN,
   longestRunLimitM,
+  starterWeek,
   usualWeek,
   weeklyMinutesLimit,
   weeklyRunLimitM,
@@ -29,10 +30,12 @@ export function* weeklyGrowth({ weeks, options, units, today }) {
   for (const [index, week] of weeks.entries()) {
     if (!week.planned) continue;
     const usual = usualWeek(options, week.entries.length);
+    const starter = starterWeek(week.entries.length);
     const before = weeks
       .slice(Math.max(0, index - GROWTH_WEEKS), index)
       .filter((one) => one.planned);
-    const known = before.length === 0 || week.firstDay < usualUntil ? [...before, usual] : before;
+    const remembered = before.length === 0 || week.firstDay < usualUntil;
+    const known = [...before, remembered && usual, before.length > 0 && starter].filter(Boolean);
 
     const guessed = before.length === 0 && !usual.runKnown;
     const highestM = maxBy(known, 'runM').runM;
@@ -72,7 +75,7 @@ export function* longestRun({ entries, options, units, today }) {
     const first = entry.day - LONGEST_RUN_DAYS;
     const recent = entriesFrom(runs, { first, dayCount: LONGEST_RUN_DAYS }).map(({ runM }) => runM);
     const remembered = recent.length === 0 || first < Math.max(today, runs[0].day);
-    const longestM = Math.max(...recent, remembered ? longestRunM : 0);
+    const longestM = Math.max(...recent, remembered ? longestRunM : starterWeek(0).longestRunM);
     const limitM = longestRunLimitM(longestM);
     if (entry.runM <= limitM + SLACK_M) continue;
     const advice = `That is ${far(entry.runM)} in one session, up from ${far(longestM)}. Keep it to ${far(limitM)}.`;

@@ -12,6 +12,7 @@ import {
   STARTER_SESSION_MINUTES,
   TAPER_WEEKS,
   longestRunLimitM,
+  starterWeek,
   usualWeek,
   weeklyMinutesLimit,
   weeklyRunLimitM,
@@ -20,6 +21,7 @@ import {
 import {
   STEP_MINUTES,
   runMinutesOf,
+  runningShareOf,
   shareMinutes,
   shareRunning,
   unhurriedMinutes,
@@ -30,6 +32,8 @@ const TOP_RUN_PER_SESSION_M = 7000;
 const TOP_RUN_OVER_USUAL = 1.25;
 const LEAST_RUN_STEP_M = 1200;
 const RECOVERY_SHARE = 0.45;
+const RETURN_SHARE_AIM = RETURN.share - 0.04;
+const AFTER_RETURN = { share: 0.88, longBreakDays: 14, longBreakShare: 0.75 };
 const FULL_SIMULATION = { fromWeeklyRunM: 22_000, fromSessionMinutes: 90 };
 
 const nearestStep = (minutes) => Math.round(minutes / STEP_MINUTES) * STEP_MINUTES;
@@ -46,13 +50,12 @@ function highestOf(totals) {
 
 const weekTotals = (drafts) => Object.values(groupBy(drafts, 'week')).map(totalOf);
 const taperWeekOf = (draft) => TAPER_WEEKS.find(({ daysOut }) => within(draft.daysOut, daysOut));
-const isReturning = ({ day }, { returnDay }) => day >= returnDay && day < returnDay + 7;
 
 // Taper, recovery and return weeks are counted from their own events, so they cut block weeks.
-function periodOf(draft, plan) {
+function periodOf(draft) {
   if (draft.phase === 'taper') return `taper ${taperWeekOf(draft).daysOut.most}`;
   if (draft.phase === 'recovery') return 'recovery';
-  return isReturning(draft, plan) ? 'return' : `week ${draft.week}`;
+  return draft.returning ? 'return' : `week ${draft.week}`;
 }
 
 // Sessions are only as long as keeps running near half of the week.
@@ -62,50 +65,49 @@ function balancedMinutes(drafts, options) {
   return Math.max(Math.min(unhurriedMinutes(drafts, options), balanced), starter * drafts.length);
 }
 
-/** A standard week at the athlete's present running, which the block starts from. */
+function standardWeek(perWeek) {
+  const lifting = perWeek <= 3 ? 'runAndStrength' : 'strength';
+  return ['compromised', lifting, 'longRun', 'threshold', 'stations', 'easyRun', 'recovery']
+    .slice(0, perWeek)
+    .map((kind) => ({ kind }));
+}
+
+/** A standard week at the athlete's present running. It is `logged` when logs give its minutes. */
 function startingWeek({ pattern, options }) {
   const usual = usualWeek(options, pattern.size);
-  const kinds = [
-    'compromised',
-    pattern.size <= 3 ? 'runAndStrength' : 'strength',
-    'longRun',
-    'threshold',
-    'stations',
-    'easyRun',
-    'recovery',
-  ];
-  const drafts = shareRunning(
-    kinds.slice(0, pattern.size).map((kind) => ({ kind })),
-    { runM: usual.runM, longestM: usual.longestRunM, options },
-  );
-  const minutes = Math.min(balancedMinutes(drafts, options), usual.minutes ?? Infinity);
-  return { ...usual, minutes };
+  const running = { runM: usual.runM, longestM: usual.longestRunM, options };
+  const minutes = balancedMinutes(shareRunning(standardWeek(pattern.size), running), options);
+  return {
+    ...usual,
+    minutes: Math.min(minutes, usual.minutes ?? minutes),
+    logged: usual.minutes !== null,
+  };
 }
 
 /** The highest week and longest run of the last three weeks, the athlete's own at first. */
 function recentHighs(week, { sized, start, firstWeek }) {
   const recent = sized.filter((draft) => draft.week < week && draft.week >= week - GROWTH_WEEKS);
-  const own = week < firstWeek + GROWTH_WEEKS ? [start] : [];
+  const ownM = week < firstWeek + GROWTH_WEEKS ? start.longestRunM : 0;
   return {
-    ...highestOf([...weekTotals(recent), ...own]),
-    longestRunM: Math.max(...recent.map(({ runM }) => runM), own[0]?.longestRunM ?? 0),
+    ...highestOf(weekTotals(recent)),
+    longestRunM: Math.max(...recent.map(({ runM }) => runM), ownM),
   };
 }
 
+// Until the block has a full week of its own, its peak is the athlete's usual week.
 function peakWeek({ sized, start, plan }) {
   const loading = sized.filter(({ phase, daysOut }) => isLoadingPhase(phase) && daysOut > 0);
-  const hasFullWeek = Object.values(groupBy(loading, 'week')).some(
-    (week) => week.filter((draft) => !isReturning(draft, plan)).length === plan.pattern.size,
-  );
-  return highestOf([...weekTotals(loading), ...(hasFullWeek ? [] : [start])]);
+  const weeks = Object.values(groupBy(loading, 'week'));
+  const hasFullWeek = weeks.some((week) => week.length === plan.pattern.size);
+  return highestOf([...weeks.map(totalOf), ...(hasFullWeek ? [] : [start])]);
 }
 
 /** The volume of a week that is a share of another, or null for one that builds. */
 function lighterTarget(first, state) {
-  const { sized, start, plan } = state;
+  const { sized, start } = state;
   if (first.phase === 'taper') return scaled(peakWeek(state), taperWeekOf(first).share.aim);
   if (first.phase === 'recovery') return scaled(peakWeek(state), RECOVERY_SHARE);
-  if (isReturning(first, plan)) return scaled(start, RETURN.share - 0.04);
+  if (first.returning && start.logged) return scaled(start, RETURN_SHARE_AIM);
   if (!first.deload) return null;
   return scaled(totalOf(sized.filter(({ week }) => week === first.week - 1)), DELOAD_SHARE.aim);
 }
@@ -124,45 +126,66 @@ function fitSimulation(drafts, { runM, longestM, options }) {
     runM >= FULL_SIMULATION.fromWeeklyRunM &&
     longestM >= RUN_COUNT * RUN_DISTANCE_M &&
     (options.sessionMinutes ?? Infinity) >= FULL_SIMULATION.fromSessionMinutes;
-  if (!drafts.some(({ kind }) => kind === 'simulation')) return drafts;
-  const [from, to] = carriesFull ? ['longRun', 'easyRun'] : ['simulation', 'halfSimulation'];
-  return drafts.map((draft) => (draft.kind === from ? { ...draft, kind: to } : draft));
+  return drafts.map((draft) =>
+    draft.kind === 'simulation' && !carriesFull ? { ...draft, kind: 'halfSimulation' } : draft,
+  );
 }
 
-// The share of a whole week that these sessions stand for, when the block or a period cuts it.
-function coverageOf(drafts, { calendar, pattern }) {
-  const [first] = drafts;
-  if (first.phase === 'taper') {
-    const { least, most } = taperWeekOf(first).daysOut;
-    if (calendar.raceDay >= most && calendar.raceDay - least < calendar.dayCount) return 1;
-  }
-  return drafts.length / (first.deload ? first.weekSize : pattern.size);
-}
-
-function sizePeriod(period, state) {
-  const { start, firstWeek, plan } = state;
-  const { options } = plan;
+// How much of a whole week these sessions stand for, when the block or another period cuts it.
+function coverageOf(period, { weeks, plan: { calendar, pattern } }) {
   const [first] = period;
-  const recent = recentHighs(first.week, state);
-  const coverage = Math.min(1, coverageOf(period, plan));
-  const lighter = lighterTarget(first, state);
-  if (lighter) {
-    const { minutes, runM } = scaled(lighter, coverage);
-    const drafts = shareRunning(period, { runM, longestM: recent.longestRunM, options });
-    const restful = first.phase === 'recovery' ? unhurriedMinutes(drafts, options) * 1.25 : minutes;
-    return shareMinutes(drafts, { minutes: Math.min(minutes, restful), options });
-  }
-
-  const grows = first.week > firstWeek;
-  const running = {
-    runM: coverage * (grows ? grownRunM(recent.runM, state) : start.runM),
-    longestM: grows ? longestRunLimitM(recent.longestRunM) : start.longestRunM,
-    options,
+  const week = weeks[first.week];
+  const daysOut = first.phase === 'taper' && taperWeekOf(first).daysOut;
+  const whole = daysOut
+    ? calendar.raceDay >= daysOut.most && calendar.raceDay - daysOut.least < calendar.dayCount
+    : period.length >= (first.deload ? week.length : pattern.size);
+  if (whole) return { minutes: 1, runM: 1 };
+  return {
+    minutes: period.length / pattern.size,
+    runM: Math.min(
+      runningShareOf(period, standardWeek(pattern.size)),
+      runningShareOf(period, week),
+    ),
   };
+}
+
+function sizeLighterPeriod(period, { target, state }) {
+  const { options } = state.plan;
+  const coverage = coverageOf(period, state);
+  const longestM = recentHighs(period[0].week, state).longestRunM;
+  const drafts = shareRunning(period, { runM: target.runM * coverage.runM, longestM, options });
+  const minutes = nearestStep(target.minutes * coverage.minutes);
+  const most = period[0].phase === 'recovery' ? unhurriedMinutes(drafts, options) : minutes;
+  return shareMinutes(drafts, { minutes: Math.min(minutes, most), options });
+}
+
+/** The most that a week which builds may hold. */
+function limitsOf(week, state) {
+  const { start, firstWeek, plan } = state;
+  if (week <= firstWeek) {
+    const { share, longBreakDays, longBreakShare } = AFTER_RETURN;
+    const eased = plan.options.daysMissed < longBreakDays ? share : longBreakShare;
+    const part = start.logged && Number.isFinite(plan.returnDay) ? eased : 1;
+    return { minutes: start.minutes * part, runM: start.runM * part, longestM: start.longestRunM };
+  }
+  const recent = recentHighs(week, state);
+  const starter = starterWeek(plan.pattern.size);
+  return {
+    minutes: Math.max(weeklyMinutesLimit(recent.minutes), starter.minutes),
+    runM: Math.max(grownRunM(recent.runM, state), starter.runM),
+    longestM: Math.max(longestRunLimitM(recent.longestRunM), starter.longestRunM),
+  };
+}
+
+function sizeBuildingPeriod(period, state) {
+  const { options } = state.plan;
+  const coverage = coverageOf(period, state);
+  const limits = limitsOf(period[0].week, state);
+  const running = { runM: limits.runM * coverage.runM, longestM: limits.longestM, options };
   const drafts = shareRunning(fitSimulation(period, running), running);
-  const limit = coverage * (grows ? weeklyMinutesLimit(recent.minutes) : start.minutes);
+  const wanted = nearestStep(balancedMinutes(drafts, options));
   return shareMinutes(drafts, {
-    minutes: Math.min(nearestStep(balancedMinutes(drafts, options)), limit),
+    minutes: Math.min(wanted, limits.minutes * coverage.minutes),
     options,
   });
 }
@@ -171,12 +194,18 @@ function sizePeriod(period, state) {
 export function sizeSessions(drafts, plan) {
   const state = {
     plan,
+    weeks: groupBy(drafts, 'week'),
     sized: [],
     start: startingWeek(plan),
+    // The last week that is sized from the athlete's own volume. Growth begins after it.
     firstWeek: weekOfDay(Number.isFinite(plan.returnDay) ? plan.returnDay + 7 : plan.firstDay),
   };
-  for (const period of Object.values(groupBy(drafts, (draft) => periodOf(draft, plan)))) {
-    state.sized.push(...sizePeriod(period, state));
+  for (const period of Object.values(groupBy(drafts, periodOf))) {
+    const target = lighterTarget(period[0], state);
+    const sized = target
+      ? sizeLighterPeriod(period, { target, state })
+      : sizeBuildingPeriod(period, state);
+    state.sized.push(...sized);
   }
   return state.sized;
 }

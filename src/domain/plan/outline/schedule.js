@@ -3,6 +3,7 @@ import countBy from 'lodash/countBy.js';
 import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
+import without from 'lodash/without.js';
 import { isHardKind } from '../kinds.js';
 import { weekOfDay } from '../phases.js';
 import {
@@ -12,9 +13,11 @@ import {
   RETURN,
   TOUCH_DAYS_OUT,
   hardDayLimit,
+  within,
 } from '../thresholds.js';
 import { placeBenchmarks } from './benchmarks.js';
 import { deloadWeeks } from './deloads.js';
+import { openOffsets } from './weekPattern.js';
 
 const TOUCH_AIM_DAYS_OUT = 4.4;
 const EXTRA_REST_FROM_SESSIONS = 6;
@@ -54,16 +57,30 @@ function kindOf(draft, perWeek) {
   if (phase !== 'taper' || daysOut > NO_HEAVY_LEGS_DAYS) return usualKind(draft, perWeek);
   if (daysOut === QUIET_DAYS && perWeek >= 5) return 'recovery';
   if (daysOut <= QUIET_DAYS) return 'shakeout';
-  return role === 'strength' && perWeek > 2 ? 'stations' : 'easyRun';
+  return role === 'strength' ? 'easyErgs' : 'easyRun';
+}
+
+const touchMiss = (daysOut) => Math.abs(daysOut - TOUCH_AIM_DAYS_OUT);
+
+// When the usual days leave no room for the race-pace touch, one moves to another open day.
+function trainedDays({ calendar: { dayCount, raceDay }, pattern, options }) {
+  const days = range(dayCount).filter((day) => pattern.has(day % 7) && day !== raceDay);
+  const suitsTouch = (day) => within(raceDay - day, TOUCH_DAYS_OUT);
+  if (raceDay < 7 || days.some(suitsTouch)) return days;
+  const open = openOffsets(options);
+  const to = range(dayCount).find((day) => suitsTouch(day) && open.includes(day % 7));
+  const from = days.findLast((day) => day > 0 && weekOfDay(day) === weekOfDay(to));
+  return from ? sortBy([...without(days, from), to]) : days;
 }
 
 function placeRacePaceTouch(drafts, { calendar, isQuiet }) {
   // When the block ends first, the touch belongs to the days after it.
   if (calendar.raceDay - TOUCH_DAYS_OUT.most >= calendar.dayCount) return;
   const open = drafts.filter(
-    ({ phase, daysOut }) => phase === 'taper' && daysOut >= TOUCH_DAYS_OUT.least,
+    ({ phase, role, daysOut }) =>
+      phase === 'taper' && role !== 'recovery' && daysOut >= TOUCH_DAYS_OUT.least,
   );
-  const touch = minBy(open, (one) => Math.abs(one.daysOut - TOUCH_AIM_DAYS_OUT) + isQuiet(one));
+  const touch = minBy(open, (draft) => touchMiss(draft.daysOut) + isQuiet(draft));
   if (touch) touch.kind = 'racePace';
 }
 
@@ -105,12 +122,15 @@ function limitHardDays(drafts, { perWeek, isQuiet }) {
   }
 }
 
-function strengthOf(draft, next) {
+function strengthOf(draft, drafts) {
   if (draft.sharesStrength) return 'light';
   if (draft.kind !== 'strength' && draft.kind !== 'runAndStrength') return 'none';
-  const beforeHard = next?.day === draft.day + 1 && isHardKind(next.kind);
-  const light = beforeHard || draft.deload || draft.phase === 'taper' || draft.role !== 'strength';
-  return light ? 'light' : 'heavy';
+  const spares = ({ day, kind }) =>
+    (day === draft.day + 1 && isHardKind(kind)) ||
+    (Math.abs(day - draft.day) <= 2 && kind === 'simulation');
+  const light =
+    draft.deload || draft.phase === 'taper' || draft.returning || draft.role !== 'strength';
+  return light || drafts.some(spares) ? 'light' : 'heavy';
 }
 
 /** A draft for each session of the whole block, which the later steps add to. */
@@ -120,30 +140,24 @@ export function scheduleSessions(plan) {
   const deloads = deloadWeeks(calendar);
   const isQuiet = ({ day }) => day >= returnDay && day < returnDay + RETURN.quietDays;
 
-  const trained = range(calendar.dayCount)
-    .filter((day) => pattern.has(day % 7) && day !== calendar.raceDay)
-    .map((day) => {
-      const week = weekOfDay(day);
-      const draft = {
-        day,
-        week,
-        daysOut: calendar.raceDay - day,
-        role: pattern.get(day % 7),
-        phase: calendar.phaseOn(day),
-        endsBase: calendar.phaseOn(week * 7 - 1) === 'build',
-        deload: deloads.includes(week),
-      };
-      return { ...draft, kind: kindOf(draft, perWeek) };
-    });
+  const trained = trainedDays(plan).map((day) => {
+    const week = weekOfDay(day);
+    const draft = {
+      day,
+      week,
+      daysOut: calendar.raceDay - day,
+      role: pattern.get(day % 7),
+      phase: calendar.phaseOn(day),
+      endsBase: calendar.phaseOn(week * 7 - 1) === 'build',
+      deload: deloads.includes(week),
+      returning: day >= returnDay && day < returnDay + 7,
+    };
+    return { ...draft, kind: kindOf(draft, perWeek) };
+  });
   placeRacePaceTouch(trained, { calendar, isQuiet });
 
   const drafts = withRestDays(trained, perWeek);
   placeBenchmarks(drafts, plan);
   limitHardDays(drafts, { perWeek, isQuiet });
-  const counts = countBy(drafts, 'week');
-  return drafts.map((draft, index) => ({
-    ...draft,
-    weekSize: counts[draft.week],
-    strength: strengthOf(draft, drafts[index + 1]),
-  }));
+  return drafts.map((draft) => ({ ...draft, strength: strengthOf(draft, drafts) }));
 }

@@ -1,5 +1,6 @@
 // Rules 9 and 14: the stations each session trains, and at what load.
 import clamp from 'lodash/clamp.js';
+import intersection from 'lodash/intersection.js';
 import sortBy from 'lodash/sortBy.js';
 import union from 'lodash/union.js';
 import { DIVISIONS, STATION_CODES } from '../../../data/race.js';
@@ -8,7 +9,21 @@ import { isLoadingPhase } from '../phases.js';
 import { RACE_LOAD, STATION_CYCLE_DAYS, isSled, weakestStations } from '../thresholds.js';
 
 const HEAVY = ['sledPush', 'sledPull', 'farmersCarry', 'sandbagLunge'];
-const ENGINE = ['skiErg', 'row', 'wallBall', 'burpeeBroadJump'];
+const ERGS = ['skiErg', 'row'];
+const ENGINE = [...ERGS, 'wallBall', 'burpeeBroadJump'];
+// Any four neighbours make a balanced session: an erg, a sled, and work for grip and legs.
+const ROTATION = [
+  'skiErg',
+  'sledPush',
+  'farmersCarry',
+  'wallBall',
+  'row',
+  'sledPull',
+  'sandbagLunge',
+  'burpeeBroadJump',
+];
+// A station's claim on a session is counted in days of waiting.
+const CLAIM_DAYS = { mostWaited: 21, suited: 18, yesterdays: -30 };
 // Simplest to pace and safest to do flat out first.
 const TEST_ORDER = union(['row', 'farmersCarry', 'sledPush', 'skiErg', 'wallBall'], STATION_CODES);
 
@@ -16,10 +31,10 @@ const carrier = (minutesEach, most, suits = []) => ({ minutesEach, most, suits }
 const CARRIERS = {
   compromised: carrier(14, 4),
   steadyCompromised: carrier(14, 3),
-  stations: carrier(14, 4, ENGINE),
-  strength: carrier(20, 2, HEAVY),
+  stations: carrier(17, 4, ENGINE),
+  strength: carrier(22, 3, HEAVY),
   runAndStrength: carrier(22, 2, HEAVY),
-  racePace: carrier(8, 3, ['skiErg', 'row', 'wallBall']),
+  racePace: carrier(8, 3, [...ERGS, 'wallBall']),
 };
 
 // The steps in which gyms stock each load.
@@ -38,23 +53,34 @@ function testedStations(draft, { timed, toTest, weakest }) {
     .slice(0, room);
 }
 
-// What cannot wait for the next session comes first, then what has waited longest.
-function trainedStations(draft, { later, lastDays, trainable, weakest, calendar }) {
+// What cannot wait for the next session comes first, then what this day of the week has gone
+// longest without, so that every station takes its turn before a run.
+function trainedStations(draft, { next, lastDays, lastInRole, trainable, weakest, calendar }) {
   const { minutesEach, most, suits } = CARRIERS[draft.kind];
   const dueOn = (code) => lastDays.get(code) + STATION_CYCLE_DAYS;
-  const overdue = trainable.filter((code) => dueOn(code) < (later[0]?.day ?? calendar.dayCount));
-  const lastChance = later[0]?.week !== draft.week || !isLoadingPhase(later[0].phase);
+  const overdue = trainable.filter((code) => dueOn(code) < (next?.day ?? calendar.dayCount));
+  const lastChance = next?.week !== draft.week || !isLoadingPhase(next.phase);
   const weekly = weakest.filter(
     (code) =>
       (draft.phase !== 'base' || draft.endsBase) &&
       lastDays.get(code) < (draft.week - 1) * 7 &&
-      (lastChance || suits.length === 0 || suits.includes(code)),
+      (lastChance || suits.includes(code)),
   );
   const needed = isLoadingPhase(draft.phase) ? union(overdue, weekly) : [];
-  const waiting = sortBy(trainable, (code) => lastDays.get(code) - (suits.includes(code) ? 6 : 0));
+  const claimOf = (code) => {
+    const rested = draft.day - lastDays.get(code);
+    const waited = Math.min(draft.day - lastInRole(code), CLAIM_DAYS.mostWaited);
+    const yesterdays = rested === 1 && draft.day > 0;
+    return (
+      rested +
+      waited +
+      CLAIM_DAYS.suited * suits.includes(code) +
+      CLAIM_DAYS.yesterdays * yesterdays
+    );
+  };
+  const waiting = sortBy(intersection(ROTATION, trainable), (code) => -claimOf(code));
   const room = clamp(Math.round(draft.minutes / minutesEach), 2, most);
-  const preferred = draft.kind === 'racePace' ? suits.filter((one) => trainable.includes(one)) : [];
-  return union(needed, preferred, waiting).slice(0, Math.max(room, needed.length));
+  return union(needed, waiting).slice(0, Math.max(room, needed.length));
 }
 
 function shareOfRaceLoad(draft, code) {
@@ -76,7 +102,7 @@ function withLoads(drafts, { options, calendar }) {
   const raceLoads = DIVISIONS[options.division].loadsKg;
   const rehearsing = drafts.filter(
     ({ phase, deload, day }) =>
-      phase !== 'base' && isLoadingPhase(phase) && day < calendar.span && !deload,
+      calendar.tapers && isLoadingPhase(phase) && day < calendar.span && !deload,
   );
   const rehearsals = (code) =>
     rehearsing.filter(({ stations }) => stations.includes(code)).slice(-RACE_LOAD.sessions);
@@ -99,21 +125,25 @@ export function assignStations(drafts, plan) {
   const { options, calendar, trainable, timed, untested, firstDay } = plan;
   const weakest = weakestStations(options).filter((code) => trainable.includes(code));
   const lastDays = new Map(trainable.map((code) => [code, -1]));
+  const lastDaysInRole = new Map();
   const toTest = new Set(untested);
   const carriers = drafts.filter(carries);
 
   function stationsOf(draft) {
     if (draft.kind === 'test') return testedStations(draft, { timed, toTest, weakest });
     if (isSimulation(draft)) return trainable;
+    if (draft.kind === 'easyErgs') return intersection(ERGS, timed);
     if (!carries(draft)) return [];
-    const later = carriers.slice(carriers.indexOf(draft) + 1);
-    return trainedStations(draft, { later, lastDays, trainable, weakest, calendar });
+    const next = carriers[carriers.indexOf(draft) + 1];
+    const lastInRole = (code) => lastDaysInRole.get(`${draft.role} ${code}`) ?? -Infinity;
+    return trainedStations(draft, { next, lastDays, lastInRole, trainable, weakest, calendar });
   }
 
   const assigned = drafts.map((draft) => {
     const chosen = stationsOf(draft);
     for (const code of chosen) {
       lastDays.set(code, draft.day);
+      if (!isSimulation(draft)) lastDaysInRole.set(`${draft.role} ${code}`, draft.day);
       if (draft.kind === 'test' && draft.day >= firstDay) toTest.delete(code);
     }
     return { ...draft, stations: STATION_CODES.filter((code) => chosen.includes(code)) };

@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import without from 'lodash/without.js';
 import { weekdayOf } from '../../../utils/days.js';
 
-const SATURDAY = 6;
+const WEEKEND = [6, 7];
 // A week of n sessions has the first n roles. Where the first four go is searched for.
 const KEY_ROLES = ['compromised', 'strength', 'quality', 'long'];
 
@@ -28,6 +28,7 @@ function ordersOf(values, size) {
 const bunching = (offsets) =>
   sumBy(range(offsets.length), (index) => daysUntil(offsets.at(index - 1), offsets[index]) ** 2);
 
+// A role that a short week lacks is undefined here, and is on the eve of nothing.
 function awkwardness([compromised, strength, quality, long], isWeekend) {
   const eveOf = (first, second) => daysUntil(first, second) === 1;
   const hardGap = Math.min(daysUntil(compromised, quality), daysUntil(quality, compromised));
@@ -44,14 +45,21 @@ function awkwardness([compromised, strength, quality, long], isWeekend) {
   );
 }
 
-/** A Map from days after the start of a block week (0 to 6) to that day's role. */
-export function weekPattern({ startDate, sessionsPerWeek, trainingDays }) {
+function offsetsOf(weekdays, startDate) {
   const startWeekday = weekdayOf(startDate);
-  const weekdayAt = (offset) => ((startWeekday - 1 + offset) % 7) + 1;
-  const isWeekend = (offset) => weekdayAt(offset) >= SATURDAY;
-  const open = range(7).filter(
-    (offset) => !trainingDays?.length || trainingDays.includes(weekdayAt(offset)),
-  );
+  return range(7).filter((offset) => weekdays.includes(((startWeekday - 1 + offset) % 7) + 1));
+}
+
+/** The days of a block week, from 0 to 6, on which the athlete can train. */
+export const openOffsets = ({ startDate, trainingDays }) =>
+  trainingDays?.length ? offsetsOf(trainingDays, startDate) : range(7);
+
+/** A Map from the trained days of a block week to their roles. */
+export function weekPattern(options) {
+  const { startDate, sessionsPerWeek } = options;
+  const weekend = offsetsOf(WEEKEND, startDate);
+  const isWeekend = (offset) => weekend.includes(offset);
+  const open = openOffsets(options);
   // The first of equally even choices wins, and that one begins on the earliest open day.
   const offsets = minBy(subsetsOf(open, Math.min(sessionsPerWeek, open.length)), bunching);
   const keyOffsets = minBy(ordersOf(offsets, Math.min(offsets.length, KEY_ROLES.length)), (order) =>
