@@ -7,7 +7,7 @@ import { proposeCall } from './coachCalls.js';
 const POLITE_REQUEST = /^(please|(can|could|would|will) you)\b/;
 const QUESTION = /\?|^(how|what|whats|why|when|where|which|should|is|are|am|do|(did|can|have) i)\b/;
 const NOT_MY_RESULT =
-  /\b(dont|do not|never) (log|delete|remove|change)|^i (didnt|havent|want|need|plan|hope)\b|\b(going to|gonna|tomorrow|ill|he|she|my (mate|friend|partner|wife|husband|coach))\b/;
+  /\b(dont|do not|never) (log|delete|remove|change)|^i (didnt|did not|havent|want|need|plan|hope)\b|\b(going to|gonna|tomorrow|ill|he|she|my (mate|friend|partner|wife|husband|coach))\b/;
 
 const GET_HELP =
   'I can’t judge that from here, and it matters more than any session. Please follow the advice ' +

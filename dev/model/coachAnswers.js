@@ -141,7 +141,8 @@ function standards({ scoreboard, profile }) {
 
 function station({ name, tips }, { scoreboard }) {
   const row = scoreboard.rows.find((each) => each.name === name);
-  const onRaceDay = row.latestKind === 'fresh' ? ` fresh (about ${row.raceDay} on race day)` : '';
+  const onRaceDay =
+    row.latestKind === 'fresh' ? ` fresh, your race-day level is ${row.bestOnRaceDay}` : '';
   const latest = row.latest ? `your best is **${row.latest}**${onRaceDay}` : 'you have no time yet';
   return lines(`${name}: ${latest}, and the target is **${row.target}**.`, bullets(tips));
 }

@@ -2,6 +2,7 @@
 import isEmpty from 'lodash/isEmpty.js';
 import { BUILT_IN_LIBRARY } from '../../src/domain/library/library.js';
 import { nameKey } from '../../src/domain/library/names.js';
+import { readLogMessage } from '../../src/domain/reading/logMessage.js';
 import { readQuickAdd } from '../../src/domain/reading/quickAdd.js';
 import { formatDay } from '../../src/utils/days.js';
 import { formatDuration } from '../../src/utils/durations.js';
@@ -10,7 +11,9 @@ import { amountsIn, daysIn, debriefIn, exerciseIn } from './coachWords.js';
 const DELETES = /\b(delete|remove|bin|scrap|erase|undo|get rid of|take out)\b/;
 const EDITS = /\b(edit|change|fix|correct|update|move|make (it|that)|should (be|have)|not|add)\b/;
 const DEBRIEFS = /\b(debr\w+|note)\b/;
-const OPENING = /^(?:(?:please|can you|could you|just|i|ive|log|add|record|did|done)\b[\s:,]*)+/;
+const DID = /\b(log|add|record|did|done|ran|(?!skipp|miss)\w{3,}ed)\b/;
+const OPENING =
+  /^(?:(?:.*\bbut|please|can you|could you|just|only|i|ive|log|add|record|did|done)\b[\s:,]*)+/;
 const FEELING = /[,.;]? (?:and |but )?((?:it |legs |arms )?(?:felt|feeling)\b.*)$/i;
 
 const say = (text) => ({ text, toolCall: null });
@@ -38,6 +41,7 @@ function logMeant({ days: [day], exercise, choice = '' }, { logs, cards }) {
 
 function deleteCall(said, context) {
   if (!DELETES.test(said.rest)) return null;
+  if (/\b(all|every\w*)\b/.test(said.rest)) return say('I delete one log at a time. Name its day.');
   const { log, refusal } = logMeant(said, context);
   if (refusal) return refusal;
   const named = log.items.filter((item) => item.exercise === said.exercise);
@@ -82,8 +86,9 @@ function debriefCall(said, context) {
   const { debrief, rest: words } = debriefIn(
     message.replace(/^[^:]*\b(debr\w+|note)\b[^:]*:/i, ''),
   );
-  if (!DEBRIEFS.test(rest) && (isEmpty(debrief) || (said.exercise && /\d/.test(words))))
-    return null;
+  const saysHowItWent = !isEmpty(debrief) || /\bfelt\b/.test(rest);
+  const reportsWork = /\d/.test(words) && (said.exercise || DID.test(rest));
+  if (!DEBRIEFS.test(rest) && (!saysHowItWent || reportsWork)) return null;
   const text = words.replace(/^.*\b(debr\w+|note)\b(.*?\b(that|saying)\b)?\s*/i, '');
   const note = /\w{3}/.test(daysIn(text, context.today).rest) && !EDITS.test(text.split(' ')[0]);
   if (!note && isEmpty(debrief)) return say('How did it go? Give me a note, RPE, energy or sleep.');
@@ -93,9 +98,10 @@ function debriefCall(said, context) {
   return call('Here is the debrief.', 'proposeDebrief', input);
 }
 
-function itemsIn(text, { exercises, profile }) {
-  const work = text.replace(OPENING, '').replace(/[,.]? (please|log (it|that))\W*$|\?$/, '');
-  const { items } = readQuickAdd(work, { library: BUILT_IN_LIBRARY, units: profile });
+function itemsIn(text, { exercises, profile, today }) {
+  const work = text.replace(OPENING, '').replace(/[,.]? (please|log (it|that))\W*$|[\s,?]+$/, '');
+  const known = { library: BUILT_IN_LIBRARY, units: profile, today };
+  const { items } = readLogMessage(`log ${work}`, known) ?? readQuickAdd(work, known);
   if (items) {
     return items.map((item) => ({
       exercise: item.exerciseName,
@@ -141,7 +147,7 @@ function plannedLogCall({ rest, message }, { plan, today }) {
 }
 
 function logCall({ message, rest, days }, context) {
-  if (!/\d/.test(rest) || !/\b(log|add|record|did|done|ran|\w{3,}ed)\b/.test(rest)) return null;
+  if (!/\d/.test(rest) || !DID.test(rest)) return null;
   const { debrief, rest: words } = debriefIn(message);
   const items = itemsIn(daysIn(words.replace(FEELING, ''), context.today).rest, context);
   if (items.length === 0) return null;

@@ -3,7 +3,7 @@
 export const STATION_TIPS = [
   {
     name: 'SkiErg',
-    words: /\bski/,
+    words: /\bski(?!p)/,
     tips: [
       'Hinge at the hips and let your weight start each pull.',
       'Try 5 × 500 m at race pace with 60 s rest.',
@@ -83,6 +83,14 @@ export const STOCK_ANSWERS = [
   [
     /\bhow (do|can) i\b.*\b(delete|edit|log|change|debrief)\b/,
     'Tell me what to change, such as “delete yesterday’s log”, and I’ll show a card to confirm. Every log is also in **History**, on the Progress tab.',
+  ],
+  [
+    /^log\b/,
+    'Once it is done, give me the exercise and the numbers, such as “log 5 km run in 26:30”.',
+  ],
+  [
+    /^(move|swap|skip|reschedule)\b/,
+    'I can’t change your plan. Open the session on the **Plan** tab.',
   ],
   [
     /\b(eat|fuel\w*|nutrition|carbs?|gels?|drink|hydrat\w*|breakfast)\b/,

@@ -48,7 +48,7 @@ function scoreboardOf({ profile: { division }, targets, scoredLogs, units }) {
       baseline: timeOf(row.baselineSec),
       latest: timeOf(row.latestSec),
       latestKind: row.latestKind,
-      raceDay: timeOf(row.raceDaySec),
+      bestOnRaceDay: timeOf(row.raceDaySec),
       target: timeOf(row.targetSec),
       gap: row.gapSec === null ? null : formatGap(row.gapSec),
     })),

@@ -43,10 +43,10 @@ export const ChatLine = v.variant('type', [
   v.object({ type: v.literal('action'), proposedAction: ChatMessage.entries.proposedAction }),
 ]);
 
-// Cut at a word's end, so that no emoji is halved.
+const HALF_AN_EMOJI = /[\uD800-\uDBFF]$/;
 const shorten = (words) =>
   words.length > TURN_LENGTH
-    ? `${words.slice(0, TURN_LENGTH - 1).replace(/\S{1,40}$/, '')}…`
+    ? `${words.slice(0, TURN_LENGTH - 1).replace(HALF_AN_EMOJI, '')}…`
     : words;
 
 function turnOf({ role, text: words, proposedAction, actionState }, view) {
@@ -64,7 +64,8 @@ function bestLogIdsOf(scored) {
   return uniq(compact(rows.flatMap(({ latest, best }) => [latest?.logId, best?.logId])));
 }
 
-export function chatRequest(question, { conversation, profile, targets, logs, library, ...rest }) {
+export function chatRequest(question, athlete) {
+  const { conversation, profile, targets, logs, library, today, unsyncedLogs } = athlete;
   const { weightUnit, distanceUnit, division } = profile;
   const units = { weightUnit, distanceUnit };
   const turns = conversation
@@ -77,6 +78,7 @@ export function chatRequest(question, { conversation, profile, targets, logs, li
     units,
     turns: turns.map((message) => turnOf(message, { library, units })),
     bestLogIds: bestLogIdsOf({ division, targets, logs }),
-    ...rest,
+    today,
+    unsyncedLogs,
   };
 }

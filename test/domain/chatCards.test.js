@@ -1,0 +1,109 @@
+import { test } from 'node:test';
+import { expect } from 'expect';
+import * as v from 'valibot';
+import { asRead, chatAthlete, logWith } from '../../dev/eval/chatAthlete.js';
+import { confirmChanges } from '../../src/domain/chat/actions.js';
+import { effectLines, itemFigures, logDifferences } from '../../src/domain/chat/cards.js';
+import { newMessage } from '../../src/domain/chat/messages.js';
+import { ChatRequest, chatRequest } from '../../src/domain/chat/request.js';
+import { readRichText } from '../../src/domain/chat/richText.js';
+import { suggestPrompts } from '../../src/domain/chat/suggestions.js';
+import { buildScoreboard } from '../../src/domain/scoreboard/scoreboard.js';
+
+const today = '2027-03-12';
+const athlete = { ...asRead(chatAthlete({ today }), { today }), division: 'openMen' };
+const logOf = (work, fields) => logWith({ id: 'new', date: today, work, ...fields });
+const km = (durationSec) => ['run', { distanceM: 1000, durationSec }];
+
+test('figures are in the athlete’s units, and say when a time is per set', () => {
+  const [item] = logOf([
+    ['sledPush', { sets: 2, distanceM: 25, loadKg: 151.95, durationSec: 70 }],
+  ]).items;
+  const units = { weightUnit: 'lb', distanceUnit: 'mi' };
+  expect(itemFigures(item, { ...athlete, units }).map(Object.values)).toEqual([
+    ['Sets', '2'],
+    ['Distance', '25 m'],
+    ['Load', '335 lb'],
+    ['Time per set', '1:10'],
+  ]);
+});
+
+test('an edit lists exactly what differs, although a removal shifts the items after it', () => {
+  const before = logOf([['plank', { durationSec: 60 }], km(300), km(310)]);
+  const after = logOf([km(300), km(305)], { debrief: { rpe: 7 } });
+  expect(logDifferences({ before, after }, athlete)).toEqual([
+    { label: 'Plank', from: '60 s', to: null },
+    { label: 'Run 2', from: '1,000 m · 5:10', to: '1,000 m · 5:05' },
+    { label: 'RPE', from: null, to: '7/10' },
+  ]);
+});
+
+test('a card says what it does to the scoreboard, or why it does nothing', () => {
+  const logging = (work) =>
+    effectLines({ type: 'log', before: null, after: logOf([work]) }, athlete);
+  expect(logging(['row', { distanceM: 1000, durationSec: 245 }])).toEqual([
+    'Scoreboard: 4:12 → 4:05, timed fresh',
+  ]);
+  expect(logging(['row', { distanceM: 250, durationSec: 48 }])[0]).toMatch(/^Training only/);
+  expect(effectLines({ type: 'delete', before: athlete.logs[0], after: null }, athlete)).toEqual([
+    'Scoreboard: Row 4:12 → 4:47, race-day time',
+    'Scoreboard: Wall balls 7:10 → Not tested',
+  ]);
+});
+
+test('a card fails when its exercise has been deleted from the library since', () => {
+  const after = logOf([['plank', { exerciseId: 'own-1', exerciseName: 'Yoke walk', reps: 4 }]]);
+  const card = newMessage({ id: 'c', proposedAction: { type: 'log', before: null, after } });
+  expect(confirmChanges(card, { ...athlete, logs: new Map() })).toMatchObject([
+    {
+      record: {
+        actionState: 'failed',
+        proposedAction: { problem: 'Yoke walk has left your library.' },
+      },
+    },
+  ]);
+});
+
+test('a long conversation still makes a valid request, with its latest turns', () => {
+  const conversation = Array.from({ length: 40 }, (_, turn) =>
+    newMessage({ id: `m${turn}`, text: `${turn} ${'🏃'.repeat(3000)}`, createdAt: turn }),
+  );
+  const question = newMessage({ id: 'q', role: 'user', text: 'And now?', createdAt: 99 });
+  const request = v.parse(ChatRequest, chatRequest(question, { ...athlete, conversation }));
+  expect(request.turns).toHaveLength(12);
+  expect(request.turns.at(-1).text).toMatch(/^39 🏃+…$/u);
+  expect(request.bestLogIds).toEqual(['ergs']);
+});
+
+test('only bold and lists are formatting; links, images and HTML stay text', () => {
+  const markup = '![x](https://a.example/x.png) <b>hi</b> [go](https://a.example)';
+  expect(readRichText(`## Plan\n\n* Run **5:10\n2) ${markup}`)).toEqual([
+    { marker: null, spans: [{ text: 'Plan', bold: true }] },
+    {
+      marker: '•',
+      spans: [
+        { text: 'Run ', bold: false },
+        { text: '5:10', bold: true },
+      ],
+    },
+    { marker: '2.', spans: [{ text: markup, bold: false }] },
+  ]);
+});
+
+test('suggestions follow the athlete’s plan, logs and gaps', () => {
+  const facts = { ...athlete, scoreboard: buildScoreboard(athlete), conversation: [] };
+  expect(suggestPrompts(facts).slice(0, 3)).toEqual([
+    'How should I pace today?',
+    'Review my week',
+    'How do I improve my wall balls?',
+  ]);
+  const later = {
+    sessions: [],
+    raceDate: '2027-03-20',
+    conversation: [{ text: 'Review my week' }],
+  };
+  expect(suggestPrompts({ ...facts, ...later }).slice(0, 2)).toEqual([
+    'How should I pace the race?',
+    'How do I improve my wall balls?',
+  ]);
+});

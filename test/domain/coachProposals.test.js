@@ -1,0 +1,107 @@
+import { test } from 'node:test';
+import { expect } from 'expect';
+import { asRead, chatAthlete } from '../../dev/eval/chatAthlete.js';
+import { proposeFromCall } from '../../functions/src/coach/proposals.js';
+import { Refusal } from '../../functions/src/coach/refusal.js';
+
+const today = '2027-03-12';
+const changes = chatAthlete({ today });
+const propose = (toolName, input, request) =>
+  proposeFromCall({ toolName, input }, asRead(changes, { today, message: 'please', ...request }));
+const logOf = (items, more) => propose('proposeLog', { date: today, items, ...more }).after;
+
+test('amounts are converted by code, and names resolve to the library', () => {
+  const { items } = logOf([
+    { exercise: 'Wall-Ball', reps: 30, load: { amount: 14, unit: 'lb' }, time: null, rounds: 3 },
+    { exercise: 'run', distance: { amount: 0.5, unit: 'mi' }, time: '3:40', rounds: 3 },
+    { exercise: 'Keg toss', reps: 8 },
+  ]);
+  expect(items).toMatchObject([
+    { exerciseId: 'wallBall', loadKg: 6.35, durationSec: null, group: { rounds: 3 } },
+    { exerciseId: 'run', distanceM: 804.67, durationSec: 220, group: items[0].group },
+    { exerciseId: 'ai-kegtoss', group: null },
+  ]);
+});
+
+test('a race total makes a race log in the athlete’s division', () => {
+  const log = logOf([{ exercise: 'Race', time: '1:29:10' }]);
+  expect(log).toMatchObject({ purpose: 'race', division: 'openMen' });
+});
+
+const row = { exercise: 'Row', distance: { amount: 1, unit: 'km' } };
+const REFUSED = {
+  'a tool that does not exist': ['constructor', {}, /couldn’t turn/],
+  'input that is not an object': ['proposeDelete', '{"logId', /couldn’t turn/],
+  'a field outside the schema': [
+    'proposeLog',
+    { date: today, items: [{ ...row, loadKg: 9 }] },
+    /couldn’t turn/,
+  ],
+  'a time with two readings': [
+    'proposeLog',
+    { date: today, items: [{ ...row, time: '245' }] },
+    /couldn’t turn/,
+  ],
+  'an invented log': ['proposeDelete', { logId: 'log-42' }, /can’t find/],
+  'an invented item': ['proposeEdit', { logId: 'ergs', remove: ['i9'] }, /couldn’t turn/],
+  'an invented session': [
+    'proposeLog',
+    { date: today, items: [row], plannedSessionId: 'x' },
+    /couldn’t turn/,
+  ],
+  'a future log': ['proposeLog', { date: '2027-03-13', items: [row] }, /future/],
+  'a day that does not exist': ['proposeLog', { date: '2027-02-30', items: [row] }, /date/],
+  'an empty log': ['proposeLog', { date: today, items: [] }, /Add an exercise/],
+  'an RPE of 11': ['proposeDebrief', { date: today, rpe: 11 }, /RPE. Enter 1 to 10/],
+  'an edit that changes nothing': [
+    'proposeEdit',
+    { logId: 'ergs', change: [{ itemId: 'i1', time: '4:12' }] },
+    /nothing to change/,
+  ],
+};
+for (const [what, [toolName, input, sentence]] of Object.entries(REFUSED)) {
+  test(`no card is made for ${what}`, () => {
+    expect(() => propose(toolName, input)).toThrow(Refusal);
+    expect(() => propose(toolName, input)).toThrow(sentence);
+  });
+}
+
+test('a new pace replaces the time it would contradict', () => {
+  const change = [{ itemId: 'i1', pace: { time: '2:01', per: '500 m' } }];
+  const { after } = propose('proposeEdit', { logId: 'ergs', change });
+  expect(after.items[0]).toMatchObject({ distanceM: 1000, durationSec: null, paceSecPerKm: 242 });
+});
+
+test('removing all that a log holds is shown as the delete it is', () => {
+  expect(propose('proposeEdit', { logId: 'squats', remove: ['i1'] }).type).toBe('delete');
+});
+
+test('a debrief adds to what is there, and on a day with no log is a rest-day note', () => {
+  const { after } = propose('proposeDebrief', { date: '2027-03-11', note: 'Grip too.', energy: 2 });
+  expect(after.debrief).toMatchObject({
+    note: 'Legs went at rep 70.\nGrip too.',
+    rpe: 8,
+    energy: 2,
+  });
+  expect(propose('proposeDebrief', { date: today, sleepHours: 0 })).toMatchObject({
+    type: 'debrief',
+    before: null,
+    after: { items: [], debrief: { sleepHours: 0 } },
+  });
+});
+
+test('the coach asks when a model guesses between two logs of one day', () => {
+  const guess =
+    (message, turns = []) =>
+    () =>
+      propose('proposeDelete', { logId: 'morningRun' }, { message, turns });
+  expect(guess('delete Tuesday’s log')).toThrow(/Which one.*\n1\. \*\*Run.*\n2\. \*\*Sled push/);
+  expect(guess('delete last Tuesday’s session')).toThrow('Which one');
+  expect(guess('delete Tuesday’s sled work')).toThrow('Which one');
+
+  expect(guess('delete Tuesday’s run')).not.toThrow();
+  expect(guess('delete the first log on Tuesday')).not.toThrow();
+  expect(guess('1', [{ role: 'assistant', text: 'Which one do you mean?' }])).not.toThrow();
+  const card = { logId: 'morningRun' };
+  expect(guess('delete that', [{ role: 'assistant', text: '', card }])).not.toThrow();
+});
