@@ -1,6 +1,7 @@
 // Who is signed in, how far their account has opened, and the ways out of it.
 import noop from 'lodash/noop.js';
 import { createStore } from 'zustand/vanilla';
+import { countOf } from '../utils/words.js';
 import { openSession } from './sync/session.js';
 import { createTurns } from './sync/tasks.js';
 
@@ -14,7 +15,6 @@ const SIGN_IN_ERRORS = new Map([
   ['PLAY_SERVICES_NOT_AVAILABLE', 'Signing in needs Google Play services on this phone.'],
 ]);
 const SIGN_IN_REFUSED = 'You could not be signed in. Try again.';
-const SIGN_IN_ENDED = 'Your sign-in has ended. Sign in again to carry on.';
 const UNREACHABLE = 'Your account could not be reached. Check your connection and try again.';
 const UNREADABLE = 'This device’s storage could not be read. Try again.';
 const DELETION_OFFLINE = 'Deleting your account needs a connection. Nothing was deleted.';
@@ -22,6 +22,9 @@ const DELETION_UNCONFIRMED = 'Apple did not confirm the request, so nothing was 
 const DELETION_UNFINISHED = 'Deleting has not finished. Check your connection and try again.';
 const DELETION_SIGNED_OUT =
   'Your sign-in ended during deletion. Sign in to check that it finished.';
+
+const signInEnded = (unsynced) =>
+  `Your sign-in has ended. Sign in again to ${unsynced ? `sync ${countOf(unsynced, 'change')}` : 'carry on'}.`;
 
 /** `parts` attach and detach the stores that hold one athlete's data. */
 export function createAccountStore({ services, parts, records, sync }) {
@@ -108,7 +111,7 @@ export function createAccountStore({ services, parts, records, sync }) {
   async function followAuth(signedIn) {
     const { status, user: shown } = get();
     if (status === 'deleting' || (shown && shown.uid === signedIn?.uid)) return;
-    if (shown) await forgetUser({ error: SIGN_IN_ENDED });
+    if (shown) await forgetUser({ error: signInEnded(session?.unsyncedCount()) });
     if (signedIn) {
       const { identity, ...user } = signedIn;
       await device.wipeEarlierAccounts({ uid: user.uid, identity }).catch(noop);

@@ -1,0 +1,55 @@
+// Callers and documents for the tests of firestore.rules.
+import { serverTimestamp } from 'firebase/firestore/lite';
+import { openDevice } from '../../dev/device.js';
+import { documentsOf } from '../../dev/device/documents.js';
+import {
+  aBlock,
+  aLog,
+  aMessage,
+  aProfile,
+  aSession,
+  aTarget,
+  anExercise,
+} from '../../dev/device/records.js';
+import { seedAthlete } from '../../dev/seed.js';
+import { put } from '../../src/domain/records/changes.js';
+import { replacedEdit } from '../../src/domain/sync/replaced.js';
+
+export const SYNCED_NOW = { syncedAt: serverTimestamp() };
+
+const SMALLEST = [
+  aProfile(),
+  aTarget('row'),
+  anExercise('one'),
+  aBlock('spring'),
+  aSession('one'),
+  aLog('one'),
+  aMessage('one'),
+];
+
+/** The app's own SDK, signed in to a new open account, with the app itself stopped. */
+export async function callerFor({ signIn = true } = {}) {
+  const { uid, login } = await seedAthlete();
+  const device = await openDevice({ login, signIn, realTimers: false });
+  device.kill();
+  return { uid, firestore: device.firebase.firestore, close: device.close };
+}
+
+/** Whether the rules let a request through. Any other failure is the test's own. */
+export const allowed = (request) =>
+  request.then(
+    () => true,
+    (error) => (error.code === 'permission-denied' ? false : Promise.reject(error)),
+  );
+
+/** A valid { path, data } of this kind, as the app would send it. */
+export function documentOf(kind, { uid, deleted = false }) {
+  const stored = (change) => documentsOf([change], { uid, at: 1 })[0];
+  const isReplaced = kind === 'replaced';
+  const [, record] = stored(aLog('one'));
+  const change = isReplaced
+    ? put(kind, replacedEdit({ kind: 'loggedSessions', record }, 1))
+    : SMALLEST.find((one) => one.kind === kind);
+  const [path, data] = stored({ ...change, deleted });
+  return { path, data: { ...data, ...SYNCED_NOW, ...(isReplaced && { expiresAt: new Date() }) } };
+}
