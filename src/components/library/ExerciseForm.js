@@ -24,9 +24,10 @@ import TextButton from '../kit/TextButton.js';
 const STATION_CHOICES = { none: 'No station', ...mapValues(STATIONS, 'label') };
 
 // A new exercise's category and measure follow its name until the athlete chooses them.
+// The write id lets `commit` notice a version that another device saves meanwhile.
 const formFor = (exercise, name) =>
   exercise
-    ? pick(exercise, 'name', 'category', 'measure', 'stationCode', 'notes')
+    ? pick(exercise, 'name', 'category', 'measure', 'stationCode', 'notes', 'writeId')
     : { name, stationCode: null, notes: '' };
 
 export default function ExerciseForm({ exercise, suggestedName = '' }) {

@@ -1,5 +1,4 @@
 // What an exercise is and how to do it.
-import { CategoryLook } from '../../constants/theme.js';
 import { CATEGORIES } from '../../data/vocabulary.js';
 import { factsAbout } from '../../domain/library/wording.js';
 import { useProfile } from '../../hooks/useRecords.js';
@@ -10,10 +9,11 @@ import Column from '../kit/Column.js';
 import Divider from '../kit/Divider.js';
 import IconDisc from '../kit/IconDisc.js';
 import Row from '../kit/Row.js';
+import { exerciseLook } from './exerciseLook.js';
 
 export default function ExerciseSummary({ exercise }) {
   const facts = factsAbout(exercise, useProfile());
-  const look = CategoryLook[exercise.category];
+  const look = exerciseLook(exercise);
   return (
     <Card gap="md">
       <Row gap="md">

@@ -134,7 +134,7 @@ export const CONDITIONING = {
   },
   kettlebellSwing: {
     name: 'Kettlebell swings',
-    aliases: ['KB swings', 'KBS', 'swings'],
+    aliases: ['KB swings', 'swings'],
     cue: 'Snap your hips and let the bell float.',
     measure: 'reps',
     fields: LIFTED,

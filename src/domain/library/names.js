@@ -1,5 +1,6 @@
 // When two spellings name the same exercise.
 import deburr from 'lodash/deburr.js';
+import { inDigits } from './numberWords.js';
 
 /** Lower case, without accents or the apostrophes inside words. */
 export const foldText = (text) =>
@@ -18,6 +19,7 @@ export const WORD = /[\p{L}\p{M}]+|\p{N}+/gu;
 export const wordsOf = (name) => foldText(name).match(WORD) ?? [];
 
 /** The same for "Wall-Ball", "wall balls" and "wallballs". A name of symbols alone is its own key. */
-export const nameKey = (name) => wordsOf(name).map(singularOf).join('') || name.trim();
+export const nameKey = (name) =>
+  wordsOf(inDigits(name.toLowerCase())).map(singularOf).join('') || name.trim();
 
 export const tidyName = (name) => name.trim().replace(/\s+/g, ' ');

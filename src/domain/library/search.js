@@ -11,13 +11,13 @@ const spellings = (phrase) => {
   return { whole: [nameKey(phrase), words.join('')], words: [...words, ...words.map(singularOf)] };
 };
 
-const termsOf = oncePer(({ name, aliases, category, equipment, standsInFor }) => ({
+const termsOf = oncePer(({ id, name, aliases, category, equipment, standsInFor }) => ({
   name: spellings(name),
   aliases: aliases.map(spellings),
   about: [
     CATEGORIES[category],
     STATIONS[standsInFor]?.label,
-    ...equipment.map((kit) => EQUIPMENT[kit]),
+    ...(id === 'race' ? [] : equipment).map((kit) => EQUIPMENT[kit]),
   ]
     .filter(Boolean)
     .map(spellings),

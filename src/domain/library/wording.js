@@ -19,8 +19,7 @@ export function describeExercise(exercise, { division, weightUnit }) {
   if (metric === 'run1k') return '8 × 1 km in the race';
   if (metric) return describeStandard(metric, { division, weightUnit });
   if (exercise.standsInFor) return `Substitute for ${metricInSentence(exercise.standsInFor)}`;
-  if (exercise.builtIn) return describeKit(exercise);
-  return `Measured by ${MEASURES[exercise.measure].toLowerCase()}`;
+  return `${MEASURES[exercise.measure]} · ${exercise.builtIn ? describeKit(exercise) : 'Your own'}`;
 }
 
 /** Pairs of label and value for an exercise's own page. */

@@ -1,7 +1,7 @@
 // The tokeniser's rules for amounts. Each is a pattern and what makes a token of its groups.
 import { readDuration } from '../../utils/durations.js';
+import { readNumber } from '../../utils/numbers.js';
 import { toKg, toMetres, toPacePerKm } from '../../utils/units.js';
-import { NUMBER, QUANTITY, valueOf } from './numberWords.js';
 import { quote, refuse } from './refusal.js';
 
 const SPELLINGS = {
@@ -15,6 +15,10 @@ const SPELLINGS = {
   '500 m': '500 ?m?',
 };
 const MARATHON_M = 42_195;
+
+const NUMBER = String.raw`(?:\d+(?:[.,]\d+)*|(?<!\S)\.\d+)`;
+// "A" and "half a" are numbers only in front of a unit.
+const QUANTITY = `(?:${NUMBER}|(?:a )?half(?: an?)?(?=[ -])|an?(?= ))`;
 
 // A unit ends its word, though a multiplier may follow at once, as in "100kgx5".
 const END = String.raw`(?=x ?\d|[^a-z]|$)`;
@@ -33,8 +37,14 @@ const AND = '(?: and | )?';
 const PER = ' ?(?:/ ?|per |a |p/?)';
 
 // The 35 of "4 min 35" belongs to the time only if it starts nothing else.
-const ANY_UNIT = `${Object.values(SPELLINGS).join('|')}|reps?|sets?|rounds?|times|x|min\\w*|sec\\w*|s`;
+const ANY_UNIT = `${Object.values(SPELLINGS).join('|')}|reps?|sets?|rounds?|days?|times|x|min\\w*|sec\\w*|s`;
 const REMAINDER = String.raw` ?([0-5]\d)(?![.,:]?\d| ?(?:${ANY_UNIT})(?![a-z]))`;
+
+function valueOf(text, options) {
+  if (!/\d/.test(text)) return text.includes('half') ? 0.5 : 1;
+  const { value, error } = readNumber(text, options);
+  return error ? refuse(`Can’t read ${quote({ text })}. ${error}`) : value;
+}
 
 function secondsOf(text) {
   const { value, error } = readDuration(text);
@@ -69,6 +79,7 @@ export const AMOUNT_RULES = [
     `(${NUMBER})${MINUTES}${PER}${spelt('km', 'mi', '500 m')}`,
     (min, per) => pace(wordedTime({ min }).sec, per),
   ],
+  ['(?:an|one|1) hour and a half', () => wordedTime({ h: '1.5' })],
   [String.raw`(\d\d?):(\d\d)${HOURS}`, (h, min) => wordedTime({ h, min })],
   [
     `${CLOCK}(?:${MINUTES}|${HOURS})?`,
@@ -90,6 +101,10 @@ export const AMOUNT_RULES = [
   ],
   [String.raw`(\d\d?)m(\d\d?)(?:${SECONDS}|\b)`, (min, s) => wordedTime({ min, s })],
   [String.raw`(?<=\bin )(\d\d?)m (\d\d?)${SECONDS}`, (min, s) => wordedTime({ min, s })],
+  [
+    String.raw`(?:[2-9]|\d\d)[05]0s\b`,
+    () => ({ type: 'unknown', advice: 'Write m for metres, or sec for seconds' }),
+  ],
   [`(${NUMBER})${SECONDS}`, (s) => wordedTime({ s })],
   [`(${QUANTITY})([ -]?)${spelt('km', 'mi', 'm', 'yd', 'ft')}`, distance],
   [

@@ -1,7 +1,16 @@
 // A clause's amounts, each with what the words around it say about it.
 import { quote, refuse } from './refusal.js';
 
-const AMOUNT_TYPES = ['number', 'sets', 'repeats', 'reps', 'distance', 'time', 'pace', 'load'];
+export const AMOUNT_TYPES = [
+  'number',
+  'sets',
+  'repeats',
+  'reps',
+  'distance',
+  'time',
+  'pace',
+  'load',
+];
 const WORK = ['number', 'reps', 'distance', 'time'];
 
 /** The types of amount that each tag can qualify. */
@@ -26,7 +35,12 @@ const LINKED = {
   on: [],
 };
 
-const isAmount = (token) => AMOUNT_TYPES.includes(token?.type);
+export const isAmount = (token) => AMOUNT_TYPES.includes(token?.type);
+
+function dangles({ kind, before, after }) {
+  if (kind === 'times') return !isAmount(after) && before?.type !== 'number';
+  return ['in', 'at'].includes(kind) && !isAmount(after) && after?.type !== 'tag';
+}
 
 function taggedBy(tokens, index) {
   const { kind } = tokens[index];
@@ -62,17 +76,11 @@ export function listAmounts(clauseTokens) {
       const amount = taggedBy(tokens, index) ?? refuse(`${quote(token)} needs an amount beside it`);
       amount.tags.add(token.kind);
     }
-    const dangles =
-      token.kind === 'times'
-        ? !isAmount(token.before) && !isAmount(token.after)
-        : ['in', 'at'].includes(token.kind) &&
-          !isAmount(token.after) &&
-          token.after?.type !== 'tag';
-    if (dangles) refuse(`${quote(token)} needs an amount after it`);
+    if (dangles(token)) refuse(`${quote(token)} needs an amount after it`);
   });
   const amounts = tokens.filter(isAmount);
-  for (const { lead, tags, type, before, text } of amounts) {
-    const explained = ['rest', 'pace', 'average'].some((kind) => tags.has(kind));
+  for (const { lead, tags, type, multiplies, before, text } of amounts) {
+    const explained = multiplies || ['rest', 'pace', 'average'].some((kind) => tags.has(kind));
     if (!explained && LINKED[lead]?.includes(type) === false) {
       refuse(`Can’t read ${quote({ text: `${before.text} ${text}` })}`);
     }

@@ -1,8 +1,9 @@
 // Splits lines of tokens into clauses, one for each exercise, and finds the rounds they are in.
 import { quote, refuse } from './refusal.js';
+import { isExercise } from './tokenise.js';
 
-const isExercise = ({ type }) => type === 'exercise';
 const isRounds = ({ type }) => type === 'rounds';
+const isRest = ({ kind }) => kind === 'rest';
 const saysSomething = ({ type }) => !['pause', 'link', 'joiner'].includes(type);
 const NEW_LINE = { type: 'pause', kind: 'line', text: '' };
 
@@ -61,10 +62,9 @@ function endsList(line, listed) {
 
 /** Amounts with no exercise of their own go on the clause before, as in "Row\n1k\n4:05". */
 function continueClause(clause, { opener, tokens, group }) {
-  const follows =
-    ['line', 'stop'].includes(opener.kind) || tokens.some(({ kind }) => kind === 'rest');
+  const follows = ['line', 'stop'].includes(opener.kind) || tokens.some(isRest);
   if (!clause || !follows || (group && group !== clause.group)) {
-    refuse(`Which exercise is ${quote(tokens.find(saysSomething))} for?`);
+    refuse(`Which exercise is ${quote(...tokens)} for?`);
   }
   clause.tokens.push(NEW_LINE, ...tokens);
 }
@@ -80,7 +80,8 @@ function addLine(line, { clauses, groups, listGroup }) {
     if (!tokens.some(saysSomething)) continue;
     const last = clauses.at(-1);
     if (!tokens.some(isExercise)) {
-      continueClause(last, { opener, tokens, group });
+      if (isRounds(opener) && tokens.some(isRest)) group.rest = tokens;
+      else continueClause(last, { opener, tokens, group });
       continue;
     }
     if (
@@ -102,6 +103,15 @@ function addLine(line, { clauses, groups, listGroup }) {
   return group;
 }
 
+function closeGroup(group, clauses) {
+  const members = clauses.filter((clause) => clause.group === group);
+  const last = members.at(-1) ?? refuseRounds(group);
+  const next = clauses[clauses.indexOf(last) + 1];
+  // "4 rounds 800m run", with the wall balls on the next line.
+  if (last.joiner === 'rounds' && next && !next.group) refuseRounds(group);
+  if (group.rest) last.tokens.push({ ...NEW_LINE, ofRound: true }, ...group.rest);
+}
+
 /** Clauses of { tokens, joiner, group }, where `joiner` is what parts one from the one before. */
 export function splitClauses(lines) {
   const clauses = [];
@@ -114,11 +124,6 @@ export function splitClauses(lines) {
     if (!group) list = null;
     else if (group !== clauses.at(-1)?.group) list = { group, lines: [] };
   }
-  for (const group of groups) {
-    const [first, second] = clauses.filter((clause) => clause.group === group);
-    const next = clauses[clauses.indexOf(first) + 1];
-    const mayReachOn = !second && first?.joiner === 'rounds' && next && !next.group;
-    if (!first || mayReachOn) refuseRounds(group);
-  }
+  groups.forEach((group) => closeGroup(group, clauses));
   return clauses;
 }

@@ -6,6 +6,7 @@ import { isPaced } from './speeds.js';
 
 const MOST_USUAL_SETS = 10;
 const EMPTY_BAR = 20;
+const HEAVIEST_BALL_LB = 20;
 
 export const isCarry = (exercise) => exercise.movements.includes('carrying');
 
@@ -28,7 +29,7 @@ function readMultiplier(number, exercise) {
     );
   }
   const reversed = after?.type === 'number' && count > MOST_USUAL_SETS && count > after.count;
-  if (reversed || lead === 'times') {
+  if ((reversed && lead !== 'dot') || lead === 'times') {
     refuse(`Which part of ${quote(product)} is the sets? Write it like 3 sets of 12`);
   }
   return { sets: count };
@@ -43,23 +44,36 @@ function readBareLoad(number, units) {
   return { loadKg: toKg(number.count, units.weightUnit) };
 }
 
-/** The fields that a bare number sets. `alone` says that nothing else in its clause is work. */
-export function readCount(number, { exercise, units, values, alone }) {
+/** A number beside an "x": sets when there is other work for it to repeat, else reps. */
+function readFactor(number, { exercise, amounts }) {
+  const { count, multiplies } = number;
+  const partner = multiplies ? number.after : number.before;
+  const besideLoad = partner?.type === 'load';
+  const isWork = (amount) =>
+    amount.type === 'time'
+      ? amount === partner || exercise.measure !== 'reps'
+      : ['number', 'reps', 'distance'].includes(amount.type);
+  const repeatsWork = amounts.some((amount) => amount !== number && isWork(amount));
+
+  if (multiplies && (repeatsWork || besideLoad)) return readMultiplier(number, exercise);
+  // A carry's "24kg x 2" is as likely two weights as two sets.
+  if (repeatsWork) return besideLoad && isCarry(exercise) ? refuseBare(number) : { sets: count };
+  return isCountable(exercise) && (besideLoad || count > MOST_USUAL_SETS)
+    ? { reps: count }
+    : refuse(`Is ${quote(number)} sets or reps? Say which`);
+}
+
+/** The fields that a bare number sets, given its clause's `amounts` and the `values` so far. */
+export function readCount(number, context) {
+  const { exercise, units, values } = context;
   const { count, lead, before, after } = number;
   const setsSaid = lead === 'of' ? before.before : before;
   const followsSets =
     ['sets', 'repeats'].includes(setsSaid?.type) || (lead === 'times' && before?.type === 'number');
+  if (number.multiplies || (lead === 'times' && !followsSets)) return readFactor(number, context);
 
-  if (number.multiplies || (lead === 'times' && !followsSets)) {
-    if (!alone || (number.multiplies && after?.type === 'load')) {
-      if (before?.type === 'load' && lead === 'times' && isCarry(exercise)) refuseBare(number);
-      return number.multiplies ? readMultiplier(number, exercise) : { sets: count };
-    }
-    const plainlyReps = count > MOST_USUAL_SETS || (lead === 'times' && before?.type === 'load');
-    if (isCountable(exercise) && plainlyReps) return { reps: count };
-    refuse(`Is ${quote(number)} sets or reps? Say which`);
-  }
-
+  // The app's own lines, parted by dots, give every distance its unit.
+  if (followsSets && before.lead === 'dot') return { reps: count };
   if (isPaced(exercise) && lead !== 'at' && count >= 100 && count % 50 === 0) {
     return { distanceM: count };
   }
@@ -67,6 +81,10 @@ export function readCount(number, { exercise, units, values, alone }) {
     return readBareLoad(number, units);
   }
   const counted = (after?.kind === 'of' ? after.after : after)?.type === 'exercise';
-  const isReps = followsSets || counted || lead === 'for' || exercise.measure === 'reps';
+  const isReps =
+    followsSets ||
+    counted ||
+    lead === 'for' ||
+    (exercise.measure === 'reps' && (lead === null || count > HEAVIEST_BALL_LB));
   return isCountable(exercise) && isReps && lead !== 'at' ? { reps: count } : refuseBare(number);
 }

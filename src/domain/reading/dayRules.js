@@ -1,6 +1,5 @@
 // The tokeniser's rules for days. A token's `dayFrom(today)` is null when the words fit two days.
 import { addDays, daysBetween, isDay, weekdayOf } from '../../utils/days.js';
-import { NUMBER, valueOf } from './numberWords.js';
 import { phrases } from './wordRules.js';
 
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
@@ -16,10 +15,7 @@ const POSSESSIVE = String.raw`(?:(?<!on \w+)s(?= (?!i\b|and\b|in\b|at\b)\w))?`;
 
 /** `past` says that the words can only mean a day that has begun. */
 const day = (dayFrom, { past }) => ({ type: 'day', dayFrom, past });
-const daysAgo = (count, past = true) =>
-  day((today) => (Number.isInteger(count) && count < 1000 ? addDays(today, -count) : null), {
-    past,
-  });
+const daysAgo = (count, past = true) => day((today) => addDays(today, -count), { past });
 
 function weekday(last, name) {
   const wanted = WEEKDAYS.indexOf(name.slice(0, 3)) + 1;
@@ -43,7 +39,7 @@ function calendarDay(date, month) {
   return day(dayFrom, { past: false });
 }
 
-export const DAY_RULES = [
+const DAYS = [
   ...phrases(
     daysAgo(0),
     'todays?, 2day, tdy, this (?:mornings?|morn|am), earlier(?: today)?, just now',
@@ -51,7 +47,7 @@ export const DAY_RULES = [
   ...phrases(daysAgo(0, false), `tonights?, this ${PART_OF_DAY}s?`),
   ...phrases(daysAgo(1), 'yesterdays?, ydays?, yest, yesteday, yesturday, last nights?'),
   ...phrases(daysAgo(2), '(?:the )?day before yesterday'),
-  [`(${NUMBER}|a) days? ago\\b`, (count) => daysAgo(valueOf(count))],
+  [String.raw`(\d\d?) days? ago\b`, (count) => daysAgo(Number(count))],
   [`(last )?${WEEKDAY}${POSSESSIVE}(?![a-z])`, weekday],
   [`${DATE} (?:of )?${MONTH}`, calendarDay],
   [
@@ -60,3 +56,9 @@ export const DAY_RULES = [
   ],
   [String.raw`(\d{4}-\d\d-\d\d)\b`, (iso) => day(() => (isDay(iso) ? iso : null), { past: false })],
 ];
+
+// "Sore from yesterday's run" only mentions the run, so its "from" stays unread.
+export const DAY_RULES = DAYS.map(([source, toToken]) => [
+  `(?:(?:on|for|from(?! (?:this |last )?\\w+s\\b)) )?(?:the )?${source}`,
+  toToken,
+]);

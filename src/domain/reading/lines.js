@@ -1,7 +1,9 @@
 // Typed or pasted text as tidy lines, keeping what its layout says about structure.
 import { foldText } from '../library/names.js';
+import { inDigits } from '../library/numberWords.js';
 
 const MARGIN = /^\s*(?:[-–—•◦▪‣·>]\s*|\*\s+|(?:\d\d?|[a-h]\d?)[.)]\s+)?(?:\[[ x]?\]\s*)?/;
+const RULED_LINE = /^\s*[-=_*–—]{3,}\s*$/;
 const CIRCUIT = String.raw`[([]([^()[\]]*(?:[+&]|, | and | / )[^()[\]]*)[)\]]`;
 const COUNT_FIRST = new RegExp(String.raw`\b(\d+) ?(?:x|rounds(?: of)?) ?${CIRCUIT}`, 'g');
 const COUNT_LAST = new RegExp(String.raw`${CIRCUIT} ?x ?(\d+)(?: rounds)?(?![.,:]?\w)`, 'g');
@@ -30,10 +32,10 @@ export function splitLines(pasted) {
   const lines = [];
   const visible = pasted.replace(/\p{Cf}|\uFE0F/gu, '');
   visible.split(/\r\n|[\n\r\u2028\u2029]/).forEach((typed, index) => {
-    const folded = foldText(typed);
+    const folded = foldText(typed).replace(RULED_LINE, '');
     const depth = MARGIN.exec(folded)[0].length;
     const number = index + 1;
-    for (const text of unbracket(tidy(folded.slice(depth)))) {
+    for (const text of unbracket(inDigits(tidy(folded.slice(depth))))) {
       const gap = number - (lines.at(-1)?.number ?? 0);
       lines.push({ text, typed: typed.trim(), number, depth, gap });
     }

@@ -20,6 +20,7 @@ function suits(item, exercise) {
   const fields = fieldsOf(exercise);
   if (item.loadKg !== null && !fields.includes('loadKg')) return false;
   if (item.loadKg > HEAVIEST_KG[exercise.id]) return false;
+  if (item.restSec && item.sets === 1) return false;
   if (item.reps && (isSteady(exercise) || item.distanceM)) return false;
   if (item.reps > MOST_LIFTED_REPS && exercise.measure === 'load') return false;
   if (!item.distanceM) return true;
@@ -58,11 +59,15 @@ export function areLoggable(items, { tokens, library }) {
     const needed = exerciseId && LOOSE_NAMES.get(nameKey(text));
     return needed && items.some((item) => item.exerciseId === exerciseId && !item[needed]);
   });
+  // "Ran 400m repeats" does not say how many.
+  const lacksSets =
+    tokens.some(({ text }) => /intervals|repeats/.test(text)) &&
+    items.every((item) => item.sets === 1 && item.distanceM);
   const isCertain = (item, index) => {
     const exercise = library.get(item.exerciseId);
     if (exercise.id === 'race' && items.length > 1) return false;
     if (index > 0 && mayBelongTo(items[index - 1], { item, library })) return false;
     return suits(item, exercise) && saysEnough(item, exercise);
   };
-  return items.length > 0 && !namedLoosely && items.every(isCertain);
+  return items.length > 0 && !namedLoosely && !lacksSets && items.every(isCertain);
 }

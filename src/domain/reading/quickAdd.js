@@ -1,7 +1,7 @@
 // Quick add: a typed line or a pasted session becomes items, or a sentence saying what is unclear.
 import takeWhile from 'lodash/takeWhile.js';
 import { formatNumber } from '../../utils/numbers.js';
-import { findExercise } from '../library/library.js';
+import { AMOUNT_TYPES } from './amounts.js';
 import { MONTH } from './dayRules.js';
 import { splitLines } from './lines.js';
 import { orRefusal, quote, refuse } from './refusal.js';
@@ -12,35 +12,33 @@ const MOST_CHARACTERS = 4000;
 const GRAMMAR = buildGrammar();
 
 const SECTION =
-  /^(main( set| work)?|workout|strength|conditioning|stations|core|accessor\w+|finisher)$/;
+  /^(main( set| work)?|workout|strength|conditioning|stations|core|accessor\w+|finisher|intervals)$/;
+const OPENS_LIST = /[:x]$/;
 const MARKED = /^#|^\*\*.*\*\*$|:$/;
 const LABEL_NUMBERS = new RegExp(
   [
     String.raw`\b(week|wk|w|day|d|session|workout|block|part|phase) ?#?\d+( of \d+)?`,
     String.raw`\d+[-/.]\d+[-/.]\d+`,
     String.raw`\d\d?(st|nd|rd|th)? ${MONTH}|\b${MONTH} \d\d?\b`,
-    String.raw`\b20[2-9]\d\b`,
+    String.raw`\b20[2-9]\d\b|#\d+`,
   ].join('|'),
   'g',
 );
 
-const hasAmounts = ({ text }) => /\d/.test(text.replace(LABEL_NUMBERS, ''));
+const AMOUNTS = [...AMOUNT_TYPES, 'rounds'];
 
-/** A heading has no amounts, stands above work, and is at the top unless it is marked as one. */
+/** A heading has no amounts and stands above work. Below the top, it must be marked as one. */
 function isHeading(line, { atTop, next, library }) {
-  if (!next || hasAmounts(line)) return false;
+  const has = ({ text }, types) =>
+    tokenise(text.replace(LABEL_NUMBERS, '#'), { grammar: GRAMMAR, library }).some(({ type }) =>
+      types.includes(type),
+    );
+  if (!next || has(line, AMOUNTS)) return false;
+  // "Warm-up:" heads "10 min jog", but "Back squat:" is the exercise of "3x5 100kg".
+  if (has(next, AMOUNTS) && !has(next, ['exercise', 'rounds']) && !OPENS_LIST.test(next.text))
+    return false;
   const marked = MARKED.test(line.typed) || SECTION.test(line.text);
-  const typesIn = (text) => tokenise(text, { grammar: GRAMMAR, library }).map(({ type }) => type);
-  if (findExercise(library, line.text)) {
-    // "Warm-up:" heads "10 min jog", but "Back squat:" is the exercise of "3x5 100kg".
-    return marked && typesIn(next.text).some((type) => type === 'exercise' || type === 'rounds');
-  }
-  const types = typesIn(line.text.replace(LABEL_NUMBERS, '#'));
-  return (
-    (marked || atTop) &&
-    types.some((type) => type === 'unknown' || type === 'filler') &&
-    !types.some((type) => ['rounds', 'number', 'distance', 'time'].includes(type))
-  );
+  return marked || (atTop && has(line, ['unknown']));
 }
 
 function workTokens(line, { library, numbered }) {
@@ -48,7 +46,7 @@ function workTokens(line, { library, numbered }) {
   const start = tokens.findIndex(({ type }) => type === 'unknown');
   if (start < 0) return tokens.filter(({ type }) => type !== 'filler');
   const unknown = takeWhile(tokens.slice(start), ({ type }) => type === 'unknown');
-  const words = quote({ text: unknown.map(({ text }) => text).join(' ') });
+  const words = quote(...unknown);
   const { advice = 'Use an exercise from your library, with amounts like 3x10, 400m or 20kg' } =
     unknown[0];
   return refuse(`Can’t read ${words}${numbered ? ` on line ${line.number}` : ''}. ${advice}`);

@@ -7,8 +7,11 @@ export function refuse(sentence) {
   throw new Refusal(sentence);
 }
 
-/** A token's words, as a refusal shows them. */
-export const quote = ({ text }) => `“${truncate(text, { length: 40, omission: '…' })}”`;
+/** The words of some tokens, as a refusal shows them. */
+export function quote(...tokens) {
+  const words = tokens.map(({ text }) => text).join(' ');
+  return `“${truncate(words, { length: 40, omission: '…' })}”`;
+}
 
 /** What `read` returns, or { error } when it refuses. */
 export function orRefusal(read) {

@@ -8,6 +8,9 @@ import { fastestSec, isBelievablePace, isBelievableTime, isPaced } from './speed
 const FAST_MILE_SEC = 360;
 const SHORTEST_HOUR_M = 5000;
 
+/** "@4:30" and "averaged 4:30" may be paces. */
+export const isRate = ({ lead, tags }) => lead === 'at' || tags.has('average');
+
 function paceUnits({ sec }, { exercise, units, distanceUnit }) {
   if (exercise.erg) return ['500 m'];
   if (distanceUnit === 'mi') return uniq(['mi', units?.distanceUnit ?? 'mi']);
@@ -41,7 +44,9 @@ function checkIsPerSet(time, { exercise, values, repeats }) {
   const isWork = !values.distanceM && !values.reps;
   if (isWork && !time.tags.has('total') && time.lead !== 'in') return;
   // Runners write the recovery as "6 x 400m (90s)" or "6 x 400m, 90s easy".
-  const mayBeRest = ['pause', 'line'].includes(time.lead) || time.after?.type === 'easy';
+  const isSplit =
+    time.lead === null && time.twoPart && isPaced(exercise) && time.after?.type !== 'easy';
+  const mayBeRest = time.lead !== 'in' && !isSplit;
   const mayBeTotal = time.tags.has('total') || time.sec >= fastestSec(exercise, values) * repeats;
   if (mayBeTotal || mayBeRest) {
     const other = mayBeTotal ? 'all of them' : 'the rest';
@@ -57,13 +62,12 @@ export function readTime(time, context) {
   if (lead === 'dot') return { durationSec: Math.round(sec) };
   if (tags.has('perRep') && !values.distanceM) refuse('Give the time of a whole set, not of a rep');
 
-  const isRate = lead === 'at' || tags.has('average');
   const perSet = tags.has('each') || tags.has('perRep');
-  if (isPaced(exercise) && (tags.has('pace') || (isRate && !perSet))) {
+  if (isPaced(exercise) && (tags.has('pace') || (isRate(time) && !perSet))) {
     return readPaceOrTime(time, context);
   }
   if (tags.has('pace')) refuse(`Give the pace a unit, like ${time.text}/km`);
-  if (repeats > 1 && !perSet && !isRate) checkIsPerSet(time, context);
+  if (repeats > 1 && !perSet && !tags.has('average')) checkIsPerSet(time, context);
 
   const believable = (each) => isBelievableTime(each, { exercise, ...values });
   if (believable(sec)) return { durationSec: Math.round(sec) };
@@ -76,16 +80,19 @@ export function readTime(time, context) {
     : refuse(`${quote(time)} doesn’t fit that much work. Check the time and its unit`);
 }
 
-/** "In 25" or "4.05" as a time, when only one unit is believable. Null for any other number. */
+/** A time, or a number such as "in 25" or "4.05" that is one in only one way. Else null. */
 export function asTime(number, { exercise, values }) {
+  if (number.type !== 'number') return number.type === 'time' ? number : null;
   const { text, count, lead } = number;
   const dotted = /^\d+[.,][0-5]\d$/.test(text);
-  if (lead !== 'in' && !(dotted && isPaced(exercise) && values.distanceM)) return null;
+  const followsDistance =
+    isPaced(exercise) && values.distanceM && (lead !== 'at' || number.tags.has('pace'));
+  if (lead !== 'in' && !(dotted && followsDistance)) return null;
   if (dotted) return { ...number, sec: readDuration(text).value, twoPart: true };
   const readings = [count, count * 60].filter((sec) =>
     isBelievableTime(sec, { exercise, ...values }),
   );
-  return readings.length === 1 && isPaced(exercise) && Number.isInteger(count)
+  return readings.length === 1 && isPaced(exercise) && /^\d\d?$/.test(text)
     ? { ...number, sec: readings[0] }
     : refuse(`Is ${quote(number)} minutes or seconds? Add min or s`);
 }

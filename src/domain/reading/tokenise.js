@@ -5,6 +5,8 @@ import { LIMITS } from '../records/limits.js';
 import { AMOUNT_RULES } from './amountRules.js';
 import { WORD_RULES } from './wordRules.js';
 
+export const isExercise = ({ type }) => type === 'exercise';
+
 const UNKNOWN_RULE = [String.raw`[\p{L}\p{M}]+|\S`, () => ({ type: 'unknown' })];
 
 /** The rules for work, with any that a caller adds. The longest match wins, then the first. */

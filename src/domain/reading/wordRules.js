@@ -1,17 +1,22 @@
 // The tokeniser's rules for the words and marks that stand between exercises and amounts.
 
-/** One rule for each phrase, all giving the same token. Phrases are patterns, split by commas. */
+/** One rule for each phrase, all giving the same token. Phrases are patterns, split by ", ". */
 export const phrases = (token, list) =>
-  list.split(',').map((phrase) => [`(?:${phrase.trim()})(?![a-z])`, () => token]);
+  list.split(/,\s+/).map((phrase) => [`(?:${phrase})(?![a-z])`, () => token]);
 
 const joiner = (kind) => ({ type: 'joiner', kind });
 const link = (kind) => ({ type: 'link', kind });
 const tag = (kind) => ({ type: 'tag', kind });
+const unknown = (advice) => ({ type: 'unknown', advice });
+const GENTLE = '(?:jog|row|ski|bike|walk)';
 export const FILLER = { type: 'filler' };
 
 export const WORD_RULES = [
+  // The added load of "pull-ups 3x5 +10kg".
+  [String.raw`\+(?=[\d.,]+ ?(?:kg|lb)s?(?:$|[,;]))(?<!sled.*)`, () => link('with')],
+
   // Joiners end one exercise's work. A pause does so only when another exercise follows it.
-  ['[+&/]', () => joiner('plus')],
+  ['[+&]|(?<![a-z])/|/(?![a-z])', () => joiner('plus')],
   ['->|→', () => joiner('then')],
   ['[.!]+', () => joiner('stop')],
   ...phrases(joiner('plus'), 'and, plus, (?:straight )?into'),
@@ -34,25 +39,34 @@ export const WORD_RULES = [
   // Tags qualify the amount beside them.
   ...phrases(
     tag('rest'),
-    `(?:rests?|rested|resting|recovery|recoveries|rec)(?: (?:in )?between(?: (?:sets|reps|each))?)?,
+    `(?:rests?|rested|resting|recovery(?! ${GENTLE})|recoveries|rec)(?: (?:in )?between(?: (?:sets|reps|each))?)?,
     (?:in )?between(?: sets| reps)?, r(?= ?\\d)`,
   ),
-  ...phrases(tag('rest'), '(?:rest )?(?:between rounds|after each round)'),
+  ...phrases({ ...tag('rest'), ofRound: true }, '(?:rest )?(?:between rounds|after each round)'),
   ...phrases(tag('pace'), '(?:(?:average|avg|av) )?(?:pace|split)'),
   ...phrases(tag('average'), 'average[ds]?, averaging, avg, on average'),
   ...phrases(tag('each'), 'each(?: one| time)?, ea, apiece, all, (?:each|per) (?:set|interval)'),
   ...phrases(tag('perRep'), '(?:each|per) rep'),
   ...phrases(tag('total'), '(?:in )?total, altogether, overall'),
-  ...phrases(tag('perHand'), '(?:(?:in )?each |per |a |/ ?)hand'),
+  ...phrases(tag('perHand'), '(?:(?:in )?each |per |a |/ ?)hand, (?:kettle|dumb)?bells, [kd]bs'),
   ...phrases(tag('perSide'), '(?:each |per |a |/ ?)(?:side|leg|arm)'),
   ...phrases(tag('kit'), '(?:incl?\\.?|including|with) (?:the )?sled, sled included'),
-  ...phrases(tag('kit'), '(?:med )?ball, (?:sand)?bag, (?:kettle|dumb)?bells?, [kd]bs?'),
+  ...phrases(tag('kit'), '(?:med )?ball, (?:sand)?bag, (?:kettle|dumb)?bell, [kd]b'),
 
   ...phrases(
     { type: 'easy' },
     'easy(?: pace)?, at (?:an )?easy pace, gentle, (?:in )?z(?:one)? ?2(?!\\d)',
   ),
-  ...phrases({ type: 'easy' }, 'recovery(?= (?:jog|row|ski|bike|walk))'),
+  ...phrases({ type: 'easy' }, `recovery(?= ${GENTLE})`),
   [':|=', () => FILLER],
-  ...phrases(FILLER, 'an?, the, intervals, repeats, unbroken, for time, steady'),
+  ...phrases({ ...FILLER, kind: 'plural' }, 'intervals, repeats'),
+  ...phrases(FILLER, 'an?, the, unbroken, for time, steady'),
+
+  // Common ways to prescribe work that an item has no field for.
+  ...phrases(unknown('Give the load in kg or lb'), '[\\d.]+ ?%, (?:race|comp) (?:weight|load)'),
+  ...phrases(unknown('Give the pace as a time, like 5:10/km'), 'race pace'),
+  ...phrases(
+    unknown('Add the exercise without it, then put it in the note'),
+    'rpe, rir, emom, amrap, cal(?:orie)?s?',
+  ),
 ];

@@ -23,14 +23,21 @@ const hasWork = ({ distanceM, reps }) => Boolean(distanceM || reps);
 
 /** "4 x 800m run + 25 wall balls" repeats the run, or both. */
 function checkReachOfSets(first, second) {
-  if (!['plus', 'pause'].includes(second.joiner) || first.group) return;
-  if ([first, second].some(({ exercise }) => exercise.category === 'mobility')) return;
-  const opens = first.tokens[0].type === 'sets' || first.tokens[1]?.kind === 'times';
+  if (first.group || [first, second].some(({ exercise }) => exercise.category === 'mobility'))
+    return;
+  const joined = ['plus', 'pause'].includes(second.joiner);
+  const [last, beforeLast, third] = second.tokens.filter(({ type }) => type !== 'pause').reverse();
+  const opens = joined && (first.tokens[0].type === 'sets' || first.tokens[1]?.kind === 'times');
   const closes =
-    ['sets', 'repeats'].includes(second.tokens.at(-1).type) ||
-    (second.tokens.at(-2)?.kind === 'times' && second.tokens.at(-3)?.type !== 'number');
-  const mayReach = (from, to) =>
-    from.item.sets > 1 && !to.item.sets && !from.item.restSec && from.exercise.measure !== 'load';
+    (joined || second.tokens.some(({ kind }) => kind === 'line')) &&
+    (['sets', 'repeats'].includes(last.type) ||
+      (beforeLast?.kind === 'times' && third?.type !== 'number'));
+  // Nobody reads "3x5 squat + 1k row" as three rows.
+  const mayReach = ({ item, exercise }, other) =>
+    item.sets > 1 &&
+    !item.restSec &&
+    !other.item.sets &&
+    (exercise.measure !== 'load' || other.item.reps);
   if ((opens && mayReach(first, second)) || (closes && mayReach(second, first))) {
     const sets = first.item.sets ?? second.item.sets;
     refuse(
@@ -62,11 +69,14 @@ function withGroup(clause, clauses) {
   if (!group) return item;
   const members = clauses.filter((other) => other.group === group);
   if (members.length === 1 && !item.sets) return { ...item, sets: group.rounds };
-  const last = members.at(-1).item;
-  const restSec = last.sets > 1 ? null : last.restSec;
+  const last = members.at(-1);
+  const resting =
+    members.find(({ tokens }) => tokens.some(({ ofRound }) => ofRound)) ??
+    (last.item.sets > 1 ? null : last);
+  const restSec = resting?.item.restSec ?? null;
   return {
     ...item,
-    restSec: item === last && restSec !== null ? null : item.restSec,
+    restSec: clause === resting ? null : item.restSec,
     group: { id: `g${clauses.indexOf(members[0]) + 1}`, rounds: group.rounds, restSec },
   };
 }
