@@ -1,5 +1,7 @@
 // A block's generation, and what an outline starts from.
+import pick from 'lodash/pick.js';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { planOf } from '../domain/generation/openings.js';
 import { progressOf } from '../domain/generation/progress.js';
 import { athleteFacts } from '../domain/plan/athlete.js';
@@ -24,16 +26,19 @@ export function usePlan(blockId) {
  */
 export function useGeneration(blockId) {
   const plan = usePlan(blockId);
-  const run = useStoreState('generation', (state) => state.runs.get(blockId));
+  // The records already say what has landed, so each session costs one render.
+  const run = useStoreState(
+    'generation',
+    useShallow(({ runs }) => pick(runs.get(blockId), ['running', 'skipped', 'error'])),
+  );
   return useMemo(() => {
     if (!plan?.block.generation) return null;
-    const isElsewhere = plan.block.genStatus === 'generating' && !run?.error;
+    const isElsewhere = plan.block.genStatus === 'generating' && !run.error;
     return {
-      ...progressOf(plan, run?.skipped),
+      ...progressOf(plan, run.skipped),
       block: plan.block,
-      stage: (run?.running && 'writing') || (isElsewhere ? 'elsewhere' : 'ended'),
-      newestDay: run?.running ? run.landed.at(-1) : null,
-      error: run?.error,
+      stage: (run.running && 'writing') || (isElsewhere ? 'elsewhere' : 'ended'),
+      error: run.error,
     };
   }, [plan, run]);
 }

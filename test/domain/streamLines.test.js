@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { AiFailure } from '../../src/domain/ai/failures.js';
 import { readStreamLines } from '../../src/domain/ai/streamLines.js';
 

@@ -10,6 +10,7 @@ import { admin, seedAthlete } from '../../dev/seed.js';
 import { createModel } from '../../functions/src/ai/provider.js';
 import { allowanceOf } from '../../src/domain/ai/allowance.js';
 import { serveAiFunctions } from '../support/aiFunctions.js';
+import { expired } from '../support/tokens.js';
 
 const DAY_MS = 86_400_000;
 const block = requestFor(ATHLETES[0], '2027-01-11');
@@ -29,14 +30,6 @@ after(served.close);
 const newAthlete = (aiConsentAt = 1) => seedAthlete({ changes: onboardedAthlete({ aiConsentAt }) });
 const accountOf = ({ uid }) => admin.firestore.doc(`users/${uid}`);
 const usedBy = async (athlete) => (await accountOf(athlete).get()).get('aiUsage')?.used ?? 0;
-
-/** The Auth emulator's tokens are unsigned, so one can be aged by editing its claims. */
-function expired(idToken) {
-  const [header, claims] = idToken.split('.');
-  const { iat, ...rest } = JSON.parse(Buffer.from(claims, 'base64url'));
-  const aged = JSON.stringify({ ...rest, iat: iat - 7200, exp: iat - 3600 });
-  return `${header}.${Buffer.from(aged).toString('base64url')}.`;
-}
 
 for (const [name, bodyWith] of Object.entries(BODIES)) {
   async function call({ idToken }, body) {

@@ -242,3 +242,25 @@ test('a rewrite does not overwrite an edit made while it was being written', asy
   await expect(rewriteIn(stores, { session })).rejects.toThrow('This session changed meanwhile');
   expect(sessionsIn(stores)[0].title).toBe('Edited');
 });
+
+test('consent that had not reached the server is pushed, and the request made again', async () => {
+  const { ai, stores } = await open((request) => {
+    if (ai.requests.length === 1) throw new AiFailure('consent');
+    return firstSlots(1)(request);
+  });
+  expect(await generate(stores)).toMatchObject({ landed: [MONDAY], error: null });
+});
+
+test('when the device fills up mid-run, the run says so and the block can be finished later', async () => {
+  const { device, stores } = await open();
+  const { capacity } = device.disk;
+  await startRun(stores);
+  await untilRun(stores, { landed: 2 });
+  device.disk.capacity = 0;
+  expect((await untilRun(stores)).error).toMatch(/full/);
+  expect(sessionsIn(stores)).toHaveLength(2);
+
+  device.disk.capacity = capacity;
+  expect((await retry(stores)).landed).toHaveLength(6);
+  expect(statusIn(stores)).toBe('complete');
+});

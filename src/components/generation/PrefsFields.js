@@ -33,7 +33,7 @@ export default function PrefsFields({ form, errors, runningIsFromLogs, onChange 
         onChange={(trainingDays) => onChange({ trainingDays })}
       />
       <Segments
-        label="Session length (min)"
+        label="Session length, up to (min)"
         choices={SESSION_MINUTES}
         value={String(form.sessionMinutes ?? 0)}
         onChange={(minutes) => onChange({ sessionMinutes: Number(minutes) || null })}

@@ -10,18 +10,18 @@ import SlotRow from './SlotRow.js';
 const rowsOf = (weeks) =>
   weeks.flatMap(({ number, phase, entries }) => [
     {
-      key: `week-${number}`,
+      id: `week-${number}`,
       heading: [`Week ${number}`, PHASES[phase]].filter(Boolean).join(' · '),
     },
-    ...entries.map((entry) => ({ ...entry, key: entry.session?.id ?? entry.date })),
+    ...entries,
   ]);
 
-export default function SlotList({ weeks, newestDay, nextDay, onOpen }) {
+export default function SlotList({ weeks, newestId, nextDay, onOpen }) {
   const list = useRef(null);
   const scroll = useRef({ follows: true, furthest: 0 });
   const animated = useMotion().duration > 0;
   const rows = rowsOf(weeks);
-  const newestIndex = rows.findIndex((row) => row.session && row.date === newestDay);
+  const newestIndex = rows.findIndex(({ id }) => id === newestId);
 
   useEffect(() => {
     if (newestIndex < 0 || !scroll.current.follows) return;

@@ -1,6 +1,6 @@
 // One place in the outline: dashed while it is empty, then the session that landed in it.
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Colors, SessionLook } from '../../constants/theme.js';
 import { SLOT_KINDS } from '../../domain/plan/kinds.js';
 import { formatMinutes } from '../../utils/durations.js';
@@ -11,16 +11,18 @@ import Badge from '../kit/Badge.js';
 import WaitingDots from '../kit/WaitingDots.js';
 
 export default memo(function SlotRow({ session, slot, skipped, isNewest, isNext, onOpen }) {
+  const [wasEmpty] = useState(!session);
   if (session) {
+    const Frame = wasEmpty ? Appear : View;
     return (
-      <Appear>
+      <Frame>
         <SessionRow
           session={session}
           highlighted={isNewest}
           trailing={isNewest && <Badge label="New" />}
           onPress={() => onOpen(session)}
         />
-      </Appear>
+      </Frame>
     );
   }
   return (

@@ -6,7 +6,7 @@ import { correctItems } from '../plan/correct.js';
 import { name } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
 import { WrittenSession } from './sessions.js';
-import { shorten } from './shorten.js';
+import { shorten } from '../ai/shorten.js';
 
 const number = v.nullish(v.number());
 const words = v.nullish(v.string());

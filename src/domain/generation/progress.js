@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import { countOf } from '../../utils/words.js';
 import { weekNumberOf } from '../blocks/weeks.js';
 import { emptyOpenings, writtenSessions } from './openings.js';
+import { sessionIdOf } from './sessions.js';
 
 /** Groups slots or sessions in date order into the block's weeks, each in the phase of its middle. */
 export const inWeeks = (block, entries) =>
@@ -20,15 +21,27 @@ export const inWeeks = (block, entries) =>
 /** Every entry is a written `session`, or a `slot` that is still empty and may have been `skipped`. */
 export function progressOf(plan, skippedDays = []) {
   const entryOf = ({ date, phase, minutes }, rest) => ({ date, phase, minutes, ...rest });
-  const written = writtenSessions(plan).map((session) => entryOf(session, { session }));
-  const empty = emptyOpenings(plan).map(({ slot, skipped }) =>
-    entryOf(slot, { slot, skipped: skipped || skippedDays.includes(slot.date) }),
+  const { id: blockId, generation } = plan.block;
+  const idOf = ({ date }) => sessionIdOf({ blockId, round: generation.round, date });
+  const written = writtenSessions(plan).map((session) =>
+    entryOf(session, { id: session.id, session }),
   );
+  const empty = emptyOpenings(plan).map(({ slot, skipped }) =>
+    entryOf(slot, {
+      id: idOf(slot),
+      slot,
+      skipped: skipped || skippedDays.includes(slot.date),
+    }),
+  );
+  const writtenIds = new Set(written.map(({ id }) => id));
   return {
     entries: sortBy([...written, ...empty], 'date'),
     written: written.length,
     empty: empty.length,
     skipped: empty.filter(({ skipped }) => skipped).length,
+    newestId: generation.openings
+      .map(({ slot }) => idOf(slot))
+      .findLast((id) => writtenIds.has(id)),
     nextSlot: empty.find(({ skipped }) => !skipped)?.slot ?? null,
   };
 }

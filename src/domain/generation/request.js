@@ -10,7 +10,7 @@ import { orNull, text } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
 import { Exercise, LoggedSession, Profile, Target } from '../records/schemas.js';
 import { Debrief } from '../records/workSchemas.js';
-import { shorten } from './shorten.js';
+import { shorten } from '../ai/shorten.js';
 
 /** 26 weeks are two turns of 13, each of two model calls at most, each of 120 s at most. */
 export const GENERATION_TIMEOUT_SEC = 540;

@@ -88,7 +88,7 @@ export default function GenerationScreen({ navigation, route }) {
     <Screen title={block.name} onBack={showBlock} scroll={false} header={header} footer={footer}>
       <SlotList
         weeks={weeks}
-        newestDay={generation.newestDay}
+        newestId={generation.newestId}
         nextDay={stage === 'writing' ? nextSlot?.date : null}
         onOpen={openSession}
       />
@@ -96,4 +96,6 @@ export default function GenerationScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: Spacing.gutter } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.sm },
+});

@@ -1,0 +1,38 @@
+import { test } from 'node:test';
+import { expect } from 'expect';
+import { button, choice, field, tab, text } from '../../dev/browser.js';
+import { readServer, signInAs } from '../../dev/seed.js';
+import { askForBlock } from '../../dev/tour/askForBlock.js';
+import { toDay } from '../../src/utils/days.js';
+import { openAppFor } from '../support/browser.js';
+import { eventually } from '../support/eventually.js';
+
+test('the main job: sign in, set a goal, generate a block and find today’s session on Today', async (t) => {
+  const { page, login } = await openAppFor(t);
+  await choice(page, /^Men Open/).click();
+  await button(page, 'Continue').click();
+  await field(page, '1 km run').fill('4:20');
+  await button(page, 'Continue').click();
+  await field(page, 'Goal race time').fill('1:25:00');
+  await button(page, 'Save and start').click();
+  await text(page, 'No session planned today').waitFor();
+
+  await askForBlock(page, { weeks: 2, sessionsPerWeek: 4, note: 'More sled work, please' });
+  await button(page, 'Generate').click();
+  await button(page, 'Allow').click();
+  await button(page, 'Add session').waitFor();
+
+  const { uid } = await signInAs(login);
+  const sessions = await eventually(async () => {
+    const saved = await readServer(uid, 'plannedSessions');
+    expect(saved).toHaveLength(8);
+    return saved;
+  });
+  const { title } = sessions.find(({ date }) => date === toDay(Date.now()));
+  await text(page, title).waitFor();
+
+  await button(page, 'Back').click();
+  await tab(page, 'Today').click();
+  await button(page, /^Start\/Log/).waitFor();
+  expect(await text(page, title).isVisible()).toBe(true);
+});
