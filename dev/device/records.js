@@ -1,6 +1,7 @@
 // The smallest valid record of each kind, as a change, with any fields set over it.
 import { put } from '../../src/domain/records/changes.js';
 import { PROFILE_ID } from '../../src/domain/records/schemas.js';
+import { replacedEdit } from '../../src/domain/sync/replaced.js';
 
 const DATE = '2027-02-10';
 const CREATED = { createdAt: 1_800_000_000_000 };
@@ -63,3 +64,9 @@ export const aLog = maker('loggedSessions', {
 });
 
 export const aMessage = maker('chatMessages', { role: 'user', text: 'Hello', ...CREATED });
+
+/** The edit that `change` would be, had another device's replaced it. */
+export function aReplacedEdit({ kind, record, deleted }, { userId = 'sam', at = Date.now() } = {}) {
+  const version = { ...record, userId, updatedAt: at, writeId: `replaced-${record.id}`, deleted };
+  return put('replaced', replacedEdit({ kind, record: version }, at));
+}

@@ -7,17 +7,16 @@ import {
   aLog,
   aMessage,
   aProfile,
+  aReplacedEdit,
   aSession,
   aTarget,
   anExercise,
 } from '../../dev/device/records.js';
 import { seedAthlete } from '../../dev/seed.js';
-import { put } from '../../src/domain/records/changes.js';
-import { replacedEdit } from '../../src/domain/sync/replaced.js';
 
 export const SYNCED_NOW = { syncedAt: serverTimestamp() };
 
-const SMALLEST = [
+const oneOfEach = (userId) => [
   aProfile(),
   aTarget('row'),
   anExercise('one'),
@@ -25,6 +24,7 @@ const SMALLEST = [
   aSession('one'),
   aLog('one'),
   aMessage('one'),
+  aReplacedEdit(aLog('one'), { userId }),
 ];
 
 /** The app's own SDK, signed in to a new open account, with the app itself stopped. */
@@ -44,12 +44,8 @@ export const allowed = (request) =>
 
 /** A valid { path, data } of this kind, as the app would send it. */
 export function documentOf(kind, { uid, deleted = false }) {
-  const stored = (change) => documentsOf([change], { uid, at: 1 })[0];
-  const isReplaced = kind === 'replaced';
-  const [, record] = stored(aLog('one'));
-  const change = isReplaced
-    ? put(kind, replacedEdit({ kind: 'loggedSessions', record }, 1))
-    : SMALLEST.find((one) => one.kind === kind);
-  const [path, data] = stored({ ...change, deleted });
-  return { path, data: { ...data, ...SYNCED_NOW, ...(isReplaced && { expiresAt: new Date() }) } };
+  const change = oneOfEach(uid).find((one) => one.kind === kind);
+  const [[path, data]] = documentsOf([{ ...change, deleted }], { uid, at: 1 });
+  const expiry = kind === 'replaced' && { expiresAt: new Date() };
+  return { path, data: { ...data, ...SYNCED_NOW, ...expiry } };
 }

@@ -1,6 +1,6 @@
 // A record of any kind in the Sync screen's lists, with a line on where it stands.
-import { describeVersion } from '../../domain/sync/describe.js';
-import { useLibrary } from '../../hooks/useRecords.js';
+import { labelVersion } from '../../domain/sync/describe.js';
+import { useLibrary, useRecord } from '../../hooks/useRecords.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
@@ -20,11 +20,13 @@ const ICONS = {
 };
 
 export default function SyncRecordCard({ version, note, noteTone, onPress }) {
-  const { title, detail } = describeVersion(version, useLibrary());
+  const { kind, record } = version;
+  const current = useRecord(kind, record.id);
+  const { title, detail } = labelVersion(version, { current, library: useLibrary() });
   return (
     <Card label={`${title}, ${detail}. ${note}`} onPress={onPress}>
       <Row gap="md">
-        <IconDisc icon={ICONS[version.kind]} />
+        <IconDisc icon={ICONS[kind]} />
         <Column grow>
           <AppText variant="heading" numberOfLines={2}>
             {title}

@@ -77,15 +77,23 @@ const DESCRIPTIONS = {
   replaced: { noun: 'Replaced edit', title: () => 'An earlier version', facts: () => ({}) },
 };
 
-/** Gives { title, detail, facts }, where facts are [label, value] pairs with the blanks left out. */
+/** Gives { title, facts }, where facts are [label, value] pairs with the blanks left out. */
 export function describeVersion({ kind, record }, library) {
-  const { noun, title, facts } = DESCRIPTIONS[kind];
-  if (record.deleted) return { title: `Deleted ${noun.toLowerCase()}`, detail: noun, facts: [] };
+  if (record.deleted) return { title: 'Deleted', facts: [] };
+  const { title, facts } = DESCRIPTIONS[kind];
   return {
     title: title(record, library),
-    detail: record.date ? `${noun} · ${formatDay(record.date)}` : noun,
     facts: Object.entries(facts(record)).filter(([, value]) => (value ?? '') !== ''),
   };
+}
+
+/** Gives { title, detail } for a list. A deletion has no name, so it borrows the `current` one. */
+export function labelVersion({ kind, record }, { current, library }) {
+  const { noun, title } = DESCRIPTIONS[kind];
+  if (record.deleted)
+    return { title: current ? title(current, library) : noun, detail: 'Deletion' };
+  const detail = record.date ? `${noun} · ${formatDay(record.date)}` : noun;
+  return { title: title(record, library), detail };
 }
 
 /** Why a pending entry has not reached the server. */
