@@ -3,12 +3,14 @@
 import meanBy from 'lodash/meanBy.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
+import upperFirst from 'lodash/upperFirst.js';
 import { groupItems } from '../../src/domain/items/items.js';
 import { listOf } from '../../src/utils/words.js';
 import { deskFor } from './sessions/desk.js';
 import { easyErgs, stations, strength } from './sessions/gym.js';
 import { compromised, racePace, simulation, test } from './sessions/racing.js';
 import { easyRun, intervals, longRun, recovery, shakeout, threshold } from './sessions/running.js';
+import { stationSets } from './sessions/stationItems.js';
 
 const WRITERS = {
   easyRun,
@@ -39,6 +41,7 @@ const ITEM_FIELDS = [
   'easy',
   'note',
 ];
+const MACHINE_NOUNS = { bike: 'ride', airBike: 'ride', row: 'row', skiErg: 'ski', walk: 'walk' };
 const WORN_RPE = 8;
 
 const OFF_DAY_NOTES = {
@@ -72,6 +75,13 @@ function personalNotes(items, { desk, brief }) {
   ].filter(Boolean);
 }
 
+// A rewrite that asks for a station gets it, even in a session that had none.
+function withFinisher(items, desk) {
+  const [code] = desk.wishes.moreToday.filter(desk.can);
+  if (!code || items.some(({ exerciseId }) => exerciseId === code)) return items;
+  return items.toSpliced(-1, 0, stationSets(code, { seconds: 360, restSec: 60, desk }));
+}
+
 // Lone items that follow one another share a part.
 function partsOf(items) {
   const written = (item) => ({ exercise: item.exerciseName, ...pickBy(pick(item, ITEM_FIELDS)) });
@@ -88,9 +98,11 @@ function partsOf(items) {
 export function writeSessions(brief) {
   return brief.slots.map((slot) => {
     const desk = deskFor(slot, brief);
-    const { title, notes, items } = WRITERS[slot.kind](desk);
+    const { title, notes, items: usual } = WRITERS[slot.kind](desk);
+    const items = withFinisher(usual, desk);
+    const noun = desk.runs ? 'run' : MACHINE_NOUNS[desk.machine];
     const worded = (text) =>
-      desk.runs ? text : text.replace(/\brun(s?)\b/g, 'effort$1').replace(/^Run\b/, 'Work');
+      text.replace(/\brun(?=s?\b)/g, noun).replace(/^Run\b/, upperFirst(noun));
     return {
       date: slot.date,
       title: worded(title),

@@ -2,7 +2,7 @@
 // thresholds or date helpers, and a slot is judged only by its date, type, phase, minutes and hard.
 import { test } from 'node:test';
 import { expect } from 'expect';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { outlineBlock } from '../../src/domain/plan/outline.js';
 
 const DAY_MS = 86_400_000;

@@ -5,6 +5,7 @@ import { BUILT_IN_EXERCISES } from '../../../src/data/exercises.js';
 import { newItem } from '../../../src/domain/items/items.js';
 import { PACE_ZONES, paceOf } from '../../../src/domain/plan/paces.js';
 import { elapsedSeconds } from '../../../src/domain/plan/volume.js';
+import { toMetres } from '../../../src/utils/units.js';
 import { readWishes } from './wishes.js';
 
 const SHORTER_SHARE = 0.7;
@@ -22,6 +23,11 @@ const ENGINE_SHARES = {
 
 export const roundBy = (amount, step) => Math.max(step, Math.round(amount / step) * step);
 
+function tidyDistanceM(distanceM, { distanceUnit }) {
+  if (distanceUnit === 'km' || distanceM <= 1000) return roundBy(distanceM, 100);
+  return toMetres(roundBy(distanceM / toMetres(1, 'mi'), 0.1), 'mi');
+}
+
 function knownExercises(brief, { banned, spared }) {
   const isOut = ({ id, name, movements }) =>
     !brief.exercises.includes(name) ||
@@ -37,7 +43,7 @@ function isNovice({ targets }) {
 
 export function deskFor(slot, brief) {
   const { paces, division, avoid, units } = brief.athlete;
-  const wishes = readWishes([brief.focusNote, brief.rewrite?.note.toLowerCase() ?? '']);
+  const wishes = readWishes(brief);
   const library = knownExercises(brief, wishes);
   const can = (id) => !library.get(id).archived;
   const item = (id, values) => newItem(library.get(id), values);
@@ -49,8 +55,9 @@ export function deskFor(slot, brief) {
   const turn = slot.week + (brief.rewrite ? 1 : 0);
 
   /** Running in a pace zone, or the same time on a machine. `legM` is the distance either way. */
-  function run(zone, { distanceM, note, ...values }) {
+  function run(zone, { distanceM: exactM, note, ...values }) {
     const { effort } = PACE_ZONES[zone];
+    const distanceM = tidyDistanceM(exactM, units);
     const shared = { ...values, legM: distanceM, easy: zone === 'easy' };
     if (!runs) {
       const seconds = (distanceM * paceOf(paces, zone)) / 1000;
@@ -75,7 +82,6 @@ export function deskFor(slot, brief) {
     runM: Math.floor((runs ? slot.runM * share : engineM) / 100) * 100,
     doubles: /doubles/i.test(division),
     novice: isNovice(brief.athlete),
-    rewriting: Boolean(brief.rewrite),
     standards: new Map(brief.raceStandards.map((standard) => [standard.station, standard])),
     /** Takes the choices in turn, week by week. */
     vary: (choices, every = 1) => choices[Math.floor((turn - 1) / every) % choices.length],

@@ -7,27 +7,23 @@ const DRILLS = {
   gym: 'Raise your pulse, open hips and shoulders, then one light set of each exercise.',
 };
 const STRIDE_M = 100;
+const SHORTEST_JOG_M = 400;
 const TOP_UP_FROM_SEC = 420;
 
 /** The least time that the drills and the cool-down need. */
-export const frameSeconds = ({ totalSec }) => clamp(roundBy(totalSec * 0.16, 60), 300, 600);
+const frameSeconds = ({ totalSec }) => clamp(roundBy(totalSec * 0.16, 60), 300, 600);
 
 function jogsFor(spareM, desk) {
-  if (spareM <= 0) return [];
-  if (spareM < 400 && desk.runs && desk.can('strides')) {
+  if (spareM < STRIDE_M) return [];
+  if (spareM < SHORTEST_JOG_M && desk.runs && desk.can('strides')) {
     const note = 'Build smoothly to a fast, relaxed run. Walk back.';
-    return [
-      desk.item('strides', { sets: spareM / STRIDE_M, distanceM: STRIDE_M, easy: true, note }),
-    ];
+    const sets = Math.floor(spareM / STRIDE_M);
+    return [desk.item('strides', { sets, distanceM: STRIDE_M, easy: true, note })];
   }
-  const afterM = spareM < 1200 ? 0 : Math.floor((spareM * 0.45) / 500) * 500;
-  return [
-    desk.run('easy', {
-      distanceM: spareM - afterM,
-      note: 'Warm-up jog. Pick it up in the last minute.',
-    }),
-    afterM > 0 && desk.run('easy', { distanceM: afterM, note: 'Cool-down jog.' }),
-  ];
+  const afterM = Math.floor((spareM * 0.42) / 500) * 500;
+  const after = afterM > 0 ? [desk.run('easy', { distanceM: afterM, note: 'Cool-down jog.' })] : [];
+  const note = 'Warm-up jog. Pick it up in the last minute.';
+  return [desk.run('easy', { distanceM: spareM - desk.metresOf(after), note }), ...after];
 }
 
 export function framed(main, desk, drills = 'running') {
@@ -39,21 +35,20 @@ export function framed(main, desk, drills = 'running') {
   const warmSec = clamp(roundBy((spareSec - topUpSec) * 0.55, 60), 180, 600);
   const coolSec = clamp(roundBy(spareSec - topUpSec - warmSec, 60), 120, 600);
   const timed = (id, durationSec, note) => desk.item(id, { durationSec, easy: true, note });
+  const machine = desk.vary([['skiErg'], ['row'], []]).find(desk.can) ?? desk.machine;
+  const topUp =
+    topUpSec > 0 ? [timed(machine, topUpSec, 'Easy aerobic time without the pounding.')] : [];
+  // A hard session with no running to spare for a jog warms up on the machine.
+  const warmsOnMachine = desk.slot.hard && !before?.legM;
   return [
     timed('warmUp', warmSec, DRILLS[drills]),
-    ...work,
-    topUpSec > 0 &&
-      timed(
-        desk.vary([['skiErg'], ['row'], []]).find(desk.can) ?? desk.machine,
-        topUpSec,
-        'Easy aerobic time without the pounding.',
-      ),
+    ...(warmsOnMachine ? [...topUp, ...work] : [...work, ...topUp]),
     timed('coolDown', coolSec, 'Walk until your breathing settles, then stretch calves and hips.'),
-  ].filter(Boolean);
+  ];
 }
 
 /** Seconds left for other work once these items, the rest of the running and the frame are done. */
 export function secondsLeft(items, desk) {
-  const jogs = jogsFor(desk.runM - desk.metresOf(items), desk).filter(Boolean);
+  const jogs = jogsFor(desk.runM - desk.metresOf(items), desk);
   return desk.totalSec - frameSeconds(desk) - desk.secondsOf([...jogs, ...items]);
 }

@@ -1,25 +1,32 @@
 // Strength and station sessions, with or without an easy run.
 import clamp from 'lodash/clamp.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { metricInSentence } from '../../../src/domain/race/standards.js';
-import { listOf } from '../../../src/utils/words.js';
 import { inRounds, roundBy } from './desk.js';
 import { framed, secondsLeft } from './frame.js';
 import { steadyRun } from './running.js';
 import { sharesFor, stationItem, stationSets, stationsOf } from './stationItems.js';
 
 // Each list runs from the best choice to the one that needs least.
-const HEAVY_PAIRS = [
-  [
-    ['backSquat', 'gobletSquat', 'splitSquat', 'wallSit'],
-    ['romanianDeadlift', 'hipThrust', 'gluteBridge'],
-  ],
-  [
-    ['deadlift', 'romanianDeadlift', 'gluteBridge'],
-    ['splitSquat', 'frontSquat', 'gobletSquat', 'wallSit', 'calfRaise'],
-  ],
+const HEAVY_DAYS = [
+  {
+    title: 'leg strength',
+    lifts: [
+      ['backSquat', 'gobletSquat', 'splitSquat', 'wallSit'],
+      ['romanianDeadlift', 'hipThrust', 'gluteBridge'],
+    ],
+  },
+  {
+    title: 'hip strength',
+    lifts: [
+      ['deadlift', 'romanianDeadlift', 'gluteBridge'],
+      ['splitSquat', 'frontSquat', 'gobletSquat', 'wallSit', 'calfRaise'],
+    ],
+  },
 ];
-const LIGHT_PAIR = [['gobletSquat', 'wallSit', 'calfRaise'], ['gluteBridge']];
+const LIGHT_DAY = {
+  title: 'light strength',
+  lifts: [['gobletSquat', 'wallSit', 'calfRaise'], ['gluteBridge']],
+};
 const PUSHES = [
   ['overheadPress', 'pushUp'],
   ['benchPress', 'pushUp'],
@@ -68,7 +75,7 @@ function lift(id, { desk, reps, note, ...values }) {
   return desk.item(id, { ...values, reps: harder ? 15 : 10, note: cue });
 }
 
-function mainLifts(desk, count) {
+function mainLifts(desk) {
   const { slot, wishes } = desk;
   const heavy = slot.strength === 'heavy' && !wishes.shorter;
   const scheme = (heavy && SCHEMES[slot.phase]) || SCHEMES.light;
@@ -76,10 +83,8 @@ function mainLifts(desk, count) {
     heavy &&
       (wishes.themes.includes('strength') || (slot.kind === 'strength' && slot.minutes >= 65)),
   );
-  const pair = heavy ? desk.vary(HEAVY_PAIRS) : LIGHT_PAIR;
-  const ids = pair
-    .flatMap((choices) => choices.find((id) => suits(id, desk)) ?? [])
-    .slice(0, count);
+  const { lifts } = heavy ? desk.vary(HEAVY_DAYS) : LIGHT_DAY;
+  const ids = lifts.flatMap((choices) => choices.find((id) => suits(id, desk)) ?? []);
   return ids.map((id, index) => {
     const leads = index === 0 && needsBarbell(id, desk);
     const { sets, ...values } = leads || !heavy ? scheme : SCHEMES.assisting;
@@ -89,9 +94,10 @@ function mainLifts(desk, count) {
 
 function accessories(desk, { seconds, taken }) {
   const free = (id) => suits(id, desk) && !taken.some(({ exerciseId }) => exerciseId === id);
+  const pulled = taken.some(({ exerciseId }) => PULLS.flat().includes(exerciseId));
   const trunk = TRUNK.filter(free);
   const core = desk.wishes.themes.includes('core') ? trunk.slice(0, 2) : [desk.vary(trunk)];
-  const round = [desk.vary(PUSHES).find(free), desk.vary(PULLS).find(free), ...core]
+  const round = [desk.vary(PUSHES).find(free), !pulled && desk.vary(PULLS).find(free), ...core]
     .filter(Boolean)
     .map((id) => lift(id, { desk, reps: 10, note: 'Two or three reps left.' }));
   const rounds = Math.min(3, Math.round(seconds / (desk.secondsOf(round) + 60)));
@@ -99,14 +105,15 @@ function accessories(desk, { seconds, taken }) {
 }
 
 /** One light lift, for a week whose only strength work shares another session. */
-export const sharedLift = (desk) => mainLifts(desk, 1);
+export const sharedLift = (desk) => mainLifts(desk).slice(0, 1);
 
 export function strength(desk) {
   const { slot } = desk;
   const run = steadyRun(desk);
   const codes = stationsOf(desk);
   const seconds = secondsLeft(run, desk);
-  const lifts = mainLifts(desk, seconds > (slot.strength === 'heavy' ? 2100 : 1200) ? 2 : 1);
+  const both = mainLifts(desk);
+  const lifts = desk.secondsOf(both) <= seconds * 0.45 ? both : both.slice(0, 1);
   const afterLifts = seconds - desk.secondsOf(lifts);
   const each = (afterLifts > 900 ? afterLifts - 420 : afterLifts) / codes.length;
   const restSec = slot.strength === 'heavy' && each > 300 ? 90 : 60;
@@ -115,15 +122,9 @@ export function strength(desk) {
     ...codes.map((code) => stationSets(code, { seconds: each, restSec, desk })),
   ];
   const extras = accessories(desk, { seconds: seconds - desk.secondsOf(taken), taken });
-  const names = taken.map(({ exerciseName }) =>
-    exerciseName.replace(/^(?!SkiErg|Romanian|Bulgarian)./, (first) => first.toLowerCase()),
-  );
-  const parts = run.length > 0 ? ['easy run', names[0]] : [names[0], names[lifts.length]];
+  const { title } = slot.strength === 'heavy' ? desk.vary(HEAVY_DAYS) : LIGHT_DAY;
   return {
-    title:
-      slot.strength === 'heavy'
-        ? upperFirst(listOf(parts.filter(Boolean))) || 'Strength'
-        : `${run.length > 0 ? 'Easy run and light' : 'Light'} strength`,
+    title: upperFirst(run.length > 0 ? `run and ${title}` : title),
     notes:
       slot.strength === 'heavy'
         ? 'Stronger legs make every station cheaper. Work up to the first lift in two or three lighter sets, take the full rests, and log your loads.'

@@ -2,9 +2,7 @@
 import chunk from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
-import { metricInSentence } from '../../../src/domain/race/standards.js';
-import { listOf } from '../../../src/utils/words.js';
-import { inRounds } from './desk.js';
+import { inRounds, roundBy } from './desk.js';
 import { framed, secondsLeft } from './frame.js';
 import { sharedLift } from './gym.js';
 import { threshold } from './running.js';
@@ -34,8 +32,6 @@ const SHORTEST_LEG_M = 400;
 
 const DOUBLES_NOTE =
   'Doubles: work each station as one fast turn, the way you will share it, and run at the slower partner’s pace.';
-
-const namesOf = (codes) => listOf(codes.map(metricInSentence));
 
 /** Each leg is a few stations and then a run. Gives the legs of one round, and how many rounds. */
 function layOut(codes, { desk, legM, mostLegs = 8 }) {
@@ -92,7 +88,7 @@ export function compromised(desk) {
   const { titles: hardTitles, ...sizes } = PHASES[desk.slot.phase] ?? PHASES.base;
   const titles = desk.slot.hard ? hardTitles : ['Steady stations and runs'];
   return {
-    title: codes.length > 2 ? desk.vary(titles) : `Run off the ${namesOf(codes)}`,
+    title: desk.vary(titles),
     notes: desk.doubles ? `${effort} ${DOUBLES_NOTE}` : effort,
     items: stationsIntoRuns(codes, { desk, ...sizes }),
   };
@@ -142,16 +138,17 @@ export function simulation(desk) {
 export function test(desk) {
   const codes = stationsOf(desk);
   const timesRun = desk.runs && desk.runM >= 1000;
-  const restSec = desk.slot.minutes >= 50 ? 300 : 180;
   const note = 'An even effort from start to end, on a track or flat path. Record the time.';
-  const kilometre = desk.item('run', { distanceM: 1000, legM: 1000, restSec, note });
-  const stations = codes.map((code, index) =>
-    stationItem(code, { share: 1, restSec: index < codes.length - 1 ? restSec : null, desk }),
-  );
-  const tested = [...(timesRun ? ['run1k'] : []), ...codes];
+  const efforts = [
+    ...(timesRun ? [desk.item('run', { distanceM: 1000, legM: 1000, note })] : []),
+    ...codes.map((code) => stationItem(code, { share: 1, desk })),
+  ];
+  const restSec = clamp(roundBy(secondsLeft(efforts, desk) / efforts.length, 60), 180, 360);
+  const rested = efforts.map((item) => (item === efforts.at(-1) ? item : { ...item, restSec }));
+
   return {
-    title: `Test: ${namesOf(tested) || 'steady effort'}`,
+    title: desk.slot.week <= 2 ? 'Baseline tests' : 'Benchmark tests',
     notes: `One timed effort at each, ${desk.novice ? 'strong but in control, at RPE 8' : 'as fast as you can with good form'}. Break it up if you must, with the clock running. Log the times, because your scoreboard and paces come from them.`,
-    items: framed(timesRun ? [kilometre, ...stations] : stations, desk, 'gym'),
+    items: framed(rested, desk, 'gym'),
   };
 }

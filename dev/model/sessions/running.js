@@ -47,7 +47,7 @@ export function longRun(desk) {
   return {
     title: desk.slot.deload
       ? 'Shorter long run'
-      : desk.vary(['Long easy run', 'Long run, tall and relaxed', 'Long run, even halves']),
+      : desk.vary(['Long easy run', 'Relaxed long run', 'Long run, even halves']),
     notes: notes + fuel,
     items: framed(withStrides(desk, false), desk),
   };

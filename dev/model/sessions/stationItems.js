@@ -85,7 +85,7 @@ const exerciseOf = (code, { library }) => exerciseForStation(code, { library, op
 export function stationsOf(desk) {
   const { slot, wishes } = desk;
   const lacks = wishes.more.length > 0 && !wishes.more.some((code) => slot.stations.includes(code));
-  const hasRoom = desk.rewriting || slot.strength === 'heavy' || slot.kind === 'compromised';
+  const hasRoom = slot.strength === 'heavy' || slot.kind === 'compromised';
   const codes = [...slot.stations, ...(lacks && hasRoom ? [desk.vary(wishes.more)] : [])];
   return [...desk.standards.keys()].filter(
     (code) => codes.includes(code) && exerciseOf(code, desk),
@@ -129,10 +129,12 @@ function loadOf(code, { slot, standards, units }) {
 function substituteItem(exercise, { code, share, desk }) {
   const seconds = Math.min(secondsFor(code, { share, desk }), 240);
   const { distanceM } = desk.standards.get(code);
+  const mostReps = exercise.category === 'strength' ? 15 : 20;
   const measure = exercise.fields.find((field) => field !== 'sets');
   if (exercise.equipment.includes('bike')) return { durationSec: roundBy(seconds, 15) };
-  if (measure === 'durationSec') return { durationSec: roundBy(Math.min(seconds, 90), 15) };
-  if (measure === 'reps') return { reps: roundBy(Math.min(seconds / 5, 40), 5) };
+  if (measure === 'durationSec') return { durationSec: roundBy(Math.min(seconds, 60), 15) };
+  if (measure === 'reps')
+    return { reps: roundBy(Math.min(seconds / 5, share < 1 ? mostReps : 30), 5) };
   return { distanceM: roundBy(distanceM * share, STATIONS[code].step) };
 }
 

@@ -32,9 +32,8 @@ const REFUSAL = /\b(no|not|avoid\w*|without|skip|drop|swap|replace|hate|can.?t|c
 const LESS = /\b(less|fewer)\b/;
 const PAIN = /sore|pain|hurt|injur|niggl|\bbad\b|tight|ache|tweak|dodgy/;
 
-/** { more, banned: exercise ids; spared: movements; themes; soreSpots; noRunning; shorter }. */
-export function readWishes(notes) {
-  const text = notes.join('. ').toLowerCase();
+function readNote(note) {
+  const text = note.toLowerCase();
   const clauses = text.split(/[.,;!\n]|\bbut\b|(?=\b(?:more|no|without)\b)/);
   const foundIn = (list, isWanted) =>
     list.filter(({ words }) => clauses.some((clause) => words.test(clause) && isWanted(clause)));
@@ -49,6 +48,16 @@ export function readWishes(notes) {
     themes: all(asked, 'theme'),
     soreSpots: all(sore, 'name'),
     noRunning: /\b(no|without|can.?t|cannot|avoid) run/.test(text),
-    shorter: /shorter|easier|lighter|less time|tired/.test(notes[1] ?? ''),
+    shorter: /shorter|easier|lighter|less time|tired/.test(text),
   };
+}
+
+/**
+ * `more`, `moreToday` and `banned` hold exercise ids, and `spared` movements. Only the note of a
+ * rewrite can make a session shorter, or add to one whatever its slot.
+ */
+export function readWishes({ focusNote, rewrite }) {
+  const rewriteNote = rewrite?.note ?? '';
+  const { more: moreToday, shorter } = readNote(rewriteNote);
+  return { ...readNote(`${focusNote}. ${rewriteNote}`), moreToday, shorter };
 }

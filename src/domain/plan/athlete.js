@@ -20,7 +20,10 @@ function trainingSecOf({ metric, latest, raceDaySec }) {
   return raceDayEquivalent(metric, { sec: latest.sec, kind: 'fresh' });
 }
 
-/** A figure the logs do not give is left out, so that it never overwrites one the athlete stated. */
+/**
+ * A figure the logs do not give is left out, so that it never overwrites one the athlete stated.
+ * `partWeek` says that they began less than a week ago, so the athlete may well do more.
+ */
 function recentVolume(logs, { today, library, paces }) {
   const trained = logs.filter(({ date, items }) => date <= today && items.length > 0);
   const lastDate = maxBy(trained, 'date')?.date;
@@ -35,12 +38,16 @@ function recentVolume(logs, { today, library, paces }) {
   const runM = (log) => plannedRunM(log.items, { library, paces });
   const minutes = weeks.map((week) => sumBy(week, (log) => sessionMinutes(log, library)));
   const highest = (values) => Math.round(Math.max(...values));
+  const weekAgo = addDays(today, -7);
+  const partWeek = weeks.flat().every(({ date }) => date > weekAgo);
+  const usualMinutes = daysMissed >= RETURN.missedDays ? minutes[0] : highest(minutes);
   return {
     daysMissed,
     ...pickBy({
+      partWeek,
       weeklyRunM: highest(weeks.map((week) => sumBy(week, runM))),
       longestRunM: highest(loggedIn(LONGEST_RUN_DAYS, lastDate).map(runM)),
-      weeklyMinutes: daysMissed >= RETURN.missedDays ? minutes[0] : highest(minutes),
+      weeklyMinutes: !partWeek && usualMinutes,
     }),
   };
 }

@@ -9,7 +9,8 @@ import { COMPROMISED } from './thresholds.js';
 import { elapsedSeconds, exerciseOf, isRun, plannedRunM } from './volume.js';
 
 const MODEL_UNITS = { weightUnit: 'kg', distanceUnit: 'km' };
-const RUN_SLACK_M = 50;
+// Room for a distance that was rounded to a tenth of a mile.
+const RUN_SLACK_M = 85;
 // Times are estimates, so only a session far over its length is sent back.
 const overlongFrom = (minutes) => minutes * 1.5 + 15;
 

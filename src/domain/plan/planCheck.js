@@ -23,6 +23,7 @@ import {
 import { deloads, longestRun, returnAfterBreak, weeklyGrowth } from './checks/growth.js';
 import { lastDays, racePaceTouch, simulation, taperVolume, tests } from './checks/raceApproach.js';
 import { surveyBlock } from './checks/survey.js';
+import { usualWeek } from './thresholds.js';
 
 // Each yields { rule, entry, advice } with a `headline`, or with a `message` that goes on to name
 // its weeks: the entry's own, unless it gives `weeks`.
@@ -69,13 +70,12 @@ function nameWeeks(numbers) {
     : `weeks ${listOf(spans)}`;
 }
 
-// A generated block grew from the volume stated then, which logs may show only part of.
-function withStatedVolume(options, block) {
-  const highest = (field) => {
-    const known = [options[field], block.generation?.options[field]].filter(Number.isFinite);
-    return known.length > 0 ? Math.max(...known) : null;
-  };
-  return { ...options, weeklyRunM: highest('weeklyRunM'), longestRunM: highest('longestRunM') };
+// Logs may show only part of the volume that was stated or assumed when the block was made.
+function withStartingVolume(options, block) {
+  const sources = [options, block.generation?.options, options.partWeek && {}].filter(Boolean);
+  if (sources.length === 1) return options;
+  const highest = (field) => Math.max(...sources.map((source) => usualWeek(source, 0)[field]));
+  return { ...options, weeklyRunM: highest('runM'), longestRunM: highest('longestRunM') };
 }
 
 /**
@@ -83,7 +83,7 @@ function withStatedVolume(options, block) {
  * fault. `options` are the athlete's facts and preferences; days before its `today` are let be.
  */
 export function checkPlan({ block, options, ...plan }) {
-  const survey = surveyBlock({ ...plan, block, options: withStatedVolume(options, block) });
+  const survey = surveyBlock({ ...plan, block, options: withStartingVolume(options, block) });
   const weeksAhead = ({ entry, weeks }) => {
     if (!weeks) return entry.day >= survey.today ? [entry.week] : [];
     return weeks.filter(({ firstDay }) => firstDay + 7 > survey.today).map(({ number }) => number);

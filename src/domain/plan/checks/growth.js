@@ -18,8 +18,8 @@ import {
 } from '../thresholds.js';
 import { entriesFrom, percent } from './survey.js';
 
-// Less than the 0.1 km to which the advice is rounded.
-const SLACK_M = 50;
+// Runs are planned to a tenth of a kilometre or mile, and that rounding is no jump.
+const SLACK_M = { km: 85, mi: 170 };
 
 const distanceIn = (units) => (metres) => formatDistance(metres, units.distanceUnit, 1);
 
@@ -38,15 +38,15 @@ export function* weeklyGrowth({ weeks, options, units, today }) {
     const known = [...before, remembered && usual, before.length > 0 && starter].filter(Boolean);
 
     const guessed = before.length === 0 && !usual.runKnown;
-    const highestM = maxBy(known, 'runM').runM;
+    const highestM = maxBy(usual.runKnown || guessed ? known : [...before, starter], 'runM').runM;
     const limitM = guessed ? highestM : weeklyRunLimitM(highestM);
-    if (week.runM > limitM + SLACK_M) {
+    if (week.runM > limitM + SLACK_M[units.distanceUnit]) {
       const from = guessed ? 'with no running logged' : `after ${far(highestM)}`;
       yield {
         rule: 3,
         entry: maxBy(week.entries, 'runM'),
         weeks: [week],
-        message: 'Running jumps too fast',
+        message: guessed ? 'A lot of running to start with' : 'Running jumps too fast',
         advice: `That is ${far(week.runM)} ${from}. Keep the week to ${far(limitM)}.`,
       };
     }
@@ -70,16 +70,22 @@ export function* weeklyGrowth({ weeks, options, units, today }) {
 export function* longestRun({ entries, options, units, today }) {
   const far = distanceIn(units);
   const runs = entries.filter(({ runM }) => runM > 0);
-  const { longestRunM } = usualWeek(options, 0);
+  const { longestRunM, runKnown } = usualWeek(options, 0);
   for (const entry of runs) {
     const first = entry.day - LONGEST_RUN_DAYS;
     const recent = entriesFrom(runs, { first, dayCount: LONGEST_RUN_DAYS }).map(({ runM }) => runM);
     const remembered = recent.length === 0 || first < Math.max(today, runs[0].day);
     const longestM = Math.max(...recent, remembered ? longestRunM : starterWeek(0).longestRunM);
     const limitM = longestRunLimitM(longestM);
-    if (entry.runM <= limitM + SLACK_M) continue;
-    const advice = `That is ${far(entry.runM)} in one session, up from ${far(longestM)}. Keep it to ${far(limitM)}.`;
-    yield { rule: 4, entry, message: 'Longest run jumps too far', advice };
+    if (entry.runM <= limitM + SLACK_M[units.distanceUnit]) continue;
+    const guessed = recent.length === 0 && !runKnown && !options.longestRunM;
+    const from = guessed ? 'with no run logged' : `up from ${far(longestM)}`;
+    yield {
+      rule: 4,
+      entry,
+      message: guessed ? 'A long run to start with' : 'Longest run jumps too far',
+      advice: `That is ${far(entry.runM)} in one session, ${from}. Keep it to ${far(limitM)}.`,
+    };
   }
 }
 

@@ -4,6 +4,7 @@ import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { daysBetween } from '../../../utils/days.js';
+import { roundTo } from '../../../utils/numbers.js';
 import { measureSession } from '../measure.js';
 import { blockCalendar, isLoadingPhase, weekOfDay } from '../phases.js';
 
@@ -69,4 +70,5 @@ export const entriesOf = (weeks) => weeks.flatMap(({ entries }) => entries);
 export const entriesFrom = (entries, { first, dayCount }) =>
   entries.filter(({ day }) => day >= first && day < first + dayCount);
 
-export const percent = (share) => `${Math.round(share * 100)}%`;
+/** Rounded down, so that a share just under its threshold never reads as meeting it. */
+export const percent = (share) => `${Math.floor(roundTo(share * 100, 6))}%`;

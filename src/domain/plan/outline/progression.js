@@ -30,9 +30,10 @@ import {
 const RUN_SHARE_AIM = LEAST_RUN_SHARE + 0.04;
 const TOP_RUN_PER_SESSION_M = 7000;
 const TOP_RUN_OVER_USUAL = 1.25;
-const LEAST_RUN_STEP_M = 1200;
+// Running reaches its top in about this share of the weeks, in steps short of rule 3's limit.
+const RUN_STEP = { ofWeeks: 0.6, ofLimit: 0.8, leastM: 1200 };
 const RECOVERY_SHARE = 0.45;
-const RETURN_SHARE_AIM = RETURN.share - 0.04;
+const RETURN_SHARE_AIM = RETURN.share - 0.05;
 const AFTER_RETURN = { share: 0.88, longBreakDays: 14, longBreakShare: 0.75 };
 const FULL_SIMULATION = { fromWeeklyRunM: 22_000, fromSessionMinutes: 90 };
 
@@ -105,7 +106,10 @@ function peakWeek({ sized, start, plan }) {
 /** The volume of a week that is a share of another, or null for one that builds. */
 function lighterTarget(first, state) {
   const { sized, start } = state;
-  if (first.phase === 'taper') return scaled(peakWeek(state), taperWeekOf(first).share.aim);
+  if (first.phase === 'taper') {
+    const share = Math.min(taperWeekOf(first).share.aim, first.returning ? RETURN_SHARE_AIM : 1);
+    return scaled(peakWeek(state), share);
+  }
   if (first.phase === 'recovery') return scaled(peakWeek(state), RECOVERY_SHARE);
   if (first.returning && start.logged) return scaled(start, RETURN_SHARE_AIM);
   if (!first.deload) return null;
@@ -114,8 +118,12 @@ function lighterTarget(first, state) {
 
 function grownRunM(highestM, { start, plan }) {
   const topM = Math.max(start.runM * TOP_RUN_OVER_USUAL, plan.pattern.size * TOP_RUN_PER_SESSION_M);
-  const evenStepM = (topM - start.runM) / Math.max(1, (plan.calendar.span / 7) * 0.6);
-  const stepM = clamp(evenStepM, LEAST_RUN_STEP_M, (weeklyRunLimitM(highestM) - highestM) * 0.9);
+  const evenStepM = (topM - start.runM) / Math.max(1, (plan.calendar.span / 7) * RUN_STEP.ofWeeks);
+  const stepM = clamp(
+    evenStepM,
+    RUN_STEP.leastM,
+    (weeklyRunLimitM(highestM) - highestM) * RUN_STEP.ofLimit,
+  );
   return Math.min(highestM + stepM, topM);
 }
 

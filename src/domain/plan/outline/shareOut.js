@@ -22,14 +22,14 @@ const SHAPES = {
   easyRun: shape(0.9, 6, { runShare: 0.92, most: 60 }),
   longRun: shape(1.6, 6, { runShare: 0.94, most: 110 }),
   threshold: shape(1.15, 12, { runShare: 0.8, leastM: 1500 }),
-  intervals: shape(1.05, 16, { runShare: 0.72, leastM: 1500 }),
+  intervals: shape(1.05, 16, { runShare: 0.68, leastM: 1500 }),
   compromised: shape(0.95, 26, { runShare: 0.6, leastM: LEAST_COMPROMISED_M, mostM: 8000 }),
   steadyCompromised: shape(0.95, 26, { runShare: 0.6, leastM: LEAST_COMPROMISED_M, mostM: 7000 }),
   stations: shape(0.5, 36, { runShare: 0.5 }),
   easyErgs: shape(0.5, 16, { runShare: 0.55, most: 45 }),
   strength: shape(0, 52, { runShare: 0 }),
   runAndStrength: shape(0.9, 32, { runShare: 0.55, most: 80 }),
-  test: shape(0.7, 30, { runShare: 0.5, leastM: 1500, mostM: 5000 }),
+  test: shape(0.7, 30, { runShare: 0.5, leastM: 1500, mostM: 4000 }),
   halfSimulation: shape(1.1, 30, { runShare: 0.6, leastM: 4000, mostM: 6000, whole: true }),
   simulation: shape(1.6, 52, { runShare: 0.6, leastM: 8000, mostM: 9000, most: 150, whole: true }),
   racePace: shape(1, 22, { runShare: 0.6, leastM: LEAST_COMPROMISED_M, mostM: 4000, most: 45 }),
@@ -120,7 +120,7 @@ export function runningShareOf(drafts, week) {
 /** Running gets its time first, and the other work shrinks or grows to fill what is left. */
 export function shareMinutes(drafts, { minutes, options }) {
   const other = sumBy(drafts, ({ kind }) => SHAPES[kind].other);
-  const stretch = clamp((minutes - runMinutesOf(drafts, options)) / other, 0.5, 1.5);
+  const stretch = clamp((minutes - runMinutesOf(drafts, options)) / other, 0.6, 1.5);
   const parts = drafts.map((draft) => ({
     weight: wantedMinutes(draft, { stretch, options }),
     least: clamp(stepsIn((0.6 * minutes) / drafts.length, STEP_MINUTES), SHORTEST_MINUTES, 25),

@@ -1,0 +1,74 @@
+import { test } from 'node:test';
+import { expect } from 'expect';
+import { newItem } from '../../src/domain/items/items.js';
+import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
+import { athleteFacts } from '../../src/domain/plan/athlete.js';
+import { sessionMinutes } from '../../src/domain/plan/volume.js';
+import { targetChanges } from '../../src/domain/targets/targets.js';
+import { addDays } from '../../src/utils/days.js';
+
+const today = '2027-03-01';
+const item = (id, values) => newItem(library.get(id), values);
+const ran = (daysAgo, distanceM) => ({
+  date: addDays(today, -daysAgo),
+  minutes: 50,
+  items: [item('run', { distanceM })],
+});
+
+function factsOf({ baselines, logs = [] }) {
+  const profile = { division: 'openMen', raceDate: null };
+  const changes = targetChanges({ ...profile, goalSec: 5100, baselines });
+  const targets = new Map(changes.map(({ record }) => [record.id, record]));
+  return athleteFacts({ profile, targets, logs, library, today });
+}
+
+test('paces come from a fresh or a race-day kilometre, never from the goal', () => {
+  const fresh = factsOf({ baselines: { run1k: { sec: 250, kind: 'fresh' } } });
+  const raced = factsOf({ baselines: { run1k: { sec: 375, kind: 'raceDay' } } });
+  expect(fresh.paces).toEqual({
+    fiveK: 280,
+    interval: 277,
+    threshold: 300,
+    compromised: 319,
+    easy: 370,
+  });
+  expect(raced.paces.fiveK).toBe(336);
+  expect(factsOf({}).paces).toBeNull();
+  expect(fresh.untested).toHaveLength(8);
+});
+
+test('volume is the highest of three weeks, and the longest run that of 30 days', () => {
+  const logs = [ran(1, 5000), ran(9, 8000), ran(11, 7000), ran(28, 12_000), ran(40, 21_000)];
+  expect(factsOf({ logs })).toMatchObject({
+    weeklyRunM: 15_000,
+    longestRunM: 12_000,
+    weeklyMinutes: 100,
+    daysMissed: 0,
+  });
+});
+
+test('a rest-day note does not end a break, and the last full week is the one before it', () => {
+  const note = { date: addDays(today, -2), items: [] };
+  const logs = [note, ran(10, 6000), ran(18, 6000), ran(20, 6000)];
+  expect(factsOf({ logs })).toMatchObject({ daysMissed: 9, weeklyMinutes: 50 });
+});
+
+test('what the logs do not show is left out', () => {
+  expect(factsOf({})).not.toHaveProperty('weeklyRunM');
+  expect(factsOf({ logs: [ran(90, 10_000)] })).not.toHaveProperty('longestRunM');
+  const firstDays = factsOf({ logs: [ran(2, 6000)] });
+  expect(firstDays).toMatchObject({ weeklyRunM: 6000, partWeek: true });
+  expect(firstDays).not.toHaveProperty('weeklyMinutes');
+});
+
+test('a session without minutes is timed from its items, and the race counts for none', () => {
+  const group = { id: 'g', rounds: 4, restSec: 120 };
+  const items = [
+    item('warmUp', { durationSec: 600 }),
+    item('run', { distanceM: 800, paceSecPerKm: 300, group }),
+    item('wallBall', { reps: 25, durationSec: 60, group }),
+  ];
+  expect(sessionMinutes({ items }, library)).toBe(36);
+  expect(sessionMinutes({ items, minutes: 50 }, library)).toBe(50);
+  expect(sessionMinutes({ items, minutes: 90, purpose: 'race' }, library)).toBe(0);
+});

@@ -1,0 +1,125 @@
+import { describe, test } from 'node:test';
+import { expect } from 'expect';
+import sumBy from 'lodash/sumBy.js';
+import * as v from 'valibot';
+import { ATHLETES, requestFor } from '../../dev/eval/blockAthletes.js';
+import { outlineBlock, slotOfSession } from '../../src/domain/plan/outline.js';
+import { Slot } from '../../src/domain/plan/outlineSchemas.js';
+import { checkPlan } from '../../src/domain/plan/planCheck.js';
+import { addDays } from '../../src/utils/days.js';
+import { generatedBlock } from '../support/generatedBlock.js';
+
+const START = '2027-01-11';
+const FIVE_INPUTS = {
+  startDate: START,
+  endDate: '2027-04-04',
+  sessionsPerWeek: 5,
+  raceDate: '2027-04-03',
+  division: 'openMen',
+};
+const minutesOf = (slots) => sumBy(slots, 'minutes');
+const exercisesIn = (sessions) =>
+  sessions.flatMap(({ items }) => items.map(({ exerciseId }) => exerciseId));
+
+describe('the outline', () => {
+  test('needs only its five inputs, and begins on the start date', () => {
+    for (const sessionsPerWeek of [2, 3, 4, 5, 6, 7]) {
+      const { slots } = outlineBlock({ ...FIVE_INPUTS, sessionsPerWeek });
+      expect(v.parse(v.array(Slot), slots)).toEqual(slots);
+      expect(slots[0]).toMatchObject({ date: START, phase: 'base', paces: null });
+      expect(sumBy(slots.slice(0, sessionsPerWeek), 'runM')).toBeLessThanOrEqual(15_000);
+    }
+  });
+
+  test('keeps to the session length', () => {
+    const { slots } = outlineBlock({ ...FIVE_INPUTS, sessionMinutes: 45, weeklyRunM: 40_000 });
+    expect(Math.max(...slots.map(({ minutes }) => minutes))).toBe(45);
+  });
+
+  test('a replan after a missed week keeps the phases and comes back gently', () => {
+    const fromDate = '2027-02-17';
+    const facts = { today: fromDate, daysMissed: 8, weeklyMinutes: 260, weeklyRunM: 22_000 };
+    const { slots } = outlineBlock({ ...FIVE_INPUTS, ...facts, fromDate });
+    const before = outlineBlock(FIVE_INPUTS).slots.filter(({ date }) => date >= fromDate);
+    const firstDays = (count) => slots.filter(({ date }) => date < addDays(fromDate, count));
+    expect(slots.map(({ date, phase }) => [date, phase])).toEqual(
+      before.map(({ date, phase }) => [date, phase]),
+    );
+    expect(firstDays(3).map(({ hard }) => hard)).not.toContain(true);
+    expect(minutesOf(firstDays(7))).toBeLessThanOrEqual(0.7 * 260);
+  });
+
+  test('a race just before the block leaves recovery days', () => {
+    const { slots } = outlineBlock({ ...FIVE_INPUTS, raceDate: '2027-01-09' });
+    const recovering = slots.filter(({ type }) => type === 'recovery').map(({ date }) => date);
+    expect(recovering).toEqual(slots.slice(0, 5).map(({ date }) => date));
+  });
+});
+
+describe('a generated block passes its own Plan check', () => {
+  for (const [index, athlete] of ATHLETES.entries()) {
+    test(athlete.name, () => {
+      for (const today of [START, addDays(START, 1 + (index % 6))]) {
+        const generated = generatedBlock(requestFor(athlete, today));
+        expect(generated.breaches).toEqual([]);
+        expect(checkPlan(generated)).toEqual([]);
+      }
+    });
+  }
+});
+
+describe('the stand-in’s sessions', () => {
+  const request = requestFor({ ...ATHLETES[0], focusNote: '' }, START);
+  const { sessions } = generatedBlock(request);
+  const withNote = (focusNote) => exercisesIn(generatedBlock({ ...request, focusNote }).sessions);
+
+  function rewritten(session, note) {
+    const slots = [v.parse(Slot, slotOfSession(session, request.options))];
+    return generatedBlock({ ...request, slots, rewrite: { note } }).sessions[0];
+  }
+
+  test('warm up, cool down and vary', () => {
+    for (const { items } of sessions.filter(({ type }) => type !== 'recovery')) {
+      expect([items[0].exerciseId, items.at(-1).exerciseId]).toEqual(['warmUp', 'coolDown']);
+    }
+    expect(new Set(sessions.map(({ title }) => title)).size).toBeGreaterThan(25);
+  });
+
+  test('follow the focus note', () => {
+    const wallBalls = (ids) => ids.filter((id) => id === 'wallBall').length;
+    expect(wallBalls(withNote('More wall balls'))).toBeGreaterThan(wallBalls(withNote('')));
+    expect(withNote('')).toEqual(expect.arrayContaining(['sandbagLunge', 'deadlift']));
+    expect(withNote('Sore knee')).not.toContain('sandbagLunge');
+    expect(withNote('more sleds but no deadlifts')).not.toContain('deadlift');
+  });
+
+  test('a rewrite keeps the session’s place in the week and follows its note', () => {
+    const [original] = sessions;
+    const { date, type, minutes, intensity } = original;
+    const session = rewritten(original, 'Add wall balls');
+    expect(session).toMatchObject({ date, type, minutes, intensity });
+    expect(session.title).not.toBe(original.title);
+    expect(exercisesIn([session])).toContain('wallBall');
+  });
+
+  test('a session with only a title can be rewritten as its type', () => {
+    const bare = {
+      date: '2027-01-15',
+      purpose: 'training',
+      intensity: null,
+      minutes: null,
+      items: [],
+    };
+    const wanted = {
+      run: 'run',
+      compromisedRun: 'wallBall',
+      stations: 'row',
+      strength: 'gobletSquat',
+      recovery: 'mobilityFlow',
+      mixed: 'row',
+    };
+    for (const [type, id] of Object.entries(wanted)) {
+      expect(exercisesIn([rewritten({ ...bare, type }, '')])).toContain(id);
+    }
+  });
+});
