@@ -1,7 +1,7 @@
 // Format v1 of what is kept on the device: one key for each record, and no queue or index beside them.
 import pickBy from 'lodash/pickBy.js';
 import * as v from 'valibot';
-import { id, moment } from '../domain/records/fields.js';
+import { flag, id, moment } from '../domain/records/fields.js';
 import { Item } from '../domain/records/workSchemas.js';
 import { SYNCED_KINDS, keyOf, readVersion } from '../domain/sync/versions.js';
 
@@ -21,7 +21,9 @@ const Session = stored(
     deletionToken: v.optional(v.string()),
   }),
 );
-const Entry = stored(v.object({ record: v.unknown(), pending: v.boolean(), builtOn: v.array(id) }));
+const Entry = stored(
+  v.object({ record: v.unknown(), pending: v.boolean(), builtOn: v.array(id), arrived: flag }),
+);
 const Progress = stored(
   v.object({ offsetMs: v.number(), pulledAt: v.nullable(moment), blockIds: v.array(id) }),
 );
@@ -31,11 +33,11 @@ const NEVER_PULLED = { offsetMs: 0, pulledAt: null, blockIds: [] };
 const BLANK_ITEM = v.getDefaults(Item);
 
 /** Most of an item's fields are blank. Leaving them to the schema's defaults halves a log. */
-function encode({ record, pending, builtOn }) {
+function encode({ record, pending, builtOn, arrived }) {
   const items = record.items?.map((item) =>
     pickBy(item, (value, field) => value !== BLANK_ITEM[field]),
   );
-  return JSON.stringify({ record: { ...record, items }, pending, builtOn });
+  return JSON.stringify({ record: { ...record, items }, pending, builtOn, arrived });
 }
 
 function decode(kind, text) {

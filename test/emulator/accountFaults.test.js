@@ -56,6 +56,17 @@ test('a first sign-in opens the account and leads to onboarding', async (t) => {
   });
 });
 
+test('a name that only the provider knows reaches onboarding', async (t) => {
+  const phone = await deviceFor(t, { login: newLogin(), signIn: false });
+  const { obtain } = phone.credentials;
+  phone.credentials.obtain = async () => ({ ...(await obtain()), displayName: 'Noor' });
+  await phone.signIn();
+  expect(phone.state('account')).toMatchObject({
+    status: 'onboarding',
+    user: { displayName: 'Noor' },
+  });
+});
+
 test('fault 9: signing out pushes first, and leaves no synced record behind', async (t) => {
   const {
     uid,

@@ -142,6 +142,7 @@ test('fault 3: a form saved over an edit that arrived while it was open keeps bo
   const [opened] = shownOn(phone, LOGS);
   await seedAthlete({ login, changes: titled('Theirs') });
   await phone.syncNow();
+  await phone.reopen();
   await phone.commit([put(LOGS, { ...opened, title: 'Mine' })]);
   await phone.syncNow();
 

@@ -2,7 +2,14 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import times from 'lodash/times.js';
-import { aBlock, aLog, aMessage, aProfile, aSession } from '../../dev/device/records.js';
+import {
+  aBlock,
+  aLog,
+  aMessage,
+  aProfile,
+  aSession,
+  anExercise,
+} from '../../dev/device/records.js';
 import { put, remove } from '../../src/domain/records/changes.js';
 import { daysLeft, restoreChanges } from '../../src/domain/sync/replaced.js';
 import { CHAT_KEPT } from '../../src/stores/sync/pull.js';
@@ -160,6 +167,13 @@ test('the device keeps recent chat and every unsent message, and fetches the res
   await device.reopen();
   expect(idsOf(device, 'chatMessages')).toHaveLength(CHAT_KEPT + 1);
   expect(idsOf(device, 'pending')).toEqual(['chatMessages/m48']);
+});
+
+test('undoing an edit of a built-in exercise that is in use leaves it as it shipped', async () => {
+  const device = await open([aLog('a')]);
+  await device.commit(await device.commit([anExercise('row', { archived: true })]));
+  await device.syncNow();
+  expect(idsOf(device, 'exercises')).toEqual([]);
 });
 
 test('a malformed server document is passed over', async () => {

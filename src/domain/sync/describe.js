@@ -74,7 +74,6 @@ const DESCRIPTIONS = {
       Action: actionState === 'none' ? null : actionState,
     }),
   },
-  replaced: { noun: 'Replaced edit', title: () => 'An earlier version', facts: () => ({}) },
 };
 
 /** Gives { title, facts }, where facts are [label, value] pairs with the blanks left out. */
@@ -89,6 +88,7 @@ export function describeVersion({ kind, record }, library) {
 
 /** Gives { title, detail } for a list. A deletion has no name, so it borrows the `current` one. */
 export function labelVersion({ kind, record }, { current, library }) {
+  if (kind === 'replaced') return { title: 'Your list of replaced edits', detail: 'Sync' };
   const { noun, title } = DESCRIPTIONS[kind];
   if (record.deleted)
     return { title: current ? title(current, library) : noun, detail: 'Deletion' };

@@ -1,5 +1,5 @@
 // Mends what two devices can break between them: one deletes a record while the other builds on it.
-import { exerciseFromAi } from '../library/library.js';
+import { BUILT_IN_LIBRARY, exerciseFromAi } from '../library/library.js';
 import { put, remove } from '../records/changes.js';
 import { replacedEdit } from './replaced.js';
 
@@ -20,7 +20,8 @@ export function repairChanges(held, now) {
   for (const { record } of [...held.plannedSessions.values(), ...held.loggedSessions.values()]) {
     if (record.deleted || isDeleted(held.blocks, record.blockId)) continue;
     for (const { exerciseId: id, exerciseName } of record.items) {
-      if (!isDeleted(held.exercises, id)) continue;
+      // A built-in's tombstone only takes back the athlete's edits to it.
+      if (!isDeleted(held.exercises, id) || BUILT_IN_LIBRARY.has(id)) continue;
       const guessed = exerciseFromAi(exerciseName, { now });
       changes.push(
         put('exercises', { ...guessed, id, name: exerciseName, notes: '', archived: true }),

@@ -1,4 +1,5 @@
-// Turns changes into the entries a device stores: { kind, record, pending, builtOn }.
+// Turns changes into the entries a device stores: { kind, record, pending, builtOn }, and `arrived`
+// on one that came from another device.
 import isMatch from 'lodash/isMatch.js';
 import * as v from 'valibot';
 import { exerciseFromAi } from '../library/library.js';

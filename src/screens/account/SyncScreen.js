@@ -56,7 +56,7 @@ export default function SyncScreen() {
     },
     {
       key: 'Replaced edits',
-      about: `Two devices changed the same thing, and the later change was kept. You can restore the other for ${REPLACED_DAYS} days.`,
+      about: `When two devices change the same thing, one version is kept. The other waits here for ${REPLACED_DAYS} days.`,
       data: replaced,
       renderItem: ({ item: edit }) => (
         <SyncRecordCard

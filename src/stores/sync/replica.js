@@ -1,6 +1,7 @@
 // One athlete's entries, in memory and on the device. Steps that read and then write take turns.
 import noop from 'lodash/noop.js';
 import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
 import { planSave } from '../../domain/sync/saving.js';
 import { SYNCED_KINDS, keyOf, mapPerKind } from '../../domain/sync/versions.js';
 import { createTurns } from './tasks.js';
@@ -8,9 +9,13 @@ import { createTurns } from './tasks.js';
 export const SIGNED_OUT = 'You are signed out, so this was not saved.';
 const STORAGE_FULL = 'Not saved: this device’s storage is full. Free some space and try again.';
 const STORAGE_FAILED = 'Not saved: this device’s storage could not be written to. Try again.';
+const EVICTED_SHARE = 0.1;
 
 // A browser's quota, Android's SQLite and iOS's file system each have their own words for it.
-const isFull = (error) => /quota|full|space/i.test(`${error} ${error.message}`);
+const isFull = (error) => /quota|full|space/i.test(`${error.name} ${error.message}`);
+
+/** Pulling from the beginning brings back whatever the device has lost or could not hold. */
+const rewound = (progress) => ({ ...progress, pulledAt: progress.pulledAt && 0 });
 
 /** `stored` is what `copy.read()` gave. */
 export function createReplica({ uid, copy, stored, now, newId }) {
@@ -48,8 +53,30 @@ export function createReplica({ uid, copy, stored, now, newId }) {
       behindMemory = true;
     });
 
+  /**
+   * A history larger than the device, as in a browser's 5 MB, must not crowd out new saves. So its
+   * oldest logs, and any still to arrive, are held in memory alone.
+   */
+  async function makeRoom() {
+    behindMemory = true;
+    if (progress.pulledAt) await copy.writeProgress(rewound(progress));
+    const logs = [...held.loggedSessions.values()].filter((entry) => !entry.pending);
+    await copy.remove(sortBy(logs, 'record.date').slice(0, logs.length * EVICTED_SHARE));
+  }
+
+  async function writeWhatFits(entries) {
+    const isSpare = (entry) => behindMemory && entry.arrived && entry.kind === 'loggedSessions';
+    try {
+      await copy.write(entries.filter((entry) => !isSpare(entry)));
+    } catch (error) {
+      if (behindMemory || !isFull(error)) throw error;
+      await makeRoom();
+      await writeWhatFits(entries);
+    }
+  }
+
   async function keep(entries) {
-    await orCarryOn(copy.write(entries));
+    await orCarryOn(writeWhatFits(entries));
     entries.forEach(hold);
   }
 
@@ -69,8 +96,7 @@ export function createReplica({ uid, copy, stored, now, newId }) {
 
   stored.entries.forEach(hold);
   if (stored.damaged.length > 0) {
-    // Pulling from the beginning brings back whatever the server has of them.
-    progress = { ...progress, pulledAt: progress.pulledAt && 0 };
+    progress = rewound(progress);
     inTurn(() => orCarryOn(copy.writeProgress(progress).then(() => copy.setAside(stored.damaged))));
   }
 
@@ -145,7 +171,7 @@ export function createReplica({ uid, copy, stored, now, newId }) {
     advance: (step) =>
       whileOpen(async () => {
         progress = { ...progress, ...step };
-        if (!behindMemory) await orCarryOn(copy.writeProgress(progress));
+        await orCarryOn(copy.writeProgress(behindMemory ? rewound(progress) : progress));
       }),
 
     /** Resolves once nothing more will be written. Saves that were already asked for go first. */
