@@ -3,8 +3,10 @@ import { expect } from 'expect';
 import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import { ATHLETES, requestFor } from '../../dev/eval/blockAthletes.js';
+import { correctItems } from '../../src/domain/plan/correct.js';
 import { outlineBlock, slotOfSession } from '../../src/domain/plan/outline.js';
 import { Slot } from '../../src/domain/plan/outlineSchemas.js';
+import { pacesFrom } from '../../src/domain/plan/paces.js';
 import { checkPlan } from '../../src/domain/plan/planCheck.js';
 import { addDays } from '../../src/utils/days.js';
 import { generatedBlock } from '../support/generatedBlock.js';
@@ -66,6 +68,25 @@ describe('a generated block passes its own Plan check', () => {
       }
     });
   }
+});
+
+test('a Pro’s block, handed to a beginner, is corrected to within every item rule', () => {
+  const request = requestFor(ATHLETES[2], START);
+  const { sessions, library } = generatedBlock(request);
+  const options = {
+    division: 'openWomen',
+    paces: pacesFrom(330),
+    equipment: ['weights', 'wallBall'],
+    avoid: ['jumping'],
+  };
+  const rulesOf = (results) => [
+    ...new Set(results.flatMap(({ breaches }) => breaches.map(({ rule }) => rule))),
+  ];
+  const correct = ({ items }, index) =>
+    correctItems(items, { slot: request.slots[index], options, library });
+  const corrected = sessions.map(correct);
+  expect(rulesOf(corrected)).toEqual(expect.arrayContaining([13, 14, 15, 16]));
+  expect(rulesOf(corrected.map(correct).filter(({ usable }) => usable))).toEqual([]);
 });
 
 describe('the stand-in’s sessions', () => {

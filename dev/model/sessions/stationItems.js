@@ -172,5 +172,6 @@ export function stationSets(code, { seconds, restSec, desk }) {
   const setsOf = (share) =>
     Math.min(seconds / (secondsFor(code, { share, desk }) + restSec), volumeOf(code, desk) / share);
   const share = [0.5, 0.4, 0.25].find((piece) => setsOf(piece) >= 2.5) ?? 0.2;
-  return stationItem(code, { share, sets: clamp(Math.round(setsOf(share)), 2, 6), restSec, desk });
+  const sets = clamp(Math.round(setsOf(share)), setsOf(share) < 1 ? 1 : 2, 6);
+  return stationItem(code, { share, sets, restSec, desk });
 }

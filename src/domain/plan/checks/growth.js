@@ -89,14 +89,15 @@ export function* longestRun({ entries, options, units, today }) {
   }
 }
 
-export function* deloads({ weeks, calendar }) {
+export function* deloads({ weeks, calendar, replanDay }) {
   if (calendar.dayCount < LONG_BLOCK_DAYS) return;
   let loaded = 0;
   for (const [index, week] of weeks.entries()) {
     const share = week.minutes / weeks[index - 1]?.minutes;
     const judged = week.full && week.planned && week.loading && week.minutes > 0;
     const finding = { rule: 5, entry: maxBy(week.entries, 'minutes'), weeks: [week] };
-    if (judged && loaded > 1 && share < DELOAD_SHARE.least && weeks[index + 1]?.planned) {
+    const midPlan = loaded > 1 && week.firstDay >= replanDay + 7 && weeks[index + 1]?.planned;
+    if (judged && midPlan && share < DELOAD_SHARE.least) {
       const advice = `It holds ${percent(share)} of the week before; 60–80% is rest enough.`;
       yield { ...finding, message: 'A very deep drop in training', advice };
     }

@@ -1,4 +1,5 @@
 // Rules 11 and 12: tests and simulations on the way to the race, and the taper into it.
+import difference from 'lodash/difference.js';
 import intersection from 'lodash/intersection.js';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
@@ -24,10 +25,11 @@ const outBy = (entries, days) => entries.filter(({ daysOut }) => within(daysOut,
 const isSimulation = ({ session }) => session.purpose === 'simulation';
 const measures = ({ session }) => session.purpose !== 'training';
 
-export function* taperVolume({ entries, weeks, trainingWeeks, calendar }) {
-  const beforeRace = ({ firstDay }) => firstDay < calendar.raceDay - TAPER_DAYS;
-  if (!trainingWeeks.some(beforeRace)) return;
-  const peak = maxBy(weeks.filter(beforeRace), 'minutes').minutes;
+export function* taperVolume({ entries, weeks, trainingWeeks, calendar, replanDay }) {
+  const leadsIn = ({ firstDay }) =>
+    firstDay >= replanDay && firstDay < calendar.raceDay - TAPER_DAYS;
+  if (!trainingWeeks.some(leadsIn)) return;
+  const peak = maxBy(weeks.filter(leadsIn), 'minutes').minutes;
   for (const { daysOut, share } of TAPER_WEEKS) {
     const week = outBy(entries, daysOut);
     const held = sumBy(week, 'minutes') / peak;
@@ -80,7 +82,7 @@ export function* simulation({ entries, calendar, trainingWeeks }) {
 const testedIn = ({ session }) =>
   session.items.flatMap((item) => (!item.easy && metricOfExercise(item.exerciseId)) || []);
 
-export function* tests({ entries, trainingWeeks, calendar, library, options }) {
+export function* tests({ entries, trainingWeeks, calendar, library, options, today }) {
   const [missing] = options.untested ? stationChoices({ library, options }).untested : [];
   const opening = entriesFrom(entries, { first: 0, dayCount: FIRST_TEST_DAYS });
   const judged = trainingWeeks[0]?.number === 1 && calendar.dayCount >= FIRST_TEST_DAYS;
@@ -98,10 +100,12 @@ export function* tests({ entries, trainingWeeks, calendar, library, options }) {
     measuredDays.push(entry.day);
   }
 
+  // A past test of something that still has no time was never done.
+  const timedIn = (entry) => difference(testedIn(entry), entry.day < today ? options.untested : []);
   const planned = entries.filter(({ session }) => session.purpose === 'test');
   for (const [index, entry] of planned.entries()) {
     const near = planned.slice(0, index).filter(({ day }) => entry.day - day < TEST_GAP_DAYS.least);
-    const [again] = intersection(testedIn(entry), near.flatMap(testedIn));
+    const [again] = intersection(testedIn(entry), near.flatMap(timedIn));
     if (!again) continue;
     const advice = `Leave 3 weeks between tests of the ${metricInSentence(again)}; it changes little in less.`;
     yield { rule: 11, entry, message: 'A retest too soon', advice };

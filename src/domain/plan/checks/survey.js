@@ -40,6 +40,7 @@ export function surveyBlock({ block, sessions, library, units, options }) {
       const measures = measureSession(session, { library, paces: options.paces });
       return { session, day, week: weekOfDay(day), daysOut: calendar.raceDay - day, ...measures };
     });
+  const replanDay = dayOf(block.generation?.options.fromDate ?? block.startDate);
   const byWeek = groupBy(entries, 'week');
   const weeks = range(1, weekOfDay(calendar.dayCount - 1) + 1).map((number) =>
     weekOf(number, { entries: byWeek[number], calendar }),
@@ -53,8 +54,12 @@ export function surveyBlock({ block, sessions, library, units, options }) {
     calendar,
     entries,
     weeks,
+    // A replan starts afresh, so the plan before it is no measure of what is lacking after it.
+    replanDay,
     // Whole, planned weeks outside taper and recovery: those that owe the weekly staples.
-    trainingWeeks: weeks.filter(({ full, planned, loading }) => full && planned && loading),
+    trainingWeeks: weeks.filter(
+      ({ full, planned, loading, firstDay }) => full && planned && loading && firstDay >= replanDay,
+    ),
     today: options.today ? dayOf(options.today) : 0,
   };
 }
