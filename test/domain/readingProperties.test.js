@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as v from 'valibot';
 import { BUILT_IN_EXERCISES } from '../../src/data/exercises.js';
 import { describeItem, distanceUnitOf, paceUnitOf } from '../../src/domain/items/describe.js';

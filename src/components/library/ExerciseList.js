@@ -14,7 +14,7 @@ function ExerciseList({ query, actionIcon = 'chevron-forward', onPress, ...props
 
   // The best match is at the top.
   useEffect(() => {
-    list.current.getScrollResponder().scrollTo({ y: 0, animated: false });
+    list.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [query]);
 
   return (

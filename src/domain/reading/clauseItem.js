@@ -74,10 +74,11 @@ function checkAgreement(values, { amounts, repeats }) {
 export function readClause({ tokens, group }, { library, units }) {
   const { exerciseId, easy } = chooseExercise(tokens);
   const listed = listAmounts(tokens);
-  // Burpees that cover ground are the station.
+  // Burpees that cover ground are the station, except in the app's own lines, where names are exact.
   const travels =
     exerciseId === 'burpee' &&
-    listed.some(({ distanceM, lead }) => distanceM >= 10 && !['in', 'dot'].includes(lead));
+    listed.some(({ distanceM, lead }) => distanceM >= 10 && lead !== 'in') &&
+    !listed.some(({ lead }) => lead === 'dot');
   const exercise = library.get(travels ? 'burpeeBroadJump' : exerciseId);
   if (exercise.archived) refuse(`${exercise.name} is archived. Restore it in Library to use it`);
 

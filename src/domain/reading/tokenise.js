@@ -1,6 +1,6 @@
 // Turns text into lines of tokens. Every character lands in a token, if only an `unknown` one.
 import { nameIndex } from '../library/library.js';
-import { foldText, singularOf, WORD } from '../library/names.js';
+import { singularOf, WORD } from '../library/names.js';
 import { LIMITS } from '../records/limits.js';
 import { AMOUNT_RULES } from './amountRules.js';
 import { WORD_RULES } from './wordRules.js';

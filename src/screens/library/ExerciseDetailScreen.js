@@ -1,7 +1,8 @@
 // One exercise: its cue, the athlete's best, and every log that holds it.
 import { useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Card from '../../components/kit/Card.js';
+import CardList from '../../components/kit/CardList.js';
 import Column from '../../components/kit/Column.js';
 import EmptyState from '../../components/kit/EmptyState.js';
 import RoundButton from '../../components/kit/RoundButton.js';
@@ -36,14 +37,11 @@ export default function ExerciseDetailScreen({ navigation, route }) {
       action={<RoundButton icon="create-outline" label="Edit exercise" onPress={edit} />}
       footer={<ExerciseActions exercise={exercise} logs={logs} />}
     >
-      <FlatList
+      <CardList
         data={logs}
         renderItem={({ item }) => <LogCard log={item} exerciseId={exerciseId} onPress={openLog} />}
-        initialNumToRender={4}
-        windowSize={5}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <Column gap="md">
+          <Column gap="md" style={styles.header}>
             <ExerciseSummary exercise={exercise} />
             <ExerciseBests exercise={exercise} logs={logs} />
             <Substitutes exerciseId={exerciseId} />
@@ -66,5 +64,5 @@ export default function ExerciseDetailScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: Spacing.md, paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.md },
+  header: { paddingBottom: Spacing.md },
 });
