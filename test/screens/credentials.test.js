@@ -1,9 +1,11 @@
-// Our side of Apple's and Google's native sign-in. Their side, and Firebase's, are mocks here.
+// Our side of Apple's and Google's sign-in. Their side, and Firebase's, are mocks here.
 import { createHash } from 'node:crypto';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { signInAsync } from 'expo-apple-authentication';
+import { signInWithPopup } from 'firebase/auth';
 import { Platform } from 'react-native';
 import { credentials } from '../../src/services/backend/credentials';
+import { credentials as webCredentials } from '../../src/services/backend/credentials.web.js';
 
 const mockSha256 = (text) => createHash('sha256').update(text).digest('hex');
 
@@ -25,7 +27,11 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
   },
 }));
 jest.mock('firebase/auth', () => ({
-  GoogleAuthProvider: { credential: (idToken) => ({ providerId: 'google.com', idToken }) },
+  signInWithPopup: jest.fn(),
+  GoogleAuthProvider: Object.assign(
+    jest.fn(() => ({ setCustomParameters: jest.fn() })),
+    { credential: (idToken) => ({ providerId: 'google.com', idToken }) },
+  ),
   OAuthProvider: function OAuthProvider(providerId) {
     this.credential = (tokens) => ({ providerId, ...tokens });
   },
@@ -84,3 +90,20 @@ if (Platform.OS === 'ios') {
     expect(await credentials.obtain(context)).toEqual({});
   });
 }
+
+test('in a browser, time in the popup is free, waiting on the page is limited, and closing is no error', async () => {
+  jest.useFakeTimers();
+  global.document = { hasFocus: () => false };
+  signInWithPopup.mockReturnValue(new Promise(() => {}));
+  const failed = jest.fn();
+  webCredentials.obtain({ limitMs: 10_000 }).catch(failed);
+  await jest.advanceTimersByTimeAsync(60_000);
+  document.hasFocus = () => true;
+  await jest.advanceTimersByTimeAsync(9900);
+  expect(failed).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(100);
+  expect(failed.mock.lastCall[0].code).toBe('deadline-exceeded');
+
+  signInWithPopup.mockRejectedValue({ code: 'auth/popup-closed-by-user' });
+  expect(await webCredentials.obtain({ limitMs: 10_000 })).toEqual({});
+});
