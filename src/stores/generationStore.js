@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { AiFailure } from '../domain/ai/failures.js';
-import { emptyOpenings, planOf, settledBlock } from '../domain/generation/openings.js';
+import { emptyOpenings, nextRound, planOf, settledBlock } from '../domain/generation/openings.js';
 import { buildRequest, GENERATION_TIMEOUT_SEC } from '../domain/generation/request.js';
 import { rewrittenSession } from '../domain/generation/rewrite.js';
 import { sessionChanges, WrittenSession } from '../domain/generation/sessions.js';
@@ -104,9 +104,9 @@ export function createGenerationStore({ services, account, records, sync, drafts
 
     /** Writes an outline from `outlinePlan`, and remembers `prefs` for next time. */
     async start(blockId, { outline, prefs, focusNote = '' }) {
-      const { block } = athlete.plan(blockId);
-      await beginRun(block, {
-        generation: { ...outline, focusNote, round: (block.generation?.round ?? 0) + 1 },
+      const plan = athlete.plan(blockId);
+      await beginRun(plan.block, {
+        generation: { ...outline, focusNote, round: nextRound(plan) },
         alsoSave: [put('profile', { ...athlete.profile(), planPrefs: prefs })],
       });
     },
@@ -140,7 +140,7 @@ export function createGenerationStore({ services, account, records, sync, drafts
     stop: (id) => stoppers.get(id)?.abort(),
   }));
 
-  /** This device's run died with the app. Another device's is over once no function could still be at it. */
+  /** This device's run died with the app. Another device's is over once its function timed out. */
   function isAbandoned({ id, genStatus, generation }) {
     if (genStatus !== 'generating' || !generation || runOf(id)?.running) return false;
     const overAt = generation.startedAt + (GENERATION_TIMEOUT_SEC + 60) * 1000;

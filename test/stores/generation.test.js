@@ -264,3 +264,15 @@ test('when the device fills up mid-run, the run says so and the block can be fin
   expect((await retry(stores)).landed).toHaveLength(6);
   expect(statusIn(stores)).toBe('complete');
 });
+
+test('a replan loses nothing after another device’s edit has put back an older block', async () => {
+  const { ai, device, stores } = await open();
+  const { block } = planIn(stores);
+  const prefs = { sessionsPerWeek: 2 };
+  await generate(stores, { prefs });
+  await device.commit([put('blocks', { ...block, name: 'Renamed offline' })]);
+
+  ai.answer = everySlot({ title: 'New' });
+  await generate(stores, { prefs, replan: true });
+  expect(sessionsIn(stores).map(({ title }) => title)).toEqual(['New', 'New', 'New', 'New']);
+});

@@ -78,9 +78,16 @@ export const replacedBy = ({ replaces }, plan) =>
   );
 
 /** The sessions written for the block's latest outline, wherever they have been moved to. */
-export function writtenSessions({ block, sessions }) {
-  const prefix = sessionIdOf({ blockId: block.id, round: block.generation?.round, date: '' });
+export function writtenSessions({ block, sessions }, round = block.generation.round) {
+  const prefix = sessionIdOf({ blockId: block.id, round, date: '' });
   return sessions.filter(({ id }) => id.startsWith(prefix));
+}
+
+/** An offline device's edit can put the block's own count back, so its sessions are asked too. */
+export function nextRound(plan) {
+  let round = (plan.block.generation?.round ?? 0) + 1;
+  while (writtenSessions(plan, round).length > 0) round += 1;
+  return round;
 }
 
 /** Whether an opening still needs its session: not written, its day neither taken nor gone by. */
