@@ -72,6 +72,7 @@ const REFUSALS = {
   'run 1,500 km': 'Is that 1500 or 1.5?',
   'run 5k 4:30': 'Write 4:30/km',
   '4x800 run @3:20': 'a pace or a time',
+  '6x800m run, 3:20 split': 'a pace or a time',
   '4x500m row in 7:40': 'for one set or all of them',
   'run 5k in 25:00 at 4:00/km': 'don’t agree',
   '4x800m run + 25 wall balls': 'Start with “4 rounds”',

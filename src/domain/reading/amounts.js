@@ -19,6 +19,7 @@ const TAGGED = {
   pace: ['time', 'pace'],
   average: ['time', 'pace'],
   each: [...WORK, 'load', 'pace'],
+  all: ['time', 'pace', 'load'],
   perRep: ['time'],
   total: [...WORK, 'load'],
   perHand: ['load'],
@@ -35,6 +36,9 @@ const LINKED = {
   on: [],
 };
 
+/** Tags that say what their amount is, rather than add to it. */
+const NAMING = ['rest', 'pace', 'average'];
+
 export const isAmount = (token) => AMOUNT_TYPES.includes(token?.type);
 
 function dangles({ kind, before, after }) {
@@ -47,11 +51,12 @@ function taggedBy(tokens, index) {
   const fitting = (token) => (TAGGED[kind].includes(token?.type) ? token : null);
   const before = fitting(tokens[tokens[index - 1]?.kind === 'of' ? index - 2 : index - 1]);
   const after = fitting(tokens[index + 1]);
-  if (before && after && ['rest', 'pace', 'average'].includes(kind)) {
-    const introduced = before.lead === (kind === 'rest' ? 'with' : 'at');
-    return introduced || (tokens[index + 2]?.type === 'tag' && tokens[index + 2].kind !== kind)
-      ? before
-      : after;
+  if (before && after && NAMING.includes(kind)) {
+    // Between two times it opens the second, as in "@4:30 rest 90s", unless a link has claimed it
+    // for the first or the second has its own, as in "4:30 pace 90s rest".
+    const claimed = before.lead === (kind === 'rest' ? 'with' : 'at');
+    const following = tokens[index + 2];
+    return claimed || (following?.type === 'tag' && following.kind !== kind) ? before : after;
   }
   return (
     before ?? after ?? (tokens[index + 1]?.type === 'link' ? fitting(tokens[index + 2]) : null)
@@ -80,9 +85,9 @@ export function listAmounts(clauseTokens) {
   });
   const amounts = tokens.filter(isAmount);
   for (const { lead, tags, type, multiplies, before, text } of amounts) {
-    const explained = multiplies || ['rest', 'pace', 'average'].some((kind) => tags.has(kind));
+    const explained = multiplies || NAMING.some((kind) => tags.has(kind));
     if (!explained && LINKED[lead]?.includes(type) === false) {
-      refuse(`Can’t read ${quote({ text: `${before.text} ${text}` })}`);
+      refuse(`Can’t read ${quote(before, { text })}`);
     }
   }
   return amounts;

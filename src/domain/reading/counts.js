@@ -84,7 +84,7 @@ export function readCount(number, context) {
   const isReps =
     followsSets ||
     counted ||
-    lead === 'for' ||
+    (lead === 'for' && exercise.measure === 'load') ||
     (exercise.measure === 'reps' && (lead === null || count > HEAVIEST_BALL_LB));
   return isCountable(exercise) && isReps && lead !== 'at' ? { reps: count } : refuseBare(number);
 }

@@ -11,8 +11,8 @@ const SHORTEST_HOUR_M = 5000;
 /** "@4:30" and "averaged 4:30" may be paces. */
 export const isRate = ({ lead, tags }) => lead === 'at' || tags.has('average');
 
-function paceUnits({ sec }, { exercise, units, distanceUnit }) {
-  if (exercise.erg) return ['500 m'];
+function paceUnits({ sec, tags }, { exercise, units, distanceUnit }) {
+  if (exercise.erg) return tags.has('pace') ? ['500 m', 'km'] : ['500 m'];
   if (distanceUnit === 'mi') return uniq(['mi', units?.distanceUnit ?? 'mi']);
   if (units) return [units.distanceUnit];
   return sec < FAST_MILE_SEC ? ['km'] : ['km', 'mi'];
@@ -46,7 +46,7 @@ function checkIsPerSet(time, { exercise, values, repeats }) {
   // Runners write the recovery as "6 x 400m (90s)" or "6 x 400m, 90s easy".
   const isSplit =
     time.lead === null && time.twoPart && isPaced(exercise) && time.after?.type !== 'easy';
-  const mayBeRest = time.lead !== 'in' && !isSplit;
+  const mayBeRest = time.lead !== 'in' && !time.tags.has('all') && !isSplit;
   const mayBeTotal = time.tags.has('total') || time.sec >= fastestSec(exercise, values) * repeats;
   if (mayBeTotal || mayBeRest) {
     const other = mayBeTotal ? 'all of them' : 'the rest';
