@@ -19,6 +19,7 @@ import { placeBenchmarks } from './benchmarks.js';
 import { deloadWeeks } from './deloads.js';
 import { openOffsets } from './weekPattern.js';
 
+// Four days out is best, then five, three and six.
 const TOUCH_AIM_DAYS_OUT = 4.4;
 const EXTRA_REST_FROM_SESSIONS = 6;
 // Hard kinds in the order they keep their place, each with what it becomes when it cannot.
@@ -45,7 +46,7 @@ function usualKind(draft, perWeek) {
   if (role === 'quality') return qualityKind(draft, perWeek);
   if (role === 'strength') return perWeek <= 3 ? 'runAndStrength' : 'strength';
   if (role !== 'compromised') return { long: 'longRun', easy: 'easyRun' }[role] ?? role;
-  if (phase === 'base' && week % 2 === 0 && !draft.endsBase) {
+  if (phase === 'base' && week % 2 === 0 && !draft.endsInBuild) {
     return perWeek >= 5 ? 'runAndStrength' : 'stations';
   }
   return deload ? 'steadyCompromised' : 'compromised';
@@ -73,14 +74,14 @@ function trainedDays({ calendar: { dayCount, raceDay }, pattern, options }) {
   return from ? sortBy([...without(days, from), to]) : days;
 }
 
-function placeRacePaceTouch(drafts, { calendar, isQuiet }) {
+function placeRacePaceTouch(drafts, calendar) {
   // When the block ends first, the touch belongs to the days after it.
   if (calendar.raceDay - TOUCH_DAYS_OUT.most >= calendar.dayCount) return;
   const open = drafts.filter(
     ({ phase, role, daysOut }) =>
       phase === 'taper' && role !== 'recovery' && daysOut >= TOUCH_DAYS_OUT.least,
   );
-  const touch = minBy(open, (draft) => touchMiss(draft.daysOut) + isQuiet(draft));
+  const touch = minBy(open, (draft) => touchMiss(draft.daysOut) + Number(draft.quiet));
   if (touch) touch.kind = 'racePace';
 }
 
@@ -104,7 +105,7 @@ function withRestDays(drafts, perWeek) {
 }
 
 // The limit holds in any 7 days, and in a block week that has fewer sessions than usual.
-function limitHardDays(drafts, { perWeek, isQuiet }) {
+function limitHardDays(drafts, perWeek) {
   const counts = countBy(drafts, 'week');
   const order = [...SOFTENED.keys()];
   const wanted = drafts.filter(({ kind }) => isHardKind(kind));
@@ -113,7 +114,7 @@ function limitHardDays(drafts, { perWeek, isQuiet }) {
     const near = kept.filter(({ day }) => Math.abs(day - draft.day) < 7);
     const countFrom = (first) => near.filter(({ day }) => day >= first && day < first + 7).length;
     const fits =
-      !isQuiet(draft) &&
+      !draft.quiet &&
       near.every(({ day }) => Math.abs(day - draft.day) > 1) &&
       countFrom((draft.week - 1) * 7) < hardDayLimit(counts[draft.week]) &&
       range(7).every((back) => countFrom(draft.day - back) < hardDayLimit(perWeek));
@@ -133,12 +134,14 @@ function strengthOf(draft, drafts) {
   return light || drafts.some(spares) ? 'light' : 'heavy';
 }
 
-/** A draft for each session of the whole block, which the later steps add to. */
+/**
+ * A draft for each session of the whole block, which the later steps add to. `endsInBuild` is true
+ * of a week that base only begins. After a break, the first days are `returning`, and `quiet`.
+ */
 export function scheduleSessions(plan) {
   const { calendar, pattern, returnDay } = plan;
   const perWeek = pattern.size;
   const deloads = deloadWeeks(calendar);
-  const isQuiet = ({ day }) => day >= returnDay && day < returnDay + RETURN.quietDays;
 
   const trained = trainedDays(plan).map((day) => {
     const week = weekOfDay(day);
@@ -148,16 +151,17 @@ export function scheduleSessions(plan) {
       daysOut: calendar.raceDay - day,
       role: pattern.get(day % 7),
       phase: calendar.phaseOn(day),
-      endsBase: calendar.phaseOn(week * 7 - 1) === 'build',
+      endsInBuild: calendar.phaseOn(week * 7 - 1) === 'build',
       deload: deloads.includes(week),
       returning: day >= returnDay && day < returnDay + 7,
+      quiet: day >= returnDay && day < returnDay + RETURN.quietDays,
     };
     return { ...draft, kind: kindOf(draft, perWeek) };
   });
-  placeRacePaceTouch(trained, { calendar, isQuiet });
+  placeRacePaceTouch(trained, calendar);
 
   const drafts = withRestDays(trained, perWeek);
   placeBenchmarks(drafts, plan);
-  limitHardDays(drafts, { perWeek, isQuiet });
+  limitHardDays(drafts, perWeek);
   return drafts.map((draft) => ({ ...draft, strength: strengthOf(draft, drafts) }));
 }

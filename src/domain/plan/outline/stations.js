@@ -62,7 +62,7 @@ function trainedStations(draft, { next, lastDays, lastInRole, trainable, weakest
   const lastChance = next?.week !== draft.week || !isLoadingPhase(next.phase);
   const weekly = weakest.filter(
     (code) =>
-      (draft.phase !== 'base' || draft.endsBase) &&
+      (draft.phase !== 'base' || draft.endsInBuild) &&
       lastDays.get(code) < (draft.week - 1) * 7 &&
       (lastChance || suits.includes(code)),
   );
