@@ -68,10 +68,7 @@ test('a name that only the provider knows reaches onboarding', async (t) => {
 });
 
 test('fault 9: signing out pushes first, and leaves no synced record behind', async (t) => {
-  const {
-    uid,
-    devices: [phone],
-  } = await athleteFor(t, { changes: HISTORY });
+  const { uid, phone } = await athleteFor(t, { changes: HISTORY });
   phone.network.reachable = false;
   await phone.commit([aLog('new')]);
   await phone.syncNow();
@@ -83,10 +80,7 @@ test('fault 9: signing out pushes first, and leaves no synced record behind', as
 });
 
 test('fault 9: offline, signing out warns with a count and keeps the writes for that athlete', async (t) => {
-  const {
-    uid,
-    devices: [phone],
-  } = await athleteFor(t);
+  const { uid, phone } = await athleteFor(t);
   phone.setOnline(false);
   await phone.commit([aLog('a'), aLog('b')]);
   expect(await phone.state('account').signOut()).toEqual({ unsynced: 2 });
@@ -102,10 +96,7 @@ test('fault 9: offline, signing out warns with a count and keeps the writes for 
 });
 
 test('fault 9: a sign-in that has ended says how many writes wait, and keeps them', async (t) => {
-  const {
-    uid,
-    devices: [phone],
-  } = await athleteFor(t);
+  const { uid, phone } = await athleteFor(t);
   phone.setOnline(false);
   await phone.commit([aLog('a')]);
   await admin.auth.updateUser(uid, { disabled: true });
@@ -128,7 +119,7 @@ for (const [step, call] of [
   test(`fault 10: another account that signs in during a ${step} gets nothing of the first`, async (t) => {
     const first = await athleteFor(t, { changes: [aLog('secret-old')] });
     const second = await athleteFor(t, { skewsMs: [] });
-    const [phone] = first.devices;
+    const { phone } = first;
     const { commit } = phone.state('records');
     const held = holdNext(phone, ({ url, body }) => url.includes(call) && body.includes(LOGS));
     phone.state('drafts').write('log', 'secret');
@@ -154,9 +145,7 @@ for (const [step, call] of [
 }
 
 test('fault 10: another account that signs in during a stream gets nothing of the first', async (t) => {
-  const {
-    devices: [phone],
-  } = await athleteFor(t, { changes: athleteWithBlock() });
+  const { phone } = await athleteFor(t, { changes: athleteWithBlock() });
   const second = await athleteFor(t, { changes: athleteWithBlock(), skewsMs: [] });
   const from = slotDatesIn(phone.stores).at(-1);
   await startRun(phone.stores, { focusNote: modelTag({ pace: 2000, fault: 'stall', from }) });
@@ -170,10 +159,7 @@ test('fault 10: another account that signs in during a stream gets nothing of th
 });
 
 test('fault 13: a second phone’s token and queue bring nothing back, and it wipes its copy', async (t) => {
-  const {
-    uid,
-    devices: [a, b],
-  } = await athleteFor(t, { changes: HISTORY, skewsMs: [0, 0] });
+  const { uid, phone: a, tablet: b } = await athleteFor(t, { changes: HISTORY, skewsMs: [0, 0] });
   b.setOnline(false);
   await b.commit([aLog('queued')]);
   await a.state('account').deleteAccount();
@@ -186,10 +172,7 @@ test('fault 13: a second phone’s token and queue bring nothing back, and it wi
 });
 
 test('fault 13: a phone that Auth signed out first wipes the old copy at the next sign-in', async (t) => {
-  const {
-    uid,
-    devices: [a, b],
-  } = await athleteFor(t, { changes: HISTORY, skewsMs: [0, 0] });
+  const { uid, phone: a, tablet: b } = await athleteFor(t, { changes: HISTORY, skewsMs: [0, 0] });
   b.setOnline(false);
   await b.commit([aLog('queued')]);
   b.kill();
@@ -225,11 +208,7 @@ const CUTS = {
 
 for (const [when, cut] of Object.entries(CUTS)) {
   test(`fault 14: a deletion cut ${when} finishes at the next start`, async (t) => {
-    const {
-      uid,
-      idToken,
-      devices: [phone],
-    } = await athleteFor(t, { changes: HISTORY });
+    const { uid, idToken, phone } = await athleteFor(t, { changes: HISTORY });
     interceptOnce(phone, isDeletion, 'drop');
     await expect(phone.state('account').deleteAccount()).rejects.toThrow('has not finished');
     phone.kill();
@@ -245,10 +224,7 @@ for (const [when, cut] of Object.entries(CUTS)) {
 }
 
 test('fault 14: Retry finishes a deletion whose reply was lost', async (t) => {
-  const {
-    uid,
-    devices: [phone],
-  } = await athleteFor(t, { changes: HISTORY });
+  const { uid, phone } = await athleteFor(t, { changes: HISTORY });
   interceptOnce(phone, isDeletion, 'loseReply');
   await expect(phone.state('account').deleteAccount()).rejects.toThrow('has not finished');
   expect(phone.state('account').status).toBe('deleting');
@@ -257,10 +233,7 @@ test('fault 14: Retry finishes a deletion whose reply was lost', async (t) => {
 });
 
 test('fault 14: any other phone finishes a deletion that it finds half done', async (t) => {
-  const {
-    uid,
-    devices: [phone],
-  } = await athleteFor(t, { changes: HISTORY });
+  const { uid, phone } = await athleteFor(t, { changes: HISTORY });
   await admin.firestore.doc(`users/${uid}`).set({ state: 'deleting' });
   await phone.syncNow();
   await expectWiped(phone, uid);

@@ -11,10 +11,7 @@ const LOGS = 'loggedSessions';
 const idsOn = (device) => [...device.state('records')[LOGS].keys()].sort();
 
 test('fault 19: a full device says so, and keeps no part of the save', async (t) => {
-  const {
-    uid,
-    devices: [phone],
-  } = await athleteFor(t, { changes: [aLog('old')] });
+  const { uid, phone } = await athleteFor(t, { changes: [aLog('old')] });
   phone.disk.capacity = phone.disk.bytesUsed + 800;
   const changes = [aLog('old', { title: 'Edited' }), aLog('fits'), aLog('spills')];
   await expect(phone.commit(changes)).rejects.toThrow('storage is full');
@@ -30,10 +27,7 @@ test('fault 19: a full device says so, and keeps no part of the save', async (t)
 });
 
 test('fault 19: a history that overflows the device all shows, and leaves room to save', async (t) => {
-  const {
-    login,
-    devices: [phone],
-  } = await athleteFor(t);
+  const { login, phone } = await athleteFor(t);
   phone.disk.capacity = 140_000;
   await seedAthlete({ login, changes: times(300, (n) => aLog(`log${n}`)) });
   await phone.syncNow();
@@ -51,10 +45,7 @@ test('fault 19: a history that overflows the device all shows, and leaves room t
 });
 
 test('fault 19: corrupt keys are set aside, the rest load, and the server’s copies return', async (t) => {
-  const {
-    uid,
-    devices: [phone],
-  } = await athleteFor(t, { changes: [aLog('a'), aLog('b'), aLog('c')] });
+  const { uid, phone } = await athleteFor(t, { changes: [aLog('a'), aLog('b'), aLog('c')] });
   phone.setOnline(false);
   phone.disk.values.set(`v1/${uid}/${LOGS}/a`, '{"record":{"id":"a","da');
   phone.disk.values.set(
@@ -75,10 +66,7 @@ test('fault 19: corrupt keys are set aside, the rest load, and the server’s co
 });
 
 test('fault 19: a save writes the same few bytes beside one log or 10,000', async (t) => {
-  const {
-    uid,
-    devices: [phone],
-  } = await athleteFor(t, { changes: [aLog('first')] });
+  const { uid, phone } = await athleteFor(t, { changes: [aLog('first')] });
   const items = times(6, (order) =>
     anItem({ id: `i${order + 1}`, order, sets: 4, durationSec: 245, loadKg: 24, restSec: 90 }),
   );
@@ -114,9 +102,7 @@ test('a start with three blocks and nothing new costs 12 Firestore reads', async
     aSession(`s${n}`, { blockId: `b${n}` }),
     aLog(`l${n}`),
   ]);
-  const {
-    devices: [phone],
-  } = await athleteFor(t, { changes: changes.flat() });
+  const { phone } = await athleteFor(t, { changes: changes.flat() });
   let reads = 0;
   // An empty query is billed as one read, and so is the rules' look at the account before a write.
   phone.network.onReply = (request, reply) => {

@@ -1,7 +1,7 @@
 // Devices on the emulators for the length of one test.
 import { openDevice } from '../../dev/device.js';
-import { aProfile } from '../../dev/device/records.js';
-import { admin, seedAthlete } from '../../dev/seed.js';
+import { aLog, aProfile } from '../../dev/device/records.js';
+import { admin, readServer, seedAthlete } from '../../dev/seed.js';
 
 /** Its retries and deadlines wait for `skip`, so a busy machine cannot change what a test sees. */
 export async function deviceFor(t, options) {
@@ -10,14 +10,22 @@ export async function deviceFor(t, options) {
   return device;
 }
 
-/** A new, onboarded athlete holding `changes`, with a device for each of `skewsMs`. */
+/** A new, onboarded athlete holding `changes`, with a `phone` and a `tablet` as `skewsMs` lists them. */
 export async function athleteFor(t, { changes = [], skewsMs = [0] } = {}) {
   const athlete = await seedAthlete({ changes: [aProfile(), ...changes] });
   const opening = skewsMs.map((skewMs) => deviceFor(t, { login: athlete.login, skewMs }));
-  return { ...athlete, devices: await Promise.all(opening) };
+  const [phone, tablet] = await Promise.all(opening);
+  return { ...athlete, phone, tablet };
 }
 
 export const shownOn = (device, kind) => [...device.state('records')[kind].values()];
+export const replacedOn = (device) => shownOn(device, 'replaced').map(({ record }) => record);
+
+// Versions of one log, told apart by their titles.
+const titlesOf = (logs) => logs.map(({ title }) => title);
+export const titled = (title) => [aLog('row', { title })];
+export const titlesOn = (device) => titlesOf(shownOn(device, 'loggedSessions'));
+export const serverTitles = async (uid) => titlesOf(await readServer(uid, 'loggedSessions'));
 
 /** Brings each device online and syncs it, in the order given. */
 export async function syncInTurn(...devices) {
