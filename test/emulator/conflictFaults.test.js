@@ -28,7 +28,7 @@ const restore = (device, edit) =>
 /** Two devices that have pulled `changes` and then lost the network. */
 async function twoApart(t, changes, skewsMs = [0, 0]) {
   const athlete = await athleteFor(t, { changes, skewsMs });
-  for (const device of athlete.devices) device.setOnline(false);
+  for (const device of [athlete.phone, athlete.tablet]) device.setOnline(false);
   return athlete;
 }
 
