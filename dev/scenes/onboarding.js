@@ -18,7 +18,7 @@ const firstRun = {
     await button(page, 'Continue').click();
     await shot('baseline-errors');
 
-    await button(page, 'Paste a race result').click();
+    await button(page, /^Paste a race result/).click();
     await shot('paste-empty');
     await field(page, 'Result text').fill(resultPage({ ...RACE_RESULT, totalSec: null }));
     await shot('paste-partial');
@@ -31,7 +31,7 @@ const firstRun = {
     await field(page, 'Goal race time').fill('12500');
     await field(page, 'Race date').fill(addDays(toDay(Date.now()), 86));
     await shot('goal');
-    await button(page, /^Change 1 km run split/).click();
+    await button(page, /^1 km run × 8/).click();
     await field(page, '1 km run goal').fill('930');
     await shot('goal-impossible');
     await button(page, 'Use the suggested 1 km run split').click();
@@ -43,7 +43,7 @@ const firstRun = {
     await button(page, /^Baseline/).click();
     await shot('edit-baseline');
     await button(page, 'Back').click();
-    await button(page, /^Goal and targets/).click();
+    await button(page, /^Targets/).click();
     await shot('edit-targets');
     await button(page, 'Back').click();
     await button(page, /Profile and units/).click();

@@ -34,7 +34,7 @@ const midBlock = {
     await shot('projection');
     await scrollTo(page, 'Trend');
     await shot('trend');
-    await button(page, /^Wall balls, baseline/).click();
+    await button(page, /^Wall balls baseline/).click();
     await shot('metric');
     await scrollTo(page, 'Did not count');
     await shot('metric-efforts');
@@ -79,7 +79,7 @@ const afterTheRace = {
   async tour({ page, shot }) {
     await shot('today-after-race');
     await tab(page, 'Progress').click();
-    await button(page, /^Row, latest/).click();
+    await button(page, /^Row baseline/).click();
     await choice(page, 'All').click();
     await scrollTo(page, 'Trend');
     await shot('trend-500-points');

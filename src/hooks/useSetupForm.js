@@ -1,5 +1,5 @@
 // The setup form's state for onboarding, which edits all its parts, or Settings, which edits one.
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { checkSetup } from '../domain/targets/setupChecks.js';
 import { setupChanges, setupFormOf } from '../domain/targets/setupForm.js';
 import { useDraft } from './useDraft.js';
@@ -27,6 +27,14 @@ export function useSetupForm(draftKey) {
     [profile, displayName, targets],
   );
   const form = { ...saved, ...draft.form };
+  const { change: changeDraft } = draft;
+  const change = useCallback(
+    (update) =>
+      changeDraft((edits) =>
+        typeof update === 'function' ? update({ ...saved, ...edits }) : update,
+      ),
+    [changeDraft, saved],
+  );
   const errorsOf = (part) => checkSetup(form, { part, today, savedRaceDate: saved.raceDate });
 
   /** Whether the part is sound. If not, its errors show until they are put right. */
@@ -46,7 +54,7 @@ export function useSetupForm(draftKey) {
   /** The props of a part's fields. */
   const fieldsOf = (part) => ({
     form,
-    change: draft.change,
+    change,
     errors: refusedPart === part ? errorsOf(part) : {},
   });
 

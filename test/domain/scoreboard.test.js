@@ -3,7 +3,7 @@ import { expect } from 'expect';
 import { effort, effortLog, raceLog } from '../../dev/athletes/efforts.js';
 import { RACE_RESULT, RACED_BASELINES } from '../../dev/athletes/raceResult.js';
 import { BUILT_IN_LIBRARY } from '../../src/domain/library/library.js';
-import { contributionOf, describeToday } from '../../src/domain/scoreboard/contribution.js';
+import { describeToday } from '../../src/domain/scoreboard/contribution.js';
 import { scoreboardEffect } from '../../src/domain/scoreboard/effect.js';
 import { judgeItems } from '../../src/domain/scoreboard/efforts.js';
 import { effortsAt, uncountedEfforts } from '../../src/domain/scoreboard/history.js';
@@ -179,10 +179,10 @@ test('efforts that did not count are listed once a log, up to the limit', () => 
 });
 
 test('today’s sentence suits a training day, a rest day, day one, race day and after', () => {
-  const say = ({ items = [], scoreboard = board(), ...race }) => {
-    const contribution = contributionOf(items, { library: BUILT_IN_LIBRARY, ...scoreboard });
-    return describeToday({ scoreboard, contribution, today: DAY, ...race }).join('');
-  };
+  const say = ({ items = [], scoreboard = board(), ...race }) =>
+    describeToday({ items, library: BUILT_IN_LIBRARY, scoreboard, today: DAY, ...race }).words.join(
+      '',
+    );
   const scoreboard = board({ baselines: { run1k: fresh(256), wallBall: fresh(380) } });
   const items = [effort('wallBall', null, { reps: 25 }), effort('run1k'), { exerciseId: 'plank' }];
   expect(say({ items, scoreboard })).toBe(

@@ -1,7 +1,15 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
+import { effort, effortLog } from '../../dev/athletes/efforts.js';
 import { RACE_RESULT } from '../../dev/athletes/raceResult.js';
-import { describeNow, describeRank, planGoal } from '../../src/domain/targets/goal.js';
+import { buildRows } from '../../src/domain/scoreboard/scoreboard.js';
+import {
+  bestsSoFar,
+  describeNow,
+  describeRank,
+  describeStretch,
+  planGoal,
+} from '../../src/domain/targets/goal.js';
 import { checkSetup, summariseErrors } from '../../src/domain/targets/setupChecks.js';
 import {
   choicesOf,
@@ -83,14 +91,31 @@ test('a pasted result fills race-day times and leaves the rest as they were', ()
   });
 });
 
-test('the splits are set beside the baselines in race-day terms, and the goal is ranked', () => {
-  expect(describeNow(choicesOf(PASTED))).toMatchObject({
+test('a goal is set beside the best so far, from baselines and logs, in race-day terms', () => {
+  function describe(form, logs = []) {
+    const choices = choicesOf(form);
+    const bests = bestsSoFar(choices, buildRows({ ...choices, targets: new Map(), logs }));
+    return { ...describeNow(choices, bests), stretch: describeStretch(choices, bests) };
+  }
+  expect(describe(PASTED)).toMatchObject({
     run1k: 'now 5:28',
     transitions: 'now 7:59',
+    stretch: '6:40 under your last race',
   });
-  expect(describeNow(choicesOf(formWith({ times: { run1k: '420' } })))).toEqual({
+  expect(describe(formWith({ times: { run1k: '420' } }))).toEqual({
     run1k: 'now ≈5:25',
+    stretch: null,
   });
+  const race = effortLog(today, [effort('raceTotal', 5050), effort('row', 280)], {
+    purpose: 'race',
+  });
+  expect(describe(PASTED, [race])).toMatchObject({
+    row: 'now 4:40',
+    stretch: '0:50 over your best race',
+  });
+});
+
+test('a goal is ranked in its division', () => {
   expect(describeRank({ division: 'openMen', goalSec: 5100 })).toBe('Faster than 53% of Men Open');
   expect(describeRank({ division: 'openMen', goalSec: 4200 })).toBe('Top 10% of Men Open');
 });

@@ -8,20 +8,16 @@ import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 
 const FORMATS = { singles: 'Singles', doubles: 'Doubles' };
-const LOADED = {
-  sledPush: 'Push',
-  sledPull: 'Pull',
-  farmersCarry: 'Carry',
-  sandbagLunge: 'Sandbag',
-  wallBall: 'Ball',
-};
 
 const formatOf = (division) => (DIVISIONS[division]?.doubles ? 'doubles' : 'singles');
 
-const describeLoads = (options) =>
-  Object.entries(LOADED)
-    .map(([code, name]) => `${name} ${describeLoad(code, options)}`.replaceAll(' ', '\u00a0'))
-    .join(' · ');
+function describeLoads(options) {
+  const load = (station) => describeLoad(station, options).replaceAll(' ', '\u00a0');
+  return [
+    `Push ${load('sledPush')} · Pull ${load('sledPull')} · Ball\u00a0${load('wallBall')}`,
+    `Carry ${load('farmersCarry')} · Sandbag\u00a0${load('sandbagLunge')}`,
+  ].join('\n');
+}
 
 export default function DivisionPicker({ value, weightUnit, error, onChange }) {
   const [browsing, setBrowsing] = useState('singles');

@@ -1,6 +1,6 @@
 // The goal race time, large, with what it asks and where it ranks.
 import { StyleSheet } from 'react-native';
-import { Colors, Type } from '../../constants/theme.js';
+import { Colors, Radius, Spacing, Type } from '../../constants/theme.js';
 import { describeRank, describeStart, describeStretch } from '../../domain/targets/goal.js';
 import { useTimeVerdict } from '../../hooks/useTimeVerdict.js';
 import { formatDuration } from '../../utils/durations.js';
@@ -14,7 +14,7 @@ import TimeVerdict from '../scoreboard/TimeVerdict.js';
 
 const HOW_TO_TYPE = 'Type 13000 for 1:30:00';
 
-export default function GoalCard({ text, choices, splits, errors, onChange }) {
+export default function GoalCard({ text, choices, bests, splits, errors, onChange }) {
   const { verdict, settle } = useTimeVerdict(text, {
     metric: 'raceTotal',
     division: choices.division,
@@ -22,8 +22,8 @@ export default function GoalCard({ text, choices, splits, errors, onChange }) {
   });
   const invalid = Boolean(verdict?.error ?? errors.noGoal);
   const lines = choices.goalSec
-    ? [describeStretch(choices), describeRank(choices)]
-    : [HOW_TO_TYPE, describeStart(choices)];
+    ? [describeStretch(choices, bests), describeRank(choices)]
+    : [HOW_TO_TYPE, describeStart(choices, bests)];
 
   return (
     <Card selected gap="md" style={invalid && styles.invalid}>
@@ -33,11 +33,11 @@ export default function GoalCard({ text, choices, splits, errors, onChange }) {
         </AppText>
         <TimeCell
           label="Goal race time"
-          placeholder="–:––:––"
+          placeholder="h:mm:ss"
           value={text}
           {...{ invalid, onChange }}
           onBlur={settle}
-          style={styles.cell}
+          style={[styles.cell, choices.goalSec && styles.filled]}
           inputStyle={styles.figure}
         />
         {lines.filter(Boolean).map((line) => (
@@ -55,6 +55,7 @@ export default function GoalCard({ text, choices, splits, errors, onChange }) {
 
 const styles = StyleSheet.create({
   invalid: { borderColor: Colors.error },
-  cell: { borderWidth: 0, backgroundColor: Colors.card },
+  cell: { marginVertical: Spacing.xs, borderRadius: Radius.input },
+  filled: { borderColor: Colors.card, backgroundColor: Colors.card },
   figure: { ...Type.hero, minHeight: Type.hero.lineHeight, color: Colors.accent },
 });

@@ -36,7 +36,18 @@ function Suggestion({ name, now, sec }) {
   );
 }
 
-function TypedGoal({ metric, name, now, sec, text, division, refused, onChange, ...cell }) {
+function TypedGoal({
+  metric,
+  name,
+  now,
+  sec,
+  text,
+  division,
+  refused,
+  problem,
+  onChange,
+  ...cell
+}) {
   const { verdict, settle } = useTimeVerdict(text, { metric, division, refused });
   const { label } = METRICS[metric];
   return (
@@ -70,7 +81,10 @@ function TypedGoal({ metric, name, now, sec, text, division, refused, onChange, 
           style={styles.cell}
         />
       </Row>
-      <TimeVerdict verdict={verdict} onUse={(likelySec) => onChange(formatDuration(likelySec))} />
+      <TimeVerdict
+        verdict={problem ? { error: problem } : verdict}
+        onUse={(likelySec) => onChange(formatDuration(likelySec))}
+      />
     </Column>
   );
 }
@@ -98,15 +112,12 @@ function SplitRow({ segment, now, sec, text, change, ...judging }) {
           autoFocus={editing}
           onFocus={() => setEditing(true)}
           onBlur={() => setEditing(false)}
-          onChange={(next) => change(({ goals }) => ({ goals: { ...goals, [segment]: next } }))}
+          onChange={(next) =>
+            change(({ goals }) => ({ goals: { ...goals, [segment]: next }, lastTyped: segment }))
+          }
         />
       ) : (
-        <Tap
-          label={[`Change ${label} split`, sec && formatDuration(sec), now]
-            .filter(Boolean)
-            .join(', ')}
-          onPress={() => setEditing(true)}
-        >
+        <Tap accessibilityHint="Sets your own goal" onPress={() => setEditing(true)}>
           <Suggestion {...split} />
         </Tap>
       )}

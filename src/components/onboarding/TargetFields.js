@@ -1,9 +1,12 @@
 // The third part of setup: the goal, the race date, and splits that add up to the goal.
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { SPLIT_METRICS } from '../../domain/race/curves.js';
-import { describeNow, explainSplits, planGoal } from '../../domain/targets/goal.js';
+import { buildRows } from '../../domain/scoreboard/scoreboard.js';
+import { bestsSoFar, describeNow, explainSplits, planGoal } from '../../domain/targets/goal.js';
 import { choicesOf } from '../../domain/targets/setupForm.js';
+import { useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { daysBetween, formatDay } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
@@ -26,15 +29,24 @@ function describeWait(days) {
 
 export default function TargetFields({ form, change, errors }) {
   const today = useToday();
+  const { division } = form;
+  const logs = useRecordList('loggedSessions');
+  const loggedRows = useMemo(
+    () => buildRows({ division, targets: new Map(), logs }),
+    [division, logs],
+  );
   const choices = choicesOf(form);
   const { splits, problem } = planGoal(choices);
-  const now = describeNow(choices);
+  const bests = bestsSoFar(choices, loggedRows);
+  const now = describeNow(choices, bests);
+  // The problem shows where the athlete is looking: under the goal they typed last.
+  const problemRow = form.lastTyped in choices.typed ? form.lastTyped : null;
 
   return (
     <>
       <GoalCard
         text={form.goal}
-        {...{ choices, errors }}
+        {...{ choices, bests, errors }}
         splits={problem ? null : splits}
         onChange={(goal) => change({ goal })}
       />
@@ -61,7 +73,7 @@ export default function TargetFields({ form, change, errors }) {
               {splits ? 'Tap to change' : 'They follow your goal'}
             </AppText>
           </Row>
-          {problem ? <FieldError>{problem}</FieldError> : null}
+          {problem && !problemRow && <FieldError>{problem}</FieldError>}
         </Column>
         {SEGMENTS.map((segment) => (
           <SplitRow
@@ -70,14 +82,15 @@ export default function TargetFields({ form, change, errors }) {
             now={now[segment]}
             sec={splits?.[segment]}
             text={form.goals[segment]}
-            division={form.division}
+            division={division}
+            problem={segment === problemRow ? problem : null}
             refused={segment in errors}
             change={change}
           />
         ))}
       </Card>
       <AppText variant="caption" tone="secondary">
-        {explainSplits(choices)}
+        {explainSplits(choices, bests)}
       </AppText>
     </>
   );

@@ -11,12 +11,7 @@ export default function PasteResultCard({ onApply }) {
   const [pasting, setPasting] = useState(false);
   return (
     <>
-      <Card
-        tone="accent"
-        label="Paste a race result"
-        onPress={() => setPasting(true)}
-        style={styles.card}
-      >
+      <Card tone="accent" onPress={() => setPasting(true)} style={styles.card}>
         <ListRow
           icon="clipboard"
           title="Paste a race result"

@@ -29,13 +29,15 @@ function RangeBar({ projection: { sec, lowSec, highSec }, targetSec }) {
 
 function Estimate({ projection, targetSec }) {
   const { sec, lowSec, highSec } = projection;
+  // Green is kept for a goal that the whole range beats.
+  const toneAhead = highSec <= targetSec ? 'ahead' : 'secondary';
   return (
     <>
       <Row spread wrap align="baseline">
         <AppText variant="hero" tone="accent">
           {formatDuration(sec)}
         </AppText>
-        <AppText variant="heading" tone={sec > targetSec ? 'behind' : 'ahead'}>
+        <AppText variant="heading" tone={sec > targetSec ? 'behind' : toneAhead}>
           {describeGap(sec - targetSec)}
         </AppText>
       </Row>

@@ -4,11 +4,7 @@ import mapValues from 'lodash/mapValues.js';
 import { StyleSheet } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
-import {
-  contributionOf,
-  describeCountdown,
-  describeToday,
-} from '../../domain/scoreboard/contribution.js';
+import { describeCountdown, describeToday } from '../../domain/scoreboard/contribution.js';
 import { describeGap } from '../../domain/scoreboard/wording.js';
 import { useLibrary, useProfile } from '../../hooks/useRecords.js';
 import { useEfforts, useScoreboard } from '../../hooks/useScoreboard.js';
@@ -32,15 +28,9 @@ export default function ScoreboardCard({ items, onPress }) {
   const scoreboard = useScoreboard();
   const result = useEfforts('raceTotal').find((effort) => effort.date === raceDate);
 
-  const { rows, gaps, projection } = scoreboard;
-  const contribution = contributionOf(items, { library, gaps });
-  const [before, stressed, after] = describeToday({
-    scoreboard,
-    contribution,
-    today,
-    raceDate,
-    result,
-  });
+  const { rows, projection } = scoreboard;
+  const { metrics, words } = describeToday({ items, library, scoreboard, today, raceDate, result });
+  const [before, stressed, after] = words;
   const isRaceDay = raceDate === today;
   const raceHasCome = Boolean(raceDate) && raceDate <= today;
 
@@ -68,10 +58,7 @@ export default function ScoreboardCard({ items, onPress }) {
             </AppText>
           )}
         </Column>
-        <RaceStrip
-          splits={mapValues(rows, 'targetSec')}
-          lit={isRaceDay ? undefined : contribution.metrics}
-        />
+        <RaceStrip splits={mapValues(rows, 'targetSec')} lit={metrics} />
         <AppText variant="small" tone="secondary">
           {before}
           <AppText variant="small" weight="bold">

@@ -1,5 +1,5 @@
 // Baseline, latest, target and gap for the race and each of its parts. A row opens its metric.
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Colors, Spacing } from '../../constants/theme.js';
 import { METRIC_CODES, METRICS } from '../../data/race.js';
 import { describeLatest, NOT_TESTED, timeOrDash } from '../../domain/scoreboard/wording.js';
@@ -10,20 +10,10 @@ import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
 
 // Any narrower, and a name goes above its four figures.
-const MIN_ONE_LINE_WIDTH = 375;
+const MIN_ONE_LINE_WIDTH = 350;
+const HEADINGS = { baseline: 'Baseline', latest: 'Latest', target: 'Target', gap: 'Gap' };
 
-function Line({ name, stacked, children }) {
-  return (
-    <Row gap="none" wrap={stacked}>
-      {name}
-      <Row gap="none" style={stacked ? styles.whole : styles.figures}>
-        {children}
-      </Row>
-    </Row>
-  );
-}
-
-function Figure({ wide, ...props }) {
+function Figure({ column, ...props }) {
   return (
     <AppText
       variant="small"
@@ -31,57 +21,46 @@ function Figure({ wide, ...props }) {
       align="right"
       tabular
       maxFontSizeMultiplier={1.15}
-      style={wide ? styles.wide : styles.figure}
+      style={styles[column]}
       {...props}
     />
   );
 }
 
-const footnoteOf = (row) => row.latest && row.latestKind !== 'raceDay' && describeLatest(row);
-
-function speak(row) {
-  const { metric, baselineSec, latestSec, targetSec, gapSec } = row;
-  return [
-    METRICS[metric].label,
-    baselineSec && `baseline ${formatDuration(baselineSec)}`,
-    latestSec ? `latest ${formatDuration(latestSec)}` : NOT_TESTED,
-    `target ${timeOrDash(targetSec)}`,
-    latestSec && `gap ${formatGap(gapSec)}`,
-    footnoteOf(row),
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
-
 function MetricRow({ row, stacked, onPress }) {
-  const { metric, baselineSec, latestSec, targetSec, gapSec, standing } = row;
-  const footnote = footnoteOf(row);
-  const name = (
-    <AppText variant="small" weight={metric === 'raceTotal' ? 'bold' : 'regular'} grow={!stacked}>
-      {METRICS[metric].short}
-    </AppText>
-  );
+  const { metric, baselineSec, latestSec, latestKind, targetSec, gapSec, standing } = row;
+  // A screen reader takes the row as one sentence, so each figure says its column.
+  const figure = (column, text) => ({
+    column: stacked ? 'quarter' : column,
+    'aria-label': `${column} ${text ?? 'none'}`,
+    children: text ?? (latestSec && '–'),
+  });
   return (
-    <Tap label={speak(row)} onPress={onPress} style={styles.row}>
-      <Line name={name} stacked={stacked}>
-        <Figure>{timeOrDash(baselineSec)}</Figure>
+    <Tap onPress={onPress} style={styles.row}>
+      <Row gap="none" wrap={stacked}>
+        <AppText
+          variant="small"
+          weight={metric === 'raceTotal' ? 'bold' : 'regular'}
+          style={stacked ? styles.ownLine : styles.name}
+        >
+          {METRICS[metric].short}
+        </AppText>
+        <Figure {...figure('baseline', baselineSec && formatDuration(baselineSec))} />
         {latestSec ? (
-          <Figure wide weight="bold" tone="text">
-            {formatDuration(latestSec)}
-          </Figure>
+          <Figure {...figure('latest', formatDuration(latestSec))} weight="bold" tone="text" />
         ) : (
-          <Figure wide variant="caption" tabular={false}>
-            {NOT_TESTED}
-          </Figure>
+          <Figure {...figure('latest', NOT_TESTED)} variant="caption" tabular={false} />
         )}
-        <Figure>{timeOrDash(targetSec)}</Figure>
-        <Figure weight={latestSec && 'bold'} tone={standing ?? 'secondary'}>
-          {gapSec === null ? '–' : formatGap(gapSec)}
-        </Figure>
-      </Line>
-      {footnote && (
+        <Figure {...figure('target', timeOrDash(targetSec))} />
+        <Figure
+          {...figure('gap', latestSec && formatGap(gapSec))}
+          weight="bold"
+          tone={standing ?? 'secondary'}
+        />
+      </Row>
+      {latestKind && latestKind !== 'raceDay' && (
         <AppText variant="caption" tone="muted" align="right">
-          {footnote}
+          {describeLatest(row)}
         </AppText>
       )}
     </Tap>
@@ -91,22 +70,18 @@ function MetricRow({ row, stacked, onPress }) {
 export default function ScoreboardTable({ rows, onOpen }) {
   const { width, fontScale } = useWindowDimensions();
   const stacked = width / fontScale < MIN_ONE_LINE_WIDTH;
-  const title = (
-    <AppText role="heading" variant="caption" tone="secondary" grow={!stacked}>
-      Scoreboard
-    </AppText>
-  );
   return (
     <Card style={styles.card}>
-      <View style={styles.head}>
-        <Line name={title} stacked={stacked}>
-          {['Baseline', 'Latest', 'Target', 'Gap'].map((heading) => (
-            <Figure key={heading} variant="caption" wide={heading === 'Latest'}>
-              {heading}
-            </Figure>
-          ))}
-        </Line>
-      </View>
+      <AppText role="heading" variant="heading">
+        Scoreboard
+      </AppText>
+      <Row aria-hidden gap="none" style={styles.head}>
+        {Object.entries(HEADINGS).map(([column, heading]) => (
+          <Figure key={column} variant="caption" column={stacked ? 'quarter' : column}>
+            {heading}
+          </Figure>
+        ))}
+      </Row>
       {METRIC_CODES.map((metric) => (
         <MetricRow
           key={metric}
@@ -120,11 +95,13 @@ export default function ScoreboardTable({ rows, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: Spacing.md, paddingBottom: Spacing.xs },
-  head: { paddingBottom: Spacing.sm },
+  card: { paddingHorizontal: Spacing.md + 2, paddingBottom: Spacing.xs },
+  head: { justifyContent: 'flex-end', paddingTop: Spacing.xs, paddingBottom: Spacing.sm },
   row: { paddingVertical: Spacing.sm, borderTopWidth: 1, borderTopColor: Colors.edgeStrong },
-  figures: { width: 232 },
-  whole: { width: '100%' },
-  figure: { flex: 1 },
-  wide: { flex: 1.14 },
+  name: { flex: 1, paddingRight: Spacing.xs },
+  latest: { minWidth: 68 },
+  target: { minWidth: 62 },
+  gap: { minWidth: 58 },
+  ownLine: { width: '100%' },
+  quarter: { width: '25%' },
 });

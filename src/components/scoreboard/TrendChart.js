@@ -29,7 +29,7 @@ function Plot({ trend: { points, ticks }, targetSec, selected, width, onSelect }
   const data = points.map((point, index) => ({
     value: point.plotSec - lowSec,
     spacing: xOf(points[index + 1] ?? point) - xOf(point),
-    dataPointColor: point.kind === 'raceDay' ? Colors.accent : Colors.run,
+    labelComponent: () => null,
   }));
   const targetIsAbove = targetSec > points.at(-1).plotSec;
 
@@ -42,7 +42,7 @@ function Plot({ trend: { points, ticks }, targetSec, selected, width, onSelect }
         <Line {...rule(targetSec)} stroke={Colors.ahead} strokeDasharray="4 4" />
       </Svg>
       <LineChart
-        areaChart
+        areaChart={points.length > 1}
         hideAxesAndRules
         disableScroll
         data={data}
@@ -55,6 +55,8 @@ function Plot({ trend: { points, ticks }, targetSec, selected, width, onSelect }
         yAxisExtraHeight={INSET}
         xAxisThickness={0}
         initialSpacing={xOf(points[0])}
+        // The area closes where even spacing would end, so that must be the last point.
+        spacing={(width - 2 * INSET) / Math.max(1, points.length - 1)}
         endSpacing={INSET}
         thickness={points.length > MAX_DOTS ? 2 : 3}
         color={Colors.accent}
@@ -63,6 +65,7 @@ function Plot({ trend: { points, ticks }, targetSec, selected, width, onSelect }
         startOpacity={0.28}
         endOpacity={0.04}
         hideDataPoints={points.length > MAX_DOTS}
+        dataPointsColor={Colors.accent}
         dataPointsRadius={4.5}
       />
       <Label

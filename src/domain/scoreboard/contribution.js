@@ -18,7 +18,7 @@ function metricsTrainedBy({ exerciseId }, library) {
 }
 
 /** The metrics that these items train, in race order, and the seconds of gap that lie in them. */
-export function contributionOf(items, { library, gaps }) {
+function contributionOf(items, { library, gaps }) {
   const touched = new Set(items.flatMap((item) => metricsTrainedBy(item, library)));
   const open = gaps.filter(({ metric }) => touched.has(metric));
   return { metrics: SPLIT_METRICS.filter((each) => touched.has(each)), sec: sumBy(open, 'sec') };
@@ -31,37 +31,43 @@ function nameWork(metrics) {
   return running ? `running and ${metrics.length - 1} stations` : `${metrics.length} stations`;
 }
 
+const about = (metrics, ...words) => ({ metrics, words });
+
 function restDayLine({ gaps: [largest], nextTest }) {
+  const rest = 'No race work today.';
   if (largest) {
-    const cost = `: ${formatDuration(largest.sec)} over the race.`;
-    return ['No race work today. Your biggest gap is ', workName(largest.metric), cost];
+    const { metric, sec } = largest;
+    const cost = `: ${formatDuration(sec)} over the race.`;
+    return about([metric], `${rest} Your biggest gap is `, workName(metric), cost);
   }
-  if (nextTest) return ['Time your ', metricInSentence(nextTest), ' next, to see where you stand.'];
-  return ['No race work today. ', 'Every timed split is on target', '.'];
+  if (!nextTest) return about([], `${rest} `, 'Every timed split is on target', '.');
+  return about(
+    [nextTest],
+    'Time your ',
+    metricInSentence(nextTest),
+    ' next, to see where you stand.',
+  );
 }
 
 /**
- * Today's sentence as [before, stressed, after]. `result` is the race effort logged on the race
- * date, if there is one.
+ * Today's sentence: its `words` as [before, stressed, after], and the `metrics` it is about.
+ * `result` is the race effort logged on the race date, if there is one.
  */
-export function describeToday({ scoreboard, contribution, today, raceDate, result }) {
+export function describeToday({ items, library, scoreboard, today, raceDate, result }) {
   const { raceTotal, run1k } = scoreboard.rows;
-  const { metrics, sec } = contribution;
+  const { metrics, sec } = contributionOf(items, { library, gaps: scoreboard.gaps });
   if (result && (raceDate === today || metrics.length === 0)) {
     const day = raceDate === today ? 'today' : `on ${formatDay(raceDate)}`;
     const gap = describeGap(result.sec - raceTotal.targetSec);
-    return ['You raced ', formatDuration(result.sec), ` ${day}: ${gap}.`];
+    return about(SPLIT_METRICS, 'You raced ', formatDuration(result.sec), ` ${day}: ${gap}.`);
   }
   if (raceDate === today) {
     const pace = `${formatDuration(run1k.targetSec)} per km`;
-    return ['Settle into ', pace, ' from the first run, and hold your station splits.'];
+    return about(SPLIT_METRICS, 'Settle into ', pace, ' from the first run, and hold your splits.');
   }
   if (metrics.length === 0) return restDayLine(scoreboard);
-  return [
-    'Today works on ',
-    nameWork(metrics),
-    sec ? `: ${formatDuration(sec)} of your gap.` : '.',
-  ];
+  const share = sec ? `: ${formatDuration(sec)} of your gap.` : '.';
+  return about(metrics, 'Today works on ', nameWork(metrics), share);
 }
 
 /** "49 days to go", "Race day" or "Race was 3 days ago". */

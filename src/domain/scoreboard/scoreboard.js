@@ -8,7 +8,7 @@ import { baselineOf } from '../targets/targets.js';
 import { countingEfforts } from './efforts.js';
 
 // A range wider than this share of the finish is no use to plan with.
-const WIDEST_USEFUL_RANGE = 0.25;
+const WIDEST_USEFUL_RANGE = 0.27;
 
 /** The effort with the lower `field`. On a tie the earlier stands, in whatever order logs come. */
 function better(best, effort, field) {

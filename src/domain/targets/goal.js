@@ -1,5 +1,7 @@
 // What a goal asks of an athlete: its splits, whether they can be done, and where it ranks.
 import mapValues from 'lodash/mapValues.js';
+import minBy from 'lodash/minBy.js';
+import pickBy from 'lodash/pickBy.js';
 import { DIVISIONS, STATION_CODES } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
 import { hasOwnResults, medianFinish, percentAhead } from '../race/curves.js';
@@ -40,47 +42,59 @@ export function planGoal(choices) {
 
 const NOW = { raceDay: 'now ', fresh: 'now ≈', solo: 'solo ' };
 
-const effortsOf = ({ division, baselines }) =>
-  mapValues(baselines, (time, metric) => baselineEffort(metric, { ...time, division }));
+/**
+ * The best effort so far at each timed metric, from a form's baselines and `loggedRows`, the
+ * scoreboard rows of the logs alone.
+ */
+export function bestsSoFar({ division, baselines }, loggedRows) {
+  const bests = mapValues(loggedRows, ({ metric, best, latest }) => {
+    const time = baselines[metric];
+    const baseline = time && baselineEffort(metric, { ...time, division });
+    return minBy([baseline, best], 'raceDaySec') ?? latest ?? baseline;
+  });
+  return pickBy(bests);
+}
 
-/** "now 5:28" by segment, in race-day terms. Transitions are known only from a whole race. */
-export function describeNow(choices) {
-  const { baselines } = choices;
-  const sec = transitionsOf(baselines.raceTotal?.sec, raceDayBaselines(baselines));
+/** "now 5:28" by segment, in race-day terms. Transitions are known only from a whole baseline race. */
+export function describeNow({ baselines }, bests) {
+  const raceSec = bests.raceTotal?.logId ? null : bests.raceTotal?.sec;
+  const sec = transitionsOf(raceSec, raceDayBaselines(baselines));
   return mapValues(
-    { ...effortsOf(choices), ...(sec && { transitions: { sec, kind: 'raceDay' } }) },
+    { ...bests, ...(sec && { transitions: { sec, kind: 'raceDay' } }) },
     (effort) => NOW[effort.kind] + formatDuration(effort.raceDaySec ?? effort.sec),
   );
 }
 
 /** Where the suggested splits come from, and how to read the times beside them. */
-export function explainSplits(choices) {
-  const { label, doubles } = DIVISIONS[choices.division];
+export function explainSplits({ division }, bests) {
+  const { label, doubles } = DIVISIONS[division];
   return [
-    hasOwnResults(choices.division)
+    hasOwnResults(division)
       ? `Splits follow how ${label} finishers spend their time. Set your own, and the rest rebalance.`
       : `${label} splits are an estimate, made from Doubles and Pro results.`,
     doubles && 'Station targets are for the two of you together.',
-    Object.values(effortsOf(choices)).some(({ kind }) => kind === 'fresh') &&
+    Object.values(bests).some(({ kind }) => kind === 'fresh') &&
       '≈ marks a fresh time, slowed to what it is worth on race day.',
   ]
     .filter(Boolean)
     .join(' ');
 }
 
-/** Something to set a goal against: the last race, or else the middle of the field. */
-export function describeStart({ division, baselines }) {
-  if (baselines.raceTotal) return `Your last race was ${formatDuration(baselines.raceTotal.sec)}`;
+const nameRace = (race) => (race.logId ? 'best race' : 'last race');
+
+/** Something to set a goal against: the athlete's race, or else the middle of the field. */
+export function describeStart({ division }, { raceTotal: race }) {
+  if (race) return `Your ${nameRace(race)} was ${formatDuration(race.sec)}`;
   const sec = medianFinish(division);
   return sec && `Half of ${DIVISIONS[division].label} finish under ${formatDuration(sec)}`;
 }
 
-/** "6:40 under your last race", or null without a baseline race. */
-export function describeStretch({ goalSec, baselines }) {
-  if (!baselines.raceTotal) return null;
-  const savedSec = baselines.raceTotal.sec - goalSec;
-  if (savedSec === 0) return 'Level with your last race';
-  return `${formatDuration(Math.abs(savedSec))} ${savedSec > 0 ? 'under' : 'over'} your last race`;
+/** "6:40 under your last race", or null without one. */
+export function describeStretch({ goalSec }, { raceTotal: race }) {
+  if (!race) return null;
+  const savedSec = race.sec - goalSec;
+  const margin = `${formatDuration(Math.abs(savedSec))} ${savedSec > 0 ? 'under' : 'over'}`;
+  return `${savedSec === 0 ? 'Level with' : margin} your ${nameRace(race)}`;
 }
 
 /** "Faster than 46% of Men Open". */
@@ -88,6 +102,7 @@ export function describeRank({ division, goalSec }) {
   const { label } = DIVISIONS[division];
   const percent = percentAhead(division, goalSec);
   if (percent === null) return `No results to rank ${label} against`;
+  if (percent === 99) return `In the last 1% of ${label}`;
   return percent <= 25
     ? `Top ${percent}% of ${label}`
     : `Faster than ${100 - percent}% of ${label}`;

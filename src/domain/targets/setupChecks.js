@@ -37,11 +37,9 @@ const timeErrors = (texts, form) =>
 const CHECKS = {
   profile: (form) => checkForm(ProfileFields, form).errors,
   baseline: (form) => ({
-    runUntimed:
-      !form.runUntimed &&
-      !form.times.run1k.trim() &&
-      'Enter your 1 km time, or tick that it is untimed',
     ...timeErrors(form.times, form),
+    runUntimed:
+      !form.runUntimed && !form.times.run1k.trim() && 'Enter your 1 km time, or tick the box',
   }),
   targets: (form, { today, savedRaceDate }) => ({
     noGoal: !form.goal.trim() && 'Enter a goal race time',

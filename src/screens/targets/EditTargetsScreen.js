@@ -5,7 +5,7 @@ import SetupEditor from '../../components/onboarding/SetupEditor.js';
 export default function EditTargetsScreen() {
   return (
     <SetupEditor
-      title="Goal and targets"
+      title="Targets"
       part="targets"
       Fields={TargetFields}
       savedMessage="Targets saved"
