@@ -43,6 +43,10 @@ const firstBlock = {
     await button(page, 'Repeat week 1').click();
     await choice(page, 'Build up').click();
     await shot('repeat');
+
+    await button(page, 'Add 11 sessions').click();
+    await button(page, /^Plan check/).click();
+    await shot('check-findings');
   },
 };
 

@@ -70,7 +70,7 @@ test('acceptance 3: a session with wall balls shows on its date in Block Detail 
   await field(page, 'Type').selectOption('Stations');
   await button(page, 'Exercise').click();
   await field(page, 'Search exercises').fill('wall-ball');
-  await button(page, 'Wall balls').click();
+  await button(page, /^Wall balls/).click();
   await field(page, 'Reps').fill('100');
   await button(page, 'Race load 6 kg').click();
   await button(page, 'Save').click();

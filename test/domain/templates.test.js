@@ -58,7 +58,7 @@ test('miles and pounds come in round amounts, and race load stays exact', () => 
 test('with no timed kilometre, runs are prescribed by effort', () => {
   const [, repeats] = fill('kilometreRepeats', { paces: null }).items;
   expect(repeats.paceSecPerKm).toBeNull();
-  expect(repeats.note).toMatch(/^Effort 8 to 9 out of 10\. Even splits/);
+  expect(repeats.note).toMatch(/RPE 8 to 9\. Even splits/);
 });
 
 test('between them the three tests time the run and all eight stations', () => {

@@ -1,12 +1,15 @@
 // A row of a block's calendar: the day, an icon, a title over one line, and anything at its end.
-import { StyleSheet, View } from 'react-native';
-import { Spacing } from '../../constants/theme.js';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
 import IconDisc from '../kit/IconDisc.js';
 import Tap from '../kit/Tap.js';
 import DayMark from './DayMark.js';
+
+// Below this width the icon gives its room to the title.
+const ROOMY_WIDTH = 360;
 
 /** `trailing` is part of the row; `action` is a button of its own beside it. */
 export default function DayRow({
@@ -20,12 +23,17 @@ export default function DayRow({
   style,
   ...card
 }) {
+  const { width, fontScale } = useWindowDimensions();
   const Body = onPress ? Tap : View;
   return (
     <Card {...card} style={[styles.card, card.selected && styles.selected, style]}>
       <Body {...(onPress && { onPress })} style={[styles.body, !action && styles.padded]}>
         <DayMark day={day} />
-        <IconDisc {...look} />
+        {width / fontScale < ROOMY_WIDTH ? (
+          <View style={[styles.stripe, { backgroundColor: Colors[look.tone] }]} />
+        ) : (
+          <IconDisc {...look} />
+        )}
         <Column grow style={styles.words}>
           <AppText
             variant="heading"
@@ -57,5 +65,6 @@ const styles = StyleSheet.create({
     paddingVertical: Spacing.md,
   },
   padded: { paddingRight: Spacing.md },
+  stripe: { width: 3, height: 32, borderRadius: Radius.pill },
   words: { gap: 2, marginLeft: 2 },
 });

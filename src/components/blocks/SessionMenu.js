@@ -87,10 +87,7 @@ export default function SessionMenu({ session, visible, unsaved, onDeleted, onCl
 
   return (
     <>
-      <MenuSheet
-        title={`${session.title} · ${formatDay(session.date)}`}
-        {...{ visible, actions, onClose }}
-      />
+      <MenuSheet title={session.title} {...{ visible, actions, onClose }} />
       <MoveSessionSheet session={asking === 'move' ? session : null} onClose={stopAsking} />
       {asking === 'copy' && (
         <SessionDaySheet

@@ -15,12 +15,11 @@ import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
 import Banner from '../kit/Banner.js';
 import Card from '../kit/Card.js';
-import Chip from '../kit/Chip.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 import Sheet from '../kit/Sheet.js';
 
-const USUAL_SHIFTS = { 1: '1 day', 3: '3 days', 7: '1 week', 14: '2 weeks' };
+const USUAL_SHIFTS = { 1: '1 day', 3: '3 days', 7: '1 week' };
 const OVERFLOWS = { stretch: 'Extend the block', drop: 'Delete them' };
 
 export default function ShiftSheet({ block, sessions, onClose }) {
@@ -84,16 +83,13 @@ export default function ShiftSheet({ block, sessions, onClose }) {
           </Row>
         </Card>
       </Field>
-      <Row wrap gap="xs" role="radiogroup" aria-label="Usual shifts">
-        {Object.entries(USUAL_SHIFTS).map(([count, label]) => (
-          <Chip
-            key={count}
-            label={label}
-            selected={days === +count}
-            onPress={() => setDays(+count)}
-          />
-        ))}
-      </Row>
+      <Segments
+        hideLabel
+        label="Usual shifts"
+        choices={USUAL_SHIFTS}
+        value={String(days)}
+        onChange={(count) => setDays(Number(count))}
+      />
       {shift.stretched && (
         <Segments
           label={outside}

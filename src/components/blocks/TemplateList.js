@@ -38,7 +38,7 @@ export default function TemplateList({ onAdd, onEdit, children }) {
         <SectionTitle small title="Templates" />
         <AppText variant="caption" tone="secondary">
           {facts.paces
-            ? 'At your paces and loads. Tap one to see what it holds.'
+            ? 'At your paces and loads. Tap one to open it.'
             : 'At your division’s loads. Runs go by effort until you time a kilometre.'}
         </AppText>
       </Column>

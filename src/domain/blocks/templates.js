@@ -4,18 +4,11 @@ import { TEMPLATES } from '../../data/templates.js';
 import { fromKg, fromMetres, toKg, toMetres } from '../../utils/units.js';
 import { distanceUnitOf } from '../items/describe.js';
 import { newItem, numberItems } from '../items/items.js';
+import { PACE_ZONES } from '../plan/paces.js';
 import { toStep } from './steps.js';
 
 const PLATE_STEP = { kg: 5, lb: 10 };
 const MILE_STEP = 0.25;
-
-/** What stands in for a pace until the athlete has a 1 km time. */
-const EFFORTS = {
-  easy: 'Effort 3 out of 10.',
-  compromised: 'Race effort, 7 out of 10.',
-  threshold: 'Comfortably hard, 7 out of 10.',
-  interval: 'Effort 8 to 9 out of 10.',
-};
 
 /** Race load exactly, or a share of it that can be made from plates. */
 function loadOf({ exerciseId, loadShare }, { division, units: { weightUnit } }) {
@@ -46,7 +39,7 @@ function fillLine(line, { facts, library, units }) {
     distanceM: distanceOf(values, athlete),
     loadKg: loadOf({ exerciseId, loadShare }, athlete),
     paceSecPerKm: paceOf({ zone, splitShare }, athlete),
-    note: zone && !facts.paces ? `${EFFORTS[zone]} ${values.note}`.trim() : values.note,
+    note: zone && !facts.paces ? `${PACE_ZONES[zone].effort} ${values.note}`.trim() : values.note,
   });
 }
 

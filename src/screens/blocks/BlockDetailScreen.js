@@ -1,5 +1,5 @@
 // A block week by week, under its volume strip and Plan check.
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import AddSessionSheet from '../../components/blocks/AddSessionSheet.js';
 import BlockCalendar from '../../components/blocks/BlockCalendar.js';
@@ -35,8 +35,6 @@ function BlockDetail({ block, navigation }) {
   const today = useToday();
   const { height, fontScale } = useWindowDimensions();
   const weeks = useMemo(() => buildWeeks({ block, sessions, library }), [block, sessions, library]);
-  // A change shows in the list first, and Plan check catches up.
-  const checkedSessions = useDeferredValue(sessions);
 
   const calendar = useRef(null);
   const [weekInView, setWeekInView] = useState(() =>
@@ -86,8 +84,8 @@ function BlockDetail({ block, navigation }) {
         onJump={(weekNumber) => calendar.current.jumpTo(weekNumber)}
       />
       <GenerationBanner block={block} />
-      {checkedSessions.length > 0 && block.genStatus !== 'generating' && (
-        <PlanCheckBanner block={block} sessions={checkedSessions} compact={compact} />
+      {sessions.length > 0 && block.genStatus !== 'generating' && (
+        <PlanCheckBanner block={block} sessions={sessions} compact={compact} />
       )}
     </Column>
   );

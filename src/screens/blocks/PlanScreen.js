@@ -1,12 +1,11 @@
 // The Plan tab: every block, the ones under way first.
 import { useCallback } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 import BlockCard from '../../components/blocks/BlockCard.js';
 import AppButton from '../../components/kit/AppButton.js';
+import CardList from '../../components/kit/CardList.js';
 import EmptyState from '../../components/kit/EmptyState.js';
 import Screen from '../../components/kit/Screen.js';
 import { Routes } from '../../constants/routes.js';
-import { Spacing } from '../../constants/theme.js';
 import { inPlanOrder } from '../../domain/blocks/status.js';
 import { useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -37,17 +36,7 @@ export default function PlanScreen({ navigation }) {
 
   return (
     <Screen tab title="Plan" scroll={false} footer={newBlock}>
-      <FlatList
-        data={blocks}
-        renderItem={({ item }) => <BlockCard block={item} onOpen={open} />}
-        initialNumToRender={5}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.list}
-      />
+      <CardList data={blocks} renderItem={({ item }) => <BlockCard block={item} onOpen={open} />} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: Spacing.md, paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.sm },
-});
