@@ -34,7 +34,7 @@ const zones = [
 ];
 
 export default defineConfig([
-  globalIgnores(['.local', '.expo', 'dist', 'functions/lib', 'ios', 'android']),
+  globalIgnores(['local', '.expo', 'dist', 'functions/lib', 'ios', 'android']),
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },

@@ -9,7 +9,7 @@ const index = path.join(__dirname, 'index.js');
 
 config.resolver.blockList = [
   config.resolver.blockList,
-  new RegExp(`^${path.join(__dirname, '.local')}/`),
+  new RegExp(`^${path.join(__dirname, 'local')}/`),
 ].flat();
 config.resolver.resolveRequest = (context, name, platform) => {
   // Paper is handed Ionicons, so its default icon set would be 1.5 MB of dead weight.

@@ -5,7 +5,8 @@ import path from 'node:path';
 import sirv from 'sirv';
 import { APP_URL, HOST, PORTS } from '../ports.js';
 import { STACK_FOLDER } from './backend.js';
-import { answers, quit, run, startInBackground, waitUntil } from './processes.js';
+import { exportApp } from './exportApp.js';
+import { answers, quit, startInBackground, waitUntil } from './processes.js';
 
 /** Resolves once the page and its script load. */
 export async function startLiveApp({ entry, lan }) {
@@ -27,14 +28,18 @@ export async function startLiveApp({ entry, lan }) {
   const [, script] = /<script src="([^"]+)"/.exec(page);
   const bundle = await fetch(new URL(script.replaceAll('&amp;', '&'), APP_URL));
   await bundle.arrayBuffer();
-  if (!bundle.ok) console.error(`The app did not build; see ${log}.`);
+  if (!bundle.ok) await quit(`The app did not build; see ${log}.`);
 }
 
-/** Builds the web app in production mode and serves it for as long as this process lives. */
+/** Serves a web build for as long as this process lives, and gives its address. */
+export async function serveFolder(folder, port = 0) {
+  const server = createServer(sirv(folder, { single: true, etag: true }));
+  await once(server.listen(port, HOST).unref(), 'listening');
+  return `http://${HOST}:${server.address().port}`;
+}
+
 export async function startBuiltApp() {
   const folder = path.join(STACK_FOLDER, 'web');
-  const command = ['npx', 'expo', 'export', '--platform', 'web', '--output-dir', folder];
-  if (!(await run(command, { SLEDLINE_ENTRY: 'local' }))) await quit('The app did not build.');
-  const server = createServer(sirv(folder, { single: true, etag: true }));
-  await once(server.listen(PORTS.app, HOST).unref(), 'listening');
+  await exportApp(folder, { platform: 'web', entry: 'local' });
+  await serveFolder(folder, PORTS.app);
 }

@@ -11,8 +11,8 @@ import { STAND_IN } from '../model/faults.js';
 import { HOST, PORTS, PROJECT_ID } from '../ports.js';
 import { answers, isOnPath, quit, startInBackground, waitUntil } from './processes.js';
 
-/** This stack's settings, logs and data. */
-export const STACK_FOLDER = path.resolve('.local', `stack-${PORTS.app}`);
+/** This stack's settings, logs and data. In a dot folder, the emulator would not see code change. */
+export const STACK_FOLDER = path.resolve('local', `stack-${PORTS.app}`);
 const inStack = (...parts) => path.join(STACK_FOLDER, ...parts);
 
 async function checkMachine() {

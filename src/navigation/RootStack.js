@@ -29,6 +29,8 @@ import LogSessionScreen from '../screens/training/LogSessionScreen.js';
 import Tabs from './Tabs.js';
 
 const Stack = createStackNavigator();
+// A browser has no screen transitions, and forgets a detached list's place.
+const ON_PHONE = Platform.OS !== 'web';
 
 const SIGNED_IN = {
   [Routes.Tabs]: Tabs,
@@ -65,10 +67,11 @@ const SCREENS_BY_STATUS = {
 
 export default function RootStack() {
   const status = useStoreState('account', (account) => account.status);
-  const moves = useMotion().duration > 0 && Platform.OS !== 'web';
+  const moves = useMotion().duration > 0 && ON_PHONE;
   const options = {
     headerShown: false,
     cardStyle: styles.card,
+    ...(!ON_PHONE && { detachPreviousScreen: false }),
     animation: moves ? 'default' : 'none',
   };
 

@@ -1,10 +1,13 @@
 // A black cell for one figure, with its unit beside it. It holds text; the form reads it.
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Colors, Fonts, Radius, Size, Spacing } from '../../constants/theme.js';
 import AppText from '../kit/AppText.js';
 import BareInput from './BareInput.js';
 import InputBox from './InputBox.js';
+
+// On web, selectTextOnFocus selects a moment late, and a quick second key then replaces the first.
+const IN_BROWSER = Platform.OS === 'web';
 
 export default function Cell({
   unit,
@@ -23,11 +26,12 @@ export default function Cell({
         invalid={invalid}
         inputMode="decimal"
         placeholder="–"
-        selectTextOnFocus
+        selectTextOnFocus={!IN_BROWSER}
         autoCorrect={false}
         autoComplete="off"
         onChangeText={onChange}
-        onFocus={() => {
+        onFocus={(event) => {
+          if (IN_BROWSER) event.target.select();
           setFocused(true);
           onFocus?.();
         }}

@@ -25,6 +25,7 @@ export default function FormScroll({ ref, contentStyle, ...props }) {
   return (
     <ScrollView
       ref={scroll}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={100}

@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import { useBackPress } from '../../hooks/useBackPress';
+import { useNotice } from '../../hooks/useNotice.js';
 import Appear from './Appear.js';
 import AppText from './AppText.js';
 import FormScroll from './FormScroll.js';
@@ -14,7 +15,12 @@ import Row from './Row.js';
 function OpenSheet({ title, onClose, footer, tall, scroll = true, children }) {
   const insets = useSafeAreaInsets();
   useBackPress(onClose);
-  useEffect(() => Keyboard.dismiss(), []);
+  const notify = useNotice();
+  // Either would cover the sheet's own controls.
+  useEffect(() => {
+    Keyboard.dismiss();
+    notify(null);
+  }, [notify]);
 
   return (
     <Portal>

@@ -1,6 +1,7 @@
 // A log in a list. With `exerciseId` it shows that exercise's items alone.
 import { memo } from 'react';
 import { CategoryLook, SessionLook } from '../../constants/theme.js';
+import { mainWork } from '../../domain/items/describe.js';
 import { isFullRace, logTitle } from '../../domain/logs/logs.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import { useStoreState } from '../../hooks/useStores.js';
@@ -23,10 +24,9 @@ function lookOf(log, library) {
   return SessionLook[log.type] ?? CategoryLook[category];
 }
 
-function linesOf({ items }, exerciseId) {
+function linesOf({ items }, { exerciseId, library }) {
   if (exerciseId) return items.filter((item) => item.exerciseId === exerciseId);
-  const main = items.filter((item) => !item.easy);
-  return (items.length > MOST_LINES && main.length ? main : items).slice(0, MOST_LINES);
+  return items.length > MOST_LINES ? mainWork(items, library).slice(0, MOST_LINES) : items;
 }
 
 function LogCard({ log, exerciseId, onPress }) {
@@ -36,7 +36,7 @@ function LogCard({ log, exerciseId, onPress }) {
     state.pending.has(`loggedSessions/${log.id}`),
   );
   const { note, rpe, energy, sleepHours = null } = log.debrief ?? {};
-  const lines = linesOf(log, exerciseId);
+  const lines = linesOf(log, { exerciseId, library });
   const more = log.items.length - lines.length;
   const facts = [
     more > 0 && `+${more} more`,

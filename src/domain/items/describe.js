@@ -38,10 +38,15 @@ function describeParts(item, { library, units }) {
 /** "4 × 800 m · 5:15/km · 90 s rest". */
 export const describeItem = (item, view) => describeParts(item, view).join(' · ');
 
-/** A session's main work in one line, passing over its warm-up and cool-down. */
+/** A session's items without its warm-up, cool-down and easy work, unless they are all it has. */
+export function mainWork(items, library) {
+  const training = items.filter((item) => library.get(item.exerciseId)?.category !== 'mobility');
+  return [training.filter((item) => !item.easy), training].find((some) => some.length) ?? items;
+}
+
+/** A session's main work in one line. */
 export function summariseItems(items, view) {
-  const main = items.filter((item) => !item.easy);
-  const runs = groupItems(main.length ? main : items);
+  const runs = groupItems(mainWork(items, view.library));
   return runs
     .map(({ group, items: members }) => {
       const names = [...new Set(members.map((item) => itemName(item, view.library)))].join(', ');

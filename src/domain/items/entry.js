@@ -12,7 +12,7 @@ import {
 } from '../../utils/units.js';
 import { LIMITS } from '../records/limits.js';
 import { distanceUnitOf, paceUnitOf } from './describe.js';
-import { completeEffort } from './items.js';
+import { effortDisagrees } from './items.js';
 
 const same = (value) => value;
 const COUNT = { read: (text) => readNumber(text, { thousands: true }), show: String, whole: true };
@@ -103,12 +103,6 @@ export function entryFrom(item, { library, units }) {
   return entry;
 }
 
-function disagree({ distanceM, durationSec, paceSecPerKm }) {
-  if (!distanceM || !durationSec || !paceSecPerKm) return false;
-  const paced = completeEffort({ distanceM, paceSecPerKm }).durationSec;
-  return Math.abs(paced - durationSec) > Math.max(2, durationSec * 0.02);
-}
-
 /** { item, errors }, with errors by field. A cell left as it was keeps its exact stored value. */
 export function readEntry(entry) {
   const { exerciseId, exerciseName, easy, note, stored, text } = entry;
@@ -123,7 +117,8 @@ export function readEntry(entry) {
     item[field] = value;
     if (error) errors[field] = error;
   }
-  if (disagree(item)) errors.paceSecPerKm = 'It does not fit the distance and time. Clear one';
+  if (effortDisagrees(item))
+    errors.paceSecPerKm = 'It does not fit the distance and time. Clear one';
   if (item.note.length > LIMITS.itemNote) {
     errors.note = `Keep this to ${formatNumber(LIMITS.itemNote)} characters`;
   }

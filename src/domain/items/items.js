@@ -34,6 +34,13 @@ export function completeEffort({ distanceM = null, durationSec = null, paceSecPe
   };
 }
 
+/** Whether distance, time and pace are all given, and do not fit one another. */
+export function effortDisagrees({ distanceM, durationSec, paceSecPerKm }) {
+  if (!distanceM || !durationSec || !paceSecPerKm) return false;
+  const paced = completeEffort({ distanceM, paceSecPerKm }).durationSec;
+  return Math.abs(paced - durationSec) > Math.max(2, durationSec * 0.02);
+}
+
 /** How often an item's one set is done: its sets times its group's rounds. */
 export const timesDone = (item) => (item.sets ?? 1) * (item.group?.rounds ?? 1);
 

@@ -37,7 +37,7 @@ export default function DataUseScreen() {
   return (
     <Screen title="How your data is used">
       {TOPICS.map(({ icon, title, text }) => (
-        <Card key={title} gap="sm" tabIndex={0}>
+        <Card key={title} gap="sm">
           <Row gap="md">
             <IconDisc icon={icon} size={36} />
             <AppText role="heading" variant="heading" grow>

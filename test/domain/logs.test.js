@@ -1,0 +1,127 @@
+// The rules of logging: prefilling, races, debriefs and bests.
+import { test } from 'node:test';
+import { expect } from 'expect';
+import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
+import { STATION_CODES } from '../../src/data/race.js';
+import { newItem } from '../../src/domain/items/items.js';
+import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
+import { celebration, itemRemarks, lastItems } from '../../src/domain/logs/bests.js';
+import { debriefFormFrom, readDebriefForm } from '../../src/domain/logs/debriefForm.js';
+import { logFormFrom, newLog, prefilledItems, readLogForm } from '../../src/domain/logs/logForm.js';
+import { logTitle } from '../../src/domain/logs/logs.js';
+import * as race from '../../src/domain/logs/raceForm.js';
+import { buildRows } from '../../src/domain/scoreboard/scoreboard.js';
+
+const today = '2027-02-13';
+const division = 'openMen';
+const view = { library, units: { weightUnit: 'kg', distanceUnit: 'km' } };
+const blank = newLog({ id: 'log', now: 1, today });
+const baselines = { row: { sec: 250, kind: 'fresh' } };
+const targets = new Map(onboardedAthlete({ baselines }).map(({ record }) => [record.id, record]));
+
+const item = (id, values) => newItem(library.get(id), values);
+const read = (fields) => readLogForm(logFormFrom({ ...blank, ...fields }, view), { today, view });
+const rowed = (durationSec, fields) =>
+  read({ items: [item('row', { distanceM: 1000, durationSec })], ...fields }).value;
+const rowsOf = (...logs) => buildRows({ division, targets, logs });
+
+function raceWith(result) {
+  const form = race.raceFormFrom(blank, { division });
+  return { ...form, ...race.withResult(form, { runsSec: [], stationsSec: {}, ...result }) };
+}
+const SPLITS = {
+  runsSec: [270, 310, 320, 330, 330, 330, 330, 340],
+  stationsSec: Object.fromEntries(STATION_CODES.map((code) => [code, 280])),
+};
+
+test('a planned time or pace is offered and never prefilled, unless time is the work', () => {
+  const planned = {
+    items: [
+      item('row', { sets: 2, distanceM: 1000, durationSec: 240 }),
+      item('run', { distanceM: 800, paceSecPerKm: 315 }),
+      item('skiErg', { durationSec: 1200, paceSecPerKm: 280 }),
+    ],
+  };
+  const items = prefilledItems(planned, view);
+  expect(items.map(({ plan }) => plan.durationSec)).toEqual([240, 252, null]);
+  expect(read({ items }).value.items).toMatchObject([
+    { sets: 2, distanceM: 1000, durationSec: null },
+    { distanceM: 800, durationSec: null, paceSecPerKm: null },
+    { distanceM: null, durationSec: 1200, paceSecPerKm: null },
+  ]);
+});
+
+test('a missed session is logged on its own day, and one still to come on today', () => {
+  const dated = (date) => newLog({ today, planned: { date } }).date;
+  expect([dated('2027-02-11'), dated('2027-02-15')]).toEqual(['2027-02-11', today]);
+});
+
+test('a future date and an empty log are refused; a debrief alone is a rest-day note', () => {
+  expect(read({ date: '2027-02-14', debrief: { rpe: 3 } }).errors.date).toMatch(/future/);
+  expect(read({}).problem).toBe('Add an exercise, or write a debrief');
+  expect(logTitle(read({ debrief: { sleepHours: 0 } }).value, library)).toBe('Rest-day note');
+  expect(rowed(245).debrief).toBeNull();
+});
+
+test('sleep reads as hours however it is typed', () => {
+  const slept = (sleepHours) => readDebriefForm({ ...debriefFormFrom(null), sleepHours });
+  for (const text of ['7,5', '7.5', '7:30', '7h30', '7.5 h'])
+    expect(slept(text).value.sleepHours).toBe(7.5);
+  expect(slept('75').errors.sleepHours).toBe('Enter 0 to 24');
+  expect(slept('lots').errors.sleepHours).toBe('Enter hours, like 7.5');
+});
+
+test('a total alone moves the race row', () => {
+  const { value } = race.readRaceForm(raceWith({ totalSec: 5300 }), { today, view });
+  expect(rowsOf(value).raceTotal.latestSec).toBe(5300);
+});
+
+test('16 splits give transitions as the remainder, and race-day times', () => {
+  const form = raceWith({ totalSec: 5300, ...SPLITS });
+  expect(race.readRaceTimes(form).transitionsSec).toBe(500);
+  const rows = rowsOf(race.readRaceForm(form, { today, view }).value);
+  expect(rows.run1k).toMatchObject({ latestSec: 320, latestKind: 'raceDay' });
+  expect(rows.wallBall).toMatchObject({ latestSec: 280, latestKind: 'raceDay' });
+});
+
+test('splits past the total are refused, and a pasted result without one offers its sum', () => {
+  expect(race.readRaceTimes(raceWith({ totalSec: 4500, ...SPLITS })).verdicts.total.error).toMatch(
+    '1:20:00',
+  );
+  const reading = race.readRaceTimes(raceWith({ transitionsSec: 400, ...SPLITS }));
+  expect([reading.impliedTotalSec, reading.seconds.total]).toEqual([5200, null]);
+});
+
+test('a race with gaps reopens with each split in its place; one with more in it opens as a session', () => {
+  const form = raceWith({ runsSec: [null, null, 320, null, 333], stationsSec: { skiErg: 270 } });
+  const { value } = race.readRaceForm(form, { today, view });
+  expect(race.fitsRaceForm(value)).toBe(true);
+  expect(race.raceFormFrom(value, { division }).times).toEqual(form.times);
+  expect(race.fitsRaceForm({ ...value, items: [...value.items, item('plank')] })).toBe(false);
+});
+
+test('a best is celebrated once, and only when it beats the baseline too', () => {
+  const best = rowed(245);
+  expect(celebration(best, { rows: rowsOf(), division })).toBe('New best: Row 4:05, 0:05 faster');
+  expect(celebration(best, { rows: rowsOf(best), division })).toBeNull();
+  expect(celebration(rowed(255), { rows: rowsOf(rowed(260)), division })).toBeNull();
+});
+
+test('each item shows last time, and whether it counts or why not', () => {
+  const logs = [rowed(241), rowed(262, { date: '2027-02-01' })];
+  const log = {
+    items: [
+      item('row', { distanceM: 1000, durationSec: 258 }),
+      item('row', { distanceM: 250 }),
+      item('plank'),
+    ],
+  };
+  const lastTime = 'Last time 1,000 m · 4:22';
+  expect(
+    itemRemarks(log, { rows: rowsOf(), last: lastItems(logs, '2027-02-10'), division, view }),
+  ).toEqual([
+    { lastTime, verdict: 'Counts for your scoreboard' },
+    { lastTime, reason: expect.stringContaining('1,000 m') },
+    { lastTime: null, reason: 'Training only: not part of the race' },
+  ]);
+});

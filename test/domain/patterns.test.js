@@ -1,0 +1,102 @@
+// Weeks, observations and Today's agenda.
+import { test } from 'node:test';
+import { expect } from 'expect';
+import { todayAgenda } from '../../src/domain/logs/agenda.js';
+import { observe } from '../../src/domain/patterns/observations.js';
+import { weeklyPatterns } from '../../src/domain/patterns/weeks.js';
+import { addDays } from '../../src/utils/days.js';
+
+// A Saturday.
+const today = '2027-02-13';
+
+const log = (days, debrief, more) => ({
+  date: addDays(today, days),
+  items: [{}],
+  debrief,
+  ...more,
+});
+const session = (days, more) => ({
+  id: `s${days}`,
+  blockId: 'a',
+  date: addDays(today, days),
+  ...more,
+});
+const training = ({ logs = [], sessions = [] }) => ({
+  today,
+  logs,
+  sessions,
+  isLogged: ({ id }) => logs.some((each) => each.plannedSessionId === id),
+  isPlanned: (each) => Boolean(each.plannedSessionId),
+});
+const said = (records) => observe(training(records)).map(({ text }) => text);
+
+test('a week runs from Monday, and its averages pass over what was left unset', () => {
+  const logs = [
+    log(0, { rpe: 8, note: 'Hard' }, { plannedSessionId: 's0' }),
+    log(-1, null),
+    log(-5, { rpe: 5, energy: 4, sleepHours: 7 }, { items: [] }),
+    log(-6, { rpe: 2 }),
+  ];
+  expect(
+    weeklyPatterns(training({ logs, sessions: [session(0), session(1), session(2)] })),
+  ).toMatchObject([
+    {
+      monday: '2027-02-08',
+      rpe: 6.5,
+      energy: 4,
+      sleepHours: 7,
+      done: 1,
+      planned: 2,
+      extra: 1,
+      notes: [logs[0]],
+    },
+    { monday: '2027-02-01', rpe: 2, energy: null, planned: 0, extra: 1 },
+  ]);
+});
+
+test('short sleep is remarked on only with five sessions on each side and a clear difference', () => {
+  const nights = (sleepHours, efforts) => efforts.map((rpe) => log(-40, { rpe, sleepHours }));
+  const rested = nights(7, [5, 5, 5, 5, 5]);
+  expect(said({ logs: [...rested, ...nights(5, [6, 6, 6, 7, 7])] })).toEqual([
+    'RPE averaged 1.4 higher after under 6 h of sleep, over 5 sessions',
+  ]);
+  expect(said({ logs: [...rested, ...nights(5, [7, 7, 7, 7]), ...nights(null, [7])] })).toEqual([]);
+  expect(said({ logs: [...rested, ...nights(5, [5, 5, 5, 5, 6])] })).toEqual([]);
+});
+
+test('a weekday is named only when it slips more than the others', () => {
+  const [mondays, tuesdays] = [-5, -4].map((first) =>
+    [0, 7, 14, 21, 28].map((back) => session(first - back)),
+  );
+  const sessions = [...mondays, ...tuesdays];
+  const logs = [mondays[0], ...tuesdays].map(({ id }) => log(-4, null, { plannedSessionId: id }));
+  expect(said({ logs, sessions })).toEqual([
+    'Monday slips most: 4 of 5 planned sessions were not logged',
+  ]);
+  expect(said({ sessions })).toEqual([]);
+});
+
+test('Today has sessions from every block, the latest one missed, and the next one', () => {
+  const sessions = [
+    session(-4),
+    session(-2),
+    session(-1, { skipped: true }),
+    session(0, { phase: 'build' }),
+    session(0, { id: 'second', blockId: 'b' }),
+    session(1, { skipped: true }),
+    session(3),
+  ];
+  const blocks = [{ id: 'a', startDate: '2027-01-11', endDate: '2027-04-03' }];
+  expect(todayAgenda({ ...training({ sessions }), blocks })).toMatchObject({
+    due: [{ id: 's0' }, { id: 'second' }],
+    missed: { id: 's-2' },
+    next: { id: 's3' },
+    place: { week: 5, weeks: 12, phase: 'build' },
+    nothingPlanned: false,
+  });
+  expect(todayAgenda({ ...training({ sessions: [session(-4)] }), blocks: [] })).toMatchObject({
+    missed: null,
+    place: null,
+    nothingPlanned: true,
+  });
+});

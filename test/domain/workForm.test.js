@@ -1,0 +1,110 @@
+// Editing a session's items.
+import { test } from 'node:test';
+import { expect } from 'expect';
+import * as arrange from '../../src/domain/items/arrange.js';
+import { describeItem } from '../../src/domain/items/describe.js';
+import { showFigure } from '../../src/domain/items/entry.js';
+import { completeEffort, newItem } from '../../src/domain/items/items.js';
+import { readingOf, readWork, workFrom } from '../../src/domain/items/workForm.js';
+import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
+import { judgeItems } from '../../src/domain/scoreboard/efforts.js';
+
+const METRIC = { library, units: { weightUnit: 'kg', distanceUnit: 'km' } };
+const IMPERIAL = { library, units: { weightUnit: 'lb', distanceUnit: 'mi' } };
+
+const item = (id, values) => newItem(library.get(id), values);
+
+function typed(id, text, view = METRIC) {
+  const update = (entry) => ({ text: { ...entry.text, ...text } });
+  return arrange.changeEntry(workFrom([item(id)], view), { key: 1, update });
+}
+const saved = (id, text, view = METRIC) => readWork(typed(id, text, view), view).items[0];
+const errorsOf = (id, text, view) => readingOf(typed(id, text, view).entries[0]).errors;
+const shape = (work) =>
+  work.entries.map(({ exerciseId, group }) => exerciseId + (group ? '*' : '')).join(' ');
+
+test('everyday: 115 lb is stored as 52.16 kg and shown as 115 lb', () => {
+  const squat = saved('backSquat', { loadKg: '115' }, IMPERIAL);
+  expect(squat.loadKg).toBe(52.16);
+  expect(describeItem(squat, IMPERIAL)).toBe('115 lb');
+});
+
+test('everyday: a 335 lb sled push of 50 m counts as race load in Men Open', () => {
+  const push = saved('sledPush', { distanceM: '50', loadKg: '335', durationSec: '305' }, IMPERIAL);
+  const [effort] = judgeItems({ items: [push] }, { division: 'openMen', units: IMPERIAL.units });
+  expect(effort).toMatchObject({ counts: true, sec: 185 });
+});
+
+test('everyday: 6.63 mi in 46:50 shows 7:04/mi, and that pace is not stored', () => {
+  const run = saved('run', { distanceM: '6.63', durationSec: '4650' }, IMPERIAL);
+  expect(showFigure('paceSecPerKm', completeEffort(run).paceSecPerKm, 'mi')).toBe('7:04');
+  expect(run.paceSecPerKm).toBeNull();
+});
+
+test('everyday: 100 reps are 100', () => {
+  expect(saved('wallBall', { reps: '100' }).reps).toBe(100);
+});
+
+test('everyday: a carry keeps its distance, load and time', () => {
+  const carry = saved('farmersCarry', { distanceM: '200', loadKg: '24', durationSec: '1:52' });
+  expect(carry).toMatchObject({ distanceM: 200, loadKg: 24, durationSec: 112 });
+});
+
+test('a small run distance is in km and a large one in metres; a sled is always in metres', () => {
+  expect(
+    ['5', '5,5', '800', '1,000'].map((text) => saved('run', { distanceM: text }).distanceM),
+  ).toEqual([5000, 5500, 800, 1000]);
+  expect(saved('sledPush', { distanceM: '12,5' }).distanceM).toBe(12.5);
+});
+
+test('opening and saving changes no value, in either system of units', () => {
+  const items = [
+    item('run', { distanceM: 5000, paceSecPerKm: 301 }),
+    item('run', { distanceM: 40 }),
+    item('run', { distanceM: 100_000 }),
+    item('sledPush', { loadKg: 152.37, note: 'Low', group: { id: 'g4', rounds: 3, restSec: 90 } }),
+  ];
+  for (const view of [METRIC, IMPERIAL]) {
+    const draft = JSON.parse(JSON.stringify(workFrom(items, view)));
+    expect(readWork(draft, METRIC).items).toMatchObject(items);
+  }
+});
+
+test('a bad figure is named at its cell and stops the save', () => {
+  expect(errorsOf('wallBall', { sets: '0', reps: '2.5', loadKg: 'heavy' })).toEqual({
+    sets: 'Enter more than zero, or leave it empty',
+    reps: 'Enter a whole number',
+    loadKg: 'Enter a number',
+  });
+  expect(errorsOf('deadlift', { loadKg: '2250' }, IMPERIAL).loadKg).toBe('Enter at most 1322.8 lb');
+  expect(
+    errorsOf('run', { distanceM: '5', paceSecPerKm: '500', durationSec: '4000' }),
+  ).toHaveProperty('paceSecPerKm');
+  expect(readWork(typed('row', { durationSec: '475' }), METRIC)).toEqual({
+    problem: 'Check the time of item 1, Row',
+  });
+});
+
+test('a line left in quick add is saved when it reads, and stops the save when it does not', () => {
+  const work = workFrom([], METRIC);
+  expect(readWork({ ...work, line: '100 wall balls 6kg' }, METRIC).items).toMatchObject([
+    { reps: 100 },
+  ]);
+  expect(readWork({ ...work, line: 'something hard' }, METRIC).problem).toMatch(/quick-add/);
+  const full = workFrom(Array(50).fill(item('run')), METRIC);
+  expect(readWork({ ...full, line: '1k run' }, METRIC).problem).toMatch(/quick-add/);
+});
+
+test('items move, join and leave rounds without splitting a group', () => {
+  const plain = workFrom(
+    ['warmUp', 'run', 'wallBall', 'row'].map((id) => item(id)),
+    METRIC,
+  );
+  const work = arrange.joinGroup(arrange.startGroup(plain, { key: 2 }), { key: 3 });
+  expect(shape(work)).toBe('warmUp run* wallBall* row');
+  expect(shape(arrange.moveEntry(work, { key: 3, step: -1 }))).toBe('warmUp wallBall* run* row');
+  expect(shape(arrange.moveEntry(work, { key: 2, step: -1 }))).toBe('run* wallBall* warmUp row');
+  expect(shape(arrange.moveEntry(work, { key: 4, step: -1 }))).toBe('warmUp row run* wallBall*');
+  expect(shape(arrange.leaveGroup(work, { key: 2 }))).toBe('warmUp wallBall* run row');
+  expect(arrange.restoreEntry(arrange.removeEntry(work, { key: 3 }))).toEqual(work);
+});

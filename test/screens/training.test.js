@@ -1,0 +1,70 @@
+// Today, logging, History and Patterns on each phone.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
+import { sampleAthlete } from '../../dev/athletes/sample.js';
+import { Routes } from '../../src/constants/routes.js';
+import { renderApp } from '../support/renderApp.js';
+
+const press = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const logsOn = (device) => [...device.state('records').loggedSessions.values()];
+
+test('a planned session is logged from Today, with its debrief', async () => {
+  const device = await renderApp({ changes: sampleAthlete() });
+  await press('Start/Log');
+  fireEvent(screen.getByLabelText('RPE'), 'slidingComplete', 1);
+  type('Sleep hours', '7,5');
+  await press('Save');
+
+  expect(await screen.findByText('Logged today')).toBeOnTheScreen();
+  expect(logsOn(device).at(-1).debrief).toEqual({
+    note: '',
+    rpe: 1,
+    energy: null,
+    sleepHours: 7.5,
+  });
+});
+
+test('with storage full, the save says so and the form stays as typed', async () => {
+  const device = await renderApp({ changes: onboardedAthlete(), route: Routes.LogSession });
+  type('Debrief note', 'Slept badly');
+  device.disk.capacity = 0;
+  await press('Save');
+
+  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Slept badly')).toBeOnTheScreen();
+  expect(logsOn(device)).toEqual([]);
+});
+
+test('a test of one station opens at race distance and load', async () => {
+  await renderApp({
+    changes: onboardedAthlete(),
+    route: Routes.LogSession,
+    params: { testMetric: 'sledPush' },
+  });
+  type('Time', '251');
+  expect(screen.getByLabelText('Load')).toHaveDisplayValue('152');
+  expect(screen.getByText('Counts for your scoreboard')).toBeOnTheScreen();
+});
+
+test('an impossible race total is refused, and a real one reaches Today', async () => {
+  await renderApp({ changes: onboardedAthlete(), route: Routes.LogRace });
+  type('Total time', '128');
+  await press('Save');
+  expect(screen.getByText('Check “Total time”')).toBeOnTheScreen();
+
+  type('Total time', '1:2820');
+  await press('Save');
+  expect((await screen.findAllByText('1:28:20')).length).toBe(2);
+});
+
+test.each([
+  [Routes.History, /^\d+ logs$/, 'Nothing logged yet'],
+  [Routes.Patterns, 'Last week', 'No debriefs yet'],
+])('%s draws filled and empty', async (route, filled, empty) => {
+  await renderApp({ changes: sampleAthlete(), route });
+  expect(screen.getByText(filled)).toBeOnTheScreen();
+  screen.unmount();
+  await renderApp({ changes: onboardedAthlete(), route });
+  expect(screen.getByText(empty)).toBeOnTheScreen();
+});
