@@ -97,7 +97,11 @@ function accessories(desk, { seconds, taken }) {
   const pulled = taken.some(({ exerciseId }) => PULLS.flat().includes(exerciseId));
   const trunk = TRUNK.filter(free);
   const core = desk.wishes.themes.includes('core') ? trunk.slice(0, 2) : [desk.vary(trunk)];
-  const round = [desk.vary(PUSHES).find(free), !pulled && desk.vary(PULLS).find(free), ...core]
+  const round = [
+    desk.vary(desk.slot.strength === 'heavy' ? PUSHES : [['pushUp']]).find(free),
+    !pulled && desk.vary(PULLS).find(free),
+    ...core,
+  ]
     .filter(Boolean)
     .map((id) => lift(id, { desk, reps: 10, note: 'Two or three reps left.' }));
   const rounds = Math.min(3, Math.round(seconds / (desk.secondsOf(round) + 60)));
@@ -172,7 +176,7 @@ export function easyErgs(desk) {
   return {
     title: ergs.length > 0 ? 'Easy run and ergs' : 'Easy run',
     notes:
-      'This keeps you moving and costs nothing. Feeling flat or restless in race week is normal, and no reason to add work.',
+      'This keeps you moving and costs nothing. Feeling restless before a big day is normal, and no reason to add work.',
     items: framed(
       [...run, ...ergs.map((id) => desk.item(id, { durationSec, easy: true, note }))],
       desk,

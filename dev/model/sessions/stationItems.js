@@ -103,7 +103,7 @@ export const secondsFor = (code, { share, desk }) => share * wholeSeconds(code, 
 const volumeOf = (code, { slot }) =>
   STATIONS[code].most *
   PHASE_VOLUME[slot.phase] *
-  (slot.deload ? 0.7 : 1) *
+  (slot.deload || slot.strength === 'light' ? 0.6 : 1) *
   clamp(slot.minutes / 55, 1, 1.4);
 
 /** Each station's share when one of each takes `seconds`, within what `bouts` may add up to. */

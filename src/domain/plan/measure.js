@@ -15,7 +15,7 @@ import {
 } from './volume.js';
 
 /** How often a run of 400 m or more comes straight after a station. */
-export function stationToRunChanges(items, athlete) {
+function stationToRunChanges(items, athlete) {
   const inTurn = groupItems(items).flatMap(({ group, items: members }) =>
     Array.from({ length: group?.rounds ?? 1 }, () => members).flat(),
   );

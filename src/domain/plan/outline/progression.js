@@ -32,6 +32,7 @@ const TOP_RUN_PER_SESSION_M = 7000;
 const TOP_RUN_OVER_USUAL = 1.25;
 // Running reaches its top in about this share of the weeks, in steps short of rule 3's limit.
 const RUN_STEP = { ofWeeks: 0.6, ofLimit: 0.8, leastM: 1200 };
+const MOST_RUN_STRETCH = 1.2;
 const RECOVERY_SHARE = 0.45;
 const RETURN_SHARE_AIM = RETURN.share - 0.05;
 const AFTER_RETURN = { share: 0.88, longBreakDays: 14, longBreakShare: 0.75 };
@@ -186,10 +187,16 @@ function limitsOf(week, state) {
 }
 
 function sizeBuildingPeriod(period, state) {
-  const { options } = state.plan;
+  const { options, pattern } = state.plan;
   const coverage = coverageOf(period, state);
   const limits = limitsOf(period[0].week, state);
-  const running = { runM: limits.runM * coverage.runM, longestM: limits.longestM, options };
+  // A week with fewer runs than usual runs less, instead of making each one far longer.
+  const usualShare = runningShareOf(period, standardWeek(pattern.size)) * MOST_RUN_STRETCH;
+  const running = {
+    runM: limits.runM * Math.min(coverage.runM, usualShare),
+    longestM: limits.longestM,
+    options,
+  };
   const drafts = shareRunning(fitSimulation(period, running), running);
   const wanted = nearestStep(balancedMinutes(drafts, options));
   return shareMinutes(drafts, {

@@ -25,7 +25,7 @@ const SHAPES = {
   intervals: shape(1.05, 16, { runShare: 0.68, leastM: 1500 }),
   compromised: shape(0.95, 26, { runShare: 0.6, leastM: LEAST_COMPROMISED_M, mostM: 8000 }),
   steadyCompromised: shape(0.95, 26, { runShare: 0.6, leastM: LEAST_COMPROMISED_M, mostM: 7000 }),
-  stations: shape(0.5, 36, { runShare: 0.5 }),
+  stations: shape(0.5, 36, { runShare: 0.5, mostM: 7000 }),
   easyErgs: shape(0.5, 16, { runShare: 0.55, most: 45 }),
   strength: shape(0, 52, { runShare: 0 }),
   runAndStrength: shape(0.9, 32, { runShare: 0.55, most: 80 }),
@@ -64,8 +64,8 @@ function minutesPerM(kind, { paces }) {
 function longestMinutes(kind, { sessionMinutes }) {
   const { most } = SHAPES[kind];
   if (!sessionMinutes || kind === 'simulation') return most;
-  // Asking for long sessions lengthens the main ones, not a shakeout or a recovery day.
-  return stepsIn(most < 60 ? Math.min(most, sessionMinutes) : sessionMinutes, STEP_MINUTES);
+  // Asking for long sessions lengthens the main ones, not the easy days between them.
+  return stepsIn(most <= 60 ? Math.min(most, sessionMinutes) : sessionMinutes, STEP_MINUTES);
 }
 
 export const runThatFits = ({ kind, minutes }, options) =>

@@ -6,7 +6,13 @@ import union from 'lodash/union.js';
 import { DIVISIONS, STATION_CODES } from '../../../data/race.js';
 import { SLOT_KINDS } from '../kinds.js';
 import { isLoadingPhase } from '../phases.js';
-import { RACE_LOAD, STATION_CYCLE_DAYS, isSled, weakestStations } from '../thresholds.js';
+import {
+  RACE_LOAD,
+  RECOVERY_DAYS,
+  STATION_CYCLE_DAYS,
+  isSled,
+  weakestStations,
+} from '../thresholds.js';
 
 const HEAVY = ['sledPush', 'sledPull', 'farmersCarry', 'sandbagLunge'];
 const ERGS = ['skiErg', 'row'];
@@ -40,6 +46,7 @@ const CARRIERS = {
 // The steps in which gyms stock each load.
 const LOAD_STEP_KG = { sledPush: 5, sledPull: 5, farmersCarry: 4, sandbagLunge: 2.5, wallBall: 1 };
 const LIGHTER_BALL_KG = { 4: 3, 6: 4, 9: 6 };
+const LIGHT_SHARE = 0.75;
 const OVERLOAD_SHARE = 1.1;
 
 const isSimulation = ({ kind }) => SLOT_KINDS[kind].purpose === 'simulation';
@@ -57,7 +64,8 @@ function testedStations(draft, { timed, toTest, weakest }) {
 // longest without, so that every station takes its turn before a run.
 function trainedStations(draft, { next, lastDays, lastInRole, trainable, weakest, calendar }) {
   const { minutesEach, most, suits } = CARRIERS[draft.kind];
-  const dueOn = (code) => lastDays.get(code) + STATION_CYCLE_DAYS;
+  const cycleStart = draft.daysOut < 0 ? calendar.raceDay + RECOVERY_DAYS : -1;
+  const dueOn = (code) => Math.max(lastDays.get(code), cycleStart) + STATION_CYCLE_DAYS;
   const overdue = trainable.filter((code) => dueOn(code) < (next?.day ?? calendar.dayCount));
   const lastChance = next?.week !== draft.week || !isLoadingPhase(next.phase);
   const weekly = weakest.filter(
@@ -70,7 +78,7 @@ function trainedStations(draft, { next, lastDays, lastInRole, trainable, weakest
   const claimOf = (code) => {
     const rested = draft.day - lastDays.get(code);
     const waited = Math.min(draft.day - lastInRole(code), CLAIM_DAYS.mostWaited);
-    const yesterdays = rested === 1 && draft.day > 0;
+    const yesterdays = rested === 1 && draft.day > 0 && draft.kind !== 'racePace';
     return (
       rested +
       waited +
@@ -85,7 +93,8 @@ function trainedStations(draft, { next, lastDays, lastInRole, trainable, weakest
 
 function shareOfRaceLoad(draft, code) {
   if (SLOT_KINDS[draft.kind].purpose !== 'training' || draft.kind === 'racePace') return 1;
-  if (draft.deload || (draft.phase === 'taper' && draft.kind !== 'compromised')) return 0.75;
+  if (draft.deload || (draft.phase === 'taper' && draft.kind !== 'compromised')) return LIGHT_SHARE;
+  if (draft.strength === 'light') return LIGHT_SHARE;
   const heavySled = isSled(code) && draft.strength === 'heavy';
   if (draft.phase === 'base') return Math.min(0.65 + 0.05 * draft.week, 0.85) + 0.1 * heavySled;
   if (draft.phase === 'build') return isSled(code) && !heavySled ? 0.9 : 1;
@@ -98,14 +107,16 @@ function loadAt(share, { code, raceKg }) {
   return Math.round((raceKg * share) / LOAD_STEP_KG[code]) * LOAD_STEP_KG[code];
 }
 
+// Whatever the phase says, each station's last full sessions before the taper are at race load.
 function withLoads(drafts, { options, calendar }) {
   const raceLoads = DIVISIONS[options.division].loadsKg;
   const rehearsing = drafts.filter(
     ({ phase, deload, day }) =>
       calendar.tapers && isLoadingPhase(phase) && day < calendar.span && !deload,
   );
+  const lightFirst = sortBy(rehearsing, ({ strength }) => strength !== 'light');
   const rehearsals = (code) =>
-    rehearsing.filter(({ stations }) => stations.includes(code)).slice(-RACE_LOAD.sessions);
+    lightFirst.filter(({ stations }) => stations.includes(code)).slice(-RACE_LOAD.sessions);
   const atRaceLoad = new Map(STATION_CODES.map((code) => [code, rehearsals(code)]));
   const loadOf = (draft, code) => {
     const least = atRaceLoad.get(code).includes(draft) ? 1 : 0;
