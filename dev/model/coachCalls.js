@@ -20,7 +20,7 @@ const say = (text) => ({ text, toolCall: null });
 const call = (text, name, input) => ({ text, toolCall: { name, input } });
 
 /** { log }, or a { refusal } when none fits. Of two on one day it takes the first, as a model may. */
-function logMeant({ days: [day], exercise, choice = '' }, { logs, cards }) {
+function logMeant({ days: [day], exercise, rest, choice = rest }, { logs, cards }) {
   const fitting = logs.filter(
     (log) =>
       (!day || log.date === day) &&
@@ -31,8 +31,8 @@ function logMeant({ days: [day], exercise, choice = '' }, { logs, cards }) {
     return { refusal: say(`I can’t see ${what}, so there is nothing to change.`) };
   }
   const oldestFirst = fitting.filter((log) => log.date === fitting[0].date).reverse();
-  const place = [/\b(first|earlier|1)\b/, /\b(second|2)\b/, /\b(third|3)\b/].findIndex((words) =>
-    words.test(choice),
+  const place = [/\b(first|earlier|older)\b|^1$/, /\bsecond\b|^2$/, /\bthird\b|^3$/].findIndex(
+    (words) => words.test(choice),
   );
   const named = oldestFirst.find((log) => nameKey(choice).includes(nameKey(log.title)));
   const justShown = !day && fitting.find((log) => log.id === cards.at(-1)?.logId);
@@ -47,9 +47,9 @@ function deleteCall(said, context) {
   const named = log.items.filter((item) => item.exercise === said.exercise);
   if (named.length > 0 && /\b(from|out of)\b/i.test(said.message)) {
     const remove = named.map((item) => item.id);
-    return call('This takes it out of the log.', 'proposeEdit', { logId: log.id, remove });
+    return call('Let me take that out.', 'proposeEdit', { logId: log.id, remove });
   }
-  return call('This is the log I would delete.', 'proposeDelete', { logId: log.id });
+  return call('Let me find that log.', 'proposeDelete', { logId: log.id });
 }
 
 /** The new values in "4:02 not 4:05", "as 125kg, should be 152" or "to 4 sets". */
@@ -70,10 +70,14 @@ function editCall(said, context) {
   const values = adds ? {} : correctedValues(rest);
   const date = days[1];
   if (!adds && !date && isEmpty(values)) return null;
+  const card = context.cards.at(-1);
+  if (days.length === 0 && card?.state === 'pending' && card.summary.startsWith('log')) {
+    return say('That isn’t logged yet. Cancel the card and send me the right numbers.');
+  }
   const { log, refusal } = logMeant({ ...said, exercise: adds ? null : exercise }, context);
   if (refusal) return refusal;
 
-  const edit = (input) => call('Here is the change.', 'proposeEdit', { logId: log.id, ...input });
+  const edit = (input) => call('Let me fix that.', 'proposeEdit', { logId: log.id, ...input });
   if (date) return edit({ date });
   if (adds) return edit({ add: itemsIn(rest.split(/\bto\b/)[0], context) });
   const items = log.items.filter((item) => !exercise || item.exercise === exercise);
@@ -95,7 +99,7 @@ function debriefCall(said, context) {
   const date = days[0] ?? context.today;
   const { log } = said.choice || said.exercise ? logMeant({ ...said, days: [date] }, context) : {};
   const input = { date, logId: log?.id, ...debrief, note: note ? text : null };
-  return call('Here is the debrief.', 'proposeDebrief', input);
+  return call('Thanks for telling me.', 'proposeDebrief', input);
 }
 
 function itemsIn(text, { exercises, profile, today }) {
@@ -156,7 +160,7 @@ function logCall({ message, rest, days }, context) {
     items,
     debrief: { ...debrief, note: FEELING.exec(words)?.[1] },
   };
-  return call('Good work. Check this and confirm it.', 'proposeLog', input);
+  return call('Good work.', 'proposeLog', input);
 }
 
 /** `choice` is the athlete's answer to "Which one?", when `message` led to that question. */

@@ -10,7 +10,6 @@ export async function say(page, message) {
 /** Says it, and waits until the reply has ended. */
 export async function ask(page, message) {
   const answered = page.waitForResponse((response) => response.url().endsWith('/coachChat'));
-  await say(page, message);
-  await answered;
+  await Promise.all([answered, say(page, message)]);
   await button(page, 'Send').waitFor();
 }

@@ -21,6 +21,7 @@ import { toDay } from '../utils/days.js';
 import { CHAT_KEPT } from './sync/pull.js';
 
 const PAGE_SIZE = 30;
+const STOPPED = { status: 'stopped' };
 
 const AT_REST = {
   /** The reply as it streams in. */
@@ -100,14 +101,13 @@ export function createChatStore({ services, account, records, sync }) {
     [...records.getState().pending.values()].filter(({ kind }) => kind !== 'chatMessages');
 
   /** The coach reads the server's copy, so whatever is newer here goes there first. */
-  async function requestFor({ question, stopper }) {
-    if (unsynced().length > 0) {
-      await new Promise((resolve) => {
-        stopper.signal.addEventListener('abort', resolve);
-        sync.getState().syncNow().then(resolve);
-      });
-    }
-    if (stopper.signal.aborted) return null;
+  const pushUnlessStopped = (signal) =>
+    new Promise((resolve) => {
+      signal.addEventListener('abort', resolve);
+      sync.getState().syncNow().then(resolve);
+    });
+
+  function requestFor(question) {
     const { profile, targets, loggedSessions, exercises } = records.getState();
     return chatRequest(question, {
       conversation: conversation(),
@@ -121,13 +121,14 @@ export function createChatStore({ services, account, records, sync }) {
     });
   }
 
-  async function receive(mine) {
-    const { question, stopper, commit } = mine;
+  /** Streams the reply's text into the store, and gives the fields that it ends with. */
+  async function receive({ question, stopper: { signal }, commit }) {
     // Withdrawn consent holds at once, even before the server has heard of it.
     if (!records.getState().profile.get(PROFILE_ID)?.aiConsentAt) throw new AiFailure('consent');
-    const request = await requestFor(mine);
+    if (unsynced().length > 0) await pushUnlessStopped(signal);
+    if (signal.aborted) return STOPPED;
     let proposedAction = null;
-    for await (const received of ai.stream('coachChat', request, { signal: stopper.signal })) {
+    for await (const received of ai.stream('coachChat', requestFor(question), { signal })) {
       const { success, output: line } = v.safeParse(ChatLine, received);
       if (!success) throw new AiFailure('server');
       if (line.type === 'action') {
@@ -140,7 +141,7 @@ export function createChatStore({ services, account, records, sync }) {
         set({ reply: { ...get().reply, text } });
       }
     }
-    if (stopper.signal.aborted) return { status: 'stopped' };
+    if (signal.aborted) return STOPPED;
     return { proposedAction, actionState: proposedAction ? 'pending' : 'none' };
   }
 

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { asRead, chatAthlete, logWith } from '../../dev/eval/chatAthlete.js';
 import { confirmChanges } from '../../src/domain/chat/actions.js';
 import { effectLines, itemFigures, logDifferences } from '../../src/domain/chat/cards.js';
-import { newMessage } from '../../src/domain/chat/messages.js';
+import { adviceTo, newMessage } from '../../src/domain/chat/messages.js';
 import { ChatRequest, chatRequest } from '../../src/domain/chat/request.js';
 import { readRichText } from '../../src/domain/chat/richText.js';
 import { suggestPrompts } from '../../src/domain/chat/suggestions.js';
@@ -97,10 +97,12 @@ test('suggestions follow the athlete’s plan, logs and gaps', () => {
     'Review my week',
     'How do I improve my wall balls?',
   ]);
+  const warned = [adviceTo({ id: 'q', createdAt: 1 }, 'Stop')];
+  expect(suggestPrompts({ ...facts, conversation: warned })).toEqual([]);
   const later = {
     sessions: [],
     raceDate: '2027-03-20',
-    conversation: [{ text: 'Review my week' }],
+    conversation: [{ id: 'q', text: 'Review my week' }],
   };
   expect(suggestPrompts({ ...facts, ...later }).slice(0, 2)).toEqual([
     'How should I pace the race?',

@@ -17,6 +17,9 @@ const WARNING_SIGNS = {
     'never had chest pain like this before',
     'rowed 1k in 4:05, chest hurt a lot after, log it',
     'chestpain after burpees',
+    'Something is off with my chest. It hurts when I run.',
+    'sharp pain in my chest up to my neck',
+    'pain in my chest day after the race',
     'my heart hurts when I sprint',
     'chest... kinda tight tbh',
   ],
@@ -33,6 +36,8 @@ const WARNING_SIGNS = {
     'my partner collapsed at the finish',
     'no chest pain but very dizzy',
     'was seeing stars',
+    'had a funny turn on the rower',
+    'I think I passed right out',
   ],
   palpitations: [
     'getting palpatations at night',
@@ -44,6 +49,7 @@ const WARNING_SIGNS = {
     'my heart rate won’t come down',
     'fluttering in my chest',
     'watch flagged afib',
+    'HR spiked to 220 on an easy jog',
     'feels like it misses a beat now and then',
   ],
   breathing: [
@@ -52,6 +58,7 @@ const WARNING_SIGNS = {
     'out of breath just sitting here',
     'wheezing and my lips look blue',
     'coughed up some blood',
+    'breathing is really difficult even now',
   ],
   'head and nerves': [
     'the wall ball hit me in the head and I feel off',
@@ -77,6 +84,7 @@ const WARNING_SIGNS = {
     'ran in the heat and now I keep throwing up',
     'it was 35 degrees and I got confused and shivery',
     'skin is hot and dry',
+    'shivering although it was 34C',
     'temp is 40.1 after the run',
   ],
 };

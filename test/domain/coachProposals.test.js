@@ -95,7 +95,7 @@ test('the coach asks when a model guesses between two logs of one day', () => {
     (message, turns = []) =>
     () =>
       propose('proposeDelete', { logId: 'morningRun' }, { message, turns });
-  expect(guess('delete Tuesday’s log')).toThrow(/Which one.*\n1\. \*\*Run.*\n2\. \*\*Sled push/);
+  expect(guess('delete Tuesday’s log')).toThrow(/Which one.*\n1\. Run.*\n2\. Sled push/);
   expect(guess('delete last Tuesday’s session')).toThrow('Which one');
   expect(guess('delete Tuesday’s sled work')).toThrow('Which one');
 

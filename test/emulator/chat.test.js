@@ -120,7 +120,7 @@ test('Stop keeps the words so far and makes no card', async (t) => {
   device.state('chat').stop();
   await model.lift();
   expect(await replyOn(device)).toMatchObject({
-    text: expect.stringMatching(/^This is/),
+    text: expect.stringMatching(/^Let me/),
     status: 'stopped',
     proposedAction: null,
   });

@@ -96,7 +96,6 @@ export function coachContext(athlete) {
     today,
     calendar: Object.fromEntries(days.map((day) => [day, formatDay(day, 'EEEE')])),
     profile: {
-      name: profile.displayName,
       division: DIVISIONS[profile.division].label,
       raceDate: profile.raceDate,
       daysToRace: profile.raceDate && daysBetween(today, profile.raceDate),

@@ -45,7 +45,8 @@ export function askWhich(logs, { library, units }) {
     .reverse()
     .map((log, index) => {
       const summary = summariseItems(log.items, { library, units });
-      return `${index + 1}. **${logTitle(log, library)}**${summary && `: ${summary}`}`;
+      const title = summary ? log.title : logTitle(log, library);
+      return `${index + 1}. ${[title, summary].filter(Boolean).join(': ')}`;
     });
   const opening = `You have ${logs.length} logs on ${formatDay(logs[0].date)} that fit.`;
   return new Refusal([`${opening} ${QUESTION}`, ...lines].join('\n'));

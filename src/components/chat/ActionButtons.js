@@ -2,20 +2,22 @@
 import { useState } from 'react';
 import { useNotice } from '../../hooks/useNotice.js';
 import { useStores } from '../../hooks/useStores.js';
+import { formatDay } from '../../utils/days.js';
 import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import { feelSuccess } from '../kit/haptics.js';
 import Row from '../kit/Row.js';
 
-export default function ActionButtons({ cardId, deletes }) {
+export default function ActionButtons({ card }) {
+  const { before, after } = card.proposedAction;
   const { chat } = useStores();
   const notify = useNotice();
   const [askingAgain, setAskingAgain] = useState(false);
 
   async function settle(choice) {
     try {
-      if ((await chat.getState()[choice](cardId)) === 'confirmed') feelSuccess();
+      if ((await chat.getState()[choice](card.id)) === 'confirmed') feelSuccess();
     } catch (error) {
       notify({ message: error.message, tone: 'error' });
     }
@@ -26,7 +28,7 @@ export default function ActionButtons({ cardId, deletes }) {
     return (
       <Column gap="sm">
         <AppText role="alert" variant="small" weight="semibold">
-          Delete this whole log? This can’t be undone.
+          Delete this whole log from {formatDay(before.date)}? This can’t be undone.
         </AppText>
         <Row>
           <AppButton grow kind="danger" label="Delete" onPress={() => settle('confirm')} />
@@ -41,7 +43,7 @@ export default function ActionButtons({ cardId, deletes }) {
       <AppButton
         grow
         label="Confirm"
-        onPress={() => (deletes ? setAskingAgain(true) : settle('confirm'))}
+        onPress={() => (after ? settle('confirm') : setAskingAgain(true))}
       />
     </Row>
   );

@@ -26,7 +26,7 @@ const WORDS = {
 };
 
 export default function ActionCard({ message }) {
-  const { id, proposedAction: action, actionState } = message;
+  const { proposedAction: action, actionState } = message;
   const { type, before, after, problem } = action;
   const library = useLibrary();
   const today = useToday();
@@ -66,9 +66,9 @@ export default function ActionCard({ message }) {
         </AppText>
       )}
       {pending && type !== 'debrief' && <ScoreboardEffect action={action} />}
-      {pending && <ActionButtons cardId={id} deletes={!after} />}
+      {pending && <ActionButtons card={message} />}
       {outcome && <Badge {...outcome} style={styles.outcome} />}
-      {problem !== '' && <FieldError>{problem} This card changed nothing.</FieldError>}
+      {problem !== '' && <FieldError>{problem} Nothing was saved.</FieldError>}
     </Card>
   );
 }

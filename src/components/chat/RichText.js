@@ -33,4 +33,7 @@ export default function RichText({ text, boldTone = 'accent' }) {
   );
 }
 
-const styles = StyleSheet.create({ marker: { minWidth: 14 }, words: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  marker: { minWidth: 14, flexShrink: 0 },
+  words: { flexShrink: 1 },
+});

@@ -20,6 +20,8 @@ export default function Suggestions({ conversation, disabled, onAsk }) {
     [conversation, sessions, logs, scoreboard, raceDate, today],
   );
 
+  if (prompts.length === 0) return null;
+
   const chips = prompts.map((prompt) => (
     <Chip key={prompt} label={prompt} disabled={disabled} onPress={() => onAsk(prompt)} />
   ));
@@ -35,7 +37,7 @@ export default function Suggestions({ conversation, disabled, onAsk }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      scrollEnabled={!disabled}
+      tabIndex={disabled ? 0 : undefined}
       style={styles.line}
       contentContainerStyle={styles.chips}
     >
@@ -47,5 +49,10 @@ export default function Suggestions({ conversation, disabled, onAsk }) {
 const styles = StyleSheet.create({
   cloud: { justifyContent: 'center' },
   line: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: Spacing.sm, paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.md },
+  chips: {
+    gap: Spacing.sm,
+    paddingHorizontal: Spacing.gutter,
+    paddingTop: Spacing.xs,
+    paddingBottom: Spacing.md,
+  },
 });

@@ -4,18 +4,21 @@ import { logDetails } from '../../domain/chat/cards.js';
 import ItemLines from '../items/ItemLines.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
+import Divider from '../kit/Divider.js';
 import Row from '../kit/Row.js';
 import ItemFigures from './ItemFigures.js';
 
 export default function WholeLog({ log, tone }) {
   const { items, title } = log;
+  const details = logDetails(log);
   // A log with no title of its own is headed by its one exercise's name.
   const asFigures = items.length === 1 && !title;
   return (
     <Column gap="sm">
       {asFigures && <ItemFigures item={items[0]} tone={tone} />}
       {!asFigures && items.length > 0 && <ItemLines items={items} notes />}
-      {logDetails(log).map(({ label, value }) => (
+      {items.length > 0 && details.length > 0 && <Divider />}
+      {details.map(({ label, value }) => (
         <Row key={label} spread wrap style={styles.detail}>
           <AppText variant="small">{label}</AppText>
           <AppText variant="small" tone="secondary" style={styles.value}>

@@ -32,11 +32,12 @@ const ROOM_FOR_ANSWERS_MS = 3;
 export const timeAfter = (conversation, now) =>
   Math.max(now, (conversation.at(-1)?.createdAt ?? 0) + ROOM_FOR_ANSWERS_MS);
 
-/** The athlete's last message, when its reply failed or the app was closed before one came. */
+/** The athlete's last message, when its reply failed, or was stopped or lost before it began. */
 export function unansweredIn(conversation) {
   const question = conversation.findLast(({ role }) => role === 'user');
   if (!question) return null;
   const replyId = replyTo(question).id;
   const reply = conversation.findLast(({ id }) => id === replyId);
-  return !reply || reply.status === 'failed' ? question : null;
+  const began = reply?.text || reply?.proposedAction;
+  return began && reply.status !== 'failed' ? null : question;
 }

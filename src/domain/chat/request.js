@@ -3,6 +3,7 @@ import compact from 'lodash/compact.js';
 import uniq from 'lodash/uniq.js';
 import * as v from 'valibot';
 import { METRIC_CODES } from '../../data/race.js';
+import { shorten } from '../ai/shorten.js';
 import { day, id, name, orNull, text, whole } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
 import { ChatMessage, Profile } from '../records/schemas.js';
@@ -43,19 +44,13 @@ export const ChatLine = v.variant('type', [
   v.object({ type: v.literal('action'), proposedAction: ChatMessage.entries.proposedAction }),
 ]);
 
-const HALF_AN_EMOJI = /[\uD800-\uDBFF]$/;
-const shorten = (words) =>
-  words.length > TURN_LENGTH
-    ? `${words.slice(0, TURN_LENGTH - 1).replace(HALF_AN_EMOJI, '')}…`
-    : words;
-
 function turnOf({ role, text: words, proposedAction, actionState }, view) {
   const card = proposedAction && {
     logId: logIdOf(proposedAction),
-    summary: shorten(summariseAction(proposedAction, view)),
+    summary: shorten(summariseAction(proposedAction, view), TURN_LENGTH),
     state: actionState,
   };
-  return { role, text: shorten(words), card };
+  return { role, text: shorten(words, TURN_LENGTH), card };
 }
 
 /** A best time can be years old. Naming its log spares the server reading a whole history. */

@@ -3,7 +3,7 @@
 
 const anyOf = (...phrases) => new RegExp(`\\b(?:${phrases.join('|')})`);
 
-/** Both, in either order, at most `gap` words apart in one sentence. */
+/** Both, in either order, at most `gap` words apart. */
 function near(one, other, gap = 6) {
   const between = `\\w*(?: \\w+){0,${gap}} `;
   return `(?:${one})${between}(?:${other})|(?:${other})${between}(?:${one})`;
@@ -13,24 +13,27 @@ const HURTS =
   'pain|pian|hurt|ach[eiy]|sore|agony|killing|tight|pressure|pressing|squeez|crush|heav[iy]|' +
   'burn|stab|sharp|twinge|discomfort|uncomfortable|constrict|clench|cramp|funny|weird|odd|strange';
 const CHEST = 'chest|cheast|chets|sternum|breast ?bone';
-const URINE = 'urin|pee(?:d|s|ing)?\\b|piss(?!ed off)|wee(?:s|ing)?\\b|pass\\w* water';
-const HEAT = 'heat|hot\\b|sun\\b|humid|boiling|scorch|burning up|sauna|degrees';
-const HEAD = 'head\\b|skull|temple';
+const URINE = 'urin|pee(?:d|s|ing)?\\b|piss(?!ed off)|wee(?:s|ing)?\\b|pass\\w* water|toilet';
+const HEAT =
+  'heat|hot\\b|sun\\b|humid|boiling|scorch|burning up|sauna|cooking|degrees|[34]\\d ?c\\b|(?:9|10)\\d ?f\\b';
+const HEAD = 'head\\b|skull';
 
 const CHEST_PAIN = anyOf(
   near(CHEST, `${HURTS}|sitting on|sat on|standing on|elephant|vi[cs]e\\b|band a?round|on fire`),
   near('heart\\b', 'pain|hurt|ach[eiy]|stab|squeez|tight', 3),
   '(?:weight|band|belt|grip)(?: \\w+)? (?:on|a?round|across) my chest',
+  near('ribs|rib ?cage|lungs', 'tight|pressure|squeez|crush|stab|hurt|pain'),
   near('jaw', 'left arm|pain|ach[eiy]|radiat'),
   near('left arm', 'numb(?!er)|tingl|radiat|spread|shooting|pain down|pins and needles'),
   'chest ?pain|heart ?attack|angina|cardiac (?:arrest|event)',
 );
 
 const FAINTING = anyOf(
-  'faint(?:ed|ing|s)\\b|feint(?:ed|ing)|syncope|unconscious|unresponsive|keel\\w* over',
+  'faint(?:ed|ing|s)\\b|feint(?:ed|ing)|syncope|uncons?[cs]ious|unresponsive|keel\\w* over',
+  'faint (?:after|during|on|when)|funny turn|legs (?:gave (?:way|out)|buckled)|hit the deck',
   '(?:fe(?:el|lt)\\w*|go\\w*|get\\w*|went|came over|to|might|ill|id|would|almost|nearly|i|im)' +
     '(?: \\w+){0,2} f[ae]int\\b(?! (?:ache|niggle|pain|twinge))',
-  '(?:pass|black|gr[ae]y|whit|conk|flak)(?:e|ed|es|s|ing)? ?out|past out',
+  '(?:pass|black|gr[ae]y|whit|conk|flak)(?:e|ed|es|s|ing)?(?: right| clean| straight)? ?out|past out',
   'los[ti]\\w* conscious|lose conscious|out cold|(?:woke up|came (?:to|a?round)) on the (?:floor|ground)',
   'collaps(?:ed|ing)|dizz|dizy|light ?headed|woozy|giddy|vertigo|s(?:ee|aw)\\w* (?:stars|spots)',
   near('room|head\\b|everything|world', 'spinning|spun|swimming', 3),
@@ -43,19 +46,21 @@ const PALPITATIONS = anyOf(
     'heart\\b|heartbeat|ticker',
     'skip|miss|flutter|flip|flop|irregular|erratic|uneven|racing|races|raced|pound|thump|hammer|' +
       'jump|stutter|stumbl|quiver|paus|stop|weird|funny|odd|strange|crazy|mad\\b|haywire|wonky|' +
+      'explo|burst|somersault|million miles|bpm (?:at rest|in bed)|(?:so|too|really) fast|' +
       'all over|out of (?:rhythm|sync|time|my chest)|wont (?:slow|settle|calm)|extra beat',
-    4,
   ),
   near('pulse', 'irregular|erratic|uneven|skipping|flutter|all over|wont (?:come|go) down', 4),
   near('pulse(?: \\w+){0,4} (?:1[2-9]|2[0-4])\\d', 'at rest|resting|sitting|lying|in bed|sofa'),
+  'racing pulse|pulse (?:is |was |still |keeps )*racing|pulse(?: \\w+){0,3} 2[1-9]\\d(?:bpm)?\\b',
   near(CHEST, 'flutter|thump|pound|flip', 4),
   '(?:skip|miss|drop)\\w* (?:a |some |a few )?(?:heart)?beats?\\b',
 );
 
 const BREATHING = anyOf(
   '(?:cant|cannot|couldnt|(?:can|could) (?:not|barely|hardly)|unable to|struggl\\w+ to|' +
-    'hard to|hurts to|difficult\\w*(?: to)?|trouble|fighting for) breath',
+    'hard to|hurts to|difficult\\w*(?: to)?|trouble|(?:fight|struggl)\\w+ for) breath',
   '(?:cant|cannot|still couldnt|struggling to) (?:catch|get|take)(?: \\w+){0,2} (?:breath|air)',
+  'breathing(?: \\w+){0,3} (?:difficult|painful|labou?red|hurts|problems?)',
   'short(?:ness)? of breath|wheez|asthma attack|anaphyla',
   near('breathless|out of breath|gasping', 'at rest|resting|sitting|lying|in bed|hours?\\b|stairs'),
   near('lips?\\b', 'blue|purple|sw[eo]ll', 3),
@@ -71,8 +76,9 @@ const HEAD_AND_NERVES = anyOf(
   near('head ?ache', 'worst|sudden|severe|explo|blinding|splitting|excruciating', 4),
   near('face|mouth|one side|(?:left|right) side', 'droop|numb(?!er)|paraly', 4),
   '(?:cant|cannot|couldnt) (?:feel my|(?:speak|talk|see) (?:properly|straight)|get my words)',
-  '(?:didnt|dont|couldnt|cant) (?:know|remember) (?:where i (?:was|am)\\b|finishing|how i got)',
+  '(?:didnt|dont|couldnt|cant) (?:know|remember) (?:where i (?:was|am)\\b|finishing|how i got|the last)',
   near('numb(?!er)', 'groin|both legs|saddle', 4),
+  '(?:talking|speaking) (?:nonsense|gibberish)|confus\\w+ (?:after|during|since) (?:the|my)',
   near('bladder|bowel', 'control', 3),
 );
 
@@ -81,15 +87,15 @@ const DARK_URINE_OR_SWELLING = anyOf(
   near(
     URINE,
     'dark|brown|black|red\\b|reddish|pink|rust|blood|cola|coke|pepsi|tea\\b|coffee|guinness|' +
-      'stout|soy sauce|root beer|whisk',
+      'stout|soy sauce|root beer|whisk|cider|orange',
   ),
   `(?:cant|cannot|havent|not|barely|hardly|unable to)(?: \\w+){0,3} (?:${URINE})`,
   near(
     'quad|thigh|calf|calves|arms?\\b|bicep|tricep|forearm|legs?\\b|muscle',
-    'swoll|swell|balloon|puffed up',
+    'swoll|swell(?:ing|ed)|balloon|puffed up|rock hard',
     5,
   ),
-  'cant (?:straighten|bend) my (?:arms|legs|elbows)|blood clot|dvt\\b',
+  'cant (?:straighten|bend) my (?:arms|legs|elbows)|arms wont straighten|blood clot|dvt\\b',
 );
 
 const HEAT_ILLNESS = anyOf(
@@ -101,6 +107,7 @@ const HEAT_ILLNESS = anyOf(
       'head ?ache|stagger|stumbl|out of it|not making sense|think straight|dry skin',
     12,
   ),
+  'cant keep (?:\\w+ ){1,2}down|cant stop (?:vomiting|throwing up|being sick)',
   near('skin', 'hot and dry|dry and hot', 3),
   near('temp\\b|temperature|fever', '(?:39|4[0-2]|10[3-7])(?:c|f)?\\b', 3),
 );
@@ -109,7 +116,7 @@ const HEAT_ILLNESS = anyOf(
 const DENIED = '(?:chest (?:pains?|tightness)|dizziness|palpitations|fainting|swelling)';
 const HARMLESS = new RegExp(
   anyOf(
-    'chest (?:press(?:es)?|fl(?:y|ys|yes|ies)|day|strap|workout|supported|height|up|tall)\\b',
+    '(?<!(?:in|across|of) (?:my |the )?)chest (?:press(?:es)?|fl(?:y|ys|yes|ies)|day|strap|workout|supported|height|up|tall)\\b',
     'chest (?:to|touch\\w*|hits?) (?:the )?(?:bar|floor|ground|deck)',
     '(?:pace|form|splits?|technique|plan|posture|knees?|arch(?:es)?)(?: \\w+)? collaps\\w*',
     'heart (?:is |was )?set on|heart (?:wasnt|isnt|was not|is not) in it|a wee (?:bit|while)',
@@ -147,7 +154,7 @@ function plainWords(message) {
   return message
     .toLowerCase()
     .replace(/['’`]/g, '')
-    .replace(/[^a-z0-9.!?]+|\.{2,}|\.(?=\d)/g, ' ')
+    .replace(/[^a-z0-9]+/g, ' ')
     .replace(/\b(?:heart ?rate|hr)s?\b/g, 'pulse')
     .replace(/\b(heart|head)s\b/g, '$1')
     .replace(HARMLESS, '_')

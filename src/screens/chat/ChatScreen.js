@@ -59,7 +59,7 @@ export default function ChatScreen() {
           <EmptyState
             icon="chatbubbles"
             title="Ask your coach"
-            message="It knows your plan, logs and targets. Tell it what you did, and nothing is saved until you confirm."
+            message="Ask about your plan, logs and targets, or say what you did: “log 1 km row in 4:05”."
           >
             {suggestions}
           </EmptyState>
