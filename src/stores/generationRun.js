@@ -5,7 +5,7 @@ import { plannedSessionOf, sessionChanges, WrittenSession } from '../domain/gene
 import { remove } from '../domain/records/changes.js';
 
 // Weeks are written side by side, so most lines come in a burst.
-const LANDING_GAP_MS = 40;
+const LANDING_GAP_MS = 35;
 
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 

@@ -37,6 +37,8 @@ export function createAiService({ functionsUrl, getIdToken }) {
       for await (const line of readStreamLines(chunksOf(response, hangUpAfterSilence))) {
         if (signal?.aborted) return;
         yield line;
+        // A slow phone working through one large chunk is not a silent server.
+        hangUpAfterSilence();
       }
     } catch (error) {
       if (signal?.aborted) return;
