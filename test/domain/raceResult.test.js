@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import mapValues from 'lodash/mapValues.js';
 import unzip from 'lodash/unzip.js';
 import { detailRows, RACE_RESULT, resultPage, splitRows } from '../../dev/athletes/raceResult.js';
@@ -87,6 +87,7 @@ test('reads a screenshot column by column, with or without headings and places',
     expect(readRaceResult(text)).toStrictEqual(SPLITS_ONLY);
   }
   expect(readRaceResult(byColumns(pageOf(RACE_RESULT)))).toStrictEqual(RACE_RESULT);
+  expect(readRaceResult(byColumns(pageOf(SPLITS_ONLY)))).toStrictEqual(SPLITS_ONLY);
   expect(readRaceResult(byColumns([...ROWS, ...REPLAY]))).toStrictEqual(SPLITS_ONLY);
 });
 

@@ -146,6 +146,14 @@ test('the projection starts at the baseline race and never replaces Latest', () 
   expect(rows.raceTotal.latestSec).toBe(5500);
 });
 
+test('a logged race calibrates the projection when it is the best there is', () => {
+  const raced = (sec) => effortLog('2027-02-01', [effort('raceTotal', sec)], { purpose: 'race' });
+  const projected = (options) => board(options).projection.sec;
+  expect(projected({ baselines: { run1k: fresh(260) }, logs: [raced(6300)] })).toBe(6300);
+  expect(projected({ logs: [raced(5600)] })).toBe(5500);
+  expect(projected({ logs: [raced(5300), effortLog(DAY, [effort('row', 245)])] })).toBe(5280);
+});
+
 test('with too little to go on there is a test to do instead of a projection', () => {
   for (const baselines of [{}, { row: fresh(245) }]) {
     expect(board({ baselines })).toMatchObject({ projection: null, nextTest: 'run1k' });
@@ -191,7 +199,7 @@ test('today’s sentence suits a training day, a rest day, day one, race day and
   expect(say({ scoreboard })).toContain('Your biggest gap is running: 1:20 over the race.');
   expect(say({ scoreboard: board({ baselines: {} }) })).toContain('Time your 1 km run next');
   expect(say({ scoreboard, raceDate: DAY })).toContain('5:10 per km');
-  expect(say({ raceDate: '2027-02-06', result: { sec: 5050 } })).toBe(
+  expect(say({ raceDate: '2027-02-06', result: { sec: 5050, date: '2027-02-06' } })).toBe(
     'You raced 1:24:10 on Sat 6 Feb: 0:50 ahead.',
   );
 });

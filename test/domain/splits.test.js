@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 import { RACE_RESULT } from '../../dev/athletes/raceResult.js';
@@ -143,7 +143,7 @@ test('times converted from fresh ones widen the range and leave its middle', () 
 test('calibrated to a race, day one projects that race and a gain moves it second for second', () => {
   holds(anyDivision, anyGoal, someTimes, (code, raceSec, raceDaySec) => {
     const project = (times) =>
-      projectFinish({ division: code, raceDaySec: times, baseline: { raceSec, raceDaySec } });
+      projectFinish({ division: code, raceDaySec: times, anchor: { raceSec, raceDaySec } });
     const gains = mapValues(raceDaySec, () => 5);
     expect(project(raceDaySec).sec).toBe(raceSec);
     expect(project(mapValues(raceDaySec, (sec) => sec - 5)).sec).toBe(raceSec - sumSplits(gains));

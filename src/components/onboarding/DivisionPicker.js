@@ -8,16 +8,21 @@ import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 
 const FORMATS = { singles: 'Singles', doubles: 'Doubles' };
+const LOAD_NAMES = {
+  sledPush: 'Push',
+  sledPull: 'pull',
+  farmersCarry: 'carry',
+  sandbagLunge: 'sandbag',
+  wallBall: 'wall ball',
+};
 
 const formatOf = (division) => (DIVISIONS[division]?.doubles ? 'doubles' : 'singles');
 
-function describeLoads(options) {
-  const load = (station) => describeLoad(station, options).replaceAll(' ', '\u00a0');
-  return [
-    `Push ${load('sledPush')} · Pull ${load('sledPull')} · Ball\u00a0${load('wallBall')}`,
-    `Carry ${load('farmersCarry')} · Sandbag\u00a0${load('sandbagLunge')}`,
-  ].join('\n');
-}
+// No-break spaces keep each load on one line with its name.
+const describeLoads = (options) =>
+  Object.entries(LOAD_NAMES)
+    .map(([code, name]) => `${name} ${describeLoad(code, options)}`.replaceAll(' ', '\u00a0'))
+    .join(', ');
 
 export default function DivisionPicker({ value, weightUnit, error, onChange }) {
   const [browsing, setBrowsing] = useState('singles');

@@ -99,7 +99,7 @@ function SplitRow({ segment, now, sec, text, change, ...judging }) {
     );
   }
 
-  const { label, short } = METRICS[segment];
+  const { short } = METRICS[segment];
   const split = { name: segment === 'run1k' ? `${short} × ${RUN_COUNT}` : short, now, sec };
   return (
     <Column style={styles.row}>

@@ -8,7 +8,7 @@ import { bestsSoFar, describeNow, explainSplits, planGoal } from '../../domain/t
 import { choicesOf } from '../../domain/targets/setupForm.js';
 import { useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
-import { daysBetween, formatDay } from '../../utils/days.js';
+import { daysBetween } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
 import { countOf } from '../../utils/words.js';
 import DateField from '../fields/DateField.js';
@@ -23,7 +23,7 @@ import SplitRow from './SplitRow.js';
 const SEGMENTS = [...SPLIT_METRICS, 'transitions'];
 
 function describeWait(days) {
-  if (days <= 0) return days === 0 ? 'Today' : 'Past';
+  if (days <= 0) return days === 0 ? 'Race day' : 'Past';
   return `${days < 14 ? countOf(days, 'day') : countOf(Math.round(days / 7), 'week')} away`;
 }
 
@@ -57,7 +57,6 @@ export default function TargetFields({ form, change, errors }) {
         icon="flag-outline"
         placeholder="Race date (optional)"
         min={today}
-        format={(day) => formatDay(day, 'EEE d MMM yyyy')}
         aside={form.raceDate && describeWait(daysBetween(today, form.raceDate))}
         value={form.raceDate}
         error={errors.raceDate}

@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Colors, Radius, tint } from '../../constants/theme.js';
 import { describeStandard, metricInSentence } from '../../domain/race/standards.js';
-import { describeBasis, describeGap } from '../../domain/scoreboard/wording.js';
+import { describeBasis, describeGap, describeRange } from '../../domain/scoreboard/wording.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { formatDuration } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
@@ -28,7 +28,7 @@ function RangeBar({ projection: { sec, lowSec, highSec }, targetSec }) {
 }
 
 function Estimate({ projection, targetSec }) {
-  const { sec, lowSec, highSec } = projection;
+  const { sec, highSec } = projection;
   // Green is kept for a goal that the whole range beats.
   const toneAhead = highSec <= targetSec ? 'ahead' : 'secondary';
   return (
@@ -45,7 +45,7 @@ function Estimate({ projection, targetSec }) {
         <RangeBar projection={projection} targetSec={targetSec} />
         <Row spread wrap>
           <AppText variant="small" tabular>
-            Likely {formatDuration(lowSec)} to {formatDuration(highSec)}
+            Likely {describeRange(projection)}
           </AppText>
           <AppText variant="small" tone="ahead" tabular>
             Goal {formatDuration(targetSec)}

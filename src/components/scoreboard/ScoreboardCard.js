@@ -1,11 +1,12 @@
 // Today's summary: the race time against its target, and what today's work does about the gap.
 import { useNavigation } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues.js';
+import minBy from 'lodash/minBy.js';
 import { StyleSheet } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
 import { describeCountdown, describeToday } from '../../domain/scoreboard/contribution.js';
-import { describeGap } from '../../domain/scoreboard/wording.js';
+import { describeRange } from '../../domain/scoreboard/wording.js';
 import { useLibrary, useProfile } from '../../hooks/useRecords.js';
 import { useEfforts, useScoreboard } from '../../hooks/useScoreboard.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -26,7 +27,13 @@ export default function ScoreboardCard({ items, onPress }) {
   const library = useLibrary();
   const { raceDate } = useProfile();
   const scoreboard = useScoreboard();
-  const result = useEfforts('raceTotal').find((effort) => effort.date === raceDate);
+  const races = useEfforts('raceTotal');
+  const result =
+    raceDate &&
+    minBy(
+      races.filter(({ date }) => date >= raceDate),
+      'date',
+    );
 
   const { rows, projection } = scoreboard;
   const { metrics, words } = describeToday({ items, library, scoreboard, today, raceDate, result });
@@ -53,8 +60,7 @@ export default function ScoreboardCard({ items, onPress }) {
           <Standing row={rows.raceTotal} />
           {projection && projection.sec !== rows.raceTotal.latestSec && (
             <AppText variant="caption" tone="secondary">
-              Projected {formatDuration(projection.sec)} (estimate) ·{' '}
-              {describeGap(projection.sec - rows.raceTotal.targetSec)}
+              Estimate {formatDuration(projection.sec)} · likely {describeRange(projection)}
             </AppText>
           )}
         </Column>

@@ -1,5 +1,5 @@
 // A metric's Latest as a headline, with its gap and target beside it.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Type } from '../../constants/theme.js';
 import { NOT_TESTED, timeOrDash } from '../../domain/scoreboard/wording.js';
 import { formatDuration, formatGap } from '../../utils/durations.js';
@@ -7,7 +7,11 @@ import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import Row from '../kit/Row.js';
 
+// Any narrower, and the largest type would push the gap onto a line of its own.
+const MIN_HERO_WIDTH = 360;
+
 export default function Standing({ row }) {
+  const { width, fontScale } = useWindowDimensions();
   const { latestSec, targetSec, gapSec, standing } = row;
   if (!latestSec) {
     return (
@@ -26,7 +30,7 @@ export default function Standing({ row }) {
   }
   return (
     <Row spread wrap gap="xs">
-      <AppText variant="hero" tone="accent">
+      <AppText variant={width / fontScale < MIN_HERO_WIDTH ? 'display' : 'hero'} tone="accent">
         {formatDuration(latestSec)}
       </AppText>
       <Column align="flex-end" style={styles.beside}>

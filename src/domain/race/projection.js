@@ -58,10 +58,10 @@ function finishFromField(division, known) {
   return sumSplits({ ...typicalSplits(division, Math.exp(logLevel)), ...known });
 }
 
-/** The baseline race, moved by as much as each known time differs from its part of that race. */
-function finishFromBaseline(division, { known, baseline }) {
-  const { raceSec } = baseline;
-  const timed = knownOf(baseline.raceDaySec);
+/** A real race, moved by as much as each known time differs from its part of that race. */
+function finishFromAnchor(division, { known, anchor }) {
+  const { raceSec } = anchor;
+  const timed = knownOf(anchor.raceDaySec);
   const measure = (splits) => sumSplits({ ...splits, ...timed });
   const levelSec = clamp(
     finishWhere(division, { measure, sec: raceSec }),
@@ -74,17 +74,17 @@ function finishFromBaseline(division, { known, baseline }) {
 
 /**
  * { sec, lowSec, highSec }, or null with nothing to go on. `estimated` lists the metrics whose
- * time was converted from a fresh one. `baseline`, as { raceSec, raceDaySec }, calibrates to a race.
+ * time was converted from a fresh one. `anchor`, as { raceSec, raceDaySec }, calibrates to a race.
  */
-export function projectFinish({ division, raceDaySec, estimated = [], baseline = null }) {
+export function projectFinish({ division, raceDaySec, estimated = [], anchor = null }) {
   const known = knownOf(raceDaySec);
   // A real race accounts for every segment, timed or not.
-  const covered = baseline ? SPLIT_METRICS : Object.keys(known);
+  const covered = anchor ? SPLIT_METRICS : Object.keys(known);
   if (covered.length === 0) return null;
 
   const finishOf = (times) =>
-    baseline
-      ? finishFromBaseline(division, { known: times, baseline })
+    anchor
+      ? finishFromAnchor(division, { known: times, anchor })
       : finishFromField(division, times);
   const sec = finishOf(known);
   const doubted = mapValues(known, (time, metric) =>

@@ -72,7 +72,7 @@ function pairColumns({ labels, rest }) {
   const hasTotal = above.length > 0 && isPossibleTime('raceTotal', first.sec);
   const names = takeWhile(labels.slice(above.length), (label) => label.name !== 'replay');
   const below = hasTotal ? rest.slice(rest.indexOf(first) + 1) : rest;
-  const column = below.slice(below.findIndex(isCell));
+  const column = below.slice(below.findIndex(above.length > 0 && !hasTotal ? isTime : isCell));
   const cells = takeWhile(column, isCell);
 
   // With no heading over the places, a run's blank place looks like the last of the times.

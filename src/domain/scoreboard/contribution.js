@@ -51,13 +51,13 @@ function restDayLine({ gaps: [largest], nextTest }) {
 
 /**
  * Today's sentence: its `words` as [before, stressed, after], and the `metrics` it is about.
- * `result` is the race effort logged on the race date, if there is one.
+ * `result` is the race effort first logged from the race date on, if any.
  */
 export function describeToday({ items, library, scoreboard, today, raceDate, result }) {
   const { raceTotal, run1k } = scoreboard.rows;
   const { metrics, sec } = contributionOf(items, { library, gaps: scoreboard.gaps });
-  if (result && (raceDate === today || metrics.length === 0)) {
-    const day = raceDate === today ? 'today' : `on ${formatDay(raceDate)}`;
+  if (result && (result.date === today || metrics.length === 0)) {
+    const day = result.date === today ? 'today' : `on ${formatDay(result.date)}`;
     const gap = describeGap(result.sec - raceTotal.targetSec);
     return about(SPLIT_METRICS, 'You raced ', formatDuration(result.sec), ` ${day}: ${gap}.`);
   }

@@ -64,18 +64,27 @@ export function buildRows({ division, targets, logs }) {
   );
 }
 
-function project(rows, { division, timed }) {
-  const raceSec = rows.raceTotal.baselineSec;
+/** The best race, which is the baseline until a log beats it, with the best splits up to then. */
+function anchorOf(race, athlete) {
+  const logs = race.logId ? athlete.logs.filter((log) => log.date <= race.date) : [];
+  return {
+    raceSec: race.sec,
+    raceDaySec: mapValues(buildRows({ ...athlete, logs }), 'raceDaySec'),
+  };
+}
+
+function project(rows, { athlete, timed }) {
+  const race = rows.raceTotal.best;
   const estimated = timed.filter((metric) => rows[metric].best.kind === 'fresh');
   const projection = projectFinish({
-    division,
+    division: athlete.division,
     raceDaySec: mapValues(rows, 'raceDaySec'),
     estimated,
-    baseline: raceSec && { raceSec, raceDaySec: mapValues(rows, 'baseline.raceDaySec') },
+    anchor: race && anchorOf(race, athlete),
   });
   if (!projection) return null;
   if (projection.highSec - projection.lowSec > projection.sec * WIDEST_USEFUL_RANGE) return null;
-  return { ...projection, calibrated: Boolean(raceSec), timed, estimated };
+  return { ...projection, raceSec: race?.sec ?? null, timed, estimated };
 }
 
 /**
@@ -83,7 +92,8 @@ function project(rows, { division, timed }) {
  * race, largest first. `nextTest` is the untimed metric that would say most, or null.
  */
 export function buildScoreboard({ division, targets, logs }) {
-  const rows = buildRows({ division, targets, logs });
+  const athlete = { division, targets, logs };
+  const rows = buildRows(athlete);
   const timed = SPLIT_METRICS.filter((metric) => rows[metric].raceDaySec);
   const gaps = timed
     .map((metric) => rows[metric])
@@ -97,7 +107,7 @@ export function buildScoreboard({ division, targets, logs }) {
   return {
     rows,
     gaps,
-    projection: project(rows, { division, timed }),
+    projection: project(rows, { athlete, timed }),
     nextTest: mostTellingTest([...new Set([...timed, ...untestable])]),
   };
 }

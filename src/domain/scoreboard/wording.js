@@ -39,14 +39,17 @@ export function describeWhatCounts(metric, { division, weightUnit }) {
   return metric === 'run1k' ? `${rule} A race counts as the mean of its runs.` : rule;
 }
 
+export const describeRange = ({ lowSec, highSec }) =>
+  `${formatDuration(lowSec)} to ${formatDuration(highSec)}`;
+
 /** What a projection rests on. */
-export function describeBasis({ timed, estimated, calibrated }) {
-  if (timed.length === 0) return 'This is your baseline race, and it moves as you time its parts.';
+export function describeBasis({ timed, estimated, raceSec }) {
+  if (timed.length === 0) return 'This is your best race, and it moves as you time its parts.';
   const count = timed.length < SPLIT_METRICS.length ? `${timed.length} of the` : 'all';
   const source = `From your best times at ${count} ${SPLIT_METRICS.length} splits`;
   const fresh = `The range allows for ${countOf(estimated.length, 'fresh time')} converted by rule of thumb.`;
   return [
-    calibrated ? `${source}, calibrated to your baseline race.` : `${source}.`,
+    raceSec ? `${source}, calibrated to your ${formatDuration(raceSec)} race.` : `${source}.`,
     estimated.length > 0 && fresh,
   ]
     .filter(Boolean)
