@@ -12,6 +12,7 @@ import {
   FIRST_TEST_DAYS,
   LONG_BLOCK_DAYS,
   QUIET_DAYS,
+  RETURN,
   SIMULATION_DAYS_OUT,
   TAPER_DAYS,
   TAPER_WEEKS,
@@ -84,7 +85,9 @@ const testedIn = ({ session }) =>
 
 export function* tests({ entries, trainingWeeks, calendar, library, options, today }) {
   const [missing] = options.untested ? stationChoices({ library, options }).untested : [];
-  const opening = entriesFrom(entries, { first: 0, dayCount: FIRST_TEST_DAYS });
+  // The easy days after a break can put the first test back by a week.
+  const dayCount = FIRST_TEST_DAYS + (options.daysMissed >= RETURN.missedDays ? 7 : 0);
+  const opening = entriesFrom(entries, { first: 0, dayCount });
   const judged = trainingWeeks[0]?.number === 1 && calendar.dayCount >= FIRST_TEST_DAYS;
   if (missing && judged && !opening.some(measures)) {
     const advice = `You have no time for the ${metricInSentence(missing)}, so there is nothing to measure progress from.`;

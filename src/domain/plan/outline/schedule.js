@@ -67,22 +67,25 @@ const touchMiss = (daysOut) => Math.abs(daysOut - TOUCH_AIM_DAYS_OUT);
 function trainedDays({ calendar: { dayCount, raceDay }, pattern, options }) {
   const days = range(dayCount).filter((day) => pattern.has(day % 7) && day !== raceDay);
   const suitsTouch = (day) => within(raceDay - day, TOUCH_DAYS_OUT);
-  if (raceDay < 7 || days.some(suitsTouch)) return days;
+  const inBlock = raceDay >= TOUCH_DAYS_OUT.most && raceDay - TOUCH_DAYS_OUT.least < dayCount;
+  if (!inBlock || days.some(suitsTouch)) return days;
   const open = openOffsets(options);
   const to = range(dayCount).find((day) => suitsTouch(day) && open.includes(day % 7));
-  const from = days.findLast((day) => day > 0 && weekOfDay(day) === weekOfDay(to));
+  const from = days.findLast(
+    (day) => day > 0 && day >= raceDay - 7 && day < raceDay && weekOfDay(day) === weekOfDay(to),
+  );
   return from ? sortBy([...without(days, from), to]) : days;
 }
 
 function placeRacePaceTouch(drafts, calendar) {
-  // When the block ends first, the touch belongs to the days after it.
-  if (calendar.raceDay - TOUCH_DAYS_OUT.most >= calendar.dayCount) return;
   const open = drafts.filter(
     ({ phase, role, daysOut }) =>
       phase === 'taper' && role !== 'recovery' && daysOut >= TOUCH_DAYS_OUT.least,
   );
   const touch = minBy(open, (draft) => touchMiss(draft.daysOut) + Number(draft.quiet));
-  if (touch) touch.kind = 'racePace';
+  // When the block ends first, a better day for it may come after the end.
+  const endsFirst = calendar.raceDay - TOUCH_DAYS_OUT.least >= calendar.dayCount;
+  if (touch && (!endsFirst || within(touch.daysOut, TOUCH_DAYS_OUT))) touch.kind = 'racePace';
 }
 
 // A busy week gives up one session in a deload, and one in the last days before the race.
