@@ -5,8 +5,8 @@ import { DAY_RULES } from '../../src/domain/reading/dayRules.js';
 import { formatDuration, readDuration } from '../../src/utils/durations.js';
 import { readNumber } from '../../src/utils/numbers.js';
 
-export const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
-export const numberIn = (text) => text && readNumber(text, { thousands: true }).value;
+const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
+const numberIn = (text) => text && readNumber(text, { thousands: true }).value;
 
 const DAYS = DAY_RULES.map(([source, toToken]) => [new RegExp(`\\b(?:${source})`, 'gu'), toToken]);
 

@@ -3,6 +3,7 @@ import { expect } from 'expect';
 import * as v from 'valibot';
 import { asRead, chatAthlete, logWith } from '../../dev/eval/chatAthlete.js';
 import { confirmChanges } from '../../src/domain/chat/actions.js';
+import { logsAtStake } from '../../src/domain/chat/bestLogs.js';
 import { effectLines, itemFigures, logDifferences } from '../../src/domain/chat/cards.js';
 import { adviceTo, newMessage } from '../../src/domain/chat/messages.js';
 import { ChatRequest, chatRequest } from '../../src/domain/chat/request.js';
@@ -49,6 +50,14 @@ test('a card says what it does to the scoreboard, or why it does nothing', () =>
     'Scoreboard: Row 4:12 → 4:47, race-day time',
     'Scoreboard: Wall balls 7:10 → Not tested',
   ]);
+});
+
+test('only an action on a best time needs the whole history for its effect', () => {
+  const { rows } = buildScoreboard(athlete);
+  const logs = new Map(athlete.logs.map((log) => [log.id, log]));
+  const atStake = (id) => logsAtStake({ before: logs.get(id) }, { rows, logs });
+  expect(atStake('squats')).toEqual([logs.get('ergs')]);
+  expect(atStake('ergs')).toEqual(athlete.logs);
 });
 
 test('a card fails when its exercise has been deleted from the library since', () => {

@@ -42,6 +42,11 @@ const REFUSED = {
     { date: today, items: [{ ...row, time: '245' }] },
     /couldn’t turn/,
   ],
+  'a time and pace that disagree': [
+    'proposeLog',
+    { date: today, items: [{ ...row, time: '4:05', pace: { time: '1:50', per: '500 m' } }] },
+    /don’t agree/,
+  ],
   'an invented log': ['proposeDelete', { logId: 'log-42' }, /can’t find/],
   'an invented item': ['proposeEdit', { logId: 'ergs', remove: ['i9'] }, /couldn’t turn/],
   'an invented session': [

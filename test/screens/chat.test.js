@@ -43,6 +43,7 @@ test('a message over 2,000 characters is kept whole and refused', async () => {
 test('a delete takes a second confirmation', async () => {
   const { record: before } = chatAthlete().find(({ record }) => record.id === 'ergs');
   const device = await openChat({ messages: [cardFor({ type: 'delete', before, after: null })] });
+  expect(screen.getByText(/Scoreboard: Row 4:12 → 4:47/)).toBeOnTheScreen();
   await press('Confirm');
   expect(device.state('records').loggedSessions.has('ergs')).toBe(true);
   await press('Delete');

@@ -5,6 +5,7 @@ import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
 import pick from 'lodash/pick.js';
 import * as v from 'valibot';
+import { effortDisagrees } from '../../../src/domain/items/items.js';
 import { checkLog } from '../../../src/domain/logs/logs.js';
 import { LoggedSession } from '../../../src/domain/records/schemas.js';
 import { Refusal } from './refusal.js';
@@ -26,6 +27,9 @@ const FIELD_NAMES = new Map([
 const given = (fields) => omitBy(fields, isNil);
 
 function checked(log, { today, library }) {
+  if (log.items.some(effortDisagrees)) {
+    throw new Refusal('That distance, time and pace don’t agree. Give me just two of them.');
+  }
   const { value, errors } = checkLog(log, { today, library });
   if (value) return value;
   const [[path, message]] = Object.entries(errors);

@@ -35,5 +35,5 @@ export default function RichText({ text, boldTone = 'accent' }) {
 
 const styles = StyleSheet.create({
   marker: { minWidth: 14, flexShrink: 0 },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, minWidth: 0 },
 });

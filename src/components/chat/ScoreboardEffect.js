@@ -1,14 +1,10 @@
 // What confirming a card would do to the scoreboard as it stands now.
 import { useMemo } from 'react';
 import { actionStanding, logIdOf } from '../../domain/chat/actions.js';
+import { logsAtStake } from '../../domain/chat/bestLogs.js';
 import { effectLines } from '../../domain/chat/cards.js';
-import {
-  useProfile,
-  useRecord,
-  useRecordList,
-  useRecords,
-  useUnits,
-} from '../../hooks/useRecords.js';
+import { useProfile, useRecords, useUnits } from '../../hooks/useRecords.js';
+import { useScoreboard } from '../../hooks/useScoreboard.js';
 import AppText from '../kit/AppText.js';
 
 const NO_LONGER_READY = {
@@ -20,14 +16,15 @@ export default function ScoreboardEffect({ action }) {
   const { division } = useProfile();
   const units = useUnits();
   const targets = useRecords('targets');
-  const logs = useRecordList('loggedSessions');
-  const log = useRecord('loggedSessions', logIdOf(action));
-  const words = useMemo(
-    () =>
-      NO_LONGER_READY[actionStanding(action, log)] ??
-      effectLines(action, { division, units, targets, logs }).join('\n'),
-    [action, log, division, units, targets, logs],
-  );
+  const logs = useRecords('loggedSessions');
+  const { rows } = useScoreboard();
+  const words = useMemo(() => {
+    const standing = actionStanding(action, logs.get(logIdOf(action)));
+    if (standing !== 'ready') return NO_LONGER_READY[standing];
+    const atStake = logsAtStake(action, { rows, logs });
+    return effectLines(action, { division, units, targets, logs: atStake }).join('\n');
+  }, [action, division, units, targets, logs, rows]);
+
   return (
     <AppText variant="caption" tone="secondary">
       {words}

@@ -30,4 +30,4 @@ export default function WholeLog({ log, tone }) {
   );
 }
 
-const styles = StyleSheet.create({ detail: { rowGap: 0 }, value: { flexShrink: 1 } });
+const styles = StyleSheet.create({ detail: { rowGap: 0 }, value: { flexShrink: 1, minWidth: 0 } });

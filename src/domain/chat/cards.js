@@ -44,7 +44,7 @@ const detailsOf = ({ minutes, debrief }) => ({
 export const logDetails = (log) => labelled(detailsOf(log));
 
 /** An item's values with its rounds and note. */
-export function itemInFull(item, view) {
+function itemInFull(item, view) {
   const rounds = item.group && countOf(item.group.rounds, 'round');
   const parts = [rounds, describeItem(item, view), item.note && `“${item.note}”`];
   return parts.filter(Boolean).join(' · ') || 'No values';

@@ -1,6 +1,4 @@
 // What the app sends to coachChat, and the lines that come back.
-import compact from 'lodash/compact.js';
-import uniq from 'lodash/uniq.js';
 import * as v from 'valibot';
 import { METRIC_CODES } from '../../data/race.js';
 import { shorten } from '../ai/shorten.js';
@@ -9,6 +7,7 @@ import { LIMITS } from '../records/limits.js';
 import { ChatMessage, Profile } from '../records/schemas.js';
 import { buildRows } from '../scoreboard/scoreboard.js';
 import { logIdOf } from './actions.js';
+import { bestLogIdsOf } from './bestLogs.js';
 import { summariseAction } from './cards.js';
 import { isDone } from './messages.js';
 
@@ -53,12 +52,6 @@ function turnOf({ role, text: words, proposedAction, actionState }, view) {
   return { role, text: shorten(words, TURN_LENGTH), card };
 }
 
-/** A best time can be years old. Naming its log spares the server reading a whole history. */
-function bestLogIdsOf(scored) {
-  const rows = Object.values(buildRows(scored));
-  return uniq(compact(rows.flatMap(({ latest, best }) => [latest?.logId, best?.logId])));
-}
-
 export function chatRequest(question, athlete) {
   const { conversation, profile, targets, logs, library, today, unsyncedLogs } = athlete;
   const { weightUnit, distanceUnit, division } = profile;
@@ -72,7 +65,8 @@ export function chatRequest(question, athlete) {
     message: question.text,
     units,
     turns: turns.map((message) => turnOf(message, { library, units })),
-    bestLogIds: bestLogIdsOf({ division, targets, logs }),
+    // A best time can be years old. Naming its log spares the server reading a whole history.
+    bestLogIds: bestLogIdsOf(buildRows({ division, targets, logs })),
     today,
     unsyncedLogs,
   };

@@ -11,7 +11,7 @@ function near(one, other, gap = 6) {
 
 const HURTS =
   'pain|pian|hurt|ach[eiy]|sore|agony|killing|tight|pressure|pressing|squeez|crush|heav[iy]|' +
-  'burn|stab|sharp|twinge|discomfort|uncomfortable|constrict|clench|cramp|funny|weird|odd|strange';
+  'burn|stab|sharp|twinge|discomfort|uncomfortable|constrict|clench|seiz|cramp|funny|weird|odd|strange';
 const CHEST = 'chest|cheast|chets|sternum|breast ?bone';
 const URINE = 'urin|pee(?:d|s|ing)?\\b|piss(?!ed off)|wee(?:s|ing)?\\b|pass\\w* water|toilet';
 const HEAT =
@@ -20,7 +20,7 @@ const HEAD = 'head\\b|skull';
 
 const CHEST_PAIN = anyOf(
   near(CHEST, `${HURTS}|sitting on|sat on|standing on|elephant|vi[cs]e\\b|band a?round|on fire`),
-  near('heart\\b', 'pain|hurt|ach[eiy]|stab|squeez|tight', 3),
+  near('heart\\b', 'pain|hurt|ach[eiy]|stab|squeez|tight|twinge', 3),
   '(?:weight|band|belt|grip)(?: \\w+)? (?:on|a?round|across) my chest',
   near('ribs|rib ?cage|lungs', 'tight|pressure|squeez|crush|stab|hurt|pain'),
   near('jaw', 'left arm|pain|ach[eiy]|radiat'),
@@ -42,10 +42,11 @@ const FAINTING = anyOf(
 
 const PALPITATIONS = anyOf(
   'palp[aiu]t|arr?h?yth?mi|a ?fib\\b|svt\\b|tachycard|ectopic',
+  '(?:irregular|abnormal) (?:rhythm|beat|ecg|ekg)',
   near(
     'heart\\b|heartbeat|ticker',
     'skip|miss|flutter|flip|flop|irregular|erratic|uneven|racing|races|raced|pound|thump|hammer|' +
-      'jump|stutter|stumbl|quiver|paus|stop|weird|funny|odd|strange|crazy|mad\\b|haywire|wonky|' +
+      'not regular|jump|stutter|stumbl|quiver|paus|stop|weird|funny|odd|strange|crazy|mad\\b|haywire|wonky|' +
       'explo|burst|somersault|million miles|bpm (?:at rest|in bed)|(?:so|too|really) fast|' +
       'all over|out of (?:rhythm|sync|time|my chest)|wont (?:slow|settle|calm)|extra beat',
   ),
@@ -74,7 +75,7 @@ const HEAD_AND_NERVES = anyOf(
   'double vision|seeing double|los[ti]\\w* (?:my |the )?(?:vision|sight|feeling)',
   `(?:hit|bang|smack|crack|whack|bump|smash|knock|blow to|landed on)\\w* (?:me (?:[io]n) )?\\w+ (?:${HEAD})`,
   near('head ?ache', 'worst|sudden|severe|explo|blinding|splitting|excruciating', 4),
-  near('face|mouth|one side|(?:left|right) side', 'droop|numb(?!er)|paraly', 4),
+  near('face|mouth|lips?\\b|one side|(?:left|right) side', 'droop|numb(?!er)|paraly', 4),
   '(?:cant|cannot|couldnt) (?:feel my|(?:speak|talk|see) (?:properly|straight)|get my words)',
   '(?:didnt|dont|couldnt|cant) (?:know|remember) (?:where i (?:was|am)\\b|finishing|how i got|the last)',
   near('numb(?!er)', 'groin|both legs|saddle', 4),

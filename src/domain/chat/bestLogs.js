@@ -1,0 +1,12 @@
+// The few logs that decide a scoreboard, however long the history is.
+import compact from 'lodash/compact.js';
+import uniq from 'lodash/uniq.js';
+
+export const bestLogIdsOf = (rows) =>
+  uniq(compact(Object.values(rows).flatMap(({ latest, best }) => [latest?.logId, best?.logId])));
+
+/** The logs that an action's effect depends on: all of them only if it could unseat a best time. */
+export function logsAtStake({ before }, { rows, logs }) {
+  const ids = bestLogIdsOf(rows);
+  return ids.includes(before?.id) ? [...logs.values()] : ids.map((id) => logs.get(id));
+}
