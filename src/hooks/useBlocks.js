@@ -1,8 +1,10 @@
 // Blocks' sessions, and which of them have been logged.
 import groupBy from 'lodash/groupBy.js';
+import { useShallow } from 'zustand/react/shallow';
 import { inDateOrder } from '../domain/blocks/schedule.js';
 import { oncePer } from '../utils/oncePer.js';
 import { useRecords } from './useRecords.js';
+import { useStoreState } from './useStores.js';
 
 const NONE = [];
 
@@ -15,9 +17,12 @@ const logsBySession = oncePer(
   (logs) => new Map([...logs.values()].map((log) => [log.plannedSessionId, log])),
 );
 
-/** A block's sessions in date order. */
+/** A block's sessions in date order. The list is the same one until a session in it changes. */
 export const useBlockSessions = (blockId) =>
-  ordered(sessionsByBlock(useRecords('plannedSessions')).get(blockId) ?? NONE);
+  useStoreState(
+    'records',
+    useShallow((records) => ordered(sessionsByBlock(records.plannedSessions).get(blockId) ?? NONE)),
+  );
 
 /** A Map from the id of each planned session that was logged to its log. */
 export const useSessionLogs = () => logsBySession(useRecords('loggedSessions'));

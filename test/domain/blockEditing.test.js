@@ -1,7 +1,7 @@
 // Adding, moving, shifting and repeating sessions.
 import { describe, test } from 'node:test';
 import { expect } from 'expect';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import uniqueId from 'lodash/uniqueId.js';
 import * as v from 'valibot';
 import { plannedBlock } from '../../dev/athletes/plannedBlock.js';
@@ -141,6 +141,11 @@ describe('shifting', () => {
     expect(shift({ stretch: true, raceDate: '2027-01-23' }).pastRace).toBe(1);
   });
 
+  test('leaves a race on its day', () => {
+    const withRace = sessions.with(-1, { ...sessions.at(-1), purpose: 'race' });
+    expect(shift({ sessions: withRace })).toMatchObject({ moved: 3, outside: 0 });
+  });
+
   test('is put in words', () => {
     expect([1, -3, 14].map(describeShift)).toEqual([
       '1 day later',
@@ -223,6 +228,12 @@ describe('repeating a week', () => {
     const { added, replaced } = repeatFirst({ block, sessions }, options);
     expect(daysOf(replaced)).toEqual([22, 24]);
     expect(daysOf(added)).toEqual([22, 24]);
+  });
+
+  test('neither copies nor replaces a race', () => {
+    const races = sessions.map((session) => ({ ...session, purpose: 'race' }));
+    expect(repeatFirst({ block, sessions: races }, { replace: true }).changes).toEqual([]);
+    expect(repeatFirst({ block, sessions: races }, { replace: false }).changes).toEqual([]);
   });
 
   test('can keep both, with the copy second', () => {

@@ -61,6 +61,11 @@ test('with no timed kilometre, runs are prescribed by effort', () => {
   expect(repeats.note).toMatch(/RPE 8 to 9\. Even splits/);
 });
 
+test('in Doubles a simulation is shared with the partner', () => {
+  expect(fill('halfSimulation', { division: 'doublesMixed' }).notes).toMatch(/your partner/);
+  expect(fill('halfSimulation').notes).not.toMatch(/your partner/);
+});
+
 test('between them the three tests time the run and all eight stations', () => {
   const counted = fillAll()
     .filter(({ purpose }) => purpose === 'test')

@@ -36,7 +36,7 @@ export default function BlockMenu({ block, sessions, visible, onClose }) {
     {
       icon: 'create-outline',
       title: 'Edit block',
-      detail: block.description || 'Name, description and dates',
+      detail: 'Name, description and dates',
       onPress: () => open(Routes.BlockForm),
     },
     filled && {

@@ -15,7 +15,7 @@ export default function BlockSummaryCard({ block, sessions, weeks, shownWeek, co
   const today = useToday();
   const logs = useSessionLogs();
   return (
-    <Card gap={compact ? 'xs' : 'md'} style={compact ? styles.compact : styles.card}>
+    <Card gap={compact ? 'xs' : 'sm'} style={compact ? styles.compact : styles.card}>
       <Row>
         <Column grow>
           <AppText variant="heading">{describeDates(block, today)}</AppText>
@@ -25,7 +25,12 @@ export default function BlockSummaryCard({ block, sessions, weeks, shownWeek, co
         </Column>
         <BlockBadges block={block} />
       </Row>
-      {sessions.length > 0 && (
+      {block.description && !compact ? (
+        <AppText variant="caption" tone="muted" numberOfLines={sessions.length ? 1 : 6}>
+          {block.description}
+        </AppText>
+      ) : null}
+      {sessions.length > 0 && weeks.length > 1 && (
         <VolumeStrip
           weeks={weeks.map((week) => ({ ...week, lit: week.number === shownWeek }))}
           height={compact ? 26 : 56}

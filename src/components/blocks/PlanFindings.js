@@ -41,7 +41,7 @@ function FindingCard({ finding, session, onPress }) {
       </Row>
       <Divider />
       <Row>
-        <AppText variant="small" weight="semibold" tone="accent" grow>
+        <AppText variant="small" weight="semibold" tone="accent" numberOfLines={1} grow>
           {formatDay(session.date)} · {session.title}
         </AppText>
         <Icon name="chevron-forward" size={18} tone="secondary" />

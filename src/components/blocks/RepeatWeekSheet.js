@@ -49,9 +49,11 @@ export default function RepeatWeekSheet({ block, sessions, weeks, source, onClos
     library: view.library,
   });
 
+  const outcome =
+    countOf(added.length, 'session') + (replaced.length ? `, replacing ${replaced.length}` : '');
+
   async function confirm() {
-    const message = `Added ${countOf(added.length, 'session')}`;
-    if (await save(changes, { message, undo: true })) onClose();
+    if (await save(changes, { message: `Added ${outcome}`, undo: true })) onClose();
   }
 
   return (
@@ -61,7 +63,7 @@ export default function RepeatWeekSheet({ block, sessions, weeks, source, onClos
       onClose={onClose}
       footer={
         <AppButton
-          label={added.length ? `Add ${countOf(added.length, 'session')}` : 'Choose a week'}
+          label={added.length ? `Add ${outcome}` : 'Nothing to add'}
           disabled={added.length === 0}
           onPress={confirm}
         />

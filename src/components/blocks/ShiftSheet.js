@@ -106,7 +106,7 @@ export default function ShiftSheet({ block, sessions, onClose }) {
       {shift.outside > 0 && !shift.stretched && (
         <Banner
           title={outside}
-          detail="A block can be at most 26 weeks long, so shifting deletes them."
+          detail="A block can be at most 26 weeks long, so shifting deletes what falls off."
         />
       )}
       {shift.pastRace > 0 && (

@@ -26,6 +26,7 @@ export const withLength = ({ startDate }, weeks) => ({
 export const withEnd = (endDate) => ({ weeks: null, endDate });
 export const withStart = ({ weeks }, startDate) => ({
   startDate,
+  shiftDays: 0,
   ...(weeks && withLength({ startDate }, weeks)),
 });
 

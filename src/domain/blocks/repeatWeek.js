@@ -3,7 +3,7 @@ import { daysBetween } from '../../utils/days.js';
 import { RECOVERY_DAYS } from '../plan/thresholds.js';
 import { put, remove } from '../records/changes.js';
 import { scaleSession } from './scaleSession.js';
-import { copySession } from './schedule.js';
+import { copySession, isFixed } from './schedule.js';
 
 // Shares of the main work; `taper` is the last week before the race, then the one before it.
 // Warm-ups stay whole, so a week's minutes move by less than these.
@@ -54,7 +54,9 @@ export function repeatWeek(options) {
   const { source, targets, buildUp, replace, loggedIds, today, raceDate, view, newId } = options;
   const isOpen = (day) => day >= today && day !== raceDate;
   const present = targets.flatMap((week) => week.sessions);
-  const replaced = present.filter(({ id, date }) => replace && isOpen(date) && !loggedIds.has(id));
+  const replaced = present.filter(
+    (session) => replace && isOpen(session.date) && !isFixed(session, loggedIds),
+  );
   const kept = present.filter((session) => !replaced.includes(session));
   const doneDays = new Set(replace ? kept.map((session) => session.date) : []);
   const plan = buildUp ? planBuildUp(options) : new Map();
@@ -63,7 +65,7 @@ export function repeatWeek(options) {
   for (const week of targets) {
     source.sessions.forEach((session, index) => {
       const date = week.days[source.days.indexOf(session.date)];
-      if (!date || !isOpen(date) || doneDays.has(date)) return;
+      if (!date || !isOpen(date) || doneDays.has(date) || session.purpose === 'race') return;
       const { level, share } = plan.get(date) ?? { level: 1, share: 1 };
       // Sessions round up at different points, so they do not all gain a set in the same week.
       const rounding = share === 1 ? (index + 0.5) / source.sessions.length : undefined;

@@ -12,6 +12,10 @@ export function commonPhase(sessions) {
   return maxBy(Object.values(phases), 'length')?.[0] ?? null;
 }
 
+/** Bulk changes leave alone what is already logged, and a race, whose date is not ours to choose. */
+export const isFixed = (session, loggedIds) =>
+  loggedIds.has(session.id) || session.purpose === 'race';
+
 /** The session on `date`, after whichever of the block's `sessions` that day already holds. */
 export function placeOn(session, { date, sessions }) {
   const sameDay = sessions.filter((other) => other.date === date);

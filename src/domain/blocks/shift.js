@@ -3,6 +3,7 @@ import { addDays, daysBetween } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
 import { put, remove } from '../records/changes.js';
 import { LIMITS } from '../records/limits.js';
+import { isFixed } from './schedule.js';
 import { coversDay } from './weeks.js';
 
 function stretchedOver(block, days) {
@@ -14,12 +15,12 @@ function stretchedOver(block, days) {
 }
 
 /**
- * Moves every unlogged session from `fromDate` on. Those that would leave the block (`outside`) are
+ * Moves the sessions from `fromDate` on. Those that would leave the block (`outside`) are
  * deleted, unless `stretch` is set and the block can grow to hold them (`stretched`, else null).
  */
 export function shiftSessions({ block, sessions, loggedIds, fromDate, days, stretch, raceDate }) {
   const moves = sessions
-    .filter((session) => session.date >= fromDate && !loggedIds.has(session.id))
+    .filter((session) => session.date >= fromDate && !isFixed(session, loggedIds))
     .map((session) => ({ session, date: addDays(session.date, days) }));
   const outsideDays = moves.map(({ date }) => date).filter((date) => !coversDay(block, date));
   const stretched = outsideDays.length ? stretchedOver(block, outsideDays) : null;

@@ -9,6 +9,8 @@ import { toStep } from './steps.js';
 
 const PLATE_STEP = { kg: 5, lb: 10 };
 const MILE_STEP = 0.25;
+const DOUBLES_NOTE =
+  'Run together, and split each station with your partner as you will on the day.';
 
 /** Race load exactly, or a share of it that can be made from plates. */
 function loadOf({ exerciseId, loadShare }, { division, units: { weightUnit } }) {
@@ -50,12 +52,13 @@ function fillLine(line, { facts, library, units }) {
  */
 export function sessionFromTemplate(templateId, athlete) {
   const { title, type, purpose = 'training', intensity, notes, lines } = TEMPLATES.get(templateId);
+  const isShared = purpose === 'simulation' && DIVISIONS[athlete.facts.division].doubles;
   return {
     title,
     type,
     purpose,
     intensity,
-    notes,
+    notes: isShared ? `${notes} ${DOUBLES_NOTE}` : notes,
     minutes: null,
     phase: null,
     order: 0,

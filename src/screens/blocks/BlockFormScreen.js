@@ -58,7 +58,7 @@ export default function BlockFormScreen({ navigation, route }) {
   const createLabel = source === 'ai' ? 'Continue' : 'Create block';
   const footer = (
     <>
-      {tried && errors.sessions && <FieldError>{errors.sessions}</FieldError>}
+      {errors.sessions && <FieldError>{errors.sessions}</FieldError>}
       <AppButton label={stored ? 'Save' : createLabel} onPress={submit} />
     </>
   );
