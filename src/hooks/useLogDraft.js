@@ -53,7 +53,9 @@ export function useLogDraft({
     const notice = best
       ? { message: best, icon: 'trophy', tone: 'behind' }
       : { message: 'Log saved' };
-    return leaveWith(put('loggedSessions', value), notice);
+    // The version that was opened: if another device has edited it since, that edit is kept too.
+    const { writeId } = draft.form.log;
+    return leaveWith(put('loggedSessions', { ...value, writeId }), notice);
   }
 
   const { errors = {}, problem } = attempted ? read() : {};

@@ -26,6 +26,7 @@ import OnboardingScreen from '../screens/targets/OnboardingScreen.js';
 import HistoryScreen from '../screens/training/HistoryScreen.js';
 import LogRaceScreen from '../screens/training/LogRaceScreen.js';
 import LogSessionScreen from '../screens/training/LogSessionScreen.js';
+import { coverable } from './coverable.js';
 import Tabs from './Tabs.js';
 
 const Stack = createStackNavigator();
@@ -77,7 +78,7 @@ export default function RootStack() {
 
   // The key drops one state's screens at once, so none of them renders without its athlete.
   return (
-    <Stack.Navigator key={status} screenOptions={options}>
+    <Stack.Navigator key={status} screenOptions={options} screenLayout={coverable}>
       {Object.entries(SCREENS_BY_STATUS[status]).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

@@ -6,6 +6,7 @@ import ChatScreen from '../screens/chat/ChatScreen.js';
 import LibraryScreen from '../screens/library/LibraryScreen.js';
 import ProgressScreen from '../screens/progress/ProgressScreen.js';
 import TodayScreen from '../screens/training/TodayScreen.js';
+import { coverable } from './coverable.js';
 import TabBar from './TabBar.js';
 
 const Tab = createBottomTabNavigator();
@@ -14,7 +15,11 @@ const drawTabBar = (props) => <TabBar {...props} />;
 
 export default function Tabs() {
   return (
-    <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={drawTabBar}
+      screenLayout={coverable}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name={Routes.Today} component={TodayScreen} />
       <Tab.Screen name={Routes.Plan} component={PlanScreen} />
       <Tab.Screen name={Routes.Chat} component={ChatScreen} />

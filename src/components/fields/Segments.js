@@ -8,7 +8,13 @@ import Row from '../kit/Row.js';
 export default function Segments({ choices, value, onChange, ...field }) {
   return (
     <Field {...field}>
-      <Row role="radiogroup" aria-label={field.label} gap="xs" align="stretch" style={styles.track}>
+      <Row
+        role="radiogroup"
+        aria-label={field.label}
+        gap="none"
+        align="stretch"
+        style={styles.track}
+      >
         {Object.entries(choices).map(([choice, label]) => (
           <Chip
             key={choice}

@@ -1,6 +1,6 @@
 // A session's item cards, its quick-add line and its exercise picker.
 // `change` is the draft's, whose form holds `work`; `remarks` are extra props for each card in turn.
-import { Fragment, useCallback } from 'react';
+import { Fragment, memo, useCallback, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { restoreEntry } from '../../domain/items/arrange.js';
@@ -17,9 +17,12 @@ import ItemCard from './ItemCard.js';
 import QuickAdd from './QuickAdd.js';
 import RoundsHeader from './RoundsHeader.js';
 
-export default function ItemsEditor({ work, change, picking, onPicked, remarks }) {
+const FIRST_SCREENFUL = 4;
+
+function ItemsEditor({ work, change, picking, onPicked, remarks }) {
   const view = useView();
   const { entries, removed } = work;
+  const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
   const full = !hasRoomFor(work, 1);
 
   const edit = useCallback(
@@ -51,7 +54,7 @@ export default function ItemsEditor({ work, change, picking, onPicked, remarks }
 
   return (
     <>
-      {groupItems(entries).map(({ group, items }) => (
+      {groupItems(entries.slice(0, drawn)).map(({ group, items }) => (
         <Card
           key={Math.min(...items.map(({ key }) => key))}
           selected={Boolean(group)}
@@ -74,5 +77,7 @@ export default function ItemsEditor({ work, change, picking, onPicked, remarks }
     </>
   );
 }
+
+export default memo(ItemsEditor);
 
 const styles = StyleSheet.create({ card: { paddingTop: Spacing.xs, paddingBottom: 0 } });

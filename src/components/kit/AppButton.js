@@ -1,5 +1,5 @@
 // The pill button. While a promise from `onPress` is open it spins and ignores further taps.
-import { useRef, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { Colors, Fonts, Radius, Size, Spacing, Type } from '../../constants/theme.js';
@@ -12,33 +12,18 @@ const KINDS = {
   text: { mode: 'text', textColor: Colors.accent },
 };
 
-export default function AppButton({
+// Paper's button is slow to draw, and forms draw on every key.
+const Pill = memo(function Pill({
   label,
   spokenLabel,
   kind = 'primary',
   icon,
-  busy,
+  spinning,
   disabled,
   grow,
   onPress,
   style,
 }) {
-  const pressed = useRef(false);
-  const [waiting, setWaiting] = useState(false);
-
-  async function press() {
-    if (busy || pressed.current) return;
-    const outcome = onPress();
-    if (!outcome?.then) return;
-    pressed.current = true;
-    setWaiting(true);
-    await outcome.finally(() => {
-      pressed.current = false;
-      setWaiting(false);
-    });
-  }
-
-  const spinning = busy || waiting;
   const drawIcon = ({ color }) =>
     spinning ? (
       <ActivityIndicator aria-hidden size={20} color={color} />
@@ -53,7 +38,7 @@ export default function AppButton({
       accessibilityLabel={spokenLabel ?? label}
       icon={spinning || icon ? drawIcon : undefined}
       disabled={disabled}
-      onPress={press}
+      onPress={onPress}
       maxFontSizeMultiplier={1.3}
       style={[styles.pill, grow && styles.grow, style]}
       contentStyle={styles.content}
@@ -62,6 +47,29 @@ export default function AppButton({
       {label}
     </Button>
   );
+});
+
+export default function AppButton({ busy, onPress, ...pill }) {
+  const action = useRef(null);
+  const pressed = useRef(false);
+  const [waiting, setWaiting] = useState(false);
+
+  useLayoutEffect(() => {
+    action.current = busy ? null : onPress;
+  });
+
+  const press = useCallback(async () => {
+    const outcome = pressed.current ? null : action.current?.();
+    if (!outcome?.then) return;
+    pressed.current = true;
+    setWaiting(true);
+    await outcome.finally(() => {
+      pressed.current = false;
+      setWaiting(false);
+    });
+  }, []);
+
+  return <Pill {...pill} spinning={busy || waiting} onPress={press} />;
 }
 
 const styles = StyleSheet.create({

@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,5 @@
 // The frame of every screen: a title between round buttons, a body, and the main action at the foot.
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Size, Spacing } from '../../constants/theme.js';
@@ -23,7 +23,6 @@ export default function Screen({
   children,
 }) {
   const navigation = useNavigation();
-  const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const clearOfBars = {
     paddingTop: underStatusBar ? 0 : insets.top,
@@ -32,7 +31,7 @@ export default function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View inert={!focused} style={[styles.fill, clearOfBars]}>
+      <View style={[styles.fill, clearOfBars]}>
         {title ? (
           <Row style={styles.titleBar}>
             <View style={styles.side}>
