@@ -51,7 +51,7 @@ function toToken(match, line) {
   return value ? { type: 'time', sec: value, line } : { type: 'dash', line };
 }
 
-/** Each line's tokens, of type label (with `name`), time (with `sec`), dash, number, places or word. */
+/** Each line's tokens: label (with `name`), time (with `sec`), dash, number, places or word. */
 export function tokeniseResult(text) {
   return text
     .normalize('NFKC')

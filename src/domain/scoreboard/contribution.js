@@ -8,8 +8,6 @@ import { metricInSentence } from '../race/standards.js';
 import { metricOfExercise } from './efforts.js';
 import { describeGap, workName } from './wording.js';
 
-const MAX_NAMED = 4;
-
 function metricsTrainedBy({ exerciseId }, library) {
   const metric = metricOfExercise(exerciseId);
   if (metric) return metric === 'raceTotal' ? SPLIT_METRICS : metric;
@@ -24,12 +22,10 @@ function contributionOf(items, { library, gaps }) {
   return { metrics: SPLIT_METRICS.filter((each) => touched.has(each)), sec: sumBy(open, 'sec') };
 }
 
-function nameWork(metrics) {
-  if (metrics.length === SPLIT_METRICS.length) return 'the whole race';
-  if (metrics.length <= MAX_NAMED) return listOf(metrics.map(workName));
-  const running = metrics.includes('run1k');
-  return running ? `running and ${metrics.length - 1} stations` : `${metrics.length} stations`;
-}
+const nameWork = (metrics) =>
+  metrics.length === SPLIT_METRICS.length
+    ? 'running and all eight stations'
+    : listOf(metrics.map(workName));
 
 const about = (metrics, ...words) => ({ metrics, words });
 

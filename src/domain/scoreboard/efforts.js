@@ -90,7 +90,7 @@ const REASONS = {
 };
 
 /**
- * For each of a log's items, null when it has no metric, else { metric, counts, reason, kind, sec }.
+ * For each item, null when it has no metric, else { metric, counts, reason, kind, sec }.
  * `kind` is 'fresh', 'raceDay' or 'solo'; `reason` says why an item does not count.
  */
 export function judgeItems(log, { division, units }) {

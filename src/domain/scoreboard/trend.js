@@ -48,9 +48,9 @@ function changeOver(points) {
 }
 
 /**
- * { points, ticks, dateLabels, changeSec, daysPerPoint } from day `since` on, or null with no times.
- * Points run oldest first with `share`, 0 to 1, as their place by date; each is the best of its days.
- * `baseline` is null or an effort with a date.
+ * { points, ticks, dateLabels, changeSec, daysPerPoint } from day `since` on, or null with no
+ * times. Points run oldest first with `share`, 0 to 1, as their place by date; each is the best of
+ * its days. `baseline` is null or an effort with a date.
  */
 export function buildTrend({ efforts, baseline, targetSec, since = '' }) {
   const inRange = efforts.filter(({ date }) => date >= since);

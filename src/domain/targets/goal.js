@@ -55,7 +55,7 @@ export function bestsSoFar({ division, baselines }, loggedRows) {
   return pickBy(bests);
 }
 
-/** "now 5:28" by segment, in race-day terms. Transitions are known only from a whole baseline race. */
+/** "now 5:28" by segment, in race-day terms. Transitions need a whole baseline race. */
 export function describeNow({ baselines }, bests) {
   const raceSec = bests.raceTotal?.logId ? null : bests.raceTotal?.sec;
   const sec = transitionsOf(raceSec, raceDayBaselines(baselines));

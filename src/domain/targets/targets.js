@@ -28,7 +28,7 @@ export const raceDayBaselines = (baselines) =>
     'sec',
   );
 
-/** The splits for a goal, given `baselines` as { sec, kind } and `typed` seconds, both by metric. */
+/** A goal's splits, given `baselines` as { sec, kind } and `typed` seconds, both by metric. */
 export const splitsFor = ({ division, goalSec, baselines, typed }) =>
   suggestTargets({
     division,
