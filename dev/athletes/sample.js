@@ -13,20 +13,10 @@ import { put } from '../../src/domain/records/changes.js';
 import { addDays, toDate, toDay, weekdayOf } from '../../src/utils/days.js';
 import { writeSessions } from '../model/sessions.js';
 import { onboardedAthlete } from './onboarded.js';
+import { RACED_BASELINES } from './raceResult.js';
 import { logOf } from './trainingLogs.js';
 
-export const LAST_RACE_SEC = {
-  raceTotal: 5500,
-  run1k: 328,
-  skiErg: 276,
-  sledPush: 192,
-  sledPull: 331,
-  burpeeBroadJump: 352,
-  row: 297,
-  farmersCarry: 134,
-  sandbagLunge: 330,
-  wallBall: 485,
-};
+export const LAST_RACE_SEC = mapValues(RACED_BASELINES, 'sec');
 const SIMULATION = {
   totalSec: 5300,
   runsSec: [301, 312, 322, 321, 323, 318, 324, 331],
@@ -82,7 +72,7 @@ export function sampleAthlete({ today = toDay(Date.now()), ...profile } = {}) {
   const athlete = onboardedAthlete({
     today: startDate,
     raceDate: block.endDate,
-    baselines: mapValues(LAST_RACE_SEC, (sec) => ({ sec, kind: 'raceDay' })),
+    baselines: RACED_BASELINES,
     ...profile,
   });
   const sessions = writtenSessions(block, {

@@ -107,6 +107,12 @@ test('a best is celebrated once, and only when it beats the baseline too', () =>
   expect(celebration(rowed(255), { rows: rowsOf(rowed(260)), division })).toBeNull();
 });
 
+test('a fresh time is a best over a race split only if it is better on race day too', () => {
+  const rows = rowsOf(rowed(240, { type: 'compromisedRun' }));
+  expect(celebration(rowed(235), { rows, division })).toBeNull();
+  expect(celebration(rowed(205), { rows, division })).toBe('New best: Row 3:25');
+});
+
 test('each item shows last time, and whether it counts or why not', () => {
   const logs = [rowed(241), rowed(262, { date: '2027-02-01' })];
   const log = {

@@ -1,7 +1,9 @@
 // A log beside the ones before it: last time's values, what counts, and what is a new best.
+import minBy from 'lodash/minBy.js';
 import { METRICS } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
 import { describeItem } from '../items/describe.js';
+import { raceDayEquivalent } from '../race/standards.js';
 import { countingEfforts, judgeItems } from '../scoreboard/efforts.js';
 
 /** The latest item of each exercise in these logs, newest first, up to a day. */
@@ -20,10 +22,15 @@ export function lastItems(logs, day) {
 // A warm-up jog is no guide to an interval, nor the reverse.
 const lastItemKey = ({ exerciseId, easy }) => (easy ? `${exerciseId} easy` : exerciseId);
 
-/** The time to beat, the baseline included, or null. `rows` are the board's without this log. */
-function bestSec(rows, metric) {
-  const { baselineSec, latestSec } = rows[metric];
-  return latestSec && Math.min(latestSec, baselineSec ?? latestSec);
+/**
+ * The effort that this one replaces as the best, the baseline included, or null. A fresh time has to
+ * be better on race day too. `rows` are the board's without it.
+ */
+function beatenBy(effort, rows) {
+  const { baseline, latest, raceDaySec } = rows[effort.metric];
+  const best = minBy([latest, baseline], 'sec');
+  const flatters = raceDaySec && raceDayEquivalent(effort.metric, effort) >= raceDaySec;
+  return effort.sec < best?.sec && !flatters ? best : null;
 }
 
 /** For each item, { lastTime, verdict, reason }: what its card says beneath the figures. */
@@ -36,7 +43,7 @@ export function itemRemarks(log, { rows, last, division, view }) {
     const effort = efforts[index];
     if (!effort) return { lastTime, reason: 'Training only: not part of the race' };
     if (!effort.counts) return { lastTime, reason: effort.reason };
-    const beaten = effort.sec < bestSec(rows, effort.metric);
+    const beaten = beatenBy(effort, rows);
     return {
       lastTime,
       verdict: beaten ? 'New best · on your scoreboard' : 'Counts for your scoreboard',
@@ -46,12 +53,11 @@ export function itemRemarks(log, { rows, last, division, view }) {
 
 /** The words for the bests that a log sets, or null. `rows` are the board's before it is saved. */
 export function celebration(log, { rows, division }) {
-  const bests = countingEfforts(log, division).filter(
-    ({ metric, sec }) => sec < bestSec(rows, metric),
-  );
+  const bests = countingEfforts(log, division).filter((effort) => beatenBy(effort, rows));
   if (bests.length === 0) return null;
-  const [{ metric, sec }] = bests;
-  const gain = formatDuration(bestSec(rows, metric) - sec);
+  const [{ metric, sec, kind }] = bests;
+  const before = beatenBy(bests[0], rows);
+  const gain = before.kind === kind ? `, ${formatDuration(before.sec - sec)} faster` : '';
   const others = bests.length > 1 ? `, and ${bests.length - 1} more` : '';
-  return `New best: ${METRICS[metric].label} ${formatDuration(sec)}, ${gain} faster${others}`;
+  return `New best: ${METRICS[metric].label} ${formatDuration(sec)}${gain}${others}`;
 }
