@@ -1,6 +1,6 @@
 // Reads one clause as one item.
 import partition from 'lodash/partition.js';
-import { completeEffort, newItem } from '../items/items.js';
+import { effortDisagrees, newItem } from '../items/items.js';
 import { fieldsOf } from '../library/library.js';
 import { isAmount, listAmounts } from './amounts.js';
 import { quote, refuse } from './refusal.js';
@@ -9,7 +9,6 @@ import { isExercise } from './tokenise.js';
 import { readValues } from './values.js';
 
 const BOOKENDS = ['warmUp', 'coolDown'];
-const PACE_TOLERANCE = 0.02;
 
 /** The clause's one exercise. "Rowed 2k on the rower" names one, and so does "warm-up jog". */
 function chooseExercise(tokens) {
@@ -56,13 +55,7 @@ function settleLetter(amount, { exercise, amounts }) {
 }
 
 function checkAgreement(values, { amounts, repeats }) {
-  const { distanceM, durationSec, paceSecPerKm } = values;
-  if (distanceM && durationSec && paceSecPerKm) {
-    const implied = completeEffort({ distanceM, paceSecPerKm }).durationSec;
-    if (Math.abs(implied / durationSec - 1) > PACE_TOLERANCE) {
-      refuse('That distance, time and pace don’t agree. Give two of them');
-    }
-  }
+  if (effortDisagrees(values)) refuse('That distance, time and pace don’t agree. Give two of them');
   for (const amount of amounts.filter(({ type }) => type !== 'load')) {
     if (repeats > 1 && amount.tags.has('total'))
       refuse(`Give one set’s work, not the total of ${quote(amount)}`);
