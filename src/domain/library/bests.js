@@ -1,5 +1,4 @@
 // An athlete's best single sets of one exercise.
-import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import { formatDuration } from '../../utils/durations.js';
 import { formatNumber } from '../../utils/numbers.js';
@@ -20,29 +19,37 @@ function fastestEffort(exercise, { logs, division }) {
   return { label: `Fastest ${work}`, value: formatDuration(effort.sec), date: effort.date };
 }
 
+function highest(field, { exerciseId, logs }) {
+  let best = { amount: 0 };
+  for (const { date, items } of logs) {
+    for (const item of items) {
+      if (item.exerciseId === exerciseId && item[field] > best.amount)
+        best = { amount: item[field], date };
+    }
+  }
+  return best;
+}
+
 /** Up to three of { label, value, date }, dated when first reached. `logs` are newest first. */
 export function bestsOf(exercise, { logs, division, units }) {
   const oldestFirst = [...logs].reverse();
-  const sets = oldestFirst.flatMap(({ date, items }) =>
-    items.filter(({ exerciseId }) => exerciseId === exercise.id).map((item) => ({ item, date })),
-  );
-  const most = (label, { of, show }) => {
-    const best = maxBy(sets, ({ item }) => of(item) || undefined);
-    return best && { label, value: show(of(best.item)), date: best.date };
+  const most = (label, { field, show }) => {
+    const { amount, date } = highest(field, { exerciseId: exercise.id, logs: oldestFirst });
+    return date && { label, value: show(amount), date };
   };
-
   const lastingIsBetter =
     exercise.category === 'run' || (exercise.measure === 'time' && exercise.id !== 'race');
+
   return [
     fastestEffort(exercise, { logs: oldestFirst, division }),
-    most('Heaviest', { of: (item) => item.loadKg, show: (kg) => formatLoad(kg, units.weightUnit) }),
-    most('Most reps', { of: (item) => item.reps, show: formatNumber }),
+    most('Heaviest', { field: 'loadKg', show: (kg) => formatLoad(kg, units.weightUnit) }),
+    most('Most reps', { field: 'reps', show: formatNumber }),
     most('Farthest', {
-      of: (item) => item.distanceM,
+      field: 'distanceM',
       show: (distanceM) =>
         formatDistance(distanceM, distanceUnitOf(exercise, { distanceM, units })),
     }),
-    lastingIsBetter && most('Longest', { of: (item) => item.durationSec, show: formatDuration }),
+    lastingIsBetter && most('Longest', { field: 'durationSec', show: formatDuration }),
   ]
     .filter(Boolean)
     .slice(0, MOST_SHOWN);
