@@ -149,6 +149,11 @@ test('every length and count keeps the rules, with a race inside, after or absen
   expect(broken.slice(0, 5)).toEqual([]);
 });
 
+test('a simulation week that loses a very long run is no deeper than a deload', () => {
+  const runner = { trainingDays: [2, 3, 4, 6, 7], sessionMinutes: 168, weeklyRunM: 81_000 };
+  expect(breachesOf({ start: 5, days: 121, sessionsPerWeek: 5, race: 28, ...runner })).toEqual([]);
+});
+
 test('chosen training days, session lengths and running volumes keep them too', () => {
   const blocks = fc
     .record({

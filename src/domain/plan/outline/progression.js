@@ -198,7 +198,9 @@ function sizeBuildingPeriod(period, state) {
     options,
   };
   const drafts = shareRunning(fitSimulation(period, running), running);
-  const wanted = nearestStep(balancedMinutes(drafts, options));
+  // The easy days round a simulation never take its week lower than a deload would.
+  const least = recentHighs(period[0].week, state).minutes * DELOAD_SHARE.aim * coverage.minutes;
+  const wanted = nearestStep(Math.max(balancedMinutes(drafts, options), least));
   return shareMinutes(drafts, {
     minutes: Math.min(wanted, limits.minutes * coverage.minutes),
     options,
