@@ -17,7 +17,7 @@ export const isFixed = (session, loggedIds) =>
   loggedIds.has(session.id) || session.purpose === 'race';
 
 /** The session on `date`, after whichever of the block's `sessions` that day already holds. */
-export function placeOn(session, { date, sessions }) {
+function placeOn(session, { date, sessions }) {
   const sameDay = sessions.filter((other) => other.date === date);
   if (sameDay.some((other) => other.id === session.id)) return { ...session, date };
   return { ...session, date, order: Math.max(-1, ...sameDay.map((other) => other.order)) + 1 };
