@@ -1,7 +1,7 @@
 // A planned session in a calendar list.
 import { View } from 'react-native';
 import { SessionLook } from '../../constants/theme.js';
-import { SESSION_TYPES } from '../../data/vocabulary.js';
+import { PURPOSES, SESSION_TYPES } from '../../data/vocabulary.js';
 import { summariseItems } from '../../domain/items/describe.js';
 import { useView } from '../../hooks/useRecords.js';
 import { formatMinutes } from '../../utils/durations.js';
@@ -21,6 +21,12 @@ const LOGGED_TICK = (
   </View>
 );
 
+/** A row has room for the first piece of main work, and no more. */
+function headlineOf({ purpose, type, items }, view) {
+  if (purpose !== 'training') return PURPOSES[purpose];
+  return summariseItems(items, view).split(' · ')[0] || SESSION_TYPES[type];
+}
+
 export default function SessionRow({
   session,
   minutes = session.minutes,
@@ -30,7 +36,7 @@ export default function SessionRow({
 }) {
   const view = useView();
   const { word, tone } = WORDED_STATES[state] ?? {};
-  const work = summariseItems(session.items, view) || SESSION_TYPES[session.type];
+  const work = headlineOf(session, view);
   const summary = minutes ? `${formatMinutes(minutes)} · ${work}` : work;
 
   return (
