@@ -10,6 +10,7 @@ import {
   aSession,
   aTarget,
   anExercise,
+  anItem,
 } from '../../dev/device/records.js';
 import { Routes } from '../../src/constants/routes.js';
 import { remove } from '../../src/domain/records/changes.js';
@@ -92,4 +93,22 @@ test('fault 19: saving on a full device says so and keeps the form', async () =>
   device.disk.capacity = Infinity;
   await press(/^Save/);
   expect([...device.state('records').exercises.values()]).toMatchObject([{ name: 'Keg toss' }]);
+});
+
+test('fault 3: saving a log over an edit that arrived under its form keeps that edit', async () => {
+  const timed = (durationSec) =>
+    aLog('a', { date: '2026-01-05', items: [anItem({ durationSec })] });
+  const device = await renderApp({
+    route: Routes.LogSession,
+    params: { logId: 'a' },
+    changes: [...onboardedAthlete(), timed(250)],
+  });
+  fireEvent.changeText(screen.getByLabelText('Time'), '4:05');
+  device.server.receive([timed(240)]);
+  await act(device.syncNow);
+  await press(/^Save/);
+
+  const { loggedSessions, replaced } = device.state('records');
+  expect(loggedSessions.get('a').items).toMatchObject([{ durationSec: 245 }]);
+  expect([...replaced.values()]).toMatchObject([{ record: { items: [{ durationSec: 240 }] } }]);
 });
