@@ -1,13 +1,13 @@
 // The one theme, as Paper and React Navigation each want it.
 import { DarkTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { Colors, Fonts } from '../constants/theme.js';
 
+// Importing Paper's own dark theme to start from would bundle the whole library.
 export const paperTheme = {
-  ...MD3DarkTheme,
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: Fonts.regular, fontWeight: 'normal' } }),
   colors: {
-    ...MD3DarkTheme.colors,
     primary: Colors.accentFill,
     onPrimary: Colors.onAccent,
     background: Colors.page,
@@ -17,6 +17,9 @@ export const paperTheme = {
     surfaceDisabled: Colors.edge,
     onSurfaceDisabled: Colors.muted,
     error: Colors.error,
+    elevation: Object.fromEntries(
+      [0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, Colors.card]),
+    ),
   },
 };
 

@@ -1,20 +1,16 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
-import { button, choice, field, tab, text } from '../../dev/browser.js';
+import { button, tab, text } from '../../dev/browser.js';
 import { readServer, signInAs } from '../../dev/seed.js';
 import { askForBlock } from '../../dev/tour/askForBlock.js';
+import { onboard } from '../../dev/tour/onboard.js';
 import { toDay } from '../../src/utils/days.js';
 import { openAppFor } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 
 test('the main job: sign in, set a goal, generate a block and find today’s session on Today', async (t) => {
   const { page, login } = await openAppFor(t);
-  await choice(page, /^Men Open/).click();
-  await button(page, 'Continue').click();
-  await field(page, '1 km run').fill('4:20');
-  await button(page, 'Continue').click();
-  await field(page, 'Goal race time').fill('1:25:00');
-  await button(page, 'Save and start').click();
+  await onboard(page);
   await text(page, 'No session planned today').waitFor();
 
   await askForBlock(page, { weeks: 2, sessionsPerWeek: 4, note: 'More sled work, please' });

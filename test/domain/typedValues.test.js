@@ -1,7 +1,7 @@
 // Times, numbers and units as athletes type them.
 import { test } from 'node:test';
 import { expect } from 'expect';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   fillFromRight,
   formatDuration,
