@@ -4,13 +4,14 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import memoize from 'lodash/memoize.js';
+import { padZeros } from './numbers.js';
 
-const pad = (number, width = 2) => String(number).padStart(width, '0');
+export const DAY_MS = 86_400_000;
 
 /** The local day of a Date or a timestamp. */
 export function toDay(moment) {
   const date = new Date(moment);
-  return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+  return `${padZeros(date.getFullYear(), 4)}-${padZeros(date.getMonth() + 1)}-${padZeros(date.getDate())}`;
 }
 
 /** Local noon of a day: midnight does not exist on some clock-change days. */

@@ -1,13 +1,14 @@
 // Times as athletes write them. A reader returns { value } (null when blank) or { error }.
-
-const pad = (number) => String(number).padStart(2, '0');
+import { padZeros } from './numbers.js';
 
 /** "4:05" or "1:25:00". Rounds first, so seconds are always under 60. */
 export function formatDuration(seconds) {
   const whole = Math.round(seconds);
   const hours = Math.floor(whole / 3600);
   const minutes = Math.floor(whole / 60) % 60;
-  return hours ? `${hours}:${pad(minutes)}:${pad(whole % 60)}` : `${minutes}:${pad(whole % 60)}`;
+  return hours
+    ? `${hours}:${padZeros(minutes)}:${padZeros(whole % 60)}`
+    : `${minutes}:${padZeros(whole % 60)}`;
 }
 
 /** "+3:20" behind, "−0:02" ahead, "0:00" level. */

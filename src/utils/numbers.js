@@ -2,6 +2,14 @@
 
 export const roundTo = (number, decimals) => Number(number.toFixed(decimals));
 
+/** To an amount that a coach would write down: the nearest 5 kg, or 100 m. */
+export const toStep = (amount, step) => Math.round(amount / step) * step;
+
+/** An amount that floating point leaves a hair under a step still reaches it. */
+export const downToStep = (amount, step) => Math.floor(amount / step + 1e-9) * step;
+
+export const padZeros = (number, width = 2) => String(number).padStart(width, '0');
+
 /** "1,000" or "22.5", without trailing zeros. */
 export function formatNumber(number, decimals = 2) {
   const [whole, fraction] = String(roundTo(number, decimals)).split('.');

@@ -4,10 +4,11 @@ import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import { ATHLETES, requestFor } from '../../dev/eval/blockAthletes.js';
 import { correctItems } from '../../src/domain/plan/correct.js';
-import { outlineBlock, slotOfSession } from '../../src/domain/plan/outline.js';
+import { outlineBlock } from '../../src/domain/plan/outline.js';
 import { Slot } from '../../src/domain/plan/outlineSchemas.js';
 import { pacesFrom } from '../../src/domain/plan/paces.js';
 import { checkPlan } from '../../src/domain/plan/planCheck.js';
+import { slotOfSession } from '../../src/domain/plan/sessionSlot.js';
 import { addDays } from '../../src/utils/days.js';
 import { generatedBlock } from '../support/generatedBlock.js';
 

@@ -1,16 +1,16 @@
 // What the model is told about the athlete. Every figure is worked out and put in the athlete's
 // units here, so the model only has to quote it.
-import mean from 'lodash/mean.js';
 import sumBy from 'lodash/sumBy.js';
-import truncate from 'lodash/truncate.js';
 import { DIVISIONS, METRICS } from '../../../src/data/race.js';
 import { SESSION_TYPES } from '../../../src/data/vocabulary.js';
+import { shorten } from '../../../src/domain/ai/shorten.js';
 import { inDateOrder } from '../../../src/domain/blocks/schedule.js';
 import { sessionState } from '../../../src/domain/blocks/status.js';
 import { coversDay, weekCountOf, weekNumberOf } from '../../../src/domain/blocks/weeks.js';
 import { describeItem, itemName } from '../../../src/domain/items/describe.js';
 import { runningMetres } from '../../../src/domain/items/items.js';
 import { logTitle, newestFirst } from '../../../src/domain/logs/logs.js';
+import { debriefMean } from '../../../src/domain/patterns/weeks.js';
 import { athleteFacts } from '../../../src/domain/plan/athlete.js';
 import { describeStandard } from '../../../src/domain/race/standards.js';
 import { buildScoreboard } from '../../../src/domain/scoreboard/scoreboard.js';
@@ -25,8 +25,8 @@ const ITEM_NOTE_LENGTH = 160;
 const timeOf = (sec) => (sec ? formatDuration(sec) : null);
 
 function averageOf(logs, field) {
-  const values = logs.map((log) => log.debrief?.[field]).filter(Number.isFinite);
-  return values.length ? roundTo(mean(values), 1) : null;
+  const mean = debriefMean(logs, field);
+  return mean && roundTo(mean, 1);
 }
 
 const itemsOf = ({ items }, view) =>
@@ -35,7 +35,7 @@ const itemsOf = ({ items }, view) =>
     exercise: itemName(item, view.library),
     work: describeItem(item, view),
     rounds: item.group?.rounds,
-    note: truncate(item.note, { length: ITEM_NOTE_LENGTH }),
+    note: shorten(item.note, ITEM_NOTE_LENGTH),
   }));
 
 function scoreboardOf({ profile: { division }, targets, scoredLogs, units }) {

@@ -1,7 +1,7 @@
 // Turns the items of a tool call into the items of a log.
 import isNil from 'lodash/isNil.js';
 import { newItem } from '../../../src/domain/items/items.js';
-import { exerciseFromAi, findExercise } from '../../../src/domain/library/library.js';
+import { exerciseNamed } from '../../../src/domain/library/library.js';
 import { readDuration } from '../../../src/utils/durations.js';
 import { toKg, toMetres, toPacePerKm } from '../../../src/utils/units.js';
 import { Refusal } from './refusal.js';
@@ -31,9 +31,6 @@ const valuesOf = (input) =>
       .filter(([name]) => !isNil(input[name]))
       .map(([name, { field, read }]) => [field, read ? read(input[name]) : input[name]]),
   );
-
-const exerciseNamed = (name, { library, now }) =>
-  findExercise(library, name) ?? exerciseFromAi(name, { now });
 
 /** Neighbours with the same number of rounds become one group, with an id no earlier card gave. */
 export function newItems(inputs, athlete) {

@@ -7,10 +7,11 @@ import * as v from 'valibot';
 import { PURPOSES } from '../../../src/data/vocabulary.js';
 import { oneOf } from '../../../src/domain/records/fields.js';
 import { LIMITS } from '../../../src/domain/records/limits.js';
+import { upTo } from '../../../src/utils/upTo.js';
 
 const about = (schema, description) => v.pipe(schema, v.description(description));
 const maybe = (schema, description) => v.nullish(description ? about(schema, description) : schema);
-const list = (schema) => v.pipe(v.array(schema), v.maxLength(LIMITS.sessionItems));
+const list = (schema) => upTo(LIMITS.sessionItems, schema);
 const amountIn = (...units) => v.strictObject({ amount: v.number(), unit: v.picklist(units) });
 
 const date = about(v.string(), 'YYYY-MM-DD, taken from `calendar` where it is listed');

@@ -1,8 +1,8 @@
 // The daily AI allowance. A chat reply is one request, and so is each week of a generated block.
+import { DAY_MS } from '../../utils/days.js';
 import { formatMinutes } from '../../utils/durations.js';
 
 const DAILY_REQUESTS = new Map([['free', 150]]);
-const DAY_MS = 86_400_000;
 
 /** Today's { used, limit, resetsAt }. The day ends at midnight UTC, which no phone can move. */
 export function allowanceOf({ plan, aiUsage }, now) {

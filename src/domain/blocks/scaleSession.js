@@ -1,10 +1,10 @@
 // More or less of the same session. Volume changes; loads, paces and rests do not.
 import clamp from 'lodash/clamp.js';
+import { toStep } from '../../utils/numbers.js';
 import { fromMetres, toMetres } from '../../utils/units.js';
 import { distanceUnitOf } from '../items/describe.js';
-import { sessionMinutes } from '../plan/volume.js';
+import { isMobility, sessionMinutes } from '../plan/volume.js';
 import { LIMITS } from '../records/limits.js';
-import { toStep } from './steps.js';
 
 // Lifting progresses by load, which is the athlete's call.
 const MOST_EXTRA_LIFTING_SETS = 1;
@@ -61,9 +61,9 @@ function scaleItem(item, { factor, rounding, library, units }) {
 export function scaleSession(session, { factor, rounding = 0.5, view }) {
   if (factor === 1 || session.purpose !== 'training') return session;
 
-  const isMobility = (item) => view.library.get(item.exerciseId)?.category === 'mobility';
-  const allEasy = session.items.every((item) => item.easy || isMobility(item));
-  const isMainWork = (item) => item.group || (!isMobility(item) && (allEasy || !item.easy));
+  const allEasy = session.items.every((item) => item.easy || isMobility(item, view.library));
+  const isMainWork = (item) =>
+    item.group || (!isMobility(item, view.library) && (allEasy || !item.easy));
   const items = session.items.map((item) =>
     isMainWork(item) ? { ...item, ...scaleItem(item, { factor, rounding, ...view }) } : item,
   );

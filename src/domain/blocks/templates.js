@@ -1,11 +1,11 @@
 // Fills a template with one athlete's paces, erg splits and division loads.
 import { DIVISIONS } from '../../data/race.js';
 import { TEMPLATES } from '../../data/templates.js';
+import { toStep } from '../../utils/numbers.js';
 import { fromKg, fromMetres, toKg, toMetres } from '../../utils/units.js';
 import { distanceUnitOf } from '../items/describe.js';
 import { newItem, numberItems } from '../items/items.js';
 import { PACE_ZONES } from '../plan/paces.js';
-import { toStep } from './steps.js';
 
 const PLATE_STEP = { kg: 5, lb: 10 };
 const MILE_STEP = 0.25;

@@ -1,8 +1,10 @@
 // A block's weeks are counted in sevens from its start date, so its last week may be short.
 import { addDays, daysBetween, listDays } from '../../utils/days.js';
 
-/** From 1. */
-export const weekNumberOf = (block, day) => Math.floor(daysBetween(block.startDate, day) / 7) + 1;
+/** From 1, for a day counted from 0 at the block's start. */
+export const weekOfDay = (dayIndex) => Math.floor(dayIndex / 7) + 1;
+
+export const weekNumberOf = (block, day) => weekOfDay(daysBetween(block.startDate, day));
 
 export const weekCountOf = (block) => weekNumberOf(block, block.endDate);
 

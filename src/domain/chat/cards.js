@@ -10,6 +10,7 @@ import { countOf } from '../../utils/words.js';
 import { describeItem, distanceUnitOf, itemName, paceUnitOf } from '../items/describe.js';
 import { scoreboardEffect } from '../scoreboard/effect.js';
 import { judgeItems } from '../scoreboard/efforts.js';
+import { NOT_TESTED } from '../scoreboard/wording.js';
 
 const labelled = (values) =>
   Object.entries(values).flatMap(([label, value]) => (value ? { label, value } : []));
@@ -95,7 +96,7 @@ export function logDifferences({ before, after }, view) {
 }
 
 const TIMED = { fresh: 'timed fresh', raceDay: 'race-day time', solo: 'timed solo' };
-const timeOrUntested = (sec) => (sec ? formatDuration(sec) : 'Not tested');
+const timeOrUntested = (sec) => (sec ? formatDuration(sec) : NOT_TESTED);
 
 /** One line for each scoreboard time that Confirm would move, else one saying that none does. */
 export function effectLines(action, { units, ...scored }) {

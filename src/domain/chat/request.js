@@ -1,6 +1,7 @@
 // What the app sends to coachChat, and the lines that come back.
 import * as v from 'valibot';
 import { METRIC_CODES } from '../../data/race.js';
+import { upTo } from '../../utils/upTo.js';
 import { shorten } from '../ai/shorten.js';
 import { day, id, name, orNull, text, whole } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
@@ -26,15 +27,13 @@ const Turn = v.object({
   ),
 });
 
-const upTo = (count, schema) => v.optional(v.pipe(v.array(schema), v.maxLength(count)), []);
-
 export const ChatRequest = v.object({
   messageId: v.pipe(id, v.maxLength(LONGEST_MESSAGE_ID)),
   message: ChatInput,
   today: day,
   units: v.pick(Profile, ['weightUnit', 'distanceUnit']),
-  turns: upTo(RECENT_TURNS, Turn),
-  bestLogIds: upTo(METRIC_CODES.length * 2, id),
+  turns: v.optional(upTo(RECENT_TURNS, Turn), []),
+  bestLogIds: v.optional(upTo(METRIC_CODES.length * 2, id), []),
   unsyncedLogs: v.optional(whole(0, Number.MAX_SAFE_INTEGER), 0),
 });
 

@@ -1,7 +1,8 @@
 // Reads one session as the model wrote it, and makes it fit its slot.
 import * as v from 'valibot';
+import { upTo } from '../../utils/upTo.js';
 import { newItem, numberItems } from '../items/items.js';
-import { buildLibrary, exerciseFromAi, findExercise } from '../library/library.js';
+import { buildLibrary, exerciseNamed } from '../library/library.js';
 import { correctItems } from '../plan/correct.js';
 import { name } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
@@ -10,7 +11,7 @@ import { shorten } from '../ai/shorten.js';
 
 const number = v.nullish(v.number());
 const words = v.nullish(v.string());
-const someOf = (schema) => v.pipe(v.array(schema), v.nonEmpty(), v.maxLength(LIMITS.sessionItems));
+const someOf = (schema) => v.pipe(upTo(LIMITS.sessionItems, schema), v.nonEmpty());
 
 const AnswerItem = v.object({
   exercise: name(LIMITS.exerciseName),
@@ -38,11 +39,11 @@ const amountOf = (written) => written || null;
 const wholeOf = (written) => Math.round(written) || null;
 const textOf = (written, length) => shorten(written?.trim() ?? '', length);
 
-function itemsOf(part, { index, exerciseNamed }) {
+function itemsOf(part, { index, exerciseOf }) {
   const rounds = wholeOf(part.rounds);
   const group = rounds > 1 ? { id: `g${index + 1}`, rounds, restSec: wholeOf(part.restSec) } : null;
   return part.items.map((item) =>
-    newItem(exerciseNamed(item.exercise), {
+    newItem(exerciseOf(item), {
       sets: wholeOf(item.sets),
       reps: wholeOf(item.reps),
       distanceM: amountOf(item.distanceM),
@@ -65,13 +66,12 @@ export function readAnswer(written, { slot, options, library }) {
   if (!answer.success) return problemOf(answer.issues);
   const { title, notes, parts } = answer.output;
 
-  const exerciseNamed = (called) =>
-    findExercise(library, called) ?? exerciseFromAi(called, { now: 0 });
+  const exerciseOf = (item) => exerciseNamed(item.exercise, { library, now: 0 });
   const unknown = parts
-    .flatMap((part) => part.items.map((item) => exerciseNamed(item.exercise)))
+    .flatMap((part) => part.items.map(exerciseOf))
     .filter(({ id }) => !library.has(id));
   const { items, breaches, usable } = correctItems(
-    parts.flatMap((part, index) => itemsOf(part, { index, exerciseNamed })),
+    parts.flatMap((part, index) => itemsOf(part, { index, exerciseOf })),
     {
       slot,
       options,

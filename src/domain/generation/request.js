@@ -3,6 +3,7 @@ import orderBy from 'lodash/orderBy.js';
 import * as v from 'valibot';
 import { METRIC_CODES } from '../../data/race.js';
 import { addDays } from '../../utils/days.js';
+import { upTo } from '../../utils/upTo.js';
 import { coversDay } from '../blocks/weeks.js';
 import { describeItem, itemName } from '../items/describe.js';
 import { OutlineOptions, Slot } from '../plan/outlineSchemas.js';
@@ -20,7 +21,6 @@ const MOST_LOGS = 60;
 const MOST_EXERCISES = 500;
 const LONGEST_SUMMARY = 500;
 
-const listOf = (schema, most) => v.pipe(v.array(schema), v.maxLength(most));
 const summary = text(LONGEST_SUMMARY);
 
 const RecentLog = v.object({
@@ -33,16 +33,16 @@ const RecentLog = v.object({
 export const BlockRequest = v.pipe(
   v.object({
     options: OutlineOptions,
-    slots: v.pipe(listOf(Slot, LIMITS.blockDays), v.nonEmpty()),
+    slots: v.pipe(upTo(LIMITS.blockDays, Slot), v.nonEmpty()),
     focusNote: text(LIMITS.focusNote),
     rewrite: orNull(
       v.object({ note: text(LIMITS.focusNote), title: text(LIMITS.sessionTitle), work: summary }),
     ),
     units: v.pick(Profile, ['weightUnit', 'distanceUnit']),
-    targets: listOf(v.pick(Target, ['metric', 'baselineSec', 'targetSec']), METRIC_CODES.length),
+    targets: upTo(METRIC_CODES.length, v.pick(Target, ['metric', 'baselineSec', 'targetSec'])),
     // The server has the built-in exercises, so only the athlete's own and edited ones travel.
-    exercises: listOf(v.omit(Exercise, ['notes', 'createdAt']), MOST_EXERCISES),
-    recentLogs: listOf(RecentLog, MOST_LOGS),
+    exercises: upTo(MOST_EXERCISES, v.omit(Exercise, ['notes', 'createdAt'])),
+    recentLogs: upTo(MOST_LOGS, RecentLog),
   }),
   v.check(({ options, slots }) =>
     slots.every(({ date }, at) => coversDay(options, date) && date > (slots[at - 1]?.date ?? '')),

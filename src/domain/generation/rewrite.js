@@ -1,6 +1,7 @@
 // Writing one session again.
+import { toStep } from '../../utils/numbers.js';
 import { AiFailure } from '../ai/failures.js';
-import { slotOfSession } from '../plan/outline.js';
+import { slotOfSession } from '../plan/sessionSlot.js';
 import { LIMITS } from '../records/limits.js';
 import { optionsOf, reasonToKeep } from './openings.js';
 
@@ -13,7 +14,7 @@ export function outlineRewrite(session, { block, facts, prefs, length = 'same' }
   const slot = slotOfSession(session, options);
   const factor = LENGTH_FACTORS[length];
   const minutes = Math.min(LIMITS.sessionMinutes, Math.ceil(slot.minutes * factor));
-  const runM = Math.min(LIMITS.distanceM, Math.round((slot.runM * factor) / 100) * 100);
+  const runM = Math.min(LIMITS.distanceM, toStep(slot.runM * factor, 100));
   return { options, slot: { ...slot, minutes, runM } };
 }
 

@@ -1,7 +1,7 @@
 // Turns a streamed session into records.
 import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
-import { exerciseFromAi, findExercise } from '../library/library.js';
+import { exerciseNamed } from '../library/library.js';
 import { put } from '../records/changes.js';
 import { PlannedSession } from '../records/schemas.js';
 
@@ -25,9 +25,7 @@ export function plannedSessionOf(written, { blockId, round, slot }) {
 export function sessionChanges(session, { library, now }) {
   const exercises = session.items.map(
     ({ exerciseId, exerciseName }) =>
-      library.get(exerciseId) ??
-      findExercise(library, exerciseName) ??
-      exerciseFromAi(exerciseName, { now }),
+      library.get(exerciseId) ?? exerciseNamed(exerciseName, { library, now }),
   );
   const added = uniqBy(exercises, 'id').filter(({ id }) => !library.has(id));
   const items = session.items.map((item, at) => ({

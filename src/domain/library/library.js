@@ -52,6 +52,10 @@ export function exerciseFromAi(written, { now }) {
   };
 }
 
+/** What a model means by a name: the library's exercise, or else a new one. */
+export const exerciseNamed = (name, { library, now }) =>
+  findExercise(library, name) ?? exerciseFromAi(name, { now });
+
 const FIELDS_BY_MEASURE = { reps: COUNTED, distance: HAULED, time: HELD, load: LIFTED };
 
 /** The item fields to show first. A built-in keeps its own until its measure is changed. */

@@ -7,7 +7,7 @@ import { mondayOf } from '../../utils/days.js';
 export const debriefValues = (logs, field) =>
   logs.map((log) => log.debrief?.[field] ?? null).filter((value) => value !== null);
 
-function average(logs, field) {
+export function debriefMean(logs, field) {
   const values = debriefValues(logs, field);
   return values.length ? mean(values) : null;
 }
@@ -15,9 +15,9 @@ function average(logs, field) {
 /** `done` counts the planned sessions that were logged; `extra`, the other sessions logged. */
 export function summariseWeek({ logs = [], sessions = [], isLogged, isPlanned }) {
   return {
-    rpe: average(logs, 'rpe'),
-    energy: average(logs, 'energy'),
-    sleepHours: average(logs, 'sleepHours'),
+    rpe: debriefMean(logs, 'rpe'),
+    energy: debriefMean(logs, 'energy'),
+    sleepHours: debriefMean(logs, 'sleepHours'),
     planned: sessions.length,
     done: sessions.filter(isLogged).length,
     extra: logs.filter((log) => log.items.length > 0 && !isPlanned(log)).length,

@@ -5,10 +5,11 @@ import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import { STATION_CODES } from '../../data/race.js';
 import { addDays, daysBetween } from '../../utils/days.js';
+import { SPLIT_METRICS } from '../race/curves.js';
 import { RACE_DAY_FACTOR, raceDayEquivalent } from '../race/standards.js';
 import { buildScoreboard } from '../scoreboard/scoreboard.js';
 import { pacesFrom } from './paces.js';
-import { GROWTH_WEEKS, LONGEST_RUN_DAYS, RETURN, TESTED_METRICS } from './thresholds.js';
+import { GROWTH_WEEKS, LONGEST_RUN_DAYS, RETURN } from './thresholds.js';
 import { plannedRunM, sessionMinutes } from './volume.js';
 
 // Volume from before a longer break than this is no guide to what the athlete can do now.
@@ -64,7 +65,7 @@ export function athleteFacts({ profile, targets, logs, library, today }) {
     raceDate,
     paces,
     gaps,
-    untested: TESTED_METRICS.filter((metric) => !rows[metric].latestSec),
+    untested: SPLIT_METRICS.filter((metric) => !rows[metric].latestSec),
     stationSec: pickBy(
       Object.fromEntries(STATION_CODES.map((code) => [code, trainingSecOf(rows[code])])),
     ),

@@ -1,12 +1,13 @@
 // Checks the items a model wrote against their slot, and corrects what can be corrected.
 import uniqBy from 'lodash/uniqBy.js';
+import { downToStep } from '../../utils/numbers.js';
 import { listOf } from '../../utils/words.js';
 import { metricInSentence } from '../race/standards.js';
 import { itemFault } from './itemRules.js';
 import { SLOT_KINDS } from './kinds.js';
 import { isHeavyLegs, measureSession } from './measure.js';
 import { COMPROMISED } from './thresholds.js';
-import { elapsedSeconds, exerciseOf, isRun, plannedRunM } from './volume.js';
+import { elapsedSeconds, isMobility, isRun, plannedRunM } from './volume.js';
 
 const MODEL_UNITS = { weightUnit: 'kg', distanceUnit: 'km' };
 // Room for a distance that was rounded to a tenth of a mile.
@@ -38,7 +39,7 @@ function fixEach(items, faultOf) {
 function shortened(item, share) {
   const sets = Math.floor(item.sets * share);
   if (sets >= 2) return { ...item, sets };
-  const cut = (amount, step) => Math.max(step, Math.floor((amount * share) / step) * step);
+  const cut = (amount, step) => Math.max(step, downToStep(amount * share, step));
   if (!item.distanceM)
     return { ...item, durationSec: item.durationSec && cut(item.durationSec, 10) };
   const distanceM = cut(item.distanceM, item.distanceM * share < 200 ? 10 : 50);
@@ -90,8 +91,7 @@ export function correctItems(written, { slot, options, library }) {
   const minutes = Math.round(elapsedSeconds(items, athlete) / 60);
   const overlong = minutes > overlongFrom(slot.minutes);
   const tooLong = { rule: 3, message: `About ${minutes} minutes long, not ${slot.minutes}` };
-  const workIn = (list) =>
-    list.filter((item) => exerciseOf(item, library).category !== 'mobility').length;
+  const workIn = (list) => list.filter((item) => !isMobility(item, library)).length;
   return {
     items,
     breaches: [

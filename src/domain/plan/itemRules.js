@@ -4,6 +4,7 @@ import minBy from 'lodash/minBy.js';
 import pick from 'lodash/pick.js';
 import { DIVISIONS, STATIONS } from '../../data/race.js';
 import { EQUIPMENT, MOVEMENTS } from '../../data/vocabulary.js';
+import { toStep } from '../../utils/numbers.js';
 import { formatLoad, formatPace } from '../../utils/units.js';
 import { completeEffort, newItem } from '../items/items.js';
 import { fieldsOf } from '../library/library.js';
@@ -29,7 +30,7 @@ function substituteFor(item, { library, options }) {
   return {
     ...item,
     ...newItem(substitute, pick(item, ['sets', 'restSec', 'easy', 'group'])),
-    [field]: Math.max(5, Math.round(workSec / secEach / 5) * 5),
+    [field]: Math.max(5, toStep(workSec / secEach, 5)),
     note: substitute.id === code ? '' : `In place of ${metricInSentence(code)}.`,
   };
 }

@@ -34,3 +34,4 @@ export const SLOT_KINDS = {
 };
 
 export const isHardKind = (name) => SLOT_KINDS[name].intensity === 'hard';
+export const isRunningType = (type) => type === 'run' || type === 'compromisedRun';

@@ -8,6 +8,7 @@ import {
   elapsedSeconds,
   exerciseOf,
   isHard,
+  isMobility,
   isRun,
   plannedRunM,
   sessionMinutes,
@@ -30,7 +31,7 @@ function stationToRunChanges(items, athlete) {
 export const isHeavyLegs = (item, library) => exerciseOf(item, library).heavyLegs && !item.easy;
 
 function isEasyWork(item, { library, paces }) {
-  if (item.easy || exerciseOf(item, library).category === 'mobility') return true;
+  if (item.easy || isMobility(item, library)) return true;
   if (!paces || !isRun(item, library)) return false;
   return completeEffort(item).paceSecPerKm >= paces.fiveK * PACE_ZONES.easy.fastest;
 }

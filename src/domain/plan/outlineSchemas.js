@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { DIVISIONS, METRICS, METRIC_CODES, STATIONS } from '../../data/race.js';
 import { INTENSITIES, PHASES, PURPOSES, SESSION_TYPES } from '../../data/vocabulary.js';
 import { daysBetween } from '../../utils/days.js';
+import { upTo } from '../../utils/upTo.js';
 import { amount, day, oneOf, orNull, whole } from '../records/fields.js';
 import { PlanPrefs } from '../records/planPrefs.js';
 import { LIMITS } from '../records/limits.js';
@@ -10,7 +11,7 @@ import { SLOT_KINDS } from './kinds.js';
 import { PACE_ZONES } from './paces.js';
 
 const positive = v.pipe(v.number(), v.finite(), v.gtValue(0));
-const perMetric = (schema) => v.pipe(v.array(schema), v.maxLength(METRIC_CODES.length));
+const perMetric = (schema) => upTo(METRIC_CODES.length, schema);
 const ByStation = v.record(oneOf(STATIONS), positive);
 const Paces = v.object(v.entriesFromList(['fiveK', ...Object.keys(PACE_ZONES)], positive));
 

@@ -56,6 +56,3 @@ export function blockCalendar({ startDate, endDate, raceDate }) {
 }
 
 export const isLoadingPhase = (phase) => phase !== 'taper' && phase !== 'recovery';
-
-/** From 1. */
-export const weekOfDay = (day) => Math.floor(day / 7) + 1;

@@ -2,7 +2,7 @@
 import intersection from 'lodash/intersection.js';
 import maxBy from 'lodash/maxBy.js';
 import { METRICS, STATION_CODES } from '../../data/race.js';
-import { TESTED_METRICS } from './thresholds.js';
+import { SPLIT_METRICS } from '../race/curves.js';
 
 // Only built-in exercises are tagged, so the athlete's and the model's own are read by name.
 const KIT_WORDS = {
@@ -75,7 +75,7 @@ export function stationChoices({ library, options }) {
   return {
     trainable: STATION_CODES.filter((code) => exerciseForStation(code, { library, options })),
     timed: STATION_CODES.filter(timeable),
-    untested: intersection(options.untested ?? TESTED_METRICS, TESTED_METRICS).filter((metric) =>
+    untested: intersection(options.untested ?? SPLIT_METRICS, SPLIT_METRICS).filter((metric) =>
       timeable(METRICS[metric].exerciseId),
     ),
   };

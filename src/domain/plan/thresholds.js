@@ -1,5 +1,6 @@
 // The numbers of the plan rules, shared by the outline, the item check and Plan check.
-import { METRIC_CODES, STATION_CODES } from '../../data/race.js';
+import { STATION_CODES } from '../../data/race.js';
+import { RACE_LOAD_SHARE } from '../race/standards.js';
 import { paceOf } from './paces.js';
 
 // Rules 1 and 2
@@ -49,11 +50,10 @@ export const weakestStations = ({ gaps }) =>
 // Rule 10
 export const COMPROMISED = { leastChanges: 3, leastRunM: 400, mostPerWeek: 2 };
 
-// Rule 11. The race total needs no test: a simulation gives it.
+// Rule 11
 export const FIRST_TEST_DAYS = 10;
 export const TEST_GAP_DAYS = { least: 21, most: 42 };
 export const SIMULATION_DAYS_OUT = { least: 14, aim: 21, most: 42 };
-export const TESTED_METRICS = METRIC_CODES.filter((metric) => metric !== 'raceTotal');
 
 // Rule 12
 export const TAPER_DAYS = 14;
@@ -65,7 +65,7 @@ export const TOUCH_DAYS_OUT = { least: 3, most: 6 };
 export const QUIET_DAYS = 2;
 
 // Rule 14
-export const RACE_LOAD = { share: 0.98, sessions: 2, fromWeeks: 4 };
+export const RACE_LOAD = { share: RACE_LOAD_SHARE, sessions: 2, fromWeeks: 4 };
 export const isSled = (code) => code === 'sledPush' || code === 'sledPull';
 export const loadShareOf = (code) => ({ least: 0.6, most: isSled(code) ? 1.25 : 1.1 });
 

@@ -23,6 +23,7 @@ export const exerciseOf = (item, library) =>
   library.get(item.exerciseId) ?? { id: item.exerciseId, name: item.exerciseName };
 
 export const isRun = (item, library) => exerciseOf(item, library).category === 'run';
+export const isMobility = (item, library) => exerciseOf(item, library).category === 'mobility';
 
 /** Seconds of work in one set. */
 export function setSeconds(item, { library, paces }) {

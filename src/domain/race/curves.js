@@ -1,5 +1,6 @@
 // How a division's finishers spend their time. Splits are seconds by segment, with `run1k` the
 // mean of the runs.
+import clamp from 'lodash/clamp.js';
 import mapValues from 'lodash/mapValues.js';
 import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
@@ -36,7 +37,7 @@ function sharesAt(division, finishSec) {
     return mapValues(doubles, (share, segment) => (share * pro[segment]) / open[segment]);
   }
   const { minSec, maxSec, shares } = SPLIT_MODEL[division];
-  const x = Math.log(Math.min(Math.max(finishSec, minSec), maxSec) / PIVOT_SEC);
+  const x = Math.log(clamp(finishSec, minSec, maxSec) / PIVOT_SEC);
   return mapValues(shares, ([a, b, c]) => a + b * x + c * x * x);
 }
 
@@ -55,7 +56,7 @@ export const finishWhere = (division, { measure, sec }) =>
 export function percentAhead(division, finishSec) {
   if (!hasOwnResults(division)) return null;
   const ranks = SPLIT_MODEL[division].rankSec.map((sec, index) => [sec, RANK_PERCENTS[index]]);
-  return Math.min(Math.max(Math.round(interpolate(ranks, finishSec)), 1), 99);
+  return clamp(Math.round(interpolate(ranks, finishSec)), 1, 99);
 }
 
 /** The finish in the middle of the division's results, or null when unknown. */

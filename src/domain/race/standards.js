@@ -15,6 +15,9 @@ export const RACE_DAY_FACTOR = {
   wallBall: 1.22,
 };
 
+/** A load of this share of the division's, such as its nearest in pounds, is race load. */
+export const RACE_LOAD_SHARE = 0.98;
+
 /** In Doubles a station's target is the pair's, so one athlete's time says nothing about it. */
 export const isTeamStation = (metric, division) =>
   DIVISIONS[division].doubles && metric in STATIONS;

@@ -1,6 +1,8 @@
 // Which logged items are the race's own efforts, and so count for the scoreboard.
+import mapValues from 'lodash/mapValues.js';
 import { DIVISIONS, METRIC_CODES, METRICS } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
+import { oncePer } from '../../utils/oncePer.js';
 import { completeEffort, timesDone } from '../items/items.js';
 import { meanLapSec } from '../race/laps.js';
 import { isPossibleTime, judgeTime } from '../race/plausibility.js';
@@ -9,11 +11,11 @@ import {
   describeLoad,
   describeWork,
   isTeamStation,
+  RACE_LOAD_SHARE,
   raceDayEquivalent,
 } from '../race/standards.js';
 
 const DISTANCE_TOLERANCE = 0.01;
-const MIN_LOAD_SHARE = 0.98;
 // Stored values have two decimals, and one exactly on a limit is inside it.
 const ROUNDING = 0.001;
 
@@ -48,7 +50,7 @@ function flawOf(item, { metric, kind, sec, distanceM, log, division }) {
     return 'division';
   }
   const raceLoadKg = DIVISIONS[division].loadsKg[metric] ?? 0;
-  if ((item.loadKg ?? raceLoadKg) < raceLoadKg * MIN_LOAD_SHARE - ROUNDING) return 'load';
+  if ((item.loadKg ?? raceLoadKg) < raceLoadKg * RACE_LOAD_SHARE - ROUNDING) return 'load';
   if (!sec) return 'untimed';
   return isPossibleTime(metric, sec) ? null : 'impossible';
 }
@@ -102,13 +104,7 @@ export function judgeItems(log, { division, units }) {
   });
 }
 
-// A stored log never changes in place, so a save costs one log's work however long the history is.
-const remembered = new WeakMap();
-
-/** A log's counting efforts, each as { metric, kind, sec, raceDaySec, logId, date }. */
-export function countingEfforts(log, division) {
-  const known = remembered.get(log);
-  if (known?.division === division) return known.efforts;
+function fastestEfforts(log, division) {
   const fastest = new Map();
   for (const effort of assessItems(log, division)) {
     if (!effort || effort.flaw || fastest.get(effort.metric)?.sec <= effort.sec) continue;
@@ -116,7 +112,13 @@ export function countingEfforts(log, division) {
     const raceDaySec = raceDayEquivalent(metric, effort);
     fastest.set(metric, { metric, kind, sec, raceDaySec, logId: log.id, date: log.date });
   }
-  const efforts = [...fastest.values()];
-  remembered.set(log, { division, efforts });
-  return efforts;
+  return [...fastest.values()];
 }
+
+// A stored log never changes in place, so a save costs one log's work however long the history is.
+const effortsIn = mapValues(DIVISIONS, (_, division) =>
+  oncePer((log) => fastestEfforts(log, division)),
+);
+
+/** A log's counting efforts, each as { metric, kind, sec, raceDaySec, logId, date }. */
+export const countingEfforts = (log, division) => effortsIn[division](log);

@@ -3,13 +3,12 @@ import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
-import { addDays, daysBetween, formatDay } from '../../utils/days.js';
+import { addDays, DAY_MS, daysBetween, formatDay } from '../../utils/days.js';
 
 const MAX_POINTS = 60;
 const MAX_SECTIONS = 4;
 const STEPS_SEC = [5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 43_200];
 const MAX_DAYS_WITHOUT_YEAR = 300;
-const DAY_MS = 86_400_000;
 
 // A bare date parses as UTC midnight, so days are whole numbers apart in every time zone.
 const dayNumber = (day) => Date.parse(day) / DAY_MS;

@@ -1,10 +1,10 @@
 // Edits that lost to another device's, and how they come back.
 import clamp from 'lodash/clamp.js';
+import { DAY_MS } from '../../utils/days.js';
 import { put, remove } from '../records/changes.js';
 import { contentOf } from './versions.js';
 
 export const REPLACED_DAYS = 30;
-const DAY_MS = 86_400_000;
 
 export const replacedEdit = ({ kind, record }, replacedAt) => ({
   id: record.writeId,

@@ -5,8 +5,9 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { daysBetween } from '../../../utils/days.js';
 import { roundTo } from '../../../utils/numbers.js';
+import { weekOfDay } from '../../blocks/weeks.js';
 import { measureSession } from '../measure.js';
-import { blockCalendar, isLoadingPhase, weekOfDay } from '../phases.js';
+import { blockCalendar, isLoadingPhase } from '../phases.js';
 
 // A week with fewer sessions is still being planned, so nothing is called missing from it.
 const PLANNED_FROM_SESSIONS = 2;

@@ -1,6 +1,7 @@
 // Rule 5: which weeks of a block are lighter.
 import range from 'lodash/range.js';
-import { isLoadingPhase, weekOfDay } from '../phases.js';
+import { weekOfDay } from '../../blocks/weeks.js';
+import { isLoadingPhase } from '../phases.js';
 import { MOST_LOADING_WEEKS } from '../thresholds.js';
 
 const DELOAD_FROM_DAYS = 42;

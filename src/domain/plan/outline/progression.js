@@ -3,7 +3,9 @@ import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { RUN_COUNT, RUN_DISTANCE_M } from '../../../data/race.js';
-import { isLoadingPhase, weekOfDay } from '../phases.js';
+import { toStep } from '../../../utils/numbers.js';
+import { weekOfDay } from '../../blocks/weeks.js';
+import { isLoadingPhase } from '../phases.js';
 import {
   DELOAD_SHARE,
   GROWTH_WEEKS,
@@ -38,7 +40,7 @@ const RETURN_SHARE_AIM = RETURN.share - 0.05;
 const AFTER_RETURN = { share: 0.88, longBreakDays: 14, longBreakShare: 0.75 };
 const FULL_SIMULATION = { fromWeeklyRunM: 22_000, fromSessionMinutes: 90 };
 
-const nearestStep = (minutes) => Math.round(minutes / STEP_MINUTES) * STEP_MINUTES;
+const nearestStep = (minutes) => toStep(minutes, STEP_MINUTES);
 const totalOf = (drafts) => ({ minutes: sumBy(drafts, 'minutes'), runM: sumBy(drafts, 'runM') });
 const scaled = ({ minutes, runM }, share) => ({
   minutes: nearestStep(minutes * share),

@@ -4,8 +4,8 @@ import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import without from 'lodash/without.js';
+import { weekOfDay } from '../../blocks/weeks.js';
 import { isHardKind } from '../kinds.js';
-import { weekOfDay } from '../phases.js';
 import {
   LIGHTER_WEEK_FROM_SESSIONS,
   NO_HEAVY_LEGS_DAYS,

@@ -2,6 +2,7 @@
 import clamp from 'lodash/clamp.js';
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { downToStep } from '../../../utils/numbers.js';
 import { SLOT_KINDS } from '../kinds.js';
 import { paceOf } from '../paces.js';
 import { COMPROMISED } from '../thresholds.js';
@@ -37,13 +38,11 @@ const SHAPES = {
   recovery: shape(0, 28, { runShare: 0, most: 40 }),
 };
 
-const stepsIn = (amount, step) => Math.floor(amount / step + 1e-9) * step;
-
 /** Hands out whole steps, each to the part that is furthest below its weight and has room. */
 function apportion(total, { parts, step }) {
   const surePerWeight = (total - sumBy(parts, 'least')) / (sumBy(parts, 'weight') || 1);
   const shares = parts.map(({ weight, least, most }) => {
-    const sure = Math.max(least, stepsIn(weight * surePerWeight, step));
+    const sure = Math.max(least, downToStep(weight * surePerWeight, step));
     return { weight, most, amount: Math.min(sure, most) };
   });
   for (let left = total - sumBy(shares, 'amount'); left >= step; left -= step) {
@@ -65,11 +64,11 @@ function longestMinutes(kind, { sessionMinutes }) {
   const { most } = SHAPES[kind];
   if (!sessionMinutes || kind === 'simulation') return most;
   // Asking for long sessions lengthens the main ones, not the easy days between them.
-  return stepsIn(most <= 60 ? Math.min(most, sessionMinutes) : sessionMinutes, STEP_MINUTES);
+  return downToStep(most <= 60 ? Math.min(most, sessionMinutes) : sessionMinutes, STEP_MINUTES);
 }
 
 export const runThatFits = ({ kind, minutes }, options) =>
-  stepsIn(
+  downToStep(
     Math.max(
       (minutes * SHAPES[kind].runShare) / minutesPerM(kind, options),
       Math.min(SHAPES[kind].leastM, LEAST_COMPROMISED_M),
@@ -97,13 +96,13 @@ export function shareRunning(drafts, { runM, longestM, options }) {
   const parts = drafts.map(({ kind }) => {
     const { run, leastM, mostM = Infinity } = SHAPES[kind];
     const fitsM = runThatFits({ kind, minutes: longestMinutes(kind, options) }, options);
-    const most = stepsIn(Math.min(longestM, mostM, fitsM), STEP_M);
+    const most = downToStep(Math.min(longestM, mostM, fitsM), STEP_M);
     return { weight: run, least: leastM, most };
   });
   const exact = apportion(runM, { parts, step: STEP_M });
   // A continuous run is rounded down, and the other sessions take up the difference.
   const rounded = parts.map((part, index) => {
-    const roundM = stepsIn(exact[index], ROUND_STEP_M);
+    const roundM = downToStep(exact[index], ROUND_STEP_M);
     const continuous = SLOT_KINDS[drafts[index].kind].zone === 'easy';
     return continuous && roundM >= ROUND_FROM_M ? { ...part, least: roundM, most: roundM } : part;
   });
@@ -123,11 +122,11 @@ export function shareMinutes(drafts, { minutes, options }) {
   const stretch = clamp((minutes - runMinutesOf(drafts, options)) / other, 0.6, 1.5);
   const parts = drafts.map((draft) => ({
     weight: wantedMinutes(draft, { stretch, options }),
-    least: clamp(stepsIn((0.6 * minutes) / drafts.length, STEP_MINUTES), SHORTEST_MINUTES, 25),
+    least: clamp(downToStep((0.6 * minutes) / drafts.length, STEP_MINUTES), SHORTEST_MINUTES, 25),
     most: longestMinutes(draft.kind, options),
   }));
   // A taper's volume outranks the usual length of its sessions, though the touch stays short.
-  const most = stepsIn(options.sessionMinutes ?? minutes, STEP_MINUTES);
+  const most = downToStep(options.sessionMinutes ?? minutes, STEP_MINUTES);
   const stretched = parts.map((part, index) =>
     drafts[index].kind === 'racePace'
       ? part

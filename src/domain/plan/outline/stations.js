@@ -4,6 +4,7 @@ import intersection from 'lodash/intersection.js';
 import sortBy from 'lodash/sortBy.js';
 import union from 'lodash/union.js';
 import { DIVISIONS, STATION_CODES } from '../../../data/race.js';
+import { toStep } from '../../../utils/numbers.js';
 import { SLOT_KINDS } from '../kinds.js';
 import { isLoadingPhase } from '../phases.js';
 import {
@@ -104,7 +105,7 @@ function shareOfRaceLoad(draft, code) {
 function loadAt(share, { code, raceKg }) {
   if (share === 1) return raceKg;
   if (code === 'wallBall') return LIGHTER_BALL_KG[raceKg];
-  return Math.round((raceKg * share) / LOAD_STEP_KG[code]) * LOAD_STEP_KG[code];
+  return toStep(raceKg * share, LOAD_STEP_KG[code]);
 }
 
 // Whatever the phase says, each station's last full sessions before the taper are at race load.
