@@ -13,7 +13,7 @@ import {
 } from '../domain/chat/messages.js';
 import { ChatInput, ChatLine, chatRequest } from '../domain/chat/request.js';
 import { safetyAdvice } from '../domain/chat/safety.js';
-import { buildLibrary } from '../domain/library/library.js';
+import { libraryOf } from '../domain/library/library.js';
 import { put } from '../domain/records/changes.js';
 import { LIMITS } from '../domain/records/limits.js';
 import { PROFILE_ID } from '../domain/records/schemas.js';
@@ -114,7 +114,7 @@ export function createChatStore({ services, account, records, sync }) {
       profile: profile.get(PROFILE_ID),
       targets,
       logs: [...loggedSessions.values()],
-      library: buildLibrary(exercises.values()),
+      library: libraryOf(exercises),
       // "Today" in a message retried after midnight still means the day it was written.
       today: toDay(Math.min(question.createdAt, now())),
       unsyncedLogs: unsynced().filter(({ kind }) => kind === 'loggedSessions').length,
@@ -177,7 +177,7 @@ export function createChatStore({ services, account, records, sync }) {
     const card = messageById(cardId);
     if (card?.actionState !== 'pending') return card?.actionState;
     const { loggedSessions: logs, exercises } = records.getState();
-    const library = buildLibrary(exercises.values());
+    const library = libraryOf(exercises);
     const changes = changesFor(card, { logs, library, today: toDay(now()), now: now() });
     await commit(changes);
     const settled = messageById(cardId);

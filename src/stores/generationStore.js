@@ -1,12 +1,14 @@
 // Runs AI generation. A run belongs to the store, so it carries on when its screen closes.
+import pick from 'lodash/pick.js';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { AiFailure } from '../domain/ai/failures.js';
 import { emptyOpenings, nextRound, planOf, settledBlock } from '../domain/generation/openings.js';
+import { inDivision } from '../domain/generation/refit.js';
 import { buildRequest, GENERATION_TIMEOUT_SEC } from '../domain/generation/request.js';
 import { rewrittenSession } from '../domain/generation/rewrite.js';
 import { sessionChanges, WrittenSession } from '../domain/generation/sessions.js';
-import { buildLibrary } from '../domain/library/library.js';
+import { libraryOf } from '../domain/library/library.js';
 import { put } from '../domain/records/changes.js';
 import { PROFILE_ID } from '../domain/records/schemas.js';
 import { toDay } from '../utils/days.js';
@@ -23,7 +25,7 @@ export function createGenerationStore({ services, account, records, sync, drafts
   const athlete = {
     now: services.now,
     profile: () => records.getState().profile.get(PROFILE_ID),
-    library: () => buildLibrary(records.getState().exercises.values()),
+    library: () => libraryOf(records.getState().exercises),
     plan: (blockId) => planOf(records.getState(), { blockId, today: toDay(services.now()) }),
   };
 
@@ -61,15 +63,17 @@ export function createGenerationStore({ services, account, records, sync, drafts
 
   /** Gives the run's first error, or null. */
   async function writeOpenings(block, { commit, signal, isCurrent }) {
-    const { round, options, focusNote, openings } = block.generation;
+    const { round, focusNote, openings } = block.generation;
+    // The block's dates may have changed since it was outlined.
+    const options = { ...block.generation.options, ...pick(block, 'startDate', 'endDate') };
     const slots = openings.map(({ slot }) => slot);
-    const onDay = (list, day) =>
-      isCurrent() && setRun(block.id, { [list]: [...runOf(block.id)[list], day] });
+    const onSlot = (list, key) =>
+      isCurrent() && setRun(block.id, { [list]: [...runOf(block.id)[list], key] });
     let error = null;
     const fail = ({ message }) => (error ??= message);
 
     const lines = askServer({ options, focusNote, slots }, signal);
-    await landSessions(lines, { block, athlete, commit, signal, onDay }).catch(fail);
+    await landSessions(lines, { block, athlete, commit, signal, onSlot }).catch(fail);
     const plan = athlete.plan(block.id);
     if (isCurrent() && plan?.block.generation?.round === round) {
       await settle(plan, runOf(block.id)).catch(fail);
@@ -104,6 +108,7 @@ export function createGenerationStore({ services, account, records, sync, drafts
 
     /** Writes an outline from `outlinePlan`, and remembers `prefs` for next time. */
     async start(blockId, { outline, prefs, focusNote = '' }) {
+      if (outline.openings.length === 0) throw new Error('This block has no days left to plan.');
       const plan = athlete.plan(blockId);
       await beginRun(plan.block, {
         generation: { ...outline, focusNote, round: nextRound(plan) },
@@ -115,7 +120,9 @@ export function createGenerationStore({ services, account, records, sync, drafts
       const plan = athlete.plan(blockId);
       const openings = emptyOpenings(plan).map((opening) => ({ ...opening, skipped: false }));
       if (openings.length === 0) return;
-      await beginRun(plan.block, { generation: { ...plan.block.generation, openings } });
+      const { division } = athlete.profile();
+      const generation = inDivision({ ...plan.block.generation, openings }, division);
+      await beginRun(plan.block, { generation });
     },
 
     /** Resolves to the changes that undo it, or to null when it was stopped. */
@@ -126,6 +133,7 @@ export function createGenerationStore({ services, account, records, sync, drafts
       stoppers.set(session.id, stopper);
       const outline = { options, slots: [slot], rewrite: { session, note } };
       for await (const line of askServer(outline, stopper.signal)) {
+        if (stopper.signal.aborted) break;
         if (!v.is(WrittenSession, line.session)) continue;
         const plan = athlete.plan(session.blockId);
         const next = rewrittenSession(session, { written: line.session, slot, plan });

@@ -3,6 +3,8 @@ import { expect } from 'expect';
 import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';
 import { ATHLETES, requestFor } from '../../dev/eval/blockAthletes.js';
+import { newItem } from '../../src/domain/items/items.js';
+import { buildLibrary, exerciseFromAi } from '../../src/domain/library/library.js';
 import { correctItems } from '../../src/domain/plan/correct.js';
 import { outlineBlock } from '../../src/domain/plan/outline.js';
 import { Slot } from '../../src/domain/plan/outlineSchemas.js';
@@ -144,4 +146,12 @@ describe('the stand-in’s sessions', () => {
       expect(exercisesIn([rewritten({ ...bare, type }, '')])).toContain(id);
     }
   });
+});
+
+test('a run of the athlete’s own keeps its distance and length when it is written again', () => {
+  const parkrun = exerciseFromAi('Parkrun', { now: 0 });
+  const items = [newItem(parkrun, { distanceM: 5000 })];
+  const session = { date: START, type: 'run', purpose: 'training', intensity: 'easy', items };
+  const slot = slotOfSession(session, { ...FIVE_INPUTS, library: buildLibrary([parkrun]) });
+  expect(slot).toMatchObject({ runM: 5000, minutes: 35 });
 });

@@ -2,6 +2,7 @@
 import pick from 'lodash/pick.js';
 import { addDays, daysBetween } from '../../utils/days.js';
 import { countOf, listOf } from '../../utils/words.js';
+import { shiftedOpenings, withOpenings } from '../generation/refit.js';
 import { put } from '../records/changes.js';
 import { checkForm } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
@@ -68,7 +69,9 @@ export function readBlockForm(form, { block, sessions }) {
     errors.sessions = `Move or delete ${countOf(refit.unsettled, 'session')} before saving`;
   }
   if (Object.keys(errors).length) return { errors, refit };
-  return { changes: [put('blocks', { ...value, writeId: form.writeId }), ...refit.changes], refit };
+  const openings = shiftedOpenings(value, { days: form.shiftDays, moved: sessions });
+  const saved = { ...withOpenings(value, openings), writeId: form.writeId };
+  return { changes: [put('blocks', saved), ...refit.changes], refit };
 }
 
 /** "11 weeks and 6 days, ending on race day". */

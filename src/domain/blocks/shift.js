@@ -1,6 +1,9 @@
 // Shifting what is left of a block by some days.
+import difference from 'lodash/difference.js';
+import isEqual from 'lodash/isEqual.js';
 import { addDays, daysBetween } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
+import { shiftedOpenings, withOpenings } from '../generation/refit.js';
 import { put, remove } from '../records/changes.js';
 import { LIMITS } from '../records/limits.js';
 import { isFixed } from './schedule.js';
@@ -15,14 +18,21 @@ function stretchedOver(block, days) {
 }
 
 /**
- * Moves the sessions from `fromDate` on. Those that would leave the block (`outside`) are
- * deleted, unless `stretch` is set and the block can grow to hold them (`stretched`, else null).
+ * Moves the sessions from `fromDate` on, and those that AI has still to write. Those that would
+ * leave the block (`outside`) are deleted, unless `stretch` is set and the block can grow to hold
+ * them (`stretched`, else null).
  */
 export function shiftSessions({ block, sessions, loggedIds, fromDate, days, stretch, raceDate }) {
   const moves = sessions
     .filter((session) => session.date >= fromDate && !isFixed(session, loggedIds))
     .map((session) => ({ session, date: addDays(session.date, days) }));
-  const outsideDays = moves.map(({ date }) => date).filter((date) => !coversDay(block, date));
+  const moved = moves.map(({ session }) => session);
+  const openings = shiftedOpenings(block, { days, moved, fromDate });
+  const sessionDays = moves.map(({ date }) => date);
+  const slotDays = openings.map(({ slot }) => slot.date);
+  const outsideDays = [...sessionDays, ...difference(slotDays, sessionDays)].filter(
+    (date) => !coversDay(block, date),
+  );
   const stretched = outsideDays.length ? stretchedOver(block, outsideDays) : null;
   const holder = (stretch && stretched) || block;
 
@@ -31,11 +41,12 @@ export function shiftSessions({ block, sessions, loggedIds, fromDate, days, stre
       ? put('plannedSessions', { ...session, date })
       : remove('plannedSessions', session),
   );
-  const deleted = holder === block ? outsideDays.length : 0;
+  const deleted = changes.filter((change) => change.deleted).length;
+  const refitted = withOpenings(holder, openings);
   const crossesRace = ({ session, date }) =>
     raceDate && session.date < raceDate && date >= raceDate && coversDay(holder, date);
   return {
-    changes: holder === block ? changes : [put('blocks', holder), ...changes],
+    changes: isEqual(refitted, block) ? changes : [put('blocks', refitted), ...changes],
     moved: moves.length - deleted,
     deleted,
     first: moves[0],

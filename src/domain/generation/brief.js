@@ -1,5 +1,6 @@
 // Everything the model is told about the athlete and one week. It travels as JSON, apart from the
 // instructions, and what every week shares comes first so that a provider can cache it.
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { DIVISIONS, STATIONS } from '../../data/race.js';
 import { weekCountOf } from '../blocks/weeks.js';
@@ -27,7 +28,7 @@ export function briefOf(request, { slots, problems = [] }) {
     focusNote,
     rewrite,
     week: { number: slots[0].week, count: weekCountOf(options) },
-    slots,
+    slots: slots.map((slot) => omit(slot, 'outlinedFor')),
     problems,
   };
 }

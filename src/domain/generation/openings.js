@@ -6,7 +6,7 @@ import { addDays } from '../../utils/days.js';
 import { coversDay } from '../blocks/weeks.js';
 import { outlineBlock } from '../plan/outline.js';
 import { OutlineOptions } from '../plan/outlineSchemas.js';
-import { sessionIdOf } from './sessions.js';
+import { sessionIdOf, slotKey } from './sessions.js';
 
 /** Narrows the athlete's records to one block. Null once the block is gone. */
 export function planOf({ blocks, plannedSessions, loggedSessions }, { blockId, today }) {
@@ -97,7 +97,7 @@ export function isEmpty(opening, plan) {
   const { date } = opening.slot;
   const hasPassed = today > options.today && date < today;
   if (hasPassed || !coversDay(block, date)) return false;
-  const id = sessionIdOf({ blockId: block.id, round, date });
+  const id = sessionIdOf({ blockId: block.id, round, date: slotKey(opening.slot) });
   const inTheWay = sessions.filter((session) => session.id === id || session.date === date);
   return replacedBy(opening, { ...plan, sessions: inTheWay }).length === inTheWay.length;
 }
@@ -105,11 +105,11 @@ export function isEmpty(opening, plan) {
 export const emptyOpenings = (plan) =>
   plan.block.generation?.openings.filter((opening) => isEmpty(opening, plan)) ?? [];
 
-/** The block once a run has ended, however it ended, given the days it `landed` and `skipped`. */
+/** The block once a run has ended, however it ended, given the slot keys it `landed` and `skipped`. */
 export function settledBlock(plan, { landed = [], skipped = [] } = {}) {
   const openings = emptyOpenings(plan)
-    .filter(({ slot }) => !landed.includes(slot.date))
-    .map((opening) => ({ ...opening, skipped: skipped.includes(opening.slot.date) }));
+    .filter(({ slot }) => !landed.includes(slotKey(slot)))
+    .map((opening) => ({ ...opening, skipped: skipped.includes(slotKey(opening.slot)) }));
   const ending = openings.every((opening) => opening.skipped) ? 'complete' : 'partial';
   return {
     ...plan.block,

@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import { countOf } from '../../utils/words.js';
 import { weekNumberOf } from '../blocks/weeks.js';
 import { emptyOpenings, writtenSessions } from './openings.js';
-import { sessionIdOf } from './sessions.js';
+import { sessionIdOf, slotKey } from './sessions.js';
 
 /** Groups slots or sessions in date order into the block's weeks, each in the phase of its middle. */
 export const inWeeks = (block, entries) =>
@@ -19,10 +19,10 @@ export const inWeeks = (block, entries) =>
   );
 
 /** Every entry is a written `session`, or a `slot` that is still empty and may have been `skipped`. */
-export function progressOf(plan, skippedDays = []) {
+export function progressOf(plan, skippedKeys = []) {
   const entryOf = ({ date, phase, minutes }, rest) => ({ date, phase, minutes, ...rest });
   const { id: blockId, generation } = plan.block;
-  const idOf = ({ date }) => sessionIdOf({ blockId, round: generation.round, date });
+  const idOf = (slot) => sessionIdOf({ blockId, round: generation.round, date: slotKey(slot) });
   const written = writtenSessions(plan).map((session) =>
     entryOf(session, { id: session.id, session }),
   );
@@ -30,7 +30,7 @@ export function progressOf(plan, skippedDays = []) {
     entryOf(slot, {
       id: idOf(slot),
       slot,
-      skipped: skipped || skippedDays.includes(slot.date),
+      skipped: skipped || skippedKeys.includes(slotKey(slot)),
     }),
   );
   const writtenIds = new Set(written.map(({ id }) => id));

@@ -9,9 +9,9 @@ export const LENGTHS = { shorter: 'Shorter', same: 'Same', longer: 'Longer' };
 const LENGTH_FACTORS = { shorter: 0.65, same: 1, longer: 1.2 };
 
 /** The { options, slot } to rewrite a session from. */
-export function outlineRewrite(session, { block, facts, prefs, length = 'same' }) {
+export function outlineRewrite(session, { block, facts, prefs, library, length = 'same' }) {
   const options = optionsOf(block, { facts, prefs });
-  const slot = slotOfSession(session, options);
+  const slot = slotOfSession(session, { ...options, library });
   const factor = LENGTH_FACTORS[length];
   const minutes = Math.min(LIMITS.sessionMinutes, Math.ceil(slot.minutes * factor));
   const runM = Math.min(LIMITS.distanceM, toStep(slot.runM * factor, 100));

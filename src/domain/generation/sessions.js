@@ -14,9 +14,12 @@ export const WrittenSession = v.pipe(
 /** Derived, so a slot that is written twice, or on two devices, is still one session. */
 export const sessionIdOf = ({ blockId, round = 1, date }) => `${blockId}-${round}-${date}`;
 
+/** What a slot is known by. Its date will not do: it may be shifted to a written session's old day. */
+export const slotKey = ({ outlinedFor, date }) => outlinedFor ?? date;
+
 export function plannedSessionOf(written, { blockId, round, slot }) {
   const { date, type, purpose, phase, minutes, intensity } = slot;
-  const id = sessionIdOf({ blockId, round, date });
+  const id = sessionIdOf({ blockId, round, date: slotKey(slot) });
   const fromSlot = { id, blockId, date, type, purpose, phase, minutes, intensity };
   return v.parse(PlannedSession, { ...written, ...fromSlot });
 }

@@ -23,6 +23,9 @@ export function buildLibrary(storedExercises) {
   return library;
 }
 
+/** The library for a Map of stored exercises, built once for each version of it. */
+export const libraryOf = oncePer((exercises) => buildLibrary(exercises.values()));
+
 /** Exercises by name key. A name beats an alias, and an exercise in use beats an archived one. */
 export const nameIndex = oncePer((library) => {
   const exercises = [...library.values()].sort((a, b) => b.archived - a.archived);

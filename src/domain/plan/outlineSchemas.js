@@ -41,10 +41,12 @@ export const OutlineOptions = v.pipe(
 
 /**
  * One session to be written. `runM` is all of its running, warm-up included. `stationSec` holds
- * the athlete's race-day time for the whole of each station, where there is one.
+ * the athlete's race-day time for the whole of each station, where there is one. A slot that has
+ * been shifted keeps its first date as `outlinedFor`.
  */
 export const Slot = v.object({
   date: day,
+  outlinedFor: v.optional(day),
   week: whole(1, LIMITS.blockDays / 7),
   kind: oneOf(SLOT_KINDS),
   type: oneOf(SESSION_TYPES),

@@ -43,10 +43,10 @@ function stationsOfSession(kind, { work, options }) {
 }
 
 /** The slot a session fills as it stands, so that rewriting it leaves the week's load alone. */
-export function slotOfSession(session, input) {
+export function slotOfSession(session, { library = BUILT_IN_LIBRARY, ...input }) {
   const options = v.parse(OutlineOptions, input);
   const day = daysBetween(options.startDate, session.date);
-  const work = measureSession(session, { library: BUILT_IN_LIBRARY, paces: options.paces });
+  const work = measureSession(session, { library, paces: options.paces });
   const outlined = outlineBlock({ ...options, fromDate: null }).slots.find((slot) =>
     isMatch(slot, pick(session, ['date', 'type', 'purpose', 'intensity'])),
   );
