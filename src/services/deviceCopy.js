@@ -1,4 +1,5 @@
 // Format v1 of what is kept on the device: one key for each record, and no queue or index beside them.
+import chunk from 'lodash/chunk.js';
 import pickBy from 'lodash/pickBy.js';
 import * as v from 'valibot';
 import { flag, id, moment } from '../domain/records/fields.js';
@@ -11,6 +12,8 @@ const PROGRESS = 'meta/sync';
 const OWNER = 'meta/owner';
 const DRAFTS = 'drafts/';
 const DAMAGED = 'damaged/';
+// On a phone, AsyncStorage compares each key it is asked for with every other that is waiting.
+const KEYS_PER_READ = 250;
 
 const stored = (schema) => v.fallback(v.pipe(v.string(), v.parseJson(), schema), null);
 const words = v.nullable(v.string());
@@ -74,8 +77,13 @@ function createDeviceCopy(storage, uid) {
   const ownKeys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const writeProgress = (progress) => storage.setItem(prefix + PROGRESS, JSON.stringify(progress));
 
+  async function getAll(keys) {
+    const pairs = [];
+    for (const some of chunk(keys, KEYS_PER_READ)) pairs.push(...(await storage.multiGet(some)));
+    return pairs;
+  }
+
   // AsyncStorage refuses an empty list.
-  const getAll = async (keys) => (keys.length ? storage.multiGet(keys) : []);
   const setAll = async (pairs) => pairs.length && storage.multiSet(pairs);
   const removeAll = async (keys) => keys.length && storage.multiRemove(keys);
   const remove = (entries) => removeAll(entries.map((entry) => prefix + keyOf(entry)));
