@@ -1,8 +1,9 @@
-// What a browser cannot show: each phone's pickers, Back, safe areas and keyboard.
+// What a browser cannot show: each phone's pickers, Back, safe areas, keyboard and storage.
 import NativeDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  AccessibilityInfo,
   BackHandler,
   DeviceEventEmitter,
   KeyboardAvoidingView,
@@ -13,6 +14,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { Routes } from '../../src/constants/routes.js';
+import { createDevice } from '../../src/services/deviceCopy.js';
 import { addDays, toDate, toDay } from '../../src/utils/days.js';
 import { renderApp } from '../support/renderApp.js';
 
@@ -56,19 +58,72 @@ test('Back closes an open sheet and leaves the screen where it is', async () => 
   expect(screen.getByText('Log session')).toBeOnTheScreen();
 });
 
-test('the keyboard scrolls the focused field into what is left of the screen', async () => {
+test('a screen reader moves to the title of a sheet that opens', async () => {
   await openLog();
-  const { instance: scroll } = frontmost(ScrollView);
-  scroll.getNativeScrollRef.mockReturnValue({ measure: (give) => give(0, 0, 390, 300) });
-  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
-    measureLayout: (within, give) => give(20, 1000, 350, 100),
-  });
-  await act(async () =>
-    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }),
-  );
+  await press('Exercise');
+  fireEvent(screen.getByText('Choose an exercise'), 'layout');
 
-  const [{ y }] = scroll.scrollTo.mock.calls.at(-1);
-  expect([y <= 1000, y + 300 >= 1100]).toEqual([true, true]);
+  const [heading, event] = AccessibilityInfo.sendAccessibilityEvent.mock.calls.at(-1);
+  expect([heading.props.children, event]).toEqual(['Choose an exercise', 'focus']);
+});
+
+describe('the focused field is scrolled clear of the keyboard', () => {
+  const FIELD_HEIGHT = 100;
+  const keyboard = (event) =>
+    act(async () => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 500 } }));
+  afterEach(() => keyboard('keyboardDidHide'));
+
+  /** The form's `height` and `fieldTop` can be changed, and are what measuring then gives. */
+  async function openForm(sizes) {
+    await renderApp();
+    const { instance: scroll } = frontmost(ScrollView);
+    const form = {
+      ...sizes,
+      showsField() {
+        const y = scroll.scrollTo.mock.calls.at(-1)?.[0].y ?? 0;
+        return y <= form.fieldTop && y + form.height >= form.fieldTop + FIELD_HEIGHT;
+      },
+    };
+    scroll.scrollTo.mockClear();
+    scroll.getNativeScrollRef.mockReturnValue({ measure: (give) => give(0, 0, 390, form.height) });
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
+      measureLayout: (within, give) => give(20, form.fieldTop, 350, FIELD_HEIGHT),
+    });
+    return form;
+  }
+
+  test('when the form shrinks before the keyboard has shown, as on iOS', async () => {
+    const form = await openForm({ height: 300, fieldTop: 500 });
+    await keyboard('keyboardDidShow');
+    expect(form.showsField()).toBe(true);
+  });
+
+  test('when the form shrinks after it, as on Android', async () => {
+    const form = await openForm({ height: 700, fieldTop: 500 });
+    await keyboard('keyboardDidShow');
+    form.height = 300;
+    fireEvent(frontmost(ScrollView), 'layout');
+    expect(form.showsField()).toBe(true);
+  });
+
+  test('when the focus moves while the keyboard stays up', async () => {
+    const form = await openForm({ height: 300, fieldTop: 0 });
+    await keyboard('keyboardDidShow');
+    form.fieldTop = 280;
+    fireEvent(frontmost(ScrollView), 'focus');
+    expect(form.showsField()).toBe(true);
+  });
+});
+
+test('a large account is read from storage a few hundred keys at a time', async () => {
+  const keys = Array.from({ length: 2001 }, (_, index) => `v1/sam/drafts/${index}`);
+  const multiGet = jest.fn(async (asked) => asked.map((key) => [key, '{}']));
+  const { drafts } = await createDevice({ getAllKeys: async () => keys, multiGet })
+    .copyOf('sam')
+    .read();
+
+  expect(drafts.size).toBe(keys.length);
+  expect(multiGet.mock.calls.filter(([asked]) => asked.length > 500)).toEqual([]);
 });
 
 test('a screen keeps clear of the status bar and the home bar', async () => {

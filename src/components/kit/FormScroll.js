@@ -1,5 +1,5 @@
 // The scrolling body of a screen or sheet. It brings the focused field above the keyboard.
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 
@@ -8,27 +8,35 @@ export default function FormScroll({ ref, contentStyle, ...props }) {
   const offset = useRef(0);
   useImperativeHandle(ref, () => scroll.current);
 
-  useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', () => {
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        scroll.current.getInnerViewRef(),
-        (left, top, width, height) =>
-          scroll.current?.getNativeScrollRef().measure((x, y, viewWidth, viewHeight) => {
-            const clear = top + height + Spacing.xxl - viewHeight;
-            if (clear > offset.current) scroll.current.scrollTo({ y: clear });
-          }),
-      );
-    });
-    return () => shown.remove();
+  // A field of another scroll view cannot be measured against this one, and so moves nothing.
+  const showField = useCallback(() => {
+    if (!Keyboard.isVisible()) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      scroll.current.getInnerViewRef(),
+      (left, top, width, height) =>
+        scroll.current?.getNativeScrollRef().measure((x, y, viewWidth, viewHeight) => {
+          const clear = top + height + Spacing.xxl - viewHeight;
+          if (clear > offset.current) scroll.current.scrollTo({ y: clear });
+        }),
+    );
   }, []);
+
+  // iOS makes room before its keyboard has shown. Android does so after, which `onLayout` catches.
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', showField);
+    return () => shown.remove();
+  }, [showField]);
 
   return (
     <ScrollView
       ref={scroll}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={100}
+      onLayout={showField}
+      onFocus={showField}
       onScroll={({ nativeEvent }) => {
         offset.current = nativeEvent.contentOffset.y;
       }}

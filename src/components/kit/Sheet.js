@@ -1,6 +1,14 @@
 // A panel over the foot of the screen. `tall` fixes its height, for a list that filters.
-import { useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Radius, Spacing } from '../../constants/theme.js';
@@ -21,6 +29,13 @@ function OpenSheet({ title, onClose, footer, tall, scroll = true, children }) {
     Keyboard.dismiss();
     notify(null);
   }, [notify]);
+
+  // A phone's screen reader would stay on the control that opened the sheet.
+  const heading = useRef(null);
+  function readHeading() {
+    if (Platform.OS === 'web' || !heading.current) return;
+    AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
+  }
 
   return (
     <Portal>
@@ -44,7 +59,14 @@ function OpenSheet({ title, onClose, footer, tall, scroll = true, children }) {
           style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom }]}
         >
           <Row style={styles.header}>
-            <AppText role="heading" variant="title" grow numberOfLines={3}>
+            <AppText
+              ref={heading}
+              role="heading"
+              variant="title"
+              grow
+              numberOfLines={3}
+              onLayout={readHeading}
+            >
               {title}
             </AppText>
             <RoundButton plain icon="close" label="Close" onPress={onClose} />
