@@ -69,5 +69,6 @@ export default function ScaleSlider({ label, words, value, onChange }) {
 
 const styles = StyleSheet.create({
   track: { marginRight: -Spacing.md },
-  slider: { flex: 1, height: Size.touch },
+  // This styles a wrapper. Only as a row does it stretch Android's slider to a thumb's height.
+  slider: { flex: 1, flexDirection: 'row', height: Size.touch },
 });
