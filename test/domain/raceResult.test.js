@@ -137,6 +137,24 @@ test('reads labels and times as other apps and athletes write them', () => {
   expect(readRaceResult(text)).toStrictEqual(RACE_RESULT);
 });
 
+test('reads the sleds by their short names', () => {
+  expect(readRaceResult('push: 2:51\npull: 4:49\npush-ups 1:10').stationsSec).toEqual({
+    ...NO_TIMES.stationsSec,
+    sledPush: 171,
+    sledPull: 289,
+  });
+});
+
+test('a penalty that names a split is not its time', () => {
+  const rows = pageOf(RACE_RESULT).map((row) =>
+    row[0].includes('Penalty') ? [row[0], 'RUN 3 (00:03:00)'] : row,
+  );
+  expect(rows).not.toEqual(pageOf(RACE_RESULT));
+  for (const between of ['\t', '\n']) {
+    expect(readRaceResult(byRows(rows, between))).toStrictEqual(RACE_RESULT);
+  }
+});
+
 test('numbers unnumbered runs by the station they follow', () => {
   const rows = ROWS.map(([label, time]) => [
     label.replace(/Running \d/, '1 km Run'),

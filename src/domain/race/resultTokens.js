@@ -3,8 +3,8 @@ import { readDuration } from '../../utils/durations.js';
 
 const STATION_PATTERNS = {
   skiErg: 'ski(?:[ -]?erg)?',
-  sledPush: 'sled[ -]?push',
-  sledPull: 'sled[ -]?pull',
+  sledPush: '(?:sled[ -]?)?push(?![ -]ups?)',
+  sledPull: '(?:sled[ -]?)?pull(?![ -]ups?)',
   burpeeBroadJump: 'burpees?(?:[ -]?broad)?(?:[ -]?jumps?)?|bbjs?',
   row: 'row(?:ing|er|[ -]?erg)?',
   farmersCarry: "farmer['’]?s?['’]?(?:[ -]?(?:carry|walk))?",
@@ -40,6 +40,9 @@ const WHOLE_WORDS = Object.values({ ...LABEL_PATTERNS, ...OTHER_PATTERNS })
   .join('|');
 const TOKEN = new RegExp(`(?:${WHOLE_WORDS})(?![a-z])|([-–—−][-–—−:]*)`, 'g');
 
+// A ruling such as "Penalty: Run 3 (00:03:00)" names a split and a time that is not that split's.
+const RULINGS = /(?:judging decision|\*penalty)[^]{0,200}?(?=overall time|workout summary)/g;
+
 function toToken(match, line) {
   const [text, ...groups] = match;
   const name = NAMES[groups.findIndex(Boolean)];
@@ -58,6 +61,7 @@ export function tokeniseResult(text) {
     .toLowerCase()
     .replace(/[\u00ad\u200b-\u200f\u2060]/g, '')
     .replace(/[ _]+/g, ' ')
+    .replace(RULINGS, 'rulings\n')
     .split(/[\r\n\u2028]+/)
     .map((row, line) =>
       Array.from(row.matchAll(TOKEN), (match) => toToken(match, line)).filter(
