@@ -19,6 +19,7 @@ const MARATHON_M = 42_195;
 const NUMBER = String.raw`(?:\d+(?:[.,]\d+)*|(?<!\S)\.\d+)`;
 // "A" and "half a" are numbers only in front of a unit.
 const QUANTITY = `(?:${NUMBER}|(?:a )?half(?: an?)?(?=[ -])|an?(?= ))`;
+const QUANTITY_INITIALS = '0123456789.ah';
 
 // A unit ends its word, though a multiplier may follow at once, as in "100kgx5".
 const END = String.raw`(?=x ?\d|[^a-z]|$)`;
@@ -70,7 +71,7 @@ function distance(amount, gap, word) {
 const pace = (sec, per) => ({ type: 'pace', paceSecPerKm: toPacePerKm(sec, unitOf(per)) });
 const count = (type) => (amount) => ({ type, count: valueOf(amount, { thousands: true }) });
 
-export const AMOUNT_RULES = [
+const NUMBERED = [
   [
     `${CLOCK}(?:${MINUTES}(?:${PER}| )|${PER})${spelt('km', 'mi', '500 m')}`,
     (clock, tenths, per) => pace(clockSec(clock, tenths), per),
@@ -79,7 +80,7 @@ export const AMOUNT_RULES = [
     `(${NUMBER})${MINUTES}${PER}${spelt('km', 'mi', '500 m')}`,
     (min, per) => pace(wordedTime({ min }).sec, per),
   ],
-  ['(?:an|one|1) hour and a half', () => wordedTime({ h: '1.5' })],
+  ['(?:an|1) hour and a half', () => wordedTime({ h: '1.5' })],
   [String.raw`(\d\d?):(\d\d)${HOURS}`, (h, min) => wordedTime({ h, min })],
   [
     `${CLOCK}(?:${MINUTES}|${HOURS})?`,
@@ -106,11 +107,11 @@ export const AMOUNT_RULES = [
     () => ({ type: 'unknown', advice: 'Write m for metres, or sec for seconds' }),
   ],
   [`(${NUMBER})${SECONDS}`, (s) => wordedTime({ s })],
-  [`(${QUANTITY})([ -]?)${spelt('km', 'mi', 'm', 'yd', 'ft')}`, distance],
   [
-    String.raw`(half[ -])?marathon\b`,
-    (half) => ({ type: 'distance', distanceM: half ? MARATHON_M / 2 : MARATHON_M }),
+    String.raw`(\d+)(?:(["”″]|'')|['’′])`,
+    (amount, double) => ({ ...wordedTime({ [double ? 's' : 'min']: amount }), prime: true }),
   ],
+  [`(${QUANTITY})([ -]?)${spelt('km', 'mi', 'm', 'yd', 'ft')}`, distance],
   [
     `(${NUMBER})[ -]?${spelt('kg', 'lb')}`,
     (amount, word) => ({ type: 'load', loadKg: toKg(valueOf(amount), unitOf(word)) }),
@@ -124,4 +125,12 @@ export const AMOUNT_RULES = [
     () => ({ type: 'unknown', advice: 'Give one number, not a range' }),
   ],
   [`(${NUMBER})`, count('number')],
+];
+
+export const AMOUNT_RULES = [
+  ...NUMBERED.map((rule) => [...rule, QUANTITY_INITIALS]),
+  [
+    String.raw`(half[ -])?marathon\b`,
+    (half) => ({ type: 'distance', distanceM: half ? MARATHON_M / 2 : MARATHON_M }),
+  ],
 ];

@@ -9,6 +9,8 @@ import { isExercise } from './tokenise.js';
 import { readValues } from './values.js';
 
 const BOOKENDS = ['warmUp', 'coolDown'];
+const LOADS = ['barbell', 'sandbag', 'wallBall'];
+const HIGHEST_TARGET_M = 4;
 
 /** The clause's one exercise. "Rowed 2k on the rower" names one, and so does "warm-up jog". */
 function chooseExercise(tokens) {
@@ -54,6 +56,26 @@ function settleLetter(amount, { exercise, amounts }) {
     : amount;
 }
 
+/** A box's 24" and a target's 10ft are heights, and a sled's 50' is a distance. */
+function checkLengths(amounts, exercise) {
+  const timed = isSteady(exercise) || exercise.measure === 'time';
+  for (const amount of amounts.filter(({ tags }) => !tags.has('rest'))) {
+    if (amount.prime && !timed)
+      refuse(`Is ${quote(amount)} a time or a length? Write min, s or ft`);
+    if (amount.distanceM < HIGHEST_TARGET_M && exercise.measure === 'reps') {
+      refuse(`Is ${quote(amount)} a height? Add the exercise without it, then put it in the note`);
+    }
+  }
+}
+
+/** Lunges with a dumbbell are not the station, and squats with a sandbag are not back squats. */
+function checkKit(tokens, { name, equipment }) {
+  const other = tokens.find((token) => token.equipment && !equipment.includes(token.equipment));
+  if (other && equipment.some((kit) => LOADS.includes(kit))) {
+    refuse(`${name} uses other kit than ${quote(other)}. Name the exercise that you mean`);
+  }
+}
+
 function checkAgreement(values, { amounts, repeats }) {
   if (effortDisagrees(values)) refuse('That distance, time and pace don’t agree. Give two of them');
   for (const amount of amounts.filter(({ type }) => type !== 'load')) {
@@ -67,15 +89,18 @@ function checkAgreement(values, { amounts, repeats }) {
 export function readClause({ tokens, group }, { library, units }) {
   const { exerciseId, easy } = chooseExercise(tokens);
   const listed = listAmounts(tokens);
+  const printed = listed.some(({ lead }) => lead === 'dot');
   // Burpees that cover ground are the station, except in the app's own lines, where names are exact.
   const travels =
     exerciseId === 'burpee' &&
     listed.some(({ distanceM, lead }) => distanceM >= 10 && lead !== 'in') &&
-    !listed.some(({ lead }) => lead === 'dot');
+    !printed;
   const exercise = library.get(travels ? 'burpeeBroadJump' : exerciseId);
   if (exercise.archived) refuse(`${exercise.name} is archived. Restore it in Library to use it`);
 
   const amounts = listed.map((amount) => settleLetter(amount, { exercise, amounts: listed }));
+  if (!printed) checkLengths(amounts, exercise);
+  checkKit(tokens, exercise);
   const rounds = group?.rounds ?? 1;
   const impliedM = tokens.find((token) => token.impliedM)?.impliedM;
   const values = readValues(amounts, { exercise, units, rounds, impliedM });

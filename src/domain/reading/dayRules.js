@@ -45,7 +45,7 @@ const DAYS = [
     'todays?, 2day, tdy, this (?:mornings?|morn|am), earlier(?: today)?, just now',
   ),
   ...phrases(daysAgo(0, false), `tonights?, this ${PART_OF_DAY}s?`),
-  ...phrases(daysAgo(1), 'yesterdays?, ydays?, yest, yesteday, yesturday, last nights?'),
+  ...phrases(daysAgo(1), 'yesterdays?, ydays?, yest, yesturday, last nights?'),
   ...phrases(daysAgo(2), '(?:the )?day before yesterday'),
   [String.raw`(\d\d?) days? ago\b`, (count) => daysAgo(Number(count))],
   [`(last )?${WEEKDAY}${POSSESSIVE}(?![a-z])`, weekday],

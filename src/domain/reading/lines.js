@@ -15,6 +15,9 @@ const tidy = (text) =>
     .replace(/\s+/g, ' ')
     .trim();
 
+const joinDictated = (text) =>
+  text.replace(/(\d) point (?=\d)/g, '$1.').replace(/(\d) oh (?=\d\b)/g, '$1:0');
+
 // Rounds reach to the end of their line, so a bracketed circuit gets a line to itself.
 const unbracket = (text) =>
   text
@@ -35,7 +38,7 @@ export function splitLines(pasted) {
     const folded = foldText(typed).replace(RULED_LINE, '');
     const depth = MARGIN.exec(folded)[0].length;
     const number = index + 1;
-    for (const text of unbracket(inDigits(tidy(folded.slice(depth))))) {
+    for (const text of unbracket(joinDictated(inDigits(tidy(folded.slice(depth)))))) {
       const gap = number - (lines.at(-1)?.number ?? 0);
       lines.push({ text, typed: typed.trim(), number, depth, gap });
     }

@@ -2,12 +2,13 @@
 import { completeEffort, timesDone } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { LIMITS } from '../records/limits.js';
-import { dayReported, isMisleading, isResult, isWork } from './intent.js';
+import { dayReported, isMisleading, isResult, isWork, timesTheSession } from './intent.js';
 import { splitLines } from './lines.js';
 import { areLoggable } from './loggable.js';
 import { MESSAGE_RULES } from './messageRules.js';
 import { orRefusal } from './refusal.js';
 import { buildGrammar, isExercise, tokenise } from './tokenise.js';
+import { respell } from './typos.js';
 import { checkLimits, readWork } from './work.js';
 
 const GRAMMAR = buildGrammar(MESSAGE_RULES);
@@ -49,15 +50,19 @@ function asLogged(item) {
   };
 }
 
+function tokensOf({ text }, library) {
+  const tokens = tokenise(text, { grammar: GRAMMAR, library });
+  const meant = respell({ text, tokens }, library);
+  return meant === text ? tokens : tokenise(meant, { grammar: GRAMMAR, library });
+}
+
 function readMessage(text, { today, library, units }) {
-  const lines = splitLines(text).map((line) => ({
-    ...line,
-    tokens: tokenise(line.text, { grammar: GRAMMAR, library }),
-  }));
+  const lines = splitLines(text).map((line) => ({ ...line, tokens: tokensOf(line, library) }));
   const tokens = lines
     .flatMap((line) => line.tokens)
     .filter(({ type, kind }) => type !== 'filler' || kind);
   if (tokens.some(({ type }) => type === 'unknown') || tokens.some(isMisleading)) return null;
+  if (timesTheSession(tokens)) return null;
 
   const work = lines.map((line) => ({ ...line, tokens: line.tokens.filter(isWork) }));
   const read = readWork(work, { library, units });

@@ -3,11 +3,13 @@
 import { fieldsOf } from '../library/library.js';
 import { nameKey } from '../library/names.js';
 import { isSteady } from './speeds.js';
+import { mayBeRecovery } from './work.js';
 
 const RACE_SEC = { fastest: 45 * 60, slowest: 4 * 3600 };
 const LONGEST_M = { erg: 42_195, steady: 200_000, other: 3000 };
 const HEAVIEST_KG = { wallBall: 15, farmersCarry: 45, sandbagLunge: 60 };
 const MOST_LIFTED_REPS = 50;
+const ON_SNOW = { distanceM: 10_000, durationSec: 3600 };
 
 /** Names that mean the built-in exercise only with this field: "50 squats" had no barbell. */
 const LOOSE_NAMES = new Map([
@@ -23,6 +25,8 @@ function suits(item, exercise) {
   if (item.restSec && item.sets === 1) return false;
   if (item.reps && (isSteady(exercise) || item.distanceM)) return false;
   if (item.reps > MOST_LIFTED_REPS && exercise.measure === 'load') return false;
+  const mayBeOnSnow = item.distanceM > ON_SNOW.distanceM || item.durationSec > ON_SNOW.durationSec;
+  if (exercise.id === 'skiErg' && mayBeOnSnow) return false;
   if (!item.distanceM) return true;
   const kind = exercise.erg ? 'erg' : isSteady(exercise) ? 'steady' : 'other';
   return fields.includes('distanceM') && item.distanceM <= LONGEST_M[kind];
@@ -47,12 +51,17 @@ function saysEnough({ sets, reps, distanceM, durationSec }, exercise) {
 /** Words meant for the item before: the jog between repeats, or a load for both lifts. */
 function mayBelongTo(previous, { item, library }) {
   const exercise = library.get(previous.exerciseId);
-  const isShort = item.distanceM ? item.distanceM <= 400 : item.durationSec <= 300;
-  const mayBeRecovery =
-    previous.sets > 1 && item.sets === 1 && isShort && ['run', 'walk'].includes(item.exerciseId);
   const needsLoad = exercise.measure === 'load' || exercise.equipment.includes('sled');
-  return mayBeRecovery || (needsLoad && previous.loadKg === null && item.loadKg !== null);
+  return (
+    mayBeRecovery(item, previous) || (needsLoad && previous.loadKg === null && item.loadKg !== null)
+  );
 }
+
+/** "Ran 10k: 2k easy run, 6k tempo run" gives the whole and then its parts. */
+const mayBeBrokenDown = ([whole, part]) =>
+  [whole, part].every((item) => item?.exerciseId === 'run') &&
+  whole.sets === 1 &&
+  whole.distanceM > (part.distanceM ?? Infinity) * part.sets;
 
 export function areLoggable(items, { tokens, library }) {
   const namedLoosely = tokens.some(({ exerciseId, text }) => {
@@ -69,5 +78,11 @@ export function areLoggable(items, { tokens, library }) {
     if (index > 0 && mayBelongTo(items[index - 1], { item, library })) return false;
     return suits(item, exercise) && saysEnough(item, exercise);
   };
-  return items.length > 0 && !namedLoosely && !lacksSets && items.every(isCertain);
+  return (
+    items.length > 0 &&
+    !namedLoosely &&
+    !lacksSets &&
+    !mayBeBrokenDown(items) &&
+    items.every(isCertain)
+  );
 }

@@ -6,39 +6,49 @@ import { MONTH } from './dayRules.js';
 import { splitLines } from './lines.js';
 import { orRefusal, quote, refuse } from './refusal.js';
 import { buildGrammar, tokenise } from './tokenise.js';
+import { phrases } from './wordRules.js';
 import { readWork } from './work.js';
 
 const MOST_CHARACTERS = 4000;
-const GRAMMAR = buildGrammar();
+// "30s on, 30s off". In the chat, "30s off" may be the gap to a best.
+const GRAMMAR = buildGrammar(phrases({ type: 'tag', kind: 'rest' }, 'off'));
 
 const SECTION =
   /^(main( set| work)?|workout|strength|conditioning|stations|core|accessor\w+|finisher|intervals)$/;
 const OPENS_LIST = /[:x]$/;
 const MARKED = /^#|^\*\*.*\*\*$|:$/;
+// The number of "Workout 4 rounds" counts work.
+const UNIT = String.raw`(x|k|km|m|mi|miles?|min\w*|rounds?|sets?)(?![a-z])`;
+const LADDER = /(?<!\d)\d\d?([-/]\d\d?){2,}(?!\d)/;
 const LABEL_NUMBERS = new RegExp(
   [
-    String.raw`\b(week|wk|w|day|d|session|workout|block|part|phase) ?#?\d+( of \d+)?`,
+    String.raw`\b(weeks?|wk|w|day|d|session|workout|block|part|phase) ?#?\d\d?(( of |[-–])\d+)?(?!\d| ?${UNIT})`,
     String.raw`\d+[-/.]\d+[-/.]\d+`,
     String.raw`\d\d?(st|nd|rd|th)? ${MONTH}|\b${MONTH} \d\d?\b`,
-    String.raw`\b20[2-9]\d\b|#\d+`,
+    String.raw`(?<!^)\b20[2-9]\d\b(?! ?${UNIT})|#\d+`,
   ].join('|'),
   'g',
 );
 
 const AMOUNTS = [...AMOUNT_TYPES, 'rounds'];
+const has = (tokens, types) => tokens.some(({ type }) => types.includes(type));
 
 /** A heading has no amounts and stands above work. Below the top, it must be marked as one. */
 function isHeading(line, { atTop, next, library }) {
-  const has = ({ text }, types) =>
-    tokenise(text.replace(LABEL_NUMBERS, '#'), { grammar: GRAMMAR, library }).some(({ type }) =>
-      types.includes(type),
-    );
-  if (!next || has(line, AMOUNTS)) return false;
-  // "Warm-up:" heads "10 min jog", but "Back squat:" is the exercise of "3x5 100kg".
-  if (has(next, AMOUNTS) && !has(next, ['exercise', 'rounds']) && !OPENS_LIST.test(next.text))
-    return false;
   const marked = MARKED.test(line.typed) || SECTION.test(line.text);
-  return marked || (atTop && has(line, ['unknown']));
+  if (!next || !(marked || atTop)) return false;
+  const [own, below] = [line, next].map(({ text }) =>
+    tokenise(text.replace(LABEL_NUMBERS, '#'), { grammar: GRAMMAR, library }),
+  );
+  // "AMRAP" changes the work below it, and the "5-5-5" beside an exercise is no date.
+  const prescribes =
+    own.some(({ advice }) => advice) ||
+    (LADDER.test(line.text) && (has(own, ['exercise']) || !has(below, [...AMOUNTS, 'unknown'])));
+  if (prescribes || has(own, AMOUNTS)) return false;
+  // "Warm-up:" heads "10 min jog", but "Back squat:" is the exercise of "3x5 100kg".
+  if (has(below, AMOUNTS) && !has(below, ['exercise', 'rounds']) && !OPENS_LIST.test(next.text))
+    return false;
+  return marked || has(own, ['unknown']);
 }
 
 function workTokens(line, { library, numbered }) {

@@ -3,10 +3,11 @@ import uniq from 'lodash/uniq.js';
 import { readDuration } from '../../utils/durations.js';
 import { toPacePerKm } from '../../utils/units.js';
 import { quote, refuse } from './refusal.js';
-import { fastestSec, isBelievablePace, isBelievableTime, isPaced } from './speeds.js';
+import { fastestSec, isBelievablePace, isBelievableTime, isPaced, isSteady } from './speeds.js';
 
 const FAST_MILE_SEC = 360;
 const SHORTEST_HOUR_M = 5000;
+const LONGEST_OUTING_SEC = 3 * 3600;
 
 /** "@4:30" and "averaged 4:30" may be paces. */
 export const isRate = ({ lead, tags }) => lead === 'at' || tags.has('average');
@@ -54,6 +55,14 @@ function checkIsPerSet(time, { exercise, values, repeats }) {
   }
 }
 
+/** "Bike 1:30" has no distance to settle it. */
+const mayBeHours = ({ twoPart, sec }, { exercise, values }) =>
+  twoPart &&
+  sec * 60 <= LONGEST_OUTING_SEC &&
+  !values.distanceM &&
+  isSteady(exercise) &&
+  exercise.category !== 'mobility';
+
 /** The fields that a time sets, given the `values` read so far and how often they `repeats`. */
 export function readTime(time, context) {
   const { exercise, values, repeats } = context;
@@ -68,6 +77,10 @@ export function readTime(time, context) {
   }
   if (tags.has('pace')) refuse(`Give the pace a unit, like ${time.text}/km`);
   if (repeats > 1 && !perSet && !tags.has('average')) checkIsPerSet(time, context);
+
+  if (repeats === 1 && mayBeHours(time, context)) {
+    refuse(`Is ${quote(time)} hours or minutes? Write it like 1h30 or 90s`);
+  }
 
   const believable = (each) => isBelievableTime(each, { exercise, ...values });
   if (believable(sec)) return { durationSec: Math.round(sec) };

@@ -1,7 +1,8 @@
 // Turns text into lines of tokens. Every character lands in a token, if only an `unknown` one.
+import memoize from 'lodash/memoize.js';
+import { oncePer } from '../../utils/oncePer.js';
 import { nameIndex } from '../library/library.js';
 import { singularOf, WORD } from '../library/names.js';
-import { LIMITS } from '../records/limits.js';
 import { AMOUNT_RULES } from './amountRules.js';
 import { WORD_RULES } from './wordRules.js';
 
@@ -9,19 +10,28 @@ export const isExercise = ({ type }) => type === 'exercise';
 
 const UNKNOWN_RULE = [String.raw`[\p{L}\p{M}]+|\S`, () => ({ type: 'unknown' })];
 
-/** The rules for work, with any that a caller adds. The longest match wins, then the first. */
-export const buildGrammar = (ownRules = []) =>
-  [...AMOUNT_RULES, ...WORD_RULES, ...ownRules, UNKNOWN_RULE].map(([source, toToken]) => ({
-    pattern: new RegExp(source, 'uy'),
-    toToken,
-  }));
+const compile = oncePer(([source, toToken]) => ({ pattern: new RegExp(source, 'uy'), toToken }));
+
+/**
+ * Gives the rules to try at a character: those for work, with any that a caller adds. A rule may end
+ * with the characters it can open with, and is compiled only once one of them is met.
+ */
+export function buildGrammar(ownRules = []) {
+  const rules = [...AMOUNT_RULES, ...WORD_RULES, ...ownRules, UNKNOWN_RULE];
+  return memoize((initial) =>
+    rules.filter(([, , initials = initial]) => initials.includes(initial)).map(compile),
+  );
+}
+
+const nameKeys = oncePer((library) => [...nameIndex(library).keys()]);
 
 function exerciseAt(text, library) {
   let key = '';
   let found = null;
   for (const { 0: word, index } of text.matchAll(WORD)) {
-    if ((key === '' && index > 0) || index > LIMITS.exerciseName) break;
+    if (key === '' && index > 0) break;
     key += singularOf(word);
+    if (!nameKeys(library).some((name) => name.startsWith(key))) break;
     const exercise = nameIndex(library).get(key);
     if (!exercise) continue;
     const written = text.slice(0, index + word.length);
@@ -33,9 +43,10 @@ function exerciseAt(text, library) {
   return found;
 }
 
+/** The longest match wins, then the first. */
 function tokenAt(text, { position, grammar, library }) {
   let best = null;
-  for (const { pattern, toToken } of grammar) {
+  for (const { pattern, toToken } of grammar(text[position])) {
     pattern.lastIndex = position;
     const match = pattern.exec(text);
     if (match && match[0].length > (best?.match[0].length ?? 0)) best = { match, toToken };

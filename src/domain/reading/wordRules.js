@@ -1,12 +1,17 @@
 // The tokeniser's rules for the words and marks that stand between exercises and amounts.
 
+const INITIAL = /^[a-z](?![?*])/;
+
 /** One rule for each phrase, all giving the same token. Phrases are patterns, split by ", ". */
 export const phrases = (token, list) =>
-  list.split(/,\s+/).map((phrase) => [`(?:${phrase})(?![a-z])`, () => token]);
+  list
+    .split(/,\s+/)
+    .map((phrase) => [`(?:${phrase})(?![a-z])`, () => token, INITIAL.exec(phrase)?.[0]]);
 
 const joiner = (kind) => ({ type: 'joiner', kind });
 const link = (kind) => ({ type: 'link', kind });
 const tag = (kind) => ({ type: 'tag', kind });
+const kit = (equipment) => ({ ...tag('kit'), equipment });
 const unknown = (advice) => ({ type: 'unknown', advice });
 const GENTLE = '(?:jog|row|ski|bike|walk)';
 export const FILLER = { type: 'filler' };
@@ -52,10 +57,13 @@ export const WORD_RULES = [
   ...phrases(tag('all'), 'all'),
   ...phrases(tag('perRep'), '(?:each|per) rep'),
   ...phrases(tag('total'), '(?:in )?total, altogether, overall'),
-  ...phrases(tag('perHand'), '(?:(?:in )?each |per |a |/ ?)hand, (?:kettle|dumb)?bells, [kd]bs'),
-  ...phrases(tag('perSide'), '(?:each |per |a |/ ?)(?:side|leg|arm)'),
+  ...phrases(tag('perHand'), '(?:(?:in )?each |per |a |/ ?)hand'),
+  ...phrases({ ...tag('perHand'), equipment: 'weights' }, '(?:kettle|dumb)?bells, [kd]bs'),
+  ...phrases(tag('perSide'), '(?:each |per |a |/ ?)(?:side|leg|arm), e/[sl]'),
   ...phrases(tag('kit'), '(?:incl?\\.?|including|with) (?:the )?sled, sled included'),
-  ...phrases(tag('kit'), '(?:med )?ball, (?:sand)?bag, (?:kettle|dumb)?bell, [kd]b'),
+  ...phrases(kit('wallBall'), '(?:med )?ball'),
+  ...phrases(kit('sandbag'), '(?:sand)?bag'),
+  ...phrases(kit('weights'), '(?:kettle|dumb)?bell, [kd]b'),
 
   ...phrases(
     { type: 'easy' },
@@ -68,9 +76,11 @@ export const WORD_RULES = [
 
   // Common ways to prescribe work that an item has no field for.
   ...phrases(unknown('Give the load in kg or lb'), '[\\d.]+ ?%, (?:race|comp) (?:weight|load)'),
+  ...phrases(unknown('Write it like 2 rounds'), 'twice'),
+  ...phrases(unknown('Add one choice, and put the other in its note'), '^or'),
   ...phrases(unknown('Give the pace as a time, like 5:10/km'), 'race pace'),
   ...phrases(
     unknown('Add the exercise without it, then put it in the note'),
-    'rpe, rir, emom, amrap, cal(?:orie)?s?',
+    'rpe, rir, emom, amrap, tabata, cal(?:orie)?s?',
   ),
 ];

@@ -4,7 +4,7 @@ import { LIMITS } from '../records/limits.js';
 import { Item } from '../records/workSchemas.js';
 import { readClause } from './clauseItem.js';
 import { splitClauses } from './clauses.js';
-import { refuse } from './refusal.js';
+import { quote, refuse } from './refusal.js';
 import { fastestSec } from './speeds.js';
 
 const FIELD_NAMES = {
@@ -20,6 +20,12 @@ const FIELD_NAMES = {
 };
 
 const hasWork = ({ distanceM, reps }) => Boolean(distanceM || reps);
+
+export const mayBeRecovery = ({ exerciseId, sets, distanceM, durationSec }, previous) =>
+  previous.sets > 1 &&
+  (sets ?? 1) === 1 &&
+  ['run', 'walk'].includes(exerciseId) &&
+  (distanceM ? distanceM <= 400 : durationSec <= 300);
 
 /** "4 x 800m run + 25 wall balls" repeats the run, or both. */
 function checkReachOfSets(first, second) {
@@ -63,6 +69,24 @@ function checkReachOfTime(first, second) {
   }
 }
 
+/** In "12 min: 10 burpees + 200m run" the time is the whole circuit's. */
+function checkReachOfCap({ tokens, item, exercise }, second) {
+  if (tokens[0].type === 'time' && hasWork(item) && !second.item.durationSec) {
+    refuse(
+      `Is ${quote(tokens[0])} for ${exercise.name} alone? If so, write “in ${tokens[0].text}” after it`,
+    );
+  }
+}
+
+/** The jog of "run 6 x 400m, 200m jog" is done after every repeat, or once. */
+function checkIsNotRecovery(first, second) {
+  if (['plus', 'pause'].includes(second.joiner) && mayBeRecovery(second.item, first.item)) {
+    refuse(
+      'Is that the recovery between repeats? Give it as a time, like rest 90s, or put “then” before it',
+    );
+  }
+}
+
 /** Rounds of one exercise are its sets, and rest after a round's last exercise is the round's. */
 function withGroup(clause, clauses) {
   const { item, group } = clause;
@@ -100,6 +124,8 @@ export function readWork(lines, view) {
   clauses.slice(1).forEach((clause, index) => {
     checkReachOfSets(clauses[index], clause);
     checkReachOfTime(clauses[index], clause);
+    checkReachOfCap(clauses[index], clause);
+    checkIsNotRecovery(clauses[index], clause);
   });
   const items = clauses.map((clause) => withGroup(clause, clauses));
   items.forEach(checkLimits);
