@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
-import { allowanceOf, spendAllowance } from '../../src/domain/ai/allowance.js';
+import { allowanceOf, spendAllowance, usageAfterRefund } from '../../src/domain/ai/allowance.js';
 
 const now = Date.UTC(2027, 0, 7, 18, 48);
 const midnight = Date.UTC(2027, 0, 8);
@@ -25,4 +25,10 @@ test('the last request of the day is allowed, and a refusal says when the allowa
 
 test('a plan the server does not know has no allowance', () => {
   expect(allowanceOf({ plan: 'constructor' }, now).limit).toBe(0);
+});
+
+test('requests are given back to the day they were charged to, and to no other', () => {
+  expect(usageAfterRefund(having(20), { requests: 12, resetsAt: midnight }).used).toBe(8);
+  const yesterdays = { requests: 12, resetsAt: Date.UTC(2027, 0, 7) };
+  expect(usageAfterRefund(having(20), yesterdays).used).toBe(20);
 });

@@ -98,6 +98,16 @@ for (const [name, bodyWith] of Object.entries(BODIES)) {
     expect(await usedBy(athlete)).toBe(limit);
   });
 
+  test(`${name} gives the allowance back when the provider fails before writing anything`, async () => {
+    const athlete = await newAthlete();
+    expect(await call(athlete, question({ fault: 401 }).body)).toMatchObject({ code: 'model' });
+    expect(await usedBy(athlete)).toBe(0);
+    expect(await call(athlete, question({ fault: 'length' }).body)).toMatchObject({
+      code: 'model',
+    });
+    expect(await usedBy(athlete)).toBe(1);
+  });
+
   test(`${name} keeps athlete text, tokens, the key and provider errors out of logs and replies`, async (t) => {
     const athlete = await newAthlete();
     const outputs = [process.stdout, process.stderr].map((to) => t.mock.method(to, 'write'));

@@ -1,9 +1,10 @@
 // What both AI functions share: the guards, and an answer in lines that always has a closing line.
 import { onRequest } from 'firebase-functions/v2/https';
 import { AiFailure } from '../../../src/domain/ai/failures.js';
-import { chargeAllowance, readBody, requireConsent, verifyCaller } from './guards.js';
+import { readBody, requireConsent, verifyCaller } from './guards.js';
 import { logFailure } from './logFailure.js';
-import { configuredModel, MODEL_API_KEY } from './provider.js';
+import { createMeter } from './meter.js';
+import { MODEL_API_KEY } from './provider.js';
 
 const HEARTBEAT_MS = 10_000;
 const CLOSING_SEC = 10;
@@ -25,19 +26,18 @@ const STATUS = {
  */
 export function aiEndpoint({ schema, maxBodyBytes, timeoutSeconds, answer }) {
   async function* linesFor(request, signal) {
+    let meter = null;
     try {
       const uid = await verifyCaller(request);
       const body = readBody(request, { schema, maxBodyBytes });
       await requireConsent(uid);
-      const takeModel = async (requests) => {
-        const model = configuredModel();
-        await chargeAllowance(uid, requests);
-        return model;
-      };
-      yield* answer({ uid, body, signal, takeModel });
+      meter = createMeter(uid);
+      yield* answer({ uid, body, signal, takeModel: meter.takeModel });
       yield { type: 'done' };
     } catch (error) {
       logFailure('An AI request failed', error);
+      // A call that the athlete stopped has been paid for, though it wrote nothing.
+      if (!signal.aborted) await meter?.refundUnanswered();
       const { code, message } = error instanceof AiFailure ? error : new AiFailure('server');
       yield { type: 'error', code, message };
     }

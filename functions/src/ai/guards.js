@@ -1,6 +1,6 @@
 // What must hold before a request may reach the model. Each guard throws an AiFailure.
 import * as v from 'valibot';
-import { spendAllowance } from '../../../src/domain/ai/allowance.js';
+import { spendAllowance, usageAfterRefund } from '../../../src/domain/ai/allowance.js';
 import { AiFailure } from '../../../src/domain/ai/failures.js';
 import { PROFILE_ID } from '../../../src/domain/records/schemas.js';
 import { auth, firestore } from '../admin.js';
@@ -53,4 +53,13 @@ export const chargeAllowance = (uid, requests) =>
     const { aiUsage, refusal } = spendAllowance(account, { requests, now: Date.now() });
     if (refusal) throw new AiFailure('allowance', refusal);
     transaction.update(accountOf(uid), { aiUsage });
+    return { requests, resetsAt: aiUsage.resetsAt };
+  });
+
+/** Gives back a charge, or part of one. */
+export const refundAllowance = (uid, charge) =>
+  firestore.runTransaction(async (transaction) => {
+    const account = (await transaction.get(accountOf(uid))).data();
+    if (account?.state !== 'open') return;
+    transaction.update(accountOf(uid), { aiUsage: usageAfterRefund(account, charge) });
   });

@@ -25,3 +25,9 @@ export function spendAllowance(account, { requests, now }) {
   const wait = formatMinutes(Math.ceil((resetsAt - now) / 60_000));
   return { refusal: `${reason} It resets in ${wait}.` };
 }
+
+/** The account's usage with requests given back, unless the day they were charged to has ended. */
+export function usageAfterRefund({ aiUsage }, { requests, resetsAt }) {
+  if (aiUsage?.resetsAt !== resetsAt) return aiUsage;
+  return { used: Math.max(0, aiUsage.used - requests), resetsAt };
+}
