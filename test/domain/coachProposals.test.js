@@ -1,8 +1,10 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { asRead, chatAthlete } from '../../dev/eval/chatAthlete.js';
-import { proposeFromCall } from '../../functions/src/coach/proposals.js';
+import { proposeFromCall, proposeReading } from '../../functions/src/coach/proposals.js';
 import { Refusal } from '../../functions/src/coach/refusal.js';
+import { readLogMessage } from '../../src/domain/reading/logMessage.js';
+import { countingEfforts } from '../../src/domain/scoreboard/efforts.js';
 
 const today = '2027-03-12';
 const changes = chatAthlete({ today });
@@ -26,6 +28,38 @@ test('amounts are converted by code, and names resolve to the library', () => {
 test('a race total makes a race log in the athlete’s division', () => {
   const log = logOf([{ exercise: 'Race', time: '1:29:10' }]);
   expect(log).toMatchObject({ purpose: 'race', division: 'openMen' });
+});
+
+const total = { exercise: 'Race', time: '1:29:10' };
+const split = { exercise: 'Row', distance: { amount: 1, unit: 'km' }, time: '4:50' };
+
+test('a race is one wherever its total stands, or with none, and is a simulation only if called so', () => {
+  expect(logOf([split, total], { plannedSessionId: 'repeats' })).toMatchObject({
+    purpose: 'race',
+    division: 'openMen',
+    items: [{ exerciseId: 'race' }, { exerciseId: 'row' }],
+  });
+  expect(logOf([split], { purpose: 'simulation' }).division).toBe('openMen');
+
+  const purposeOf = (message) =>
+    propose('proposeLog', { date: today, items: [total] }, { message }).after.purpose;
+  expect(purposeOf('raced with Simon, 1:29:10, similar to last time')).toBe('race');
+  expect(purposeOf('full sim in 1:29:10')).toBe('simulation');
+});
+
+test('adding a total to a log makes it a race', () => {
+  const { after } = propose('proposeEdit', { logId: 'ergs', add: [total] });
+  expect(after).toMatchObject({ purpose: 'race', division: 'openMen' });
+  expect(after.items.map(({ exerciseId }) => exerciseId)).toEqual(['race', 'row', 'wallBall']);
+});
+
+test('a compromised session gives race-day times, whether read by code or by the model', () => {
+  const raceDaySecOf = (log) => countingEfforts(log, 'openMen')[0].raceDaySec;
+  const read = (message) =>
+    proposeReading(readLogMessage(message, { today }), asRead(changes, { today, message })).after;
+  expect(raceDaySecOf(read('compromised session done: 1k run 5:00, 1k row 4:40'))).toBe(300);
+  expect(raceDaySecOf(read('session done: 1k run 5:00, 1k row 4:40'))).toBe(375);
+  expect(raceDaySecOf(logOf([split], { compromised: true }))).toBe(290);
 });
 
 const row = { exercise: 'Row', distance: { amount: 1, unit: 'km' } };

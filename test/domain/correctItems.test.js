@@ -127,3 +127,14 @@ test('a session is unusable when most of its work goes, or it is far too long', 
     breaches: [{ message: 'About 120 minutes long, not 60' }],
   });
 });
+
+test('takes a race total out of a simulation, and refuses one that lists nothing else', () => {
+  const slot = { kind: 'halfSimulation', purpose: 'simulation' };
+  const [total, row] = [item('race', { durationSec: 2800 }), item('row', { distanceM: 500 })];
+  expect(correct([total, row], { slot })).toMatchObject({
+    items: [row],
+    rules: [11],
+    usable: true,
+  });
+  expect(correct([item('warmUp', { durationSec: 600 }), total], { slot }).usable).toBe(false);
+});

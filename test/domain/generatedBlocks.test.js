@@ -11,6 +11,7 @@ import { Slot } from '../../src/domain/plan/outlineSchemas.js';
 import { pacesFrom } from '../../src/domain/plan/paces.js';
 import { checkPlan } from '../../src/domain/plan/planCheck.js';
 import { slotOfSession } from '../../src/domain/plan/sessionSlot.js';
+import { plansWholeRace } from '../../src/domain/scoreboard/efforts.js';
 import { addDays } from '../../src/utils/days.js';
 import { generatedBlock } from '../support/generatedBlock.js';
 
@@ -154,4 +155,18 @@ test('a run of the athlete’s own keeps its distance and length when it is writ
   const session = { date: START, type: 'run', purpose: 'training', intensity: 'easy', items };
   const slot = slotOfSession(session, { ...FIVE_INPUTS, library: buildLibrary([parkrun]) });
   expect(slot).toMatchObject({ runM: 5000, minutes: 35 });
+});
+
+test('a generated full simulation has a race time to log, and a half or a lighter one has not', () => {
+  const request = requestFor(ATHLETES[2], START);
+  const { sessions } = generatedBlock(request);
+  const kindsIn = (division) =>
+    request.slots.filter((_, at) => plansWholeRace(sessions[at], division)).map(({ kind }) => kind);
+  expect(request.slots.map(({ kind }) => kind)).toContain('halfSimulation');
+  expect(kindsIn(request.options.division)).toEqual(['simulation']);
+
+  const full = sessions[request.slots.findIndex(({ kind }) => kind === 'simulation')];
+  const items = full.items.map((item) => ({ ...item, loadKg: item.loadKg && item.loadKg * 0.8 }));
+  expect(plansWholeRace({ ...full, items }, request.options.division)).toBe(false);
+  expect(plansWholeRace({ purpose: 'race', items: [] }, 'openMen')).toBe(true);
 });

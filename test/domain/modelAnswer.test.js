@@ -3,6 +3,7 @@ import { expect } from 'expect';
 import * as fc from 'fast-check';
 import { ATHLETES, requestFor } from '../../dev/eval/blockAthletes.js';
 import { readAnswer } from '../../src/domain/generation/answer.js';
+import { briefOf } from '../../src/domain/generation/brief.js';
 import { plannedSessionOf } from '../../src/domain/generation/sessions.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 
@@ -59,5 +60,16 @@ test('whatever a model writes is a session that can be saved, or a problem in wo
       },
     ),
     { seed: 5, numRuns: 1000 },
+  );
+});
+
+test('a renamed station has one name in the brief, so the model does not look for a substitute', () => {
+  const exercises = [{ ...library.get('row'), name: 'C2' }];
+  const brief = briefOf({ options, exercises }, { slots });
+  expect(brief.exercises).toEqual(
+    expect.arrayContaining(brief.raceStandards.map(({ name }) => name)),
+  );
+  expect(brief.raceStandards).toContainEqual(
+    expect.objectContaining({ station: 'row', name: 'C2' }),
   );
 });

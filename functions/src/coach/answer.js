@@ -4,7 +4,7 @@ import { safetyAdvice } from '../../../src/domain/chat/safety.js';
 import { readLogMessage } from '../../../src/domain/reading/logMessage.js';
 import { assertFinished, callModel } from '../ai/provider.js';
 import { coachMessages, INSTRUCTIONS } from './prompt.js';
-import { proposeFromCall, proposeNewLog } from './proposals.js';
+import { proposeFromCall, proposeReading } from './proposals.js';
 import { Refusal } from './refusal.js';
 import { TOOLS } from './tools.js';
 
@@ -30,7 +30,7 @@ export async function* answerMessage(request, { reader, takeModel, signal, now }
   const basics = { ...request, ...(await reader.basics()), now };
   const reading = readLogMessage(request.message, basics);
   if (reading) {
-    yield proposalLine(() => proposeNewLog(reading, basics));
+    yield proposalLine(() => proposeReading(reading, basics));
     return;
   }
 

@@ -3,11 +3,14 @@
 import isEqual from 'lodash/isEqual.js';
 import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
+import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import * as v from 'valibot';
 import { effortDisagrees } from '../../../src/domain/items/items.js';
+import { wordsOf } from '../../../src/domain/library/names.js';
 import { checkLog } from '../../../src/domain/logs/logs.js';
 import { LoggedSession } from '../../../src/domain/records/schemas.js';
+import { isRaceLog, isRacePurpose, isRaceTotal } from '../../../src/domain/scoreboard/efforts.js';
 import { Refusal } from './refusal.js';
 import { editItems, newItems } from './toolItems.js';
 import { TOOL_INPUTS } from './tools.js';
@@ -25,6 +28,20 @@ const FIELD_NAMES = new Map([
 ]);
 
 const given = (fields) => omitBy(fields, isNil);
+const typeFor = (compromised) => (compromised ? { type: 'compromisedRun' } : {});
+
+const SAYS_SIMULATION = /\bsim(s|ulat\w+)?\b/i;
+
+/** A race as the race form would save it: its total first, and in the athlete's division. */
+function asRace(log, { message, profile }) {
+  const said = SAYS_SIMULATION.test(message) ? 'simulation' : 'race';
+  return {
+    ...log,
+    purpose: isRacePurpose(log.purpose) ? log.purpose : said,
+    division: log.division ?? profile.division,
+    items: partition(log.items, isRaceTotal).flat(),
+  };
+}
 
 function checked(log, { today, library }) {
   if (log.items.some(effortDisagrees)) {
@@ -38,19 +55,28 @@ function checked(log, { today, library }) {
 }
 
 /** A new log takes its id from the message, so confirming it twice can only make one. */
-export function proposeNewLog(fields, athlete) {
-  const { message, messageId, profile, now } = athlete;
-  const race = fields.items[0]?.exerciseId === 'race' && {
-    purpose: /sim/i.test(message) ? 'simulation' : 'race',
-    division: profile.division,
+function proposeNewLog(fields, athlete) {
+  const log = {
+    ...fields,
+    id: `chat-${athlete.messageId}`,
+    source: 'chat',
+    createdAt: athlete.now,
   };
-  const log = { ...race, ...fields, id: `chat-${messageId}`, source: 'chat', createdAt: now };
-  const after = checked(log, athlete);
+  const after = checked(isRaceLog(log) ? asRace(log, athlete) : log, athlete);
   return { type: after.items.length ? 'log' : 'debrief', before: null, after };
 }
 
+/** The card for a `readLogMessage` reading. It has no negations, so its words mean what they say. */
+export function proposeReading(reading, athlete) {
+  const words = wordsOf(athlete.message);
+  const compromised = words.includes('compromised') && !words.includes('fresh');
+  return proposeNewLog({ ...typeFor(compromised), ...reading }, athlete);
+}
+
 function proposeChange(type, { log, fields }, athlete) {
-  const after = checked({ ...log, ...fields }, athlete);
+  const changed = { ...log, ...fields };
+  const gainsTotal = changed.items.some(isRaceTotal) && !log.items.some(isRaceTotal);
+  const after = checked(gainsTotal ? asRace(changed, athlete) : changed, athlete);
   if (isEqual(after, checkLog(log, athlete).value)) {
     throw new Refusal('That log already says so, so there is nothing to change.');
   }
@@ -77,10 +103,11 @@ function linkTo(plannedSessionId, { sessions, logs }) {
 }
 
 const PROPOSALS = {
-  proposeLog({ items, plannedSessionId, debrief, ...fields }, athlete) {
+  proposeLog({ items, plannedSessionId, compromised, debrief, ...fields }, athlete) {
     return proposeNewLog(
       {
         ...linkTo(plannedSessionId, athlete),
+        ...typeFor(compromised),
         ...given(fields),
         items: newItems(items, athlete),
         debrief: given(debrief),

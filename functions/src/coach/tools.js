@@ -67,7 +67,14 @@ export const TOOL_INPUTS = {
       date,
       items: list(NewItem),
       minutes,
-      purpose: maybe(oneOf(PURPOSES), 'A race or simulation starts with a Race item for its total'),
+      purpose: maybe(
+        oneOf(PURPOSES),
+        'A race or full simulation starts with a Race item for its total. A shorter simulation has none',
+      ),
+      compromised: maybe(
+        v.boolean(),
+        'True when runs and stations followed one another without a break',
+      ),
       plannedSessionId: maybe(
         v.string(),
         'From `plan`, when the athlete says they did that session',

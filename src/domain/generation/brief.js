@@ -9,21 +9,22 @@ import { allowedExercises } from '../plan/substitutes.js';
 
 export function briefOf(request, { slots, problems = [] }) {
   const { options, units, targets, recentLogs, focusNote, rewrite } = request;
-  const allowed = allowedExercises(buildLibrary(request.exercises), options);
+  const library = buildLibrary(request.exercises);
+  const allowed = allowedExercises(library, options);
   return {
     athlete: {
       ...pick(options, ['division', 'raceDate', 'equipment', 'avoid', 'paces', 'gaps']),
       units,
       targets,
     },
-    raceStandards: Object.entries(STATIONS).map(([station, { label, distanceM, reps }]) => ({
+    raceStandards: Object.entries(STATIONS).map(([station, { distanceM, reps }]) => ({
       station,
-      name: label,
+      name: library.get(station).name,
       distanceM,
       reps,
       loadKg: DIVISIONS[options.division].loadsKg[station],
     })),
-    exercises: allowed.map(({ name }) => name),
+    exercises: allowed.filter(({ id }) => id !== 'race').map(({ name }) => name),
     recentLogs,
     focusNote,
     rewrite,

@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { downToStep } from '../../utils/numbers.js';
 import { listOf } from '../../utils/words.js';
 import { metricInSentence } from '../race/standards.js';
+import { isRaceTotal } from '../scoreboard/efforts.js';
 import { itemFault } from './itemRules.js';
 import { SLOT_KINDS } from './kinds.js';
 import { isHeavyLegs, measureSession } from './measure.js';
@@ -14,6 +15,12 @@ const MODEL_UNITS = { weightUnit: 'kg', distanceUnit: 'km' };
 const RUN_SLACK_M = 85;
 // Times are estimates, so only a session far over its length is sent back.
 const overlongFrom = (minutes) => minutes * 1.5 + 15;
+
+// Logged with its time, it would pass off a half simulation as the athlete's best race.
+function raceTotalFault(item) {
+  if (!isRaceTotal(item)) return null;
+  return { rule: 11, message: 'List each run and station in its place', fixed: null };
+}
 
 function heavyLegsFault(item, { slot, library }) {
   if (slot.strength === 'heavy' || !isHeavyLegs(item, library)) return null;
@@ -84,7 +91,7 @@ export function correctItems(written, { slot, options, library }) {
   const context = { slot, options, library, zones, units: MODEL_UNITS };
   const each = fixEach(
     written,
-    (item) => itemFault(item, context) ?? heavyLegsFault(item, context),
+    (item) => raceTotalFault(item) ?? itemFault(item, context) ?? heavyLegsFault(item, context),
   );
   const { items, breaches } = fitRunning(each.items, { slot, athlete });
 

@@ -1,9 +1,11 @@
 // Which logged items are the race's own efforts, and so count for the scoreboard.
 import mapValues from 'lodash/mapValues.js';
+import sumBy from 'lodash/sumBy.js';
 import { DIVISIONS, METRIC_CODES, METRICS } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
 import { oncePer } from '../../utils/oncePer.js';
 import { completeEffort, timesDone } from '../items/items.js';
+import { SPLIT_METRICS, timesInRace } from '../race/curves.js';
 import { meanLapSec } from '../race/laps.js';
 import { isPossibleTime, judgeTime } from '../race/plausibility.js';
 import {
@@ -24,10 +26,11 @@ const METRIC_OF_EXERCISE = new Map(METRIC_CODES.map((code) => [METRICS[code].exe
 /** The metric that an exercise's times can set, or null. */
 export const metricOfExercise = (exerciseId) => METRIC_OF_EXERCISE.get(exerciseId) ?? null;
 
-const isRaceLog = (log) =>
-  log.purpose === 'race' ||
-  log.purpose === 'simulation' ||
-  log.items.some((item) => metricOfExercise(item.exerciseId) === 'raceTotal');
+export const isRaceTotal = (item) => metricOfExercise(item?.exerciseId) === 'raceTotal';
+export const isRacePurpose = (purpose) => purpose === 'race' || purpose === 'simulation';
+
+/** Done in race conditions, whole or in part, so its times are race-day ones in its division. */
+export const isRaceLog = ({ purpose, items }) => isRacePurpose(purpose) || items.some(isRaceTotal);
 
 function kindOf(metric, { log, division, inRace }) {
   if (inRace) return 'raceDay';
@@ -43,14 +46,18 @@ function isRaceWork(metric, { reps, distanceM }) {
   return Math.abs(distanceM - standard.distanceM) <= allowedM;
 }
 
+function isLight({ loadKg }, { metric, division }) {
+  const raceLoadKg = DIVISIONS[division].loadsKg[metric] ?? 0;
+  return (loadKg ?? raceLoadKg) < raceLoadKg * RACE_LOAD_SHARE - ROUNDING;
+}
+
 function flawOf(item, { metric, kind, sec, distanceM, log, division }) {
   if (item.easy) return 'easy';
   if (!isRaceWork(metric, { reps: item.reps, distanceM })) return 'work';
   if (log.division && !comparesAcross({ metric, kind }, { from: log.division, to: division })) {
     return 'division';
   }
-  const raceLoadKg = DIVISIONS[division].loadsKg[metric] ?? 0;
-  if ((item.loadKg ?? raceLoadKg) < raceLoadKg * RACE_LOAD_SHARE - ROUNDING) return 'load';
+  if (isLight(item, { metric, division })) return 'load';
   if (!sec) return 'untimed';
   return isPossibleTime(metric, sec) ? null : 'impossible';
 }
@@ -77,6 +84,19 @@ function assessItems(log, division) {
   );
   const asOneRun = sec ? { sec } : { flaw: 'loneLap' };
   return efforts.map((effort) => (isLap(effort) ? { ...effort, ...asOneRun } : effort));
+}
+
+/** Whether a planned session is the race, or a simulation of all of it, and so has a race time. */
+export function plansWholeRace({ purpose, items }, division) {
+  if (purpose !== 'simulation') return purpose === 'race';
+  const isWhole = (metric) => {
+    const own = items.filter((item) => !item.easy && metricOfExercise(item.exerciseId) === metric);
+    const full = own.filter(
+      (item) => isRaceWork(metric, item) && !isLight(item, { metric, division }),
+    );
+    return sumBy(full, timesDone) === timesInRace(metric);
+  };
+  return isRaceTotal(items[0]) || SPLIT_METRICS.every(isWhole);
 }
 
 const REASONS = {
