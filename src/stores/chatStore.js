@@ -5,6 +5,7 @@ import { AiFailure } from '../domain/ai/failures.js';
 import { cancelChanges, confirmChanges } from '../domain/chat/actions.js';
 import {
   adviceTo,
+  earlierPageEnd,
   inOrder,
   newMessage,
   replyTo,
@@ -186,8 +187,7 @@ export function createChatStore({ services, account, records, sync }) {
   }
 
   async function withEarlierPage(shown) {
-    // A card and its "Done" share a moment, so the page includes the oldest one again.
-    const before = inOrder(shown.values())[0].createdAt + 1;
+    const before = earlierPageEnd(shown.values());
     const page = await sync.getState().loadEarlierChat({ before, limit: PAGE_SIZE });
     return {
       earlier: new Map([...page.map((message) => [message.id, message]), ...shown]),

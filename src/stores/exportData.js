@@ -1,4 +1,5 @@
 // "Export my data": everything the athlete has stored, as one JSON file.
+import { earlierPageEnd } from '../domain/chat/messages.js';
 import { KINDS } from '../domain/records/schemas.js';
 import { contentOf } from '../domain/sync/versions.js';
 import { CHAT_KEPT } from './sync/pull.js';
@@ -11,16 +12,12 @@ export function createDataExport({ services, account, records, sync }) {
   );
 
   // The device holds only recent chat; the rest is on the server.
-  async function wholeChat(recent) {
-    const messages = new Map(recent);
-    if (messages.size < CHAT_KEPT) return messages;
-    let before = Math.min(...[...messages.values()].map(({ createdAt }) => createdAt));
-    for (;;) {
-      const page = await sync.getState().loadEarlierChat({ before, limit: CHAT_KEPT });
-      if (page.length === 0) return messages;
-      for (const message of page) messages.set(message.id, message);
-      before = page[0].createdAt;
-    }
+  async function wholeChat(known) {
+    if (known.size < CHAT_KEPT) return known;
+    const before = earlierPageEnd(known.values());
+    const page = await sync.getState().loadEarlierChat({ before, limit: CHAT_KEPT });
+    const more = new Map([...page.map((message) => [message.id, message]), ...known]);
+    return more.size > known.size ? wholeChat(more) : known;
   }
 
   return async function exportData() {

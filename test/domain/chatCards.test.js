@@ -3,7 +3,7 @@ import { expect } from 'expect';
 import * as v from 'valibot';
 import { asRead, chatAthlete, logWith } from '../../dev/eval/chatAthlete.js';
 import { confirmChanges } from '../../src/domain/chat/actions.js';
-import { logsAtStake } from '../../src/domain/chat/bestLogs.js';
+import { decidingLogIds, logsAtStake } from '../../src/domain/chat/bestLogs.js';
 import { effectLines, itemFigures, logDifferences } from '../../src/domain/chat/cards.js';
 import { adviceTo, newMessage } from '../../src/domain/chat/messages.js';
 import { ChatRequest, chatRequest } from '../../src/domain/chat/request.js';
@@ -117,4 +117,16 @@ test('suggestions follow the athlete’s plan, logs and gaps', () => {
     'How should I pace the race?',
     'How do I improve my wall balls?',
   ]);
+});
+
+test('the logs named to the coach give the projection that the whole history gives', () => {
+  const logs = [
+    logOf([km(240)], { id: 'then', date: '2026-09-01' }),
+    logOf([['race', { durationSec: 5400 }]], { id: 'race', date: '2026-10-01' }),
+    logOf([km(236)], { id: 'now' }),
+  ];
+  const named = decidingLogIds({ ...athlete, logs });
+  const projectedFrom = (some) => buildScoreboard({ ...athlete, logs: some }).projection.sec;
+  expect(projectedFrom(logs)).toBe(5360);
+  expect(projectedFrom(logs.filter(({ id }) => named.includes(id)))).toBe(5360);
 });

@@ -10,8 +10,10 @@ import {
   aSession,
   anExercise,
 } from '../../dev/device/records.js';
+import { doneFor, newMessage } from '../../src/domain/chat/messages.js';
 import { put, remove } from '../../src/domain/records/changes.js';
 import { daysLeft, restoreChanges } from '../../src/domain/sync/replaced.js';
+import { createDataExport } from '../../src/stores/exportData.js';
 import { CHAT_KEPT } from '../../src/stores/sync/pull.js';
 import { openMemoryDevice } from '../support/memoryServices.js';
 
@@ -182,4 +184,17 @@ test('a malformed server document is passed over', async () => {
   device.server.documents.get(`users/sam/${LOGS}/bad`).items = [{ reps: 'many' }];
   await device.syncNow();
   expect(idsOf(device, LOGS)).toEqual(['good']);
+});
+
+test('the export holds a card whose "Done" is the oldest message on the device', async () => {
+  const card = newMessage({ id: 'card', createdAt: 1 });
+  const later = times(CHAT_KEPT - 1, (at) => newMessage({ id: `m${at}`, createdAt: at + 2 }));
+  const device = await open(
+    [card, doneFor(card), ...later].map((each) => put('chatMessages', each)),
+  );
+  const shared = [];
+  const services = { now: Date.now, shareFile: ({ text }) => shared.push(JSON.parse(text)) };
+  await createDataExport({ ...device.stores, services })();
+  expect(idsOf(device, 'chatMessages')).not.toContain('card');
+  expect(shared[0].chatMessages).toHaveLength(CHAT_KEPT + 1);
 });

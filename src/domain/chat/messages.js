@@ -26,6 +26,9 @@ export const isDone = (message) => message.id.endsWith('-done');
 
 export const inOrder = (messages) => sortBy([...messages], ['createdAt', 'id']);
 
+/** Where the page before these messages ends. A card and its "Done" share a moment, so it overlaps. */
+export const earlierPageEnd = (messages) => inOrder(messages)[0].createdAt + 1;
+
 const ROOM_FOR_ANSWERS_MS = 3;
 
 /** A time after the whole conversation, even when another phone's clock ran ahead of this one. */

@@ -6,9 +6,8 @@ import { shorten } from '../ai/shorten.js';
 import { day, id, name, orNull, text, whole } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
 import { ChatMessage, Profile } from '../records/schemas.js';
-import { buildRows } from '../scoreboard/scoreboard.js';
 import { logIdOf } from './actions.js';
-import { bestLogIdsOf } from './bestLogs.js';
+import { decidingLogIds } from './bestLogs.js';
 import { summariseAction } from './cards.js';
 import { isDone } from './messages.js';
 
@@ -33,7 +32,7 @@ export const ChatRequest = v.object({
   today: day,
   units: v.pick(Profile, ['weightUnit', 'distanceUnit']),
   turns: v.optional(upTo(RECENT_TURNS, Turn), []),
-  bestLogIds: v.optional(upTo(METRIC_CODES.length * 2, id), []),
+  bestLogIds: v.optional(upTo(METRIC_CODES.length * 4, id), []),
   unsyncedLogs: v.optional(whole(0, Number.MAX_SAFE_INTEGER), 0),
 });
 
@@ -65,7 +64,7 @@ export function chatRequest(question, athlete) {
     units,
     turns: turns.map((message) => turnOf(message, { library, units })),
     // A best time can be years old. Naming its log spares the server reading a whole history.
-    bestLogIds: bestLogIdsOf(buildRows({ division, targets, logs })),
+    bestLogIds: decidingLogIds({ division, targets, logs }),
     today,
     unsyncedLogs,
   };

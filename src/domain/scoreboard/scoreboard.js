@@ -64,14 +64,17 @@ export function buildRows({ division, targets, logs }) {
   );
 }
 
-/** The best race, which is the baseline until a log beats it, with the best splits up to then. */
-function anchorOf(race, athlete) {
-  const logs = race.logId ? athlete.logs.filter((log) => log.date <= race.date) : [];
-  return {
-    raceSec: race.sec,
-    raceDaySec: mapValues(buildRows({ ...athlete, logs }), 'raceDaySec'),
-  };
+/** The rows as they stood on the day of a race: the baselines alone, unless it was logged. */
+export function rowsAtRace(race, athlete) {
+  const logs = race?.logId ? athlete.logs.filter((log) => log.date <= race.date) : [];
+  return buildRows({ ...athlete, logs });
 }
+
+/** The best race, which is the baseline until a log beats it, with the best splits up to then. */
+const anchorOf = (race, athlete) => ({
+  raceSec: race.sec,
+  raceDaySec: mapValues(rowsAtRace(race, athlete), 'raceDaySec'),
+});
 
 function project(rows, { athlete, timed }) {
   const race = rows.raceTotal.best;
