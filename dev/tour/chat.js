@@ -8,7 +8,7 @@ export async function say(page, message) {
 }
 
 /** Says it, and waits until the reply has ended. */
-async function ask(page, message) {
+export async function ask(page, message) {
   const answered = page.waitForResponse((response) => response.url().endsWith('/coachChat'));
   await Promise.all([answered, say(page, message)]);
   await button(page, 'Send').waitFor();

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { celebration } from '../domain/logs/bests.js';
 import { newLog } from '../domain/logs/logForm.js';
 import { put, remove } from '../domain/records/changes.js';
+import { isRaceLog } from '../domain/scoreboard/efforts.js';
 import { useDraft } from './useDraft.js';
 import { useProfile, useRecord, useView } from './useRecords.js';
 import { useSave } from './useSave.js';
@@ -55,7 +56,8 @@ export function useLogDraft({
       : { message: 'Log saved' };
     // The version that was opened: if another device has edited it since, that edit is kept too.
     const { writeId } = draft.form.log;
-    return leaveWith(put('loggedSessions', { ...value, writeId }), notice);
+    const racedIn = value.division ?? (isRaceLog(value) ? division : null);
+    return leaveWith(put('loggedSessions', { ...value, division: racedIn, writeId }), notice);
   }
 
   const { errors = {}, problem } = attempted ? read() : {};

@@ -1,9 +1,22 @@
-// Animation settings. Paper's scale is zero under reduced motion, and so is the duration.
-import { Platform } from 'react-native';
-import { useTheme } from 'react-native-paper';
+// Animation settings. The duration is zero when the athlete has asked for reduced motion.
+import { createContext, use, useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { MOTION_MS } from '../constants/theme.js';
 
+export const ReducedMotionContext = createContext(false);
+
+/** The source of ReducedMotionContext. */
+export function useReducedMotionSetting() {
+  const [reduced, setReduced] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const changes = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+    return () => changes.remove();
+  }, []);
+  return reduced;
+}
+
 export const useMotion = () => ({
-  duration: useTheme().animation.scale * MOTION_MS,
+  duration: use(ReducedMotionContext) ? 0 : MOTION_MS,
   useNativeDriver: Platform.OS !== 'web',
 });

@@ -2,19 +2,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Routes } from '../constants/routes.js';
-import { isFullRace } from '../domain/logs/logs.js';
 import { fitsRaceForm } from '../domain/logs/raceForm.js';
+import { plansWholeRace } from '../domain/scoreboard/efforts.js';
+import { useProfile } from './useRecords.js';
 
 const routeFor = (asRace) => (asRace ? Routes.LogRace : Routes.LogSession);
 
 export function useOpenLog() {
   const navigation = useNavigation();
+  const { division } = useProfile();
   return useMemo(
     () => ({
       startLog: (session) =>
-        navigation.navigate(routeFor(isFullRace(session)), { plannedSessionId: session.id }),
+        navigation.navigate(routeFor(plansWholeRace(session, division)), {
+          plannedSessionId: session.id,
+        }),
       openLog: (log) => navigation.navigate(routeFor(fitsRaceForm(log)), { logId: log.id }),
     }),
-    [navigation],
+    [navigation, division],
   );
 }

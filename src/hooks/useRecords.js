@@ -1,13 +1,12 @@
 // The athlete's records, and what every screen derives from them.
 import { useMemo } from 'react';
-import { buildLibrary } from '../domain/library/library.js';
+import { libraryOf } from '../domain/library/library.js';
 import { newestFirst } from '../domain/logs/logs.js';
 import { PROFILE_ID } from '../domain/records/schemas.js';
 import { oncePer } from '../utils/oncePer.js';
 import { useStoreState } from './useStores.js';
 
 const listOf = oncePer((records) => [...records.values()]);
-const libraryOf = oncePer((exercises) => buildLibrary(exercises.values()));
 const historyOf = oncePer((logs) => newestFirst(listOf(logs)));
 
 /** A Map by id, replaced only when a record of that kind changes. */

@@ -11,6 +11,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import ErrorBoundary from '../components/kit/ErrorBoundary.js';
 import Icon from '../components/kit/Icon.js';
 import { Colors, Size } from '../constants/theme.js';
+import { ReducedMotionContext, useReducedMotionSetting } from '../hooks/useMotion.js';
 import { paperTheme } from './themes.js';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
@@ -18,12 +19,15 @@ const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 
 export default function AppFrame({ children }) {
   const [fontsLoaded, fontError] = useFonts(FONTS);
+  const reducedMotion = useReducedMotionSetting();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.page}>
       <StatusBar style="light" />
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         <View role="main" style={styles.column}>
-          <ErrorBoundary>{fontsLoaded || fontError ? children : null}</ErrorBoundary>
+          <ReducedMotionContext value={reducedMotion}>
+            <ErrorBoundary>{fontsLoaded || fontError ? children : null}</ErrorBoundary>
+          </ReducedMotionContext>
         </View>
       </PaperProvider>
     </SafeAreaProvider>

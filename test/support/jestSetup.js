@@ -2,6 +2,7 @@
 import 'react-native-gesture-handler/jestSetup.js';
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -21,7 +22,7 @@ jest.mock(
   () => ({}),
 );
 // Animations would outlive their test.
-jest.mock('../../src/hooks/useMotion.js', () => ({ useMotion: () => ({ duration: 0 }) }));
+AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -10,7 +10,7 @@ import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useAthleteFacts } from '../../hooks/useGeneration.js';
 import { useNotice } from '../../hooks/useNotice.js';
-import { useProfile } from '../../hooks/useRecords.js';
+import { useLibrary, useProfile } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
 import { formatDay } from '../../utils/days.js';
@@ -36,6 +36,7 @@ export default function RewriteAsk({ block, session, onLeave }) {
   const notify = useNotice();
   const save = useSave();
   const profile = useProfile();
+  const library = useLibrary();
   const facts = useAthleteFacts();
   const { withConsent, sheet } = useAiConsent();
   const [unfolded, setUnfolded] = useState(false);
@@ -49,7 +50,7 @@ export default function RewriteAsk({ block, session, onLeave }) {
   const { prefs, errors } = readAskForm(form);
 
   async function rewrite() {
-    const outline = outlineRewrite(session, { block, facts, prefs, length: form.length });
+    const outline = outlineRewrite(session, { block, facts, prefs, library, length: form.length });
     setWriting(true);
     const undoing = await generation
       .getState()

@@ -1,11 +1,12 @@
 // One typed line, shown as the items it would become before they are added.
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Size, Spacing } from '../../constants/theme.js';
-import { addItems, readLine } from '../../domain/items/workForm.js';
+import { addLine, readLine } from '../../domain/items/workForm.js';
 import { usePause } from '../../hooks/usePause.js';
 import { useView } from '../../hooks/useRecords.js';
 import TextField from '../fields/TextField.js';
+import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
 import TextButton from '../kit/TextButton.js';
@@ -15,13 +16,13 @@ const ONE_LINE_CHARACTERS = 28;
 
 export default function QuickAdd({ work, edit }) {
   const view = useView();
-  const { items = [], error } = useMemo(() => readLine(work, view), [work, view]);
+  // The key is drawn first, and the reading follows it.
+  const read = useDeferredValue(work);
+  const { items = [], headings = [], error } = useMemo(() => readLine(read, view), [read, view]);
   const { paused, settle } = usePause(work.line);
   const short = work.line.length <= ONE_LINE_CHARACTERS && !work.line.includes('\n');
 
-  function add() {
-    if (items.length) edit((now) => ({ ...addItems(now, items, view), line: '' }));
-  }
+  const add = () => edit(addLine, view);
 
   // Multiline, so that a pasted workout keeps its line breaks; Return still adds.
   return (
@@ -46,8 +47,13 @@ export default function QuickAdd({ work, edit }) {
         trailing={items.length > 0 && <TextButton label="Add" onPress={add} />}
       />
       {items.length > 0 && (
-        <Card tone="ahead" label="Preview" style={styles.preview}>
+        <Card tone="ahead" gap="sm" label="Preview" style={styles.preview}>
           <ItemLines items={items} />
+          {headings.length > 0 && (
+            <AppText variant="caption" tone="behind">
+              {`Passed over as a heading: ${headings.join(', ')}`}
+            </AppText>
+          )}
         </Card>
       )}
     </Column>

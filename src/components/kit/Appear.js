@@ -8,7 +8,7 @@ export default function Appear({ rise = 12, style, ...props }) {
   const [progress] = useState(() => new Animated.Value(duration ? 0 : 1));
 
   useEffect(() => {
-    if (!duration) return undefined;
+    if (!duration) return progress.setValue(1);
     const easing = Easing.out(Easing.cubic);
     const entrance = Animated.timing(progress, { toValue: 1, duration, easing, useNativeDriver });
     entrance.start();

@@ -63,7 +63,7 @@ export const STRENGTH = {
   },
   splitSquat: {
     name: 'Bulgarian split squat',
-    aliases: ['BSS', 'Bulgarians', 'rear foot elevated split squat'],
+    aliases: ['BSS', 'Bulgarians', 'split squat', 'rear foot elevated split squat'],
     cue: 'Drop the back knee straight down and stand through the front foot.',
     measure: 'load',
     fields: LIFTED,

@@ -50,6 +50,12 @@ export function readLine(work, view) {
     : { error: TOO_MANY_ITEMS };
 }
 
+/** Turns the quick-add line into entries. One that does not read stays as typed. */
+export function addLine(work, view) {
+  const { items } = readLine(work, view);
+  return items ? { ...addItems(work, items, view), line: '' } : work;
+}
+
 export function readGroup({ id, ...text }) {
   const rounds = readFigure('rounds', text.rounds);
   const rest = readFigure('restSec', text.restSec);
@@ -80,9 +86,9 @@ export function readWork(work, view) {
       problem: `Check the ${FIELD_LABELS[field].toLowerCase()} of item ${index + 1}, ${name}`,
     };
   }
-  const line = readLine(work, view);
-  if (line.error) return { problem: 'Finish or clear the quick-add line' };
-  const items = itemsSoFar(addItems(work, line.items, view));
+  const whole = addLine(work, view);
+  if (whole.line) return { problem: 'Finish or clear the quick-add line' };
+  const items = itemsSoFar(whole);
   return {
     items: numberItems(
       items.map((item) => ({ ...item, exerciseName: itemName(item, view.library) })),

@@ -4,6 +4,7 @@ import { itemName } from '../items/describe.js';
 import { numberItems } from '../items/items.js';
 import { checkForm } from '../records/fields.js';
 import { LoggedSession } from '../records/schemas.js';
+import { isRacePurpose, isRaceTotal } from '../scoreboard/efforts.js';
 
 const saysSomething = (debrief) =>
   Boolean(debrief?.note?.trim()) ||
@@ -29,8 +30,7 @@ export const newestFirst = (logs) =>
   );
 
 /** A race or full simulation: a total, and whichever of the 16 splits are known. */
-export const isFullRace = ({ purpose, items }) =>
-  (purpose === 'race' || purpose === 'simulation') && items[0]?.exerciseId === 'race';
+export const isFullRace = ({ purpose, items }) => isRacePurpose(purpose) && isRaceTotal(items[0]);
 
 /** The log's own title, else one made from what it holds. */
 export function logTitle(log, library) {

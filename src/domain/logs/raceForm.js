@@ -6,13 +6,11 @@ import { DIVISIONS, METRICS, STATION_CODES } from '../../data/race.js';
 import { formatDuration, readDuration } from '../../utils/durations.js';
 import { newItem } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
+import { ROUNDING_SEC } from '../race/resultReview.js';
 import { judgeTimeText } from '../targets/setupChecks.js';
 import { debriefFormFrom } from './debriefForm.js';
 import { finishLog } from './logForm.js';
 import { isFullRace } from './logs.js';
-
-// Official splits are rounded one by one, so together they can pass the total.
-const ROUNDING_SEC = 12;
 
 export const TOTAL = { key: 'total', metric: 'raceTotal', label: 'Total time' };
 /** The eight pairs of a run and its station. */

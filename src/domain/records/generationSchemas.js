@@ -1,10 +1,9 @@
 // What a block remembers of its generation, so that any device can finish it later.
 import * as v from 'valibot';
+import { upTo } from '../../utils/upTo.js';
 import { OutlineOptions, Slot } from '../plan/outlineSchemas.js';
 import { flag, id, moment, text } from './fields.js';
 import { LIMITS } from './limits.js';
-
-export { PlanPrefs } from './planPrefs.js';
 
 /** A slot without its session. In a replan, `replaces` names the versions it takes over from. */
 const Opening = v.object({
@@ -18,6 +17,6 @@ export const Generation = v.object({
   round: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
   options: OutlineOptions,
   focusNote: text(LIMITS.focusNote),
-  openings: v.pipe(v.array(Opening), v.maxLength(LIMITS.blockDays)),
+  openings: upTo(LIMITS.blockDays, Opening),
   startedAt: moment,
 });

@@ -11,9 +11,10 @@ import {
 } from '../../data/vocabulary.js';
 import { daysBetween } from '../../utils/days.js';
 import { day, flag, id, moment, name, oneOf, orNull, seconds, text, whole } from './fields.js';
-import { Generation, PlanPrefs } from './generationSchemas.js';
+import { Generation } from './generationSchemas.js';
 import { LIMITS } from './limits.js';
 import { actionOn } from './actionSchemas.js';
+import { PlanPrefs } from './planPrefs.js';
 import { Debrief, Item } from './workSchemas.js';
 
 export const PROFILE_ID = 'me';
