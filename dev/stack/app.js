@@ -19,6 +19,8 @@ export async function startLiveApp({ entry, lan }) {
       env: {
         SLEDLINE_ENTRY: entry,
         EXPO_UNSTABLE_HEADLESS: '1',
+        // Expo Go on an iPhone needs the name of the Expo account, which offline mode leaves out.
+        ...(lan && { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '0' }),
         NODE_OPTIONS: '--dns-result-order=ipv4first',
       },
     },

@@ -2,6 +2,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { Platform, StyleSheet } from 'react-native';
 import { Routes } from '../constants/routes.js';
+import { Spacing } from '../constants/theme.js';
 import { useMotion } from '../hooks/useMotion.js';
 import { useStoreState } from '../hooks/useStores.js';
 import DataUseScreen from '../screens/account/DataUseScreen.js';
@@ -72,6 +73,8 @@ export default function RootStack() {
   const options = {
     headerShown: false,
     cardStyle: styles.card,
+    // By default iOS's swipe back starts over the left end of a slider too.
+    gestureResponseDistance: Spacing.xl,
     ...(!ON_PHONE && { detachPreviousScreen: false }),
     animation: moves ? 'default' : 'none',
   };

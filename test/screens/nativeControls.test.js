@@ -6,6 +6,7 @@ import {
   AccessibilityInfo,
   BackHandler,
   DeviceEventEmitter,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   ScrollView,
@@ -13,6 +14,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
+import TimeCell from '../../src/components/fields/TimeCell.js';
 import { Routes } from '../../src/constants/routes.js';
 import { createDevice } from '../../src/services/deviceCopy.js';
 import { addDays, toDate, toDay } from '../../src/utils/days.js';
@@ -133,4 +135,31 @@ test('a screen keeps clear of the status bar and the home bar', async () => {
     paddingTop: 59,
     paddingBottom: 34,
   });
+});
+
+test('a button that shares a row keeps its height', async () => {
+  await openLog();
+  for (const layer of screen.getAllByTestId('button-container')) {
+    expect(layer).not.toHaveStyle({ flexBasis: 0 });
+  }
+});
+
+test('a time typed faster than its colons move is still read', async () => {
+  await renderApp({ changes: onboardedAthlete(), route: Routes.LogRace });
+  const [cell] = screen.UNSAFE_getAllByType(TimeCell);
+  const input = cell.findByType(TextInput);
+  for (const text of ['1', '12', '125', '1:250', '1:2500']) fireEvent.changeText(input, text);
+  expect(input.props.value).toBe('1:25:00');
+});
+
+test('a failed save is not left under the keyboard', async () => {
+  const device = await openLog();
+  fireEvent.changeText(screen.getByLabelText('Debrief note'), 'Slept badly');
+  jest.spyOn(device.state('records'), 'commit').mockRejectedValue(new Error('No room'));
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockReturnValue();
+  await press('Save');
+
+  expect(await screen.findByText('No room')).toBeOnTheScreen();
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });

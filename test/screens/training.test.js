@@ -12,7 +12,9 @@ const logsOn = (device) => [...device.state('records').loggedSessions.values()];
 test('a planned session is logged from Today, with its debrief', async () => {
   const device = await renderApp({ changes: sampleAthlete() });
   await press('Start/Log');
-  fireEvent(screen.getByLabelText('RPE'), 'slidingComplete', 1);
+  fireEvent(screen.getByLabelText('RPE'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   type('Sleep hours', '7,5');
   await press('Save');
 

@@ -30,7 +30,6 @@ function DeleteSheet({ onClose }) {
         label={`Type ${DELETE_WORD} to confirm`}
         autoCapitalize="characters"
         autoCorrect={false}
-        value={typed}
         error={error}
         onChange={setTyped}
       />

@@ -25,6 +25,8 @@ export default function Cell({
       <BareInput
         invalid={invalid}
         inputMode="decimal"
+        // This gives iOS's number pad a Done button.
+        enterKeyHint="done"
         placeholder="–"
         selectTextOnFocus={!IN_BROWSER}
         autoCorrect={false}

@@ -74,7 +74,8 @@ export default function AppButton({ busy, onPress, ...pill }) {
 
 const styles = StyleSheet.create({
   pill: { borderRadius: Radius.pill },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  // On iOS, Paper would hand a `flexBasis` to an inner layer, where it sets the height.
+  grow: { flex: 1 },
   content: { minHeight: Size.control, paddingHorizontal: Spacing.sm },
   label: { ...Type.heading, fontFamily: Fonts.bold, letterSpacing: 0 },
 });

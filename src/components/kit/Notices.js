@@ -1,6 +1,6 @@
 // Shows the snackbar that `useNotice` asks for, above whatever is at the foot of the screen.
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Radius, Size, Spacing } from '../../constants/theme.js';
 import { NoticeContext } from '../../hooks/useNotice.js';
@@ -21,8 +21,10 @@ function Snackbar({ notice, onDone }) {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(notice.message);
-    const lasts = notice.action || notice.tone ? LONG_MS : BRIEF_MS;
-    const timer = setTimeout(() => onDone(null), lasts);
+    const matters = notice.action || notice.tone;
+    // A phone's keyboard would cover it.
+    if (matters && Keyboard.isVisible()) Keyboard.dismiss();
+    const timer = setTimeout(() => onDone(null), matters ? LONG_MS : BRIEF_MS);
     return () => clearTimeout(timer);
   }, [notice, onDone]);
 

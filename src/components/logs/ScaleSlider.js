@@ -1,7 +1,7 @@
 // A score from 1 up, which starts unset and can be cleared. `words` name each step.
 import Slider from '@react-native-community/slider';
 import clamp from 'lodash/clamp.js';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Colors, Size, Spacing } from '../../constants/theme.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
@@ -9,7 +9,15 @@ import { feelChoice } from '../kit/haptics.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 
-const KEY_STEPS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const STEPS = {
+  decrement: -1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  increment: 1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+};
 
 export default function ScaleSlider({ label, words, value, onChange }) {
   const max = words.length;
@@ -20,6 +28,7 @@ export default function ScaleSlider({ label, words, value, onChange }) {
     feelChoice();
     onChange(next);
   }
+  const step = (name) => name in STEPS && choose(clamp(value + STEPS[name], 1, max));
 
   return (
     <Column>
@@ -35,26 +44,37 @@ export default function ScaleSlider({ label, words, value, onChange }) {
         )}
       </Row>
       <Row gap="xs" style={styles.track}>
-        <Slider
-          tapToSeek
-          accessibilityLabel={label}
+        {/* A phone's slider ignores aria props, and on iOS its label too, so a frame speaks for it. */}
+        <View
+          accessible
+          tabIndex={0}
+          role="slider"
+          aria-label={label}
           aria-valuemin={1}
           aria-valuemax={max}
           aria-valuenow={value ?? 1}
           aria-valuetext={isSet ? `${value} of ${max}` : 'Not set'}
-          tabIndex={0}
-          minimumValue={1}
-          maximumValue={max}
-          step={1}
-          value={value ?? 1}
-          minimumTrackTintColor={Colors.accentFill}
-          maximumTrackTintColor={Colors.edgeInput}
-          thumbTintColor={isSet ? Colors.text : Colors.edgeInput}
-          onValueChange={(next) => (isSet || next > 1) && choose(next)}
-          onSlidingComplete={choose}
-          onKeyDown={({ key }) => key in KEY_STEPS && choose(clamp(value + KEY_STEPS[key], 1, max))}
-          style={styles.slider}
-        />
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+          onKeyDown={({ nativeEvent }) => step(nativeEvent.key)}
+          style={styles.frame}
+        >
+          <View aria-hidden>
+            <Slider
+              tapToSeek
+              minimumValue={1}
+              maximumValue={max}
+              step={1}
+              value={value ?? 1}
+              minimumTrackTintColor={Colors.accentFill}
+              maximumTrackTintColor={Colors.edgeInput}
+              thumbTintColor={isSet ? Colors.text : Colors.edgeInput}
+              onValueChange={(next) => (isSet || next > 1) && choose(next)}
+              onSlidingComplete={choose}
+              style={styles.slider}
+            />
+          </View>
+        </View>
         <RoundButton
           plain
           icon="close-circle-outline"
@@ -69,6 +89,7 @@ export default function ScaleSlider({ label, words, value, onChange }) {
 
 const styles = StyleSheet.create({
   track: { marginRight: -Spacing.md },
+  frame: { flex: 1 },
   // This styles a wrapper. Only as a row does it stretch Android's slider to a thumb's height.
-  slider: { flex: 1, flexDirection: 'row', height: Size.touch },
+  slider: { flexDirection: 'row', height: Size.touch },
 });
