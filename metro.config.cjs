@@ -7,6 +7,13 @@ const config = getDefaultConfig(__dirname);
 const entry = process.env.SLEDLINE_ENTRY;
 const index = path.join(__dirname, 'index.js');
 
+// A module runs when it is first used, so a start pays only for the screen it opens on.
+// Metro defers a default import only with its own import transform, which also makes less code.
+process.env.EXPO_UNSTABLE_LIVE_BINDINGS = 'false';
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.blockList = [
   config.resolver.blockList,
   new RegExp(`^${path.join(__dirname, 'local')}/`),

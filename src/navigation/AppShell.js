@@ -1,7 +1,7 @@
 // The app on a set of stores. Other props go to the navigation container.
 import { NavigationContainer } from '@react-navigation/native';
-import { Portal } from 'react-native-paper';
 import Notices from '../components/kit/Notices.js';
+import SheetHost from '../components/kit/SheetHost.js';
 import { StoresContext } from '../hooks/useStores.js';
 import { TodayContext, useClock } from '../hooks/useToday.js';
 import RootStack from './RootStack.js';
@@ -16,9 +16,9 @@ export default function AppShell({ stores, ...container }) {
       <TodayContext value={today}>
         <Notices>
           <NavigationContainer theme={navigationTheme} documentTitle={KEEP_TITLE} {...container}>
-            <Portal.Host>
+            <SheetHost>
               <RootStack />
-            </Portal.Host>
+            </SheetHost>
           </NavigationContainer>
         </Notices>
       </TodayContext>

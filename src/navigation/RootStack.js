@@ -27,43 +27,44 @@ import OnboardingScreen from '../screens/targets/OnboardingScreen.js';
 import HistoryScreen from '../screens/training/HistoryScreen.js';
 import LogRaceScreen from '../screens/training/LogRaceScreen.js';
 import LogSessionScreen from '../screens/training/LogSessionScreen.js';
-import { coverable } from './coverable.js';
+import { stackLayout } from './coverable.js';
 import Tabs from './Tabs.js';
 
 const Stack = createStackNavigator();
 // A browser has no screen transitions, and forgets a detached list's place.
 const ON_PHONE = Platform.OS !== 'web';
 
+// Each is behind a function, so that its code loads when it is first opened.
 const SIGNED_IN = {
-  [Routes.Tabs]: Tabs,
-  [Routes.BlockForm]: BlockFormScreen,
-  [Routes.BlockDetail]: BlockDetailScreen,
-  [Routes.PlanCheck]: PlanCheckScreen,
-  [Routes.SessionEditor]: SessionEditorScreen,
-  [Routes.GenerateAsk]: GenerateAskScreen,
-  [Routes.Generation]: GenerationScreen,
-  [Routes.LogSession]: LogSessionScreen,
-  [Routes.LogRace]: LogRaceScreen,
-  [Routes.History]: HistoryScreen,
-  [Routes.Patterns]: PatternsScreen,
-  [Routes.Metric]: MetricScreen,
-  [Routes.ExerciseDetail]: ExerciseDetailScreen,
-  [Routes.ExerciseForm]: ExerciseFormScreen,
-  [Routes.Settings]: SettingsScreen,
-  [Routes.EditProfile]: EditProfileScreen,
-  [Routes.EditBaseline]: EditBaselineScreen,
-  [Routes.EditTargets]: EditTargetsScreen,
-  [Routes.Sync]: SyncScreen,
-  [Routes.DataUse]: DataUseScreen,
+  [Routes.Tabs]: () => Tabs,
+  [Routes.BlockForm]: () => BlockFormScreen,
+  [Routes.BlockDetail]: () => BlockDetailScreen,
+  [Routes.PlanCheck]: () => PlanCheckScreen,
+  [Routes.SessionEditor]: () => SessionEditorScreen,
+  [Routes.GenerateAsk]: () => GenerateAskScreen,
+  [Routes.Generation]: () => GenerationScreen,
+  [Routes.LogSession]: () => LogSessionScreen,
+  [Routes.LogRace]: () => LogRaceScreen,
+  [Routes.History]: () => HistoryScreen,
+  [Routes.Patterns]: () => PatternsScreen,
+  [Routes.Metric]: () => MetricScreen,
+  [Routes.ExerciseDetail]: () => ExerciseDetailScreen,
+  [Routes.ExerciseForm]: () => ExerciseFormScreen,
+  [Routes.Settings]: () => SettingsScreen,
+  [Routes.EditProfile]: () => EditProfileScreen,
+  [Routes.EditBaseline]: () => EditBaselineScreen,
+  [Routes.EditTargets]: () => EditTargetsScreen,
+  [Routes.Sync]: () => SyncScreen,
+  [Routes.DataUse]: () => DataUseScreen,
 };
-const OPENING = { [Routes.Opening]: OpeningScreen };
+const OPENING = { [Routes.Opening]: () => OpeningScreen };
 const SCREENS_BY_STATUS = {
   starting: OPENING,
   opening: OPENING,
   unreachable: OPENING,
   deleting: OPENING,
-  signedOut: { [Routes.SignIn]: SignInScreen, [Routes.DataUse]: DataUseScreen },
-  onboarding: { [Routes.Onboarding]: OnboardingScreen },
+  signedOut: { [Routes.SignIn]: () => SignInScreen, [Routes.DataUse]: () => DataUseScreen },
+  onboarding: { [Routes.Onboarding]: () => OnboardingScreen },
   ready: SIGNED_IN,
 };
 
@@ -81,9 +82,9 @@ export default function RootStack() {
 
   // The key drops one state's screens at once, so none of them renders without its athlete.
   return (
-    <Stack.Navigator key={status} screenOptions={options} screenLayout={coverable}>
-      {Object.entries(SCREENS_BY_STATUS[status]).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+    <Stack.Navigator key={status} screenOptions={options} screenLayout={stackLayout}>
+      {Object.entries(SCREENS_BY_STATUS[status]).map(([name, getComponent]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Stack.Navigator>
   );

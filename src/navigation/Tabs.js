@@ -6,7 +6,7 @@ import ChatScreen from '../screens/chat/ChatScreen.js';
 import LibraryScreen from '../screens/library/LibraryScreen.js';
 import ProgressScreen from '../screens/progress/ProgressScreen.js';
 import TodayScreen from '../screens/training/TodayScreen.js';
-import { coverable } from './coverable.js';
+import { tabLayout } from './coverable.js';
 import TabBar from './TabBar.js';
 
 const Tab = createBottomTabNavigator();
@@ -17,14 +17,14 @@ export default function Tabs() {
   return (
     <Tab.Navigator
       tabBar={drawTabBar}
-      screenLayout={coverable}
+      screenLayout={tabLayout}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name={Routes.Today} component={TodayScreen} />
-      <Tab.Screen name={Routes.Plan} component={PlanScreen} />
-      <Tab.Screen name={Routes.Chat} component={ChatScreen} />
-      <Tab.Screen name={Routes.Library} component={LibraryScreen} />
-      <Tab.Screen name={Routes.Progress} component={ProgressScreen} />
+      <Tab.Screen name={Routes.Today} getComponent={() => TodayScreen} />
+      <Tab.Screen name={Routes.Plan} getComponent={() => PlanScreen} />
+      <Tab.Screen name={Routes.Chat} getComponent={() => ChatScreen} />
+      <Tab.Screen name={Routes.Library} getComponent={() => LibraryScreen} />
+      <Tab.Screen name={Routes.Progress} getComponent={() => ProgressScreen} />
     </Tab.Navigator>
   );
 }

@@ -5,20 +5,12 @@ import { Colors, Fonts, Radius, Size, Spacing } from '../../constants/theme.js';
 import AppText from '../kit/AppText.js';
 import BareInput from './BareInput.js';
 import InputBox from './InputBox.js';
+import { steady } from '../kit/steady.js';
 
 // On web, selectTextOnFocus selects a moment late, and a quick second key then replaces the first.
 const IN_BROWSER = Platform.OS === 'web';
 
-export default function Cell({
-  unit,
-  invalid,
-  onChange,
-  onFocus,
-  onBlur,
-  style,
-  inputStyle,
-  ...input
-}) {
+function Cell({ unit, invalid, onChange, onFocus, onBlur, style, inputStyle, ...input }) {
   const [focused, setFocused] = useState(false);
   return (
     <InputBox focused={focused} invalid={invalid} style={[styles.cell, style]}>
@@ -52,6 +44,8 @@ export default function Cell({
     </InputBox>
   );
 }
+
+export default steady(Cell);
 
 const styles = StyleSheet.create({
   cell: {

@@ -8,8 +8,9 @@ import Field from './Field.js';
 import InputBox from './InputBox.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
+import { steady } from '../kit/steady.js';
 
-export default function DateField({
+function DateField({
   value,
   onChange,
   min,
@@ -54,5 +55,7 @@ export default function DateField({
     </Field>
   );
 }
+
+export default steady(DateField);
 
 const styles = StyleSheet.create({ picker: { flex: 1 } });

@@ -4,8 +4,9 @@ import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import Chip from '../kit/Chip.js';
 import Field from './Field.js';
 import Row from '../kit/Row.js';
+import { steady } from '../kit/steady.js';
 
-export default function Segments({ choices, value, onChange, ...field }) {
+function Segments({ choices, value, onChange, ...field }) {
   return (
     <Field {...field}>
       <Row
@@ -28,6 +29,8 @@ export default function Segments({ choices, value, onChange, ...field }) {
     </Field>
   );
 }
+
+export default steady(Segments);
 
 const styles = StyleSheet.create({
   track: { backgroundColor: Colors.card, borderRadius: Radius.card, padding: Spacing.xs },

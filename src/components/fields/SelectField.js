@@ -4,8 +4,9 @@ import ChoicePicker from './ChoicePicker';
 import Field from './Field.js';
 import Icon from '../kit/Icon.js';
 import InputBox from './InputBox.js';
+import { steady } from '../kit/steady.js';
 
-export default function SelectField({ choices, value, onChange, ...field }) {
+function SelectField({ choices, value, onChange, ...field }) {
   return (
     <Field {...field}>
       <ChoicePicker label={field.label} {...{ choices, value, onChange }}>
@@ -17,3 +18,5 @@ export default function SelectField({ choices, value, onChange, ...field }) {
     </Field>
   );
 }
+
+export default steady(SelectField);

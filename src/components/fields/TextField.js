@@ -5,8 +5,9 @@ import { Spacing } from '../../constants/theme.js';
 import BareInput from './BareInput.js';
 import Field from './Field.js';
 import InputBox from './InputBox.js';
+import { steady } from '../kit/steady.js';
 
-export default function TextField({
+function TextField({
   label,
   hideLabel,
   error,
@@ -45,6 +46,8 @@ export default function TextField({
     </Field>
   );
 }
+
+export default steady(TextField);
 
 const styles = StyleSheet.create({
   multiline: {

@@ -1,12 +1,12 @@
 // A session's item cards, its quick-add line and its exercise picker.
 // `change` is the draft's, whose form holds `work`; `remarks` are extra props for each card in turn.
 import { Fragment, memo, useCallback, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { restoreEntry } from '../../domain/items/arrange.js';
 import { itemName } from '../../domain/items/describe.js';
 import { groupItems, newItem } from '../../domain/items/items.js';
-import { addItems, hasRoomFor, TOO_MANY_ITEMS } from '../../domain/items/workForm.js';
+import { addItems, roomIn, TOO_MANY_ITEMS } from '../../domain/items/workForm.js';
 import { useView } from '../../hooks/useRecords.js';
 import FieldError from '../fields/FieldError.js';
 import Card from '../kit/Card.js';
@@ -23,7 +23,8 @@ function ItemsEditor({ work, change, picking, onPicked, remarks }) {
   const view = useView();
   const { entries, removed } = work;
   const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
-  const full = !hasRoomFor(work, 1);
+  const room = roomIn(work);
+  const full = room === 0;
 
   const edit = useCallback(
     (rule, options) => change((form) => ({ work: rule(form.work, options) })),
@@ -72,7 +73,7 @@ function ItemsEditor({ work, change, picking, onPicked, remarks }) {
         />
       )}
       {full && !work.line && <FieldError>{TOO_MANY_ITEMS}</FieldError>}
-      <QuickAdd work={work} edit={edit} />
+      <QuickAdd line={work.line} room={room} edit={edit} />
       <ExercisePicker visible={picking} onPick={pick} onClose={onPicked} />
     </>
   );
@@ -80,4 +81,11 @@ function ItemsEditor({ work, change, picking, onPicked, remarks }) {
 
 export default memo(ItemsEditor);
 
-const styles = StyleSheet.create({ card: { paddingTop: Spacing.xs, paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  card: {
+    paddingTop: Spacing.xs,
+    paddingBottom: 0,
+    // Otherwise a browser lays out and paints every card for each key.
+    ...Platform.select({ web: { contentVisibility: 'auto', containIntrinsicSize: 'auto 170px' } }),
+  },
+});

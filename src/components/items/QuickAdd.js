@@ -1,5 +1,5 @@
 // One typed line, shown as the items it would become before they are added.
-import { useDeferredValue, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Size, Spacing } from '../../constants/theme.js';
 import { addLine, readLine } from '../../domain/items/workForm.js';
@@ -14,13 +14,17 @@ import ItemLines from './ItemLines.js';
 
 const ONE_LINE_CHARACTERS = 28;
 
-export default function QuickAdd({ work, edit }) {
+function QuickAdd({ line, room, edit }) {
   const view = useView();
   // The key is drawn first, and the reading follows it.
-  const read = useDeferredValue(work);
-  const { items = [], headings = [], error } = useMemo(() => readLine(read, view), [read, view]);
-  const { paused, settle } = usePause(work.line);
-  const short = work.line.length <= ONE_LINE_CHARACTERS && !work.line.includes('\n');
+  const read = useDeferredValue(line);
+  const {
+    items = [],
+    headings = [],
+    error,
+  } = useMemo(() => readLine(read, { room, view }), [read, room, view]);
+  const { paused, settle } = usePause(line);
+  const short = line.length <= ONE_LINE_CHARACTERS && !line.includes('\n');
 
   const add = () => edit(addLine, view);
 
@@ -38,10 +42,10 @@ export default function QuickAdd({ work, edit }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"
-        value={work.line}
+        value={line}
         error={paused && error}
         onBlur={settle}
-        onChange={(line) => edit((now) => ({ ...now, line }))}
+        onChange={(typed) => edit((work) => ({ ...work, line: typed }))}
         onSubmitEditing={add}
         inputStyle={styles.line}
         trailing={items.length > 0 && <TextButton label="Add" onPress={add} />}
@@ -59,6 +63,8 @@ export default function QuickAdd({ work, edit }) {
     </Column>
   );
 }
+
+export default memo(QuickAdd);
 
 const styles = StyleSheet.create({
   line: { minHeight: Size.touch },

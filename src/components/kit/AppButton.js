@@ -1,9 +1,10 @@
 // The pill button. While a promise from `onPress` is open it spins and ignores further taps.
-import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { Colors, Fonts, Radius, Size, Spacing, Type } from '../../constants/theme.js';
 import Icon from './Icon.js';
+import { steady } from './steady.js';
 
 const KINDS = {
   primary: { mode: 'contained', buttonColor: Colors.accentFill, textColor: Colors.onAccent },
@@ -12,18 +13,32 @@ const KINDS = {
   text: { mode: 'text', textColor: Colors.accent },
 };
 
-// Paper's button is slow to draw, and forms draw on every key.
-const Pill = memo(function Pill({
+function AppButton({
   label,
   spokenLabel,
   kind = 'primary',
   icon,
-  spinning,
+  busy,
   disabled,
   grow,
   onPress,
   style,
 }) {
+  const pressed = useRef(false);
+  const [waiting, setWaiting] = useState(false);
+
+  async function press() {
+    const outcome = busy || pressed.current ? null : onPress();
+    if (!outcome?.then) return;
+    pressed.current = true;
+    setWaiting(true);
+    await outcome.finally(() => {
+      pressed.current = false;
+      setWaiting(false);
+    });
+  }
+
+  const spinning = busy || waiting;
   const drawIcon = ({ color }) =>
     spinning ? (
       <ActivityIndicator aria-hidden size={20} color={color} />
@@ -38,7 +53,7 @@ const Pill = memo(function Pill({
       accessibilityLabel={spokenLabel ?? label}
       icon={spinning || icon ? drawIcon : undefined}
       disabled={disabled}
-      onPress={onPress}
+      onPress={press}
       maxFontSizeMultiplier={1.3}
       style={[styles.pill, grow && styles.grow, style]}
       contentStyle={styles.content}
@@ -47,30 +62,9 @@ const Pill = memo(function Pill({
       {label}
     </Button>
   );
-});
-
-export default function AppButton({ busy, onPress, ...pill }) {
-  const action = useRef(null);
-  const pressed = useRef(false);
-  const [waiting, setWaiting] = useState(false);
-
-  useLayoutEffect(() => {
-    action.current = busy ? null : onPress;
-  });
-
-  const press = useCallback(async () => {
-    const outcome = pressed.current ? null : action.current?.();
-    if (!outcome?.then) return;
-    pressed.current = true;
-    setWaiting(true);
-    await outcome.finally(() => {
-      pressed.current = false;
-      setWaiting(false);
-    });
-  }, []);
-
-  return <Pill {...pill} spinning={busy || waiting} onPress={press} />;
 }
+
+export default steady(AppButton);
 
 const styles = StyleSheet.create({
   pill: { borderRadius: Radius.pill },

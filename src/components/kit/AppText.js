@@ -1,10 +1,11 @@
 // All text. `variant` is a key of Type, `tone` of Colors and `weight` of Fonts.
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { Colors, Fonts, Type } from '../../constants/theme.js';
 
 const LARGE = new Set(['hero', 'display', 'figure']);
 
-export default function AppText({
+function AppText({
   variant = 'body',
   tone = 'text',
   weight,
@@ -30,6 +31,8 @@ export default function AppText({
     />
   );
 }
+
+export default memo(AppText);
 
 const styles = StyleSheet.create({
   ...Type,

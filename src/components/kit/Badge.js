@@ -1,11 +1,12 @@
 // A word or two of state, in a wash of its colour.
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Radius, Spacing, tint } from '../../constants/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
 
-export default function Badge({ label, tone = 'accent', icon, style }) {
+function Badge({ label, tone = 'accent', icon, style }) {
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: tint(tone) }, style]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
@@ -15,6 +16,8 @@ export default function Badge({ label, tone = 'accent', icon, style }) {
     </Row>
   );
 }
+
+export default memo(Badge);
 
 const styles = StyleSheet.create({
   badge: {

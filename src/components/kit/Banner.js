@@ -6,8 +6,9 @@ import Card from './Card.js';
 import Column from './Column.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
+import { steady } from './steady.js';
 
-export default function Banner({
+function Banner({
   tone = 'behind',
   icon = 'alert-circle',
   title,
@@ -36,5 +37,7 @@ export default function Banner({
     </Card>
   );
 }
+
+export default steady(Banner);
 
 const styles = StyleSheet.create({ banner: { paddingVertical: Spacing.md } });

@@ -2,11 +2,12 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Colors, Radius, Spacing, tint } from '../../constants/theme.js';
+import { gaps } from './flexStyles.js';
 
 export default function Card({ gap, selected, tone, label, onPress, style, children, ...props }) {
   const look = [
     styles.card,
-    gap && { gap: Spacing[gap] },
+    gaps[gap],
     tone && { backgroundColor: tint(tone, 0.08), borderColor: tint(tone, 0.4) },
     selected && styles.selected,
     style,

@@ -5,8 +5,9 @@ import AppText from './AppText.js';
 import { feelChoice } from './haptics.js';
 import Icon from './Icon.js';
 import Tap from './Tap.js';
+import { steady } from './steady.js';
 
-export default function Chip({
+function Chip({
   label,
   spokenLabel,
   icon,
@@ -41,6 +42,8 @@ export default function Chip({
     </Tap>
   );
 }
+
+export default steady(Chip);
 
 const styles = StyleSheet.create({
   chip: {

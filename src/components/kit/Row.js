@@ -1,13 +1,14 @@
 // Children side by side. `gap` is a key of Spacing.
 import { StyleSheet, View } from 'react-native';
-import { Spacing } from '../../constants/theme.js';
+import { alignments, gaps } from './flexStyles.js';
 
 export default function Row({ gap = 'sm', align = 'center', spread, wrap, grow, style, ...props }) {
   return (
     <View
       style={[
         styles.row,
-        { gap: Spacing[gap] ?? 0, alignItems: align },
+        gaps[gap],
+        alignments[align],
         spread && styles.spread,
         wrap && styles.wrap,
         grow && styles.grow,

@@ -1,8 +1,9 @@
 // The frame of every screen: a title between round buttons, a body, and the main action at the foot.
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Size, Spacing } from '../../constants/theme.js';
+import { useBackPress } from '../../hooks/useBackPress';
 import AppText from './AppText.js';
 import FormScroll from './FormScroll.js';
 import RoundButton from './RoundButton.js';
@@ -24,6 +25,7 @@ export default function Screen({
 }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  useBackPress(useIsFocused() ? onBack : null);
   const clearOfBars = {
     paddingTop: underStatusBar ? 0 : insets.top,
     paddingBottom: tab ? 0 : insets.bottom,

@@ -19,10 +19,12 @@ import AppText from './AppText.js';
 import FormScroll from './FormScroll.js';
 import RoundButton from './RoundButton.js';
 import Row from './Row.js';
+import { useCoverApp } from './SheetHost.js';
 
 function OpenSheet({ title, onClose, footer, tall, scroll = true, children }) {
   const insets = useSafeAreaInsets();
   useBackPress(onClose);
+  useCoverApp();
   const notify = useNotice();
   // Either would cover the sheet's own controls.
   useEffect(() => {

@@ -4,8 +4,9 @@ import { Spacing } from '../../constants/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Tap from './Tap.js';
+import { steady } from './steady.js';
 
-export default function TextButton({ label, spokenLabel, icon, tone = 'accent', ...tap }) {
+function TextButton({ label, spokenLabel, icon, tone = 'accent', ...tap }) {
   return (
     <Tap label={spokenLabel ?? label} style={styles.button} {...tap}>
       {icon && <Icon name={icon} size={16} tone={tone} />}
@@ -15,6 +16,8 @@ export default function TextButton({ label, spokenLabel, icon, tone = 'accent', 
     </Tap>
   );
 }
+
+export default steady(TextButton);
 
 const styles = StyleSheet.create({
   button: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },

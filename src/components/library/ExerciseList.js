@@ -14,7 +14,7 @@ function ExerciseList({ query, actionIcon = 'chevron-forward', onPress, ...props
 
   // The best match is at the top.
   useEffect(() => {
-    list.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    if (query) list.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [query]);
 
   return (
@@ -31,7 +31,7 @@ function ExerciseList({ query, actionIcon = 'chevron-forward', onPress, ...props
       )}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={14}
+      initialNumToRender={12}
       windowSize={5}
       contentContainerStyle={styles.content}
       {...props}

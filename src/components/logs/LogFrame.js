@@ -5,6 +5,7 @@ import FieldError from '../fields/FieldError.js';
 import AppButton from '../kit/AppButton.js';
 import DraftBanner from '../kit/DraftBanner.js';
 import { feelSuccess } from '../kit/haptics.js';
+import Later from '../kit/Later.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 import Screen from '../kit/Screen.js';
@@ -40,7 +41,7 @@ export default function LogFrame({ title, editing, beside, after, children }) {
       />
       {children}
       <DebriefCard debrief={draft.form.debrief} change={draft.change} />
-      {after}
+      <Later>{after}</Later>
     </Screen>
   );
 }

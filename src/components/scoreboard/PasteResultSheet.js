@@ -13,8 +13,10 @@ import ResultPreview from './ResultPreview.js';
 const EXAMPLE = 'Running 1   00:04:52\n1000m SkiErg   00:04:31\n…';
 const NO_CLIPBOARD = 'Nothing came from the clipboard. Copy your result, or paste it in the box.';
 
+// A sheet hears of its owner's state a moment late, which would undo each key, so the box keeps its own text.
 export default function PasteResultSheet({ visible, onApply, onClose }) {
   const [text, setText] = useState('');
+  const [pasteCount, setPasteCount] = useState(0);
   const [clipboardError, setClipboardError] = useState(null);
   const { result, notes, error } = useMemo(
     () => (text.trim() ? reviewRaceResult(text) : {}),
@@ -30,8 +32,9 @@ export default function PasteResultSheet({ visible, onApply, onClose }) {
     // A browser rejects when reading is not allowed, where a phone gives no text.
     const copied = await getStringAsync().catch(() => '');
     Keyboard.dismiss();
-    if (copied.trim()) change(copied);
-    else setClipboardError(NO_CLIPBOARD);
+    if (!copied.trim()) return setClipboardError(NO_CLIPBOARD);
+    change(copied);
+    return setPasteCount(pasteCount + 1);
   }
 
   function apply() {
@@ -55,6 +58,7 @@ export default function PasteResultSheet({ visible, onApply, onClose }) {
         </AppText>
       )}
       <TextField
+        key={pasteCount}
         label="Result text"
         hideLabel
         multiline
@@ -62,7 +66,7 @@ export default function PasteResultSheet({ visible, onApply, onClose }) {
         autoCapitalize="none"
         spellCheck={false}
         placeholder={EXAMPLE}
-        value={text}
+        defaultValue={text}
         onChange={change}
         error={clipboardError ?? error}
       />

@@ -20,7 +20,7 @@ export const FIELD_LABELS = {
 };
 
 export const TOO_MANY_ITEMS = `A session holds at most ${LIMITS.sessionItems} items`;
-export const hasRoomFor = (work, count) => work.entries.length + count <= LIMITS.sessionItems;
+export const roomIn = (work) => LIMITS.sessionItems - work.entries.length;
 
 /** `readEntry`, once for each version of an entry. */
 export const readingOf = oncePer(readEntry);
@@ -42,17 +42,15 @@ export const workFrom = (items, view) =>
   addItems({ entries: [], nextKey: 1, line: '' }, items, view);
 
 /** What the quick-add line would add: { items }, empty for a blank line, or { error }. */
-export function readLine(work, view) {
-  if (!work.line.trim()) return { items: [] };
-  const reading = readQuickAdd(work.line, view);
-  return reading.error || hasRoomFor(work, reading.items.length)
-    ? reading
-    : { error: TOO_MANY_ITEMS };
+export function readLine(line, { room, view }) {
+  if (!line.trim()) return { items: [] };
+  const reading = readQuickAdd(line, view);
+  return reading.items?.length > room ? { error: TOO_MANY_ITEMS } : reading;
 }
 
 /** Turns the quick-add line into entries. One that does not read stays as typed. */
 export function addLine(work, view) {
-  const { items } = readLine(work, view);
+  const { items } = readLine(work.line, { room: roomIn(work), view });
   return items ? { ...addItems(work, items, view), line: '' } : work;
 }
 

@@ -1,5 +1,6 @@
 // The scoreboard, what it projects, where the time is, the trend, and patterns in the debriefs.
 import { useState } from 'react';
+import Later from '../../components/kit/Later.js';
 import RoundButton from '../../components/kit/RoundButton.js';
 import Screen from '../../components/kit/Screen.js';
 import PatternsSection from '../../components/patterns/PatternsSection.js';
@@ -30,9 +31,11 @@ export default function ProgressScreen({ navigation }) {
     <Screen tab title="Progress" action={history}>
       <ScoreboardTable rows={scoreboard.rows} onOpen={openMetric} />
       <ProjectionCard scoreboard={scoreboard} onOpen={openMetric} />
-      <GapsCard scoreboard={scoreboard} onOpen={openMetric} />
-      <ChosenTrend rows={scoreboard.rows} />
-      <PatternsSection />
+      <Later>
+        <GapsCard scoreboard={scoreboard} onOpen={openMetric} />
+        <ChosenTrend rows={scoreboard.rows} />
+        <PatternsSection />
+      </Later>
     </Screen>
   );
 }
