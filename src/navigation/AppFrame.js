@@ -3,8 +3,9 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import noop from 'lodash/noop.js';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -16,6 +17,9 @@ import { paperTheme } from './themes.js';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
+
+// Fetched while the device copy is read. `useFonts` joins this load, and reports its failure.
+loadAsync(FONTS).catch(noop);
 
 export default function AppFrame({ children }) {
   const [fontsLoaded, fontError] = useFonts(FONTS);

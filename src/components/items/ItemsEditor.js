@@ -1,7 +1,7 @@
 // A session's item cards, its quick-add line and its exercise picker.
-// `change` is the draft's, whose form holds `work`; `remarks` are extra props for each card in turn.
+// `change` is the draft's, whose form holds `work`; `remarks` are extra props for each card, by its key.
 import { Fragment, memo, useCallback, useDeferredValue } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { restoreEntry } from '../../domain/items/arrange.js';
 import { itemName } from '../../domain/items/describe.js';
@@ -47,7 +47,7 @@ function ItemsEditor({ work, change, picking, onPicked, remarks }) {
           last={index === entries.length - 1}
           afterGroup={Boolean(entries[index - 1]?.group)}
           edit={edit}
-          {...remarks?.[index]}
+          {...remarks?.get(entry.key)}
         />
       </Fragment>
     );
@@ -81,11 +81,4 @@ function ItemsEditor({ work, change, picking, onPicked, remarks }) {
 
 export default memo(ItemsEditor);
 
-const styles = StyleSheet.create({
-  card: {
-    paddingTop: Spacing.xs,
-    paddingBottom: 0,
-    // Otherwise a browser lays out and paints every card for each key.
-    ...Platform.select({ web: { contentVisibility: 'auto', containIntrinsicSize: 'auto 170px' } }),
-  },
-});
+const styles = StyleSheet.create({ card: { paddingTop: Spacing.xs, paddingBottom: 0 } });

@@ -1,10 +1,13 @@
 // The search field above a list of exercises. Other props go to the input.
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
+import { prepareSearch } from '../../domain/library/search.js';
+import { useLibrary } from '../../hooks/useRecords.js';
 import TextField from '../fields/TextField.js';
 import RoundButton from '../kit/RoundButton.js';
 
 export default function ExerciseSearch({ value, onChange, ...input }) {
+  const library = useLibrary();
   return (
     <TextField
       hideLabel
@@ -14,6 +17,7 @@ export default function ExerciseSearch({ value, onChange, ...input }) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      onFocus={() => prepareSearch(library)}
       trailing={
         value !== '' && (
           <RoundButton

@@ -1,5 +1,5 @@
 // The third part of setup: the goal, the race date, and splits that add up to the goal.
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { SPLIT_METRICS } from '../../domain/race/curves.js';
@@ -27,6 +27,12 @@ function describeWait(days) {
   return `${days < 14 ? countOf(days, 'day') : countOf(Math.round(days / 7), 'week')} away`;
 }
 
+function readGoal(form, loggedRows) {
+  const choices = choicesOf(form);
+  const bests = bestsSoFar(choices, loggedRows);
+  return { ...planGoal(choices), choices, bests, now: describeNow(choices, bests) };
+}
+
 export default function TargetFields({ form, change, errors }) {
   const today = useToday();
   const { division } = form;
@@ -35,10 +41,12 @@ export default function TargetFields({ form, change, errors }) {
     () => buildRows({ division, targets: new Map(), logs }),
     [division, logs],
   );
-  const choices = choicesOf(form);
-  const { splits, problem } = planGoal(choices);
-  const bests = bestsSoFar(choices, loggedRows);
-  const now = describeNow(choices, bests);
+  // The key is drawn first, and the splits follow it.
+  const settled = useDeferredValue(form);
+  const { choices, splits, problem, bests, now } = useMemo(
+    () => readGoal(settled, loggedRows),
+    [settled, loggedRows],
+  );
   // The problem shows where the athlete is looking: under the goal they typed last.
   const problemRow = form.lastTyped in choices.typed ? form.lastTyped : null;
 

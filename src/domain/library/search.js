@@ -23,6 +23,9 @@ const termsOf = oncePer(({ id, name, aliases, category, equipment, standsInFor }
     .map(spellings),
 }));
 
+/** Does the slow part of the first search ahead of the first key. */
+export const prepareSearch = (library) => library.forEach((exercise) => termsOf(exercise));
+
 /** Best first: the exact name or alias, names, aliases, then kit, category and station. */
 export function searchExercises(exercises, query) {
   const key = nameKey(query);

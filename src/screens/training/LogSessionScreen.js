@@ -1,5 +1,5 @@
 // Log Session: what was done, prefilled from the plan when there is one.
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import ItemsEditor from '../../components/items/ItemsEditor.js';
 import AppButton from '../../components/kit/AppButton.js';
 import AppText from '../../components/kit/AppText.js';
@@ -17,7 +17,8 @@ import { useLogs, useProfile, useRecord, useRecords, useView } from '../../hooks
 
 function useRemarks({ log, work }) {
   const view = useView();
-  const logs = useLogs();
+  // As they were on opening: the form has no use for the history that its own save makes.
+  const [logs] = useState(useLogs());
   const targets = useRecords('targets');
   const { division } = useProfile();
   const before = useMemo(() => {
@@ -27,7 +28,10 @@ function useRemarks({ log, work }) {
       last: lastItems(others, log.date),
     };
   }, [logs, log.id, log.date, division, targets]);
-  return itemRemarks({ ...log, items: itemsSoFar(work) }, { ...before, division, view });
+  return useMemo(() => {
+    const remarks = itemRemarks({ ...log, items: itemsSoFar(work) }, { ...before, division, view });
+    return new Map(work.entries.map(({ key }, index) => [key, remarks[index]]));
+  }, [log, work, before, division, view]);
 }
 
 export default function LogSessionScreen({ navigation, route: { params } }) {
@@ -50,7 +54,7 @@ export default function LogSessionScreen({ navigation, route: { params } }) {
   });
   const { form, change } = editing.draft;
   const planned = useRecord('plannedSessions', form.log.plannedSessionId);
-  const remarks = useRemarks(form);
+  const remarks = useRemarks(useDeferredValue(form));
   const empty = form.work.entries.length === 0 && !form.work.line;
 
   return (
