@@ -1,4 +1,4 @@
-// `npm run screenshots [-- subject… --width 320 --audit --running]`: every screen as a PNG.
+// `npm run screenshots [-- subject… --width 320 --large-text --audit --running]`: every screen as a PNG.
 import { parseArgs } from 'node:util';
 import { installChromium } from './chromium.js';
 import { startBuiltApp } from './stack/app.js';
@@ -14,14 +14,31 @@ const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: {
     width: { type: 'string', default: '390' },
+    'large-text': { type: 'boolean' },
     audit: { type: 'boolean' },
     running: { type: 'boolean' },
   },
 });
 const viewport = { width: Number(values.width), height: HEIGHTS[values.width] ?? 844 };
 
+// A browser has no text-size setting that the app can read, so the page's own rules are scaled.
+function enlargeText() {
+  window.enlarged ??= new WeakSet();
+  for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+    if (!style || window.enlarged.has(style)) continue;
+    window.enlarged.add(style);
+    for (const property of ['fontSize', 'lineHeight'].filter((each) =>
+      style[each].endsWith('px'),
+    )) {
+      const size = parseFloat(style[property]);
+      style[property] = `${size * (size < 24 ? 1.35 : 1.2)}px`;
+    }
+  }
+}
+
 async function onShot(page, name) {
-  const path = `screenshots/${values.width}/${name}.png`;
+  const path = `screenshots/${values.width}${values['large-text'] ? '-large' : ''}/${name}.png`;
+  if (values['large-text']) await page.evaluate(enlargeText);
   await page.mouse.move(0, 0);
   await page.waitForTimeout(SETTLE_MS);
   await page.screenshot({ path });
