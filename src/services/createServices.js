@@ -1,5 +1,4 @@
 // All of the app's input and output, built once and handed to the stores.
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
 import { createBackend } from './backend/createBackend.js';
 import { startFirebase } from './backend/firebase.js';
@@ -7,6 +6,7 @@ import { persistence } from './backend/persistence';
 import { createConnection } from './connection.js';
 import { createDevice } from './deviceCopy.js';
 import { forgetSharedFile, shareFile } from './shareFile';
+import { claimStorage } from './storage';
 import { schedule } from './time.js';
 
 /** 100 random bits in 20 characters: ids repeat in every key and entry, so a UUID's 36 add up. */
@@ -17,7 +17,7 @@ export function createServices({ settings, credentials, connect }) {
   const firebase = startFirebase({ settings, persistence, connect });
   return {
     ...createBackend({ firebase, settings, credentials, schedule, newId }),
-    device: createDevice(AsyncStorage),
+    device: createDevice(claimStorage()),
     connection: createConnection(),
     shareFile,
     forgetSharedFile,

@@ -2,7 +2,7 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
-import { button, tab, text } from '../../dev/browser.js';
+import { button, field, tab, text } from '../../dev/browser.js';
 import { aBlock } from '../../dev/device/records.js';
 import { admin } from '../../dev/seed.js';
 import { openAppFor } from '../support/browser.js';
@@ -35,4 +35,19 @@ test('fault 13: a browser that starts after its account was deleted keeps no rec
   await button(page, 'Retry').click();
   await text(page, 'Step 1 of 3').waitFor();
   expect(await keysLeft()).toEqual([]);
+});
+
+test('a second tab takes over from the first, with its unsynced log', async (t) => {
+  const { page } = await openAppFor(t, { changes });
+  await page.context().route(/\/v1\/projects\//, (route) => route.abort());
+  await button(page, 'Log unplanned').click();
+  await field(page, 'Debrief note').fill('From the first tab');
+  await button(page, 'Save').click();
+  await text(page, 'Logged today').waitFor();
+
+  const second = await page.context().newPage();
+  await second.goto(page.url());
+  await text(second, 'From the first tab').waitFor();
+  await page.waitForURL('**/elsewhere.html');
+  expect(await page.getByRole('heading').textContent()).toBe('Sledline is open in another tab');
 });
