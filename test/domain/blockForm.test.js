@@ -104,8 +104,11 @@ describe('changed dates', () => {
     source: 'ai',
     genStatus: 'partial',
   });
-  const read = (fields) =>
-    readBlockForm({ ...blockToForm(block, { today }), ...fields }, { block, sessions });
+  const read = (fields, plan) =>
+    readBlockForm(
+      { ...blockToForm(block, { today }), ...fields },
+      { block, sessions, loggedIds: new Set(), ...plan },
+    );
   const shiftFor = (startDate, endDate) =>
     suggestShift(sessions, { block, dates: { startDate, endDate } });
 
@@ -151,6 +154,23 @@ describe('changed dates', () => {
     const moved = read({ ...dates, shiftDays: 21 }).changes.slice(1);
     expect(moved.map(({ record }) => Number(record.date.slice(8)))).toEqual([
       1, 2, 3, 5, 7, 8, 9, 10, 12, 14,
+    ]);
+  });
+
+  test('shift neither a logged session nor the race, and flag the one left outside', () => {
+    const plan = {
+      sessions: sessions.with(-1, { ...sessions.at(-1), purpose: 'race' }),
+      loggedIds: new Set(['winter-0', 'winter-2']),
+    };
+    const fields = { startDate: '2027-01-13', endDate: '2027-01-26', shiftDays: 2 };
+    expect(read(fields, plan).refit.stranded).toMatchObject([
+      { session: { id: 'winter-0' }, date: '2027-01-11', fate: 'outside' },
+    ]);
+
+    const { changes } = read({ ...fields, fixes: [{ id: 'winter-0', date: null }] }, plan);
+    const moved = changes.slice(1).filter(({ deleted }) => !deleted);
+    expect(moved.map(({ record }) => Number(record.date.slice(8)))).toEqual([
+      14, 17, 19, 20, 21, 22, 24,
     ]);
   });
 

@@ -284,7 +284,8 @@ const shiftIn = (stores, options) =>
   shiftSessions({ ...planIn(stores), loggedIds: new Set(), fromDate: MONDAY, ...options });
 function redated(stores, fields) {
   const plan = planIn(stores);
-  return readBlockForm({ ...blockToForm(plan.block, plan), ...fields }, plan).changes;
+  const form = { ...blockToForm(plan.block, plan), ...fields };
+  return readBlockForm(form, { ...plan, loggedIds: new Set() }).changes;
 }
 
 for (const days of [3, -7]) {

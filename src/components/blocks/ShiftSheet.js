@@ -60,7 +60,7 @@ export default function ShiftSheet({ block, sessions, onClose }) {
     >
       <DateField
         label="From"
-        hint="Earlier sessions, and logged ones, stay where they are."
+        hint="Earlier sessions, logged ones and a race stay where they are."
         value={fromDate}
         min={block.startDate}
         max={block.endDate}

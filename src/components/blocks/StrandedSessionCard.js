@@ -14,7 +14,7 @@ const FATES = {
   deleted: { label: 'Will be deleted', tone: 'secondary', icon: 'trash' },
 };
 
-export default function StrandedSessionCard({ session, date, fate, dates, onFix, onKeep }) {
+export default function StrandedSessionCard({ session, date, fate, logged, dates, onFix, onKeep }) {
   const from = formatDay(fate === 'moved' ? session.date : date);
   return (
     <Card gap="sm" label={`${session.title}, ${from}`}>
@@ -39,6 +39,11 @@ export default function StrandedSessionCard({ session, date, fate, dates, onFix,
           />
         )}
       </Row>
+      {logged && (
+        <AppText variant="caption" tone="secondary">
+          You logged this one. Its log stays in History either way.
+        </AppText>
+      )}
       {fate !== 'deleted' && (
         <DateField
           hideLabel

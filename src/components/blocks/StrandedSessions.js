@@ -9,10 +9,10 @@ import StrandedSessionCard from './StrandedSessionCard.js';
 
 const PAGE = 10;
 
-export default function StrandedSessions({ block, sessions, form, refit, change }) {
+export default function StrandedSessions({ block, loggedIds, form, refit, change }) {
   const [shown, setShown] = useState(PAGE);
-  const { stranded, unsettled } = refit;
-  const offeredDays = unsettled ? suggestShift(sessions, { block, dates: form }) : 0;
+  const { stranded, unsettled, movable } = refit;
+  const offeredDays = unsettled ? suggestShift(movable, { block, dates: form }) : 0;
 
   const without = (id) => form.fixes.filter((fix) => fix.id !== id);
   const deleteUnsettled = () =>
@@ -29,8 +29,8 @@ export default function StrandedSessions({ block, sessions, form, refit, change 
         <Banner
           tone="accent"
           icon="swap-horizontal"
-          title={`Every session moves ${describeShift(form.shiftDays)}`}
-          detail="They keep their spacing. Logs keep their own dates."
+          title={`${countOf(movable.length, 'session moves', 'sessions move')} ${describeShift(form.shiftDays)}`}
+          detail="They keep their spacing. Logged sessions and a race stay where they are."
         >
           <AppButton
             kind="secondary"
@@ -44,7 +44,7 @@ export default function StrandedSessions({ block, sessions, form, refit, change 
           title={`${countOf(unsettled, 'session is', 'sessions are')} outside these dates`}
           detail={
             offeredDays
-              ? `Shift the whole plan ${describeShift(offeredDays)}, or move or delete each one.`
+              ? `Shift the plan ${describeShift(offeredDays)}, or move or delete each one.`
               : 'Move or delete each one before saving.'
           }
         >
@@ -70,6 +70,7 @@ export default function StrandedSessions({ block, sessions, form, refit, change 
           <StrandedSessionCard
             key={id}
             {...outcome}
+            logged={loggedIds.has(id)}
             dates={form}
             onFix={(date) => change({ fixes: [...without(id), { id, date }] })}
             onKeep={() => change({ fixes: without(id) })}

@@ -54,7 +54,7 @@ export function blockToForm(block, { today, raceDate }) {
  * Reads the form over `block`, which for a new one is just { id, createdAt }. Gives `errors` by
  * field, or else the `changes` to commit; and, once the dates are valid, the sessions' `refit`.
  */
-export function readBlockForm(form, { block, sessions }) {
+export function readBlockForm(form, { block, sessions, loggedIds }) {
   const fields = { ...pick(form, FIELDS), description: form.description.trim() };
   const { value, errors = {} } = checkForm(Block, {
     genStatus: 'none',
@@ -64,12 +64,12 @@ export function readBlockForm(form, { block, sessions }) {
   });
   if (errors.startDate || errors.endDate) return { errors };
 
-  const refit = refitSessions(sessions, form);
+  const refit = refitSessions(sessions, { ...form, loggedIds });
   if (refit.unsettled) {
     errors.sessions = `Move or delete ${countOf(refit.unsettled, 'session')} before saving`;
   }
   if (Object.keys(errors).length) return { errors, refit };
-  const openings = shiftedOpenings(value, { days: form.shiftDays, moved: sessions });
+  const openings = shiftedOpenings(value, { days: form.shiftDays, moved: refit.movable });
   const saved = { ...withOpenings(value, openings), writeId: form.writeId };
   return { changes: [put('blocks', saved), ...refit.changes], refit };
 }

@@ -1,20 +1,22 @@
 // Sessions that a block's new dates leave outside it. The form records what to do about them:
-// `shiftDays` for all of the block's sessions, and `fixes` of { id, date }, a null date deleting.
+// `shiftDays` for all that can move, and `fixes` of { id, date }, a null date deleting.
 import clamp from 'lodash/clamp.js';
 import { addDays, daysBetween } from '../../utils/days.js';
 import { put, remove } from '../records/changes.js';
+import { isFixed } from './schedule.js';
 import { coversDay } from './weeks.js';
 
 const shifted = (day, days) => (days ? addDays(day, days) : day);
 
 /**
  * Gives each `stranded` session as { session, date, fate: 'outside' | 'moved' | 'deleted' }, how
- * many are still `unsettled`, and the `changes` that carry the decisions out.
+ * many are still `unsettled`, the `movable` ones that a shift takes along, and the `changes` that
+ * carry the decisions out.
  */
-export function refitSessions(sessions, { shiftDays, fixes, ...dates }) {
+export function refitSessions(sessions, { shiftDays, fixes, loggedIds, ...dates }) {
   const fixedDates = new Map(fixes.map(({ id, date }) => [id, date]));
   const outcomes = sessions.map((session) => {
-    const date = shifted(session.date, shiftDays);
+    const date = isFixed(session, loggedIds) ? session.date : shifted(session.date, shiftDays);
     // A fix lapses when the dates change again so that it is not needed, or no longer fits.
     if (coversDay(dates, date)) return { session, date };
     const fixed = fixedDates.get(session.id);
@@ -26,6 +28,7 @@ export function refitSessions(sessions, { shiftDays, fixes, ...dates }) {
   return {
     stranded: outcomes.filter(({ fate }) => fate),
     unsettled: outcomes.filter(({ fate }) => fate === 'outside').length,
+    movable: sessions.filter((session) => !isFixed(session, loggedIds)),
     changes: outcomes.flatMap(({ session, date, fate }) => {
       if (fate === 'deleted') return remove('plannedSessions', session);
       return date === session.date ? [] : put('plannedSessions', { ...session, date });
@@ -35,7 +38,7 @@ export function refitSessions(sessions, { shiftDays, fixes, ...dates }) {
 
 /**
  * The days to offer for "Shift them all", or 0 when no shift helps. It follows the start date as
- * closely as fitting every session allows. `sessions` are in date order.
+ * closely as fitting every session allows. `sessions` are the movable ones, in date order.
  */
 export function suggestShift(sessions, { block, dates }) {
   const countOutside = (days) =>

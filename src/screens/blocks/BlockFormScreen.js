@@ -13,7 +13,7 @@ import DraftBanner from '../../components/kit/DraftBanner.js';
 import Screen from '../../components/kit/Screen.js';
 import { Routes } from '../../constants/routes.js';
 import { blockToForm, readBlockForm } from '../../domain/blocks/blockForm.js';
-import { useBlockSessions } from '../../hooks/useBlocks.js';
+import { useBlockSessions, useSessionLogs } from '../../hooks/useBlocks.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useProfile, useRecord } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
@@ -24,6 +24,7 @@ export default function BlockFormScreen({ navigation, route }) {
   const blockId = route.params?.blockId;
   const stored = useRecord('blocks', blockId);
   const sessions = useBlockSessions(blockId);
+  const loggedIds = useSessionLogs();
   const { raceDate } = useProfile();
   const today = useToday();
   const online = useOnline();
@@ -40,7 +41,11 @@ export default function BlockFormScreen({ navigation, route }) {
 
   const block = stored ?? fresh;
   const source = online ? form.source : 'manual';
-  const { errors = {}, changes, refit } = readBlockForm({ ...form, source }, { block, sessions });
+  const {
+    errors = {},
+    changes,
+    refit,
+  } = readBlockForm({ ...form, source }, { block, sessions, loggedIds });
 
   async function submit() {
     setTried(true);
@@ -83,7 +88,7 @@ export default function BlockFormScreen({ navigation, route }) {
         inputStyle={styles.description}
       />
       <BlockDatesFields {...{ form, errors, raceDate, change }} />
-      {stored && refit && <StrandedSessions {...{ block, sessions, form, refit, change }} />}
+      {stored && refit && <StrandedSessions {...{ block, loggedIds, form, refit, change }} />}
       {!stored && (
         <Column gap="sm" role="radiogroup" aria-label="How to fill it">
           <OptionCard
