@@ -4,11 +4,15 @@ import { useStores } from './useStores.js';
 
 /**
  * Gives { form, change, restored, discard, finish }. `change` takes fields to merge, or a function
- * from the form to them. Call `finish` once the form is saved.
+ * from the form to them. Call `finish` once the form is saved. `revive` brings a kept draft up to
+ * date, or gives null for one that no longer applies.
  */
-export function useDraft(key, makeForm) {
+export function useDraft(key, makeForm, { revive = (draft) => draft } = {}) {
   const { drafts } = useStores();
-  const [kept] = useState(() => drafts.getState().read(key));
+  const [kept] = useState(() => {
+    const draft = drafts.getState().read(key);
+    return draft && revive(draft);
+  });
   const [form, setForm] = useState(() => kept ?? makeForm());
   const [restored, setRestored] = useState(Boolean(kept));
   const latest = useRef(form);

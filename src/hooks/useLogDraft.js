@@ -1,7 +1,8 @@
 // What both log forms share: which log is open, its draft, and saving it.
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { celebration } from '../domain/logs/bests.js';
+import { catchUpDraft, draftOf } from '../domain/logs/logDraft.js';
 import { newLog } from '../domain/logs/logForm.js';
 import { put, remove } from '../domain/records/changes.js';
 import { isRaceLog } from '../domain/scoreboard/efforts.js';
@@ -23,7 +24,7 @@ export function useLogDraft({
   readForm,
 }) {
   const navigation = useNavigation();
-  const { newId, now } = useStores();
+  const { newId, now, records } = useStores();
   const today = useToday();
   const view = useView();
   const save = useSave();
@@ -32,13 +33,31 @@ export function useLogDraft({
   const stored = useRecord('loggedSessions', logId);
   const planned = useRecord('plannedSessions', plannedSessionId);
   const [attempted, setAttempted] = useState(false);
-  const draft = useDraft(`${name}-${logId ?? plannedSessionId ?? 'new'}`, () =>
-    formFrom(stored ?? newLog({ id: newId(), now: now(), today, planned }), planned),
-  );
+  const leaving = useRef(false);
+
+  const openForm = (stamp) =>
+    formFrom(
+      stored ?? { ...newLog({ id: newId(), now: now(), today, planned }), ...stamp },
+      planned,
+    );
+
+  function revive(kept) {
+    const { id, date, createdAt } = kept.opened.log;
+    // The app was closed between saving a new log and clearing its draft.
+    if (!logId && records.getState().loggedSessions.has(id)) return null;
+    return catchUpDraft(kept, openForm({ id, date, createdAt }));
+  }
+
+  const key = `${name}/${logId ?? plannedSessionId ?? 'new'}`;
+  const draft = useDraft(key, () => draftOf(openForm()), { revive });
   const read = () => readForm(draft.form, { today, view });
 
   async function leaveWith(change, notice) {
-    if (!(await save([change], notice))) return false;
+    // A second tap would replace the first one's Undo, and go back twice.
+    if (leaving.current) return false;
+    leaving.current = true;
+    leaving.current = await save([change], notice);
+    if (!leaving.current) return false;
     draft.finish();
     navigation.goBack();
     return true;

@@ -7,6 +7,7 @@ import { newItem } from '../../src/domain/items/items.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { celebration, itemRemarks, lastItems } from '../../src/domain/logs/bests.js';
 import { debriefFormFrom, readDebriefForm } from '../../src/domain/logs/debriefForm.js';
+import { catchUpDraft, draftOf } from '../../src/domain/logs/logDraft.js';
 import { logFormFrom, newLog, prefilledItems, readLogForm } from '../../src/domain/logs/logForm.js';
 import { logTitle } from '../../src/domain/logs/logs.js';
 import * as race from '../../src/domain/logs/raceForm.js';
@@ -98,6 +99,8 @@ test('a race with gaps reopens with each split in its place; one with more in it
   expect(race.fitsRaceForm(value)).toBe(true);
   expect(race.raceFormFrom(value, { division }).times).toEqual(form.times);
   expect(race.fitsRaceForm({ ...value, items: [...value.items, item('plank')] })).toBe(false);
+  const twice = value.items.map((each) => ({ ...each, sets: 2 }));
+  expect(race.fitsRaceForm({ ...value, items: twice })).toBe(false);
 });
 
 test('a best is celebrated once, and only when it beats the baseline too', () => {
@@ -130,4 +133,31 @@ test('each item shows last time, and whether it counts or why not', () => {
     { lastTime, reason: expect.stringContaining('1,000 m') },
     { lastTime: null, reason: 'Training only: not part of the race' },
   ]);
+});
+
+test('only the fastest item is a new best, and only until it is saved', () => {
+  const log = read({
+    items: [247, 243].map((durationSec) => item('row', { distanceM: 1000, durationSec })),
+  }).value;
+  const verdicts = (stored) =>
+    itemRemarks(log, { rows: rowsOf(), last: new Map(), stored, division, view }).map(
+      ({ verdict }) => verdict,
+    );
+  expect(verdicts()).toEqual(['Counts for your scoreboard', 'New best · on your scoreboard']);
+  expect(verdicts(log)[1]).toBe('Your best · on your scoreboard');
+});
+
+test('a draft takes in what has changed since, and says when both changed the same thing', () => {
+  const formOf = (sec, fields) => logFormFrom({ ...rowed(sec), writeId: 'first', ...fields }, view);
+  const draft = JSON.parse(JSON.stringify({ ...draftOf(formOf(245)), work: formOf(240).work }));
+
+  const merged = catchUpDraft(draft, formOf(245, { writeId: 'second', debrief: { rpe: 8 } }));
+  expect(readLogForm(merged, { today, view }).value).toMatchObject({
+    items: [{ durationSec: 240 }],
+    debrief: { rpe: 8 },
+  });
+  expect([merged.clashes, merged.log.writeId]).toEqual([undefined, 'second']);
+
+  const clashing = catchUpDraft(draft, formOf(250, { writeId: 'second' }));
+  expect([clashing.clashes, clashing.log.writeId]).toEqual([true, 'first']);
 });

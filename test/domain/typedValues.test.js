@@ -2,6 +2,7 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import * as fc from 'fast-check';
+import { editTime } from '../../src/components/fields/timeTyping.js';
 import {
   fillFromRight,
   formatDuration,
@@ -58,6 +59,16 @@ test('digits fill from the right, and gaps carry their sign', () => {
     '1h',
   ]);
   expect([200, -2, 0.2].map(formatGap)).toEqual(['+3:20', '−0:02', '0:00']);
+});
+
+test('an edit anywhere in a time gives the time that the athlete sees', () => {
+  const after = (value, ...texts) => fillFromRight(texts.reduce(editTime, value));
+  expect(after('', '4', '40', '405', '4:0', '407')).toBe('4:07');
+  expect(after('4:00', '4:0', '4:30')).toBe('4:30');
+  expect(after('4:05', '4:105', '4:15')).toBe('4:15');
+  expect(after('1:28', '1:282', '12:820')).toBe('1:28:20');
+  expect(after('1:25:00', '125:00')).toBe('1:25:00');
+  expect(after('125', '1:25:00')).toBe('1:25:00');
 });
 
 test('everyday: 22,5 and 22.5 are the same load', () => {

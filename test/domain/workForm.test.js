@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import * as arrange from '../../src/domain/items/arrange.js';
 import { describeItem } from '../../src/domain/items/describe.js';
+import { distanceReading } from '../../src/domain/items/distanceUnits.js';
 import { showFigure } from '../../src/domain/items/entry.js';
-import { completeEffort, newItem } from '../../src/domain/items/items.js';
+import { completeEffort, newItem, timesDone } from '../../src/domain/items/items.js';
 import { readingOf, readWork, workFrom } from '../../src/domain/items/workForm.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { judgeItems } from '../../src/domain/scoreboard/efforts.js';
@@ -57,6 +58,42 @@ test('a small run distance is in km and a large one in metres; a sled is always 
   expect(saved('sledPush', { distanceM: '12,5' }).distanceM).toBe(12.5);
 });
 
+test('a distance is read in the unit that suits the exercise and its sets', () => {
+  const metres = (id, text, view) => saved(id, text, view).distanceM;
+  expect(metres('run', { distanceM: '0.4' })).toBe(400);
+  expect(metres('run', { distanceM: '40' })).toBe(40_000);
+  expect(metres('run', { distanceM: '40', sets: '6' })).toBe(40);
+  expect(metres('run', { distanceM: '2', sets: '4' })).toBe(2000);
+  expect(metres('shuttleRun', { distanceM: '20' })).toBe(20);
+  expect(metres('row', { distanceM: '2' }, IMPERIAL)).toBe(2000);
+  expect(metres('bike', { distanceM: '60' })).toBe(60_000);
+
+  const doubtful = (distanceM) => distanceReading(typed('run', { distanceM }).entries[0]).doubtful;
+  expect(['5', '40', '60', '400'].map(doubtful)).toEqual([false, true, true, false]);
+});
+
+test('a distance keeps the unit it opened in until it is retyped', () => {
+  const edited = (distanceM, text) => {
+    const work = workFrom([item('run', { distanceM })], METRIC);
+    const update = (entry) => ({ text: { ...entry.text, ...text } });
+    return readWork(arrange.changeEntry(work, { key: 1, update }), METRIC).items[0].distanceM;
+  };
+  expect(edited(20_000, { sets: '2' })).toBe(20_000);
+  expect(edited(40, { distanceM: '5' })).toBe(5000);
+});
+
+test('half a mile reads back as half a mile', () => {
+  expect(describeItem(saved('run', { distanceM: '0.5' }, IMPERIAL), IMPERIAL)).toBe('0.5 mi');
+  expect(describeItem(saved('run', { distanceM: '800' }, IMPERIAL), IMPERIAL)).toBe('800 m');
+});
+
+test('minutes typed as seconds are caught by the speed they would need', () => {
+  expect(errorsOf('run', { distanceM: '5', durationSec: '30' }).durationSec).toMatch(
+    '5 km in 0:30',
+  );
+  expect(errorsOf('run', { distanceM: '5', durationSec: '3000' })).toEqual({});
+});
+
 test('opening and saving changes no value, in either system of units', () => {
   const items = [
     item('run', { distanceM: 5000, paceSecPerKm: 301 }),
@@ -107,4 +144,26 @@ test('items move, join and leave rounds without splitting a group', () => {
   expect(shape(arrange.moveEntry(work, { key: 4, step: -1 }))).toBe('warmUp row run* wallBall*');
   expect(shape(arrange.leaveGroup(work, { key: 2 }))).toBe('warmUp wallBall* run row');
   expect(arrange.restoreEntry(arrange.removeEntry(work, { key: 3 }))).toEqual(work);
+});
+
+test('sets become rounds and back, without multiplying the work', () => {
+  const sets = workFrom([item('row', { sets: 4 }), item('wallBall', { sets: 4 })], METRIC);
+  const times = (work) => readWork(work, METRIC).items.map(timesDone);
+  const started = arrange.startGroup(sets, { key: 1 });
+  expect(times(arrange.joinGroup(started, { key: 2 }))).toEqual([4, 4]);
+  expect(times(arrange.leaveGroup(started, { key: 1 }))).toEqual([4, 4]);
+});
+
+test('every removed item can be put back, into its own rounds and no others', () => {
+  const group = { id: 'g', rounds: 3, restSec: null };
+  const work = workFrom(
+    [item('warmUp'), item('row'), item('run', { group }), item('wallBall', { group })],
+    METRIC,
+  );
+  const without = (...keys) => keys.reduce((now, key) => arrange.removeEntry(now, { key }), work);
+  const backAfterMove = (now, move) => shape(arrange.restoreEntry(arrange.moveEntry(now, move)));
+
+  expect(arrange.restoreEntry(arrange.restoreEntry(without(3, 4, 4)))).toEqual(work);
+  expect(backAfterMove(without(2), { key: 1, step: 1 })).toBe('run* wallBall* row warmUp');
+  expect(backAfterMove(without(4), { key: 3, step: -1 })).toBe('warmUp run* wallBall* row');
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { sampleAthlete } from '../../dev/athletes/sample.js';
 import { Routes } from '../../src/constants/routes.js';
+import { put } from '../../src/domain/records/changes.js';
 import { renderApp } from '../support/renderApp.js';
 
 const press = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
@@ -36,6 +37,50 @@ test('with storage full, the save says so and the form stays as typed', async ()
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Slept badly')).toBeOnTheScreen();
   expect(logsOn(device)).toEqual([]);
+});
+
+async function openSavedRow() {
+  const device = await renderApp({ changes: onboardedAthlete(), route: Routes.LogSession });
+  type('Quick add', '1k row in 4:05');
+  const draft = device.state('drafts').read('log/new');
+  await press('Save');
+  const reopen = () => act(async () => fireEvent.press(screen.getByText('1,000 m · 4:05')));
+  return { device, draft, reopen };
+}
+
+test('an old draft of a log keeps the debrief that was added since', async () => {
+  const { device, reopen } = await openSavedRow();
+  await reopen();
+  type('Time', '401');
+  await press('Back');
+  const [log] = logsOn(device);
+  await act(() =>
+    device.state('records').commit([put('loggedSessions', { ...log, debrief: { rpe: 8 } })]),
+  );
+  await reopen();
+  await press('Save');
+
+  expect(logsOn(device)).toMatchObject([{ items: [{ durationSec: 241 }], debrief: { rpe: 8 } }]);
+});
+
+test('a draft that outlived its own save does not come back over that log', async () => {
+  const { device, draft } = await openSavedRow();
+  device.state('drafts').write('log/new', draft);
+  await press('Log unplanned');
+  type('Quick add', '5k run');
+  await press('Save');
+
+  expect(logsOn(device)).toHaveLength(2);
+});
+
+test('a double tap on Delete leaves Undo working', async () => {
+  const { device, reopen } = await openSavedRow();
+  await reopen();
+  const bin = screen.getByLabelText('Delete log');
+  await act(async () => [bin, bin].forEach((each) => fireEvent.press(each)));
+  await press('Undo');
+
+  expect(logsOn(device)).toHaveLength(1);
 });
 
 test('a test of one station opens at race distance and load', async () => {

@@ -1,13 +1,12 @@
 // Signing out, with a warning when work is unsynced, and deleting the account.
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import Spinner from 'react-native-loading-spinner-overlay';
-import { Colors, Spacing } from '../../constants/theme.js';
+import { Colors } from '../../constants/theme.js';
 import { useStoreState } from '../../hooks/useStores.js';
 import { countOf } from '../../utils/words.js';
 import TextField from '../fields/TextField.js';
-import Card from '../kit/Card.js';
 import ConfirmSheet from '../kit/ConfirmSheet.js';
+import ListCard from '../kit/ListCard.js';
 import ListRow from '../kit/ListRow.js';
 
 const DELETE_WORD = 'DELETE';
@@ -51,7 +50,7 @@ export default function AccountActions() {
   }
 
   return (
-    <Card style={styles.card}>
+    <ListCard>
       <ListRow icon="log-out" title="Sign out" detail={user?.email} onPress={trySignOut} />
       <ListRow
         divided
@@ -71,8 +70,6 @@ export default function AccountActions() {
         onClose={() => setUnsynced(0)}
       />
       {deleting && <DeleteSheet onClose={() => setDeleting(false)} />}
-    </Card>
+    </ListCard>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: Spacing.xs } });

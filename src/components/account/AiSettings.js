@@ -7,8 +7,8 @@ import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
 import { formatMinutes } from '../../utils/durations.js';
 import AiConsentSheet from '../generation/AiConsentSheet.js';
-import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
+import ListCard from '../kit/ListCard.js';
 import ListRow from '../kit/ListRow.js';
 import ProgressBar from '../kit/ProgressBar.js';
 import SwitchMark from '../kit/SwitchMark.js';
@@ -41,7 +41,7 @@ export default function AiSettings() {
   const { consented, setConsent, withConsent, sheet } = useAiConsent();
   const { share = 0, words } = useAllowance();
   return (
-    <Card style={styles.card}>
+    <ListCard>
       <ListRow
         role="switch"
         label="Share training with AI"
@@ -57,11 +57,10 @@ export default function AiSettings() {
         <ProgressBar label="Allowance used" share={share} />
       </Column>
       <AiConsentSheet {...sheet} />
-    </Card>
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: Spacing.xs },
   allowance: { paddingBottom: Spacing.md },
 });

@@ -1,11 +1,9 @@
 // Everything in a log that a card would add or delete.
-import { StyleSheet } from 'react-native';
 import { logDetails } from '../../domain/chat/cards.js';
 import ItemLines from '../items/ItemLines.js';
-import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import Divider from '../kit/Divider.js';
-import Row from '../kit/Row.js';
+import FactRow from '../kit/FactRow.js';
 import ItemFigures from './ItemFigures.js';
 
 export default function WholeLog({ log, tone }) {
@@ -19,15 +17,8 @@ export default function WholeLog({ log, tone }) {
       {!asFigures && items.length > 0 && <ItemLines items={items} notes />}
       {items.length > 0 && details.length > 0 && <Divider />}
       {details.map(({ label, value }) => (
-        <Row key={label} spread wrap style={styles.detail}>
-          <AppText variant="small">{label}</AppText>
-          <AppText variant="small" tone="secondary" style={styles.value}>
-            {value}
-          </AppText>
-        </Row>
+        <FactRow key={label} label={label} value={value} />
       ))}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ detail: { rowGap: 0 }, value: { flexShrink: 1, minWidth: 0 } });

@@ -1,25 +1,13 @@
 // The app's one time field. Digits fill from the right; `readDuration` reads the text it holds.
 import { fillFromRight, formatDuration, readDuration } from '../../utils/durations.js';
 import Cell from './Cell.js';
+import { editTime } from './timeTyping.js';
 
 export default function TimeCell({ value, onChange, onBlur, ...cell }) {
-  const shown = fillFromRight(value);
-
-  // On a phone, a key can land before the colons have moved for the one before it.
-  const isQuickKey = (text) =>
-    shown !== value && /\d$/.test(text) && text.slice(0, -1).replaceAll(':', '') === value;
-
-  // The colons drawn between bare digits were never typed, so they are kept out of the value.
-  function change(text) {
-    if (text.startsWith(shown)) onChange(value + text.slice(shown.length));
-    else if (text === shown.slice(0, -1)) onChange(value.slice(0, -1));
-    else if (isQuickKey(text)) onChange(text.replaceAll(':', ''));
-    else onChange(text);
-  }
-
+  // From here on the colons are real, so that a later edit changes only the digit it is made at.
   function tidy() {
     const { value: seconds } = readDuration(value);
-    if (seconds && formatDuration(seconds) !== shown) onChange(formatDuration(seconds));
+    if (seconds && formatDuration(seconds) !== value) onChange(formatDuration(seconds));
     onBlur?.();
   }
 
@@ -27,8 +15,8 @@ export default function TimeCell({ value, onChange, onBlur, ...cell }) {
     <Cell
       inputMode="numeric"
       placeholder="–:––"
-      value={shown}
-      onChange={change}
+      value={fillFromRight(value)}
+      onChange={(text) => onChange(editTime(value, text))}
       onBlur={tidy}
       {...cell}
     />

@@ -5,6 +5,7 @@ import { Spacing } from '../../constants/theme.js';
 import { DIVISIONS } from '../../data/race.js';
 import { changeEntry, moveEntry, removeEntry } from '../../domain/items/arrange.js';
 import { itemName } from '../../domain/items/describe.js';
+import { distanceReading } from '../../domain/items/distanceUnits.js';
 import { ENTRY_FIELDS, fillEntry } from '../../domain/items/entry.js';
 import { readingOf } from '../../domain/items/workForm.js';
 import { fieldsOf } from '../../domain/library/library.js';
@@ -25,6 +26,7 @@ const LOAD_NOTES = {
   sledPull: 'Load includes the sled',
   farmersCarry: 'Load is per hand',
 };
+const UNIT_WORDS = { m: 'metres', km: 'km', mi: 'miles' };
 
 const linesOf = (...lines) => lines.filter(Boolean).join('\n');
 const filledFields = (entry) => ENTRY_FIELDS.filter((field) => entry.text[field] !== '');
@@ -53,6 +55,15 @@ function ItemCard({ entry, ordinal, last, afterGroup, lastTime, verdict, reason,
   const arrange = (rule, more) => edit(rule, { key, ...more });
   const update = (fieldsFrom) => arrange(changeEntry, { update: fieldsFrom });
   const fill = (values) => update((now) => fillEntry(now, values));
+  const { other, doubtful } = distanceReading(entry);
+  const unitSwap = {
+    icon: 'swap-horizontal',
+    label: `I meant ${UNIT_WORDS[other]}`,
+    onPress: () =>
+      update(({ units }) => ({
+        units: { ...units, distance: { ...units.distance, chosen: other } },
+      })),
+  };
 
   return (
     <Column role="group" aria-label={`${ordinal} ${name}`} gap="xs">
@@ -97,7 +108,9 @@ function ItemCard({ entry, ordinal, last, afterGroup, lastTime, verdict, reason,
           fields={fields}
           onText={(field, typed) => update(({ text }) => ({ text: { ...text, [field]: typed } }))}
         />
-        {open && <ItemOptions {...{ entry, afterGroup }} onUpdate={update} onArrange={arrange} />}
+        {open && (
+          <ItemOptions {...{ entry, afterGroup, unitSwap }} onUpdate={update} onArrange={arrange} />
+        )}
         {guidance && !open ? (
           <AppText variant="small" tone="secondary">
             {guidance}
@@ -114,6 +127,7 @@ function ItemCard({ entry, ordinal, last, afterGroup, lastTime, verdict, reason,
           {verdict && (
             <Badge tone="ahead" icon="checkmark" label={verdict} style={styles.verdict} />
           )}
+          {doubtful && !open && <TextButton {...unitSwap} />}
           {plan?.durationSec && !entry.text.durationSec ? (
             <TextButton
               icon="timer-outline"

@@ -14,12 +14,12 @@ import Column from '../kit/Column.js';
 import Row from '../kit/Row.js';
 
 const TIMES = new Set(['durationSec', 'paceSecPerKm', 'restSec']);
-const PER_SET = { reps: 'Reps/set', distanceM: 'Dist./set', durationSec: 'Time/set' };
+const PER_SET = { reps: 'Reps', distanceM: 'Dist.', durationSec: 'Time' };
 const NARROW_WIDTH = 360;
 
-function captionOf(field, { unit, repeated }) {
+function captionOf(field, { unit, per }) {
   if (unit === '500 m') return 'Pace/500 m';
-  return (repeated && PER_SET[field]) || FIELD_LABELS[field];
+  return per && PER_SET[field] ? `${PER_SET[field]}/${per}` : FIELD_LABELS[field];
 }
 
 function suffixOf(field, unit) {
@@ -34,7 +34,7 @@ export default function ItemCells({ entry, fields, onText }) {
   const { item, errors } = readingOf(entry);
   const derived = completeEffort(item);
   const units = unitsOf(entry);
-  const repeated = item.sets > 1;
+  const per = item.sets > 1 ? 'set' : entry.group && 'round';
   const most = width / fontScale < NARROW_WIDTH ? 3 : 4;
   const rows = chunk(fields, Math.ceil(fields.length / Math.ceil(fields.length / most)));
   const faults = fields.filter((field) => errors[field] && (paused || field !== typingIn));
@@ -43,9 +43,9 @@ export default function ItemCells({ entry, fields, onText }) {
     const Input = TIMES.has(field) ? TimeCell : Cell;
     const unit = units[field];
     return (
-      <Column key={field} gap="xs" style={styles[field]}>
+      <Column key={field} gap="xs" style={per === 'round' ? styles.even : styles[field]}>
         <AppText aria-hidden variant="caption" tone="secondary" align="center" numberOfLines={1}>
-          {captionOf(field, { unit, repeated })}
+          {captionOf(field, { unit, per })}
         </AppText>
         <Input
           label={FIELD_LABELS[field]}
@@ -80,6 +80,7 @@ export default function ItemCells({ entry, fields, onText }) {
 // Each cell is as wide as its usual figure needs.
 const styles = StyleSheet.create({
   row: { gap: 6 },
+  even: { flex: 1 },
   sets: { flex: 7, minWidth: 48 },
   reps: { flex: 9 },
   distanceM: { flex: 12 },

@@ -8,21 +8,14 @@ import { formatSpan } from '../../utils/durations.js';
 import { countOf } from '../../utils/words.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
-import Row from '../kit/Row.js';
+import FactRow from '../kit/FactRow.js';
 
 export default function ItemLines({ items, notes }) {
   const view = useView();
 
   const drawItem = (item, index) => (
     <Column key={index}>
-      <Row spread wrap style={styles.line}>
-        <AppText variant="small" style={styles.words}>
-          {itemName(item, view.library)}
-        </AppText>
-        <AppText variant="small" tone="secondary" tabular style={styles.words}>
-          {describeItem(item, view)}
-        </AppText>
-      </Row>
+      <FactRow tabular label={itemName(item, view.library)} value={describeItem(item, view)} />
       {notes && item.note ? (
         <AppText variant="caption" tone="muted">
           {item.note}
@@ -52,8 +45,6 @@ export default function ItemLines({ items, notes }) {
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 0, columnGap: Spacing.md },
-  words: { flexShrink: 1 },
   rounds: {
     marginVertical: 2,
     paddingLeft: Spacing.md,

@@ -1,15 +1,11 @@
 // The rest of an item, one tap away: its note, effort, distance unit and rounds.
 import { joinGroup, leaveGroup, startGroup } from '../../domain/items/arrange.js';
-import { unitsOf } from '../../domain/items/entry.js';
 import { readingOf } from '../../domain/items/workForm.js';
 import TextField from '../fields/TextField.js';
 import Chip from '../kit/Chip.js';
 import Row from '../kit/Row.js';
 
-const UNIT_WORDS = { m: 'metres', km: 'km', mi: 'miles' };
-
-export default function ItemOptions({ entry, afterGroup, onUpdate, onArrange }) {
-  const otherUnit = unitsOf(entry).distanceM === 'm' ? entry.units.longDistance : 'm';
+export default function ItemOptions({ entry, afterGroup, unitSwap, onUpdate, onArrange }) {
   return (
     <>
       <TextField
@@ -45,15 +41,7 @@ export default function ItemOptions({ entry, afterGroup, onUpdate, onArrange }) 
             onPress={() => onArrange(joinGroup)}
           />
         )}
-        {entry.text.distanceM !== '' && (
-          <Chip
-            icon="swap-horizontal"
-            label={`I meant ${UNIT_WORDS[otherUnit]}`}
-            onPress={() =>
-              onUpdate(({ units }) => ({ units: { ...units, chosenDistance: otherUnit } }))
-            }
-          />
-        )}
+        {entry.text.distanceM !== '' && <Chip {...unitSwap} />}
       </Row>
     </>
   );

@@ -3,7 +3,7 @@
 import { Fragment, memo, useCallback, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
-import { restoreEntry } from '../../domain/items/arrange.js';
+import { placeOfRemoved, restoreEntry } from '../../domain/items/arrange.js';
 import { itemName } from '../../domain/items/describe.js';
 import { groupItems, newItem } from '../../domain/items/items.js';
 import { addItems, roomIn, TOO_MANY_ITEMS } from '../../domain/items/workForm.js';
@@ -53,25 +53,36 @@ function ItemsEditor({ work, change, picking, onPicked, remarks }) {
     );
   }
 
+  const runs = groupItems(entries.slice(0, drawn));
+  const cards = runs.map(({ group, items }) => (
+    <Card
+      key={Math.min(...items.map(({ key }) => key))}
+      selected={Boolean(group)}
+      style={styles.card}
+    >
+      {group && <RoundsHeader group={group} edit={edit} />}
+      {items.map(drawEntry)}
+    </Card>
+  ));
+  // It stands where the item did, so it is in view however long the session is.
+  if (removed && !full) {
+    const place = placeOfRemoved(work);
+    cards.splice(
+      runs.filter(({ items }) => entries.indexOf(items[0]) < place).length,
+      0,
+      <TextButton
+        key="removed"
+        icon="arrow-undo"
+        label={`Put back ${itemName(removed.entry, view.library)}`}
+        onPress={() => edit(restoreEntry)}
+        style={styles.putBack}
+      />,
+    );
+  }
+
   return (
     <>
-      {groupItems(entries.slice(0, drawn)).map(({ group, items }) => (
-        <Card
-          key={Math.min(...items.map(({ key }) => key))}
-          selected={Boolean(group)}
-          style={styles.card}
-        >
-          {group && <RoundsHeader group={group} edit={edit} />}
-          {items.map(drawEntry)}
-        </Card>
-      ))}
-      {removed && !full && (
-        <TextButton
-          icon="arrow-undo"
-          label={`Put back ${itemName(removed.entry, view.library)}`}
-          onPress={() => edit(restoreEntry)}
-        />
-      )}
+      {cards}
       {full && !work.line && <FieldError>{TOO_MANY_ITEMS}</FieldError>}
       <QuickAdd line={work.line} room={room} edit={edit} />
       <ExercisePicker visible={picking} onPick={pick} onClose={onPicked} />
@@ -81,4 +92,7 @@ function ItemsEditor({ work, change, picking, onPicked, remarks }) {
 
 export default memo(ItemsEditor);
 
-const styles = StyleSheet.create({ card: { paddingTop: Spacing.xs, paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  card: { paddingTop: Spacing.xs, paddingBottom: 0 },
+  putBack: { alignSelf: 'flex-start' },
+});

@@ -6,9 +6,9 @@ import Icon from './Icon.js';
 import Tap from './Tap.js';
 import { steady } from './steady.js';
 
-function TextButton({ label, spokenLabel, icon, tone = 'accent', ...tap }) {
+function TextButton({ label, spokenLabel, icon, tone = 'accent', style, ...tap }) {
   return (
-    <Tap label={spokenLabel ?? label} style={styles.button} {...tap}>
+    <Tap label={spokenLabel ?? label} style={[styles.button, style]} {...tap}>
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <AppText variant="small" weight="semibold" tone={tone} style={styles.label}>
         {label}

@@ -1,13 +1,13 @@
 // One version of a record in full. Facts that differ from the `other` version's stand out.
-import { StyleSheet } from 'react-native';
-import { Spacing } from '../../constants/theme.js';
 import { describeVersion } from '../../domain/sync/describe.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import ItemLines from '../items/ItemLines.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Divider from '../kit/Divider.js';
-import Row from '../kit/Row.js';
+import FactRow from '../kit/FactRow.js';
+
+const DIFFERS = { tone: 'accent', weight: 'semibold' };
 
 export default function VersionCard({ label, kind, record, other, selected }) {
   const library = useLibrary();
@@ -21,18 +21,12 @@ export default function VersionCard({ label, kind, record, other, selected }) {
       </AppText>
       <AppText variant="heading">{title}</AppText>
       {facts.map(([name, value]) => (
-        <Row key={name} spread wrap style={styles.fact}>
-          <AppText variant="small">{name}</AppText>
-          <AppText
-            variant="small"
-            {...(otherFacts.get(name) === value
-              ? { tone: 'secondary' }
-              : { tone: 'accent', weight: 'semibold' })}
-            style={styles.value}
-          >
-            {value}
-          </AppText>
-        </Row>
+        <FactRow
+          key={name}
+          label={name}
+          value={value}
+          {...(otherFacts.get(name) !== value && DIFFERS)}
+        />
       ))}
       {record.items?.length > 0 && (
         <>
@@ -43,8 +37,3 @@ export default function VersionCard({ label, kind, record, other, selected }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  fact: { rowGap: 0, columnGap: Spacing.md },
-  value: { flexShrink: 1 },
-});

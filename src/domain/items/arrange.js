@@ -1,9 +1,13 @@
 // Edits to a session's work. Each takes the work and gives the next one.
+import clamp from 'lodash/clamp.js';
 import { groupItems } from './items.js';
 
 const DEFAULT_ROUNDS = '3';
 
 const mapEntries = (work, map) => ({ ...work, entries: work.entries.map(map) });
+
+const placeOf = (work, key) => work.entries.findIndex((entry) => entry.key === key);
+const withSets = ({ text }, sets) => ({ text: { ...text, sets } });
 
 function swap(list, from, to) {
   return list.map((each, index) => (index === from ? list[to] : index === to ? list[from] : each));
@@ -13,19 +17,39 @@ function swap(list, from, to) {
 export const changeEntry = (work, { key, update }) =>
   mapEntries(work, (entry) => (entry.key === key ? { ...entry, ...update(entry) } : entry));
 
-/** The work remembers the last entry removed, so that a slip of the thumb can be undone. */
+/** The work remembers each entry removed, latest first, so that a slip of the thumb can be undone. */
 export function removeEntry(work, { key }) {
-  const place = work.entries.findIndex((entry) => entry.key === key);
+  const place = placeOf(work, key);
+  if (place < 0) return work;
   const entries = work.entries.filter((entry) => entry.key !== key);
-  return { ...work, entries, removed: { entry: work.entries[place], place } };
+  return {
+    ...work,
+    entries,
+    removed: { entry: work.entries[place], place, earlier: work.removed },
+  };
 }
 
-export function restoreEntry({ removed: { entry, place }, ...work }) {
-  const [before, after] = [work.entries.slice(0, place), work.entries.slice(place)];
-  const around = [before.at(-1)?.group, after[0]?.group];
-  const surrounding = around[0]?.id === around[1]?.id ? around[0] : null;
-  const own = entry.group && (around.find((group) => group?.id === entry.group.id) ?? entry.group);
-  return { ...work, entries: [...before, { ...entry, group: surrounding ?? own }, ...after] };
+/** Where the entry last removed goes back: into its own rounds, and never into any others. */
+export function placeOfRemoved({ entries, removed: { entry, place } }) {
+  const within = (group) => (each) => Boolean(group) && each.group?.id === group.id;
+  const endOf = (group) => entries.findLastIndex(within(group)) + 1;
+  const start = entries.findIndex(within(entry.group));
+  if (start >= 0) return clamp(place, start, endOf(entry.group));
+  return endOf(entries[place - 1]?.group) || Math.min(place, entries.length);
+}
+
+export function restoreEntry(work) {
+  if (!work.removed) return work;
+  const { entries, removed, ...rest } = work;
+  const { entry, earlier } = removed;
+  const place = placeOfRemoved(work);
+  const fellow = entry.group && entries.find(({ group }) => group?.id === entry.group.id);
+  const restored = fellow ? { ...entry, group: fellow.group } : entry;
+  return {
+    ...rest,
+    ...(earlier && { removed: earlier }),
+    entries: [...entries.slice(0, place), restored, ...entries.slice(place)],
+  };
 }
 
 /** One step up (-1) or down (1). From the edge of a group, the whole group moves. */
@@ -45,22 +69,38 @@ export const changeGroup = (work, { id, text }) =>
     entry.group?.id === id ? { ...entry, group: { ...entry.group, ...text } } : entry,
   );
 
+/** The entry's sets become the rounds, so that its work is not multiplied. */
 export function startGroup(work, { key }) {
-  const group = { id: `g${work.nextKey}`, rounds: DEFAULT_ROUNDS, restSec: '' };
-  return changeEntry({ ...work, nextKey: work.nextKey + 1 }, { key, update: () => ({ group }) });
+  const update = (entry) => {
+    const rounds = Number(entry.text.sets) > 1 ? entry.text.sets : DEFAULT_ROUNDS;
+    return { ...withSets(entry, ''), group: { id: `g${work.nextKey}`, rounds, restSec: '' } };
+  };
+  return changeEntry({ ...work, nextKey: work.nextKey + 1 }, { key, update });
 }
 
-/** Adds an entry to the group just above it. */
+/** Adds an entry to the group just above it. As many sets as there are rounds is one a round. */
 export function joinGroup(work, { key }) {
-  const { group } = work.entries[work.entries.findIndex((entry) => entry.key === key) - 1];
-  return changeEntry(work, { key, update: () => ({ group }) });
+  const { group } = work.entries[placeOf(work, key) - 1];
+  const update = (entry) => ({
+    group,
+    ...(entry.text.sets === group.rounds && withSets(entry, '')),
+  });
+  return changeEntry(work, { key, update });
 }
 
-/** Takes an entry out of its group and puts it just after, so the rest stay together. */
+/**
+ * Takes an entry out of its group and puts it just after, so the rest stay together. The last one
+ * out keeps the rounds as its sets.
+ */
 export function leaveGroup(work, { key }) {
+  const alone = (entry, members) => ({
+    ...entry,
+    ...(members.length === 1 && !entry.text.sets && withSets(entry, entry.group.rounds)),
+    group: null,
+  });
   const entries = groupItems(work.entries).flatMap(({ items }) => [
     ...items.filter((entry) => entry.key !== key),
-    ...items.filter((entry) => entry.key === key).map((entry) => ({ ...entry, group: null })),
+    ...items.filter((entry) => entry.key === key).map((entry) => alone(entry, items)),
   ]);
   return { ...work, entries };
 }

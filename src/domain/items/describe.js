@@ -1,14 +1,20 @@
 // Items in words. `view` is { library, units }, with units as { weightUnit, distanceUnit }.
 import { formatDuration, formatSpan } from '../../utils/durations.js';
-import { formatDistance, formatLoad, formatPace } from '../../utils/units.js';
+import { formatDistance, formatLoad, formatPace, fromMetres, toMetres } from '../../utils/units.js';
 import { countOf } from '../../utils/words.js';
 import { groupItems } from './items.js';
 
 const LONGEST_TRACK_M = 1000;
 
+// Half a mile is stored as 804.67 m, which nobody typed.
+const wasTypedIn = (unit, distanceM) =>
+  distanceM % 1 > 0 && toMetres(fromMetres(distanceM, unit), unit) === distanceM;
+
 /** Runs and rides follow the athlete's unit, except track distances. Stations and ergs are in metres. */
-export const distanceUnitOf = (exercise, { distanceM, units }) =>
-  exercise?.category !== 'station' && distanceM > LONGEST_TRACK_M ? units.distanceUnit : 'm';
+export function distanceUnitOf(exercise, { distanceM, units: { distanceUnit } }) {
+  if (exercise?.category === 'station') return 'm';
+  return distanceM > LONGEST_TRACK_M || wasTypedIn(distanceUnit, distanceM) ? distanceUnit : 'm';
+}
 
 export const paceUnitOf = (exercise, units) => (exercise?.erg ? '500 m' : units.distanceUnit);
 

@@ -12,6 +12,7 @@ import {
 } from '../../utils/units.js';
 import { LIMITS } from '../records/limits.js';
 import { distanceUnitOf, paceUnitOf } from './describe.js';
+import { distanceReading, distanceScale } from './distanceUnits.js';
 import { effortDisagrees } from './items.js';
 
 const same = (value) => value;
@@ -57,21 +58,12 @@ export function readFigure(field, text, unit) {
   return { error: `Enter at most ${showFigure(field, LIMITS[field], unit)}${suffix}` };
 }
 
-// Nobody runs 5 metres or 800 km, so the size of the number says which unit is meant.
-const LONG_UNIT_BELOW = { run: 50, walk: 50, bike: 200 };
-const longUnitBelow = (exercise) =>
-  LONG_UNIT_BELOW[exercise?.category === 'run' ? 'run' : exercise?.builtIn && exercise.id] ?? 0;
-
 /** The unit of each of an entry's cells that has one. */
-export function unitsOf({ text, units }) {
-  const { value } = readNumber(text.distanceM);
-  const long = value > 0 && value < units.longBelow;
-  return {
-    distanceM: units.chosenDistance ?? (long ? units.longDistance : 'm'),
-    loadKg: units.load,
-    paceSecPerKm: units.pace,
-  };
-}
+export const unitsOf = (entry) => ({
+  distanceM: distanceReading(entry).unit,
+  loadKg: entry.units.load,
+  paceSecPerKm: entry.units.pace,
+});
 
 /** It keeps the units it was opened in, so a draft still reads right after they are changed. */
 export function entryFrom(item, { library, units }) {
@@ -82,25 +74,30 @@ export function entryFrom(item, { library, units }) {
     paceSecPerKm: paceUnitOf(exercise, units),
   };
   const byField = (valueOf) => Object.fromEntries(ENTRY_FIELDS.map((key) => [key, valueOf(key)]));
-  const entry = {
+  const text = byField((field) => showFigure(field, item[field], shownIn[field]));
+  const opened = { text: text.distanceM, unit: shownIn.distanceM };
+  return {
     exerciseId: item.exerciseId,
     exerciseName: item.exerciseName,
     easy: item.easy,
     note: item.note,
     plan: item.plan ?? null,
     stored: byField((field) => item[field] ?? null),
-    text: byField((field) => showFigure(field, item[field], shownIn[field])),
+    text,
     units: {
       load: shownIn.loadKg,
       pace: shownIn.paceSecPerKm,
-      longDistance: units.distanceUnit,
-      longBelow: longUnitBelow(exercise),
-      chosenDistance: null,
+      distance: distanceScale(exercise, { opened, units }),
     },
   };
-  if (unitsOf(entry).distanceM !== shownIn.distanceM)
-    entry.units.chosenDistance = shownIn.distanceM;
-  return entry;
+}
+
+// Beyond any run or ride. It catches "30" typed for 30 minutes, and metres read as km.
+const TOP_SPEED_M_PER_SEC = 25;
+
+function isTooFast({ distanceM, durationSec }, stored) {
+  const retyped = distanceM !== stored.distanceM || durationSec !== stored.durationSec;
+  return retyped && durationSec && distanceM / durationSec > TOP_SPEED_M_PER_SEC;
 }
 
 /** { item, errors }, with errors by field. A cell left as it was keeps its exact stored value. */
@@ -119,6 +116,10 @@ export function readEntry(entry) {
   }
   if (effortDisagrees(item))
     errors.paceSecPerKm = 'It does not fit the distance and time. Clear one';
+  if (isTooFast(item, stored)) {
+    const effort = `${text.distanceM} ${units.distanceM} in ${formatDuration(item.durationSec)}`;
+    errors.durationSec = `Nobody covers ${effort}. The last two digits are seconds`;
+  }
   if (item.note.length > LIMITS.itemNote) {
     errors.note = `Keep this to ${formatNumber(LIMITS.itemNote)} characters`;
   }

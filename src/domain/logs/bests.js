@@ -33,9 +33,23 @@ function beatenBy(effort, rows) {
   return effort.sec < best?.sec && !flatters ? best : null;
 }
 
-/** For each item, { lastTime, verdict, reason }: what its card says beneath the figures. */
-export function itemRemarks(log, { rows, last, division, view }) {
+/**
+ * For each item, { lastTime, verdict, reason }: what its card says beneath the figures. `stored` is
+ * the log as it was last saved, if it has been.
+ */
+export function itemRemarks(log, { rows, last, stored, division, view }) {
   const efforts = judgeItems(log, { division, units: view.units });
+  const saved = stored ? countingEfforts(stored, division) : [];
+
+  function verdictOf(effort) {
+    const { metric, sec } = effort;
+    const rivals = efforts.filter((other) => other?.counts && other.metric === metric);
+    const isBest = effort === minBy(rivals, 'sec') && beatenBy(effort, rows);
+    if (!isBest) return 'Counts for your scoreboard';
+    const known = saved.some((before) => before.metric === metric && before.sec <= sec);
+    return `${known ? 'Your' : 'New'} best · on your scoreboard`;
+  }
+
   return log.items.map((item, index) => {
     const before = last.get(lastItemKey(item));
     const figures = before && describeItem({ ...before, easy: false }, view);
@@ -43,11 +57,7 @@ export function itemRemarks(log, { rows, last, division, view }) {
     const effort = efforts[index];
     if (!effort) return { lastTime, reason: 'Training only: not part of the race' };
     if (!effort.counts) return { lastTime, reason: effort.reason };
-    const beaten = beatenBy(effort, rows);
-    return {
-      lastTime,
-      verdict: beaten ? 'New best · on your scoreboard' : 'Counts for your scoreboard',
-    };
+    return { lastTime, verdict: verdictOf(effort) };
   });
 }
 
@@ -57,7 +67,9 @@ export function celebration(log, { rows, division }) {
   if (bests.length === 0) return null;
   const [{ metric, sec, kind }] = bests;
   const before = beatenBy(bests[0], rows);
-  const gain = before.kind === kind ? `, ${formatDuration(before.sec - sec)} faster` : '';
+  // A corrected time is no gain on the slip that it corrects.
+  const compares = before.kind === kind && before.logId !== log.id;
+  const gain = compares ? `, ${formatDuration(before.sec - sec)} faster` : '';
   const others = bests.length > 1 ? `, and ${bests.length - 1} more` : '';
   return `New best: ${METRICS[metric].label} ${formatDuration(sec)}${gain}${others}`;
 }

@@ -1,6 +1,6 @@
 // A race or full simulation while it is being edited: a total and 16 splits, as the text typed.
 import isEqual from 'lodash/isEqual.js';
-import pick from 'lodash/pick.js';
+import omit from 'lodash/omit.js';
 import sum from 'lodash/sum.js';
 import { DIVISIONS, METRICS, STATION_CODES } from '../../data/race.js';
 import { formatDuration, readDuration } from '../../utils/durations.js';
@@ -50,19 +50,7 @@ const secondsIn = (items) =>
 /** Whether this form can show all that the log holds. Any other opens as an ordinary session. */
 export function fitsRaceForm(log) {
   const figures = (items) =>
-    items.map((item) =>
-      pick(
-        item,
-        'exerciseId',
-        'reps',
-        'distanceM',
-        'durationSec',
-        'loadKg',
-        'easy',
-        'note',
-        'group',
-      ),
-    );
+    items.map((item) => ({ ...omit(item, 'id', 'order', 'exerciseName'), sets: item.sets ?? 1 }));
   return (
     isFullRace(log) &&
     isEqual(figures(log.items), figures(itemsFor(secondsIn(log.items), log.division)))

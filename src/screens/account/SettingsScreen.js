@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import AccountActions from '../../components/account/AccountActions.js';
 import AiSettings from '../../components/account/AiSettings.js';
 import AppText from '../../components/kit/AppText.js';
-import Card from '../../components/kit/Card.js';
+import ListCard from '../../components/kit/ListCard.js';
 import ListRow from '../../components/kit/ListRow.js';
 import Screen from '../../components/kit/Screen.js';
 import SectionTitle from '../../components/kit/SectionTitle.js';
@@ -33,7 +33,7 @@ export default function SettingsScreen({ navigation }) {
 
   return (
     <Screen title="Settings">
-      <Card style={styles.rows}>
+      <ListCard>
         <ListRow
           icon="person"
           title="Profile and units"
@@ -54,13 +54,13 @@ export default function SettingsScreen({ navigation }) {
           detail={goal.filter(Boolean).join(' · ')}
           onPress={open(Routes.EditTargets)}
         />
-      </Card>
+      </ListCard>
 
       <SectionTitle small title="AI" />
       <AiSettings />
 
       <SectionTitle small title="Your data" />
-      <Card style={styles.rows}>
+      <ListCard>
         <ListRow
           icon={syncStatus.icon}
           tone={syncStatus.needsAttention ? 'behind' : 'accent'}
@@ -85,7 +85,7 @@ export default function SettingsScreen({ navigation }) {
           title="How your data is used"
           onPress={open(Routes.DataUse)}
         />
-      </Card>
+      </ListCard>
 
       <SectionTitle small title="Account" />
       <AccountActions />
@@ -98,6 +98,5 @@ export default function SettingsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  rows: { paddingVertical: Spacing.xs },
   legal: { padding: Spacing.md },
 });

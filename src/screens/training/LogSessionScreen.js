@@ -1,5 +1,5 @@
 // Log Session: what was done, prefilled from the plan when there is one.
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import ItemsEditor from '../../components/items/ItemsEditor.js';
 import AppButton from '../../components/kit/AppButton.js';
 import AppText from '../../components/kit/AppText.js';
@@ -7,31 +7,21 @@ import Banner from '../../components/kit/Banner.js';
 import LogDetailsCard from '../../components/logs/LogDetailsCard.js';
 import LogFrame from '../../components/logs/LogFrame.js';
 import { Routes } from '../../constants/routes.js';
-import { itemsSoFar } from '../../domain/items/workForm.js';
-import { itemRemarks, lastItems } from '../../domain/logs/bests.js';
 import { logFormFrom, prefilledItems, readLogForm } from '../../domain/logs/logForm.js';
 import { raceEffort } from '../../domain/logs/raceForm.js';
-import { buildRows } from '../../domain/scoreboard/scoreboard.js';
+import { useSessionLogs } from '../../hooks/useBlocks.js';
+import { useItemRemarks } from '../../hooks/useItemRemarks.js';
 import { useLogDraft } from '../../hooks/useLogDraft.js';
-import { useLogs, useProfile, useRecord, useRecords, useView } from '../../hooks/useRecords.js';
+import { useProfile, useRecord, useView } from '../../hooks/useRecords.js';
 
-function useRemarks({ log, work }) {
-  const view = useView();
-  // As they were on opening: the form has no use for the history that its own save makes.
-  const [logs] = useState(useLogs());
-  const targets = useRecords('targets');
-  const { division } = useProfile();
-  const before = useMemo(() => {
-    const others = logs.filter(({ id }) => id !== log.id);
-    return {
-      rows: buildRows({ division, targets, logs: others }),
-      last: lastItems(others, log.date),
-    };
-  }, [logs, log.id, log.date, division, targets]);
-  return useMemo(() => {
-    const remarks = itemRemarks({ ...log, items: itemsSoFar(work) }, { ...before, division, view });
-    return new Map(work.entries.map(({ key }, index) => [key, remarks[index]]));
-  }, [log, work, before, division, view]);
+function PlanLink({ log }) {
+  const planned = useRecord('plannedSessions', log.plannedSessionId);
+  const linked = useSessionLogs().get(log.plannedSessionId);
+  if (!planned) return null;
+  if (linked && linked.id !== log.id && !log.writeId) {
+    return <Banner title={planned.title} detail="Already logged. Saving adds a second log." />;
+  }
+  return <Banner tone="accent" icon="link" title={planned.title} detail="Linked to your plan" />;
 }
 
 export default function LogSessionScreen({ navigation, route: { params } }) {
@@ -53,8 +43,7 @@ export default function LogSessionScreen({ navigation, route: { params } }) {
     readForm: readLogForm,
   });
   const { form, change } = editing.draft;
-  const planned = useRecord('plannedSessions', form.log.plannedSessionId);
-  const remarks = useRemarks(useDeferredValue(form));
+  const remarks = useItemRemarks(useDeferredValue(form));
   const empty = form.work.entries.length === 0 && !form.work.line;
 
   return (
@@ -72,9 +61,7 @@ export default function LogSessionScreen({ navigation, route: { params } }) {
       }
       after={<LogDetailsCard editing={editing} />}
     >
-      {planned && (
-        <Banner tone="accent" icon="link" title={planned.title} detail="Linked to your plan" />
-      )}
+      {form.log.plannedSessionId && <PlanLink log={form.log} />}
       <ItemsEditor
         work={form.work}
         change={change}
