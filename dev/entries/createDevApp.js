@@ -10,13 +10,14 @@ import { emulatorWiring } from '../emulatorWiring.js';
 export function createDevApp({ login, onStores }) {
   const { hostUri } = Constants.expoConfig;
   const address = new URL(hostUri ? `http://${hostUri}` : window.location.href);
+  const chosen = address.searchParams.get('athlete');
   const wiring = emulatorWiring({
     host: address.hostname,
     appPort: Number(address.port),
-    login: address.searchParams.get('athlete') ?? login,
+    login: chosen ?? login,
   });
   const stores = createStores(createServices(wiring));
-  onStores?.(stores);
+  if (!chosen) onStores?.(stores);
 
   return function App() {
     return (
