@@ -40,6 +40,12 @@ export default function BlockMenu({ block, sessions, visible, onClose }) {
       onPress: () => open(Routes.BlockForm),
     },
     filled && {
+      icon: 'checkmark-done',
+      title: 'Check the plan',
+      detail: 'A coach’s rules of thumb',
+      onPress: () => open(Routes.PlanCheck),
+    },
+    filled && {
       icon: 'swap-horizontal',
       title: 'Shift remaining sessions',
       detail: 'After illness, travel or a moved race',

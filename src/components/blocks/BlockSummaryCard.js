@@ -16,15 +16,15 @@ export default function BlockSummaryCard({ block, sessions, weeks, shownWeek, co
   const logs = useSessionLogs();
   return (
     <Card gap={compact ? 'xs' : 'sm'} style={compact ? styles.compact : styles.card}>
-      <Row>
-        <Column grow>
+      <Column>
+        <Row spread wrap gap="xs">
           <AppText variant="heading">{describeDates(block, today)}</AppText>
-          <AppText variant="caption" tone="secondary">
-            {describeLogged(sessions, logs)}
-          </AppText>
-        </Column>
-        <BlockBadges block={block} />
-      </Row>
+          <BlockBadges block={block} />
+        </Row>
+        <AppText variant="caption" tone="secondary">
+          {describeLogged(sessions, logs)}
+        </AppText>
+      </Column>
       {block.description && !compact ? (
         <AppText variant="caption" tone="muted" numberOfLines={sessions.length ? 1 : 6}>
           {block.description}

@@ -2,8 +2,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../../constants/routes.js';
 import { useOnline } from '../../hooks/useStores.js';
+import FootNote from '../generation/FootNote.js';
 import AppButton from '../kit/AppButton.js';
-import AppText from '../kit/AppText.js';
 import EmptyState from '../kit/EmptyState.js';
 import FormScroll from '../kit/FormScroll.js';
 
@@ -27,11 +27,7 @@ export default function EmptyBlock({ block }) {
             onPress={() => navigation.navigate(Routes.GenerateAsk, { blockId: block.id })}
           />
         )}
-        {canGenerate && !online && (
-          <AppText variant="caption" tone="secondary" align="center">
-            Generating needs a connection
-          </AppText>
-        )}
+        {canGenerate && !online && <FootNote warns>Generating needs a connection</FootNote>}
       </EmptyState>
     </FormScroll>
   );

@@ -1,6 +1,4 @@
 // Everything Plan check has to say about a block, each finding leading to its session.
-import { StyleSheet } from 'react-native';
-import { Spacing } from '../../constants/theme.js';
 import { usePlanCheck } from '../../hooks/usePlanCheck.js';
 import { formatDay } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
@@ -9,6 +7,7 @@ import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
 import Divider from '../kit/Divider.js';
 import Icon from '../kit/Icon.js';
+import ListCard from '../kit/ListCard.js';
 import ListRow from '../kit/ListRow.js';
 import Row from '../kit/Row.js';
 import SectionTitle from '../kit/SectionTitle.js';
@@ -77,7 +76,7 @@ export default function PlanFindings({ block, sessions, onOpen }) {
       {clearAreas.length > 0 && (
         <>
           <SectionTitle small title="Nothing to flag" />
-          <Card style={styles.areas}>
+          <ListCard>
             {clearAreas.map(({ title, detail }, index) => (
               <ListRow
                 key={title}
@@ -87,11 +86,9 @@ export default function PlanFindings({ block, sessions, onOpen }) {
                 {...{ title, detail }}
               />
             ))}
-          </Card>
+          </ListCard>
         </>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ areas: { paddingVertical: Spacing.xs } });

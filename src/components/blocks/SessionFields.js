@@ -9,68 +9,50 @@ import SelectField from '../fields/SelectField.js';
 import TextField from '../fields/TextField.js';
 import Row from '../kit/Row.js';
 import SectionTitle from '../kit/SectionTitle.js';
-import DraftField from './DraftField.js';
 
 const PHASE_CHOICES = { [NO_PHASE]: 'Not set', ...PHASES };
 const shortDay = (day) => formatDay(day);
 
 export default function SessionFields({ block, form, errors, estimatedMinutes, change, children }) {
-  const bind = (name) => ({ name, change, value: form[name], error: errors[name] });
+  const bind = (name) => ({
+    value: form[name],
+    error: errors[name],
+    onChange: (value) => change({ [name]: value }),
+  });
 
   return (
     <>
-      <DraftField
-        as={TextField}
-        label="Title"
-        placeholder="Sleds and wall balls"
-        {...bind('title')}
-      />
+      <TextField label="Title" placeholder="Sleds and wall balls" {...bind('title')} />
       <Row wrap align="flex-start">
-        <DraftField
-          as={DateField}
+        <DateField
           label="Date"
           format={shortDay}
           min={block.startDate}
           max={block.endDate}
-          style={styles.date}
+          style={styles.half}
           {...bind('date')}
         />
-        <DraftField
-          as={SelectField}
-          label="Type"
-          choices={SESSION_TYPES}
-          style={styles.type}
-          {...bind('type')}
-        />
+        <SelectField label="Type" choices={SESSION_TYPES} style={styles.type} {...bind('type')} />
       </Row>
       {children}
       <SectionTitle title="Details" />
-      <DraftField
-        as={TextField}
+      <TextField
         label="Notes"
         multiline
         placeholder="What this session is for"
         {...bind('notes')}
       />
-      <DraftField
-        as={Segments}
+      <Segments
         label="Effort"
         choices={INTENSITIES}
         hint="Hard is 7 out of 10 or more."
         {...bind('intensity')}
       />
-      <Row align="flex-start">
-        <DraftField as={SelectField} grow label="Purpose" choices={PURPOSES} {...bind('purpose')} />
-        <DraftField
-          as={SelectField}
-          grow
-          label="Phase"
-          choices={PHASE_CHOICES}
-          {...bind('phase')}
-        />
+      <Row wrap align="flex-start">
+        <SelectField style={styles.half} label="Purpose" choices={PURPOSES} {...bind('purpose')} />
+        <SelectField style={styles.half} label="Phase" choices={PHASE_CHOICES} {...bind('phase')} />
       </Row>
-      <DraftField
-        as={TextField}
+      <TextField
         label="Minutes"
         icon="time-outline"
         inputMode="numeric"
@@ -83,6 +65,6 @@ export default function SessionFields({ block, form, errors, estimatedMinutes, c
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 150 },
+  half: { flexGrow: 1, flexBasis: 150 },
   type: { flexGrow: 1, flexBasis: 192 },
 });

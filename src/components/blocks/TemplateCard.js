@@ -10,11 +10,11 @@ import ItemLines from '../items/ItemLines.js';
 import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
-import Column from '../kit/Column.js';
 import IconDisc from '../kit/IconDisc.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
+import Titled from '../kit/Titled.js';
 
 export default function TemplateCard({ session, open, onToggle, onAdd, onEdit }) {
   const view = useView();
@@ -25,17 +25,17 @@ export default function TemplateCard({ session, open, onToggle, onAdd, onEdit })
       <Row>
         <Tap aria-expanded={open} onPress={onToggle} style={styles.head}>
           <IconDisc {...SessionLook[session.type]} />
-          <Column grow>
-            <AppText variant="heading">{session.title}</AppText>
-            <AppText variant="caption" tone="secondary">
-              {minutes} · {INTENSITIES[session.intensity]}
-            </AppText>
+          <Titled
+            title={session.title}
+            detail={`${minutes} · ${INTENSITIES[session.intensity]}`}
+            detailVariant="caption"
+          >
             {!open && (
               <AppText variant="caption" tone="secondary" numberOfLines={1}>
                 {summariseItems(session.items, view)}
               </AppText>
             )}
-          </Column>
+          </Titled>
         </Tap>
         <RoundButton icon="add" label={`Add ${session.title}`} onPress={onAdd} />
       </Row>

@@ -1,9 +1,8 @@
 // Says what AI features send and to whom, and asks.
 import ConfirmSheet from '../kit/ConfirmSheet.js';
-import AppText from '../kit/AppText.js';
-import Column from '../kit/Column.js';
 import IconDisc from '../kit/IconDisc.js';
 import Row from '../kit/Row.js';
+import Titled from '../kit/Titled.js';
 
 const POINTS = [
   {
@@ -39,12 +38,7 @@ export default function AiConsentSheet({ visible, onAllow, onClose }) {
       {POINTS.map(({ icon, title, detail }) => (
         <Row key={title} gap="md" align="flex-start">
           <IconDisc icon={icon} size={36} />
-          <Column grow>
-            <AppText variant="heading">{title}</AppText>
-            <AppText variant="small" tone="secondary">
-              {detail}
-            </AppText>
-          </Column>
+          <Titled title={title} detail={detail} />
         </Row>
       ))}
     </ConfirmSheet>

@@ -24,7 +24,7 @@ function pointsOf({ options, openings }, { weeks, distanceUnit }) {
   const replaced = sumBy(openings, ({ replaces }) => replaces.length);
   return Object.entries({
     'trending-up': `Peak week: ${formatMinutes(max(weeks.map((week) => week.minutes)))}${running}`,
-    locate: gaps.length > 0 && `Biggest gaps: ${listOf(gaps)}`,
+    locate: gaps.length > 0 && `Biggest ${gaps.length > 1 ? 'gaps' : 'gap'}: ${listOf(gaps)}`,
     flag: tapers && `Tapers for your race on ${formatDay(options.raceDate)}`,
     'swap-horizontal':
       replaced > 0 && `Replaces ${countOf(replaced, 'session')}, none past or logged`,

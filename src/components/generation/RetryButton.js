@@ -5,7 +5,7 @@ import { useOnline, useStores } from '../../hooks/useStores.js';
 import AppButton from '../kit/AppButton.js';
 import AiConsentSheet from './AiConsentSheet.js';
 
-export default function RetryButton({ blockId, grow, onStarted }) {
+export default function RetryButton({ blockId, onStarted, ...look }) {
   const { generation } = useStores();
   const online = useOnline();
   const notify = useNotice();
@@ -21,8 +21,7 @@ export default function RetryButton({ blockId, grow, onStarted }) {
     <>
       <AppButton
         label="Retry remaining"
-        icon="refresh"
-        grow={grow}
+        {...look}
         disabled={!online}
         onPress={() => withConsent(retry)}
       />

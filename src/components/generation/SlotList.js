@@ -1,68 +1,79 @@
 // The outline week by week. It follows the newest session until the athlete scrolls for themselves.
-import { useEffect, useRef } from 'react';
-import { Size } from '../../constants/theme.js';
+import { memo, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Size, Spacing } from '../../constants/theme.js';
 import { PHASES } from '../../data/vocabulary.js';
 import { useMotion } from '../../hooks/useMotion.js';
-import CardList from '../kit/CardList.js';
+import { stackRows } from '../blocks/calendarRows.js';
 import SectionTitle from '../kit/SectionTitle.js';
 import SlotRow from './SlotRow.js';
 
-const rowsOf = (weeks) =>
-  weeks.flatMap(({ number, phase, entries }) => [
-    {
-      id: `week-${number}`,
-      heading: [`Week ${number}`, PHASES[phase]].filter(Boolean).join(' · '),
-    },
-    ...entries,
-  ]);
+const rowsOf = ({ number, phase, entries }) => [
+  {
+    id: `week-${number}`,
+    size: 'overline',
+    heading: [`Week ${number}`, PHASES[phase]].filter(Boolean).join(' · '),
+  },
+  ...entries.map((entry) => ({ ...entry, size: 'day' })),
+];
+
+const ListedRow = memo(function ListedRow({ heading, length, ...slot }) {
+  return (
+    <View style={[styles.row, { minHeight: length }]}>
+      {heading ? <SectionTitle small title={heading} /> : <SlotRow {...slot} />}
+    </View>
+  );
+});
 
 export default function SlotList({ weeks, newestId, nextDay, onOpen }) {
   const list = useRef(null);
-  const scroll = useRef({ follows: true, furthest: 0 });
-  const animated = useMotion().duration > 0;
-  const rows = rowsOf(weeks);
+  const scroll = useRef({ follows: true, furthest: 0, followedAt: 0 });
+  const { duration } = useMotion();
+  const rows = stackRows(weeks.flatMap(rowsOf), useWindowDimensions().fontScale);
   const newestIndex = rows.findIndex(({ id }) => id === newestId);
 
   useEffect(() => {
     if (newestIndex < 0 || !scroll.current.follows) return;
+    // In a burst each glide would cut the last one short, and the list would fall behind.
+    const animated = duration > 0 && Date.now() - scroll.current.followedAt > 2 * duration;
+    scroll.current.followedAt = Date.now();
     list.current.scrollToIndex({ index: newestIndex, viewPosition: 0.7, animated });
-  }, [newestIndex, animated]);
+  }, [newestIndex, duration]);
 
   function notePosition({ nativeEvent: { contentOffset } }) {
     scroll.current.furthest = Math.max(scroll.current.furthest, contentOffset.y);
     if (contentOffset.y < scroll.current.furthest - Size.touch) scroll.current.follows = false;
   }
 
-  const renderRow = ({ item, index }) =>
-    item.heading ? (
-      <SectionTitle small title={item.heading} />
-    ) : (
-      <SlotRow
-        session={item.session}
-        slot={item.slot}
-        skipped={item.skipped}
-        isNewest={index === newestIndex}
-        isNext={item.date === nextDay}
-        onOpen={onOpen}
-      />
-    );
+  const drawRow = ({ item: { heading, length, session, slot, skipped }, index }) => (
+    <ListedRow
+      isNewest={index === newestIndex}
+      isNext={Boolean(slot) && slot.date === nextDay}
+      {...{ heading, length, session, slot, skipped, onOpen }}
+    />
+  );
 
   return (
-    <CardList
+    <FlatList
       ref={list}
       role="group"
       aria-label="Sessions"
+      tabIndex={0}
       data={rows}
-      renderItem={renderRow}
-      initialNumToRender={10}
-      maxToRenderPerBatch={10}
-      windowSize={3}
+      renderItem={drawRow}
+      getItemLayout={(_, index) => rows[index]}
+      initialNumToRender={7}
+      windowSize={2}
+      showsVerticalScrollIndicator={false}
       scrollEventThrottle={50}
       onScroll={notePosition}
       onScrollBeginDrag={() => {
         scroll.current.follows = false;
       }}
-      onScrollToIndexFailed={() => list.current.scrollToEnd({ animated })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.sm },
+});

@@ -7,12 +7,12 @@ import { describeStandard, isTeamStation } from '../../domain/race/standards.js'
 import { useTimeVerdict } from '../../hooks/useTimeVerdict.js';
 import { formatDuration } from '../../utils/durations.js';
 import TimeCell from '../fields/TimeCell.js';
-import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
 import Column from '../kit/Column.js';
 import { feelChoice } from '../kit/haptics.js';
 import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
+import Titled from '../kit/Titled.js';
 import TimeVerdict from '../scoreboard/TimeVerdict.js';
 
 function hintOf(metric, { kind, ...options }) {
@@ -36,12 +36,12 @@ function BaselineRow({ metric, text, kind, division, weightUnit, refused, change
   return (
     <Column gap="xs">
       <Row>
-        <Column grow>
-          <AppText variant="heading">{label}</AppText>
-          <AppText variant="caption" tone="secondary">
-            {hintOf(metric, { kind, division, weightUnit })}
-          </AppText>
-        </Column>
+        <Titled
+          title={label}
+          detail={hintOf(metric, { kind, division, weightUnit })}
+          detailVariant="caption"
+          maxFontSizeMultiplier={1.2}
+        />
         {text !== '' && metric !== 'raceTotal' && (
           <Tap
             role="switch"
@@ -63,7 +63,7 @@ function BaselineRow({ metric, text, kind, division, weightUnit, refused, change
           invalid={Boolean(verdict?.error)}
           onChange={setText}
           onBlur={settle}
-          style={styles.cell}
+          style={[styles.cell, metric === 'raceTotal' && styles.withHours]}
         />
       </Row>
       <TimeVerdict verdict={verdict} onUse={(sec) => setText(formatDuration(sec))} />
@@ -76,4 +76,5 @@ export default memo(BaselineRow);
 const styles = StyleSheet.create({
   kind: { paddingHorizontal: Spacing.xs + 2 },
   cell: { width: '31%', minWidth: 80 },
+  withHours: { minWidth: 98 },
 });

@@ -14,9 +14,9 @@ import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
 import TimeVerdict from '../scoreboard/TimeVerdict.js';
 
-function Suggestion({ name, now, sec }) {
+function Suggestion({ name, now, sec, usable }) {
   return (
-    <Row gap="md" style={styles.line}>
+    <Row style={styles.line}>
       <AppText variant="small" grow>
         {name}
       </AppText>
@@ -25,7 +25,7 @@ function Suggestion({ name, now, sec }) {
       </AppText>
       <AppText
         weight="bold"
-        tone={sec > 0 ? 'accent' : 'muted'}
+        tone={usable ? 'accent' : 'muted'}
         align="right"
         tabular
         style={styles.time}
@@ -89,12 +89,12 @@ function TypedGoal({
   );
 }
 
-function SplitRow({ segment, now, sec, text, change, ...judging }) {
+function SplitRow({ segment, now, sec, usable, text, change, ...judging }) {
   const [editing, setEditing] = useState(false);
   if (segment === 'transitions') {
     return (
       <Column accessible style={styles.row}>
-        <Suggestion name="Transitions" now={now} sec={sec} />
+        <Suggestion name="Transitions" {...{ now, sec, usable }} />
       </Column>
     );
   }
@@ -118,7 +118,7 @@ function SplitRow({ segment, now, sec, text, change, ...judging }) {
         />
       ) : (
         <Tap accessibilityHint="Sets your own goal" onPress={() => setEditing(true)}>
-          <Suggestion {...split} />
+          <Suggestion {...split} usable={usable} />
         </Tap>
       )}
     </Column>
@@ -130,7 +130,7 @@ export default memo(SplitRow);
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: Colors.edgeStrong },
   line: { minHeight: Size.touch },
-  time: { minWidth: 48 },
+  time: { minWidth: 52 },
   typed: { paddingVertical: Spacing.xs },
   cell: { width: '28%', minWidth: 72 },
 });

@@ -3,7 +3,7 @@ import { DIVISIONS, METRICS } from '../../data/race.js';
 import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
-import Row from '../kit/Row.js';
+import FactRow from '../kit/FactRow.js';
 import Sheet from '../kit/Sheet.js';
 
 export default function StaleBaselinesSheet({ form, metrics, onSave, onClose }) {
@@ -21,14 +21,14 @@ export default function StaleBaselinesSheet({ form, metrics, onSave, onClose }) 
       </AppText>
       <Card gap="sm">
         {metrics.map((metric) => (
-          <Row key={metric} accessible>
-            <AppText variant="small" grow>
-              {METRICS[metric].label}
-            </AppText>
-            <AppText variant="small" weight="semibold" tabular>
-              {form.times[metric]}
-            </AppText>
-          </Row>
+          <FactRow
+            key={metric}
+            label={METRICS[metric].label}
+            value={form.times[metric]}
+            tone="text"
+            weight="semibold"
+            tabular
+          />
         ))}
       </Card>
     </Sheet>

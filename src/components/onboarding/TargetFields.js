@@ -88,6 +88,7 @@ export default function TargetFields({ form, change, errors }) {
             segment={segment}
             now={now[segment]}
             sec={splits?.[segment]}
+            usable={Boolean(splits) && !problem}
             text={form.goals[segment]}
             division={division}
             problem={segment === problemRow ? problem : null}

@@ -43,7 +43,7 @@ function Estimate({ projection, targetSec }) {
       </Row>
       <Column gap="xs">
         <RangeBar projection={projection} targetSec={targetSec} />
-        <Row spread wrap>
+        <Row spread wrap gap="xs" style={targetSec < sec && styles.goalFirst}>
           <AppText variant="small" tabular>
             Likely {describeRange(projection)}
           </AppText>
@@ -90,6 +90,8 @@ export default function ProjectionCard({ scoreboard: { rows, projection, nextTes
 }
 
 const styles = StyleSheet.create({
+  // Each label sits on the same side as its mark.
+  goalFirst: { flexDirection: 'row-reverse' },
   scale: { height: 22, justifyContent: 'center' },
   track: { height: 8, borderRadius: Radius.pill, backgroundColor: Colors.edgeStrong },
   band: { position: 'absolute', backgroundColor: tint('accentFill', 0.7) },

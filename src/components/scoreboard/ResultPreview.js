@@ -6,8 +6,12 @@ import { timeOrDash } from '../../domain/scoreboard/wording.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Divider from '../kit/Divider.js';
+import Figure from '../kit/Figure.js';
 import Row from '../kit/Row.js';
-import Stat from './Stat.js';
+
+const Total = ({ sec, ...figure }) => (
+  <Figure grow align="center" value={timeOrDash(sec)} {...figure} />
+);
 
 function Split({ label, sec, style }) {
   return (
@@ -26,13 +30,13 @@ export default function ResultPreview({ result }) {
   return (
     <Card gap="sm" label="Times read">
       <Row align="flex-start">
-        <Stat label="Race time" value={timeOrDash(result.totalSec)} tone="accent" />
-        <Stat label="Mean run" value={timeOrDash(resultByMetric(result).run1k)} />
-        <Stat label="Transitions" value={timeOrDash(result.transitionsSec)} />
+        <Total label="Race time" sec={result.totalSec} tone="accent" />
+        <Total label="Mean run" sec={resultByMetric(result).run1k} />
+        <Total label="Transitions" sec={result.transitionsSec} />
       </Row>
       <Divider />
       {STATION_CODES.map((code, index) => (
-        <Row key={code} gap="gutter">
+        <Row key={code} gap="md">
           <Split label={`Run ${index + 1}`} sec={result.runsSec[index]} style={styles.run} />
           <Split
             label={STATIONS[code].short}

@@ -13,7 +13,7 @@ import Tap from '../kit/Tap.js';
 const MIN_ONE_LINE_WIDTH = 350;
 const HEADINGS = { baseline: 'Baseline', latest: 'Latest', target: 'Target', gap: 'Gap' };
 
-function Figure({ column, ...props }) {
+function TableCell({ column, ...props }) {
   return (
     <AppText
       variant="small"
@@ -21,6 +21,8 @@ function Figure({ column, ...props }) {
       align="right"
       tabular
       maxFontSizeMultiplier={1.15}
+      numberOfLines={1}
+      adjustsFontSizeToFit
       style={styles[column]}
       {...props}
     />
@@ -45,14 +47,14 @@ function MetricRow({ row, stacked, onPress }) {
         >
           {METRICS[metric].short}
         </AppText>
-        <Figure {...figure('baseline', baselineSec && formatDuration(baselineSec))} />
+        <TableCell {...figure('baseline', baselineSec && formatDuration(baselineSec))} />
         {latestSec ? (
-          <Figure {...figure('latest', formatDuration(latestSec))} weight="bold" tone="text" />
+          <TableCell {...figure('latest', formatDuration(latestSec))} weight="bold" tone="text" />
         ) : (
-          <Figure {...figure('latest', NOT_TESTED)} variant="caption" tabular={false} />
+          <TableCell {...figure('latest', NOT_TESTED)} variant="caption" tabular={false} />
         )}
-        <Figure {...figure('target', timeOrDash(targetSec))} />
-        <Figure
+        <TableCell {...figure('target', timeOrDash(targetSec))} />
+        <TableCell
           {...figure('gap', latestSec && formatGap(gapSec))}
           weight="bold"
           tone={standing ?? 'secondary'}
@@ -77,9 +79,9 @@ export default function ScoreboardTable({ rows, onOpen }) {
       </AppText>
       <Row aria-hidden gap="none" style={styles.head}>
         {Object.entries(HEADINGS).map(([column, heading]) => (
-          <Figure key={column} variant="caption" column={stacked ? 'quarter' : column}>
+          <TableCell key={column} variant="caption" column={stacked ? 'quarter' : column}>
             {heading}
-          </Figure>
+          </TableCell>
         ))}
       </Row>
       {METRIC_CODES.map((metric) => (

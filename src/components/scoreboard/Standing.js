@@ -37,7 +37,7 @@ export default function Standing({ row }) {
         <AppText variant="title" weight="bold" tone={standing ?? 'secondary'} tabular>
           {formatGap(gapSec)}
         </AppText>
-        <AppText variant="small" tone="secondary" tabular>
+        <AppText variant="small" tone="secondary" tabular maxFontSizeMultiplier={1.2}>
           Target {timeOrDash(targetSec)}
         </AppText>
       </Column>

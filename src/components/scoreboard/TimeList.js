@@ -1,10 +1,8 @@
 // A titled card of rows that each end in a time: { id, title, detail, sec, onPress }.
-import { StyleSheet } from 'react-native';
-import { Spacing } from '../../constants/theme.js';
 import { timeOrDash } from '../../domain/scoreboard/wording.js';
 import AppText from '../kit/AppText.js';
-import Card from '../kit/Card.js';
 import Icon from '../kit/Icon.js';
+import ListCard from '../kit/ListCard.js';
 import ListRow from '../kit/ListRow.js';
 import Row from '../kit/Row.js';
 import SectionTitle from '../kit/SectionTitle.js';
@@ -14,7 +12,7 @@ export default function TimeList({ title, rows, tone = 'text' }) {
   return (
     <>
       <SectionTitle small title={title} />
-      <Card label={title} style={styles.card}>
+      <ListCard label={title}>
         {rows.map(({ id, sec, ...row }, index) => (
           <ListRow
             key={id ?? row.title}
@@ -30,9 +28,7 @@ export default function TimeList({ title, rows, tone = 'text' }) {
             }
           />
         ))}
-      </Card>
+      </ListCard>
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: Spacing.xs } });

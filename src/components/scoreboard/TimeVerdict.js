@@ -1,4 +1,5 @@
 // What `judgeTime` says of a time: a note, or an error with its likely meaning one tap away.
+import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../utils/durations.js';
 import FieldError from '../fields/FieldError.js';
 import AppText from '../kit/AppText.js';
@@ -21,8 +22,8 @@ export default function TimeVerdict({ verdict, onUse }) {
     );
   }
   return (
-    <Row>
-      <Column grow>
+    <Row wrap style={styles.row}>
+      <Column style={styles.error}>
         <FieldError>{error}</FieldError>
       </Column>
       {likelySec ? (
@@ -31,3 +32,8 @@ export default function TimeVerdict({ verdict, onUse }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  error: { flexGrow: 1, flexBasis: 170 },
+});

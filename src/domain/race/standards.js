@@ -1,6 +1,6 @@
 // What each metric is in a division, and which times stand for race day.
 import { DIVISIONS, METRICS, STATIONS } from '../../data/race.js';
-import { formatDistance, formatLoad } from '../../utils/units.js';
+import { formatDistance, fromKg } from '../../utils/units.js';
 
 /** Coaches' rules of thumb for how much slower an effort is in a race than fresh. */
 export const RACE_DAY_FACTOR = {
@@ -46,11 +46,12 @@ export function describeWork(metric) {
   return reps ? `${reps} reps` : formatDistance(distanceM, 'm');
 }
 
-/** "152 kg", "2 × 24 kg", or null for work without a load. */
+/** "152 kg", "2 × 53 lb" to the nearest pound, or null for work without a load. */
 export function describeLoad(metric, { division, weightUnit }) {
   const loadKg = DIVISIONS[division].loadsKg[metric];
   if (!loadKg) return null;
-  return `${metric === 'farmersCarry' ? '2 × ' : ''}${formatLoad(loadKg, weightUnit)}`;
+  const load = `${Math.round(fromKg(loadKg, weightUnit))} ${weightUnit}`;
+  return metric === 'farmersCarry' ? `2 × ${load}` : load;
 }
 
 /** "50 m · 152 kg". */

@@ -75,7 +75,11 @@ function BlockDetail({ block, navigation }) {
   const sheetWeek = weeks[sheet.weekNumber - 1];
   const menuSession = sessions.find((session) => session.id === menuSessionId);
   const unfinished = ['generating', 'partial', 'failed'].includes(block.genStatus);
-  const compact = unfinished || height / fontScale < ROOMY_HEIGHT;
+  const short = height / fontScale < ROOMY_HEIGHT;
+  const compact = unfinished || short;
+  // Two banners would leave a short screen no list. The menu leads to Plan check too.
+  const showsCheck =
+    sessions.length > 0 && (short ? !unfinished : block.genStatus !== 'generating');
 
   const header = (
     <Column gap="sm" style={styles.header}>
@@ -84,9 +88,7 @@ function BlockDetail({ block, navigation }) {
         onJump={(weekNumber) => calendar.current.jumpTo(weekNumber)}
       />
       <GenerationBanner block={block} />
-      {sessions.length > 0 && block.genStatus !== 'generating' && (
-        <PlanCheckBanner block={block} sessions={sessions} compact={compact} />
-      )}
+      {showsCheck && <PlanCheckBanner block={block} sessions={sessions} compact={compact} />}
     </Column>
   );
 

@@ -2,6 +2,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
+import GoneScreen from '../../components/blocks/GoneScreen.js';
 import FootNote from '../../components/generation/FootNote.js';
 import ProgressCard from '../../components/generation/ProgressCard.js';
 import RetryButton from '../../components/generation/RetryButton.js';
@@ -9,7 +10,6 @@ import SlotList from '../../components/generation/SlotList.js';
 import AppButton from '../../components/kit/AppButton.js';
 import Banner from '../../components/kit/Banner.js';
 import Column from '../../components/kit/Column.js';
-import EmptyState from '../../components/kit/EmptyState.js';
 import { feelSuccess } from '../../components/kit/haptics.js';
 import Screen from '../../components/kit/Screen.js';
 import { Routes } from '../../constants/routes.js';
@@ -48,13 +48,7 @@ export default function GenerationScreen({ navigation, route }) {
     return () => clearTimeout(timer);
   }, [isDone, focused]);
 
-  if (!generation) {
-    return (
-      <Screen title="Generation">
-        <EmptyState icon="trash-outline" title="This block is gone" message="It was deleted." />
-      </Screen>
-    );
-  }
+  if (!generation) return <GoneScreen />;
 
   const { block, stage, empty, error, nextSlot } = generation;
   const weeks = inWeeks(block, generation.entries);
@@ -78,7 +72,7 @@ export default function GenerationScreen({ navigation, route }) {
       </>
     ) : (
       <>
-        {canRetry && <RetryButton blockId={blockId} />}
+        {canRetry && <RetryButton blockId={blockId} icon="refresh" />}
         {canRetry && !online && <FootNote warns>Retrying needs a connection</FootNote>}
         <AppButton kind={isDone ? 'primary' : 'secondary'} label="View block" onPress={showBlock} />
       </>
