@@ -27,12 +27,19 @@ export default [
       await field(page, 'Reps').fill('1o0');
       await button(page, 'More').first().click();
       await button(page, 'Save').click();
+      await text(page, 'Reps: Enter a number').waitFor();
       await shot('log-error');
       await button(page, 'Back').click();
       await button(page, 'Log unplanned').click();
       await shot('log-draft');
 
       await button(page, 'Discard draft').click();
+      await field(page, 'Quick add').fill('500m row + 1k run');
+      await button(page, 'Add').click();
+      await button(page, 'Remove Row').click();
+      await field(page, 'Distance').fill('40');
+      await shot('log-put-back');
+      await button(page, 'Remove Run').click();
       await text(page, 'Race or simulation').click();
       await field(page, 'Total time').fill('128');
       await field(page, 'Run 1').fill('458');

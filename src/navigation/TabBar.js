@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: Colors.edge,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: Spacing.sm + 2 },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: Spacing.sm + 2 },
 });

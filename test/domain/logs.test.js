@@ -64,6 +64,13 @@ test('a future date and an empty log are refused; a debrief alone is a rest-day 
   expect(rowed(245).debrief).toBeNull();
 });
 
+test('a planned session with no items can be logged as done', () => {
+  const planned = { id: 'class', date: today, title: 'Gym class', type: 'mixed' };
+  expect(logTitle(read(newLog({ id: 'log', now: 1, today, planned })).value, library)).toBe(
+    'Gym class',
+  );
+});
+
 test('sleep reads as hours however it is typed', () => {
   const slept = (sleepHours) => readDebriefForm({ ...debriefFormFrom(null), sleepHours });
   for (const text of ['7,5', '7.5', '7:30', '7h30', '7.5 h'])

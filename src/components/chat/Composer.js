@@ -78,8 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: Spacing.sm + 2,
     backgroundColor: Colors.surface,
   },
-  // A phone's input grows with its text by itself; `fieldSizing` makes a browser's do the same.
-  input: { minHeight: Size.touch, maxHeight: 128, fieldSizing: 'content' },
+  input: { minHeight: Size.touch, maxHeight: 128 },
   disabled: { opacity: 0.5 },
   action: { marginBottom: 2, borderWidth: 0, backgroundColor: Colors.accentFill },
 });

@@ -4,6 +4,7 @@ import { itemFigures } from '../../domain/chat/cards.js';
 import { useView } from '../../hooks/useRecords.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
+import Figure from '../kit/Figure.js';
 import Row from '../kit/Row.js';
 
 export default function ItemFigures({ item, tone }) {
@@ -12,14 +13,13 @@ export default function ItemFigures({ item, tone }) {
     <Column gap="sm">
       <Row wrap style={styles.figures}>
         {figures.map(({ label, value }) => (
-          <Column key={label} accessible align="center" style={figures.length > 3 && styles.half}>
-            <AppText variant="figure" tone={tone}>
-              {value}
-            </AppText>
-            <AppText variant="caption" tone="secondary">
-              {label}
-            </AppText>
-          </Column>
+          <Figure
+            key={label}
+            variant="figure"
+            align="center"
+            {...{ label, value, tone }}
+            style={figures.length > 3 && styles.half}
+          />
         ))}
       </Row>
       {(item.note !== '' || figures.length === 0) && (

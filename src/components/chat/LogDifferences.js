@@ -33,4 +33,4 @@ export default function LogDifferences({ action, tone }) {
   );
 }
 
-const styles = StyleSheet.create({ side: { minWidth: 42 }, value: { minWidth: 0 } });
+const styles = StyleSheet.create({ side: { minWidth: '22%' }, value: { minWidth: 0 } });

@@ -1,11 +1,10 @@
 // One of several large choices: it takes an accent edge and a tick when chosen.
-import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
-import Column from '../kit/Column.js';
 import { feelChoice } from '../kit/haptics.js';
 import Icon from '../kit/Icon.js';
 import IconDisc from '../kit/IconDisc.js';
 import Row from '../kit/Row.js';
+import Titled from '../kit/Titled.js';
 
 export default function OptionCard({ icon, title, detail, selected, disabled, onPress, style }) {
   function choose() {
@@ -16,16 +15,7 @@ export default function OptionCard({ icon, title, detail, selected, disabled, on
     <Card role="radio" aria-checked={selected} onPress={choose} {...{ selected, disabled, style }}>
       <Row gap="md">
         {icon && <IconDisc icon={icon} tone={disabled ? 'muted' : 'accent'} />}
-        <Column grow>
-          <AppText variant="heading" tone={disabled ? 'muted' : 'text'}>
-            {title}
-          </AppText>
-          {detail ? (
-            <AppText variant="small" tone="secondary">
-              {detail}
-            </AppText>
-          ) : null}
-        </Column>
+        <Titled title={title} detail={detail} tone={disabled ? 'muted' : 'text'} />
         <Icon
           name={selected ? 'checkmark-circle' : 'ellipse-outline'}
           size={22}

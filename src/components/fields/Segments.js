@@ -6,6 +6,9 @@ import Field from './Field.js';
 import Row from '../kit/Row.js';
 import { steady } from '../kit/steady.js';
 
+// More than this share a small phone's width by the length of their words.
+const MOST_EQUAL = 3;
+
 function Segments({ choices, value, onChange, ...field }) {
   return (
     <Field {...field}>
@@ -16,13 +19,13 @@ function Segments({ choices, value, onChange, ...field }) {
         align="stretch"
         style={styles.track}
       >
-        {Object.entries(choices).map(([choice, label]) => (
+        {Object.entries(choices).map(([choice, label], _, all) => (
           <Chip
             key={choice}
             label={label}
             selected={choice === value}
             onPress={() => onChange(choice)}
-            style={styles.segment}
+            style={[styles.segment, all.length > MOST_EQUAL ? styles.fitted : styles.equal]}
           />
         ))}
       </Row>
@@ -34,8 +37,9 @@ export default steady(Segments);
 
 const styles = StyleSheet.create({
   track: { backgroundColor: Colors.card, borderRadius: Radius.card, padding: Spacing.xs },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   segment: {
-    flex: 1,
     minWidth: 0,
     paddingHorizontal: Spacing.xs,
     borderRadius: Radius.input,

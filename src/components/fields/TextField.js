@@ -56,5 +56,7 @@ const styles = StyleSheet.create({
     paddingTop: Spacing.md,
     paddingBottom: Spacing.md,
     textAlignVertical: 'top',
+    // A phone's input grows with its text by itself; this makes a browser's do the same.
+    fieldSizing: 'content',
   },
 });

@@ -68,7 +68,7 @@ function ItemCard({ entry, ordinal, last, afterGroup, lastTime, verdict, reason,
   return (
     <Column role="group" aria-label={`${ordinal} ${name}`} gap="xs">
       <Row gap="none" style={styles.header}>
-        <Row grow>
+        <Row grow align="baseline" style={styles.name}>
           <AppText variant="heading" weight="bold" tone="accent">
             {ordinal}
           </AppText>
@@ -161,6 +161,7 @@ export default memo(ItemCard);
 
 const styles = StyleSheet.create({
   header: { marginRight: -Spacing.md },
+  name: { paddingVertical: Spacing.sm },
   facts: { flexShrink: 1, paddingVertical: Spacing.xs },
   verdict: { marginVertical: Spacing.xs },
   foot: { paddingBottom: Spacing.xs },

@@ -57,7 +57,6 @@ export default function ItemCells({ entry, fields, onText }) {
           invalid={faults.includes(field)}
           onChange={(text) => onText(field, text)}
           onFocus={() => setTypingIn(field)}
-          onBlur={() => setTypingIn(null)}
         />
       </Column>
     );

@@ -94,5 +94,6 @@ export default memo(ItemsEditor);
 
 const styles = StyleSheet.create({
   card: { paddingTop: Spacing.xs, paddingBottom: 0 },
-  putBack: { alignSelf: 'flex-start' },
+  // Clear of where the bin was, so that a double tap does not undo itself.
+  putBack: { alignSelf: 'flex-start', maxWidth: '80%' },
 });

@@ -12,8 +12,6 @@ import Column from '../kit/Column.js';
 import TextButton from '../kit/TextButton.js';
 import ItemLines from './ItemLines.js';
 
-const ONE_LINE_CHARACTERS = 28;
-
 function QuickAdd({ line, room, edit }) {
   const view = useView();
   // The key is drawn first, and the reading follows it.
@@ -24,7 +22,6 @@ function QuickAdd({ line, room, edit }) {
     error,
   } = useMemo(() => readLine(read, { room, view }), [read, room, view]);
   const { paused, settle } = usePause(line);
-  const short = line.length <= ONE_LINE_CHARACTERS && !line.includes('\n');
 
   const add = () => edit(addLine, view);
 
@@ -35,7 +32,6 @@ function QuickAdd({ line, room, edit }) {
         hideLabel
         multiline
         blurOnSubmit
-        rows={short ? 1 : 3}
         icon="flash"
         label="Quick add"
         placeholder="Quick add: 5x1k run @4:30"

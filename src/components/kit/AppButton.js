@@ -54,9 +54,9 @@ function AppButton({
       icon={spinning || icon ? drawIcon : undefined}
       disabled={disabled}
       onPress={press}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={1.2}
       style={[styles.pill, grow && styles.grow, style]}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, !grow && styles.padded]}
       labelStyle={styles.label}
     >
       {label}
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   pill: { borderRadius: Radius.pill },
   // On iOS, Paper would hand a `flexBasis` to an inner layer, where it sets the height.
   grow: { flex: 1 },
-  content: { minHeight: Size.control, paddingHorizontal: Spacing.sm },
+  content: { minHeight: Size.control },
+  padded: { paddingHorizontal: Spacing.sm },
   label: { ...Type.heading, fontFamily: Fonts.bold, letterSpacing: 0 },
 });

@@ -1,12 +1,11 @@
 // A tinted card that says one thing, and may lead somewhere.
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
-import AppText from './AppText.js';
 import Card from './Card.js';
-import Column from './Column.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
 import { steady } from './steady.js';
+import Titled from './Titled.js';
 
 function Banner({
   tone = 'behind',
@@ -21,16 +20,7 @@ function Banner({
     <Card tone={tone} gap="md" onPress={onPress} style={[styles.banner, style]}>
       <Row gap="md" role={tone === 'error' ? 'alert' : undefined}>
         <Icon name={icon} size={22} tone={tone} />
-        <Column grow>
-          <AppText variant="small" weight="semibold">
-            {title}
-          </AppText>
-          {detail ? (
-            <AppText variant="small" tone="secondary">
-              {detail}
-            </AppText>
-          ) : null}
-        </Column>
+        <Titled title={title} detail={detail} variant="small" weight="semibold" />
         {onPress && <Icon name="chevron-forward" size={18} tone="secondary" />}
       </Row>
       {children}

@@ -1,5 +1,6 @@
 // Says that a form reopened with unsaved work, and offers to start again.
 import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
 import Icon from './Icon.js';
@@ -19,5 +20,5 @@ export default function DraftBanner({ draft }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0 },
+  banner: { flexDirection: 'row', alignItems: 'center', paddingVertical: Spacing.xs },
 });

@@ -1,11 +1,10 @@
 // A row of a menu or list: icon, title, a line beneath, and a value or chevron at the end.
 import { StyleSheet, View } from 'react-native';
 import { Colors, Spacing } from '../../constants/theme.js';
-import AppText from './AppText.js';
-import Column from './Column.js';
 import Icon from './Icon.js';
 import IconDisc from './IconDisc.js';
 import Tap from './Tap.js';
+import Titled from './Titled.js';
 
 export default function ListRow({
   icon,
@@ -21,16 +20,7 @@ export default function ListRow({
   return (
     <Frame {...(onPress && { onPress, ...tap })} style={[styles.row, divided && styles.divided]}>
       {icon && <IconDisc icon={icon} tone={tone} size={36} />}
-      <Column grow>
-        <AppText variant="heading" tone={tone === 'error' ? 'error' : 'text'}>
-          {title}
-        </AppText>
-        {detail ? (
-          <AppText variant="small" tone="secondary">
-            {detail}
-          </AppText>
-        ) : null}
-      </Column>
+      <Titled title={title} detail={detail} tone={tone === 'error' ? 'error' : 'text'} />
       {trailing}
     </Frame>
   );

@@ -7,6 +7,7 @@ import { formatDayFrom } from '../../utils/days.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
+import Figure from '../kit/Figure.js';
 import Row from '../kit/Row.js';
 
 export default function ExerciseBests({ exercise, logs }) {
@@ -36,14 +37,7 @@ export default function ExerciseBests({ exercise, logs }) {
         </Column>
         <Column gap="md">
           {others.map(({ label, value }) => (
-            <Column key={label} accessible>
-              <AppText variant="title" weight="bold" tabular>
-                {value}
-              </AppText>
-              <AppText variant="caption" tone="secondary">
-                {label}
-              </AppText>
-            </Column>
+            <Figure key={label} label={label} value={value} />
           ))}
         </Column>
       </Row>

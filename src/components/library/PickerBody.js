@@ -48,7 +48,7 @@ export default function PickerBody({ only, onPick }) {
       <ExerciseSearch
         value={typed}
         onChange={setTyped}
-        placeholder={only ? 'Search exercises' : 'Search, or name a new one'}
+        placeholder={only ? 'Search exercises' : 'Search or add new'}
       />
       {list}
     </>

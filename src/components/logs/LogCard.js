@@ -19,9 +19,10 @@ const MOST_LINES = 4;
 
 function lookOf(log, library) {
   if (isFullRace(log)) return { icon: 'flag', tone: 'behind' };
+  if (log.type) return SessionLook[log.type];
   if (log.items.length === 0) return { icon: 'moon', tone: 'secondary' };
   const { category = 'station' } = library.get(log.items[0].exerciseId) ?? {};
-  return SessionLook[log.type] ?? CategoryLook[category];
+  return CategoryLook[category];
 }
 
 function linesOf({ items }, { exerciseId, library }) {

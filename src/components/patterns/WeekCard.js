@@ -10,7 +10,7 @@ import { useToday } from '../../hooks/useToday.js';
 import { addDays, daysBetween, formatDay, formatDayRange } from '../../utils/days.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
-import Column from '../kit/Column.js';
+import Figure from '../kit/Figure.js';
 import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
 
@@ -37,14 +37,12 @@ function WeekCard({ week }) {
       </Row>
       <Row spread wrap align="flex-start">
         {Object.entries(figures).map(([caption, figure], index) => (
-          <Column key={caption}>
-            <AppText variant="title" weight="bold" tone={index === 0 ? 'accent' : 'text'}>
-              {figure ?? '–'}
-            </AppText>
-            <AppText variant="caption" tone="secondary">
-              {caption}
-            </AppText>
-          </Column>
+          <Figure
+            key={caption}
+            label={caption}
+            value={figure ?? '–'}
+            tone={index === 0 ? 'accent' : 'text'}
+          />
         ))}
       </Row>
       {week.notes.map((log) => (

@@ -5,7 +5,6 @@ import { useRecord, useRecords } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useStores } from '../../hooks/useStores.js';
 import AppButton from '../kit/AppButton.js';
-import Row from '../kit/Row.js';
 import Sheet from '../kit/Sheet.js';
 import VersionCard from './VersionCard.js';
 
@@ -24,15 +23,8 @@ export default function ReplacedEditSheet({ edit, onClose }) {
   }
 
   const footer = (
-    <Row gap="md">
+    <>
       <AppButton
-        grow
-        kind="secondary"
-        label="Keep current"
-        onPress={() => choose([remove('replaced', edit)], 'Replaced edit removed')}
-      />
-      <AppButton
-        grow
         label={record.deleted ? 'Delete again' : 'Restore'}
         onPress={() =>
           choose(
@@ -41,7 +33,12 @@ export default function ReplacedEditSheet({ edit, onClose }) {
           )
         }
       />
-    </Row>
+      <AppButton
+        kind="secondary"
+        label="Keep current"
+        onPress={() => choose([remove('replaced', edit)], 'Replaced edit removed')}
+      />
+    </>
   );
 
   return (

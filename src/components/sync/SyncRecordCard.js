@@ -3,10 +3,10 @@ import { labelVersion } from '../../domain/sync/describe.js';
 import { useLibrary, useRecord } from '../../hooks/useRecords.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
-import Column from '../kit/Column.js';
 import Icon from '../kit/Icon.js';
 import IconDisc from '../kit/IconDisc.js';
 import Row from '../kit/Row.js';
+import Titled from '../kit/Titled.js';
 
 const ICONS = {
   profile: 'person',
@@ -27,17 +27,11 @@ export default function SyncRecordCard({ version, note, noteTone, onPress }) {
     <Card label={`${title}, ${detail}. ${note}`} onPress={onPress}>
       <Row gap="md">
         <IconDisc icon={ICONS[kind]} />
-        <Column grow>
-          <AppText variant="heading" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="small" tone="secondary">
-            {detail}
-          </AppText>
+        <Titled title={title} detail={detail} numberOfLines={2}>
           <AppText variant="small" tone={noteTone}>
             {note}
           </AppText>
-        </Column>
+        </Titled>
         {onPress && <Icon name="chevron-forward" size={18} tone="secondary" />}
       </Row>
     </Card>

@@ -5,12 +5,12 @@ import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDay, toDay } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
-import AppText from '../kit/AppText.js';
 import Banner from '../kit/Banner.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
 import IconDisc from '../kit/IconDisc.js';
 import Row from '../kit/Row.js';
+import Titled from '../kit/Titled.js';
 
 function lastSynced(moment, today) {
   if (!moment) return 'Not synced on this device yet';
@@ -28,12 +28,7 @@ export default function SyncStatusCard() {
       <Card>
         <Row gap="lg" role="status">
           <IconDisc icon={icon} tone={needsAttention ? 'behind' : 'accent'} size={52} />
-          <Column grow>
-            <AppText variant="title">{label}</AppText>
-            <AppText variant="small" tone="secondary" tabular>
-              {lastSynced(lastSyncedAt, today)}
-            </AppText>
-          </Column>
+          <Titled variant="title" title={label} detail={lastSynced(lastSyncedAt, today)} />
         </Row>
       </Card>
       {storageFull && (

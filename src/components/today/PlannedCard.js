@@ -14,6 +14,7 @@ import Card from '../kit/Card.js';
 import CardHeading from '../kit/CardHeading.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
+import TextButton from '../kit/TextButton.js';
 
 export default function PlannedCard({ session, onOptions }) {
   const { startLog } = useOpenLog();
@@ -43,11 +44,10 @@ export default function PlannedCard({ session, onOptions }) {
       </CardHeading>
       {notesOpen && session.notes ? <AppText variant="small">{session.notes}</AppText> : null}
       {session.items.length > 0 && <ItemLines items={session.items} notes={notesOpen} />}
-      <Row>
+      <Row gap="lg">
         <AppButton grow icon="play" label="Start/Log" onPress={() => startLog(session)} />
         {hasNotes && (
-          <AppButton
-            kind="secondary"
+          <TextButton
             icon={notesOpen ? 'chevron-up' : 'chevron-down'}
             label="Notes"
             spokenLabel={notesOpen ? 'Hide notes' : 'Show notes'}

@@ -18,7 +18,10 @@ export function checkLog(log, { today, library }) {
   );
   const { value, errors = {} } = checkForm(LoggedSession, { ...log, items, debrief });
   if (log.date > today) errors.date ??= 'A log cannot be dated in the future';
-  if (items.length === 0 && !debrief) errors.form = 'Add an exercise, or write a debrief';
+  // A planned session may be a title alone, such as a class, and its log then says it was done.
+  const ticksOff = log.plannedSessionId && log.source === 'form';
+  if (items.length === 0 && !debrief && !ticksOff)
+    errors.form = 'Add an exercise, or write a debrief';
   if (items.some((item) => !item.exerciseName))
     errors.form = 'That exercise is not in your library';
   return Object.keys(errors).length ? { errors } : { value };

@@ -13,6 +13,7 @@ import ExercisePicker from '../../components/library/ExercisePicker.js';
 import LogCard from '../../components/logs/LogCard.js';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
+import { sessionsWith } from '../../domain/library/usage.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useLibrary, useLogs } from '../../hooks/useRecords.js';
 import { countOf } from '../../utils/words.js';
@@ -25,7 +26,7 @@ export default function HistoryScreen({ navigation, route }) {
   const { openLog } = useOpenLog();
   const [picking, setPicking] = useState(false);
   const shown = useMemo(
-    () => (exercise ? logs.filter((log) => exercisesIn(log).includes(exercise.id)) : logs),
+    () => (exercise ? sessionsWith(logs, exercise.id) : logs),
     [logs, exercise],
   );
 

@@ -71,7 +71,8 @@ export default function LogSessionScreen({ navigation, route: { params } }) {
       />
       {empty && (
         <AppText variant="small" tone="secondary">
-          Type what you did, or add an exercise. A debrief alone is saved as a rest-day note.
+          Type what you did, or add an exercise.
+          {!form.log.plannedSessionId && ' A debrief alone is saved as a rest-day note.'}
         </AppText>
       )}
       {empty && !params && (
