@@ -43,7 +43,7 @@ export default function ItemCells({ entry, fields, onText }) {
     const Input = TIMES.has(field) ? TimeCell : Cell;
     const unit = units[field];
     return (
-      <Column key={field} gap="xs" style={per === 'round' ? styles.even : styles[field]}>
+      <Column key={field} gap="xs" style={[styles[field], per === 'round' && styles.even]}>
         <AppText aria-hidden variant="caption" tone="secondary" align="center" numberOfLines={1}>
           {captionOf(field, { unit, per })}
         </AppText>
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   reps: { flex: 9 },
   distanceM: { flex: 12 },
   loadKg: { flex: 12 },
-  paceSecPerKm: { flex: 12 },
+  paceSecPerKm: { flex: 12, minWidth: 80 },
   durationSec: { flex: 12 },
   restSec: { flex: 10 },
 });
