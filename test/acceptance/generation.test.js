@@ -65,3 +65,25 @@ test('acceptance 5: stopping after 3 cards keeps those 3 sessions, and the statu
   await button(page, 'Retry remaining').click();
   await serverHas(uid, { genStatus: 'complete', sessions: 8 });
 });
+
+test('a new footer button is covered at first, so a double tap on Generate cannot press Stop', async (t) => {
+  const { page } = await openAppFor(t, { changes: onboardedAthlete({ aiConsentAt: 1 }) });
+  const model = watchModel({ fault: 'stall' });
+  await askForBlock(page, { weeks: 1, sessionsPerWeek: 2, note: model.tag });
+  const reachable = await page.evaluateHandle(() => {
+    const looks = [];
+    new MutationObserver(() => {
+      const stop = document.querySelector('[aria-label=Stop]');
+      if (!stop) return;
+      const { x, y, width, height } = stop.getBoundingClientRect();
+      looks.push(stop.contains(document.elementFromPoint(x + width / 2, y + height / 2)));
+    }).observe(document.body, { childList: true, subtree: true });
+    return looks;
+  });
+  await button(page, 'Generate').click();
+  await button(page, 'Stop').click();
+  await model.lift();
+
+  await button(page, 'Retry remaining').waitFor();
+  expect(await reachable.evaluate((looks) => [looks[0], looks.at(-1)])).toEqual([false, true]);
+});

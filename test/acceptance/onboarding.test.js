@@ -21,6 +21,7 @@ test('acceptance 1: a new account sets a goal of 1:25:00, and Today shows it as 
   await button(page, 'Continue').click();
   await field(page, 'Goal race time').pressSequentially('12500');
   expect(await field(page, 'Goal race time').inputValue()).toBe('1:25:00');
+  await text(page, 'Your splits for 1:25:00').waitFor();
   expect(await wordsIn(page, 'Splits')).toMatch(/1 km run × 8\s*5:10.*Wall balls\s*6:46/);
   await button(page, 'Save and start').click();
 

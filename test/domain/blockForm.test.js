@@ -110,7 +110,7 @@ describe('changed dates', () => {
       { block, sessions, loggedIds: new Set(), ...plan },
     );
   const shiftFor = (startDate, endDate) =>
-    suggestShift(sessions, { block, dates: { startDate, endDate } });
+    suggestShift(sessions, { block, dates: { startDate, endDate }, today });
 
   test('flag every session left outside, at either end, and block the save', () => {
     const { errors, changes, refit } = read({ startDate: '2027-01-13', endDate: '2027-01-23' });
@@ -172,6 +172,13 @@ describe('changed dates', () => {
     expect(moved.map(({ record }) => Number(record.date.slice(8)))).toEqual([
       14, 17, 19, 20, 21, 22, 24,
     ]);
+  });
+
+  test('do not answer an earlier end by shifting sessions still to come into the past', () => {
+    const dates = { startDate: today, endDate: '2027-01-21' };
+    const secondWeek = sessions.slice(5);
+    expect(suggestShift(secondWeek, { block, dates, today: '2027-01-15' })).toBe(-3);
+    expect(suggestShift(secondWeek, { block, dates, today: '2027-01-16' })).toBe(0);
   });
 
   test('offer a shift only when it helps', () => {

@@ -1,5 +1,13 @@
 // A block's weeks and sessions as a virtualised list. Its ref has `jumpTo(weekNumber)`.
-import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { DIVISIONS } from '../../data/race.js';
@@ -38,7 +46,7 @@ const CalendarSession = memo(function CalendarSession({ session, state, actions 
   );
 });
 
-function BlockCalendar({ ref, weeks, firstWeek, actions, onShowWeek }) {
+function BlockCalendar({ ref, weeks, shownWeek, actions, onShowWeek }) {
   const list = useRef(null);
   const today = useToday();
   const logs = useSessionLogs();
@@ -50,12 +58,22 @@ function BlockCalendar({ ref, weeks, firstWeek, actions, onShowWeek }) {
     () => layOutCalendar(weeks, { raceDate, fontScale }),
     [weeks, raceDate, fontScale],
   );
-  const [firstIndex, setFirstIndex] = useState(() => headings[firstWeek - 1].index);
+  const [firstIndex, setFirstIndex] = useState(() => headings[shownWeek - 1].index);
 
   useImperativeHandle(ref, () => ({
     jumpTo: (weekNumber) =>
       list.current.scrollToOffset({ offset: headings[weekNumber - 1].offset, animated: false }),
   }));
+
+  // A change to the weeks above would otherwise slide another week into view.
+  const drawn = useRef(headings);
+  useEffect(() => {
+    const { offset } = headings[shownWeek - 1];
+    if (offset !== drawn.current[shownWeek - 1]?.offset) {
+      list.current.scrollToOffset({ offset, animated: false });
+    }
+    drawn.current = headings;
+  }, [headings, shownWeek]);
 
   function follow({ nativeEvent }) {
     const top = Math.max(0, nativeEvent.contentOffset.y);

@@ -23,6 +23,7 @@ export default function MoveSessionSheet({ session, onClose }) {
     <SessionDaySheet
       verb="Move"
       firstDay={session.date < today ? today : addDays(session.date, 1)}
+      currentDay={session.date}
       onChoose={move}
       {...{ session, sessions, onClose }}
     />

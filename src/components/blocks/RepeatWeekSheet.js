@@ -15,6 +15,7 @@ import Segments from '../fields/Segments.js';
 import AppButton from '../kit/AppButton.js';
 import Card from '../kit/Card.js';
 import Chip from '../kit/Chip.js';
+import EmptyState from '../kit/EmptyState.js';
 import Row from '../kit/Row.js';
 import Sheet from '../kit/Sheet.js';
 import VolumeStrip from './VolumeStrip.js';
@@ -56,11 +57,23 @@ export default function RepeatWeekSheet({ block, sessions, weeks, source, onClos
     if (await save(changes, { message: `Added ${outcome}`, undo: true })) onClose();
   }
 
+  const sheet = { visible: true, title: `Repeat week ${source.number}`, onClose };
+  if (open.length === 0) {
+    return (
+      <Sheet {...sheet}>
+        <EmptyState
+          compact
+          icon="copy-outline"
+          title="No other week left"
+          message="Give this block a later end date first."
+        />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet
-      visible
-      title={`Repeat week ${source.number}`}
-      onClose={onClose}
+      {...sheet}
       footer={
         <AppButton
           label={added.length ? `Add ${outcome}` : 'Nothing to add'}
@@ -75,12 +88,7 @@ export default function RepeatWeekSheet({ block, sessions, weeks, source, onClos
           weeks={preview.map((week) => ({ ...week, lit: chosen.includes(week.number) }))}
         />
       </Card>
-      <Field
-        label="Into weeks"
-        hint={
-          open.length === 0 && 'This block has no other week left. Give it a later end date first.'
-        }
-      >
+      <Field label="Into weeks">
         <Row wrap gap="xs" role="group" aria-label="Into weeks">
           {open.map(({ number }) => (
             <Chip

@@ -9,8 +9,16 @@ import AppText from '../kit/AppText.js';
 import Sheet from '../kit/Sheet.js';
 import WeekDayPicker from './WeekDayPicker.js';
 
-/** `onChoose(day)` resolves to whether it was saved. */
-export default function SessionDaySheet({ verb, session, sessions, firstDay, onChoose, onClose }) {
+/** `onChoose(day)` resolves to whether it was saved. Choosing `currentDay` would change nothing. */
+export default function SessionDaySheet({
+  verb,
+  session,
+  sessions,
+  firstDay,
+  currentDay,
+  onChoose,
+  onClose,
+}) {
   const block = useRecord('blocks', session.blockId);
   const [chosen, setChosen] = useState(firstDay);
   if (!block) return null;
@@ -19,6 +27,9 @@ export default function SessionDaySheet({ verb, session, sessions, firstDay, onC
   const titles = sessions
     .filter((other) => other.date === day && !other.skipped)
     .map((other) => other.title);
+  const holds = titles.length
+    ? `That day already has ${listOf(titles)}.`
+    : 'No session that day yet.';
 
   async function confirm() {
     if (await onChoose(day)) onClose();
@@ -29,11 +40,17 @@ export default function SessionDaySheet({ verb, session, sessions, firstDay, onC
       visible
       title={`${verb} “${session.title}”`}
       onClose={onClose}
-      footer={<AppButton label={`${verb} to ${formatDay(day)}`} onPress={confirm} />}
+      footer={
+        <AppButton
+          label={`${verb} to ${formatDay(day)}`}
+          disabled={day === currentDay}
+          onPress={confirm}
+        />
+      }
     >
       <WeekDayPicker block={block} sessions={sessions} value={day} onChange={setChosen} />
       <AppText variant="small" tone="secondary" align="center">
-        {titles.length ? `That day already has ${listOf(titles)}.` : 'No session that day yet.'}
+        {day === currentDay ? 'It is on that day now. Choose another.' : holds}
       </AppText>
     </Sheet>
   );

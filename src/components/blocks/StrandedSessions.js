@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { describeShift } from '../../domain/blocks/shift.js';
 import { suggestShift } from '../../domain/blocks/stranded.js';
+import { useToday } from '../../hooks/useToday.js';
 import { countOf } from '../../utils/words.js';
 import AppButton from '../kit/AppButton.js';
 import Banner from '../kit/Banner.js';
@@ -10,9 +11,11 @@ import StrandedSessionCard from './StrandedSessionCard.js';
 const PAGE = 10;
 
 export default function StrandedSessions({ block, loggedIds, form, refit, change }) {
+  const today = useToday();
   const [shown, setShown] = useState(PAGE);
   const { stranded, unsettled, movable } = refit;
-  const offeredDays = unsettled ? suggestShift(movable, { block, dates: form }) : 0;
+  const offeredDays = unsettled ? suggestShift(movable, { block, dates: form, today }) : 0;
+  const canShift = offeredDays !== 0 && offeredDays !== form.shiftDays;
 
   const without = (id) => form.fixes.filter((fix) => fix.id !== id);
   const deleteUnsettled = () =>
@@ -43,12 +46,12 @@ export default function StrandedSessions({ block, loggedIds, form, refit, change
         <Banner
           title={`${countOf(unsettled, 'session is', 'sessions are')} outside these dates`}
           detail={
-            offeredDays
+            canShift
               ? `Shift the plan ${describeShift(offeredDays)}, or move or delete each one.`
               : 'Move or delete each one before saving.'
           }
         >
-          {offeredDays !== 0 && offeredDays !== form.shiftDays && (
+          {canShift && (
             <AppButton
               icon="swap-horizontal"
               label="Shift them all"

@@ -1,11 +1,14 @@
 // Today's summary: the race time against its target, and what today's work does about the gap.
 import { useNavigation } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues.js';
-import minBy from 'lodash/minBy.js';
 import { StyleSheet } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
-import { describeCountdown, describeToday } from '../../domain/scoreboard/contribution.js';
+import {
+  describeCountdown,
+  describeToday,
+  resultOfRace,
+} from '../../domain/scoreboard/contribution.js';
 import { describeRange } from '../../domain/scoreboard/wording.js';
 import { useLibrary, useProfile } from '../../hooks/useRecords.js';
 import { useEfforts, useScoreboard } from '../../hooks/useScoreboard.js';
@@ -27,13 +30,7 @@ export default function ScoreboardCard({ items, onPress }) {
   const library = useLibrary();
   const { raceDate } = useProfile();
   const scoreboard = useScoreboard();
-  const races = useEfforts('raceTotal');
-  const result =
-    raceDate &&
-    minBy(
-      races.filter(({ date }) => date >= raceDate),
-      'date',
-    );
+  const result = resultOfRace(useEfforts('raceTotal'), raceDate);
 
   const { rows, projection } = scoreboard;
   const { metrics, words } = describeToday({ items, library, scoreboard, today, raceDate, result });

@@ -38,9 +38,10 @@ export function refitSessions(sessions, { shiftDays, fixes, loggedIds, ...dates 
 
 /**
  * The days to offer for "Shift them all", or 0 when no shift helps. It follows the start date as
- * closely as fitting every session allows. `sessions` are the movable ones, in date order.
+ * closely as fitting every session allows, but never squeezes one still to come into the past.
+ * `sessions` are the movable ones, in date order.
  */
-export function suggestShift(sessions, { block, dates }) {
+export function suggestShift(sessions, { block, dates, today }) {
   const countOutside = (days) =>
     sessions.filter(({ date }) => !coversDay(dates, shifted(date, days))).length;
   const stranded = countOutside(0);
@@ -50,5 +51,7 @@ export function suggestShift(sessions, { block, dates }) {
   const least = daysBetween(sessions[0].date, dates.startDate);
   const most = daysBetween(sessions.at(-1).date, dates.endDate);
   const days = least <= most ? clamp(withStart, least, most) : withStart;
+  const passes = ({ date }) => date >= today && shifted(date, days) < today;
+  if (days < withStart && sessions.some(passes)) return 0;
   return countOutside(days) < stranded ? days : 0;
 }

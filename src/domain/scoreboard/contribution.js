@@ -1,4 +1,5 @@
 // How today's work relates to race day.
+import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { daysBetween, formatDay } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
@@ -71,4 +72,10 @@ export function describeCountdown({ today, raceDate }) {
   const days = daysBetween(today, raceDate);
   if (days === 0) return 'Race day';
   return days > 0 ? `${countOf(days, 'day')} to go` : `Race was ${countOf(-days, 'day')} ago`;
+}
+
+/** The first full race logged on or after the race date, if there is one. */
+export function resultOfRace(races, raceDate) {
+  const since = races.filter(({ date }) => raceDate && date >= raceDate);
+  return minBy(since, 'date');
 }

@@ -75,11 +75,9 @@ function BlockDetail({ block, navigation }) {
   const sheetWeek = weeks[sheet.weekNumber - 1];
   const menuSession = sessions.find((session) => session.id === menuSessionId);
   const unfinished = ['generating', 'partial', 'failed'].includes(block.genStatus);
-  const short = height / fontScale < ROOMY_HEIGHT;
-  const compact = unfinished || short;
-  // Two banners would leave a short screen no list. The menu leads to Plan check too.
-  const showsCheck =
-    sessions.length > 0 && (short ? !unfinished : block.genStatus !== 'generating');
+  const compact = unfinished || height / fontScale < ROOMY_HEIGHT;
+  // Half a plan would be faulted for what is still to write. The menu leads to the check anyway.
+  const showsCheck = sessions.length > 0 && !unfinished;
 
   const header = (
     <Column gap="sm" style={styles.header}>
@@ -111,9 +109,8 @@ function BlockDetail({ block, navigation }) {
       ) : (
         <BlockCalendar
           ref={calendar}
-          firstWeek={shownWeek}
           onShowWeek={setWeekInView}
-          {...{ weeks, actions }}
+          {...{ weeks, shownWeek, actions }}
         />
       )}
       <BlockMenu visible={sheet.name === 'block'} onClose={closeSheet} {...{ block, sessions }} />

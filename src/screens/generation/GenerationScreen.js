@@ -7,6 +7,7 @@ import FootNote from '../../components/generation/FootNote.js';
 import ProgressCard from '../../components/generation/ProgressCard.js';
 import RetryButton from '../../components/generation/RetryButton.js';
 import SlotList from '../../components/generation/SlotList.js';
+import TapShield from '../../components/generation/TapShield.js';
 import AppButton from '../../components/kit/AppButton.js';
 import Banner from '../../components/kit/Banner.js';
 import Column from '../../components/kit/Column.js';
@@ -69,12 +70,14 @@ export default function GenerationScreen({ navigation, route }) {
           onPress={() => stores.generation.getState().stop(blockId)}
         />
         <FootNote>Sessions are saved as they arrive</FootNote>
+        <TapShield key={stage} />
       </>
     ) : (
       <>
         {canRetry && <RetryButton blockId={blockId} icon="refresh" />}
         {canRetry && !online && <FootNote warns>Retrying needs a connection</FootNote>}
         <AppButton kind={isDone ? 'primary' : 'secondary'} label="View block" onPress={showBlock} />
+        <TapShield key={stage} />
       </>
     );
 
