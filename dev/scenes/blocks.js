@@ -99,10 +99,12 @@ const blockUnderWay = {
 
     await button(page, 'Block options').click();
     await button(page, /^Edit block/).click();
-    await field(page, 'Start date').fill(addDays(today, -21));
+    await field(page, 'Start date').fill(addDays(today, 7));
     await choice(page, '12 weeks').click();
     await text(page, 'Move to…').scrollIntoViewIfNeeded();
     await shot('stranded');
+    await button(page, 'Shift them all').click();
+    await shot('stranded-shifted');
   },
 };
 

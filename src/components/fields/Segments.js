@@ -40,7 +40,6 @@ const styles = StyleSheet.create({
   equal: { flex: 1 },
   fitted: { flexGrow: 1, flexShrink: 1 },
   segment: {
-    minWidth: 0,
     paddingHorizontal: Spacing.xs,
     borderRadius: Radius.input,
     borderWidth: 0,

@@ -62,8 +62,9 @@ export default function SlotList({ weeks, newestId, nextDay, onOpen }) {
       data={rows}
       renderItem={drawRow}
       getItemLayout={(_, index) => rows[index]}
-      initialNumToRender={7}
-      windowSize={2}
+      initialNumToRender={10}
+      // Every drawn row costs something each time a session lands.
+      windowSize={nextDay ? 2 : 5}
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={50}
       onScroll={notePosition}

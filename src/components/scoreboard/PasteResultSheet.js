@@ -1,7 +1,7 @@
 // Takes the text of a race result, and shows what was read from it before anything is filled in.
 import { getStringAsync } from 'expo-clipboard';
 import { useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { reviewRaceResult } from '../../domain/race/resultReview.js';
 import TextField from '../fields/TextField.js';
 import AppButton from '../kit/AppButton.js';
@@ -69,9 +69,13 @@ export default function PasteResultSheet({ visible, onApply, onClose }) {
         defaultValue={text}
         onChange={change}
         error={clipboardError ?? error}
+        inputStyle={styles.box}
       />
       {notes?.length > 0 && <Banner title="Check before you use it" detail={notes.join(' ')} />}
       {result && <ResultPreview result={result} />}
     </Sheet>
   );
 }
+
+// What was read matters more than what was pasted.
+const styles = StyleSheet.create({ box: { maxHeight: 96 } });
