@@ -27,7 +27,7 @@ import OnboardingScreen from '../screens/targets/OnboardingScreen.js';
 import HistoryScreen from '../screens/training/HistoryScreen.js';
 import LogRaceScreen from '../screens/training/LogRaceScreen.js';
 import LogSessionScreen from '../screens/training/LogSessionScreen.js';
-import { stackLayout } from './coverable.js';
+import { coverable } from './coverable.js';
 import Tabs from './Tabs.js';
 
 const Stack = createStackNavigator();
@@ -82,7 +82,7 @@ export default function RootStack() {
 
   // The key drops one state's screens at once, so none of them renders without its athlete.
   return (
-    <Stack.Navigator key={status} screenOptions={options} screenLayout={stackLayout}>
+    <Stack.Navigator key={status} screenOptions={options} screenLayout={coverable}>
       {Object.entries(SCREENS_BY_STATUS[status]).map(([name, getComponent]) => (
         <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}

@@ -6,7 +6,7 @@ import ChatScreen from '../screens/chat/ChatScreen.js';
 import LibraryScreen from '../screens/library/LibraryScreen.js';
 import ProgressScreen from '../screens/progress/ProgressScreen.js';
 import TodayScreen from '../screens/training/TodayScreen.js';
-import { tabLayout } from './coverable.js';
+import { coverable } from './coverable.js';
 import TabBar from './TabBar.js';
 
 const Tab = createBottomTabNavigator();
@@ -17,7 +17,7 @@ export default function Tabs() {
   return (
     <Tab.Navigator
       tabBar={drawTabBar}
-      screenLayout={tabLayout}
+      screenLayout={coverable}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name={Routes.Today} getComponent={() => TodayScreen} />
