@@ -30,7 +30,13 @@ export default function TabBar({ state, navigation, insets }) {
             style={styles.tab}
           >
             <Icon name={open ? ICONS[name] : `${ICONS[name]}-outline`} size={24} tone={tone} />
-            <AppText variant="caption" tone={tone} maxFontSizeMultiplier={1.2}>
+            <AppText
+              variant="caption"
+              tone={tone}
+              align="center"
+              maxFontSizeMultiplier={1.2}
+              style={styles.label}
+            >
               {name}
             </AppText>
           </Tap>
@@ -48,4 +54,6 @@ const styles = StyleSheet.create({
     borderTopColor: Colors.edge,
   },
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: Spacing.sm + 2 },
+  // Tabs are equally wide until large text needs more.
+  label: { minWidth: 56 },
 });
