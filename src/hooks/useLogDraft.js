@@ -6,10 +6,10 @@ import { catchUpDraft, draftOf } from '../domain/logs/logDraft.js';
 import { newLog } from '../domain/logs/logForm.js';
 import { put, remove } from '../domain/records/changes.js';
 import { isRaceLog } from '../domain/scoreboard/efforts.js';
+import { buildRows } from '../domain/scoreboard/scoreboard.js';
 import { useDraft } from './useDraft.js';
 import { useProfile, useRecord, useView } from './useRecords.js';
 import { useSave } from './useSave.js';
-import { useScoreboard } from './useScoreboard.js';
 import { useStores } from './useStores.js';
 import { useToday } from './useToday.js';
 
@@ -29,7 +29,6 @@ export function useLogDraft({
   const view = useView();
   const save = useSave();
   const { division } = useProfile();
-  const { rows } = useScoreboard();
   const stored = useRecord('loggedSessions', logId);
   const planned = useRecord('plannedSessions', plannedSessionId);
   const [attempted, setAttempted] = useState(false);
@@ -69,6 +68,8 @@ export function useLogDraft({
       setAttempted(true);
       return false;
     }
+    const { targets, loggedSessions } = records.getState();
+    const rows = buildRows({ division, targets, logs: [...loggedSessions.values()] });
     const best = celebration(value, { rows, division });
     const notice = best
       ? { message: best, icon: 'trophy', tone: 'behind' }

@@ -2,7 +2,7 @@
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
-import { Colors, Fonts, Radius, Size, Spacing, Type } from '../../constants/theme.js';
+import { Colors, Fonts, Radius, Size, Spacing, tint, Type } from '../../constants/theme.js';
 import Icon from './Icon.js';
 import { steady } from './steady.js';
 
@@ -50,6 +50,8 @@ function AppButton({
     <Button
       {...KINDS[kind]}
       compact
+      // Paper's own would darken the fill, and take a black label under AA contrast.
+      rippleColor={tint('text', 0.16)}
       accessibilityLabel={spokenLabel ?? label}
       icon={spinning || icon ? drawIcon : undefined}
       disabled={disabled}

@@ -32,7 +32,8 @@ function ExerciseList({ query, actionIcon = 'chevron-forward', onPress, ...props
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={12}
-      windowSize={5}
+      maxToRenderPerBatch={6}
+      windowSize={3}
       contentContainerStyle={styles.content}
       {...props}
     />
