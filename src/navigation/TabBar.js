@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/kit/AppText.js';
 import Icon from '../components/kit/Icon.js';
+import { steady } from '../components/kit/steady.js';
 import Tap from '../components/kit/Tap.js';
 import { Routes } from '../constants/routes.js';
 import { Colors, Spacing } from '../constants/theme.js';
@@ -14,34 +15,35 @@ const ICONS = {
   [Routes.Progress]: 'stats-chart',
 };
 
+const Tab = steady(function Tab({ name, open, onPress }) {
+  const tone = open ? 'accent' : 'secondary';
+  return (
+    <Tap role="tab" label={name} aria-selected={open} onPress={onPress} style={styles.tab}>
+      <Icon name={open ? ICONS[name] : `${ICONS[name]}-outline`} size={24} tone={tone} />
+      <AppText
+        variant="caption"
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {name}
+      </AppText>
+    </Tap>
+  );
+});
+
 export default function TabBar({ state, navigation, insets }) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ name }, index) => {
-        const open = index === state.index;
-        const tone = open ? 'accent' : 'secondary';
-        return (
-          <Tap
-            key={name}
-            role="tab"
-            label={name}
-            aria-selected={open}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon name={open ? ICONS[name] : `${ICONS[name]}-outline`} size={24} tone={tone} />
-            <AppText
-              variant="caption"
-              tone={tone}
-              align="center"
-              maxFontSizeMultiplier={1.2}
-              style={styles.label}
-            >
-              {name}
-            </AppText>
-          </Tap>
-        );
-      })}
+      {state.routes.map(({ name }, index) => (
+        <Tab
+          key={name}
+          name={name}
+          open={index === state.index}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
     </View>
   );
 }

@@ -123,7 +123,7 @@ function BlockCalendar({ ref, weeks, shownWeek, actions, onShowWeek }) {
       renderItem={drawRow}
       getItemLayout={(_, index) => rows[index]}
       initialScrollIndex={Math.min(firstIndex, rows.length - 1)}
-      initialNumToRender={7}
+      initialNumToRender={6}
       windowSize={5}
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={50}

@@ -9,6 +9,12 @@ import FormScroll from './FormScroll.js';
 import RoundButton from './RoundButton.js';
 import Row from './Row.js';
 
+// A component of its own, so that gaining or losing focus does not redraw the whole frame.
+function SystemBack({ onBack }) {
+  useBackPress(useIsFocused() ? onBack : null);
+  return null;
+}
+
 export default function Screen({
   title,
   tab,
@@ -25,7 +31,6 @@ export default function Screen({
 }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  useBackPress(useIsFocused() ? onBack : null);
   const clearOfBars = {
     paddingTop: underStatusBar ? 0 : insets.top,
     paddingBottom: tab ? 0 : insets.bottom,
@@ -51,6 +56,7 @@ export default function Screen({
             <View style={styles.side}>{action}</View>
           </Row>
         ) : null}
+        {onBack && <SystemBack onBack={onBack} />}
         {header}
         {scroll ? (
           <FormScroll ref={scrollRef} style={styles.fill} contentStyle={contentStyle}>
