@@ -2,10 +2,9 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
-import { allowanceOf } from '../../domain/ai/allowance.js';
+import { allowanceOf, waitUntil } from '../../domain/ai/allowance.js';
 import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
-import { formatMinutes } from '../../utils/durations.js';
 import AiConsentSheet from '../generation/AiConsentSheet.js';
 import Column from '../kit/Column.js';
 import ListCard from '../kit/ListCard.js';
@@ -21,10 +20,9 @@ function useAllowance() {
   useEffect(() => {
     function show(document) {
       const { used, limit, resetsAt } = allowanceOf(document, now());
-      const wait = formatMinutes(Math.ceil((resetsAt - now()) / 60_000));
       setAllowance({
         share: used / limit,
-        words: `${used} of ${limit} requests used\nResets in ${wait}`,
+        words: `${used} of ${limit} requests used\nResets in ${waitUntil(resetsAt, now())}`,
       });
     }
     account

@@ -14,6 +14,9 @@ export function allowanceOf({ plan, aiUsage }, now) {
   };
 }
 
+/** "5 h 3 min", rounded up. */
+export const waitUntil = (resetsAt, now) => formatMinutes(Math.ceil((resetsAt - now) / 60_000));
+
 /** The account's next { aiUsage } once these requests are made, or the { refusal } to show. */
 export function spendAllowance(account, { requests, now }) {
   const { used, limit, resetsAt } = allowanceOf(account, now);
@@ -22,8 +25,7 @@ export function spendAllowance(account, { requests, now }) {
     used < limit
       ? `This takes ${requests} AI requests, and today’s allowance has ${limit - used} left.`
       : 'You have used today’s AI allowance.';
-  const wait = formatMinutes(Math.ceil((resetsAt - now) / 60_000));
-  return { refusal: `${reason} It resets in ${wait}.` };
+  return { refusal: `${reason} It resets in ${waitUntil(resetsAt, now)}.` };
 }
 
 /** The account's usage with requests given back, unless the day they were charged to has ended. */
