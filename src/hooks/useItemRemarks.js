@@ -1,15 +1,15 @@
 // What each item card of a log says beneath its figures.
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { itemsSoFar } from '../domain/items/workForm.js';
 import { itemRemarks, lastItems } from '../domain/logs/bests.js';
 import { buildRows } from '../domain/scoreboard/scoreboard.js';
-import { useLogs, useProfile, useRecords, useView } from './useRecords.js';
+import { useLogsOnOpening, useProfile, useRecords, useView } from './useRecords.js';
 
 /** A Map by each entry's key. */
 export function useItemRemarks({ log, work }) {
   const view = useView();
-  // As they were on opening: the form has no use for the history that its own save makes.
-  const [logs] = useState(useLogs());
+  // The form has no use for the history that its own save makes.
+  const logs = useLogsOnOpening();
   const targets = useRecords('targets');
   const { division } = useProfile();
   const before = useMemo(() => {

@@ -1,10 +1,10 @@
 // The athlete's records, and what every screen derives from them.
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { libraryOf } from '../domain/library/library.js';
 import { newestFirst } from '../domain/logs/logs.js';
 import { PROFILE_ID } from '../domain/records/schemas.js';
 import { oncePer } from '../utils/oncePer.js';
-import { useStoreState } from './useStores.js';
+import { useStores, useStoreState } from './useStores.js';
 
 const listOf = oncePer((records) => [...records.values()]);
 const historyOf = oncePer((logs) => newestFirst(listOf(logs)));
@@ -18,6 +18,13 @@ export const useProfile = () => useRecord('profile', PROFILE_ID);
 export const useLibrary = () => libraryOf(useRecords('exercises'));
 /** Every log, newest first. */
 export const useLogs = () => historyOf(useRecords('loggedSessions'));
+
+/** The same as they were when the screen opened. It does not subscribe. */
+export function useLogsOnOpening() {
+  const { records } = useStores();
+  const [logs] = useState(() => historyOf(records.getState().loggedSessions));
+  return logs;
+}
 
 export function useUnits() {
   const { weightUnit = 'kg', distanceUnit = 'km' } = useProfile() ?? {};
