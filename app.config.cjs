@@ -44,6 +44,7 @@ module.exports = withRoomForLogs({
     ],
   },
   web: { output: 'single', favicon: './assets/splash.png', themeColor: BLACK },
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-apple-authentication',
     [

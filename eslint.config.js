@@ -20,6 +20,35 @@ const MAY_IMPORT = {
   config: ['utils'],
 };
 
+// The folders of src/domain, from the bottom. Each may import only those before it.
+const DOMAIN_LAYERS = [
+  'records',
+  'ai',
+  'calendar',
+  'race',
+  'library',
+  'items',
+  'targets',
+  'scoreboard',
+  'bests',
+  'plan',
+  'parsing',
+  'workForm',
+  'planner',
+  'generation',
+  'blocks',
+  'patterns',
+  'logs',
+  'raceDay',
+  'timer',
+  'suggestions',
+  'imports',
+  'exports',
+  'chat',
+  'drafts',
+  'sync',
+];
+
 const only = (folders) => ({
   from: './src',
   except: [...new Set(folders)].map((folder) => `./${folder}`),
@@ -28,6 +57,11 @@ const zones = [
   ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
     target: `./src/${folder}`,
     ...only([folder, ...allowed]),
+  })),
+  ...DOMAIN_LAYERS.map((folder, height) => ({
+    target: `./src/domain/${folder}`,
+    from: './src/domain',
+    except: DOMAIN_LAYERS.slice(0, height + 1).map((below) => `./${below}`),
   })),
   { target: './functions/src', ...only(PURE) },
   { target: ['./src', './functions', './App.js', './index.js'], from: ['./dev', './test'] },

@@ -95,13 +95,15 @@ service cloud.firestore {
     }
 
     function isSession(data, moreFields) {
-      return holdsOnly(data, moreFields.concat(['date', 'purpose', 'minutes', 'intensity', 'items']))
+      return holdsOnly(data, moreFields.concat(['date', 'purpose', 'minutes', 'intensity', 'items',
+          'groups']))
         && isDay(data.date)
         && data.purpose in ['training', 'test', 'simulation', 'race']
         && (data.minutes == null || whole(data.minutes, 1, 600))
         && data.intensity in [null, 'easy', 'moderate', 'hard']
         && data.items is list
-        && data.items.size() <= 50;
+        && data.items.size() <= 50
+        && data.get('groups', []).size() <= 50;
     }
 
     function isPlannedSession(data) {

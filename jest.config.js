@@ -10,6 +10,13 @@ export default {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/screens/**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.js'],
+    // As Metro does, so that the tests run what the React Compiler makes.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],
   })),
 };

@@ -49,9 +49,9 @@ export function plannedBlock({ id = 'winter', startDate, weeks, week = FIVE_DAYS
 }
 
 /** The change that logs a planned session just as it was planned. */
-export const loggedAsPlanned = ({ id, date, title, type, items }) =>
+export const loggedAsPlanned = ({ id, date, title, type, items, groups }) =>
   put('loggedSessions', {
-    ...{ date, title, type, items },
+    ...{ date, title, type, items, groups },
     id: `log-${id}`,
     plannedSessionId: id,
     source: 'form',

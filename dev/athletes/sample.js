@@ -54,7 +54,7 @@ function simulationLog(date, profile) {
   const log = newLog({ id: 'simulation', now: toDate(date).getTime(), today: date });
   const form = raceFormFrom({ ...log, title: 'Club simulation', purpose: 'simulation' }, profile);
   const filled = { ...form, ...withResult(form, SIMULATION) };
-  return readRaceForm(filled, { today: date, view: { library } }).value;
+  return readRaceForm(filled, { today: date, itemFormat: { library } }).value;
 }
 
 export function sampleAthlete({ today = toDay(Date.now()), ...profile } = {}) {

@@ -34,6 +34,7 @@ export function logOf(planned, { turn, raceDaySec }) {
   return {
     ...newLog({ id: `log-${turn}`, now: toDate(date).getTime(), today: date, planned }),
     minutes,
+    groups: planned.groups,
     items: planned.items.map((item) => ({
       ...item,
       durationSec: secondsTaken(item, raceDaySec),

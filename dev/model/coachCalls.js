@@ -2,8 +2,8 @@
 import isEmpty from 'lodash/isEmpty.js';
 import { BUILT_IN_LIBRARY } from '../../src/domain/library/library.js';
 import { nameKey } from '../../src/domain/library/names.js';
-import { readLogMessage } from '../../src/domain/reading/logMessage.js';
-import { readQuickAdd } from '../../src/domain/reading/quickAdd.js';
+import { readLogMessage } from '../../src/domain/parsing/logMessage.js';
+import { readQuickAdd } from '../../src/domain/parsing/quickAdd.js';
 import { formatDay } from '../../src/utils/days.js';
 import { formatDuration } from '../../src/utils/durations.js';
 import { amountsIn, daysIn, debriefIn, exerciseIn } from './coachWords.js';
@@ -105,7 +105,7 @@ function debriefCall(said, context) {
 function itemsIn(text, { exercises, profile, today }) {
   const work = text.replace(OPENING, '').replace(/[,.]? (please|log (it|that))\W*$|[\s,?]+$/, '');
   const known = { library: BUILT_IN_LIBRARY, units: profile, today };
-  const { items } = readLogMessage(`log ${work}`, known) ?? readQuickAdd(work, known);
+  const { items, groups } = readLogMessage(`log ${work}`, known) ?? readQuickAdd(work, known);
   if (items) {
     return items.map((item) => ({
       exercise: item.exerciseName,
@@ -116,7 +116,7 @@ function itemsIn(text, { exercises, profile, today }) {
       load: item.loadKg ? { amount: item.loadKg, unit: 'kg' } : null,
       pace: item.paceSecPerKm && { time: formatDuration(item.paceSecPerKm), per: 'km' },
       easy: item.easy,
-      rounds: item.group?.rounds,
+      rounds: groups?.find(({ id }) => id === item.groupId)?.rounds,
     }));
   }
   const { values, bare, rest } = amountsIn(work);

@@ -1,7 +1,7 @@
 // How the stand-in coach picks days, exercises and amounts out of a message.
 import { BUILT_IN_LIBRARY } from '../../src/domain/library/library.js';
 import { foldText, nameKey, wordsOf } from '../../src/domain/library/names.js';
-import { DAY_RULES } from '../../src/domain/reading/dayRules.js';
+import { DAY_RULES } from '../../src/domain/parsing/dayRules.js';
 import { formatDuration, readDuration } from '../../src/utils/durations.js';
 import { readNumber } from '../../src/utils/numbers.js';
 

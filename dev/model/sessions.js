@@ -4,7 +4,7 @@ import meanBy from 'lodash/meanBy.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { groupItems } from '../../src/domain/items/items.js';
+import { assembleWork, partsOf } from '../../src/domain/items/items.js';
 import { listOf } from '../../src/utils/words.js';
 import { deskFor } from './sessions/desk.js';
 import { easyErgs, stations, strength } from './sessions/gym.js';
@@ -83,10 +83,10 @@ function withFinisher(items, desk) {
 }
 
 // Lone items that follow one another share a part.
-function partsOf(items) {
+function writtenParts(items) {
   const written = (item) => ({ exercise: item.exerciseName, ...pickBy(pick(item, ITEM_FIELDS)) });
   const parts = [];
-  for (const { group, items: members } of groupItems(items)) {
+  for (const { group, items: members } of partsOf(assembleWork(items))) {
     const last = parts.at(-1);
     if (!group && last && !last.rounds) last.items.push(...members.map(written));
     else parts.push({ ...pickBy(pick(group, ['rounds', 'restSec'])), items: members.map(written) });
@@ -107,7 +107,7 @@ export function writeSessions(brief) {
       date: slot.date,
       title: worded(title),
       notes: [worded(notes), ...personalNotes(items, { desk, brief })].join(' '),
-      parts: partsOf(items),
+      parts: writtenParts(items),
     };
   });
 }

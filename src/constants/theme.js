@@ -59,9 +59,9 @@ export const Type = {
 };
 
 export const SessionLook = {
-  run: { icon: 'walk', tone: 'run' },
+  run: { icon: 'run', tone: 'run' },
   compromisedRun: { icon: 'flame', tone: 'behind' },
-  stations: { icon: 'grid', tone: 'accent' },
+  stations: { icon: 'wallBall', tone: 'accent' },
   strength: { icon: 'barbell', tone: 'strength' },
   recovery: { icon: 'leaf', tone: 'ahead' },
   mixed: { icon: 'shuffle', tone: 'accent' },

@@ -37,6 +37,26 @@ export const CATEGORIES = {
 
 export const MEASURES = { reps: 'Reps', distance: 'Distance', time: 'Time', load: 'Load' };
 
+export const GROUP_KINDS = { rounds: 'Rounds', emom: 'EMOM', amrap: 'AMRAP', forTime: 'For time' };
+
+export const EFFORTS = {
+  easy: 'easy pace',
+  steady: 'steady pace',
+  compromised: 'race effort',
+  race: 'race pace',
+  threshold: 'threshold pace',
+  tenK: '10 km pace',
+  fiveK: '5 km pace',
+  interval: 'interval pace',
+  zone1: 'zone 1',
+  zone2: 'zone 2',
+  zone3: 'zone 3',
+  zone4: 'zone 4',
+  zone5: 'zone 5',
+};
+
+export const LOAD_BASES = { race: 'race load', oneRepMax: '1RM' };
+
 export const EQUIPMENT = {
   skiErg: 'SkiErg',
   rower: 'Rower',

@@ -3,4 +3,7 @@ export { outlineBlock } from './plan/outline.js';
 export { projectFinish } from './race/projection.js';
 export { readRaceResult } from './race/raceResult.js';
 export { suggestTargets } from './race/splits.js';
-export { readLogMessage } from './reading/logMessage.js';
+export { readLogMessage } from './parsing/logMessage.js';
+export { readQuickAdd } from './parsing/quickAdd.js';
+export { setsOf } from './items/sets.js';
+export { buildScoreboard } from './scoreboard/scoreboard.js';

@@ -2,18 +2,18 @@
 import groupBy from 'lodash/groupBy.js';
 import { useShallow } from 'zustand/react/shallow';
 import { inDateOrder } from '../domain/blocks/schedule.js';
-import { oncePer } from '../utils/oncePer.js';
+import { weakMemo } from '../utils/weakMemo.js';
 import { useRecords } from './useRecords.js';
 import { useStoreState } from './useStores.js';
 
 const NONE = [];
 
-const sessionsByBlock = oncePer(
+const sessionsByBlock = weakMemo(
   (sessions) => new Map(Object.entries(groupBy([...sessions.values()], 'blockId'))),
 );
-const ordered = oncePer(inDateOrder);
+const ordered = weakMemo(inDateOrder);
 
-const logsBySession = oncePer(
+const logsBySession = weakMemo(
   (logs) => new Map([...logs.values()].map((log) => [log.plannedSessionId, log])),
 );
 

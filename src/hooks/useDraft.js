@@ -1,5 +1,5 @@
 // Form state that survives Back and a killed app.
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useStores } from './useStores.js';
 
 /**
@@ -18,16 +18,13 @@ export function useDraft(key, makeForm, { revive = (draft) => draft } = {}) {
   const latest = useRef(form);
   const finished = useRef(false);
 
-  const change = useCallback(
-    (update) => {
-      const fields = typeof update === 'function' ? update(latest.current) : update;
-      latest.current = { ...latest.current, ...fields };
-      setForm(latest.current);
-      // A field tidies its text as it loses focus, which can come after the save.
-      if (!finished.current) drafts.getState().write(key, latest.current);
-    },
-    [drafts, key],
-  );
+  const change = (update) => {
+    const fields = typeof update === 'function' ? update(latest.current) : update;
+    latest.current = { ...latest.current, ...fields };
+    setForm(latest.current);
+    // A field tidies its text as it loses focus, which can come after the save.
+    if (!finished.current) drafts.getState().write(key, latest.current);
+  };
 
   function discard() {
     drafts.getState().clear(key);

@@ -1,6 +1,5 @@
 // A block's generation, and what an outline starts from.
 import pick from 'lodash/pick.js';
-import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { planOf } from '../domain/generation/openings.js';
 import { progressOf } from '../domain/generation/progress.js';
@@ -14,10 +13,7 @@ export function usePlan(blockId) {
   const plannedSessions = useRecords('plannedSessions');
   const loggedSessions = useRecords('loggedSessions');
   const today = useToday();
-  return useMemo(
-    () => planOf({ blocks, plannedSessions, loggedSessions }, { blockId, today }),
-    [blocks, plannedSessions, loggedSessions, blockId, today],
-  );
+  return planOf({ blocks, plannedSessions, loggedSessions }, { blockId, today });
 }
 
 /**
@@ -31,16 +27,15 @@ export function useGeneration(blockId) {
     'generation',
     useShallow(({ runs }) => pick(runs.get(blockId), ['running', 'skipped', 'error'])),
   );
-  return useMemo(() => {
-    if (!plan?.block.generation) return null;
-    const isElsewhere = plan.block.genStatus === 'generating' && !run.error;
-    return {
-      ...progressOf(plan, run.skipped),
-      block: plan.block,
-      stage: (run.running && 'writing') || (isElsewhere ? 'elsewhere' : 'ended'),
-      error: run.error,
-    };
-  }, [plan, run]);
+
+  if (!plan?.block.generation) return null;
+  const isElsewhere = plan.block.genStatus === 'generating' && !run.error;
+  return {
+    ...progressOf(plan, run.skipped),
+    block: plan.block,
+    stage: (run.running && 'writing') || (isElsewhere ? 'elsewhere' : 'ended'),
+    error: run.error,
+  };
 }
 
 export function useAthleteFacts() {
@@ -49,8 +44,5 @@ export function useAthleteFacts() {
   const logs = useRecordList('loggedSessions');
   const library = useLibrary();
   const today = useToday();
-  return useMemo(
-    () => athleteFacts({ profile, targets, logs, library, today }),
-    [profile, targets, logs, library, today],
-  );
+  return athleteFacts({ profile, targets, logs, library, today });
 }

@@ -8,7 +8,7 @@ import { put, remove } from '../domain/records/changes.js';
 import { isRaceLog } from '../domain/scoreboard/efforts.js';
 import { buildRows } from '../domain/scoreboard/scoreboard.js';
 import { useDraft } from './useDraft.js';
-import { useProfile, useRecord, useView } from './useRecords.js';
+import { useProfile, useRecord, useItemFormat } from './useRecords.js';
 import { useSave } from './useSave.js';
 import { useStores } from './useStores.js';
 import { useToday } from './useToday.js';
@@ -26,7 +26,7 @@ export function useLogDraft({
   const navigation = useNavigation();
   const { newId, now, records } = useStores();
   const today = useToday();
-  const view = useView();
+  const itemFormat = useItemFormat();
   const save = useSave();
   const { division } = useProfile();
   const stored = useRecord('loggedSessions', logId);
@@ -49,7 +49,7 @@ export function useLogDraft({
 
   const key = `${name}/${logId ?? plannedSessionId ?? 'new'}`;
   const draft = useDraft(key, () => draftOf(openForm()), { revive });
-  const read = () => readForm(draft.form, { today, view });
+  const read = () => readForm(draft.form, { today, itemFormat });
 
   async function leaveWith(change, notice) {
     // A second tap would replace the first one's Undo, and go back twice.

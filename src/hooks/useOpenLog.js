@@ -1,6 +1,5 @@
 // Opens the right form for a log: a race has its own.
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { Routes } from '../constants/routes.js';
 import { fitsRaceForm } from '../domain/logs/raceForm.js';
 import { plansWholeRace } from '../domain/scoreboard/efforts.js';
@@ -11,14 +10,11 @@ const routeFor = (asRace) => (asRace ? Routes.LogRace : Routes.LogSession);
 export function useOpenLog() {
   const navigation = useNavigation();
   const { division } = useProfile();
-  return useMemo(
-    () => ({
-      startLog: (session) =>
-        navigation.navigate(routeFor(plansWholeRace(session, division)), {
-          plannedSessionId: session.id,
-        }),
-      openLog: (log) => navigation.navigate(routeFor(fitsRaceForm(log)), { logId: log.id }),
-    }),
-    [navigation, division],
-  );
+  return {
+    startLog: (session) =>
+      navigation.navigate(routeFor(plansWholeRace(session, division)), {
+        plannedSessionId: session.id,
+      }),
+    openLog: (log) => navigation.navigate(routeFor(fitsRaceForm(log)), { logId: log.id }),
+  };
 }

@@ -1,13 +1,13 @@
 // The athlete's records, and what every screen derives from them.
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { libraryOf } from '../domain/library/library.js';
 import { newestFirst } from '../domain/logs/logs.js';
 import { PROFILE_ID } from '../domain/records/schemas.js';
-import { oncePer } from '../utils/oncePer.js';
+import { weakMemo } from '../utils/weakMemo.js';
 import { useStores, useStoreState } from './useStores.js';
 
-const listOf = oncePer((records) => [...records.values()]);
-const historyOf = oncePer((logs) => newestFirst(listOf(logs)));
+const listOf = weakMemo((records) => [...records.values()]);
+const historyOf = weakMemo((logs) => newestFirst(listOf(logs)));
 
 /** A Map by id, replaced only when a record of that kind changes. */
 export const useRecords = (kind) => useStoreState('records', (state) => state[kind]);
@@ -28,12 +28,12 @@ export function useLogsOnOpening() {
 
 export function useUnits() {
   const { weightUnit = 'kg', distanceUnit = 'km' } = useProfile() ?? {};
-  return useMemo(() => ({ weightUnit, distanceUnit }), [weightUnit, distanceUnit]);
+  return { weightUnit, distanceUnit };
 }
 
 /** { library, units }: what it takes to put an item into words. */
-export function useView() {
+export function useItemFormat() {
   const library = useLibrary();
   const units = useUnits();
-  return useMemo(() => ({ library, units }), [library, units]);
+  return { library, units };
 }

@@ -1,6 +1,6 @@
 // The same stores, for a screen that need not redraw while nobody can see it.
 import mapValues from 'lodash/mapValues.js';
-import { useLayoutEffect, useMemo } from 'react';
+import { useLayoutEffect } from 'react';
 import { useStores } from './useStores.js';
 
 function holdUpdates(stores) {
@@ -31,7 +31,7 @@ function holdUpdates(stores) {
 /** While `resting`, subscribers hear nothing; they catch up before the screen is next painted. */
 export function useRestingStores(resting) {
   const live = useStores();
-  const { stores, setResting } = useMemo(() => holdUpdates(live), [live]);
+  const { stores, setResting } = holdUpdates(live);
   useLayoutEffect(() => setResting(resting), [setResting, resting]);
   return stores;
 }

@@ -1,5 +1,4 @@
 // Saving from a screen: `commit`, then a snackbar that says how it went.
-import { useCallback } from 'react';
 import { useNotice } from './useNotice.js';
 import { useStores } from './useStores.js';
 
@@ -11,18 +10,15 @@ export function useSave() {
   const { records } = useStores();
   const notify = useNotice();
 
-  return useCallback(
-    async function save(changes, { undo, ...notice } = {}) {
-      try {
-        const inverse = await records.getState().commit(changes);
-        const onPress = () => save(inverse, { message: 'Undone' });
-        if (notice.message) notify({ ...notice, action: undo && { label: 'Undo', onPress } });
-        return true;
-      } catch (error) {
-        notify({ message: error.message, tone: 'error' });
-        return false;
-      }
-    },
-    [records, notify],
-  );
+  return async function save(changes, { undo, ...notice } = {}) {
+    try {
+      const inverse = await records.getState().commit(changes);
+      const onPress = () => save(inverse, { message: 'Undone' });
+      if (notice.message) notify({ ...notice, action: undo && { label: 'Undo', onPress } });
+      return true;
+    } catch (error) {
+      notify({ message: error.message, tone: 'error' });
+      return false;
+    }
+  };
 }

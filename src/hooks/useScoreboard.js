@@ -1,13 +1,12 @@
 // The athlete's scoreboard, built once for every screen that shows it.
-import { useMemo } from 'react';
 import { effortsAt } from '../domain/scoreboard/history.js';
 import { buildScoreboard } from '../domain/scoreboard/scoreboard.js';
-import { oncePer } from '../utils/oncePer.js';
+import { weakMemo } from '../utils/weakMemo.js';
 import { useProfile, useRecordList, useRecords } from './useRecords.js';
 
-const scoreboardOf = oncePer((profile) =>
-  oncePer((targets) =>
-    oncePer((logs) => buildScoreboard({ division: profile.division, targets, logs })),
+const scoreboardOf = weakMemo((profile) =>
+  weakMemo((targets) =>
+    weakMemo((logs) => buildScoreboard({ division: profile.division, targets, logs })),
   ),
 );
 
@@ -18,5 +17,5 @@ export const useScoreboard = () =>
 export function useEfforts(metric) {
   const { division } = useProfile();
   const logs = useRecordList('loggedSessions');
-  return useMemo(() => effortsAt(metric, { division, logs }), [metric, division, logs]);
+  return effortsAt(metric, { division, logs });
 }

@@ -1,5 +1,5 @@
 // The setup form's state for onboarding, which edits all its parts, or Settings, which edits one.
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { checkSetup } from '../domain/targets/setupChecks.js';
 import { setupChanges, setupFormOf } from '../domain/targets/setupForm.js';
 import { useDraft } from './useDraft.js';
@@ -22,19 +22,13 @@ export function useSetupForm(draftKey) {
   const draft = useDraft(draftKey, () => ({}));
   const [refusedPart, setRefusedPart] = useState(null);
 
-  const saved = useMemo(
-    () => setupFormOf({ profile: profile ?? { displayName }, targets }),
-    [profile, displayName, targets],
-  );
+  const saved = setupFormOf({ profile: profile ?? { displayName }, targets });
   const form = { ...saved, ...draft.form };
   const { change: changeDraft } = draft;
-  const change = useCallback(
-    (update) =>
-      changeDraft((edits) =>
-        typeof update === 'function' ? update({ ...saved, ...edits }) : update,
-      ),
-    [changeDraft, saved],
-  );
+  const change = (update) =>
+    changeDraft((edits) =>
+      typeof update === 'function' ? update({ ...saved, ...edits }) : update,
+    );
   const errorsOf = (part) => checkSetup(form, { part, today, savedRaceDate: saved.raceDate });
 
   /** Whether the part is sound. If not, its errors show until they are put right. */

@@ -1,5 +1,4 @@
 // Plans and logs together, for Today and Patterns.
-import { useMemo } from 'react';
 import { useSessionLogs } from './useBlocks.js';
 import { useLogs, useRecordList, useRecords } from './useRecords.js';
 import { useToday } from './useToday.js';
@@ -11,14 +10,11 @@ export function useTraining() {
   const sessions = useRecordList('plannedSessions');
   const sessionsById = useRecords('plannedSessions');
   const sessionLogs = useSessionLogs();
-  return useMemo(
-    () => ({
-      today,
-      logs,
-      sessions,
-      isLogged: (session) => sessionLogs.has(session.id),
-      isPlanned: (log) => sessionsById.has(log.plannedSessionId),
-    }),
-    [today, logs, sessions, sessionsById, sessionLogs],
-  );
+  return {
+    today,
+    logs,
+    sessions,
+    isLogged: (session) => sessionLogs.has(session.id),
+    isPlanned: (log) => sessionsById.has(log.plannedSessionId),
+  };
 }

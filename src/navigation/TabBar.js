@@ -2,7 +2,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/kit/AppText.js';
 import Icon from '../components/kit/Icon.js';
-import { steady } from '../components/kit/steady.js';
 import Tap from '../components/kit/Tap.js';
 import { Routes } from '../constants/routes.js';
 import { Colors, Spacing } from '../constants/theme.js';
@@ -15,7 +14,7 @@ const ICONS = {
   [Routes.Progress]: 'stats-chart',
 };
 
-const Tab = steady(function Tab({ name, open, onPress }) {
+function Tab({ name, open, onPress }) {
   const tone = open ? 'accent' : 'secondary';
   return (
     <Tap role="tab" label={name} aria-selected={open} onPress={onPress} style={styles.tab}>
@@ -31,7 +30,7 @@ const Tab = steady(function Tab({ name, open, onPress }) {
       </AppText>
     </Tap>
   );
-});
+}
 
 export default function TabBar({ state, navigation, insets }) {
   return (

@@ -3,7 +3,7 @@ import noop from 'lodash/noop.js';
 import { createStore } from 'zustand/vanilla';
 import { countOf } from '../utils/words.js';
 import { openSession } from './sync/session.js';
-import { createTurns } from './sync/tasks.js';
+import { createSerialQueue } from './sync/tasks.js';
 
 const LAST_PUSH_MS = 10_000;
 
@@ -29,7 +29,7 @@ const signInEnded = (unsynced) =>
 /** `parts` attach and detach the stores that hold one athlete's data. */
 export function createAccountStore({ services, parts, records, sync }) {
   const { accounts, auth, connection, device, schedule } = services;
-  const inTurn = createTurns();
+  const inTurn = createSerialQueue();
   let authUser = null;
   let session = null;
   let deletionToken = null;

@@ -6,7 +6,7 @@ import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { plannedBlock, SEVEN_DAYS } from '../../dev/athletes/plannedBlock.js';
 import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer } from '../../dev/seed.js';
-import { weekNumberOf } from '../../src/domain/blocks/weeks.js';
+import { weekNumberOf } from '../../src/domain/calendar/weeks.js';
 import { addDays, formatDay, toDay } from '../../src/utils/days.js';
 import { openAppFor } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';

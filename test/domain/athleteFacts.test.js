@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
-import { newItem } from '../../src/domain/items/items.js';
+import { assembleWork, newItem } from '../../src/domain/items/items.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { athleteFacts } from '../../src/domain/plan/athlete.js';
 import { sessionMinutes } from '../../src/domain/plan/volume.js';
@@ -68,7 +68,7 @@ test('a session without minutes is timed from its items, and the race counts for
     item('run', { distanceM: 800, paceSecPerKm: 300, group }),
     item('wallBall', { reps: 25, durationSec: 60, group }),
   ];
-  expect(sessionMinutes({ items }, library)).toBe(36);
+  expect(sessionMinutes(assembleWork(items), library)).toBe(36);
   expect(sessionMinutes({ items, minutes: 50 }, library)).toBe(50);
   expect(sessionMinutes({ items, minutes: 90, purpose: 'race' }, library)).toBe(0);
 });

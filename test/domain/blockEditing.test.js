@@ -17,16 +17,17 @@ import {
 } from '../../src/domain/blocks/schedule.js';
 import { readSessionForm, sessionToForm } from '../../src/domain/blocks/sessionForm.js';
 import { describeShift, shiftSessions } from '../../src/domain/blocks/shift.js';
-import { coversDay } from '../../src/domain/blocks/weeks.js';
+import { coversDay } from '../../src/domain/calendar/weeks.js';
+import { groupOf } from '../../src/domain/items/items.js';
 import { describeItem } from '../../src/domain/items/describe.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { checkPlan } from '../../src/domain/plan/planCheck.js';
-import { readQuickAdd } from '../../src/domain/reading/quickAdd.js';
+import { readQuickAdd } from '../../src/domain/parsing/quickAdd.js';
 import { PlannedSession } from '../../src/domain/records/schemas.js';
 import { addDays } from '../../src/utils/days.js';
 
 const today = '2027-01-11';
-const view = { library, units: { weightUnit: 'kg', distanceUnit: 'km' } };
+const itemFormat = { library, units: { weightUnit: 'kg', distanceUnit: 'km' } };
 const daysOf = (sessions) => sessions.map(({ date }) => Number(date.slice(8)));
 
 // Sessions on 11, 12, 13, 15 and 17 January, and the same a week later.
@@ -95,7 +96,7 @@ describe('one session', () => {
     ['minutes', '601', 'Enter 1 to 600'],
   ]) {
     test(`is refused with “${message}”`, () => {
-      const form = { ...sessionToForm(sessions[0], { view }), [field]: typed };
+      const form = { ...sessionToForm(sessions[0], { itemFormat }), [field]: typed };
       expect(readSessionForm(form, { session: sessions[0], block })).toEqual({
         errors: { [field]: message },
       });
@@ -103,7 +104,7 @@ describe('one session', () => {
   }
 
   test('moved after a draft of it was made keeps its new day', () => {
-    const form = sessionToForm(sessions[0], { view });
+    const form = sessionToForm(sessions[0], { itemFormat });
     const session = { ...sessions[0], date: '2027-01-14' };
     expect(readSessionForm(form, { session, block }).value.date).toBe('2027-01-14');
   });
@@ -166,29 +167,34 @@ describe('scaling', () => {
     ['12.5 m sled push 152kg', 1.06, '12.5 m · 152 kg'],
   ]) {
     test(`“${typed}” times ${factor} is ${result}`, () => {
-      const own = { library, units: { ...view.units, distanceUnit } };
-      const session = { purpose: 'training', items: readQuickAdd(typed, own).items };
-      expect(describeItem(scaleSession(session, { factor, view: own }).items[0], own)).toBe(result);
+      const own = { library, units: { ...itemFormat.units, distanceUnit } };
+      const session = { purpose: 'training', ...readQuickAdd(typed, own) };
+      expect(describeItem(scaleSession(session, { factor, itemFormat: own }).items[0], own)).toBe(
+        result,
+      );
     });
   }
 
   test('adds rounds, and leaves the warm-up and cool-down alone', () => {
-    const { items } = scaleSession(sessions[3], { factor: 1.25, view });
-    expect(items.map((item) => item.group?.rounds ?? item.distanceM)).toEqual([
+    const work = scaleSession(sessions[3], { factor: 1.25, itemFormat });
+    expect(work.items.map((item) => groupOf(item, work)?.rounds ?? item.distanceM)).toEqual([
       1500, 5, 5, 5, 1000,
     ]);
   });
 
   test('carries typed minutes along', () => {
     expect(
-      scaleSession({ ...sessions[0], items: [], minutes: 60 }, { factor: 0.65, view }).minutes,
+      scaleSession({ ...sessions[0], items: [], minutes: 60 }, { factor: 0.65, itemFormat })
+        .minutes,
     ).toBe(39);
-    expect(scaleSession({ ...sessions[2], minutes: 40 }, { factor: 0.5, view }).minutes).toBe(20);
+    expect(scaleSession({ ...sessions[2], minutes: 40 }, { factor: 0.5, itemFormat }).minutes).toBe(
+      20,
+    );
   });
 
   test('leaves a test as it is', () => {
     const trial = { ...sessions[0], purpose: 'test' };
-    expect(scaleSession(trial, { factor: 1.3, view })).toBe(trial);
+    expect(scaleSession(trial, { factor: 1.3, itemFormat })).toBe(trial);
   });
 });
 
@@ -200,7 +206,7 @@ describe('repeating a week', () => {
       targets,
       loggedIds: new Set(),
       today,
-      view,
+      itemFormat,
       newId: () => uniqueId('copy'),
       ...options,
     });
@@ -252,7 +258,7 @@ describe('repeating a week', () => {
     ]);
 
     const findings = checkPlan({
-      ...view,
+      ...itemFormat,
       block: plan.block,
       sessions: [...plan.sessions, ...added],
       options: { today, raceDate, division: 'openMen', weeklyRunM: 28_000, longestRunM: 9000 },

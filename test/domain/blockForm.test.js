@@ -17,7 +17,7 @@ import {
   sessionState,
 } from '../../src/domain/blocks/status.js';
 import { suggestShift } from '../../src/domain/blocks/stranded.js';
-import { daysOfWeek, weekCountOf, weekNumberOf } from '../../src/domain/blocks/weeks.js';
+import { daysOfWeek, weekCountOf, weekNumberOf } from '../../src/domain/calendar/weeks.js';
 
 const today = '2027-01-11';
 const newForm = (fields) => ({ ...blockToForm(undefined, { today }), name: 'Spring', ...fields });

@@ -3,7 +3,7 @@ import { expect } from 'expect';
 import { asRead, chatAthlete } from '../../dev/eval/chatAthlete.js';
 import { proposeFromCall, proposeReading } from '../../functions/src/coach/proposals.js';
 import { Refusal } from '../../functions/src/coach/refusal.js';
-import { readLogMessage } from '../../src/domain/reading/logMessage.js';
+import { readLogMessage } from '../../src/domain/parsing/logMessage.js';
 import { countingEfforts } from '../../src/domain/scoreboard/efforts.js';
 
 const today = '2027-03-12';
@@ -13,16 +13,18 @@ const propose = (toolName, input, request) =>
 const logOf = (items, more) => propose('proposeLog', { date: today, items, ...more }).after;
 
 test('amounts are converted by code, and names resolve to the library', () => {
-  const { items } = logOf([
+  const { items, groups } = logOf([
     { exercise: 'Wall-Ball', reps: 30, load: { amount: 14, unit: 'lb' }, time: null, rounds: 3 },
     { exercise: 'run', distance: { amount: 0.5, unit: 'mi' }, time: '3:40', rounds: 3 },
     { exercise: 'Keg toss', reps: 8 },
   ]);
   expect(items).toMatchObject([
-    { exerciseId: 'wallBall', loadKg: 6.35, durationSec: null, group: { rounds: 3 } },
-    { exerciseId: 'run', distanceM: 804.67, durationSec: 220, group: items[0].group },
-    { exerciseId: 'ai-kegtoss', group: null },
+    { exerciseId: 'wallBall', loadKg: 6.35, durationSec: null, groupId: groups[0].id },
+    { exerciseId: 'run', distanceM: 804.67, durationSec: 220, groupId: groups[0].id },
+    { exerciseId: 'ai-kegtoss' },
   ]);
+  expect(groups).toMatchObject([{ rounds: 3 }]);
+  expect(items[2].groupId).toBeUndefined();
 });
 
 test('a race total makes a race log in the athlete’s division', () => {

@@ -87,7 +87,12 @@ test('a Pro’s block, handed to a beginner, is corrected to within every item r
     ...new Set(results.flatMap(({ breaches }) => breaches.map(({ rule }) => rule))),
   ];
   const correct = ({ items }, index) =>
-    correctItems(items, { slot: request.slots[index], options, library });
+    correctItems(items, {
+      slot: request.slots[index],
+      groups: sessions[index].groups,
+      options,
+      library,
+    });
   const corrected = sessions.map(correct);
   expect(rulesOf(corrected)).toEqual(expect.arrayContaining([13, 14, 15, 16]));
   expect(rulesOf(corrected.map(correct).filter(({ usable }) => usable))).toEqual([]);

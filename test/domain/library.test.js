@@ -5,7 +5,7 @@ import { BUILT_IN_EXERCISES } from '../../src/data/exercises.js';
 import { STATION_CODES } from '../../src/data/race.js';
 import { EQUIPMENT, MOVEMENTS } from '../../src/data/vocabulary.js';
 import { newItem, numberItems } from '../../src/domain/items/items.js';
-import { bestsOf } from '../../src/domain/library/bests.js';
+import { bestsOf } from '../../src/domain/bests/exerciseBests.js';
 import { archiveChanges, checkExercise, reasonToKeep } from '../../src/domain/library/editing.js';
 import {
   BUILT_IN_LIBRARY,

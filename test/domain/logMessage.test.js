@@ -9,7 +9,7 @@ import {
   buildLibrary,
   exerciseFromAi,
 } from '../../src/domain/library/library.js';
-import { readLogMessage } from '../../src/domain/reading/logMessage.js';
+import { readLogMessage } from '../../src/domain/parsing/logMessage.js';
 import { addDays } from '../../src/utils/days.js';
 import { itemsLike } from './itemShorthand.js';
 
@@ -20,7 +20,6 @@ const UNSAID = {
   distanceM: null,
   durationSec: null,
   loadKg: null,
-  group: null,
 };
 const METRIC = { weightUnit: 'kg', distanceUnit: 'km' };
 const IMPERIAL = { weightUnit: 'lb', distanceUnit: 'mi' };

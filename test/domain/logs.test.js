@@ -15,13 +15,14 @@ import { buildRows } from '../../src/domain/scoreboard/scoreboard.js';
 
 const today = '2027-02-13';
 const division = 'openMen';
-const view = { library, units: { weightUnit: 'kg', distanceUnit: 'km' } };
+const itemFormat = { library, units: { weightUnit: 'kg', distanceUnit: 'km' } };
 const blank = newLog({ id: 'log', now: 1, today });
 const baselines = { row: { sec: 250, kind: 'fresh' } };
 const targets = new Map(onboardedAthlete({ baselines }).map(({ record }) => [record.id, record]));
 
 const item = (id, values) => newItem(library.get(id), values);
-const read = (fields) => readLogForm(logFormFrom({ ...blank, ...fields }, view), { today, view });
+const read = (fields) =>
+  readLogForm(logFormFrom({ ...blank, ...fields }, itemFormat), { today, itemFormat });
 const rowed = (durationSec, fields) =>
   read({ items: [item('row', { distanceM: 1000, durationSec })], ...fields }).value;
 const rowsOf = (...logs) => buildRows({ division, targets, logs });
@@ -43,7 +44,7 @@ test('a planned time or pace is offered and never prefilled, unless time is the 
       item('skiErg', { durationSec: 1200, paceSecPerKm: 280 }),
     ],
   };
-  const items = prefilledItems(planned, view);
+  const items = prefilledItems(planned, itemFormat);
   expect(items.map(({ plan }) => plan.durationSec)).toEqual([240, 252, null]);
   expect(read({ items }).value.items).toMatchObject([
     { sets: 2, distanceM: 1000, durationSec: null },
@@ -80,14 +81,14 @@ test('sleep reads as hours however it is typed', () => {
 });
 
 test('a total alone moves the race row', () => {
-  const { value } = race.readRaceForm(raceWith({ totalSec: 5300 }), { today, view });
+  const { value } = race.readRaceForm(raceWith({ totalSec: 5300 }), { today, itemFormat });
   expect(rowsOf(value).raceTotal.latestSec).toBe(5300);
 });
 
 test('16 splits give transitions as the remainder, and race-day times', () => {
   const form = raceWith({ totalSec: 5300, ...SPLITS });
   expect(race.readRaceTimes(form).transitionsSec).toBe(500);
-  const rows = rowsOf(race.readRaceForm(form, { today, view }).value);
+  const rows = rowsOf(race.readRaceForm(form, { today, itemFormat }).value);
   expect(rows.run1k).toMatchObject({ latestSec: 320, latestKind: 'raceDay' });
   expect(rows.wallBall).toMatchObject({ latestSec: 280, latestKind: 'raceDay' });
 });
@@ -102,7 +103,7 @@ test('splits past the total are refused, and a pasted result without one offers 
 
 test('a race with gaps reopens with each split in its place; one with more in it opens as a session', () => {
   const form = raceWith({ runsSec: [null, null, 320, null, 333], stationsSec: { skiErg: 270 } });
-  const { value } = race.readRaceForm(form, { today, view });
+  const { value } = race.readRaceForm(form, { today, itemFormat });
   expect(race.fitsRaceForm(value)).toBe(true);
   expect(race.raceFormFrom(value, { division }).times).toEqual(form.times);
   expect(race.fitsRaceForm({ ...value, items: [...value.items, item('plank')] })).toBe(false);
@@ -134,7 +135,7 @@ test('each item shows last time, and whether it counts or why not', () => {
   };
   const lastTime = 'Last time 1,000 m · 4:22';
   expect(
-    itemRemarks(log, { rows: rowsOf(), last: lastItems(logs, '2027-02-10'), division, view }),
+    itemRemarks(log, { rows: rowsOf(), last: lastItems(logs, '2027-02-10'), division, itemFormat }),
   ).toEqual([
     { lastTime, verdict: 'Counts for your scoreboard' },
     { lastTime, reason: expect.stringContaining('1,000 m') },
@@ -147,7 +148,7 @@ test('only the fastest item is a new best, and only until it is saved', () => {
     items: [247, 243].map((durationSec) => item('row', { distanceM: 1000, durationSec })),
   }).value;
   const verdicts = (stored) =>
-    itemRemarks(log, { rows: rowsOf(), last: new Map(), stored, division, view }).map(
+    itemRemarks(log, { rows: rowsOf(), last: new Map(), stored, division, itemFormat }).map(
       ({ verdict }) => verdict,
     );
   expect(verdicts()).toEqual(['Counts for your scoreboard', 'New best · on your scoreboard']);
@@ -155,11 +156,12 @@ test('only the fastest item is a new best, and only until it is saved', () => {
 });
 
 test('a draft takes in what has changed since, and says when both changed the same thing', () => {
-  const formOf = (sec, fields) => logFormFrom({ ...rowed(sec), writeId: 'first', ...fields }, view);
+  const formOf = (sec, fields) =>
+    logFormFrom({ ...rowed(sec), writeId: 'first', ...fields }, itemFormat);
   const draft = JSON.parse(JSON.stringify({ ...draftOf(formOf(245)), work: formOf(240).work }));
 
   const merged = catchUpDraft(draft, formOf(245, { writeId: 'second', debrief: { rpe: 8 } }));
-  expect(readLogForm(merged, { today, view }).value).toMatchObject({
+  expect(readLogForm(merged, { today, itemFormat }).value).toMatchObject({
     items: [{ durationSec: 240 }],
     debrief: { rpe: 8 },
   });

@@ -22,7 +22,7 @@ test('zeros, nulls, fractions and a long title are tidied, and rounds become a g
       durationSec: 45,
       reps: null,
       note: '',
-      group: { rounds: 3, restSec: 60 },
+      groupId: session.groups.find(({ rounds, restSec }) => rounds === 3 && restSec === 60).id,
     },
   ]);
 });

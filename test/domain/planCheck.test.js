@@ -1,6 +1,6 @@
 import { describe, test } from 'node:test';
 import { expect } from 'expect';
-import { newItem, numberItems } from '../../src/domain/items/items.js';
+import { newItem, assembleWork } from '../../src/domain/items/items.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { pacesFrom } from '../../src/domain/plan/paces.js';
 import { checkPlan } from '../../src/domain/plan/planCheck.js';
@@ -20,7 +20,7 @@ const on = (day, { items = [], ...values } = {}) => ({
   purpose: 'training',
   intensity: 'easy',
   minutes: 40,
-  items: numberItems(items),
+  ...assembleWork(items),
   ...values,
 });
 const run = (day, distanceM, values) => on(day, { items: [item('run', { distanceM, ...values })] });

@@ -7,7 +7,7 @@ import { SESSION_TYPES } from '../../src/data/vocabulary.js';
 import { readSessionForm, sessionToForm } from '../../src/domain/blocks/sessionForm.js';
 import { sessionFromTemplate } from '../../src/domain/blocks/templates.js';
 import { describeItem } from '../../src/domain/items/describe.js';
-import { readWork } from '../../src/domain/items/workForm.js';
+import { readWork } from '../../src/domain/workForm/workForm.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { pacesFrom } from '../../src/domain/plan/paces.js';
 import { checkPlan } from '../../src/domain/plan/planCheck.js';
@@ -96,20 +96,20 @@ test('no template breaks the pace, load or compromised-run rules in any division
 
 for (const units of [METRIC, IMPERIAL]) {
   test(`every template passes through the editor unchanged in ${units.distanceUnit}`, () => {
-    const view = { library, units };
-    const asShown = ({ items, ...session }) => ({
+    const itemFormat = { library, units };
+    const asShown = ({ items, groups, ...session }) => ({
       ...session,
       items: items.map((item) => [
-        describeItem(item, view),
+        describeItem(item, itemFormat),
         item.loadKg,
-        item.group?.rounds,
+        groups.find(({ id }) => id === item.groupId)?.rounds,
         item.note,
       ]),
     });
     for (const session of fillAll({ units })) {
-      const form = JSON.parse(JSON.stringify(sessionToForm(session, { view })));
+      const form = JSON.parse(JSON.stringify(sessionToForm(session, { itemFormat })));
       const { value } = readSessionForm(form, { session, block });
-      expect(asShown({ ...value, ...readWork(form.work, view) })).toEqual(asShown(session));
+      expect(asShown({ ...value, ...readWork(form.work, itemFormat) })).toEqual(asShown(session));
     }
   });
 }

@@ -1,12 +1,14 @@
 // Editing a session's items.
 import { test } from 'node:test';
 import { expect } from 'expect';
-import * as arrange from '../../src/domain/items/arrange.js';
+import countBy from 'lodash/countBy.js';
+import * as arrange from '../../src/domain/workForm/arrange.js';
 import { describeItem } from '../../src/domain/items/describe.js';
-import { distanceReading } from '../../src/domain/items/distanceUnits.js';
-import { showFigure } from '../../src/domain/items/entry.js';
-import { completeEffort, newItem, timesDone } from '../../src/domain/items/items.js';
-import { readingOf, readWork, workFrom } from '../../src/domain/items/workForm.js';
+import { distanceReading } from '../../src/domain/workForm/distanceUnits.js';
+import { showFigure } from '../../src/domain/workForm/itemForm.js';
+import { assembleWork, completeEffort, newItem } from '../../src/domain/items/items.js';
+import { setsOf } from '../../src/domain/items/sets.js';
+import { readingOf, readWork, workFrom } from '../../src/domain/workForm/workForm.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { judgeItems } from '../../src/domain/scoreboard/efforts.js';
 
@@ -15,12 +17,14 @@ const IMPERIAL = { library, units: { weightUnit: 'lb', distanceUnit: 'mi' } };
 
 const item = (id, values) => newItem(library.get(id), values);
 
-function typed(id, text, view = METRIC) {
+function typed(id, text, itemFormat = METRIC) {
   const update = (entry) => ({ text: { ...entry.text, ...text } });
-  return arrange.changeEntry(workFrom([item(id)], view), { key: 1, update });
+  return arrange.changeEntry(formOf([item(id)], itemFormat), { key: 1, update });
 }
-const saved = (id, text, view = METRIC) => readWork(typed(id, text, view), view).items[0];
-const errorsOf = (id, text, view) => readingOf(typed(id, text, view).entries[0]).errors;
+const formOf = (items, itemFormat) => workFrom(assembleWork(items), itemFormat);
+const saved = (id, text, itemFormat = METRIC) =>
+  readWork(typed(id, text, itemFormat), itemFormat).items[0];
+const errorsOf = (id, text, itemFormat) => readingOf(typed(id, text, itemFormat).entries[0]).errors;
 const shape = (work) =>
   work.entries.map(({ exerciseId, group }) => exerciseId + (group ? '*' : '')).join(' ');
 
@@ -59,7 +63,7 @@ test('a small run distance is in km and a large one in metres; a sled is always 
 });
 
 test('a distance is read in the unit that suits the exercise and its sets', () => {
-  const metres = (id, text, view) => saved(id, text, view).distanceM;
+  const metres = (id, text, itemFormat) => saved(id, text, itemFormat).distanceM;
   expect(metres('run', { distanceM: '0.4' })).toBe(400);
   expect(metres('run', { distanceM: '40' })).toBe(40_000);
   expect(metres('run', { distanceM: '40', sets: '6' })).toBe(40);
@@ -74,7 +78,7 @@ test('a distance is read in the unit that suits the exercise and its sets', () =
 
 test('a distance keeps the unit it opened in until it is retyped', () => {
   const edited = (distanceM, text) => {
-    const work = workFrom([item('run', { distanceM })], METRIC);
+    const work = formOf([item('run', { distanceM })], METRIC);
     const update = (entry) => ({ text: { ...entry.text, ...text } });
     return readWork(arrange.changeEntry(work, { key: 1, update }), METRIC).items[0].distanceM;
   };
@@ -101,9 +105,9 @@ test('opening and saving changes no value, in either system of units', () => {
     item('run', { distanceM: 100_000 }),
     item('sledPush', { loadKg: 152.37, note: 'Low', group: { id: 'g4', rounds: 3, restSec: 90 } }),
   ];
-  for (const view of [METRIC, IMPERIAL]) {
-    const draft = JSON.parse(JSON.stringify(workFrom(items, view)));
-    expect(readWork(draft, METRIC).items).toMatchObject(items);
+  for (const itemFormat of [METRIC, IMPERIAL]) {
+    const draft = JSON.parse(JSON.stringify(formOf(items, itemFormat)));
+    expect(readWork(draft, METRIC)).toEqual(assembleWork(items));
   }
 });
 
@@ -123,17 +127,17 @@ test('a bad figure is named at its cell and stops the save', () => {
 });
 
 test('a line left in quick add is saved when it reads, and stops the save when it does not', () => {
-  const work = workFrom([], METRIC);
+  const work = formOf([], METRIC);
   expect(readWork({ ...work, line: '100 wall balls 6kg' }, METRIC).items).toMatchObject([
     { reps: 100 },
   ]);
   expect(readWork({ ...work, line: 'something hard' }, METRIC).problem).toMatch(/quick-add/);
-  const full = workFrom(Array(50).fill(item('run')), METRIC);
+  const full = formOf(Array(50).fill(item('run')), METRIC);
   expect(readWork({ ...full, line: '1k run' }, METRIC).problem).toMatch(/quick-add/);
 });
 
 test('items move, join and leave rounds without splitting a group', () => {
-  const plain = workFrom(
+  const plain = formOf(
     ['warmUp', 'run', 'wallBall', 'row'].map((id) => item(id)),
     METRIC,
   );
@@ -147,8 +151,8 @@ test('items move, join and leave rounds without splitting a group', () => {
 });
 
 test('sets become rounds and back, without multiplying the work', () => {
-  const sets = workFrom([item('row', { sets: 4 }), item('wallBall', { sets: 4 })], METRIC);
-  const times = (work) => readWork(work, METRIC).items.map(timesDone);
+  const sets = formOf([item('row', { sets: 4 }), item('wallBall', { sets: 4 })], METRIC);
+  const times = (work) => Object.values(countBy(setsOf(readWork(work, METRIC)), 'item.id'));
   const started = arrange.startGroup(sets, { key: 1 });
   expect(times(arrange.joinGroup(started, { key: 2 }))).toEqual([4, 4]);
   expect(times(arrange.leaveGroup(started, { key: 1 }))).toEqual([4, 4]);
@@ -156,7 +160,7 @@ test('sets become rounds and back, without multiplying the work', () => {
 
 test('every removed item can be put back, into its own rounds and no others', () => {
   const group = { id: 'g', rounds: 3, restSec: null };
-  const work = workFrom(
+  const work = formOf(
     [item('warmUp'), item('row'), item('run', { group }), item('wallBall', { group })],
     METRIC,
   );

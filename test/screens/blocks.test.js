@@ -149,7 +149,8 @@ test('a template shows this athlete’s figures, and can be edited before it is 
   fireEvent.changeText(screen.getByLabelText('Rounds'), '6');
   await press('Save');
   const added = sessionsOn(device).find(({ date }) => date === '2027-01-15');
-  expect(added.items[1]).toMatchObject({ distanceM: 800, group: { rounds: 6 } });
+  expect(added.items[1]).toMatchObject({ distanceM: 800, groupId: added.groups[0].id });
+  expect(added.groups[0].rounds).toBe(6);
 });
 
 test('Session Editor states its limits inline, and keeps what was typed when a save fails', async () => {

@@ -2,7 +2,7 @@
 // uses only those that the brief offers by name.
 import sumBy from 'lodash/sumBy.js';
 import { BUILT_IN_EXERCISES } from '../../../src/data/exercises.js';
-import { newItem } from '../../../src/domain/items/items.js';
+import { assembleWork, newItem } from '../../../src/domain/items/items.js';
 import { PACE_ZONES, paceOf } from '../../../src/domain/plan/paces.js';
 import { elapsedSeconds } from '../../../src/domain/plan/volume.js';
 import { toMetres } from '../../../src/utils/units.js';
@@ -85,7 +85,7 @@ export function deskFor(slot, brief) {
     standards: new Map(brief.raceStandards.map((standard) => [standard.station, standard])),
     /** Takes the choices in turn, week by week. */
     vary: (choices, every = 1) => choices[Math.floor((turn - 1) / every) % choices.length],
-    secondsOf: (items) => elapsedSeconds(items, { library, paces }),
+    secondsOf: (items) => elapsedSeconds(assembleWork(items), { library, paces }),
     metresOf: (items) =>
       sumBy(items, ({ legM = 0, sets, group }) => legM * (sets ?? 1) * (group?.rounds ?? 1)),
   };

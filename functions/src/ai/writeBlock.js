@@ -2,7 +2,7 @@
 import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import groupBy from 'lodash/groupBy.js';
-import { weekNumberOf } from '../../../src/domain/blocks/weeks.js';
+import { weekNumberOf } from '../../../src/domain/calendar/weeks.js';
 import { buildLibrary } from '../../../src/domain/library/library.js';
 import { writeWeek } from './writeWeek.js';
 

@@ -1,7 +1,7 @@
 // One reply, as lines: any safety advice first, then text, then at most one checked proposal.
 import { AiFailure } from '../../../src/domain/ai/failures.js';
 import { safetyAdvice } from '../../../src/domain/chat/safety.js';
-import { readLogMessage } from '../../../src/domain/reading/logMessage.js';
+import { readLogMessage } from '../../../src/domain/parsing/logMessage.js';
 import { assertFinished, callModel } from '../ai/provider.js';
 import { coachMessages, INSTRUCTIONS } from './prompt.js';
 import { proposeFromCall, proposeReading } from './proposals.js';

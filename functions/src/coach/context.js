@@ -6,9 +6,10 @@ import { SESSION_TYPES } from '../../../src/data/vocabulary.js';
 import { shorten } from '../../../src/domain/ai/shorten.js';
 import { inDateOrder } from '../../../src/domain/blocks/schedule.js';
 import { sessionState } from '../../../src/domain/blocks/status.js';
-import { coversDay, weekCountOf, weekNumberOf } from '../../../src/domain/blocks/weeks.js';
+import { coversDay, weekCountOf, weekNumberOf } from '../../../src/domain/calendar/weeks.js';
 import { describeItem, itemName } from '../../../src/domain/items/describe.js';
-import { runningMetres } from '../../../src/domain/items/items.js';
+import { groupOf } from '../../../src/domain/items/items.js';
+import { runMetres } from '../../../src/domain/plan/volume.js';
 import { logTitle, newestFirst } from '../../../src/domain/logs/logs.js';
 import { debriefMean } from '../../../src/domain/patterns/weeks.js';
 import { athleteFacts } from '../../../src/domain/plan/athlete.js';
@@ -29,12 +30,12 @@ function averageOf(logs, field) {
   return mean && roundTo(mean, 1);
 }
 
-const itemsOf = ({ items }, view) =>
-  items.map((item) => ({
+const itemsOf = (work, itemFormat) =>
+  work.items.map((item) => ({
     id: item.id,
-    exercise: itemName(item, view.library),
-    work: describeItem(item, view),
-    rounds: item.group?.rounds,
+    exercise: itemName(item, itemFormat.library),
+    work: describeItem(item, itemFormat),
+    rounds: groupOf(item, work)?.rounds,
     note: shorten(item.note, ITEM_NOTE_LENGTH),
   }));
 
@@ -68,7 +69,7 @@ function scoreboardOf({ profile: { division }, targets, scoredLogs, units }) {
 
 function weekOf(monday, { logs, library, units }) {
   const week = logs.filter((log) => mondayOf(log.date) === monday);
-  const runM = sumBy(week, (log) => runningMetres(log.items, library));
+  const runM = sumBy(week, (log) => runMetres(log, { library }));
   const minutes = sumBy(week, (log) => log.minutes ?? 0);
   return {
     from: monday,

@@ -6,7 +6,7 @@ import omitBy from 'lodash/omitBy.js';
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
 import * as v from 'valibot';
-import { effortDisagrees } from '../../../src/domain/items/items.js';
+import { assembleWork, effortDisagrees } from '../../../src/domain/items/items.js';
 import { wordsOf } from '../../../src/domain/library/names.js';
 import { checkLog } from '../../../src/domain/logs/logs.js';
 import { LoggedSession } from '../../../src/domain/records/schemas.js';
@@ -109,7 +109,7 @@ const PROPOSALS = {
         ...linkTo(plannedSessionId, athlete),
         ...typeFor(compromised),
         ...given(fields),
-        items: newItems(items, athlete),
+        ...assembleWork(newItems(items, athlete)),
         debrief: given(debrief),
       },
       athlete,
@@ -126,7 +126,13 @@ const PROPOSALS = {
     if (items.length === 0 && !log.debrief) {
       return { type: 'delete', before: v.parse(LoggedSession, log), after: null };
     }
-    return proposeChange('edit', { log, fields: given({ date, minutes, items }) }, athlete);
+    const work = assembleWork(items);
+    const groups = [...log.groups, ...work.groups];
+    return proposeChange(
+      'edit',
+      { log, fields: given({ date, minutes, ...work, groups }) },
+      athlete,
+    );
   },
 
   proposeDelete({ logId }, athlete) {

@@ -1,5 +1,5 @@
 // A model that is told to ask may still guess between two logs of one day, so code asks for it.
-import { summariseItems } from '../../../src/domain/items/describe.js';
+import { summariseWork } from '../../../src/domain/items/describe.js';
 import { singularOf, wordsOf } from '../../../src/domain/library/names.js';
 import { logTitle, newestFirst } from '../../../src/domain/logs/logs.js';
 import { formatDay } from '../../../src/utils/days.js';
@@ -44,7 +44,7 @@ export function askWhich(logs, { library, units }) {
   const lines = newestFirst(logs)
     .reverse()
     .map((log, index) => {
-      const summary = summariseItems(log.items, { library, units });
+      const summary = summariseWork(log, { library, units });
       const title = summary ? log.title : logTitle(log, library);
       return `${index + 1}. ${[title, summary].filter(Boolean).join(': ')}`;
     });

@@ -1,13 +1,5 @@
 // A block's weeks and sessions as a virtualised list. Its ref has `jumpTo(weekNumber)`.
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { DIVISIONS } from '../../data/race.js';
@@ -26,7 +18,7 @@ const RACE_LOOK = { icon: 'flag', tone: 'behind' };
 // A week counts as the one shown a little before its heading reaches the top.
 const LEAD = 60;
 
-const CalendarSession = memo(function CalendarSession({ session, state, actions }) {
+function CalendarSession({ session, state, actions }) {
   return (
     <SessionRow
       session={session}
@@ -44,9 +36,9 @@ const CalendarSession = memo(function CalendarSession({ session, state, actions 
       }
     />
   );
-});
+}
 
-function BlockCalendar({ ref, weeks, shownWeek, actions, onShowWeek }) {
+export default function BlockCalendar({ ref, weeks, shownWeek, actions, onShowWeek }) {
   const list = useRef(null);
   const today = useToday();
   const logs = useSessionLogs();
@@ -54,10 +46,7 @@ function BlockCalendar({ ref, weeks, shownWeek, actions, onShowWeek }) {
   const { fontScale, height: windowHeight } = useWindowDimensions();
   const [height, setHeight] = useState(windowHeight);
 
-  const { rows, headings, lastWeekHeight } = useMemo(
-    () => layOutCalendar(weeks, { raceDate, fontScale }),
-    [weeks, raceDate, fontScale],
-  );
+  const { rows, headings, lastWeekHeight } = layOutCalendar(weeks, { raceDate, fontScale });
   const [firstIndex, setFirstIndex] = useState(() => headings[shownWeek - 1].index);
 
   useImperativeHandle(ref, () => ({
@@ -82,36 +71,33 @@ function BlockCalendar({ ref, weeks, shownWeek, actions, onShowWeek }) {
     onShowWeek(headings.findLast((heading) => heading.offset <= top + LEAD).week.number);
   }
 
-  const drawRow = useCallback(
-    ({ item: { week, beforeGap, session, day, length } }) => (
-      <View style={[styles.row, { minHeight: length }]}>
-        {week && (
-          <WeekHeading
-            week={week}
-            beforeGap={beforeGap}
-            onAdd={() => actions.add(week.number)}
-            onRepeat={() => actions.repeat(week.number)}
-          />
-        )}
-        {session && (
-          <CalendarSession
-            session={session}
-            state={sessionState(session, { today, logged: logs.has(session.id) })}
-            actions={actions}
-          />
-        )}
-        {day && !session && (
-          <DayRow
-            tone="behind"
-            day={day}
-            look={RACE_LOOK}
-            title="Race day"
-            detail={DIVISIONS[division].label}
-          />
-        )}
-      </View>
-    ),
-    [actions, today, logs, division],
+  const drawRow = ({ item: { week, beforeGap, session, day, length } }) => (
+    <View style={[styles.row, { minHeight: length }]}>
+      {week && (
+        <WeekHeading
+          week={week}
+          beforeGap={beforeGap}
+          onAdd={() => actions.add(week.number)}
+          onRepeat={() => actions.repeat(week.number)}
+        />
+      )}
+      {session && (
+        <CalendarSession
+          session={session}
+          state={sessionState(session, { today, logged: logs.has(session.id) })}
+          actions={actions}
+        />
+      )}
+      {day && !session && (
+        <DayRow
+          tone="behind"
+          day={day}
+          look={RACE_LOOK}
+          title="Race day"
+          detail={DIVISIONS[division].label}
+        />
+      )}
+    </View>
   );
 
   return (
@@ -134,8 +120,6 @@ function BlockCalendar({ ref, weeks, shownWeek, actions, onShowWeek }) {
     />
   );
 }
-
-export default memo(BlockCalendar);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.sm },

@@ -1,8 +1,7 @@
 // A block in the Plan list.
-import { memo, useMemo } from 'react';
 import { buildWeeks } from '../../domain/blocks/calendar.js';
 import { describeDates, describeLogged } from '../../domain/blocks/status.js';
-import { coversDay, weekNumberOf } from '../../domain/blocks/weeks.js';
+import { coversDay, weekNumberOf } from '../../domain/calendar/weeks.js';
 import { useBlockSessions, useSessionLogs } from '../../hooks/useBlocks.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -16,12 +15,12 @@ import Row from '../kit/Row.js';
 import BlockBadges from './BlockBadges.js';
 import VolumeStrip from './VolumeStrip.js';
 
-function BlockCard({ block, onOpen }) {
+export default function BlockCard({ block, onOpen }) {
   const today = useToday();
   const library = useLibrary();
   const sessions = useBlockSessions(block.id);
   const logs = useSessionLogs();
-  const weeks = useMemo(() => buildWeeks({ block, sessions, library }), [block, sessions, library]);
+  const weeks = buildWeeks({ block, sessions, library });
 
   const active = coversDay(block, today);
   const weekNumber = active ? weekNumberOf(block, today) : null;
@@ -71,5 +70,3 @@ function BlockCard({ block, onOpen }) {
     </Card>
   );
 }
-
-export default memo(BlockCard);

@@ -1,6 +1,6 @@
 // Plan check's verdict on a block, leading to its findings.
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { Routes } from '../../constants/routes.js';
 import { usePlanCheck } from '../../hooks/usePlanCheck.js';
 import { countOf } from '../../utils/words.js';
@@ -32,7 +32,7 @@ function Verdict({ block, sessions, compact }) {
   );
 }
 
-function PlanCheckBanner({ block, sessions, compact }) {
+export default function PlanCheckBanner({ block, sessions, compact }) {
   // The list is drawn first, on opening and after each change, and the check catches up.
   const checked = useDeferredValue(sessions, null);
   if (checked) return <Verdict block={block} sessions={checked} compact={compact} />;
@@ -45,5 +45,3 @@ function PlanCheckBanner({ block, sessions, compact }) {
     />
   );
 }
-
-export default memo(PlanCheckBanner);

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { buildWeeks } from '../../domain/blocks/calendar.js';
 import { BUILD_UP, openWeeks, repeatWeek, suggestWeeks } from '../../domain/blocks/repeatWeek.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
-import { useProfile, useView } from '../../hooks/useRecords.js';
+import { useProfile, useItemFormat } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useStores } from '../../hooks/useStores.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -27,7 +27,7 @@ const BUILD_UP_HINT = `Building up adds about ${Math.round(BUILD_UP.step * 100)}
 
 export default function RepeatWeekSheet({ block, sessions, weeks, source, onClose }) {
   const today = useToday();
-  const view = useView();
+  const itemFormat = useItemFormat();
   const loggedIds = useSessionLogs();
   const { raceDate } = useProfile();
   const { newId } = useStores();
@@ -41,13 +41,13 @@ export default function RepeatWeekSheet({ block, sessions, weeks, source, onClos
   const allChosen = targets.length === open.length;
   const buildUp = volume === 'buildUp';
   const { changes, added, replaced } = repeatWeek({
-    ...{ source, targets, buildUp, loggedIds, today, raceDate, view, newId },
+    ...{ source, targets, buildUp, loggedIds, today, raceDate, itemFormat, newId },
     replace: clash === 'replace',
   });
   const preview = buildWeeks({
     block,
     sessions: [...sessions.filter((session) => !replaced.includes(session)), ...added],
-    library: view.library,
+    library: itemFormat.library,
   });
 
   const outcome =

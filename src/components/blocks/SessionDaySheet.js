@@ -1,6 +1,6 @@
 // Asks which day a session should be moved or copied to.
 import { useState } from 'react';
-import { nearestDayIn } from '../../domain/blocks/weeks.js';
+import { nearestDayIn } from '../../domain/calendar/weeks.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { formatDay } from '../../utils/days.js';
 import { listOf } from '../../utils/words.js';

@@ -2,8 +2,8 @@
 import { View } from 'react-native';
 import { SessionLook } from '../../constants/theme.js';
 import { PURPOSES, SESSION_TYPES } from '../../data/vocabulary.js';
-import { summariseItems } from '../../domain/items/describe.js';
-import { useView } from '../../hooks/useRecords.js';
+import { summariseWork } from '../../domain/items/describe.js';
+import { useItemFormat } from '../../hooks/useRecords.js';
 import { formatMinutes } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Icon from '../kit/Icon.js';
@@ -22,9 +22,9 @@ const LOGGED_TICK = (
 );
 
 /** A row has room for the first piece of main work, and no more. */
-function headlineOf({ purpose, type, items }, view) {
+function headlineOf({ purpose, type, ...work }, itemFormat) {
   if (purpose !== 'training') return PURPOSES[purpose];
-  return summariseItems(items, view).split(' · ')[0] || SESSION_TYPES[type];
+  return summariseWork(work, itemFormat).split(' · ')[0] || SESSION_TYPES[type];
 }
 
 export default function SessionRow({
@@ -34,9 +34,9 @@ export default function SessionRow({
   highlighted,
   ...row
 }) {
-  const view = useView();
+  const itemFormat = useItemFormat();
   const { word, tone } = WORDED_STATES[state] ?? {};
-  const work = headlineOf(session, view);
+  const work = headlineOf(session, itemFormat);
   const summary = minutes ? `${formatMinutes(minutes)} · ${work}` : work;
 
   return (

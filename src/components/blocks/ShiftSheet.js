@@ -1,7 +1,7 @@
 // Shifts what is left of a block by some days, after illness, travel or a moved race.
 import { useState } from 'react';
 import { describeShift, shiftSessions } from '../../domain/blocks/shift.js';
-import { nearestDayIn } from '../../domain/blocks/weeks.js';
+import { nearestDayIn } from '../../domain/calendar/weeks.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';

@@ -1,8 +1,6 @@
 // The words under a volume strip: each phase under its bars, a key when one would not fit there,
 // or week numbers for a block with no phases.
-import isEqual from 'lodash/isEqual.js';
 import uniq from 'lodash/uniq.js';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors, PhaseTone, Radius, Spacing } from '../../constants/theme.js';
 import { PHASES } from '../../data/vocabulary.js';
@@ -28,7 +26,7 @@ function Label(props) {
   return <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1} {...props} />;
 }
 
-function StripLabels({ phases, crowded }) {
+export default function StripLabels({ phases, crowded }) {
   const named = uniq(phases.filter(Boolean));
   const spans = named.length ? phaseSpans(phases) : numberSpans(phases, crowded ? 4 : 1);
   const fits = ({ label, length }) => length / phases.length >= label.length * LETTER_SHARE;
@@ -59,8 +57,6 @@ function StripLabels({ phases, crowded }) {
     </Row>
   );
 }
-
-export default memo(StripLabels, isEqual);
 
 const styles = StyleSheet.create({
   key: { justifyContent: 'space-evenly', columnGap: Spacing.sm },

@@ -2,9 +2,9 @@
 import { StyleSheet } from 'react-native';
 import { SessionLook, Spacing } from '../../constants/theme.js';
 import { INTENSITIES } from '../../data/vocabulary.js';
-import { summariseItems } from '../../domain/items/describe.js';
+import { summariseWork } from '../../domain/items/describe.js';
 import { sessionMinutes } from '../../domain/plan/volume.js';
-import { useView } from '../../hooks/useRecords.js';
+import { useItemFormat } from '../../hooks/useRecords.js';
 import { formatMinutes } from '../../utils/durations.js';
 import ItemLines from '../items/ItemLines.js';
 import AppButton from '../kit/AppButton.js';
@@ -17,8 +17,8 @@ import Tap from '../kit/Tap.js';
 import Titled from '../kit/Titled.js';
 
 export default function TemplateCard({ session, open, onToggle, onAdd, onEdit }) {
-  const view = useView();
-  const minutes = formatMinutes(sessionMinutes(session, view.library));
+  const itemFormat = useItemFormat();
+  const minutes = formatMinutes(sessionMinutes(session, itemFormat.library));
 
   return (
     <Card gap="md" selected={open} style={open ? styles.open : styles.closed}>
@@ -32,7 +32,7 @@ export default function TemplateCard({ session, open, onToggle, onAdd, onEdit })
           >
             {!open && (
               <AppText variant="caption" tone="secondary" numberOfLines={1}>
-                {summariseItems(session.items, view)}
+                {summariseWork(session, itemFormat)}
               </AppText>
             )}
           </Titled>
@@ -44,7 +44,7 @@ export default function TemplateCard({ session, open, onToggle, onAdd, onEdit })
           <AppText variant="small" tone="secondary">
             {session.notes}
           </AppText>
-          <ItemLines notes items={session.items} />
+          <ItemLines notes work={session} />
           <AppButton kind="secondary" icon="create-outline" label="Edit first" onPress={onEdit} />
         </>
       )}

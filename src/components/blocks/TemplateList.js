@@ -1,12 +1,12 @@
 // The templates, filled in for this athlete and filtered by kind. `children` go above them.
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { TEMPLATES } from '../../data/templates.js';
 import { SESSION_TYPES } from '../../data/vocabulary.js';
 import { sessionFromTemplate } from '../../domain/blocks/templates.js';
 import { useAthleteFacts } from '../../hooks/useGeneration.js';
-import { useView } from '../../hooks/useRecords.js';
+import { useItemFormat } from '../../hooks/useRecords.js';
 import AppText from '../kit/AppText.js';
 import Chip from '../kit/Chip.js';
 import Column from '../kit/Column.js';
@@ -18,18 +18,14 @@ const kindOf = ({ type, purpose }) => (purpose === 'training' ? type : purpose);
 
 export default function TemplateList({ onAdd, onEdit, children }) {
   const facts = useAthleteFacts();
-  const view = useView();
+  const itemFormat = useItemFormat();
   const [kind, setKind] = useState('all');
   const [openId, setOpenId] = useState(null);
 
-  const templates = useMemo(
-    () =>
-      [...TEMPLATES.keys()].map((id) => ({
-        id,
-        session: sessionFromTemplate(id, { facts, ...view }),
-      })),
-    [facts, view],
-  );
+  const templates = [...TEMPLATES.keys()].map((id) => ({
+    id,
+    session: sessionFromTemplate(id, { facts, ...itemFormat }),
+  }));
 
   const header = (
     <Column gap="sm">

@@ -1,5 +1,4 @@
 // A block's shape: a bar for each week, as tall as its minutes and coloured by its phase.
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors, PhaseTone, Spacing, tint } from '../../constants/theme.js';
 import { formatMinutes } from '../../utils/durations.js';
@@ -16,9 +15,9 @@ function barColour({ minutes, phase, lit }) {
   return minutes ? tint(tone, 0.35) : Colors.edgeStrong;
 }
 
-const Bar = memo(function Bar({ thin, ...look }) {
+function Bar({ thin, ...look }) {
   return <View style={[thin ? styles.thinBar : styles.bar, look]} />;
-});
+}
 
 /** `weeks` are { minutes, phase, lit }. `onPressWeek` is given a week's number, from 1. */
 export default function VolumeStrip({ weeks, height = 64, onPressWeek }) {

@@ -1,7 +1,12 @@
 // Chooses a day of a block, a week at a time, showing what each day already holds.
 import { StyleSheet, View } from 'react-native';
 import { Colors, Radius, SessionLook, Size } from '../../constants/theme.js';
-import { daysOfWeek, nearestDayIn, weekCountOf, weekNumberOf } from '../../domain/blocks/weeks.js';
+import {
+  daysOfWeek,
+  nearestDayIn,
+  weekCountOf,
+  weekNumberOf,
+} from '../../domain/calendar/weeks.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { addDays, formatDay, formatDayRange } from '../../utils/days.js';

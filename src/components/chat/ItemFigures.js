@@ -1,14 +1,14 @@
 // One item's values as large figures.
 import { StyleSheet } from 'react-native';
 import { itemFigures } from '../../domain/chat/cards.js';
-import { useView } from '../../hooks/useRecords.js';
+import { useItemFormat } from '../../hooks/useRecords.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import Figure from '../kit/Figure.js';
 import Row from '../kit/Row.js';
 
 export default function ItemFigures({ item, tone }) {
-  const figures = itemFigures(item, useView());
+  const figures = itemFigures(item, useItemFormat());
   return (
     <Column gap="sm">
       <Row wrap style={styles.figures}>

@@ -1,7 +1,7 @@
 // Each thing that a card would change in a log, before and after.
 import { StyleSheet } from 'react-native';
 import { logDifferences } from '../../domain/chat/cards.js';
-import { useView } from '../../hooks/useRecords.js';
+import { useItemFormat } from '../../hooks/useRecords.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import Row from '../kit/Row.js';
@@ -20,7 +20,7 @@ export default function LogDifferences({ action, tone }) {
 
   return (
     <Column gap="md">
-      {logDifferences(action, useView()).map(({ label, from, to }, index) => (
+      {logDifferences(action, useItemFormat()).map(({ label, from, to }, index) => (
         <Column key={index} accessible>
           <AppText variant="small" weight="semibold">
             {label}

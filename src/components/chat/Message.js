@@ -1,5 +1,4 @@
 // One message: the athlete's on the right, and the coach's with any card on the left.
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import { isAdvice, isDone } from '../../domain/chat/messages.js';
@@ -18,7 +17,7 @@ const UNFINISHED = {
   failed: { label: 'Reply failed', icon: 'alert-circle', tone: 'error' },
 };
 
-function Message({ message, streaming }) {
+export default function Message({ message, streaming }) {
   const { role, text, status, proposedAction } = message;
   if (role === 'user') {
     return (
@@ -48,8 +47,6 @@ function Message({ message, streaming }) {
     </Column>
   );
 }
-
-export default memo(Message);
 
 const styles = StyleSheet.create({
   bubble: {

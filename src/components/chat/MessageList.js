@@ -1,5 +1,5 @@
 // The conversation, held to its newest message.
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { unansweredIn } from '../../domain/chat/messages.js';
@@ -15,10 +15,7 @@ export default function MessageList({ conversation, onRetry }) {
   const online = useOnline();
   const { reply, failure, paging, loadEarlier } = useStoreState('chat', (state) => state);
   const replyId = reply?.id;
-  const finished = useMemo(
-    () => conversation.filter(({ id }) => id !== replyId).reverse(),
-    [conversation, replyId],
-  );
+  const finished = conversation.filter(({ id }) => id !== replyId).reverse();
 
   useEffect(() => {
     if (replyId) list.current.scrollToOffset({ offset: 0, animated: false });

@@ -1,5 +1,4 @@
 // What confirming a card would do to the scoreboard as it stands now.
-import { useMemo } from 'react';
 import { actionStanding, logIdOf } from '../../domain/chat/actions.js';
 import { logsAtStake } from '../../domain/chat/bestLogs.js';
 import { effectLines } from '../../domain/chat/cards.js';
@@ -18,12 +17,15 @@ export default function ScoreboardEffect({ action }) {
   const targets = useRecords('targets');
   const logs = useRecords('loggedSessions');
   const { rows } = useScoreboard();
-  const words = useMemo(() => {
-    const standing = actionStanding(action, logs.get(logIdOf(action)));
-    if (standing !== 'ready') return NO_LONGER_READY[standing];
-    const atStake = logsAtStake(action, { rows, logs });
-    return effectLines(action, { division, units, targets, logs: atStake }).join('\n');
-  }, [action, division, units, targets, logs, rows]);
+  const standing = actionStanding(action, logs.get(logIdOf(action)));
+  const words =
+    NO_LONGER_READY[standing] ??
+    effectLines(action, {
+      division,
+      units,
+      targets,
+      logs: logsAtStake(action, { rows, logs }),
+    }).join('\n');
 
   return (
     <AppText variant="caption" tone="secondary">

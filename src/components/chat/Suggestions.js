@@ -1,5 +1,4 @@
 // Questions to ask with one tap: all in view in an empty chat, else in a line above the input.
-import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { suggestPrompts } from '../../domain/chat/suggestions.js';
@@ -15,10 +14,7 @@ export default function Suggestions({ conversation, disabled, onAsk }) {
   const scoreboard = useScoreboard();
   const { raceDate } = useProfile();
   const today = useToday();
-  const prompts = useMemo(
-    () => suggestPrompts({ conversation, sessions, logs, scoreboard, raceDate, today }),
-    [conversation, sessions, logs, scoreboard, raceDate, today],
-  );
+  const prompts = suggestPrompts({ conversation, sessions, logs, scoreboard, raceDate, today });
 
   if (prompts.length === 0) return null;
 

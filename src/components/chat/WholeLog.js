@@ -10,11 +10,11 @@ export default function WholeLog({ log, tone }) {
   const { items, title } = log;
   const details = logDetails(log);
   // A log with no title of its own is headed by its one exercise's name.
-  const asFigures = items.length === 1 && !title;
+  const asFigures = items.length === 1 && !items[0].groupId && !title;
   return (
     <Column gap="sm">
       {asFigures && <ItemFigures item={items[0]} tone={tone} />}
-      {!asFigures && items.length > 0 && <ItemLines items={items} notes />}
+      {!asFigures && items.length > 0 && <ItemLines work={log} notes />}
       {items.length > 0 && details.length > 0 && <Divider />}
       {details.map(({ label, value }) => (
         <FactRow key={label} label={label} value={value} />

@@ -5,12 +5,20 @@ import { Colors, Fonts, Radius, Size, Spacing } from '../../constants/theme.js';
 import AppText from '../kit/AppText.js';
 import BareInput from './BareInput.js';
 import InputBox from './InputBox.js';
-import { steady } from '../kit/steady.js';
 
 // On web, selectTextOnFocus selects a moment late, and a quick second key then replaces the first.
 const IN_BROWSER = Platform.OS === 'web';
 
-function Cell({ unit, invalid, onChange, onFocus, onBlur, style, inputStyle, ...input }) {
+export default function Cell({
+  unit,
+  invalid,
+  onChange,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...input
+}) {
   const [focused, setFocused] = useState(false);
   return (
     <InputBox focused={focused} invalid={invalid} style={[styles.cell, style]}>
@@ -44,8 +52,6 @@ function Cell({ unit, invalid, onChange, onFocus, onBlur, style, inputStyle, ...
     </InputBox>
   );
 }
-
-export default steady(Cell);
 
 const styles = StyleSheet.create({
   cell: {

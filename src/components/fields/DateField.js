@@ -8,9 +8,8 @@ import Field from './Field.js';
 import InputBox from './InputBox.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
-import { steady } from '../kit/steady.js';
 
-function DateField({
+export default function DateField({
   value,
   onChange,
   min,
@@ -55,7 +54,5 @@ function DateField({
     </Field>
   );
 }
-
-export default steady(DateField);
 
 const styles = StyleSheet.create({ picker: { flex: 1 } });

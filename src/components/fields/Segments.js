@@ -4,12 +4,11 @@ import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import Chip from '../kit/Chip.js';
 import Field from './Field.js';
 import Row from '../kit/Row.js';
-import { steady } from '../kit/steady.js';
 
 // More than this share a small phone's width by the length of their words.
 const MOST_EQUAL = 3;
 
-function Segments({ choices, value, onChange, ...field }) {
+export default function Segments({ choices, value, onChange, ...field }) {
   return (
     <Field {...field}>
       <Row
@@ -32,8 +31,6 @@ function Segments({ choices, value, onChange, ...field }) {
     </Field>
   );
 }
-
-export default steady(Segments);
 
 const styles = StyleSheet.create({
   track: { backgroundColor: Colors.card, borderRadius: Radius.card, padding: Spacing.xs },

@@ -4,9 +4,8 @@ import ChoicePicker from './ChoicePicker';
 import Field from './Field.js';
 import Icon from '../kit/Icon.js';
 import InputBox from './InputBox.js';
-import { steady } from '../kit/steady.js';
 
-function SelectField({ choices, value, onChange, ...field }) {
+export default function SelectField({ choices, value, onChange, ...field }) {
   return (
     <Field {...field}>
       <ChoicePicker label={field.label} {...{ choices, value, onChange }}>
@@ -18,5 +17,3 @@ function SelectField({ choices, value, onChange, ...field }) {
     </Field>
   );
 }
-
-export default steady(SelectField);

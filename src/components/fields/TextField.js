@@ -5,9 +5,8 @@ import { Spacing } from '../../constants/theme.js';
 import BareInput from './BareInput.js';
 import Field from './Field.js';
 import InputBox from './InputBox.js';
-import { steady } from '../kit/steady.js';
 
-function TextField({
+export default function TextField({
   label,
   hideLabel,
   error,
@@ -46,8 +45,6 @@ function TextField({
     </Field>
   );
 }
-
-export default steady(TextField);
 
 const styles = StyleSheet.create({
   multiline: {

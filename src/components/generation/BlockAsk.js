@@ -1,6 +1,6 @@
 // The questions before a block is generated or replanned, under a live preview of its outline.
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
@@ -61,10 +61,7 @@ export default function BlockAsk({ plan, replan, onLeave }) {
 
   // Compared as text, so that typing the note does not outline the block again.
   const previewed = useDeferredValue(JSON.stringify(prefs));
-  const preview = useMemo(
-    () => outlinePlan(plan, { facts, prefs: JSON.parse(previewed), replan }),
-    [plan, facts, previewed, replan],
-  );
+  const preview = outlinePlan(plan, { facts, prefs: JSON.parse(previewed), replan });
   const hasRoom = preview.openings.length > 0;
 
   async function start() {

@@ -1,7 +1,6 @@
 // The shape of the block that the current answers would give.
 import max from 'lodash/max.js';
 import sumBy from 'lodash/sumBy.js';
-import { memo } from 'react';
 import { inWeeks } from '../../domain/generation/progress.js';
 import { metricInSentence } from '../../domain/race/standards.js';
 import { useUnits } from '../../hooks/useRecords.js';
@@ -31,7 +30,7 @@ function pointsOf({ options, openings }, { weeks, distanceUnit }) {
   }).filter(([, point]) => point);
 }
 
-export default memo(function OutlinePreview({ outline }) {
+export default function OutlinePreview({ outline }) {
   const { distanceUnit } = useUnits();
   const slots = outline.openings.map(({ slot }) => slot);
   const weeks = inWeeks(outline.options, slots);
@@ -56,4 +55,4 @@ export default memo(function OutlinePreview({ outline }) {
       </Column>
     </Card>
   );
-});
+}

@@ -102,7 +102,7 @@ export default function RewriteAsk({ block, session, onLeave }) {
         >
           {writing && <WaitingDots label="Rewriting" />}
         </CardHeading>
-        <ItemLines items={session.items} />
+        <ItemLines work={session} />
       </Card>
       <TextField
         multiline

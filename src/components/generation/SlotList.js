@@ -1,5 +1,5 @@
 // The outline week by week. It follows the newest session until the athlete scrolls for themselves.
-import { memo, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Size, Spacing } from '../../constants/theme.js';
 import { PHASES } from '../../data/vocabulary.js';
@@ -17,13 +17,13 @@ const rowsOf = ({ number, phase, entries }) => [
   ...entries.map((entry) => ({ ...entry, size: 'day' })),
 ];
 
-const ListedRow = memo(function ListedRow({ heading, length, ...slot }) {
+function ListedRow({ heading, length, ...slot }) {
   return (
     <View style={[styles.row, { minHeight: length }]}>
       {heading ? <SectionTitle small title={heading} /> : <SlotRow {...slot} />}
     </View>
   );
-});
+}
 
 export default function SlotList({ weeks, newestId, nextDay, onOpen }) {
   const list = useRef(null);

@@ -1,5 +1,5 @@
 // One place in the outline: dashed while it is empty, then the session that landed in it.
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors, SessionLook } from '../../constants/theme.js';
 import { SLOT_KINDS } from '../../domain/plan/kinds.js';
@@ -10,7 +10,7 @@ import Appear from '../kit/Appear.js';
 import Badge from '../kit/Badge.js';
 import WaitingDots from '../kit/WaitingDots.js';
 
-export default memo(function SlotRow({ session, slot, skipped, isNewest, isNext, onOpen }) {
+export default function SlotRow({ session, slot, skipped, isNewest, isNext, onOpen }) {
   const [wasEmpty] = useState(!session);
   if (session) {
     const Frame = wasEmpty ? Appear : View;
@@ -41,7 +41,7 @@ export default memo(function SlotRow({ session, slot, skipped, isNewest, isNext,
       style={styles.empty}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   empty: { backgroundColor: Colors.page, borderColor: Colors.edgeStrong, borderStyle: 'dashed' },

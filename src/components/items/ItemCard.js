@@ -1,13 +1,13 @@
 // One item being edited. A log passes what to say beneath it: `lastTime`, `verdict` and `reason`.
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { DIVISIONS } from '../../data/race.js';
-import { changeEntry, moveEntry, removeEntry } from '../../domain/items/arrange.js';
+import { changeEntry, moveEntry, removeEntry } from '../../domain/workForm/arrange.js';
 import { itemName } from '../../domain/items/describe.js';
-import { distanceReading } from '../../domain/items/distanceUnits.js';
-import { ENTRY_FIELDS, fillEntry } from '../../domain/items/entry.js';
-import { readingOf } from '../../domain/items/workForm.js';
+import { distanceReading } from '../../domain/workForm/distanceUnits.js';
+import { ENTRY_FIELDS, fillEntry } from '../../domain/workForm/itemForm.js';
+import { readingOf } from '../../domain/workForm/workForm.js';
 import { fieldsOf } from '../../domain/library/library.js';
 import { useLibrary, useProfile } from '../../hooks/useRecords.js';
 import { formatDuration } from '../../utils/durations.js';
@@ -31,7 +31,16 @@ const UNIT_WORDS = { m: 'metres', km: 'km', mi: 'miles' };
 const linesOf = (...lines) => lines.filter(Boolean).join('\n');
 const filledFields = (entry) => ENTRY_FIELDS.filter((field) => entry.text[field] !== '');
 
-function ItemCard({ entry, ordinal, last, afterGroup, lastTime, verdict, reason, edit }) {
+export default function ItemCard({
+  entry,
+  ordinal,
+  last,
+  afterGroup,
+  lastTime,
+  verdict,
+  reason,
+  edit,
+}) {
   const library = useLibrary();
   const { division } = useProfile();
   const { item, errors } = readingOf(entry);
@@ -156,8 +165,6 @@ function ItemCard({ entry, ordinal, last, afterGroup, lastTime, verdict, reason,
     </Column>
   );
 }
-
-export default memo(ItemCard);
 
 const styles = StyleSheet.create({
   header: { marginRight: -Spacing.md },

@@ -2,9 +2,9 @@
 import chunk from 'lodash/chunk.js';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { showFigure, unitsOf } from '../../domain/items/entry.js';
+import { showFigure, unitsOf } from '../../domain/workForm/itemForm.js';
 import { completeEffort } from '../../domain/items/items.js';
-import { FIELD_LABELS, readingOf } from '../../domain/items/workForm.js';
+import { FIELD_LABELS, readingOf } from '../../domain/workForm/workForm.js';
 import { usePause } from '../../hooks/usePause.js';
 import Cell from '../fields/Cell.js';
 import FieldError from '../fields/FieldError.js';

@@ -2,20 +2,24 @@
 import { StyleSheet } from 'react-native';
 import { Colors, Spacing } from '../../constants/theme.js';
 import { describeItem, itemName } from '../../domain/items/describe.js';
-import { groupItems } from '../../domain/items/items.js';
-import { useView } from '../../hooks/useRecords.js';
+import { partsOf } from '../../domain/items/items.js';
+import { useItemFormat } from '../../hooks/useRecords.js';
 import { formatSpan } from '../../utils/durations.js';
 import { countOf } from '../../utils/words.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import FactRow from '../kit/FactRow.js';
 
-export default function ItemLines({ items, notes }) {
-  const view = useView();
+export default function ItemLines({ work, notes }) {
+  const itemFormat = useItemFormat();
 
   const drawItem = (item, index) => (
     <Column key={index}>
-      <FactRow tabular label={itemName(item, view.library)} value={describeItem(item, view)} />
+      <FactRow
+        tabular
+        label={itemName(item, itemFormat.library)}
+        value={describeItem(item, itemFormat)}
+      />
       {notes && item.note ? (
         <AppText variant="caption" tone="muted">
           {item.note}
@@ -27,7 +31,7 @@ export default function ItemLines({ items, notes }) {
   const gap = notes ? 'sm' : 'xs';
   return (
     <Column gap={gap}>
-      {groupItems(items).map(({ group, items: members }, index) =>
+      {partsOf(work).map(({ group, items: members }, index) =>
         group ? (
           <Column key={index} gap={gap} style={styles.rounds}>
             <AppText variant="overline" tone="accent">

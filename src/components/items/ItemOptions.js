@@ -1,6 +1,6 @@
 // The rest of an item, one tap away: its note, effort, distance unit and rounds.
-import { joinGroup, leaveGroup, startGroup } from '../../domain/items/arrange.js';
-import { readingOf } from '../../domain/items/workForm.js';
+import { joinGroup, leaveGroup, startGroup } from '../../domain/workForm/arrange.js';
+import { readingOf } from '../../domain/workForm/workForm.js';
 import TextField from '../fields/TextField.js';
 import Chip from '../kit/Chip.js';
 import Row from '../kit/Row.js';

@@ -1,13 +1,13 @@
 // A session's item cards, its quick-add line and its exercise picker.
 // `change` is the draft's, whose form holds `work`; `remarks` are extra props for each card, by its key.
-import { Fragment, memo, useCallback, useDeferredValue } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
-import { placeOfRemoved, restoreEntry } from '../../domain/items/arrange.js';
+import { groupItems, placeOfRemoved, restoreEntry } from '../../domain/workForm/arrange.js';
 import { itemName } from '../../domain/items/describe.js';
-import { groupItems, newItem } from '../../domain/items/items.js';
-import { addItems, roomIn, TOO_MANY_ITEMS } from '../../domain/items/workForm.js';
-import { useView } from '../../hooks/useRecords.js';
+import { newItem } from '../../domain/items/items.js';
+import { addItems, roomIn, TOO_MANY_ITEMS } from '../../domain/workForm/workForm.js';
+import { useItemFormat } from '../../hooks/useRecords.js';
 import FieldError from '../fields/FieldError.js';
 import Card from '../kit/Card.js';
 import Divider from '../kit/Divider.js';
@@ -19,20 +19,17 @@ import RoundsHeader from './RoundsHeader.js';
 
 const FIRST_SCREENFUL = 4;
 
-function ItemsEditor({ work, change, picking, onPicked, remarks }) {
-  const view = useView();
+export default function ItemsEditor({ work, change, picking, onPicked, remarks }) {
+  const itemFormat = useItemFormat();
   const { entries, removed } = work;
   const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
   const room = roomIn(work);
   const full = room === 0;
 
-  const edit = useCallback(
-    (rule, options) => change((form) => ({ work: rule(form.work, options) })),
-    [change],
-  );
+  const edit = (rule, options) => change((form) => ({ work: rule(form.work, options) }));
 
   function pick(exercise) {
-    if (!full) edit((now) => addItems(now, [newItem(exercise)], view));
+    if (!full) edit((now) => addItems(now, { items: [newItem(exercise)] }, itemFormat));
     onPicked();
   }
 
@@ -73,7 +70,7 @@ function ItemsEditor({ work, change, picking, onPicked, remarks }) {
       <TextButton
         key="removed"
         icon="arrow-undo"
-        label={`Put back ${itemName(removed.entry, view.library)}`}
+        label={`Put back ${itemName(removed.entry, itemFormat.library)}`}
         onPress={() => edit(restoreEntry)}
         style={styles.putBack}
       />,
@@ -89,8 +86,6 @@ function ItemsEditor({ work, change, picking, onPicked, remarks }) {
     </>
   );
 }
-
-export default memo(ItemsEditor);
 
 const styles = StyleSheet.create({
   card: { paddingTop: Spacing.xs, paddingBottom: 0 },

@@ -1,10 +1,10 @@
 // One typed line, shown as the items it would become before they are added.
-import { memo, useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Size, Spacing } from '../../constants/theme.js';
-import { addLine, readLine } from '../../domain/items/workForm.js';
+import { addLine, readLine } from '../../domain/workForm/workForm.js';
 import { usePause } from '../../hooks/usePause.js';
-import { useView } from '../../hooks/useRecords.js';
+import { useItemFormat } from '../../hooks/useRecords.js';
 import TextField from '../fields/TextField.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
@@ -12,18 +12,14 @@ import Column from '../kit/Column.js';
 import TextButton from '../kit/TextButton.js';
 import ItemLines from './ItemLines.js';
 
-function QuickAdd({ line, room, edit }) {
-  const view = useView();
+export default function QuickAdd({ line, room, edit }) {
+  const itemFormat = useItemFormat();
   // The key is drawn first, and the reading follows it.
   const read = useDeferredValue(line);
-  const {
-    items = [],
-    headings = [],
-    error,
-  } = useMemo(() => readLine(read, { room, view }), [read, room, view]);
+  const { items = [], groups, headings = [], error } = readLine(read, { room, itemFormat });
   const { paused, settle } = usePause(line);
 
-  const add = () => edit(addLine, view);
+  const add = () => edit(addLine, itemFormat);
 
   // Multiline, so that a pasted workout keeps its line breaks; Return still adds.
   return (
@@ -48,7 +44,7 @@ function QuickAdd({ line, room, edit }) {
       />
       {items.length > 0 && (
         <Card tone="ahead" gap="sm" label="Preview" style={styles.preview}>
-          <ItemLines items={items} />
+          <ItemLines work={{ items, groups }} />
           {headings.length > 0 && (
             <AppText variant="caption" tone="behind">
               {`Passed over as a heading: ${headings.join(', ')}`}
@@ -59,8 +55,6 @@ function QuickAdd({ line, room, edit }) {
     </Column>
   );
 }
-
-export default memo(QuickAdd);
 
 const styles = StyleSheet.create({
   line: { minHeight: Size.touch },

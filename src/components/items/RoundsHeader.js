@@ -1,8 +1,8 @@
 // The head of a group: how many rounds, and the rest between them.
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
-import { changeGroup } from '../../domain/items/arrange.js';
-import { FIELD_LABELS, readGroup } from '../../domain/items/workForm.js';
+import { changeGroup } from '../../domain/workForm/arrange.js';
+import { FIELD_LABELS, readGroup } from '../../domain/workForm/workForm.js';
 import Cell from '../fields/Cell.js';
 import FieldError from '../fields/FieldError.js';
 import TimeCell from '../fields/TimeCell.js';

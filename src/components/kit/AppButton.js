@@ -4,7 +4,6 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { Colors, Fonts, Radius, Size, Spacing, tint, Type } from '../../constants/theme.js';
 import Icon from './Icon.js';
-import { steady } from './steady.js';
 
 const KINDS = {
   primary: { mode: 'contained', buttonColor: Colors.accentFill, textColor: Colors.onAccent },
@@ -13,7 +12,7 @@ const KINDS = {
   text: { mode: 'text', textColor: Colors.accent },
 };
 
-function AppButton({
+export default function AppButton({
   label,
   spokenLabel,
   kind = 'primary',
@@ -65,8 +64,6 @@ function AppButton({
     </Button>
   );
 }
-
-export default steady(AppButton);
 
 const styles = StyleSheet.create({
   pill: { borderRadius: Radius.pill },

@@ -1,11 +1,10 @@
 // All text. `variant` is a key of Type, `tone` of Colors and `weight` of Fonts.
-import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { Colors, Fonts, Type } from '../../constants/theme.js';
 
 const LARGE = new Set(['hero', 'display', 'figure']);
 
-function AppText({
+export default function AppText({
   variant = 'body',
   tone = 'text',
   weight,
@@ -31,8 +30,6 @@ function AppText({
     />
   );
 }
-
-export default memo(AppText);
 
 const styles = StyleSheet.create({
   ...Type,

@@ -1,12 +1,11 @@
 // A word or two of state, in a wash of its colour.
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Radius, Spacing, tint } from '../../constants/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
 
-function Badge({ label, tone = 'accent', icon, style }) {
+export default function Badge({ label, tone = 'accent', icon, style }) {
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: tint(tone) }, style]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
@@ -16,8 +15,6 @@ function Badge({ label, tone = 'accent', icon, style }) {
     </Row>
   );
 }
-
-export default memo(Badge);
 
 const styles = StyleSheet.create({
   badge: {

@@ -4,10 +4,9 @@ import { Spacing } from '../../constants/theme.js';
 import Card from './Card.js';
 import Icon from './Icon.js';
 import Row from './Row.js';
-import { steady } from './steady.js';
 import Titled from './Titled.js';
 
-function Banner({
+export default function Banner({
   tone = 'behind',
   icon = 'alert-circle',
   title,
@@ -27,7 +26,5 @@ function Banner({
     </Card>
   );
 }
-
-export default steady(Banner);
 
 const styles = StyleSheet.create({ banner: { paddingVertical: Spacing.md } });

@@ -5,9 +5,8 @@ import AppText from './AppText.js';
 import { feelChoice } from './haptics.js';
 import Icon from './Icon.js';
 import Tap from './Tap.js';
-import { steady } from './steady.js';
 
-function Chip({
+export default function Chip({
   label,
   spokenLabel,
   icon,
@@ -42,8 +41,6 @@ function Chip({
     </Tap>
   );
 }
-
-export default steady(Chip);
 
 const styles = StyleSheet.create({
   chip: {

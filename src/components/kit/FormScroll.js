@@ -1,5 +1,5 @@
 // The scrolling body of a screen or sheet. It brings the focused field above the keyboard.
-import { useCallback, useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 
@@ -9,7 +9,7 @@ export default function FormScroll({ ref, contentStyle, ...props }) {
   useImperativeHandle(ref, () => scroll.current);
 
   // A field of another scroll view cannot be measured against this one, and so moves nothing.
-  const showField = useCallback(() => {
+  const showField = () => {
     if (!Keyboard.isVisible()) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       scroll.current.getInnerViewRef(),
@@ -19,13 +19,14 @@ export default function FormScroll({ ref, contentStyle, ...props }) {
           if (clear > offset.current) scroll.current.scrollTo({ y: clear });
         }),
     );
-  }, []);
+  };
 
   // iOS makes room before its keyboard has shown. Android does so after, which `onLayout` catches.
+  const onKeyboard = useEffectEvent(showField);
   useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', showField);
+    const shown = Keyboard.addListener('keyboardDidShow', () => onKeyboard());
     return () => shown.remove();
-  }, [showField]);
+  }, []);
 
   return (
     <ScrollView

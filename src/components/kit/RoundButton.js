@@ -3,17 +3,20 @@ import { StyleSheet } from 'react-native';
 import { Colors, Radius, Size } from '../../constants/theme.js';
 import Icon from './Icon.js';
 import Tap from './Tap.js';
-import { steady } from './steady.js';
 
-function RoundButton({ icon, plain, tone = plain ? 'secondary' : 'accent', style, ...props }) {
+export default function RoundButton({
+  icon,
+  plain,
+  tone = plain ? 'secondary' : 'accent',
+  style,
+  ...props
+}) {
   return (
     <Tap style={[styles.button, !plain && styles.disc, style]} {...props}>
       <Icon name={icon} size={plain ? 20 : 22} tone={tone} />
     </Tap>
   );
 }
-
-export default steady(RoundButton);
 
 const styles = StyleSheet.create({
   button: {

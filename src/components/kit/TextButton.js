@@ -4,9 +4,8 @@ import { Spacing } from '../../constants/theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Tap from './Tap.js';
-import { steady } from './steady.js';
 
-function TextButton({ label, spokenLabel, icon, tone = 'accent', style, ...tap }) {
+export default function TextButton({ label, spokenLabel, icon, tone = 'accent', style, ...tap }) {
   return (
     <Tap label={spokenLabel ?? label} style={[styles.button, style]} {...tap}>
       {icon && <Icon name={icon} size={16} tone={tone} />}
@@ -16,8 +15,6 @@ function TextButton({ label, spokenLabel, icon, tone = 'accent', style, ...tap }
     </Tap>
   );
 }
-
-export default steady(TextButton);
 
 const styles = StyleSheet.create({
   button: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: Spacing.xs },

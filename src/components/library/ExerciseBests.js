@@ -1,6 +1,5 @@
 // The athlete's best at an exercise, with the lesser bests beside it.
-import { useMemo } from 'react';
-import { bestsOf } from '../../domain/library/bests.js';
+import { bestsOf } from '../../domain/bests/exerciseBests.js';
 import { useProfile, useUnits } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDayFrom } from '../../utils/days.js';
@@ -14,10 +13,7 @@ export default function ExerciseBests({ exercise, logs }) {
   const { division } = useProfile();
   const units = useUnits();
   const today = useToday();
-  const [best, ...others] = useMemo(
-    () => bestsOf(exercise, { logs, division, units }),
-    [exercise, logs, division, units],
-  );
+  const [best, ...others] = bestsOf(exercise, { logs, division, units });
   if (!best) return null;
 
   return (

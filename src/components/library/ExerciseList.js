@@ -1,5 +1,5 @@
 // Sections of exercises, virtualised. Other props go to the SectionList.
-import { memo, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { useProfile } from '../../hooks/useRecords.js';
@@ -8,7 +8,7 @@ import ExerciseRow from './ExerciseRow.js';
 
 const drawTitle = ({ section }) => <SectionTitle small title={section.title} />;
 
-function ExerciseList({ query, actionIcon = 'chevron-forward', onPress, ...props }) {
+export default function ExerciseList({ query, actionIcon = 'chevron-forward', onPress, ...props }) {
   const profile = useProfile();
   const list = useRef(null);
 
@@ -39,8 +39,6 @@ function ExerciseList({ query, actionIcon = 'chevron-forward', onPress, ...props
     />
   );
 }
-
-export default memo(ExerciseList);
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.md },

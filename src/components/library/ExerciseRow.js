@@ -1,13 +1,12 @@
 // One exercise in a list. The rows of a section join up into a single card.
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Colors, Radius, Spacing } from '../../constants/theme.js';
-import { describeExercise } from '../../domain/library/wording.js';
+import { describeExercise } from '../../domain/scoreboard/exerciseWording.js';
 import Icon from '../kit/Icon.js';
 import ListRow from '../kit/ListRow.js';
 import { exerciseLook } from './exerciseLook.js';
 
-function ExerciseRow({ exercise, profile, first, last, actionIcon, onPress }) {
+export default function ExerciseRow({ exercise, profile, first, last, actionIcon, onPress }) {
   const look = exercise.archived ? { icon: 'archive', tone: 'secondary' } : exerciseLook(exercise);
   return (
     <View style={[styles.row, first && styles.first, last && styles.last]}>
@@ -22,8 +21,6 @@ function ExerciseRow({ exercise, profile, first, last, actionIcon, onPress }) {
     </View>
   );
 }
-
-export default memo(ExerciseRow);
 
 const styles = StyleSheet.create({
   row: { backgroundColor: Colors.card, paddingHorizontal: Spacing.lg },

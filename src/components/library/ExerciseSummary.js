@@ -1,6 +1,6 @@
 // What an exercise is and how to do it.
 import { CATEGORIES } from '../../data/vocabulary.js';
-import { factsAbout } from '../../domain/library/wording.js';
+import { factsAbout } from '../../domain/scoreboard/exerciseWording.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';

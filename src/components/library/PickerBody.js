@@ -1,5 +1,5 @@
 // The inside of the exercise picker. It mounts as the sheet opens, so each search starts afresh.
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { exerciseSections } from '../../domain/library/sections.js';
 import { recentExerciseIds } from '../../domain/library/usage.js';
 import { useLibrary, useLogs, useRecordList } from '../../hooks/useRecords.js';
@@ -17,31 +17,27 @@ export default function PickerBody({ only, onPick }) {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
 
-  const list = useMemo(() => {
-    const offered = [...library.values()].filter(({ id, archived }) =>
-      only ? only.has(id) : !archived,
-    );
-    return (
-      <ExerciseList
-        query={query}
-        sections={exerciseSections(offered, { query, recentIds })}
-        actionIcon={only ? 'chevron-forward' : 'add'}
-        onPress={onPick}
-        ListEmptyComponent={
-          only && (
-            <EmptyState
-              icon="search"
-              title="No exercise found"
-              message="Only exercises that you have logged are listed here."
-            />
-          )
-        }
-        ListFooterComponent={
-          !only && query ? <NewExerciseCard name={query} onPick={onPick} /> : null
-        }
-      />
-    );
-  }, [library, only, query, recentIds, onPick]);
+  const offered = [...library.values()].filter(({ id, archived }) =>
+    only ? only.has(id) : !archived,
+  );
+  const list = (
+    <ExerciseList
+      query={query}
+      sections={exerciseSections(offered, { query, recentIds })}
+      actionIcon={only ? 'chevron-forward' : 'add'}
+      onPress={onPick}
+      ListEmptyComponent={
+        only && (
+          <EmptyState
+            icon="search"
+            title="No exercise found"
+            message="Only exercises that you have logged are listed here."
+          />
+        )
+      }
+      ListFooterComponent={!only && query ? <NewExerciseCard name={query} onPick={onPick} /> : null}
+    />
+  );
 
   return (
     <>

@@ -1,4 +1,5 @@
 // An exercise's icon and colour: its category's, with a glyph of its own where one fits.
+import { GLYPHS } from '../../constants/glyphs.js';
 import { CategoryLook } from '../../constants/theme.js';
 
 const ICONS = new Map(
@@ -7,14 +8,6 @@ const ICONS = new Map(
     hillRepeat: 'trending-up',
     shuttleRun: 'swap-horizontal',
     trailRun: 'trail-sign',
-    skiErg: 'snow',
-    sledPush: 'play-forward',
-    sledPull: 'play-back',
-    burpeeBroadJump: 'arrow-redo',
-    row: 'boat',
-    farmersCarry: 'bag',
-    sandbagLunge: 'footsteps',
-    wallBall: 'basketball',
     race: 'flag',
     bike: 'bicycle',
     airBike: 'bicycle',
@@ -24,5 +17,5 @@ const ICONS = new Map(
 
 export function exerciseLook({ id, category }) {
   const { icon, tone } = CategoryLook[category];
-  return { icon: ICONS.get(id) ?? icon, tone };
+  return { icon: GLYPHS.has(id) ? id : (ICONS.get(id) ?? icon), tone };
 }

@@ -1,5 +1,4 @@
 // How the day felt. `change` is the draft's, whose form holds `debrief`.
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { readDebriefForm } from '../../domain/logs/debriefForm.js';
 import Cell from '../fields/Cell.js';
@@ -24,7 +23,7 @@ const EFFORTS = [
 ];
 const ENERGIES = ['Drained', 'Low', 'Normal', 'Good', 'Flying'];
 
-function DebriefCard({ debrief, change }) {
+export default function DebriefCard({ debrief, change }) {
   const { errors = {} } = readDebriefForm(debrief);
   const bind = (field) => ({
     value: debrief[field],
@@ -60,7 +59,5 @@ function DebriefCard({ debrief, change }) {
     </Card>
   );
 }
-
-export default memo(DebriefCard);
 
 const styles = StyleSheet.create({ sleep: { width: 96 } });

@@ -1,5 +1,4 @@
 // A log in a list. With `exerciseId` it shows that exercise's items alone.
-import { memo } from 'react';
 import { CategoryLook, SessionLook } from '../../constants/theme.js';
 import { mainWork } from '../../domain/items/describe.js';
 import { isFullRace, logTitle } from '../../domain/logs/logs.js';
@@ -30,7 +29,7 @@ function linesOf({ items }, { exerciseId, library }) {
   return items.length > MOST_LINES ? mainWork(items, library).slice(0, MOST_LINES) : items;
 }
 
-function LogCard({ log, exerciseId, onPress }) {
+export default function LogCard({ log, exerciseId, onPress }) {
   const library = useLibrary();
   const today = useToday();
   const pending = useStoreState('records', (state) =>
@@ -61,7 +60,7 @@ function LogCard({ log, exerciseId, onPress }) {
           onPress && <Icon name="chevron-forward" size={18} tone="secondary" />
         )}
       </CardHeading>
-      {lines.length > 0 && <ItemLines items={lines} />}
+      {lines.length > 0 && <ItemLines work={{ ...log, items: lines }} />}
       {note ? (
         <AppText variant="small" tone="secondary" numberOfLines={2}>
           {`“${note}”`}
@@ -75,5 +74,3 @@ function LogCard({ log, exerciseId, onPress }) {
     </Card>
   );
 }
-
-export default memo(LogCard);

@@ -1,5 +1,4 @@
 // One baseline: its race standard, its time, and whether that was fresh or from a race.
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { METRICS } from '../../data/race.js';
@@ -21,7 +20,7 @@ function hintOf(metric, { kind, ...options }) {
   return describeStandard(metric, options);
 }
 
-function BaselineRow({ metric, text, kind, division, weightUnit, refused, change }) {
+export default function BaselineRow({ metric, text, kind, division, weightUnit, refused, change }) {
   const { verdict, settle } = useTimeVerdict(text, { metric, division, refused });
   const label = metric === 'raceTotal' ? 'Race time' : METRICS[metric].label;
   const fromRace = kind === 'raceDay';
@@ -70,8 +69,6 @@ function BaselineRow({ metric, text, kind, division, weightUnit, refused, change
     </Column>
   );
 }
-
-export default memo(BaselineRow);
 
 const styles = StyleSheet.create({
   kind: { paddingHorizontal: Spacing.xs + 2 },

@@ -1,5 +1,5 @@
 // One split of the goal. It shows the suggestion until it is tapped, and then takes a typed goal.
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Colors, Size, Spacing } from '../../constants/theme.js';
 import { METRICS, RUN_COUNT } from '../../data/race.js';
@@ -89,7 +89,7 @@ function TypedGoal({
   );
 }
 
-function SplitRow({ segment, now, sec, usable, text, change, ...judging }) {
+export default function SplitRow({ segment, now, sec, usable, text, change, ...judging }) {
   const [editing, setEditing] = useState(false);
   if (segment === 'transitions') {
     return (
@@ -124,8 +124,6 @@ function SplitRow({ segment, now, sec, usable, text, change, ...judging }) {
     </Column>
   );
 }
-
-export default memo(SplitRow);
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: Colors.edgeStrong },

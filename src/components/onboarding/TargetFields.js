@@ -1,5 +1,5 @@
 // The third part of setup: the goal, the race date, and splits that add up to the goal.
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { SPLIT_METRICS } from '../../domain/race/curves.js';
@@ -37,16 +37,10 @@ export default function TargetFields({ form, change, errors }) {
   const today = useToday();
   const { division } = form;
   const logs = useRecordList('loggedSessions');
-  const loggedRows = useMemo(
-    () => buildRows({ division, targets: new Map(), logs }),
-    [division, logs],
-  );
+  const loggedRows = buildRows({ division, targets: new Map(), logs });
   // The key is drawn first, and the splits follow it.
   const settled = useDeferredValue(form);
-  const { choices, splits, problem, bests, now } = useMemo(
-    () => readGoal(settled, loggedRows),
-    [settled, loggedRows],
-  );
+  const { choices, splits, problem, bests, now } = readGoal(settled, loggedRows);
   // The problem shows where the athlete is looking: under the goal they typed last.
   const problemRow = form.lastTyped in choices.typed ? form.lastTyped : null;
 

@@ -1,5 +1,4 @@
 // What the debriefs show so far, or what it takes for them to show something.
-import { useMemo } from 'react';
 import { ENOUGH_SESSIONS, observe } from '../../domain/patterns/observations.js';
 import { useTraining } from '../../hooks/useTraining.js';
 import AppText from '../kit/AppText.js';
@@ -14,7 +13,7 @@ const NOT_YET = {
 
 export default function ObservationsCard() {
   const training = useTraining();
-  const found = useMemo(() => observe(training), [training]);
+  const found = observe(training);
   return (
     <Card tone="accent" gap="md" label="Observations">
       {(found.length ? found : [NOT_YET]).map(({ icon, text }) => (

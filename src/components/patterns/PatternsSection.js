@@ -1,6 +1,5 @@
 // Patterns on Progress: the observations and the last two weeks.
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { Routes } from '../../constants/routes.js';
 import { weeklyPatterns } from '../../domain/patterns/weeks.js';
 import { useTraining } from '../../hooks/useTraining.js';
@@ -14,7 +13,7 @@ import WeekCard from './WeekCard.js';
 export default function PatternsSection() {
   const navigation = useNavigation();
   const training = useTraining();
-  const weeks = useMemo(() => weeklyPatterns(training).slice(0, 2), [training]);
+  const weeks = weeklyPatterns(training).slice(0, 2);
   const hasLogs = training.logs.length > 0;
 
   return (

@@ -1,5 +1,4 @@
 // One calendar week: its averages, and the debrief notes written in it.
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Colors, Spacing } from '../../constants/theme.js';
 import { logTitle } from '../../domain/logs/logs.js';
@@ -14,7 +13,7 @@ import Figure from '../kit/Figure.js';
 import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
 
-function WeekCard({ week }) {
+export default function WeekCard({ week }) {
   const library = useLibrary();
   const { openLog } = useOpenLog();
   const weeksAgo = Math.floor(daysBetween(week.monday, useToday()) / 7);
@@ -64,8 +63,6 @@ function WeekCard({ week }) {
     </Card>
   );
 }
-
-export default memo(WeekCard);
 
 const styles = StyleSheet.create({
   note: { gap: 2, paddingTop: Spacing.md, borderTopWidth: 1, borderTopColor: Colors.edgeStrong },

@@ -1,9 +1,8 @@
 // A metric's recent logged efforts: those that counted, and why the others did not.
-import { useMemo } from 'react';
 import { describeItem } from '../../domain/items/describe.js';
 import { effortsAt, uncountedEfforts } from '../../domain/scoreboard/history.js';
 import { describeKind } from '../../domain/scoreboard/wording.js';
-import { useLogs, useProfile, useView } from '../../hooks/useRecords.js';
+import { useLogs, useProfile, useItemFormat } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDayFrom } from '../../utils/days.js';
 import TimeList from './TimeList.js';
@@ -12,16 +11,13 @@ const SHOWN = 5;
 
 export default function MetricEfforts({ metric, onOpenLog }) {
   const today = useToday();
-  const view = useView();
+  const itemFormat = useItemFormat();
   const logs = useLogs();
   const { division } = useProfile();
-  const [counted, uncounted] = useMemo(
-    () => [
-      effortsAt(metric, { division, logs }).slice(0, SHOWN),
-      uncountedEfforts(metric, { division, logs, units: view.units, limit: SHOWN }),
-    ],
-    [metric, division, logs, view],
-  );
+  const [counted, uncounted] = [
+    effortsAt(metric, { division, logs }).slice(0, SHOWN),
+    uncountedEfforts(metric, { division, logs, units: itemFormat.units, limit: SHOWN }),
+  ];
 
   const countedRows = counted.map((effort) => ({
     id: effort.logId,
@@ -32,7 +28,7 @@ export default function MetricEfforts({ metric, onOpenLog }) {
   }));
   const uncountedRows = uncounted.map(({ log, item, reason }) => {
     const { exerciseId, sets, reps, distanceM, loadKg } = item;
-    const work = describeItem({ exerciseId, sets, reps, distanceM, loadKg }, view);
+    const work = describeItem({ exerciseId, sets, reps, distanceM, loadKg }, itemFormat);
     return {
       id: `${log.id}/${item.id}`,
       title: formatDayFrom(log.date, today),

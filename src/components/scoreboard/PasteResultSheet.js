@@ -1,6 +1,6 @@
 // Takes the text of a race result, and shows what was read from it before anything is filled in.
 import { getStringAsync } from 'expo-clipboard';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { reviewRaceResult } from '../../domain/race/resultReview.js';
 import TextField from '../fields/TextField.js';
@@ -18,10 +18,7 @@ export default function PasteResultSheet({ visible, onApply, onClose }) {
   const [text, setText] = useState('');
   const [pasteCount, setPasteCount] = useState(0);
   const [clipboardError, setClipboardError] = useState(null);
-  const { result, notes, error } = useMemo(
-    () => (text.trim() ? reviewRaceResult(text) : {}),
-    [text],
-  );
+  const { result, notes, error } = text.trim() ? reviewRaceResult(text) : {};
 
   function change(next) {
     setClipboardError(null);

@@ -1,6 +1,6 @@
 // One metric's times over a chosen range. With `onChooseMetric`, its title picks the metric.
 import mapValues from 'lodash/mapValues.js';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Size } from '../../constants/theme.js';
 import { METRICS } from '../../data/race.js';
@@ -82,16 +82,12 @@ export default function TrendCard({ metric, onChooseMetric }) {
   const { baseline, latest, targetSec } = useScoreboard().rows[metric];
   const [range, setRange] = useState('3 months');
 
-  const trend = useMemo(
-    () =>
-      buildTrend({
-        efforts,
-        baseline: baseline && { ...baseline, date: toDay(profile.onboardedAt) },
-        targetSec,
-        since: RANGE_DAYS[range] ? addDays(today, -RANGE_DAYS[range]) : undefined,
-      }),
-    [efforts, baseline, profile.onboardedAt, targetSec, range, today],
-  );
+  const trend = buildTrend({
+    efforts,
+    baseline: baseline && { ...baseline, date: toDay(profile.onboardedAt) },
+    targetSec,
+    since: RANGE_DAYS[range] ? addDays(today, -RANGE_DAYS[range]) : undefined,
+  });
   const test = `Log a timed effort (${describeStandard(metric, profile)})`;
 
   return (

@@ -31,7 +31,7 @@ export default function VersionCard({ label, kind, record, other, selected }) {
       {record.items?.length > 0 && (
         <>
           <Divider />
-          <ItemLines items={record.items} notes />
+          <ItemLines work={record} notes />
         </>
       )}
     </Card>

@@ -43,7 +43,7 @@ export default function PlannedCard({ session, onOptions }) {
         />
       </CardHeading>
       {notesOpen && session.notes ? <AppText variant="small">{session.notes}</AppText> : null}
-      {session.items.length > 0 && <ItemLines items={session.items} notes={notesOpen} />}
+      {session.items.length > 0 && <ItemLines work={session} notes={notesOpen} />}
       <Row gap="lg">
         <AppButton grow icon="play" label="Start/Log" onPress={() => startLog(session)} />
         {hasNotes && (

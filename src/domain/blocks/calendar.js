@@ -1,13 +1,12 @@
 // A block laid out in weeks, with each week's totals.
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { runningMetres } from '../items/items.js';
-import { sessionMinutes } from '../plan/volume.js';
+import { runMetres, sessionMinutes } from '../plan/volume.js';
 import { commonPhase } from './schedule.js';
-import { daysOfWeek, nearestDayIn, weekCountOf } from './weeks.js';
+import { daysOfWeek, nearestDayIn, weekCountOf } from '../calendar/weeks.js';
 
 /** Each week as { number, days, sessions, phase, minutes, runM }. Totals leave out what is skipped. */
-export function buildWeeks({ block, sessions, library }) {
+export function buildWeeks({ block, sessions, library, paces }) {
   // Edits on two phones can leave a session outside its block. It is listed at the nearer end.
   const byDay = groupBy(sessions, (session) => nearestDayIn(block, session.date));
   return Array.from({ length: weekCountOf(block) }, (_, index) => {
@@ -20,7 +19,7 @@ export function buildWeeks({ block, sessions, library }) {
       sessions: own,
       phase: commonPhase(own),
       minutes: sumBy(counted, (session) => sessionMinutes(session, library)),
-      runM: sumBy(counted, (session) => runningMetres(session.items, library)),
+      runM: sumBy(counted, (session) => runMetres(session, { library, paces })),
     };
   });
 }

@@ -51,7 +51,8 @@ function planBuildUp({ source, targets, raceDate }) {
  * sessions `added` and `replaced`.
  */
 export function repeatWeek(options) {
-  const { source, targets, buildUp, replace, loggedIds, today, raceDate, view, newId } = options;
+  const { source, targets, buildUp, replace, loggedIds, today, raceDate, itemFormat, newId } =
+    options;
   const isOpen = (day) => day >= today && day !== raceDate;
   const present = targets.flatMap((week) => week.sessions);
   const replaced = present.filter(
@@ -69,7 +70,7 @@ export function repeatWeek(options) {
       const { level, share } = plan.get(date) ?? { level: 1, share: 1 };
       // Sessions round up at different points, so they do not all gain a set in the same week.
       const rounding = share === 1 ? (index + 0.5) / source.sessions.length : undefined;
-      const scaled = scaleSession(session, { factor: level * share, rounding, view });
+      const scaled = scaleSession(session, { factor: level * share, rounding, itemFormat });
       const place = { id: newId(), date, sessions: [...kept, ...added] };
       added.push(copySession({ ...scaled, phase: week.phase }, place));
     });

@@ -40,14 +40,13 @@ function scalePiece(item, options) {
   return withAmount('durationSec', inWholeSteps(durationSec, { factor, step }));
 }
 
+const scaleCount = (count, { factor, rounding, most }) =>
+  clamp(Math.floor(count * factor + rounding), 1, most);
+
 function scaleItem(item, { factor, rounding, library, units }) {
   const exercise = library.get(item.exerciseId);
-  const scaleCount = (count, most) => clamp(Math.floor(count * factor + rounding), 1, most);
-  if (item.group) {
-    return { group: { ...item.group, rounds: scaleCount(item.group.rounds, LIMITS.rounds) } };
-  }
   if (item.sets > 1) {
-    const sets = scaleCount(item.sets, LIMITS.sets);
+    const sets = scaleCount(item.sets, { factor, rounding, most: LIMITS.sets });
     const isLift = exercise?.category === 'strength';
     return { sets: isLift ? Math.min(sets, item.sets + MOST_EXTRA_LIFTING_SETS) : sets };
   }
@@ -58,20 +57,29 @@ function scaleItem(item, { factor, rounding, library, units }) {
  * The session with its main work multiplied by `factor`. Sets and rounds are whole, and `rounding`
  * (from 0 up to 1) is how readily they go up. Tests and simulations stay comparable, so unchanged.
  */
-export function scaleSession(session, { factor, rounding = 0.5, view }) {
+export function scaleSession(session, { factor, rounding = 0.5, itemFormat }) {
   if (factor === 1 || session.purpose !== 'training') return session;
 
-  const allEasy = session.items.every((item) => item.easy || isMobility(item, view.library));
+  const allEasy = session.items.every((item) => item.easy || isMobility(item, itemFormat.library));
   const isMainWork = (item) =>
-    item.group || (!isMobility(item, view.library) && (allEasy || !item.easy));
+    !item.groupId && !isMobility(item, itemFormat.library) && (allEasy || !item.easy);
   const items = session.items.map((item) =>
-    isMainWork(item) ? { ...item, ...scaleItem(item, { factor, rounding, ...view }) } : item,
+    isMainWork(item) ? { ...item, ...scaleItem(item, { factor, rounding, ...itemFormat }) } : item,
   );
-  if (!session.minutes) return { ...session, items };
+  const groups = session.groups.map((group) => ({
+    ...group,
+    rounds: group.rounds && scaleCount(group.rounds, { factor, rounding, most: LIMITS.rounds }),
+  }));
+  if (!session.minutes) return { ...session, items, groups };
 
   const estimate = (work) =>
-    sessionMinutes({ ...session, minutes: null, items: work }, view.library);
-  const before = session.items.length && estimate(session.items);
-  const minutes = session.minutes * (before ? estimate(items) / before : factor);
-  return { ...session, items, minutes: clamp(Math.round(minutes), 1, LIMITS.sessionMinutes) };
+    sessionMinutes({ ...session, ...work, minutes: null }, itemFormat.library);
+  const before = session.items.length && estimate(session);
+  const minutes = session.minutes * (before ? estimate({ items, groups }) / before : factor);
+  return {
+    ...session,
+    items,
+    groups,
+    minutes: clamp(Math.round(minutes), 1, LIMITS.sessionMinutes),
+  };
 }

@@ -2,7 +2,7 @@
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { daysOfWeek, weekNumberOf } from './weeks.js';
+import { daysOfWeek, weekNumberOf } from '../calendar/weeks.js';
 
 export const inDateOrder = (sessions) => sortBy(sessions, 'date', 'order', 'id');
 

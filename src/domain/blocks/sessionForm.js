@@ -2,12 +2,12 @@
 import pick from 'lodash/pick.js';
 import { formatDayRange } from '../../utils/days.js';
 import { readNumber } from '../../utils/numbers.js';
-import { workFrom } from '../items/workForm.js';
+import { workFrom } from '../workForm/workForm.js';
 import { put } from '../records/changes.js';
 import { checkForm } from '../records/fields.js';
 import { PlannedSession } from '../records/schemas.js';
 import { addSession, moveSession } from './schedule.js';
-import { coversDay } from './weeks.js';
+import { coversDay } from '../calendar/weeks.js';
 
 export const NO_PHASE = 'none';
 // The form keeps the `writeId` it opened on, so that saving over a newer version is noticed.
@@ -20,6 +20,7 @@ export const BLANK_SESSION = {
   intensity: 'moderate',
   notes: '',
   items: [],
+  groups: [],
 };
 
 /** Each saved session has a draft of its own, and so has each way of starting a new one. */
@@ -27,12 +28,12 @@ export const sessionDraftKey = ({ blockId, sessionId, templateId }) =>
   `session/${blockId}/${sessionId ?? templateId ?? 'blank'}`;
 
 /** With no `date` the form follows the session's own, so an old draft does not undo a move. */
-export const sessionToForm = (session, { date = null, view }) => ({
+export const sessionToForm = (session, { date = null, itemFormat }) => ({
   ...pick(session, FIELDS),
   date,
   phase: session.phase ?? NO_PHASE,
   minutes: String(session.minutes ?? ''),
-  work: workFrom(session.items, view),
+  work: workFrom(session, itemFormat),
 });
 
 /** Reads every field but the work over `session`. Gives { value } with no items, or { errors }. */

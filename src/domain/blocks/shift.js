@@ -7,7 +7,7 @@ import { shiftedOpenings, withOpenings } from '../generation/refit.js';
 import { put, remove } from '../records/changes.js';
 import { LIMITS } from '../records/limits.js';
 import { isFixed } from './schedule.js';
-import { coversDay } from './weeks.js';
+import { coversDay } from '../calendar/weeks.js';
 
 function stretchedOver(block, days) {
   const all = [block.startDate, block.endDate, ...days].sort();

@@ -4,7 +4,7 @@ import clamp from 'lodash/clamp.js';
 import { addDays, daysBetween } from '../../utils/days.js';
 import { put, remove } from '../records/changes.js';
 import { isFixed } from './schedule.js';
-import { coversDay } from './weeks.js';
+import { coversDay } from '../calendar/weeks.js';
 
 const shifted = (day, days) => (days ? addDays(day, days) : day);
 

@@ -4,7 +4,7 @@ import { TEMPLATES } from '../../data/templates.js';
 import { toStep } from '../../utils/numbers.js';
 import { fromKg, fromMetres, toKg, toMetres } from '../../utils/units.js';
 import { distanceUnitOf } from '../items/describe.js';
-import { newItem, numberItems } from '../items/items.js';
+import { assembleWork, newItem } from '../items/items.js';
 import { PACE_ZONES } from '../plan/paces.js';
 
 const PLATE_STEP = { kg: 5, lb: 10 };
@@ -63,6 +63,6 @@ export function sessionFromTemplate(templateId, athlete) {
     phase: null,
     order: 0,
     skipped: false,
-    items: numberItems(lines.map((line) => fillLine(line, athlete))),
+    ...assembleWork(lines.map((line) => fillLine(line, athlete))),
   };
 }

@@ -1,4 +1,4 @@
-// An action in words. `view` is { library, units }.
+// An action in words. `itemFormat` is { library, units }.
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import { METRICS } from '../../data/race.js';
@@ -18,9 +18,8 @@ const labelled = (values) =>
 /** Every value of one item, as [{ label, value }]. */
 export function itemFigures(item, { library, units }) {
   const exercise = library.get(item.exerciseId);
-  const { sets, reps, distanceM, durationSec, loadKg, paceSecPerKm, restSec, group } = item;
+  const { sets, reps, distanceM, durationSec, loadKg, paceSecPerKm, restSec } = item;
   return labelled({
-    Rounds: group && String(group.rounds),
     Sets: sets > 1 && String(sets),
     Reps: reps && String(reps),
     Distance:
@@ -45,9 +44,9 @@ const detailsOf = ({ minutes, debrief }) => ({
 export const logDetails = (log) => labelled(detailsOf(log));
 
 /** An item's values with its rounds and note. */
-function itemInFull(item, view) {
+function itemInFull(item, itemFormat) {
   const rounds = item.group && countOf(item.group.rounds, 'round');
-  const parts = [rounds, describeItem(item, view), item.note && `“${item.note}”`];
+  const parts = [rounds, describeItem(item, itemFormat), item.note && `“${item.note}”`];
   return parts.filter(Boolean).join(' · ') || 'No values';
 }
 
@@ -80,12 +79,12 @@ function nameAmong(item, { items, library }) {
 }
 
 /** Everything that differs between two versions of a log, as [{ label, from, to }]. */
-export function logDifferences({ before, after }, view) {
-  const { library } = view;
+export function logDifferences({ before, after }, itemFormat) {
+  const { library } = itemFormat;
   const items = pairItems(before.items, after.items).map(({ from, to }) => ({
     label: nameAmong(to ?? from, { items: (to ? after : before).items, library }),
-    from: from && itemInFull(from, view),
-    to: to && itemInFull(to, view),
+    from: from && itemInFull(from, itemFormat),
+    to: to && itemInFull(to, itemFormat),
   }));
   const [was, now] = [before, after].map((log) => ({
     Date: formatDay(log.date, 'EEE d MMM yyyy'),
@@ -114,10 +113,12 @@ export function effectLines(action, { units, ...scored }) {
 }
 
 /** A card in one line, for the model's memory of the conversation. */
-export function summariseAction({ type, before, after }, view) {
+export function summariseAction({ type, before, after }, itemFormat) {
   const log = after ?? before;
   const parts = [
-    ...log.items.map((item) => `${itemName(item, view.library)} ${itemInFull(item, view)}`),
+    ...log.items.map(
+      (item) => `${itemName(item, itemFormat.library)} ${itemInFull(item, itemFormat)}`,
+    ),
     ...logDetails(log).map(({ label, value }) => `${label} ${value}`),
   ];
   return `${type}, ${log.date}: ${parts.join('; ')}`;

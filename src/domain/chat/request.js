@@ -41,10 +41,10 @@ export const ChatLine = v.variant('type', [
   v.object({ type: v.literal('action'), proposedAction: ChatMessage.entries.proposedAction }),
 ]);
 
-function turnOf({ role, text: words, proposedAction, actionState }, view) {
+function turnOf({ role, text: words, proposedAction, actionState }, itemFormat) {
   const card = proposedAction && {
     logId: logIdOf(proposedAction),
-    summary: shorten(summariseAction(proposedAction, view), TURN_LENGTH),
+    summary: shorten(summariseAction(proposedAction, itemFormat), TURN_LENGTH),
     state: actionState,
   };
   return { role, text: shorten(words, TURN_LENGTH), card };

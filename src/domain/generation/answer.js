@@ -1,7 +1,7 @@
 // Reads one session as the model wrote it, and makes it fit its slot.
 import * as v from 'valibot';
 import { upTo } from '../../utils/upTo.js';
-import { newItem, numberItems } from '../items/items.js';
+import { assembleWork, newItem, numberItems } from '../items/items.js';
 import { buildLibrary, exerciseNamed } from '../library/library.js';
 import { correctItems } from '../plan/correct.js';
 import { name } from '../records/fields.js';
@@ -10,12 +10,13 @@ import { WrittenSession } from './sessions.js';
 import { shorten } from '../ai/shorten.js';
 
 const number = v.nullish(v.number());
+const atMost = (most) => v.nullish(v.pipe(v.number(), v.maxValue(most)));
 const words = v.nullish(v.string());
 const someOf = (schema) => v.pipe(upTo(LIMITS.sessionItems, schema), v.nonEmpty());
 
 const AnswerItem = v.object({
   exercise: name(LIMITS.exerciseName),
-  sets: number,
+  sets: atMost(LIMITS.sets),
   reps: number,
   distanceM: number,
   durationSec: number,
@@ -31,7 +32,9 @@ export const AnswerSession = v.object({
   date: v.string(),
   title: v.string(),
   notes: words,
-  parts: someOf(v.object({ rounds: number, restSec: number, items: someOf(AnswerItem) })),
+  parts: someOf(
+    v.object({ rounds: atMost(LIMITS.rounds), restSec: number, items: someOf(AnswerItem) }),
+  ),
 });
 
 // Models write 0 for a field that does not apply.
@@ -70,14 +73,13 @@ export function readAnswer(written, { slot, options, library }) {
   const unknown = parts
     .flatMap((part) => part.items.map(exerciseOf))
     .filter(({ id }) => !library.has(id));
-  const { items, breaches, usable } = correctItems(
-    parts.flatMap((part, index) => itemsOf(part, { index, exerciseOf })),
-    {
-      slot,
-      options,
-      library: unknown.length ? buildLibrary([...library.values(), ...unknown]) : library,
-    },
-  );
+  const work = assembleWork(parts.flatMap((part, index) => itemsOf(part, { index, exerciseOf })));
+  const { items, breaches, usable } = correctItems(work.items, {
+    groups: work.groups,
+    slot,
+    options,
+    library: unknown.length ? buildLibrary([...library.values(), ...unknown]) : library,
+  });
   if (!usable) return { problem: breaches.map(({ message }) => message).join('; ') };
 
   const session = v.safeParse(WrittenSession, {
@@ -85,6 +87,7 @@ export function readAnswer(written, { slot, options, library }) {
     title: textOf(title, LIMITS.sessionTitle),
     notes: textOf(notes, LIMITS.sessionNotes),
     items: numberItems(items),
+    groups: work.groups,
   });
   return session.success ? { session: session.output, breaches } : problemOf(session.issues);
 }

@@ -3,7 +3,7 @@
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { DIVISIONS, STATIONS } from '../../data/race.js';
-import { weekCountOf } from '../blocks/weeks.js';
+import { weekCountOf } from '../calendar/weeks.js';
 import { buildLibrary } from '../library/library.js';
 import { allowedExercises } from '../plan/substitutes.js';
 

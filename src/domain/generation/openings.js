@@ -3,7 +3,7 @@
 import groupBy from 'lodash/groupBy.js';
 import * as v from 'valibot';
 import { addDays } from '../../utils/days.js';
-import { coversDay } from '../blocks/weeks.js';
+import { coversDay } from '../calendar/weeks.js';
 import { outlineBlock } from '../plan/outline.js';
 import { OutlineOptions } from '../plan/outlineSchemas.js';
 import { sessionIdOf, slotKey } from './sessions.js';

@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { countOf } from '../../utils/words.js';
-import { weekNumberOf } from '../blocks/weeks.js';
+import { weekNumberOf } from '../calendar/weeks.js';
 import { emptyOpenings, writtenSessions } from './openings.js';
 import { sessionIdOf, slotKey } from './sessions.js';
 

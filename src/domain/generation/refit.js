@@ -1,7 +1,7 @@
 // Keeps a block's empty slots in step with what changed after they were outlined.
 import pickBy from 'lodash/pickBy.js';
 import { addDays } from '../../utils/days.js';
-import { coversDay } from '../blocks/weeks.js';
+import { coversDay } from '../calendar/weeks.js';
 import { outlineBlock } from '../plan/outline.js';
 import { comparesAcross } from '../race/standards.js';
 import { leftAsItIs } from './openings.js';

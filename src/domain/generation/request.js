@@ -4,7 +4,8 @@ import * as v from 'valibot';
 import { METRIC_CODES } from '../../data/race.js';
 import { addDays } from '../../utils/days.js';
 import { upTo } from '../../utils/upTo.js';
-import { coversDay } from '../blocks/weeks.js';
+import { coversDay } from '../calendar/weeks.js';
+import { groupOf } from '../items/items.js';
 import { describeItem, itemName } from '../items/describe.js';
 import { OutlineOptions, Slot } from '../plan/outlineSchemas.js';
 import { orNull, text } from '../records/fields.js';
@@ -49,22 +50,22 @@ export const BlockRequest = v.pipe(
   ),
 );
 
-function describeWork(items, view) {
-  const lines = items.map((item) => {
-    const rounds = item.group ? ` (${item.group.rounds} rounds)` : '';
-    return `${itemName(item, view.library)} ${describeItem(item, view)}${rounds}`;
+function describeWork(work, itemFormat) {
+  const lines = work.items.map((item) => {
+    const rounds = item.groupId ? ` (${groupOf(item, work).rounds} rounds)` : '';
+    return `${itemName(item, itemFormat.library)} ${describeItem(item, itemFormat)}${rounds}`;
   });
   return shorten(lines.join('; '), LONGEST_SUMMARY);
 }
 
-function recentLogsOf(logs, { today, view }) {
+function recentLogsOf(logs, { today, itemFormat }) {
   const since = addDays(today, -RECENT_DAYS);
   const recent = logs.filter(({ date }) => date > since && date <= today);
   return orderBy(recent, 'date')
     .slice(-MOST_LOGS)
     .map((log) => ({
       ...log,
-      work: describeWork(log.items, view),
+      work: describeWork(log, itemFormat),
       rpe: log.debrief?.rpe,
       note: shorten(log.debrief?.note ?? '', LONGEST_SUMMARY),
     }));
@@ -72,18 +73,18 @@ function recentLogsOf(logs, { today, view }) {
 
 /** `rewrite` is { session, note } when one session is to be written again. */
 export function buildRequest({ units, targets, logs, library, today, rewrite, ...outline }) {
-  const view = { library, units };
+  const itemFormat = { library, units };
   const stored = [...library.values()].filter((each) => !each.builtIn || each.updatedAt);
   return v.parse(BlockRequest, {
     ...outline,
     rewrite: rewrite && {
       note: rewrite.note,
       title: rewrite.session.title,
-      work: describeWork(rewrite.session.items, view),
+      work: describeWork(rewrite.session, itemFormat),
     },
     units,
     targets: [...targets.values()],
     exercises: stored.slice(0, MOST_EXERCISES),
-    recentLogs: recentLogsOf(logs, { today, view }),
+    recentLogs: recentLogsOf(logs, { today, itemFormat }),
   });
 }

@@ -24,6 +24,6 @@ export function rewrittenSession(asked, { written, slot, plan }) {
   if (!session || session.writeId !== asked.writeId || reasonToKeep(session, plan)) {
     throw new AiFailure('changed', 'This session changed meanwhile, so it was not rewritten.');
   }
-  const { title, notes, items } = written;
-  return { ...session, title, notes, items, minutes: slot.minutes };
+  const { title, notes, items, groups } = written;
+  return { ...session, title, notes, items, groups, minutes: slot.minutes };
 }

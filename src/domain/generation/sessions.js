@@ -7,7 +7,7 @@ import { PlannedSession } from '../records/schemas.js';
 
 /** What the model decides about a session. The rest comes from its slot. */
 export const WrittenSession = v.pipe(
-  v.pick(PlannedSession, ['date', 'title', 'notes', 'items']),
+  v.pick(PlannedSession, ['date', 'title', 'notes', 'items', 'groups']),
   v.check(({ items }) => items.length > 0),
 );
 

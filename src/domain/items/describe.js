@@ -1,8 +1,8 @@
-// Items in words. `view` is { library, units }, with units as { weightUnit, distanceUnit }.
+// Items in words. `itemFormat` is { library, units }, with units as { weightUnit, distanceUnit }.
 import { formatDuration, formatSpan } from '../../utils/durations.js';
 import { formatDistance, formatLoad, formatPace, fromMetres, toMetres } from '../../utils/units.js';
 import { countOf } from '../../utils/words.js';
-import { groupItems } from './items.js';
+import { partsOf } from './items.js';
 
 const LONGEST_TRACK_M = 1000;
 
@@ -42,7 +42,7 @@ function describeParts(item, { library, units }) {
 }
 
 /** "4 × 800 m · 5:15/km · 90 s rest". */
-export const describeItem = (item, view) => describeParts(item, view).join(' · ');
+export const describeItem = (item, itemFormat) => describeParts(item, itemFormat).join(' · ');
 
 /** A session's items without its warm-up, cool-down and easy work, unless they are all it has. */
 export function mainWork(items, library) {
@@ -51,13 +51,15 @@ export function mainWork(items, library) {
 }
 
 /** A session's main work in one line. */
-export function summariseItems(items, view) {
-  const runs = groupItems(mainWork(items, view.library));
+export function summariseWork({ items, groups }, itemFormat) {
+  const runs = partsOf({ items: mainWork(items, itemFormat.library), groups });
   return runs
     .map(({ group, items: members }) => {
-      const names = [...new Set(members.map((item) => itemName(item, view.library)))].join(', ');
+      const names = [...new Set(members.map((item) => itemName(item, itemFormat.library)))].join(
+        ', ',
+      );
       if (group) return `${countOf(group.rounds, 'round')} · ${names}`;
-      const parts = describeParts(members[0], view).slice(0, runs.length > 1 ? 1 : 2);
+      const parts = describeParts(members[0], itemFormat).slice(0, runs.length > 1 ? 1 : 2);
       return `${names} ${parts.join(' · ')}`.trim();
     })
     .join(' · ');

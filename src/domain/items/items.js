@@ -1,4 +1,5 @@
 // The arithmetic of planned and logged items.
+import uniqBy from 'lodash/uniqBy.js';
 
 const BLANK = {
   sets: null,
@@ -10,7 +11,6 @@ const BLANK = {
   restSec: null,
   easy: false,
   note: '',
-  group: null,
 };
 
 /** An item of this exercise. It takes its id and order from `numberItems`. */
@@ -21,9 +21,16 @@ export const newItem = (exercise, values) => ({
   ...values,
 });
 
-/** Gives items the order they stand in, and ids that are unique within their session. */
-export const numberItems = (items) =>
-  items.map((item, order) => ({ ...item, id: `i${order + 1}`, order }));
+/** Gives items the order they stand in. Each keeps its id, and one without gets the next unused. */
+export function numberItems(items) {
+  let last = Math.max(0, ...items.map(({ id }) => Number(id?.slice(1)) || 0));
+  const taken = new Set();
+  return items.map((item, order) => {
+    const id = item.id && !taken.has(item.id) ? item.id : `i${++last}`;
+    taken.add(id);
+    return { ...item, id, order };
+  });
+}
 
 /** Distance, time and pace, with the third worked out from any two. Never store the result. */
 export function completeEffort({ distanceM = null, durationSec = null, paceSecPerKm = null }) {
@@ -41,26 +48,26 @@ export function effortDisagrees({ distanceM, durationSec, paceSecPerKm }) {
   return Math.abs(paced - durationSec) > Math.max(2, durationSec * 0.02);
 }
 
-/** How often an item's one set is done: its sets times its group's rounds. */
-export const timesDone = (item) => (item.sets ?? 1) * (item.group?.rounds ?? 1);
+export const groupOf = (item, { groups }) => groups?.find(({ id }) => id === item.groupId) ?? null;
 
-/** Splits items into runs of { group, items }: one per group of rounds, one per lone item. */
-export function groupItems(items) {
-  const runs = [];
+/** Splits work into parts of { group, items }: one for each group, and one for each lone item. */
+export function partsOf({ items, groups }) {
+  const parts = [];
   for (const item of items) {
-    const last = runs.at(-1);
-    if (item.group && item.group.id === last?.group?.id) last.items.push(item);
-    else runs.push({ group: item.group ?? null, items: [item] });
+    const last = parts.at(-1);
+    if (item.groupId && item.groupId === last?.group?.id) last.items.push(item);
+    else parts.push({ group: groupOf(item, { groups }), items: [item] });
   }
-  return runs;
+  return parts;
 }
 
-/** Metres run in these items. */
-export function runningMetres(items, library) {
-  let metres = 0;
-  for (const item of items) {
-    if (library.get(item.exerciseId)?.category !== 'run') continue;
-    metres += (completeEffort(item).distanceM ?? 0) * timesDone(item);
-  }
-  return metres;
+/** Work to store, { items, groups }, from items that were written with their `group` beside them. */
+export function assembleWork(written) {
+  const groups = uniqBy(written.map(({ group }) => group).filter(Boolean), 'id');
+  return {
+    items: numberItems(
+      written.map(({ group, ...item }) => (group ? { ...item, groupId: group.id } : item)),
+    ),
+    groups: groups.map((group) => ({ kind: 'rounds', rounds: null, restSec: null, ...group })),
+  };
 }

@@ -1,7 +1,7 @@
 // The athlete's library: a Map by id of the built-in exercises with their own laid over them.
 import { BUILT_IN_EXERCISES, NO_TRAITS } from '../../data/exercises.js';
 import { COUNTED, HAULED, HELD, LIFTED, PACED } from '../../data/exercises/fields.js';
-import { oncePer } from '../../utils/oncePer.js';
+import { weakMemo } from '../../utils/weakMemo.js';
 import { LIMITS } from '../records/limits.js';
 import { guessKind } from './guess.js';
 import { nameKey, tidyName } from './names.js';
@@ -24,10 +24,10 @@ export function buildLibrary(storedExercises) {
 }
 
 /** The library for a Map of stored exercises, built once for each version of it. */
-export const libraryOf = oncePer((exercises) => buildLibrary(exercises.values()));
+export const libraryOf = weakMemo((exercises) => buildLibrary(exercises.values()));
 
 /** Exercises by name key. A name beats an alias, and an exercise in use beats an archived one. */
-export const nameIndex = oncePer((library) => {
+export const nameIndex = weakMemo((library) => {
   const exercises = [...library.values()].sort((a, b) => b.archived - a.archived);
   const byAlias = exercises.flatMap((each) => each.aliases.map((name) => [nameKey(name), each]));
   const byName = exercises.map((each) => [nameKey(each.name), each]);

@@ -2,7 +2,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { STATIONS } from '../../data/race.js';
 import { CATEGORIES, EQUIPMENT } from '../../data/vocabulary.js';
-import { oncePer } from '../../utils/oncePer.js';
+import { weakMemo } from '../../utils/weakMemo.js';
 import { nameKey, singularOf, wordsOf } from './names.js';
 
 /** A phrase's words and the phrase run together, each as written and in the singular. */
@@ -11,7 +11,7 @@ const spellings = (phrase) => {
   return { whole: [nameKey(phrase), words.join('')], words: [...words, ...words.map(singularOf)] };
 };
 
-const termsOf = oncePer(({ id, name, aliases, category, equipment, standsInFor }) => ({
+const termsOf = weakMemo(({ id, name, aliases, category, equipment, standsInFor }) => ({
   name: spellings(name),
   aliases: aliases.map(spellings),
   about: [

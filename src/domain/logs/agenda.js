@@ -1,6 +1,6 @@
 // What Today shows.
 import { inDateOrder } from '../blocks/schedule.js';
-import { coversDay, weekCountOf, weekNumberOf } from '../blocks/weeks.js';
+import { coversDay, weekCountOf, weekNumberOf } from '../calendar/weeks.js';
 import { summariseWeek } from '../patterns/weeks.js';
 import { addDays, mondayOf } from '../../utils/days.js';
 

@@ -37,8 +37,8 @@ function beatenBy(effort, rows) {
  * For each item, { lastTime, verdict, reason }: what its card says beneath the figures. `stored` is
  * the log as it was last saved, if it has been.
  */
-export function itemRemarks(log, { rows, last, stored, division, view }) {
-  const efforts = judgeItems(log, { division, units: view.units });
+export function itemRemarks(log, { rows, last, stored, division, itemFormat }) {
+  const efforts = judgeItems(log, { division, units: itemFormat.units });
   const saved = stored ? countingEfforts(stored, division) : [];
 
   function verdictOf(effort) {
@@ -52,7 +52,7 @@ export function itemRemarks(log, { rows, last, stored, division, view }) {
 
   return log.items.map((item, index) => {
     const before = last.get(lastItemKey(item));
-    const figures = before && describeItem({ ...before, easy: false }, view);
+    const figures = before && describeItem({ ...before, easy: false }, itemFormat);
     const lastTime = figures ? `Last time ${figures}` : null;
     const effort = efforts[index];
     if (!effort) return { lastTime, reason: 'Training only: not part of the race' };

@@ -2,7 +2,7 @@
 import { readNumber } from '../../utils/numbers.js';
 import { describeItem } from '../items/describe.js';
 import { completeEffort } from '../items/items.js';
-import { readWork, workFrom } from '../items/workForm.js';
+import { readWork, workFrom } from '../workForm/workForm.js';
 import { debriefFormFrom, readDebriefForm } from './debriefForm.js';
 import { checkLog } from './logs.js';
 
@@ -18,17 +18,18 @@ export const newLog = ({ id, now, today, planned }) => ({
   minutes: null,
   source: 'form',
   items: [],
+  groups: [],
   debrief: null,
   createdAt: now,
 });
 
 /** A target never becomes a result by itself: a planned time is only offered, unless time is the work. */
-export function prefilledItems(planned, view) {
+export function prefilledItems(planned, itemFormat) {
   return planned.items.map((item) => {
     const timeIsTheWork = !item.reps && !item.distanceM && item.exerciseId !== 'race';
     const pace = describeItem(
       { exerciseId: item.exerciseId, paceSecPerKm: item.paceSecPerKm },
-      view,
+      itemFormat,
     );
     const plan = {
       durationSec: timeIsTheWork ? null : Math.round(completeEffort(item).durationSec) || null,
@@ -39,10 +40,10 @@ export function prefilledItems(planned, view) {
   });
 }
 
-export const logFormFrom = ({ items, debrief, minutes, ...log }, view) => ({
+export const logFormFrom = ({ items, groups, debrief, minutes, ...log }, itemFormat) => ({
   log,
   minutes: String(minutes ?? ''),
-  work: workFrom(items, view),
+  work: workFrom({ items, groups }, itemFormat),
   debrief: debriefFormFrom(debrief),
 });
 
@@ -57,9 +58,9 @@ export function finishLog(form, { fields, today, library }) {
   return { errors, problem: errors.form ?? `Check the ${field}` };
 }
 
-export function readLogForm(form, { today, view }) {
-  const { items, problem } = readWork(form.work, view);
+export function readLogForm(form, { today, itemFormat }) {
+  const { problem, ...work } = readWork(form.work, itemFormat);
   if (problem) return { problem };
   const { value: minutes = NaN } = readNumber(form.minutes);
-  return finishLog(form, { fields: { items, minutes }, today, library: view.library });
+  return finishLog(form, { fields: { ...work, minutes }, today, library: itemFormat.library });
 }

@@ -15,14 +15,12 @@ import { isFullRace } from './logs.js';
 export const TOTAL = { key: 'total', metric: 'raceTotal', label: 'Total time' };
 /** The eight pairs of a run and its station. */
 export const LEGS = STATION_CODES.map((code, index) => [
-  { key: `run${index + 1}`, metric: 'run1k', label: `Run ${index + 1}` },
+  { key: `run${index + 1}`, metric: 'run1k', label: `Run ${index + 1}`, raceRun: index + 1 },
   { key: code, metric: code, label: METRICS[code].short },
 ]);
 const SPLITS = LEGS.flat();
 const TIMES = [TOTAL, ...SPLITS];
 
-// A run's note says which of the eight it was, since those before it may be missing.
-const noteOf = ({ metric, label }) => (metric === 'run1k' ? label : '');
 const byKey = (valueOf) => Object.fromEntries(TIMES.map((time) => [time.key, valueOf(time)]));
 const show = (sec) => (sec ? formatDuration(sec) : '');
 
@@ -37,13 +35,13 @@ const itemsFor = (seconds, division) =>
   TIMES.filter((time) => time === TOTAL || seconds[time.key]).map((time) => ({
     ...raceEffort(time.metric, division),
     durationSec: seconds[time.key] ?? null,
-    note: noteOf(time),
+    ...(time.raceRun && { raceRun: time.raceRun }),
   }));
 
 const secondsIn = (items) =>
   byKey((time) => {
     const { exerciseId } = METRICS[time.metric];
-    return items.find((item) => item.exerciseId === exerciseId && item.note === noteOf(time))
+    return items.find((item) => item.exerciseId === exerciseId && item.raceRun === time.raceRun)
       ?.durationSec;
   });
 
@@ -104,11 +102,11 @@ export function readRaceTimes({ times, log, pastedTransitionsSec }) {
   };
 }
 
-export function readRaceForm(form, { today, view }) {
+export function readRaceForm(form, { today, itemFormat }) {
   const { seconds, verdicts, splitCount } = readRaceTimes(form);
   const faulty = TIMES.find(({ key }) => verdicts[key]?.error);
   if (faulty) return { problem: `Check “${faulty.label}”` };
   if (!seconds.total && !splitCount) return { problem: 'Enter the total time, or some splits' };
   const items = itemsFor(seconds, form.log.division);
-  return finishLog(form, { fields: { items }, today, library: view.library });
+  return finishLog(form, { fields: { items }, today, library: itemFormat.library });
 }

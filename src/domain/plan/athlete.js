@@ -10,7 +10,7 @@ import { RACE_DAY_FACTOR, raceDayEquivalent } from '../race/standards.js';
 import { buildScoreboard } from '../scoreboard/scoreboard.js';
 import { pacesFrom } from './paces.js';
 import { GROWTH_WEEKS, LONGEST_RUN_DAYS, RETURN } from './thresholds.js';
-import { plannedRunM, sessionMinutes } from './volume.js';
+import { runMetres, sessionMinutes } from './volume.js';
 
 // Volume from before a longer break than this is no guide to what the athlete can do now.
 const FITNESS_KEPT_DAYS = 42;
@@ -36,7 +36,7 @@ function recentVolume(logs, { today, library, paces }) {
     return trained.filter(({ date }) => date > before && date <= last);
   };
   const weeks = range(GROWTH_WEEKS).map((back) => loggedIn(7, addDays(lastDate, -7 * back)));
-  const runM = (log) => plannedRunM(log.items, { library, paces });
+  const runM = (log) => runMetres(log, { library, paces });
   const minutes = weeks.map((week) => sumBy(week, (log) => sessionMinutes(log, library)));
   const highest = (values) => Math.round(Math.max(...values));
   const weekAgo = addDays(today, -7);

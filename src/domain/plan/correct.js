@@ -8,7 +8,7 @@ import { itemFault } from './itemRules.js';
 import { SLOT_KINDS } from './kinds.js';
 import { isHeavyLegs, measureSession } from './measure.js';
 import { COMPROMISED } from './thresholds.js';
-import { elapsedSeconds, isMobility, isRun, plannedRunM } from './volume.js';
+import { elapsedSeconds, isMobility, isRun, runMetres } from './volume.js';
 
 const MODEL_UNITS = { weightUnit: 'kg', distanceUnit: 'km' };
 // Room for a distance that was rounded to a tenth of a mile.
@@ -55,8 +55,8 @@ function shortened(item, share) {
   return { ...item, distanceM, durationSec };
 }
 
-function fitRunning(items, { slot, athlete }) {
-  const runM = plannedRunM(items, athlete);
+function fitRunning(items, { slot, groups, athlete }) {
+  const runM = runMetres({ items, groups }, athlete);
   if (runM <= slot.runM + RUN_SLACK_M) return { items, breaches: [] };
   return {
     items: items.flatMap((item) => {
@@ -70,8 +70,8 @@ function fitRunning(items, { slot, athlete }) {
 }
 
 // These are reported and left as written, because the athlete's note may have asked for them.
-function omissions(items, { slot, athlete }) {
-  const work = measureSession({ ...slot, type: 'mixed', items }, athlete);
+function omissions(items, { slot, groups, athlete }) {
+  const work = measureSession({ ...slot, type: 'mixed', items, groups }, athlete);
   const missing = slot.stations.filter((code) => !work.stations.has(code));
   const fewChanges = slot.type === 'compromisedRun' && work.changes < COMPROMISED.leastChanges;
   return [
@@ -85,7 +85,7 @@ function omissions(items, { slot, athlete }) {
  * { items, breaches, usable }. The breaches are those of the items as written. A session is
  * unusable when over half of its work had to go, or when it is far too long for its slot.
  */
-export function correctItems(written, { slot, options, library }) {
+export function correctItems(written, { slot, groups, options, library }) {
   const athlete = { library, paces: options.paces };
   const zones = slot.purpose === 'test' ? [] : [SLOT_KINDS[slot.kind].zone, 'easy'];
   const context = { slot, options, library, zones, units: MODEL_UNITS };
@@ -93,9 +93,9 @@ export function correctItems(written, { slot, options, library }) {
     written,
     (item) => raceTotalFault(item) ?? itemFault(item, context) ?? heavyLegsFault(item, context),
   );
-  const { items, breaches } = fitRunning(each.items, { slot, athlete });
+  const { items, breaches } = fitRunning(each.items, { slot, groups, athlete });
 
-  const minutes = Math.round(elapsedSeconds(items, athlete) / 60);
+  const minutes = Math.round(elapsedSeconds({ items, groups }, athlete) / 60);
   const overlong = minutes > overlongFrom(slot.minutes);
   const tooLong = { rule: 3, message: `About ${minutes} minutes long, not ${slot.minutes}` };
   const workIn = (list) => list.filter((item) => !isMobility(item, library)).length;
@@ -105,7 +105,7 @@ export function correctItems(written, { slot, options, library }) {
       ...uniqBy(each.breaches, 'message'),
       ...breaches,
       ...(overlong ? [tooLong] : []),
-      ...omissions(items, { slot, athlete }),
+      ...omissions(items, { slot, groups, athlete }),
     ],
     usable: items.length > 0 && 2 * workIn(items) >= workIn(written) && !overlong,
   };

@@ -6,7 +6,7 @@ import union from 'lodash/union.js';
 import * as v from 'valibot';
 import { DIVISIONS, RUN_COUNT, RUN_DISTANCE_M } from '../../data/race.js';
 import { daysBetween } from '../../utils/days.js';
-import { weekOfDay } from '../blocks/weeks.js';
+import { weekOfDay } from '../calendar/weeks.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { LIMITS } from '../records/limits.js';
 import { isRunningType, SLOT_KINDS } from './kinds.js';

@@ -1,6 +1,7 @@
 // How long planned work takes, and how hard it is.
 import sumBy from 'lodash/sumBy.js';
-import { completeEffort, groupItems, runningMetres } from '../items/items.js';
+import { completeEffort, partsOf } from '../items/items.js';
+import { roundsOf, setsOf } from '../items/sets.js';
 import { paceOf } from './paces.js';
 
 // A mid-field athlete's speeds, for work that gives no time of its own.
@@ -35,21 +36,33 @@ export function setSeconds(item, { library, paces }) {
   return distanceM * (SEC_PER_M.get(id) ?? SEC_PER_M.get(standsInFor) ?? 1);
 }
 
-/** Seconds from the first item to the last, rests included. */
-export function elapsedSeconds(items, athlete) {
-  const withRests = (item) => (item.sets ?? 1) * (setSeconds(item, athlete) + (item.restSec ?? 0));
-  return sumBy(groupItems(items), ({ group, items: members }) => {
-    const rounds = group?.rounds ?? 1;
-    return rounds * sumBy(members, withRests) + (rounds - 1) * (group?.restSec ?? 0);
-  });
+function partSeconds({ group, items }, athlete) {
+  const rounds = roundsOf(group);
+  if (group?.result?.durationSec) return group.result.durationSec;
+  if (group?.kind === 'amrap' && group.capSec) return group.capSec;
+  if (group?.intervalSec) return rounds * group.intervalSec * (group.intervalsPerRound ?? 1);
+  const sets = setsOf({ items, groups: group && [group] });
+  const seconds = sumBy(sets, (set) => setSeconds(set, athlete) + (set.restSec ?? 0));
+  return Math.min(
+    seconds + Math.max(0, rounds - 1) * (group?.restSec ?? 0),
+    group?.capSec ?? Infinity,
+  );
 }
 
-/** Metres of running, taking a run that gives only its time at easy pace. */
-export function plannedRunM(items, { library, paces }) {
-  const paceSecPerKm = paceOf(paces, 'easy');
-  const paced = items.map((item) => (item.paceSecPerKm ? item : { ...item, paceSecPerKm }));
-  return runningMetres(paced, library);
+/** Seconds from the first set to the last, rests included. */
+export const elapsedSeconds = (work, athlete) =>
+  sumBy(partsOf(work), (part) => partSeconds(part, athlete) + (part.group?.restAfterSec ?? 0));
+
+/** Metres run in one set, taking a run that gives only its time at easy pace. */
+export function setRunMetres(set, { library, paces }) {
+  if (!isRun(set, library)) return 0;
+  const paceSecPerKm = set.paceSecPerKm ?? paceOf(paces, 'easy');
+  return completeEffort({ ...set, paceSecPerKm }).distanceM ?? 0;
 }
+
+/** Metres of running in planned or logged work. `athlete` is { library, paces }. */
+export const runMetres = (work, athlete) =>
+  sumBy(setsOf(work), (set) => setRunMetres(set, athlete));
 
 /** The session's own minutes, else an estimate from its items. The race itself is not volume. */
 export function sessionMinutes(session, library) {
@@ -57,7 +70,7 @@ export function sessionMinutes(session, library) {
   if (session.minutes) return session.minutes;
   // A simulation's total already holds the splits listed after it.
   const totalSec = session.items.find((item) => item.exerciseId === 'race')?.durationSec;
-  return Math.round((totalSec ?? elapsedSeconds(session.items, { library })) / 60);
+  return Math.round((totalSec ?? elapsedSeconds(session, { library })) / 60);
 }
 
 export const isHard = ({ intensity, purpose }) =>

@@ -1,4 +1,5 @@
 // The field schemas that records, forms and requests are built from. Messages are shown to athletes.
+import mapValues from 'lodash/mapValues.js';
 import * as v from 'valibot';
 import { isDay } from '../../utils/days.js';
 import { formatNumber } from '../../utils/numbers.js';
@@ -26,6 +27,18 @@ export function amount(min, max) {
 
 export const whole = (min, max) => v.pipe(amount(min, max), v.integer('Enter a whole number'));
 export const seconds = whole(1, LIMITS.durationSec);
+
+/** An object whose `rare` fields are stored only when they say something, which keeps it small. */
+export function withRare(usual, rare) {
+  return v.pipe(
+    v.object({ ...usual, ...mapValues(rare, (field) => v.nullish(field)) }),
+    v.transform((parsed) => {
+      for (const key in parsed)
+        if (key in rare && (parsed[key] ?? false) === false) delete parsed[key];
+      return parsed;
+    }),
+  );
+}
 
 /** Gives { value }, or { errors } with the first message for each field, keyed by its dotted path. */
 export function checkForm(schema, input) {

@@ -10,12 +10,13 @@ import {
   SESSION_TYPES,
 } from '../../data/vocabulary.js';
 import { daysBetween } from '../../utils/days.js';
+import { upTo } from '../../utils/upTo.js';
 import { day, flag, id, moment, name, oneOf, orNull, seconds, text, whole } from './fields.js';
 import { Generation } from './generationSchemas.js';
 import { LIMITS } from './limits.js';
 import { actionOn } from './actionSchemas.js';
 import { PlanPrefs } from './planPrefs.js';
-import { Debrief, Item } from './workSchemas.js';
+import { Debrief, Group, Item } from './workSchemas.js';
 
 export const PROFILE_ID = 'me';
 
@@ -88,6 +89,7 @@ const sessionFields = {
     v.array(Item),
     v.maxLength(LIMITS.sessionItems, `A session holds at most ${LIMITS.sessionItems} items`),
   ),
+  groups: v.optional(upTo(LIMITS.sessionItems, Group), () => []),
 };
 
 export const PlannedSession = v.object({

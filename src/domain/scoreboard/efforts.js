@@ -1,10 +1,10 @@
 // Which logged items are the race's own efforts, and so count for the scoreboard.
 import mapValues from 'lodash/mapValues.js';
-import sumBy from 'lodash/sumBy.js';
 import { DIVISIONS, METRIC_CODES, METRICS } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
-import { oncePer } from '../../utils/oncePer.js';
-import { completeEffort, timesDone } from '../items/items.js';
+import { weakMemo } from '../../utils/weakMemo.js';
+import { completeEffort } from '../items/items.js';
+import { setsOf } from '../items/sets.js';
 import { SPLIT_METRICS, timesInRace } from '../race/curves.js';
 import { meanLapSec } from '../race/laps.js';
 import { isPossibleTime, judgeTime } from '../race/plausibility.js';
@@ -79,7 +79,9 @@ function assessItems(log, division) {
   const isLap = (effort) => effort?.metric === 'run1k' && !effort.flaw;
   const sec = meanLapSec(
     efforts.flatMap((effort, i) =>
-      isLap(effort) ? { sec: effort.sec, count: timesDone(log.items[i]) } : [],
+      isLap(effort)
+        ? { sec: effort.sec, count: setsOf(log).filter(({ item }) => item === log.items[i]).length }
+        : [],
     ),
   );
   const asOneRun = sec ? { sec } : { flaw: 'loneLap' };
@@ -87,14 +89,17 @@ function assessItems(log, division) {
 }
 
 /** Whether a planned session is the race, or a simulation of all of it, and so has a race time. */
-export function plansWholeRace({ purpose, items }, division) {
+export function plansWholeRace(session, division) {
+  const { purpose, items } = session;
   if (purpose !== 'simulation') return purpose === 'race';
   const isWhole = (metric) => {
-    const own = items.filter((item) => !item.easy && metricOfExercise(item.exerciseId) === metric);
+    const own = setsOf(session).filter(
+      (item) => !item.easy && metricOfExercise(item.exerciseId) === metric,
+    );
     const full = own.filter(
       (item) => isRaceWork(metric, item) && !isLight(item, { metric, division }),
     );
-    return sumBy(full, timesDone) === timesInRace(metric);
+    return full.length === timesInRace(metric);
   };
   return isRaceTotal(items[0]) || SPLIT_METRICS.every(isWhole);
 }
@@ -137,7 +142,7 @@ function fastestEfforts(log, division) {
 
 // A stored log never changes in place, so a save costs one log's work however long the history is.
 const effortsIn = mapValues(DIVISIONS, (_, division) =>
-  oncePer((log) => fastestEfforts(log, division)),
+  weakMemo((log) => fastestEfforts(log, division)),
 );
 
 /** A log's counting efforts, each as { metric, kind, sec, raceDaySec, logId, date }. */

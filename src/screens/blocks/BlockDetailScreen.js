@@ -1,5 +1,5 @@
 // A block week by week, under its volume strip and Plan check.
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import AddSessionSheet from '../../components/blocks/AddSessionSheet.js';
 import BlockCalendar from '../../components/blocks/BlockCalendar.js';
@@ -19,7 +19,7 @@ import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
 import { buildWeeks } from '../../domain/blocks/calendar.js';
 import { suggestDay } from '../../domain/blocks/schedule.js';
-import { coversDay, weekNumberOf } from '../../domain/blocks/weeks.js';
+import { coversDay, weekNumberOf } from '../../domain/calendar/weeks.js';
 import { useBlockSessions } from '../../hooks/useBlocks.js';
 import { useLibrary, useProfile, useRecord } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -34,7 +34,7 @@ function BlockDetail({ block, navigation }) {
   const { raceDate } = useProfile();
   const today = useToday();
   const { height, fontScale } = useWindowDimensions();
-  const weeks = useMemo(() => buildWeeks({ block, sessions, library }), [block, sessions, library]);
+  const weeks = buildWeeks({ block, sessions, library });
 
   const calendar = useRef(null);
   const [weekInView, setWeekInView] = useState(() =>
@@ -46,18 +46,15 @@ function BlockDetail({ block, navigation }) {
   const [sheet, setSheet] = useState({});
   const closeSheet = () => setSheet({});
 
-  const actions = useMemo(
-    () => ({
-      open: ({ id }) => navigation.navigate(Routes.SessionEditor, { blockId, sessionId: id }),
-      add: (weekNumber) => setSheet({ name: 'add', weekNumber }),
-      repeat: (weekNumber) => setSheet({ name: 'repeat', weekNumber }),
-      showMenu({ id }) {
-        setMenuSessionId(id);
-        setSheet({ name: 'session' });
-      },
-    }),
-    [navigation, blockId],
-  );
+  const actions = {
+    open: ({ id }) => navigation.navigate(Routes.SessionEditor, { blockId, sessionId: id }),
+    add: (weekNumber) => setSheet({ name: 'add', weekNumber }),
+    repeat: (weekNumber) => setSheet({ name: 'repeat', weekNumber }),
+    showMenu({ id }) {
+      setMenuSessionId(id);
+      setSheet({ name: 'session' });
+    },
+  };
 
   function followAdded(day) {
     closeSheet();

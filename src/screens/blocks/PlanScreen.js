@@ -1,5 +1,4 @@
 // The Plan tab: every block, the ones under way first.
-import { useCallback } from 'react';
 import BlockCard from '../../components/blocks/BlockCard.js';
 import AppButton from '../../components/kit/AppButton.js';
 import CardList from '../../components/kit/CardList.js';
@@ -12,10 +11,7 @@ import { useToday } from '../../hooks/useToday.js';
 
 export default function PlanScreen({ navigation }) {
   const blocks = inPlanOrder(useRecordList('blocks'), useToday());
-  const open = useCallback(
-    (blockId) => navigation.navigate(Routes.BlockDetail, { blockId }),
-    [navigation],
-  );
+  const open = (blockId) => navigation.navigate(Routes.BlockDetail, { blockId });
   const newBlock = (
     <AppButton icon="add" label="New block" onPress={() => navigation.navigate(Routes.BlockForm)} />
   );

@@ -1,5 +1,5 @@
 // Writes or edits one planned session. Unsaved work is kept as a draft.
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import GoneScreen from '../../components/blocks/GoneScreen.js';
 import SessionFields from '../../components/blocks/SessionFields.js';
 import SessionMenu from '../../components/blocks/SessionMenu.js';
@@ -37,7 +37,7 @@ function SessionEditor({ block, stored, params, navigation }) {
   const [tried, setTried] = useState(false);
   const [menuOpen, setMenuOpen] = useState(false);
   const [picking, setPicking] = useState(false);
-  const stopPicking = useCallback(() => setPicking(false), []);
+  const stopPicking = () => setPicking(false);
 
   async function save() {
     if (await submit()) return navigation.goBack();

@@ -1,6 +1,6 @@
 // A block being written: its outline at once, then each session as it is saved.
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import GoneScreen from '../../components/blocks/GoneScreen.js';
 import FootNote from '../../components/generation/FootNote.js';
@@ -32,10 +32,8 @@ export default function GenerationScreen({ navigation, route }) {
   const notify = useNotice();
 
   const showBlock = () => navigation.popTo(Routes.BlockDetail, { blockId });
-  const openSession = useCallback(
-    ({ id }) => navigation.navigate(Routes.SessionEditor, { blockId, sessionId: id }),
-    [navigation, blockId],
-  );
+  const openSession = ({ id }) =>
+    navigation.navigate(Routes.SessionEditor, { blockId, sessionId: id });
 
   const isDone = generation?.stage === 'ended' && generation.empty === 0;
   const moveOn = useEffectEvent(() => {

@@ -1,5 +1,4 @@
 // One exercise: its cue, the athlete's best, and every log that holds it.
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/kit/Card.js';
 import CardList from '../../components/kit/CardList.js';
@@ -24,7 +23,7 @@ export default function ExerciseDetailScreen({ navigation, route }) {
   const { exerciseId } = route.params;
   const exercise = useLibrary().get(exerciseId);
   const everyLog = useLogs();
-  const logs = useMemo(() => sessionsWith(everyLog, exerciseId), [everyLog, exerciseId]);
+  const logs = sessionsWith(everyLog, exerciseId);
   const { openLog } = useOpenLog();
   if (!exercise) return <MissingExercise />;
 

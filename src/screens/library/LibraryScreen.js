@@ -1,6 +1,6 @@
 // Every exercise, by category or by search.
 import upperFirst from 'lodash/upperFirst.js';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import AppButton from '../../components/kit/AppButton.js';
 import EmptyState from '../../components/kit/EmptyState.js';
 import Screen from '../../components/kit/Screen.js';
@@ -47,15 +47,10 @@ export default function LibraryScreen({ navigation }) {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
 
-  const sections = useMemo(() => {
-    const exercises = [...library.values()].filter((exercise) => isOnShelf(exercise, shelf));
-    return exerciseSections(exercises, { query });
-  }, [library, shelf, query]);
+  const exercises = [...library.values()].filter((exercise) => isOnShelf(exercise, shelf));
+  const sections = exerciseSections(exercises, { query });
 
-  const open = useCallback(
-    ({ id }) => navigation.navigate(Routes.ExerciseDetail, { exerciseId: id }),
-    [navigation],
-  );
+  const open = ({ id }) => navigation.navigate(Routes.ExerciseDetail, { exerciseId: id });
   const add = () =>
     navigation.navigate(Routes.ExerciseForm, {
       name: sections.length > 0 ? '' : upperFirst(query),

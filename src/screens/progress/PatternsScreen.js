@@ -1,5 +1,4 @@
 // Patterns in full: every week, newest first.
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import CardList from '../../components/kit/CardList.js';
 import Screen from '../../components/kit/Screen.js';
@@ -12,7 +11,7 @@ import { useTraining } from '../../hooks/useTraining.js';
 
 export default function PatternsScreen() {
   const training = useTraining();
-  const weeks = useMemo(() => (training.logs.length ? weeklyPatterns(training) : []), [training]);
+  const weeks = training.logs.length ? weeklyPatterns(training) : [];
   return (
     <Screen title="Patterns" scroll={false}>
       <CardList

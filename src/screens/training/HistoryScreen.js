@@ -1,5 +1,5 @@
 // History: every log, newest first, filtered by exercise.
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import AppButton from '../../components/kit/AppButton.js';
 import AppText from '../../components/kit/AppText.js';
@@ -25,10 +25,7 @@ export default function HistoryScreen({ navigation, route }) {
   const exercise = useLibrary().get(route.params?.exerciseId);
   const { openLog } = useOpenLog();
   const [picking, setPicking] = useState(false);
-  const shown = useMemo(
-    () => (exercise ? sessionsWith(logs, exercise.id) : logs),
-    [logs, exercise],
-  );
+  const shown = exercise ? sessionsWith(logs, exercise.id) : logs;
 
   function filterBy(exerciseId) {
     navigation.setParams({ exerciseId });

@@ -12,7 +12,7 @@ import { raceEffort } from '../../domain/logs/raceForm.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useItemRemarks } from '../../hooks/useItemRemarks.js';
 import { useLogDraft } from '../../hooks/useLogDraft.js';
-import { useProfile, useRecord, useView } from '../../hooks/useRecords.js';
+import { useProfile, useRecord, useItemFormat } from '../../hooks/useRecords.js';
 
 function PlanLink({ log }) {
   const planned = useRecord('plannedSessions', log.plannedSessionId);
@@ -25,15 +25,19 @@ function PlanLink({ log }) {
 }
 
 export default function LogSessionScreen({ navigation, route: { params } }) {
-  const view = useView();
+  const itemFormat = useItemFormat();
   const [picking, setPicking] = useState(false);
   const { division } = useProfile();
   const testMetric = params?.testMetric;
 
   function formFrom(log, planned) {
-    if (planned) return logFormFrom({ ...log, items: prefilledItems(planned, view) }, view);
+    if (planned)
+      return logFormFrom(
+        { ...log, groups: planned.groups, items: prefilledItems(planned, itemFormat) },
+        itemFormat,
+      );
     const test = testMetric && { purpose: 'test', items: [raceEffort(testMetric, division)] };
-    return logFormFrom({ ...log, ...test }, view);
+    return logFormFrom({ ...log, ...test }, itemFormat);
   }
 
   const editing = useLogDraft({

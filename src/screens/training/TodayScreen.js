@@ -1,5 +1,4 @@
 // Today: where the athlete stands, what is planned, and what has been logged.
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import SessionRow from '../../components/blocks/SessionRow.js';
 import AppButton from '../../components/kit/AppButton.js';
@@ -31,9 +30,9 @@ export default function TodayScreen({ navigation }) {
   const training = useTraining();
   const blocks = useRecordList('blocks');
   const { openLog } = useOpenLog();
-  const agenda = useMemo(() => todayAgenda({ ...training, blocks }), [training, blocks]);
+  const agenda = todayAgenda({ ...training, blocks });
   const { due, skipped, missed, logs, next, nothingPlanned } = agenda;
-  const items = useMemo(() => [...due, ...logs].flatMap((session) => session.items), [due, logs]);
+  const items = [...due, ...logs].flatMap((session) => session.items);
 
   const open = (route, params) => () => navigation.navigate(route, params);
   const logUnplanned = (

@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp.js';
 import noop from 'lodash/noop.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
-import { createTurns } from './tasks.js';
+import { createSerialQueue } from './tasks.js';
 
 const FIRST_RETRY_MS = 2000;
 const LAST_RETRY_MS = 60_000;
@@ -14,7 +14,7 @@ const PULL_EVERY_MS = 60_000;
 /** `onPass` hears { outcome: 'synced' | 'failed' | 'deleting' | 'deleted', retrying }. */
 export function createSyncLoop({ services, replica, cloud, onStart, onPass }) {
   const { accounts, auth, now, schedule } = services;
-  const inTurn = createTurns();
+  const inTurn = createSerialQueue();
   let queued = null;
   let thoroughWanted = false;
   let retryMs = FIRST_RETRY_MS;

@@ -4,7 +4,7 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { planSave } from '../../domain/sync/saving.js';
 import { SYNCED_KINDS, keyOf, mapPerKind } from '../../domain/sync/versions.js';
-import { createTurns } from './tasks.js';
+import { createSerialQueue } from './tasks.js';
 
 export const SIGNED_OUT = 'You are signed out, so this was not saved.';
 const STORAGE_FULL = 'Not saved: this device’s storage is full. Free some space and try again.';
@@ -19,7 +19,7 @@ const rewound = (progress) => ({ ...progress, pulledAt: progress.pulledAt && 0 }
 
 /** `stored` is what `copy.read()` gave. */
 export function createReplica({ uid, copy, stored, now, newId }) {
-  const inTurn = createTurns();
+  const inTurn = createSerialQueue();
   const held = mapPerKind();
   const pending = new Map();
   const listeners = { publish: noop, save: noop };

@@ -2,7 +2,7 @@
 import noop from 'lodash/noop.js';
 
 /** Makes `inTurn(task)`, which starts each task when the one before has ended, however it ended. */
-export function createTurns() {
+export function createSerialQueue() {
   let last = Promise.resolve();
   return (task) => {
     const result = last.then(task);

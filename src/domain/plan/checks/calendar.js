@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { PHASES } from '../../../data/vocabulary.js';
 import { formatDay, weekdayOf } from '../../../utils/days.js';
 import { countOf } from '../../../utils/words.js';
-import { weekNumberOf, weekOfDay } from '../../blocks/weeks.js';
+import { weekNumberOf, weekOfDay } from '../../calendar/weeks.js';
 import {
   DELOAD_SHARE,
   LIGHTER_WEEK_FROM_SESSIONS,

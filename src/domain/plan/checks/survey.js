@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { daysBetween } from '../../../utils/days.js';
 import { roundTo } from '../../../utils/numbers.js';
-import { weekOfDay } from '../../blocks/weeks.js';
+import { weekOfDay } from '../../calendar/weeks.js';
 import { measureSession } from '../measure.js';
 import { blockCalendar, isLoadingPhase } from '../phases.js';
 

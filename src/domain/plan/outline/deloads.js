@@ -1,6 +1,6 @@
 // Rule 5: which weeks of a block are lighter.
 import range from 'lodash/range.js';
-import { weekOfDay } from '../../blocks/weeks.js';
+import { weekOfDay } from '../../calendar/weeks.js';
 import { isLoadingPhase } from '../phases.js';
 import { MOST_LOADING_WEEKS } from '../thresholds.js';
 

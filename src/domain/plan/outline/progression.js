@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { RUN_COUNT, RUN_DISTANCE_M } from '../../../data/race.js';
 import { toStep } from '../../../utils/numbers.js';
-import { weekOfDay } from '../../blocks/weeks.js';
+import { weekOfDay } from '../../calendar/weeks.js';
 import { isLoadingPhase } from '../phases.js';
 import {
   DELOAD_SHARE,

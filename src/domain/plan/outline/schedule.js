@@ -4,7 +4,7 @@ import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import without from 'lodash/without.js';
-import { weekOfDay } from '../../blocks/weeks.js';
+import { weekOfDay } from '../../calendar/weeks.js';
 import { isHardKind } from '../kinds.js';
 import {
   LIGHTER_WEEK_FROM_SESSIONS,

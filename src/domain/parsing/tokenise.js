@@ -1,6 +1,6 @@
 // Turns text into lines of tokens. Every character lands in a token, if only an `unknown` one.
 import memoize from 'lodash/memoize.js';
-import { oncePer } from '../../utils/oncePer.js';
+import { weakMemo } from '../../utils/weakMemo.js';
 import { nameIndex } from '../library/library.js';
 import { singularOf, WORD } from '../library/names.js';
 import { AMOUNT_RULES } from './amountRules.js';
@@ -10,7 +10,7 @@ export const isExercise = ({ type }) => type === 'exercise';
 
 const UNKNOWN_RULE = [String.raw`[\p{L}\p{M}]+|\S`, () => ({ type: 'unknown' })];
 
-const compile = oncePer(([source, toToken]) => ({ pattern: new RegExp(source, 'uy'), toToken }));
+const compile = weakMemo(([source, toToken]) => ({ pattern: new RegExp(source, 'uy'), toToken }));
 
 /**
  * Gives the rules to try at a character: those for work, with any that a caller adds. A rule may end
@@ -23,7 +23,7 @@ export function buildGrammar(ownRules = []) {
   );
 }
 
-const nameKeys = oncePer((library) => [...nameIndex(library).keys()]);
+const nameKeys = weakMemo((library) => [...nameIndex(library).keys()]);
 
 function exerciseAt(text, library) {
   let key = '';

@@ -2,4 +2,4 @@
 import memoize from 'lodash/memoize.js';
 
 /** Remembers `derive(source)` for as long as that source object lives. */
-export const oncePer = (derive) => Object.assign(memoize(derive), { cache: new WeakMap() });
+export const weakMemo = (derive) => Object.assign(memoize(derive), { cache: new WeakMap() });

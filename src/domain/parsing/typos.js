@@ -1,6 +1,6 @@
 // Puts right the slips of a thumb in an exercise's name, a day or a unit. A changed letter is never
 // one, since that is all that parts "row" from "now" and "ran" from "can".
-import { oncePer } from '../../utils/oncePer.js';
+import { weakMemo } from '../../utils/weakMemo.js';
 import { singularOf, wordsOf } from '../library/names.js';
 
 const DAYS_AND_UNITS = `today yesterday morning monday tuesday wednesday thursday friday saturday
@@ -21,7 +21,7 @@ const slipsOf = (word) =>
     ];
   });
 
-const spellings = oncePer((library) => {
+const spellings = weakMemo((library) => {
   const names = [...library.values()].flatMap(({ name, aliases }) => [name, ...aliases]);
   const words = [
     ...names.flatMap(wordsOf).flatMap((word) => [word, singularOf(word)]),

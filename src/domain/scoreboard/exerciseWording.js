@@ -2,7 +2,7 @@
 import { DIVISIONS, STATIONS } from '../../data/race.js';
 import { EQUIPMENT, MEASURES, MOVEMENTS } from '../../data/vocabulary.js';
 import { describeStandard, metricInSentence } from '../race/standards.js';
-import { metricOfExercise } from '../scoreboard/efforts.js';
+import { metricOfExercise } from './efforts.js';
 
 const ALIASES_SHOWN = 4;
 

@@ -1,11 +1,11 @@
 // A session's work while it is being edited: its entries, its groups of rounds and the quick-add
 // line. It is plain JSON, so that a draft can hold it.
-import { oncePer } from '../../utils/oncePer.js';
-import { readQuickAdd } from '../reading/quickAdd.js';
+import { weakMemo } from '../../utils/weakMemo.js';
+import { readQuickAdd } from '../parsing/quickAdd.js';
 import { LIMITS } from '../records/limits.js';
-import { itemName } from './describe.js';
-import { entryFrom, readEntry, readFigure, showFigure } from './entry.js';
-import { groupItems, numberItems } from './items.js';
+import { itemName } from '../items/describe.js';
+import { entryFrom, readEntry, readFigure, showFigure } from './itemForm.js';
+import { assembleWork, partsOf } from '../items/items.js';
 
 export const FIELD_LABELS = {
   sets: 'Sets',
@@ -23,35 +23,39 @@ export const TOO_MANY_ITEMS = `A session holds at most ${LIMITS.sessionItems} it
 export const roomIn = (work) => LIMITS.sessionItems - work.entries.length;
 
 /** `readEntry`, once for each version of an entry. */
-export const readingOf = oncePer(readEntry);
+export const readingOf = weakMemo(readEntry);
 
-export function addItems(work, items, view) {
+export function addItems(work, more, itemFormat) {
   let { nextKey } = work;
-  const added = groupItems(items).flatMap(({ group, items: members }) => {
+  const added = partsOf(more).flatMap(({ group, items: members }) => {
     const rounds = group && {
       id: `g${nextKey}`,
       rounds: showFigure('rounds', group.rounds),
       restSec: showFigure('restSec', group.restSec),
     };
-    return members.map((item) => ({ ...entryFrom(item, view), key: nextKey++, group: rounds }));
+    return members.map((item) => ({
+      ...entryFrom(item, itemFormat),
+      key: nextKey++,
+      group: rounds,
+    }));
   });
   return { ...work, nextKey, entries: [...work.entries, ...added] };
 }
 
-export const workFrom = (items, view) =>
-  addItems({ entries: [], nextKey: 1, line: '' }, items, view);
+export const workFrom = (stored, itemFormat) =>
+  addItems({ entries: [], nextKey: 1, line: '' }, stored, itemFormat);
 
 /** What the quick-add line would add: { items }, empty for a blank line, or { error }. */
-export function readLine(line, { room, view }) {
+export function readLine(line, { room, itemFormat }) {
   if (!line.trim()) return { items: [] };
-  const reading = readQuickAdd(line, view);
+  const reading = readQuickAdd(line, itemFormat);
   return reading.items?.length > room ? { error: TOO_MANY_ITEMS } : reading;
 }
 
 /** Turns the quick-add line into entries. One that does not read stays as typed. */
-export function addLine(work, view) {
-  const { items } = readLine(work.line, { room: roomIn(work), view });
-  return items ? { ...addItems(work, items, view), line: '' } : work;
+export function addLine(work, itemFormat) {
+  const read = readLine(work.line, { room: roomIn(work), itemFormat });
+  return read.items ? { ...addItems(work, read, itemFormat), line: '' } : work;
 }
 
 export function readGroup({ id, ...text }) {
@@ -71,7 +75,7 @@ export const itemsSoFar = ({ entries }) =>
   }));
 
 /** { items } to save, with a line still in quick add among them, or the first { problem }. */
-export function readWork(work, view) {
+export function readWork(work, itemFormat) {
   for (const [index, entry] of work.entries.entries()) {
     const errors = {
       ...(entry.group && readGroup(entry.group).errors),
@@ -79,17 +83,15 @@ export function readWork(work, view) {
     };
     const [field] = Object.keys(errors);
     if (!field) continue;
-    const name = itemName(entry, view.library);
+    const name = itemName(entry, itemFormat.library);
     return {
       problem: `Check the ${FIELD_LABELS[field].toLowerCase()} of item ${index + 1}, ${name}`,
     };
   }
-  const whole = addLine(work, view);
+  const whole = addLine(work, itemFormat);
   if (whole.line) return { problem: 'Finish or clear the quick-add line' };
   const items = itemsSoFar(whole);
-  return {
-    items: numberItems(
-      items.map((item) => ({ ...item, exerciseName: itemName(item, view.library) })),
-    ),
-  };
+  return assembleWork(
+    items.map((item) => ({ ...item, exerciseName: itemName(item, itemFormat.library) })),
+  );
 }

@@ -1,8 +1,18 @@
 // Edits to a session's work. Each takes the work and gives the next one.
 import clamp from 'lodash/clamp.js';
-import { groupItems } from './items.js';
 
 const DEFAULT_ROUNDS = '3';
+
+/** Splits entries into runs of { group, items }: one per group, one per lone entry. */
+export function groupItems(entries) {
+  const runs = [];
+  for (const entry of entries) {
+    const last = runs.at(-1);
+    if (entry.group && entry.group.id === last?.group?.id) last.items.push(entry);
+    else runs.push({ group: entry.group ?? null, items: [entry] });
+  }
+  return runs;
+}
 
 const mapEntries = (work, map) => ({ ...work, entries: work.entries.map(map) });
 

@@ -1,8 +1,15 @@
 // Reads a chat message that plainly reports training, so that its card needs no model.
-import { completeEffort, timesDone } from '../items/items.js';
+import { completeEffort } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { LIMITS } from '../records/limits.js';
-import { dayReported, isMisleading, isResult, isWork, timesTheSession } from './intent.js';
+import {
+  dayReported,
+  isMisleading,
+  isResult,
+  isWork,
+  timesDone,
+  timesTheSession,
+} from './intent.js';
 import { splitLines } from './lines.js';
 import { areLoggable } from './loggable.js';
 import { MESSAGE_RULES } from './messageRules.js';
@@ -41,12 +48,12 @@ function hasUnclearRounds(tokens, items) {
 /** A card shows sets and times, so rounds become sets and a pace over a distance its time. */
 function asLogged(item) {
   const { durationSec } = completeEffort(item);
+  const { group, ...alone } = item;
   return {
-    ...item,
+    ...alone,
     sets: timesDone(item),
     durationSec: durationSec && Math.round(durationSec),
     paceSecPerKm: item.distanceM ? null : item.paceSecPerKm,
-    group: null,
   };
 }
 

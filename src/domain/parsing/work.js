@@ -113,13 +113,13 @@ export function checkLimits(item) {
 }
 
 /** Items for lines whose tokens are all about work. It refuses whatever has two meanings. */
-export function readWork(lines, view) {
+export function readWork(lines, itemFormat) {
   const split = splitClauses(lines);
   if (split.length > LIMITS.sessionItems)
     refuse(`A session holds at most ${LIMITS.sessionItems} items`);
   const clauses = split.map((clause) => {
-    const item = readClause(clause, view);
-    return { ...clause, item, exercise: view.library.get(item.exerciseId) };
+    const item = readClause(clause, itemFormat);
+    return { ...clause, item, exercise: itemFormat.library.get(item.exerciseId) };
   });
   clauses.slice(1).forEach((clause, index) => {
     checkReachOfSets(clauses[index], clause);

@@ -1,6 +1,7 @@
 // Quick add: a typed line or a pasted session becomes items, or a sentence saying what is unclear.
 import takeWhile from 'lodash/takeWhile.js';
 import { formatNumber } from '../../utils/numbers.js';
+import { assembleWork } from '../items/items.js';
 import { AMOUNT_TYPES } from './amounts.js';
 import { MONTH } from './dayRules.js';
 import { splitLines } from './lines.js';
@@ -81,5 +82,5 @@ export const readQuickAdd = (text, { library, units }) =>
     });
     const items = readWork(work, { library, units });
     if (lines.length > 0 && items.length === 0) refuse('Name an exercise, like 100 wall balls 6kg');
-    return { items, headings: headings.map(({ typed }) => typed) };
+    return { ...assembleWork(items), headings: headings.map(({ typed }) => typed) };
   });

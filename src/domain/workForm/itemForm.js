@@ -11,9 +11,9 @@ import {
   toPacePerKm,
 } from '../../utils/units.js';
 import { LIMITS } from '../records/limits.js';
-import { distanceUnitOf, paceUnitOf } from './describe.js';
+import { distanceUnitOf, paceUnitOf } from '../items/describe.js';
 import { distanceReading, distanceScale } from './distanceUnits.js';
-import { effortDisagrees } from './items.js';
+import { effortDisagrees } from '../items/items.js';
 
 const same = (value) => value;
 const COUNT = { read: (text) => readNumber(text, { thousands: true }), show: String, whole: true };

@@ -2,7 +2,6 @@
 import inRange from 'lodash/inRange.js';
 import uniq from 'lodash/uniq.js';
 import { daysBetween } from '../../utils/days.js';
-import { timesDone } from '../items/items.js';
 import { isExercise } from './tokenise.js';
 
 const EFFORT = /^(easy|tempo|threshold|hard)$|z(one)? ?2$/;
@@ -133,3 +132,5 @@ export function dayReported(tokens, { items, today }) {
   if (items.length > 1 && tokens.slice(tokens.findIndex(isExercise)).some(dates)) return null;
   return isReport(tokens, { items, daysAgo }) ? date : null;
 }
+
+export const timesDone = (item) => (item.sets ?? 1) * (item.group?.rounds ?? 1);

@@ -6,8 +6,8 @@ import { BUILT_IN_EXERCISES } from '../../src/data/exercises.js';
 import { describeItem, distanceUnitOf, paceUnitOf } from '../../src/domain/items/describe.js';
 import { newItem, numberItems } from '../../src/domain/items/items.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
-import { readLogMessage } from '../../src/domain/reading/logMessage.js';
-import { readQuickAdd } from '../../src/domain/reading/quickAdd.js';
+import { readLogMessage } from '../../src/domain/parsing/logMessage.js';
+import { readQuickAdd } from '../../src/domain/parsing/quickAdd.js';
 import { Item } from '../../src/domain/records/workSchemas.js';
 import { fromMetres, toKg, toMetres, toPacePerKm } from '../../src/utils/units.js';
 
@@ -103,7 +103,8 @@ test('what the app prints for an item reads back as that item', () => {
         const line = `${exercise.name} · ${describeItem(item, { library, units })}`;
         expect({ line, ...readQuickAdd(line, { library, units }) }).toEqual({
           line,
-          items: [item],
+          items: numberItems([item]),
+          groups: [],
           headings: [],
         });
       },

@@ -1,0 +1,42 @@
+// A session's work as the sets it is done in. Nothing else multiplies sets by rounds.
+import { weakMemo } from '../../utils/weakMemo.js';
+import { partsOf } from './items.js';
+
+/** How many whole rounds a group stands for. An open-ended one has one until it has a result. */
+export const roundsOf = (group) => group?.result?.rounds ?? group?.rounds ?? 1;
+
+function setsInRound(item, round) {
+  const { id, order, sets, each, ...shared } = item;
+  const count = sets ?? 1;
+  return Array.from({ length: count }, (_, place) => {
+    const index = round * count + place;
+    return { ...shared, ...each?.[index], item, round, index };
+  });
+}
+
+/** The part of one more round that `reps` reach. Work with no count is done if a rep follows it. */
+function partOfRound(sets, reps) {
+  const done = [];
+  let left = reps;
+  for (const set of sets) {
+    if (left <= 0) break;
+    const counted = ['reps', 'calories'].find((field) => set[field]);
+    done.push(counted ? { ...set, [counted]: Math.min(left, set[counted]) } : set);
+    left -= set[counted] ?? 0;
+  }
+  return done.slice(0, done.findLastIndex((set) => set.reps || set.calories) + 1);
+}
+
+/**
+ * Every set in the order it is done, with its own figures, its `item`, its `round` and its `index`
+ * among that item's sets, both from 0. A range gives its lower end.
+ */
+export const setsOf = weakMemo((work) =>
+  partsOf(work).flatMap(({ group, items }) => {
+    const inRound = (round) => items.flatMap((item) => setsInRound(item, round));
+    const rounds = roundsOf(group);
+    const whole = Array.from({ length: rounds }, (_, round) => inRound(round)).flat();
+    const reps = group?.result?.reps;
+    return reps ? [...whole, ...partOfRound(inRound(rounds), reps)] : whole;
+  }),
+);
