@@ -4,7 +4,7 @@ import { outlineRewrite } from '../src/domain/generation/rewrite.js';
 import { buildLibrary } from '../src/domain/library/library.js';
 import { athleteFacts } from '../src/domain/plan/athlete.js';
 import { put } from '../src/domain/records/changes.js';
-import { PROFILE_ID } from '../src/domain/records/schemas.js';
+import { PROFILE_ID } from '../src/domain/records/profileSchemas.js';
 import { addDays, toDay } from '../src/utils/days.js';
 import { onboardedAthlete } from './athletes/onboarded.js';
 import { until } from './device/phone.js';

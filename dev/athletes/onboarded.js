@@ -1,6 +1,6 @@
 // The records of an athlete who has just finished onboarding.
 import { put } from '../../src/domain/records/changes.js';
-import { PROFILE_ID } from '../../src/domain/records/schemas.js';
+import { PROFILE_ID } from '../../src/domain/records/profileSchemas.js';
 import { targetChanges } from '../../src/domain/targets/targets.js';
 import { toDate, toDay } from '../../src/utils/days.js';
 

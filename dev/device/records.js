@@ -1,6 +1,6 @@
 // The smallest valid record of each kind, as a change, with any fields set over it.
 import { put } from '../../src/domain/records/changes.js';
-import { PROFILE_ID } from '../../src/domain/records/schemas.js';
+import { PROFILE_ID } from '../../src/domain/records/profileSchemas.js';
 import { replacedEdit } from '../../src/domain/sync/replaced.js';
 
 const DATE = '2027-02-10';

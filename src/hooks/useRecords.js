@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { libraryOf } from '../domain/library/library.js';
 import { newestFirst } from '../domain/logs/logs.js';
-import { PROFILE_ID } from '../domain/records/schemas.js';
+import { PROFILE_ID } from '../domain/records/profileSchemas.js';
 import { weakMemo } from '../utils/weakMemo.js';
 import { useStores, useStoreState } from './useStores.js';
 

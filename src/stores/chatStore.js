@@ -17,7 +17,7 @@ import { safetyAdvice } from '../domain/chat/safety.js';
 import { libraryOf } from '../domain/library/library.js';
 import { put } from '../domain/records/changes.js';
 import { LIMITS } from '../domain/records/limits.js';
-import { PROFILE_ID } from '../domain/records/schemas.js';
+import { PROFILE_ID } from '../domain/records/profileSchemas.js';
 import { toDay } from '../utils/days.js';
 import { CHAT_KEPT } from './sync/pull.js';
 

@@ -10,7 +10,7 @@ import { rewrittenSession } from '../domain/generation/rewrite.js';
 import { sessionChanges, WrittenSession } from '../domain/generation/sessions.js';
 import { libraryOf } from '../domain/library/library.js';
 import { put } from '../domain/records/changes.js';
-import { PROFILE_ID } from '../domain/records/schemas.js';
+import { PROFILE_ID } from '../domain/records/profileSchemas.js';
 import { toDay } from '../utils/days.js';
 import { landSessions } from './generationRun.js';
 

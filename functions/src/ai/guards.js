@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { spendAllowance, usageAfterRefund } from '../../../src/domain/ai/allowance.js';
 import { AiFailure } from '../../../src/domain/ai/failures.js';
-import { PROFILE_ID } from '../../../src/domain/records/schemas.js';
+import { PROFILE_ID } from '../../../src/domain/records/profileSchemas.js';
 import { auth, firestore } from '../admin.js';
 
 const DEEPEST_BODY = 12;

@@ -1,7 +1,7 @@
 // Reads what the coach may know about one athlete. It has no way to write.
 import uniqBy from 'lodash/uniqBy.js';
 import { buildLibrary } from '../../../src/domain/library/library.js';
-import { PROFILE_ID } from '../../../src/domain/records/schemas.js';
+import { PROFILE_ID } from '../../../src/domain/records/profileSchemas.js';
 import { readVersion } from '../../../src/domain/sync/versions.js';
 import { addDays } from '../../../src/utils/days.js';
 import { firestore } from '../admin.js';

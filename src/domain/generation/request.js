@@ -10,7 +10,8 @@ import { describeItem, itemName } from '../items/describe.js';
 import { OutlineOptions, Slot } from '../plan/outlineSchemas.js';
 import { orNull, text } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
-import { Exercise, LoggedSession, Profile, Target } from '../records/schemas.js';
+import { Profile, Target } from '../records/profileSchemas.js';
+import { Exercise, LoggedSession } from '../records/schemas.js';
 import { Debrief } from '../records/workSchemas.js';
 import { shorten } from '../ai/shorten.js';
 

@@ -1,6 +1,6 @@
 // The content of every kind of record. Saving adds userId, updatedAt, writeId and deleted.
 import * as v from 'valibot';
-import { DIVISIONS, METRICS, STATIONS } from '../../data/race.js';
+import { DIVISIONS, STATIONS } from '../../data/race.js';
 import {
   CATEGORIES,
   INTENSITIES,
@@ -11,37 +11,12 @@ import {
 } from '../../data/vocabulary.js';
 import { daysBetween } from '../../utils/days.js';
 import { upTo } from '../../utils/upTo.js';
-import { day, flag, id, moment, name, oneOf, orNull, seconds, text, whole } from './fields.js';
+import { day, flag, id, moment, name, oneOf, orNull, text, whole } from './fields.js';
 import { Generation } from './generationSchemas.js';
 import { LIMITS } from './limits.js';
 import { actionOn } from './actionSchemas.js';
-import { PlanPrefs } from './planPrefs.js';
+import { Profile, Target } from './profileSchemas.js';
 import { Debrief, Group, Item } from './workSchemas.js';
-
-export const PROFILE_ID = 'me';
-
-export const Profile = v.object({
-  id: v.literal(PROFILE_ID),
-  displayName: name(LIMITS.displayName, 'Enter your name'),
-  weightUnit: v.picklist(['kg', 'lb']),
-  distanceUnit: v.picklist(['km', 'mi']),
-  division: oneOf(DIVISIONS, 'Choose your division'),
-  raceDate: orNull(day),
-  aiConsentAt: orNull(moment),
-  planPrefs: orNull(PlanPrefs),
-  onboardedAt: moment,
-  createdAt: moment,
-});
-
-/** Its id is its metric. A target that was not typed follows the goal race time. */
-export const Target = v.object({
-  id: oneOf(METRICS),
-  metric: oneOf(METRICS),
-  baselineSec: orNull(seconds),
-  baselineKind: v.optional(v.picklist(['fresh', 'raceDay']), 'fresh'),
-  targetSec: seconds,
-  targetTyped: flag,
-});
 
 export const Exercise = v.object({
   id,

@@ -6,7 +6,7 @@ import { listOf } from '../../utils/words.js';
 import { judgeTime } from '../race/plausibility.js';
 import { metricInSentence } from '../race/standards.js';
 import { checkForm } from '../records/fields.js';
-import { Profile } from '../records/schemas.js';
+import { Profile } from '../records/profileSchemas.js';
 import { planGoal } from './goal.js';
 import { choicesOf } from './setupForm.js';
 

@@ -7,7 +7,7 @@ import { isPossibleTime } from '../race/plausibility.js';
 import { resultByMetric } from '../race/resultReview.js';
 import { comparesAcross } from '../race/standards.js';
 import { put } from '../records/changes.js';
-import { PROFILE_ID } from '../records/schemas.js';
+import { PROFILE_ID } from '../records/profileSchemas.js';
 import { targetChanges } from './targets.js';
 
 const textOf = (sec) => (sec ? formatDuration(sec) : '');

@@ -1,5 +1,5 @@
 // Everything that belongs to one signed-in athlete, opened and closed together.
-import { PROFILE_ID } from '../../domain/records/schemas.js';
+import { PROFILE_ID } from '../../domain/records/profileSchemas.js';
 import { createReplica } from './replica.js';
 
 /** Loads the device copy and attaches `parts`, the stores that show it. It needs no network. */
