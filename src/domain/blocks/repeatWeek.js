@@ -1,5 +1,5 @@
 // Copies one week over others, as it is or building up.
-import { daysBetween } from '../../utils/days.js';
+import { daysBetween, weekdayOf } from '../../utils/days.js';
 import { RECOVERY_DAYS } from '../plan/thresholds.js';
 import { put, remove } from '../records/changes.js';
 import { scaleSession } from './scaleSession.js';
@@ -65,7 +65,7 @@ export function repeatWeek(options) {
   const added = [];
   for (const week of targets) {
     source.sessions.forEach((session, index) => {
-      const date = week.days[source.days.indexOf(session.date)];
+      const date = week.days.find((day) => weekdayOf(day) === weekdayOf(session.date));
       if (!date || !isOpen(date) || doneDays.has(date) || session.purpose === 'race') return;
       const { level, share } = plan.get(date) ?? { level: 1, share: 1 };
       // Sessions round up at different points, so they do not all gain a set in the same week.

@@ -1,17 +1,23 @@
-// A block's weeks are counted in sevens from its start date, so its last week may be short.
-import { addDays, daysBetween, listDays } from '../../utils/days.js';
+// Weeks run from Monday to Sunday, so a block's first and last weeks may be short.
+import { addDays, daysBetween, listDays, mondayOf, weekdayOf } from '../../utils/days.js';
 
-/** From 1, for a day counted from 0 at the block's start. */
+/** From 1, for a day counted from 0 on the Monday of week 1. */
 export const weekOfDay = (dayIndex) => Math.floor(dayIndex / 7) + 1;
 
-export const weekNumberOf = (block, day) => weekOfDay(daysBetween(block.startDate, day));
+/** The days of week 1 that come before the block: 0 when it starts on a Monday. */
+export const leadDaysOf = (block) => weekdayOf(block.startDate) - 1;
+
+export const weekNumberOf = (block, day) => weekOfDay(daysBetween(mondayOf(block.startDate), day));
 
 export const weekCountOf = (block) => weekNumberOf(block, block.endDate);
 
 export const coversDay = (block, day) => day >= block.startDate && day <= block.endDate;
 
+/** Those days of a week that are inside the block. */
 export const daysOfWeek = (block, weekNumber) =>
-  listDays(addDays(block.startDate, (weekNumber - 1) * 7), 7).filter((day) => day <= block.endDate);
+  listDays(addDays(mondayOf(block.startDate), (weekNumber - 1) * 7), 7).filter((day) =>
+    coversDay(block, day),
+  );
 
 /** The day itself when the block covers it, else the block's nearer end. */
 export function nearestDayIn(block, day) {

@@ -25,8 +25,8 @@ import { lastDays, racePaceTouch, simulation, taperVolume, tests } from './check
 import { surveyBlock } from './checks/survey.js';
 import { usualWeek } from './thresholds.js';
 
-// Each yields { rule, entry, advice } with a `headline`, or with a `message` that goes on to name
-// its weeks: the entry's own, unless it gives `weeks`.
+// Each yields { rule, session, advice } with a `headline`, or with a `message` that goes on to name
+// its weeks: the session's own, unless it gives `weeks`.
 const CHECKS = [
   items,
   returnAfterBreak,
@@ -54,7 +54,32 @@ const CHECKS = [
 ];
 
 // What cannot be done comes first, then what costs the race or risks injury, then what is missing.
-const RULES_BY_IMPORTANCE = [16, 15, 1, 12, 6, 3, 4, 5, 8, 13, 14, 11, 7, 9, 10, 2];
+const RULES_BY_IMPORTANCE = [
+  'avoidAndReturn',
+  'equipment',
+  'calendar',
+  'life',
+  'taper',
+  'hardDays',
+  'weeklyGrowth',
+  'longestRun',
+  'deload',
+  'strength',
+  'pace',
+  'load',
+  'tests',
+  'mostlyEasy',
+  'stations',
+  'compromisedRuns',
+  'level',
+  'stationDose',
+  'setSize',
+  'racePace',
+  'lifts',
+  'endurance',
+  'raceLike',
+  'phases',
+];
 const MOST_SPANS_NAMED = 4;
 
 /** "week 7", "weeks 3 and 5" or "weeks 2–6 and 9". */
@@ -84,8 +109,8 @@ function withStartingVolume(options, block) {
  */
 export function checkPlan({ block, options, ...plan }) {
   const survey = surveyBlock({ ...plan, block, options: withStartingVolume(options, block) });
-  const weeksAhead = ({ entry, weeks }) => {
-    if (!weeks) return entry.day >= survey.today ? [entry.week] : [];
+  const weeksAhead = ({ session, weeks }) => {
+    if (!weeks) return session.day >= survey.today ? [session.week] : [];
     return weeks.filter(({ firstDay }) => firstDay + 7 > survey.today).map(({ number }) => number);
   };
   const faults = CHECKS.flatMap((check) => [...check(survey)]).filter(
@@ -93,12 +118,12 @@ export function checkPlan({ block, options, ...plan }) {
   );
   const kinds = groupBy(faults, ({ headline, message }) => headline ?? message);
   const findings = Object.values(kinds).map((same) => {
-    const [{ rule, headline, message, advice, entry }] = same;
+    const [{ rule, headline, message, advice, session }] = same;
     return {
       rule,
       message: headline ?? `${message} in ${nameWeeks(same.flatMap(weeksAhead))}`,
       advice,
-      sessionId: entry.session.id,
+      sessionId: session.id,
     };
   });
   return sortBy(findings, ({ rule }) => RULES_BY_IMPORTANCE.indexOf(rule));

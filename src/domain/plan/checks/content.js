@@ -1,4 +1,4 @@
-// Rules 7 to 10 and 13 to 16: what the sessions are made of.
+// What the sessions are made of.
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
@@ -18,14 +18,14 @@ import {
   leastEasyShare,
   weakestStations,
 } from '../thresholds.js';
-import { entriesFrom, entriesOf, percent, spansOf } from './survey.js';
+import { sessionsFrom, sessionsOf, percent, spansOf } from './survey.js';
 
 const RISING_SHARE = 1.05;
 
 const named = (codes) => listOf(codes.map(metricInSentence));
 const canRun = ({ avoid }) => !avoid?.includes('running');
-const stationDayOf = (entries) => maxBy(entries, ({ stations }) => stations.size);
-const trains = (entries, code) => entries.some(({ stations }) => stations.has(code));
+const stationDayOf = (sessions) => maxBy(sessions, ({ stations }) => stations.size);
+const trains = (sessions, code) => sessions.some(({ stations }) => stations.has(code));
 
 function zonesOf({ purpose, type, intensity }) {
   if (purpose === 'test') return [];
@@ -33,12 +33,12 @@ function zonesOf({ purpose, type, intensity }) {
   return intensity === 'easy' || type === 'recovery' ? ['easy'] : Object.keys(PACE_ZONES);
 }
 
-export function* items({ entries, library, options, units }) {
-  for (const entry of entries) {
-    const context = { library, options, units, zones: zonesOf(entry.session) };
-    for (const item of entry.session.items) {
+export function* items({ sessions, library, options, units }) {
+  for (const session of sessions) {
+    const context = { library, options, units, zones: zonesOf(session) };
+    for (const item of session.items) {
       const fault = itemFault(item, context);
-      if (fault) yield { ...fault, entry };
+      if (fault) yield { ...fault, session };
     }
   }
 }
@@ -49,62 +49,60 @@ const isRunningRising = (span) =>
 
 export function* balance({ trainingWeeks, options }) {
   for (const weeks of spansOf(trainingWeeks, BALANCE_WEEKS)) {
-    const entries = entriesOf(weeks);
-    const total = (field) => sumBy(entries, field);
+    const sessions = sessionsOf(weeks);
+    const total = (field) => sumBy(sessions, field);
     const easyShare = 1 - total('effortMinutes') / total('enduranceMinutes');
-    const least = leastEasyShare(Math.round(entries.length / BALANCE_WEEKS));
+    const least = leastEasyShare(Math.round(sessions.length / BALANCE_WEEKS));
     if (easyShare < least) {
       const advice = `${percent(easyShare)} of your endurance work is easy. Aim for ${percent(least)} or more.`;
-      const entry = maxBy(weeks.at(-1).entries, 'effortMinutes');
-      yield { rule: 7, entry, weeks, message: 'Too little easy training', advice };
+      const session = maxBy(weeks.at(-1).sessions, 'effortMinutes');
+      yield { rule: 'mostlyEasy', session, weeks, message: 'Too little easy training', advice };
     }
     const runShare = total('runMinutes') / total('minutes');
     if (runShare < LEAST_RUN_SHARE && canRun(options) && !isRunningRising(weeks)) {
       const advice = `Running is half of the race and ${percent(runShare)} of this training. Build it to 45%.`;
-      const entry = minBy(weeks.at(-1).entries, 'runMinutes');
-      yield { rule: 7, entry, weeks, message: 'Too little running', advice };
+      const session = minBy(weeks.at(-1).sessions, 'runMinutes');
+      yield { rule: 'mostlyEasy', session, weeks, message: 'Too little running', advice };
     }
   }
 }
 
-const isCompromised = ({ session, changes }) =>
-  session.type === 'compromisedRun' ||
-  session.purpose === 'simulation' ||
-  changes >= COMPROMISED.leastChanges;
+const isCompromised = ({ type, purpose, changes }) =>
+  type === 'compromisedRun' || purpose === 'simulation' || changes >= COMPROMISED.leastChanges;
 
-export function* strength({ entries, trainingWeeks }) {
+export function* strength({ sessions, trainingWeeks }) {
   const isHardRun = (one) => one.hard && (one.runMinutes > 0 || isCompromised(one));
-  for (const entry of entries.filter(({ heavyLegs }) => heavyLegs)) {
-    const run = entries.find((next) => next.day === entry.day + 1 && isHardRun(next));
-    if (entry.daysOut > 0 && entry.daysOut <= NO_HEAVY_LEGS_DAYS) {
+  for (const session of sessions.filter(({ heavyLegs }) => heavyLegs)) {
+    const run = sessions.find((next) => next.day === session.day + 1 && isHardRun(next));
+    if (session.daysOut > 0 && session.daysOut <= NO_HEAVY_LEGS_DAYS) {
       const advice = 'Do your last heavy leg session more than 7 days before the race.';
-      yield { rule: 8, entry, headline: 'Heavy legs in race week', advice };
+      yield { rule: 'strength', session, headline: 'Heavy legs in race week', advice };
     } else if (run) {
-      const advice = `Lift after “${run.session.title}”, or leave a day between them.`;
-      yield { rule: 8, entry, message: 'Heavy legs the day before a hard run', advice };
+      const advice = `Lift after “${run.title}”, or leave a day between them.`;
+      yield { rule: 'strength', session, message: 'Heavy legs the day before a hard run', advice };
     }
   }
   for (const week of trainingWeeks) {
-    if (week.entries.some(({ lifts }) => lifts)) continue;
+    if (week.sessions.some(({ lifts }) => lifts)) continue;
     const advice = 'Lift once a week until the taper. It can share a session with an easy run.';
-    yield { rule: 8, entry: week.entries.at(-1), message: 'No strength work', advice };
+    yield { rule: 'strength', session: week.sessions.at(-1), message: 'No strength work', advice };
   }
 }
 
 export function* stationCycle({ trainingWeeks, library, options }) {
   const { trainable } = stationChoices({ library, options });
-  const entries = entriesOf(trainingWeeks);
+  const sessions = sessionsOf(trainingWeeks);
   for (const pair of spansOf(trainingWeeks, 2)) {
     const third = trainingWeeks.find(({ number }) => number === pair[1].number + 1);
     for (let shift = 0; shift < (third ? 7 : 1); shift += 1) {
       const first = pair[0].firstDay + shift;
-      const fortnight = entriesFrom(entries, { first, dayCount: STATION_CYCLE_DAYS });
+      const fortnight = sessionsFrom(sessions, { first, dayCount: STATION_CYCLE_DAYS });
       const missing = trainable.filter((code) => !trains(fortnight, code));
       if (missing.length === 0) continue;
       const what = missing.length === trainable.length ? 'every station' : `the ${named(missing)}`;
       yield {
-        rule: 9,
-        entry: stationDayOf(pair[1].entries),
+        rule: 'stations',
+        session: stationDayOf(pair[1].sessions),
         weeks: shift > 0 ? [pair[1]] : pair,
         message: 'Stations left out',
         advice: `Train ${what} at least once in 14 days. A substitute counts.`,
@@ -118,16 +116,16 @@ export function* largestGaps({ trainingWeeks, library, options }) {
   const { trainable } = stationChoices({ library, options });
   // A station that the block never trains is already reported as left out.
   const weakest = weakestStations(options).filter(
-    (code) => trainable.includes(code) && trains(entriesOf(trainingWeeks), code),
+    (code) => trainable.includes(code) && trains(sessionsOf(trainingWeeks), code),
   );
   for (const week of trainingWeeks.filter(
     ({ phase }) => phase === 'build' || phase === 'specific',
   )) {
-    const missing = weakest.filter((code) => !trains(week.entries, code));
+    const missing = weakest.filter((code) => !trains(week.sessions, code));
     if (missing.length === 0) continue;
     yield {
-      rule: 9,
-      entry: stationDayOf(week.entries),
+      rule: 'stations',
+      session: stationDayOf(week.sessions),
       weeks: [week],
       message: 'No work on a weak station',
       advice: `You have most time to gain on the ${named(weakest)}. Add the ${named(missing)}.`,
@@ -135,7 +133,7 @@ export function* largestGaps({ trainingWeeks, library, options }) {
   }
 }
 
-export function* compromisedRuns({ entries, trainingWeeks, options }) {
+export function* compromisedRuns({ sessions, trainingWeeks, options }) {
   if (!canRun(options)) return;
   const lacking = [
     ...spansOf(
@@ -146,32 +144,38 @@ export function* compromisedRuns({ entries, trainingWeeks, options }) {
       trainingWeeks.filter(({ phase }) => phase !== 'base'),
       1,
     ),
-  ].filter((weeks) => !entriesOf(weeks).some(isCompromised));
+  ].filter((weeks) => !sessionsOf(weeks).some(isCompromised));
   for (const weeks of lacking) {
     const advice = 'Practise running off a station once a fortnight in base, then every week.';
-    const entry = stationDayOf(weeks.at(-1).entries);
-    yield { rule: 10, entry, weeks, message: 'No compromised run', advice };
+    const session = stationDayOf(weeks.at(-1).sessions);
+    yield { rule: 'compromisedRuns', session, weeks, message: 'No compromised run', advice };
   }
   for (const week of trainingWeeks) {
-    const entry = week.entries.filter(isCompromised)[COMPROMISED.mostPerWeek];
+    const session = week.sessions.filter(isCompromised)[COMPROMISED.mostPerWeek];
     const advice = 'Two a week is the most that pays. Make one an easy run.';
-    if (entry) yield { rule: 10, entry, message: 'Too many compromised runs', advice };
+    if (session)
+      yield { rule: 'compromisedRuns', session, message: 'Too many compromised runs', advice };
   }
-  for (const entry of entries) {
-    const { type, items: planned } = entry.session;
-    const thin = planned.length > 0 && entry.changes < COMPROMISED.leastChanges;
+  for (const session of sessions) {
+    const { type, items: planned } = session;
+    const thin = planned.length > 0 && session.changes < COMPROMISED.leastChanges;
     if (type !== 'compromisedRun' || !thin) continue;
     const advice = 'Go from a station straight into a run of 400 m or more, at least 3 times.';
-    yield { rule: 10, entry, message: 'A compromised run with too few changes', advice };
+    yield {
+      rule: 'compromisedRuns',
+      session,
+      message: 'A compromised run with too few changes',
+      advice,
+    };
   }
 }
 
-export function* raceLoads({ entries, trainingWeeks, calendar, library, options }) {
+export function* raceLoads({ sessions, trainingWeeks, calendar, library, options }) {
   const leading = trainingWeeks.filter(({ firstDay }) => firstDay < calendar.raceDay);
   const reachesTaper = calendar.phaseOn(leading.at(-1)?.firstDay + 13) === 'taper';
   if (!reachesTaper || leading.length < RACE_LOAD.fromWeeks) return;
   const raceKg = DIVISIONS[options.division].loadsKg;
-  const before = entries.filter(
+  const before = sessions.filter(
     ({ day, daysOut }) => daysOut > 0 && calendar.phaseOn(day) !== 'taper',
   );
   const timesMet = (code) =>
@@ -181,8 +185,8 @@ export function* raceLoads({ entries, trainingWeeks, calendar, library, options 
   );
   if (unmet.length === 0) return;
   yield {
-    rule: 14,
-    entry: stationDayOf(leading.at(-1).entries),
+    rule: 'load',
+    session: stationDayOf(leading.at(-1).sessions),
     headline: 'Too little work at race load',
     advice: `Do the ${named(unmet)} at race load twice before the taper.`,
   };

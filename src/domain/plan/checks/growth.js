@@ -1,4 +1,4 @@
-// Rules 3, 4, 5 and the return of rule 16: how fast the load rises, and when it eases.
+// How fast the load rises, when it eases, and how it comes back after a break.
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { formatMinutes } from '../../../utils/durations.js';
@@ -16,7 +16,7 @@ import {
   weeklyMinutesLimit,
   weeklyRunLimitM,
 } from '../thresholds.js';
-import { entriesFrom, percent } from './survey.js';
+import { sessionsFrom, percent } from './survey.js';
 
 // Runs are planned to a tenth of a kilometre or mile, and that rounding is no jump.
 const SLACK_M = { km: 85, mi: 170 };
@@ -29,11 +29,12 @@ export function* weeklyGrowth({ weeks, options, units, today }) {
   const usualUntil = Math.max(today, opening?.firstDay) + 7 * (GROWTH_WEEKS + 1);
   for (const [index, week] of weeks.entries()) {
     if (!week.planned) continue;
-    const usual = usualWeek(options, week.entries.length);
-    const starter = starterWeek(week.entries.length);
+    const usual = usualWeek(options, week.sessions.length);
+    const starter = starterWeek(week.sessions.length);
+    // A short first week is no measure of what a whole one may hold.
     const before = weeks
       .slice(Math.max(0, index - GROWTH_WEEKS), index)
-      .filter((one) => one.planned);
+      .filter(({ planned, full }) => planned && full);
     const remembered = before.length === 0 || week.firstDay < usualUntil;
     const known = [...before, remembered && usual, before.length > 0 && starter].filter(Boolean);
 
@@ -43,8 +44,8 @@ export function* weeklyGrowth({ weeks, options, units, today }) {
     if (week.runM > limitM + SLACK_M[units.distanceUnit]) {
       const from = guessed ? 'with no running logged' : `after ${far(highestM)}`;
       yield {
-        rule: 3,
-        entry: maxBy(week.entries, 'runM'),
+        rule: 'weeklyGrowth',
+        session: maxBy(week.sessions, 'runM'),
         weeks: [week],
         message: guessed ? 'A lot of running to start with' : 'Running jumps too fast',
         advice: `That is ${far(week.runM)} ${from}. Keep the week to ${far(limitM)}.`,
@@ -57,8 +58,8 @@ export function* weeklyGrowth({ weeks, options, units, today }) {
         formatMinutes,
       );
       yield {
-        rule: 3,
-        entry: maxBy(week.entries, 'minutes'),
+        rule: 'weeklyGrowth',
+        session: maxBy(week.sessions, 'minutes'),
         weeks: [week],
         message: 'Training time jumps too fast',
         advice: `That is ${now} after ${was}. Keep the week to ${limit}.`,
@@ -67,24 +68,26 @@ export function* weeklyGrowth({ weeks, options, units, today }) {
   }
 }
 
-export function* longestRun({ entries, options, units, today }) {
+export function* longestRun({ sessions, options, units, today }) {
   const far = distanceIn(units);
-  const runs = entries.filter(({ runM }) => runM > 0);
+  const runs = sessions.filter(({ runM }) => runM > 0);
   const { longestRunM, runKnown } = usualWeek(options, 0);
-  for (const entry of runs) {
-    const first = entry.day - LONGEST_RUN_DAYS;
-    const recent = entriesFrom(runs, { first, dayCount: LONGEST_RUN_DAYS }).map(({ runM }) => runM);
+  for (const session of runs) {
+    const first = session.day - LONGEST_RUN_DAYS;
+    const recent = sessionsFrom(runs, { first, dayCount: LONGEST_RUN_DAYS }).map(
+      ({ runM }) => runM,
+    );
     const remembered = recent.length === 0 || first < Math.max(today, runs[0].day);
     const longestM = Math.max(...recent, remembered ? longestRunM : starterWeek(0).longestRunM);
     const limitM = longestRunLimitM(longestM);
-    if (entry.runM <= limitM + SLACK_M[units.distanceUnit]) continue;
+    if (session.runM <= limitM + SLACK_M[units.distanceUnit]) continue;
     const guessed = recent.length === 0 && !runKnown && !options.longestRunM;
     const from = guessed ? 'with no run logged' : `up from ${far(longestM)}`;
     yield {
-      rule: 4,
-      entry,
+      rule: 'longestRun',
+      session,
       message: guessed ? 'A long run to start with' : 'Longest run jumps too far',
-      advice: `That is ${far(entry.runM)} in one session, ${from}. Keep it to ${far(limitM)}.`,
+      advice: `That is ${far(session.runM)} in one session, ${from}. Keep it to ${far(limitM)}.`,
     };
   }
 }
@@ -95,7 +98,7 @@ export function* deloads({ weeks, calendar, replanDay }) {
   for (const [index, week] of weeks.entries()) {
     const share = week.minutes / weeks[index - 1]?.minutes;
     const judged = week.full && week.planned && week.loading && week.minutes > 0;
-    const finding = { rule: 5, entry: maxBy(week.entries, 'minutes'), weeks: [week] };
+    const finding = { rule: 'deload', session: maxBy(week.sessions, 'minutes'), weeks: [week] };
     const midPlan = loaded > 1 && week.firstDay >= replanDay + 7 && weeks[index + 1]?.planned;
     if (judged && midPlan && share < DELOAD_SHARE.least) {
       const advice = `It holds ${percent(share)} of the week before; 60–80% is rest enough.`;
@@ -111,17 +114,17 @@ export function* deloads({ weeks, calendar, replanDay }) {
 }
 
 // A break is either the one the logs show up to today, or one that the plan itself leaves.
-function* comebacks({ entries, options, today }) {
-  const next = entries.find(({ day }) => day >= today);
+function* comebacks({ sessions, options, today }) {
+  const next = sessions.find(({ day }) => day >= today);
   if (next && options.daysMissed >= RETURN.missedDays && today >= -7) {
-    const count = entriesFrom(entries, { first: next.day, dayCount: 7 }).length;
+    const count = sessionsFrom(sessions, { first: next.day, dayCount: 7 }).length;
     yield { first: next.day, fullMinutes: usualWeek(options, count).minutes };
   }
-  for (const [index, { day }] of entries.entries()) {
-    const lastDay = entries[index - 1]?.day;
+  for (const [index, { day }] of sessions.entries()) {
+    const lastDay = sessions[index - 1]?.day;
     if (!(day - lastDay > RETURN.missedDays)) continue;
-    const lastWeek = entriesFrom(entries, { first: lastDay - 6, dayCount: 7 });
-    const raced = entries[index - 1].daysOut > 0 && entries[index].daysOut < 0;
+    const lastWeek = sessionsFrom(sessions, { first: lastDay - 6, dayCount: 7 });
+    const raced = sessions[index - 1].daysOut > 0 && sessions[index].daysOut < 0;
     if (lastWeek.length < 2) continue;
     yield { first: day, fullMinutes: raced ? null : sumBy(lastWeek, 'minutes') };
   }
@@ -129,16 +132,21 @@ function* comebacks({ entries, options, today }) {
 
 export function* returnAfterBreak(survey) {
   for (const { first, fullMinutes } of comebacks(survey)) {
-    const week = entriesFrom(survey.entries, { first, dayCount: 7 });
+    const week = sessionsFrom(survey.sessions, { first, dayCount: 7 });
     const early = week.find(({ hard, day }) => hard && day < first + RETURN.quietDays);
     if (early) {
       const advice = 'After a week or more off, keep your first 3 days back easy.';
-      yield { rule: 16, entry: early, message: 'A hard day straight after a break', advice };
+      yield {
+        rule: 'avoidAndReturn',
+        session: early,
+        message: 'A hard day straight after a break',
+        advice,
+      };
     }
     if (fullMinutes && sumBy(week, 'minutes') > fullMinutes * RETURN.share) {
       const advice = `Keep your first 7 days back to ${formatMinutes(fullMinutes * RETURN.share)}.`;
-      const entry = maxBy(week, 'minutes');
-      yield { rule: 16, entry, message: 'Too much straight after a break', advice };
+      const session = maxBy(week, 'minutes');
+      yield { rule: 'avoidAndReturn', session, message: 'Too much straight after a break', advice };
     }
   }
 }

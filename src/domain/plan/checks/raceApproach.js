@@ -1,4 +1,4 @@
-// Rules 11 and 12: tests and simulations on the way to the race, and the taper into it.
+// Tests and simulations on the way to the race, and the taper into it.
 import difference from 'lodash/difference.js';
 import intersection from 'lodash/intersection.js';
 import maxBy from 'lodash/maxBy.js';
@@ -20,97 +20,105 @@ import {
   TOUCH_DAYS_OUT,
   within,
 } from '../thresholds.js';
-import { entriesFrom, entriesOf, percent } from './survey.js';
+import { sessionsFrom, sessionsOf, percent } from './survey.js';
 
-const outBy = (entries, days) => entries.filter(({ daysOut }) => within(daysOut, days));
-const isSimulation = ({ session }) => session.purpose === 'simulation';
-const measures = ({ session }) => session.purpose !== 'training';
+const outBy = (sessions, days) => sessions.filter(({ daysOut }) => within(daysOut, days));
+const isSimulation = (session) => session.purpose === 'simulation';
+const measures = (session) => session.purpose !== 'training';
 
-export function* taperVolume({ entries, weeks, trainingWeeks, calendar, replanDay }) {
+export function* taperVolume({ sessions, weeks, trainingWeeks, calendar, replanDay }) {
   const leadsIn = ({ firstDay }) =>
     firstDay >= replanDay && firstDay < calendar.raceDay - TAPER_DAYS;
   if (!trainingWeeks.some(leadsIn)) return;
   const peak = maxBy(weeks.filter(leadsIn), 'minutes').minutes;
   for (const { daysOut, share } of TAPER_WEEKS) {
-    const week = outBy(entries, daysOut);
+    const week = outBy(sessions, daysOut);
     const held = sumBy(week, 'minutes') / peak;
     const whole = week.length > 1 && calendar.raceDay - daysOut.least < calendar.dayCount;
     if (!peak || within(held, share) || (held < share.least && !whole)) continue;
     const [from, to] = [share.least, share.most].map((part) => formatMinutes(peak * part));
     yield {
-      rule: 12,
-      entry: maxBy(week, 'minutes'),
+      rule: 'taper',
+      session: maxBy(week, 'minutes'),
       headline: held > share.most ? 'Not enough taper before the race' : 'The taper cuts too deep',
       advice: `Days ${daysOut.most} to ${daysOut.least} before it hold ${percent(held)} of your biggest week. Aim for ${from} to ${to}.`,
     };
   }
 }
 
-export function* lastDays({ entries }) {
-  for (const entry of entries.filter(({ daysOut }) => daysOut > 0)) {
-    if (entry.hard && entry.daysOut <= QUIET_DAYS) {
+export function* lastDays({ sessions }) {
+  for (const session of sessions.filter(({ daysOut }) => daysOut > 0)) {
+    if (session.hard && session.daysOut <= QUIET_DAYS) {
       const advice = 'Rest or jog in the last 2 days, so that you start fresh.';
-      yield { rule: 12, entry, headline: 'A hard session just before the race', advice };
+      yield { rule: 'taper', session, headline: 'A hard session just before the race', advice };
     }
-    if (isSimulation(entry) && entry.daysOut < SIMULATION_DAYS_OUT.least) {
+    if (isSimulation(session) && session.daysOut < SIMULATION_DAYS_OUT.least) {
       const advice = 'It takes up to two weeks to recover from one. Move it 14–42 days out.';
-      yield { rule: 11, entry, headline: 'A simulation too close to the race', advice };
+      yield { rule: 'tests', session, headline: 'A simulation too close to the race', advice };
     }
   }
 }
 
-export function* racePaceTouch({ entries, trainingWeeks, calendar }) {
-  const days = outBy(entries, TOUCH_DAYS_OUT);
+export function* racePaceTouch({ sessions, trainingWeeks, calendar }) {
+  const days = outBy(sessions, TOUCH_DAYS_OUT);
   const inBlock = calendar.raceDay - TOUCH_DAYS_OUT.least < calendar.dayCount;
   if (!inBlock || days.length === 0 || trainingWeeks.length === 0) return;
-  if (days.some(({ hard, session }) => hard || session.type === 'compromisedRun')) return;
+  if (days.some(({ hard, type }) => hard || type === 'compromisedRun')) return;
   const advice = 'A few short rounds at race pace, 3–6 days out, keep you sharp.';
-  yield { rule: 12, entry: days.at(-1), headline: 'No race-pace work in race week', advice };
+  yield { rule: 'taper', session: days.at(-1), headline: 'No race-pace work in race week', advice };
 }
 
-export function* simulation({ entries, calendar, trainingWeeks }) {
+export function* simulation({ sessions, calendar, trainingWeeks }) {
   if (!calendar.tapers || calendar.dayCount < LONG_BLOCK_DAYS) return;
-  const open = outBy(entriesOf(trainingWeeks), SIMULATION_DAYS_OUT).filter(({ day }) => day >= 7);
-  if (open.length === 0 || outBy(entries, SIMULATION_DAYS_OUT).some(isSimulation)) return;
+  const open = outBy(sessionsOf(trainingWeeks), SIMULATION_DAYS_OUT).filter(({ day }) => day >= 7);
+  if (open.length === 0 || outBy(sessions, SIMULATION_DAYS_OUT).some(isSimulation)) return;
   yield {
-    rule: 11,
-    entry: minBy(open, ({ daysOut }) => Math.abs(daysOut - SIMULATION_DAYS_OUT.aim)),
+    rule: 'tests',
+    session: minBy(open, ({ daysOut }) => Math.abs(daysOut - SIMULATION_DAYS_OUT.aim)),
     headline: 'No simulation before the race',
     advice: 'Rehearse with a half or full simulation 14–42 days out.',
   };
 }
 
-const testedIn = ({ session }) =>
+const testedIn = (session) =>
   session.items.flatMap((item) => (!item.easy && metricOfExercise(item.exerciseId)) || []);
 
-export function* tests({ entries, trainingWeeks, calendar, library, options, today }) {
+export function* tests({ sessions, trainingWeeks, calendar, library, options, today }) {
   const [missing] = options.untested ? stationChoices({ library, options }).untested : [];
   // The easy days after a break can put the first test back by a week.
   const dayCount = FIRST_TEST_DAYS + (options.daysMissed >= RETURN.missedDays ? 7 : 0);
-  const opening = entriesFrom(entries, { first: 0, dayCount });
+  const opening = sessionsFrom(sessions, { first: 0, dayCount });
   const judged = trainingWeeks[0]?.number === 1 && calendar.dayCount >= FIRST_TEST_DAYS;
   if (missing && judged && !opening.some(measures)) {
     const advice = `You have no time for the ${metricInSentence(missing)}, so there is nothing to measure progress from.`;
-    yield { rule: 11, entry: opening.at(-1), headline: 'No test in the first 10 days', advice };
+    yield {
+      rule: 'tests',
+      session: opening.at(-1),
+      headline: 'No test in the first 10 days',
+      advice,
+    };
   }
 
-  const measuredDays = [...entries.filter(measures).map(({ day }) => day), calendar.raceDay];
-  for (const entry of entriesOf(trainingWeeks)) {
-    const lastDay = Math.max(0, ...measuredDays.filter((day) => day <= entry.day));
-    if (entry.day - lastDay <= TEST_GAP_DAYS.most) continue;
+  const measuredDays = [...sessions.filter(measures).map(({ day }) => day), calendar.raceDay];
+  for (const session of sessionsOf(trainingWeeks)) {
+    const lastDay = Math.max(0, ...measuredDays.filter((day) => day <= session.day));
+    if (session.day - lastDay <= TEST_GAP_DAYS.most) continue;
     const advice = 'Retest every 3–6 weeks, so that your paces keep up with you.';
-    yield { rule: 11, entry, message: 'A test is due', advice };
-    measuredDays.push(entry.day);
+    yield { rule: 'tests', session, message: 'A test is due', advice };
+    measuredDays.push(session.day);
   }
 
   // A past test of something that still has no time was never done.
-  const timedIn = (entry) => difference(testedIn(entry), entry.day < today ? options.untested : []);
-  const planned = entries.filter(({ session }) => session.purpose === 'test');
-  for (const [index, entry] of planned.entries()) {
-    const near = planned.slice(0, index).filter(({ day }) => entry.day - day < TEST_GAP_DAYS.least);
-    const [again] = intersection(testedIn(entry), near.flatMap(timedIn));
+  const timedIn = (session) =>
+    difference(testedIn(session), session.day < today ? options.untested : []);
+  const planned = sessions.filter((session) => session.purpose === 'test');
+  for (const [index, session] of planned.entries()) {
+    const near = planned
+      .slice(0, index)
+      .filter(({ day }) => session.day - day < TEST_GAP_DAYS.least);
+    const [again] = intersection(testedIn(session), near.flatMap(timedIn));
     if (!again) continue;
     const advice = `Leave 3 weeks between tests of the ${metricInSentence(again)}; it changes little in less.`;
-    yield { rule: 11, entry, message: 'A retest too soon', advice };
+    yield { rule: 'tests', session, message: 'A retest too soon', advice };
   }
 }
