@@ -1,11 +1,9 @@
-// Items to read: a name and its figures on each line, with rounds set off by an accent rule.
+// Items to read: a name and its figures on each line, with each group set off by an accent rule.
 import { StyleSheet } from 'react-native';
 import { Colors, Spacing } from '../../constants/theme.js';
-import { describeItem, itemName } from '../../domain/items/describe.js';
+import { describeGroup, describeItem, itemName } from '../../domain/items/describe.js';
 import { partsOf } from '../../domain/items/items.js';
 import { useItemFormat } from '../../hooks/useRecords.js';
-import { formatSpan } from '../../utils/durations.js';
-import { countOf } from '../../utils/words.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import FactRow from '../kit/FactRow.js';
@@ -35,8 +33,7 @@ export default function ItemLines({ work, notes }) {
         group ? (
           <Column key={index} gap={gap} style={styles.rounds}>
             <AppText variant="overline" tone="accent">
-              {countOf(group.rounds, 'round')}
-              {group.restSec ? ` · ${formatSpan(group.restSec)} rest` : ''}
+              {describeGroup(group)}
             </AppText>
             {members.map(drawItem)}
           </Column>

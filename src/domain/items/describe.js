@@ -1,8 +1,14 @@
 // Items in words. `itemFormat` is { library, units }, with units as { weightUnit, distanceUnit }.
-import { formatDuration, formatSpan } from '../../utils/durations.js';
+import compact from 'lodash/compact.js';
+import min from 'lodash/min.js';
+import uniq from 'lodash/uniq.js';
+import without from 'lodash/without.js';
+import { EFFORTS, GROUP_KINDS, LOAD_BASES } from '../../data/vocabulary.js';
+import { formatDuration, formatMinutes, formatSpan } from '../../utils/durations.js';
+import { formatNumber } from '../../utils/numbers.js';
 import { formatDistance, formatLoad, formatPace, fromMetres, toMetres } from '../../utils/units.js';
 import { countOf } from '../../utils/words.js';
-import { partsOf } from './items.js';
+import { isTimedWork, partsOf } from './items.js';
 
 const LONGEST_TRACK_M = 1000;
 
@@ -21,45 +27,158 @@ export const paceUnitOf = (exercise, units) => (exercise?.erg ? '500 m' : units.
 /** The exercise's name today, or the one saved with the item when the exercise is gone. */
 export const itemName = (item, library) => library.get(item.exerciseId)?.name ?? item.exerciseName;
 
-function describeParts(item, { library, units }) {
-  const exercise = library.get(item.exerciseId);
-  const { sets, reps, distanceM, durationSec, loadKg, paceSecPerKm, restSec } = item;
-  const work = [
-    reps && (sets > 1 ? String(reps) : countOf(reps, 'rep')),
-    distanceM && formatDistance(distanceM, distanceUnitOf(exercise, { distanceM, units })),
-  ].filter(Boolean);
-  const timeIsTheWork = work.length === 0 && item.exerciseId !== 'race';
-  if (timeIsTheWork && durationSec) work.push(formatSpan(durationSec));
-  if (sets > 1) work[0] = work[0] ? `${sets} × ${work[0]}` : `${sets} sets`;
-  return [
-    ...work,
-    loadKg && formatLoad(loadKg, units.weightUnit),
-    paceSecPerKm && formatPace(paceSecPerKm, paceUnitOf(exercise, units)),
-    !timeIsTheWork && durationSec && formatDuration(durationSec),
-    restSec && `${formatSpan(restSec)} rest`,
-    item.easy && 'easy',
-  ].filter(Boolean);
+// More differing values than this are given as their range.
+const MOST_LISTED = 8;
+const MAX_OF = { distance: 'distance', time: 'time' };
+const SHARED_UNIT = /^[\d.,:]+( [a-z]+|\/.+)?$/;
+
+/** "60/80/100 kg" from "60 kg", "80 kg" and "100 kg". A gap stands for a set without the figure. */
+function joinFigures(texts, separator) {
+  const units = uniq(compact(texts).map((text) => SHARED_UNIT.exec(text)?.[1] ?? ''));
+  const unit = units.length === 1 ? units[0] : '';
+  const bare = texts.map((text) => text?.slice(0, text.length - unit.length) ?? '–');
+  return bare.join(separator) + unit;
 }
 
-/** "4 × 800 m · 5:15/km · 90 s rest". */
+/** One figure across an item's sets: its one value or range, else each set's own. */
+function describeFigure(field, { sets, show, separator = '/' }) {
+  const texts = sets.map((set) => {
+    const ends = uniq(compact([set[field], set.upTo?.[field]]));
+    return set[field]
+      ? joinFigures(
+          ends.map((end) => show(end)),
+          '–',
+        )
+      : null;
+  });
+  if (uniq(texts).length === 1) return texts[0];
+  if (sets.length <= MOST_LISTED) return joinFigures(texts, separator);
+  const values = compact(sets.map((set) => set[field]));
+  return joinFigures(uniq([Math.min(...values), Math.max(...values)]).map(show), '–');
+}
+
+/** "4 × 800 m", "21-15-9 reps" or "3 × max reps per side", as its parts. */
+function describeAmount(item, { sets, timeIsTheWork, exercise, units }) {
+  const measures = ['reps', 'distanceM', 'calories', 'max', timeIsTheWork && 'durationSec'];
+  const alike = measures.every((field) => uniq(sets.map((set) => set[field] || 0)).length === 1);
+  const count = uniq(compact([item.sets ?? 1, item.upTo?.sets])).join('–');
+  const repeated = count !== '1' && (alike || sets.length > MOST_LISTED);
+  const shortestM = min(compact(sets.map((set) => set.distanceM)));
+  const unit = distanceUnitOf(exercise, { distanceM: shortestM, units });
+  const figure = (field, show) => describeFigure(field, { sets, show, separator: '-' });
+
+  const reps = figure('reps', String);
+  const parts = compact([
+    reps && (repeated ? reps : `${reps} ${reps === '1' ? 'rep' : 'reps'}`),
+    figure('distanceM', (metres) => formatDistance(metres, unit)),
+    figure('calories', (calories) => `${calories} cal`),
+    timeIsTheWork && figure('durationSec', formatSpan),
+  ]);
+  if (sets.every((set) => set.max)) {
+    parts.push(reps ? 'max effort' : `max ${MAX_OF[exercise?.measure] ?? 'reps'}`);
+  } else if (sets.some((set) => set.max)) parts.push(`max on ${describePlaces(sets, 'max')}`);
+  if (repeated) parts[0] = parts[0] ? `${count} × ${parts[0]}` : `${count} sets`;
+  if (sets.some((set) => set.perSide)) parts[0] = compact([parts[0], 'per side']).join(' ');
+  return parts;
+}
+
+function describePlaces(sets, mark) {
+  const places = sets.flatMap((set, index) => (set[mark] ? index + 1 : []));
+  return `${places.length > 1 ? 'sets' : 'set'} ${places.join(', ')}`;
+}
+
+function describeShare(sets) {
+  const { of } = sets.find((set) => set.loadShare)?.loadShare ?? {};
+  const percent = describeFigure('percent', {
+    sets: sets.map(({ loadShare }) => ({ percent: loadShare?.share * 100 })),
+    show: (value) => formatNumber(value, 1),
+  });
+  return of && (percent === '100' ? LOAD_BASES[of] : `${percent}% of ${LOAD_BASES[of]}`);
+}
+
+function describeParts(item, { library, units }) {
+  const exercise = library.get(item.exerciseId);
+  const sets = item.each?.length ? item.each.map((row) => ({ ...item, ...row })) : [item];
+  const timeIsTheWork = sets.every(isTimedWork);
+  const figure = (field, show, separator) => describeFigure(field, { sets, show, separator });
+  const showLoad = (kg) => formatLoad(kg, units.weightUnit);
+  const [assist, rpe, rest] = [
+    figure('assistKg', showLoad),
+    figure('rpe', String),
+    figure('restSec', formatSpan),
+  ];
+  const efforts = uniq(compact(sets.map((set) => set.effort)));
+  return compact([
+    ...describeAmount(item, { sets, timeIsTheWork, exercise, units }),
+    figure('loadKg', showLoad),
+    describeShare(sets),
+    assist && `${assist} assist`,
+    figure('paceSecPerKm', (pace) => formatPace(pace, paceUnitOf(exercise, units)), ', '),
+    !timeIsTheWork && figure('durationSec', formatDuration, ', '),
+    without(efforts, item.easy && 'easy')
+      .map((effort) => EFFORTS[effort])
+      .join(', '),
+    rpe && `RPE ${rpe}`,
+    figure('heartRate', (rate) => `${rate} bpm`),
+    rest && `${rest} rest`,
+    sets.every((set) => set.warmUp) ? 'warm-up' : item.easy && 'easy',
+  ]);
+}
+
+/** "4 × 800 m · 5:15/km · 90 s rest", or "3 × 5 · 60/80/100 kg" where sets differ. */
 export const describeItem = (item, itemFormat) => describeParts(item, itemFormat).join(' · ');
+
+const describeRounds = ({ rounds, roundsUpTo }) =>
+  roundsUpTo ? `${rounds}–${roundsUpTo} rounds` : countOf(rounds, 'round');
+
+const GROUP_NAMES = {
+  rounds: (group) => (group.rounds ? describeRounds(group) : GROUP_KINDS.rounds),
+  amrap: ({ capSec }) => compact([GROUP_KINDS.amrap, capSec && formatSpan(capSec)]).join(' '),
+  forTime: (group) =>
+    group.rounds > 1 ? `${describeRounds(group)} for time` : GROUP_KINDS.forTime,
+  emom({ rounds, intervalSec = 60, intervalsPerRound = 1 }) {
+    const intervals = rounds * intervalsPerRound;
+    return intervalSec === 60
+      ? compact([GROUP_KINDS.emom, intervals && formatMinutes(intervals)]).join(' ')
+      : compact([`Every ${formatSpan(intervalSec)}`, intervals]).join(' × ');
+  },
+};
+
+/** "5 rounds + 12 reps" or "14:32": how a logged group went. Empty without a result. */
+export function describeResult({ result: { rounds, reps, durationSec } = {} }) {
+  const done = compact([rounds >= 0 && countOf(rounds, 'round'), reps && countOf(reps, 'rep')]);
+  return compact([done.join(' + '), durationSec && formatDuration(durationSec)]).join(' in ');
+}
+
+/** "4 rounds · 2 min rest", "EMOM 12 min" or "AMRAP 20 min · 5 rounds + 12 reps". */
+export const describeGroup = (group) =>
+  compact([
+    GROUP_NAMES[group.kind](group),
+    group.kind !== 'amrap' && group.capSec && `${formatSpan(group.capSec)} cap`,
+    group.restSec && `${formatSpan(group.restSec)} rest`,
+    group.restAfterSec && `${formatSpan(group.restAfterSec)} rest after`,
+    describeResult(group),
+  ]).join(' · ');
 
 /** A session's items without its warm-up, cool-down and easy work, unless they are all it has. */
 export function mainWork(items, library) {
   const training = items.filter((item) => library.get(item.exerciseId)?.category !== 'mobility');
-  return [training.filter((item) => !item.easy), training].find((some) => some.length) ?? items;
+  return (
+    [training.filter((item) => !item.easy && !item.warmUp), training].find((some) => some.length) ??
+    items
+  );
 }
 
 /** A session's main work in one line. */
 export function summariseWork({ items, groups }, itemFormat) {
-  const runs = partsOf({ items: mainWork(items, itemFormat.library), groups });
-  return runs
+  const main = partsOf({ items: mainWork(items, itemFormat.library), groups });
+  return main
     .map(({ group, items: members }) => {
       const names = [...new Set(members.map((item) => itemName(item, itemFormat.library)))].join(
         ', ',
       );
-      if (group) return `${countOf(group.rounds, 'round')} · ${names}`;
-      const parts = describeParts(members[0], itemFormat).slice(0, runs.length > 1 ? 1 : 2);
+      if (group) return `${GROUP_NAMES[group.kind](group)} · ${names}`;
+      const parts = describeParts(members[0], itemFormat).slice(0, main.length > 1 ? 1 : 2);
       return `${names} ${parts.join(' · ')}`.trim();
     })
     .join(' · ');

@@ -48,6 +48,14 @@ export function effortDisagrees({ distanceM, durationSec, paceSecPerKm }) {
   return Math.abs(paced - durationSec) > Math.max(2, durationSec * 0.02);
 }
 
+/** Whether a set's time is what was asked for, as in a plank or a 20-minute row, and not a result. */
+export const isTimedWork = ({ reps, distanceM, calories, exerciseId }) =>
+  !reps && !distanceM && !calories && exerciseId !== 'race';
+
+/** Whether a log is of training, such as a class with only a title and minutes, and not a rest-day note. */
+export const isSession = ({ items, title, minutes, plannedSessionId }) =>
+  items.length > 0 || Boolean(title || minutes || plannedSessionId);
+
 export const groupOf = (item, { groups }) => groups?.find(({ id }) => id === item.groupId) ?? null;
 
 /** Splits work into parts of { group, items }: one for each group, and one for each lone item. */

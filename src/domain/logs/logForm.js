@@ -48,19 +48,24 @@ export const logFormFrom = ({ items, groups, debrief, minutes, ...log }, itemFor
 });
 
 /** Ends the reading of either log form: { value } to commit, or the first { problem }. */
-export function finishLog(form, { fields, today, library }) {
+export function finishLog(form, { fields, ...athlete }) {
   const debrief = readDebriefForm(form.debrief);
   if (debrief.errors) return { problem: 'Check the debrief' };
   const log = { ...form.log, ...fields, title: form.log.title.trim(), debrief: debrief.value };
-  const { value, errors } = checkLog(log, { today, library });
+  const { value, errors } = checkLog(log, athlete);
   if (!errors) return { value };
   const [field] = Object.keys(errors);
   return { errors, problem: errors.form ?? `Check the ${field}` };
 }
 
-export function readLogForm(form, { today, itemFormat }) {
+export function readLogForm(form, { today, division, itemFormat }) {
   const { problem, ...work } = readWork(form.work, itemFormat);
   if (problem) return { problem };
   const { value: minutes = NaN } = readNumber(form.minutes);
-  return finishLog(form, { fields: { ...work, minutes }, today, library: itemFormat.library });
+  return finishLog(form, {
+    fields: { ...work, minutes },
+    today,
+    division,
+    library: itemFormat.library,
+  });
 }

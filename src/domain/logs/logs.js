@@ -1,7 +1,7 @@
-// The rules of a log, the same whether it comes from the form or the chat.
+// The rules of a log, the same however it is written.
 import { PURPOSES } from '../../data/vocabulary.js';
 import { itemName } from '../items/describe.js';
-import { numberItems } from '../items/items.js';
+import { isSession, numberItems } from '../items/items.js';
 import { checkForm } from '../records/fields.js';
 import { LoggedSession } from '../records/schemas.js';
 import { isRacePurpose, isRaceTotal } from '../scoreboard/efforts.js';
@@ -10,18 +10,26 @@ const saysSomething = (debrief) =>
   Boolean(debrief?.note?.trim()) ||
   (debrief?.rpe ?? debrief?.energy ?? debrief?.sleepHours ?? null) !== null;
 
-/** Gives { value }, ready to commit, or { errors } by field. */
-export function checkLog(log, { today, library }) {
+/** Gives { value }, ready to commit, or { errors } by field. A log without a division takes this one. */
+export function checkLog(log, { today, library, division }) {
   const debrief = saysSomething(log.debrief) ? log.debrief : null;
   const items = numberItems(
     log.items.map((item) => ({ ...item, exerciseName: itemName(item, library) })),
   );
-  const { value, errors = {} } = checkForm(LoggedSession, { ...log, items, debrief });
+  const { value, errors = {} } = checkForm(LoggedSession, {
+    ...log,
+    items,
+    debrief,
+    division: log.division ?? division,
+  });
   if (log.date > today) errors.date ??= 'A log cannot be dated in the future';
   // A planned session may be a title alone, such as a class, and its log then says it was done.
   const ticksOff = log.plannedSessionId && log.source === 'form';
-  if (items.length === 0 && !debrief && !ticksOff)
-    errors.form = 'Add an exercise, or write a debrief';
+  if (items.length === 0 && !debrief && !ticksOff) {
+    if (!log.title && !log.minutes) errors.form = 'Add an exercise, or write a debrief';
+    else if (!log.title) errors.title ??= 'Say what the session was';
+    else if (!log.minutes) errors.minutes ??= 'Say how long it took, or add an exercise';
+  }
   if (items.some((item) => !item.exerciseName))
     errors.form = 'That exercise is not in your library';
   return Object.keys(errors).length ? { errors } : { value };
@@ -38,7 +46,7 @@ export const isFullRace = ({ purpose, items }) => isRacePurpose(purpose) && isRa
 /** The log's own title, else one made from what it holds. */
 export function logTitle(log, library) {
   if (log.title) return log.title;
-  if (log.items.length === 0) return 'Rest-day note';
+  if (log.items.length === 0) return isSession(log) ? 'Session' : 'Rest-day note';
   if (isFullRace(log)) return PURPOSES[log.purpose];
   const names = [...new Set(log.items.map((item) => itemName(item, library)))];
   return names.length > 2 ? `${names[0]}, ${names[1]} + ${names.length - 2}` : names.join(' + ');

@@ -1,0 +1,11 @@
+// The most that could be lifted once, estimated from a set by Epley's formula.
+import { roundTo } from '../../utils/numbers.js';
+
+// A longer set measures endurance, and the formula overshoots.
+const MOST_REPS = 12;
+
+/** In kg, or null for a set that says nothing about it: unloaded, assisted, a warm-up or too long. */
+export function estimateOneRepMax({ reps, loadKg, assistKg, warmUp }) {
+  if (!reps || !loadKg || reps > MOST_REPS || assistKg || warmUp) return null;
+  return reps === 1 ? loadKg : roundTo(loadKg * (1 + reps / 30), 2);
+}
