@@ -6,30 +6,12 @@ import pickBy from 'lodash/pickBy.js';
 import upperFirst from 'lodash/upperFirst.js';
 import { assembleWork, partsOf } from '../../src/domain/items/items.js';
 import { listOf } from '../../src/utils/words.js';
-import { deskFor } from './sessions/desk.js';
-import { easyErgs, stations, strength } from './sessions/gym.js';
-import { compromised, racePace, simulation, test } from './sessions/racing.js';
-import { easyRun, intervals, longRun, recovery, shakeout, threshold } from './sessions/running.js';
-import { stationSets } from './sessions/stationItems.js';
+import { BUILT_IN_EXERCISES } from '../../src/data/exercises.js';
+import { WRITERS } from '../../src/domain/planner/buildBlock.js';
+import { deskFor } from '../../src/domain/planner/desk.js';
+import { stationSets } from '../../src/domain/planner/stationItems.js';
+import { readWishes } from './sessions/wishes.js';
 
-const WRITERS = {
-  easyRun,
-  longRun,
-  threshold,
-  intervals,
-  shakeout,
-  recovery,
-  compromised,
-  steadyCompromised: compromised,
-  racePace,
-  halfSimulation: simulation,
-  simulation,
-  test,
-  stations,
-  easyErgs,
-  strength,
-  runAndStrength: strength,
-};
 const ITEM_FIELDS = [
   'sets',
   'reps',
@@ -97,7 +79,16 @@ function writtenParts(items) {
 /** One session for each of the brief's slots, in the shape that the model is asked for. */
 export function writeSessions(brief) {
   return brief.slots.map((slot) => {
-    const desk = deskFor(slot, brief);
+    const wishes = readWishes(brief);
+    const isOut = ({ id, name, movements }) =>
+      !brief.exercises.includes(name) ||
+      wishes.banned.includes(id) ||
+      movements.some((movement) => wishes.spared.includes(movement));
+    const library = new Map(
+      BUILT_IN_EXERCISES.map((each) => [each.id, { ...each, archived: isOut(each) }]),
+    );
+    const variant = brief.rewrite ? 1 : 0;
+    const desk = deskFor(slot, { options: brief.athlete, library, wishes, variant });
     const { title, notes, items: usual } = WRITERS[slot.kind](desk);
     const items = withFinisher(usual, desk);
     const noun = desk.runs ? 'run' : MACHINE_NOUNS[desk.machine];

@@ -82,3 +82,21 @@ export const MOVEMENTS = {
   overhead: 'Overhead',
   carrying: 'Carrying',
 };
+
+export const LEVELS = { first: 'First race', raced: 'Has raced', competitive: 'Competitive' };
+
+/** What a block can give extra time to. A station's key is its code. */
+export const EMPHASES = {
+  speed: 'Run speed',
+  hills: 'Hills',
+  strength: 'Strength',
+  core: 'Core',
+  skiErg: 'SkiErg',
+  sledPush: 'Sled push',
+  sledPull: 'Sled pull',
+  burpeeBroadJump: 'Burpee jumps',
+  row: 'Row',
+  farmersCarry: 'Carry and grip',
+  sandbagLunge: 'Lunges',
+  wallBall: 'Wall balls',
+};

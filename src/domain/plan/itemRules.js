@@ -45,8 +45,8 @@ function exerciseFault(item, context) {
     ? `Swap “${exercise.name}” for “${fixed.exerciseName}”.`
     : `Swap “${exercise.name}” for something else, or leave it out.`;
   const [rule, message] = movement
-    ? [16, `A movement you avoid (${MOVEMENTS[movement]})`]
-    : [15, `Equipment you don’t have (${EQUIPMENT[kit]})`];
+    ? ['avoidAndReturn', `A movement you avoid (${MOVEMENTS[movement]})`]
+    : ['equipment', `Equipment you don’t have (${EQUIPMENT[kit]})`];
   return { rule, message, advice, fixed };
 }
 
@@ -61,7 +61,7 @@ function paceFault(item, { library, options, units, zones }) {
   if (!options.paces) {
     const effort = allowed[0]?.effort ?? 'As fast as you can hold evenly.';
     return {
-      rule: 13,
+      rule: 'pace',
       message: 'Run paces with no baseline behind them',
       advice: 'Time a 1 km run, and go by effort until you have.',
       fixed: { ...withPace(item, null), note: effort },
@@ -80,7 +80,7 @@ function paceFault(item, { library, options, units, zones }) {
     formatPace(pace, units.distanceUnit),
   );
   return {
-    rule: 13,
+    rule: 'pace',
     message: `Running too ${paceSecPerKm < band[0] ? 'fast' : 'slow'} for your 1 km time`,
     advice: `The run at ${planned} would suit you at ${from} to ${to}.`,
     fixed: withPace(item, clamp(paceSecPerKm, ...band)),
@@ -97,7 +97,7 @@ function loadFault(item, { options, units }) {
   const band = [Math.ceil(raceKg * least), Math.floor(raceKg * most)];
   const [from, to, race] = [...band, raceKg].map((kg) => formatLoad(kg, units.weightUnit));
   return {
-    rule: 14,
+    rule: 'load',
     message: `Station loads far ${share > most ? 'above' : 'below'} race load`,
     advice: `${STATIONS[code].label}: you race with ${race}, so train with ${from} to ${to}.`,
     fixed: { ...item, loadKg: clamp(item.loadKg, ...band) },

@@ -33,5 +33,12 @@ export const SLOT_KINDS = {
   recovery: kind('Recovery', 'recovery'),
 };
 
+/** Rule 23: what a slot may ask for beyond its amounts. */
+export const SLOT_FEATURES = {
+  wallBallsAfterRun: 'Wall balls come straight after a run',
+  ergIntervals: 'The erg work is intervals faster than race pace',
+  findSled: 'The notes remind the athlete to find a sled to practise on',
+};
+
 export const isHardKind = (name) => SLOT_KINDS[name].intensity === 'hard';
 export const isRunningType = (type) => type === 'run' || type === 'compromisedRun';

@@ -29,6 +29,11 @@ export function slotOf(draft, options) {
     paces: options.paces && runM > 0 ? pick(options.paces, ['easy', zone]) : null,
     loadsKg: draft.loadsKg,
     stationSec: pick(options.stationSec, draft.stations),
+    doses: {},
+    lifts: [],
+    racePaceSecPerKm: null,
+    features: [],
+    awayKit: null,
   };
 }
 
@@ -62,5 +67,6 @@ export function outlineBlock(input) {
   const drafts = assignStations(sizeSessions(scheduleSessions(plan), plan), plan);
   return {
     slots: drafts.filter(({ day }) => day >= firstDay).map((draft) => slotOf(draft, options)),
+    commitments: [],
   };
 }

@@ -1,14 +1,24 @@
 // What an outline is made from, and the slots it is made of.
 import * as v from 'valibot';
 import { DIVISIONS, METRICS, METRIC_CODES, STATIONS } from '../../data/race.js';
-import { INTENSITIES, PHASES, PURPOSES, SESSION_TYPES } from '../../data/vocabulary.js';
+import {
+  EQUIPMENT,
+  INTENSITIES,
+  LEVELS,
+  PHASES,
+  PURPOSES,
+  SESSION_TYPES,
+} from '../../data/vocabulary.js';
 import { daysBetween } from '../../utils/days.js';
 import { upTo } from '../../utils/upTo.js';
-import { amount, day, oneOf, orNull, whole } from '../records/fields.js';
+import { amount, day, id, name, oneOf, orNull, whole } from '../records/fields.js';
 import { PlanPrefs } from '../records/planPrefs.js';
+import { Profile } from '../records/profileSchemas.js';
 import { LIMITS } from '../records/limits.js';
-import { SLOT_KINDS } from './kinds.js';
+import { SLOT_FEATURES, SLOT_KINDS } from './kinds.js';
 import { PACE_ZONES } from './paces.js';
+
+const METRIC_UNITS = { weightUnit: 'kg', distanceUnit: 'km' };
 
 const positive = v.pipe(v.number(), v.finite(), v.gtValue(0));
 const perMetric = (schema) => upTo(METRIC_CODES.length, schema);
@@ -25,7 +35,10 @@ export const OutlineOptions = v.pipe(
     division: oneOf(DIVISIONS),
     raceDate: orNull(day),
     today: orNull(day),
+    level: v.nullish(oneOf(LEVELS), 'first'),
+    units: v.optional(v.pick(Profile, ['weightUnit', 'distanceUnit']), METRIC_UNITS),
     paces: orNull(Paces),
+    racePace: orNull(v.object({ nowSecPerKm: positive, goalSecPerKm: orNull(positive) })),
     gaps: v.optional(perMetric(v.object({ metric: oneOf(METRICS), sec: v.number() })), () => []),
     untested: orNull(perMetric(oneOf(METRICS))),
     stationSec: v.optional(ByStation, () => ({})),
@@ -39,6 +52,18 @@ export const OutlineOptions = v.pipe(
   ),
 );
 
+/** A session's total of a station and its biggest set, in the race's own metres or reps. */
+const Dose = v.object({ total: positive, setSize: positive });
+
+/** With no `loadKg`, the athlete finds the load or the lift needs none. */
+const Lift = v.object({
+  exerciseId: id,
+  name: name(LIMITS.exerciseName),
+  sets: whole(1, 10),
+  reps: whole(1, 30),
+  loadKg: orNull(positive),
+});
+
 /**
  * One session to be written. `runM` is all of its running, warm-up included. `stationSec` holds
  * the athlete's race-day time for the whole of each station, where there is one. A slot that has
@@ -47,7 +72,7 @@ export const OutlineOptions = v.pipe(
 export const Slot = v.object({
   date: day,
   outlinedFor: v.optional(day),
-  week: whole(1, LIMITS.blockDays / 7),
+  week: whole(1, LIMITS.blockDays / 7 + 1),
   kind: oneOf(SLOT_KINDS),
   type: oneOf(SESSION_TYPES),
   purpose: oneOf(PURPOSES),
@@ -62,4 +87,9 @@ export const Slot = v.object({
   paces: v.nullable(v.partial(Paces)),
   loadsKg: ByStation,
   stationSec: ByStation,
+  doses: v.optional(v.record(oneOf(STATIONS), Dose), () => ({})),
+  lifts: v.optional(upTo(4, Lift), () => []),
+  racePaceSecPerKm: orNull(positive),
+  features: v.optional(upTo(3, oneOf(SLOT_FEATURES)), () => []),
+  awayKit: orNull(upTo(Object.keys(EQUIPMENT).length, oneOf(EQUIPMENT))),
 });

@@ -1,5 +1,7 @@
 // Training paces in seconds per km, all multiples of the athlete's current 5 km pace.
 import mapValues from 'lodash/mapValues.js';
+import { daysBetween } from '../../utils/days.js';
+import { toStep } from '../../utils/numbers.js';
 
 const FIVE_K_OVER_FRESH_KM = 1.12;
 
@@ -36,3 +38,54 @@ const MID_FIELD_PACES = pacesFrom(280);
 
 /** For timing a session only: with no baseline it is a mid-field pace, never one to prescribe. */
 export const paceOf = (paces, zone) => (paces ?? MID_FIELD_PACES)[zone];
+
+// The other efforts that coaches name: runs over 5 km pace, and ergs over race-day pace.
+const RUN_EFFORTS = {
+  ...mapValues(PACE_ZONES, 'aim'),
+  steady: 1.2,
+  tenK: 1.04,
+  fiveK: 1,
+  zone1: 1.42,
+  zone2: PACE_ZONES.easy.aim,
+  zone3: 1.17,
+  zone4: PACE_ZONES.threshold.aim,
+  zone5: 0.97,
+};
+const ERG_EFFORTS = {
+  easy: 1.14,
+  steady: 1.05,
+  compromised: 1,
+  race: 1,
+  threshold: 0.98,
+  tenK: 1.01,
+  fiveK: 0.97,
+  interval: 0.95,
+  zone1: 1.2,
+  zone2: 1.14,
+  zone3: 1.05,
+  zone4: 0.98,
+  zone5: 0.92,
+};
+
+/** Rule 20: the most that race pace gains in a week. */
+export const RACE_PACE_GAIN = 0.005;
+
+/** Race pace after whole weeks of training: from the projection's, towards the goal's. */
+export function racePaceAfter(weeks, { nowSecPerKm, goalSecPerKm }) {
+  const now = Math.round(nowSecPerKm);
+  const goal = Math.min(now, Math.round(goalSecPerKm ?? now));
+  // Whole seconds, so that rounding never makes one week's step too large.
+  return Math.max(goal, now - Math.max(0, weeks) * Math.floor(goal * RACE_PACE_GAIN));
+}
+
+/** Null with no baseline. Race pace is that of `date`, when the facts have a `today`. */
+export function runPaceAt(effort, { paces, racePace, today, date }) {
+  if (!paces) return null;
+  if (effort !== 'race') return paces[effort] ?? Math.round(paces.fiveK * RUN_EFFORTS[effort]);
+  if (!racePace) return paces.compromised;
+  return racePaceAfter(today && date ? Math.floor(daysBetween(today, date) / 7) : 0, racePace);
+}
+
+/** Both ergs are 1,000 m in the race, so the station's time is its pace per km. */
+export const ergPaceAt = (effort, raceSec) =>
+  raceSec ? toStep(raceSec * ERG_EFFORTS[effort], 2) : null;

@@ -46,6 +46,10 @@ export function kitMissingFor(exercise, { equipment }) {
   return needed.find((kit) => !equipment.includes(kit));
 }
 
+/** The options as they stand on a slot's day: away from home, the kit is what is there. */
+export const optionsOn = ({ awayKit }, options) =>
+  awayKit ? { ...options, equipment: awayKit } : options;
+
 const isAllowed = (exercise, options) =>
   !exercise.archived && !avoidedIn(exercise, options) && !kitMissingFor(exercise, options);
 

@@ -1,15 +1,12 @@
-// What the writer has to hand for one slot. Like a model it knows the common exercises, and it
-// uses only those that the brief offers by name.
+// What the writer has to hand for one slot.
 import sumBy from 'lodash/sumBy.js';
-import { BUILT_IN_EXERCISES } from '../../../src/data/exercises.js';
-import { assembleWork, newItem } from '../../../src/domain/items/items.js';
-import { PACE_ZONES, paceOf } from '../../../src/domain/plan/paces.js';
-import { elapsedSeconds } from '../../../src/domain/plan/volume.js';
-import { toMetres } from '../../../src/utils/units.js';
-import { readWishes } from './wishes.js';
+import { DIVISIONS, STATIONS } from '../../data/race.js';
+import { assembleWork, newItem } from '../items/items.js';
+import { PACE_ZONES, paceOf } from '../plan/paces.js';
+import { elapsedSeconds } from '../plan/volume.js';
+import { toMetres } from '../../utils/units.js';
 
 const SHORTER_SHARE = 0.7;
-const NOVICE_GOAL_SEC = 6300;
 // For an athlete who cannot run: the share of a session that goes to a machine instead.
 const ENGINE_SHARES = {
   easyRun: 0.85,
@@ -28,23 +25,8 @@ function tidyDistanceM(distanceM, { distanceUnit }) {
   return toMetres(roundBy(distanceM / toMetres(1, 'mi'), 0.1), 'mi');
 }
 
-function knownExercises(brief, { banned, spared }) {
-  const isOut = ({ id, name, movements }) =>
-    !brief.exercises.includes(name) ||
-    banned.includes(id) ||
-    movements.some((movement) => spared.includes(movement));
-  return new Map(BUILT_IN_EXERCISES.map((each) => [each.id, { ...each, archived: isOut(each) }]));
-}
-
-function isNovice({ targets }) {
-  const race = targets.find(({ metric }) => metric === 'raceTotal');
-  return !race?.baselineSec && race?.targetSec >= NOVICE_GOAL_SEC;
-}
-
-export function deskFor(slot, brief) {
-  const { paces, division, avoid, units } = brief.athlete;
-  const wishes = readWishes(brief);
-  const library = knownExercises(brief, wishes);
+export function deskFor(slot, { options, library, wishes, variant }) {
+  const { paces, division, avoid, units } = options;
   const can = (id) => !library.get(id).archived;
   const item = (id, values) => newItem(library.get(id), values);
   const share = wishes.shorter ? SHORTER_SHARE : 1;
@@ -52,7 +34,7 @@ export function deskFor(slot, brief) {
   const machine = ['bike', 'row', 'skiErg', 'airBike'].find(can) ?? 'walk';
   const runs = !avoid.includes('running') && !wishes.noRunning;
   const engineM = (totalSec * (ENGINE_SHARES[slot.kind] ?? 0.45) * 1000) / paceOf(paces, 'easy');
-  const turn = slot.week + (brief.rewrite ? 1 : 0);
+  const turn = slot.week + variant;
 
   /** Running in a pace zone, or the same time on a machine. `legM` is the distance either way. */
   function run(zone, { distanceM: exactM, note, ...values }) {
@@ -81,8 +63,13 @@ export function deskFor(slot, brief) {
     totalSec,
     runM: Math.floor((runs ? slot.runM * share : engineM) / 100) * 100,
     doubles: /doubles/i.test(division),
-    novice: isNovice(brief.athlete),
-    standards: new Map(brief.raceStandards.map((standard) => [standard.station, standard])),
+    novice: options.level === 'first',
+    standards: new Map(
+      Object.entries(STATIONS).map(([code, station]) => [
+        code,
+        { ...station, loadKg: DIVISIONS[division].loadsKg[code] },
+      ]),
+    ),
     /** Takes the choices in turn, week by week. */
     vary: (choices, every = 1) => choices[Math.floor((turn - 1) / every) % choices.length],
     secondsOf: (items) => elapsedSeconds(assembleWork(items), { library, paces }),

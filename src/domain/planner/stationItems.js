@@ -1,9 +1,9 @@
 // One piece of station work, sized as a share of the race's own, on the station or its substitute.
 import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
-import { exerciseForStation } from '../../../src/domain/plan/substitutes.js';
-import { metricInSentence } from '../../../src/domain/race/standards.js';
-import { fromKg, toKg } from '../../../src/utils/units.js';
+import { exerciseForStation } from '../plan/substitutes.js';
+import { metricInSentence } from '../race/standards.js';
+import { fromKg, toKg } from '../../utils/units.js';
 import { roundBy } from './desk.js';
 
 // `step` is the smallest piece, and `most` the race amounts of it that one session may hold.
