@@ -14,6 +14,8 @@ export const Routes = {
 
   BlockForm: 'BlockForm', // { blockId? }
   BlockDetail: 'BlockDetail', // { blockId }
+  PastePlan: 'PastePlan', // { blockId? }
+  RecentlyDeleted: 'RecentlyDeleted',
   PlanCheck: 'PlanCheck', // { blockId }
   SessionEditor: 'SessionEditor', // { blockId, sessionId?, date?, templateId? }
   GenerateAsk: 'GenerateAsk', // { blockId, mode?, sessionId? }
