@@ -7,3 +7,4 @@ export { readLogMessage } from './parsing/logMessage.js';
 export { readQuickAdd } from './parsing/quickAdd.js';
 export { setsOf } from './items/sets.js';
 export { buildScoreboard } from './scoreboard/scoreboard.js';
+export { buildBlock } from './planner/buildBlock.js';

@@ -1,8 +1,9 @@
 // What both log forms share: which log is open, its draft, and saving it.
 import { useNavigation } from '@react-navigation/native';
+import pick from 'lodash/pick.js';
 import { useRef, useState } from 'react';
 import { celebration } from '../domain/logs/bests.js';
-import { catchUpDraft, draftOf } from '../domain/logs/logDraft.js';
+import { logDraftKey } from '../domain/drafts/logDrafts.js';
 import { newLog } from '../domain/logs/logForm.js';
 import { put, remove } from '../domain/records/changes.js';
 import { isRaceLog } from '../domain/scoreboard/efforts.js';
@@ -34,21 +35,21 @@ export function useLogDraft({
   const [attempted, setAttempted] = useState(false);
   const leaving = useRef(false);
 
-  const openForm = (stamp) =>
-    formFrom(
-      stored ?? { ...newLog({ id: newId(), now: now(), today, planned }), ...stamp },
+  function openForm(before) {
+    // What was typed outlives the log or the session that it began from.
+    if (before && (logId ? !stored : plannedSessionId && !planned)) return before;
+    const begun = pick(before?.log, 'id', 'date', 'createdAt');
+    return formFrom(
+      stored ?? { ...newLog({ id: newId(), now: now(), today, planned }), ...begun },
       planned,
     );
-
-  function revive(kept) {
-    const { id, date, createdAt } = kept.opened.log;
-    // The app was closed between saving a new log and clearing its draft.
-    if (!logId && records.getState().loggedSessions.has(id)) return null;
-    return catchUpDraft(kept, openForm({ id, date, createdAt }));
   }
 
-  const key = `${name}/${logId ?? plannedSessionId ?? 'new'}`;
-  const draft = useDraft(key, () => draftOf(openForm()), { revive });
+  const draft = useDraft(logDraftKey(name, { logId, plannedSessionId }), openForm, {
+    record: stored,
+    // The app was closed between saving a new log and clearing its draft.
+    isSpent: ({ log }) => !logId && records.getState().loggedSessions.has(log.id),
+  });
   const read = () => readForm(draft.form, { today, itemFormat });
 
   async function leaveWith(change, notice) {

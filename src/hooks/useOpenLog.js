@@ -15,6 +15,7 @@ export function useOpenLog() {
       navigation.navigate(routeFor(plansWholeRace(session, division)), {
         plannedSessionId: session.id,
       }),
+    continueLog: ({ isRace, params }) => navigation.navigate(routeFor(isRace), params),
     openLog: (log) => navigation.navigate(routeFor(fitsRaceForm(log)), { logId: log.id }),
   };
 }

@@ -1,5 +1,4 @@
 // The Session Editor's form: its draft, what is wrong with it, and saving it.
-import isEqual from 'lodash/isEqual.js';
 import { useState } from 'react';
 import {
   BLANK_SESSION,
@@ -37,7 +36,10 @@ export function useSessionDraft({ block, stored, params }) {
       : BLANK_SESSION;
     return sessionToForm(start, { date: nearestDayIn(block, date), itemFormat });
   }
-  const draft = useDraft(sessionDraftKey(params), makeForm);
+  const draft = useDraft(sessionDraftKey(params), makeForm, {
+    record: stored,
+    chosen: !stored && params.date ? { date: nearestDayIn(block, params.date) } : {},
+  });
   const { form } = draft;
 
   const { items, groups, problem } = readWork(form.work, itemFormat);
@@ -59,6 +61,6 @@ export function useSessionDraft({ block, stored, params }) {
     problem,
     submit,
     estimatedMinutes: items && sessionMinutes({ items, groups }, itemFormat.library),
-    isUnsaved: () => !isEqual(form, { ...makeForm(), writeId: form.writeId }),
+    isUnsaved: draft.isUnsaved,
   };
 }

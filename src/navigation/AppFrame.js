@@ -11,6 +11,7 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from '../components/kit/ErrorBoundary.js';
 import Icon from '../components/kit/Icon.js';
+import TapShieldHost from '../components/kit/TapShieldHost.js';
 import { Colors, Size } from '../constants/theme.js';
 import { ReducedMotionContext, useReducedMotionSetting } from '../hooks/useMotion.js';
 import { paperTheme } from './themes.js';
@@ -27,13 +28,15 @@ export default function AppFrame({ children }) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.page}>
       <StatusBar style="light" />
-      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        <View role="main" style={styles.column}>
-          <ReducedMotionContext value={reducedMotion}>
-            <ErrorBoundary>{fontsLoaded || fontError ? children : null}</ErrorBoundary>
-          </ReducedMotionContext>
-        </View>
-      </PaperProvider>
+      <TapShieldHost>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          <View role="main" style={styles.column}>
+            <ReducedMotionContext value={reducedMotion}>
+              <ErrorBoundary>{fontsLoaded || fontError ? children : null}</ErrorBoundary>
+            </ReducedMotionContext>
+          </View>
+        </PaperProvider>
+      </TapShieldHost>
     </SafeAreaProvider>
   );
 }

@@ -3,9 +3,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useRestingStores } from '../hooks/useRestingStores.js';
 import { StoresContext } from '../hooks/useStores.js';
+import { useTapShield } from '../hooks/useTapShield.js';
 
 function Coverable({ children }) {
   const covered = !useIsFocused();
+  useTapShield(covered);
   return (
     <StoresContext value={useRestingStores(covered)}>
       <View style={[styles.fill, covered && styles.covered]}>{children}</View>

@@ -15,17 +15,21 @@ export function createDraftsStore({ connection, schedule }) {
   function flush() {
     cancelFlush?.();
     cancelFlush = null;
-    const writes = [...unwritten].map((key) => active.copy.writeDraft(key, active.drafts.get(key)));
+    const writes = [...unwritten].map((key) =>
+      active.copy.writeDraft(key, store.getState().all.get(key)),
+    );
     unwritten.clear();
     return Promise.allSettled(writes);
   }
 
-  const store = createStore(() => ({
-    read: (key) => active?.drafts.get(key) ?? null,
+  const store = createStore((set, get) => ({
+    all: new Map(),
+
+    read: (key) => get().all.get(key) ?? null,
 
     write(key, value) {
       if (!active) return;
-      active.drafts.set(key, value);
+      set({ all: new Map(get().all).set(key, value) });
       unwritten.add(key);
       cancelFlush ??= schedule(flush, WRITE_EVERY_MS);
     },
@@ -34,7 +38,10 @@ export function createDraftsStore({ connection, schedule }) {
 
     clear(key) {
       unwritten.delete(key);
-      if (active?.drafts.delete(key)) active.copy.removeDraft(key).catch(noop);
+      const all = new Map(get().all);
+      if (!all.delete(key)) return;
+      set({ all });
+      active.copy.removeDraft(key).catch(noop);
     },
   }));
 
@@ -43,11 +50,13 @@ export function createDraftsStore({ connection, schedule }) {
   return {
     store,
     attach({ copy, drafts }) {
-      active = { copy, drafts };
+      active = { copy };
+      store.setState({ all: drafts });
     },
     detach() {
       const flushed = flush();
       active = null;
+      store.setState({ all: new Map() });
       return flushed;
     },
   };

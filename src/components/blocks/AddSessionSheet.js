@@ -5,6 +5,7 @@ import { Colors, Spacing } from '../../constants/theme.js';
 import { TEMPLATES } from '../../data/templates.js';
 import { addSession } from '../../domain/blocks/schedule.js';
 import { sessionDraftKey } from '../../domain/blocks/sessionForm.js';
+import { readDraft } from '../../domain/drafts/stored.js';
 import { put } from '../../domain/records/changes.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useStores } from '../../hooks/useStores.js';
@@ -17,10 +18,10 @@ import WeekDayPicker from './WeekDayPicker.js';
 
 const readDrafts = (drafts, blockId) =>
   [undefined, ...TEMPLATES.keys()]
-    .map((templateId) => ({
-      templateId,
-      form: drafts.read(sessionDraftKey({ blockId, templateId })),
-    }))
+    .map((templateId) => {
+      const key = sessionDraftKey({ blockId, templateId });
+      return { templateId, form: readDraft(key, drafts.read(key))?.form };
+    })
     .filter(({ form }) => form);
 
 /** `onEdit({ date, templateId })` opens the editor; `onAdded(day)` follows a template added as it is. */

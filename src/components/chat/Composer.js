@@ -5,6 +5,7 @@ import { ChatInput } from '../../domain/chat/request.js';
 import { checkForm } from '../../domain/records/fields.js';
 import { LIMITS } from '../../domain/records/limits.js';
 import { useDraft } from '../../hooks/useDraft.js';
+import { useTapShield } from '../../hooks/useTapShield.js';
 import { formatNumber } from '../../utils/numbers.js';
 import FieldError from '../fields/FieldError.js';
 import TextField from '../fields/TextField.js';
@@ -21,6 +22,7 @@ export default function Composer({ disabled, replying, onSend, onStop }) {
   const { value: message, errors } = checkForm(ChatInput, form.text);
   const { length } = form.text.trim();
   const canSend = Boolean(message) && !disabled && !replying;
+  useTapShield(replying);
 
   function send() {
     const removeSent = ({ text }) => ({ text: text.replace(form.text, '') });

@@ -23,7 +23,6 @@ import Fold from './Fold.js';
 import FootNote from './FootNote.js';
 import OutlinePreview from './OutlinePreview.js';
 import PrefsFields from './PrefsFields.js';
-import TapShield from './TapShield.js';
 
 const SESSIONS_PER_WEEK = { 2: '2', 3: '3', 4: '4', 5: '5', 6: '6', 7: '7' };
 
@@ -86,7 +85,6 @@ export default function BlockAsk({ plan, replan, onLeave }) {
       />
       {obstacle && <FootNote warns>{obstacle}</FootNote>}
       {!online && <AppButton kind="secondary" label="Plan by hand" onPress={onLeave} />}
-      <TapShield />
     </>
   );
 

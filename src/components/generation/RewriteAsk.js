@@ -28,7 +28,6 @@ import AiConsentSheet from './AiConsentSheet.js';
 import Fold from './Fold.js';
 import FootNote from './FootNote.js';
 import LimitsFields from './LimitsFields.js';
-import TapShield from './TapShield.js';
 
 export default function RewriteAsk({ block, session, onLeave }) {
   const navigation = useNavigation();
@@ -76,7 +75,6 @@ export default function RewriteAsk({ block, session, onLeave }) {
         onPress={() => generation.getState().stop(session.id)}
       />
       <FootNote>This session stays until the new one is saved</FootNote>
-      <TapShield key="writing" />
     </>
   ) : (
     <>
@@ -87,7 +85,6 @@ export default function RewriteAsk({ block, session, onLeave }) {
         onPress={() => withConsent(rewrite)}
       />
       {!online && <FootNote warns>Rewriting needs a connection</FootNote>}
-      <TapShield key="asking" />
     </>
   );
 

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { Colors, Fonts, Radius, Size, Spacing, tint, Type } from '../../constants/theme.js';
+import { useRaiseTapShield } from '../../hooks/useTapShield.js';
 import Icon from './Icon.js';
 
 const KINDS = {
@@ -25,8 +26,10 @@ export default function AppButton({
 }) {
   const pressed = useRef(false);
   const [waiting, setWaiting] = useState(false);
+  const raiseShield = useRaiseTapShield();
 
   async function press() {
+    raiseShield();
     const outcome = busy || pressed.current ? null : onPress();
     if (!outcome?.then) return;
     pressed.current = true;
@@ -34,6 +37,7 @@ export default function AppButton({
     await outcome.finally(() => {
       pressed.current = false;
       setWaiting(false);
+      raiseShield();
     });
   }
 

@@ -4,6 +4,8 @@ import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Radius, Size, Spacing } from '../../constants/theme.js';
 import { NoticeContext } from '../../hooks/useNotice.js';
+import { useStores } from '../../hooks/useStores.js';
+import { useTapShield } from '../../hooks/useTapShield.js';
 import Appear from './Appear.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -18,6 +20,7 @@ function Snackbar({ notice, onDone }) {
   const { message, tone = 'ahead', action } = notice;
   const icon = notice.icon ?? (tone === 'error' ? 'alert-circle' : 'checkmark-circle');
   const insets = useSafeAreaInsets();
+  useTapShield();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(notice.message);
@@ -48,6 +51,12 @@ function Snackbar({ notice, onDone }) {
 
 export default function Notices({ children }) {
   const [notice, setNotice] = useState(null);
+  const { account } = useStores();
+  // A notice, and its Undo, belong to the athlete who was signed in.
+  useEffect(
+    () => account.subscribe((now, before) => now.user?.uid === before.user?.uid || setNotice(null)),
+    [account],
+  );
   return (
     <NoticeContext value={setNotice}>
       {children}

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import { useBackPress } from '../../hooks/useBackPress';
 import { useNotice } from '../../hooks/useNotice.js';
+import { useTapShield } from '../../hooks/useTapShield.js';
 import Appear from './Appear.js';
 import AppText from './AppText.js';
 import FormScroll from './FormScroll.js';
@@ -25,6 +26,7 @@ function OpenSheet({ title, onClose, footer, tall, scroll = true, children }) {
   const insets = useSafeAreaInsets();
   useBackPress(onClose);
   useCoverApp();
+  useTapShield();
   const notify = useNotice();
   // Either would cover the sheet's own controls.
   useEffect(() => {

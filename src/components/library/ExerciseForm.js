@@ -38,8 +38,10 @@ export default function ExerciseForm({ exercise, suggestedName = '' }) {
   const scroll = useRef(null);
   const [stamp] = useState(() => ({ id: newId(), createdAt: now() }));
   const [tried, setTried] = useState(false);
-  const draft = useDraft(`exercise/${exercise?.id ?? 'new'}`, () =>
-    formFor(exercise, suggestedName),
+  const draft = useDraft(
+    `exercise/${exercise?.id ?? 'new'}`,
+    (before) => formFor(exercise, suggestedName || (before?.name ?? '')),
+    { record: exercise, chosen: suggestedName ? { name: suggestedName } : {} },
   );
 
   const edited = { ...stamp, ...guessKind(draft.form.name), ...exercise, ...draft.form };

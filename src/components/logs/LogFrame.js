@@ -3,7 +3,6 @@ import { useToday } from '../../hooks/useToday.js';
 import DateField from '../fields/DateField.js';
 import FieldError from '../fields/FieldError.js';
 import AppButton from '../kit/AppButton.js';
-import Banner from '../kit/Banner.js';
 import DraftBanner from '../kit/DraftBanner.js';
 import { feelSuccess } from '../kit/haptics.js';
 import Later from '../kit/Later.js';
@@ -32,12 +31,6 @@ export default function LogFrame({ title, editing, beside, after, children }) {
   return (
     <Screen title={title} action={action} footer={footer}>
       <DraftBanner draft={draft} />
-      {draft.form.clashes && (
-        <Banner
-          title="This log has changed since your draft"
-          detail="Saving replaces that change. Discard the draft to keep it."
-        />
-      )}
       <DateField
         hideLabel
         label="Date"

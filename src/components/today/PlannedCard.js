@@ -16,8 +16,8 @@ import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 import TextButton from '../kit/TextButton.js';
 
-export default function PlannedCard({ session, onOptions }) {
-  const { startLog } = useOpenLog();
+export default function PlannedCard({ session, unfinished, onOptions }) {
+  const { startLog, continueLog } = useOpenLog();
   const minutes = sessionMinutes(session, useLibrary());
   const [notesOpen, setNotesOpen] = useState(false);
   const hasNotes = Boolean(session.notes) || session.items.some((item) => item.note);
@@ -45,7 +45,11 @@ export default function PlannedCard({ session, onOptions }) {
       {notesOpen && session.notes ? <AppText variant="small">{session.notes}</AppText> : null}
       {session.items.length > 0 && <ItemLines work={session} notes={notesOpen} />}
       <Row gap="lg">
-        <AppButton grow icon="play" label="Start/Log" onPress={() => startLog(session)} />
+        {unfinished ? (
+          <AppButton grow label="Continue" onPress={() => continueLog(unfinished)} />
+        ) : (
+          <AppButton grow icon="play" label="Start/Log" onPress={() => startLog(session)} />
+        )}
         {hasNotes && (
           <TextButton
             icon={notesOpen ? 'chevron-up' : 'chevron-down'}

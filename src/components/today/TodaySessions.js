@@ -4,17 +4,21 @@ import { useState } from 'react';
 import { Routes } from '../../constants/routes.js';
 import { put } from '../../domain/records/changes.js';
 import { useSave } from '../../hooks/useSave.js';
+import { useUnfinishedLogs } from '../../hooks/useUnfinishedLogs.js';
 import MoveSessionSheet from '../blocks/MoveSessionSheet.js';
 import SessionRow from '../blocks/SessionRow.js';
 import MenuSheet from '../kit/MenuSheet.js';
 import MissedCard from './MissedCard.js';
 import PlannedCard from './PlannedCard.js';
+import UnfinishedLog from './UnfinishedLog.js';
 
 export default function TodaySessions({ due, skipped, missed }) {
   const navigation = useNavigation();
   const save = useSave();
   const [chosen, setChosen] = useState(null);
   const [moving, setMoving] = useState(null);
+  const unfinished = useUnfinishedLogs();
+  const begunOf = (session) => unfinished.find(({ log }) => log.plannedSessionId === session.id);
 
   const toggleSkip = (session) =>
     save([put('plannedSessions', { ...session, skipped: !session.skipped })], {
@@ -26,8 +30,18 @@ export default function TodaySessions({ due, skipped, missed }) {
 
   return (
     <>
+      {unfinished
+        .filter((begun) => !due.some((session) => begun === begunOf(session)))
+        .map((begun) => (
+          <UnfinishedLog key={begun.key} unfinished={begun} />
+        ))}
       {due.map((session) => (
-        <PlannedCard key={session.id} session={session} onOptions={() => setChosen(session)} />
+        <PlannedCard
+          key={session.id}
+          session={session}
+          unfinished={begunOf(session)}
+          onOptions={() => setChosen(session)}
+        />
       ))}
       {skipped.map((session) => (
         <SessionRow

@@ -20,6 +20,8 @@ import { useSave } from '../../hooks/useSave.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
 import { useToday } from '../../hooks/useToday.js';
 
+const DATE_FIELDS = ['startDate', 'endDate', 'weeks', 'shiftDays', 'fixes'];
+
 export default function BlockFormScreen({ navigation, route }) {
   const blockId = route.params?.blockId;
   const stored = useRecord('blocks', blockId);
@@ -33,8 +35,10 @@ export default function BlockFormScreen({ navigation, route }) {
   const scroll = useRef(null);
   const [fresh] = useState(() => ({ id: newId(), createdAt: now() }));
   const [tried, setTried] = useState(false);
-  const draft = useDraft(`block/${blockId ?? 'new'}`, () =>
-    blockToForm(stored, { today, raceDate }),
+  const draft = useDraft(
+    `block/${blockId ?? 'new'}`,
+    () => blockToForm(stored, { today, raceDate }),
+    { record: stored, together: DATE_FIELDS },
   );
   const { form, change } = draft;
   if (blockId && !stored) return <GoneScreen />;

@@ -7,7 +7,6 @@ import FootNote from '../../components/generation/FootNote.js';
 import ProgressCard from '../../components/generation/ProgressCard.js';
 import RetryButton from '../../components/generation/RetryButton.js';
 import SlotList from '../../components/generation/SlotList.js';
-import TapShield from '../../components/generation/TapShield.js';
 import AppButton from '../../components/kit/AppButton.js';
 import Banner from '../../components/kit/Banner.js';
 import Column from '../../components/kit/Column.js';
@@ -19,6 +18,7 @@ import { inWeeks } from '../../domain/generation/progress.js';
 import { useGeneration } from '../../hooks/useGeneration.js';
 import { useNotice } from '../../hooks/useNotice.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
+import { useTapShield } from '../../hooks/useTapShield.js';
 import { countOf } from '../../utils/words.js';
 
 const LINGER_MS = 1500;
@@ -30,6 +30,7 @@ export default function GenerationScreen({ navigation, route }) {
   const online = useOnline();
   const focused = useIsFocused();
   const notify = useNotice();
+  useTapShield(generation?.stage);
 
   const showBlock = () => navigation.popTo(Routes.BlockDetail, { blockId });
   const openSession = ({ id }) =>
@@ -68,14 +69,12 @@ export default function GenerationScreen({ navigation, route }) {
           onPress={() => stores.generation.getState().stop(blockId)}
         />
         <FootNote>Sessions are saved as they arrive</FootNote>
-        <TapShield key={stage} />
       </>
     ) : (
       <>
         {canRetry && <RetryButton blockId={blockId} icon="refresh" />}
         {canRetry && !online && <FootNote warns>Retrying needs a connection</FootNote>}
         <AppButton kind={isDone ? 'primary' : 'secondary'} label="View block" onPress={showBlock} />
-        <TapShield key={stage} />
       </>
     );
 

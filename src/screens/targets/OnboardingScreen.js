@@ -1,7 +1,6 @@
 // First run: profile, baseline and goal in three steps. Saving opens Today.
 import { useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import TapShield from '../../components/generation/TapShield.js';
 import AppButton from '../../components/kit/AppButton.js';
 import Appear from '../../components/kit/Appear.js';
 import AppText from '../../components/kit/AppText.js';
@@ -73,7 +72,6 @@ export default function OnboardingScreen() {
       ) : (
         <AppButton grow label="Continue" onPress={() => setup.check(part) && goTo(step + 1)} />
       )}
-      <TapShield key={step} />
     </SetupFooter>
   );
 

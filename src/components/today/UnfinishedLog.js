@@ -1,0 +1,20 @@
+// A log that was begun and not saved.
+import { useOpenLog } from '../../hooks/useOpenLog.js';
+import { useToday } from '../../hooks/useToday.js';
+import { formatDayFrom } from '../../utils/days.js';
+import Card from '../kit/Card.js';
+import CardHeading from '../kit/CardHeading.js';
+import TextButton from '../kit/TextButton.js';
+
+export default function UnfinishedLog({ unfinished }) {
+  const { continueLog } = useOpenLog();
+  const { title, date } = unfinished.log;
+  const detail = [title.trim(), formatDayFrom(date, useToday())].filter(Boolean).join(' · ');
+  return (
+    <Card tone="accent">
+      <CardHeading icon="document-text-outline" title="Unfinished log" detail={detail}>
+        <TextButton label="Continue" onPress={() => continueLog(unfinished)} />
+      </CardHeading>
+    </Card>
+  );
+}

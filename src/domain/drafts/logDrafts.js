@@ -1,0 +1,35 @@
+// The drafts of logs. A key names the form ('log', 'race', or the metric of a test) and its subject.
+import { METRIC_CODES } from '../../data/race.js';
+import { readDraft } from './stored.js';
+
+const FORMS = ['log', 'race', ...METRIC_CODES];
+const UNPLANNED = 'new';
+
+export const logDraftKey = (form, { logId, plannedSessionId }) =>
+  `${form}/${logId ?? plannedSessionId ?? UNPLANNED}`;
+
+function paramsOf(key, log) {
+  const [form, subject] = key.split('/');
+  return {
+    ...(METRIC_CODES.includes(form) && { testMetric: form }),
+    ...(subject !== UNPLANNED && { [subject === log.id ? 'logId' : 'plannedSessionId']: subject }),
+  };
+}
+
+/**
+ * The logs that were begun and are not among the saved `logs`, newest first, each as
+ * { key, log, isRace, params } with the params that open it.
+ */
+export const unfinishedLogs = (drafts, logs) =>
+  [...drafts]
+    .filter(([key, stored]) => stored && FORMS.includes(key.split('/')[0]))
+    .map(([key, stored]) => {
+      const { log } = readDraft(key, stored).form;
+      return { key, log, isRace: key.startsWith('race/'), params: paramsOf(key, log) };
+    })
+    .filter(({ log }) => !logs.has(log.id))
+    .sort((a, b) => b.log.createdAt - a.log.createdAt);
+
+/** The planned sessions that have an unfinished log. */
+export const startedSessionIds = (drafts, logs) =>
+  new Set(unfinishedLogs(drafts, logs).flatMap(({ log }) => log.plannedSessionId ?? []));
