@@ -69,6 +69,7 @@ export const EQUIPMENT = {
   bike: 'Bike',
   box: 'Box or bench',
   bands: 'Bands or cables',
+  machines: 'Machines and other gym kit',
 };
 
 export const MOVEMENTS = {

@@ -134,7 +134,7 @@ test('a name must be present, short enough and new', () => {
     'That is another name for Romanian deadlift, already in your library',
   );
   expect(errorFor('Planks')).toBe('Plank is already among your archived exercises');
-  expect(errorFor('Sandbag clean')).toBeUndefined();
+  expect(errorFor('Sandbag toss')).toBeUndefined();
 });
 
 test('an exercise stays editable when another device added its name too', () => {

@@ -17,6 +17,7 @@ export const CONDITIONING = {
     measure: 'time',
     fields: COVERED,
     equipment: ['bike'],
+    calories: true,
   },
   airBike: {
     name: 'Air bike',
@@ -26,6 +27,7 @@ export const CONDITIONING = {
     fields: COVERED,
     equipment: ['bike'],
     standsInFor: 'row',
+    calories: true,
   },
   walk: {
     name: 'Walk',

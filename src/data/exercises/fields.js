@@ -7,3 +7,5 @@ export const LIFTED = ['sets', 'reps', 'loadKg'];
 export const COUNTED = ['sets', 'reps'];
 export const HELD = ['sets', 'durationSec'];
 export const TIMED = ['durationSec'];
+export const ASSISTED = ['sets', 'reps', 'assistKg'];
+export const DRILLED = ['sets', 'durationSec', 'distanceM', 'reps'];

@@ -5,13 +5,14 @@ import { COVERED, HAULED, LIFTED, PACED, TIMED } from './fields.js';
 export const STATION_WORK = {
   skiErg: {
     name: 'SkiErg',
-    aliases: ['ski', 'ski machine'],
+    aliases: ['ski', 'ski machine', 'ski ergometer'],
     cue: 'Fall onto the handles with your hips and finish past your pockets.',
     measure: 'distance',
     fields: PACED,
     equipment: ['skiErg'],
     movements: ['pulling', 'hinging'],
     erg: true,
+    calories: true,
   },
   sledPush: {
     name: 'Sled push',
@@ -41,13 +42,22 @@ export const STATION_WORK = {
   },
   row: {
     name: 'Row',
-    aliases: ['rowing', 'rower', 'row erg', 'erg row', 'rowing machine'],
+    aliases: [
+      'rowing',
+      'rower',
+      'row erg',
+      'erg row',
+      'rowing machine',
+      'indoor row',
+      'rowing erg',
+    ],
     cue: 'Legs, body, arms, then come forward slower than you drove back.',
     measure: 'distance',
     fields: PACED,
     equipment: ['rower'],
     movements: ['pulling'],
     erg: true,
+    calories: true,
   },
   farmersCarry: {
     name: 'Farmers carry',

@@ -112,6 +112,7 @@ export const STRENGTH = {
     measure: 'time',
     fields: HELD,
     movements: ['squatting'],
+    hold: true,
   },
   benchPress: {
     name: 'Bench press',
@@ -206,6 +207,7 @@ export const STRENGTH = {
     equipment: ['pullUpBar'],
     movements: ['overhead'],
     standsInFor: 'farmersCarry',
+    hold: true,
   },
   towelWring: {
     name: 'Towel wring',
@@ -214,6 +216,7 @@ export const STRENGTH = {
     measure: 'time',
     fields: HELD,
     standsInFor: 'farmersCarry',
+    hold: true,
   },
   plank: {
     name: 'Plank',
@@ -221,6 +224,7 @@ export const STRENGTH = {
     cue: 'Tuck your hips and push the floor away.',
     measure: 'time',
     fields: HELD,
+    hold: true,
   },
   sidePlank: {
     name: 'Side plank',
@@ -228,6 +232,7 @@ export const STRENGTH = {
     cue: 'Stack your hips and lift them high. The time is per side.',
     measure: 'time',
     fields: HELD,
+    hold: true,
   },
   deadBug: {
     name: 'Dead bug',

@@ -1,5 +1,7 @@
 // The athlete's library: a Map by id of the built-in exercises with their own laid over them.
-import { BUILT_IN_EXERCISES, NO_TRAITS } from '../../data/exercises.js';
+import once from 'lodash/once.js';
+import pick from 'lodash/pick.js';
+import { BUILT_IN_EXERCISES, LATER_EXERCISES, NO_TRAITS } from '../../data/exercises.js';
 import { COUNTED, HAULED, HELD, LIFTED, PACED } from '../../data/exercises/fields.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { LIMITS } from '../records/limits.js';
@@ -17,9 +19,40 @@ function withTraits(stored) {
   return { ...original, ...stored, aliases };
 }
 
+const namesOf = ({ name, aliases }) => [name, ...aliases];
+
+const laterByName = once(
+  () =>
+    new Map(LATER_EXERCISES.flatMap((each) => namesOf(each).map((name) => [nameKey(name), each]))),
+);
+
+/**
+ * An athlete's own exercise, which has their history, takes the names and traits of an untouched
+ * built-in that came later. That one stays, unlisted, for whatever refers to its id.
+ */
+function replaceTwin(library, own) {
+  const twin = laterByName().get(nameKey(own.name));
+  if (!twin || library.get(twin.id) !== twin) return;
+  const traits = pick(twin, [
+    'cue',
+    'equipment',
+    'movements',
+    'heavyLegs',
+    'hold',
+    'assisted',
+    'calories',
+  ]);
+  const aliases = namesOf(twin).filter((name) => nameKey(name) !== nameKey(own.name));
+  library.set(own.id, { ...own, ...traits, aliases });
+  library.set(twin.id, { ...twin, archived: true, replacedBy: own.id });
+}
+
+export const isListed = (exercise) => !exercise.replacedBy;
+
 export function buildLibrary(storedExercises) {
   const library = new Map(BUILT_IN_LIBRARY);
   for (const stored of storedExercises) library.set(stored.id, withTraits(stored));
+  for (const exercise of library.values()) if (!exercise.builtIn) replaceTwin(library, exercise);
   return library;
 }
 
@@ -28,7 +61,7 @@ export const libraryOf = weakMemo((exercises) => buildLibrary(exercises.values()
 
 /** Exercises by name key. A name beats an alias, and an exercise in use beats an archived one. */
 export const nameIndex = weakMemo((library) => {
-  const exercises = [...library.values()].sort((a, b) => b.archived - a.archived);
+  const exercises = [...library.values()].filter(isListed).sort((a, b) => b.archived - a.archived);
   const byAlias = exercises.flatMap((each) => each.aliases.map((name) => [nameKey(name), each]));
   const byName = exercises.map((each) => [nameKey(each.name), each]);
   return new Map([...byAlias, ...byName]);
@@ -37,8 +70,31 @@ export const nameIndex = weakMemo((library) => {
 /** The exercise with this name or alias, archived or not, whatever the case, plural or hyphen. */
 export const findExercise = (library, name) => nameIndex(library).get(nameKey(name)) ?? null;
 
+const KIT_IN_BRACKETS = /^(.+?)\s*\(([^()]+)\)\s*$/;
+const KIT_BY_KEY = new Map([
+  ['barbell', ['barbell', 'weights']],
+  ['dumbbell', ['weights']],
+  ['kettlebell', ['weights']],
+  ['cable', ['bands', 'machines']],
+  ['band', ['bands']],
+  ['machine', ['machines', 'rower', 'skiErg', 'bike']],
+]);
+const NO_KIT = /^(bodyweight|weighted|indoor|outdoor|treadmill)$/;
+
+/** `findExercise`, also for names as other loggers write them: "Squat (Barbell)". */
+export function matchExercise(library, written) {
+  const [, name, kit] = KIT_IN_BRACKETS.exec(written) ?? [];
+  const exact = findExercise(library, written);
+  if (exact || !name) return exact;
+  const plain = findExercise(library, name);
+  const suits =
+    NO_KIT.test(nameKey(kit)) ||
+    KIT_BY_KEY.get(nameKey(kit))?.some((each) => plain?.equipment.includes(each));
+  return findExercise(library, `${kit} ${name}`) ?? (suits ? plain : null);
+}
+
 /** Its id comes from its name, so two devices that meet the same new exercise store one. */
-export function exerciseFromAi(written, { now }) {
+export function exerciseFromName(written, { now }) {
   const name = tidyName(written);
   const slug = nameKey(name).replace(
     /[^a-z\d]/gu,
@@ -49,11 +105,16 @@ export function exerciseFromAi(written, { now }) {
     name,
     ...guessKind(name),
     stationCode: null,
-    notes: 'Added by AI',
+    notes: '',
     archived: false,
     createdAt: now,
   };
 }
+
+export const exerciseFromAi = (written, { now }) => ({
+  ...exerciseFromName(written, { now }),
+  notes: 'Added by AI',
+});
 
 /** What a model means by a name: the library's exercise, or else a new one. */
 export const exerciseNamed = (name, { library, now }) =>

@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { CATEGORIES } from '../../data/vocabulary.js';
+import { isListed } from './library.js';
 import { foldText } from './names.js';
 import { searchExercises } from './search.js';
 
@@ -26,7 +27,8 @@ function browse(exercises, recentIds) {
 /** Matches for a query, else recent exercises and then each category. Archived ones come last. */
 export function exerciseSections(exercises, { query, recentIds = [] }) {
   const searching = query.trim() !== '';
-  const shown = searching ? searchExercises(exercises, query) : exercises;
+  const listed = exercises.filter(isListed);
+  const shown = searching ? searchExercises(listed, query) : listed;
   const [archived, active] = partition(shown, 'archived');
   return [
     ...(searching ? [{ title: 'Matches', data: active }] : browse(active, recentIds)),
