@@ -39,6 +39,7 @@ const DOMAIN_LAYERS = [
   'blocks',
   'patterns',
   'logs',
+  'today',
   'raceDay',
   'timer',
   'suggestions',

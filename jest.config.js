@@ -1,6 +1,6 @@
 // Jest runs the screen tests, once as each phone. Everything else runs on node:test.
 const UNTRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|gifted-charts|standard-navigation';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|gifted-charts|standard-navigation|d3-dsv|@exodus';
 
 export default {
   testTimeout: 60_000,
