@@ -6,7 +6,6 @@ import { celebration } from '../domain/logs/bests.js';
 import { logDraftKey } from '../domain/drafts/logDrafts.js';
 import { newLog } from '../domain/logs/logForm.js';
 import { put, remove } from '../domain/records/changes.js';
-import { isRaceLog } from '../domain/scoreboard/efforts.js';
 import { buildRows } from '../domain/scoreboard/scoreboard.js';
 import { useDraft } from './useDraft.js';
 import { useProfile, useRecord, useItemFormat } from './useRecords.js';
@@ -50,7 +49,7 @@ export function useLogDraft({
     // The app was closed between saving a new log and clearing its draft.
     isSpent: ({ log }) => !logId && records.getState().loggedSessions.has(log.id),
   });
-  const read = () => readForm(draft.form, { today, itemFormat });
+  const read = () => readForm(draft.form, { today, division, itemFormat, before: stored });
 
   async function leaveWith(change, notice) {
     // A second tap would replace the first one's Undo, and go back twice.
@@ -77,8 +76,7 @@ export function useLogDraft({
       : { message: 'Log saved' };
     // The version that was opened: if another device has edited it since, that edit is kept too.
     const { writeId } = draft.form.log;
-    const racedIn = value.division ?? (isRaceLog(value) ? division : null);
-    return leaveWith(put('loggedSessions', { ...value, division: racedIn, writeId }), notice);
+    return leaveWith(put('loggedSessions', { ...value, writeId }), notice);
   }
 
   const { errors = {}, problem } = attempted ? read() : {};

@@ -79,3 +79,19 @@ export function readDuration(typed) {
     ? sumParts({ hours: +first, minutes: +second, seconds: +third + tenths })
     : sumParts({ hours: null, minutes: +first, seconds: +second + tenths });
 }
+
+// No session lasts this many hours, so "45:00" is minutes and seconds.
+const MOST_HOURS = 10;
+
+/** Reads a session's length, "75", "1:15", "1h15" or "45 min", as whole minutes. */
+export function readMinutes(typed) {
+  const text = typed
+    .trim()
+    .replace(/^\d+([.,]\d)?$/, '$& min')
+    .replace(/^(\d+)[:.,](\d\d)$/, (clock, hours, minutes) =>
+      hours < MOST_HOURS ? `${hours}h${minutes}` : clock,
+    );
+  const { value, error } = readDuration(text);
+  if (error || /^\d[.,]\d min$/.test(text)) return { error: 'Enter minutes, like 45 or 1:15' };
+  return { value: value && Math.round(value / 60) };
+}

@@ -1,5 +1,7 @@
 // A session's work as the sets it is done in. Nothing else multiplies sets by rounds.
+import isEqual from 'lodash/isEqual.js';
 import { weakMemo } from '../../utils/weakMemo.js';
+import { SET_FIELDS } from '../records/workSchemas.js';
 import { partsOf } from './items.js';
 
 /** How many whole rounds a group stands for. An open-ended one has one until it has a result. */
@@ -40,3 +42,26 @@ export const setsOf = weakMemo((work) =>
     return reps ? [...whole, ...partOfRound(inRound(rounds), reps)] : whole;
   }),
 );
+
+/** The figures and marks that a set has, without those it lacks. */
+export const figuresOf = (set) =>
+  Object.fromEntries(
+    SET_FIELDS.filter((field) => (set[field] ?? false) !== false).map((field) => [
+      field,
+      set[field],
+    ]),
+  );
+
+/** An item's figures for these sets: the first working set's, with `each` if any set differs. */
+export function foldSets(sets) {
+  const all = sets.map(figuresOf);
+  const usual = all.find(({ warmUp }) => !warmUp) ?? all[0];
+  const each = all.map((set) =>
+    Object.fromEntries(
+      Object.keys({ ...usual, ...set })
+        .filter((field) => !isEqual(set[field], usual[field]))
+        .map((field) => [field, set[field] ?? null]),
+    ),
+  );
+  return each.some((row) => Object.keys(row).length > 0) ? { ...usual, each } : usual;
+}

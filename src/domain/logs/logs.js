@@ -1,17 +1,53 @@
 // The rules of a log, the same however it is written.
+import sumBy from 'lodash/sumBy.js';
 import { PURPOSES } from '../../data/vocabulary.js';
+import { formatDuration } from '../../utils/durations.js';
 import { itemName } from '../items/describe.js';
-import { isSession, numberItems } from '../items/items.js';
+import { effortDisagrees, isSession, numberItems } from '../items/items.js';
+import { isTooFast, kindOfTravel } from '../items/possible.js';
+import { setsOf } from '../items/sets.js';
+import { judgeTime } from '../race/plausibility.js';
+import { ROUNDING_SEC } from '../race/resultReview.js';
 import { checkForm } from '../records/fields.js';
 import { LoggedSession } from '../records/schemas.js';
-import { isRacePurpose, isRaceTotal } from '../scoreboard/efforts.js';
+import { isRacePurpose, isRaceTotal, metricOfExercise } from '../scoreboard/efforts.js';
 
 const saysSomething = (debrief) =>
   Boolean(debrief?.note?.trim()) ||
   (debrief?.rpe ?? debrief?.energy ?? debrief?.sleepHours ?? null) !== null;
 
-/** Gives { value }, ready to commit, or { errors } by field. A log without a division takes this one. */
-export function checkLog(log, { today, library, division }) {
+/** Why a race's total cannot go with splits that add up to `splitsSec`, or null. */
+export const totalFault = (totalSec, splitsSec) =>
+  splitsSec > totalSec + ROUNDING_SEC
+    ? `The splits add up to ${formatDuration(splitsSec)}, more than this total`
+    : null;
+
+function raceFault(log) {
+  const timed = setsOf(log).filter((set) => set.durationSec && !set.easy && !set.warmUp);
+  const total = timed.find(isRaceTotal);
+  if (!total) return null;
+  const splits = timed.filter((set) => !isRaceTotal(set) && metricOfExercise(set.exerciseId));
+  return (
+    judgeTime('raceTotal', total.durationSec, log)?.error ??
+    totalFault(total.durationSec, sumBy(splits, 'durationSec'))
+  );
+}
+
+function workFault(log, library) {
+  for (const set of setsOf(log)) {
+    const name = itemName(set, library);
+    if (effortDisagrees(set)) return `${name}: the pace does not fit the distance and time`;
+    if (isTooFast(set, kindOfTravel(library.get(set.exerciseId))))
+      return `${name}: nobody is that fast. Check the distance and time`;
+  }
+  return raceFault(log);
+}
+
+/**
+ * Gives { value }, ready to commit, or { errors } by field. A log without a division takes this one.
+ * A fault that the log had `before` this edit does not stop it.
+ */
+export function checkLog(log, { today, library, division, before }) {
   const debrief = saysSomething(log.debrief) ? log.debrief : null;
   const items = numberItems(
     log.items.map((item) => ({ ...item, exerciseName: itemName(item, library) })),
@@ -19,6 +55,7 @@ export function checkLog(log, { today, library, division }) {
   const { value, errors = {} } = checkForm(LoggedSession, {
     ...log,
     items,
+    groups: log.groups?.filter(({ id }) => items.some(({ groupId }) => groupId === id)),
     debrief,
     division: log.division ?? division,
   });
@@ -32,6 +69,9 @@ export function checkLog(log, { today, library, division }) {
   }
   if (items.some((item) => !item.exerciseName))
     errors.form = 'That exercise is not in your library';
+  const fault = value && workFault(value, library);
+  if (fault && fault !== (before && workFault({ ...before, division: value.division }, library)))
+    errors.form ??= fault;
   return Object.keys(errors).length ? { errors } : { value };
 }
 

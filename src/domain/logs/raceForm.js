@@ -6,11 +6,10 @@ import { DIVISIONS, METRICS, STATION_CODES } from '../../data/race.js';
 import { formatDuration, readDuration } from '../../utils/durations.js';
 import { newItem } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
-import { ROUNDING_SEC } from '../race/resultReview.js';
 import { judgeTimeText } from '../targets/setupChecks.js';
 import { debriefFormFrom } from './debriefForm.js';
 import { finishLog } from './logForm.js';
-import { isFullRace } from './logs.js';
+import { isFullRace, totalFault } from './logs.js';
 
 export const TOTAL = { key: 'total', metric: 'raceTotal', label: 'Total time' };
 /** The eight pairs of a run and its station. */
@@ -88,9 +87,8 @@ export function readRaceTimes({ times, log, pastedTransitionsSec }) {
   const verdicts = byKey(({ key, metric }) => judgeTimeText(metric, times[key], log));
   const splits = SPLITS.map(({ key }) => seconds[key]).filter(Boolean);
   const splitsSec = sum(splits);
-  if (seconds.total && !verdicts.total?.error && splitsSec > seconds.total + ROUNDING_SEC) {
-    verdicts.total = { error: `The splits add up to ${show(splitsSec)}, more than this total` };
-  }
+  const error = seconds.total && totalFault(seconds.total, splitsSec);
+  if (error && !verdicts.total?.error) verdicts.total = { error };
   const whole = splits.length === SPLITS.length;
   return {
     seconds,

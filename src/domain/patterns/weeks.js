@@ -24,6 +24,10 @@ export const debriefValues = (logs, field) =>
 
 export const countSessions = (logs) => logs.filter(isSession).length;
 
+/** How many sessions were done in the week of this day, planned or not. */
+export const sessionsDoneInWeek = (logs, day) =>
+  countSessions(logs.filter(({ date }) => mondayOf(date) === mondayOf(day)));
+
 export function debriefMean(logs, field) {
   const values = debriefValues(logs, field);
   return values.length ? mean(values) : null;

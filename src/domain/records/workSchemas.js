@@ -38,6 +38,9 @@ const RARE_IN_A_SET = {
   loadShare: v.object({ of: oneOf(LOAD_BASES), share: amount(0.01, 3) }),
 };
 
+/** Everything that may differ between the sets of one item. */
+export const SET_FIELDS = Object.keys({ ...FIGURES, ...RARE_IN_A_SET });
+
 /** What one set has in place of its item's values. Null clears a figure. */
 const SetRow = v.pipe(
   v.object(mapValues({ ...FIGURES, ...RARE_IN_A_SET }, (field) => v.nullish(field))),
