@@ -1,5 +1,5 @@
 // The numbers of the plan rules, shared by the outline, the item check and Plan check.
-import { STATION_CODES } from '../../data/race.js';
+import { STATIONS, STATION_CODES } from '../../data/race.js';
 import { RACE_LOAD_SHARE } from '../race/standards.js';
 import { paceOf } from './paces.js';
 
@@ -71,6 +71,38 @@ export const loadShareOf = (code) => ({ least: 0.6, most: isSled(code) ? 1.25 : 
 
 // Rule 16
 export const RETURN = { missedDays: 7, share: 0.7, quietDays: 3 };
+
+// Rules 18 and 19. `others` is in race distances, and the rest in wall-ball reps.
+const STATION_WORK = {
+  first: { wallBalls: 150, others: 1, wallBallSet: 30 },
+  raced: { wallBalls: 250, others: 1.5, wallBallSet: 50 },
+  competitive: { wallBalls: 350, others: 2, wallBallSet: 75 },
+};
+const FULL_DOSE_FROM_SESSIONS = 5;
+
+/** All of a station, in metres, or reps for wall balls. */
+export const raceAmountOf = (code) => STATIONS[code].reps ?? STATIONS[code].distanceM;
+
+/** What a station's biggest week holds, in its own metres or reps. */
+export function peakDoseOf(code, { level, sessionsPerWeek }) {
+  const { wallBalls, others } = STATION_WORK[level];
+  const full = code === 'wallBall' ? wallBalls : others * raceAmountOf(code);
+  return sessionsPerWeek >= FULL_DOSE_FROM_SESSIONS ? full : (full * 2) / 3;
+}
+
+/** What a station's biggest set grows to. */
+export const peakSetOf = (code, { level }) =>
+  code === 'wallBall' ? STATION_WORK[level].wallBallSet : raceAmountOf(code) / 2;
+
+// Rule 21
+export const LIFT_TWICE_FROM_SESSIONS = 5;
+export const LAST_HEAVY_DAYS_OUT = { least: 8, most: 10 };
+
+// Rule 22
+export const ENDURANCE = { fromWeeks: 12, longRunM: 8000, ofRaceTime: 0.8 };
+
+// Rule 24
+export const OTHER_RACE = { easyDaysBefore: 2, easyDaysAfter: 3 };
 
 export const within = (value, { least, most }) => value >= least && value <= most;
 
