@@ -42,3 +42,6 @@ export const DIVISIONS = {
   proDoublesWomen: { label: 'Women Pro Doubles', doubles: true, loadsKg: MIDDLE },
   proDoublesMen: { label: 'Men Pro Doubles', doubles: true, loadsKg: HEAVY },
 };
+
+export const RACES_DONE = { none: 'Not yet', few: 'Once or twice', many: 'Often' };
+export const LIFTING = { new: 'New to it', some: 'Some', years: 'For years' };

@@ -1,21 +1,30 @@
 // The athlete's scoreboard, built once for every screen that shows it.
+import memoize from 'lodash/memoize.js';
 import { effortsAt } from '../domain/scoreboard/history.js';
 import { buildScoreboard } from '../domain/scoreboard/scoreboard.js';
 import { weakMemo } from '../utils/weakMemo.js';
 import { useProfile, useRecordList, useRecords } from './useRecords.js';
+import { useToday } from './useToday.js';
 
-const scoreboardOf = weakMemo((profile) =>
-  weakMemo((targets) =>
-    weakMemo((logs) => buildScoreboard({ division: profile.division, targets, logs })),
+const scoreboardOf = weakMemo((targets) =>
+  weakMemo((logs) =>
+    memoize((division) => memoize((today) => buildScoreboard({ division, targets, logs, today }))),
   ),
 );
 
-export const useScoreboard = () =>
-  scoreboardOf(useProfile())(useRecords('targets'))(useRecordList('loggedSessions'));
+/** { division, targets, logs, today }: what the scoreboard's rules take. */
+export function useScoreboardInputs() {
+  const { division } = useProfile();
+  const targets = useRecords('targets');
+  const logs = useRecordList('loggedSessions');
+  const today = useToday();
+  return { division, targets, logs, today };
+}
+
+export function useScoreboard() {
+  const { division, targets, logs, today } = useScoreboardInputs();
+  return scoreboardOf(targets)(logs)(division)(today);
+}
 
 /** Every logged effort that counts for this metric, in no order. */
-export function useEfforts(metric) {
-  const { division } = useProfile();
-  const logs = useRecordList('loggedSessions');
-  return effortsAt(metric, { division, logs });
-}
+export const useEfforts = (metric) => effortsAt(metric, useScoreboardInputs());

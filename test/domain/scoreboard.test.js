@@ -102,7 +102,7 @@ test('a race gives race-day times and one 1 km: the mean of its runs, never its 
 test('a fresh 5:00 km is not ahead of a 5:10 race split, and a compromised one is', () => {
   const runOf = (fields) =>
     board({ baselines: {}, logs: [effortLog(DAY, [effort('run1k', 300)], fields)] }).rows.run1k;
-  expect(runOf()).toMatchObject({ gapSec: -10, raceDaySec: 375, standing: 'behind' });
+  expect(runOf()).toMatchObject({ gapSec: -10, raceDaySec: 375, standing: null });
   expect(runOf({ type: 'compromisedRun' })).toMatchObject({ raceDaySec: 300, standing: 'ahead' });
 });
 
@@ -113,10 +113,11 @@ test('in Doubles a solo station shows as solo and stays out of race-day figures'
     latestSec: 215,
     latestKind: 'solo',
     raceDaySec: null,
+    gapSec: null,
     standing: null,
   });
   expect(after.rows.skiErg).toMatchObject({ latestKind: 'solo', raceDaySec: null });
-  expect(after.projection).toEqual({ ...board(pair).projection, timed: ['run1k'] });
+  expect(after.projection).toEqual(board(pair).projection);
   expect(after.nextTest).toBeNull();
 });
 
@@ -146,11 +147,11 @@ test('the projection starts at the baseline race and never replaces Latest', () 
   expect(rows.raceTotal.latestSec).toBe(5500);
 });
 
-test('a logged race calibrates the projection when it is the best there is', () => {
+test('the projection stands on the newest race, faster or not', () => {
   const raced = (sec) => effortLog('2027-02-01', [effort('raceTotal', sec)], { purpose: 'race' });
   const projected = (options) => board(options).projection.sec;
   expect(projected({ baselines: { run1k: fresh(260) }, logs: [raced(6300)] })).toBe(6300);
-  expect(projected({ logs: [raced(5600)] })).toBe(5500);
+  expect(projected({ logs: [raced(5600)] })).toBe(5600);
   expect(projected({ logs: [raced(5300), effortLog(DAY, [effort('row', 245)])] })).toBe(5280);
 });
 

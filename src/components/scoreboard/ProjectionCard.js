@@ -53,7 +53,7 @@ function Estimate({ projection, targetSec }) {
         </Row>
       </Column>
       <AppText variant="caption" tone="secondary">
-        {describeBasis(projection)}
+        {describeBasis(projection, { distanceUnit: 'km' })}
       </AppText>
     </>
   );

@@ -39,7 +39,7 @@ function Plot({ trend: { points, ticks }, targetSec, selected, width, onSelect }
         {ticks.map((sec) => (
           <Line key={sec} {...rule(sec)} stroke={Colors.edgeStrong} />
         ))}
-        <Line {...rule(targetSec)} stroke={Colors.ahead} strokeDasharray="4 4" />
+        {targetSec && <Line {...rule(targetSec)} stroke={Colors.ahead} strokeDasharray="4 4" />}
       </Svg>
       <LineChart
         areaChart={points.length > 1}
@@ -68,12 +68,14 @@ function Plot({ trend: { points, ticks }, targetSec, selected, width, onSelect }
         dataPointsColor={Colors.accent}
         dataPointsRadius={4.5}
       />
-      <Label
-        tone="ahead"
-        style={[styles.target, { top: yOf(targetSec) + (targetIsAbove ? -LABEL_HEIGHT - 1 : 1) }]}
-      >
-        Target {formatDuration(targetSec)}
-      </Label>
+      {targetSec && (
+        <Label
+          tone="ahead"
+          style={[styles.target, { top: yOf(targetSec) + (targetIsAbove ? -LABEL_HEIGHT - 1 : 1) }]}
+        >
+          Target {formatDuration(targetSec)}
+        </Label>
+      )}
       <View style={[styles.ring, { left: xOf(selected), top: yOf(selected.plotSec) }]} />
       <View
         style={styles.layer}
@@ -86,15 +88,15 @@ function Plot({ trend: { points, ticks }, targetSec, selected, width, onSelect }
   );
 }
 
-/** `label` is the chart in words. */
-export default function TrendChart({ label, ...plot }) {
+/** `label` is the chart in words, and `format` words the scale's values. */
+export default function TrendChart({ label, format = formatDuration, ...plot }) {
   const [width, setWidth] = useState(0);
   const { ticks, dateLabels } = plot.trend;
   return (
     <Row accessible role="img" aria-label={label} align="flex-start">
       <View style={styles.scale}>
         {ticks.map((sec) => (
-          <Label key={sec}>{formatDuration(sec)}</Label>
+          <Label key={sec}>{format(sec)}</Label>
         ))}
       </View>
       <Column grow gap="xs">

@@ -10,6 +10,7 @@ import { interpolate, solveRising } from './solve.js';
 
 /** The parts of a race that an athlete can time alone. */
 export const SPLIT_METRICS = ['run1k', ...STATION_CODES];
+export const SEGMENTS = [...SPLIT_METRICS, 'transitions'];
 
 // Pro Doubles has no usable results, so it is Doubles shifted by what separates Pro from Open.
 const DERIVED = {
@@ -62,3 +63,7 @@ export function percentAhead(division, finishSec) {
 /** The finish in the middle of the division's results, or null when unknown. */
 export const medianFinish = (division) =>
   SPLIT_MODEL[division]?.rankSec[RANK_PERCENTS.indexOf(50)] ?? null;
+
+/** The finish that `percent`, one of RANK_PERCENTS, of the nearest division with results beat. */
+export const finishAtRank = (division, percent) =>
+  SPLIT_MODEL[DERIVED[division]?.[0] ?? division].rankSec[RANK_PERCENTS.indexOf(percent)];

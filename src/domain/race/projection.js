@@ -32,9 +32,10 @@ const MEASURED_RANGES = [
 const MIDFIELD_SPLITS = typicalSplits('openMen', 5100);
 
 // The run factors in use, 1.15 to 1.32, lie about this far either side of ours.
-const FRESH_DOUBT = 0.07;
+export const FRESH_DOUBT = 0.07;
 // How far a race's untimed parts may be assumed to lie from those typical of its finish.
 const UNTIMED_LEEWAY = 1.25;
+const WIDEST_USEFUL_RANGE = 0.25;
 
 const weightOf = (metric) => SPREAD[metric] ** -2;
 const knownOf = (times) => pickBy(times, (sec, metric) => sec > 0 && metric in SPREAD);
@@ -49,28 +50,43 @@ function rangeSide(metrics, side) {
   return interpolate(points, doubtOf(metrics));
 }
 
-function finishFromField(division, known) {
+/** Every segment: those `known`, and the rest as is typical of the finish that they point at. */
+export function splitsFromField(division, known) {
   const metrics = Object.keys(known);
   const logFinishOf = (metric) =>
     Math.log(finishWhere(division, { measure: (splits) => splits[metric], sec: known[metric] }));
   const logLevel =
     sumBy(metrics, (metric) => weightOf(metric) * logFinishOf(metric)) / sumBy(metrics, weightOf);
-  return sumSplits({ ...typicalSplits(division, Math.exp(logLevel)), ...known });
+  return { ...typicalSplits(division, Math.exp(logLevel)), ...known };
 }
 
-/** A real race, moved by as much as each known time differs from its part of that race. */
-function finishFromAnchor(division, { known, anchor }) {
-  const { raceSec } = anchor;
-  const timed = knownOf(anchor.raceDaySec);
+/** Every segment: those `timed`, and the rest as near as is likely to what they leave of a race. */
+export function splitsOfRace(division, { raceSec, timed }) {
   const measure = (splits) => sumSplits({ ...splits, ...timed });
   const levelSec = clamp(
     finishWhere(division, { measure, sec: raceSec }),
     raceSec / UNTIMED_LEEWAY,
     raceSec * UNTIMED_LEEWAY,
   );
-  const then = { ...typicalSplits(division, levelSec), ...timed };
+  return { ...typicalSplits(division, levelSec), ...timed };
+}
+
+/** A real race, moved by as much as each known time differs from its part of that race. */
+function finishFromAnchor(division, { known, anchor: { raceSec, raceDaySec } }) {
+  const then = splitsOfRace(division, { raceSec, timed: knownOf(raceDaySec) });
   return raceSec + sumSplits({ ...then, ...known }) - sumSplits(then);
 }
+
+/** The likely range of a finish with these metrics `covered`. Each doubt is a share of it. */
+export const rangeAround = (sec, { covered, doubts }) => ({
+  lowSec: Math.round(sec * (1 - Math.hypot(rangeSide(covered, 'under'), ...doubts))),
+  highSec: Math.round(sec * (1 + Math.hypot(rangeSide(covered, 'over'), ...doubts))),
+});
+
+/** Whether times at these metrics narrow the finish enough to plan with. */
+export const isEnoughToProject = (metrics) =>
+  metrics.length > 0 &&
+  rangeSide(metrics, 'under') + rangeSide(metrics, 'over') <= WIDEST_USEFUL_RANGE;
 
 /**
  * { sec, lowSec, highSec }, or null with nothing to go on. `estimated` lists the metrics whose
@@ -85,17 +101,13 @@ export function projectFinish({ division, raceDaySec, estimated = [], anchor = n
   const finishOf = (times) =>
     anchor
       ? finishFromAnchor(division, { known: times, anchor })
-      : finishFromField(division, times);
+      : sumSplits(splitsFromField(division, times));
   const sec = finishOf(known);
   const doubted = mapValues(known, (time, metric) =>
     estimated.includes(metric) ? time * (1 + FRESH_DOUBT) : time,
   );
   const freshDoubt = estimated.length ? finishOf(doubted) / sec - 1 : 0;
-  return {
-    sec: Math.round(sec),
-    lowSec: Math.round(sec * (1 - Math.hypot(rangeSide(covered, 'under'), freshDoubt))),
-    highSec: Math.round(sec * (1 + Math.hypot(rangeSide(covered, 'over'), freshDoubt))),
-  };
+  return { sec: Math.round(sec), ...rangeAround(sec, { covered, doubts: [freshDoubt] }) };
 }
 
 /** The untimed metric that would narrow a projection most, or null when all are timed. */

@@ -14,10 +14,16 @@ export const ROUNDING_SEC = 12;
 const NOTHING_FOUND =
   'No race times found. Copy the table of splits, with names such as “Running 1” and “SkiErg”.';
 
+/** Why a race cannot have this total and splits that add up to `splitsSec`, or null. */
+export const totalProblem = ({ totalSec, splitsSec }) =>
+  totalSec && splitsSec > totalSec + ROUNDING_SEC
+    ? `The splits add up to ${formatDuration(splitsSec)}, more than this total`
+    : null;
+
 /** A result's times by scoreboard metric, null where it has none. */
 export const resultByMetric = ({ totalSec, runsSec, stationsSec }) => ({
   raceTotal: totalSec,
-  run1k: meanLapSec(runsSec.filter(Boolean).map((sec) => ({ sec, count: 1 }))),
+  run1k: meanLapSec(runsSec.filter(Boolean)),
   ...stationsSec,
 });
 

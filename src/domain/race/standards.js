@@ -28,13 +28,20 @@ export function raceDayEquivalent(metric, { sec, kind }) {
   return kind === 'fresh' ? Math.round(sec * RACE_DAY_FACTOR[metric]) : sec;
 }
 
-/** Whether a time set in division `from` measures the same work in division `to`. */
-export function comparesAcross({ metric, kind }, { from, to }) {
+function loadsHold({ metric, kind }, { from, to }, holds) {
   const [before, after] = [DIVISIONS[from], DIVISIONS[to]];
   if (kind === 'raceDay' && before.doubles !== after.doubles) return false;
   const loaded = metric === 'raceTotal' ? Object.keys(before.loadsKg) : [metric];
-  return loaded.every((station) => before.loadsKg[station] === after.loadsKg[station]);
+  return loaded.every((station) =>
+    holds(before.loadsKg[station] ?? 0, after.loadsKg[station] ?? 0),
+  );
 }
+
+/** Whether a time set in division `from` measures the same work in division `to`. */
+export const comparesAcross = (time, move) => loadsHold(time, move, (was, is) => was === is);
+
+/** Whether it counts there: the work was the same, or heavier. */
+export const countsAcross = (time, move) => loadsHold(time, move, (was, is) => was >= is);
 
 /** A metric's short name inside a sentence: "wall balls", but "SkiErg". */
 export const metricInSentence = (metric) =>

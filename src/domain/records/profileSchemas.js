@@ -1,7 +1,8 @@
 // The athlete's profile and targets.
 import * as v from 'valibot';
-import { DIVISIONS, METRICS } from '../../data/race.js';
-import { day, flag, moment, name, oneOf, orNull, seconds } from './fields.js';
+import { DIVISIONS, LIFTING, METRICS, RACES_DONE } from '../../data/race.js';
+import { upTo } from '../../utils/upTo.js';
+import { amount, day, flag, moment, name, oneOf, orNull, seconds } from './fields.js';
 import { LIMITS } from './limits.js';
 import { PlanPrefs } from './planPrefs.js';
 
@@ -14,18 +15,39 @@ export const Profile = v.object({
   distanceUnit: v.picklist(['km', 'mi']),
   division: oneOf(DIVISIONS, 'Choose your division'),
   raceDate: orNull(day),
+  racesDone: orNull(oneOf(RACES_DONE)),
+  lifting: orNull(oneOf(LIFTING)),
   aiConsentAt: orNull(moment),
   planPrefs: orNull(PlanPrefs),
   onboardedAt: moment,
   createdAt: moment,
 });
 
-/** Its id is its metric. A target that was not typed follows the goal race time. */
+const division = oneOf(DIVISIONS);
+const baselineKind = v.optional(v.picklist(['fresh', 'raceDay']), 'fresh');
+const otherDistance = orNull(amount(1, LIMITS.distanceM));
+const onePerDivision = (fields) =>
+  v.optional(upTo(Object.keys(DIVISIONS).length, v.object({ division, ...fields })), () => []);
+
+/**
+ * Its id is its metric. A target that was not typed follows the goal race time. A baseline has a
+ * distance only when that is not the race's own. What was set in another division waits aside.
+ */
 export const Target = v.object({
   id: oneOf(METRICS),
   metric: oneOf(METRICS),
   baselineSec: orNull(seconds),
-  baselineKind: v.optional(v.picklist(['fresh', 'raceDay']), 'fresh'),
+  baselineKind,
+  baselineDistanceM: otherDistance,
+  baselineDate: orNull(day),
+  baselineDivision: orNull(division),
   targetSec: seconds,
   targetTyped: flag,
+  baselinesAside: onePerDivision({
+    sec: seconds,
+    kind: baselineKind,
+    distanceM: otherDistance,
+    date: orNull(day),
+  }),
+  goalsAside: onePerDivision({ sec: seconds }),
 });

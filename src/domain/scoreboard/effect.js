@@ -1,16 +1,23 @@
 // What saving, editing or deleting one log does to the scoreboard.
 import { METRIC_CODES } from '../../data/race.js';
+import { formatDuration } from '../../utils/durations.js';
+import { projectionOf } from './projection.js';
 import { buildRows } from './scoreboard.js';
+import { describeChange } from './wording.js';
+
+function logsEitherSide(logs, { before, after }) {
+  const { id } = before ?? after;
+  const others = logs.filter((log) => log.id !== id);
+  return [before, after].map((log) => (log ? [...others, log] : others));
+}
 
 /**
  * [{ metric, fromSec, toSec, kind }] for each Latest that moves when log `before` (null for a new
  * one) becomes `after` (null for a deleted one). A time is null where the metric is not tested.
  */
-export function scoreboardEffect({ division, targets, logs }, { before, after }) {
-  const { id } = before ?? after;
-  const others = logs.filter((log) => log.id !== id);
-  const [from, to] = [before, after].map((log) =>
-    buildRows({ division, targets, logs: log ? [...others, log] : others }),
+export function scoreboardEffect(athlete, change) {
+  const [from, to] = logsEitherSide(athlete.logs, change).map((logs) =>
+    buildRows({ ...athlete, logs }),
   );
   return METRIC_CODES.filter((metric) => from[metric].latestSec !== to[metric].latestSec).map(
     (metric) => ({
@@ -20,4 +27,16 @@ export function scoreboardEffect({ division, targets, logs }, { before, after })
       kind: to[metric].latestKind,
     }),
   );
+}
+
+/** "Projected finish 1:31:20, 0:20 faster" for the same change, or null when it does not move. */
+export function describeProjectionMove(athlete, change) {
+  const [from, to] = logsEitherSide(athlete.logs, change).map(
+    (logs) => projectionOf({ ...athlete, logs })?.sec,
+  );
+  if (!to || to === from) return null;
+  const finish = formatDuration(to);
+  return from
+    ? `Projected finish ${finish}, ${describeChange(to - from)}`
+    : `Your first projected finish: about ${finish}`;
 }

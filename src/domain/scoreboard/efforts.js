@@ -1,15 +1,18 @@
 // Which logged items are the race's own efforts, and so count for the scoreboard.
+import map from 'lodash/map.js';
 import mapValues from 'lodash/mapValues.js';
+import minBy from 'lodash/minBy.js';
 import { DIVISIONS, METRIC_CODES, METRICS } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { completeEffort } from '../items/items.js';
 import { setsOf } from '../items/sets.js';
 import { SPLIT_METRICS, timesInRace } from '../race/curves.js';
+import { estimateSec } from '../race/estimates.js';
 import { meanLapSec } from '../race/laps.js';
 import { isPossibleTime, judgeTime } from '../race/plausibility.js';
 import {
-  comparesAcross,
+  countsAcross,
   describeLoad,
   describeWork,
   isTeamStation,
@@ -46,47 +49,70 @@ function isRaceWork(metric, { reps, distanceM }) {
   return Math.abs(distanceM - standard.distanceM) <= allowedM;
 }
 
-function isLight({ loadKg }, { metric, division }) {
-  const raceLoadKg = DIVISIONS[division].loadsKg[metric] ?? 0;
-  return (loadKg ?? raceLoadKg) < raceLoadKg * RACE_LOAD_SHARE - ROUNDING;
+/** A blank load is that of the division the work was done in. */
+function isLight({ loadKg }, { metric, division, doneIn }) {
+  const loadIn = (each) => DIVISIONS[each].loadsKg[metric] ?? 0;
+  return (loadKg ?? loadIn(doneIn ?? division)) < loadIn(division) * RACE_LOAD_SHARE - ROUNDING;
 }
 
-function flawOf(item, { metric, kind, sec, distanceM, log, division }) {
-  if (item.easy) return 'easy';
-  if (!isRaceWork(metric, { reps: item.reps, distanceM })) return 'work';
-  if (log.division && !comparesAcross({ metric, kind }, { from: log.division, to: division })) {
-    return 'division';
+/** Why a set says nothing about race day, whatever its length. */
+function conditionFlaw(set, { metric, log, division, inRace }) {
+  if (set.easy || set.warmUp) return 'easy';
+  const doneIn = log.division ?? division;
+  if (inRace && DIVISIONS[doneIn].doubles !== DIVISIONS[division].doubles) return 'division';
+  if (metric === 'raceTotal') {
+    return countsAcross({ metric }, { from: doneIn, to: division }) ? null : 'division';
   }
-  if (isLight(item, { metric, division })) return 'load';
+  if (!isLight(set, { metric, division, doneIn })) return null;
+  return isLight(set, { metric, division: doneIn }) ? 'load' : 'division';
+}
+
+function timeFlaw(metric, { sec, isWhole }) {
+  if (!isWhole) return 'work';
   if (!sec) return 'untimed';
   return isPossibleTime(metric, sec) ? null : 'impossible';
 }
 
-/** For each item, null or { metric, kind, sec, flaw }. A race's runs all carry their mean. */
+/** `estimateSec` is what a sound set of another length suggests for the race's own. */
+function assessSet(set, context) {
+  const { metric } = context;
+  const { distanceM, durationSec } = completeEffort(set);
+  const sec = durationSec ? Math.round(durationSec) : null;
+  const amount = METRICS[metric].reps ? set.reps : distanceM;
+  const isWhole = isRaceWork(metric, { reps: set.reps, distanceM });
+  const unfit = conditionFlaw(set, context);
+  const scaled = !unfit && !isWhole && sec && amount && estimateSec(metric, { sec, amount });
+  return {
+    metric,
+    kind: kindOf(metric, context),
+    sec,
+    amount,
+    flaw: unfit ?? timeFlaw(metric, { sec, isWhole }),
+    estimateSec: scaled && isPossibleTime(metric, scaled) ? scaled : null,
+  };
+}
+
+const isLap = ({ metric, flaw }) => metric === 'run1k' && !flaw;
+
+/** For each item, its sets as `assessSet` finds them. A race's runs all carry their mean. */
 function assessItems(log, division) {
   const inRace = isRaceLog(log);
-  const efforts = log.items.map((item) => {
+  const items = log.items.map((item) => {
     const metric = metricOfExercise(item.exerciseId);
-    if (!metric) return null;
-    const { distanceM, durationSec } = completeEffort(item);
-    const sec = durationSec ? Math.round(durationSec) : null;
-    const kind = kindOf(metric, { log, division, inRace });
-    const flaw = flawOf(item, { metric, kind, sec, distanceM, log, division });
-    return { metric, kind, sec, flaw };
+    if (!metric) return [];
+    // Start-up reads every log, and outside a race one of several equal sets says it all.
+    const isUniform = !inRace && !item.each && !item.groupId;
+    const sets = isUniform ? [item] : setsOf(log).filter((set) => set.item === item);
+    return sets.map((set) => assessSet(set, { metric, log, division, inRace }));
   });
-  if (!inRace) return efforts;
+  if (!inRace) return items;
 
-  const isLap = (effort) => effort?.metric === 'run1k' && !effort.flaw;
-  const sec = meanLapSec(
-    efforts.flatMap((effort, i) =>
-      isLap(effort)
-        ? { sec: effort.sec, count: setsOf(log).filter(({ item }) => item === log.items[i]).length }
-        : [],
-    ),
-  );
+  const sec = meanLapSec(map(items.flat().filter(isLap), 'sec'));
   const asOneRun = sec ? { sec } : { flaw: 'loneLap' };
-  return efforts.map((effort) => (isLap(effort) ? { ...effort, ...asOneRun } : effort));
+  return items.map((sets) => sets.map((set) => (isLap(set) ? { ...set, ...asOneRun } : set)));
 }
+
+const fastestCounting = (sets) => minBy(sets, ({ flaw, sec }) => (flaw ? null : sec));
 
 /** Whether a planned session is the race, or a simulation of all of it, and so has a race time. */
 export function plansWholeRace(session, division) {
@@ -106,7 +132,8 @@ export function plansWholeRace(session, division) {
 
 const REASONS = {
   easy: () => 'Training only: marked easy',
-  work: ({ metric }) => `Training only: the race asks for ${describeWork(metric)} in one go`,
+  work: (set) =>
+    `${set.estimateSec && set.kind !== 'solo' ? 'Estimate' : 'Training'} only: the race asks for ${describeWork(set.metric)} in one go`,
   division: ({ log }) => `Set in ${DIVISIONS[log.division].label}, so it doesn’t compare`,
   load: ({ metric, division, units }) =>
     `Training only: the race load is ${describeLoad(metric, { division, ...units })}`,
@@ -117,33 +144,48 @@ const REASONS = {
 };
 
 /**
- * For each item, null when it has no metric, else { metric, counts, reason, kind, sec }.
- * `kind` is 'fresh', 'raceDay' or 'solo'; `reason` says why an item does not count.
+ * For each item, null when it has no metric, else its best set as { metric, counts, flaw, reason,
+ * kind, sec }. `kind` is 'fresh', 'raceDay' or 'solo'; `reason` says why an item does not count.
  */
 export function judgeItems(log, { division, units }) {
-  return assessItems(log, division).map((effort) => {
-    if (!effort) return null;
-    const { flaw, ...facts } = effort;
-    const reason = flaw && REASONS[flaw]({ ...facts, log, division, units });
-    return { ...facts, counts: !flaw, reason };
+  return assessItems(log, division).map((sets) => {
+    const best = fastestCounting(sets) ?? minBy(sets, 'estimateSec') ?? sets.at(-1);
+    if (!best) return null;
+    const { metric, kind, sec, flaw } = best;
+    const reason = flaw && REASONS[flaw]({ ...best, log, division, units });
+    return { metric, kind, sec, flaw, counts: !flaw, reason };
   });
 }
 
-function fastestEfforts(log, division) {
-  const fastest = new Map();
-  for (const effort of assessItems(log, division)) {
-    if (!effort || effort.flaw || fastest.get(effort.metric)?.sec <= effort.sec) continue;
-    const { metric, kind, sec } = effort;
-    const raceDaySec = raceDayEquivalent(metric, effort);
-    fastest.set(metric, { metric, kind, sec, raceDaySec, logId: log.id, date: log.date });
+function readEfforts(log, division) {
+  const sets = assessItems(log, division).flat();
+  const { id: logId, date, purpose } = log;
+  const counting = [];
+  const estimates = [];
+  for (const metric of new Set(sets.map((set) => set.metric))) {
+    const own = sets.filter((set) => set.metric === metric);
+    const whole = fastestCounting(own);
+    if (whole) {
+      const raceDaySec = raceDayEquivalent(metric, whole);
+      counting.push({ metric, kind: whole.kind, sec: whole.sec, raceDaySec, logId, date, purpose });
+    }
+    const scaled = minBy(own, 'estimateSec');
+    if (scaled && scaled.kind !== 'solo') {
+      const { sec, amount } = scaled;
+      const raceDaySec = raceDayEquivalent(metric, { sec: scaled.estimateSec, kind: 'fresh' });
+      estimates.push({ metric, kind: 'fresh', sec, amount, raceDaySec, logId, date, purpose });
+    }
   }
-  return [...fastest.values()];
+  return { counting, estimates };
 }
 
 // A stored log never changes in place, so a save costs one log's work however long the history is.
 const effortsIn = mapValues(DIVISIONS, (_, division) =>
-  weakMemo((log) => fastestEfforts(log, division)),
+  weakMemo((log) => readEfforts(log, division)),
 );
 
-/** A log's counting efforts, each as { metric, kind, sec, raceDaySec, logId, date }. */
-export const countingEfforts = (log, division) => effortsIn[division](log);
+/** A log's counting efforts, each as { metric, kind, sec, raceDaySec, logId, date, purpose }. */
+export const countingEfforts = (log, division) => effortsIn[division](log).counting;
+
+/** The same for its best efforts over another `amount` of metres or reps, which never count. */
+export const estimatedEfforts = (log, division) => effortsIn[division](log).estimates;

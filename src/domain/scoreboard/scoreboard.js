@@ -1,14 +1,13 @@
 // Where an athlete stands on every metric, and what that adds up to on race day.
 import mapValues from 'lodash/mapValues.js';
+import pick from 'lodash/pick.js';
 import { METRIC_CODES, METRICS } from '../../data/race.js';
-import { SPLIT_METRICS, timesInRace } from '../race/curves.js';
-import { mostTellingTest, projectFinish } from '../race/projection.js';
+import { SPLIT_METRICS, sumSplits, timesInRace } from '../race/curves.js';
+import { mostTellingTest } from '../race/projection.js';
 import { isTeamStation } from '../race/standards.js';
-import { baselineOf } from '../targets/targets.js';
+import { baselineOf } from '../targets/baselines.js';
 import { countingEfforts } from './efforts.js';
-
-// A range wider than this share of the finish is no use to plan with.
-const WIDEST_USEFUL_RANGE = 0.27;
+import { projectionOf } from './projection.js';
 
 /** The effort with the lower `field`. On a tie the earlier stands, in whatever order logs come. */
 function better(best, effort, field) {
@@ -17,24 +16,25 @@ function better(best, effort, field) {
   return effort[field] === best[field] && effort.date < best.date ? effort : best;
 }
 
-function standingOf(raceDaySec, targetSec) {
-  if (!raceDaySec || !targetSec) return null;
-  return raceDaySec > targetSec ? 'behind' : 'ahead';
+function standingOf(latest, targetSec) {
+  if (latest?.kind !== 'raceDay' || !targetSec) return null;
+  return latest.sec > targetSec ? 'behind' : 'ahead';
 }
 
 function buildRow(metric, { target, baseline, fastest, bestOnRaceDay }) {
-  const latest = fastest ?? baseline;
+  const ownBaseline = baseline?.amount ? null : baseline;
+  const latest = fastest ?? ownBaseline;
   const best = baseline ? better(bestOnRaceDay, baseline, 'raceDaySec') : bestOnRaceDay;
   const targetSec = target?.targetSec ?? null;
   return {
     metric,
-    baselineSec: baseline?.sec ?? null,
+    baselineSec: ownBaseline?.sec ?? null,
     latestSec: latest?.sec ?? null,
     latestKind: latest?.kind ?? null,
     raceDaySec: best?.raceDaySec ?? null,
     targetSec,
-    gapSec: latest && targetSec ? latest.sec - targetSec : null,
-    standing: standingOf(latest?.raceDaySec, targetSec),
+    gapSec: latest?.raceDaySec && targetSec ? latest.sec - targetSec : null,
+    standing: standingOf(latest, targetSec),
     baseline,
     latest,
     best,
@@ -43,8 +43,9 @@ function buildRow(metric, { target, baseline, fastest, bestOnRaceDay }) {
 
 /**
  * A row by metric. `raceDaySec` is the best race-day equivalent, and `standing` ('ahead', 'behind'
- * or null) is that of Latest's own. `baseline`, `latest` and `best` are the efforts behind the
- * numbers: { sec, kind, raceDaySec }, with `logId` and `date` when logged.
+ * or null) is given only to a race-day Latest. `baseline`, `latest` and `best` are the efforts behind the
+ * numbers: { sec, kind, raceDaySec }, with `logId` and `date` when logged. A baseline over another
+ * distance has that `amount`, and is never Latest.
  */
 export function buildRows({ division, targets, logs }) {
   const logged = mapValues(METRICS, () => ({ fastest: null, bestOnRaceDay: null }));
@@ -70,47 +71,34 @@ export function rowsAtRace(race, athlete) {
   return buildRows({ ...athlete, logs });
 }
 
-/** The best race, which is the baseline until a log beats it, with the best splits up to then. */
-const anchorOf = (race, athlete) => ({
-  raceSec: race.sec,
-  raceDaySec: mapValues(rowsAtRace(race, athlete), 'raceDaySec'),
-});
-
-function project(rows, { athlete, timed }) {
-  const race = rows.raceTotal.best;
-  const estimated = timed.filter((metric) => rows[metric].best.kind === 'fresh');
-  const projection = projectFinish({
-    division: athlete.division,
-    raceDaySec: mapValues(rows, 'raceDaySec'),
-    estimated,
-    anchor: race && anchorOf(race, athlete),
-  });
-  if (!projection) return null;
-  if (projection.highSec - projection.lowSec > projection.sec * WIDEST_USEFUL_RANGE) return null;
-  return { ...projection, raceSec: race?.sec ?? null, timed, estimated };
+function breakdownOf({ parts }, rows) {
+  const goalSec = rows.raceTotal.targetSec;
+  const splits = mapValues(pick(rows, SPLIT_METRICS), 'targetSec');
+  const targetSec = { ...splits, transitions: goalSec - sumSplits(splits) };
+  return Object.values(parts)
+    .map(({ metric, sec }) => ({ metric, sec: (sec - targetSec[metric]) * timesInRace(metric) }))
+    .sort((a, b) => b.sec - a.sec);
 }
 
 /**
- * { rows, gaps, projection, nextTest }. Gaps are race-day seconds behind target over the whole
- * race, largest first. `nextTest` is the untimed metric that would say most, or null.
+ * { rows, projection, breakdown, gaps, nextTest }. `breakdown` is each part's seconds over its
+ * target in the whole race, largest first, and adds up to the projection less the goal. `gaps` are
+ * those of its parts that are behind, were timed and can be trained. `nextTest` is the untimed
+ * metric that would say most, or null.
  */
-export function buildScoreboard({ division, targets, logs }) {
-  const athlete = { division, targets, logs };
-  const rows = buildRows(athlete);
-  const timed = SPLIT_METRICS.filter((metric) => rows[metric].raceDaySec);
-  const gaps = timed
-    .map((metric) => rows[metric])
-    .filter(({ raceDaySec, targetSec }) => standingOf(raceDaySec, targetSec) === 'behind')
-    .map(({ metric, raceDaySec, targetSec }) => ({
-      metric,
-      sec: (raceDaySec - targetSec) * timesInRace(metric),
-    }))
-    .sort((a, b) => b.sec - a.sec);
-  const untestable = SPLIT_METRICS.filter((metric) => isTeamStation(metric, division));
+export function buildScoreboard({ division, targets, logs, today }) {
+  const rows = buildRows({ division, targets, logs });
+  const projection = projectionOf({ division, targets, logs, today });
+  const breakdown = projection && rows.raceTotal.targetSec ? breakdownOf(projection, rows) : [];
+  const isTimed = (metric) =>
+    projection ? !projection.parts[metric].assumed : Boolean(rows[metric].raceDaySec);
   return {
     rows,
-    gaps,
-    projection: project(rows, { athlete, timed }),
-    nextTest: mostTellingTest([...new Set([...timed, ...untestable])]),
+    projection,
+    breakdown,
+    gaps: breakdown.filter(({ metric, sec }) => sec > 0 && metric in rows && isTimed(metric)),
+    nextTest: mostTellingTest(
+      SPLIT_METRICS.filter((metric) => isTimed(metric) || isTeamStation(metric, division)),
+    ),
   };
 }

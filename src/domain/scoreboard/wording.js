@@ -1,10 +1,12 @@
 // Efforts, gaps, projections and trends in words.
+import max from 'lodash/max.js';
 import { METRICS } from '../../data/race.js';
 import { formatDay } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
-import { countOf } from '../../utils/words.js';
-import { SPLIT_METRICS } from '../race/curves.js';
+import { formatDistance } from '../../utils/units.js';
 import { describeStandard, metricInSentence } from '../race/standards.js';
+
+const WEEKS_IN_MONTH = 4.35;
 
 export const NOT_TESTED = 'Not tested';
 export const EFFORT_KINDS = { fresh: 'Fresh', raceDay: 'Race-day', solo: 'Solo' };
@@ -42,18 +44,50 @@ export function describeWhatCounts(metric, { division, weightUnit }) {
 export const describeRange = ({ lowSec, highSec }) =>
   `${formatDuration(lowSec)} to ${formatDuration(highSec)}`;
 
-/** What a projection rests on. */
-export function describeBasis({ timed, estimated, raceSec }) {
-  if (timed.length === 0) return 'This is your best race, and it moves as you time its parts.';
-  const count = timed.length < SPLIT_METRICS.length ? `${timed.length} of the` : 'all';
-  const source = `From your best times at ${count} ${SPLIT_METRICS.length} splits`;
-  const fresh = `The range allows for ${countOf(estimated.length, 'fresh time')} converted by rule of thumb.`;
-  return [
-    raceSec ? `${source}, calibrated to your ${formatDuration(raceSec)} race.` : `${source}.`,
-    estimated.length > 0 && fresh,
-  ]
-    .filter(Boolean)
-    .join(' ');
+/** "5 months old", for evidence that is no longer current. */
+export function describeAge(weeksOld) {
+  const months = Math.round(weeksOld / WEEKS_IN_MONTH);
+  return months < 24 ? `${months} months old` : `${Math.floor(months / 12)} years old`;
+}
+
+/** "5 km", "2,000 m row" or "50 wall balls": an effort by its length. */
+function nameEffort({ metric, amount }, { distanceUnit }) {
+  const { reps, distanceM } = METRICS[metric];
+  if (reps) return `${amount ?? reps} ${metricInSentence(metric)}`;
+  const metres = amount ?? distanceM;
+  return metric === 'run1k'
+    ? formatDistance(metres, metres % 1000 === 0 ? 'km' : distanceUnit)
+    : `${formatDistance(metres, 'm', 0)} ${metricInSentence(metric)}`;
+}
+
+/** "5 km in 29:30". */
+export const describeEffort = (effort, units) =>
+  `${nameEffort(effort, units)} in ${formatDuration(effort.sec)}`;
+
+/** Where one part of the projection came from. */
+export function describePart({ assumed, estimated, effort, source, weeksOld }, units) {
+  const age = weeksOld ? `, ${describeAge(weeksOld)}` : '';
+  if (assumed) return 'Assumed from athletes with your finish';
+  if (effort)
+    return `${estimated ? 'Estimate from' : 'From'} ${describeEffort(effort, units)}${age}`;
+  return `${estimated ? 'Estimate that fits' : 'From'} your ${source}${age}`;
+}
+
+/** "your 1:31:40 race" or "your 5 km": what a projection stands on. */
+export function nameBasis({ anchor, parts }, units) {
+  if (anchor) return `your ${formatDuration(anchor.sec)} ${anchor.source}`;
+  const timed = Object.values(parts).filter(({ assumed }) => !assumed);
+  return `your ${timed.length > 1 ? `${timed.length} timed parts` : nameEffort(timed[0].effort, units)}`;
+}
+
+/** What a projection rests on, and what widens its range. */
+export function describeBasis(projection, units) {
+  const { anchor } = projection;
+  const parts = Object.values(projection.parts);
+  const moved = anchor && parts.some((part) => part.effort || part.logId !== anchor.logId);
+  const oldest = max(parts.map(({ weeksOld }) => weeksOld));
+  const basis = `From ${nameBasis(projection, units)}${moved ? ' and your times since' : ''}.`;
+  return oldest ? `${basis} Times up to ${describeAge(oldest)} widen the range.` : basis;
 }
 
 /** "0:33 faster". */

@@ -1,0 +1,35 @@
+// What a time over another distance says about the race's own. All are coaches' rules of thumb.
+import { METRICS } from '../../data/race.js';
+
+export const FIVE_K_OVER_FRESH_KM = 1.12;
+export const RUN_RANGE_M = { min: 1500, max: 21_200 };
+
+const ERG_RANGE_M = { min: 500, max: 5000 };
+const RIEGEL_EXPONENT = 1.06;
+const ERG_SEC_PER_KM_PER_DOUBLING = 10;
+const STATION_EXPONENT = 1.1;
+const LEAST_STATION_SHARE = 0.5;
+
+export const isErg = (metric) => metric === 'row' || metric === 'skiErg';
+
+const within = (amount, { min, max }) => amount >= min && amount <= max;
+
+function scale(metric, { sec, amount }) {
+  const share = amount / (METRICS[metric].reps ?? METRICS[metric].distanceM);
+  if (share === 1) return sec;
+  if (metric === 'run1k') {
+    const fiveKSec = sec * (5000 / amount) ** RIEGEL_EXPONENT;
+    return within(amount, RUN_RANGE_M) && fiveKSec / 5 / FIVE_K_OVER_FRESH_KM;
+  }
+  if (isErg(metric)) {
+    const eased = ERG_SEC_PER_KM_PER_DOUBLING * Math.log2(share);
+    return within(amount, ERG_RANGE_M) && sec / share - eased;
+  }
+  return share >= LEAST_STATION_SHARE && sec / share ** STATION_EXPONENT;
+}
+
+/** Seconds for the race's own work, from `sec` over `amount` metres or reps. Null if too unlike it. */
+export function estimateSec(metric, effort) {
+  const sec = Math.round(scale(metric, effort));
+  return sec > 0 ? sec : null;
+}
