@@ -1,5 +1,6 @@
 // A phone for Node: its disk, clock, timers and signals, and the app's real stores running on them.
 import { createDevice } from '../../src/services/deviceCopy.js';
+import { createErrorLog } from '../../src/services/errorLog.js';
 import { createStores } from '../../src/stores/createStores.js';
 import { newId } from './documents.js';
 import { createDisk, storageOn } from './storage.js';
@@ -62,11 +63,13 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
         schedule: (task, delayMs) => schedule(mine.timers, () => isAlive() && task(), delayMs),
         newId,
       };
+      const storage = storageOn(phone.disk, isAlive);
       phone.services = {
         ...backendOf({ ...timing, isAlive }),
         ...timing,
         now: () => now() + phone.skewMs,
-        device: createDevice(storageOn(phone.disk, isAlive)),
+        device: createDevice(storage),
+        errors: createErrorLog({ storage, now }),
         shareFile: async (file) => void phone.sharedFiles.push(file),
         forgetSharedFile: () => phone.sharedFiles.splice(0),
         connection: {

@@ -1,7 +1,7 @@
 // The smallest valid record of each kind, as a change, with any fields set over it.
 import { put } from '../../src/domain/records/changes.js';
 import { PROFILE_ID } from '../../src/domain/records/profileSchemas.js';
-import { replacedEdit } from '../../src/domain/sync/replaced.js';
+import { replacedEdit, trashedCopy } from '../../src/domain/sync/copies.js';
 
 const DATE = '2027-02-10';
 const CREATED = { createdAt: 1_800_000_000_000 };
@@ -65,8 +65,22 @@ export const aLog = maker('loggedSessions', {
 
 export const aMessage = maker('chatMessages', { role: 'user', text: 'Hello', ...CREATED });
 
+export const aTemplate = maker('templates', {
+  title: 'My intervals',
+  type: 'stations',
+  items: [anItem()],
+  ...CREATED,
+});
+
+const versionOf = ({ kind, record, deleted }, { userId, at }) => ({
+  kind,
+  record: { ...record, userId, updatedAt: at, writeId: `replaced-${record.id}`, deleted },
+});
+
 /** The edit that `change` would be, had another device's replaced it. */
-export function aReplacedEdit({ kind, record, deleted }, { userId = 'sam', at = Date.now() } = {}) {
-  const version = { ...record, userId, updatedAt: at, writeId: `replaced-${record.id}`, deleted };
-  return put('replaced', replacedEdit({ kind, record: version }, at));
-}
+export const aReplacedEdit = (change, { userId = 'sam', at = Date.now() } = {}) =>
+  put('replaced', replacedEdit(versionOf(change, { userId, at }), at));
+
+/** What Recently deleted would hold of `change`. */
+export const aTrashedCopy = (change, { userId = 'sam', at = Date.now(), withBlock } = {}) =>
+  put('trash', trashedCopy(versionOf(change, { userId, at }), { deletedAt: at, withBlock }));

@@ -1,7 +1,7 @@
 // What an athlete might do next, to any kind of record. Ids are few, so that devices often collide.
 import { METRIC_CODES } from '../../src/data/race.js';
 import { remove } from '../../src/domain/records/changes.js';
-import { restoreChanges } from '../../src/domain/sync/replaced.js';
+import { restoreChanges } from '../../src/domain/sync/copies.js';
 import {
   aBlock,
   aLog,

@@ -1,6 +1,6 @@
 // The athlete's consent to sending their data to the AI, asked before its first use.
 import { useState } from 'react';
-import { put } from '../domain/records/changes.js';
+import { consentChange } from '../domain/sync/consent.js';
 import { useProfile } from './useRecords.js';
 import { useSave } from './useSave.js';
 import { useStores } from './useStores.js';
@@ -13,8 +13,7 @@ export function useAiConsent() {
   const [waiting, setWaiting] = useState(null);
   const consented = Boolean(profile?.aiConsentAt);
 
-  const setConsent = (given) =>
-    save([put('profile', { ...profile, aiConsentAt: given ? now() : null })]);
+  const setConsent = (given) => save([consentChange(profile, { given, now: now() })]);
 
   async function allow() {
     if (!(await setConsent(true))) return;

@@ -5,9 +5,11 @@ import { startFirebase } from './backend/firebase.js';
 import { persistence } from './backend/persistence';
 import { createConnection } from './connection.js';
 import { createDevice } from './deviceCopy.js';
+import { createErrorLog } from './errorLog.js';
 import { forgetSharedFile, shareFile } from './shareFile';
 import { claimStorage } from './storage';
 import { schedule } from './time.js';
+import { onUncaught } from './uncaught';
 
 /** 100 random bits in 20 characters: ids repeat in every key and entry, so a UUID's 36 add up. */
 const newId = () =>
@@ -15,14 +17,19 @@ const newId = () =>
 
 export function createServices({ settings, credentials, connect }) {
   const firebase = startFirebase({ settings, persistence, connect });
+  const storage = claimStorage();
+  const now = () => Date.now();
+  const errors = createErrorLog({ storage, now });
+  onUncaught((error) => errors.report('uncaught', error));
   return {
     ...createBackend({ firebase, settings, credentials, schedule, newId }),
-    device: createDevice(claimStorage()),
+    device: createDevice(storage),
+    errors,
     connection: createConnection(),
     shareFile,
     forgetSharedFile,
     schedule,
     newId,
-    now: () => Date.now(),
+    now,
   };
 }

@@ -1,52 +1,81 @@
-// Format v1 of what is kept on the device: one key for each record, and no queue or index beside them.
+// What is kept on the device: one key for each record, and no queue or index beside them.
 import chunk from 'lodash/chunk.js';
 import pickBy from 'lodash/pickBy.js';
 import * as v from 'valibot';
 import { flag, id, moment } from '../domain/records/fields.js';
+import { FORMAT } from '../domain/records/format.js';
+import { PROFILE_ID } from '../domain/records/profileSchemas.js';
 import { Item } from '../domain/records/workSchemas.js';
-import { SYNCED_KINDS, keyOf, readVersion } from '../domain/sync/versions.js';
+import { NEVER_PULLED, rewound } from '../domain/sync/progress.js';
+import { SYNCED_KINDS, keyOf, readStored, storedVersion } from '../domain/sync/versions.js';
 
-const FORMAT = 'v1';
-const SESSION_KEY = `${FORMAT}/session`;
+/** Every key of the app's begins with this, whatever the format of its value. */
+export const KEY_PREFIX = 'v1/';
+const SESSION_KEY = `${KEY_PREFIX}session`;
 const PROGRESS = 'meta/sync';
-const OWNER = 'meta/owner';
 const DRAFTS = 'drafts/';
 const DAMAGED = 'damaged/';
+const UNREAD = 'unread/';
 // On a phone, AsyncStorage compares each key it is asked for with every other that is waiting.
 const KEYS_PER_READ = 250;
 
-const stored = (schema) => v.fallback(v.pipe(v.string(), v.parseJson(), schema), null);
+/** The schema of a stored value, which gives null for one that is missing or malformed. */
+export const storedJson = (schema) => v.fallback(v.pipe(v.string(), v.parseJson(), schema), null);
 const words = v.nullable(v.string());
 
-const Session = stored(
+const Session = storedJson(
   v.object({
     user: v.object({ uid: v.string(), displayName: words, email: words }),
     deletionToken: v.optional(v.string()),
   }),
 );
-const Entry = stored(
-  v.object({ record: v.unknown(), pending: v.boolean(), builtOn: v.array(id), arrived: flag }),
+const Entry = storedJson(
+  v.object({
+    record: v.unknown(),
+    pending: v.boolean(),
+    builtOn: v.array(id),
+    bases: v.optional(v.array(v.unknown())),
+    arrived: flag,
+    migrated: flag,
+  }),
 );
-const Progress = stored(
-  v.object({ offsetMs: v.number(), pulledAt: v.nullable(moment), blockIds: v.array(id) }),
+const Progress = storedJson(
+  v.object({
+    format: v.optional(v.number()),
+    offsetMs: v.number(),
+    pulledAt: v.nullable(moment),
+    blockIds: v.array(id),
+  }),
 );
-const Draft = stored(v.unknown());
+const Draft = storedJson(v.unknown());
 
-const NEVER_PULLED = { offsetMs: 0, pulledAt: null, blockIds: [] };
 const BLANK_ITEM = v.getDefaults(Item);
 
 /** Most of an item's fields are blank. Leaving them to the schema's defaults halves a log. */
-function encode({ record, pending, builtOn, arrived }) {
+function encode({ record, pending, builtOn, bases, arrived, migrated }) {
   const items = record.items?.map((item) =>
     pickBy(item, (value, field) => value !== BLANK_ITEM[field]),
   );
-  return JSON.stringify({ record: { ...record, items }, pending, builtOn, arrived });
+  const marks = pickBy({ bases, arrived, migrated });
+  return JSON.stringify({
+    record: storedVersion({ ...record, items }),
+    pending,
+    builtOn,
+    ...marks,
+  });
 }
 
-function decode(kind, text) {
+/** Gives the entry, or else the `outcome` of reading it. */
+function decode(kind, text, profile) {
   const entry = v.parse(Entry, text);
-  const record = entry && readVersion(kind, entry.record);
-  return record && { ...entry, kind, record };
+  const { outcome, record, migrated } = readStored(kind, entry?.record, profile);
+  if (!record) return { outcome };
+  return Object.assign(entry, { kind, record, migrated: migrated || entry.migrated });
+}
+
+function decodeProgress(text) {
+  const { format, ...progress } = v.parse(Progress, text) ?? { ...NEVER_PULLED, pulledAt: 0 };
+  return format === FORMAT ? progress : rewound(progress);
 }
 
 /** `storage` has AsyncStorage's interface. */
@@ -58,24 +87,21 @@ export function createDevice(storage) {
     clearSession: () => storage.removeItem(SESSION_KEY),
     copyOf: (uid) => createDeviceCopy(storage, uid),
 
-    /** An Apple or Google identity gets a new uid only once its old account has been deleted. */
-    async wipeEarlierAccounts({ uid, identity }) {
-      const keys = (await storage.getAllKeys()).filter((key) => key.endsWith(`/${OWNER}`));
-      for (const key of keys) {
-        const [, owner] = key.split('/');
-        if (owner !== uid && (await storage.getItem(key)) === identity) {
-          await createDeviceCopy(storage, owner).wipe();
-        }
+    /** The uid of every athlete who has anything on this device. */
+    async listOwners() {
+      const owners = new Set();
+      for (const key of await storage.getAllKeys()) {
+        const end = key.indexOf('/', KEY_PREFIX.length);
+        if (key.startsWith(KEY_PREFIX) && end > 0) owners.add(key.slice(KEY_PREFIX.length, end));
       }
-      await storage.setItem(`${FORMAT}/${uid}/${OWNER}`, identity);
+      return [...owners];
     },
   };
 }
 
 function createDeviceCopy(storage, uid) {
-  const prefix = `${FORMAT}/${uid}/`;
+  const prefix = `${KEY_PREFIX}${uid}/`;
   const ownKeys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const writeProgress = (progress) => storage.setItem(prefix + PROGRESS, JSON.stringify(progress));
 
   async function getAll(keys) {
     const pairs = [];
@@ -86,21 +112,37 @@ function createDeviceCopy(storage, uid) {
   // AsyncStorage refuses an empty list.
   const setAll = async (pairs) => pairs.length && storage.multiSet(pairs);
   const removeAll = async (keys) => keys.length && storage.multiRemove(keys);
-  const remove = (entries) => removeAll(entries.map((entry) => prefix + keyOf(entry)));
 
+  /**
+   * `damaged` and `newer` are this device's own keys. `unread` has the outcome for each of the
+   * server's documents that could not be read.
+   */
   async function read() {
-    const copy = { entries: [], drafts: new Map(), progress: NEVER_PULLED, damaged: [] };
-    for (const [key, text] of await getAll(await ownKeys())) {
+    const copy = {
+      entries: [],
+      drafts: new Map(),
+      progress: NEVER_PULLED,
+      damaged: [],
+      newer: new Set(),
+      unread: new Map(),
+    };
+    const pairs = await getAll(await ownKeys());
+    const profileKey = `${prefix}profile/${PROFILE_ID}`;
+    const profile = decode('profile', pairs.find(([key]) => key === profileKey)?.[1]).record;
+    for (const [key, text] of pairs) {
       const name = key.slice(prefix.length);
-      const [kind] = name.split('/');
+      const kind = name.slice(0, name.indexOf('/'));
       if (SYNCED_KINDS.includes(kind)) {
-        const entry = decode(kind, text);
-        if (entry) copy.entries.push(entry);
+        const entry = decode(kind, text, profile);
+        if (entry.record) copy.entries.push(entry);
+        else if (entry.outcome === 'newer') copy.newer.add(name);
         else copy.damaged.push([name, text]);
       } else if (name.startsWith(DRAFTS)) {
         copy.drafts.set(name.slice(DRAFTS.length), v.parse(Draft, text));
+      } else if (name.startsWith(UNREAD)) {
+        copy.unread.set(name.slice(UNREAD.length), text);
       } else if (name === PROGRESS) {
-        copy.progress = v.parse(Progress, text) ?? { ...NEVER_PULLED, pulledAt: 0 };
+        copy.progress = decodeProgress(text);
       }
     }
     return copy;
@@ -109,10 +151,13 @@ function createDeviceCopy(storage, uid) {
   return {
     read,
     write: (entries) => setAll(entries.map((entry) => [prefix + keyOf(entry), encode(entry)])),
-    remove,
-    writeProgress,
+    remove: (entries) => removeAll(entries.map((entry) => prefix + keyOf(entry))),
+    writeProgress: (progress) =>
+      storage.setItem(prefix + PROGRESS, JSON.stringify({ ...progress, format: FORMAT })),
     writeDraft: (key, value) => storage.setItem(prefix + DRAFTS + key, JSON.stringify(value)),
     removeDraft: (key) => storage.removeItem(prefix + DRAFTS + key),
+    markUnread: (pairs) => setAll(pairs.map(([key, outcome]) => [prefix + UNREAD + key, outcome])),
+    unmarkUnread: (keys) => removeAll(keys.map((key) => prefix + UNREAD + key)),
 
     /** Unreadable values are moved out of the way, not destroyed. */
     async setAside(damaged) {
@@ -122,8 +167,13 @@ function createDeviceCopy(storage, uid) {
 
     /** Leaves only what the server does not have: pending records and drafts. */
     async removeSynced() {
-      await storage.removeItem(prefix + PROGRESS);
-      await remove((await read()).entries.filter((entry) => !entry.pending));
+      await removeAll((await ownKeys()).filter((key) => key.startsWith(`${prefix}meta/`)));
+      const { entries, unread } = await read();
+      const names = [
+        ...entries.filter((entry) => !entry.pending).map(keyOf),
+        ...[...unread.keys()].map((key) => UNREAD + key),
+      ];
+      await removeAll(names.map((name) => prefix + name));
     },
 
     wipe: async () => removeAll(await ownKeys()),

@@ -3,7 +3,7 @@ import noop from 'lodash/noop.js';
 import { createStore } from 'zustand/vanilla';
 import { countOf } from '../utils/words.js';
 import { openSession } from './sync/session.js';
-import { createSerialQueue } from './sync/tasks.js';
+import { createSerialQueue } from '../utils/tasks.js';
 
 const LAST_PUSH_MS = 10_000;
 
@@ -113,9 +113,7 @@ export function createAccountStore({ services, parts, records, sync }) {
     if (status === 'deleting' || (shown && shown.uid === signedIn?.uid)) return;
     if (shown) await forgetUser({ error: signInEnded(session?.unsyncedCount()) });
     if (signedIn) {
-      const { identity, ...user } = signedIn;
-      await device.wipeEarlierAccounts({ uid: user.uid, identity }).catch(noop);
-      await enter(user);
+      await enter(signedIn);
       await remember();
     } else if (status === 'starting') {
       show('signedOut');

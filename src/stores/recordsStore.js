@@ -1,6 +1,6 @@
 // The signed-in athlete's live records, and `commit`, the one way to change them.
 import { createStore } from 'zustand/vanilla';
-import { mapPerKind } from '../domain/sync/versions.js';
+import { mapPerKind, sameContent } from '../domain/sync/versions.js';
 import { SIGNED_OUT } from './sync/replica.js';
 
 const signedOut = () => ({
@@ -17,7 +17,8 @@ function liveRecords(kind, { held, shown }) {
     if (record.deleted) continue;
     if (record.blockId && held.blocks.get(record.blockId)?.record.deleted !== false) continue;
     const before = shown.get(record.id);
-    const unchanged = before?.writeId === record.writeId;
+    const unchanged =
+      before === record || (before?.writeId === record.writeId && sameContent(before, record));
     live.set(record.id, unchanged ? before : record);
     same &&= unchanged;
   }

@@ -6,7 +6,7 @@ import { aBlock, aLog, aSession, anExercise, anItem } from '../../dev/device/rec
 import { readServer } from '../../dev/seed.js';
 import { exerciseFromAi } from '../../src/domain/library/library.js';
 import { put, remove } from '../../src/domain/records/changes.js';
-import { restoreChanges } from '../../src/domain/sync/replaced.js';
+import { restoreChanges } from '../../src/domain/sync/copies.js';
 import {
   athleteFor,
   interceptOnce,

@@ -12,7 +12,7 @@ import {
 } from '../../dev/device/records.js';
 import { doneFor, newMessage } from '../../src/domain/chat/messages.js';
 import { put, remove } from '../../src/domain/records/changes.js';
-import { daysLeft, restoreChanges } from '../../src/domain/sync/replaced.js';
+import { daysLeft, restoreChanges } from '../../src/domain/sync/copies.js';
 import { createDataExport } from '../../src/stores/exportData.js';
 import { CHAT_KEPT } from '../../src/stores/sync/pull.js';
 import { openMemoryDevice } from '../support/memoryServices.js';
@@ -145,7 +145,7 @@ test('restoring a session stretches a block that has since been shortened', asyn
     mine: aSession('one', { date: '2027-03-20' }),
     theirs: [aSession('one', { title: 'Theirs' }), aBlock('spring', { endDate: '2027-02-28' })],
   });
-  await device.commit(restoreChanges(edit, { ...device.state('records'), now: 1 }));
+  await device.commit(restoreChanges(edit, { records: device.state('records'), now: Date.now() }));
   expect(device.state('records').blocks.get('spring')).toMatchObject({
     startDate: '2027-02-01',
     endDate: '2027-03-20',

@@ -5,7 +5,7 @@ import { createPhone } from '../../dev/device/phone.js';
 import { NEW_ACCOUNT } from '../../src/domain/sync/account.js';
 import { createCloudCopy } from '../../src/services/backend/cloudCopy.js';
 
-const SAM = { uid: 'sam', displayName: 'Sam', email: 'sam@example.com', identity: 'google/sam' };
+const SAM = { uid: 'sam', displayName: 'Sam', email: 'sam@example.com' };
 const ROOT = `users/${SAM.uid}`;
 
 const failure = (code) => Object.assign(new Error(code), { code });

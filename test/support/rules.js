@@ -10,6 +10,8 @@ import {
   aReplacedEdit,
   aSession,
   aTarget,
+  aTemplate,
+  aTrashedCopy,
   anExercise,
 } from '../../dev/device/records.js';
 import { seedAthlete } from '../../dev/seed.js';
@@ -24,7 +26,9 @@ const oneOfEach = (userId) => [
   aSession('one'),
   aLog('one'),
   aMessage('one'),
+  aTemplate('one'),
   aReplacedEdit(aLog('one'), { userId }),
+  aTrashedCopy(aLog('one'), { userId }),
 ];
 
 /** The app's own SDK, signed in to a new open account, with the app itself stopped. */
@@ -46,6 +50,5 @@ export const allowed = (request) =>
 export function documentOf(kind, { uid, deleted = false }) {
   const change = oneOfEach(uid).find((one) => one.kind === kind);
   const [[path, data]] = documentsOf([{ ...change, deleted }], { uid, at: 1 });
-  const expiry = kind === 'replaced' && { expiresAt: new Date() };
-  return { path, data: { ...data, ...SYNCED_NOW, ...expiry } };
+  return { path, data: { ...data, ...SYNCED_NOW } };
 }

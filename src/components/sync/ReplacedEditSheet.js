@@ -1,7 +1,7 @@
 // A replaced edit beside the version that stands, with the choice between them.
 import { remove } from '../../domain/records/changes.js';
-import { restoreChanges } from '../../domain/sync/replaced.js';
-import { useRecord, useRecords } from '../../hooks/useRecords.js';
+import { restoreChanges } from '../../domain/sync/copies.js';
+import { useRecord } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useStores } from '../../hooks/useStores.js';
 import AppButton from '../kit/AppButton.js';
@@ -12,9 +12,8 @@ const DELETED = { deleted: true };
 
 export default function ReplacedEditSheet({ edit, onClose }) {
   const { kind, record } = edit;
-  const { now } = useStores();
+  const { records, sync } = useStores();
   const save = useSave();
-  const blocks = useRecords('blocks');
   const current = useRecord(kind, record.id) ?? DELETED;
 
   function choose(changes, message) {
@@ -28,7 +27,7 @@ export default function ReplacedEditSheet({ edit, onClose }) {
         label={record.deleted ? 'Delete again' : 'Restore'}
         onPress={() =>
           choose(
-            restoreChanges(edit, { blocks, now: now() }),
+            restoreChanges(edit, { records: records.getState(), now: sync.getState().serverNow() }),
             record.deleted ? 'Deleted' : 'Edit restored',
           )
         }

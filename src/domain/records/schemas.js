@@ -1,4 +1,5 @@
 // The content of every kind of record. Saving adds userId, updatedAt, writeId and deleted.
+// docs/sync-and-security.md has the steps for adding a field or a kind.
 import * as v from 'valibot';
 import { DIVISIONS, STATIONS } from '../../data/race.js';
 import {
@@ -11,12 +12,20 @@ import {
 } from '../../data/vocabulary.js';
 import { daysBetween } from '../../utils/days.js';
 import { upTo } from '../../utils/upTo.js';
-import { day, flag, id, moment, name, oneOf, orNull, text, whole } from './fields.js';
+import { day, flag, id, moment, name, oneOf, orNull, seconds, text, whole } from './fields.js';
 import { Generation } from './generationSchemas.js';
 import { LIMITS } from './limits.js';
 import { actionOn } from './actionSchemas.js';
 import { Profile, Target } from './profileSchemas.js';
-import { Debrief, Group, Item } from './workSchemas.js';
+import { Debrief, Group, Item, heartRate } from './workSchemas.js';
+
+/** No form edits these. See sync/consent.js for the first. */
+const StoredProfile = v.object({
+  ...Profile.entries,
+  aiWithdrawnAt: orNull(moment),
+  // The division that logs from before every log had one were first opened in.
+  olderLogsDivision: orNull(oneOf(DIVISIONS)),
+});
 
 export const Exercise = v.object({
   id,
@@ -39,7 +48,7 @@ export const Block = v.pipe(
     description: text(LIMITS.blockDescription),
     startDate: day,
     endDate: day,
-    source: v.picklist(['manual', 'ai']),
+    source: v.picklist(['manual', 'ai', 'planner']),
     genStatus: v.picklist(['none', 'generating', 'complete', 'partial', 'failed']),
     generation: orNull(Generation),
     createdAt: moment,
@@ -56,7 +65,6 @@ export const Block = v.pipe(
 
 const sessionFields = {
   id,
-  date: day,
   purpose: v.optional(oneOf(PURPOSES), 'training'),
   minutes: orNull(whole(1, LIMITS.sessionMinutes)),
   intensity: orNull(oneOf(INTENSITIES)),
@@ -67,27 +75,51 @@ const sessionFields = {
   groups: v.optional(upTo(LIMITS.sessionItems, Group), () => []),
 };
 
-export const PlannedSession = v.object({
+const workoutFields = {
   ...sessionFields,
-  blockId: id,
   title: name(LIMITS.sessionTitle, 'Give the session a title'),
   type: oneOf(SESSION_TYPES),
   notes: text(LIMITS.sessionNotes),
+};
+
+export const PlannedSession = v.object({
+  ...workoutFields,
+  date: day,
+  blockId: id,
   order: v.optional(whole(0, 1000), 0),
   phase: orNull(oneOf(PHASES)),
   skipped: flag,
+  // Changed by the athlete's own hand, so that no replan or suggestion touches it.
+  edited: flag,
+  // A weekly class or club run, which the plan only holds a place for.
+  fixed: flag,
+});
+
+const SessionTemplate = v.object({ ...workoutFields, createdAt: moment });
+
+/** `batchId` is shared by everything that one import saved, and `key` tells a second import of it. */
+const Imported = v.object({
+  batchId: id,
+  from: v.picklist(['fit', 'tcx', 'gpx', 'strong', 'hevy', 'sledline']),
+  key: text(LIMITS.id),
 });
 
 /** With a debrief and no items, a log is a rest-day note. */
 export const LoggedSession = v.object({
   ...sessionFields,
+  date: day,
   plannedSessionId: orNull(id),
   title: text(LIMITS.sessionTitle),
   type: orNull(oneOf(SESSION_TYPES)),
-  source: v.picklist(['form', 'chat']),
-  // The division that a race or simulation was done in.
+  source: v.picklist(['form', 'chat', 'timer', 'import']),
   division: orNull(oneOf(DIVISIONS)),
   debrief: orNull(Debrief),
+  startedAt: orNull(moment),
+  // From start to finish, pauses included.
+  elapsedSec: orNull(seconds),
+  // The mean over the session.
+  heartRate: orNull(heartRate),
+  imported: orNull(Imported),
   createdAt: moment,
 });
 
@@ -105,12 +137,13 @@ export const ChatMessage = v.object({
 });
 
 export const SCHEMAS = {
-  profile: Profile,
+  profile: StoredProfile,
   targets: Target,
   exercises: Exercise,
   blocks: Block,
   plannedSessions: PlannedSession,
   loggedSessions: LoggedSession,
   chatMessages: ChatMessage,
+  templates: SessionTemplate,
 };
 export const KINDS = Object.keys(SCHEMAS);

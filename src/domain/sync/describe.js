@@ -66,6 +66,7 @@ const DESCRIPTIONS = {
       Note: debrief?.note,
     }),
   },
+  templates: { noun: 'Template', title: (template) => template.title, facts: () => ({}) },
   chatMessages: {
     noun: 'Chat message',
     title: (message) => (message.role === 'user' ? 'Your message' : 'The coach’s reply'),
@@ -88,6 +89,7 @@ export function describeVersion({ kind, record }, library) {
 
 /** Gives { title, detail } for a list. A deletion has no name, so it borrows the `current` one. */
 export function labelVersion({ kind, record }, { current, library }) {
+  if (kind === 'trash') return { title: 'Recently deleted', detail: 'Sync' };
   if (kind === 'replaced') return { title: 'Your list of replaced edits', detail: 'Sync' };
   const { noun, title } = DESCRIPTIONS[kind];
   if (record.deleted)

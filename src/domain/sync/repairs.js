@@ -1,7 +1,7 @@
 // Mends what two devices can break between them: one deletes a record while the other builds on it.
 import { BUILT_IN_LIBRARY, exerciseFromAi } from '../library/library.js';
-import { put, remove } from '../records/changes.js';
-import { replacedEdit } from './replaced.js';
+import { discard, put } from '../records/changes.js';
+import { replacedEdit } from './copies.js';
 
 const isDeleted = (entries, id) => entries.get(id)?.record.deleted === true;
 
@@ -15,8 +15,9 @@ export const orphanedSessions = (held) =>
 export function repairChanges(held, now) {
   const changes = orphanedSessions(held).flatMap((entry) => [
     put('replaced', replacedEdit(entry, now)),
-    remove(entry.kind, entry.record),
+    discard(entry.kind, entry.record),
   ]);
+  if (![...held.exercises.values()].some(({ record }) => record.deleted)) return changes;
   for (const { record } of [...held.plannedSessions.values(), ...held.loggedSessions.values()]) {
     if (record.deleted || isDeleted(held.blocks, record.blockId)) continue;
     for (const { exerciseId: id, exerciseName } of record.items) {

@@ -13,7 +13,7 @@ import SyncRecordCard from '../../components/sync/SyncRecordCard.js';
 import SyncStatusCard from '../../components/sync/SyncStatusCard.js';
 import { Spacing } from '../../constants/theme.js';
 import { unsyncedReason } from '../../domain/sync/describe.js';
-import { REPLACED_DAYS, daysLeft } from '../../domain/sync/replaced.js';
+import { KEPT_DAYS, daysLeft } from '../../domain/sync/copies.js';
 import { useNotice } from '../../hooks/useNotice.js';
 import { useRecordList } from '../../hooks/useRecords.js';
 import { useStoreState, useStores } from '../../hooks/useStores.js';
@@ -56,7 +56,7 @@ export default function SyncScreen() {
     },
     {
       key: 'Replaced edits',
-      about: `When two devices change the same thing, one version is kept. The other waits here for ${REPLACED_DAYS} days.`,
+      about: `When two devices change the same thing, one version is kept. The other waits here for ${KEPT_DAYS} days.`,
       data: replaced,
       renderItem: ({ item: edit }) => (
         <SyncRecordCard

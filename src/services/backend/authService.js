@@ -3,12 +3,7 @@ import { onAuthStateChanged, signInWithCredential, signOut } from 'firebase/auth
 
 const SIGN_IN_MS = 10_000;
 
-const describe = ({ uid, displayName, email, providerData: [provider] }) => ({
-  uid,
-  displayName,
-  email,
-  identity: provider ? `${provider.providerId}/${provider.uid}` : uid,
-});
+const describe = ({ uid, displayName, email }) => ({ uid, displayName, email });
 
 export function createAuthService({ auth, credentials, settings, within }) {
   const context = { auth, settings, within, limitMs: SIGN_IN_MS };

@@ -1,7 +1,7 @@
 // One athlete's records on the server.
 import { settle } from '../../domain/sync/conflicts.js';
-import { expiryOf, replacedEdit } from '../../domain/sync/replaced.js';
-import { readVersion } from '../../domain/sync/versions.js';
+import { expiryOf, replacedEdit } from '../../domain/sync/copies.js';
+import { COPY_KINDS, readStored, storedVersion } from '../../domain/sync/versions.js';
 
 export const PAGE_SIZE = 250;
 
@@ -11,11 +11,15 @@ const collectionPath = (uid, { kind, blockId }) =>
 export const documentPath = (uid, { kind, record }) =>
   `${collectionPath(uid, { kind, blockId: record.blockId })}/${record.id}`;
 
-/** `expiresAt` lets Firestore remove a replaced edit even if no device ever syncs again. */
-const documentOf = ({ kind, record }) =>
-  kind === 'replaced' ? { ...record, expiresAt: new Date(expiryOf(record)) } : record;
+/** `expiresAt` lets Firestore remove a copy even if no device ever syncs again. */
+export const documentOf = ({ kind, record }) => ({
+  ...storedVersion(record),
+  ...(COPY_KINDS.includes(kind) && { expiresAt: new Date(expiryOf(record)) }),
+});
 
-const readable = (kind, documents) => documents.flatMap((data) => readVersion(kind, data) ?? []);
+/** Each document's id, with what `readStored` makes of it. */
+const readAll = (documents, { kind, profile }) =>
+  documents.map((data) => ({ id: data.id, ...readStored(kind, data, profile) }));
 
 export function createCloudCopy({ database, uid, newId }) {
   let closed = false;
@@ -40,15 +44,22 @@ export function createCloudCopy({ database, uid, newId }) {
       return (await open().get(path)).syncedAt.getTime();
     },
 
-    /** Sends a pending entry, and resolves to the `winner` that the server keeps and any `loser`. */
-    push: async (entry, serverTime) =>
+    /**
+     * Sends a pending entry, and resolves to the `winner` that the server keeps and any `loser`.
+     * A document that cannot be read is left alone, and its outcome is the `refusal`.
+     */
+    push: async (entry, { serverTime, profile }) =>
       open().transact(async (transaction) => {
         const { kind } = entry;
         const write = (version) =>
           open(transaction).set(documentPath(uid, version), documentOf(version));
-        const theirs = readVersion(kind, await transaction.get(documentPath(uid, entry)));
-        const { winner, loser } = settle(entry, theirs);
-        if (winner !== theirs) write({ kind, record: winner });
+        const found = readStored(kind, await transaction.get(documentPath(uid, entry)), profile);
+        const { outcome } = found;
+        if (outcome === 'newer' || (outcome === 'damaged' && !entry.overDamaged)) {
+          return { refusal: outcome };
+        }
+        const { winner, loser } = settle(entry, found, { profile, newId });
+        if (winner !== found.record) write({ kind, record: winner });
         if (loser) {
           const edit = replacedEdit({ kind, record: loser }, serverTime);
           const stamp = { userId: uid, updatedAt: serverTime, writeId: newId(), deleted: false };
@@ -58,23 +69,23 @@ export function createCloudCopy({ database, uid, newId }) {
       }),
 
     /** Hands over, a page at a time, what reached one collection from the server time `since`. */
-    async readChanges({ kind, blockId, since }, onPage) {
+    async readChanges({ kind, blockId, since, profile }, onPage) {
       const path = collectionPath(uid, { kind, blockId });
       const range = { by: 'syncedAt', direction: 'asc', bound: new Date(since), size: PAGE_SIZE };
       let after = null;
       do {
         const { documents, next } = await open().list(path, { ...range, after });
-        await onPage(readable(kind, documents));
+        await onPage(readAll(documents, { kind, profile }));
         after = next;
       } while (after);
     },
 
     /** The last `limit` messages created before a moment, oldest first. */
-    async readChat({ before = Number.MAX_SAFE_INTEGER, limit }) {
+    async readChat({ before = Number.MAX_SAFE_INTEGER, limit, profile }) {
       const kind = 'chatMessages';
       const range = { by: 'createdAt', direction: 'desc', bound: before, size: limit };
       const { documents } = await open().list(collectionPath(uid, { kind }), range);
-      return readable(kind, documents).reverse();
+      return readAll(documents, { kind, profile }).reverse();
     },
 
     erase: async (entry) => open().remove(documentPath(uid, entry)),

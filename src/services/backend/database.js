@@ -56,7 +56,8 @@ export function createDatabase({ firestore, within }) {
         limit(size),
       );
       const { docs } = await within(PAGE_MS, getDocs(page));
-      return { documents: docs.map(dataOf), next: docs.length === size ? docs.at(-1) : null };
+      const documents = docs.map((snapshot) => ({ ...dataOf(snapshot), id: snapshot.id }));
+      return { documents, next: docs.length === size ? docs.at(-1) : null };
     },
   };
 }

@@ -1,9 +1,10 @@
 // Runs one athlete's sync passes, one at a time, and tries again after a failure.
 import clamp from 'lodash/clamp.js';
 import noop from 'lodash/noop.js';
-import { pull } from './pull.js';
+import { isOutOfReach } from '../../domain/sync/failures.js';
+import { fetchChanges, pull } from './pull.js';
 import { push } from './push.js';
-import { createSerialQueue } from './tasks.js';
+import { createSerialQueue } from '../../utils/tasks.js';
 
 const FIRST_RETRY_MS = 2000;
 const LAST_RETRY_MS = 60_000;
@@ -11,12 +12,16 @@ const LAST_RETRY_MS = 60_000;
 /** A run of saves, such as a block being generated, pulls no more often than this. */
 const PULL_EVERY_MS = 60_000;
 
-/** `onPass` hears { outcome: 'synced' | 'failed' | 'deleting' | 'deleted', retrying }. */
+/** A glance goes only this far back over the last one. The next pull finds anything that it missed. */
+const GLANCE_OVERLAP_MS = 10_000;
+
+/** `onPass` hears { outcome: 'synced' | 'unreachable' | 'failed' | 'deleting' | 'deleted', retrying }. */
 export function createSyncLoop({ services, replica, cloud, onStart, onPass }) {
-  const { accounts, auth, now, schedule } = services;
+  const { accounts, auth, errors, now, schedule } = services;
   const inTurn = createSerialQueue();
   let queued = null;
-  let thoroughWanted = false;
+  let wanted = {};
+  let glancedAt = 0;
   let retryMs = FIRST_RETRY_MS;
   let cancelRetry = noop;
   let stopped = false;
@@ -36,21 +41,26 @@ export function createSyncLoop({ services, replica, cloud, onStart, onPass }) {
     return serverTime;
   }
 
-  async function exchange(thorough) {
+  async function exchange({ thorough, glance }) {
     // Listed before the clock is read, so that all of them were truly saved before `serverTime`.
     const entries = [...replica.pending.values()].filter(({ refusal }) => thorough || !refusal);
     const serverTime = await learnServerTime();
-    const overtaken = await push(entries, { replica, cloud, serverTime });
-    if (thorough || overtaken || serverTime - replica.progress().pulledAt > PULL_EVERY_MS) {
+    const overtaken = await push(entries, { replica, cloud, errors, serverTime });
+    const { pulledAt } = replica.progress();
+    if (thorough || overtaken || serverTime - pulledAt > PULL_EVERY_MS) {
       await pull({ replica, cloud, serverTime });
+    } else if (glance) {
+      const since = Math.max(pulledAt, glancedAt) - GLANCE_OVERLAP_MS;
+      await fetchChanges({ replica, cloud, since });
+      glancedAt = serverTime;
     }
   }
 
   /** The account document costs a read, so it is looked at only at first and after a refusal. */
-  async function attempt(thorough) {
+  async function attempt(asked) {
     if (replica.progress().pulledAt !== null) {
       try {
-        await exchange(thorough);
+        await exchange(asked);
         return 'synced';
       } catch (error) {
         if (error.code !== 'permission-denied') throw error;
@@ -58,31 +68,37 @@ export function createSyncLoop({ services, replica, cloud, onStart, onPass }) {
     }
     const state = await accountState();
     if (state !== 'open') return state;
-    await exchange(thorough);
+    await exchange(asked);
     return 'synced';
   }
 
+  function outcomeOf(error) {
+    if (stopped || isOutOfReach(error)) return 'unreachable';
+    errors.report('sync', error);
+    return 'failed';
+  }
+
   async function pass() {
-    const thorough = thoroughWanted;
+    const asked = wanted;
     queued = null;
-    thoroughWanted = false;
+    wanted = {};
     if (stopped) return;
     cancelRetry();
     onStart();
-    const outcome = await attempt(thorough).catch(() => 'failed');
+    const outcome = await attempt(asked).catch(outcomeOf);
     if (stopped) return;
 
     const contended = [...replica.pending.values()].some(({ refusal }) => refusal === 'contended');
-    const retrying = outcome === 'failed' || contended;
+    const retrying = ['unreachable', 'failed'].includes(outcome) || contended;
     if (retrying) retryIn(retryMs);
     retryMs = retrying ? Math.min(2 * retryMs, LAST_RETRY_MS) : FIRST_RETRY_MS;
     replica.publish();
     onPass({ outcome, retrying });
   }
 
-  /** A thorough pass always pulls, and tries refused records again. */
-  function run({ thorough }) {
-    thoroughWanted ||= thorough;
+  /** A `thorough` pass always pulls, and tries refused records again. A `glance` looks for news. */
+  function run(more) {
+    Object.assign(wanted, more);
     queued ??= inTurn(pass);
     return queued;
   }

@@ -5,7 +5,7 @@ import { inStages } from '../../domain/sync/versions.js';
 const AT_ONCE = 12;
 const ATTEMPTS = 3;
 
-/** Failures that concern one record. Any other means that the server is out of reach. */
+/** Failures that concern one record. Any other ends the pass. */
 const REFUSALS = new Map([
   ['permission-denied', 'refused'],
   ['invalid-argument', 'refused'],
@@ -14,8 +14,11 @@ const REFUSALS = new Map([
   ['aborted', 'contended'],
 ]);
 
+const metAnother = ({ entry, winner, loser, refusal }) =>
+  Boolean(loser || refusal || winner?.writeId !== entry?.record.writeId);
+
 /** Resolves to whether another device turned out to have changed any of these records. */
-export async function push(entries, { replica, cloud, serverTime }) {
+export async function push(entries, { replica, cloud, errors, serverTime }) {
   // The cap is stored before anything is sent. Capped afresh on each try, an edit from a fast clock
   // whose reply was lost would go on to beat the edits made after it.
   const isEarly = ({ record }) => record.updatedAt <= serverTime;
@@ -26,11 +29,14 @@ export async function push(entries, { replica, cloud, serverTime }) {
 
   async function send(entry, attempt = 1) {
     try {
-      return { entry, ...(await cloud.push(entry, serverTime)) };
+      const answer = await cloud.push(entry, { serverTime, profile: replica.profile() });
+      if (answer.refusal) replica.markRefused(entry, answer.refusal);
+      return { entry, ...answer };
     } catch (error) {
       const refusal = REFUSALS.get(error.code);
       if (refusal === 'contended' && attempt < ATTEMPTS) return send(entry, attempt + 1);
       if (!refusal) return { error };
+      if (refusal === 'refused') errors.report(`push/${entry.kind}`, error);
       replica.markRefused(entry, refusal);
       return {};
     }
@@ -44,7 +50,7 @@ export async function push(entries, { replica, cloud, serverTime }) {
     await replica.confirm(answers);
     const failure = results.find(({ error }) => error);
     if (failure) throw failure.error;
-    overtaken ||= answers.some(({ loser }) => loser);
+    overtaken ||= results.some(metAnother);
   }
   return overtaken;
 }

@@ -1,29 +1,30 @@
 // One athlete's entries, in memory and on the device. Steps that read and then write take turns.
+import countBy from 'lodash/countBy.js';
 import noop from 'lodash/noop.js';
 import partition from 'lodash/partition.js';
-import sortBy from 'lodash/sortBy.js';
+import { PROFILE_ID } from '../../domain/records/profileSchemas.js';
+import { rewound } from '../../domain/sync/progress.js';
 import { planSave } from '../../domain/sync/saving.js';
-import { SYNCED_KINDS, keyOf, mapPerKind } from '../../domain/sync/versions.js';
-import { createSerialQueue } from './tasks.js';
+import { COPY_KINDS, SYNCED_KINDS, keyOf, mapPerKind } from '../../domain/sync/versions.js';
+import { createSerialQueue } from '../../utils/tasks.js';
 
 export const SIGNED_OUT = 'You are signed out, so this was not saved.';
 const STORAGE_FULL = 'Not saved: this device’s storage is full. Free some space and try again.';
 const STORAGE_FAILED = 'Not saved: this device’s storage could not be written to. Try again.';
-const EVICTED_SHARE = 0.1;
+const NEWER_HERE =
+  'Not saved: a later version of Sledline stored this. Update the app to change it.';
 
 // A browser's quota, Android's SQLite and iOS's file system each have their own words for it.
 const isFull = (error) => /quota|full|space/i.test(`${error.name} ${error.message}`);
 
-/** Pulling from the beginning brings back whatever the device has lost or could not hold. */
-const rewound = (progress) => ({ ...progress, pulledAt: progress.pulledAt && 0 });
-
 /** `stored` is what `copy.read()` gave. */
-export function createReplica({ uid, copy, stored, now, newId }) {
+export function createReplica({ uid, copy, stored, errors, now, newId }) {
   const inTurn = createSerialQueue();
   const held = mapPerKind();
   const pending = new Map();
   const listeners = { publish: noop, save: noop };
   let changed = new Set([...SYNCED_KINDS, 'pending']);
+  const { unread } = stored;
   let { progress } = stored;
   let closed = false;
   let behindMemory = false;
@@ -34,7 +35,7 @@ export function createReplica({ uid, copy, stored, now, newId }) {
     inTurn(() => (closed ? Promise.reject(new Error(SIGNED_OUT)) : task()));
 
   function hold(entry) {
-    if (!isCurrent(entry)) changed.add(entry.kind);
+    if (!isCurrent(entry) || current(entry).migrated) changed.add(entry.kind);
     held[entry.kind].set(entry.record.id, entry);
     if (entry.pending) pending.set(keyOf(entry), entry);
     if (entry.pending || pending.delete(keyOf(entry))) changed.add('pending');
@@ -49,34 +50,13 @@ export function createReplica({ uid, copy, stored, now, newId }) {
 
   /** What the server has is safe there, so a full device still shows it and fetches it again later. */
   const orCarryOn = (writing) =>
-    writing.catch(() => {
+    writing.catch((error) => {
+      if (!behindMemory) errors.report('storage', error);
       behindMemory = true;
     });
 
-  /**
-   * A history larger than the device, as in a browser's 5 MB, must not crowd out new saves. So its
-   * oldest logs, and any still to arrive, are held in memory alone.
-   */
-  async function makeRoom() {
-    behindMemory = true;
-    if (progress.pulledAt) await copy.writeProgress(rewound(progress));
-    const logs = [...held.loggedSessions.values()].filter((entry) => !entry.pending);
-    await copy.remove(sortBy(logs, 'record.date').slice(0, logs.length * EVICTED_SHARE));
-  }
-
-  async function writeWhatFits(entries) {
-    const isSpare = (entry) => behindMemory && entry.arrived && entry.kind === 'loggedSessions';
-    try {
-      await copy.write(entries.filter((entry) => !isSpare(entry)));
-    } catch (error) {
-      if (behindMemory || !isFull(error)) throw error;
-      await makeRoom();
-      await writeWhatFits(entries);
-    }
-  }
-
   async function keep(entries) {
-    await orCarryOn(writeWhatFits(entries));
+    await orCarryOn(copy.write(entries));
     entries.forEach(hold);
   }
 
@@ -84,6 +64,7 @@ export function createReplica({ uid, copy, stored, now, newId }) {
     try {
       await copy.write(entries);
     } catch (cause) {
+      errors.report('save', cause);
       // Only Android writes several keys atomically.
       const [edited, added] = partition(entries, current);
       await orCarryOn(copy.remove(added).then(() => copy.write(edited.map(current))));
@@ -93,6 +74,30 @@ export function createReplica({ uid, copy, stored, now, newId }) {
 
   const synced = (kind, record) => ({ kind, record, pending: false, builtOn: [] });
   const arrived = (kind, record) => ({ ...synced(kind, record), arrived: true });
+
+  /** An earlier release stored only what it knew of a version, so the server's copy is the better. */
+  function isNews(entry) {
+    const mine = current(entry);
+    if (!mine) return !stored.newer.has(keyOf(entry));
+    return !mine.pending && (mine.migrated || !isCurrent(entry));
+  }
+
+  /** A copy expires on the server without a word, so its mark would never be taken off. */
+  async function noteOutcomes(kind, page) {
+    if (COPY_KINDS.includes(kind)) return;
+    const marks = [];
+    const mended = [];
+    for (const { id, outcome, record } of page) {
+      const key = `${kind}/${id}`;
+      if (record && unread.delete(key)) mended.push(key);
+      if (record || unread.get(key) === outcome) continue;
+      unread.set(key, outcome);
+      marks.push([key, outcome]);
+    }
+    await orCarryOn(copy.markUnread(marks).then(() => copy.unmarkUnread(mended)));
+  }
+
+  const allUnread = () => new Map([...unread, ...[...stored.newer].map((key) => [key, 'newer'])]);
 
   stored.entries.forEach(hold);
   if (stored.damaged.length > 0) {
@@ -105,6 +110,11 @@ export function createReplica({ uid, copy, stored, now, newId }) {
     pending,
     damagedCount: stored.damaged.length,
     progress: () => progress,
+    profile: () => held.profile.get(PROFILE_ID)?.record,
+
+    /** How many of the account's records are `newer` than this release, and how many `damaged`. */
+    countUnread: () => ({ newer: 0, damaged: 0, ...countBy([...allUnread().values()]) }),
+    whyProfileIsUnread: () => allUnread().get(`profile/${PROFILE_ID}`),
     isStorageFull: () => behindMemory,
 
     /** `publish` hears which kinds changed, and `save` that there is something new to push. */
@@ -119,6 +129,7 @@ export function createReplica({ uid, copy, stored, now, newId }) {
         const at = Math.round(now() + progress.offsetMs);
         const { entries, undo } = planSave(changesOf(held, at), { held, userId: uid, at, newId });
         if (entries.length === 0) return undo;
+        if (entries.some((entry) => stored.newer.has(keyOf(entry)))) throw new Error(NEWER_HERE);
         await writeWholly(entries);
         entries.forEach(hold);
         publish();
@@ -146,15 +157,24 @@ export function createReplica({ uid, copy, stored, now, newId }) {
       if (isCurrent(entry) && current(entry).refusal !== refusal) hold({ ...entry, refusal });
     },
 
-    /** Takes pulled records. A pending record is left for its push to settle. */
-    receive: (kind, records) =>
-      whileOpen(() =>
-        keep(
-          records
-            .map((record) => arrived(kind, record))
-            .filter((entry) => !current(entry)?.pending && !isCurrent(entry)),
-        ),
-      ),
+    /** Takes a page of what the server has. A pending record is left for its push to settle. */
+    receive: (kind, page) =>
+      whileOpen(async () => {
+        await noteOutcomes(kind, page);
+        await keep(
+          page.flatMap(({ record }) => (record ? arrived(kind, record) : [])).filter(isNews),
+        );
+      }),
+
+    /** Counts what could not be read in a page that the device does not keep. */
+    noteOutcomes: (kind, page) => whileOpen(() => noteOutcomes(kind, page)),
+
+    /** For a pull from the beginning, which will meet each of them again. */
+    forgetUnread: () =>
+      whileOpen(async () => {
+        await copy.unmarkUnread([...unread.keys()]);
+        unread.clear();
+      }),
 
     /** Drops entries from this device alone. */
     forget: (entries) =>

@@ -1,13 +1,12 @@
 // Everything that belongs to one signed-in athlete, opened and closed together.
-import { PROFILE_ID } from '../../domain/records/profileSchemas.js';
 import { createReplica } from './replica.js';
 
 /** Loads the device copy and attaches `parts`, the stores that show it. It needs no network. */
 export async function openSession(uid, { services, parts, onOutcome }) {
-  const { device, cloudOf, now, newId } = services;
+  const { device, cloudOf, errors, now, newId } = services;
   const copy = device.copyOf(uid);
   const stored = await copy.read();
-  const replica = createReplica({ uid, copy, stored, now, newId });
+  const replica = createReplica({ uid, copy, stored, errors, now, newId });
   const cloud = cloudOf(uid);
   for (const part of parts) part.attach({ replica, cloud, copy, drafts: stored.drafts, onOutcome });
 
@@ -16,7 +15,8 @@ export async function openSession(uid, { services, parts, onOutcome }) {
     unsyncedCount: () => replica.pending.size,
 
     /** A profile is not enough before the first pull has ended: the rest may still be missing. */
-    isUsable: () => replica.progress().pulledAt !== null && replica.held.profile.has(PROFILE_ID),
+    isUsable: () => replica.progress().pulledAt !== null && Boolean(replica.profile()),
+    whyProfileIsUnread: replica.whyProfileIsUnread,
 
     async close() {
       cloud.close();
