@@ -1,6 +1,6 @@
-// What the coach can propose.
+// What the coach can propose, and the athlete's report of a reply.
 import * as v from 'valibot';
-import { text } from './fields.js';
+import { id, moment, oneOf, text } from './fields.js';
 import { LIMITS } from './limits.js';
 
 /**
@@ -17,3 +17,20 @@ export function actionOn(Log) {
     action('debrief', v.nullable(Log), Log),
   ]);
 }
+
+export const REPORT_REASONS = {
+  unsafe: 'Unsafe advice',
+  wrong: 'Wrong or made up',
+  offensive: 'Offensive',
+  other: 'Something else',
+};
+
+/** Its id is the reply's. It holds the words too, so that it can be read without the conversation. */
+export const Report = v.object({
+  id,
+  reason: oneOf(REPORT_REASONS, 'Choose a reason'),
+  note: text(500),
+  question: text(LIMITS.chatInput),
+  reply: text(LIMITS.chatText),
+  createdAt: moment,
+});
