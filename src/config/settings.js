@@ -5,6 +5,7 @@ const MISSING = 'is missing';
 const HOST = '[a-z0-9]([a-z0-9.-]*[a-z0-9])?(:\\d+)?';
 
 const given = v.pipe(v.string(MISSING), v.trim(), v.nonEmpty(MISSING));
+const optional = v.pipe(v.string(), v.trim());
 
 const Variables = v.object({
   FIREBASE_API_KEY: given,
@@ -22,6 +23,11 @@ const Variables = v.object({
   ),
   GOOGLE_WEB_CLIENT_ID: given,
   IOS_BUNDLE_ID: given,
+  AI_PROVIDER_NAME: optional,
+  PRIVACY_POLICY_URL: v.pipe(
+    optional,
+    v.regex(new RegExp(`^(https://${HOST}([/?#]\\S*)?)?$`, 'i'), 'must be an https:// address'),
+  ),
 });
 
 // Expo fills in a variable only where its whole name is written out.
@@ -33,6 +39,8 @@ const buildVariables = () => ({
   FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
   GOOGLE_WEB_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
   IOS_BUNDLE_ID: process.env.EXPO_PUBLIC_IOS_BUNDLE_ID,
+  AI_PROVIDER_NAME: process.env.EXPO_PUBLIC_AI_PROVIDER_NAME ?? '',
+  PRIVACY_POLICY_URL: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL ?? '',
 });
 
 /** Gives { settings }, or { problems } with a sentence for each variable that is missing or unsafe. */
@@ -54,6 +62,10 @@ export function readSettings() {
       functionsUrl: output.FUNCTIONS_URL,
       googleWebClientId: output.GOOGLE_WEB_CLIENT_ID,
       iosBundleId: output.IOS_BUNDLE_ID,
+      disclosure: {
+        aiProvider: output.AI_PROVIDER_NAME,
+        privacyPolicyUrl: output.PRIVACY_POLICY_URL,
+      },
     },
   };
 }

@@ -1,40 +1,54 @@
 // A block's generation, and what an outline starts from.
 import pick from 'lodash/pick.js';
 import { useShallow } from 'zustand/react/shallow';
-import { planOf } from '../domain/generation/openings.js';
+import { genStatusOf, hasGaps, planOf } from '../domain/generation/openings.js';
 import { progressOf } from '../domain/generation/progress.js';
 import { athleteFacts } from '../domain/plan/athlete.js';
 import { useLibrary, useProfile, useRecordList, useRecords } from './useRecords.js';
 import { useStoreState } from './useStores.js';
 import { useToday } from './useToday.js';
+import { useStartedSessionIds } from './useUnfinishedLogs.js';
 
 export function usePlan(blockId) {
   const blocks = useRecords('blocks');
   const plannedSessions = useRecords('plannedSessions');
   const loggedSessions = useRecords('loggedSessions');
   const today = useToday();
-  return planOf({ blocks, plannedSessions, loggedSessions }, { blockId, today });
+  const startedIds = useStartedSessionIds();
+  return planOf({ blocks, plannedSessions, loggedSessions }, { blockId, startedIds, today });
 }
 
+/** The block's `genStatus` as it stands today. */
+export function useGenStatus(block) {
+  const plan = usePlan(hasGaps(block) ? block.id : null);
+  return plan ? genStatusOf(plan) : block.genStatus;
+}
+
+// The records already say what has landed, so that list is left out and each session costs one render.
+const SHOWN_OF_A_RUN = ['running', 'outline', 'skipped', 'slow', 'unchanged', 'error'];
+
+/** The block's latest run on this device, or an empty object. */
+export const useRun = (blockId) =>
+  useStoreState(
+    'generation',
+    useShallow(({ runs }) => pick(runs.get(blockId), SHOWN_OF_A_RUN)),
+  );
+
 /**
- * `progressOf` the block, with this device's run. `stage` is 'writing', 'elsewhere' while another
- * device writes, or 'ended'. Null for a block that AI never wrote.
+ * `progressOf` the block, with its `plan` and this device's `run`. `stage` is 'writing', 'elsewhere'
+ * while another device writes, or 'ended'. Null for a block that was never outlined.
  */
 export function useGeneration(blockId) {
   const plan = usePlan(blockId);
-  // The records already say what has landed, so each session costs one render.
-  const run = useStoreState(
-    'generation',
-    useShallow(({ runs }) => pick(runs.get(blockId), ['running', 'skipped', 'error'])),
-  );
+  const run = useRun(blockId);
 
   if (!plan?.block.generation) return null;
   const isElsewhere = plan.block.genStatus === 'generating' && !run.error;
   return {
     ...progressOf(plan, run.skipped),
-    block: plan.block,
+    plan,
+    run,
     stage: (run.running && 'writing') || (isElsewhere ? 'elsewhere' : 'ended'),
-    error: run.error,
   };
 }
 

@@ -1,12 +1,13 @@
 // The conversation with the coach. Finished messages are records; this holds what is in flight.
+import noop from 'lodash/noop.js';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { AiFailure } from '../domain/ai/failures.js';
 import { cancelChanges, confirmChanges } from '../domain/chat/actions.js';
 import {
   adviceTo,
+  conversationOf,
   earlierPageEnd,
-  inOrder,
   newMessage,
   replyTo,
   timeAfter,
@@ -22,13 +23,15 @@ import { toDay } from '../utils/days.js';
 import { CHAT_KEPT } from './sync/pull.js';
 
 const PAGE_SIZE = 30;
+const GLANCE_MS = 3000;
 const STOPPED = { status: 'stopped' };
 
 const AT_REST = {
   /** The reply as it streams in. */
   reply: null,
-  /** Why the last reply failed. */
+  /** Why the last reply failed, and whether only signing in again can mend that. */
   failure: null,
+  needsSignIn: false,
   /** Messages too old to be kept on the device, by id. */
   earlier: new Map(),
   /** Holds `loading`, an `error` sentence or `reachedStart`, as each applies. */
@@ -45,13 +48,15 @@ export function createChatStore({ services, account, records, sync }) {
     send,
     retry,
     stop: () => exchange?.stopper.abort(),
-    confirm: (cardId) => settle(cardId, { changesFor: confirmChanges, looksFirst: true }),
-    cancel: (cardId) => settle(cardId, { changesFor: cancelChanges }),
+    confirm: (cardId) => settle(cardId, confirmChanges),
+    cancel: (cardId) => settle(cardId, cancelChanges),
+    /** Takes back a tap that is still waiting for the server. */
+    takeBack: (cardId) => settling.delete(cardId),
     loadEarlier,
   }));
   const { getState: get, setState: set } = store;
 
-  const conversation = () => inOrder(records.getState().chatMessages.values());
+  const conversation = () => conversationOf(records.getState().chatMessages);
 
   account.subscribe(({ user, status }, before) => {
     if (user?.uid === before.user?.uid && status !== 'deleting') return;
@@ -92,10 +97,14 @@ export function createChatStore({ services, account, records, sync }) {
     return exchange;
   }
 
-  function endExchange(mine, failure = null) {
+  function endExchange(mine, failure) {
     if (exchange !== mine) return;
     exchange = null;
-    set({ reply: null, failure });
+    set({
+      reply: null,
+      failure: failure?.message ?? null,
+      needsSignIn: failure?.code === 'signedOut',
+    });
   }
 
   const unsynced = () =>
@@ -134,6 +143,8 @@ export function createChatStore({ services, account, records, sync }) {
       if (!success) throw new AiFailure('server');
       if (line.type === 'action') {
         proposedAction = line.proposedAction;
+        // The card was made from the server's copy, which may be ahead of this phone's.
+        if (proposedAction?.before) sync.getState().syncNow();
       } else if (line.type === 'advice') {
         await commit([put('chatMessages', adviceTo(question, line.text))]);
       } else {
@@ -149,7 +160,7 @@ export function createChatStore({ services, account, records, sync }) {
   async function answer(mine) {
     let failure = null;
     const noteFailure = (error) => {
-      failure = error.message;
+      failure = error;
       return { status: 'failed' };
     };
     const ending = await receive(mine).catch(noteFailure);
@@ -159,27 +170,52 @@ export function createChatStore({ services, account, records, sync }) {
   }
 
   /** A second tap, on either button, joins the first. */
-  function settle(cardId, choice) {
+  function settle(cardId, changesFor) {
     if (!settling.has(cardId)) {
-      const work = settleOnce(cardId, choice).finally(() => settling.delete(cardId));
-      settling.set(cardId, work);
+      const tap = { changesFor };
+      settling.set(cardId, tap);
+      tap.work = settleOnce(cardId, tap).finally(
+        () => settling.get(cardId) === tap && settling.delete(cardId),
+      );
     }
-    return settling.get(cardId);
+    return settling.get(cardId).work;
   }
 
   const messageById = (id) => records.getState().chatMessages.get(id) ?? get().earlier.get(id);
 
-  /** Resolves to the card's state afterwards. */
-  async function settleOnce(cardId, { changesFor, looksFirst }) {
-    const { commit } = records.getState();
+  /**
+   * Another phone may have answered the card or changed its log. Resolves to whether this one has
+   * caught up. Only what would overwrite a log waits out a slow connection.
+   */
+  function catchUp({ patiently }) {
     const { online, syncNow } = sync.getState();
-    // Another phone may have changed the log, and the card was made from the server's copy.
-    if (looksFirst && online && messageById(cardId)?.proposedAction?.before) await syncNow();
+    if (!online) return false;
+    return new Promise((resolve) => {
+      const stopTimer = patiently ? noop : services.schedule(() => resolve(false), GLANCE_MS);
+      syncNow().then(() => {
+        stopTimer();
+        resolve(sync.getState().phase !== 'waiting');
+      });
+    });
+  }
+
+  /** Resolves to the card's state afterwards. */
+  async function settleOnce(cardId, tap) {
+    const { commit } = records.getState();
+    const overwrites =
+      tap.changesFor === confirmChanges && messageById(cardId)?.proposedAction?.before;
+    const caughtUp = await catchUp({ patiently: overwrites });
     const card = messageById(cardId);
-    if (card?.actionState !== 'pending') return card?.actionState;
-    const { loggedSessions: logs, exercises } = records.getState();
-    const library = libraryOf(exercises);
-    const changes = changesFor(card, { logs, library, today: toDay(now()), now: now() });
+    if (card?.actionState !== 'pending' || settling.get(cardId) !== tap) return card?.actionState;
+    const { loggedSessions: logs, exercises, profile } = records.getState();
+    const changes = tap.changesFor(card, {
+      logs,
+      caughtUp,
+      library: libraryOf(exercises),
+      division: profile.get(PROFILE_ID).division,
+      today: toDay(now()),
+      now: now(),
+    });
     await commit(changes);
     const settled = messageById(cardId);
     if (get().earlier.has(cardId)) set({ earlier: new Map(get().earlier).set(cardId, settled) });

@@ -1,24 +1,44 @@
 // Runs AI generation. A run belongs to the store, so it carries on when its screen closes.
-import pick from 'lodash/pick.js';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { AiFailure } from '../domain/ai/failures.js';
-import { emptyOpenings, nextRound, planOf, settledBlock } from '../domain/generation/openings.js';
-import { inDivision } from '../domain/generation/refit.js';
+import { startedSessionIds } from '../domain/drafts/logDrafts.js';
+import {
+  isUnchangedByReplan,
+  leftAsItIs,
+  planOf,
+  settledBlock,
+  stateBeforeReplan,
+} from '../domain/generation/openings.js';
+import { outlinePlan, outlineRemaining } from '../domain/generation/outlining.js';
 import { buildRequest, GENERATION_TIMEOUT_SEC } from '../domain/generation/request.js';
-import { rewrittenSession } from '../domain/generation/rewrite.js';
-import { sessionChanges, WrittenSession } from '../domain/generation/sessions.js';
+import { rewriteOf } from '../domain/generation/rewrite.js';
+import { WrittenSession } from '../domain/generation/sessions.js';
 import { libraryOf } from '../domain/library/library.js';
-import { put } from '../domain/records/changes.js';
+import { athleteFacts } from '../domain/plan/athlete.js';
+import { patch, put } from '../domain/records/changes.js';
 import { PROFILE_ID } from '../domain/records/profileSchemas.js';
 import { toDay } from '../utils/days.js';
 import { landSessions } from './generationRun.js';
 
-const NO_RUN = { running: false, landed: [], skipped: [], error: null };
+const SLOW_AFTER_MS = 20_000;
+
+const NO_RUN = {
+  running: false,
+  outline: null,
+  /** The keys of the openings that were saved, and of those with no usable answer. */
+  landed: [],
+  skipped: [],
+  /** Whether the next session is overdue. */
+  slow: false,
+  /** Whether it was a replan that ended with the plan as it had been. */
+  unchanged: false,
+  error: null,
+};
 
 const markerOf = (blockId) => `generating/${blockId}`;
 
-/** `runs` maps a block's id to { running, landed, skipped, error }, the two lists holding days. */
+/** `runs` maps a block's id to its latest run on this device. */
 export function createGenerationStore({ services, account, records, sync, drafts }) {
   const stoppers = new Map();
 
@@ -26,19 +46,23 @@ export function createGenerationStore({ services, account, records, sync, drafts
     now: services.now,
     profile: () => records.getState().profile.get(PROFILE_ID),
     library: () => libraryOf(records.getState().exercises),
-    plan: (blockId) => planOf(records.getState(), { blockId, today: toDay(services.now()) }),
-  };
-
-  async function* askServer(outline, signal) {
-    const { targets, loggedSessions } = records.getState();
-    const request = buildRequest({
-      ...outline,
-      units: athlete.profile(),
-      targets,
-      logs: [...loggedSessions.values()],
+    plan: (blockId) =>
+      planOf(records.getState(), {
+        blockId,
+        startedIds: startedSessionIds(drafts.getState().all, records.getState().loggedSessions),
+        today: toDay(services.now()),
+      }),
+    training: () => ({
+      targets: records.getState().targets,
+      logs: [...records.getState().loggedSessions.values()],
       library: athlete.library(),
       today: toDay(services.now()),
-    });
+    }),
+    facts: () => athleteFacts({ ...athlete.training(), profile: athlete.profile() }),
+  };
+
+  async function* askServer(asked, signal) {
+    const request = buildRequest({ ...asked, ...athlete.training(), units: athlete.profile() });
     const stream = () => services.ai.stream('generateBlock', request, { signal });
     try {
       yield* stream();
@@ -61,84 +85,89 @@ export function createGenerationStore({ services, account, records, sync, drafts
     drafts.getState().clear(markerOf(plan.block.id));
   }
 
-  /** Gives the run's first error, or null. */
-  async function writeOpenings(block, { commit, signal, isCurrent }) {
-    const { round, focusNote, openings } = block.generation;
-    // The block's dates may have changed since it was outlined.
-    const options = { ...block.generation.options, ...pick(block, 'startDate', 'endDate') };
-    const slots = openings.map(({ slot }) => slot);
-    const onSlot = (list, key) =>
-      isCurrent() && setRun(block.id, { [list]: [...runOf(block.id)[list], key] });
+  /** Gives how the run ended, as { error, unchanged }. */
+  async function writeOutline(blockId, { outline, commit, signal, isCurrent }) {
+    const { generation, options, slots } = outline;
+    const report = (fields) => isCurrent() && setRun(blockId, fields);
+    const awaitNext = () => services.schedule(() => report({ slow: true }), SLOW_AFTER_MS);
+    let stopWaiting = awaitNext();
+    function onSlot(list, key) {
+      stopWaiting();
+      stopWaiting = awaitNext();
+      if (isCurrent()) report({ slow: false, [list]: [...runOf(blockId)[list], key] });
+    }
     let error = null;
     const fail = ({ message }) => (error ??= message);
 
-    const lines = askServer({ options, focusNote, slots }, signal);
-    await landSessions(lines, { block, athlete, commit, signal, onSlot }).catch(fail);
-    const plan = athlete.plan(block.id);
-    if (isCurrent() && plan?.block.generation?.round === round) {
-      await settle(plan, runOf(block.id)).catch(fail);
-    }
-    return error;
+    const lines = askServer({ options, slots, focusNote: generation.focusNote }, signal);
+    await landSessions(lines, { blockId, outline, athlete, commit, signal, onSlot }).catch(fail);
+    stopWaiting();
+    if (!athlete.profile()?.aiConsentAt) fail(new AiFailure('consent'));
+    const plan = athlete.plan(blockId);
+    if (!isCurrent() || plan?.block.generation?.round !== generation.round) return { error };
+    await settle(plan, runOf(blockId)).catch(fail);
+    return { error, unchanged: isUnchangedByReplan(plan) };
   }
 
   /** Resolves once the block is marked as generating. The run goes on from there. */
-  async function beginRun(from, { generation, alsoSave = [] }) {
+  async function beginRun(from, { outline, before = null, alsoSave = [] }) {
     if (runOf(from.id)?.running) return;
     const startedAt = services.now();
-    const block = { ...from, genStatus: 'generating', generation: { ...generation, startedAt } };
+    const generation = { ...outline.generation, before, startedAt };
+    const block = { ...from, genStatus: 'generating', generation };
     // This athlete's own commit, which refuses once they have signed out.
     const { commit } = records.getState();
     const stopper = new AbortController();
     const isCurrent = () => stoppers.get(block.id) === stopper;
-    const end = (error) => isCurrent() && setRun(block.id, { running: false, error });
+    const end = (ending) =>
+      isCurrent() && setRun(block.id, { ...ending, running: false, slow: false });
 
     stoppers.set(block.id, stopper);
-    setRun(block.id, { ...NO_RUN, running: true });
+    setRun(block.id, { ...NO_RUN, running: true, outline });
     drafts.getState().write(markerOf(block.id), startedAt);
     await drafts.getState().flush();
     await commit([put('blocks', block), ...alsoSave]).catch((error) => {
-      end(null);
+      end();
       throw error;
     });
-    writeOpenings(block, { commit, signal: stopper.signal, isCurrent }).then(end);
+    writeOutline(block.id, { outline, commit, signal: stopper.signal, isCurrent }).then(end);
   }
 
   const store = createStore(() => ({
     runs: new Map(),
 
-    /** Writes an outline from `outlinePlan`, and remembers `prefs` for next time. */
-    async start(blockId, { outline, prefs, focusNote = '' }) {
-      if (outline.openings.length === 0) throw new Error('This block has no days left to plan.');
+    /** Has the AI write what `outlinePlan` makes of `ask`, and remembers its `prefs` for next time. */
+    async start(blockId, ask) {
       const plan = athlete.plan(blockId);
+      const outline = outlinePlan(plan, { ...ask, facts: athlete.facts() });
+      if (outline.slots.length === 0) throw new Error('This block has no days left to plan.');
       await beginRun(plan.block, {
-        generation: { ...outline, focusNote, round: nextRound(plan) },
-        alsoSave: [put('profile', { ...athlete.profile(), planPrefs: prefs })],
+        outline,
+        before: ask.replan ? stateBeforeReplan(plan) : null,
+        alsoSave: [patch('profile', athlete.profile(), { planPrefs: ask.prefs })],
       });
     },
 
     async retry(blockId) {
       const plan = athlete.plan(blockId);
-      const openings = emptyOpenings(plan).map((opening) => ({ ...opening, skipped: false }));
-      if (openings.length === 0) return;
-      const { division } = athlete.profile();
-      const generation = inDivision({ ...plan.block.generation, openings }, division);
-      await beginRun(plan.block, { generation });
+      const outline = outlineRemaining(plan, { facts: athlete.facts() });
+      if (outline.slots.length > 0) await beginRun(plan.block, { outline });
+      else await records.getState().commit([put('blocks', leftAsItIs(plan.block))]);
     },
 
-    /** Resolves to the changes that undo it, or to null when it was stopped. */
+    /** Forgets how a block's last run ended. */
+    dismiss: (blockId) => runOf(blockId)?.running === false && setRun(blockId, NO_RUN),
+
+    /** Resolves to the session as rewritten, which is not saved, or to null when it was stopped. */
     async rewrite(session, { options, slot, note }) {
-      const { commit } = records.getState();
       const stopper = new AbortController();
       stoppers.get(session.id)?.abort();
       stoppers.set(session.id, stopper);
-      const outline = { options, slots: [slot], rewrite: { session, note } };
-      for await (const line of askServer(outline, stopper.signal)) {
+      const asked = { options, slots: [slot], rewrite: { session, note } };
+      for await (const line of askServer(asked, stopper.signal)) {
         if (stopper.signal.aborted) break;
-        if (!v.is(WrittenSession, line.session)) continue;
-        const plan = athlete.plan(session.blockId);
-        const next = rewrittenSession(session, { written: line.session, slot, plan });
-        const changes = sessionChanges(next, { library: athlete.library(), now: services.now() });
-        return commit(changes);
+        const written = v.safeParse(WrittenSession, line.session);
+        if (written.success) return rewriteOf(written.output, slot);
       }
       if (stopper.signal.aborted) return null;
       throw new AiFailure('model', 'The AI could not write a usable session. Try another note.');
@@ -168,15 +197,20 @@ export function createGenerationStore({ services, account, records, sync, drafts
     }
   }
 
+  const stopAll = () => stoppers.forEach((stopper) => stopper.abort());
+
   account.subscribe(({ status, user }, before) => {
     if (before.status === 'ready' && (status !== 'ready' || user.uid !== before.user.uid)) {
-      stoppers.forEach((stopper) => stopper.abort());
+      stopAll();
       stoppers.clear();
       store.setState({ runs: new Map() });
     }
     settleAbandoned();
   });
-  records.subscribe(({ blocks }, before) => blocks === before.blocks || settleAbandoned());
+  records.subscribe(({ blocks }, before) => {
+    if (!athlete.profile()?.aiConsentAt) stopAll();
+    if (blocks !== before.blocks) settleAbandoned();
+  });
   sync.subscribe(settleAbandoned);
 
   return store;

@@ -4,7 +4,13 @@ import * as v from 'valibot';
 import { asRead, chatAthlete, logWith } from '../../dev/eval/chatAthlete.js';
 import { confirmChanges } from '../../src/domain/chat/actions.js';
 import { decidingLogIds, logsAtStake } from '../../src/domain/chat/bestLogs.js';
-import { effectLines, itemFigures, logDifferences } from '../../src/domain/chat/cards.js';
+import {
+  effectLines,
+  fitsFigures,
+  itemFigures,
+  logDifferences,
+  summariseAction,
+} from '../../src/domain/chat/cards.js';
 import { adviceTo, newMessage } from '../../src/domain/chat/messages.js';
 import { ChatRequest, chatRequest } from '../../src/domain/chat/request.js';
 import { readRichText } from '../../src/domain/chat/richText.js';
@@ -38,6 +44,71 @@ test('an edit lists exactly what differs, although a removal shifts the items af
     { label: 'RPE', from: null, to: '7/10' },
   ]);
 });
+
+test('an item is shown as large figures only when they hold all of it', () => {
+  const fits = (fields) =>
+    fitsFigures({ ...logOf([['backSquat', { sets: 2, reps: 5 }]]).items[0], ...fields });
+  expect([{}, { each: [{}, { reps: 3 }] }, { rpe: 8 }, { groupId: 'g1' }].map(fits)).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
+});
+
+function squatsAt(loads) {
+  const log = logOf([['backSquat', { sets: loads.length, reps: 5, loadKg: loads[0] }]]);
+  return { ...log, items: [{ ...log.items[0], each: loads.map((loadKg) => ({ loadKg })) }] };
+}
+
+test('a change to one of several differing sets is named, however many there are', () => {
+  const compare = (was, now) =>
+    logDifferences({ before: squatsAt(was), after: squatsAt(now) }, athlete);
+  const ten = [60, 65, 70, 75, 80, 85, 90, 95, 100, 105];
+  expect(compare(ten, ten.with(4, 82.5))).toEqual([
+    { label: 'Back squat, set 5', from: '5 reps · 80 kg', to: '5 reps · 82.5 kg' },
+  ]);
+  expect(compare([60, 80], [60, 80, 100])).toEqual([
+    { label: 'Back squat, set 3', from: null, to: '5 reps · 100 kg' },
+  ]);
+  expect(compare([60, 80, 100], [65, 85, 105])).toEqual([
+    { label: 'Back squat', from: '3 × 5 · 60/80/100 kg', to: '3 × 5 · 65/85/105 kg' },
+  ]);
+});
+
+function inGroup(group) {
+  const log = logOf([
+    ['burpee', { reps: 10 }],
+    ['row', { distanceM: 250 }],
+  ]);
+  const items = log.items.map((item) => ({ ...item, groupId: 'g1' }));
+  return { ...log, items, groups: [{ id: 'g1', ...group }] };
+}
+
+for (const [was, change, from, to] of [
+  [{ kind: 'rounds', rounds: 4 }, { rounds: 5 }, '4 rounds', '5 rounds'],
+  [{ kind: 'emom', rounds: 10 }, { rounds: 12 }, 'EMOM 10 min', 'EMOM 12 min'],
+  [
+    { kind: 'amrap', capSec: 1200 },
+    { result: { rounds: 5, reps: 3 } },
+    'AMRAP 20 min',
+    'AMRAP 20 min · 5 rounds + 3 reps',
+  ],
+  [
+    { kind: 'forTime', result: { durationSec: 300 } },
+    { result: { durationSec: 290 } },
+    'For time · 5:00',
+    'For time · 4:50',
+  ],
+]) {
+  test(`a card shows “${from}” becoming “${to}”, and the coach remembers it`, () => {
+    const action = { type: 'edit', before: inGroup(was), after: inGroup({ ...was, ...change }) };
+    expect(logDifferences(action, athlete)).toEqual([
+      { label: 'Group', from: `${from}: Burpees, Row`, to: `${to}: Burpees, Row` },
+    ]);
+    expect(summariseAction(action, athlete)).toContain(`${to} (Burpees 10 reps, Row 250 m)`);
+  });
+}
 
 test('a card says what it does to the scoreboard, or why it does nothing', () => {
   const logging = (work) =>
@@ -104,7 +175,7 @@ test('suggestions follow the athlete’s plan, logs and gaps', () => {
   expect(suggestPrompts(facts).slice(0, 3)).toEqual([
     'How should I pace today?',
     'Review my week',
-    'How do I improve my wall balls?',
+    'How do I improve my 1 km run?',
   ]);
   const warned = [adviceTo({ id: 'q', createdAt: 1 }, 'Stop')];
   expect(suggestPrompts({ ...facts, conversation: warned })).toEqual([]);
@@ -115,7 +186,7 @@ test('suggestions follow the athlete’s plan, logs and gaps', () => {
   };
   expect(suggestPrompts({ ...facts, ...later }).slice(0, 2)).toEqual([
     'How should I pace the race?',
-    'How do I improve my wall balls?',
+    'How do I improve my 1 km run?',
   ]);
 });
 

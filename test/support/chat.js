@@ -3,7 +3,7 @@ import { openDevice } from '../../dev/device.js';
 import { until } from '../../dev/device/phone.js';
 import { chatAthlete } from '../../dev/eval/chatAthlete.js';
 import { seedAthlete } from '../../dev/seed.js';
-import { inOrder } from '../../src/domain/chat/messages.js';
+import { conversationOf } from '../../src/domain/chat/messages.js';
 
 export async function openChat(t, { changes = chatAthlete(), ...options } = {}) {
   const { login } = await seedAthlete({ changes });
@@ -12,7 +12,7 @@ export async function openChat(t, { changes = chatAthlete(), ...options } = {}) 
   return device;
 }
 
-export const conversationOn = (device) => inOrder(device.state('records').chatMessages.values());
+export const conversationOn = (device) => conversationOf(device.state('records').chatMessages);
 
 export async function replyOn(device) {
   await until(device.stores.chat, ({ reply }) => !reply);

@@ -1,10 +1,12 @@
 // Says what AI features send and to whom, and asks.
+import { useStores } from '../../hooks/useStores.js';
 import ConfirmSheet from '../kit/ConfirmSheet.js';
 import IconDisc from '../kit/IconDisc.js';
 import Row from '../kit/Row.js';
 import Titled from '../kit/Titled.js';
+import PrivacyPolicyLink from './PrivacyPolicyLink.js';
 
-const POINTS = [
+const pointsOf = (provider) => [
   {
     icon: 'paper-plane',
     title: 'What is sent',
@@ -14,7 +16,7 @@ const POINTS = [
   {
     icon: 'server',
     title: 'Who gets it',
-    detail: 'Sledline’s server, and the third-party AI provider that writes the answer.',
+    detail: `Sledline’s server, and ${provider ? `${provider}, ` : ''}the third-party AI provider that writes the answer.`,
   },
   {
     icon: 'lock-closed',
@@ -24,6 +26,7 @@ const POINTS = [
 ];
 
 export default function AiConsentSheet({ visible, onAllow, onClose }) {
+  const { disclosure } = useStores();
   return (
     <ConfirmSheet
       visible={visible}
@@ -35,12 +38,13 @@ export default function AiConsentSheet({ visible, onAllow, onClose }) {
       onConfirm={onAllow}
       onClose={onClose}
     >
-      {POINTS.map(({ icon, title, detail }) => (
+      {pointsOf(disclosure?.aiProvider).map(({ icon, title, detail }) => (
         <Row key={title} gap="md" align="flex-start">
           <IconDisc icon={icon} size={36} />
           <Titled title={title} detail={detail} />
         </Row>
       ))}
+      <PrivacyPolicyLink />
     </ConfirmSheet>
   );
 }

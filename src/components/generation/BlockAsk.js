@@ -1,95 +1,142 @@
-// The questions before a block is generated or replanned, under a live preview of its outline.
+// The questions before a block is built, generated or replanned, under a live preview of its outline.
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
-import { describePrefs, newAskForm, readAskForm } from '../../domain/generation/askForm.js';
-import { outlinePlan } from '../../domain/generation/openings.js';
+import { namesDays, newAskForm, ownDaysOf, readAskForm } from '../../domain/generation/askForm.js';
+import { outlinePlan } from '../../domain/generation/outlining.js';
 import { useAiConsent } from '../../hooks/useAiConsent.js';
+import { useBuild } from '../../hooks/useBuild.js';
 import { useDraft } from '../../hooks/useDraft.js';
-import { useAthleteFacts } from '../../hooks/useGeneration.js';
+import { useAthleteFacts, useRun } from '../../hooks/useGeneration.js';
 import { useNotice } from '../../hooks/useNotice.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
+import { countOf } from '../../utils/words.js';
 import Segments from '../fields/Segments.js';
 import TextField from '../fields/TextField.js';
 import AppButton from '../kit/AppButton.js';
 import Banner from '../kit/Banner.js';
 import DraftBanner from '../kit/DraftBanner.js';
+import ListCard from '../kit/ListCard.js';
+import ListRow from '../kit/ListRow.js';
+import Row from '../kit/Row.js';
 import Screen from '../kit/Screen.js';
+import SwitchMark from '../kit/SwitchMark.js';
 import AiConsentSheet from './AiConsentSheet.js';
-import Fold from './Fold.js';
+import AskFolds from './AskFolds.js';
 import FootNote from './FootNote.js';
+import LoggedRunningBanner from './LoggedRunningBanner.js';
 import OutlinePreview from './OutlinePreview.js';
-import PrefsFields from './PrefsFields.js';
 
 const SESSIONS_PER_WEEK = { 2: '2', 3: '3', 4: '4', 5: '5', 6: '6', 7: '7' };
+const WRITERS = { planner: 'Build it for me', ai: 'With AI' };
 
+const BUILD = { title: 'Build it for me', action: 'Build my plan' };
 const GENERATE = {
   title: 'Generate with AI',
   action: 'Generate',
   offline: 'Generating needs a connection',
-  example: 'More sled work. My legs fade on the lunges.',
+  example: 'My legs fade on the lunges, and I get bored on long runs.',
 };
 const REPLAN = {
   title: 'Replan from today',
   action: 'Replan',
-  offline: 'Replanning needs a connection',
+  offline: 'Replanning with AI needs a connection',
   example: 'Back from a week off with a cold.',
 };
 
-export default function BlockAsk({ plan, replan, onLeave }) {
+/** `isNew` says that the plan's block is not saved until it is built. */
+export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) {
   const navigation = useNavigation();
   const { generation } = useStores();
   const online = useOnline();
   const notify = useNotice();
   const profile = useProfile();
   const facts = useAthleteFacts();
+  const build = useBuild();
   const { withConsent, sheet } = useAiConsent();
-  const [unfolded, setUnfolded] = useState(false);
-  const { id: blockId, generation: last } = plan.block;
-  const words = replan ? REPLAN : GENERATE;
+  const [writer, setWriter] = useState(firstWriter);
+  const [replacesOwn, setReplacesOwn] = useState(false);
+  const blockId = plan.block.id;
+  const last = useRun(blockId).outline?.generation ?? plan.block.generation;
+  const withAi = writer === 'ai';
+  const words = (replan && REPLAN) || (withAi ? GENERATE : BUILD);
 
-  const draft = useDraft(`ask/${blockId}`, () =>
-    newAskForm({ prefs: profile.planPrefs, facts, units: profile, note: last?.focusNote }),
+  const draft = useDraft(
+    `ask/${isNew ? 'new' : blockId}`,
+    () => {
+      const prefs = { ...profile.planPrefs, ...(replan && ownDaysOf(plan)) };
+      return newAskForm({ prefs, facts, units: profile, note: last?.focusNote });
+    },
+    { record: profile },
   );
   const { form, change } = draft;
-  const { prefs, errors } = readAskForm(form);
+  const note = withAi ? form.note : '';
+  const { prefs, errors } = readAskForm({ ...form, note });
   const [firstError] = Object.values(errors);
 
   // Compared as text, so that typing the note does not outline the block again.
   const previewed = useDeferredValue(JSON.stringify(prefs));
-  const preview = outlinePlan(plan, { facts, prefs: JSON.parse(previewed), replan });
-  const hasRoom = preview.openings.length > 0;
+  const preview = outlinePlan(useDeferredValue(plan), {
+    facts,
+    prefs: JSON.parse(previewed),
+    replan,
+    replacesOwn,
+  });
+  const hasRoom = preview.slots.length > 0;
+  const ask = { prefs, replan, replacesOwn, focusNote: note.trim() };
 
-  async function start() {
-    const outline = outlinePlan(plan, { facts, prefs, replan });
+  async function generate() {
     try {
-      await generation.getState().start(blockId, { outline, prefs, focusNote: form.note.trim() });
-    } catch ({ message }) {
-      return notify({ message, tone: 'error' });
+      await generation.getState().start(blockId, ask);
+    } catch (error) {
+      return notify({ message: error.message, tone: 'error' });
     }
     draft.finish();
     return navigation.replace(Routes.Generation, { blockId });
   }
 
-  const obstacle = online ? firstError : words.offline;
+  async function buildHere() {
+    if (!(await build(plan, { outline: outlinePlan(plan, { ...ask, facts }), remember: true })))
+      return;
+    draft.finish();
+    navigation.popTo(Routes.BlockDetail, { blockId });
+  }
+
+  const isCutOff = withAi && !online;
+  const obstacle = isCutOff ? words.offline : firstError;
   const footer = (
     <>
       <AppButton
         label={words.action}
-        icon="sparkles"
+        icon={withAi ? 'sparkles' : 'flash'}
         disabled={Boolean(obstacle) || !hasRoom}
-        onPress={() => withConsent(start)}
+        onPress={withAi ? () => withConsent(generate) : buildHere}
       />
       {obstacle && <FootNote warns>{obstacle}</FootNote>}
-      {!online && <AppButton kind="secondary" label="Plan by hand" onPress={onLeave} />}
+      {isCutOff && (
+        <Row>
+          <AppButton
+            grow
+            kind="secondary"
+            label="Build it for me"
+            onPress={() => setWriter('planner')}
+          />
+          <AppButton grow kind="secondary" label="Plan by hand" onPress={onLeave} />
+        </Row>
+      )}
     </>
   );
 
   return (
-    <Screen title={words.title} onBack={onLeave} footer={footer} contentStyle={styles.content}>
+    <Screen
+      title={isNew ? plan.block.name : words.title}
+      onBack={onLeave}
+      footer={footer}
+      contentStyle={styles.content}
+    >
       <DraftBanner draft={draft} />
       {hasRoom ? (
         <OutlinePreview outline={preview} />
@@ -99,36 +146,46 @@ export default function BlockAsk({ plan, replan, onLeave }) {
           detail="Choose other training days, or give the block a later end date."
         />
       )}
+      <LoggedRunningBanner form={form} facts={facts} onChange={change} />
+      {preview.own.length > 0 && (
+        <ListCard>
+          <ListRow
+            role="switch"
+            aria-checked={replacesOwn}
+            icon="create-outline"
+            title="Replace my own sessions too"
+            detail={`${countOf(preview.own.length, 'session')} that you added or changed`}
+            trailing={<SwitchMark on={replacesOwn} />}
+            onPress={() => setReplacesOwn(!replacesOwn)}
+          />
+        </ListCard>
+      )}
+      {replan && (
+        <Segments label="How" hideLabel choices={WRITERS} value={writer} onChange={setWriter} />
+      )}
       <Segments
         label="Sessions per week"
         choices={SESSIONS_PER_WEEK}
         value={String(form.sessionsPerWeek)}
+        error={errors.sessionsPerWeek}
+        hint={prefs.fixedSessions.length > 0 && 'Your weekly classes are among them.'}
         onChange={(count) => change({ sessionsPerWeek: Number(count) })}
       />
-      <TextField
-        multiline
-        label="Focus note (optional)"
-        placeholder={words.example}
-        value={form.note}
-        error={errors.note}
-        onChange={(note) => change({ note })}
-      />
-      <Fold
-        title="Days, equipment and limits"
-        summary={describePrefs(prefs)}
-        open={unfolded || Boolean(errors.trainingDays ?? errors.weeklyRun ?? errors.longestRun)}
-        onToggle={() => setUnfolded(!unfolded)}
-      >
-        <PrefsFields
-          form={form}
-          errors={errors}
-          runningIsFromLogs={facts.weeklyRunM > 0}
-          onChange={(fields) => {
-            setUnfolded(true);
-            change(fields);
-          }}
+      {withAi && (
+        <TextField
+          multiline
+          label="Focus note (optional)"
+          placeholder={words.example}
+          value={form.note}
+          error={errors.note}
+          onChange={(typed) => change({ note: typed })}
         />
-      </Fold>
+      )}
+      <AskFolds
+        {...{ form, errors, prefs, facts }}
+        noteNamesDays={namesDays(note)}
+        onChange={change}
+      />
       <AiConsentSheet {...sheet} />
     </Screen>
   );

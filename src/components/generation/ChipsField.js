@@ -1,12 +1,17 @@
 // Any number of choices as chips. `choices` maps each value to its label; `fill` keeps them in one row.
+import intersection from 'lodash/intersection.js';
+import xor from 'lodash/xor.js';
 import { StyleSheet } from 'react-native';
 import Field from '../fields/Field.js';
 import Chip from '../kit/Chip.js';
 import Row from '../kit/Row.js';
 
-export default function ChipsField({ choices, values, onChange, fill, ...field }) {
-  const toggle = (choice) =>
-    onChange(Object.keys(choices).filter((each) => values.includes(each) !== (each === choice)));
+/** With `most`, one choice too many takes the place of the oldest. */
+export default function ChipsField({ choices, values, onChange, fill, most, ...field }) {
+  function toggle(choice) {
+    const chosen = xor(values, [choice]);
+    onChange(most ? chosen.slice(-most) : intersection(Object.keys(choices), chosen));
+  }
   return (
     <Field {...field}>
       <Row role="group" aria-label={field.label} gap={fill ? 'xs' : 'sm'} wrap>

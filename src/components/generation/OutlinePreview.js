@@ -1,5 +1,6 @@
 // The shape of the block that the current answers would give.
 import max from 'lodash/max.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { inWeeks } from '../../domain/generation/progress.js';
 import { metricInSentence } from '../../domain/race/standards.js';
@@ -15,16 +16,18 @@ import Icon from '../kit/Icon.js';
 import Row from '../kit/Row.js';
 import OutlineStrip from './OutlineStrip.js';
 
-function pointsOf({ options, openings }, { weeks, distanceUnit }) {
-  const peakRunM = max(weeks.map(({ entries }) => sumBy(entries, 'runM')));
+function pointsOf({ options, slots, commitments, generation }, { weeks, distanceUnit }) {
+  const peakRunM = max(weeks.map(({ days }) => sumBy(days, 'runM')));
   const running = peakRunM ? `, ${formatDistance(peakRunM, distanceUnit, 0)} of running` : '';
   const gaps = options.gaps.slice(0, 2).map(({ metric }) => metricInSentence(metric));
-  const tapers = openings.some(({ slot }) => slot.phase === 'taper');
-  const replaced = sumBy(openings, ({ replaces }) => replaces.length);
+  const tapers = slots.some(({ phase }) => phase === 'taper');
+  const replaced = sumBy(generation.openings, ({ replaces }) => replaces.length);
+  const classes = commitments.filter(({ fixed }) => fixed).length;
   return Object.entries({
     'trending-up': `Peak week: ${formatMinutes(max(weeks.map((week) => week.minutes)))}${running}`,
     locate: gaps.length > 0 && `Biggest ${gaps.length > 1 ? 'gaps' : 'gap'}: ${listOf(gaps)}`,
     flag: tapers && `Tapers for your race on ${formatDay(options.raceDate)}`,
+    repeat: classes > 0 && `Includes ${countOf(classes, 'class', 'classes')} of your own`,
     'swap-horizontal':
       replaced > 0 && `Replaces ${countOf(replaced, 'session')}, none past or logged`,
   }).filter(([, point]) => point);
@@ -32,14 +35,14 @@ function pointsOf({ options, openings }, { weeks, distanceUnit }) {
 
 export default function OutlinePreview({ outline }) {
   const { distanceUnit } = useUnits();
-  const slots = outline.openings.map(({ slot }) => slot);
-  const weeks = inWeeks(outline.options, slots);
+  const days = sortBy([...outline.slots, ...outline.commitments], 'date');
+  const weeks = inWeeks(outline.options, days);
   return (
     <Card gap="md" label="Outline">
       <Row spread wrap align="baseline">
-        <AppText variant="figure">{countOf(slots.length, 'session')}</AppText>
+        <AppText variant="figure">{countOf(days.length, 'session')}</AppText>
         <AppText variant="small" tone="secondary">
-          {formatDayRange(slots[0].date, slots.at(-1).date)}
+          {formatDayRange(days[0].date, days.at(-1).date)}
         </AppText>
       </Row>
       <OutlineStrip weeks={weeks} />

@@ -6,20 +6,20 @@ import VolumeStrip from '../blocks/VolumeStrip.js';
 
 const FEW_WEEKS = 3;
 
-function inDays(entries) {
-  const first = entries[0].date;
-  return listDays(first, daysBetween(first, entries.at(-1).date) + 1).map((day) => ({
-    phase: entries.findLast(({ date }) => date <= day).phase,
-    entries: entries.filter(({ date }) => date === day),
+function inDays(days) {
+  const first = days[0].date;
+  return listDays(first, daysBetween(first, days.at(-1).date) + 1).map((day) => ({
+    phase: days.findLast(({ date }) => date <= day).phase,
+    days: days.filter(({ date }) => date === day),
   }));
 }
 
 export default function OutlineStrip({ weeks, isLit = () => true }) {
-  const spans = weeks.length > FEW_WEEKS ? weeks : inDays(weeks.flatMap(({ entries }) => entries));
-  const bars = spans.map(({ phase, entries }) => ({
+  const spans = weeks.length > FEW_WEEKS ? weeks : inDays(weeks.flatMap(({ days }) => days));
+  const bars = spans.map(({ phase, days }) => ({
     phase,
-    minutes: sumBy(entries, 'minutes'),
-    lit: entries.some(isLit),
+    minutes: sumBy(days, 'minutes'),
+    lit: days.some(isLit),
   }));
   return (
     <View aria-hidden>

@@ -1,4 +1,5 @@
 // The head of the Generation screen: how many sessions are done, over the outline lighting up.
+import { weekNumberOf } from '../../domain/calendar/weeks.js';
 import { describeProgress } from '../../domain/generation/progress.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
@@ -6,16 +7,17 @@ import ProgressBar from '../kit/ProgressBar.js';
 import Row from '../kit/Row.js';
 import OutlineStrip from './OutlineStrip.js';
 
-function headlineOf({ stage, nextSlot, written, skipped, error }) {
+function headlineOf({ stage, nextDay, written, skipped, plan, run }) {
   if (stage === 'elsewhere') return 'Writing on another device';
-  if (stage === 'writing') return nextSlot ? `Writing week ${nextSlot.week}` : 'Finishing';
+  if (stage === 'writing')
+    return nextDay ? `Writing week ${weekNumberOf(plan.block, nextDay)}` : 'Finishing';
   if (written === 0) return 'Nothing written yet';
-  if (!nextSlot) return skipped ? 'Finished' : 'Your block is ready';
-  return error ? 'Interrupted' : 'Stopped';
+  if (!nextDay) return skipped ? 'Finished' : 'Your block is ready';
+  return run.error ? 'Interrupted' : 'Stopped';
 }
 
 export default function ProgressCard({ generation, weeks }) {
-  const { entries, written, skipped, empty, error } = generation;
+  const { days, written, skipped, empty, run } = generation;
   return (
     <Card gap="md">
       <Row spread wrap gap="xs">
@@ -28,10 +30,15 @@ export default function ProgressCard({ generation, weeks }) {
       </Row>
       <ProgressBar
         label="Sessions written"
-        share={entries.length && written / entries.length}
+        share={days.length && written / days.length}
         tone={empty === 0 ? 'ahead' : 'accentFill'}
       />
-      {weeks.length > 0 && !error && (
+      {run.slow && (
+        <AppText variant="small" tone="behind" aria-live="polite">
+          This is taking longer than usual. You can leave it running, or stop and build the rest.
+        </AppText>
+      )}
+      {weeks.length > 0 && !run.error && (
         <OutlineStrip weeks={weeks} isLit={({ session }) => session} />
       )}
     </Card>

@@ -1,11 +1,12 @@
-// Asks what should change in one session, and has the AI write it again.
+// Asks what should change in one session, then shows the AI's version beside it, to keep or drop.
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SessionLook, Spacing } from '../../constants/theme.js';
 import { SESSION_TYPES } from '../../data/vocabulary.js';
-import { describeLimits, newAskForm, readAskForm } from '../../domain/generation/askForm.js';
-import { LENGTHS, outlineRewrite } from '../../domain/generation/rewrite.js';
+import { limitsToForm, noteError, readLimits } from '../../domain/generation/askForm.js';
+import { describeLimits } from '../../domain/generation/askWording.js';
+import { keepRewrite, LENGTHS, outlineRewrite } from '../../domain/generation/rewrite.js';
 import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useAthleteFacts } from '../../hooks/useGeneration.js';
@@ -13,15 +14,20 @@ import { useNotice } from '../../hooks/useNotice.js';
 import { useLibrary, useProfile } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
+import { useTapShield } from '../../hooks/useTapShield.js';
 import { formatDay } from '../../utils/days.js';
+import { formatMinutes } from '../../utils/durations.js';
 import Segments from '../fields/Segments.js';
 import TextField from '../fields/TextField.js';
 import ItemLines from '../items/ItemLines.js';
 import AppButton from '../kit/AppButton.js';
+import AppText from '../kit/AppText.js';
+import Badge from '../kit/Badge.js';
 import Card from '../kit/Card.js';
 import CardHeading from '../kit/CardHeading.js';
 import DraftBanner from '../kit/DraftBanner.js';
 import { feelSuccess } from '../kit/haptics.js';
+import Row from '../kit/Row.js';
 import Screen from '../kit/Screen.js';
 import WaitingDots from '../kit/WaitingDots.js';
 import AiConsentSheet from './AiConsentSheet.js';
@@ -29,9 +35,31 @@ import Fold from './Fold.js';
 import FootNote from './FootNote.js';
 import LimitsFields from './LimitsFields.js';
 
-export default function RewriteAsk({ block, session, onLeave }) {
+function SessionCard({ session, mark, notes, ...card }) {
+  const { date, type, minutes } = session;
+  const detail = [formatDay(date), SESSION_TYPES[type], minutes && formatMinutes(minutes)];
+  return (
+    <Card gap="md" {...card}>
+      <CardHeading
+        {...SessionLook[type]}
+        title={session.title}
+        detail={detail.filter(Boolean).join(' · ')}
+      >
+        {mark}
+      </CardHeading>
+      <ItemLines work={session} notes={notes} />
+      {notes && session.notes ? (
+        <AppText variant="small" tone="secondary">
+          {session.notes}
+        </AppText>
+      ) : null}
+    </Card>
+  );
+}
+
+export default function RewriteAsk({ block, session }) {
   const navigation = useNavigation();
-  const { generation } = useStores();
+  const { generation, now } = useStores();
   const online = useOnline();
   const notify = useNotice();
   const save = useSave();
@@ -39,30 +67,71 @@ export default function RewriteAsk({ block, session, onLeave }) {
   const library = useLibrary();
   const facts = useAthleteFacts();
   const { withConsent, sheet } = useAiConsent();
-  const [unfolded, setUnfolded] = useState(false);
+  const scroll = useRef(null);
   const [writing, setWriting] = useState(false);
 
-  const draft = useDraft(`rewrite/${session.id}`, () => ({
-    ...newAskForm({ prefs: profile.planPrefs, facts, units: profile }),
-    length: 'same',
-  }));
+  // The rewrite is part of the draft, so one that was paid for outlives Back.
+  const draft = useDraft(
+    `rewrite/${session.id}`,
+    () => ({ note: '', length: 'same', rewrite: null, ...limitsToForm(profile.planPrefs) }),
+    { record: profile },
+  );
   const { form, change } = draft;
-  const { prefs, errors } = readAskForm(form);
+  const { rewrite, length } = form;
+  const limits = readLimits(form);
+  const error = noteError(form.note);
+  useTapShield(writing);
 
-  async function rewrite() {
-    const outline = outlineRewrite(session, { block, facts, prefs, library, length: form.length });
+  async function write() {
+    const prefs = { ...profile.planPrefs, ...block.generation?.prefs, ...limits };
+    const outline = outlineRewrite(session, { block, facts, prefs, library, length });
     setWriting(true);
-    const undoing = await generation
+    const written = await generation
       .getState()
       .rewrite(session, { ...outline, note: form.note.trim() })
       .catch(({ message }) => void notify({ message, tone: 'error' }));
     setWriting(false);
-    if (!undoing) return;
-    const undo = { label: 'Undo', onPress: () => save(undoing, { message: 'Undone' }) };
+    if (!written) return;
+    change({ rewrite: written });
+    scroll.current?.scrollTo({ y: 0 });
+  }
+
+  async function keep() {
+    const changes = keepRewrite(session, { rewrite, library, now: now() });
+    if (!(await save(changes, { message: 'Session rewritten', undo: true }))) return;
     draft.finish();
     feelSuccess();
-    notify({ message: 'Session rewritten', action: undo });
-    if (navigation.isFocused()) onLeave();
+    navigation.goBack();
+  }
+
+  if (rewrite) {
+    const choices = (
+      <Row>
+        <AppButton
+          grow
+          kind="secondary"
+          label="Drop it"
+          onPress={() => change({ rewrite: null })}
+        />
+        <AppButton grow label="Keep rewrite" onPress={keep} />
+      </Row>
+    );
+    return (
+      <Screen title="Rewrite session" footer={choices} scrollRef={scroll}>
+        <SessionCard
+          selected
+          notes
+          label="Rewrite"
+          session={{ ...session, ...rewrite }}
+          mark={<Badge label="New" />}
+        />
+        <SessionCard
+          label="In your plan"
+          session={session}
+          mark={<Badge label="Now" tone="secondary" />}
+        />
+      </Screen>
+    );
   }
 
   const footer = writing ? (
@@ -74,53 +143,48 @@ export default function RewriteAsk({ block, session, onLeave }) {
         label="Stop"
         onPress={() => generation.getState().stop(session.id)}
       />
-      <FootNote>This session stays until the new one is saved</FootNote>
+      <FootNote>Nothing changes until you keep the rewrite</FootNote>
     </>
   ) : (
     <>
       <AppButton
         label="Rewrite"
         icon="sparkles"
-        disabled={!online || Boolean(errors.note)}
-        onPress={() => withConsent(rewrite)}
+        disabled={!online || Boolean(error)}
+        onPress={() => withConsent(write)}
       />
       {!online && <FootNote warns>Rewriting needs a connection</FootNote>}
     </>
   );
 
   return (
-    <Screen title="Rewrite session" footer={footer} contentStyle={styles.content}>
+    <Screen
+      title="Rewrite session"
+      footer={footer}
+      scrollRef={scroll}
+      contentStyle={styles.content}
+    >
       <DraftBanner draft={draft} />
-      <Card gap="md" selected={writing}>
-        <CardHeading
-          {...SessionLook[session.type]}
-          title={session.title}
-          detail={`${formatDay(session.date)} · ${SESSION_TYPES[session.type]}`}
-        >
-          {writing && <WaitingDots label="Rewriting" />}
-        </CardHeading>
-        <ItemLines work={session} />
-      </Card>
+      <SessionCard
+        session={session}
+        selected={writing}
+        mark={writing && <WaitingDots label="Rewriting" />}
+      />
       <TextField
         multiline
         label="What should change?"
         placeholder="Fewer rounds, with more rest between them."
         value={form.note}
-        error={errors.note}
+        error={error}
         onChange={(note) => change({ note })}
       />
       <Segments
         label="Length"
         choices={LENGTHS}
-        value={form.length}
-        onChange={(length) => change({ length })}
+        value={length}
+        onChange={(chosen) => change({ length: chosen })}
       />
-      <Fold
-        title="Limits for this session"
-        summary={describeLimits(prefs)}
-        open={unfolded}
-        onToggle={() => setUnfolded(!unfolded)}
-      >
+      <Fold title="Limits for this session" summary={describeLimits(limits)}>
         <LimitsFields equipment={form.equipment} avoid={form.avoid} onChange={change} />
       </Fold>
       <AiConsentSheet {...sheet} />

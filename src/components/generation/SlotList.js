@@ -8,13 +8,13 @@ import { stackRows } from '../blocks/calendarRows.js';
 import SectionTitle from '../kit/SectionTitle.js';
 import SlotRow from './SlotRow.js';
 
-const rowsOf = ({ number, phase, entries }) => [
+const rowsOf = ({ number, phase, days }) => [
   {
     id: `week-${number}`,
     size: 'overline',
     heading: [`Week ${number}`, PHASES[phase]].filter(Boolean).join(' · '),
   },
-  ...entries.map((entry) => ({ ...entry, size: 'day' })),
+  ...days.map((day) => ({ ...day, size: 'day' })),
 ];
 
 function ListedRow({ heading, length, ...slot }) {
@@ -25,12 +25,13 @@ function ListedRow({ heading, length, ...slot }) {
   );
 }
 
-export default function SlotList({ weeks, newestId, nextDay, onOpen }) {
+export default function SlotList({ weeks, nextDay, onOpen }) {
   const list = useRef(null);
   const scroll = useRef({ follows: true, furthest: 0, followedAt: 0 });
   const { duration } = useMotion();
   const rows = stackRows(weeks.flatMap(rowsOf), useWindowDimensions().fontScale);
-  const newestIndex = rows.findIndex(({ id }) => id === newestId);
+  // Later weeks can land first, and following those would throw the list to and fro.
+  const newestIndex = rows.findLastIndex(({ session, date }) => session && date < nextDay);
 
   useEffect(() => {
     if (newestIndex < 0 || !scroll.current.follows) return;
@@ -45,11 +46,11 @@ export default function SlotList({ weeks, newestId, nextDay, onOpen }) {
     if (contentOffset.y < scroll.current.furthest - Size.touch) scroll.current.follows = false;
   }
 
-  const drawRow = ({ item: { heading, length, session, slot, skipped }, index }) => (
+  const drawRow = ({ item: { heading, length, date, session, slot, skipped }, index }) => (
     <ListedRow
       isNewest={index === newestIndex}
-      isNext={Boolean(slot) && slot.date === nextDay}
-      {...{ heading, length, session, slot, skipped, onOpen }}
+      isNext={Boolean(slot) && date === nextDay}
+      {...{ heading, length, date, session, slot, skipped, onOpen }}
     />
   );
 

@@ -10,7 +10,7 @@ import Appear from '../kit/Appear.js';
 import Badge from '../kit/Badge.js';
 import WaitingDots from '../kit/WaitingDots.js';
 
-export default function SlotRow({ session, slot, skipped, isNewest, isNext, onOpen }) {
+export default function SlotRow({ date, session, slot, skipped, isNewest, isNext, onOpen }) {
   const [wasEmpty] = useState(!session);
   if (session) {
     const Frame = wasEmpty ? Appear : View;
@@ -27,7 +27,7 @@ export default function SlotRow({ session, slot, skipped, isNewest, isNext, onOp
   }
   return (
     <DayRow
-      day={slot.date}
+      day={date}
       look={{ icon: SessionLook[slot.type].icon, tone: 'muted' }}
       title={SLOT_KINDS[slot.kind].label}
       detail={skipped ? 'No usable answer' : formatMinutes(slot.minutes)}

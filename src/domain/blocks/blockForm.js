@@ -1,6 +1,6 @@
 // The Block Form's rules: its starting values, and the changes that saving it makes.
 import pick from 'lodash/pick.js';
-import { addDays, daysBetween } from '../../utils/days.js';
+import { addDays, daysBetween, formatDay } from '../../utils/days.js';
 import { countOf, listOf } from '../../utils/words.js';
 import { shiftedOpenings, withOpenings } from '../generation/refit.js';
 import { put } from '../records/changes.js';
@@ -34,6 +34,18 @@ export const withStart = ({ weeks }, startDate) => ({
 function defaultEnd(today, raceDate) {
   if (!raceDate || raceDate <= today) return withLength({ startDate: today }, USUAL_WEEKS);
   return withEnd(canReachRace(today, raceDate) ? raceDate : addDays(today, LIMITS.blockDays - 1));
+}
+
+/** "Race build to 17 Apr", or "Training to 3 Apr" for a block that stops short of a race. */
+export function suggestedName({ startDate, endDate }, raceDate) {
+  const races = raceDate >= startDate && raceDate <= endDate;
+  return `${races ? 'Race build' : 'Training'} to ${formatDay(races ? raceDate : endDate, 'd MMM')}`;
+}
+
+/** A block for the planner, but for its `id` and `createdAt`, from today through race day. */
+export function suggestedBlock({ today, raceDate }) {
+  const dates = { startDate: today, endDate: defaultEnd(today, raceDate).endDate };
+  return { ...dates, name: suggestedName(dates, raceDate), source: 'planner', genStatus: 'none' };
 }
 
 /** The form for a block, or for a new one that runs from today through race day. */

@@ -38,10 +38,11 @@ function unknownItems({ before, after }, library) {
 export const newExerciseNames = (action, library) =>
   unknownItems(action, library).map((item) => item.exerciseName);
 
-function logChanges(action, { log, library, today, now }) {
+function logChanges(action, { log, library, division, today, now, caughtUp }) {
   const standing = actionStanding(action, log);
   if (standing === 'written') return { changes: [] };
   if (standing === 'stale') {
+    if (!caughtUp) throw new Error('This phone could not check that log. Connect and try again.');
     return { problem: `This log ${log ? 'has changed' : 'was deleted'} since the card was made.` };
   }
   if (!action.after) return { changes: [remove('loggedSessions', log)] };
@@ -52,14 +53,20 @@ function logChanges(action, { log, library, today, now }) {
     if (exercise.id !== exerciseId) return { problem: `${exerciseName} has left your library.` };
     changes.push(put('exercises', exercise));
   }
-  const { value, errors } = checkLog(action.after, { today, library });
+  const { value, errors } = checkLog(action.after, {
+    today,
+    library,
+    division,
+    before: action.before,
+  });
   if (errors) return { problem: `${Object.values(errors)[0]}.` };
   return { changes: [...changes, put('loggedSessions', value)] };
 }
 
 /**
- * The changes for Confirm on a pending card, given { logs (a Map), library, today, now }. The log
- * comes before the card, so a card never says "confirmed" of something that was not saved.
+ * The changes for Confirm on a pending card, given { logs (a Map), library, division, today, now }
+ * and whether the logs are `caughtUp` with the server. The log comes before the card, so a card never
+ * says "confirmed" of something that was not saved.
  */
 export function confirmChanges(card, { logs, ...facts }) {
   const action = card.proposedAction;
@@ -79,7 +86,7 @@ export function confirmChanges(card, { logs, ...facts }) {
 export function cancelChanges(card, facts) {
   const action = card.proposedAction;
   const log = facts.logs.get(logIdOf(action));
-  const tooLate = action.after ? actionStanding(action, log) === 'written' : !log;
+  const tooLate = action.after ? actionStanding(action, log) === 'written' : !log && facts.caughtUp;
   if (tooLate) return confirmChanges(card, facts);
   return [put('chatMessages', { ...card, actionState: 'cancelled' })];
 }

@@ -1,15 +1,17 @@
 // The few logs that decide a scoreboard, however long the history is.
 import compact from 'lodash/compact.js';
 import uniq from 'lodash/uniq.js';
-import { buildRows, rowsAtRace } from '../scoreboard/scoreboard.js';
+import { buildScoreboard } from '../scoreboard/scoreboard.js';
+
+export const MOST_DECIDING_LOGS = 80;
 
 const bestLogIdsOf = (rows) =>
   uniq(compact(Object.values(rows).flatMap(({ latest, best }) => [latest?.logId, best?.logId])));
 
-/** Those of today's bests, and of the bests on the day of the race that the projection starts from. */
+/** Those that the projection stands on, and those of today's bests. */
 export function decidingLogIds(athlete) {
-  const rows = buildRows(athlete);
-  return uniq([rows, rowsAtRace(rows.raceTotal.best, athlete)].flatMap(bestLogIdsOf));
+  const { rows, projection } = buildScoreboard(athlete);
+  return uniq([...(projection?.logIds ?? []), ...bestLogIdsOf(rows)]).slice(0, MOST_DECIDING_LOGS);
 }
 
 /** The logs that an action's effect depends on: all of them only if it could unseat a best time. */

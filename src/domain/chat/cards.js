@@ -1,19 +1,34 @@
 // An action in words. `itemFormat` is { library, units }.
+import difference from 'lodash/difference.js';
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
+import zip from 'lodash/zip.js';
 import { METRICS } from '../../data/race.js';
 import { formatDay } from '../../utils/days.js';
 import { formatDuration, formatMinutes, formatSpan } from '../../utils/durations.js';
 import { formatNumber } from '../../utils/numbers.js';
 import { formatDistance, formatLoad, formatPace } from '../../utils/units.js';
-import { countOf } from '../../utils/words.js';
-import { describeItem, distanceUnitOf, itemName, paceUnitOf } from '../items/describe.js';
+import {
+  describeGroup,
+  describeItem,
+  distanceUnitOf,
+  itemName,
+  paceUnitOf,
+} from '../items/describe.js';
+import { partsOf } from '../items/items.js';
+import { figuresOf, setsOf } from '../items/sets.js';
 import { scoreboardEffect } from '../scoreboard/effect.js';
 import { judgeItems } from '../scoreboard/efforts.js';
 import { NOT_TESTED } from '../scoreboard/wording.js';
 
 const labelled = (values) =>
   Object.entries(values).flatMap(([label, value]) => (value ? { label, value } : []));
+
+const AS_FIGURES = ['reps', 'distanceM', 'durationSec', 'loadKg', 'paceSecPerKm', 'restSec'];
+
+/** Whether `itemFigures` leaves nothing of this item out. */
+export const fitsFigures = (item) =>
+  !item.groupId && !item.each && difference(Object.keys(figuresOf(item)), AS_FIGURES).length === 0;
 
 /** Every value of one item, as [{ label, value }]. */
 export function itemFigures(item, { library, units }) {
@@ -43,17 +58,16 @@ const detailsOf = ({ minutes, debrief }) => ({
 /** What a log holds besides its items, as [{ label, value }]. */
 export const logDetails = (log) => labelled(detailsOf(log));
 
-/** An item's values with its rounds and note. */
+/** An item's values with its note. */
 function itemInFull(item, itemFormat) {
-  const rounds = item.group && countOf(item.group.rounds, 'round');
-  const parts = [rounds, describeItem(item, itemFormat), item.note && `“${item.note}”`];
+  const parts = [describeItem(item, itemFormat), item.note && `“${item.note}”`];
   return parts.filter(Boolean).join(' · ') || 'No values';
 }
 
-const workOf = (item) => omit(item, 'id', 'order', 'exerciseName');
+const workOf = (item) => omit(item, 'id', 'order', 'exerciseName', 'groupId');
 const sameWork = (one, other) => isEqual(workOf(one), workOf(other));
 
-// An item's id is its position, which a removal shifts, so items are paired by likeness.
+// The model may write a log's items anew, so they are paired by likeness and not by id.
 const LIKENESSES = [
   (one, other) => one.order === other.order && sameWork(one, other),
   (one, other) => one.exerciseId === other.exerciseId && sameWork(one, other),
@@ -78,20 +92,59 @@ function nameAmong(item, { items, library }) {
   return itemName(item, library) + (alike.length > 1 ? ` ${alike.indexOf(item) + 1}` : '');
 }
 
+// More changed sets than this are clearer as the whole item, if its one line shows the change.
+const MOST_SETS_NAMED = 2;
+
+/** Where an item's sets differ from each other, a change to one of them is named by its place. */
+function itemDifferences({ label, from, to }, { before, after, itemFormat }) {
+  const [was, now] = [from, to].map((item) => item && itemInFull(item, itemFormat));
+  const whole = { label, from: was, to: now };
+  if (!from || !to || !(from.each || to.each) || from.note !== to.note) return whole;
+
+  const setsIn = (log, item) =>
+    setsOf(log)
+      .filter((set) => set.item === item)
+      .map((set) => describeItem(set, itemFormat));
+  const place = to.groupId && !(to.sets > 1) ? 'round' : 'set';
+  const changed = zip(setsIn(before, from), setsIn(after, to))
+    .map(([one = null, other = null], at) => ({
+      label: `${label}, ${place} ${at + 1}`,
+      from: one,
+      to: other,
+    }))
+    .filter((set) => set.from !== set.to);
+  return changed.length > 0 && (changed.length <= MOST_SETS_NAMED || was === now) ? changed : whole;
+}
+
+function groupDifferences({ before, after }, { library }) {
+  const [was, now] = [before, after].map((log) =>
+    partsOf(log)
+      .filter(({ group }) => group)
+      .map(
+        ({ group, items }) =>
+          `${describeGroup(group)}: ${items.map((item) => itemName(item, library)).join(', ')}`,
+      ),
+  );
+  const pairs =
+    was.length === now.length ? zip(was, now) : zip(difference(was, now), difference(now, was));
+  return pairs.map(([from = null, to = null]) => ({ label: 'Group', from, to }));
+}
+
 /** Everything that differs between two versions of a log, as [{ label, from, to }]. */
 export function logDifferences({ before, after }, itemFormat) {
   const { library } = itemFormat;
-  const items = pairItems(before.items, after.items).map(({ from, to }) => ({
-    label: nameAmong(to ?? from, { items: (to ? after : before).items, library }),
-    from: from && itemInFull(from, itemFormat),
-    to: to && itemInFull(to, itemFormat),
-  }));
+  const items = pairItems(before.items, after.items).flatMap(({ from, to }) => {
+    const label = nameAmong(to ?? from, { items: (to ? after : before).items, library });
+    return itemDifferences({ label, from, to }, { before, after, itemFormat });
+  });
+  const groups = groupDifferences({ before, after }, itemFormat);
   const [was, now] = [before, after].map((log) => ({
     Date: formatDay(log.date, 'EEE d MMM yyyy'),
+    Title: log.title || null,
     ...detailsOf(log),
   }));
   const details = Object.keys(now).map((label) => ({ label, from: was[label], to: now[label] }));
-  return [...items, ...details].filter(({ from, to }) => from !== to);
+  return [...groups, ...items, ...details].filter(({ from, to }) => from !== to);
 }
 
 const TIMED = { fresh: 'timed fresh', raceDay: 'race-day time', solo: 'timed solo' };
@@ -115,9 +168,10 @@ export function effectLines(action, { units, ...scored }) {
 /** A card in one line, for the model's memory of the conversation. */
 export function summariseAction({ type, before, after }, itemFormat) {
   const log = after ?? before;
+  const inWords = (item) => `${itemName(item, itemFormat.library)} ${itemInFull(item, itemFormat)}`;
   const parts = [
-    ...log.items.map(
-      (item) => `${itemName(item, itemFormat.library)} ${itemInFull(item, itemFormat)}`,
+    ...partsOf(log).map(({ group, items }) =>
+      group ? `${describeGroup(group)} (${items.map(inWords).join(', ')})` : inWords(items[0]),
     ),
     ...logDetails(log).map(({ label, value }) => `${label} ${value}`),
   ];

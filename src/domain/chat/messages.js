@@ -26,6 +26,29 @@ export const isDone = (message) => message.id.endsWith('-done');
 
 export const inOrder = (messages) => sortBy([...messages], ['createdAt', 'id']);
 
+/** The messages of a Map in order. A card with a "Done" was confirmed, whatever another phone tapped. */
+export const conversationOf = (messages) =>
+  inOrder(messages.values()).map((message) =>
+    message.proposedAction &&
+    message.actionState !== 'confirmed' &&
+    messages.has(doneFor(message).id)
+      ? { ...message, actionState: 'confirmed' }
+      : message,
+  );
+
+/** The record of the athlete's complaint about a reply, with the question that it answered. */
+export function reportOf(reply, { conversation, reason, note, now }) {
+  const question = conversation.find((message) => replyTo(message).id === reply.id);
+  return {
+    id: reply.id,
+    reason,
+    note: note.trim(),
+    question: question?.text,
+    reply: reply.text,
+    createdAt: now,
+  };
+}
+
 /** Where the page before these messages ends. A card and its "Done" share a moment, so it overlaps. */
 export const earlierPageEnd = (messages) => inOrder(messages)[0].createdAt + 1;
 

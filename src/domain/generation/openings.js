@@ -1,15 +1,13 @@
-// Which of a block's slots are still to be written. A `plan` is { block, sessions, logs, today },
-// with the block's own sessions and the logs that bear on them.
-import groupBy from 'lodash/groupBy.js';
-import * as v from 'valibot';
-import { addDays } from '../../utils/days.js';
+// Which of a block's days are still to be written. A `plan` is { block, sessions, logs, startedIds,
+// today }: the block's own sessions, the logs that bear on them, and the ids of those half logged.
 import { coversDay } from '../calendar/weeks.js';
-import { outlineBlock } from '../plan/outline.js';
-import { OutlineOptions } from '../plan/outlineSchemas.js';
-import { sessionIdOf, slotKey } from './sessions.js';
+import { openingKey, sessionIdOf } from './sessions.js';
 
 /** Narrows the athlete's records to one block. Null once the block is gone. */
-export function planOf({ blocks, plannedSessions, loggedSessions }, { blockId, today }) {
+export function planOf(
+  { blocks, plannedSessions, loggedSessions },
+  { blockId, startedIds, today },
+) {
   const block = blocks.get(blockId);
   if (!block) return null;
   const sessions = [...plannedSessions.values()].filter((each) => each.blockId === blockId);
@@ -17,56 +15,15 @@ export function planOf({ blocks, plannedSessions, loggedSessions }, { blockId, t
   const logs = [...loggedSessions.values()].filter(
     (log) => log.date === today || ids.has(log.plannedSessionId),
   );
-  return { block, sessions, logs, today };
+  return { block, sessions, logs, startedIds, today };
 }
 
-/** Why AI may not replace this session: 'logged', 'past' or 'race'. Null when it may. */
-export function reasonToKeep(session, { logs, today }) {
+/** Why nothing may replace this session: 'logged', 'started', 'past' or 'race'. Else null. */
+export function reasonToKeep(session, { logs, startedIds, today }) {
   if (logs.some((log) => log.plannedSessionId === session.id)) return 'logged';
+  if (startedIds?.has(session.id)) return 'started';
   if (session.date < today) return 'past';
   return session.purpose === 'race' ? 'race' : null;
-}
-
-/** Today, or tomorrow once today's training is done. */
-function firstDayToReplan({ block, logs, today }) {
-  const trained = logs.some((log) => log.date === today && log.items.length > 0);
-  const day = trained ? addDays(today, 1) : today;
-  return day > block.startDate ? day : block.startDate;
-}
-
-export const optionsOf = ({ startDate, endDate }, { facts, prefs, fromDate }) =>
-  v.parse(OutlineOptions, {
-    ...facts,
-    ...prefs,
-    weeklyRunM: prefs.weeklyRunM ?? facts.weeklyRunM,
-    longestRunM: prefs.longestRunM ?? facts.longestRunM,
-    startDate,
-    endDate,
-    fromDate,
-  });
-
-/**
- * Outlines the block, or with `replan` the rest of it, as { options, openings }. Days that keep a
- * session get no opening. Each replaced session goes with the first opening on or after its day.
- */
-export function outlinePlan(plan, { facts, prefs, replan }) {
-  const fromDate = replan ? firstDayToReplan(plan) : null;
-  const options = optionsOf(plan.block, { facts, prefs, fromDate });
-  if (replan && fromDate > plan.block.endDate) return { options, openings: [] };
-
-  const goes = (session) => replan && session.date >= fromDate && !reasonToKeep(session, plan);
-  const keptDays = new Set(plan.sessions.filter((each) => !goes(each)).map(({ date }) => date));
-  const slots = outlineBlock(options).slots.filter(({ date }) => !keptDays.has(date));
-  const replacedOn = groupBy(
-    plan.sessions.filter(goes),
-    (session) => (slots.find(({ date }) => date >= session.date) ?? slots.at(-1))?.date,
-  );
-  const openings = slots.map((slot) => ({
-    slot,
-    replaces: (replacedOn[slot.date] ?? []).map(({ id, writeId }) => ({ id, writeId })),
-    skipped: false,
-  }));
-  return { options, openings };
 }
 
 /** The sessions an opening takes over from, less any edited, logged or passed since. */
@@ -93,11 +50,10 @@ export function nextRound(plan) {
 /** Whether an opening still needs its session: not written, its day neither taken nor gone by. */
 export function isEmpty(opening, plan) {
   const { block, sessions, today } = plan;
-  const { round, options } = block.generation;
-  const { date } = opening.slot;
-  const hasPassed = today > options.today && date < today;
-  if (hasPassed || !coversDay(block, date)) return false;
-  const id = sessionIdOf({ blockId: block.id, round, date: slotKey(opening.slot) });
+  const { date } = opening;
+  if (date < today || !coversDay(block, date)) return false;
+  const { round } = block.generation;
+  const id = sessionIdOf({ blockId: block.id, round, date: openingKey(opening) });
   const inTheWay = sessions.filter((session) => session.id === id || session.date === date);
   return replacedBy(opening, { ...plan, sessions: inTheWay }).length === inTheWay.length;
 }
@@ -105,22 +61,47 @@ export function isEmpty(opening, plan) {
 export const emptyOpenings = (plan) =>
   plan.block.generation?.openings.filter((opening) => isEmpty(opening, plan)) ?? [];
 
-/** The block once a run has ended, however it ended, given the slot keys it `landed` and `skipped`. */
+export const hasGaps = ({ genStatus }) => genStatus === 'partial' || genStatus === 'failed';
+
+/** The block's `genStatus` as it stands today: days that have passed or been filled are no gap. */
+export function genStatusOf(plan) {
+  const { block } = plan;
+  const isSettled = hasGaps(block) && block.generation && emptyOpenings(plan).length === 0;
+  return isSettled ? 'none' : block.genStatus;
+}
+
+/** Whether the block's run is a replan that has saved nothing. */
+export const isUnchangedByReplan = (plan) =>
+  Boolean(plan.block.generation.before) && writtenSessions(plan).length === 0;
+
+/** The block once a run has ended, however it ended, given the keys it `landed` and `skipped`. */
 export function settledBlock(plan, { landed = [], skipped = [] } = {}) {
+  const { block } = plan;
+  if (isUnchangedByReplan(plan)) return { ...block, ...block.generation.before };
   const openings = emptyOpenings(plan)
-    .filter(({ slot }) => !landed.includes(slotKey(slot)))
-    .map((opening) => ({ ...opening, skipped: skipped.includes(slotKey(opening.slot)) }));
-  const ending = openings.every((opening) => opening.skipped) ? 'complete' : 'partial';
+    .filter((opening) => !landed.includes(openingKey(opening)))
+    .map((opening) => ({ ...opening, skipped: skipped.includes(openingKey(opening)) }));
+  const withSome = openings.every((opening) => opening.skipped) ? 'complete' : 'partial';
+  const withNone = openings.length > 0 ? 'failed' : 'none';
   return {
-    ...plan.block,
-    genStatus: writtenSessions(plan).length > 0 ? ending : 'failed',
-    generation: { ...plan.block.generation, openings },
+    ...block,
+    genStatus: writtenSessions(plan).length > 0 ? withSome : withNone,
+    generation: { ...block.generation, openings, before: null },
   };
 }
 
-/** The block once the athlete has chosen to leave its empty slots empty. */
+/** What a replan puts back if it saves nothing. It ends any run that another device had begun. */
+export function stateBeforeReplan(plan) {
+  const isRunning = plan.block.genStatus === 'generating';
+  const { genStatus, generation } = isRunning ? settledBlock(plan) : plan.block;
+  return { genStatus, generation };
+}
+
+/** The block once the athlete has chosen to leave its open days empty. */
 export const leftAsItIs = (block) => ({
   ...block,
   genStatus: block.genStatus === 'complete' ? 'complete' : 'none',
   generation: { ...block.generation, openings: [] },
 });
+
+export { outlinePlan } from './outlining.js';

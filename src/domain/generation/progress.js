@@ -5,47 +5,61 @@ import sumBy from 'lodash/sumBy.js';
 import { countOf } from '../../utils/words.js';
 import { weekNumberOf } from '../calendar/weeks.js';
 import { emptyOpenings, writtenSessions } from './openings.js';
-import { sessionIdOf, slotKey } from './sessions.js';
+import { openingKey, sessionIdOf } from './sessions.js';
 
-/** Groups slots or sessions in date order into the block's weeks, each in the phase of its middle. */
-export const inWeeks = (block, entries) =>
-  Object.entries(groupBy(entries, ({ date }) => weekNumberOf(block, date))).map(
+/** Groups days in date order into the block's weeks, each in the phase of its middle. */
+export const inWeeks = (block, days) =>
+  Object.entries(groupBy(days, ({ date }) => weekNumberOf(block, date))).map(
     ([number, members]) => ({
       number: Number(number),
       phase: members[Math.floor(members.length / 2)].phase,
       minutes: sumBy(members, 'minutes'),
-      entries: members,
+      days: members,
     }),
   );
 
-/** Every entry is a written `session`, or a `slot` that is still empty and may have been `skipped`. */
+/** An outline's slots by the keys of their openings, which a shift does not change. */
+const slotsByKey = ({ generation, slots }) =>
+  new Map(generation.openings.map((opening, at) => [openingKey(opening), slots[at]]));
+
+/** Each of `days` has a written `session`, or the `key` of an opening that may have been `skipped`. */
 export function progressOf(plan, skippedKeys = []) {
-  const entryOf = ({ date, phase, minutes }, rest) => ({ date, phase, minutes, ...rest });
   const { id: blockId, generation } = plan.block;
-  const idOf = (slot) => sessionIdOf({ blockId, round: generation.round, date: slotKey(slot) });
-  const written = writtenSessions(plan).map((session) =>
-    entryOf(session, { id: session.id, session }),
-  );
-  const empty = emptyOpenings(plan).map(({ slot, skipped }) =>
-    entryOf(slot, {
-      id: idOf(slot),
-      slot,
-      skipped: skipped || skippedKeys.includes(slotKey(slot)),
-    }),
-  );
-  const writtenIds = new Set(written.map(({ id }) => id));
+  const written = writtenSessions(plan).map((session) => {
+    const { id, date, phase, minutes } = session;
+    return { id, date, phase, minutes, session };
+  });
+  const open = emptyOpenings(plan);
+  const empty = open.map((opening) => {
+    const key = openingKey(opening);
+    const id = sessionIdOf({ blockId, round: generation.round, date: key });
+    return { id, date: opening.date, key, skipped: opening.skipped || skippedKeys.includes(key) };
+  });
+  const awaited = empty.filter(({ skipped }) => !skipped);
   return {
-    entries: sortBy([...written, ...empty], 'date'),
+    days: sortBy([...written, ...empty], 'date'),
     written: written.length,
     empty: empty.length,
-    skipped: empty.filter(({ skipped }) => skipped).length,
-    newestId: generation.openings
-      .map(({ slot }) => idOf(slot))
-      .findLast((id) => writtenIds.has(id)),
-    nextSlot: empty.find(({ skipped }) => !skipped)?.slot ?? null,
+    skipped: empty.length - awaited.length,
+    nextDay: awaited[0]?.date ?? null,
+    replans: open.some(({ replaces }) => replaces.length > 0),
   };
 }
 
+/** The same days, each empty one with the `slot` that this outline gives it. */
+export function withSlots(days, outline) {
+  const slots = slotsByKey(outline);
+  return days.flatMap((day) => {
+    if (day.session) return day;
+    const slot = slots.get(day.key);
+    return slot ? { ...day, slot, phase: slot.phase, minutes: slot.minutes } : [];
+  });
+}
+
 /** "7 of 58 sessions". */
-export const describeProgress = ({ written, entries }) =>
-  `${written} of ${countOf(entries.length, 'session')}`;
+export const describeProgress = ({ written, days }) =>
+  `${written} of ${countOf(days.length, 'session')}`;
+
+/** For a replan that saved nothing. */
+export const describeUnchanged = ({ error, skipped }) =>
+  `${error || skipped.length > 0 ? 'Couldn’t replan' : 'Stopped'}; your plan is unchanged`;

@@ -1,16 +1,18 @@
 // Writing one session again.
 import { toStep } from '../../utils/numbers.js';
-import { AiFailure } from '../ai/failures.js';
 import { slotOfSession } from '../plan/sessionSlot.js';
 import { LIMITS } from '../records/limits.js';
-import { optionsOf, reasonToKeep } from './openings.js';
+import { USUAL_SESSIONS_PER_WEEK } from './askForm.js';
+import { optionsOf, startingVolume } from './outlining.js';
+import { sessionChanges } from './sessions.js';
 
 export const LENGTHS = { shorter: 'Shorter', same: 'Same', longer: 'Longer' };
 const LENGTH_FACTORS = { shorter: 0.65, same: 1, longer: 1.2 };
 
 /** The { options, slot } to rewrite a session from. */
-export function outlineRewrite(session, { block, facts, prefs, library, length = 'same' }) {
-  const options = optionsOf(block, { facts, prefs });
+export function outlineRewrite(session, { block, facts, library, length = 'same', ...asked }) {
+  const prefs = { sessionsPerWeek: USUAL_SESSIONS_PER_WEEK, ...asked.prefs };
+  const options = optionsOf(block, { facts, prefs, volume: startingVolume({ facts, prefs }) });
   const slot = slotOfSession(session, { ...options, library });
   const factor = LENGTH_FACTORS[length];
   const minutes = Math.min(LIMITS.sessionMinutes, Math.ceil(slot.minutes * factor));
@@ -18,12 +20,12 @@ export function outlineRewrite(session, { block, facts, prefs, library, length =
   return { options, slot: { ...slot, minutes, runM } };
 }
 
-/** The session with its new content, unless it was edited, logged or deleted while it was written. */
-export function rewrittenSession(asked, { written, slot, plan }) {
-  const session = plan?.sessions.find(({ id }) => id === asked.id);
-  if (!session || session.writeId !== asked.writeId || reasonToKeep(session, plan)) {
-    throw new AiFailure('changed', 'This session changed meanwhile, so it was not rewritten.');
-  }
+/** What a rewrite would put in place of a session's own, if the athlete keeps it. */
+export function rewriteOf(written, slot) {
   const { title, notes, items, groups } = written;
-  return { ...session, title, notes, items, groups, minutes: slot.minutes };
+  return { title, notes, items, groups, minutes: slot.minutes };
 }
+
+/** The changes that keep a rewrite. The athlete chose it, so a replan leaves it alone. */
+export const keepRewrite = (session, { rewrite, ...context }) =>
+  sessionChanges({ ...session, ...rewrite, edited: true }, context);

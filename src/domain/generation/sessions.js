@@ -14,14 +14,15 @@ export const WrittenSession = v.pipe(
 /** Derived, so a slot that is written twice, or on two devices, is still one session. */
 export const sessionIdOf = ({ blockId, round = 1, date }) => `${blockId}-${round}-${date}`;
 
-/** What a slot is known by. Its date will not do: it may be shifted to a written session's old day. */
-export const slotKey = ({ outlinedFor, date }) => outlinedFor ?? date;
+/** What an opening is known by. Its date will not do: it may be shifted to a written session's old day. */
+export const openingKey = ({ outlinedFor, date }) => outlinedFor ?? date;
 
-export function plannedSessionOf(written, { blockId, round, slot }) {
-  const { date, type, purpose, phase, minutes, intensity } = slot;
-  const id = sessionIdOf({ blockId, round, date: slotKey(slot) });
-  const fromSlot = { id, blockId, date, type, purpose, phase, minutes, intensity };
-  return v.parse(PlannedSession, { ...written, ...fromSlot });
+/** The session for a slot, on the day that its `opening` has by now. */
+export function plannedSessionOf(written, { blockId, round, slot, opening = slot }) {
+  const { type, purpose, phase, minutes, intensity } = slot;
+  const id = sessionIdOf({ blockId, round, date: openingKey(opening) });
+  const fromSlot = { type, purpose, phase, minutes, intensity };
+  return v.parse(PlannedSession, { ...fromSlot, ...written, id, blockId, date: opening.date });
 }
 
 /** The changes that save a session, after adding any exercise the library lacks. */

@@ -12,7 +12,7 @@ import Column from '../../components/kit/Column.js';
 import DraftBanner from '../../components/kit/DraftBanner.js';
 import Screen from '../../components/kit/Screen.js';
 import { Routes } from '../../constants/routes.js';
-import { blockToForm, readBlockForm } from '../../domain/blocks/blockForm.js';
+import { blockToForm, readBlockForm, suggestedName } from '../../domain/blocks/blockForm.js';
 import { useBlockSessions, useSessionLogs } from '../../hooks/useBlocks.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useProfile, useRecord } from '../../hooks/useRecords.js';
@@ -44,7 +44,7 @@ export default function BlockFormScreen({ navigation, route }) {
   if (blockId && !stored) return <GoneScreen />;
 
   const block = stored ?? fresh;
-  const source = online ? form.source : 'manual';
+  const source = form.source === 'ai' && !online ? 'manual' : form.source;
   const {
     errors = {},
     changes,
@@ -58,13 +58,14 @@ export default function BlockFormScreen({ navigation, route }) {
       return;
     draft.finish();
     if (stored) navigation.goBack();
-    else
-      navigation.replace(source === 'ai' ? Routes.GenerateAsk : Routes.BlockDetail, {
-        blockId: block.id,
-      });
+    else if (source === 'manual') navigation.replace(Routes.BlockDetail, { blockId: block.id });
+    else navigation.replace(Routes.GenerateAsk, { blockId: block.id, writer: source });
   }
 
-  const createLabel = source === 'ai' ? 'Continue' : 'Create block';
+  const planWith = (writer) =>
+    change({ source: writer, name: form.name.trim() ? form.name : suggestedName(form, raceDate) });
+
+  const createLabel = source === 'manual' ? 'Create block' : 'Continue';
   const footer = (
     <>
       {errors.sessions && <FieldError>{errors.sessions}</FieldError>}
@@ -96,6 +97,13 @@ export default function BlockFormScreen({ navigation, route }) {
       {!stored && (
         <Column gap="sm" role="radiogroup" aria-label="How to fill it">
           <OptionCard
+            icon="flash"
+            title="Build it for me"
+            detail="A whole plan at once, even offline"
+            selected={source === 'planner'}
+            onPress={() => planWith('planner')}
+          />
+          <OptionCard
             icon="create-outline"
             title="Manual"
             detail="Templates or your own sessions"
@@ -105,10 +113,10 @@ export default function BlockFormScreen({ navigation, route }) {
           <OptionCard
             icon="sparkles"
             title="Generate with AI"
-            detail={online ? 'Written around your targets' : 'Generating needs a connection'}
+            detail={online ? 'Ask for it in your own words' : 'Generating needs a connection'}
             selected={source === 'ai'}
             disabled={!online}
-            onPress={() => change({ source: 'ai' })}
+            onPress={() => planWith('ai')}
           />
         </Column>
       )}

@@ -1,4 +1,4 @@
-// What the AI is asked for: a whole block, the rest of one, or one session again.
+// What is to be planned: a whole block, the rest of one, or one session again.
 import { useState } from 'react';
 import BlockAsk from '../../components/generation/BlockAsk.js';
 import RewriteAsk from '../../components/generation/RewriteAsk.js';
@@ -6,9 +6,12 @@ import AppButton from '../../components/kit/AppButton.js';
 import EmptyState from '../../components/kit/EmptyState.js';
 import Screen from '../../components/kit/Screen.js';
 import { Routes } from '../../constants/routes.js';
+import { suggestedBlock } from '../../domain/blocks/blockForm.js';
 import { reasonToKeep } from '../../domain/generation/openings.js';
 import { usePlan } from '../../hooks/useGeneration.js';
-import { useStoreState } from '../../hooks/useStores.js';
+import { useProfile } from '../../hooks/useRecords.js';
+import { useStores, useStoreState } from '../../hooks/useStores.js';
+import { useToday } from '../../hooks/useToday.js';
 
 const BY_HAND = 'You can still edit it by hand.';
 const OBSTACLES = {
@@ -23,6 +26,11 @@ const OBSTACLES = {
     title: 'This session is logged',
     message: `AI leaves logged sessions as they are. ${BY_HAND}`,
   },
+  started: {
+    icon: 'play',
+    title: 'You have started this session',
+    message: 'Finish its log or discard it first.',
+  },
   past: {
     icon: 'time',
     title: 'This session’s day has passed',
@@ -31,8 +39,19 @@ const OBSTACLES = {
   race: { icon: 'flag', title: 'This is your race', message: `AI leaves it as it is. ${BY_HAND}` },
 };
 
-export default function GenerateAskScreen({ navigation, route }) {
-  const { blockId, mode, sessionId } = route.params;
+/** A block through race day, which is saved only once it is built. */
+function FirstPlan({ navigation }) {
+  const { newId, now } = useStores();
+  const { raceDate } = useProfile();
+  const today = useToday();
+  const [made] = useState(() => ({ id: newId(), createdAt: now() }));
+  const block = { ...suggestedBlock({ today, raceDate }), ...made };
+  const plan = { block, sessions: [], logs: [], today };
+  return <BlockAsk isNew plan={plan} firstWriter="planner" onLeave={() => navigation.goBack()} />;
+}
+
+function SavedBlock({ navigation, route }) {
+  const { blockId, mode, sessionId, writer } = route.params;
   const plan = usePlan(blockId);
   const running = useStoreState('generation', (state) => state.runs.get(blockId)?.running);
   const [wasRunning] = useState(running);
@@ -55,9 +74,13 @@ export default function GenerateAskScreen({ navigation, route }) {
       </Screen>
     );
   }
-  return mode === 'rewrite' ? (
-    <RewriteAsk block={plan.block} session={session} onLeave={showBlock} />
-  ) : (
-    <BlockAsk plan={plan} replan={mode === 'replan'} onLeave={showBlock} />
-  );
+  if (mode === 'rewrite') return <RewriteAsk block={plan.block} session={session} />;
+  const replan = mode === 'replan';
+  const builds = mode === 'build' || (replan && plan.block.source !== 'ai');
+  const firstWriter = writer ?? (builds ? 'planner' : 'ai');
+  return <BlockAsk {...{ plan, replan, firstWriter }} onLeave={showBlock} />;
+}
+
+export default function GenerateAskScreen(props) {
+  return props.route.params.blockId ? <SavedBlock {...props} /> : <FirstPlan {...props} />;
 }

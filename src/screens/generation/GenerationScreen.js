@@ -3,10 +3,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import GoneScreen from '../../components/blocks/GoneScreen.js';
+import FinishButtons from '../../components/generation/FinishButtons.js';
 import FootNote from '../../components/generation/FootNote.js';
 import ProgressCard from '../../components/generation/ProgressCard.js';
-import RetryButton from '../../components/generation/RetryButton.js';
 import SlotList from '../../components/generation/SlotList.js';
+import UnchangedPlan from '../../components/generation/UnchangedPlan.js';
 import AppButton from '../../components/kit/AppButton.js';
 import Banner from '../../components/kit/Banner.js';
 import Column from '../../components/kit/Column.js';
@@ -14,8 +15,9 @@ import { feelSuccess } from '../../components/kit/haptics.js';
 import Screen from '../../components/kit/Screen.js';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
-import { inWeeks } from '../../domain/generation/progress.js';
-import { useGeneration } from '../../hooks/useGeneration.js';
+import { outlineRemaining } from '../../domain/generation/outlining.js';
+import { inWeeks, withSlots } from '../../domain/generation/progress.js';
+import { useAthleteFacts, useGeneration, useRun } from '../../hooks/useGeneration.js';
 import { useNotice } from '../../hooks/useNotice.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
 import { useTapShield } from '../../hooks/useTapShield.js';
@@ -27,6 +29,8 @@ export default function GenerationScreen({ navigation, route }) {
   const { blockId } = route.params;
   const stores = useStores();
   const generation = useGeneration(blockId);
+  const run = useRun(blockId);
+  const facts = useAthleteFacts();
   const online = useOnline();
   const focused = useIsFocused();
   const notify = useNotice();
@@ -36,7 +40,7 @@ export default function GenerationScreen({ navigation, route }) {
   const openSession = ({ id }) =>
     navigation.navigate(Routes.SessionEditor, { blockId, sessionId: id });
 
-  const isDone = generation?.stage === 'ended' && generation.empty === 0;
+  const isDone = generation?.stage === 'ended' && generation.empty === 0 && !run.unchanged;
   const moveOn = useEffectEvent(() => {
     notify({ message: `${countOf(generation.written, 'session')} saved` });
     showBlock();
@@ -48,15 +52,18 @@ export default function GenerationScreen({ navigation, route }) {
     return () => clearTimeout(timer);
   }, [isDone, focused]);
 
+  if (run.unchanged) return <UnchangedPlan blockId={blockId} run={run} onLeave={showBlock} />;
   if (!generation) return <GoneScreen />;
 
-  const { block, stage, empty, error, nextSlot } = generation;
-  const weeks = inWeeks(block, generation.entries);
+  const { plan, stage, empty, nextDay } = generation;
+  const { block } = plan;
+  const outline = run.running ? run.outline : outlineRemaining(plan, { facts });
+  const weeks = inWeeks(block, withSlots(generation.days, outline));
   const canRetry = stage === 'ended' && empty > 0;
   const header = (
     <Column gap="sm" style={styles.header}>
       <ProgressCard generation={generation} weeks={weeks} />
-      {canRetry && error && <Banner tone="error" title={error} />}
+      {canRetry && run.error && <Banner tone="error" title={run.error} />}
     </Column>
   );
   const footer =
@@ -72,7 +79,7 @@ export default function GenerationScreen({ navigation, route }) {
       </>
     ) : (
       <>
-        {canRetry && <RetryButton blockId={blockId} icon="refresh" />}
+        {canRetry && <FinishButtons plan={plan} onBuilt={showBlock} />}
         {canRetry && !online && <FootNote warns>Retrying needs a connection</FootNote>}
         <AppButton kind={isDone ? 'primary' : 'secondary'} label="View block" onPress={showBlock} />
       </>
@@ -80,12 +87,7 @@ export default function GenerationScreen({ navigation, route }) {
 
   return (
     <Screen title={block.name} onBack={showBlock} scroll={false} header={header} footer={footer}>
-      <SlotList
-        weeks={weeks}
-        newestId={generation.newestId}
-        nextDay={stage === 'writing' ? nextSlot?.date : null}
-        onOpen={openSession}
-      />
+      <SlotList weeks={weeks} nextDay={stage === 'writing' ? nextDay : null} onOpen={openSession} />
     </Screen>
   );
 }
