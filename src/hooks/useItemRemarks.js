@@ -1,32 +1,27 @@
-// What each item card of a log says beneath its figures.
-import { assembleWork } from '../domain/items/items.js';
-import { itemsSoFar } from '../domain/workForm/workForm.js';
-import { itemRemarks, lastItems } from '../domain/logs/bests.js';
+// What each item card of a log says beside and beneath its figures.
+import { itemRemarks } from '../domain/logs/bests.js';
+import { logsBefore } from '../domain/logs/lastTime.js';
 import { buildRows } from '../domain/scoreboard/scoreboard.js';
-import { useLogsOnOpening, useProfile, useRecords, useItemFormat } from './useRecords.js';
+import { workSoFar } from '../domain/workForm/workForm.js';
+import { useItemFormat, useLogsOnOpening, useProfile, useRecords } from './useRecords.js';
 
-function historyBefore({ id, date }, { logs, division, targets }) {
+function historyAround({ id, date }, { logs, division, targets }) {
   const stored = logs.find((log) => log.id === id);
-  const others = logs.filter((log) => log !== stored);
-  const earlier = stored?.date === date ? logs.slice(logs.indexOf(stored) + 1) : others;
   return {
     stored,
-    rows: buildRows({ division, targets, logs: others }),
-    last: lastItems(earlier, date),
+    rows: buildRows({ division, targets, logs: logs.filter((log) => log !== stored) }),
+    earlier: logsBefore({ id, date }, logs),
   };
 }
 
 /** A Map by each entry's key. */
-export function useItemRemarks({ log, work }) {
+export function useItemRemarks(log, work) {
   const itemFormat = useItemFormat();
   // The form has no use for the history that its own save makes.
   const logs = useLogsOnOpening();
   const targets = useRecords('targets');
   const { division } = useProfile();
-  const before = historyBefore({ id: log.id, date: log.date }, { logs, division, targets });
-  const remarks = itemRemarks(
-    { ...log, ...assembleWork(itemsSoFar(work)) },
-    { ...before, division, itemFormat },
-  );
+  const history = historyAround({ id: log.id, date: log.date }, { logs, division, targets });
+  const remarks = itemRemarks({ ...log, ...workSoFar(work) }, { ...history, division, itemFormat });
   return new Map(work.entries.map(({ key }, index) => [key, remarks[index]]));
 }

@@ -2,11 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick.js';
 import { useRef, useState } from 'react';
-import { celebration } from '../domain/logs/bests.js';
+import { newsOf } from '../domain/logs/bests.js';
 import { logDraftKey } from '../domain/drafts/logDrafts.js';
 import { newLog } from '../domain/logs/logForm.js';
 import { put, remove } from '../domain/records/changes.js';
-import { buildRows } from '../domain/scoreboard/scoreboard.js';
 import { useDraft } from './useDraft.js';
 import { useProfile, useRecord, useItemFormat } from './useRecords.js';
 import { useSave } from './useSave.js';
@@ -49,7 +48,8 @@ export function useLogDraft({
     // The app was closed between saving a new log and clearing its draft.
     isSpent: ({ log }) => !logId && records.getState().loggedSessions.has(log.id),
   });
-  const read = () => readForm(draft.form, { today, division, itemFormat, before: stored });
+  const read = (fields) =>
+    readForm({ ...draft.form, ...fields }, { today, division, itemFormat, before: stored });
 
   async function leaveWith(change, notice) {
     // A second tap would replace the first one's Undo, and go back twice.
@@ -62,28 +62,31 @@ export function useLogDraft({
     return true;
   }
 
-  async function submit() {
-    const { value } = read();
-    if (!value) {
-      setAttempted(true);
-      return false;
-    }
+  /** The log that the form holds, with these of its `fields` replaced. Else it shows what is wrong. */
+  function check(fields) {
+    const { value } = read(fields);
+    if (!value) setAttempted(true);
+    return value;
+  }
+
+  async function submit(fields) {
+    const value = check(fields);
+    if (!value) return false;
     const { targets, loggedSessions } = records.getState();
-    const rows = buildRows({ division, targets, logs: [...loggedSessions.values()] });
-    const best = celebration(value, { rows, division });
-    const notice = best
-      ? { message: best, icon: 'trophy', tone: 'behind' }
-      : { message: 'Log saved' };
+    const logs = [...loggedSessions.values()];
+    const { message, isBest } = newsOf(value, { division, targets, logs, today });
+    const notice = { message, ...(isBest && { icon: 'trophy', tone: 'behind' }) };
     // The version that was opened: if another device has edited it since, that edit is kept too.
     const { writeId } = draft.form.log;
     return leaveWith(put('loggedSessions', { ...value, writeId }), notice);
   }
 
-  const { errors = {}, problem } = attempted ? read() : {};
+  const { errors, problem } = attempted ? read() : {};
   return {
     draft,
     errors,
     problem,
+    check,
     submit,
     setLog: (fields) => draft.change(({ log }) => ({ log: { ...log, ...fields } })),
     deleteLog:

@@ -25,6 +25,12 @@ export function formatMinutes(minutes) {
   return whole % 60 ? `${Math.floor(whole / 60)} h ${whole % 60} min` : `${whole / 60} h`;
 }
 
+/** "7 h 20" or "8 h": a night's sleep. */
+export function formatHours(hours) {
+  const minutes = Math.round(hours * 60);
+  return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${padZeros(minutes % 60)}` : ''}`;
+}
+
 /** A prescribed length of work or rest: "90 s", "20 min", or "2:30". */
 export function formatSpan(seconds) {
   if (seconds < 100) return `${seconds} s`;

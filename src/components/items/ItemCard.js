@@ -1,176 +1,204 @@
-// One item being edited. A log passes what to say beneath it: `lastTime`, `verdict` and `reason`.
-import { useState } from 'react';
+// One item being edited. A log passes `lastTimes` for its sets, and a `verdict` or a `reason`.
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
-import { DIVISIONS } from '../../data/race.js';
-import { changeEntry, moveEntry, removeEntry } from '../../domain/workForm/arrange.js';
-import { itemName } from '../../domain/items/describe.js';
-import { distanceReading } from '../../domain/workForm/distanceUnits.js';
-import { ENTRY_FIELDS, fillEntry } from '../../domain/workForm/itemForm.js';
-import { readingOf } from '../../domain/workForm/workForm.js';
-import { fieldsOf } from '../../domain/library/library.js';
-import { useLibrary, useProfile } from '../../hooks/useRecords.js';
-import { formatDuration } from '../../utils/durations.js';
-import { formatLoad } from '../../utils/units.js';
+import { describeItem, itemName } from '../../domain/items/describe.js';
+import { changeEntry } from '../../domain/workForm/arrange.js';
+import { readEntry, rowsOf, setCount, settingOf } from '../../domain/workForm/entries.js';
+import { columnsOf } from '../../domain/workForm/layout.js';
+import { distanceReading } from '../../domain/workForm/scales.js';
+import {
+  addSet,
+  canAddSet,
+  chooseDistanceUnit,
+  showBySet,
+  typeInSet,
+} from '../../domain/workForm/setEdits.js';
+import { useItemFormat } from '../../hooks/useRecords.js';
+import FieldError from '../fields/FieldError.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
 import Column from '../kit/Column.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
+import Tap from '../kit/Tap.js';
 import TextButton from '../kit/TextButton.js';
-import ItemCells from './ItemCells.js';
+import ItemMoves from './ItemMoves.js';
 import ItemOptions from './ItemOptions.js';
+import ItemShortcuts from './ItemShortcuts.js';
+import SetMenu from './SetMenu.js';
+import SetTable from './SetTable.js';
 
 const LOAD_NOTES = {
-  sledPush: 'Load includes the sled',
-  sledPull: 'Load includes the sled',
-  farmersCarry: 'Load is per hand',
+  sledPush: 'Load includes the sled.',
+  sledPull: 'Load includes the sled.',
+  farmersCarry: 'Load is per hand.',
 };
 const UNIT_WORDS = { m: 'metres', km: 'km', mi: 'miles' };
+const NONE = [];
 
-const linesOf = (...lines) => lines.filter(Boolean).join('\n');
-const filledFields = (entry) => ENTRY_FIELDS.filter((field) => entry.text[field] !== '');
+function Title({ name, figures, onFold }) {
+  const words = (
+    <>
+      <AppText variant="heading">{name}</AppText>
+      {figures ? (
+        <AppText variant="small" weight="semibold" tone="accent">
+          {figures}
+        </AppText>
+      ) : null}
+    </>
+  );
+  return onFold ? (
+    <Tap aria-expanded onPress={onFold} style={styles.title}>
+      {words}
+    </Tap>
+  ) : (
+    <Column style={styles.title}>{words}</Column>
+  );
+}
+
+/** The load is what usually changes from set to set, and in other work the time. */
+const cellToChange = (fields) =>
+  ['loadKg', 'assistKg', 'durationSec'].find((field) => fields.includes(field)) ?? fields[0];
 
 export default function ItemCard({
   entry,
   ordinal,
   last,
   afterGroup,
-  lastTime,
+  division,
+  lastTimes = NONE,
   verdict,
   reason,
   edit,
+  onTick,
+  onFold,
+  onAppear,
 }) {
-  const library = useLibrary();
-  const { division } = useProfile();
-  const { item, errors } = readingOf(entry);
+  const itemFormat = useItemFormat();
   const [opened, setOpened] = useState(false);
-  // A cell stays when its text is cleared, so that it never vanishes under the athlete's finger.
-  const [kept, setKept] = useState(() => filledFields(entry));
-  const open = opened || Boolean(errors.note);
+  const [asked, setAsked] = useState(NONE);
+  const [menuIndex, setMenuIndex] = useState(null);
+  const card = useRef(null);
+  const cellsRef = useRef({});
+  const cellToFocus = useRef(null);
 
-  const { key, exerciseId, plan } = entry;
-  const name = itemName(entry, library);
-  const exercise = library.get(exerciseId);
-  const suited = (exercise ? fieldsOf(exercise) : ENTRY_FIELDS).filter(
-    (field) => field !== 'sets' || !entry.group,
-  );
-  const shown = new Set([...suited, ...kept, ...filledFields(entry)]);
-  const fields = ENTRY_FIELDS.filter((field) => open || shown.has(field));
-  const raceLoadKg = DIVISIONS[division].loadsKg[exerciseId];
-  const guidance = linesOf(plan?.note, entry.note);
-  const facts = linesOf(LOAD_NOTES[exerciseId], lastTime, reason);
+  const { key, exerciseId, plan, logged } = entry;
+  const { item, errors } = readEntry(entry);
+  const open = opened || Boolean(errors.note);
+  const name = itemName(entry, itemFormat.library);
+  const fields = columnsOf(entry, { exercise: itemFormat.library.get(exerciseId), asked });
+  const rowCount = rowsOf(entry).length;
+  const notes = [plan?.note, !open && entry.note, LOAD_NOTES[exerciseId], reason].filter(Boolean);
+
+  useEffect(() => {
+    cellsRef.current[cellToFocus.current]?.focus();
+    cellToFocus.current = null;
+  }, [rowCount]);
 
   const arrange = (rule, more) => edit(rule, { key, ...more });
-  const update = (fieldsFrom) => arrange(changeEntry, { update: fieldsFrom });
-  const fill = (values) => update((now) => fillEntry(now, values));
-  const { other, doubtful } = distanceReading(entry);
-  const unitSwap = {
-    icon: 'swap-horizontal',
-    label: `I meant ${UNIT_WORDS[other]}`,
-    onPress: () =>
-      update(({ units }) => ({
-        units: { ...units, distance: { ...units.distance, chosen: other } },
-      })),
+  const type = (typed) =>
+    typed.field === 'sets'
+      ? arrange(changeEntry, { update: () => ({ sets: typed.text }) })
+      : arrange(typeInSet, typed);
+  const tick = (index, done) => onTick({ key, indexes: [index], done });
+
+  function add() {
+    cellToFocus.current = `${rowCount} ${cellToChange(fields)}`;
+    arrange(addSet);
+  }
+
+  function appear() {
+    onAppear(card.current);
+    (cellsRef.current['0 sets'] ?? cellsRef.current[`0 ${fields[0]}`]).focus();
+  }
+
+  const distances = rowsOf(entry).map((row) => distanceReading(row, settingOf(entry)));
+  const { other, doubtful } = distances.find((distance) => distance.doubtful) ?? distances[0];
+  const unitSwap =
+    item.distanceM || errors.distanceM
+      ? {
+          icon: 'swap-horizontal',
+          label: `I meant ${UNIT_WORDS[other]}`,
+          onPress: () => arrange(chooseDistanceUnit, { unit: other }),
+        }
+      : null;
+  const moves = <ItemMoves name={name} first={ordinal === 1} last={last} onArrange={arrange} />;
+  const more = {
+    label: open ? 'Less' : 'More',
+    'aria-expanded': open,
+    onPress: () => setOpened(!open),
   };
 
   return (
-    <Column role="group" aria-label={`${ordinal} ${name}`} gap="xs">
+    <Column ref={card} role="group" aria-label={`${ordinal} ${name}`} onLayout={onAppear && appear}>
       <Row gap="none" style={styles.header}>
-        <Row grow align="baseline" style={styles.name}>
-          <AppText variant="heading" weight="bold" tone="accent">
-            {ordinal}
-          </AppText>
-          <AppText variant="heading" grow>
-            {name}
-            {entry.easy && (
-              <AppText variant="caption" tone="ahead">
-                {'  Easy'}
-              </AppText>
-            )}
-          </AppText>
-        </Row>
-        <RoundButton
-          plain
-          icon="chevron-up"
-          label={`Move ${name} up`}
-          disabled={ordinal === 1}
-          onPress={() => arrange(moveEntry, { step: -1 })}
+        <Title
+          name={name}
+          figures={describeItem(plan ?? item, itemFormat) || (!plan && '–')}
+          onFold={onFold && (() => onFold(key))}
         />
-        <RoundButton
-          plain
-          icon="chevron-down"
-          label={`Move ${name} down`}
-          disabled={last}
-          onPress={() => arrange(moveEntry, { step: 1 })}
-        />
-        <RoundButton
-          plain
-          icon="trash-outline"
-          label={`Remove ${name}`}
-          onPress={() => arrange(removeEntry)}
-        />
+        {(open || !logged) && moves}
+        {logged && <RoundButton plain icon={open ? 'close' : 'ellipsis-horizontal'} {...more} />}
       </Row>
       <Column gap="sm">
-        <ItemCells
-          entry={entry}
-          fields={fields}
-          onText={(field, typed) => update(({ text }) => ({ text: { ...text, [field]: typed } }))}
+        <SetTable
+          {...{ entry, fields, lastTimes, cellsRef }}
+          onText={type}
+          onTick={onTick && tick}
+          onMenu={setMenuIndex}
         />
+        {entry.bySet && errors.sets && <FieldError>{errors.sets}</FieldError>}
         {open && (
-          <ItemOptions {...{ entry, afterGroup, unitSwap }} onUpdate={update} onArrange={arrange} />
+          <ItemOptions
+            {...{ entry, fields, afterGroup, unitSwap }}
+            onAsk={(field) => setAsked([...asked, field])}
+            onArrange={arrange}
+          />
         )}
-        {guidance && !open ? (
-          <AppText variant="small" tone="secondary">
-            {guidance}
+        {notes.length > 0 && (
+          <AppText variant="caption" tone="secondary">
+            {notes.join('\n')}
           </AppText>
-        ) : null}
+        )}
+        {verdict && <Badge tone="ahead" icon="checkmark" label={verdict} style={styles.verdict} />}
       </Column>
-      <Row gap="md" style={styles.foot}>
-        <Row grow wrap style={styles.shortcuts}>
-          {facts ? (
-            <AppText variant="caption" tone="secondary" style={styles.facts}>
-              {facts}
-            </AppText>
-          ) : null}
-          {verdict && (
-            <Badge tone="ahead" icon="checkmark" label={verdict} style={styles.verdict} />
-          )}
-          {doubtful && !open && <TextButton {...unitSwap} />}
-          {plan?.durationSec && !entry.text.durationSec ? (
-            <TextButton
-              icon="timer-outline"
-              label={`Use planned ${formatDuration(plan.durationSec)}`}
-              onPress={() => fill({ durationSec: plan.durationSec })}
-            />
-          ) : null}
-          {raceLoadKg && item.loadKg !== raceLoadKg && !verdict ? (
-            <TextButton
-              icon="flag-outline"
-              label={`Race load ${formatLoad(raceLoadKg, entry.units.load)}`}
-              onPress={() => fill({ loadKg: raceLoadKg })}
-            />
-          ) : null}
-        </Row>
-        <TextButton
-          tone="secondary"
-          label={open ? 'Less' : 'More'}
-          aria-expanded={open}
-          onPress={() => {
-            setKept(filledFields(entry));
-            setOpened(!open);
-          }}
+      <Row wrap spread style={styles.foot}>
+        {canAddSet(entry) && <TextButton icon="add" label="Add set" onPress={add} />}
+        {!entry.bySet && setCount(entry) > 1 && (
+          <TextButton
+            icon="list"
+            label={`Vary by ${entry.group ? 'round' : 'set'}`}
+            onPress={() => arrange(showBySet, { on: true })}
+          />
+        )}
+        {doubtful && !open && <TextButton {...unitSwap} />}
+        <ItemShortcuts
+          entry={entry}
+          division={division}
+          counts={Boolean(verdict)}
+          onArrange={arrange}
         />
+        {!logged && <TextButton tone="secondary" style={styles.more} {...more} />}
       </Row>
+      {menuIndex !== null && (
+        <SetMenu
+          entry={entry}
+          index={menuIndex}
+          name={name}
+          lastTime={lastTimes[menuIndex]}
+          onArrange={arrange}
+          onClose={() => setMenuIndex(null)}
+        />
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { marginRight: -Spacing.md },
-  name: { paddingVertical: Spacing.sm },
-  facts: { flexShrink: 1, paddingVertical: Spacing.xs },
-  verdict: { marginVertical: Spacing.xs },
-  foot: { paddingBottom: Spacing.xs },
-  shortcuts: { rowGap: 0, columnGap: Spacing.lg },
+  header: { marginRight: -Spacing.sm },
+  title: { flex: 1, paddingVertical: Spacing.sm },
+  verdict: { alignSelf: 'flex-start' },
+  foot: { minHeight: Spacing.md, rowGap: 0, columnGap: Spacing.md },
+  more: { marginLeft: 'auto', justifyContent: 'flex-end' },
 });

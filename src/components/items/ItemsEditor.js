@@ -1,68 +1,144 @@
-// A session's item cards, its quick-add line and its exercise picker.
-// `change` is the draft's, whose form holds `work`; `remarks` are extra props for each card, by its key.
-import { Fragment, useDeferredValue } from 'react';
+// A session's item cards, its quick-add line and its exercise picker. `change` is the draft's, whose
+// form holds `work`. A log passes `remarks` for each card by its key, and `ticking` until it is saved.
+import pickBy from 'lodash/pickBy.js';
+import { Fragment, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Spacing } from '../../constants/theme.js';
-import { groupItems, placeOfRemoved, restoreEntry } from '../../domain/workForm/arrange.js';
+import { Colors, Spacing } from '../../constants/theme.js';
 import { itemName } from '../../domain/items/describe.js';
 import { newItem } from '../../domain/items/items.js';
-import { addItems, roomIn, TOO_MANY_ITEMS } from '../../domain/workForm/workForm.js';
-import { useItemFormat } from '../../hooks/useRecords.js';
+import { groupItems, placeOfRemoved, restoreEntry } from '../../domain/workForm/arrange.js';
+import { openKeys } from '../../domain/workForm/layout.js';
+import { tickSet } from '../../domain/workForm/setEdits.js';
+import { isFinished } from '../../domain/workForm/ticks.js';
+import {
+  addItems,
+  addReading,
+  roomIn,
+  TOO_MANY_ITEMS,
+  typeLine,
+} from '../../domain/workForm/workForm.js';
+import { useItemFormat, useProfile } from '../../hooks/useRecords.js';
+import { useRaiseTapShield } from '../../hooks/useTapShield.js';
 import FieldError from '../fields/FieldError.js';
 import Card from '../kit/Card.js';
+import Column from '../kit/Column.js';
 import Divider from '../kit/Divider.js';
 import TextButton from '../kit/TextButton.js';
 import ExercisePicker from '../library/ExercisePicker.js';
+import FoldedItem from './FoldedItem.js';
+import GroupHeader from './GroupHeader.js';
 import ItemCard from './ItemCard.js';
 import QuickAdd from './QuickAdd.js';
-import RoundsHeader from './RoundsHeader.js';
 
-const FIRST_SCREENFUL = 4;
+const FIRST_SCREENFUL = 3;
 
-export default function ItemsEditor({ work, change, picking, onPicked, remarks }) {
+export default function ItemsEditor({
+  work,
+  change,
+  date,
+  division: loggedIn,
+  picking,
+  remarks,
+  ticking,
+  scrollRef,
+  onPicked,
+  onNotes,
+}) {
   const itemFormat = useItemFormat();
-  const { entries, removed } = work;
+  const profile = useProfile();
+  const raiseShield = useRaiseTapShield();
+  const [chosen, setChosen] = useState({});
+  const [addedKey, setAddedKey] = useState(null);
   const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
+  const { entries, removed, logged } = work;
+  const division = loggedIn ?? profile.division;
   const room = roomIn(work);
-  const full = room === 0;
+  const open = logged && openKeys(entries, { chosen, library: itemFormat.library });
 
   const edit = (rule, options) => change((form) => ({ work: rule(form.work, options) }));
 
+  function show(key, isOpen) {
+    raiseShield();
+    setChosen((before) => ({ ...before, [key]: isOpen }));
+  }
+  const unfold = (key) => show(key, true);
+  const fold = (key) => show(key, false);
+
+  const tick = ({ key, indexes, done }) =>
+    edit((before) => {
+      const after = indexes.reduce((now, index) => tickSet(now, { key, index, done }), before);
+      const entry = after.entries.find((each) => each.key === key);
+      if (isFinished(entry)) raiseShield();
+      // Without a plan, another set may be about to follow.
+      if (isFinished(entry) && entry.plan) show(key, undefined);
+      return after;
+    });
+
   function pick(exercise) {
-    if (!full) edit((now) => addItems(now, { items: [newItem(exercise)] }, itemFormat));
     onPicked();
+    if (room === 0) return;
+    const isUnfinished = (_, key) => entries.some((each) => each.key === +key && !isFinished(each));
+    setChosen({ ...pickBy(chosen, isUnfinished), [work.nextKey]: true });
+    setAddedKey(work.nextKey);
+    edit((now) => addItems(now, { items: [newItem(exercise)] }, itemFormat));
+  }
+
+  function scrollTo(card) {
+    setAddedKey(null);
+    if (scrollRef)
+      card.measureLayout(scrollRef.current.getInnerViewRef(), (left, top) =>
+        scrollRef.current?.scrollTo({ y: top - Spacing.huge }),
+      );
+  }
+
+  function add(reading) {
+    edit(addReading, { reading, itemFormat });
+    if (reading.notes?.length > 0) onNotes(reading.notes);
   }
 
   function drawEntry(entry) {
     const index = entries.indexOf(entry);
+    const { isBest, ...remark } = remarks?.get(entry.key) ?? {};
+    const onTick = ticking ? tick : undefined;
     return (
       <Fragment key={entry.key}>
         {entry.group && <Divider />}
-        <ItemCard
-          entry={entry}
-          ordinal={index + 1}
-          last={index === entries.length - 1}
-          afterGroup={Boolean(entries[index - 1]?.group)}
-          edit={edit}
-          {...remarks?.get(entry.key)}
-        />
+        {open && !open.has(entry.key) ? (
+          <FoldedItem entry={entry} isBest={isBest} onTick={onTick} onOpen={unfold} />
+        ) : (
+          <ItemCard
+            {...{ entry, division, edit, onTick }}
+            {...remark}
+            ordinal={index + 1}
+            last={index === entries.length - 1}
+            afterGroup={Boolean(entries[index - 1]?.group)}
+            onFold={logged ? fold : undefined}
+            onAppear={entry.key === addedKey ? scrollTo : undefined}
+          />
+        )}
       </Fragment>
     );
   }
 
+  const current = ticking && entries.find((entry) => open.has(entry.key) && !isFinished(entry));
   const runs = groupItems(entries.slice(0, drawn));
   const cards = runs.map(({ group, items }) => (
     <Card
       key={Math.min(...items.map(({ key }) => key))}
-      selected={Boolean(group)}
-      style={styles.card}
+      style={[styles.card, (ticking ? items.includes(current) : group) && styles.marked]}
     >
-      {group && <RoundsHeader group={group} edit={edit} />}
+      {group && (
+        <GroupHeader
+          {...{ group, logged, edit }}
+          itemCount={items.length}
+          planned={Boolean(items[0].plan)}
+        />
+      )}
       {items.map(drawEntry)}
     </Card>
   ));
   // It stands where the item did, so it is in view however long the session is.
-  if (removed && !full) {
+  if (removed && room > 0) {
     const place = placeOfRemoved(work);
     cards.splice(
       runs.filter(({ items }) => entries.indexOf(items[0]) < place).length,
@@ -79,16 +155,33 @@ export default function ItemsEditor({ work, change, picking, onPicked, remarks }
 
   return (
     <>
-      {cards}
-      {full && !work.line && <FieldError>{TOO_MANY_ITEMS}</FieldError>}
-      <QuickAdd line={work.line} room={room} edit={edit} />
-      <ExercisePicker visible={picking} onPick={pick} onClose={onPicked} />
+      {cards.length > 0 && <Column gap="sm">{cards}</Column>}
+      {room === 0 && !work.line && <FieldError>{TOO_MANY_ITEMS}</FieldError>}
+      <QuickAdd
+        text={work.line}
+        line={work.line}
+        edit={edit}
+        units={work.lineUnits ?? itemFormat.units}
+        room={room}
+        date={date}
+        division={division}
+        onChange={(line) => edit(typeLine, { line, units: itemFormat.units })}
+        onAdd={add}
+      />
+      {picking && (
+        <ExercisePicker
+          visible
+          inUse={entries.map(({ exerciseId }) => exerciseId).reverse()}
+          onPick={pick}
+          onClose={onPicked}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: Spacing.xs, paddingBottom: 0 },
-  // Clear of where the bin was, so that a double tap does not undo itself.
+  card: { paddingVertical: 0, paddingHorizontal: Spacing.md },
+  marked: { borderColor: Colors.accentFill },
   putBack: { alignSelf: 'flex-start', maxWidth: '80%' },
 });

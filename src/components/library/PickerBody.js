@@ -8,12 +8,16 @@ import ExerciseList from './ExerciseList.js';
 import ExerciseSearch from './ExerciseSearch.js';
 import NewExerciseCard from './NewExerciseCard.js';
 
-export default function PickerBody({ only, onPick }) {
+const MOST_IN_USE = 3;
+
+export default function PickerBody({ only, inUse = [], onPick }) {
   const library = useLibrary();
   const logs = useLogs();
   const sessions = useRecordList('plannedSessions');
   // Fixed while the sheet is open, so that a sync never moves a row from under a thumb.
-  const [recentIds] = useState(() => recentExerciseIds({ logs, sessions }));
+  const [recentIds] = useState(() => [
+    ...new Set([...inUse.slice(0, MOST_IN_USE), ...recentExerciseIds({ logs, sessions })]),
+  ]);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
 

@@ -1,13 +1,10 @@
 // How the day felt. `change` is the draft's, whose form holds `debrief`.
-import { StyleSheet } from 'react-native';
 import { readDebriefForm } from '../../domain/logs/debriefForm.js';
-import Cell from '../fields/Cell.js';
-import FieldError from '../fields/FieldError.js';
 import TextField from '../fields/TextField.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
-import Row from '../kit/Row.js';
 import ScaleSlider from './ScaleSlider.js';
+import SleepRow from './SleepRow.js';
 
 const EFFORTS = [
   'Barely moving',
@@ -23,7 +20,7 @@ const EFFORTS = [
 ];
 const ENERGIES = ['Drained', 'Low', 'Normal', 'Good', 'Flying'];
 
-export default function DebriefCard({ debrief, change }) {
+export default function DebriefCard({ log, debrief, change }) {
   const { errors = {} } = readDebriefForm(debrief);
   const bind = (field) => ({
     value: debrief[field],
@@ -37,17 +34,7 @@ export default function DebriefCard({ debrief, change }) {
       </AppText>
       <ScaleSlider label="RPE" words={EFFORTS} {...bind('rpe')} />
       <ScaleSlider label="Energy" words={ENERGIES} {...bind('energy')} />
-      <Row spread>
-        <AppText tone="secondary">Sleep</AppText>
-        <Cell
-          label="Sleep hours"
-          unit="h"
-          invalid={Boolean(errors.sleepHours)}
-          style={styles.sleep}
-          {...bind('sleepHours')}
-        />
-      </Row>
-      {errors.sleepHours && <FieldError>{errors.sleepHours}</FieldError>}
+      <SleepRow log={log} error={errors.sleepHours} {...bind('sleepHours')} />
       <TextField
         hideLabel
         multiline
@@ -59,5 +46,3 @@ export default function DebriefCard({ debrief, change }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ sleep: { width: 96 } });

@@ -11,7 +11,7 @@ import Row from '../kit/Row.js';
 import Screen from '../kit/Screen.js';
 import DebriefCard from './DebriefCard.js';
 
-export default function LogFrame({ title, editing, beside, after, children }) {
+export default function LogFrame({ title, editing, beside, after, scrollRef, onSave, children }) {
   const { draft, errors, problem, submit, setLog, deleteLog } = editing;
   const today = useToday();
 
@@ -20,7 +20,11 @@ export default function LogFrame({ title, editing, beside, after, children }) {
       {problem && <FieldError>{problem}</FieldError>}
       <Row gap="md">
         {beside}
-        <AppButton grow label="Save" onPress={async () => (await submit()) && feelSuccess()} />
+        <AppButton
+          grow
+          label="Save"
+          onPress={async () => (await (onSave ?? submit)()) && feelSuccess()}
+        />
       </Row>
     </>
   );
@@ -29,19 +33,21 @@ export default function LogFrame({ title, editing, beside, after, children }) {
   );
 
   return (
-    <Screen title={title} action={action} footer={footer}>
+    <Screen title={title} action={action} footer={footer} scrollRef={scrollRef}>
       <DraftBanner draft={draft} />
       <DateField
         hideLabel
         label="Date"
         value={draft.form.log.date}
         max={today}
-        error={errors.date}
+        error={errors?.date}
         onChange={(date) => setLog({ date })}
       />
       {children}
-      <DebriefCard debrief={draft.form.debrief} change={draft.change} />
-      <Later>{after}</Later>
+      <Later>
+        <DebriefCard log={draft.form.log} debrief={draft.form.debrief} change={draft.change} />
+        {after}
+      </Later>
     </Screen>
   );
 }

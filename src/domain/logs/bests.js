@@ -2,25 +2,15 @@
 import minBy from 'lodash/minBy.js';
 import { METRICS } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
-import { describeItem } from '../items/describe.js';
+import { setsOf } from '../items/sets.js';
 import { raceDayEquivalent } from '../race/standards.js';
+import { describeProjectionMove } from '../scoreboard/effect.js';
 import { countingEfforts, judgeItems } from '../scoreboard/efforts.js';
+import { buildRows } from '../scoreboard/scoreboard.js';
+import { describeLastTime, lastTimes, resultsOf } from './lastTime.js';
 
-/** The latest item of each exercise in these logs, newest first, up to a day. */
-export function lastItems(logs, day) {
-  const latest = new Map();
-  for (const { date, items } of logs) {
-    if (date > day) continue;
-    for (const item of items) {
-      const key = lastItemKey(item);
-      if (!latest.has(key)) latest.set(key, item);
-    }
-  }
-  return latest;
-}
-
-// A warm-up jog is no guide to an interval, nor the reverse.
-const lastItemKey = ({ exerciseId, easy }) => (easy ? `${exerciseId} easy` : exerciseId);
+// Work within this share of the race's might have been meant to count.
+const NEAR = 0.15;
 
 /**
  * The effort that this one replaces as the best, the baseline included, or null. A fresh time has to
@@ -33,31 +23,46 @@ function beatenBy(effort, rows) {
   return effort.sec < best?.sec && !flatters ? best : null;
 }
 
+/** Whether a set looks like an attempt at the race's own work, so that not counting needs a reason. */
+function isNearMiss(set, { metric, purpose }) {
+  const field = ['reps', 'distanceM'].find((name) => METRICS[metric][name]);
+  const isNear = !field || Math.abs(set[field] / METRICS[metric][field] - 1) < NEAR;
+  const isAttempt = set.durationSec || set.paceSecPerKm || purpose === 'test';
+  return isNear && Boolean(isAttempt) && !set.warmUp;
+}
+
 /**
- * For each item, { lastTime, verdict, reason }: what its card says beneath the figures. `stored` is
- * the log as it was last saved, if it has been.
+ * For each item, { lastTimes, verdict, isBest, reason }: what its card says, with { text, values }
+ * for each set's last time. `stored` is the log as it was last saved, if it has been.
  */
-export function itemRemarks(log, { rows, last, stored, division, itemFormat }) {
+export function itemRemarks(log, { rows, earlier, stored, division, itemFormat }) {
   const efforts = judgeItems(log, { division, units: itemFormat.units });
   const saved = stored ? countingEfforts(stored, division) : [];
 
   function verdictOf(effort) {
     const { metric, sec } = effort;
+    if (effort.kind === 'solo') return { verdict: 'Kept as your solo time' };
     const rivals = efforts.filter((other) => other?.counts && other.metric === metric);
     const isBest = effort === minBy(rivals, 'sec') && beatenBy(effort, rows);
-    if (!isBest) return 'Counts for your scoreboard';
+    if (!isBest) return { verdict: 'Counts for your scoreboard' };
     const known = saved.some((before) => before.metric === metric && before.sec <= sec);
-    return `${known ? 'Your' : 'New'} best · on your scoreboard`;
+    return { verdict: `${known ? 'Your' : 'New'} best · on your scoreboard`, isBest: true };
   }
 
+  const { library, units } = itemFormat;
+  const before = lastTimes(log, { logs: earlier, library });
   return log.items.map((item, index) => {
-    const before = last.get(lastItemKey(item));
-    const figures = before && describeItem({ ...before, easy: false }, itemFormat);
-    const lastTime = figures ? `Last time ${figures}` : null;
+    const sets = setsOf(log).filter((set) => set.item === item);
+    const exercise = library.get(item.exerciseId);
+    const last = before[index].map((set, at) => ({
+      text: describeLastTime(set, { distanceM: sets[at]?.distanceM, exercise, units }),
+      values: resultsOf(set),
+    }));
     const effort = efforts[index];
-    if (!effort) return { lastTime, reason: 'Training only: not part of the race' };
-    if (!effort.counts) return { lastTime, reason: effort.reason };
-    return { lastTime, verdict: verdictOf(effort) };
+    if (effort?.counts) return { lastTimes: last, ...verdictOf(effort) };
+    const missed =
+      effort && sets.some((set) => isNearMiss(set, { ...effort, purpose: log.purpose }));
+    return { lastTimes: last, ...(missed && { reason: effort.reason }) };
   });
 }
 
@@ -72,4 +77,12 @@ export function celebration(log, { rows, division }) {
   const gain = compares ? `, ${formatDuration(before.sec - sec)} faster` : '';
   const others = bests.length > 1 ? `, and ${bests.length - 1} more` : '';
   return `New best: ${METRICS[metric].label} ${formatDuration(sec)}${gain}${others}`;
+}
+
+/** What to say once a log is saved: any best, and how far it moves the projected finish. */
+export function newsOf(log, athlete) {
+  const best = celebration(log, { rows: buildRows(athlete), division: athlete.division });
+  const before = athlete.logs.find(({ id }) => id === log.id) ?? null;
+  const move = describeProjectionMove(athlete, { before, after: log });
+  return { message: [best ?? 'Log saved', move].filter(Boolean).join('. '), isBest: Boolean(best) };
 }

@@ -1,22 +1,28 @@
 // A debrief while it is being edited. The scales start unset, and sleep is the text typed.
-import { readDuration } from '../../utils/durations.js';
+import { formatHours, readDuration } from '../../utils/durations.js';
 import { readNumber, roundTo } from '../../utils/numbers.js';
 import { checkForm } from '../records/fields.js';
 import { Debrief } from '../records/workSchemas.js';
+
+const showHours = (hours) => formatHours(hours).replace(' h ', ':').replace(' h', '');
 
 export const debriefFormFrom = (debrief) => ({
   note: debrief?.note ?? '',
   rpe: debrief?.rpe ?? null,
   energy: debrief?.energy ?? null,
-  sleepHours: String(debrief?.sleepHours ?? ''),
+  sleepHours: Number.isFinite(debrief?.sleepHours) ? showHours(debrief.sleepHours) : '',
 });
 
-/** "7,5", "7.5", "7:30" and "7h30" are all seven and a half hours. */
-function readHours(text) {
+// A number pad has no colon, so two digits that can be minutes are. Only a quarter is a decimal.
+const CLOCK = /^(\d\d?)(?::|[.,](?!25)|)([0-5]\d)$/;
+
+/** "7,5", "7.30", "730", "7:30" and "7h30" are all seven and a half hours. */
+export function readHours(typed) {
+  const text = typed.trim().replace(CLOCK, '$1h$2');
   const plain = readNumber(text);
   if (!plain.error) return plain;
-  const { value } = readDuration(text.trim().replace(/^(\d+):(\d\d)$/, '$1h$2'));
-  return value ? { value: roundTo(value / 3600, 2) } : { error: 'Enter hours, like 7.5' };
+  const { value } = readDuration(text);
+  return value ? { value: roundTo(value / 3600, 2) } : { error: 'Enter hours, like 7.5 or 7:30' };
 }
 
 /** { value } or { errors } by field. */

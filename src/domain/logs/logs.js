@@ -1,13 +1,12 @@
 // The rules of a log, the same however it is written.
 import sumBy from 'lodash/sumBy.js';
 import { PURPOSES } from '../../data/vocabulary.js';
-import { formatDuration } from '../../utils/durations.js';
 import { itemName } from '../items/describe.js';
 import { effortDisagrees, isSession, numberItems } from '../items/items.js';
 import { isTooFast, kindOfTravel } from '../items/possible.js';
 import { setsOf } from '../items/sets.js';
 import { judgeTime } from '../race/plausibility.js';
-import { ROUNDING_SEC } from '../race/resultReview.js';
+import { totalProblem } from '../race/resultReview.js';
 import { checkForm } from '../records/fields.js';
 import { LoggedSession } from '../records/schemas.js';
 import { isRacePurpose, isRaceTotal, metricOfExercise } from '../scoreboard/efforts.js';
@@ -16,12 +15,6 @@ const saysSomething = (debrief) =>
   Boolean(debrief?.note?.trim()) ||
   (debrief?.rpe ?? debrief?.energy ?? debrief?.sleepHours ?? null) !== null;
 
-/** Why a race's total cannot go with splits that add up to `splitsSec`, or null. */
-export const totalFault = (totalSec, splitsSec) =>
-  splitsSec > totalSec + ROUNDING_SEC
-    ? `The splits add up to ${formatDuration(splitsSec)}, more than this total`
-    : null;
-
 function raceFault(log) {
   const timed = setsOf(log).filter((set) => set.durationSec && !set.easy && !set.warmUp);
   const total = timed.find(isRaceTotal);
@@ -29,7 +22,7 @@ function raceFault(log) {
   const splits = timed.filter((set) => !isRaceTotal(set) && metricOfExercise(set.exerciseId));
   return (
     judgeTime('raceTotal', total.durationSec, log)?.error ??
-    totalFault(total.durationSec, sumBy(splits, 'durationSec'))
+    totalProblem({ totalSec: total.durationSec, splitsSec: sumBy(splits, 'durationSec') })
   );
 }
 

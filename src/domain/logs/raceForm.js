@@ -6,10 +6,11 @@ import { DIVISIONS, METRICS, STATION_CODES } from '../../data/race.js';
 import { formatDuration, readDuration } from '../../utils/durations.js';
 import { newItem } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
+import { totalProblem } from '../race/resultReview.js';
 import { judgeTimeText } from '../targets/setupChecks.js';
 import { debriefFormFrom } from './debriefForm.js';
 import { finishLog } from './logForm.js';
-import { isFullRace, totalFault } from './logs.js';
+import { isFullRace } from './logs.js';
 
 export const TOTAL = { key: 'total', metric: 'raceTotal', label: 'Total time' };
 /** The eight pairs of a run and its station. */
@@ -30,7 +31,8 @@ export function raceEffort(metric, division) {
   return newItem(BUILT_IN_LIBRARY.get(exerciseId), { distanceM, reps, loadKg });
 }
 
-const itemsFor = (seconds, division) =>
+/** A race's items, from the `seconds` of its total and of each split that is known. */
+export const itemsFor = (seconds, division) =>
   TIMES.filter((time) => time === TOTAL || seconds[time.key]).map((time) => ({
     ...raceEffort(time.metric, division),
     durationSec: seconds[time.key] ?? null,
@@ -87,7 +89,7 @@ export function readRaceTimes({ times, log, pastedTransitionsSec }) {
   const verdicts = byKey(({ key, metric }) => judgeTimeText(metric, times[key], log));
   const splits = SPLITS.map(({ key }) => seconds[key]).filter(Boolean);
   const splitsSec = sum(splits);
-  const error = seconds.total && totalFault(seconds.total, splitsSec);
+  const error = totalProblem({ totalSec: seconds.total, splitsSec });
   if (error && !verdicts.total?.error) verdicts.total = { error };
   const whole = splits.length === SPLITS.length;
   return {
@@ -100,11 +102,11 @@ export function readRaceTimes({ times, log, pastedTransitionsSec }) {
   };
 }
 
-export function readRaceForm(form, { today, itemFormat }) {
+export function readRaceForm(form, options) {
   const { seconds, verdicts, splitCount } = readRaceTimes(form);
   const faulty = TIMES.find(({ key }) => verdicts[key]?.error);
   if (faulty) return { problem: `Check “${faulty.label}”` };
   if (!seconds.total && !splitCount) return { problem: 'Enter the total time, or some splits' };
   const items = itemsFor(seconds, form.log.division);
-  return finishLog(form, { fields: { items }, today, library: itemFormat.library });
+  return finishLog(form, { ...options, fields: { items } });
 }

@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy.js';
 import mean from 'lodash/mean.js';
 import partition from 'lodash/partition.js';
 import { addDays, formatDay, weekdayOf } from '../../utils/days.js';
-import { debriefValues } from './weeks.js';
+import { debriefValues, sleepByDay } from './weeks.js';
 
 const WINDOW_DAYS = 112;
 const TREND_DAYS = 14;
@@ -48,7 +48,8 @@ function mostMissedWeekday(sessions, isLogged) {
 export function observe({ logs: allLogs, sessions, isLogged, today }) {
   const since = addDays(today, -WINDOW_DAYS);
   const logs = allLogs.filter(({ date }) => date > since);
-  const slept = logs.filter((log) => (log.debrief?.sleepHours ?? null) !== null);
+  const sleep = sleepByDay(logs);
+  const slept = logs.filter(({ date }) => sleep.has(date));
   const afterHard = new Set(
     logs.filter((log) => log.debrief?.rpe >= HARD_RPE).map(({ date }) => addDays(date, 1)),
   );
@@ -56,12 +57,12 @@ export function observe({ logs: allLogs, sessions, isLogged, today }) {
 
   return [
     compare('rpe', {
-      groups: partition(slept, (log) => log.debrief.sleepHours < SHORT_SLEEP_HOURS),
+      groups: partition(slept, ({ date }) => sleep.get(date) < SHORT_SLEEP_HOURS),
       when: `after under ${SHORT_SLEEP_HOURS} h of sleep`,
       icon: 'moon',
     }),
     compare('energy', {
-      groups: partition(slept, (log) => log.debrief.sleepHours >= FULL_SLEEP_HOURS),
+      groups: partition(slept, ({ date }) => sleep.get(date) >= FULL_SLEEP_HOURS),
       when: `after ${FULL_SLEEP_HOURS} h of sleep or more`,
       icon: 'bed',
     }),

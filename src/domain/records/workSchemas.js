@@ -22,7 +22,8 @@ const FIGURES = {
 };
 const RARE_FIGURES = { calories: whole(1, LIMITS.calories), rpe: amount(1, 10) };
 
-export const heartRate = whole(20, 250);
+export const HEART_RATES = { least: 20, most: 250 };
+export const heartRate = whole(HEART_RATES.least, HEART_RATES.most);
 
 const RARE_IN_A_SET = {
   ...RARE_FIGURES,

@@ -1,7 +1,9 @@
-// Edits to a session's work. Each takes the work and gives the next one.
+// Edits to the order and the groups of a session's work. Each takes the work and gives the next one.
 import clamp from 'lodash/clamp.js';
+import { rowsOf, setCount, withEnoughRows, withUnitsFixed } from './entries.js';
+import { groupFormFrom, roundsBegun } from './groupForm.js';
 
-const DEFAULT_ROUNDS = '3';
+const DEFAULT_ROUNDS = 3;
 
 /** Splits entries into runs of { group, items }: one per group, one per lone entry. */
 export function groupItems(entries) {
@@ -17,7 +19,6 @@ export function groupItems(entries) {
 const mapEntries = (work, map) => ({ ...work, entries: work.entries.map(map) });
 
 const placeOf = (work, key) => work.entries.findIndex((entry) => entry.key === key);
-const withSets = ({ text }, sets) => ({ text: { ...text, sets } });
 
 function swap(list, from, to) {
   return list.map((each, index) => (index === from ? list[to] : index === to ? list[from] : each));
@@ -54,7 +55,7 @@ export function restoreEntry(work) {
   const { entry, earlier } = removed;
   const place = placeOfRemoved(work);
   const fellow = entry.group && entries.find(({ group }) => group?.id === entry.group.id);
-  const restored = fellow ? { ...entry, group: fellow.group } : entry;
+  const restored = fellow ? withEnoughRows({ ...entry, group: fellow.group }) : entry;
   return {
     ...rest,
     ...(earlier && { removed: earlier }),
@@ -74,43 +75,62 @@ export function moveEntry(work, { key, step }) {
   return runs[at + step] ? { ...work, entries: swap(runs, at, at + step).flat() } : work;
 }
 
-export const changeGroup = (work, { id, text }) =>
-  mapEntries(work, (entry) =>
-    entry.group?.id === id ? { ...entry, group: { ...entry.group, ...text } } : entry,
+/** Changes a group's `kind`, the `text` of its cells, or what is `stored` and has no cell. */
+export function changeGroup(work, { id, kind, text, stored }) {
+  const before = work.entries.find((entry) => entry.group?.id === id)?.group;
+  if (!before) return work;
+  const group = {
+    id,
+    kind: kind ?? before.kind,
+    stored: { ...before.stored, ...stored },
+    text: { ...before.text, ...text },
+  };
+  return mapEntries(work, (entry) =>
+    entry.group?.id === id ? withEnoughRows({ ...entry, group }) : entry,
   );
+}
+
+/** As many sets as there are rounds is one a round. The entry remembers how many it had alone. */
+const intoGroup = (entry, group) =>
+  withEnoughRows({
+    ...withUnitsFixed(entry),
+    group,
+    sets: setCount(entry) === roundsBegun(group) ? '' : entry.sets,
+    setsAlone: entry.sets,
+  });
 
 /** The entry's sets become the rounds, so that its work is not multiplied. */
 export function startGroup(work, { key }) {
-  const update = (entry) => {
-    const rounds = Number(entry.text.sets) > 1 ? entry.text.sets : DEFAULT_ROUNDS;
-    return { ...withSets(entry, ''), group: { id: `g${work.nextKey}`, rounds, restSec: '' } };
-  };
+  function update(entry) {
+    const rounds = setCount(entry) > 1 ? setCount(entry) : DEFAULT_ROUNDS;
+    return intoGroup(entry, groupFormFrom({ kind: 'rounds', rounds }, `g${work.nextKey}`));
+  }
   return changeEntry({ ...work, nextKey: work.nextKey + 1 }, { key, update });
 }
 
-/** Adds an entry to the group just above it. As many sets as there are rounds is one a round. */
+/** Adds an entry to the group just above it. */
 export function joinGroup(work, { key }) {
   const { group } = work.entries[placeOf(work, key) - 1];
-  const update = (entry) => ({
-    group,
-    ...(entry.text.sets === group.rounds && withSets(entry, '')),
-  });
-  return changeEntry(work, { key, update });
+  return changeEntry(work, { key, update: (entry) => intoGroup(entry, group) });
 }
 
-/**
- * Takes an entry out of its group and puts it just after, so the rest stay together. The last one
- * out keeps the rounds as its sets.
- */
-export function leaveGroup(work, { key }) {
-  const alone = (entry, members) => ({
-    ...entry,
-    ...(members.length === 1 && !entry.text.sets && withSets(entry, entry.group.rounds)),
+/** It goes back to the sets it had alone, unless more have been filled in since. */
+function outOfGroup({ setsAlone, ...entry }) {
+  const alone = {
+    ...withUnitsFixed(entry),
     group: null,
-  });
+    sets: setsAlone ?? String(setCount(entry)),
+  };
+  const used = rowsOf(entry).findLastIndex(({ own, done }) => done || own.length > 0) + 1;
+  const sets = used > setCount(alone) ? String(used) : alone.sets;
+  return withEnoughRows({ ...alone, sets, rows: rowsOf({ ...alone, sets }) });
+}
+
+/** Takes an entry out of its group and puts it just after, so the rest stay together. */
+export function leaveGroup(work, { key }) {
   const entries = groupItems(work.entries).flatMap(({ items }) => [
     ...items.filter((entry) => entry.key !== key),
-    ...items.filter((entry) => entry.key === key).map((entry) => alone(entry, items)),
+    ...items.filter((entry) => entry.key === key).map(outOfGroup),
   ]);
   return { ...work, entries };
 }

@@ -1,97 +1,116 @@
-// A session's work while it is being edited: its entries, its groups of rounds and the quick-add
-// line. It is plain JSON, so that a draft can hold it.
-import { weakMemo } from '../../utils/weakMemo.js';
+// A session's work while it is being edited: its entries, each with its group, and the quick-add
+// text. It is plain JSON, so that a draft can hold it.
+import omit from 'lodash/omit.js';
+import { itemName } from '../items/describe.js';
+import { assembleWork, partsOf } from '../items/items.js';
 import { readQuickAdd } from '../parsing/quickAdd.js';
 import { LIMITS } from '../records/limits.js';
-import { itemName } from '../items/describe.js';
-import { entryFrom, readEntry, readFigure, showFigure } from './itemForm.js';
-import { assembleWork, partsOf } from '../items/items.js';
+import { bySet, entryFrom, readEntry, setCount } from './entries.js';
+import { FIGURES } from './figures.js';
+import { groupFormFrom, readGroup } from './groupForm.js';
 
-export const FIELD_LABELS = {
-  sets: 'Sets',
-  reps: 'Reps',
-  distanceM: 'Distance',
-  loadKg: 'Load',
-  paceSecPerKm: 'Pace',
-  durationSec: 'Time',
-  restSec: 'Rest',
-  rounds: 'Rounds',
-  note: 'Note',
-};
+// Past this many sets alike, a log starts with one row for them all.
+const MOST_ROWS = 12;
 
 export const TOO_MANY_ITEMS = `A session holds at most ${LIMITS.sessionItems} items`;
 export const roomIn = (work) => LIMITS.sessionItems - work.entries.length;
 
-/** `readEntry`, once for each version of an entry. */
-export const readingOf = weakMemo(readEntry);
+/** Nobody stops the clock of an EMOM, an AMRAP or a group for time to tick off a set. */
+const isTickedOff = (entry) =>
+  entry.logged && (entry.group?.kind ?? 'rounds') === 'rounds' && setCount(entry) <= MOST_ROWS;
 
-export function addItems(work, more, itemFormat) {
+function withParts(work, parts, itemFormat) {
   let { nextKey } = work;
-  const added = partsOf(more).flatMap(({ group, items: members }) => {
-    const rounds = group && {
-      id: `g${nextKey}`,
-      rounds: showFigure('rounds', group.rounds),
-      restSec: showFigure('restSec', group.restSec),
-    };
-    return members.map((item) => ({
-      ...entryFrom(item, itemFormat),
-      key: nextKey++,
-      group: rounds,
-    }));
+  const added = parts.flatMap(({ group: stored, items }) => {
+    const group = stored && groupFormFrom(stored, stored.id ?? `g${nextKey}`);
+    return items.map((item) => {
+      const entry = entryFrom(item, { key: nextKey++, group, logged: work.logged, itemFormat });
+      return isTickedOff(entry) ? bySet(entry) : entry;
+    });
   });
   return { ...work, nextKey, entries: [...work.entries, ...added] };
 }
 
-export const workFrom = (stored, itemFormat) =>
-  addItems({ entries: [], nextKey: 1, line: '' }, stored, itemFormat);
-
-/** What the quick-add line would add: { items }, empty for a blank line, or { error }. */
-export function readLine(line, { room, itemFormat }) {
-  if (!line.trim()) return { items: [] };
-  const reading = readQuickAdd(line, itemFormat);
-  return reading.items?.length > room ? { error: TOO_MANY_ITEMS } : reading;
+/** Opens stored work. In a log, which is `logged`, each set has a row. */
+export function workFrom(stored, itemFormat, { logged = false } = {}) {
+  const empty = { logged, entries: [], nextKey: 1, line: '', lineUnits: null };
+  const work = withParts(empty, partsOf(stored), itemFormat);
+  // New groups are named after keys, and must not take a stored group's id.
+  const taken = (stored.groups ?? []).map(({ id }) => Number(id.slice(1)) || 0);
+  return { ...work, nextKey: Math.max(work.nextKey, ...taken.map((number) => number + 1)) };
 }
 
-/** Turns the quick-add line into entries. One that does not read stays as typed. */
-export function addLine(work, itemFormat) {
-  const read = readLine(work.line, { room: roomIn(work), itemFormat });
-  return read.items ? { ...addItems(work, read, itemFormat), line: '' } : work;
-}
-
-export function readGroup({ id, ...text }) {
-  const rounds = readFigure('rounds', text.rounds);
-  const rest = readFigure('restSec', text.restSec);
-  const errors = {};
-  if (!rounds.value) errors.rounds = `Enter 1 to ${LIMITS.rounds}`;
-  if (rest.error) errors.restSec = rest.error;
-  return { group: { id, rounds: rounds.value ?? 1, restSec: rest.value ?? null }, errors };
-}
-
-/** The items as they stand, with each unreadable figure left out. */
-export const itemsSoFar = ({ entries }) =>
-  entries.map((entry) => ({
-    ...readingOf(entry).item,
-    group: entry.group && readGroup(entry.group).group,
+/** Adds work from elsewhere, whose ids mean nothing here. */
+export function addItems(work, more, itemFormat) {
+  const parts = partsOf(more).map(({ group, items }) => ({
+    group: group && omit(group, 'id'),
+    items: items.map((item) => omit(item, 'id')),
   }));
+  return withParts(work, parts, itemFormat);
+}
 
-/** { items } to save, with a line still in quick add among them, or the first { problem }. */
-export function readWork(work, itemFormat) {
-  for (const [index, entry] of work.entries.entries()) {
+/** The text keeps the `units` that it was begun in. */
+export const typeLine = (work, { line, units }) => ({
+  ...work,
+  line,
+  lineUnits: line.trim() ? (work.lineUnits ?? units) : null,
+});
+
+/** Takes in what quick add read, and clears its text. */
+export const addReading = (work, { reading, itemFormat }) =>
+  typeLine(addItems(work, reading, itemFormat), { line: '' });
+
+/** The work as it stands, with each unreadable figure left out. */
+export const workSoFar = ({ entries }) =>
+  assembleWork(
+    entries.map((entry) => ({
+      ...readEntry(entry).item,
+      group: entry.group && readGroup(entry.group).group,
+    })),
+  );
+
+function firstProblem({ entries }, library) {
+  for (const [index, entry] of entries.entries()) {
     const errors = {
       ...(entry.group && readGroup(entry.group).errors),
-      ...readingOf(entry).errors,
+      ...readEntry(entry).errors,
     };
     const [field] = Object.keys(errors);
     if (!field) continue;
-    const name = itemName(entry, itemFormat.library);
-    return {
-      problem: `Check the ${FIELD_LABELS[field].toLowerCase()} of item ${index + 1}, ${name}`,
-    };
+    const label = FIGURES[field]?.label.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
+    return `Check the ${label ?? field} of item ${index + 1}, ${itemName(entry, library)}`;
   }
-  const whole = addLine(work, itemFormat);
-  if (whole.line) return { problem: 'Finish or clear the quick-add line' };
-  const items = itemsSoFar(whole);
-  return assembleWork(
-    items.map((item) => ({ ...item, exerciseName: itemName(item, itemFormat.library) })),
-  );
+  return null;
+}
+
+/**
+ * { items, groups } to save, or the first { problem }. Text still in quick add is taken in if it
+ * all reads, and its headings and remarks are given as `notes`. `athlete` is for `readQuickAdd`.
+ */
+export function readWork(work, itemFormat, athlete) {
+  const { library } = itemFormat;
+  const problem = firstProblem(work, library);
+  if (problem) return { problem };
+  const reading = work.line.trim()
+    ? readQuickAdd(work.line, { ...athlete, library, units: work.lineUnits ?? itemFormat.units })
+    : { items: [] };
+  const { error, items = [], unread = [], newExercises = [], notes = [] } = reading;
+  if (error || unread.length > 0 || newExercises.length > 0 || items.length > roomIn(work))
+    return { problem: 'Finish or clear the quick-add line' };
+  const whole = workSoFar(addItems(work, reading, itemFormat));
+  return {
+    ...whole,
+    items: whole.items.map((item) => ({ ...item, exerciseName: itemName(item, library) })),
+    ...(notes.length > 0 && { notes }),
+  };
+}
+
+/** A session's or a debrief's note, with these lines from quick add beneath it. */
+export const withNotes = (note, lines = []) => [note.trim(), ...lines].filter(Boolean).join('\n');
+
+export const readLine = (line, { itemFormat }) => readQuickAdd(line, itemFormat);
+
+export function addLine(work, itemFormat) {
+  const reading = readLine(work.line, { itemFormat });
+  return reading.error ? work : addReading(work, { reading, itemFormat });
 }

@@ -64,7 +64,7 @@ export default function LogRaceScreen({ route: { params } }) {
         label="Title"
         placeholder="Where was it?"
         value={log.title}
-        error={errors.title}
+        error={errors?.title}
         onChange={(title) => setLog({ title })}
       />
       <SelectField

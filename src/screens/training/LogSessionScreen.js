@@ -1,43 +1,42 @@
 // Log Session: what was done, prefilled from the plan when there is one.
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import ItemsEditor from '../../components/items/ItemsEditor.js';
 import AppButton from '../../components/kit/AppButton.js';
 import AppText from '../../components/kit/AppText.js';
 import Banner from '../../components/kit/Banner.js';
+import { feelSuccess } from '../../components/kit/haptics.js';
+import Later from '../../components/kit/Later.js';
 import LogDetailsCard from '../../components/logs/LogDetailsCard.js';
 import LogFrame from '../../components/logs/LogFrame.js';
+import UntickedSheet from '../../components/logs/UntickedSheet.js';
 import { Routes } from '../../constants/routes.js';
-import { logFormFrom, prefilledItems, readLogForm } from '../../domain/logs/logForm.js';
+import { logFormFrom, readLogForm } from '../../domain/logs/logForm.js';
 import { raceEffort } from '../../domain/logs/raceForm.js';
+import { onlyTicked, setsLeft } from '../../domain/workForm/ticks.js';
+import { withNotes } from '../../domain/workForm/workForm.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useItemRemarks } from '../../hooks/useItemRemarks.js';
 import { useLogDraft } from '../../hooks/useLogDraft.js';
-import { useProfile, useRecord, useItemFormat } from '../../hooks/useRecords.js';
+import { useItemFormat, useProfile } from '../../hooks/useRecords.js';
 
-function PlanLink({ log }) {
-  const planned = useRecord('plannedSessions', log.plannedSessionId);
+function AlreadyLogged({ log }) {
   const linked = useSessionLogs().get(log.plannedSessionId);
-  if (!planned) return null;
-  if (linked && linked.id !== log.id && !log.writeId) {
-    return <Banner title={planned.title} detail="Already logged. Saving adds a second log." />;
-  }
-  return <Banner tone="accent" icon="link" title={planned.title} detail="Linked to your plan" />;
+  if (!linked || linked.id === log.id) return null;
+  return <Banner title="Already logged" detail="Saving adds a second log." />;
 }
 
 export default function LogSessionScreen({ navigation, route: { params } }) {
   const itemFormat = useItemFormat();
-  const [picking, setPicking] = useState(false);
   const { division } = useProfile();
+  const scrollRef = useRef(null);
+  const [picking, setPicking] = useState(false);
+  const [asking, setAsking] = useState(false);
   const testMetric = params?.testMetric;
+  const isNew = !params?.logId;
 
   function formFrom(log, planned) {
-    if (planned)
-      return logFormFrom(
-        { ...log, groups: planned.groups, items: prefilledItems(planned, itemFormat) },
-        itemFormat,
-      );
     const test = testMetric && { purpose: 'test', items: [raceEffort(testMetric, division)] };
-    return logFormFrom({ ...log, ...test }, itemFormat);
+    return logFormFrom({ ...log, ...test }, itemFormat, planned);
   }
 
   const editing = useLogDraft({
@@ -47,13 +46,25 @@ export default function LogSessionScreen({ navigation, route: { params } }) {
     readForm: readLogForm,
   });
   const { form, change } = editing.draft;
-  const remarks = useItemRemarks(useDeferredValue(form));
-  const empty = form.work.entries.length === 0 && !form.work.line;
+  const { log, work } = form;
+  const remarks = useItemRemarks(log, useDeferredValue(work));
+  const empty = work.entries.length === 0 && !work.line;
+
+  const save = () =>
+    setsLeft(work).length > 0 && editing.check() ? setAsking(true) : editing.submit();
+  async function answer(kept) {
+    setAsking(false);
+    if (await editing.submit({ work: kept })) feelSuccess();
+  }
+  const addNotes = (lines) =>
+    change(({ debrief }) => ({ debrief: { ...debrief, note: withNotes(debrief.note, lines) } }));
 
   return (
     <LogFrame
-      title={params?.logId ? 'Edit log' : 'Log session'}
+      title={isNew ? (log.plannedSessionId && log.title) || 'Log session' : 'Edit log'}
       editing={editing}
+      scrollRef={scrollRef}
+      onSave={save}
       beside={
         <AppButton
           grow
@@ -63,20 +74,21 @@ export default function LogSessionScreen({ navigation, route: { params } }) {
           onPress={() => setPicking(true)}
         />
       }
-      after={<LogDetailsCard editing={editing} />}
     >
-      {form.log.plannedSessionId && <PlanLink log={form.log} />}
+      {isNew && log.plannedSessionId && <AlreadyLogged log={log} />}
       <ItemsEditor
-        work={form.work}
-        change={change}
-        remarks={remarks}
-        picking={picking}
+        {...{ work, change, remarks, picking, scrollRef }}
+        date={log.date}
+        division={log.division}
+        ticking={isNew}
         onPicked={() => setPicking(false)}
+        onNotes={addNotes}
       />
       {empty && (
         <AppText variant="small" tone="secondary">
           Type what you did, or add an exercise.
-          {!form.log.plannedSessionId && ' A debrief alone is saved as a rest-day note.'}
+          {!log.plannedSessionId &&
+            ' For a class, a title and minutes are enough. A debrief alone is saved as a rest-day note.'}
         </AppText>
       )}
       {empty && !params && (
@@ -86,6 +98,17 @@ export default function LogSessionScreen({ navigation, route: { params } }) {
           title="Race or simulation"
           detail="A total, or splits from your result"
           onPress={() => navigation.replace(Routes.LogRace)}
+        />
+      )}
+      <Later>
+        <LogDetailsCard log={log} minutes={form.minutes} errors={editing.errors} change={change} />
+      </Later>
+      {asking && (
+        <UntickedSheet
+          left={setsLeft(work)}
+          onSaveTicked={() => answer(onlyTicked(work))}
+          onSaveAll={() => answer(work)}
+          onClose={() => setAsking(false)}
         />
       )}
     </LogFrame>

@@ -1,0 +1,60 @@
+// An item of a log as one line: a warm-up, one that is finished, or one that is still some way off.
+import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
+import { describeItem, itemName } from '../../domain/items/describe.js';
+import { readEntry, rowsOf } from '../../domain/workForm/entries.js';
+import { isFinished } from '../../domain/workForm/ticks.js';
+import { useItemFormat } from '../../hooks/useRecords.js';
+import AppText from '../kit/AppText.js';
+import Icon from '../kit/Icon.js';
+import Row from '../kit/Row.js';
+import Tap from '../kit/Tap.js';
+import Tick from './Tick.js';
+
+export default function FoldedItem({ entry, isBest, onTick, onOpen }) {
+  const itemFormat = useItemFormat();
+  const { key } = entry;
+  const name = itemName(entry, itemFormat.library);
+  const figures = describeItem(readEntry(entry).item, itemFormat);
+  const done = isFinished(entry);
+
+  return (
+    <Row gap="none" style={onTick && styles.ticked}>
+      {onTick && (
+        <Tick
+          plain
+          label={`Done, ${name}`}
+          done={done}
+          onPress={() => onTick({ key, indexes: [...rowsOf(entry).keys()], done: !done })}
+        />
+      )}
+      <Tap
+        label={[name, figures, isBest && 'your best'].filter(Boolean).join(', ')}
+        aria-expanded={false}
+        onPress={() => onOpen(key)}
+        style={styles.line}
+      >
+        <Row grow spread wrap style={styles.words}>
+          <AppText variant="heading" style={styles.text}>
+            {name}
+          </AppText>
+          <AppText variant="small" tone="secondary" style={styles.text}>
+            {figures}
+          </AppText>
+        </Row>
+        <Icon
+          name={isBest ? 'trophy' : 'chevron-down'}
+          size={16}
+          tone={isBest ? 'behind' : 'secondary'}
+        />
+      </Tap>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  ticked: { marginLeft: -Spacing.md },
+  line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
+  words: { rowGap: 0, paddingVertical: Spacing.xs },
+  text: { flexShrink: 1 },
+});
