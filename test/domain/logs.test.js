@@ -5,9 +5,10 @@ import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { STATION_CODES } from '../../src/data/race.js';
 import { newItem } from '../../src/domain/items/items.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
-import { celebration, itemRemarks, lastItems } from '../../src/domain/logs/bests.js';
+import { celebration, itemRemarks } from '../../src/domain/logs/bests.js';
 import { debriefFormFrom, readDebriefForm } from '../../src/domain/logs/debriefForm.js';
-import { logFormFrom, newLog, prefilledItems, readLogForm } from '../../src/domain/logs/logForm.js';
+import { logsBefore } from '../../src/domain/logs/lastTime.js';
+import { logFormFrom, newLog, readLogForm } from '../../src/domain/logs/logForm.js';
 import { logTitle } from '../../src/domain/logs/logs.js';
 import * as race from '../../src/domain/logs/raceForm.js';
 import { buildRows } from '../../src/domain/scoreboard/scoreboard.js';
@@ -43,9 +44,9 @@ test('a planned time or pace is offered and never prefilled, unless time is the 
       item('skiErg', { durationSec: 1200, paceSecPerKm: 280 }),
     ],
   };
-  const items = prefilledItems(planned, itemFormat);
-  expect(items.map(({ plan }) => plan.durationSec)).toEqual([240, 252, null]);
-  expect(read({ items }).value.items).toMatchObject([
+  const form = logFormFrom(blank, itemFormat, planned);
+  expect(form.work.entries.map(({ rows }) => rows[0].target.durationSec)).toEqual([240, 252, null]);
+  expect(readLogForm(form, { today, itemFormat }).value.items).toMatchObject([
     { sets: 2, distanceM: 1000, durationSec: null },
     { distanceM: 800, durationSec: null, paceSecPerKm: null },
     { distanceM: null, durationSec: 1200, paceSecPerKm: null },
@@ -76,7 +77,7 @@ test('sleep reads as hours however it is typed', () => {
   for (const text of ['7,5', '7.5', '7:30', '7h30', '7.5 h'])
     expect(slept(text).value.sleepHours).toBe(7.5);
   expect(slept('75').errors.sleepHours).toBe('Enter 0 to 24');
-  expect(slept('lots').errors.sleepHours).toBe('Enter hours, like 7.5');
+  expect(slept('lots').errors.sleepHours).toBe('Enter hours, like 7.5 or 7:30');
 });
 
 test('a total alone moves the race row', () => {
@@ -123,22 +124,26 @@ test('a fresh time is a best over a race split only if it is better on race day 
   expect(celebration(rowed(205), { rows, division })).toBe('New best: Row 3:25');
 });
 
-test('each item shows last time, and whether it counts or why not', () => {
-  const logs = [rowed(241), rowed(262, { date: '2027-02-01' })];
-  const log = {
+test('an item says whether it counts, and why not only for a near miss', () => {
+  const logs = [rowed(241, { id: 'later' }), rowed(262, { id: 'earlier', date: '2027-02-01' })];
+  const log = read({
+    date: '2027-02-10',
     items: [
       item('row', { distanceM: 1000, durationSec: 258 }),
-      item('row', { distanceM: 250 }),
+      item('row', { distanceM: 250, durationSec: 52 }),
       item('plank'),
+      item('sledPush', { distanceM: 50, loadKg: 125, durationSec: 150 }),
     ],
-  };
-  const lastTime = 'Last time 1,000 m · 4:22';
-  expect(
-    itemRemarks(log, { rows: rowsOf(), last: lastItems(logs, '2027-02-10'), division, itemFormat }),
-  ).toEqual([
-    { lastTime, verdict: 'Counts for your scoreboard' },
-    { lastTime, reason: expect.stringContaining('1,000 m') },
-    { lastTime: null, reason: 'Training only: not part of the race' },
+  }).value;
+  const earlier = logsBefore(log, logs);
+  expect(itemRemarks(log, { rows: rowsOf(), earlier, division, itemFormat })).toEqual([
+    {
+      lastTimes: [{ text: '4:22', values: { distanceM: 1000, durationSec: 262 } }],
+      verdict: 'Counts for your scoreboard',
+    },
+    { lastTimes: [] },
+    { lastTimes: [] },
+    { lastTimes: [], reason: expect.stringContaining('152 kg') },
   ]);
 });
 
@@ -147,7 +152,7 @@ test('only the fastest item is a new best, and only until it is saved', () => {
     items: [247, 243].map((durationSec) => item('row', { distanceM: 1000, durationSec })),
   }).value;
   const verdicts = (stored) =>
-    itemRemarks(log, { rows: rowsOf(), last: new Map(), stored, division, itemFormat }).map(
+    itemRemarks(log, { rows: rowsOf(), earlier: [], stored, division, itemFormat }).map(
       ({ verdict }) => verdict,
     );
   expect(verdicts()).toEqual(['Counts for your scoreboard', 'New best · on your scoreboard']);

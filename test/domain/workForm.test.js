@@ -2,29 +2,21 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import countBy from 'lodash/countBy.js';
-import * as arrange from '../../src/domain/workForm/arrange.js';
 import { describeItem } from '../../src/domain/items/describe.js';
-import { distanceReading } from '../../src/domain/workForm/distanceUnits.js';
-import { showFigure } from '../../src/domain/workForm/itemForm.js';
-import { assembleWork, completeEffort, newItem } from '../../src/domain/items/items.js';
+import { assembleWork, completeEffort } from '../../src/domain/items/items.js';
 import { setsOf } from '../../src/domain/items/sets.js';
-import { readingOf, readWork, workFrom } from '../../src/domain/workForm/workForm.js';
-import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { judgeItems } from '../../src/domain/scoreboard/efforts.js';
+import * as arrange from '../../src/domain/workForm/arrange.js';
+import { readEntry, settingOf } from '../../src/domain/workForm/entries.js';
+import { showFigure } from '../../src/domain/workForm/figures.js';
+import { distanceReading } from '../../src/domain/workForm/scales.js';
+import { readWork } from '../../src/domain/workForm/workForm.js';
+import { formOf, IMPERIAL, item, METRIC, typeIn } from '../support/workForms.js';
 
-const METRIC = { library, units: { weightUnit: 'kg', distanceUnit: 'km' } };
-const IMPERIAL = { library, units: { weightUnit: 'lb', distanceUnit: 'mi' } };
-
-const item = (id, values) => newItem(library.get(id), values);
-
-function typed(id, text, itemFormat = METRIC) {
-  const update = (entry) => ({ text: { ...entry.text, ...text } });
-  return arrange.changeEntry(formOf([item(id)], itemFormat), { key: 1, update });
-}
-const formOf = (items, itemFormat) => workFrom(assembleWork(items), itemFormat);
+const typed = (id, text, itemFormat) => typeIn(formOf([item(id)], itemFormat), text);
 const saved = (id, text, itemFormat = METRIC) =>
   readWork(typed(id, text, itemFormat), itemFormat).items[0];
-const errorsOf = (id, text, itemFormat) => readingOf(typed(id, text, itemFormat).entries[0]).errors;
+const errorsOf = (id, text, itemFormat) => readEntry(typed(id, text, itemFormat).entries[0]).errors;
 const shape = (work) =>
   work.entries.map(({ exerciseId, group }) => exerciseId + (group ? '*' : '')).join(' ');
 
@@ -72,15 +64,17 @@ test('a distance is read in the unit that suits the exercise and its sets', () =
   expect(metres('row', { distanceM: '2' }, IMPERIAL)).toBe(2000);
   expect(metres('bike', { distanceM: '60' })).toBe(60_000);
 
-  const doubtful = (distanceM) => distanceReading(typed('run', { distanceM }).entries[0]).doubtful;
+  function doubtful(distanceM) {
+    const [entry] = typed('run', { distanceM }).entries;
+    return distanceReading(entry.rows[0], settingOf(entry)).doubtful;
+  }
   expect(['5', '40', '60', '400'].map(doubtful)).toEqual([false, true, true, false]);
 });
 
 test('a distance keeps the unit it opened in until it is retyped', () => {
   const edited = (distanceM, text) => {
     const work = formOf([item('run', { distanceM })], METRIC);
-    const update = (entry) => ({ text: { ...entry.text, ...text } });
-    return readWork(arrange.changeEntry(work, { key: 1, update }), METRIC).items[0].distanceM;
+    return readWork(typeIn(work, text), METRIC).items[0].distanceM;
   };
   expect(edited(20_000, { sets: '2' })).toBe(20_000);
   expect(edited(40, { distanceM: '5' })).toBe(5000);

@@ -3,7 +3,6 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { describeItem, itemName } from '../../domain/items/describe.js';
-import { changeEntry } from '../../domain/workForm/arrange.js';
 import { readEntry, rowsOf, setCount, settingOf } from '../../domain/workForm/entries.js';
 import { columnsOf } from '../../domain/workForm/layout.js';
 import { distanceReading } from '../../domain/workForm/scales.js';
@@ -97,10 +96,7 @@ export default function ItemCard({
   }, [rowCount]);
 
   const arrange = (rule, more) => edit(rule, { key, ...more });
-  const type = (typed) =>
-    typed.field === 'sets'
-      ? arrange(changeEntry, { update: () => ({ sets: typed.text }) })
-      : arrange(typeInSet, typed);
+  const type = (typed) => arrange(typeInSet, typed);
   const tick = (index, done) => onTick({ key, indexes: [index], done });
 
   function add() {

@@ -31,6 +31,7 @@ function follows(row, { leader, field }) {
 }
 
 export function typeInSet(work, { key, index, field, text }) {
+  if (field === 'sets') return changeEntry(work, { key, update: () => ({ sets: text }) });
   const typed = (row) => ({
     ...row,
     text: { ...row.text, [field]: text },
