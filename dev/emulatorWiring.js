@@ -18,6 +18,10 @@ export function emulatorWiring({ host, appPort, login, ports = portsBeside(appPo
     settings: {
       firebase: { apiKey: 'emulator', projectId: PROJECT_ID },
       functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`,
+      disclosure: {
+        aiProvider: 'Example AI',
+        privacyPolicyUrl: 'https://sledline.example/privacy',
+      },
     },
     credentials: {
       obtain: async () => ({ credential: GoogleAuthProvider.credential(googleTokenFor(login)) }),

@@ -1,5 +1,6 @@
 // Does on a device what the Ask screen does, for tests and benchmarks.
-import { outlinePlan, planOf } from '../src/domain/generation/openings.js';
+import { planOf } from '../src/domain/generation/openings.js';
+import { outlinePlan } from '../src/domain/generation/outlining.js';
 import { outlineRewrite } from '../src/domain/generation/rewrite.js';
 import { buildLibrary } from '../src/domain/library/library.js';
 import { athleteFacts } from '../src/domain/plan/athlete.js';
@@ -30,7 +31,7 @@ export function athleteWithBlock({ weeks = 2, today = toDay(Date.now()), ...athl
 export const planIn = (stores) =>
   planOf(stores.records.getState(), { blockId: BLOCK_ID, today: toDay(stores.now()) });
 
-function factsIn(stores) {
+export function factsIn(stores) {
   const { profile, targets, loggedSessions, exercises } = stores.records.getState();
   return athleteFacts({
     profile: profile.get(PROFILE_ID),
@@ -41,13 +42,13 @@ function factsIn(stores) {
   });
 }
 
-export const outlineIn = (stores, { prefs = { sessionsPerWeek: 4 }, replan } = {}) =>
-  outlinePlan(planIn(stores), { facts: factsIn(stores), prefs, replan });
+const USUAL_ASK = { prefs: { sessionsPerWeek: 4 } };
 
-export function startRun(stores, { prefs = { sessionsPerWeek: 4 }, focusNote, replan } = {}) {
-  const outline = outlineIn(stores, { prefs, replan });
-  return stores.generation.getState().start(BLOCK_ID, { outline, prefs, focusNote });
-}
+export const outlineIn = (stores, ask) =>
+  outlinePlan(planIn(stores), { ...USUAL_ASK, ...ask, facts: factsIn(stores) });
+
+export const startRun = (stores, ask) =>
+  stores.generation.getState().start(BLOCK_ID, { ...USUAL_ASK, ...ask });
 
 /** Resolves to the run once it has ended, or once it has saved `landed` sessions. */
 export async function untilRun(stores, { landed = Infinity } = {}) {

@@ -147,7 +147,9 @@ export function createChatStore({ services, account, records, sync }) {
         if (proposedAction?.before) sync.getState().syncNow();
       } else if (line.type === 'advice') {
         await commit([put('chatMessages', adviceTo(question, line.text))]);
-      } else {
+      } else if (line.type === 'retract') {
+        set({ reply: { ...get().reply, text: '' } });
+      } else if (line.type === 'text') {
         const text = (get().reply.text + line.text).trimStart();
         if (text.length > LIMITS.chatText) throw new AiFailure('model');
         set({ reply: { ...get().reply, text } });

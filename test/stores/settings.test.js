@@ -11,6 +11,8 @@ const GOOD = {
   FUNCTIONS_URL: 'https://functions.sledline.example',
   GOOGLE_WEB_CLIENT_ID: 'client',
   IOS_BUNDLE_ID: 'app.sledline',
+  AI_PROVIDER_NAME: null,
+  PRIVACY_POLICY_URL: null,
 };
 
 function readWith(variables) {
@@ -32,6 +34,18 @@ test('pasted settings lose their spaces and trailing slash', () => {
 test('every missing setting is named', () => {
   expect(readWith({ FIREBASE_API_KEY: null, FUNCTIONS_URL: ' ' })).toEqual({
     problems: ['EXPO_PUBLIC_FIREBASE_API_KEY is missing.', 'EXPO_PUBLIC_FUNCTIONS_URL is missing.'],
+  });
+});
+
+test('a build may name its AI provider and an HTTPS privacy policy', () => {
+  const privacyPolicyUrl = 'https://sledline.example/legal?page=privacy#ai';
+  const { settings } = readWith({
+    AI_PROVIDER_NAME: ' Acme ',
+    PRIVACY_POLICY_URL: privacyPolicyUrl,
+  });
+  expect(settings.disclosure).toEqual({ aiProvider: 'Acme', privacyPolicyUrl });
+  expect(readWith({ PRIVACY_POLICY_URL: 'sledline.example/privacy' })).toEqual({
+    problems: ['EXPO_PUBLIC_PRIVACY_POLICY_URL must be an https:// address.'],
   });
 });
 

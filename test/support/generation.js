@@ -1,13 +1,14 @@
 // Shorthands for the tests of generation.
-import { BLOCK_ID, outlineIn, planIn, startRun, untilRun } from '../../dev/generate.js';
+import { BLOCK_ID, factsIn, outlineIn, planIn, startRun, untilRun } from '../../dev/generate.js';
 import { inDateOrder } from '../../src/domain/blocks/schedule.js';
+import { buildChanges } from '../../src/domain/generation/build.js';
+import { outlineRemaining } from '../../src/domain/generation/outlining.js';
 import { newItem, numberItems } from '../../src/domain/items/items.js';
 
 export const datesOf = (dated) => dated.map(({ date }) => date);
 export const sessionsIn = (stores) => inDateOrder(planIn(stores).sessions);
 export const statusIn = (stores) => planIn(stores).block.genStatus;
-export const slotDatesIn = (stores, ask) =>
-  outlineIn(stores, ask).openings.map(({ slot }) => slot.date);
+export const slotDatesIn = (stores, ask) => datesOf(outlineIn(stores, ask).slots);
 
 export async function generate(stores, ask) {
   await startRun(stores, ask);
@@ -18,6 +19,14 @@ export async function retry(stores) {
   await stores.generation.getState().retry(BLOCK_ID);
   return untilRun(stores);
 }
+
+const buildOutline = (stores, outline) =>
+  stores.records.getState().commit(buildChanges(planIn(stores), { outline, now: stores.now() }));
+
+export const build = (stores, ask) => buildOutline(stores, outlineIn(stores, ask));
+
+export const buildTheRest = (stores) =>
+  buildOutline(stores, outlineRemaining(planIn(stores), { facts: factsIn(stores) }));
 
 /** A line as generateBlock would send it for this slot. */
 export const sessionLine = (

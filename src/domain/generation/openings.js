@@ -103,5 +103,3 @@ export const leftAsItIs = (block) => ({
   genStatus: block.genStatus === 'complete' ? 'complete' : 'none',
   generation: { ...block.generation, openings: [] },
 });
-
-export { outlinePlan } from './outlining.js';
