@@ -1,11 +1,12 @@
-// What the plan rules find in a block.
+// What the plan rules find in a block, seen beside every other.
 import { checkPlan } from '../domain/plan/planCheck.js';
 import { useAthleteFacts } from './useGeneration.js';
-import { useProfile, useItemFormat } from './useRecords.js';
+import { useItemFormat, useProfile, useRecordList } from './useRecords.js';
 
 export function usePlanCheck(block, sessions) {
   const { planPrefs } = useProfile();
   const facts = useAthleteFacts();
   const itemFormat = useItemFormat();
-  return checkPlan({ block, sessions, ...itemFormat, options: { ...planPrefs, ...facts } });
+  const others = useRecordList('plannedSessions').filter(({ blockId }) => blockId !== block.id);
+  return checkPlan({ block, sessions, others, ...itemFormat, options: { ...planPrefs, ...facts } });
 }

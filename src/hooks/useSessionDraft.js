@@ -2,28 +2,29 @@
 import { useState } from 'react';
 import {
   BLANK_SESSION,
+  dateInForm,
   readSessionForm,
   sessionChanges,
   sessionDraftKey,
   sessionToForm,
 } from '../domain/blocks/sessionForm.js';
-import { sessionFromTemplate } from '../domain/blocks/templates.js';
 import { nearestDayIn } from '../domain/calendar/weeks.js';
 import { readWork } from '../domain/workForm/workForm.js';
 import { sessionMinutes } from '../domain/plan/volume.js';
-import { useBlockSessions } from './useBlocks.js';
+import { useBlockSessions, useSessionLogs } from './useBlocks.js';
 import { useDraft } from './useDraft.js';
-import { useAthleteFacts } from './useGeneration.js';
 import { useItemFormat } from './useRecords.js';
 import { useSave } from './useSave.js';
 import { useStores } from './useStores.js';
+import { useTemplates } from './useTemplates.js';
 import { useToday } from './useToday.js';
 
 /** Edits the `stored` session, or starts one from the route's `templateId` and `date`. */
 export function useSessionDraft({ block, stored, params }) {
   const sessions = useBlockSessions(block.id);
   const itemFormat = useItemFormat();
-  const facts = useAthleteFacts();
+  const templates = useTemplates();
+  const logged = useSessionLogs().has(stored?.id);
   const today = useToday();
   const save = useSave();
   const [id] = useState(useStores().newId);
@@ -31,9 +32,7 @@ export function useSessionDraft({ block, stored, params }) {
   function makeForm() {
     if (stored) return sessionToForm(stored, { itemFormat });
     const { templateId, date = today } = params;
-    const start = templateId
-      ? sessionFromTemplate(templateId, { facts, ...itemFormat })
-      : BLANK_SESSION;
+    const start = templates.find((each) => each.id === templateId)?.session ?? BLANK_SESSION;
     return sessionToForm(start, { date: nearestDayIn(block, date), itemFormat });
   }
   const draft = useDraft(sessionDraftKey(params), makeForm, {
@@ -43,12 +42,15 @@ export function useSessionDraft({ block, stored, params }) {
   const { form } = draft;
 
   const { items, groups, problem } = readWork(form.work, itemFormat);
+  const deleted = !sessions.some((each) => each.id === stored?.id);
   const session = stored ?? { id, blockId: block.id };
-  const { value, errors = {} } = readSessionForm(form, { session, block });
+  const { value, errors = {} } = readSessionForm(form, { session, block, logged });
 
   /** Resolves to whether the session was saved. */
   async function submit() {
     if (!value || !items) return false;
+    // Looking at a session and pressing Save does not make it one that was edited by hand.
+    if (stored && !deleted && !draft.isUnsaved()) return true;
     const changes = sessionChanges({ ...value, items, groups }, { stored, block, sessions });
     const saved = await save(changes, { message: 'Session saved' });
     if (saved) draft.finish();
@@ -57,6 +59,8 @@ export function useSessionDraft({ block, stored, params }) {
 
   return {
     draft,
+    date: dateInForm(form, { session, logged }),
+    logged,
     errors,
     problem,
     submit,

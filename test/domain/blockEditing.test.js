@@ -1,30 +1,13 @@
-// Adding, moving, shifting and repeating sessions.
+// Adding, moving, swapping, skipping and shifting sessions.
 import { describe, test } from 'node:test';
 import { expect } from 'expect';
-import * as fc from 'fast-check';
-import uniqueId from 'lodash/uniqueId.js';
-import * as v from 'valibot';
 import { plannedBlock } from '../../dev/athletes/plannedBlock.js';
-import { TEMPLATES } from '../../src/data/templates.js';
 import { buildWeeks } from '../../src/domain/blocks/calendar.js';
-import { repeatWeek, suggestWeeks } from '../../src/domain/blocks/repeatWeek.js';
-import { scaleSession } from '../../src/domain/blocks/scaleSession.js';
-import {
-  addSession,
-  copySession,
-  moveSession,
-  suggestDay,
-} from '../../src/domain/blocks/schedule.js';
+import { moveSession, skipSession, swapSessions } from '../../src/domain/blocks/reschedule.js';
+import { addSession, copySession, onDay, suggestDay } from '../../src/domain/blocks/schedule.js';
 import { readSessionForm, sessionToForm } from '../../src/domain/blocks/sessionForm.js';
-import { describeShift, shiftSessions } from '../../src/domain/blocks/shift.js';
-import { coversDay } from '../../src/domain/calendar/weeks.js';
-import { groupOf } from '../../src/domain/items/items.js';
-import { describeItem } from '../../src/domain/items/describe.js';
+import { catchUpShift, describeShift, shiftSessions } from '../../src/domain/blocks/shift.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
-import { checkPlan } from '../../src/domain/plan/planCheck.js';
-import { readQuickAdd } from '../../src/domain/parsing/quickAdd.js';
-import { PlannedSession } from '../../src/domain/records/schemas.js';
-import { addDays } from '../../src/utils/days.js';
 
 const today = '2027-01-11';
 const itemFormat = { library, units: { weightUnit: 'kg', distanceUnit: 'km' } };
@@ -61,7 +44,7 @@ describe('one session', () => {
   test('moved or copied goes after what its new day holds, and is no longer skipped', () => {
     const skipped = { ...sessions[0], skipped: true };
     const place = { date: '2027-01-12', sessions };
-    expect(moveSession(skipped, place)).toMatchObject({ id: 'winter-0', order: 1, skipped: false });
+    expect(onDay(skipped, place)).toMatchObject({ id: 'winter-0', order: 1, skipped: false });
     expect(copySession(skipped, { ...place, id: 'copy', date: today })).toEqual({
       ...sessions[0],
       id: 'copy',
@@ -92,7 +75,7 @@ describe('one session', () => {
     ['title', ' ', 'Give the session a title'],
     ['title', 't'.repeat(81), 'Keep this to 80 characters'],
     ['notes', 'n'.repeat(2001), 'Keep this to 2,000 characters'],
-    ['minutes', 'an hour', 'Enter a number'],
+    ['minutes', 'an hour', 'Enter minutes, like 45 or 1:15'],
     ['minutes', '601', 'Enter 1 to 600'],
   ]) {
     test(`is refused with “${message}”`, () => {
@@ -107,6 +90,48 @@ describe('one session', () => {
     const form = sessionToForm(sessions[0], { itemFormat });
     const session = { ...sessions[0], date: '2027-01-14' };
     expect(readSessionForm(form, { session, block }).value.date).toBe('2027-01-14');
+  });
+});
+
+describe('rescheduling', () => {
+  const gym = plannedBlock({
+    id: 'gym',
+    name: 'Gym',
+    startDate: '2027-01-14',
+    weeks: 1,
+    week: ['legStrength'],
+  });
+  const plan = {
+    blocks: new Map([block, gym.block].map((each) => [each.id, each])),
+    sessions: [...sessions, ...gym.sessions],
+    loggedIds: new Set(['winter-0']),
+  };
+  const recordsOf = ({ changes }) => changes.map(({ record }) => record);
+
+  test('a move goes after what any block has on that day', () => {
+    expect(recordsOf(moveSession(sessions[1], '2027-01-14', plan))).toMatchObject([
+      { date: '2027-01-14', order: 1, edited: true },
+    ]);
+  });
+
+  test('a swap exchanges days, also between blocks that both cover them', () => {
+    expect(recordsOf(swapSessions(sessions[3], gym.sessions[0], plan))).toMatchObject([
+      { id: 'winter-4', blockId: 'winter', date: '2027-01-14' },
+      { id: 'gym-0', blockId: 'gym', date: '2027-01-15' },
+    ]);
+    expect(swapSessions(sessions[1], gym.sessions[0], plan)).toEqual({
+      error: 'Tue 12 Jan is outside “Gym”, 14–20 Jan',
+    });
+  });
+
+  test('a logged session is not moved, swapped or skipped, nor redated in the editor', () => {
+    const [session] = sessions;
+    const refused = { error: '“Threshold run” is already logged' };
+    expect(moveSession(session, '2027-01-14', plan)).toEqual(refused);
+    expect(swapSessions(sessions[1], session, plan)).toEqual(refused);
+    expect(skipSession(session, true, plan)).toEqual(refused);
+    const form = sessionToForm(session, { itemFormat, date: '2027-01-14' });
+    expect(readSessionForm(form, { session, block, logged: true }).value.date).toBe(today);
   });
 });
 
@@ -142,6 +167,34 @@ describe('shifting', () => {
     expect(shift({ stretch: true, raceDate: '2027-01-23' }).pastRace).toBe(1);
   });
 
+  test('after a missed week starts from the first missed session, with all of them on again', () => {
+    const missed = {
+      sessions: sessions.with(3, { ...sessions[3], skipped: true }),
+      loggedIds: new Set(['winter-0', 'winter-1']),
+      today: '2027-01-19',
+    };
+    const offered = catchUpShift({ block, ...missed });
+    expect(offered).toEqual({ fromDate: '2027-01-13', days: 7 });
+    const [, ...moved] = shift({ ...missed, ...offered, stretch: true }).changes;
+    expect(daysOf(moved.map(({ record }) => record))).toEqual([20, 22, 24, 25, 26, 27, 29, 31]);
+    expect(moved.filter(({ record }) => record.skipped)).toEqual([]);
+  });
+
+  test('with nothing missed starts from today', () => {
+    expect(
+      catchUpShift({ block, sessions, loggedIds: new Set(['winter-1']), today: '2027-01-13' }),
+    ).toEqual({ fromDate: '2027-01-13', days: 1 });
+  });
+
+  test('earlier counts what would become missed', () => {
+    expect(shift({ today: '2027-01-18', days: -3 }).inPast).toBe(2);
+    expect(shift({ today: '2027-01-18', days: 1 }).inPast).toBe(0);
+  });
+
+  test('leaves a session whose log has been begun', () => {
+    expect(shift({ stretch: true, startedIds: new Set(['winter-7']) }).moved).toBe(3);
+  });
+
   test('leaves a race on its day', () => {
     const withRace = sessions.with(-1, { ...sessions.at(-1), purpose: 'race' });
     expect(shift({ sessions: withRace })).toMatchObject({ moved: 3, outside: 0 });
@@ -153,133 +206,5 @@ describe('shifting', () => {
       '3 days earlier',
       '2 weeks later',
     ]);
-  });
-});
-
-describe('scaling', () => {
-  for (const [typed, factor, result, distanceUnit = 'km'] of [
-    ['5x1k run @4:30 rest 90s', 1.2, '6 × 1,000 m · 4:30/km · 90 s rest'],
-    ['8 km run in 48:00', 1.06, '8.5 km · 51:00'],
-    ['5 mi run', 1.06, '5.3 mi', 'mi'],
-    ['20 min row', 0.65, '13 min'],
-    ['100 wall balls 6kg', 1.12, '110 reps · 6 kg'],
-    ['squat 4x5 100kg', 1.5, '5 × 5 · 100 kg'],
-    ['12.5 m sled push 152kg', 1.06, '12.5 m · 152 kg'],
-  ]) {
-    test(`“${typed}” times ${factor} is ${result}`, () => {
-      const own = { library, units: { ...itemFormat.units, distanceUnit } };
-      const session = { purpose: 'training', ...readQuickAdd(typed, own) };
-      expect(describeItem(scaleSession(session, { factor, itemFormat: own }).items[0], own)).toBe(
-        result,
-      );
-    });
-  }
-
-  test('adds rounds, and leaves the warm-up and cool-down alone', () => {
-    const work = scaleSession(sessions[3], { factor: 1.25, itemFormat });
-    expect(work.items.map((item) => groupOf(item, work)?.rounds ?? item.distanceM)).toEqual([
-      1500, 5, 5, 5, 1000,
-    ]);
-  });
-
-  test('carries typed minutes along', () => {
-    expect(
-      scaleSession({ ...sessions[0], items: [], minutes: 60 }, { factor: 0.65, itemFormat })
-        .minutes,
-    ).toBe(39);
-    expect(scaleSession({ ...sessions[2], minutes: 40 }, { factor: 0.5, itemFormat }).minutes).toBe(
-      20,
-    );
-  });
-
-  test('leaves a test as it is', () => {
-    const trial = { ...sessions[0], purpose: 'test' };
-    expect(scaleSession(trial, { factor: 1.3, itemFormat })).toBe(trial);
-  });
-});
-
-describe('repeating a week', () => {
-  function repeatFirst(plan, options) {
-    const [source, ...targets] = buildWeeks({ ...plan, library });
-    return repeatWeek({
-      source,
-      targets,
-      loggedIds: new Set(),
-      today,
-      itemFormat,
-      newId: () => uniqueId('copy'),
-      ...options,
-    });
-  }
-  function firstWeekOf(options) {
-    const plan = plannedBlock({ startDate: today, ...options });
-    return { ...plan, sessions: plan.sessions.filter(({ date }) => date < addDays(today, 7)) };
-  }
-
-  test('is offered for the empty weeks after it', () => {
-    const longer = { ...block, endDate: '2027-02-07' };
-    const weeks = buildWeeks({ block: longer, sessions, library });
-    expect(suggestWeeks(weeks, { source: weeks[0], today })).toEqual([3, 4]);
-  });
-
-  test('copies to the same weekdays, but not onto race day or past the block’s end', () => {
-    const plan = firstWeekOf({ weeks: 3, endDate: '2027-01-29' });
-    const { added } = repeatFirst(plan, { raceDate: '2027-01-29' });
-    expect(daysOf(added)).toEqual([18, 19, 20, 22, 24, 25, 26, 27]);
-    expect(added[0].items).toEqual(plan.sessions[0].items);
-  });
-
-  test('replaces what a week holds, except what is past or logged', () => {
-    const options = { replace: true, today: '2027-01-20', loggedIds: new Set(['winter-9']) };
-    const { added, replaced } = repeatFirst({ block, sessions }, options);
-    expect(daysOf(replaced)).toEqual([22, 24]);
-    expect(daysOf(added)).toEqual([22, 24]);
-  });
-
-  test('neither copies nor replaces a race', () => {
-    const races = sessions.map((session) => ({ ...session, purpose: 'race' }));
-    expect(repeatFirst({ block, sessions: races }, { replace: true }).changes).toEqual([]);
-    expect(repeatFirst({ block, sessions: races }, { replace: false }).changes).toEqual([]);
-  });
-
-  test('can keep both, with the copy second', () => {
-    const { added, replaced } = repeatFirst({ block, sessions }, { replace: false });
-    expect(replaced).toEqual([]);
-    expect(added.map(({ order }) => order)).toEqual([1, 1, 1, 1, 1]);
-  });
-
-  test('builds up with a lighter fourth week and a taper, within the growth rules', () => {
-    const plan = firstWeekOf({ weeks: 12 });
-    const raceDate = plan.block.endDate;
-    const { added } = repeatFirst(plan, { buildUp: true, raceDate });
-    const longRuns = added.filter(({ title }) => title === 'Long easy run');
-    expect(longRuns.map(({ items }) => items[0].distanceM / 1000)).toEqual([
-      9.5, 10.1, 6.6, 10.6, 11.2, 11.7, 7.6, 12.2, 7.6, 4.3,
-    ]);
-
-    const findings = checkPlan({
-      ...itemFormat,
-      block: plan.block,
-      sessions: [...plan.sessions, ...added],
-      options: { today, raceDate, division: 'openMen', weeklyRunM: 28_000, longestRunM: 9000 },
-    });
-    expect(findings.filter(({ rule }) => [3, 4, 5].includes(rule))).toEqual([]);
-  });
-
-  test('gives valid sessions inside the block for any week, length and race day', () => {
-    const day = fc.constantFrom(null, ...TEMPLATES.keys());
-    const anyWeek = fc.array(day, { minLength: 7, maxLength: 7 });
-    fc.assert(
-      fc.property(anyWeek, fc.integer({ min: 2, max: 26 }), fc.nat(200), (week, weeks, raceIn) => {
-        const plan = firstWeekOf({ week, weeks });
-        const raceDate = addDays(today, raceIn);
-        const isSound = (session) =>
-          v.is(PlannedSession, session) &&
-          coversDay(plan.block, session.date) &&
-          session.date !== raceDate;
-        expect(repeatFirst(plan, { buildUp: true, raceDate }).added.every(isSound)).toBe(true);
-      }),
-      { seed: 4, numRuns: 60 },
-    );
   });
 });

@@ -1,14 +1,17 @@
 // Adds a session to a block: choose the day, then a template, a blank session or an unsaved draft.
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Routes } from '../../constants/routes.js';
 import { Colors, Spacing } from '../../constants/theme.js';
-import { TEMPLATES } from '../../data/templates.js';
 import { addSession } from '../../domain/blocks/schedule.js';
 import { sessionDraftKey } from '../../domain/blocks/sessionForm.js';
 import { readDraft } from '../../domain/drafts/stored.js';
-import { put } from '../../domain/records/changes.js';
+import { put, remove } from '../../domain/records/changes.js';
+import { useBlockSessions } from '../../hooks/useBlocks.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useStores } from '../../hooks/useStores.js';
+import { useTemplates } from '../../hooks/useTemplates.js';
 import { formatDay } from '../../utils/days.js';
 import Card from '../kit/Card.js';
 import ListRow from '../kit/ListRow.js';
@@ -16,41 +19,61 @@ import Sheet from '../kit/Sheet.js';
 import TemplateList from './TemplateList.js';
 import WeekDayPicker from './WeekDayPicker.js';
 
-const readDrafts = (drafts, blockId) =>
-  [undefined, ...TEMPLATES.keys()]
+const readDrafts = (drafts, { blockId, templates }) =>
+  [undefined, ...templates.map(({ id }) => id)]
     .map((templateId) => {
       const key = sessionDraftKey({ blockId, templateId });
       return { templateId, form: readDraft(key, drafts.read(key))?.form };
     })
     .filter(({ form }) => form);
 
-/** `onEdit({ date, templateId })` opens the editor; `onAdded(day)` follows a template added as it is. */
-export default function AddSessionSheet({ block, sessions, firstDay, onEdit, onAdded, onClose }) {
+/** `onChosen(day)` follows a template added as it is, or the editor opening. */
+export default function AddSessionSheet({ block, firstDay, onChosen, onClose }) {
+  const blockId = block.id;
+  const navigation = useNavigation();
+  const sessions = useBlockSessions(blockId);
+  const templates = useTemplates();
   const { drafts, newId } = useStores();
   const save = useSave();
   const [date, setDate] = useState(firstDay);
   // One id for the life of the sheet, so a double tap cannot add two sessions.
   const [id] = useState(newId);
-  const [unsaved] = useState(() => readDrafts(drafts.getState(), block.id));
+  const [unsaved] = useState(() => readDrafts(drafts.getState(), { blockId, templates }));
 
   async function add(template) {
     const session = addSession({ ...template, id }, { block, date, sessions });
     const message = `Added to ${formatDay(date)}`;
-    if (await save([put('plannedSessions', session)], { message, undo: true })) onAdded(date);
+    if (await save([put('plannedSessions', session)], { message, undo: true })) onChosen(date);
+  }
+
+  function edit(start) {
+    onChosen(start.date);
+    navigation.navigate(Routes.SessionEditor, { blockId, ...start });
+  }
+
+  // A sheet covers the snackbar, and with it Undo.
+  async function forget(template) {
+    if (await save([remove('templates', template)], { message: 'Template deleted', undo: true }))
+      onClose();
   }
 
   return (
     <Sheet visible tall scroll={false} title="Add session" onClose={onClose}>
       <View style={styles.picker}>
-        <WeekDayPicker block={block} sessions={sessions} value={date} onChange={setDate} />
+        <WeekDayPicker block={block} value={date} onChange={setDate} />
       </View>
-      <TemplateList onAdd={add} onEdit={(templateId) => onEdit({ date, templateId })}>
+      <TemplateList
+        templates={templates}
+        onAdd={add}
+        onDelete={forget}
+        onEdit={(templateId) => edit({ date, templateId })}
+      >
         <Card style={styles.starts}>
           <ListRow
             icon="create-outline"
             title="Blank session"
             label="Blank session"
-            onPress={() => onEdit({ date })}
+            onPress={() => edit({ date })}
           />
           {unsaved.map(({ templateId, form }) => (
             <ListRow
@@ -59,7 +82,7 @@ export default function AddSessionSheet({ block, sessions, firstDay, onEdit, onA
               icon="document-text-outline"
               title="Continue your draft"
               detail={`${form.title.trim() || 'Untitled'} · ${formatDay(form.date)}`}
-              onPress={() => onEdit({ date: form.date, templateId })}
+              onPress={() => edit({ date: form.date, templateId })}
             />
           ))}
         </Card>

@@ -1,5 +1,6 @@
 // A block's status, and how its generation stands when that is unfinished.
 import { blockStatus } from '../../domain/blocks/status.js';
+import { useGenStatus } from '../../hooks/useGeneration.js';
 import { useToday } from '../../hooks/useToday.js';
 import Badge from '../kit/Badge.js';
 import Row from '../kit/Row.js';
@@ -17,7 +18,7 @@ const UNFINISHED = {
 };
 
 export default function BlockBadges({ block }) {
-  const generation = UNFINISHED[block.genStatus];
+  const generation = UNFINISHED[useGenStatus(block)];
   return (
     <Row gap="xs">
       <Badge {...STATUSES[blockStatus(block, useToday())]} />

@@ -2,47 +2,23 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
-import { DIVISIONS } from '../../data/race.js';
 import { sessionState } from '../../domain/blocks/status.js';
-import { sessionMinutes } from '../../domain/plan/volume.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
-import { useLibrary, useProfile } from '../../hooks/useRecords.js';
+import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
-import RoundButton from '../kit/RoundButton.js';
 import { layOutCalendar } from './calendarRows.js';
-import DayRow from './DayRow.js';
-import SessionRow from './SessionRow.js';
+import CalendarSession from './CalendarSession.js';
+import RaceDayRow from './RaceDayRow.js';
 import WeekHeading from './WeekHeading.js';
 
-const RACE_LOOK = { icon: 'flag', tone: 'behind' };
 // A week counts as the one shown a little before its heading reaches the top.
 const LEAD = 60;
-
-function CalendarSession({ session, state, actions }) {
-  return (
-    <SessionRow
-      session={session}
-      state={state}
-      minutes={sessionMinutes(session, useLibrary())}
-      highlighted={state === 'today'}
-      onPress={() => actions.open(session)}
-      action={
-        <RoundButton
-          plain
-          icon="ellipsis-vertical"
-          label={`Options for ${session.title}`}
-          onPress={() => actions.showMenu(session)}
-        />
-      }
-    />
-  );
-}
 
 export default function BlockCalendar({ ref, weeks, shownWeek, actions, onShowWeek }) {
   const list = useRef(null);
   const today = useToday();
   const logs = useSessionLogs();
-  const { raceDate, division } = useProfile();
+  const { raceDate } = useProfile();
   const { fontScale, height: windowHeight } = useWindowDimensions();
   const [height, setHeight] = useState(windowHeight);
 
@@ -85,18 +61,11 @@ export default function BlockCalendar({ ref, weeks, shownWeek, actions, onShowWe
         <CalendarSession
           session={session}
           state={sessionState(session, { today, logged: logs.has(session.id) })}
-          actions={actions}
+          onOpen={() => actions.open(session)}
+          onMenu={() => actions.showMenu(session)}
         />
       )}
-      {day && !session && (
-        <DayRow
-          tone="behind"
-          day={day}
-          look={RACE_LOOK}
-          title="Race day"
-          detail={DIVISIONS[division].label}
-        />
-      )}
+      {day && !session && <RaceDayRow day={day} />}
     </View>
   );
 

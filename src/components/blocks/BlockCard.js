@@ -1,9 +1,8 @@
 // A block in the Plan list.
-import { buildWeeks } from '../../domain/blocks/calendar.js';
 import { describeDates, describeLogged } from '../../domain/blocks/status.js';
 import { coversDay, weekNumberOf } from '../../domain/calendar/weeks.js';
 import { useBlockSessions, useSessionLogs } from '../../hooks/useBlocks.js';
-import { useLibrary } from '../../hooks/useRecords.js';
+import { useBlockWeeks } from '../../hooks/usePlanning.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDayFrom } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
@@ -17,10 +16,9 @@ import VolumeStrip from './VolumeStrip.js';
 
 export default function BlockCard({ block, onOpen }) {
   const today = useToday();
-  const library = useLibrary();
   const sessions = useBlockSessions(block.id);
   const logs = useSessionLogs();
-  const weeks = buildWeeks({ block, sessions, library });
+  const weeks = useBlockWeeks(block);
 
   const active = coversDay(block, today);
   const weekNumber = active ? weekNumberOf(block, today) : null;

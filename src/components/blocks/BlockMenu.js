@@ -5,7 +5,6 @@ import { Routes } from '../../constants/routes.js';
 import { blockStatus } from '../../domain/blocks/status.js';
 import { remove } from '../../domain/records/changes.js';
 import { useSave } from '../../hooks/useSave.js';
-import { useOnline } from '../../hooks/useStores.js';
 import { useToday } from '../../hooks/useToday.js';
 import { countOf } from '../../utils/words.js';
 import ConfirmSheet from '../kit/ConfirmSheet.js';
@@ -15,7 +14,6 @@ import ShiftSheet from './ShiftSheet.js';
 export default function BlockMenu({ block, sessions, visible, onClose }) {
   const navigation = useNavigation();
   const today = useToday();
-  const online = useOnline();
   const save = useSave();
   const [asking, setAsking] = useState(null);
   const stopAsking = () => setAsking(null);
@@ -52,10 +50,9 @@ export default function BlockMenu({ block, sessions, visible, onClose }) {
       onPress: () => setAsking('shift'),
     },
     canReplan && {
-      icon: 'sparkles',
+      icon: 'refresh',
       title: 'Replan from today',
-      detail: online ? 'AI rewrites what is left' : 'Replanning needs a connection',
-      disabled: !online,
+      detail: 'Rebuild what is left',
       onPress: () => open(Routes.GenerateAsk, { mode: 'replan' }),
     },
     {

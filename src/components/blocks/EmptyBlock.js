@@ -1,4 +1,4 @@
-// A block with no sessions, and the two ways to fill it.
+// A block with no sessions, and the ways to fill it.
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../../constants/routes.js';
 import { useOnline } from '../../hooks/useStores.js';
@@ -18,6 +18,16 @@ export default function EmptyBlock({ block }) {
         title="Plan one week, then repeat it"
         message="Add a week of sessions from templates or from scratch. One more step copies it across the block."
       >
+        {canGenerate && (
+          <AppButton
+            kind="text"
+            icon="construct-outline"
+            label="Build it for me"
+            onPress={() =>
+              navigation.navigate(Routes.GenerateAsk, { blockId: block.id, mode: 'build' })
+            }
+          />
+        )}
         {canGenerate && (
           <AppButton
             kind="text"

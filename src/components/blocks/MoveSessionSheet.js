@@ -1,31 +1,44 @@
-// Moves a planned session to another day of its block. It is closed while `session` is null.
-import { moveSession } from '../../domain/blocks/schedule.js';
-import { put } from '../../domain/records/changes.js';
-import { useBlockSessions } from '../../hooks/useBlocks.js';
-import { useSave } from '../../hooks/useSave.js';
+// Moves a planned session to another day of its block, or swaps it with one there. It is closed
+// while `session` is null.
+import { moveSession, swapSessions } from '../../domain/blocks/reschedule.js';
+import { useReschedule, useWholePlan } from '../../hooks/usePlanning.js';
 import { useToday } from '../../hooks/useToday.js';
 import { addDays, formatDay } from '../../utils/days.js';
+import AppButton from '../kit/AppButton.js';
 import SessionDaySheet from './SessionDaySheet.js';
 
-export default function MoveSessionSheet({ session, onClose }) {
-  const sessions = useBlockSessions(session?.blockId);
+function OpenSheet({ session, onClose }) {
+  const plan = useWholePlan();
   const today = useToday();
-  const save = useSave();
-  if (!session) return null;
+  const apply = useReschedule();
 
-  const move = (date) =>
-    save([put('plannedSessions', moveSession(session, { date, sessions }))], {
-      message: `Moved to ${formatDay(date)}`,
-      undo: true,
-    });
+  function drawSwap(other) {
+    const swap = swapSessions(session, other, plan);
+    if (swap.error) return null;
+    const confirm = async () => (await apply(swap, 'Sessions swapped')) && onClose();
+    return (
+      <AppButton
+        key={other.id}
+        kind="secondary"
+        icon="swap-horizontal"
+        label={`Swap with ${other.title}`}
+        onPress={confirm}
+      />
+    );
+  }
 
   return (
     <SessionDaySheet
       verb="Move"
       firstDay={session.date < today ? today : addDays(session.date, 1)}
       currentDay={session.date}
-      onChoose={move}
-      {...{ session, sessions, onClose }}
+      onChoose={(date) => apply(moveSession(session, date, plan), `Moved to ${formatDay(date)}`)}
+      drawOther={drawSwap}
+      {...{ session, onClose }}
     />
   );
+}
+
+export default function MoveSessionSheet({ session, onClose }) {
+  return session ? <OpenSheet session={session} onClose={onClose} /> : null;
 }

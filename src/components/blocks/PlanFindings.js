@@ -1,5 +1,6 @@
 // Everything Plan check has to say about a block, each finding leading to its session.
 import { usePlanCheck } from '../../hooks/usePlanCheck.js';
+import { useRecord } from '../../hooks/useRecords.js';
 import { formatDay } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
 import AppText from '../kit/AppText.js';
@@ -12,23 +13,39 @@ import ListRow from '../kit/ListRow.js';
 import Row from '../kit/Row.js';
 import SectionTitle from '../kit/SectionTitle.js';
 
-// The numbers are those of docs/plan-rules.md.
 const AREAS = [
-  { title: 'Calendar', detail: 'Training days, race day and phases', rules: [1, 2] },
-  { title: 'Growth', detail: 'Weekly volume, long runs and lighter weeks', rules: [3, 4, 5] },
-  { title: 'Hard and easy', detail: 'Rest, and room between hard days', rules: [6, 7] },
-  { title: 'Race work', detail: 'Strength, stations and compromised runs', rules: [8, 9, 10] },
-  { title: 'Run-in', detail: 'Tests, a simulation and the taper', rules: [11, 12] },
+  {
+    title: 'Calendar',
+    detail: 'Training days, time away, races and phases',
+    rules: ['calendar', 'life', 'phases'],
+  },
+  {
+    title: 'Growth',
+    detail: 'Weekly volume, long runs and lighter weeks',
+    rules: ['weeklyGrowth', 'longestRun', 'deload', 'endurance'],
+  },
+  {
+    title: 'Hard and easy',
+    detail: 'Rest, and room between hard days',
+    rules: ['hardDays', 'mostlyEasy'],
+  },
+  {
+    title: 'Race work',
+    detail: 'Strength, stations and compromised runs',
+    rules: ['strength', 'stations', 'compromisedRuns', 'stationDose', 'setSize', 'raceLike'],
+  },
+  { title: 'Run-in', detail: 'Tests, a simulation and the taper', rules: ['tests', 'taper'] },
   {
     title: 'Made for you',
     detail: 'Paces, loads, equipment and time off',
-    rules: [13, 14, 15, 16],
+    rules: ['pace', 'load', 'equipment', 'avoidAndReturn'],
   },
 ];
 
-function FindingCard({ finding, session, onPress }) {
+function FindingCard({ finding, onOpen }) {
+  const session = useRecord('plannedSessions', finding.sessionId);
   return (
-    <Card gap="md" onPress={onPress}>
+    <Card gap="md" onPress={() => onOpen(session)}>
       <Row gap="md" align="flex-start">
         <Icon name="alert-circle" size={22} tone="behind" />
         <Column grow gap="xs">
@@ -66,12 +83,7 @@ export default function PlanFindings({ block, sessions, onOpen }) {
         </AppText>
       </Column>
       {findings.map((finding) => (
-        <FindingCard
-          key={finding.message}
-          finding={finding}
-          session={sessions.find((session) => session.id === finding.sessionId)}
-          onPress={() => onOpen(finding.sessionId)}
-        />
+        <FindingCard key={finding.message} finding={finding} onOpen={onOpen} />
       ))}
       {clearAreas.length > 0 && (
         <>

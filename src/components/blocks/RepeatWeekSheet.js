@@ -2,13 +2,17 @@
 import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { BUILD_UP } from '../../domain/blocks/buildUp.js';
 import { buildWeeks } from '../../domain/blocks/calendar.js';
-import { BUILD_UP, openWeeks, repeatWeek, suggestWeeks } from '../../domain/blocks/repeatWeek.js';
+import { openWeeks, repeatWeek, suggestWeeks } from '../../domain/blocks/repeatWeek.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
-import { useProfile, useItemFormat } from '../../hooks/useRecords.js';
+import { useAthleteFacts } from '../../hooks/useGeneration.js';
+import { useRaceDateFor } from '../../hooks/usePlanning.js';
+import { useItemFormat } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useStores } from '../../hooks/useStores.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useStartedSessionIds } from '../../hooks/useUnfinishedLogs.js';
 import { countOf } from '../../utils/words.js';
 import Field from '../fields/Field.js';
 import Segments from '../fields/Segments.js';
@@ -16,38 +20,58 @@ import AppButton from '../kit/AppButton.js';
 import Card from '../kit/Card.js';
 import Chip from '../kit/Chip.js';
 import EmptyState from '../kit/EmptyState.js';
+import ListRow from '../kit/ListRow.js';
 import Row from '../kit/Row.js';
 import Sheet from '../kit/Sheet.js';
+import SwitchMark from '../kit/SwitchMark.js';
 import VolumeStrip from './VolumeStrip.js';
 
 const VOLUMES = { same: 'Keep it the same', buildUp: 'Build up' };
 const CLASHES = { replace: 'Replace them', keep: 'Keep both' };
 
-const BUILD_UP_HINT = `Building up adds about ${Math.round(BUILD_UP.step * 100)}% a week to the main work, at the same paces and loads. Every fourth week is lighter`;
+const BUILD_UP_HINT = `Building up adds up to ${BUILD_UP.step}% a week, at the same paces and loads. Every fourth week is lighter`;
+
+function SwitchRow({ on, onChange, ...words }) {
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={on}
+      trailing={<SwitchMark on={on} />}
+      onPress={() => onChange(!on)}
+      {...words}
+    />
+  );
+}
 
 export default function RepeatWeekSheet({ block, sessions, weeks, source, onClose }) {
   const today = useToday();
   const itemFormat = useItemFormat();
   const loggedIds = useSessionLogs();
-  const { raceDate } = useProfile();
+  const startedIds = useStartedSessionIds();
+  const facts = useAthleteFacts();
+  const raceDate = useRaceDateFor(block);
   const { newId } = useStores();
   const save = useSave();
   const [chosen, setChosen] = useState(() => suggestWeeks(weeks, { source, today }));
   const [volume, setVolume] = useState('same');
   const [clash, setClash] = useState('replace');
+  const [benchmarks, setBenchmarks] = useState(true);
+  const [replaceEdited, setReplaceEdited] = useState(false);
 
   const open = openWeeks(weeks, { source, today });
   const targets = open.filter((week) => chosen.includes(week.number));
   const allChosen = targets.length === open.length;
   const buildUp = volume === 'buildUp';
-  const { changes, added, replaced } = repeatWeek({
-    ...{ source, targets, buildUp, loggedIds, today, raceDate, itemFormat, newId },
+  const { changes, added, replaced, edited } = repeatWeek({
+    ...{ source, targets, buildUp, benchmarks, replaceEdited },
+    ...{ loggedIds, startedIds, today, raceDate, facts, itemFormat, newId },
     replace: clash === 'replace',
   });
   const preview = buildWeeks({
     block,
     sessions: [...sessions.filter((session) => !replaced.includes(session)), ...added],
     library: itemFormat.library,
+    paces: facts.paces,
   });
 
   const outcome =
@@ -116,6 +140,14 @@ export default function RepeatWeekSheet({ block, sessions, weeks, source, onClos
         onChange={setVolume}
         hint={`${BUILD_UP_HINT}${raceDate >= today ? ', and the two before your race taper' : ''}.`}
       />
+      {buildUp && (
+        <SwitchRow
+          title="Add tests and a simulation"
+          detail="Each in place of a hard session"
+          on={benchmarks}
+          onChange={setBenchmarks}
+        />
+      )}
       {open.some((week) => week.sessions.length > 0) && (
         <Segments
           label="Sessions already in those weeks"
@@ -123,6 +155,13 @@ export default function RepeatWeekSheet({ block, sessions, weeks, source, onClos
           value={clash}
           onChange={setClash}
           hint={`Replaces ${countOf(replaced.length, 'session')}. Past and logged ones always stay.`}
+        />
+      )}
+      {edited.length > 0 && (
+        <SwitchRow
+          title={`Also replace ${countOf(edited.length, 'session')} you edited`}
+          on={replaceEdited}
+          onChange={setReplaceEdited}
         />
       )}
     </Sheet>

@@ -4,16 +4,27 @@ import { INTENSITIES, PHASES, PURPOSES, SESSION_TYPES } from '../../data/vocabul
 import { NO_PHASE } from '../../domain/blocks/sessionForm.js';
 import { formatDay } from '../../utils/days.js';
 import DateField from '../fields/DateField.js';
+import Field from '../fields/Field.js';
+import InputBox from '../fields/InputBox.js';
 import Segments from '../fields/Segments.js';
 import SelectField from '../fields/SelectField.js';
 import TextField from '../fields/TextField.js';
+import AppText from '../kit/AppText.js';
 import Row from '../kit/Row.js';
 import SectionTitle from '../kit/SectionTitle.js';
 
 const PHASE_CHOICES = { [NO_PHASE]: 'Not set', ...PHASES };
 const shortDay = (day) => formatDay(day);
 
-export default function SessionFields({ block, form, errors, estimatedMinutes, change, children }) {
+export default function SessionFields({
+  block,
+  logged,
+  form,
+  errors,
+  estimatedMinutes,
+  change,
+  children,
+}) {
   const bind = (name) => ({
     value: form[name],
     error: errors[name],
@@ -24,14 +35,22 @@ export default function SessionFields({ block, form, errors, estimatedMinutes, c
     <>
       <TextField label="Title" placeholder="Sleds and wall balls" {...bind('title')} />
       <Row wrap align="flex-start">
-        <DateField
-          label="Date"
-          format={shortDay}
-          min={block.startDate}
-          max={block.endDate}
-          style={styles.half}
-          {...bind('date')}
-        />
+        {logged ? (
+          <Field label="Date" hint="Logged, so it stays" style={styles.half}>
+            <InputBox icon="checkmark-circle">
+              <AppText tone="secondary">{formatDay(form.date)}</AppText>
+            </InputBox>
+          </Field>
+        ) : (
+          <DateField
+            label="Date"
+            format={shortDay}
+            min={block.startDate}
+            max={block.endDate}
+            style={styles.half}
+            {...bind('date')}
+          />
+        )}
         <SelectField label="Type" choices={SESSION_TYPES} style={styles.type} {...bind('type')} />
       </Row>
       {children}

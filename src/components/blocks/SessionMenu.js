@@ -2,18 +2,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Routes } from '../../constants/routes.js';
+import { skipSession } from '../../domain/blocks/reschedule.js';
 import { copySession } from '../../domain/blocks/schedule.js';
 import { reasonToKeep } from '../../domain/generation/openings.js';
 import { put, remove } from '../../domain/records/changes.js';
-import { useBlockSessions, useSessionLogs } from '../../hooks/useBlocks.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
+import { useReschedule, useWholePlan } from '../../hooks/usePlanning.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
+import { useTemplateAction } from '../../hooks/useTemplates.js';
 import { useToday } from '../../hooks/useToday.js';
 import { addDays, formatDay } from '../../utils/days.js';
 import MenuSheet from '../kit/MenuSheet.js';
 import MoveSessionSheet from './MoveSessionSheet.js';
 import SessionDaySheet from './SessionDaySheet.js';
+import SwapSessionSheet from './SwapSessionSheet.js';
 
 const OFFLINE = { disabled: true, detail: 'Rewriting needs a connection' };
 const UNSAVED = { disabled: true, detail: 'Save your changes first' };
@@ -22,8 +25,10 @@ const UNSAVED = { disabled: true, detail: 'Save your changes first' };
 export default function SessionMenu({ session, visible, unsaved, onDeleted, onClose }) {
   const navigation = useNavigation();
   const { id: sessionId, blockId, skipped } = session;
-  const sessions = useBlockSessions(blockId);
-  const log = useSessionLogs().get(sessionId);
+  const plan = useWholePlan();
+  const log = plan.loggedIds.get(sessionId);
+  const apply = useReschedule();
+  const templateAction = useTemplateAction();
   const today = useToday();
   const online = useOnline();
   const { startLog, openLog } = useOpenLog();
@@ -32,10 +37,10 @@ export default function SessionMenu({ session, visible, unsaved, onDeleted, onCl
   const [asking, setAsking] = useState(null);
   const stopAsking = () => setAsking(null);
 
-  const store = (record, message) =>
-    save([put('plannedSessions', record)], { message, undo: true });
-  const duplicate = (date) =>
-    store(copySession(session, { id: newId(), date, sessions }), `Copied to ${formatDay(date)}`);
+  function duplicate(date) {
+    const copy = copySession(session, { id: newId(), date, sessions: plan.sessions });
+    return apply({ changes: [put('plannedSessions', copy)] }, `Copied to ${formatDay(date)}`);
+  }
 
   async function deleteSession() {
     const notice = { message: 'Session deleted', undo: true };
@@ -62,6 +67,12 @@ export default function SessionMenu({ session, visible, unsaved, onDeleted, onCl
       onPress: () => setAsking('move'),
       ...(unsaved && UNSAVED),
     },
+    !log && {
+      icon: 'swap-horizontal',
+      title: 'Swap',
+      onPress: () => setAsking('swap'),
+      ...(unsaved && UNSAVED),
+    },
     {
       icon: 'copy-outline',
       title: 'Duplicate',
@@ -72,8 +83,12 @@ export default function SessionMenu({ session, visible, unsaved, onDeleted, onCl
       icon: skipped ? 'arrow-undo' : 'play-skip-forward-outline',
       title: skipped ? 'Put back in the plan' : 'Skip',
       onPress: () =>
-        store({ ...session, skipped: !skipped }, skipped ? 'Back in the plan' : 'Session skipped'),
+        apply(
+          skipSession(session, !skipped, plan),
+          skipped ? 'Back in the plan' : 'Session skipped',
+        ),
     },
+    { ...templateAction(session), ...(unsaved && UNSAVED) },
     !reasonToKeep(session, { logs: log ? [log] : [], today }) && {
       icon: 'sparkles',
       title: 'Rewrite with AI',
@@ -89,13 +104,14 @@ export default function SessionMenu({ session, visible, unsaved, onDeleted, onCl
     <>
       <MenuSheet title={session.title} {...{ visible, actions, onClose }} />
       <MoveSessionSheet session={asking === 'move' ? session : null} onClose={stopAsking} />
+      {asking === 'swap' && <SwapSessionSheet session={session} onClose={stopAsking} />}
       {asking === 'copy' && (
         <SessionDaySheet
           verb="Duplicate"
           firstDay={addDays(session.date, 7)}
           onChoose={duplicate}
           onClose={stopAsking}
-          {...{ session, sessions }}
+          session={session}
         />
       )}
     </>

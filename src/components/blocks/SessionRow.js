@@ -4,6 +4,7 @@ import { SessionLook } from '../../constants/theme.js';
 import { PURPOSES, SESSION_TYPES } from '../../data/vocabulary.js';
 import { summariseWork } from '../../domain/items/describe.js';
 import { useItemFormat } from '../../hooks/useRecords.js';
+import { formatDay } from '../../utils/days.js';
 import { formatMinutes } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Icon from '../kit/Icon.js';
@@ -22,7 +23,8 @@ const LOGGED_TICK = (
 );
 
 /** A row has room for the first piece of main work, and no more. */
-function headlineOf({ purpose, type, ...work }, itemFormat) {
+function headlineOf({ purpose, type, fixed, date, ...work }, itemFormat) {
+  if (fixed) return `Every ${formatDay(date, 'EEEE')}`;
   if (purpose !== 'training') return PURPOSES[purpose];
   return summariseWork(work, itemFormat).split(' · ')[0] || SESSION_TYPES[type];
 }

@@ -1,11 +1,11 @@
 // Shifts what is left of a block by some days, after illness, travel or a moved race.
 import { useState } from 'react';
-import { describeShift, shiftSessions } from '../../domain/blocks/shift.js';
-import { nearestDayIn } from '../../domain/calendar/weeks.js';
+import { catchUpShift, describeShift, shiftSessions } from '../../domain/blocks/shift.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
-import { useProfile } from '../../hooks/useRecords.js';
+import { useRaceDateFor } from '../../hooks/usePlanning.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useStartedSessionIds } from '../../hooks/useUnfinishedLogs.js';
 import { formatDay, formatDayRange } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
 import DateField from '../fields/DateField.js';
@@ -25,14 +25,17 @@ const OVERFLOWS = { stretch: 'Extend the block', drop: 'Delete them' };
 export default function ShiftSheet({ block, sessions, onClose }) {
   const today = useToday();
   const loggedIds = useSessionLogs();
-  const { raceDate } = useProfile();
+  const startedIds = useStartedSessionIds();
+  const raceDate = useRaceDateFor(block);
   const save = useSave();
-  const [fromDate, setFromDate] = useState(() => nearestDayIn(block, today));
-  const [days, setDays] = useState(1);
+  const plan = { block, sessions, loggedIds, startedIds, today, raceDate };
+  const offered = catchUpShift(plan);
+  const [fromDate, setFromDate] = useState(offered.fromDate);
+  const [days, setDays] = useState(offered.days);
   const [overflow, setOverflow] = useState('stretch');
 
   const stretch = overflow === 'stretch';
-  const shift = shiftSessions({ block, sessions, loggedIds, fromDate, days, stretch, raceDate });
+  const shift = shiftSessions({ ...plan, fromDate, days, stretch });
   const { first } = shift;
   const outside = `${countOf(shift.outside, 'session')} would fall outside the block`;
   // There is no shift of no days, so a step passes over zero.
@@ -60,7 +63,7 @@ export default function ShiftSheet({ block, sessions, onClose }) {
     >
       <DateField
         label="From"
-        hint="Earlier sessions, logged ones and a race stay where they are."
+        hint={`Earlier sessions, logged ones and a race stay where they are.${shift.unskipped ? ' Skipped ones are on again.' : ''}`}
         value={fromDate}
         min={block.startDate}
         max={block.endDate}
@@ -107,6 +110,12 @@ export default function ShiftSheet({ block, sessions, onClose }) {
         <Banner
           title={outside}
           detail="A block can be at most 26 weeks long, so shifting deletes what falls off."
+        />
+      )}
+      {shift.inPast > 0 && (
+        <Banner
+          title={`${countOf(shift.inPast, 'session')} would land before today`}
+          detail="A session on a day that has passed shows as missed."
         />
       )}
       {shift.pastRace > 0 && (

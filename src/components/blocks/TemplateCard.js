@@ -16,9 +16,15 @@ import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
 import Titled from '../kit/Titled.js';
 
-export default function TemplateCard({ session, open, onToggle, onAdd, onEdit }) {
+/** Only the athlete's own has an `onDelete`. */
+export default function TemplateCard({ session, open, onToggle, onAdd, onEdit, onDelete }) {
   const itemFormat = useItemFormat();
-  const minutes = formatMinutes(sessionMinutes(session, itemFormat.library));
+  const minutes = sessionMinutes(session, itemFormat.library);
+  const facts = [
+    onDelete && 'Yours',
+    minutes && formatMinutes(minutes),
+    INTENSITIES[session.intensity],
+  ];
 
   return (
     <Card gap="md" selected={open} style={open ? styles.open : styles.closed}>
@@ -27,7 +33,7 @@ export default function TemplateCard({ session, open, onToggle, onAdd, onEdit })
           <IconDisc {...SessionLook[session.type]} />
           <Titled
             title={session.title}
-            detail={`${minutes} · ${INTENSITIES[session.intensity]}`}
+            detail={facts.filter(Boolean).join(' · ')}
             detailVariant="caption"
           >
             {!open && (
@@ -41,11 +47,21 @@ export default function TemplateCard({ session, open, onToggle, onAdd, onEdit })
       </Row>
       {open && (
         <>
-          <AppText variant="small" tone="secondary">
-            {session.notes}
-          </AppText>
+          {session.notes ? (
+            <AppText variant="small" tone="secondary">
+              {session.notes}
+            </AppText>
+          ) : null}
           <ItemLines notes work={session} />
           <AppButton kind="secondary" icon="create-outline" label="Edit first" onPress={onEdit} />
+          {onDelete && (
+            <AppButton
+              kind="text"
+              icon="trash-outline"
+              label="Delete template"
+              onPress={onDelete}
+            />
+          )}
         </>
       )}
     </Card>

@@ -2,30 +2,27 @@
 import { useState } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
-import { TEMPLATES } from '../../data/templates.js';
 import { SESSION_TYPES } from '../../data/vocabulary.js';
-import { sessionFromTemplate } from '../../domain/blocks/templates.js';
 import { useAthleteFacts } from '../../hooks/useGeneration.js';
-import { useItemFormat } from '../../hooks/useRecords.js';
 import AppText from '../kit/AppText.js';
 import Chip from '../kit/Chip.js';
 import Column from '../kit/Column.js';
 import SectionTitle from '../kit/SectionTitle.js';
 import TemplateCard from './TemplateCard.js';
 
-const KINDS = { all: 'All', ...SESSION_TYPES, test: 'Tests', simulation: 'Simulations' };
-const kindOf = ({ type, purpose }) => (purpose === 'training' ? type : purpose);
+const KINDS = { ...SESSION_TYPES, test: 'Tests', simulation: 'Simulations' };
+const kindsOf = ({ own, session: { type, purpose } }) => [
+  'all',
+  own && 'own',
+  purpose === 'training' ? type : purpose,
+];
 
-export default function TemplateList({ onAdd, onEdit, children }) {
+export default function TemplateList({ templates, onAdd, onEdit, onDelete, children }) {
   const facts = useAthleteFacts();
-  const itemFormat = useItemFormat();
   const [kind, setKind] = useState('all');
   const [openId, setOpenId] = useState(null);
 
-  const templates = [...TEMPLATES.keys()].map((id) => ({
-    id,
-    session: sessionFromTemplate(id, { facts, ...itemFormat }),
-  }));
+  const kinds = { all: 'All', ...(templates[0].own && { own: 'Yours' }), ...KINDS };
 
   const header = (
     <Column gap="sm">
@@ -46,7 +43,7 @@ export default function TemplateList({ onAdd, onEdit, children }) {
         style={styles.kinds}
         contentContainerStyle={styles.content}
       >
-        {Object.entries(KINDS).map(([choice, label]) => (
+        {Object.entries(kinds).map(([choice, label]) => (
           <Chip
             key={choice}
             label={label}
@@ -60,18 +57,19 @@ export default function TemplateList({ onAdd, onEdit, children }) {
 
   return (
     <FlatList
-      data={templates.filter(({ session }) => kind === 'all' || kindOf(session) === kind)}
+      data={templates.filter((template) => kindsOf(template).includes(kind))}
       initialNumToRender={6}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.content, styles.foot]}
       ListHeaderComponent={header}
-      renderItem={({ item: { id, session } }) => (
+      renderItem={({ item: { id, session, own } }) => (
         <TemplateCard
           session={session}
           open={id === openId}
           onToggle={() => setOpenId(id === openId ? null : id)}
           onAdd={() => onAdd(session)}
           onEdit={() => onEdit(id)}
+          onDelete={own && (() => onDelete(own))}
         />
       )}
     />

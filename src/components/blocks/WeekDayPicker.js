@@ -1,4 +1,4 @@
-// Chooses a day of a block, a week at a time, showing what each day already holds.
+// Chooses a day of a block, a week at a time, showing what each day holds in any block.
 import { StyleSheet, View } from 'react-native';
 import { Colors, Radius, SessionLook, Size } from '../../constants/theme.js';
 import {
@@ -7,7 +7,7 @@ import {
   weekCountOf,
   weekNumberOf,
 } from '../../domain/calendar/weeks.js';
-import { useProfile } from '../../hooks/useRecords.js';
+import { useProfile, useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { addDays, formatDay, formatDayRange } from '../../utils/days.js';
 import DatePicker from '../fields/DatePicker';
@@ -45,7 +45,8 @@ function DayCell({ day, marks, isToday, selected, onPress }) {
   );
 }
 
-export default function WeekDayPicker({ block, sessions, value, onChange }) {
+export default function WeekDayPicker({ block, value, onChange }) {
+  const sessions = useRecordList('plannedSessions');
   const today = useToday();
   const raceDate = useProfile()?.raceDate;
   const weekNumber = weekNumberOf(block, value);

@@ -1,6 +1,7 @@
 // A block laid out in weeks, with each week's totals.
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { formatDistance } from '../../utils/units.js';
 import { runMetres, sessionMinutes } from '../plan/volume.js';
 import { commonPhase } from './schedule.js';
 import { daysOfWeek, nearestDayIn, weekCountOf } from '../calendar/weeks.js';
@@ -23,3 +24,7 @@ export function buildWeeks({ block, sessions, library, paces }) {
     };
   });
 }
+
+/** A week's running, as Plan check gives it, and '' when there is none. */
+export const formatWeekRun = (runM, { distanceUnit }) =>
+  runM ? formatDistance(runM, distanceUnit, 1) : '';

@@ -1,16 +1,12 @@
 // Copies one week over others, as it is or building up.
+import partition from 'lodash/partition.js';
+import sumBy from 'lodash/sumBy.js';
 import { daysBetween, weekdayOf } from '../../utils/days.js';
-import { RECOVERY_DAYS } from '../plan/thresholds.js';
+import { sessionMinutes } from '../plan/volume.js';
 import { put, remove } from '../records/changes.js';
-import { scaleSession } from './scaleSession.js';
+import { buildUp } from './buildUp.js';
+import { withRunIn } from './runIn.js';
 import { copySession, isFixed } from './schedule.js';
-
-// Shares of the main work; `taper` is the last week before the race, then the one before it.
-// Warm-ups stay whole, so a week's minutes move by less than these.
-export const BUILD_UP = { step: 0.06, most: 1.5, lighter: 0.65, taper: [0.35, 0.62] };
-
-/** Every fourth week of the block, so that separate repeats share one rhythm. */
-const isLighterWeek = (weekNumber) => weekNumber % 4 === 0;
 
 /** The weeks that a repeat can still change. */
 export const openWeeks = (weeks, { source, today }) =>
@@ -22,63 +18,61 @@ export const suggestWeeks = (weeks, { source, today }) =>
     .filter((week) => week.number > source.number && week.sessions.length === 0)
     .map((week) => week.number);
 
-/** What is kept of a day's work from 14 days before the race to 7 days after it, else undefined. */
-function raceShare(day, raceDate) {
-  const daysToGo = raceDate ? daysBetween(day, raceDate) : Infinity;
-  return daysToGo >= -RECOVERY_DAYS
-    ? BUILD_UP.taper[Math.ceil(Math.abs(daysToGo) / 7) - 1]
-    : undefined;
-}
-
-/** A Map from each day of the later weeks to { level, share }: how far built, and how much eased. */
-function planBuildUp({ source, targets, raceDate }) {
-  const plan = new Map();
-  let level = 1;
-  for (const week of targets.filter(({ number }) => number > source.number)) {
-    const lighter = isLighterWeek(week.number);
-    const tapering = week.days.some((day) => raceShare(day, raceDate));
-    if (!lighter && !tapering) level = Math.min(level + BUILD_UP.step, BUILD_UP.most);
-    for (const day of week.days) {
-      plan.set(day, { level, share: raceShare(day, raceDate) ?? (lighter ? BUILD_UP.lighter : 1) });
-    }
-  }
-  return plan;
+/** The source's sessions on the same weekdays of each target, in the form that `buildUp` takes. */
+function copiesOf({ source, targets, raceDate, itemFormat: { library } }) {
+  const sessions = source.sessions.filter(({ purpose }) => purpose !== 'race');
+  const minutesOf = (session) => sessionMinutes(session, library) || 1;
+  const total = sumBy(sessions, minutesOf);
+  return targets.flatMap((week) =>
+    sessions.flatMap((session, index) => {
+      const date = week.days.find((day) => weekdayOf(day) === weekdayOf(session.date));
+      if (!date) return [];
+      return {
+        session: { ...session, date, phase: week.phase, edited: false },
+        week: week.number,
+        daysOut: raceDate ? daysBetween(date, raceDate) : Infinity,
+        weight: minutesOf(session) / total,
+        // Sessions round up at different points, so they do not all gain a set in the same week.
+        rounding: (index + 0.5) / sessions.length,
+      };
+    }),
+  );
 }
 
 /**
  * `source` and `targets` are weeks from `buildWeeks`, in order. Days already past, race day and
- * logged sessions are left alone; `replace` clears the rest first. Gives the `changes`, and the
- * sessions `added` and `replaced`.
+ * whatever `isFixed` are left alone. `replace` clears the rest first, but for those `edited` by
+ * hand, which go only with `replaceEdited`. Gives the `changes`, and the sessions `added` and
+ * `replaced`.
  */
 export function repeatWeek(options) {
-  const { source, targets, buildUp, replace, loggedIds, today, raceDate, itemFormat, newId } =
-    options;
+  const { source, targets, replace, replaceEdited, today, raceDate, newId } = options;
   const isOpen = (day) => day >= today && day !== raceDate;
   const present = targets.flatMap((week) => week.sessions);
-  const replaced = present.filter(
-    (session) => replace && isOpen(session.date) && !isFixed(session, loggedIds),
+  const open = present.filter(
+    (session) => replace && isOpen(session.date) && !isFixed(session, options),
   );
+  const replaced = open.filter((session) => replaceEdited || !session.edited);
   const kept = present.filter((session) => !replaced.includes(session));
   const doneDays = new Set(replace ? kept.map((session) => session.date) : []);
-  const plan = buildUp ? planBuildUp(options) : new Map();
 
+  const [later, same] = partition(
+    copiesOf(options).filter(({ session: { date } }) => isOpen(date) && !doneDays.has(date)),
+    ({ week }) => options.buildUp && week > source.number,
+  );
+  const copies = [
+    ...same.map(({ session }) => session),
+    ...buildUp(withRunIn(later, options), options),
+  ];
   const added = [];
-  for (const week of targets) {
-    source.sessions.forEach((session, index) => {
-      const date = week.days.find((day) => weekdayOf(day) === weekdayOf(session.date));
-      if (!date || !isOpen(date) || doneDays.has(date) || session.purpose === 'race') return;
-      const { level, share } = plan.get(date) ?? { level: 1, share: 1 };
-      // Sessions round up at different points, so they do not all gain a set in the same week.
-      const rounding = share === 1 ? (index + 0.5) / source.sessions.length : undefined;
-      const scaled = scaleSession(session, { factor: level * share, rounding, itemFormat });
-      const place = { id: newId(), date, sessions: [...kept, ...added] };
-      added.push(copySession({ ...scaled, phase: week.phase }, place));
-    });
+  for (const copy of copies) {
+    added.push(copySession(copy, { id: newId(), date: copy.date, sessions: [...kept, ...added] }));
   }
 
   return {
     added,
     replaced,
+    edited: open.filter((session) => session.edited),
     changes: [
       ...replaced.map((session) => remove('plannedSessions', session)),
       ...added.map((session) => put('plannedSessions', session)),

@@ -2,9 +2,16 @@
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { daysOfWeek, weekNumberOf } from '../calendar/weeks.js';
+import { coversDay, daysOfWeek, weekNumberOf } from '../calendar/weeks.js';
 
 export const inDateOrder = (sessions) => sortBy(sessions, 'date', 'order', 'id');
+
+/** The block that a new session on this day joins: of those that cover it, the last to start. */
+export const blockOn = (day, blocks) =>
+  maxBy(
+    [...blocks.values()].filter((block) => coversDay(block, day)),
+    'startDate',
+  );
 
 /** The phase that most of these sessions are in, or null. */
 export function commonPhase(sessions) {
@@ -12,11 +19,14 @@ export function commonPhase(sessions) {
   return maxBy(Object.values(phases), 'length')?.[0] ?? null;
 }
 
-/** Bulk changes leave alone what is already logged, and a race, whose date is not ours to choose. */
-export const isFixed = (session, loggedIds) =>
-  loggedIds.has(session.id) || session.purpose === 'race';
+/**
+ * Bulk changes leave alone what is logged or begun, and a race or weekly class, whose date is not
+ * ours to choose.
+ */
+export const isFixed = ({ id, purpose, fixed }, { loggedIds, startedIds }) =>
+  Boolean(loggedIds.has(id) || startedIds?.has(id) || fixed || purpose === 'race');
 
-/** The session on `date`, after whichever of the block's `sessions` that day already holds. */
+/** The session on `date`, after whichever of the `sessions` that day already holds. */
 function placeOn(session, { date, sessions }) {
   const sameDay = sessions.filter((other) => other.date === date);
   if (sameDay.some((other) => other.id === session.id)) return { ...session, date };
@@ -31,9 +41,9 @@ export function addSession(session, { block, date, sessions }) {
 }
 
 /** Giving a skipped session a new day means that it is on again. */
-export const moveSession = (session, place) => placeOn({ ...session, skipped: false }, place);
+export const onDay = (session, place) => placeOn({ ...session, skipped: false }, place);
 
-export const copySession = (session, { id, ...place }) => moveSession({ ...session, id }, place);
+export const copySession = (session, { id, ...place }) => onDay({ ...session, id }, place);
 
 /**
  * The day to offer for a new session in a week: the next free one from today or, while the athlete

@@ -1,12 +1,12 @@
 // The Session Editor's rules: a planned session as a form, and the form read back.
 import pick from 'lodash/pick.js';
 import { formatDayRange } from '../../utils/days.js';
-import { readNumber } from '../../utils/numbers.js';
+import { readMinutes } from '../../utils/durations.js';
 import { workFrom } from '../workForm/workForm.js';
 import { put } from '../records/changes.js';
 import { checkForm } from '../records/fields.js';
 import { PlannedSession } from '../records/schemas.js';
-import { addSession, moveSession } from './schedule.js';
+import { addSession, onDay } from './schedule.js';
 import { coversDay } from '../calendar/weeks.js';
 
 export const NO_PHASE = 'none';
@@ -36,10 +36,13 @@ export const sessionToForm = (session, { date = null, itemFormat }) => ({
   work: workFrom(session, itemFormat),
 });
 
+/** A session that is `logged` keeps its day, whatever an older draft of it says. */
+export const dateInForm = (form, { session, logged }) => (!logged && form.date) || session.date;
+
 /** Reads every field but the work over `session`. Gives { value } with no items, or { errors }. */
-export function readSessionForm(form, { session, block }) {
-  const date = form.date ?? session.date;
-  const minutes = readNumber(form.minutes);
+export function readSessionForm(form, { session, block, logged }) {
+  const date = dateInForm(form, { session, logged });
+  const minutes = readMinutes(form.minutes);
   const { value, errors = {} } = checkForm(PlannedSession, {
     ...session,
     ...pick(form, FIELDS),
@@ -56,10 +59,11 @@ export function readSessionForm(form, { session, block }) {
   return Object.keys(errors).length ? { errors } : { value: { ...value, writeId: form.writeId } };
 }
 
-/** The changes that save an edited session, over the `stored` one if there is one. */
-export function sessionChanges(edited, { stored, block, sessions }) {
+/** The changes that save a session edited by hand, over the `stored` one if there is one. */
+export function sessionChanges(session, { stored, block, sessions }) {
+  const edited = { ...session, edited: true };
   const { date } = edited;
   if (date === stored?.date) return [put('plannedSessions', edited)];
-  const place = stored ? moveSession : addSession;
+  const place = stored ? onDay : addSession;
   return [put('plannedSessions', place(edited, { block, date, sessions }))];
 }

@@ -1,13 +1,17 @@
 // Shifting what is left of a block by some days.
 import difference from 'lodash/difference.js';
 import isEqual from 'lodash/isEqual.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
 import { addDays, daysBetween } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
 import { shiftedOpenings, withOpenings } from '../generation/refit.js';
 import { put, remove } from '../records/changes.js';
 import { LIMITS } from '../records/limits.js';
 import { isFixed } from './schedule.js';
-import { coversDay } from '../calendar/weeks.js';
+import { coversDay, nearestDayIn } from '../calendar/weeks.js';
+
+// After a longer gap, whole weeks keep each session on its weekday.
+const MOST_ODD_DAYS = 3;
 
 function stretchedOver(block, days) {
   const all = [block.startDate, block.endDate, ...days].sort();
@@ -18,18 +22,31 @@ function stretchedOver(block, days) {
 }
 
 /**
- * Moves the sessions from `fromDate` on, and those that AI has still to write. Those that would
- * leave the block (`outside`) are deleted, unless `stretch` is set and the block can grow to hold
- * them (`stretched`, else null).
+ * The { fromDate, days } to offer: from the first session missed since the last one done, far
+ * enough to make it due again. `sessions` are in date order.
  */
-export function shiftSessions({ block, sessions, loggedIds, fromDate, days, stretch, raceDate }) {
+export function catchUpShift({ block, sessions, today, ...begun }) {
+  const past = sessions.filter(({ date, fixed }) => date < today && !fixed);
+  const [missed] = takeRightWhile(past, (session) => !isFixed(session, begun));
+  if (!missed) return { fromDate: nearestDayIn(block, today), days: 1 };
+  const gap = daysBetween(missed.date, today);
+  return { fromDate: missed.date, days: gap > MOST_ODD_DAYS ? Math.ceil(gap / 7) * 7 : gap };
+}
+
+/**
+ * Moves the sessions from `fromDate` on, and those that AI has still to write. Skipped ones are on
+ * again. Those that would leave the block (`outside`) are deleted, unless `stretch` is set and the
+ * block can grow to hold them (`stretched`, else null).
+ */
+export function shiftSessions(options) {
+  const { block, sessions, fromDate, days, stretch, raceDate, today } = options;
   const moves = sessions
-    .filter((session) => session.date >= fromDate && !isFixed(session, loggedIds))
+    .filter((session) => session.date >= fromDate && !isFixed(session, options))
     .map((session) => ({ session, date: addDays(session.date, days) }));
   const moved = moves.map(({ session }) => session);
   const openings = shiftedOpenings(block, { days, moved, fromDate });
   const sessionDays = moves.map(({ date }) => date);
-  const slotDays = openings.map(({ slot }) => slot.date);
+  const slotDays = openings.map(({ date }) => date);
   const outsideDays = [...sessionDays, ...difference(slotDays, sessionDays)].filter(
     (date) => !coversDay(block, date),
   );
@@ -38,21 +55,22 @@ export function shiftSessions({ block, sessions, loggedIds, fromDate, days, stre
 
   const changes = moves.map(({ session, date }) =>
     coversDay(holder, date)
-      ? put('plannedSessions', { ...session, date })
+      ? put('plannedSessions', { ...session, date, skipped: false })
       : remove('plannedSessions', session),
   );
-  const deleted = changes.filter((change) => change.deleted).length;
+  const held = moves.filter(({ date }) => coversDay(holder, date));
   const refitted = withOpenings(holder, openings);
-  const crossesRace = ({ session, date }) =>
-    raceDate && session.date < raceDate && date >= raceDate && coversDay(holder, date);
   return {
     changes: isEqual(refitted, block) ? changes : [put('blocks', refitted), ...changes],
-    moved: moves.length - deleted,
-    deleted,
+    moved: held.length,
+    deleted: moves.length - held.length,
     first: moves[0],
     outside: outsideDays.length,
     stretched,
-    pastRace: moves.filter(crossesRace).length,
+    pastRace: held.filter(({ session, date }) => session.date < raceDate && date >= raceDate)
+      .length,
+    inPast: held.filter(({ date }) => date < today).length,
+    unskipped: held.filter(({ session }) => session.skipped).length,
   };
 }
 

@@ -16,7 +16,7 @@ const shifted = (day, days) => (days ? addDays(day, days) : day);
 export function refitSessions(sessions, { shiftDays, fixes, loggedIds, ...dates }) {
   const fixedDates = new Map(fixes.map(({ id, date }) => [id, date]));
   const outcomes = sessions.map((session) => {
-    const date = isFixed(session, loggedIds) ? session.date : shifted(session.date, shiftDays);
+    const date = isFixed(session, { loggedIds }) ? session.date : shifted(session.date, shiftDays);
     // A fix lapses when the dates change again so that it is not needed, or no longer fits.
     if (coversDay(dates, date)) return { session, date };
     const fixed = fixedDates.get(session.id);
@@ -28,7 +28,7 @@ export function refitSessions(sessions, { shiftDays, fixes, loggedIds, ...dates 
   return {
     stranded: outcomes.filter(({ fate }) => fate),
     unsettled: outcomes.filter(({ fate }) => fate === 'outside').length,
-    movable: sessions.filter((session) => !isFixed(session, loggedIds)),
+    movable: sessions.filter((session) => !isFixed(session, { loggedIds })),
     changes: outcomes.flatMap(({ session, date, fate }) => {
       if (fate === 'deleted') return remove('plannedSessions', session);
       return date === session.date ? [] : put('plannedSessions', { ...session, date });

@@ -2,10 +2,10 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { listOf } from '../../utils/words.js';
+import { raceDateFor, raceDaysIn } from '../calendar/races.js';
 import {
   doubleDays,
   emptyWeeks,
-  hardDays,
   phaseLengths,
   phaseOrder,
   raceDays,
@@ -21,6 +21,9 @@ import {
   strength,
 } from './checks/content.js';
 import { deloads, longestRun, returnAfterBreak, weeklyGrowth } from './checks/growth.js';
+import { hardStreaks, hardWeeks } from './checks/hardDays.js';
+import { otherRaces, timeAway } from './checks/life.js';
+import { longRun, stationWork, wallBallsAfterRuns } from './checks/preparation.js';
 import { lastDays, racePaceTouch, simulation, taperVolume, tests } from './checks/raceApproach.js';
 import { surveyBlock } from './checks/survey.js';
 import { usualWeek } from './thresholds.js';
@@ -37,7 +40,10 @@ const CHECKS = [
   lastDays,
   taperVolume,
   racePaceTouch,
-  hardDays,
+  timeAway,
+  otherRaces,
+  hardStreaks,
+  hardWeeks,
   weeklyGrowth,
   longestRun,
   deloads,
@@ -49,6 +55,9 @@ const CHECKS = [
   largestGaps,
   compromisedRuns,
   raceLoads,
+  stationWork,
+  wallBallsAfterRuns,
+  longRun,
   phaseOrder,
   phaseLengths,
 ];
@@ -71,16 +80,13 @@ const RULES_BY_IMPORTANCE = [
   'mostlyEasy',
   'stations',
   'compromisedRuns',
-  'level',
   'stationDose',
   'setSize',
-  'racePace',
-  'lifts',
   'endurance',
   'raceLike',
   'phases',
 ];
-const MOST_SPANS_NAMED = 4;
+const MOST_SPANS_NAMED = 5;
 
 /** "week 7", "weeks 3 and 5" or "weeks 2–6 and 9". */
 function nameWeeks(numbers) {
@@ -90,25 +96,39 @@ function nameWeeks(numbers) {
   const spans = Object.values(runs).flatMap((run) =>
     run.length > 2 ? `${run[0]}–${run.at(-1)}` : run,
   );
-  return spans.length > MOST_SPANS_NAMED
-    ? `${sorted.length} weeks, from week ${sorted[0]}`
-    : `weeks ${listOf(spans)}`;
+  const named = spans.length > MOST_SPANS_NAMED ? [...spans.slice(0, 3), 'several more'] : spans;
+  return `weeks ${listOf(named)}`;
 }
 
 // Logs may show only part of the volume that was stated or assumed when the block was made.
 function withStartingVolume(options, block) {
-  const sources = [options, block.generation?.options, options.partWeek && {}].filter(Boolean);
+  const sources = [options, block.generation?.volume, options.partWeek && {}].filter(Boolean);
   if (sources.length === 1) return options;
   const highest = (field) => Math.max(...sources.map((source) => usualWeek(source, 0)[field]));
   return { ...options, weeklyRunM: highest('runM'), longestRunM: highest('longestRunM') };
 }
 
+/** A Race session is the block's race or another one, whether or not the profile names it. */
+function racesOf(block, { raceDate: stated, otherRaces: named = [], sessions }) {
+  const otherDays = named.map(({ date }) => date);
+  const unnamed = sessions.filter(({ date }) => !otherDays.includes(date));
+  const raceDate = raceDateFor(block, { raceDate: stated, sessions: unnamed });
+  const days = [...otherDays, ...raceDaysIn(unnamed)].filter((date) => date !== raceDate);
+  return { raceDate, otherRaces: days.map((date) => ({ date })) };
+}
+
 /**
  * [{ rule, message, advice, sessionId }], most important first, with one finding for each kind of
- * fault. `options` are the athlete's facts and preferences; days before its `today` are let be.
+ * fault. `others` are the sessions of every other block. `options` are the athlete's facts and
+ * preferences; days before its `today` are let be.
  */
-export function checkPlan({ block, options, ...plan }) {
-  const survey = surveyBlock({ ...plan, block, options: withStartingVolume(options, block) });
+export function checkPlan({ block, options, others = [], ...plan }) {
+  if (plan.sessions.length === 0) return [];
+  const races = racesOf(block, { ...options, sessions: [...plan.sessions, ...others] });
+  const survey = surveyBlock({
+    ...{ ...plan, block, others },
+    options: { ...withStartingVolume(options, block), ...races },
+  });
   const weeksAhead = ({ session, weeks }) => {
     if (!weeks) return session.day >= survey.today ? [session.week] : [];
     return weeks.filter(({ firstDay }) => firstDay + 7 > survey.today).map(({ number }) => number);

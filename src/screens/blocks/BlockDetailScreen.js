@@ -17,11 +17,12 @@ import RoundButton from '../../components/kit/RoundButton.js';
 import Screen from '../../components/kit/Screen.js';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
-import { buildWeeks } from '../../domain/blocks/calendar.js';
 import { suggestDay } from '../../domain/blocks/schedule.js';
 import { coversDay, weekNumberOf } from '../../domain/calendar/weeks.js';
 import { useBlockSessions } from '../../hooks/useBlocks.js';
-import { useLibrary, useProfile, useRecord } from '../../hooks/useRecords.js';
+import { useGenStatus } from '../../hooks/useGeneration.js';
+import { useBlockWeeks } from '../../hooks/usePlanning.js';
+import { useProfile, useRecord } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 
 // Below this height the pinned cards shrink, to leave the list its room.
@@ -30,11 +31,11 @@ const ROOMY_HEIGHT = 700;
 function BlockDetail({ block, navigation }) {
   const blockId = block.id;
   const sessions = useBlockSessions(blockId);
-  const library = useLibrary();
   const { raceDate } = useProfile();
   const today = useToday();
   const { height, fontScale } = useWindowDimensions();
-  const weeks = buildWeeks({ block, sessions, library });
+  const weeks = useBlockWeeks(block);
+  const genStatus = useGenStatus(block);
 
   const calendar = useRef(null);
   const [weekInView, setWeekInView] = useState(() =>
@@ -64,14 +65,9 @@ function BlockDetail({ block, navigation }) {
     calendar.current?.jumpTo(weekNumberOf(block, day));
   }
 
-  function editNew(start) {
-    followAdded(start.date);
-    navigation.navigate(Routes.SessionEditor, { blockId, ...start });
-  }
-
   const sheetWeek = weeks[sheet.weekNumber - 1];
   const menuSession = sessions.find((session) => session.id === menuSessionId);
-  const unfinished = ['generating', 'partial', 'failed'].includes(block.genStatus);
+  const unfinished = ['generating', 'partial', 'failed'].includes(genStatus);
   const compact = unfinished || height / fontScale < ROOMY_HEIGHT;
   // Half a plan would be faulted for what is still to write. The menu leads to the check anyway.
   const showsCheck = sessions.length > 0 && !unfinished;
@@ -124,10 +120,9 @@ function BlockDetail({ block, navigation }) {
       {sheet.name === 'add' && sheetWeek && (
         <AddSessionSheet
           firstDay={suggestDay(sheetWeek, { today, raceDate, lastAddedDay })}
-          onAdded={followAdded}
-          onEdit={editNew}
+          block={block}
+          onChosen={followAdded}
           onClose={closeSheet}
-          {...{ block, sessions }}
         />
       )}
     </Screen>

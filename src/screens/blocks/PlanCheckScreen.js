@@ -17,7 +17,12 @@ export default function PlanCheckScreen({ navigation, route }) {
       <PlanFindings
         block={block}
         sessions={sessions}
-        onOpen={(sessionId) => navigation.navigate(Routes.SessionEditor, { blockId, sessionId })}
+        onOpen={(session) =>
+          navigation.navigate(Routes.SessionEditor, {
+            blockId: session.blockId,
+            sessionId: session.id,
+          })
+        }
       />
     </Screen>
   );

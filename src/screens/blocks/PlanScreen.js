@@ -1,38 +1,65 @@
-// The Plan tab: every block, the ones under way first.
-import BlockCard from '../../components/blocks/BlockCard.js';
+// The Plan tab: a calendar over every block and log, or the list of blocks.
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import BlockList from '../../components/blocks/BlockList.js';
+import Segments from '../../components/fields/Segments.js';
 import AppButton from '../../components/kit/AppButton.js';
-import CardList from '../../components/kit/CardList.js';
-import EmptyState from '../../components/kit/EmptyState.js';
+import RoundButton from '../../components/kit/RoundButton.js';
+import Row from '../../components/kit/Row.js';
 import Screen from '../../components/kit/Screen.js';
+import MonthCalendar from '../../components/month/MonthCalendar.js';
 import { Routes } from '../../constants/routes.js';
-import { inPlanOrder } from '../../domain/blocks/status.js';
-import { useRecordList } from '../../hooks/useRecords.js';
-import { useToday } from '../../hooks/useToday.js';
+import { Spacing } from '../../constants/theme.js';
+import { useRemembered } from '../../hooks/useRemembered.js';
+
+const VIEWS = { calendar: 'Calendar', blocks: 'Blocks' };
 
 export default function PlanScreen({ navigation }) {
-  const blocks = inPlanOrder(useRecordList('blocks'), useToday());
-  const open = (blockId) => navigation.navigate(Routes.BlockDetail, { blockId });
-  const newBlock = (
-    <AppButton icon="add" label="New block" onPress={() => navigation.navigate(Routes.BlockForm)} />
-  );
+  const [view, setView] = useRemembered('planView', 'blocks');
+  const [menuOpen, setMenuOpen] = useState(false);
+  const newBlock = () => navigation.navigate(Routes.BlockForm);
+  const isCalendar = view === 'calendar';
 
-  if (blocks.length === 0) {
-    return (
-      <Screen tab title="Plan">
-        <EmptyState
-          icon="calendar"
-          title="Create your first block"
-          message="A block is the weeks up to a race. Fill it from templates, or have AI write it for you."
-        >
-          {newBlock}
-        </EmptyState>
-      </Screen>
-    );
-  }
+  const menu = {
+    title: 'Add to your plan',
+    visible: menuOpen,
+    onClose: () => setMenuOpen(false),
+    actions: [{ icon: 'calendar', title: 'New block', onPress: newBlock }],
+  };
 
   return (
-    <Screen tab title="Plan" scroll={false} footer={newBlock}>
-      <CardList data={blocks} renderItem={({ item }) => <BlockCard block={item} onOpen={open} />} />
+    <Screen
+      tab
+      title="Plan"
+      scroll={false}
+      action={
+        isCalendar && (
+          <RoundButton icon="add" label={menu.title} onPress={() => setMenuOpen(true)} />
+        )
+      }
+      header={
+        <Segments
+          hideLabel
+          label="View"
+          choices={VIEWS}
+          value={view}
+          onChange={setView}
+          style={styles.views}
+        />
+      }
+      footer={
+        !isCalendar && (
+          <Row>
+            <AppButton grow label="New block" onPress={newBlock} />
+          </Row>
+        )
+      }
+    >
+      {isCalendar ? <MonthCalendar menu={menu} /> : <BlockList />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: Spacing.gutter, paddingBottom: Spacing.sm },
+});

@@ -27,11 +27,12 @@ const NO_ITEMS = (
 );
 
 function SessionEditor({ block, stored, params, navigation }) {
-  const { draft, errors, problem, estimatedMinutes, isUnsaved, submit } = useSessionDraft({
-    block,
-    stored,
-    params,
-  });
+  const { draft, date, logged, errors, problem, estimatedMinutes, isUnsaved, submit } =
+    useSessionDraft({
+      block,
+      stored,
+      params,
+    });
   const { form, change } = draft;
   const scroll = useRef(null);
   const [tried, setTried] = useState(false);
@@ -78,9 +79,9 @@ function SessionEditor({ block, stored, params, navigation }) {
     >
       <DraftBanner draft={draft} />
       <SessionFields
-        form={{ ...form, date: form.date ?? stored.date }}
+        form={{ ...form, date }}
         errors={tried || form.title.trim() ? errors : { ...errors, title: undefined }}
-        {...{ block, estimatedMinutes, change }}
+        {...{ block, logged, estimatedMinutes, change }}
       >
         {form.work.entries.length === 0 && NO_ITEMS}
         <ItemsEditor work={form.work} change={change} picking={picking} onPicked={stopPicking} />

@@ -1,6 +1,5 @@
-// Which days are trained, in what phases, and how many are hard.
+// Which days are trained, and in what phases.
 import countBy from 'lodash/countBy.js';
-import uniqBy from 'lodash/uniqBy.js';
 import { PHASES } from '../../../data/vocabulary.js';
 import { formatDay, weekdayOf } from '../../../utils/days.js';
 import { countOf } from '../../../utils/words.js';
@@ -12,13 +11,12 @@ import {
   PHASE_SHARE,
   RECOVERY_DAYS,
   SPECIFIC_DAYS,
-  hardDayLimit,
 } from '../thresholds.js';
 
 const PHASE_ORDER = Object.keys(PHASES);
 
-export function* raceDays({ sessions }) {
-  for (const session of sessions) {
+export function* raceDays({ own }) {
+  for (const session of own) {
     if (session.daysOut === 0) {
       const advice = 'Move this session, or mark it as the race.';
       yield { rule: 'calendar', session, headline: 'Training on race day', advice };
@@ -31,18 +29,21 @@ export function* raceDays({ sessions }) {
 }
 
 export function* doubleDays({ sessions }) {
-  for (const [index, session] of sessions.entries()) {
-    if (sessions[index - 1]?.day !== session.day) continue;
-    const advice = `Move one of the sessions on ${formatDay(session.date)} to a free day.`;
+  for (const [index, second] of sessions.entries()) {
+    const pair = [second, sessions[index - 1]];
+    const session = pair[1]?.day === second.day && pair.find(({ own }) => own);
+    if (!session) continue;
+    const whose = pair.every(({ own }) => own) ? '' : ' One is in another block.';
+    const advice = `Move one of the sessions on ${formatDay(session.date)} to a free day.${whose}`;
     yield { rule: 'calendar', session, message: 'Two sessions on one day', advice };
   }
 }
 
 // Only a generated block was asked for a count and for weekdays.
 export function* requestedDays({ block, uncounted, options, calendar, sessions, weeks, weekOf }) {
-  if (block.source !== 'ai') return;
-  const { sessionsPerWeek, trainingDays } = block.generation?.options ?? options;
-  for (const session of sessions) {
+  if (block.source === 'manual') return;
+  const { sessionsPerWeek, trainingDays } = block.generation?.prefs ?? options;
+  for (const session of sessions.filter(({ own }) => own)) {
     const { date } = session;
     if (!trainingDays?.length || trainingDays.includes(weekdayOf(date))) continue;
     const advice = `${formatDay(date, 'EEEE')} is not one of your training days.`;
@@ -72,7 +73,8 @@ export function* emptyWeeks({ weeks }) {
   const planned = weeks.filter((week) => week.planned);
   for (const week of weeks) {
     const next = planned.find(({ number }) => number > week.number);
-    if (week.sessions.length > 0 || !week.loading || !next || next === planned[0]) continue;
+    if (week.sessions.length > 0 || !week.full || !week.loading || !next || next === planned[0])
+      continue;
     yield {
       rule: 'calendar',
       session: next.sessions[0],
@@ -83,8 +85,8 @@ export function* emptyWeeks({ weeks }) {
   }
 }
 
-export function* phaseOrder({ sessions, calendar }) {
-  const labelled = sessions.filter(({ phase, daysOut }) => phase && daysOut > 0);
+export function* phaseOrder({ own, calendar }) {
+  const labelled = own.filter(({ phase, daysOut }) => phase && daysOut > 0);
   let reached = 0;
   for (const session of labelled) {
     const { phase } = session;
@@ -100,9 +102,9 @@ export function* phaseOrder({ sessions, calendar }) {
 }
 
 // A phase begins somewhere between its first session and the one before, so its length is a range.
-export function* phaseLengths({ sessions, calendar, weeks }) {
+export function* phaseLengths({ own, calendar, weeks }) {
   const { span, dayCount } = calendar;
-  const before = sessions.filter(({ day }) => day < span);
+  const before = own.filter(({ day }) => day < span);
   const complete = weeks.every(({ planned, full, loading }) => planned || !full || !loading);
   if (span < PHASED_FROM_DAYS || !complete || before.some((session) => !session.phase)) return;
   const share = { least: span * PHASE_SHARE.least, most: span * PHASE_SHARE.most };
@@ -133,33 +135,6 @@ export function* phaseLengths({ sessions, calendar, weeks }) {
         headline: 'The phases are out of balance',
         advice,
       };
-    }
-  }
-}
-
-export function* hardDays({ sessions, weeks }) {
-  const hard = uniqBy(
-    sessions.filter((session) => session.hard),
-    'day',
-  );
-  for (const [index, session] of hard.entries()) {
-    const eve = hard[index - 1];
-    if (eve?.day !== session.day - 1) continue;
-    const advice = `Put an easy day between “${eve.title}” and “${session.title}”.`;
-    yield { rule: 'hardDays', session, message: 'Two hard days in a row', advice };
-  }
-  for (const week of weeks) {
-    const count = week.sessions.length;
-    const limit = hardDayLimit(count);
-    const hardOnes = hard.filter((session) => session.week === week.number);
-    if (hardOnes.length > limit) {
-      const advice = `A week of ${count} sessions has room for ${countOf(limit, 'hard day')}.`;
-      yield { rule: 'hardDays', session: hardOnes.at(-1), message: 'Too many hard days', advice };
-    }
-    const working = week.sessions.filter((session) => session.type !== 'recovery');
-    if (uniqBy(working, 'day').length === 7) {
-      const advice = 'Take one day off, or make it a recovery session.';
-      yield { rule: 'hardDays', session: working.at(-1), message: 'No rest day', advice };
     }
   }
 }

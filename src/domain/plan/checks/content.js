@@ -6,6 +6,7 @@ import { DIVISIONS } from '../../../data/race.js';
 import { listOf } from '../../../utils/words.js';
 import { metricInSentence } from '../../race/standards.js';
 import { itemFault } from '../itemRules.js';
+import { awayOn } from '../life.js';
 import { PACE_ZONES } from '../paces.js';
 import { stationChoices } from '../substitutes.js';
 import {
@@ -18,12 +19,12 @@ import {
   leastEasyShare,
   weakestStations,
 } from '../thresholds.js';
-import { sessionsFrom, sessionsOf, percent, spansOf } from './survey.js';
+import { canRun, sessionsFrom, sessionsOf, percent, spansOf } from './survey.js';
+import { tooLow } from './trifles.js';
 
 const RISING_SHARE = 1.05;
 
 const named = (codes) => listOf(codes.map(metricInSentence));
-const canRun = ({ avoid }) => !avoid?.includes('running');
 const stationDayOf = (sessions) => maxBy(sessions, ({ stations }) => stations.size);
 const trains = (sessions, code) => sessions.some(({ stations }) => stations.has(code));
 
@@ -33,9 +34,10 @@ function zonesOf({ purpose, type, intensity }) {
   return intensity === 'easy' || type === 'recovery' ? ['easy'] : Object.keys(PACE_ZONES);
 }
 
-export function* items({ sessions, library, options, units }) {
-  for (const session of sessions) {
-    const context = { library, options, units, zones: zonesOf(session) };
+export function* items({ own, library, options, units }) {
+  for (const session of own) {
+    const equipment = awayOn(session.date, options)?.kit ?? options.equipment;
+    const context = { library, options: { ...options, equipment }, units, zones: zonesOf(session) };
     for (const item of session.items) {
       const fault = itemFault(item, context);
       if (fault) yield { ...fault, session };
@@ -50,16 +52,18 @@ const isRunningRising = (span) =>
 export function* balance({ trainingWeeks, options }) {
   for (const weeks of spansOf(trainingWeeks, BALANCE_WEEKS)) {
     const sessions = sessionsOf(weeks);
-    const total = (field) => sumBy(sessions, field);
+    // Nobody knows what a weekly class will hold.
+    const known = sessions.filter(({ fixed }) => !fixed);
+    const total = (field) => sumBy(known, field);
     const easyShare = 1 - total('effortMinutes') / total('enduranceMinutes');
     const least = leastEasyShare(Math.round(sessions.length / BALANCE_WEEKS));
-    if (easyShare < least) {
+    if (tooLow(easyShare, least)) {
       const advice = `${percent(easyShare)} of your endurance work is easy. Aim for ${percent(least)} or more.`;
       const session = maxBy(weeks.at(-1).sessions, 'effortMinutes');
       yield { rule: 'mostlyEasy', session, weeks, message: 'Too little easy training', advice };
     }
     const runShare = total('runMinutes') / total('minutes');
-    if (runShare < LEAST_RUN_SHARE && canRun(options) && !isRunningRising(weeks)) {
+    if (tooLow(runShare, LEAST_RUN_SHARE) && canRun(options) && !isRunningRising(weeks)) {
       const advice = `Running is half of the race and ${percent(runShare)} of this training. Build it to 45%.`;
       const session = minBy(weeks.at(-1).sessions, 'runMinutes');
       yield { rule: 'mostlyEasy', session, weeks, message: 'Too little running', advice };
@@ -70,16 +74,21 @@ export function* balance({ trainingWeeks, options }) {
 const isCompromised = ({ type, purpose, changes }) =>
   type === 'compromisedRun' || purpose === 'simulation' || changes >= COMPROMISED.leastChanges;
 
-export function* strength({ sessions, trainingWeeks }) {
+export function* strength({ around, trainingWeeks }) {
   const isHardRun = (one) => one.hard && (one.runMinutes > 0 || isCompromised(one));
-  for (const session of sessions.filter(({ heavyLegs }) => heavyLegs)) {
-    const run = sessions.find((next) => next.day === session.day + 1 && isHardRun(next));
-    if (session.daysOut > 0 && session.daysOut <= NO_HEAVY_LEGS_DAYS) {
+  for (const session of around.filter(({ heavyLegs }) => heavyLegs)) {
+    const run = around.find((next) => next.day === session.day + 1 && isHardRun(next));
+    if (session.own && session.daysOut > 0 && session.daysOut <= NO_HEAVY_LEGS_DAYS) {
       const advice = 'Do your last heavy leg session more than 7 days before the race.';
       yield { rule: 'strength', session, headline: 'Heavy legs in race week', advice };
-    } else if (run) {
+    } else if (run && (session.own || run.own)) {
       const advice = `Lift after “${run.title}”, or leave a day between them.`;
-      yield { rule: 'strength', session, message: 'Heavy legs the day before a hard run', advice };
+      yield {
+        rule: 'strength',
+        session: session.own ? session : run,
+        message: 'Heavy legs the day before a hard run',
+        advice,
+      };
     }
   }
   for (const week of trainingWeeks) {
@@ -133,7 +142,7 @@ export function* largestGaps({ trainingWeeks, library, options }) {
   }
 }
 
-export function* compromisedRuns({ sessions, trainingWeeks, options }) {
+export function* compromisedRuns({ own, trainingWeeks, options }) {
   if (!canRun(options)) return;
   const lacking = [
     ...spansOf(
@@ -156,7 +165,7 @@ export function* compromisedRuns({ sessions, trainingWeeks, options }) {
     if (session)
       yield { rule: 'compromisedRuns', session, message: 'Too many compromised runs', advice };
   }
-  for (const session of sessions) {
+  for (const session of own) {
     const { type, items: planned } = session;
     const thin = planned.length > 0 && session.changes < COMPROMISED.leastChanges;
     if (type !== 'compromisedRun' || !thin) continue;

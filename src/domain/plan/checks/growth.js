@@ -1,5 +1,6 @@
 // How fast the load rises, when it eases, and how it comes back after a break.
 import maxBy from 'lodash/maxBy.js';
+import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import { formatMinutes } from '../../../utils/durations.js';
 import { formatDistance } from '../../../utils/units.js';
@@ -17,13 +18,20 @@ import {
   weeklyRunLimitM,
 } from '../thresholds.js';
 import { sessionsFrom, percent } from './survey.js';
-
-// Runs are planned to a tenth of a kilometre or mile, and that rounding is no jump.
-const SLACK_M = { km: 85, mi: 170 };
+import { tooFar, tooLong } from './trifles.js';
 
 const distanceIn = (units) => (metres) => formatDistance(metres, units.distanceUnit, 1);
 
-export function* weeklyGrowth({ weeks, options, units, today }) {
+/** The weeks that other blocks still have planned before this one starts, as far back as growth looks. */
+const weeksLeadingIn = ({ around, today }) =>
+  range(-GROWTH_WEEKS * 7, 0, 7).map((first) => {
+    const sessions = first + 7 > today ? sessionsFrom(around, { first, dayCount: 7 }) : [];
+    const totals = { minutes: sumBy(sessions, 'minutes'), runM: sumBy(sessions, 'runM') };
+    return { ...totals, planned: sessions.length > 1, full: true };
+  });
+
+export function* weeklyGrowth({ weeks, around, options, units, today }) {
+  const earlier = [...weeksLeadingIn({ around, today }), ...weeks];
   const far = distanceIn(units);
   const opening = weeks.find(({ planned }) => planned);
   const usualUntil = Math.max(today, opening?.firstDay) + 7 * (GROWTH_WEEKS + 1);
@@ -32,8 +40,8 @@ export function* weeklyGrowth({ weeks, options, units, today }) {
     const usual = usualWeek(options, week.sessions.length);
     const starter = starterWeek(week.sessions.length);
     // A short first week is no measure of what a whole one may hold.
-    const before = weeks
-      .slice(Math.max(0, index - GROWTH_WEEKS), index)
+    const before = earlier
+      .slice(index, index + GROWTH_WEEKS)
       .filter(({ planned, full }) => planned && full);
     const remembered = before.length === 0 || week.firstDay < usualUntil;
     const known = [...before, remembered && usual, before.length > 0 && starter].filter(Boolean);
@@ -41,7 +49,7 @@ export function* weeklyGrowth({ weeks, options, units, today }) {
     const guessed = before.length === 0 && !usual.runKnown;
     const highestM = maxBy(usual.runKnown || guessed ? known : [...before, starter], 'runM').runM;
     const limitM = guessed ? highestM : weeklyRunLimitM(highestM);
-    if (week.runM > limitM + SLACK_M[units.distanceUnit]) {
+    if (tooFar(week.runM, limitM)) {
       const from = guessed ? 'with no running logged' : `after ${far(highestM)}`;
       yield {
         rule: 'weeklyGrowth',
@@ -53,7 +61,7 @@ export function* weeklyGrowth({ weeks, options, units, today }) {
     }
 
     const highest = maxBy(known, 'minutes')?.minutes;
-    if (highest && week.minutes > Math.ceil(weeklyMinutesLimit(highest))) {
+    if (highest && tooLong(week.minutes, weeklyMinutesLimit(highest))) {
       const [now, was, limit] = [week.minutes, highest, weeklyMinutesLimit(highest)].map(
         formatMinutes,
       );
@@ -68,11 +76,12 @@ export function* weeklyGrowth({ weeks, options, units, today }) {
   }
 }
 
-export function* longestRun({ sessions, options, units, today }) {
+export function* longestRun({ around, options, units, today }) {
   const far = distanceIn(units);
-  const runs = sessions.filter(({ runM }) => runM > 0);
+  // What another block planned for days gone by is in the logs, if it was run.
+  const runs = around.filter(({ runM, own, day }) => runM > 0 && (own || day >= today));
   const { longestRunM, runKnown } = usualWeek(options, 0);
-  for (const session of runs) {
+  for (const session of runs.filter(({ own }) => own)) {
     const first = session.day - LONGEST_RUN_DAYS;
     const recent = sessionsFrom(runs, { first, dayCount: LONGEST_RUN_DAYS }).map(
       ({ runM }) => runM,
@@ -80,7 +89,7 @@ export function* longestRun({ sessions, options, units, today }) {
     const remembered = recent.length === 0 || first < Math.max(today, runs[0].day);
     const longestM = Math.max(...recent, remembered ? longestRunM : starterWeek(0).longestRunM);
     const limitM = longestRunLimitM(longestM);
-    if (session.runM <= limitM + SLACK_M[units.distanceUnit]) continue;
+    if (!tooFar(session.runM, limitM)) continue;
     const guessed = recent.length === 0 && !runKnown && !options.longestRunM;
     const from = guessed ? 'with no run logged' : `up from ${far(longestM)}`;
     yield {
@@ -96,17 +105,18 @@ export function* deloads({ weeks, calendar, replanDay }) {
   if (calendar.dayCount < LONG_BLOCK_DAYS) return;
   let loaded = 0;
   for (const [index, week] of weeks.entries()) {
-    const share = week.minutes / weeks[index - 1]?.minutes;
+    const before = weeks[index - 1]?.minutes ?? 0;
     const judged = week.full && week.planned && week.loading && week.minutes > 0;
     const finding = { rule: 'deload', session: maxBy(week.sessions, 'minutes'), weeks: [week] };
     const midPlan = loaded > 1 && week.firstDay >= replanDay + 7 && weeks[index + 1]?.planned;
-    if (judged && midPlan && share < DELOAD_SHARE.least) {
-      const advice = `It holds ${percent(share)} of the week before; 60–80% is rest enough.`;
+    if (judged && midPlan && tooLong(before * DELOAD_SHARE.least, week.minutes)) {
+      const advice = `It holds ${percent(week.minutes / before)} of the week before; 60–80% is rest enough.`;
       yield { ...finding, message: 'A very deep drop in training', advice };
     }
-    loaded = judged && !(share <= DELOAD_SHARE.most) ? loaded + 1 : 0;
+    const lighter = week.minutes < before && !tooLong(week.minutes, before * DELOAD_SHARE.most);
+    loaded = judged && !lighter ? loaded + 1 : 0;
     if (loaded > MOST_LOADING_WEEKS) {
-      const advice = 'After four weeks of loading, cut one to 60–80% of the week before.';
+      const advice = `Weeks ${week.number - MOST_LOADING_WEEKS}–${week.number} are ${loaded} full weeks in a row. Cut the last to 60–80% of the one before.`;
       yield { ...finding, message: 'A lighter week is due', advice };
       loaded = 0;
     }

@@ -21,6 +21,7 @@ import {
   within,
 } from '../thresholds.js';
 import { sessionsFrom, sessionsOf, percent } from './survey.js';
+import { tooLong } from './trifles.js';
 
 const outBy = (sessions, days) => sessions.filter(({ daysOut }) => within(daysOut, days));
 const isSimulation = (session) => session.purpose === 'simulation';
@@ -33,21 +34,22 @@ export function* taperVolume({ sessions, weeks, trainingWeeks, calendar, replanD
   const peak = maxBy(weeks.filter(leadsIn), 'minutes').minutes;
   for (const { daysOut, share } of TAPER_WEEKS) {
     const week = outBy(sessions, daysOut);
-    const held = sumBy(week, 'minutes') / peak;
+    const minutes = sumBy(week, 'minutes');
+    const over = tooLong(minutes, peak * share.most);
     const whole = week.length > 1 && calendar.raceDay - daysOut.least < calendar.dayCount;
-    if (!peak || within(held, share) || (held < share.least && !whole)) continue;
+    if (!peak || !(over || (whole && tooLong(peak * share.least, minutes)))) continue;
     const [from, to] = [share.least, share.most].map((part) => formatMinutes(peak * part));
     yield {
       rule: 'taper',
       session: maxBy(week, 'minutes'),
-      headline: held > share.most ? 'Not enough taper before the race' : 'The taper cuts too deep',
-      advice: `Days ${daysOut.most} to ${daysOut.least} before it hold ${percent(held)} of your biggest week. Aim for ${from} to ${to}.`,
+      headline: over ? 'Not enough taper before the race' : 'The taper cuts too deep',
+      advice: `Days ${daysOut.most} to ${daysOut.least} before it hold ${percent(minutes / peak)} of your biggest week. Aim for ${from} to ${to}.`,
     };
   }
 }
 
-export function* lastDays({ sessions }) {
-  for (const session of sessions.filter(({ daysOut }) => daysOut > 0)) {
+export function* lastDays({ own }) {
+  for (const session of own.filter(({ daysOut }) => daysOut > 0)) {
     if (session.hard && session.daysOut <= QUIET_DAYS) {
       const advice = 'Rest or jog in the last 2 days, so that you start fresh.';
       yield { rule: 'taper', session, headline: 'A hard session just before the race', advice };

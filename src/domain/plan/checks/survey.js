@@ -4,18 +4,24 @@ import partition from 'lodash/partition.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { daysBetween } from '../../../utils/days.js';
+import { addDays, daysBetween, listDays } from '../../../utils/days.js';
 import { roundTo } from '../../../utils/numbers.js';
-import { leadDaysOf, weekOfDay } from '../../calendar/weeks.js';
+import { coversDay, leadDaysOf, weekOfDay } from '../../calendar/weeks.js';
+import { awayOn, daysSinceOtherRace } from '../life.js';
 import { measureSession } from '../measure.js';
 import { blockCalendar, isLoadingPhase } from '../phases.js';
+import { LONGEST_RUN_DAYS } from '../thresholds.js';
 
 // A week with fewer sessions is still being planned, so nothing is called missing from it.
 const PLANNED_FROM_SESSIONS = 2;
 
-function surveyWeek(number, { sessions = [], block, calendar }) {
+function surveyWeek(number, { sessions = [], block, calendar, options }) {
   const firstDay = (number - 1) * 7 - leadDaysOf(block);
-  const full = firstDay >= 0 && firstDay + 7 <= calendar.dayCount;
+  // A week cut by a trip or another race is as little a measure as one cut by the block's ends.
+  const isCut = listDays(addDays(block.startDate, firstDay), 7).some(
+    (date) => awayOn(date, options) || daysSinceOtherRace(date, options) !== null,
+  );
+  const full = firstDay >= 0 && firstDay + 7 <= calendar.dayCount && !isCut;
   const planned = sessions.length >= PLANNED_FROM_SESSIONS;
   const phases = range(Math.max(0, firstDay), firstDay + 7).map(calendar.phaseOn);
   return {
@@ -33,25 +39,31 @@ function surveyWeek(number, { sessions = [], block, calendar }) {
 
 /**
  * Each of its `sessions` gains its measures, its `week` and its `day`, counted from 0 at the block's
- * start. A week's `firstDay` is its Monday, which for a short week 1 is before day 0.
+ * start. They are all that fall on the block's days, its `own` and those of the `others`; `around`
+ * adds the weeks on either side. A week's `firstDay` is its Monday, which may be before day 0.
  */
-export function surveyBlock({ block, sessions: all, library, units, options }) {
+export function surveyBlock({ block, sessions: all, others, library, units, options }) {
   const calendar = blockCalendar({ ...block, raceDate: options.raceDate });
   const dayOf = (date) => daysBetween(block.startDate, date);
   const weekOf = (day) => weekOfDay(day + leadDaysOf(block));
+  const [from, to] = [addDays(block.startDate, -LONGEST_RUN_DAYS), addDays(block.endDate, 7)];
   const [uncounted, counted] = partition(
-    all,
+    [
+      ...all.map((session) => ({ ...session, own: true })),
+      ...others.filter(({ date }) => date >= from && date <= to),
+    ],
     ({ skipped, purpose }) => skipped || purpose === 'race',
   );
-  const sessions = sortBy(counted, ['date', 'order']).map((session) => {
+  const around = sortBy(counted, ['date', 'order']).map((session) => {
     const day = dayOf(session.date);
     const measures = measureSession(session, { library, paces: options.paces });
     return { ...session, day, week: weekOf(day), daysOut: calendar.raceDay - day, ...measures };
   });
-  const replanDay = dayOf(block.generation?.options.fromDate ?? block.startDate);
+  const sessions = around.filter(({ own, date }) => own || coversDay(block, date));
+  const replanDay = dayOf(block.generation?.fromDate ?? block.startDate);
   const byWeek = groupBy(sessions, 'week');
   const weeks = range(1, weekOf(calendar.dayCount - 1) + 1).map((number) =>
-    surveyWeek(number, { sessions: byWeek[number], block, calendar }),
+    surveyWeek(number, { sessions: byWeek[number], block, calendar, options }),
   );
   return {
     block,
@@ -60,6 +72,8 @@ export function surveyBlock({ block, sessions: all, library, units, options }) {
     options,
     calendar,
     sessions,
+    own: sessions.filter(({ own }) => own),
+    around,
     uncounted,
     weeks,
     weekOf,
@@ -78,6 +92,8 @@ export const spansOf = (weeks, size) =>
   weeks
     .map((_, index) => weeks.slice(index, index + size))
     .filter((span) => span.length === size && span.at(-1).number - span[0].number === size - 1);
+
+export const canRun = ({ avoid }) => !avoid?.includes('running');
 
 export const sessionsOf = (weeks) => weeks.flatMap(({ sessions }) => sessions);
 

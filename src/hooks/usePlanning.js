@@ -1,0 +1,39 @@
+// What the planning screens know beyond one block's sessions.
+import { buildWeeks } from '../domain/blocks/calendar.js';
+import { raceDateFor } from '../domain/calendar/races.js';
+import { useBlockSessions, useSessionLogs } from './useBlocks.js';
+import { useAthleteFacts } from './useGeneration.js';
+import { useNotice } from './useNotice.js';
+import { useLibrary, useProfile, useRecordList, useRecords } from './useRecords.js';
+import { useSave } from './useSave.js';
+
+/** The `plan` that moving, swapping and skipping take. */
+export function useWholePlan() {
+  const blocks = useRecords('blocks');
+  const sessions = useRecordList('plannedSessions');
+  const loggedIds = useSessionLogs();
+  return { blocks, sessions, loggedIds };
+}
+
+/** Gives `apply({ changes, error }, message)`, which resolves to whether they were saved. */
+export function useReschedule() {
+  const save = useSave();
+  const notify = useNotice();
+  return async ({ changes, error }, message) => {
+    if (error) notify({ message: error, tone: 'error' });
+    return !error && save(changes, { message, undo: true });
+  };
+}
+
+export function useBlockWeeks(block) {
+  const sessions = useBlockSessions(block.id);
+  const library = useLibrary();
+  const { paces } = useAthleteFacts();
+  return buildWeeks({ block, sessions, library, paces });
+}
+
+export function useRaceDateFor(block) {
+  const { raceDate } = useProfile();
+  const sessions = useRecordList('plannedSessions');
+  return raceDateFor(block, { raceDate, sessions });
+}
