@@ -85,10 +85,13 @@ test('half a mile reads back as half a mile', () => {
   expect(describeItem(saved('run', { distanceM: '800' }, IMPERIAL), IMPERIAL)).toBe('800 m');
 });
 
-test('minutes typed as seconds are caught by the speed they would need', () => {
-  expect(errorsOf('run', { distanceM: '5', durationSec: '30' }).durationSec).toMatch(
-    '5 km in 0:30',
+test('a time that would need an impossible speed is read as minutes, or else refused', () => {
+  expect(saved('run', { distanceM: '5', durationSec: '30' }).durationSec).toBe(1800);
+  expect(saved('run', { distanceM: '200', durationSec: '30' }).durationSec).toBe(30);
+  expect(errorsOf('run', { distanceM: '5', durationSec: '430' }).durationSec).toMatch(
+    '5 km in 4:30',
   );
+  expect(errorsOf('run', { paceSecPerKm: '45' }).paceSecPerKm).toBe('Nobody is that fast');
   expect(errorsOf('run', { distanceM: '5', durationSec: '3000' })).toEqual({});
 });
 

@@ -8,7 +8,7 @@ import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import FactRow from '../kit/FactRow.js';
 
-export default function ItemLines({ work, notes }) {
+export default function ItemLines({ work, notes, describe = describeItem }) {
   const itemFormat = useItemFormat();
 
   const drawItem = (item, index) => (
@@ -16,7 +16,7 @@ export default function ItemLines({ work, notes }) {
       <FactRow
         tabular
         label={itemName(item, itemFormat.library)}
-        value={describeItem(item, itemFormat)}
+        value={describe(item, itemFormat)}
       />
       {notes && item.note ? (
         <AppText variant="caption" tone="muted">

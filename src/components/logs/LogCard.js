@@ -1,12 +1,14 @@
-// A log in a list. With `exerciseId` it shows that exercise's items alone.
+// A log in a list. With `exerciseId` it shows that exercise's items alone, set by set.
 import { CategoryLook, SessionLook } from '../../constants/theme.js';
-import { mainWork } from '../../domain/items/describe.js';
+import { describeItem } from '../../domain/items/describe.js';
+import { isSession } from '../../domain/items/items.js';
 import { isFullRace, logTitle } from '../../domain/logs/logs.js';
+import { cardLines, describeByTopSet } from '../../domain/logs/summary.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import { useStoreState } from '../../hooks/useStores.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDayFrom } from '../../utils/days.js';
-import { formatMinutes } from '../../utils/durations.js';
+import { formatHours, formatMinutes } from '../../utils/durations.js';
 import ItemLines from '../items/ItemLines.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
@@ -14,19 +16,13 @@ import Card from '../kit/Card.js';
 import CardHeading from '../kit/CardHeading.js';
 import Icon from '../kit/Icon.js';
 
-const MOST_LINES = 4;
-
 function lookOf(log, library) {
   if (isFullRace(log)) return { icon: 'flag', tone: 'behind' };
   if (log.type) return SessionLook[log.type];
-  if (log.items.length === 0) return { icon: 'moon', tone: 'secondary' };
+  if (!isSession(log)) return { icon: 'moon', tone: 'secondary' };
+  if (log.items.length === 0) return SessionLook.mixed;
   const { category = 'station' } = library.get(log.items[0].exerciseId) ?? {};
   return CategoryLook[category];
-}
-
-function linesOf({ items }, { exerciseId, library }) {
-  if (exerciseId) return items.filter((item) => item.exerciseId === exerciseId);
-  return items.length > MOST_LINES ? mainWork(items, library).slice(0, MOST_LINES) : items;
 }
 
 export default function LogCard({ log, exerciseId, onPress }) {
@@ -36,13 +32,13 @@ export default function LogCard({ log, exerciseId, onPress }) {
     state.pending.has(`loggedSessions/${log.id}`),
   );
   const { note, rpe, energy, sleepHours = null } = log.debrief ?? {};
-  const lines = linesOf(log, { exerciseId, library });
-  const more = log.items.length - lines.length;
+  const { items, more } = cardLines(log, { exerciseId, library });
   const facts = [
     more > 0 && `+${more} more`,
     rpe && `RPE ${rpe}`,
     energy && `Energy ${energy}/5`,
-    sleepHours !== null && `Slept ${sleepHours} h`,
+    sleepHours !== null && `Slept ${formatHours(sleepHours)}`,
+    log.heartRate && `${log.heartRate} bpm`,
   ].filter(Boolean);
 
   return (
@@ -60,7 +56,12 @@ export default function LogCard({ log, exerciseId, onPress }) {
           onPress && <Icon name="chevron-forward" size={18} tone="secondary" />
         )}
       </CardHeading>
-      {lines.length > 0 && <ItemLines work={{ ...log, items: lines }} />}
+      {items.length > 0 && (
+        <ItemLines
+          work={{ items, groups: log.groups }}
+          describe={exerciseId ? describeItem : describeByTopSet}
+        />
+      )}
       {note ? (
         <AppText variant="small" tone="secondary" numberOfLines={2}>
           {`“${note}”`}

@@ -1,56 +1,81 @@
-// An athlete's best single sets of one exercise.
-import minBy from 'lodash/minBy.js';
+// An athlete's best single sets of one exercise, and how each has moved.
+import sortBy from 'lodash/sortBy.js';
 import { formatDuration } from '../../utils/durations.js';
-import { formatNumber } from '../../utils/numbers.js';
-import { formatDistance, formatLoad } from '../../utils/units.js';
+import { formatNumber, toStep } from '../../utils/numbers.js';
+import { fromKg, fromMetres } from '../../utils/units.js';
 import { distanceUnitOf } from '../items/describe.js';
-import { describeWork } from '../race/standards.js';
-import { metricOfExercise } from '../scoreboard/efforts.js';
-import { effortsAt } from '../scoreboard/history.js';
+import { isTimedWork } from '../items/items.js';
+import { setsOf } from '../items/sets.js';
+import { timesByWork } from './fastest.js';
+import { estimateOneRepMax } from './oneRepMax.js';
+import { assistOf } from './topSet.js';
 
-const MOST_SHOWN = 3;
+export const ONE_REP_MAX = 'Estimated 1RM';
+const TIME = { lowerIsBetter: true, format: formatDuration };
 
-/** Only the race's own effort counts, as on the scoreboard: a quick 250 m is not a best row. */
-function fastestEffort(exercise, { logs, division }) {
-  const metric = metricOfExercise(exercise.id);
-  const effort = metric && minBy(effortsAt(metric, { division, logs }), 'sec');
-  if (!effort) return null;
-  const work = metric === 'raceTotal' ? 'finish' : describeWork(metric);
-  return { label: `Fastest ${work}`, value: formatDuration(effort.sec), date: effort.date };
-}
+/** Each way to be good at the exercise, as { label, marks, format }, with amounts in the athlete's units. */
+function measuresOf(exercise, { sets, ...athlete }) {
+  const { units } = athlete;
+  const { weightUnit } = units;
+  const measure = (label, amountOf, look) => ({
+    label,
+    format: formatNumber,
+    marks: sets
+      .map((set) => ({ ...set, amount: amountOf(set) }))
+      .filter(({ amount }) => Number.isFinite(amount)),
+    ...look,
+  });
+  const inUnit = (unit) => ({ format: (amount) => `${formatNumber(amount)} ${unit}` });
+  const weight = (kg) => (Number.isFinite(kg) ? fromKg(kg, weightUnit) : null);
+  const farthestM = sets.reduce((most, set) => Math.max(most, set.distanceM ?? 0), 0);
+  const far = distanceUnitOf(exercise, { distanceM: farthestM, units });
+  const ownTime = (set) => (isTimedWork(set) ? set.durationSec : null);
+  const oneRepMax = (set) => estimateOneRepMax(set) && toStep(weight(estimateOneRepMax(set)), 0.5);
 
-function highest(field, { exerciseId, logs }) {
-  let best = { amount: 0 };
-  for (const { date, items } of logs) {
-    for (const item of items) {
-      if (item.exerciseId === exerciseId && item[field] > best.amount)
-        best = { amount: item[field], date };
-    }
-  }
-  return best;
-}
-
-/** Up to three of { label, value, date }, dated when first reached. `logs` are newest first. */
-export function bestsOf(exercise, { logs, division, units }) {
-  const oldestFirst = [...logs].reverse();
-  const most = (label, { field, show }) => {
-    const { amount, date } = highest(field, { exerciseId: exercise.id, logs: oldestFirst });
-    return date && { label, value: show(amount), date };
-  };
-  const lastingIsBetter =
-    exercise.category === 'run' || (exercise.measure === 'time' && exercise.id !== 'race');
-
+  // An athlete's own exercise that is only timed is a workout to get through.
+  const isWorkout = !exercise.builtIn && !exercise.hold && exercise.category !== 'mobility';
+  const isHelped = exercise.assisted || sets.every((set) => set.assistKg);
+  const leastHelp = measure('Least assistance', (set) => weight(assistOf(set, exercise)), {
+    ...inUnit(weightUnit),
+    lowerIsBetter: true,
+  });
   return [
-    fastestEffort(exercise, { logs: oldestFirst, division }),
-    most('Heaviest', { field: 'loadKg', show: (kg) => formatLoad(kg, units.weightUnit) }),
-    most('Most reps', { field: 'reps', show: formatNumber }),
-    most('Farthest', {
-      field: 'distanceM',
-      show: (distanceM) =>
-        formatDistance(distanceM, distanceUnitOf(exercise, { distanceM, units })),
-    }),
-    lastingIsBetter && most('Longest', { field: 'durationSec', show: formatDuration }),
-  ]
-    .filter(Boolean)
-    .slice(0, MOST_SHOWN);
+    exercise.hold && measure('Longest', ownTime, { format: formatDuration }),
+    ...timesByWork(exercise, { sets: exercise.hold ? [] : sets, ...athlete }).map((times) => ({
+      ...times,
+      ...TIME,
+    })),
+    isWorkout && measure('Fastest', ownTime, TIME),
+    isHelped && leastHelp,
+    !isHelped && measure('Heaviest', (set) => weight(set.loadKg || null), inUnit(weightUnit)),
+    !isHelped && exercise.measure === 'load' && measure(ONE_REP_MAX, oneRepMax, inUnit(weightUnit)),
+    measure('Most reps', (set) => (set.assistKg && !isHelped ? null : set.reps)),
+    measure('Farthest', (set) => set.distanceM && fromMetres(set.distanceM, far), inUnit(far)),
+    measure('Most calories', (set) => set.calories),
+  ].filter((each) => each?.marks?.length > 0);
+}
+
+/**
+ * Each best as { label, value, date }, dated when first reached, with the best set of each of its
+ * `days`, oldest first, and the `format` of their `amount`s. Warm-up sets are left out.
+ */
+export function bestsOf(exercise, { logs, ...athlete }) {
+  const sets = logs.flatMap((log) =>
+    setsOf(log)
+      .filter((set) => set.exerciseId === exercise.id && !set.warmUp)
+      .map((set) => ({ ...set, date: log.date, logId: log.id })),
+  );
+  return measuresOf(exercise, { sets, logs, ...athlete }).map(
+    ({ label, marks, format, lowerIsBetter }) => {
+      const better = (best, mark) =>
+        !best || (lowerIsBetter ? mark.amount < best.amount : mark.amount > best.amount)
+          ? mark
+          : best;
+      const byDay = new Map();
+      for (const mark of marks) byDay.set(mark.date, better(byDay.get(mark.date), mark));
+      const days = sortBy([...byDay.values()], 'date');
+      const { amount, date } = days.reduce(better);
+      return { label, value: format(amount), date, days, format };
+    },
+  );
 }

@@ -7,8 +7,9 @@ export function workToFormat2(session) {
   const groups = [];
   const isRace = session.items[0]?.exerciseId === 'race';
   const items = session.items.map(({ group, ...item }, place) => {
-    // Only neighbours shared a group, and the first of them spoke for all.
-    if (group && group.id !== session.items[place - 1]?.group?.id) {
+    // Only neighbours shared a group, and each was counted by its own copy of the rounds.
+    const above = session.items[place - 1]?.group;
+    if (group && (group.id !== above?.id || group.rounds !== above.rounds)) {
       groups.push({ ...group, id: `g${groups.length + 1}`, kind: 'rounds' });
     }
     const raceRun = isRace && item.exerciseId === 'run' && RACE_RUN.exec(item.note)?.[1];

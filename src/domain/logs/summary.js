@@ -1,0 +1,50 @@
+// A log in the few lines that its card has room for.
+import uniqBy from 'lodash/uniqBy.js';
+import { formatLoad } from '../../utils/units.js';
+import { assistOf, topSet } from '../bests/topSet.js';
+import { describeItem, mainWork } from '../items/describe.js';
+import { foldSets, setsOf } from '../items/sets.js';
+
+const MOST_LINES = 4;
+
+const isLoneLift = (item) => item.reps && !item.groupId && !item.durationSec;
+const setsIn = (items) => setsOf({ items });
+
+/** A lift that was logged as an item for each set reads as one. */
+function joinLifts(items) {
+  const runs = [];
+  for (const item of items) {
+    const [first] = runs.at(-1) ?? [];
+    if (first?.exerciseId === item.exerciseId && [first, item].every(isLoneLift))
+      runs.at(-1).push(item);
+    else runs.push([item]);
+  }
+  return runs.map(([first, ...others]) => {
+    if (others.length === 0) return first;
+    const { exerciseId, exerciseName } = first;
+    const sets = setsIn([first, ...others]);
+    return { exerciseId, exerciseName, sets: sets.length, ...foldSets(sets) };
+  });
+}
+
+/** The `items` to show, of one exercise if it is given, and how many `more` there are. */
+export function cardLines(log, { exerciseId, library }) {
+  const all = joinLifts(log.items);
+  const main = all.length > MOST_LINES ? mainWork(all, library).slice(0, MOST_LINES) : all;
+  const items = exerciseId ? all.filter((item) => item.exerciseId === exerciseId) : main;
+  return { items, more: all.length - items.length };
+}
+
+/** "5 sets · top 122.5 kg × 3" for a lift whose weights differ. Any other item is described in full. */
+export function describeByTopSet(item, itemFormat) {
+  const sets = isLoneLift(item) ? setsIn([item]) : [];
+  if (uniqBy(sets, (set) => set.assistKg ?? set.loadKg).length < 2)
+    return describeItem(item, itemFormat);
+  const exercise = itemFormat.library.get(item.exerciseId);
+  const top = topSet(sets, exercise);
+  const assistKg = assistOf(top, exercise);
+  const kg = assistKg || top.loadKg;
+  const weight = kg ? formatLoad(kg, itemFormat.units.weightUnit) : 'bodyweight';
+  const reps = top.reps ? ` × ${top.reps}` : '';
+  return `${sets.length} sets · top ${weight}${assistKg ? ' assist' : ''}${reps}`;
+}
