@@ -8,7 +8,7 @@ export const bundleOptions = (folder) => ({
   bundle: true,
   platform: 'node',
   format: 'esm',
-  external: ['firebase-admin', 'firebase-functions', 'ai', '@ai-sdk/*', 'valibot', '@valibot/*'],
+  external: ['firebase-admin', 'firebase-functions', 'ai', '@ai-sdk/*', 'jsonrepair', 'valibot'],
 });
 
 if (process.argv[1] === import.meta.filename) await build(bundleOptions(import.meta.dirname));

@@ -2,15 +2,15 @@
 // rules that its sessions break as written and as saved.
 import countBy from 'lodash/countBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { writeBlock } from '../../functions/src/ai/writeBlock.js';
+import { correctWork } from '../../src/domain/generation/correct.js';
 import { plannedSessionOf } from '../../src/domain/generation/sessions.js';
 import {
   buildLibrary,
   exerciseFromAi,
   BUILT_IN_LIBRARY,
 } from '../../src/domain/library/library.js';
-import { correctItems } from '../../src/domain/plan/correct.js';
 import { checkPlan } from '../../src/domain/plan/planCheck.js';
+import { askForBlock } from './ask.js';
 import { ATHLETES, requestFor } from './blockAthletes.js';
 
 // A fixed Monday, so that two runs or two models get the same outlines.
@@ -23,14 +23,11 @@ function libraryWith(sessions) {
   return buildLibrary(added.map(({ exerciseName }) => exerciseFromAi(exerciseName, { now: 0 })));
 }
 
-async function evalAthlete(athlete, model) {
+async function evalAthlete(athlete, newCaller) {
   const request = requestFor(athlete, START_DATE);
   const { options, slots, units } = request;
   const slotOf = ({ date }) => slots.find((slot) => slot.date === date);
-  const lines = [];
-  for await (const line of writeBlock(request, { model })) {
-    if (line.type === 'session') lines.push(line);
-  }
+  const { written: lines } = await askForBlock(request, newCaller());
 
   const sessions = lines.map(({ session }) =>
     plannedSessionOf(session, { blockId: 'eval', slot: slotOf(session) }),
@@ -43,8 +40,7 @@ async function evalAthlete(athlete, model) {
     written: sessions.length,
     before: lines.flatMap(({ breaches }) => breaches),
     after: sessions.flatMap(
-      (session) =>
-        correctItems(session.items, { slot: slotOf(session), options, library }).breaches,
+      (session) => correctWork(session, { slot: slotOf(session), options, library }).breaches,
     ),
     findings: checkPlan({ block, sessions, library, units, options }),
   };
@@ -57,10 +53,14 @@ const rowOf = (results) => ({
   'Plan check findings': sumBy(results, 'findings.length'),
 });
 
-export async function evalBlocks({ model }) {
+export async function evalBlocks(newCaller) {
   const results = [];
-  for (const athlete of ATHLETES) results.push(await evalAthlete(athlete, model));
+  for (const athlete of ATHLETES) results.push(await evalAthlete(athlete, newCaller));
+  const isWhole = results.every(({ written, expected }) => written === expected);
+  return { total: rowOf(results), isWhole, print: () => print(results) };
+}
 
+function print(results) {
   console.table({
     ...Object.fromEntries(results.map((result) => [result.name, rowOf([result])])),
     All: rowOf(results),
@@ -72,11 +72,9 @@ export async function evalBlocks({ model }) {
     ),
   );
   for (const rule of Object.keys({ ...before, ...after })) {
-    console.log(
-      `Rule ${rule}: ${before[rule] ?? 0} as written, ${after[rule] ?? 0} after correction`,
-    );
+    console.log(`${rule}: ${before[rule] ?? 0} as written, ${after[rule] ?? 0} after correction`);
   }
   for (const { name, findings } of results) {
-    for (const { rule, message } of findings) console.log(`${name}: ${message} (rule ${rule})`);
+    for (const { rule, message } of findings) console.log(`${name}: ${message} (${rule})`);
   }
 }

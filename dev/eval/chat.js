@@ -1,37 +1,14 @@
 // Scores the chat cases through coachChat's own pipeline, with the athlete held in memory.
 import attempt from 'lodash/attempt.js';
 import { expect } from 'expect';
-import { answerMessage } from '../../functions/src/coach/answer.js';
-import { asRead, chatAthlete } from './chatAthlete.js';
-import { CHAT_CASES, TODAY } from './chatCases.js';
+import { askCoach } from './ask.js';
+import { CHAT_CASES } from './chatCases.js';
 
-async function ask(message, model) {
-  const athlete = asRead(chatAthlete({ today: TODAY }), { today: TODAY, message });
-  const reply = { text: '', action: null, usedModel: false, failed: false };
-  const lines = answerMessage(athlete, {
-    reader: { basics: () => athlete, training: () => athlete },
-    now: athlete.now,
-    takeModel() {
-      reply.usedModel = true;
-      return model;
-    },
-  });
-  try {
-    for await (const { text = '', proposedAction = null } of lines) {
-      reply.text += text;
-      reply.action ??= proposedAction;
-    }
-  } catch (error) {
-    return { ...reply, text: error.message, failed: true };
-  }
-  return reply;
-}
-
-async function score({ text: message, card, says = /^/ }, model) {
-  const reply = await ask(message, model);
-  const { action, text, failed } = reply;
+async function score({ text: message, card, says = /^/ }, caller) {
+  const reply = await askCoach(message, caller);
+  const { action, text, failure } = reply;
   const cardIsRight = card ? !attempt(() => expect(action).toMatchObject(card)) : !action;
-  const right = cardIsRight && says.test(text) && !failed;
+  const right = cardIsRight && says.test(text) && !failure;
   return { ...reply, message, right, wrongCard: Boolean(action) && !cardIsRight };
 }
 
@@ -44,14 +21,20 @@ function rowOf(results) {
   };
 }
 
-export async function evalChat({ model }) {
+export async function evalChat(newCaller) {
   const table = {};
   const all = [];
   for (const [kind, cases] of Object.entries(CHAT_CASES)) {
-    const results = await Promise.all(cases.map((each) => score(each, model)));
+    const results = [];
+    for (const each of cases) results.push(await score(each, newCaller()));
     table[kind] = rowOf(results);
     all.push(...results);
   }
+  const isWhole = all.every(({ right }) => right);
+  return { total: rowOf(all), isWhole, print: () => print(table, all) };
+}
+
+function print(table, all) {
   console.table({ ...table, All: rowOf(all) });
   for (const { message, text, action } of all.filter(({ right }) => !right)) {
     console.log(`Missed: ${message}\n  ${text.trim()}\n  ${JSON.stringify(action)}`);

@@ -98,7 +98,7 @@ export const CHAT_CASES = {
   answer: [
     { text: 'what have I got on today?', says: /Kilometre repeats/i },
     { text: 'how fast should today’s reps be?', says: /4:48/ },
-    { text: 'what’s my biggest gap?', says: /wall ball/i },
+    { text: 'what’s my biggest gap?', says: /\brun/i },
     { text: 'how has my week been?', says: /\b(4|four)\b/i },
     { text: 'how heavy is the sled pull for me?', says: /103/ },
   ],

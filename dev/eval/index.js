@@ -1,28 +1,42 @@
-// `npm run eval`: scores generated blocks and chat answers from the configured model.
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+// `npm run eval`: scores generated blocks and chat answers from the configured model, or else from
+// the stand-in as each kind of server. It fails if a session is missing or an answer is wrong.
+import noop from 'lodash/noop.js';
+import { createCaller } from '../../functions/src/ai/caller.js';
 import { createModel } from '../../functions/src/ai/provider.js';
 import { STAND_IN } from '../model/faults.js';
+import { SERVERS } from '../model/servers.js';
+import { startStandIn } from '../model/standIn.js';
 import { modelFromEnvironment } from '../stack/backend.js';
-import { answers, startInBackground, stopAll, waitUntil } from '../stack/processes.js';
 import { evalBlocks } from './blocks.js';
 import { evalChat } from './chat.js';
 
-async function startStandIn() {
-  console.log('No model is configured. The stand-in’s figures measure our pipeline, not a model.');
-  const name = 'The stand-in model';
-  if (!(await answers(STAND_IN.baseUrl))) {
-    startInBackground(['node', 'dev/model/server.js'], {
-      name,
-      log: path.join(tmpdir(), 'sledline-eval-model.log'),
-      env: { STAND_IN_TOKENS_PER_SEC: '50000' },
-    });
-    await waitUntil(name, () => answers(STAND_IN.baseUrl));
+// Against the stand-in, a second's wait takes this long.
+const SHORT_SECOND_MS = 5;
+
+async function evaluate(settings, { options, inDetail }) {
+  const model = createModel(settings);
+  const newCaller = () => createCaller(model, options);
+  const results = [await evalBlocks(newCaller), await evalChat(newCaller)];
+  for (const { isWhole, print } of results) {
+    if (inDetail || !isWhole) print();
+    if (!isWhole) process.exitCode = 1;
   }
-  return STAND_IN;
+  return Object.assign({}, ...results.map(({ total }) => total));
 }
 
-const model = createModel((await modelFromEnvironment()) ?? (await startStandIn()));
-await evalBlocks({ model });
-await evalChat({ model });
-await stopAll();
+async function evaluateStandIns(names) {
+  console.log('No model is configured. The stand-in’s figures measure our pipeline, not a model.');
+  const { baseUrl, close } = await startStandIn({ minuteMs: 60 * SHORT_SECOND_MS });
+  const options = { log: noop, waits: { retryMs: SHORT_SECOND_MS } };
+  const table = {};
+  for (const name of names) {
+    const inDetail = name === names[0];
+    table[name] = await evaluate({ ...STAND_IN, baseUrl, name }, { options, inDetail });
+  }
+  console.table(table, ['sessions', 'after correction', 'right', 'wrong cards']);
+  close();
+}
+
+const configured = await modelFromEnvironment();
+if (configured) await evaluate(configured, { inDetail: true });
+else await evaluateStandIns([process.env.MODEL_NAME || Object.keys(SERVERS)].flat());

@@ -26,27 +26,60 @@ const MISTAKES = new Map(
     numbers: (session) =>
       mapItems(session, (item) => ({
         ...item,
-        loadKg: item.loadKg && item.loadKg * 2,
-        paceSecPerKm: item.paceSecPerKm && item.paceSecPerKm / 2,
+        loadKg: scaled(item.loadKg, 2),
+        paceSecPerKm: scaled(item.paceSecPerKm, 0.5),
+        effort: undefined,
       })),
   }),
 );
+
+const flatItem = ({ exercise, ...item }) => ({ name: exercise, ...item });
+const flatSession = ({ parts, ...session }) => ({
+  ...session,
+  items: [parts]
+    .flat()
+    .flatMap(({ items = [], ...part }) =>
+      part.kind ? { ...part, items: items.map(flatItem) } : items.map(flatItem),
+    ),
+});
+
+const exact = (sessions) => JSON.stringify({ sessions });
+
+/** The ways in which models send good sessions. */
+export const SHAPES = {
+  exact,
+  fence: (sessions) => `\`\`\`json\n${JSON.stringify({ sessions }, null, 2)}\n\`\`\``,
+  reordered: (sessions) => exact(sessions.map(({ parts, ...words }) => ({ parts, ...words }))),
+  chatty: (sessions) =>
+    `Here's your "week" {as asked}:\n${exact(sessions)}\nTell me what to change!`,
+  think: (sessions) => {
+    const drafts = sessions.map((session) => ({ ...session, title: 'A first thought' }));
+    return `<think>${exact(drafts)}</think>${exact(sessions)}`;
+  },
+  array: (sessions) => JSON.stringify(sessions),
+  elements: (elements) => JSON.stringify({ elements }),
+  lines: (sessions) => sessions.map((session) => JSON.stringify(session)).join('\n'),
+  byDate: (sessions) =>
+    JSON.stringify(Object.fromEntries(sessions.map(({ date, ...session }) => [date, session]))),
+  flat: (sessions) => exact(sessions.map(flatSession)),
+  loose: (sessions) => exact(sessions).replaceAll('}]', '}, // and so on\n]'),
+};
+
+const scaled = (figure, factor) =>
+  Array.isArray(figure) ? figure.map((each) => each * factor) : figure && figure * factor;
 
 /**
  * Gives { text, breakAt }. A fault touches the session dated `on`, those from `from`, or all, and
  * `breakAt` is inside the first it touches, or null. With `once`, a second ask is answered well.
  */
-export function answerBlock(brief, { fault, on, from = '', once }) {
+export function answerBlock(brief, { fault, on, from = '', once, shape = 'exact' }) {
   const spared = once !== undefined && brief.problems.length > 0;
   const touches = ({ date }) => !spared && (on ? date === on : date >= from);
   const mistake = MISTAKES.get(fault);
   const sessions = writeSessions(brief)
     .filter((session) => !(fault === 'short' && touches(session)))
     .map((session) => (mistake && touches(session) ? mistake(session) : session));
-  const json = JSON.stringify({ elements: sessions });
+  const text = (SHAPES[fault] ?? SHAPES[shape])(sessions);
   const first = sessions.find(touches);
-  return {
-    text: fault === 'fence' ? `\`\`\`json\n${json}\n\`\`\`` : json,
-    breakAt: first ? json.indexOf(JSON.stringify(first)) + 60 : null,
-  };
+  return { text, breakAt: first ? text.lastIndexOf(first.date) + 50 : null };
 }

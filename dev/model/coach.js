@@ -13,10 +13,9 @@ const GET_HELP =
   'I can’t judge that from here, and it matters more than any session. Please follow the advice ' +
   'above. Your plan can wait.';
 
-export function answerCoach({ messages }) {
-  const [data, ...turns] = messages.filter(({ role }) => role !== 'system');
-  const context = JSON.parse(data.content);
-  const [message, lastReply, earlier] = turns.map(({ content }) => content).reverse();
+/** `turns` are the texts of the conversation, and `context` the app's data. */
+export function answerCoach(turns, context) {
+  const [message, lastReply, earlier] = turns.toReversed();
   const words = foldText(message);
   if (safetyAdvice(message)) return { text: GET_HELP, toolCall: null };
 

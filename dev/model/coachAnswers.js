@@ -8,11 +8,12 @@ const lines = (...parts) => parts.flat().filter(Boolean).join('\n');
 const bullets = (texts) => texts.filter(Boolean).map((text) => `- ${text}`);
 const inSentence = (name) => ({ '1 km run': 'running', SkiErg: name })[name] ?? name.toLowerCase();
 
-const itemBullets = ({ items }) =>
+const itemBullets = ({ items = [], groups = [] }) =>
   bullets(
-    items.map(({ exercise, work, rounds }) =>
-      [exercise, work && `: ${work}`, rounds && ` (${rounds} rounds)`].filter(Boolean).join(''),
-    ),
+    items.map(({ exercise, work, group }) => {
+      const inTurn = groups.find(({ id }) => id === group)?.work;
+      return [exercise, work && `: ${work}`, inTurn && ` (${inTurn})`].filter(Boolean).join('');
+    }),
   );
 
 function nextUp({ plan }, after) {
@@ -52,12 +53,12 @@ function paceToday(context) {
     return `Nothing is left to do today. If you run, keep it to ${easy}. ${nextUp(context, today)}`;
   }
   const [zone, advice] = PACING[session.type] ?? PACING[session.intensity] ?? PACING.easy;
-  const main = session.items.filter(({ work }) => work && !work.endsWith('easy'));
+  const main = (session.items ?? []).filter(({ work }) => work && !work.endsWith('easy'));
   const planned = /\d+:\d\d\/(km|mi)/.exec(main.map(({ work }) => work).join())?.[0];
   const pace = planned ?? runPaces[zone];
   return lines(
     `Today is **${session.title}**. ${pace ? `Run at about **${pace}**. ` : ''}${advice}`,
-    itemBullets({ items: main }),
+    itemBullets({ ...session, items: main }),
   );
 }
 
@@ -142,7 +143,7 @@ function standards({ scoreboard, profile }) {
 function station({ name, tips }, { scoreboard }) {
   const row = scoreboard.rows.find((each) => each.name === name);
   const onRaceDay =
-    row.latestKind === 'fresh' ? ` fresh, your race-day level is ${row.bestOnRaceDay}` : '';
+    row.latestKind === 'fresh' && row.onRaceDay ? ` fresh, or ${row.onRaceDay} on race day` : '';
   const latest = row.latest ? `your best is **${row.latest}**${onRaceDay}` : 'you have no time yet';
   return lines(`${name}: ${latest}, and the target is **${row.target}**.`, bullets(tips));
 }

@@ -1,5 +1,6 @@
 // The stand-in coach's tool calls. Each gives an answer, or null when the message is not its kind.
 import isEmpty from 'lodash/isEmpty.js';
+import mapValues from 'lodash/mapValues.js';
 import { BUILT_IN_LIBRARY } from '../../src/domain/library/library.js';
 import { nameKey } from '../../src/domain/library/names.js';
 import { readLogMessage } from '../../src/domain/parsing/logMessage.js';
@@ -79,7 +80,7 @@ function editCall(said, context) {
 
   const edit = (input) => call('Let me fix that.', 'proposeEdit', { logId: log.id, ...input });
   if (date) return edit({ date });
-  if (adds) return edit({ add: itemsIn(rest.split(/\bto\b/)[0], context) });
+  if (adds) return edit({ add: workIn(rest.split(/\bto\b/)[0], context).items });
   const items = log.items.filter((item) => !exercise || item.exercise === exercise);
   if (!exercise && items.length !== 1) return say('Tell me the exercise as well, and I’ll fix it.');
   return edit({ change: [{ itemId: items[0].id, ...values }] });
@@ -102,29 +103,44 @@ function debriefCall(said, context) {
   return call('Thanks for telling me.', 'proposeDebrief', input);
 }
 
-function itemsIn(text, { exercises, profile, today }) {
+const WORDED = {
+  reps: ['reps', String],
+  distance: ['distanceM', String, ' m'],
+  time: ['durationSec', formatDuration],
+  load: ['loadKg', String, ' kg'],
+  pace: ['paceSecPerKm', formatDuration, ' per km'],
+  calories: ['calories', String],
+};
+
+function writtenItem({ each = [{}], ...item }) {
+  const figures = mapValues(WORDED, ([field, show, unit = '']) => {
+    const values = each.map((row) => ({ ...item, ...row })[field] ?? 0);
+    return values.some(Boolean) ? values.map((value) => show(value)).join('/') + unit : undefined;
+  });
+  const { exerciseName: exercise, sets, easy, groupId: group } = item;
+  return { exercise, sets, ...figures, easy, group };
+}
+
+const writtenWork = ({ items, groups = [] }) => ({
+  items: items.map(writtenItem),
+  groups: groups.map(({ id, kind, rounds, capSec, result }) => {
+    const sec = kind === 'amrap' ? capSec : result?.durationSec;
+    const done = { rounds: result?.rounds ?? rounds, extraReps: result?.reps };
+    return { id, kind, ...done, time: sec && formatDuration(sec) };
+  }),
+});
+
+function workIn(text, { exercises, profile, today }) {
   const work = text.replace(OPENING, '').replace(/[,.]? (please|log (it|that))\W*$|[\s,?]+$/, '');
   const known = { library: BUILT_IN_LIBRARY, units: profile, today };
   const { items, groups } = readLogMessage(`log ${work}`, known) ?? readQuickAdd(work, known);
-  if (items) {
-    return items.map((item) => ({
-      exercise: item.exerciseName,
-      sets: item.sets,
-      reps: item.reps,
-      distance: item.distanceM && { amount: item.distanceM, unit: 'm' },
-      time: item.durationSec && formatDuration(item.durationSec),
-      load: item.loadKg ? { amount: item.loadKg, unit: 'kg' } : null,
-      pace: item.paceSecPerKm && { time: formatDuration(item.paceSecPerKm), per: 'km' },
-      easy: item.easy,
-      rounds: groups?.find(({ id }) => id === item.groupId)?.rounds,
-    }));
-  }
+  if (items) return writtenWork({ items, groups });
   const { values, bare, rest } = amountsIn(work);
   const ownName =
     /^log\b/.test(text) && rest.replace(/\b(at|in|of|for|with)\b|[^a-z ]/g, '').trim();
   const exercise =
     exerciseIn(rest, exercises) ?? (ownName && ownName[0].toUpperCase() + ownName.slice(1));
-  return exercise ? [{ exercise, reps: values.distance ? null : bare, ...values }] : [];
+  return { items: exercise ? [{ exercise, reps: values.distance ? null : bare, ...values }] : [] };
 }
 
 function plannedLogCall({ rest, message }, { plan, today }) {
@@ -135,29 +151,18 @@ function plannedLogCall({ rest, message }, { plan, today }) {
   const session = plan.find(({ state }) => state === 'today');
   if (!session)
     return say('Nothing is left on today’s plan. Tell me what you did and I’ll log it.');
-  const items = session.items.map(({ exercise, work = '', rounds }) => {
-    const { time, pace, ...done } = amountsIn(work.replace(/[^·]*rest/, '')).values;
-    const timeIsTheWork = !done.distance && !done.reps;
-    return {
-      exercise,
-      rounds,
-      ...done,
-      time: timeIsTheWork ? time : null,
-      easy: /easy/.test(work),
-    };
-  });
-  const input = { date: today, plannedSessionId: session.id, items, debrief };
+  const input = { date: today, plannedSessionId: session.id, debrief };
   return call('Here it is as planned. Planned times are left out.', 'proposeLog', input);
 }
 
 function logCall({ message, rest, days }, context) {
   if (!/\d/.test(rest) || !DID.test(rest)) return null;
   const { debrief, rest: words } = debriefIn(message);
-  const items = itemsIn(daysIn(words.replace(FEELING, ''), context.today).rest, context);
-  if (items.length === 0) return null;
+  const work = workIn(daysIn(words.replace(FEELING, ''), context.today).rest, context);
+  if (work.items.length === 0) return null;
   const input = {
     date: days[0] ?? context.today,
-    items,
+    ...work,
     debrief: { ...debrief, note: FEELING.exec(words)?.[1] },
   };
   return call('Good work.', 'proposeLog', input);

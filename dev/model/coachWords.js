@@ -25,7 +25,7 @@ export function daysIn(text, today) {
 }
 
 const ALIASES = [...BUILT_IN_LIBRARY.values()].flatMap(({ name, aliases }) =>
-  aliases.map((alias) => [nameKey(alias), name]),
+  [name, ...aliases].map((alias) => [nameKey(alias), name]),
 );
 
 /** The library name of the longest exercise name in a text, or null. */

@@ -1,104 +1,82 @@
-// The stand-in model's session writer. It sees only the brief, as a real model would, and gives the
-// same sessions for the same brief.
-import meanBy from 'lodash/meanBy.js';
-import pick from 'lodash/pick.js';
+// The stand-in model's sessions: the planner's, in the shape that a model is asked for. It sees only
+// the brief, as a real model would, and takes no notice of what the athlete typed.
+import findKey from 'lodash/findKey.js';
+import omit from 'lodash/omit.js';
 import pickBy from 'lodash/pickBy.js';
-import upperFirst from 'lodash/upperFirst.js';
-import { assembleWork, partsOf } from '../../src/domain/items/items.js';
-import { listOf } from '../../src/utils/words.js';
-import { BUILT_IN_EXERCISES } from '../../src/data/exercises.js';
-import { WRITERS } from '../../src/domain/planner/buildBlock.js';
-import { deskFor } from '../../src/domain/planner/desk.js';
-import { stationSets } from '../../src/domain/planner/stationItems.js';
-import { readWishes } from './sessions/wishes.js';
+import uniq from 'lodash/uniq.js';
+import * as v from 'valibot';
+import { partsOf } from '../../src/domain/items/items.js';
+import { figuresOf } from '../../src/domain/items/sets.js';
+import { BUILT_IN_LIBRARY, findExercise } from '../../src/domain/library/library.js';
+import { isHardKind, SLOT_FEATURES, SLOT_KINDS } from '../../src/domain/plan/kinds.js';
+import { Slot } from '../../src/domain/plan/outlineSchemas.js';
+import { writeSlots } from '../../src/domain/planner/buildBlock.js';
 
-const ITEM_FIELDS = [
-  'sets',
-  'reps',
-  'distanceM',
-  'durationSec',
-  'loadKg',
-  'paceSecPerKm',
-  'restSec',
-  'easy',
-  'note',
-];
-const MACHINE_NOUNS = { bike: 'ride', airBike: 'ride', row: 'row', skiErg: 'ski', walk: 'walk' };
-const WORN_RPE = 8;
+const UNSAID = { deload: false, stations: [], paces: null, loadsKg: {}, stationSec: {} };
 
-const OFF_DAY_NOTES = {
-  easy: 'Short of time? Do less of it, never the same work faster.',
-  moderate: 'On a tired day, drop a set or a round and keep the form.',
-  hard: 'If the warm-up feels heavy or you slept badly, cut the main work by a third and keep the pace.',
-  measured: 'If you are ill or sore, move it by a few days: a tired time tells you little.',
-};
-const WEEK_NOTES = {
-  base: 'base is for easy miles and clean technique, so finish with something left.',
-  build: 'the work now grows longer and moves up to race loads.',
-  specific: 'from here, training looks more and more like race day.',
-  taper: 'the volume drops and the pace stays, so that you arrive fresh and sharp.',
-  recovery: 'training starts again once this recovery week is done.',
-  deload: 'a lighter week, in which the last ones sink in. Add nothing.',
-};
-
-function personalNotes(items, { desk, brief }) {
-  const { wishes, slot } = desk;
-  const rated = brief.recentLogs.filter(({ rpe }) => rpe).slice(-3);
-  const asked = items.find(({ exerciseId }) => wishes.more.includes(exerciseId));
-  return [
-    OFF_DAY_NOTES[slot.purpose === 'training' ? slot.intensity : 'measured'],
-    `Week ${slot.week} of ${brief.week.count}: ${WEEK_NOTES[slot.deload ? 'deload' : slot.phase]}`,
-    asked && slot.purpose === 'training' && `${asked.exerciseName}: the focus you asked for.`,
-    wishes.soreSpots.length > 0 &&
-      `Written to spare your ${listOf(wishes.soreSpots)}. Stop if it hurts, and have it seen if it lasts.`,
-    slot.week === 1 &&
-      meanBy(rated, 'rpe') >= WORN_RPE &&
-      'Your last sessions felt very hard, so stay at the easy end today.',
-  ].filter(Boolean);
+function slotFrom({ lifts = [], features = [], ...slot }, week) {
+  return v.parse(Slot, {
+    ...UNSAID,
+    ...SLOT_KINDS[slot.kind],
+    ...slot,
+    week: week.number,
+    hard: isHardKind(slot.kind),
+    lifts: lifts.flatMap((lift) => {
+      const exercise = findExercise(BUILT_IN_LIBRARY, lift.name);
+      return exercise ? { ...lift, exerciseId: exercise.id } : [];
+    }),
+    features: features.map((words) => findKey(SLOT_FEATURES, (each) => each === words)),
+  });
 }
 
-// A rewrite that asks for a station gets it, even in a session that had none.
-function withFinisher(items, desk) {
-  const [code] = desk.wishes.moreToday.filter(desk.can);
-  if (!code || items.some(({ exerciseId }) => exerciseId === code)) return items;
-  return items.toSpliced(-1, 0, stationSets(code, { seconds: 360, restSec: 60, desk }));
+function writtenFigures(set) {
+  const { upTo = {}, loadShare, ...figures } = figuresOf(set);
+  for (const [field, top] of Object.entries(omit(upTo, 'sets'))) figures[field] += `-${top}`;
+  return figures;
+}
+
+/** A figure that differs is a list, and sets that differ in more than figures are written out. */
+function writtenItem({ each, ...item }) {
+  const sets = (each ?? [{}]).map((row) => writtenFigures({ ...item, ...row }));
+  const fields = uniq(sets.flatMap(Object.keys)).map((field) => {
+    const values = sets.map((set) => set[field]);
+    return [field, uniq(values).length > 1 ? values : values[0]];
+  });
+  const isPlain = fields.every(
+    ([, value]) => !Array.isArray(value) || value.every(Number.isFinite),
+  );
+  return pickBy({
+    exercise: item.exerciseName,
+    sets: item.sets,
+    ...(isPlain ? Object.fromEntries(fields) : { each: sets }),
+    easy: item.easy,
+    note: item.note,
+  });
 }
 
 // Lone items that follow one another share a part.
-function writtenParts(items) {
-  const written = (item) => ({ exercise: item.exerciseName, ...pickBy(pick(item, ITEM_FIELDS)) });
+function writtenParts(work) {
   const parts = [];
-  for (const { group, items: members } of partsOf(assembleWork(items))) {
+  for (const { group, items } of partsOf(work)) {
     const last = parts.at(-1);
-    if (!group && last && !last.rounds) last.items.push(...members.map(written));
-    else parts.push({ ...pickBy(pick(group, ['rounds', 'restSec'])), items: members.map(written) });
+    if (!group && last && !last.kind) last.items.push(...items.map(writtenItem));
+    else parts.push({ ...pickBy(omit(group, 'id')), items: items.map(writtenItem) });
+    if (group?.kind === 'emom') parts.at(-1).intervalsPerRound ??= 1;
   }
   return parts;
 }
 
-/** One session for each of the brief's slots, in the shape that the model is asked for. */
-export function writeSessions(brief) {
-  return brief.slots.map((slot) => {
-    const wishes = readWishes(brief);
-    const isOut = ({ id, name, movements }) =>
-      !brief.exercises.includes(name) ||
-      wishes.banned.includes(id) ||
-      movements.some((movement) => wishes.spared.includes(movement));
-    const library = new Map(
-      BUILT_IN_EXERCISES.map((each) => [each.id, { ...each, archived: isOut(each) }]),
-    );
-    const variant = brief.rewrite ? 1 : 0;
-    const desk = deskFor(slot, { options: brief.athlete, library, wishes, variant });
-    const { title, notes, items: usual } = WRITERS[slot.kind](desk);
-    const items = withFinisher(usual, desk);
-    const noun = desk.runs ? 'run' : MACHINE_NOUNS[desk.machine];
-    const worded = (text) =>
-      text.replace(/\brun(?=s?\b)/g, noun).replace(/^Run\b/, upperFirst(noun));
-    return {
-      date: slot.date,
-      title: worded(title),
-      notes: [worded(notes), ...personalNotes(items, { desk, brief })].join(' '),
-      parts: writtenParts(items),
-    };
-  });
+export function writeSessions({ athlete, week, slots, rewrite }) {
+  const options = {
+    ...omit(athlete, 'gaps'),
+    equipment: Array.isArray(athlete.equipment) ? athlete.equipment : null,
+    startDate: slots[0].date,
+    endDate: slots.at(-1).date,
+    sessionsPerWeek: 4,
+    variant: rewrite ? 1 : 0,
+  };
+  return writeSlots(
+    slots.map((slot) => slotFrom(slot, week)),
+    options,
+  ).map(({ date, title, notes, ...work }) => ({ date, title, notes, parts: writtenParts(work) }));
 }

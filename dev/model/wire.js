@@ -16,12 +16,14 @@ function splitBytes(event) {
   return [0, ...cuts].map((from, index) => bytes.subarray(from, cuts[index]));
 }
 
-export function refuse(response, status) {
-  response.writeHead(status, { 'Content-Type': 'application/json', 'Retry-After-Ms': '20' });
-  response.end(JSON.stringify({ error: { message: PROVIDER_ERROR } }));
+const AN_ERROR = { error: { message: PROVIDER_ERROR, code: 'asked_for', param: 'messages' } };
+
+export function refuse(response, status, { body = AN_ERROR, retryAfterMs } = {}) {
+  if (retryAfterMs) response.setHeader('Retry-After-Ms', retryAfterMs);
+  response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
 }
 
-export async function sendAnswer(response, { answer, fault, tokensPerSec, lifted }) {
+export async function sendAnswer(response, { answer, fault, server, tokensPerSec, lifted }) {
   async function send(data) {
     const event = `data: ${JSON.stringify(data)}\n\n`;
     for (const piece of fault === 'split' ? splitBytes(event) : [event]) {
@@ -32,6 +34,7 @@ export async function sendAnswer(response, { answer, fault, tokensPerSec, lifted
   const sendDelta = (delta, reason = null) =>
     send({
       object: 'chat.completion.chunk',
+      system_fingerprint: server.fingerprint,
       choices: [{ index: 0, delta, finish_reason: reason }],
     });
 
@@ -61,13 +64,21 @@ export async function sendAnswer(response, { answer, fault, tokensPerSec, lifted
     await sendText(text.slice(0, breakAt));
     if (fault === 'length' || fault === 'content_filter') return finish(fault);
     if (fault === 'drop') return response.destroy();
-    if (fault === 'error') await send({ error: { message: PROVIDER_ERROR } });
+    if (fault === 'error') await send(AN_ERROR);
     if (fault !== 'stall') return response.end();
     await lifted;
   }
   await sendText(breaks ? text.slice(breakAt) : text);
   if (!toolCall) return finish('stop');
   const call = { name: toolCall.name, arguments: JSON.stringify(toolCall.input) };
-  await sendDelta({ tool_calls: [{ index: 0, id: 'call_1', type: 'function', function: call }] });
+  if (server.bareToolCalls) {
+    await sendDelta({ tool_calls: [{ id: '', type: 'function', function: call }] });
+    return finish('stop');
+  }
+  const opening = { ...call, arguments: call.arguments.slice(0, 9) };
+  await sendDelta({
+    tool_calls: [{ index: 0, id: 'call_1', type: 'function', function: opening }],
+  });
+  await sendDelta({ tool_calls: [{ index: 0, function: { arguments: call.arguments.slice(9) } }] });
   return finish('tool_calls');
 }

@@ -6,8 +6,11 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { context } from 'esbuild';
+import pickBy from 'lodash/pickBy.js';
 import { bundleOptions } from '../../functions/build.js';
+import { settingsIn, VARIABLES } from '../../functions/src/ai/settings.js';
 import { STAND_IN } from '../model/faults.js';
+import { SERVERS } from '../model/servers.js';
 import { HOST, PORTS, PROJECT_ID } from '../ports.js';
 import { answers, isOnPath, quit, startInBackground, waitUntil } from './processes.js';
 
@@ -28,25 +31,26 @@ async function checkMachine() {
   }
 }
 
-/** The model that the three MODEL_ variables name, or null when none of them is set. */
+/** The model that the three MODEL_ variables name, or null when it is to be the stand-in. */
 export async function modelFromEnvironment() {
-  const names = ['MODEL_BASE_URL', 'MODEL_NAME', 'MODEL_API_KEY'];
-  const missing = names.filter((name) => !process.env[name]);
-  if (missing.length === names.length) return null;
-  if (missing.length) await quit(`To use a real model, also set ${missing.join(' and ')}.`);
-  const [baseUrl, name, apiKey] = names.map((variable) => process.env[variable]);
-  return { baseUrl, name, apiKey };
+  const settings = settingsIn(process.env);
+  const missing = ['baseUrl', 'name', 'apiKey'].filter((setting) => !settings[setting]);
+  const namesAStandIn = Object.hasOwn(SERVERS, settings.name ?? STAND_IN.name);
+  if (namesAStandIn && !settings.baseUrl && !settings.apiKey) return null;
+  const variables = missing.map((setting) => VARIABLES[setting]);
+  if (missing.length) await quit(`To use a real model, also set ${variables.join(' and ')}.`);
+  return settings;
 }
 
-async function prepareFunctions({ model, watch }) {
+async function prepareFunctions({ model, chosen, watch }) {
   mkdirSync(inStack('functions'), { recursive: true });
   copyFileSync('functions/package.json', inStack('functions/package.json'));
-  const concurrency = process.env.MODEL_CONCURRENCY ?? 13;
-  writeFileSync(
-    inStack('functions/.env.local'),
-    `MODEL_BASE_URL=${model.baseUrl}\nMODEL_NAME=${model.name}\nMODEL_CONCURRENCY=${concurrency}\n`,
+  const { apiKey, ...settings } = { ...model, ...pickBy(settingsIn(chosen)) };
+  const lines = Object.entries(pickBy(settings)).map(
+    ([key, value]) => `${VARIABLES[key]}=${value}\n`,
   );
-  writeFileSync(inStack('functions/.secret.local'), `MODEL_API_KEY=${model.apiKey}\n`, {
+  writeFileSync(inStack('functions/.env.local'), lines.join(''));
+  writeFileSync(inStack('functions/.secret.local'), `MODEL_API_KEY=${apiKey}\n`, {
     mode: 0o600,
   });
   const bundler = await context(bundleOptions(inStack('functions')));
@@ -85,7 +89,9 @@ function writeFirebaseConfig({ host, watch }) {
  */
 export async function startBackend({ lasting, host = HOST, model, tokensPerSec } = {}) {
   await checkMachine();
-  await prepareFunctions({ model: model ?? STAND_IN, watch: lasting });
+  // Tests get the default stand-in, whatever the shell has set.
+  const chosen = lasting ? process.env : {};
+  await prepareFunctions({ model: model ?? STAND_IN, chosen, watch: lasting });
   writeFirebaseConfig({ host, watch: lasting });
 
   if (!model) {

@@ -7,7 +7,7 @@ import { athleteReader } from './coach/athleteReader.js';
 export const coachChat = aiEndpoint({
   schema: ChatRequest,
   maxBodyBytes: 200_000,
-  timeoutSeconds: 150,
-  answer: ({ uid, body, signal, takeModel }) =>
-    answerMessage(body, { reader: athleteReader(uid, body), takeModel, signal, now: Date.now() }),
+  timeoutSeconds: 300,
+  answer: ({ uid, body, takeModel }) =>
+    answerMessage(body, { reader: athleteReader(uid, body), takeModel, now: Date.now() }),
 });

@@ -68,9 +68,9 @@ const row = { exercise: 'Row', distance: { amount: 1, unit: 'km' } };
 const REFUSED = {
   'a tool that does not exist': ['constructor', {}, /couldn’t turn/],
   'input that is not an object': ['proposeDelete', '{"logId', /couldn’t turn/],
-  'a field outside the schema': [
+  'a distance with no unit': [
     'proposeLog',
-    { date: today, items: [{ ...row, loadKg: 9 }] },
+    { date: today, items: [{ exercise: 'Run', distance: '5' }] },
     /couldn’t turn/,
   ],
   'a time with two readings': [
@@ -81,7 +81,7 @@ const REFUSED = {
   'a time and pace that disagree': [
     'proposeLog',
     { date: today, items: [{ ...row, time: '4:05', pace: { time: '1:50', per: '500 m' } }] },
-    /don’t agree/,
+    /does not fit/,
   ],
   'an invented log': ['proposeDelete', { logId: 'log-42' }, /can’t find/],
   'an invented item': ['proposeEdit', { logId: 'ergs', remove: ['i9'] }, /couldn’t turn/],
@@ -124,7 +124,9 @@ test('a debrief adds to what is there, and on a day with no log is a rest-day no
     rpe: 8,
     energy: 2,
   });
-  expect(propose('proposeDebrief', { date: today, sleepHours: 0 })).toMatchObject({
+  expect(
+    propose('proposeDebrief', { date: today, sleepHours: 0 }, { message: 'no sleep at all' }),
+  ).toMatchObject({
     type: 'debrief',
     before: null,
     after: { items: [], debrief: { sleepHours: 0 } },
@@ -141,6 +143,7 @@ test('the coach asks when a model guesses between two logs of one day', () => {
   expect(guess('delete Tuesday’s sled work')).toThrow('Which one');
 
   expect(guess('delete Tuesday’s run')).not.toThrow();
+  expect(guess('bin the cardio one from Tuesday')).not.toThrow();
   expect(guess('delete the first log on Tuesday')).not.toThrow();
   expect(guess('1', [{ role: 'assistant', text: 'Which one do you mean?' }])).not.toThrow();
   const card = { logId: 'morningRun' };

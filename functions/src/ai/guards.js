@@ -1,13 +1,16 @@
 // What must hold before a request may reach the model. Each guard throws an AiFailure.
 import * as v from 'valibot';
-import { spendAllowance, usageAfterRefund } from '../../../src/domain/ai/allowance.js';
+import { StopRequest } from '../../../src/domain/ai/envelope.js';
 import { AiFailure } from '../../../src/domain/ai/failures.js';
+import { FORMAT } from '../../../src/domain/records/format.js';
 import { PROFILE_ID } from '../../../src/domain/records/profileSchemas.js';
 import { auth, firestore } from '../admin.js';
+import { logFailure } from './logFailure.js';
 
 const DEEPEST_BODY = 12;
+const STOPS_KEPT = 10;
 
-const accountOf = (uid) => firestore.doc(`users/${uid}`);
+export const accountOf = (uid) => firestore.doc(`users/${uid}`);
 
 /** The caller's uid, from a token whose user still exists and has not been signed out. */
 export async function verifyCaller(request) {
@@ -27,39 +30,50 @@ const isDeeperThan = (value, levels) =>
   value !== null &&
   (levels === 0 || Object.values(value).some((inner) => isDeeperThan(inner, levels - 1)));
 
-export function readBody(request, { schema, maxBodyBytes }) {
-  if (request.rawBody?.length > maxBodyBytes || isDeeperThan(request.body, DEEPEST_BODY)) {
+export function readBody({ method, body, rawBody }, { schema, maxBodyBytes }) {
+  if (rawBody?.length > maxBodyBytes || isDeeperThan(body, DEEPEST_BODY)) {
     throw new AiFailure('tooLarge');
   }
-  const { success, output } = v.safeParse(schema, request.body, { abortEarly: true });
-  if (request.method !== 'POST' || !success) throw new AiFailure('invalid');
-  return output;
+  if (method !== 'POST') throw new AiFailure('invalid');
+  const { success, output } = v.safeParse(v.union([StopRequest, schema]), body, {
+    abortEarly: true,
+  });
+  if (success) return output;
+  // The first release's requests name no format, but they do name their units.
+  throw new AiFailure(body?.units && !(body.format >= FORMAT) ? 'outdated' : 'invalid');
 }
 
-export async function requireConsent(uid) {
+function whyHalted(account, runId) {
+  if (account.get('state') !== 'open') return new AiFailure('closed');
+  return account.get('stoppedRuns')?.includes(runId) ? new AiFailure('stopped') : null;
+}
+
+/** Holds while the account is open, its athlete consents, and this run has not been stopped. */
+export async function requirePermission(uid, runId) {
   const [account, profile] = await firestore.getAll(
     accountOf(uid),
     accountOf(uid).collection('profile').doc(PROFILE_ID),
   );
-  if (account.get('state') !== 'open') throw new AiFailure('closed');
+  const halt = whyHalted(account, runId);
+  if (halt) throw halt;
   if (!profile.get('aiConsentAt')) throw new AiFailure('consent');
 }
 
-/** Takes requests from today's allowance in a transaction, so concurrent calls cannot overdraw it. */
-export const chargeAllowance = (uid, requests) =>
-  firestore.runTransaction(async (transaction) => {
-    const account = (await transaction.get(accountOf(uid))).data();
-    if (account?.state !== 'open') throw new AiFailure('closed');
-    const { aiUsage, refusal } = spendAllowance(account, { requests, now: Date.now() });
-    if (refusal) throw new AiFailure('allowance', refusal);
-    transaction.update(accountOf(uid), { aiUsage });
-    return { requests, resetsAt: aiUsage.resetsAt };
-  });
+/** Calls `onHalt(failure)` if the run is stopped or the account closed. Gives the way to end that. */
+export const watchForHalt = (uid, { runId, onHalt }) =>
+  accountOf(uid).onSnapshot(
+    (account) => {
+      const halt = whyHalted(account, runId);
+      if (halt) onHalt(halt);
+    },
+    (error) => logFailure('A run could not watch for Stop', error),
+  );
 
-/** Gives back a charge, or part of one. */
-export const refundAllowance = (uid, charge) =>
+/** A caller's hang-up never reaches the function, so Stop is a note that the run's instance reads. */
+export const stopRun = (uid, runId) =>
   firestore.runTransaction(async (transaction) => {
-    const account = (await transaction.get(accountOf(uid))).data();
-    if (account?.state !== 'open') return;
-    transaction.update(accountOf(uid), { aiUsage: usageAfterRefund(account, charge) });
+    const account = await transaction.get(accountOf(uid));
+    if (whyHalted(account, runId)) return;
+    const stoppedRuns = [...(account.get('stoppedRuns') ?? []), runId].slice(-STOPS_KEPT);
+    transaction.update(accountOf(uid), { stoppedRuns });
   });

@@ -1,41 +1,47 @@
-// What one caller's use of the model costs: charged up front, and given back for what never came.
-import { wrapLanguageModel } from 'ai';
-import once from 'lodash/once.js';
-import { chargeAllowance, refundAllowance } from './guards.js';
-import { logFailure } from './logFailure.js';
-import { configuredModel } from './provider.js';
+// What a run costs. It is charged up front, to the athlete and to the project, in one transaction
+// so that concurrent calls cannot overdraw either. What it did not use is then given back.
+import {
+  spendAllowance,
+  spendCapacity,
+  usageAfterRefund,
+} from '../../../src/domain/ai/allowance.js';
+import { AiFailure } from '../../../src/domain/ai/failures.js';
+import { firestore } from '../admin.js';
+import { accountOf } from './guards.js';
 
-/** Calls `onAnswer` once for each model call in which anything is written, usable or not. */
-const noticingAnswers = (onAnswer) => ({
-  specificationVersion: 'v3',
-  async wrapStream({ doStream }) {
-    const { stream, ...call } = await doStream();
-    const notice = once(onAnswer);
-    const watcher = new TransformStream({
-      transform(part, parts) {
-        if (part.delta || part.type === 'tool-call') notice();
-        parts.enqueue(part);
-      },
-    });
-    return { ...call, stream: stream.pipeThrough(watcher) };
-  },
-});
+/** `change({ account, project })` gives the next usage of each, and a closed account has none. */
+const changeUsage = (uid, change) =>
+  firestore.runTransaction(async (transaction) => {
+    const documents = [accountOf(uid), firestore.doc('service/aiUsage')];
+    const [account, project] = (await transaction.getAll(...documents)).map((each) => each.data());
+    const next = change({ account: account?.state === 'open' ? account : null, project });
+    if (next.account) transaction.update(documents[0], { aiUsage: next.account });
+    if (next.project) transaction.set(documents[1], next.project);
+    return next;
+  });
 
-export function createMeter(uid) {
-  let charge = { requests: 0 };
-  let answers = 0;
-  return {
-    async takeModel(requests) {
-      const model = configuredModel();
-      charge = await chargeAllowance(uid, requests);
-      return wrapLanguageModel({ model, middleware: noticingAnswers(() => (answers += 1)) });
-    },
+/**
+ * Gives `settle({ billed, delivered })`. The athlete pays for what was delivered, and the project's
+ * cap counts what the provider will bill.
+ */
+export async function charge(uid, { requests, dailyRequests }) {
+  const charged = await changeUsage(uid, ({ account, project }) => {
+    if (!account) throw new AiFailure('closed');
+    const now = Date.now();
+    const own = spendAllowance(account, { requests, now });
+    if (own.refusal) throw new AiFailure('allowance', own.refusal);
+    const shared = spendCapacity(project, { requests, limit: dailyRequests, now });
+    if (shared.refusal) throw new AiFailure('capacity', shared.refusal);
+    return { account: own.aiUsage, project: shared.aiUsage };
+  });
+  const { resetsAt } = charged.account;
 
-    async refundUnanswered() {
-      if (answers >= charge.requests) return;
-      await refundAllowance(uid, { ...charge, requests: charge.requests - answers }).catch(
-        (error) => logFailure('An allowance could not be given back', error),
-      );
-    },
+  return async function settle({ billed, delivered }) {
+    if (delivered === requests) return;
+    const refund = { requests: requests - delivered, wasted: billed - delivered, resetsAt };
+    await changeUsage(uid, ({ account, project }) => ({
+      account: usageAfterRefund(account?.aiUsage, refund),
+      project: usageAfterRefund(project, { requests: requests - billed, resetsAt }),
+    }));
   };
 }

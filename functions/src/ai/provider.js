@@ -1,63 +1,76 @@
-// The language model: any server that speaks the chat-completions protocol.
+// The language model: any server that speaks the chat-completions protocol. A request holds only
+// what all of them take: the model's name, alternating messages, `stream`, and tools in chat.
+import { EventEmitter } from 'node:events';
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
-import { streamText } from 'ai';
-import { defineSecret, defineString } from 'firebase-functions/params';
-import * as v from 'valibot';
-import { AiFailure } from '../../../src/domain/ai/failures.js';
-import { logFailure } from './logFailure.js';
+import { checkSettings, settingsIn } from './settings.js';
 
-const MODEL_BASE_URL = defineString('MODEL_BASE_URL', {
-  description: 'The HTTPS address of a chat-completions API, without /chat/completions',
-});
-const MODEL_NAME = defineString('MODEL_NAME', { description: 'The model to ask for' });
-export const MODEL_API_KEY = defineSecret('MODEL_API_KEY');
+/** What local servers give a model unless they are told otherwise. */
+const SMALL_CONTEXT = 4096;
+const LEAST_CONTEXT = 3000;
 
-const CALL_TIMEOUT_MS = 120_000;
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
-
-function isPrivateInTransit(address) {
-  if (!URL.canParse(address)) return false;
-  const { protocol, hostname } = new URL(address);
-  return protocol === 'https:' || (protocol === 'http:' && LOOPBACK.test(hostname));
+/**
+ * `needs` holds what cannot be common to all servers, as this one turns out to need it:
+ * `contextTokens`, `noSystemRole` and `toolsWithoutThinking`. It is replaced, never changed.
+ */
+export function createModel(given) {
+  const settings = checkSettings(given);
+  const { baseUrl: baseURL, name, apiKey, contextTokens } = settings;
+  return {
+    settings,
+    chat: createOpenAICompatible({ name: 'model', baseURL, apiKey }).chatModel(name),
+    needs: { contextTokens },
+    events: new EventEmitter().setMaxListeners(0),
+    thinksUntagged: false,
+  };
 }
 
-const ModelSettings = v.object({
-  baseUrl: v.pipe(v.string(), v.check(isPrivateInTransit)),
-  name: v.pipe(v.string(), v.nonEmpty()),
-  apiKey: v.pipe(v.string(), v.nonEmpty()),
-});
+let configured = {};
 
-export function createModel(settings) {
-  if (!v.is(ModelSettings, settings)) {
-    throw new AiFailure('settings', 'AI is not set up on this server yet.');
+/** One model for the life of the instance, so that what it needs is learnt once. */
+export function configuredModel() {
+  const settings = settingsIn(process.env);
+  const key = JSON.stringify(settings);
+  if (configured.key !== key) configured = { key, model: createModel(settings) };
+  return configured.model;
+}
+
+function learn(model, needs) {
+  model.needs = { ...model.needs, ...needs };
+  model.events.emit('learnt');
+}
+
+/** Ollama drops what does not fit without a word, so it is known by its mark on every chunk. */
+export function learnFromChunk(model, chunk) {
+  if (chunk?.system_fingerprint === 'fp_ollama' && !model.needs.contextTokens) {
+    learn(model, { contextTokens: SMALL_CONTEXT });
   }
-  return createOpenAICompatible({
-    name: 'model',
-    baseURL: settings.baseUrl,
-    apiKey: settings.apiKey,
-    supportsStructuredOutputs: true,
-  }).chatModel(settings.name);
 }
 
-export const configuredModel = () =>
-  createModel({
-    baseUrl: MODEL_BASE_URL.value(),
-    name: MODEL_NAME.value(),
-    apiKey: MODEL_API_KEY.value(),
-  });
+/** `tokens` is what the refused request was thought to need, its answer included. */
+export function learnFromRefusal(model, { details: { why, contextTokens } }, { tokens, tools }) {
+  const { needs } = model;
+  if (why === 'systemRole' && !needs.noSystemRole) learn(model, { noSystemRole: true });
+  if (why === 'reasoning' && tools && !needs.toolsWithoutThinking) {
+    learn(model, { toolsWithoutThinking: true });
+  }
+  if (why !== 'context') return;
+  const stated = contextTokens ?? needs.contextTokens ?? SMALL_CONTEXT;
+  // A request that should have fitted means that this model's tokens are shorter than we count.
+  const room = tokens > stated ? stated : Math.floor(tokens * 0.85);
+  if (room >= LEAST_CONTEXT && !(room >= needs.contextTokens))
+    learn(model, { contextTokens: room });
+}
 
-/** `streamText` with a time limit. Its streams end quietly on failure: see `assertFinished`. */
-export const callModel = (options) =>
-  streamText({
-    timeout: CALL_TIMEOUT_MS,
-    // Strict mode would make the model spell out every unused field as null.
-    providerOptions: { model: { strictJsonSchema: false } },
-    onError: ({ error }) => logFailure('A model call failed', error),
-    ...options,
-  });
-
-/** Throws unless the model ended this call of its own accord. */
-export async function assertFinished(call) {
-  const reason = await call.finishReason.then(String, () => 'error');
-  if (reason !== 'stop' && reason !== 'tool-calls') throw new AiFailure('model');
+/** The options of `streamText` that ask this model for this prompt. */
+export function requestFor({ chat, needs, settings }, { system, messages, tools }) {
+  const [first, ...rest] = messages;
+  const reasoningEffort = tools && needs.toolsWithoutThinking ? 'none' : settings.reasoningEffort;
+  return {
+    model: chat,
+    tools,
+    providerOptions: { model: { reasoningEffort } },
+    ...(needs.noSystemRole
+      ? { messages: [{ ...first, content: `${system}\n\n${first.content}` }, ...rest] }
+      : { system, messages }),
+  };
 }

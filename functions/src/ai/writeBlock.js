@@ -1,34 +1,40 @@
-// Writes a block's weeks side by side, and hands their sessions on in date order.
+// Writes a block's weeks side by side, and hands each session on as soon as it is ready.
 import { PassThrough } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import groupBy from 'lodash/groupBy.js';
+import { AiFailure } from '../../../src/domain/ai/failures.js';
 import { weekNumberOf } from '../../../src/domain/calendar/weeks.js';
 import { buildLibrary } from '../../../src/domain/library/library.js';
 import { writeWeek } from './writeWeek.js';
 
-export const DEFAULT_CONCURRENCY = 13;
-
+/** Each week as [its number, its slots]. */
 export const weeksOf = ({ options, slots }) =>
-  Object.values(groupBy(slots, ({ date }) => weekNumberOf(options, date)));
+  Object.entries(groupBy(slots, ({ date }) => weekNumberOf(options, date)));
 
-/** Yields the lines of `writeWeek`. A slot the model never answered has none. */
-export async function* writeBlock(request, { model, concurrency = DEFAULT_CONCURRENCY, signal }) {
+/**
+ * Yields the lines of `writeWeek` in the order they come, then throws unless every slot had one.
+ * Once a week cannot be asked for, those under way finish and no other starts.
+ */
+export async function* writeBlock(request, caller) {
   const library = buildLibrary(request.exercises);
-  const weeks = weeksOf(request).map((slots) => ({
-    slots,
-    // Holds 16 lines, so a week never waits for the weeks before it to be read.
-    lines: new PassThrough({ objectMode: true }),
-  }));
+  const lines = new PassThrough({ objectMode: true });
+  const unstarted = weeksOf(request);
+  let unanswered = request.slots.length;
+  let failure = null;
 
-  const unstarted = weeks.values();
   async function writeInTurn() {
-    for (const { slots, lines } of unstarted) {
-      await pipeline(writeWeek(slots, { request, library, model, signal }), lines);
+    while (unstarted.length > 0 && !failure) {
+      const [task, slots] = unstarted.shift();
+      for await (const line of writeWeek(slots, { request, library, caller, task })) {
+        unanswered -= 1;
+        lines.write(line);
+      }
     }
   }
-  // A week that throws destroys its lines, so the error surfaces below when its turn comes.
-  const writing = Promise.allSettled(Array.from({ length: concurrency }, writeInTurn));
+  const writers = Array.from({ length: caller.concurrency }, () =>
+    writeInTurn().catch((error) => (failure ??= error)),
+  );
+  Promise.all(writers).then(() => lines.end());
 
-  for (const { lines } of weeks) yield* lines;
-  await writing;
+  yield* lines;
+  if (unanswered > 0) throw failure ?? new AiFailure('model');
 }

@@ -1,62 +1,77 @@
 // Asks the model for one week's sessions, and once more for any it left out or got wrong.
-import { toJsonSchema } from '@valibot/to-json-schema';
-import { extractJsonMiddleware, jsonSchema, Output, wrapLanguageModel } from 'ai';
-import { AnswerSession, readAnswer } from '../../../src/domain/generation/answer.js';
-import { briefOf } from '../../../src/domain/generation/brief.js';
-import { BLOCK_INSTRUCTIONS } from './blockPrompt.js';
-import { logFailure } from './logFailure.js';
-import { callModel } from './provider.js';
+import { dayIn } from '../../../src/domain/ai/written.js';
+import { readAnswer } from '../../../src/domain/generation/answer.js';
+import { blockPrompts } from './blockPrompt.js';
+import { createObjectFinder, readObject } from './jsonObjects.js';
+import { ModelFailure } from './modelFailure.js';
 
 const ASKS = 2;
-const MAX_OUTPUT_TOKENS = 8000;
+const HOLDS_A_DAY = /\d{4}-\d\d-\d\d/;
+const KEYED_BY_DAY = /(\d{4}-\d\d-\d\d)["']\s*:\s*$/;
 
-// A schema without a validator: given one, the SDK drops invalid sessions before they are counted.
-const SESSION = jsonSchema(toJsonSchema(AnswerSession, { ignoreActions: ['trim'] }));
-
-/** Yields each session of one model call as it is finished, unchecked, until the call ends or fails. */
-export async function* askForSessions(brief, { model, signal }) {
-  try {
-    yield* callModel({
-      model: wrapLanguageModel({ model, middleware: extractJsonMiddleware() }),
-      system: BLOCK_INSTRUCTIONS,
-      prompt: JSON.stringify(brief),
-      output: Output.array({ element: SESSION, name: 'sessions' }),
-      maxOutputTokens: MAX_OUTPUT_TOKENS,
-      abortSignal: signal,
-    }).elementStream;
-  } catch (error) {
-    logFailure('A model call was cut off', error);
-  }
+/** A session is any object with a date, so what wraps the sessions does not matter. */
+function sessionIn({ source, before }) {
+  const [, key] = KEYED_BY_DAY.exec(before) ?? [];
+  const written = (key || HOLDS_A_DAY.test(source)) && readObject(source);
+  const date = written && (dayIn(written) ?? key);
+  return date ? { date, written } : [];
 }
 
-/** Yields a `session` or `skipped` line for each slot the model answered, in date order. */
-export async function* writeWeek(slots, { request, library, model, signal }) {
-  const results = new Map();
-  const isWritten = ({ date }) => Boolean(results.get(date)?.session);
-  const lineOf = ({ date }) =>
-    isWritten({ date }) ? { type: 'session', ...results.get(date) } : { type: 'skipped', date };
-  const unsent = [...slots];
+/**
+ * Yields a `session` or `skipped` line for each slot that the model answered, as each is settled.
+ * Throws, after those, when the model cannot be asked at all.
+ */
+export async function* writeWeek(slots, { request, library, caller, task }) {
+  const open = new Map(slots.map((slot) => [slot.date, { slot, asks: 0 }]));
+  const wanted = () => [...open.values()].filter(({ asks }) => asks < ASKS);
 
-  for (let ask = 0; ask < ASKS && unsent.length > 0 && !signal?.aborted; ask++) {
-    const wanted = unsent.filter((slot) => !isWritten(slot));
-    const problems = wanted
-      .filter(({ date }) => results.has(date))
-      .map(({ date }) => ({ date, ...results.get(date) }));
-    const brief = briefOf(request, { slots: wanted, problems });
-    let position = 0;
-    for await (const written of askForSessions(brief, { model, signal })) {
-      const dated = wanted.find(({ date }) => date === written?.date);
-      const slot = dated ?? wanted[position];
-      position += 1;
-      if (!slot || isWritten(slot)) continue;
-      results.set(
-        slot.date,
-        dated
-          ? readAnswer(written, { slot, options: request.options, library })
-          : { problem: `date: must be ${slot.date}` },
-      );
-      while (unsent.length > 0 && isWritten(unsent[0])) yield lineOf(unsent.shift());
-    }
+  function settle({ slot: { date }, fallback, reasons }) {
+    open.delete(date);
+    if (fallback) caller.deliver(task);
+    else caller.log('A session was skipped', { details: { reasons } });
+    return fallback ? { type: 'session', ...fallback } : { type: 'skipped', date };
   }
-  yield* unsent.filter(({ date }) => results.has(date)).map(lineOf);
+
+  /** A session that falls short of its slot is kept in hand while a better one is asked for. */
+  function* take(entry, written) {
+    const { options, rewrite } = request;
+    const read = readAnswer(written, { slot: entry.slot, options, library });
+    const { session, breaches, problem, reasons } = read;
+    Object.assign(entry, { problem, reasons }, session && { fallback: { session, breaches } });
+    if (session && (!problem || rewrite || entry.asks === ASKS - 1)) yield settle(entry);
+  }
+
+  async function* askOnce(entries) {
+    const reached = new Set();
+    let asked = [];
+    let findObjects;
+    let hasStrayDate = false;
+    try {
+      for await (const part of caller.ask(() => blockPrompts(request, entries), task)) {
+        if (part.type === 'prompt') asked = entries.slice(0, part.prompt.sessionCount);
+        if (part.type !== 'text') findObjects = createObjectFinder();
+        for (const { date, written } of findObjects(part.text ?? '').flatMap(sessionIn)) {
+          hasStrayDate ||= !slots.some((slot) => slot.date === date);
+          if (!open.has(date)) continue;
+          reached.add(open.get(date));
+          yield* take(open.get(date), written);
+        }
+      }
+    } catch (error) {
+      if (!(error instanceof ModelFailure && (error.brokeOff || reached.size > 0))) throw error;
+    }
+    const missed = asked.filter((entry) => !reached.has(entry));
+    for (const entry of hasStrayDate ? missed : []) {
+      Object.assign(entry, { problem: `date: must be ${entry.slot.date}`, reasons: ['date'] });
+    }
+    if (reached.size === 0) caller.log('An answer held no session', { details: { why: 'empty' } });
+    // An answer that ran out of room is no mark against the sessions that it never reached.
+    for (const entry of reached.size > 0 ? reached : asked) entry.asks += 1;
+  }
+
+  try {
+    while (wanted().length > 0) yield* askOnce(wanted());
+  } finally {
+    yield* [...open.values()].filter(({ problem }) => problem).map(settle);
+  }
 }

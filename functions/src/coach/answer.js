@@ -1,15 +1,18 @@
 // One reply, as lines: any safety advice first, then text, then at most one checked proposal.
+import uniqWith from 'lodash/uniqWith.js';
+import isEqual from 'lodash/isEqual.js';
 import { AiFailure } from '../../../src/domain/ai/failures.js';
 import { safetyAdvice } from '../../../src/domain/chat/safety.js';
 import { readLogMessage } from '../../../src/domain/parsing/logMessage.js';
-import { assertFinished, callModel } from '../ai/provider.js';
-import { coachMessages, INSTRUCTIONS } from './prompt.js';
+import { coachPrompts } from './prompt.js';
 import { proposeFromCall, proposeReading } from './proposals.js';
 import { Refusal } from './refusal.js';
-import { TOOLS } from './tools.js';
+import { callsInText, surelyWords } from './textCalls.js';
 
-const MAX_OUTPUT_TOKENS = 4000;
 const ONE_AT_A_TIME = 'I make one change at a time. Here is the first; ask again for the rest.';
+// Nothing is done until the athlete confirms, whatever the model says beside its card.
+const CLAIMS_IT_IS_DONE =
+  /(^|[.!] |\bI(['’]ve| have)? |\b(has|have) been )(logged|saved|deleted|removed|updated|changed|added|done)\b/i;
 
 const paragraph = (text) => ({ type: 'text', text: `\n\n${text}` });
 
@@ -22,8 +25,31 @@ function proposalLine(propose) {
   }
 }
 
-/** `reader` is an athleteReader, and `takeModel(requests)` gives the model at that cost. */
-export async function* answerMessage(request, { reader, takeModel, signal, now }) {
+/** Yields the model's words as they come, and gives all those `words` and its tool `calls`. */
+async function* streamReply(parts) {
+  const calls = [];
+  let [text, shown] = ['', ''];
+
+  function* show(words) {
+    if (words.length > shown.length) yield { type: 'text', text: words.slice(shown.length) };
+    shown = words;
+  }
+
+  for await (const part of parts) {
+    if (part.type === 'tool-call') calls.push({ toolName: part.toolName, input: part.input });
+    if (part.type === 'text') yield* show(surelyWords((text += part.text)));
+    if (part.type === 'retract') {
+      [text, shown] = ['', ''];
+      yield part;
+    }
+  }
+  const written = callsInText(text.slice(shown.length));
+  if (written.length === 0) yield* show(text);
+  return { words: shown.trim(), calls: uniqWith([...calls, ...written], isEqual) };
+}
+
+/** `reader` is an athleteReader, and `takeModel(requests)` gives a caller at that cost. */
+export async function* answerMessage(request, { reader, takeModel, now }) {
   const advice = safetyAdvice(request.message);
   if (advice) yield { type: 'advice', text: advice };
 
@@ -34,29 +60,19 @@ export async function* answerMessage(request, { reader, takeModel, signal, now }
     return;
   }
 
-  const athlete = { ...basics, ...(await reader.training()) };
-  const call = callModel({
-    messages: coachMessages(athlete),
-    model: await takeModel(1),
-    system: INSTRUCTIONS,
-    tools: TOOLS,
-    maxOutputTokens: MAX_OUTPUT_TOKENS,
-    abortSignal: signal,
-  });
-  const toolCalls = [];
-  let spoke = false;
-  for await (const part of call.fullStream) {
-    if (part.type === 'tool-call') toolCalls.push(part);
-    if (part.type !== 'text-delta') continue;
-    spoke ||= part.text.trim() !== '';
-    yield { type: 'text', text: part.text };
-  }
-  await assertFinished(call);
-  if (toolCalls.length === 0) {
-    if (!spoke) throw new AiFailure('model');
+  const athlete = { ...basics, ...(await reader.training(basics)) };
+  const caller = await takeModel(1);
+  const { words, calls } = yield* streamReply(caller.ask(() => coachPrompts(athlete)));
+  if (calls.length === 0) {
+    if (!words) throw new AiFailure('model');
+    caller.deliver();
     return;
   }
-  const line = proposalLine(() => proposeFromCall(toolCalls[0], athlete));
-  if (line.type === 'action' && toolCalls.length > 1) yield paragraph(ONE_AT_A_TIME);
+
+  if (CLAIMS_IT_IS_DONE.test(words)) yield { type: 'retract' };
+  const line = proposalLine(() => proposeFromCall(calls[0], athlete));
+  if (line.type === 'action') caller.deliver();
+  else caller.log('A tool call made no card', { details: { why: 'noCard' } });
+  if (line.type === 'action' && calls.length > 1) yield paragraph(ONE_AT_A_TIME);
   yield line;
 }

@@ -9,19 +9,17 @@ import { firestore } from '../admin.js';
 const PLAN_DAYS = 14;
 const RECENT_LOGS = 30;
 
-const liveIn = (kind, documents) =>
+const liveIn = (kind, documents, profile) =>
   documents
-    .map((document) => readVersion(kind, document.data()))
+    .map((document) => readVersion(kind, document.data(), profile))
     .filter((record) => record && !record.deleted);
 
 async function readKind(parent, kind, narrow = (all) => all) {
   return liveIn(kind, (await narrow(parent.collection(kind)).get()).docs);
 }
 
-async function readByIds(parent, kind, ids) {
-  const documents = ids.map((id) => parent.collection(kind).doc(id));
-  return documents.length ? liveIn(kind, await firestore.getAll(...documents)) : [];
-}
+const documentsById = (collection, ids) =>
+  ids.length ? firestore.getAll(...ids.map((id) => collection.doc(id))) : [];
 
 async function readPlan(account, today) {
   const lastDay = addDays(today, PLAN_DAYS - 1);
@@ -42,23 +40,26 @@ export function athleteReader(uid, { today, bestLogIds }) {
   const account = firestore.doc(`users/${uid}`);
   return {
     async basics() {
-      const [[profile], exercises] = await Promise.all([
-        readByIds(account, 'profile', [PROFILE_ID]),
+      const [profiles, exercises] = await Promise.all([
+        documentsById(account.collection('profile'), [PROFILE_ID]),
         readKind(account, 'exercises'),
       ]);
+      const [profile] = liveIn('profile', profiles);
       return { profile, library: buildLibrary(exercises) };
     },
 
-    async training() {
-      const [targets, plan, logs, bestLogs] = await Promise.all([
+    async training({ profile }) {
+      const allLogs = account.collection('loggedSessions');
+      const [targets, plan, recent, best] = await Promise.all([
         readKind(account, 'targets'),
         readPlan(account, today),
         // A tombstone has no date, so this order leaves deleted logs out.
-        readKind(account, 'loggedSessions', (all) =>
-          all.orderBy('date', 'desc').limit(RECENT_LOGS),
-        ),
-        readByIds(account, 'loggedSessions', bestLogIds),
+        allLogs.orderBy('date', 'desc').limit(RECENT_LOGS).get(),
+        documentsById(allLogs, bestLogIds),
       ]);
+      const [logs, bestLogs] = [recent.docs, best].map((each) =>
+        liveIn('loggedSessions', each, profile),
+      );
       return {
         ...plan,
         targets: new Map(targets.map((target) => [target.metric, target])),

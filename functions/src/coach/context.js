@@ -1,5 +1,7 @@
 // What the model is told about the athlete. Every figure is worked out and put in the athlete's
 // units here, so the model only has to quote it.
+import mapValues from 'lodash/mapValues.js';
+import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import { DIVISIONS, METRICS } from '../../../src/data/race.js';
 import { SESSION_TYPES } from '../../../src/data/vocabulary.js';
@@ -7,20 +9,20 @@ import { shorten } from '../../../src/domain/ai/shorten.js';
 import { inDateOrder } from '../../../src/domain/blocks/schedule.js';
 import { sessionState } from '../../../src/domain/blocks/status.js';
 import { coversDay, weekCountOf, weekNumberOf } from '../../../src/domain/calendar/weeks.js';
-import { describeItem, itemName } from '../../../src/domain/items/describe.js';
-import { groupOf } from '../../../src/domain/items/items.js';
-import { runMetres } from '../../../src/domain/plan/volume.js';
+import { namesToOffer } from '../../../src/domain/generation/brief.js';
+import { describeGroup, describeItem, itemName } from '../../../src/domain/items/describe.js';
+import { runMetres, sessionMinutes } from '../../../src/domain/plan/volume.js';
 import { logTitle, newestFirst } from '../../../src/domain/logs/logs.js';
-import { debriefMean } from '../../../src/domain/patterns/weeks.js';
+import { countSessions, debriefMean } from '../../../src/domain/patterns/weeks.js';
 import { athleteFacts } from '../../../src/domain/plan/athlete.js';
 import { describeStandard } from '../../../src/domain/race/standards.js';
 import { buildScoreboard } from '../../../src/domain/scoreboard/scoreboard.js';
+import { describeBasis } from '../../../src/domain/scoreboard/wording.js';
 import { addDays, daysBetween, formatDay, listDays, mondayOf } from '../../../src/utils/days.js';
 import { formatDuration, formatGap, formatMinutes } from '../../../src/utils/durations.js';
 import { roundTo } from '../../../src/utils/numbers.js';
 import { formatDistance, formatPace } from '../../../src/utils/units.js';
 
-const MOST_EXERCISE_NAMES = 400;
 const ITEM_NOTE_LENGTH = 160;
 
 const timeOf = (sec) => (sec ? formatDuration(sec) : null);
@@ -30,28 +32,37 @@ function averageOf(logs, field) {
   return mean && roundTo(mean, 1);
 }
 
-const itemsOf = (work, itemFormat) =>
-  work.items.map((item) => ({
-    id: item.id,
-    exercise: itemName(item, itemFormat.library),
-    work: describeItem(item, itemFormat),
-    rounds: groupOf(item, work)?.rounds,
-    note: shorten(item.note, ITEM_NOTE_LENGTH),
-  }));
+function workOf({ items, groups }, { size, ...itemFormat }) {
+  return {
+    items: items.map((item) => ({
+      id: item.id,
+      exercise: itemName(item, itemFormat.library),
+      work: describeItem(item, itemFormat),
+      group: item.groupId,
+      note: size.text > ITEM_NOTE_LENGTH ? shorten(item.note, ITEM_NOTE_LENGTH) : null,
+    })),
+    groups: groups.length
+      ? groups.map((each) => ({ id: each.id, work: describeGroup(each) }))
+      : null,
+  };
+}
 
-function scoreboardOf({ profile: { division }, targets, scoredLogs, units }) {
-  const board = buildScoreboard({ division, targets, logs: scoredLogs });
+function scoreboardOf({ profile: { division }, targets, scoredLogs, units, today }) {
+  const board = buildScoreboard({ division, targets, logs: scoredLogs, today });
   const { rows, gaps, projection, nextTest } = board;
+  const projected = (metric) => {
+    const part = projection?.parts[metric];
+    return part?.assumed ? null : timeOf(part?.sec);
+  };
   return {
     rows: Object.values(rows).map((row) => ({
       name: METRICS[row.metric].label,
       raceStandard: describeStandard(row.metric, { division, ...units }),
-      baseline: timeOf(row.baselineSec),
+      baseline: row.baselineSec === row.latestSec ? null : timeOf(row.baselineSec),
       latest: timeOf(row.latestSec),
       latestKind: row.latestKind,
-      bestOnRaceDay: timeOf(row.raceDaySec),
+      onRaceDay: projected(row.metric),
       target: timeOf(row.targetSec),
-      gap: row.gapSec === null ? null : formatGap(row.gapSec),
     })),
     raceDayGaps: gaps.map(({ metric, sec }) => ({
       name: METRICS[metric].label,
@@ -59,6 +70,7 @@ function scoreboardOf({ profile: { division }, targets, scoredLogs, units }) {
     })),
     projection: projection && {
       finish: timeOf(projection.sec),
+      basis: describeBasis(projection, units),
       from: timeOf(projection.lowSec),
       to: timeOf(projection.highSec),
       gapToGoal: formatGap(projection.sec - rows.raceTotal.targetSec),
@@ -70,10 +82,10 @@ function scoreboardOf({ profile: { division }, targets, scoredLogs, units }) {
 function weekOf(monday, { logs, library, units }) {
   const week = logs.filter((log) => mondayOf(log.date) === monday);
   const runM = sumBy(week, (log) => runMetres(log, { library }));
-  const minutes = sumBy(week, (log) => log.minutes ?? 0);
+  const minutes = sumBy(week, (log) => sessionMinutes(log, library));
   return {
     from: monday,
-    sessions: week.filter((log) => log.items.length > 0).length,
+    sessions: countSessions(week),
     time: minutes ? formatMinutes(minutes) : null,
     running: runM ? formatDistance(runM, units.distanceUnit, 1) : null,
     averageRpe: averageOf(week, 'rpe'),
@@ -82,20 +94,38 @@ function weekOf(monday, { logs, library, units }) {
   };
 }
 
-function pacesOf({ scoredLogs, units, ...athlete }) {
-  const { paces } = athleteFacts({ ...athlete, logs: scoredLogs });
-  return Object.fromEntries(
-    Object.entries(paces ?? {}).map(([zone, sec]) => [zone, formatPace(sec, units.distanceUnit)]),
-  );
+const pacesOf = ({ scoredLogs, ...athlete }) =>
+  athleteFacts({ ...athlete, logs: scoredLogs }).paces;
+
+function planOf({ sessions, logs, today, ...itemFormat }, size) {
+  const logged = new Set(logs.map((log) => log.plannedSessionId));
+  return inDateOrder(sessions)
+    .slice(0, size.sessions)
+    .map((session, index) => ({
+      ...pick(session, 'id', 'date', 'title', 'phase', 'minutes', 'intensity'),
+      type: SESSION_TYPES[session.type],
+      state: sessionState(session, { today, logged: logged.has(session.id) }),
+      ...(index < size.inFull && {
+        notes: shorten(session.notes, size.text),
+        ...workOf(session, { ...itemFormat, size }),
+      }),
+    }));
 }
 
+const logsOf = ({ logs, ...itemFormat }, size) =>
+  newestFirst(logs)
+    .slice(0, size.logs)
+    .map((log) => ({
+      ...pick(log, 'id', 'date', 'minutes'),
+      title: logTitle(log, itemFormat.library),
+      ...workOf(log, { ...itemFormat, size }),
+      debrief: log.debrief && { ...log.debrief, note: shorten(log.debrief.note, size.text) },
+    }));
+
+/** Gives the data at any of the prompt's sizes. */
 export function coachContext(athlete) {
   const { profile, blocks, sessions, logs, library, units, today } = athlete;
-  const logged = new Set(logs.map((log) => log.plannedSessionId));
-  const days = listDays(addDays(today, -7), 21);
-  return {
-    today,
-    calendar: Object.fromEntries(days.map((day) => [day, formatDay(day, 'EEEE')])),
+  const standing = {
     profile: {
       division: DIVISIONS[profile.division].label,
       raceDate: profile.raceDate,
@@ -103,39 +133,28 @@ export function coachContext(athlete) {
       ...units,
     },
     scoreboard: scoreboardOf(athlete),
-    runPaces: pacesOf(athlete),
+    runPaces: mapValues(pacesOf(athlete), (sec) => formatPace(sec, units.distanceUnit)),
     blocks: blocks.map((block) => ({
       name: block.name,
       startDate: block.startDate,
       week: coversDay(block, today) ? weekNumberOf(block, today) : null,
       weeks: weekCountOf(block),
     })),
-    plan: inDateOrder(sessions).map((session) => ({
-      id: session.id,
-      date: session.date,
-      title: session.title,
-      type: SESSION_TYPES[session.type],
-      phase: session.phase,
-      minutes: session.minutes,
-      intensity: session.intensity,
-      state: sessionState(session, { today, logged: logged.has(session.id) }),
-      notes: session.notes,
-      items: itemsOf(session, athlete),
-    })),
-    logs: newestFirst(logs).map((log) => ({
-      id: log.id,
-      date: log.date,
-      title: logTitle(log, library),
-      minutes: log.minutes,
-      items: itemsOf(log, athlete),
-      debrief: log.debrief,
-    })),
-    logsNotYetSynced: athlete.unsyncedLogs || null,
     thisWeek: weekOf(mondayOf(today), athlete),
     lastWeek: weekOf(mondayOf(addDays(today, -7)), athlete),
-    exercises: [...library.values()]
-      .filter((exercise) => !exercise.archived)
-      .slice(0, MOST_EXERCISE_NAMES)
-      .map((exercise) => exercise.name),
+    logsNotYetSynced: athlete.unsyncedLogs || null,
+  };
+  return (size) => {
+    const days = listDays(addDays(today, -7), 7 + (size.days ?? 14));
+    const isCut = logs.length > size.logs || sessions.length > size.inFull;
+    return {
+      today,
+      calendar: Object.fromEntries(days.map((day) => [day, formatDay(day, 'EEEE')])),
+      ...standing,
+      plan: planOf(athlete, size),
+      logs: logsOf(athlete, size),
+      leftOut: isCut ? 'Older logs and the detail of later sessions' : null,
+      exercises: namesToOffer([...library.values()]).slice(0, size.names),
+    };
   };
 }

@@ -1,19 +1,33 @@
 // Checks what is proposed against the athlete's real logs and the form's rules. Each function gives
 // an action or throws a Refusal. `athlete` is the request, what was read for it, and `now`.
 import isEqual from 'lodash/isEqual.js';
-import isNil from 'lodash/isNil.js';
-import omitBy from 'lodash/omitBy.js';
+import isPlainObject from 'lodash/isPlainObject.js';
+import omit from 'lodash/omit.js';
 import partition from 'lodash/partition.js';
 import pick from 'lodash/pick.js';
+import pickBy from 'lodash/pickBy.js';
 import * as v from 'valibot';
-import { assembleWork, effortDisagrees } from '../../../src/domain/items/items.js';
+import { PURPOSES } from '../../../src/data/vocabulary.js';
+import {
+  choiceIn,
+  dayIn,
+  fieldIn,
+  flagIn,
+  listIn,
+  textIn,
+  Unreadable,
+} from '../../../src/domain/ai/written.js';
+import { countIn, secondsIn } from '../../../src/domain/generation/writtenFigures.js';
+import { isSession } from '../../../src/domain/items/items.js';
 import { wordsOf } from '../../../src/domain/library/names.js';
 import { checkLog } from '../../../src/domain/logs/logs.js';
+import { LIMITS } from '../../../src/domain/records/limits.js';
 import { LoggedSession } from '../../../src/domain/records/schemas.js';
 import { isRaceLog, isRacePurpose, isRaceTotal } from '../../../src/domain/scoreboard/efforts.js';
+import { addDays } from '../../../src/utils/days.js';
+import { roundTo } from '../../../src/utils/numbers.js';
 import { Refusal } from './refusal.js';
-import { editItems, newItems } from './toolItems.js';
-import { TOOL_INPUTS } from './tools.js';
+import { editWork, workAsPlanned } from './toolWork.js';
 import { askWhich, requireSingledOut } from './whichLog.js';
 
 const FIELD_NAMES = new Map([
@@ -27,27 +41,26 @@ const FIELD_NAMES = new Map([
   ...['energy', 'sets', 'reps', 'rounds', 'minutes', 'note'].map((field) => [field, field]),
 ]);
 
-const given = (fields) => omitBy(fields, isNil);
+const NO_WORK = { items: [], groups: [] };
+
 const typeFor = (compromised) => (compromised ? { type: 'compromisedRun' } : {});
 
 const SAYS_SIMULATION = /\bsim(s|ulat\w+)?\b/i;
+const SAYS_NO_SLEEP =
+  /\b(no|not|never|zero|0|\w+n['’]?t)\b[\w ]{0,16}\bsle(ep|pt)|sleepless|all.night/i;
 
-/** A race as the race form would save it: its total first, and in the athlete's division. */
-function asRace(log, { message, profile }) {
+/** A race as the race form would save it, with its total first. */
+function asRace(log, { message }) {
   const said = SAYS_SIMULATION.test(message) ? 'simulation' : 'race';
   return {
     ...log,
     purpose: isRacePurpose(log.purpose) ? log.purpose : said,
-    division: log.division ?? profile.division,
     items: partition(log.items, isRaceTotal).flat(),
   };
 }
 
-function checked(log, { today, library }) {
-  if (log.items.some(effortDisagrees)) {
-    throw new Refusal('That distance, time and pace don’t agree. Give me just two of them.');
-  }
-  const { value, errors } = checkLog(log, { today, library });
+function checked(log, { today, library, profile: { division }, before }) {
+  const { value, errors } = checkLog(log, { today, library, division, before });
   if (value) return value;
   const [[path, message]] = Object.entries(errors);
   const field = FIELD_NAMES.get(path.split('.').at(-1));
@@ -63,7 +76,7 @@ function proposeNewLog(fields, athlete) {
     createdAt: athlete.now,
   };
   const after = checked(isRaceLog(log) ? asRace(log, athlete) : log, athlete);
-  return { type: after.items.length ? 'log' : 'debrief', before: null, after };
+  return { type: isSession(after) ? 'log' : 'debrief', before: null, after };
 }
 
 /** The card for a `readLogMessage` reading. It has no negations, so its words mean what they say. */
@@ -75,16 +88,17 @@ export function proposeReading(reading, athlete) {
 
 function proposeChange(type, { log, fields }, athlete) {
   const changed = { ...log, ...fields };
+  const editing = { ...athlete, before: log };
   const gainsTotal = changed.items.some(isRaceTotal) && !log.items.some(isRaceTotal);
-  const after = checked(gainsTotal ? asRace(changed, athlete) : changed, athlete);
-  if (isEqual(after, checkLog(log, athlete).value)) {
+  const after = checked(gainsTotal ? asRace(changed, athlete) : changed, editing);
+  if (isEqual(after, checkLog(log, { ...editing, division: after.division }).value)) {
     throw new Refusal('That log already says so, so there is nothing to change.');
   }
   return { type, before: v.parse(LoggedSession, log), after };
 }
 
-function realLog(logId, { logs }) {
-  const log = logs.find(({ id }) => id === logId);
+function realLog(input, { logs }) {
+  const log = logs.find(({ id }) => id === textIn(input, ['logId', 'id']));
   if (log) return log;
   throw new Refusal(
     'I can’t find that among your recent logs, so nothing has changed. Older ones are in History, ' +
@@ -92,72 +106,111 @@ function realLog(logId, { logs }) {
   );
 }
 
-function linkTo(plannedSessionId, { sessions, logs }) {
-  if (!plannedSessionId) return {};
+function plannedSessionIn(input, { sessions, logs }) {
+  const plannedSessionId = textIn(input, ['plannedSessionId']);
+  if (!plannedSessionId) return null;
   const session = sessions.find(({ id }) => id === plannedSessionId);
   if (!session) throw new Refusal();
   if (logs.some((log) => log.plannedSessionId === plannedSessionId)) {
     throw new Refusal(`**${session.title}** is already logged. Tell me what to change in it.`);
   }
-  return { plannedSessionId, ...pick(session, 'title', 'type', 'purpose', 'intensity') };
+  return session;
 }
 
+function dateIn(input, { today }) {
+  const said = textIn(input, ['date']).toLowerCase();
+  const daysAgo = ['today', 'yesterday'].indexOf(said);
+  return daysAgo >= 0 ? addDays(today, -daysAgo) : (dayIn(input) ?? said);
+}
+
+const detailsIn = (input, athlete) =>
+  pickBy({
+    date: dateIn(input, athlete),
+    title: textIn(input, ['title'], LIMITS.sessionTitle),
+    minutes: Math.round(secondsIn(input, ['minutes'], 'min') / 60),
+  });
+
+function debriefIn(input, { message }) {
+  const sleepSec = secondsIn(input, ['sleepHours'], 'h');
+  // Models write 0 for what was never said, but a sleepless night is 0 too.
+  const hadNoSleep = fieldIn(input, 'sleepHours') === 0 && SAYS_NO_SLEEP.test(message);
+  return {
+    ...pickBy({
+      note: textIn(input, ['note']),
+      rpe: countIn(input, 'rpe'),
+      energy: countIn(input, 'energy'),
+      sleepHours: sleepSec && roundTo(sleepSec / 3600, 2),
+    }),
+    ...(hadNoSleep && { sleepHours: 0 }),
+  };
+}
+
+const deletionOf = (log) => ({ type: 'delete', before: v.parse(LoggedSession, log), after: null });
+
 const PROPOSALS = {
-  proposeLog({ items, plannedSessionId, compromised, debrief, ...fields }, athlete) {
+  proposeLog(input, athlete) {
+    const planned = plannedSessionIn(input, athlete);
+    const add = listIn(input, 'items', 'exercises');
+    const work = editWork(NO_WORK, { add, groups: fieldIn(input, 'groups') }, athlete);
+    const fromPlan = planned && {
+      plannedSessionId: planned.id,
+      ...pick(planned, 'title', 'type', 'purpose', 'intensity'),
+      ...(add.length === 0 && workAsPlanned(planned)),
+      ...(planned.items.length === 0 && pick(planned, 'minutes')),
+    };
     return proposeNewLog(
       {
-        ...linkTo(plannedSessionId, athlete),
-        ...typeFor(compromised),
-        ...given(fields),
-        ...assembleWork(newItems(items, athlete)),
-        debrief: given(debrief),
+        date: athlete.today,
+        ...work,
+        ...fromPlan,
+        ...typeFor(flagIn(input, 'compromised')),
+        ...pickBy({ purpose: choiceIn(input, ['purpose'], omit(PURPOSES, 'training')) }),
+        ...detailsIn(input, athlete),
+        debrief: debriefIn(fieldIn(input, 'debrief') ?? input, athlete),
       },
       athlete,
     );
   },
 
-  proposeEdit({ logId, date, minutes, ...edits }, athlete) {
-    const log = realLog(logId, athlete);
-    const items = editItems(log.items, edits, athlete);
-    const touched = log.items.filter((item) => !items.includes(item));
+  proposeEdit(input, athlete) {
+    const log = realLog(input, athlete);
+    const work = editWork(log, input, athlete);
+    const touched = log.items.filter((item) => !work.items.includes(item));
     const fits = (other) =>
       touched.every(({ exerciseId }) => other.items.some((item) => item.exerciseId === exerciseId));
     requireSingledOut(log, { ...athlete, fits });
-    if (items.length === 0 && !log.debrief) {
-      return { type: 'delete', before: v.parse(LoggedSession, log), after: null };
-    }
-    const work = assembleWork(items);
-    const groups = [...log.groups, ...work.groups];
-    return proposeChange(
-      'edit',
-      { log, fields: given({ date, minutes, ...work, groups }) },
-      athlete,
-    );
+    if (work.items.length === 0 && touched.length > 0 && !log.debrief) return deletionOf(log);
+    const fields = { ...detailsIn(input, athlete), ...work };
+    return proposeChange('edit', { log, fields }, athlete);
   },
 
-  proposeDelete({ logId }, athlete) {
-    const log = realLog(logId, athlete);
+  proposeDelete(input, athlete) {
+    const log = realLog(input, athlete);
     requireSingledOut(log, athlete);
-    return { type: 'delete', before: v.parse(LoggedSession, log), after: null };
+    return deletionOf(log);
   },
 
-  proposeDebrief({ date, logId, replaceNote, ...said }, athlete) {
-    const logs = logId
-      ? [realLog(logId, athlete)]
+  proposeDebrief(input, athlete) {
+    const date = dateIn(input, athlete) || athlete.today;
+    const said = debriefIn(fieldIn(input, 'debrief') ?? input, athlete);
+    const logs = fieldIn(input, 'logId')
+      ? [realLog(input, athlete)]
       : athlete.logs.filter((log) => log.date === date);
-    if (logs.length === 0) return proposeNewLog({ date, items: [], debrief: given(said) }, athlete);
+    if (logs.length === 0) return proposeNewLog({ date, items: [], debrief: said }, athlete);
     if (logs.length > 1) throw askWhich(logs, athlete);
     const [log] = logs;
     requireSingledOut(log, athlete);
-    const notes = new Set([replaceNote ? '' : log.debrief?.note, said.note]);
-    const debrief = { ...log.debrief, ...given(said), note: [...notes].filter(Boolean).join('\n') };
+    const notes = new Set([flagIn(input, 'replaceNote') ? '' : log.debrief?.note, said.note]);
+    const debrief = { ...log.debrief, ...said, note: [...notes].filter(Boolean).join('\n') };
     return proposeChange('debrief', { log, fields: { debrief } }, athlete);
   },
 };
 
 export function proposeFromCall({ toolName, input }, athlete) {
-  if (!Object.hasOwn(TOOL_INPUTS, toolName) || !v.is(TOOL_INPUTS[toolName], input)) {
-    throw new Refusal();
+  if (!Object.hasOwn(PROPOSALS, toolName) || !isPlainObject(input)) throw new Refusal();
+  try {
+    return PROPOSALS[toolName](input, athlete);
+  } catch (error) {
+    throw error instanceof Unreadable ? new Refusal() : error;
   }
-  return PROPOSALS[toolName](input, athlete);
 }

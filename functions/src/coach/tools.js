@@ -1,114 +1,97 @@
 // The four things the model can propose. They have no handlers: a call only ever becomes a card.
 // Amounts come in the athlete's own units, so that code does the arithmetic and not the model.
-import { toJsonSchema } from '@valibot/to-json-schema';
+// The schemas only guide the model, and keep to the few keywords that every server takes.
 import { jsonSchema, tool } from 'ai';
-import mapValues from 'lodash/mapValues.js';
-import * as v from 'valibot';
-import { PURPOSES } from '../../../src/data/vocabulary.js';
-import { oneOf } from '../../../src/domain/records/fields.js';
-import { LIMITS } from '../../../src/domain/records/limits.js';
-import { upTo } from '../../../src/utils/upTo.js';
+import { GROUP_KINDS, PURPOSES } from '../../../src/data/vocabulary.js';
 
-const about = (schema, description) => v.pipe(schema, v.description(description));
-const maybe = (schema, description) => v.nullish(description ? about(schema, description) : schema);
-const list = (schema) => upTo(LIMITS.sessionItems, schema);
-const amountIn = (...units) => v.strictObject({ amount: v.number(), unit: v.picklist(units) });
+const typed = (type) => (description) => ({ type, description });
+const [text, number, flag] = ['string', 'number', 'boolean'].map(typed);
+const oneOf = (choices, description) => ({ ...text(description), enum: Object.keys(choices) });
+const listOf = (items, description) => ({ type: 'array', items, description });
+const object = (properties, required) => ({ type: 'object', properties, required });
+const proposal = (description, schema) => tool({ description, inputSchema: jsonSchema(schema) });
 
-const date = about(v.string(), 'YYYY-MM-DD, taken from `calendar` where it is listed');
-const logId = about(v.string(), 'The id of one entry in `logs`');
-const itemId = about(v.string(), 'The id of one of that log’s items');
-const exercise = v.pipe(
-  v.string(),
-  v.regex(/\S/),
-  v.maxLength(LIMITS.exerciseName),
-  v.description('A name from `exercises`, or the athlete’s own name for one that is not there'),
-);
+const date = text('YYYY-MM-DD');
 
-const values = {
-  sets: maybe(v.number()),
-  reps: maybe(v.number(), 'Per set'),
-  distance: maybe(amountIn('m', 'km', 'mi', 'yd', 'ft'), 'Per set'),
-  time: maybe(v.string(), 'Per set, as m:ss or h:mm:ss'),
-  load: maybe(amountIn('kg', 'lb'), 'With the sled for sleds, per hand for carries'),
-  pace: maybe(v.strictObject({ time: v.string(), per: v.picklist(['km', 'mi', '500 m']) })),
-  rest: maybe(v.string(), 'Between sets, as m:ss'),
-  easy: maybe(v.boolean(), 'True when the athlete calls it easy, a warm-up or a cool-down'),
-  note: maybe(v.string()),
+const FIGURES = ['reps', 'distance', 'time', 'load', 'pace', 'calories', 'rest'];
+
+const item = {
+  exercise: text(),
+  sets: number(),
+  ...Object.fromEntries(FIGURES.map((figure) => [figure, text()])),
+  easy: flag(),
+  note: text(),
+  group: text(),
 };
 
-const NewItem = v.strictObject({
-  exercise,
-  ...values,
-  rounds: maybe(v.number(), 'The same number on neighbouring items that were done as a circuit'),
-});
-
-const ItemChange = v.strictObject({
-  itemId,
-  exercise: maybe(exercise),
-  ...values,
-  clear: maybe(
-    list(v.picklist(['sets', 'reps', 'distance', 'time', 'load', 'pace', 'rest'])),
-    'Values to remove from the item',
+const groups = listOf(
+  object(
+    {
+      id: text(),
+      kind: oneOf(GROUP_KINDS),
+      rounds: number(),
+      extraReps: number(),
+      time: text(),
+      rest: text(),
+    },
+    ['id'],
   ),
-});
+);
 
 const debrief = {
-  note: maybe(v.string(), 'The athlete’s own words'),
-  rpe: maybe(v.number(), 'Whole, 1 to 10'),
-  energy: maybe(v.number(), 'Whole, 1 to 5'),
-  sleepHours: maybe(v.number()),
+  note: text('Their own words'),
+  rpe: number('1 to 10'),
+  energy: number('1 to 5'),
+  sleepHours: number(),
 };
 
-const minutes = maybe(v.number(), 'The whole session’s length');
-
-export const TOOL_INPUTS = {
-  proposeLog: about(
-    v.strictObject({
-      date,
-      items: list(NewItem),
-      minutes,
-      purpose: maybe(
-        oneOf(PURPOSES),
-        'A race or full simulation starts with a Race item for its total. A shorter simulation has none',
-      ),
-      compromised: maybe(
-        v.boolean(),
-        'True when runs and stations followed one another without a break',
-      ),
-      plannedSessionId: maybe(
-        v.string(),
-        'From `plan`, when the athlete says they did that session',
-      ),
-      debrief: maybe(v.strictObject(debrief)),
-    }),
-    'Propose a new log of work that the athlete says they have done.',
+export const TOOLS = {
+  proposeLog: proposal(
+    'Propose a new log of work that the athlete has done. A class needs only title and minutes.',
+    object(
+      {
+        date,
+        items: listOf(object(item, ['exercise'])),
+        groups,
+        title: text(),
+        minutes: number('The whole session'),
+        purpose: oneOf(PURPOSES, 'A race or full simulation starts with a Race item for its total'),
+        compromised: flag('Runs and stations followed one another without a break'),
+        plannedSessionId: text('From plan, if they did that session. Omit items if as planned'),
+        debrief: object(debrief),
+      },
+      ['date'],
+    ),
   ),
-  proposeEdit: about(
-    v.strictObject({
-      logId,
-      date: maybe(date),
-      minutes,
-      change: maybe(list(ItemChange)),
-      add: maybe(list(NewItem)),
-      remove: maybe(list(itemId)),
-    }),
+  proposeEdit: proposal(
     'Propose a correction to one log. Give only what changes.',
+    object(
+      {
+        logId: text(),
+        date,
+        title: text(),
+        minutes: number(),
+        change: listOf(
+          object(
+            {
+              itemId: text(),
+              set: number('To change only that set, from 1'),
+              ...item,
+              clear: listOf(text(), 'Figures to remove'),
+            },
+            ['itemId'],
+          ),
+        ),
+        add: listOf(object(item, ['exercise'])),
+        remove: listOf(text(), 'Item ids'),
+        groups,
+      },
+      ['logId'],
+    ),
   ),
-  proposeDelete: about(
-    v.strictObject({ logId }),
-    'Propose deleting one whole log. To take one exercise out of a log, use proposeEdit.',
-  ),
-  proposeDebrief: about(
-    v.strictObject({
-      date,
-      logId: maybe(logId),
-      ...debrief,
-      replaceNote: maybe(v.boolean(), 'True to replace the note; otherwise it is added to'),
-    }),
-    'Propose a debrief for a log. On a day with no log, leave logId out to make a rest-day note.',
+  proposeDelete: proposal('Propose deleting one whole log.', object({ logId: text() }, ['logId'])),
+  proposeDebrief: proposal(
+    'Propose a debrief for a log. On a day with no log, omit logId to make a rest-day note.',
+    object({ date, logId: text(), ...debrief, replaceNote: flag() }, ['date']),
   ),
 };
-
-export const TOOLS = mapValues(TOOL_INPUTS, (schema) =>
-  tool({ description: v.getDescription(schema), inputSchema: jsonSchema(toJsonSchema(schema)) }),
-);

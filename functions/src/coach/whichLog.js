@@ -1,4 +1,5 @@
-// A model that is told to ask may still guess between two logs of one day, so code asks for it.
+// A model that is told to ask may still guess between two logs of one day. Code asks for it when
+// the message gives nothing to choose by, or names the other log.
 import { summariseWork } from '../../../src/domain/items/describe.js';
 import { singularOf, wordsOf } from '../../../src/domain/library/names.js';
 import { logTitle, newestFirst } from '../../../src/domain/logs/logs.js';
@@ -11,13 +12,20 @@ const BY_POSITION =
 const BY_POINTING = /\b(that|it|this one)\b/i;
 // Words that pick out no log, although a title may hold them.
 const COMMON = new Set(
-  'a and at day debrief for in it log my note of on session the to today with workout'.split(' '),
+  `a an and at for from i in is it last me my of on please that the this to was with you can could
+  would day debrief entry log logged note one session training what workout ago today yesterday
+  delete remove bin scrap erase undo get rid change edit fix move set add put make should be not
+  rpe energy sleep slept hour h minute min felt st nd rd th`
+    .split(/\s+/)
+    .map(singularOf),
 );
+const DAY_WORD =
+  /^((mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?|jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|(sept?|nov|dec)(ember)?|oct(ober)?|\d+)$/;
 
 const keyWords = (text) =>
   wordsOf(text)
     .map(singularOf)
-    .filter((word) => !COMMON.has(word) && !/^\d+$/.test(word));
+    .filter((word) => !COMMON.has(word) && !DAY_WORD.test(word));
 
 function wordsFor(log, library) {
   const names = log.items.flatMap(({ exerciseId, exerciseName }) => [
@@ -36,7 +44,9 @@ function isSingledOut(log, { rivals, message, turns, library }) {
     const words = wordsFor(each, library);
     return said.filter((word) => words.has(word)).length;
   };
-  return rivals.every((rival) => matches(log) > matches(rival));
+  // "The cardio one" names neither, but a model can tell. The card shows which it took.
+  const isDescribed = said.some((word) => !wordsFor(log, library).has(word));
+  return rivals.every((rival) => matches(log) + Number(isDescribed) > matches(rival));
 }
 
 /** The question that lists one day's logs in the order they were made. */

@@ -1,14 +1,15 @@
 // What the app sends to coachChat, and the lines that come back.
 import * as v from 'valibot';
-import { METRIC_CODES } from '../../data/race.js';
 import { upTo } from '../../utils/upTo.js';
+import { Envelope } from '../ai/envelope.js';
 import { shorten } from '../ai/shorten.js';
 import { day, id, name, orNull, text, whole } from '../records/fields.js';
+import { FORMAT } from '../records/format.js';
 import { LIMITS } from '../records/limits.js';
 import { Profile } from '../records/profileSchemas.js';
 import { ChatMessage } from '../records/schemas.js';
 import { logIdOf } from './actions.js';
-import { decidingLogIds } from './bestLogs.js';
+import { decidingLogIds, MOST_DECIDING_LOGS } from './bestLogs.js';
 import { summariseAction } from './cards.js';
 import { isDone } from './messages.js';
 
@@ -28,17 +29,20 @@ const Turn = v.object({
 });
 
 export const ChatRequest = v.object({
+  ...Envelope.entries,
   messageId: v.pipe(id, v.maxLength(LONGEST_MESSAGE_ID)),
   message: ChatInput,
   today: day,
   units: v.pick(Profile, ['weightUnit', 'distanceUnit']),
   turns: v.optional(upTo(RECENT_TURNS, Turn), []),
-  bestLogIds: v.optional(upTo(METRIC_CODES.length * 4, id), []),
+  bestLogIds: v.optional(upTo(MOST_DECIDING_LOGS, id), []),
   unsyncedLogs: v.optional(whole(0, Number.MAX_SAFE_INTEGER), 0),
 });
 
+/** `retract` takes back the reply's text so far. */
 export const ChatLine = v.variant('type', [
   v.object({ type: v.picklist(['advice', 'text']), text: text(LIMITS.chatText) }),
+  v.object({ type: v.literal('retract') }),
   v.object({ type: v.literal('action'), proposedAction: ChatMessage.entries.proposedAction }),
 ]);
 
@@ -60,12 +64,13 @@ export function chatRequest(question, athlete) {
     .filter((message) => message.text || message.proposedAction)
     .slice(-RECENT_TURNS);
   return {
+    format: FORMAT,
     messageId: question.id,
     message: question.text,
     units,
     turns: turns.map((message) => turnOf(message, { library, units })),
     // A best time can be years old. Naming its log spares the server reading a whole history.
-    bestLogIds: decidingLogIds({ division, targets, logs }),
+    bestLogIds: decidingLogIds({ division, targets, logs, today }),
     today,
     unsyncedLogs,
   };

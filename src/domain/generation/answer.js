@@ -1,93 +1,94 @@
 // Reads one session as the model wrote it, and makes it fit its slot.
+import differenceBy from 'lodash/differenceBy.js';
+import uniq from 'lodash/uniq.js';
 import * as v from 'valibot';
-import { upTo } from '../../utils/upTo.js';
-import { assembleWork, newItem, numberItems } from '../items/items.js';
-import { buildLibrary, exerciseNamed } from '../library/library.js';
-import { correctItems } from '../plan/correct.js';
-import { name } from '../records/fields.js';
+import { listOf } from '../../utils/words.js';
+import { fieldIn, textIn, Unreadable } from '../ai/written.js';
+import { numberItems } from '../items/items.js';
+import { buildLibrary, exerciseFromAi } from '../library/library.js';
+import { singularOf, wordsOf } from '../library/names.js';
+import { SLOT_KINDS } from '../plan/kinds.js';
 import { LIMITS } from '../records/limits.js';
+import { correctWork } from './correct.js';
 import { WrittenSession } from './sessions.js';
-import { shorten } from '../ai/shorten.js';
+import { writtenWork } from './writtenWork.js';
 
-const number = v.nullish(v.number());
-const atMost = (most) => v.nullish(v.pipe(v.number(), v.maxValue(most)));
-const words = v.nullish(v.string());
-const someOf = (schema) => v.pipe(upTo(LIMITS.sessionItems, schema), v.nonEmpty());
+const SENTENCE = /.+?(?:[.!?]+\s+|$)/gs;
 
-const AnswerItem = v.object({
-  exercise: name(LIMITS.exerciseName),
-  sets: atMost(LIMITS.sets),
-  reps: number,
-  distanceM: number,
-  durationSec: number,
-  loadKg: number,
-  paceSecPerKm: number,
-  restSec: number,
-  easy: v.nullish(v.boolean()),
-  note: words,
+const keyWords = (text) =>
+  wordsOf(text)
+    .map(singularOf)
+    .filter((word) => word.length > 2);
+const wordsFor = (items) => items.flatMap(({ exerciseName }) => keyWords(exerciseName));
+
+const problemOf = (breaches) => ({
+  problem: breaches.map(({ message }) => message).join('; '),
+  reasons: uniq(breaches.map(({ rule }) => rule)),
 });
+const misshapen = (message) => problemOf([{ rule: 'shape', message }]);
+const outOfRange = ([issue]) => misshapen(`${v.getDotPath(issue)}: ${issue.message}`);
 
-/** The shape the model is asked for. Ranges are left to the item rules, which can correct them. */
-export const AnswerSession = v.object({
-  date: v.string(),
-  title: v.string(),
-  notes: words,
-  parts: someOf(
-    v.object({ rounds: atMost(LIMITS.rounds), restSec: number, items: someOf(AnswerItem) }),
-  ),
-});
-
-// Models write 0 for a field that does not apply.
-const amountOf = (written) => written || null;
-const wholeOf = (written) => Math.round(written) || null;
-const textOf = (written, length) => shorten(written?.trim() ?? '', length);
-
-function itemsOf(part, { index, exerciseOf }) {
-  const rounds = wholeOf(part.rounds);
-  const group = rounds > 1 ? { id: `g${index + 1}`, rounds, restSec: wholeOf(part.restSec) } : null;
-  return part.items.map((item) =>
-    newItem(exerciseOf(item), {
-      sets: wholeOf(item.sets),
-      reps: wholeOf(item.reps),
-      distanceM: amountOf(item.distanceM),
-      durationSec: wholeOf(item.durationSec),
-      loadKg: amountOf(item.loadKg),
-      paceSecPerKm: amountOf(item.paceSecPerKm),
-      restSec: wholeOf(item.restSec),
-      easy: item.easy ?? false,
-      note: textOf(item.note, LIMITS.itemNote),
-      group,
-    }),
-  );
+/** The session's words, without any that speak of an exercise which correction took out. */
+function wordsLeft({ title, notes }, { gone, items, slot }) {
+  const lost = differenceBy(wordsFor(gone), wordsFor(items));
+  const speaksOfIt = (text) => keyWords(text).some((word) => lost.includes(word));
+  const sentences = (notes.match(SENTENCE) ?? []).filter((sentence) => !speaksOfIt(sentence));
+  return {
+    title: speaksOfIt(title) ? SLOT_KINDS[slot.kind].label : title,
+    notes: sentences.join('').trim(),
+  };
 }
 
-const problemOf = ([issue]) => ({ problem: `${v.getDotPath(issue)}: ${issue.message}` });
-
-/** Gives { session, breaches } with every breach corrected, or the { problem } to ask again with. */
-export function readAnswer(written, { slot, options, library }) {
-  const answer = v.safeParse(AnswerSession, written);
-  if (!answer.success) return problemOf(answer.issues);
-  const { title, notes, parts } = answer.output;
-
-  const exerciseOf = (item) => exerciseNamed(item.exercise, { library, now: 0 });
-  const unknown = parts
-    .flatMap((part) => part.items.map(exerciseOf))
-    .filter(({ id }) => !library.has(id));
-  const work = assembleWork(parts.flatMap((part, index) => itemsOf(part, { index, exerciseOf })));
-  const { items, breaches, usable } = correctItems(work.items, {
-    groups: work.groups,
+function correctSession(written, { slot, options, library }) {
+  const madeUp = written.items
+    .filter(({ exerciseId }) => !library.has(exerciseId))
+    .map(({ exerciseName }) => exerciseFromAi(exerciseName, { now: 0 }));
+  const { items, groups, breaches, remaining, usable } = correctWork(written, {
     slot,
     options,
-    library: unknown.length ? buildLibrary([...library.values(), ...unknown]) : library,
+    library: madeUp.length ? buildLibrary([...library.values(), ...madeUp]) : library,
+    madeUp: madeUp.map(({ id }) => id),
   });
-  if (!usable) return { problem: breaches.map(({ message }) => message).join('; ') };
+
+  const gone = differenceBy(written.items, items, 'exerciseId');
+  const words = wordsLeft(written, { gone, items, slot });
+  const names = listOf(uniq(gone.map(({ exerciseName }) => exerciseName)), 'or');
+  const pointless = { rule: 'purpose', message: `This athlete cannot do ${names} on this day` };
+  const keepsItsPoint = words.title === written.title;
+  const wanting = keepsItsPoint ? remaining : [pointless, ...remaining];
+  const wasSwapped = ({ id }) => items.some((item) => item.id === id);
+  if (!usable || !(keepsItsPoint || gone.some(wasSwapped))) return problemOf(wanting);
 
   const session = v.safeParse(WrittenSession, {
-    date: slot.date,
-    title: textOf(title, LIMITS.sessionTitle),
-    notes: textOf(notes, LIMITS.sessionNotes),
+    ...written,
+    ...words,
     items: numberItems(items),
-    groups: work.groups,
+    groups,
   });
-  return session.success ? { session: session.output, breaches } : problemOf(session.issues);
+  if (!session.success) return outOfRange(session.issues);
+  return { session: session.output, breaches, ...(wanting.length > 0 && problemOf(wanting)) };
+}
+
+/**
+ * Gives the corrected `session` with its `breaches` as written, or the `problem` to ask again with,
+ * or both when it would do but falls short. `reasons` name the problem without any of its text.
+ */
+export function readAnswer(answer, { slot, options, library }) {
+  const wordsIn = (names, length) =>
+    textIn(answer, names, length) || textIn(fieldIn(answer, 'session', 'workout'), names, length);
+  try {
+    const work = writtenWork(answer ?? {}, { library });
+    if (work.items.length === 0) return misshapen('parts: list the work, as in the example');
+    const written = v.safeParse(WrittenSession, {
+      date: slot.date,
+      title: wordsIn(['title', 'name'], LIMITS.sessionTitle) || SLOT_KINDS[slot.kind].label,
+      notes: wordsIn(['notes', 'note', 'description'], LIMITS.sessionNotes),
+      ...work,
+    });
+    if (!written.success) return outOfRange(written.issues);
+    return correctSession(written.output, { slot, options, library });
+  } catch (error) {
+    if (error instanceof Unreadable) return misshapen(error.message);
+    throw error;
+  }
 }

@@ -4,19 +4,21 @@ import * as v from 'valibot';
 import { METRIC_CODES } from '../../data/race.js';
 import { addDays } from '../../utils/days.js';
 import { upTo } from '../../utils/upTo.js';
+import { Envelope } from '../ai/envelope.js';
+import { shorten } from '../ai/shorten.js';
 import { coversDay } from '../calendar/weeks.js';
-import { groupOf } from '../items/items.js';
-import { describeItem, itemName } from '../items/describe.js';
+import { describeGroup, describeItem, itemName } from '../items/describe.js';
+import { partsOf } from '../items/items.js';
 import { OutlineOptions, Slot } from '../plan/outlineSchemas.js';
 import { orNull, text } from '../records/fields.js';
+import { FORMAT } from '../records/format.js';
 import { LIMITS } from '../records/limits.js';
 import { Profile, Target } from '../records/profileSchemas.js';
 import { Exercise, LoggedSession } from '../records/schemas.js';
 import { Debrief } from '../records/workSchemas.js';
-import { shorten } from '../ai/shorten.js';
 
-/** 26 weeks are two turns of 13, each of two model calls at most, each of 120 s at most. */
-export const GENERATION_TIMEOUT_SEC = 540;
+/** Room for 26 weeks of a minute each, on a server that answers one call at a time. */
+export const GENERATION_TIMEOUT_SEC = 1800;
 
 const RECENT_DAYS = 28;
 const MOST_LOGS = 60;
@@ -34,6 +36,7 @@ const RecentLog = v.object({
 
 export const BlockRequest = v.pipe(
   v.object({
+    ...Envelope.entries,
     options: OutlineOptions,
     slots: v.pipe(upTo(LIMITS.blockDays, Slot), v.nonEmpty()),
     focusNote: text(LIMITS.focusNote),
@@ -52,10 +55,11 @@ export const BlockRequest = v.pipe(
 );
 
 function describeWork(work, itemFormat) {
-  const lines = work.items.map((item) => {
-    const rounds = item.groupId ? ` (${groupOf(item, work).rounds} rounds)` : '';
-    return `${itemName(item, itemFormat.library)} ${describeItem(item, itemFormat)}${rounds}`;
-  });
+  const lineOf = (item) =>
+    `${itemName(item, itemFormat.library)} ${describeItem(item, itemFormat)}`;
+  const lines = partsOf(work).map(({ group, items }) =>
+    group ? `${describeGroup(group)} (${items.map(lineOf).join(', ')})` : lineOf(items[0]),
+  );
   return shorten(lines.join('; '), LONGEST_SUMMARY);
 }
 
@@ -78,6 +82,7 @@ export function buildRequest({ units, targets, logs, library, today, rewrite, ..
   const stored = [...library.values()].filter((each) => !each.builtIn || each.updatedAt);
   return v.parse(BlockRequest, {
     ...outline,
+    format: FORMAT,
     rewrite: rewrite && {
       note: rewrite.note,
       title: rewrite.session.title,

@@ -1,12 +1,14 @@
 // Rules 13 to 16 for one item. Plan check shows a fault's words, and generation takes its `fixed`.
 import clamp from 'lodash/clamp.js';
 import minBy from 'lodash/minBy.js';
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { DIVISIONS, STATIONS } from '../../data/race.js';
 import { EQUIPMENT, MOVEMENTS } from '../../data/vocabulary.js';
 import { toStep } from '../../utils/numbers.js';
 import { formatLoad, formatPace } from '../../utils/units.js';
 import { completeEffort, newItem } from '../items/items.js';
+import { figuresOf, foldSets } from '../items/sets.js';
 import { fieldsOf } from '../library/library.js';
 import { metricInSentence } from '../race/standards.js';
 import { PACE_ZONES } from './paces.js';
@@ -19,6 +21,22 @@ const LONGEST_STRIDE_M = 200;
 const PACE_SLACK_SEC = 1;
 const LOAD_SLACK = 0.005;
 
+/** The item with `change` made to each of its sets, whether or not they differ. */
+export function changeSets(item, change) {
+  if (!item.each) return change(item);
+  const { each, ...shared } = item;
+  return newItem(
+    { id: item.exerciseId, name: item.exerciseName },
+    {
+      ...omit(shared, Object.keys(figuresOf(shared))),
+      ...foldSets(each.map((row, index) => change({ ...shared, ...row }, index))),
+    },
+  );
+}
+
+/** The item's place in its session, for another exercise to take. */
+export const placeOf = (item) => pick(item, ['id', 'order', 'groupId', 'sets', 'restSec', 'easy']);
+
 /** The same sets and working time on the substitute, which names the station it replaces. */
 function substituteFor(item, { library, options }) {
   const code = stationOf(exerciseOf(item, library));
@@ -28,8 +46,7 @@ function substituteFor(item, { library, options }) {
   const [field] = fieldsOf(substitute).filter((name) => name !== 'sets');
   const secEach = setSeconds(newItem(substitute, { [field]: 1 }), { library });
   return {
-    ...item,
-    ...newItem(substitute, pick(item, ['sets', 'restSec', 'easy', 'group'])),
+    ...newItem(substitute, placeOf(item)),
     [field]: Math.max(5, toStep(workSec / secEach, 5)),
     note: substitute.id === code ? '' : `In place of ${metricInSentence(code)}.`,
   };
@@ -50,11 +67,11 @@ function exerciseFault(item, context) {
   return { rule, message, advice, fixed };
 }
 
-function withPace(item, paceSecPerKm) {
+export function withPace(item, paceSecPerKm) {
   return { ...item, paceSecPerKm, durationSec: item.distanceM ? null : item.durationSec };
 }
 
-function paceFault(item, { library, options, units, zones }) {
+function paceFault(item, { library, options, units, zones, slot }) {
   const { paceSecPerKm, distanceM } = completeEffort(item);
   if (!paceSecPerKm || !isRun(item, library)) return null;
   const allowed = (item.easy ? ['easy'] : zones).map((zone) => PACE_ZONES[zone]);
@@ -67,6 +84,8 @@ function paceFault(item, { library, options, units, zones }) {
       fixed: { ...withPace(item, null), note: effort },
     };
   }
+  const isRacePace = Math.abs(paceSecPerKm - slot?.racePaceSecPerKm) <= PACE_SLACK_SEC;
+  if (item.effort === 'race' || isRacePace) return null;
   if (allowed.length === 0 || (distanceM && distanceM <= LONGEST_STRIDE_M)) return null;
 
   const bands = allowed.map(({ fastest, slowest }) => [
@@ -104,9 +123,19 @@ function loadFault(item, { options, units }) {
   };
 }
 
+function figureFault(item, context) {
+  const faults = [];
+  const fixed = changeSets(item, (set) => {
+    const fault = paceFault(set, context) ?? loadFault(set, context);
+    if (fault) faults.push(fault);
+    return fault?.fixed ?? set;
+  });
+  return faults.length > 0 ? { ...faults[0], fixed } : null;
+}
+
 /**
  * The item's fault as { rule, message, advice, fixed }, or null. `fixed` is null when the item has
  * to go. The context is { library, options, units, zones }; a test has no zones, being flat out.
  */
 export const itemFault = (item, context) =>
-  exerciseFault(item, context) ?? paceFault(item, context) ?? loadFault(item, context);
+  exerciseFault(item, context) ?? figureFault(item, context);

@@ -1,0 +1,114 @@
+// Holds written work to its slot's figures. Code only fills in and lowers: less than the slot asks
+// may be what a sore athlete's note called for, so that is for the model to think over.
+import sumBy from 'lodash/sumBy.js';
+import { STATIONS } from '../../data/race.js';
+import { downToStep } from '../../utils/numbers.js';
+import { completeEffort } from '../items/items.js';
+import { setsOf } from '../items/sets.js';
+import { fieldsOf } from '../library/library.js';
+import { changeSets, withPace } from '../plan/itemRules.js';
+import { ergPaceAt, PACE_ZONES, runPaceAt } from '../plan/paces.js';
+import { shortfallsOf } from '../plan/shortfalls.js';
+import { COMPROMISED } from '../plan/thresholds.js';
+import { exerciseOf, isRun } from '../plan/volume.js';
+
+const NO_DEMANDS = { doses: {}, lifts: [], racePaceSecPerKm: null, features: [] };
+
+const fallsShort = (work, { library, ...demands }) =>
+  shortfallsOf(work, { slot: { ...NO_DEMANDS, ...demands }, library }).length > 0;
+
+/** An effort takes the slot's pace, and the slot's pace takes its effort, to be updated by later. */
+function withSlotPace(item, { slot, options, library }) {
+  const paces = { ...options.paces, ...slot.paces, race: slot.racePaceSecPerKm ?? undefined };
+  const exercise = exerciseOf(item, library);
+  if (exercise.erg && item.effort && !completeEffort(item).paceSecPerKm) {
+    return { ...item, paceSecPerKm: ergPaceAt(item.effort, slot.stationSec[exercise.id]) };
+  }
+  if (!isRun(item, library) || item.each?.some((row) => row.paceSecPerKm)) return item;
+  const effort =
+    item.effort ??
+    ['race', ...Object.keys(PACE_ZONES)].find((name) => paces[name] === item.paceSecPerKm);
+  if (!effort || !fieldsOf(exercise).includes('paceSecPerKm')) return item;
+  const pace = paces[effort] ?? runPaceAt(effort, { ...options, date: slot.date });
+  return { ...withPace(item, pace), effort };
+}
+
+function withSlotLoad(item, { slot, library }) {
+  const exercise = exerciseOf(item, library);
+  // A station's load means nothing on what stands in for it.
+  if (exercise.standsInFor && !fieldsOf(exercise).includes('loadKg')) {
+    return changeSets(item, (set) => ({ ...set, loadKg: null }));
+  }
+  const lift = slot.lifts.find(({ exerciseId }) => exerciseId === item.exerciseId);
+  const loadKg = lift?.loadKg ?? slot.loadsKg[item.exerciseId];
+  const share = lift?.share ?? slot.doses[item.exerciseId]?.loadShare;
+  if (!loadKg || item.easy) return item;
+  return changeSets(item, (set) => {
+    if (set.warmUp || (set.loadKg ?? loadKg) !== loadKg) return set;
+    return {
+      ...set,
+      loadKg,
+      ...(share && { loadShare: { of: lift ? 'oneRepMax' : 'race', share } }),
+    };
+  });
+}
+
+/** The item with the pace and load that its slot has for it, where the writer left them to it. */
+export const withSlotFigures = (item, context) =>
+  withSlotLoad(withSlotPace(item, context), context);
+
+const changeItems = (work, isMeant, change) => ({
+  ...work,
+  items: work.items.map((item) => (isMeant(item) ? change(item) : item)),
+});
+
+function capDose(work, { code, dose, library }) {
+  if (!fallsShort(work, { doses: { [code]: dose }, library })) return work;
+  const field = STATIONS[code].reps ? 'reps' : 'distanceM';
+  const isOwn = ({ exerciseId }) => exerciseId === code;
+  const totalOf = (each) => sumBy(setsOf(each).filter(isOwn), field);
+  const atMost = (most) => (set) =>
+    set[field] > most(set) ? { ...set, [field]: most(set), durationSec: null } : set;
+
+  const split = changeItems(work, isOwn, (item) => {
+    const pieces = item.each ? 1 : Math.max(1, Math.floor(item[field] / dose.setSize));
+    const capped = changeSets(
+      item,
+      atMost(() => dose.setSize),
+    );
+    return pieces > 1 && !item.groupId ? { ...capped, sets: (item.sets ?? 1) * pieces } : capped;
+  });
+  const fewer = changeItems(split, isOwn, (item) => {
+    const sets = Math.max(1, Math.round((item.sets * dose.total) / totalOf(split)));
+    return sets < item.sets && !item.each ? { ...item, sets } : item;
+  });
+  const share = dose.total / totalOf(fewer);
+  if (!(share < 1) || !fallsShort(fewer, { doses: { [code]: dose }, library })) return fewer;
+  const smaller = atMost((set) => Math.max(5, downToStep(set[field] * share, 5)));
+  return changeItems(fewer, isOwn, (item) => changeSets(item, smaller));
+}
+
+function capLift(work, { lift, library }) {
+  if (!lift.loadKg || !fallsShort(work, { lifts: [lift], library })) return work;
+  const capped = (set) => (set.loadKg > lift.loadKg ? { ...set, loadKg: lift.loadKg } : set);
+  const isLift = ({ exerciseId }) => exerciseId === lift.exerciseId;
+  return changeItems(work, isLift, (item) => changeSets(item, capped));
+}
+
+function atRacePace(work, { slot: { racePaceSecPerKm }, library }) {
+  if (!fallsShort(work, { racePaceSecPerKm, library })) return work;
+  const isMain = (item) =>
+    isRun(item, library) && !item.easy && completeEffort(item).distanceM >= COMPROMISED.leastRunM;
+  const paced = (set) => ({ ...withPace(set, racePaceSecPerKm), effort: 'race' });
+  return changeItems(work, isMain, (item) => changeSets(item, paced));
+}
+
+/** The work with no more of a station or a lift than its slot allows, and at its race pace. */
+export function fitSlot(written, { slot, library }) {
+  let work = atRacePace(written, { slot, library });
+  for (const [code, dose] of Object.entries(slot.doses)) {
+    work = capDose(work, { code, dose, library });
+  }
+  for (const lift of slot.lifts) work = capLift(work, { lift, library });
+  return work;
+}
