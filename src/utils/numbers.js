@@ -8,6 +8,8 @@ export const toStep = (amount, step) => Math.round(amount / step) * step;
 /** An amount that floating point leaves a hair under a step still reaches it. */
 export const downToStep = (amount, step) => Math.floor(amount / step + 1e-9) * step;
 
+export const upToStep = (amount, step) => Math.ceil(amount / step - 1e-9) * step;
+
 export const padZeros = (number, width = 2) => String(number).padStart(width, '0');
 
 /** "1,000" or "22.5", without trailing zeros. */

@@ -25,14 +25,17 @@ function outlined({ start, days, race, ...choices }) {
     day: (Date.parse(slot.date) - FIRST_MONDAY) / DAY_MS - start,
   }));
   const between = (first, last) => numbered.filter(({ day }) => day >= first && day <= last);
+  const lead = start % 7;
+  const weekOf = (day) => Math.floor((day + lead) / 7);
   return {
     days,
     race,
     between,
     slots: numbered,
     asked: choices.sessionsPerWeek,
-    weeks: upTo(Math.ceil(days / 7)).map((week) => between(week * 7, week * 7 + 6)),
-    fullWeeks: Math.floor(days / 7),
+    weekOf,
+    weeks: upTo(weekOf(days - 1) + 1).map((week) => between(week * 7 - lead, week * 7 + 6 - lead)),
+    isFull: (week) => week > weekOf(-1) && week < weekOf(days),
     raceInReach: race !== null && race - (days - 1) <= 21,
     isChosen: (day) =>
       !choices.trainingDays || choices.trainingDays.includes(((start + day) % 7) + 1),
@@ -43,10 +46,10 @@ const isDeload = (weeks, index) =>
   index > 0 && minutesOf(weeks[index]) <= 0.8 * minutesOf(weeks[index - 1]);
 const easesForRace = ({ phase }) => phase === 'taper' || phase === 'recovery';
 
-function* calendarRule({ slots, weeks, fullWeeks, days, race, asked, between, isChosen }) {
-  for (const index of upTo(fullWeeks)) {
+function* calendarRule({ slots, weeks, weekOf, isFull, days, race, asked, between, isChosen }) {
+  for (const index of upTo(weeks.length).filter(isFull)) {
     const lighter = isDeload(weeks, index) || weeks[index].some(({ phase }) => phase === 'taper');
-    const raceWeek = race !== null && Math.floor(race / 7) === index;
+    const raceWeek = race !== null && weekOf(race) === index;
     const fewest = raceWeek || (asked >= 4 && lighter) ? asked - 1 : asked;
     if (outside(weeks[index].length, fewest, asked)) yield `1: the count of week ${index + 1}`;
   }
@@ -84,14 +87,14 @@ function* phasesRule({ slots, days, race, raceInReach, between }) {
   if (!sized || !tapers.includes(end)) yield '2: sizes';
 }
 
-function* deloadRule({ weeks, fullWeeks, days, race }) {
+function* deloadRule({ weeks, weekOf, isFull, days, race }) {
   if (days < 56) return;
   let inARow = 0;
   for (const [index, week] of weeks.entries()) {
-    const ordinary = index < fullWeeks && !week.some(easesForRace);
+    const ordinary = isFull(index) && !week.some(easesForRace);
     const deload = ordinary && isDeload(weeks, index);
     if (deload && minutesOf(week) < 0.6 * minutesOf(weeks[index - 1])) yield '5: too deep';
-    const raceWeek = race !== null && Math.floor(race / 7) === index;
+    const raceWeek = race !== null && weekOf(race) === index;
     inARow = deload || raceWeek || week.every(easesForRace) ? 0 : inARow + 1;
     if (inARow > 4) yield `5: no deload by week ${index + 1}`;
   }
@@ -109,7 +112,7 @@ function* hardDaysRule({ slots, weeks, days, asked, between }) {
   }
 }
 
-function* taperRule({ weeks, days, race, raceInReach, between, isChosen }) {
+function* taperRule({ weeks, weekOf, isFull, days, race, raceInReach, between, isChosen }) {
   if (!raceInReach) return;
   if (between(race - 2, race - 1).some(({ hard }) => hard)) yield '12: hard in the last 2 days';
 
@@ -119,8 +122,8 @@ function* taperRule({ weeks, days, race, raceInReach, between, isChosen }) {
   if (possible && !(touch?.minutes <= 60)) yield '12: no short race-pace touch';
 
   // There is a peak to measure against only when a full week comes before the taper.
-  if (race < 21) return;
-  const peak = Math.max(...weeks.map(minutesOf).slice(0, Math.ceil(race / 7)));
+  if (!upTo(Math.max(0, weekOf(race - 14))).some(isFull)) return;
+  const peak = Math.max(...weeks.map(minutesOf).slice(0, weekOf(race - 1) + 1));
   const shareOf = (from, to) => minutesOf(between(race - from, race - to)) / peak;
   if (race - 8 < days && outside(shareOf(14, 8), 0.6, 0.8)) yield '12: days 14 to 8';
   if (race - 1 < days && outside(shareOf(7, 1), 0.4, 0.59)) yield '12: days 7 to 1';

@@ -1,6 +1,16 @@
 // Station practice, strength, recovery and mixed training.
 import { STATION_CODES } from '../race.js';
-import { GYM_COOL_DOWN, GYM_WARM_UP, easyFor, easyRun, inRounds, line, station } from './lines.js';
+import {
+  GYM_COOL_DOWN,
+  GYM_WARM_UP,
+  easyFor,
+  easyRun,
+  inRounds,
+  isErg,
+  line,
+  ofRaceLoad,
+  station,
+} from '../workLines.js';
 
 const TWO_IN_RESERVE = 'A load you could lift two more times.';
 
@@ -16,7 +26,10 @@ export const GYM_TEMPLATES = [
       GYM_WARM_UP,
       ...inRounds(
         { rounds: 3, restSec: 180 },
-        STATION_CODES.map((code) => ({ ...station(code, { share: 0.25 }), splitShare: 1.05 })),
+        STATION_CODES.map((code) => ({
+          ...station(code, { share: 0.25 }),
+          ...(isErg(code) && { effort: 'steady' }),
+        })),
       ),
       GYM_COOL_DOWN,
     ],
@@ -29,18 +42,26 @@ export const GYM_TEMPLATES = [
     notes: 'Full rests, so every length is a good one. Loads include the sled.',
     lines: [
       GYM_WARM_UP,
-      line('sledPush', { distanceM: 25, loadShare: 0.7, easy: true }, 'Get a feel for the floor.'),
       line(
         'sledPush',
-        { sets: 4, distanceM: 25, loadShare: 1, restSec: 120 },
+        { distanceM: 25, loadShare: ofRaceLoad(0.7), easy: true },
+        'Get a feel for the floor.',
+      ),
+      line(
+        'sledPush',
+        { sets: 4, distanceM: 25, loadShare: ofRaceLoad(1), restSec: 120 },
         'Turn halfway, as on the course.',
       ),
       line(
         'sledPull',
-        { sets: 4, distanceM: 25, loadShare: 1, restSec: 120 },
+        { sets: 4, distanceM: 25, loadShare: ofRaceLoad(1), restSec: 120 },
         'Keep the rope taut and out from under your feet.',
       ),
-      line('farmersCarry', { sets: 3, distanceM: 100, loadShare: 1, restSec: 60 }, 'No put-downs.'),
+      line(
+        'farmersCarry',
+        { sets: 3, distanceM: 100, loadShare: ofRaceLoad(1), restSec: 60 },
+        'No put-downs.',
+      ),
       GYM_COOL_DOWN,
     ],
   },
@@ -54,12 +75,12 @@ export const GYM_TEMPLATES = [
       GYM_WARM_UP,
       line(
         'skiErg',
-        { sets: 5, distanceM: 500, splitShare: 0.95, restSec: 60 },
+        { sets: 5, distanceM: 500, effort: 'interval', restSec: 60 },
         'Drop your weight onto the handles; the arms only finish.',
       ),
       line(
         'row',
-        { sets: 5, distanceM: 500, splitShare: 0.95, restSec: 60 },
+        { sets: 5, distanceM: 500, effort: 'interval', restSec: 60 },
         'Legs, body, arms. Come forward slower than you drive.',
       ),
       GYM_COOL_DOWN,
@@ -75,12 +96,12 @@ export const GYM_TEMPLATES = [
       GYM_WARM_UP,
       line(
         'sandbagLunge',
-        { sets: 4, distanceM: 25, loadShare: 1, restSec: 60 },
+        { sets: 4, distanceM: 25, loadShare: ofRaceLoad(1), restSec: 60 },
         'Step straight through if you can stay tall.',
       ),
       line(
         'wallBall',
-        { sets: 8, reps: 15, loadShare: 1, restSec: 30 },
+        { sets: 8, reps: 15, loadShare: ofRaceLoad(1), restSec: 30 },
         'Hips below knees. Drop your arms while the ball is up.',
       ),
       easyFor('row', 10, 'Flush your legs.'),
@@ -112,7 +133,11 @@ export const GYM_TEMPLATES = [
       line('pullUp', { sets: 4, reps: 6, restSec: 120 }, 'Use a band if you need one.'),
       line('overheadPress', { sets: 3, reps: 8, restSec: 90 }, TWO_IN_RESERVE),
       line('dumbbellRow', { sets: 3, reps: 10, restSec: 60 }, 'Each arm.'),
-      line('farmersCarry', { sets: 4, distanceM: 50, loadShare: 1, restSec: 45 }, 'Walk fast.'),
+      line(
+        'farmersCarry',
+        { sets: 4, distanceM: 50, loadShare: ofRaceLoad(1), restSec: 45 },
+        'Walk fast.',
+      ),
       line('deadHang', { sets: 3, durationSec: 30, restSec: 60 }),
       GYM_COOL_DOWN,
     ],
@@ -142,8 +167,8 @@ export const GYM_TEMPLATES = [
     intensity: 'easy',
     notes: 'Aerobic time with no impact. Breathe through your nose throughout.',
     lines: [
-      line('skiErg', { durationSec: 900, splitShare: 1.15, easy: true }),
-      line('row', { durationSec: 900, splitShare: 1.15, easy: true }, '18–22 strokes a minute.'),
+      line('skiErg', { durationSec: 900, effort: 'easy', easy: true }),
+      line('row', { durationSec: 900, effort: 'easy', easy: true }, '18–22 strokes a minute.'),
       easyFor('stretching', 5),
     ],
   },
@@ -167,8 +192,8 @@ export const GYM_TEMPLATES = [
     notes: 'Long and steady with half the impact of a long run. Change over without resting.',
     lines: inRounds({ rounds: 4 }, [
       easyRun(1000),
-      line('skiErg', { durationSec: 240, splitShare: 1.12, easy: true }),
-      line('row', { durationSec: 240, splitShare: 1.12, easy: true }),
+      line('skiErg', { durationSec: 240, effort: 'easy', easy: true }),
+      line('row', { durationSec: 240, effort: 'easy', easy: true }),
     ]),
   },
   {
@@ -180,7 +205,7 @@ export const GYM_TEMPLATES = [
     lines: [
       GYM_WARM_UP,
       ...inRounds({ rounds: 4, restSec: 60 }, [
-        line('run', { distanceM: 600, zone: 'easy' }),
+        line('run', { distanceM: 600, effort: 'easy' }),
         station('burpeeBroadJump', { share: 0.25 }),
         line('walkingLunge', { distanceM: 30 }),
         line('airSquat', { reps: 25 }, 'Reach overhead as you stand.'),

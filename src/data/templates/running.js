@@ -8,9 +8,9 @@ import {
   inRounds,
   line,
   station,
-} from './lines.js';
+} from '../workLines.js';
 
-const tiredRun = (distanceM, note) => line('run', { distanceM, zone: 'compromised' }, note);
+const tiredRun = (distanceM, note) => line('run', { distanceM, effort: 'race' }, note);
 
 export const RUNNING_TEMPLATES = [
   {
@@ -39,7 +39,7 @@ export const RUNNING_TEMPLATES = [
       RUN_WARM_UP,
       line(
         'run',
-        { sets: 4, durationSec: 360, zone: 'threshold', restSec: 75 },
+        { sets: 4, durationSec: 360, effort: 'threshold', restSec: 75 },
         'Jog the rests. The last one should match the first.',
       ),
       RUN_COOL_DOWN,
@@ -55,7 +55,7 @@ export const RUNNING_TEMPLATES = [
       RUN_WARM_UP,
       line(
         'run',
-        { sets: 4, distanceM: 1000, zone: 'interval', restSec: 120 },
+        { sets: 4, distanceM: 1000, effort: 'interval', restSec: 120 },
         'Even splits. Stop early if one is ten seconds off.',
       ),
       RUN_COOL_DOWN,
@@ -139,7 +139,7 @@ export const RUNNING_TEMPLATES = [
       ...inRounds({ rounds: 4, restSec: 90 }, [
         station('burpeeBroadJump', { share: 0.25, note: 'Step up, jump, drop. One rhythm.' }),
         tiredRun(600),
-        line('row', { distanceM: 500, splitShare: 1 }, 'Long strokes, 24–28 a minute.'),
+        line('row', { distanceM: 500, effort: 'race' }, 'Long strokes, 24–28 a minute.'),
       ]),
       RUN_COOL_DOWN,
     ],
@@ -153,7 +153,7 @@ export const RUNNING_TEMPLATES = [
     lines: [
       GYM_WARM_UP,
       ...inRounds({ rounds: 3, restSec: 120 }, [
-        line('skiErg', { distanceM: 250, splitShare: 1 }),
+        line('skiErg', { distanceM: 250, effort: 'race' }),
         tiredRun(500, 'Exactly the pace you will open with.'),
         station('wallBall', { share: 0.1 }),
       ]),

@@ -14,6 +14,7 @@ const hard = (zone, purpose = 'training') => ({ intensity: 'hard', zone, purpose
 export const SLOT_KINDS = {
   easyRun: kind('Easy run', 'run'),
   longRun: kind('Long easy run', 'run'),
+  progressionRun: kind('Long run, strong finish', 'run', { intensity: 'moderate' }),
   threshold: kind('Threshold run', 'run', hard('threshold')),
   intervals: kind('Intervals', 'run', hard('interval')),
   compromised: kind('Compromised run', 'compromisedRun', hard('compromised')),
@@ -41,4 +42,8 @@ export const SLOT_FEATURES = {
 };
 
 export const isHardKind = (name) => SLOT_KINDS[name].intensity === 'hard';
+export const isLongRun = (name) => name === 'longRun' || name === 'progressionRun';
+export const isSimulation = (name) => name === 'simulation' || name === 'halfSimulation';
+/** Whether its stations alternate with runs, as in the race. */
+export const isRaceLike = (name) => SLOT_KINDS[name].zone === 'compromised';
 export const isRunningType = (type) => type === 'run' || type === 'compromisedRun';

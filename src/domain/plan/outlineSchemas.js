@@ -11,7 +11,7 @@ import {
 } from '../../data/vocabulary.js';
 import { daysBetween } from '../../utils/days.js';
 import { upTo } from '../../utils/upTo.js';
-import { amount, day, id, name, oneOf, orNull, whole } from '../records/fields.js';
+import { amount, day, flag, id, name, oneOf, orNull, whole } from '../records/fields.js';
 import { PlanPrefs } from '../records/planPrefs.js';
 import { Profile } from '../records/profileSchemas.js';
 import { LIMITS } from '../records/limits.js';
@@ -20,10 +20,27 @@ import { PACE_ZONES } from './paces.js';
 
 const METRIC_UNITS = { weightUnit: 'kg', distanceUnit: 'km' };
 
+const MOST_LIFTS = 500;
+
 const positive = v.pipe(v.number(), v.finite(), v.gtValue(0));
 const perMetric = (schema) => upTo(METRIC_CODES.length, schema);
 const ByStation = v.record(oneOf(STATIONS), positive);
 const Paces = v.object(v.entriesFromList(['fiveK', ...Object.keys(PACE_ZONES)], positive));
+
+/** The top set of a lift's latest session, and whether every rep of it was made. */
+const LastLift = v.object({ loadKg: positive, reps: positive, made: v.boolean() });
+const perLift = (schema) =>
+  v.optional(v.pipe(v.record(id, schema), v.maxEntries(MOST_LIFTS)), () => ({}));
+
+/** What a session is written for, whichever block its slot is in. */
+export const Athlete = v.object({
+  ...v.pick(PlanPrefs, ['equipment', 'avoid', 'emphasis']).entries,
+  division: oneOf(DIVISIONS),
+  level: v.nullish(oneOf(LEVELS), 'first'),
+  newLifter: orNull(v.boolean()),
+  units: v.optional(v.pick(Profile, ['weightUnit', 'distanceUnit']), METRIC_UNITS),
+  paces: orNull(Paces),
+});
 
 /** The block, the athlete's preferences and what `athleteFacts` knows. */
 export const OutlineOptions = v.pipe(
@@ -32,16 +49,16 @@ export const OutlineOptions = v.pipe(
     endDate: day,
     fromDate: orNull(day),
     ...PlanPrefs.entries,
-    division: oneOf(DIVISIONS),
+    ...Athlete.entries,
     raceDate: orNull(day),
     today: orNull(day),
-    level: v.nullish(oneOf(LEVELS), 'first'),
-    units: v.optional(v.pick(Profile, ['weightUnit', 'distanceUnit']), METRIC_UNITS),
-    paces: orNull(Paces),
     racePace: orNull(v.object({ nowSecPerKm: positive, goalSecPerKm: orNull(positive) })),
+    raceSec: orNull(positive),
     gaps: v.optional(perMetric(v.object({ metric: oneOf(METRICS), sec: v.number() })), () => []),
     untested: orNull(perMetric(oneOf(METRICS))),
     stationSec: v.optional(ByStation, () => ({})),
+    oneRepMaxKg: perLift(positive),
+    lastLifts: perLift(LastLift),
     weeklyMinutes: orNull(positive),
     daysMissed: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0)), 0),
   }),
@@ -53,25 +70,29 @@ export const OutlineOptions = v.pipe(
 );
 
 /** A session's total of a station and its biggest set, in the race's own metres or reps. */
-const Dose = v.object({ total: positive, setSize: positive });
+const Dose = v.object({ total: positive, setSize: positive, loadShare: v.optional(positive) });
 
-/** With no `loadKg`, the athlete finds the load or the lift needs none. */
+/**
+ * `share` is of the one-rep max. A lift that `finds` its load has none yet, and nor have those
+ * after it until it is logged. One with neither `share` nor `finds` is done with body weight.
+ */
 const Lift = v.object({
   exerciseId: id,
   name: name(LIMITS.exerciseName),
-  sets: whole(1, 10),
-  reps: whole(1, 30),
+  sets: whole(1, LIMITS.sets),
+  reps: whole(1, LIMITS.reps),
+  restSec: v.optional(whole(0, LIMITS.restSec), 90),
   loadKg: orNull(positive),
+  share: orNull(positive),
+  finds: flag,
 });
 
 /**
  * One session to be written. `runM` is all of its running, warm-up included. `stationSec` holds
- * the athlete's race-day time for the whole of each station, where there is one. A slot that has
- * been shifted keeps its first date as `outlinedFor`.
+ * the athlete's race-day time for the whole of each station, where there is one.
  */
 export const Slot = v.object({
   date: day,
-  outlinedFor: v.optional(day),
   week: whole(1, LIMITS.blockDays / 7 + 1),
   kind: oneOf(SLOT_KINDS),
   type: oneOf(SESSION_TYPES),

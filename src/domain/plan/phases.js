@@ -1,5 +1,6 @@
 // Rule 2: the phase of each day of a block. Days are counted from 0 at the block's start.
 import { daysBetween } from '../../utils/days.js';
+import { leadDaysOf, weekOfDay } from '../calendar/weeks.js';
 import {
   PHASED_FROM_DAYS,
   PHASE_SHARE,
@@ -7,29 +8,31 @@ import {
   RECOVERY_DAYS,
   SPECIFIC_DAYS,
   TAPER_DAYS,
+  within,
 } from './thresholds.js';
 
 const FULL_SPECIFIC_DAYS = 21;
 const FULL_SPECIFIC_FROM_DAYS = 91;
 const BUILD_WITHOUT_RACE_FROM_DAYS = 28;
 
-const wholeWeeks = (days) => Math.max(0, Math.floor(days / 7) * 7);
-
-function specificStartOf({ dayCount, span, tapers }) {
-  if (!tapers) return span < PHASED_FROM_DAYS ? span : wholeWeeks(span - FULL_SPECIFIC_DAYS);
+function specificStartOf({ dayCount, span, tapers, backToMonday }) {
+  if (!tapers) return span < PHASED_FROM_DAYS ? span : backToMonday(span - FULL_SPECIFIC_DAYS);
   const wanted = span < FULL_SPECIFIC_FROM_DAYS ? SPECIFIC_DAYS.least : FULL_SPECIFIC_DAYS;
   // A long block that ends before its race still gets a specific phase of its own.
   const latest = dayCount < PHASED_FROM_DAYS ? span : dayCount - SPECIFIC_DAYS.least;
-  return wholeWeeks(Math.min(span - TAPER_DAYS - wanted, latest));
+  return backToMonday(Math.min(span - TAPER_DAYS - wanted, latest));
 }
 
-// Base takes the odd week, unless that would make it too large a share.
-function buildStartOf({ specificStart, span, tapers }) {
+// Build begins on the Monday nearest half way, unless that puts either phase outside its share.
+function buildStartOf({ specificStart, span, tapers, backToMonday }) {
   if (!tapers && span < BUILD_WITHOUT_RACE_FROM_DAYS) return span;
   if (specificStart <= 7) return 0;
-  const onWeek = Math.ceil(wholeWeeks(specificStart) / 14) * 7;
-  const tooLong = span >= PHASED_FROM_DAYS && onWeek > span * PHASE_SHARE.most;
-  return tooLong ? Math.floor(specificStart / 2) : onWeek;
+  const half = Math.floor(specificStart / 2);
+  const monday = backToMonday(half + 4);
+  const balanced = [monday, specificStart - monday].every((days) =>
+    within(days / span, PHASE_SHARE),
+  );
+  return balanced || span < PHASED_FROM_DAYS ? monday : half;
 }
 
 /**
@@ -41,8 +44,13 @@ export function blockCalendar({ startDate, endDate, raceDate }) {
   const raceDay = raceDate ? daysBetween(startDate, raceDate) : Infinity;
   const tapers = raceDay >= 0 && raceDay < dayCount + RACE_REACH_DAYS;
   const span = tapers ? raceDay : dayCount;
-  const specificStart = specificStartOf({ dayCount, span, tapers });
-  const buildStart = buildStartOf({ specificStart, span, tapers });
+  const leadDays = leadDaysOf({ startDate });
+  const weekOf = (day) => weekOfDay(day + leadDays);
+  const mondayOf = (week) => (week - 1) * 7 - leadDays;
+  const weekdayOn = (day) => day - mondayOf(weekOf(day)) + 1;
+  const backToMonday = (day) => Math.max(0, mondayOf(weekOf(day)));
+  const specificStart = specificStartOf({ dayCount, span, tapers, backToMonday });
+  const buildStart = buildStartOf({ specificStart, span, tapers, backToMonday });
 
   function phaseOn(day) {
     if (day >= raceDay && day <= raceDay + RECOVERY_DAYS) return 'recovery';
@@ -52,7 +60,7 @@ export function blockCalendar({ startDate, endDate, raceDate }) {
     return day >= buildStart ? 'build' : 'base';
   }
 
-  return { dayCount, raceDay, tapers, span, phaseOn };
+  return { dayCount, raceDay, tapers, span, phaseOn, weekOf, mondayOf, weekdayOn };
 }
 
 export const isLoadingPhase = (phase) => phase !== 'taper' && phase !== 'recovery';

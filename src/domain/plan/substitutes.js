@@ -1,7 +1,9 @@
 // Rules 15 and 16: what an athlete can do with their kit and the movements they avoid.
+import difference from 'lodash/difference.js';
 import intersection from 'lodash/intersection.js';
-import maxBy from 'lodash/maxBy.js';
+import without from 'lodash/without.js';
 import { METRICS, STATION_CODES } from '../../data/race.js';
+import { EQUIPMENT } from '../../data/vocabulary.js';
 import { SPLIT_METRICS } from '../race/curves.js';
 
 // Only built-in exercises are tagged, so the athlete's and the model's own are read by name.
@@ -50,7 +52,7 @@ export function kitMissingFor(exercise, { equipment }) {
 export const optionsOn = ({ awayKit }, options) =>
   awayKit ? { ...options, equipment: awayKit } : options;
 
-const isAllowed = (exercise, options) =>
+export const isAllowed = (exercise, options) =>
   !exercise.archived && !avoidedIn(exercise, options) && !kitMissingFor(exercise, options);
 
 export const allowedExercises = (library, options) =>
@@ -60,14 +62,37 @@ export const allowedExercises = (library, options) =>
 export const stationOf = (exercise) =>
   STATION_CODES.includes(exercise.id) ? exercise.id : (exercise.standsInFor ?? null);
 
-/** The station itself, else its closest substitute that the athlete can do, else null. */
+/** Rule 17. Unless they have said otherwise, a first-timer is taken to be new to lifting. */
+export const isNewLifter = ({ newLifter, level }) => newLifter ?? level === 'first';
+
+/** The options to choose a day's exercises by: its kit, less the barbell for a new lifter. */
+export function choicesOn(slot, options) {
+  const there = optionsOn(slot, options);
+  if (!isNewLifter(options)) return there;
+  return { ...there, equipment: without(there.equipment ?? Object.keys(EQUIPMENT), 'barbell') };
+}
+
+/** What the athlete can do in a station's place: their own substitutes, else our closest. */
+export function substitutesFor(code, { library, options }) {
+  const station = library.get(code);
+  const all = [...library.values()].filter(
+    (one) => one.standsInFor === code && isAllowed(one, options),
+  );
+  const own = all.filter(({ builtIn }) => !builtIn);
+  // Jumping in place of a station that has none would add hundreds of landings to the week.
+  const likeness = ({ movements, equipment }) =>
+    2 * intersection(movements, station.movements).length +
+    Math.sign(equipment.length) -
+    difference(movements, station.movements).includes('jumping');
+  const closest = Math.max(...all.map(likeness));
+  return own.length > 0 ? own : all.filter((one) => likeness(one) === closest);
+}
+
+/** The station itself, else its first substitute, else null. */
 export function exerciseForStation(code, { library, options }) {
   const station = library.get(code);
   if (isAllowed(station, options)) return station;
-  const substitutes = allowedExercises(library, options).filter((one) => one.standsInFor === code);
-  const likeness = ({ movements, equipment }) =>
-    2 * intersection(movements, station.movements).length + Math.sign(equipment.length);
-  return maxBy(substitutes, likeness) ?? null;
+  return substitutesFor(code, { library, options })[0] ?? null;
 }
 
 /**

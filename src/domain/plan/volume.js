@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import { completeEffort, partsOf } from '../items/items.js';
 import { roundsOf, setsOf } from '../items/sets.js';
 import { paceOf } from './paces.js';
+import { raceAmountOf } from './thresholds.js';
 
 // A mid-field athlete's speeds, for work that gives no time of its own.
 const SEC_PER_M = new Map([
@@ -26,10 +27,19 @@ export const exerciseOf = (item, library) =>
 export const isRun = (item, library) => exerciseOf(item, library).category === 'run';
 export const isMobility = (item, library) => exerciseOf(item, library).category === 'mobility';
 
+/** The athlete's race-day time for the whole of a station, else a mid-field one. */
+export const stationSeconds = (code, { stationSec }) =>
+  stationSec?.[code] ?? raceAmountOf(code) * (SEC_PER_M.get(code) ?? SEC_PER_REP);
+
+/** Seconds of a slot's lift, rests included. */
+export const liftSeconds = ({ sets, reps, restSec }) => sets * (reps * SEC_PER_REP + restSec);
+
 /** Seconds of work in one set. */
-export function setSeconds(item, { library, paces }) {
+export function setSeconds(item, { library, paces, stationSec }) {
   const { durationSec, distanceM } = completeEffort(item);
   if (durationSec) return durationSec;
+  const wholeSec = stationSec?.[item.exerciseId];
+  if (wholeSec) return (wholeSec * (distanceM ?? item.reps)) / raceAmountOf(item.exerciseId);
   if (!distanceM) return (item.reps ?? 0) * SEC_PER_REP;
   if (isRun(item, library)) return (distanceM * paceOf(paces, 'easy')) / 1000;
   const { id, standsInFor } = exerciseOf(item, library);

@@ -1,54 +1,70 @@
 // Puts a warm-up and a cool-down round a session's main work, out of the running and time it leaves.
 import clamp from 'lodash/clamp.js';
-import { roundBy } from './desk.js';
+import {
+  GYM_COOL_DOWN,
+  GYM_WARM_UP,
+  RUN_COOL_DOWN,
+  RUN_WARM_UP,
+  easyFor,
+  isErg,
+} from '../../data/workLines.js';
+import { downToStep, toStep } from '../../utils/numbers.js';
 
-const DRILLS = {
-  running: 'Brisk walk, leg swings, ankle rolls and high knees.',
-  gym: 'Raise your pulse, open hips and shoulders, then one light set of each exercise.',
-};
-const STRIDE_M = 100;
+const RUN_DRILLS = { ...GYM_WARM_UP, note: 'Brisk walk, leg swings and ankle rolls.' };
 const SHORTEST_JOG_M = 400;
-const TOP_UP_FROM_SEC = 420;
+const OFF_FEET_FROM_SEC = 480;
 
-/** The least time that the drills and the cool-down need. */
-const frameSeconds = ({ totalSec }) => clamp(roundBy(totalSec * 0.16, 60), 300, 600);
+const frameSeconds = ({ slot }) => clamp(slot.minutes * 0.14, 4, 9) * 60;
 
-function jogsFor(spareM, desk) {
-  if (spareM < STRIDE_M) return [];
-  if (spareM < SHORTEST_JOG_M && desk.runs && desk.can('strides')) {
-    const note = 'Build smoothly to a fast, relaxed run. Walk back.';
-    const sets = Math.floor(spareM / STRIDE_M);
-    return [desk.item('strides', { sets, distanceM: STRIDE_M, easy: true, note })];
-  }
-  const afterM = Math.floor((spareM * 0.42) / 500) * 500;
-  const after = afterM > 0 ? [desk.run('easy', { distanceM: afterM, note: 'Cool-down jog.' })] : [];
-  const note = 'Warm-up jog. Pick it up in the last minute.';
-  return [desk.run('easy', { distanceM: spareM - desk.metresOf(after), note }), ...after];
-}
-
-export function framed(main, desk, drills = 'running') {
-  const [before, after] = jogsFor(desk.runM - desk.metresOf(main), desk);
-  const work = [before, ...main, after].filter(Boolean);
-  const spareSec = desk.totalSec - desk.secondsOf(work);
-  const extraSec = spareSec - frameSeconds(desk);
-  const topUpSec = extraSec >= TOP_UP_FROM_SEC ? Math.floor(extraSec / 300) * 300 : 0;
-  const warmSec = clamp(roundBy((spareSec - topUpSec) * 0.55, 60), 180, 600);
-  const coolSec = clamp(roundBy(spareSec - topUpSec - warmSec, 60), 120, 600);
-  const timed = (id, durationSec, note) => desk.item(id, { durationSec, easy: true, note });
-  const machine = desk.vary([['skiErg'], ['row'], []]).find(desk.can) ?? desk.machine;
-  const topUp =
-    topUpSec > 0 ? [timed(machine, topUpSec, 'Easy aerobic time without the pounding.')] : [];
-  // A hard session with no running to spare for a jog warms up on the machine.
-  const warmsOnMachine = desk.slot.hard && !before?.legM;
+function jogsAround(main, context) {
+  const spareM = downToStep(context.runM - context.metresOf(main), 100);
+  if (spareM < SHORTEST_JOG_M) return [[], []];
+  const afterM = downToStep(spareM * 0.42, 500);
+  const after = afterM > 0 ? [{ ...RUN_COOL_DOWN, distanceM: afterM }] : [];
   return [
-    timed('warmUp', warmSec, DRILLS[drills]),
-    ...(warmsOnMachine ? [...topUp, ...work] : [...work, ...topUp]),
-    timed('coolDown', coolSec, 'Walk until your breathing settles, then stretch calves and hips.'),
+    [{ ...RUN_WARM_UP, distanceM: downToStep(spareM - context.metresOf(after), 100) }],
+    after,
   ];
 }
 
-/** Seconds left for other work once these items, the rest of the running and the frame are done. */
-export function secondsLeft(items, desk) {
-  const jogs = jogsFor(desk.runM - desk.metresOf(items), desk);
-  return desk.totalSec - frameSeconds(desk) - desk.secondsOf([...jogs, ...items]);
+/** Seconds left for more work once these lines, the rest of the running and the frame are done. */
+export function secondsLeft(main, context) {
+  const lines = [...main, ...jogsAround(main, context).flat()];
+  return context.slot.minutes * 60 - frameSeconds(context) - context.secondsOf(lines);
+}
+
+/** Easy time that costs the legs nothing: on a machine that the session has not used, if it can be. */
+function offFeet(main, { seconds, context }) {
+  const machines = ['row', 'skiErg', 'bike', 'airBike'].filter(context.can);
+  const unused = machines.filter((id) => !main.some(({ exerciseId }) => exerciseId === id));
+  const id = context.vary(unused.slice(0, 2)) ?? machines[0] ?? 'walk';
+  const note =
+    id === 'walk' ? 'Brisk, and uphill if you can.' : 'Aerobic time without the pounding.';
+  const minutes = toStep(seconds / 60, 5);
+  return { ...easyFor(id, minutes, note), ...(isErg(id) && { effort: 'easy' }) };
+}
+
+export function framed(main, context) {
+  const { slot } = context;
+  const [before, after] = jogsAround(main, context);
+  const seconds = secondsLeft(main, context);
+  const extra =
+    seconds >= OFF_FEET_FROM_SEC && slot.purpose !== 'simulation'
+      ? [offFeet(main, { seconds, context })]
+      : [];
+  // A hard session with no running to spare for a jog warms up with that time instead.
+  const work =
+    slot.hard && before.length === 0
+      ? [...extra, ...main]
+      : [...before, ...main, ...after, ...extra];
+
+  const spare = slot.minutes - context.secondsOf(work) / 60;
+  const inGym = slot.stations.length + slot.lifts.length > 0;
+  const warm = clamp(Math.round(spare * 0.6), inGym || slot.hard ? 4 : 2, 12);
+  const cool = clamp(Math.round(spare - warm), 2, 10);
+  return [
+    { ...(inGym ? GYM_WARM_UP : RUN_DRILLS), durationSec: warm * 60 },
+    ...work,
+    { ...GYM_COOL_DOWN, durationSec: cool * 60 },
+  ];
 }

@@ -1,154 +1,203 @@
 // Sessions that mix running with stations: compromised runs, simulations and tests.
 import chunk from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
-import sumBy from 'lodash/sumBy.js';
-import { inRounds, roundBy } from './desk.js';
-import { framed, secondsLeft } from './frame.js';
-import { sharedLift } from './gym.js';
-import { threshold } from './running.js';
-import { secondsFor, sharesFor, stationItem, stationsOf } from './stationItems.js';
+import maxBy from 'lodash/maxBy.js';
+import range from 'lodash/range.js';
+import without from 'lodash/without.js';
+import { RUN_COUNT, RUN_DISTANCE_M } from '../../data/race.js';
+import {
+  DOUBLES_NOTE,
+  KILOMETRE_TRIAL,
+  inRounds,
+  isErg,
+  line,
+  timeTrial,
+} from '../../data/workLines.js';
+import { downToStep, toStep } from '../../utils/numbers.js';
+import { COMPROMISED, raceAmountOf } from '../plan/thresholds.js';
+import { secondsLeft } from './frame.js';
+import { accessories } from './lifting.js';
+import { easy, threshold } from './running.js';
+import { stationLine, stationsOf } from './stationLines.js';
 
-// Runs and stations grow towards the race's own, and the rests shrink.
+// Runs grow towards the race's own, and the rests shrink.
 const PHASES = {
   base: {
-    legM: 600,
-    most: 0.4,
+    runM: 600,
+    mostM: 4000,
     restSec: 90,
-    titles: ['Station, run, repeat', 'Short changes', 'Finding your legs'],
+    titles: ['Station changes', 'Finding your legs', 'Settle and go'],
   },
   build: {
-    legM: 800,
-    most: 0.6,
+    runM: 800,
+    mostM: 6000,
     restSec: 60,
     titles: ['Heavy-leg repeats', 'Hold the pace', 'Straight off the station'],
   },
-  specific: { legM: 1000, most: 1, restSec: 45, titles: ['Race rhythm', 'A slice of the race'] },
-  taper: { legM: 600, most: 0.4, restSec: 90, titles: ['Short and sharp'] },
+  specific: {
+    runM: 1000,
+    mostM: 8000,
+    restSec: 45,
+    titles: ['Race rhythm', 'A slice of the race'],
+  },
+  taper: { runM: 1000, mostM: 5000, restSec: 90, titles: ['Last rehearsal'] },
 };
-const TOUCH = { legM: 500, most: 0.25, restSec: 120, mostLegs: 4 };
-const DOUBLES_SHARE = 0.4;
-const LEAST_LEGS = 3;
-const SHORTEST_LEG_M = 400;
+const TOUCH = { runM: 600, restSec: 120, mostM: 3200 };
+const AHEAD_M = { first: 0, raced: 200, competitive: 400 };
+const MOST_STATIONS_IN_A_LEG = 3;
+// Of a session's running, the most that is not warm-up.
+const WORK_SHARE = 0.88;
+const RUN_LENGTHS_M = [100, 200, 300, 400, 500, 600, 800, 1000];
 
-const DOUBLES_NOTE =
-  'Doubles: work each station as one fast turn, the way you will share it, and run at the slower partner’s pace.';
-
-/** Each leg is a few stations and then a run. Gives the legs of one round, and how many rounds. */
-function layOut(codes, { desk, legM, mostLegs = 8 }) {
-  const workM = Math.max(
-    desk.runM * (desk.slot.minutes < 35 ? 0.7 : 0.88),
-    Math.min(desk.runM, LEAST_LEGS * SHORTEST_LEG_M),
-  );
-  const room = Math.max(LEAST_LEGS, Math.floor(workM / SHORTEST_LEG_M));
-  const wanted = clamp(Math.floor(workM / legM), LEAST_LEGS, mostLegs);
-  const layouts = desk
-    .vary(
-      [
-        [1, 2],
-        [2, 1],
-      ],
-      desk.slot.phase === 'base' ? 2 : 1,
-    )
-    .concat(codes.length)
-    .map((size) => {
-      const legs = chunk(codes, size);
-      const rounds = Math.max(
-        Math.floor(wanted / legs.length),
-        Math.ceil(LEAST_LEGS / legs.length),
-      );
-      return { legs, rounds, count: legs.length * rounds };
-    });
-  const fitting = layouts.filter(({ count }) => count <= room);
-  const layout = fitting.find(({ count }) => Math.abs(count - wanted) <= 1) ?? fitting.at(-1);
-  const distanceM = clamp(Math.floor(workM / layout.count / 100) * 100, 100, legM);
-  return { ...layout, distanceM };
+/** A round's stations in `count` legs, each of which follows a run. Wall balls open the last. */
+function legsOf(codes, count) {
+  const others = without(codes, 'wallBall');
+  const split = (list, parts) =>
+    range(parts).map((part) =>
+      list.slice(
+        Math.round((part * list.length) / parts),
+        Math.round(((part + 1) * list.length) / parts),
+      ),
+    );
+  if (others.length === codes.length) return split(codes, count);
+  return count === 1 ? [['wallBall', ...others]] : [...split(others, count - 1), ['wallBall']];
 }
 
-function stationsIntoRuns(codes, { desk, most, restSec, ...sizes }) {
-  const { legs, rounds, distanceM } = layOut(codes, { desk, ...sizes });
-  const runs = legs.map((_, index) =>
-    desk.run('compromised', { distanceM, ...(index > 0 && { note: '' }) }),
+/** The layout with the most running in runs near the wanted length. With few legs, a run `closes` it. */
+function layOut(codes, { rounds, wantedM, mostM, runM }) {
+  const workM = Math.min(runM * WORK_SHARE, mostM);
+  const layouts = range(1, codes.length + 1).flatMap((legCount) =>
+    [false, true].map((closes) => {
+      const runs = legCount * rounds + closes;
+      const fitsM = Math.max(workM / runs, Math.min(COMPROMISED.leastRunM, runM / runs));
+      const distanceM =
+        RUN_LENGTHS_M.findLast((one) => one <= Math.min(fitsM, wantedM)) ?? RUN_LENGTHS_M[0];
+      const sound =
+        runs > COMPROMISED.leastChanges && runs <= RUN_COUNT && distanceM >= COMPROMISED.leastRunM;
+      const crowded = legsOf(codes, legCount).some((leg) => leg.length > MOST_STATIONS_IN_A_LEG);
+      const worth = runs * distanceM ** 1.5 * (crowded ? 0.6 : 1);
+      return { legCount, closes, distanceM, score: sound ? worth : -runs };
+    }),
   );
-  const lifts = desk.slot.strength === 'none' ? [] : sharedLift(desk);
-  const fixed = [...lifts, ...inRounds(runs, { rounds, restSec })];
-  const seconds = secondsLeft(fixed, desk) / rounds;
-  const longest = desk.doubles ? Math.min(most, DOUBLES_SHARE) : most;
-  const shareOf = sharesFor(codes, { seconds, bouts: rounds, most: longest, desk });
-  const station = (code) => stationItem(code, { share: shareOf(code), timed: true, desk });
-  const round = legs.flatMap((leg, index) => [...leg.map(station), runs[index]]);
-  return framed([...lifts, ...inRounds(round, { rounds, restSec })], desk, 'gym');
+  return maxBy(layouts, 'score');
 }
 
-export function compromised(desk) {
-  const codes = stationsOf(desk);
-  if (codes.length === 0) return threshold(desk);
-  const effort = desk.slot.hard
-    ? 'Go straight from each station into the run, and find your pace within 200 m. The last run should match the first.'
-    : 'Hold this at RPE 6: unhurried stations, then settle into the run. It is practice, not a test.';
-  const { titles: hardTitles, ...sizes } = PHASES[desk.slot.phase] ?? PHASES.base;
-  const titles = desk.slot.hard ? hardTitles : ['Steady stations and runs'];
+function runsAndStations(codes, { context, restSec, kind, ...sizes }) {
+  const { slot, runM } = context;
+  const countOf = (code) => Math.round(slot.doses[code].total / slot.doses[code].setSize);
+  const rounds = Math.max(
+    ...codes.map(countOf),
+    Math.ceil(COMPROMISED.leastChanges / codes.length),
+  );
+  const { legCount, closes, distanceM } = layOut(codes, { ...sizes, rounds, runM });
+  const effort = slot.hard ? 'race' : 'steady';
+  const run = (note) => line('run', { distanceM, effort }, note);
+  const piece = (code) => {
+    const { total, setSize } = slot.doses[code];
+    const amount = countOf(code) === rounds ? setSize : Math.max(5, toStep(total / rounds, 5));
+    return stationLine(code, { amount, effort }, context);
+  };
+  const round = legsOf(codes, legCount).flatMap((leg) => [run(), ...leg.map(piece)]);
+  return [
+    ...(rounds > 1 ? inRounds(kind ? { kind, rounds } : { rounds, restSec }, round) : round),
+    ...(closes ? [run('Straight off the last station. Make it match the first.')] : []),
+  ];
+}
+
+export function compromised(context) {
+  const { slot, level, doubles, vary, noun } = context;
+  const codes = stationsOf(context);
+  if (codes.length === 0) return slot.hard ? threshold(context) : easy(context);
+  const { titles, runM, mostM, restSec } = PHASES[slot.phase] ?? PHASES.base;
+  const wantedM = Math.min(runM + AHEAD_M[level], RUN_DISTANCE_M);
+  const unbroken = slot.hard && slot.phase === 'specific' && level !== 'first';
+  const aim = slot.hard
+    ? 'Leave each station at once, and find your pace within a minute. The last round should match the first.'
+    : 'Hold this at RPE 6: unhurried stations, then settle into your rhythm. It is practice, not a test.';
   return {
-    title: desk.vary(titles),
-    notes: desk.doubles ? `${effort} ${DOUBLES_NOTE}` : effort,
-    items: stationsIntoRuns(codes, { desk, ...sizes }),
+    title: slot.hard ? vary(titles) : `Steady ${noun}s and stations`,
+    notes: doubles ? `${aim} ${DOUBLES_NOTE}` : aim,
+    main: runsAndStations(codes, {
+      context,
+      wantedM,
+      restSec,
+      mostM: mostM + 4 * AHEAD_M[level],
+      kind: unbroken && 'forTime',
+    }),
   };
 }
 
-export function racePace(desk) {
-  const codes = stationsOf(desk);
-  if (codes.length === 0) return threshold(desk);
+export function racePace(context) {
+  const codes = stationsOf(context);
+  if (codes.length === 0) return threshold(context);
+  const { runM, ...sizes } = TOUCH;
   return {
     title: 'Race-pace touch',
     notes:
-      'Race pace and no faster, in the shoes and kit you will race in. It should feel too short: finish wanting more.',
-    items: stationsIntoRuns(codes, { desk, ...TOUCH }),
+      'Race pace and no faster, in the shoes and kit you will race in. It should feel too short.',
+    main: runsAndStations(codes, { context, ...sizes, wantedM: runM + AHEAD_M[context.level] }),
   };
 }
 
-export function simulation(desk) {
-  const codes = stationsOf(desk);
-  if (codes.length === 0) return threshold(desk);
-  const full = desk.slot.kind === 'simulation' && !desk.wishes.shorter;
+// The athlete's race-day time for that much of the station is the one to hold.
+function rehearsed(code, context) {
+  const { doses, stationSec } = context.slot;
+  const amount = doses[code].total;
+  const piece = stationLine(code, { amount, cued: false }, context);
+  if (piece.exerciseId !== code || isErg(code)) return piece;
+  const seconds = (stationSec[code] * amount) / raceAmountOf(code);
+  return {
+    ...piece,
+    ...(seconds && { durationSec: Math.max(5, toStep(seconds, 5)) }),
+    note: code === 'wallBall' ? 'Break them into sets that you have done in training.' : '',
+  };
+}
+
+export function simulation(context) {
+  const { slot, runM, doubles } = context;
+  const codes = stationsOf(context);
+  if (codes.length === 0) return threshold(context);
+  const share = slot.doses[codes[0]].total / raceAmountOf(codes[0]);
   // With too little running for eight legs, the stations go in pairs.
-  const legs = chunk(codes, desk.runM >= codes.length * SHORTEST_LEG_M ? 1 : 2);
-  const longestM = full || legs.length < codes.length ? 1000 : 500;
-  const distanceM = clamp(Math.floor(desk.runM / legs.length / 100) * 100, 100, longestM);
-  const runs = legs.map((_, index) =>
-    desk.run('compromised', { distanceM, ...(index > 0 && { note: '' }) }),
-  );
-  const wholeSec = sumBy(codes, (code) => secondsFor(code, { share: 1, desk }));
-  const halfFits = secondsLeft(runs, desk) >= wholeSec * 0.38;
-  const partShare = halfFits ? 0.5 : 0.25;
-  const station = (code) =>
-    stationItem(code, { share: full ? 1 : partShare, timed: true, cued: false, desk });
-  const sharing = desk.doubles
-    ? ' Doubles: run together and split each station as you will on the day. Alone, do half of each.'
-    : '';
+  const paired = runM < codes.length * COMPROMISED.leastRunM;
+  const legs = paired ? legsOf(codes, Math.ceil(codes.length / 2)) : chunk(codes);
+  const wantedM = RUN_DISTANCE_M * Math.min(1, Math.max(share, 0.5) * (paired ? 2 : 1));
+  const distanceM = Math.max(100, downToStep(Math.min(runM / legs.length, wantedM), 100));
+  const reached = Math.min(share, (distanceM * legs.length) / (RUN_DISTANCE_M * codes.length));
+  const size = reached >= 1 ? 'Full' : reached >= 0.5 ? 'Half' : 'Short';
+  const aim =
+    'Race order, race loads and no rests. Rehearse your breakfast, kit and pacing, and record every split.';
   return {
-    title: full ? 'Full simulation' : 'Half simulation',
-    notes: `Race order, race loads and no rests. Rehearse your breakfast, kit and pacing, start slower than feels right, and record every split.${sharing}`,
-    items: framed(
-      legs.flatMap((leg, index) => [runs[index], ...leg.map(station)]),
-      desk,
-      'gym',
-    ),
+    title: `${size} simulation`,
+    notes: doubles ? `${aim} ${DOUBLES_NOTE}` : aim,
+    main: legs.flatMap((leg) => [
+      line('run', { distanceM, effort: 'race' }),
+      ...leg.map((code) => rehearsed(code, context)),
+    ]),
   };
 }
 
-export function test(desk) {
-  const codes = stationsOf(desk);
-  const timesRun = desk.runs && desk.runM >= 1000;
-  const note = 'An even effort from start to end, on a track or flat path. Record the time.';
+export function test(context) {
+  const { slot, level, runs, runM, can } = context;
   const efforts = [
-    ...(timesRun ? [desk.item('run', { distanceM: 1000, legM: 1000, note })] : []),
-    ...codes.map((code) => stationItem(code, { share: 1, desk })),
+    ...(runs && runM >= RUN_DISTANCE_M ? [KILOMETRE_TRIAL] : []),
+    ...slot.stations
+      .filter(can)
+      .map((code) => timeTrial(code, 'The clock runs through any break.')),
   ];
-  const restSec = clamp(roundBy(secondsLeft(efforts, desk) / efforts.length, 60), 180, 360);
-  const rested = efforts.map((item) => (item === efforts.at(-1) ? item : { ...item, restSec }));
-
+  if (efforts.length === 0) return threshold(context);
+  const restSec = clamp(downToStep(secondsLeft(efforts, context) / efforts.length, 60), 120, 360);
+  const rested = efforts.map((one) => (one === efforts.at(-1) ? one : { ...one, restSec }));
+  const effort =
+    level === 'first' ? 'strong but in control, at RPE 8' : 'as fast as good form allows';
   return {
-    title: desk.slot.week <= 2 ? 'Baseline tests' : 'Benchmark tests',
-    notes: `One timed effort at each, ${desk.novice ? 'strong but in control, at RPE 8' : 'as fast as you can with good form'}. Break it up if you must, with the clock running. Log the times, because your scoreboard and paces come from them.`,
-    items: framed(rested, desk, 'gym'),
+    title: `${slot.week <= 2 ? 'Baseline' : 'Benchmark'} ${efforts.length > 1 ? 'tests' : 'test'}`,
+    notes: `Against the clock, ${effort}. Log every time: your scoreboard and paces come from them.`,
+    main: [
+      ...rested,
+      ...(efforts.length > 1
+        ? []
+        : accessories(rested, { seconds: secondsLeft(rested, context), context })),
+    ],
   };
 }

@@ -1,147 +1,194 @@
-// Sessions of running alone, and recovery days.
-import { roundBy } from './desk.js';
-import { framed } from './frame.js';
+// Sessions of running alone, and recovery days. Each writer gives { title, notes, main }.
+import clamp from 'lodash/clamp.js';
+import sum from 'lodash/sum.js';
+import { easyFor, easyRun, line } from '../../data/workLines.js';
+import { weekdayOf } from '../../utils/days.js';
+import { downToStep } from '../../utils/numbers.js';
 
-const STRIDES = { sets: 4, distanceM: 100 };
+const STRIDES = line(
+  'strides',
+  { sets: 4, distanceM: 100, restSec: 30, easy: true },
+  'Fast and relaxed, never a sprint. Walk back.',
+);
+const STRIDES_FROM_M = 1500;
+// The most fast running in one session.
+const THRESHOLD_M = { first: 5000, raced: 7000, competitive: 9000 };
+const INTERVALS_M = { first: 4000, raced: 5000, competitive: 7000 };
+const PHASE_SHARE = { base: 0.75, deload: 0.6, taper: 0.55 };
+const LADDERS_M = [
+  [400, 800, 1000, 1000, 1000, 800, 400],
+  [400, 600, 800, 1000, 800, 600, 400],
+  [400, 600, 800, 800, 600, 400],
+  [400, 600, 800, 600, 400],
+  [200, 400, 600, 400, 200],
+];
 
-export function steadyRun(desk, distanceM = desk.runM) {
-  const note = desk.novice
-    ? 'Slow enough to talk. Run 4 minutes and walk 1 for as long as you need to.'
-    : undefined;
-  return distanceM > 0 ? [desk.run('easy', { distanceM, note })] : [];
+/** All of the session's running in one easy piece, or this much of it. */
+export function steadyRun({ level, slot, runM }, distanceM = runM) {
+  const learning = level === 'first' && slot.phase === 'base';
+  const note = learning ? 'Walk a minute whenever you need to.' : '';
+  return distanceM > 0 ? [easyRun(distanceM, note)] : [];
 }
 
-function withStrides(desk, wanted) {
-  if (!wanted || !desk.runs || !desk.can('strides') || desk.runM < 1500) {
-    return steadyRun(desk);
-  }
-  const { sets, distanceM } = STRIDES;
-  const note = 'Fast and relaxed, never a sprint. Walk back.';
-  return [
-    ...steadyRun(desk, desk.runM - sets * distanceM),
-    desk.item('strides', { ...STRIDES, legM: distanceM, restSec: 30, easy: true, note }),
-  ];
+function withStrides(context) {
+  if (!context.can('strides') || context.runM < STRIDES_FROM_M) return steadyRun(context);
+  return [...steadyRun(context, context.runM - STRIDES.sets * STRIDES.distanceM), STRIDES];
 }
 
-export function easyRun(desk) {
-  const wanted = desk.wishes.themes.includes('speed') || desk.vary([false, true]);
-  const main = withStrides(desk, wanted);
+export function easy(context) {
+  const strides = context.emphasis.includes('speed') || context.vary([true, false]);
+  const main = strides ? withStrides(context) : steadyRun(context);
   return {
-    title:
-      main.length > 1 ? 'Easy run and strides' : desk.vary(['Easy run', 'Conversation run'], 2),
-    notes: desk.vary([
-      'This one builds your engine without costing tomorrow. If you cannot talk, slow down or walk a minute.',
-      'Keep it truly easy, on soft ground if you can. You should finish feeling you could do it again.',
+    title: main.length > 1 ? 'Easy run and strides' : `Easy ${context.noun}`,
+    notes: context.vary([
+      'This builds your engine without costing tomorrow. If you cannot talk, slow down.',
+      'Truly easy. You should finish feeling that you could do it again.',
     ]),
-    items: framed(main, desk),
+    main,
   };
 }
 
-export function longRun(desk) {
-  const fuel = desk.slot.minutes > 70 ? ' Take water, and try the fuel you will race with.' : '';
-  const notes = desk.vary([
-    'The race is an hour or more of steady work, and this is where you earn it. Start slower than feels right; walk breaks are fine.',
-    'Time on your feet matters more than pace. Check your form every ten minutes: tall, quick steps, loose shoulders.',
-    'Hold back in the first half, so that the second is no slower. Ease off on hills to keep the effort level.',
+const fuelNote = ({ slot }) =>
+  slot.minutes > 70 ? ' Try the drink and fuel you will race with.' : '';
+
+export function longRun(context) {
+  const hilly = context.emphasis.includes('hills') && context.runs;
+  const notes = context.vary([
+    'The race is an hour or more of steady work, and this is where you earn it. Start slower than feels right.',
+    hilly
+      ? 'Choose a rolling route. Keep the effort level, and let the pace drop on the climbs.'
+      : 'Time matters more than pace. Every ten minutes, check that you are tall and loose.',
+    'Hold back in the first half, so that the second is no slower.',
   ]);
+  const short = context.slot.deload || context.slot.minutes < 35;
   return {
-    title: desk.slot.deload
-      ? 'Shorter long run'
-      : desk.vary(['Long easy run', 'Relaxed long run', 'Long run, even halves']),
-    notes: notes + fuel,
-    items: framed(withStrides(desk, false), desk),
+    title: `${short ? 'Relaxed' : 'Long easy'} ${context.noun}`,
+    notes: notes + fuelNote(context),
+    main: steadyRun(context),
   };
 }
 
-export const shakeout = (desk) => ({
+export function progressionRun(context) {
+  const distanceM = Math.min(downToStep(context.runM * 0.27, 500), 4000);
+  if (distanceM < 1000) return longRun(context);
+  const effort = context.slot.phase === 'base' ? 'steady' : 'compromised';
+  const finish = line('run', { distanceM, effort }, 'No break: lift the pace and hold your form.');
+  return {
+    title: `Long ${context.noun}, strong finish`,
+    notes: `Easy for most of the way, then quicker on tired legs, as the end of the race will be.${fuelNote(context)}`,
+    main: [easyRun(downToStep(context.runM - context.metresOf([finish]), 100)), finish],
+  };
+}
+
+export const shakeout = (context) => ({
   title: 'Shakeout',
   notes:
-    'Only loosen up: the work is done. Pack your kit, eat what you know, and plan to start the first run slower than you want to.',
-  items: framed(withStrides(desk, true), desk),
+    'Only loosen up: the work is done. Pack your kit, eat what you know, and plan to start slower than you want to.',
+  main: withStrides(context),
 });
+
+const fastMetres = ({ runM, level, slot }, { most, share }) =>
+  Math.min(runM * share, most[level] * (PHASE_SHARE[slot.deload ? 'deload' : slot.phase] ?? 1));
 
 // The wanted repeat, or the longest shorter one of which three fit.
 function repeatsOf(workM, wantedM) {
-  const distanceM =
-    [wantedM, 1000, 800, 600, 400].find((each) => each <= wantedM && workM >= each * 3) ?? 200;
-  return { sets: Math.min(10, Math.floor(workM / distanceM)), distanceM };
+  const fits = (distanceM) => distanceM <= wantedM && workM >= distanceM * 3;
+  const distanceM = [wantedM, 1600, 1200, 1000, 800, 600, 400].find(fits) ?? 200;
+  return { sets: clamp(Math.floor(workM / distanceM), 1, 12), distanceM };
 }
 
+const TEMPO = 0;
 const THRESHOLD_REPEATS_M = {
-  base: [800, 1000, 1200],
-  build: [1600, 2000],
+  base: [1000, 1200],
+  build: [TEMPO, 2000, 1600],
   specific: [2000, 1000],
 };
+const THRESHOLD_TITLES = {
+  1000: 'Threshold kilometres',
+  1600: 'Threshold miles',
+  2000: 'Long threshold repeats',
+};
 
-export function threshold(desk) {
-  const { phase, deload } = desk.slot;
-  const choices = (!deload && THRESHOLD_REPEATS_M[phase]) || [800];
-  const wantedM = desk.vary(choices, phase === 'base' ? 1 : 2);
-  const repeats = repeatsOf(Math.min(desk.runM * 0.7, phase === 'base' ? 6000 : 8000), wantedM);
-  const restSec = repeats.distanceM > 1200 ? 120 : 60;
-  const titles = {
-    1000: 'Threshold kilometres',
-    1600: 'Threshold miles',
-    2000: 'Long threshold repeats',
-  };
+export function threshold(context) {
+  const { phase, deload } = context.slot;
+  const workM = fastMetres(context, { most: THRESHOLD_M, share: 0.72 });
+  const wantedM = context.vary((!deload && THRESHOLD_REPEATS_M[phase]) || [800, 1000], 2);
+  const purpose = 'This lifts the speed that you can hold between stations.';
+  if (wantedM === TEMPO && workM >= 2500) {
+    const distanceM = Math.min(downToStep(workM * 0.85, 500), 6000);
+    return {
+      title: `Tempo ${context.noun}`,
+      notes: `One unbroken, comfortably hard effort. ${purpose}`,
+      main: [line('run', { distanceM, effort: 'threshold' }, 'Ease into it over two minutes.')],
+    };
+  }
+  const repeats = repeatsOf(workM, wantedM || 1000);
+  const restSec = repeats.distanceM > 1200 ? 90 : 60;
   return {
-    title: (desk.runs && titles[repeats.distanceM]) || 'Cruise intervals',
-    notes:
-      'Comfortably hard, and the same pace on every repeat. This lifts the speed you can hold between stations. Stop with one more in you.',
-    items: framed([desk.run('threshold', { ...repeats, restSec })], desk),
+    title: (context.runs && THRESHOLD_TITLES[repeats.distanceM]) || 'Cruise intervals',
+    notes: `Comfortably hard, and no faster. ${purpose}`,
+    main: [line('run', { ...repeats, restSec, effort: 'threshold' }, 'Stop with one more in you.')],
   };
 }
 
-function hillRepeats(desk, workM) {
-  const note = 'A steady slope at RPE 8. Drive your knees, and walk down.';
-  const repeats = { sets: Math.min(10, Math.floor(workM / 200)), distanceM: 200, legM: 200 };
+function hillRepeats(workM) {
+  const sets = clamp(Math.floor(workM / 300), 3, 12);
+  const note = 'A steady slope. Drive your knees, and walk or jog down.';
   return {
     title: 'Hill repeats',
-    notes:
-      'Hills, as you asked: they build the same drive as the sled push. Keep the last as strong as the first.',
-    items: framed([desk.item('hillRepeat', { ...repeats, restSec: 75, note })], desk),
+    notes: 'Hills build the same drive as the sled push. Keep the last as strong as the first.',
+    main: [line('hillRepeat', { sets, distanceM: 200, restSec: 90, rpe: 8 }, note)],
   };
 }
 
-const INTERVAL_REPEATS_M = { build: [600, 800], specific: [1000] };
+const LADDER = 0;
+const INTERVAL_REPEATS_M = { base: [400, 600], build: [800, LADDER], specific: [1000, 800] };
 
-export function intervals(desk) {
-  const { phase, deload } = desk.slot;
-  const workM = Math.min(desk.runM * 0.6, phase === 'taper' ? 2400 : 6000);
-  if (
-    desk.wishes.themes.includes('hills') &&
-    phase === 'build' &&
-    desk.runs &&
-    desk.can('hillRepeat')
-  ) {
-    return hillRepeats(desk, workM);
+export function intervals(context) {
+  const { slot, emphasis, can, runs, vary } = context;
+  const workM = fastMetres(context, { most: INTERVALS_M, share: 0.62 });
+  const early = slot.phase === 'base' || (slot.phase === 'build' && vary([true, false], 2));
+  if (emphasis.includes('hills') && early && can('hillRepeat') && workM >= 900)
+    return hillRepeats(workM);
+
+  const notes = 'About your 5 km effort, so that race pace feels calm. Keep moving in the rests.';
+  const cue = 'If two in a row are clearly slower, stop there.';
+  const wantedM = vary((!slot.deload && INTERVAL_REPEATS_M[slot.phase]) || [400, 600], 2);
+  const ladder = wantedM === LADDER && runs && LADDERS_M.find((rungs) => sum(rungs) <= workM);
+  if (ladder) {
+    const each = ladder.map((distanceM) => ({ distanceM }));
+    const values = { sets: each.length, ...each[0], each, restSec: 90, effort: 'interval' };
+    return {
+      title: 'Interval ladder',
+      notes,
+      main: [line('run', values, 'One pace, up and down.')],
+    };
   }
-  const repeats = repeatsOf(workM, desk.vary((!deload && INTERVAL_REPEATS_M[phase]) || [400], 2));
-  const restSec = repeats.distanceM >= 800 ? 120 : 90;
+  const repeats = repeatsOf(workM, wantedM || 600);
+  const restSec = repeats.distanceM >= 800 ? 120 : 75;
   const title = repeats.distanceM === 1000 ? 'Kilometre repeats' : `${repeats.distanceM} m repeats`;
   return {
-    title: desk.runs ? title : 'Hard intervals',
-    notes:
-      'About your 5 km effort, so that race pace feels calm. Keep moving in the rests. If two in a row are clearly slower, stop there.',
-    items: framed([desk.run('interval', { ...repeats, restSec })], desk),
+    title: runs ? title : 'Hard intervals',
+    notes,
+    main: [line('run', { ...repeats, restSec, effort: 'interval' }, cue)],
   };
 }
 
-export function recovery(desk) {
-  const afterRace = desk.slot.phase === 'recovery';
-  const gentle = Number(desk.slot.date.slice(-2)) % 2 === 0 && desk.can('bike') ? 'bike' : 'walk';
-  const loosener = desk.vary(['foamRoll', 'stretching']);
+export function recovery({ slot, can, vary }) {
+  const gentle = weekdayOf(slot.date) % 2 === 0 && can('bike') ? 'bike' : 'walk';
+  const loosener = vary(['foamRoll', 'stretching']);
   const part = (id, share, note) =>
-    desk.item(id, { durationSec: roundBy(desk.totalSec * share, 60), easy: true, note });
+    easyFor(id, Math.max(1, Math.round(slot.minutes * share)), note);
   return {
     title: `${gentle === 'bike' ? 'Easy spin' : 'Walk'} and mobility`,
-    notes: afterRace
-      ? 'The race takes about a week to leave your legs. Move gently, eat and sleep well, and note what you would change next time.'
-      : 'You should feel better after this than before it. If you are worn out, take the day off instead.',
-    items: [
+    notes:
+      slot.phase === 'recovery'
+        ? 'The race takes about a week to leave your legs. Move gently, eat and sleep well, and note what you would change next time.'
+        : 'You should feel better after this than before it. If you are worn out, take the day off instead.',
+    main: [
       part(gentle, 0.6, 'RPE 2 to 3, breathing through your nose.'),
       part('mobilityFlow', 0.25, 'Hips, ankles and upper back, slowly.'),
-      part(desk.can(loosener) ? loosener : 'coolDown', 0.15, 'Calves, quads and glutes.'),
+      part(can(loosener) ? loosener : 'coolDown', 0.15, 'Calves, quads and glutes.'),
     ],
   };
 }

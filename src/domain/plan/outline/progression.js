@@ -1,10 +1,11 @@
-// Rules 3, 4, 5, 7, 12 and 16: the minutes and running of each week, from the weeks before it.
+// Rules 3, 4, 5, 7, 12, 16 and 22: the minutes and running of each week, from the weeks before it.
 import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { RUN_COUNT, RUN_DISTANCE_M } from '../../../data/race.js';
-import { toStep } from '../../../utils/numbers.js';
-import { weekOfDay } from '../../calendar/weeks.js';
+import { downToStep, toStep } from '../../../utils/numbers.js';
+import { paceOf } from '../paces.js';
 import { isLoadingPhase } from '../phases.js';
 import {
   DELOAD_SHARE,
@@ -13,13 +14,14 @@ import {
   RETURN,
   STARTER_SESSION_MINUTES,
   TAPER_WEEKS,
-  longestRunLimitM,
   starterWeek,
   usualWeek,
   weeklyMinutesLimit,
   weeklyRunLimitM,
   within,
 } from '../thresholds.js';
+import { shareWithLongRun, longestAllowedM } from './longRun.js';
+import { standardKind } from './schedule.js';
 import {
   STEP_MINUTES,
   runMinutesOf,
@@ -30,15 +32,19 @@ import {
 } from './shareOut.js';
 
 const RUN_SHARE_AIM = LEAST_RUN_SHARE + 0.04;
-const TOP_RUN_PER_SESSION_M = 7000;
-const TOP_RUN_OVER_USUAL = 1.25;
+const TOP_RUN_PER_SESSION_M = { first: 6000, raced: 7500, competitive: 9000 };
+const TOP_RUN = { leastM: 14_000, overUsual: 1.2 };
 // Running reaches its top in about this share of the weeks, in steps short of rule 3's limit.
-const RUN_STEP = { ofWeeks: 0.6, ofLimit: 0.8, leastM: 1200 };
+const RUN_STEP = { ofWeeks: 0.55, ofLimit: 0.9, leastM: 1200 };
 const MOST_RUN_STRETCH = 1.2;
+// A taper takes more from the gym than from running.
+const TAPER_RUN_EXTRA = 0.08;
 const RECOVERY_SHARE = 0.45;
 const RETURN_SHARE_AIM = RETURN.share - 0.05;
 const AFTER_RETURN = { share: 0.88, longBreakDays: 14, longBreakShare: 0.75 };
-const FULL_SIMULATION = { fromWeeklyRunM: 22_000, fromSessionMinutes: 90 };
+const FULL_SIMULATION_FROM_WEEKLY_M = 22_000;
+const CLUB_RUN_SHARE = 0.8;
+const SHORTEST_OWN_MINUTES = 20;
 
 const nearestStep = (minutes) => toStep(minutes, STEP_MINUTES);
 const totalOf = (drafts) => ({ minutes: sumBy(drafts, 'minutes'), runM: sumBy(drafts, 'runM') });
@@ -46,20 +52,22 @@ const scaled = ({ minutes, runM }, share) => ({
   minutes: nearestStep(minutes * share),
   runM: runM * share,
 });
+const fixedMinutesOf = (drafts) => sumBy(drafts, ({ fixed }) => fixed?.minutes ?? 0);
+const ownOf = (drafts) => drafts.filter(({ fixed }) => !fixed);
 
 function highestOf(totals) {
   const highest = (field) => Math.max(0, ...totals.map((total) => total[field]));
   return { minutes: highest('minutes'), runM: highest('runM') };
 }
 
-const weekTotals = (drafts) => Object.values(groupBy(drafts, 'week')).map(totalOf);
+const totalsBy = (drafts, key) => Object.values(groupBy(drafts, key)).map(totalOf);
 const taperWeekOf = (draft) => TAPER_WEEKS.find(({ daysOut }) => within(draft.daysOut, daysOut));
 
-// Taper, recovery and return weeks are counted from their own events, so they cut block weeks.
+// Taper, recovery and return weeks are counted from their own events, so they cut calendar weeks.
 function periodOf(draft) {
   if (draft.phase === 'taper') return `taper ${taperWeekOf(draft).daysOut.most}`;
   if (draft.phase === 'recovery') return 'recovery';
-  return draft.returning ? 'return' : `week ${draft.week}`;
+  return draft.comeback ? `return ${draft.comeback.day}` : `week ${draft.week}`;
 }
 
 // Sessions are only as long as keeps running near half of the week.
@@ -69,162 +77,216 @@ function balancedMinutes(drafts, options) {
   return Math.max(Math.min(unhurriedMinutes(drafts, options), balanced), starter * drafts.length);
 }
 
-function standardWeek(perWeek) {
-  const lifting = perWeek <= 3 ? 'runAndStrength' : 'strength';
-  return ['compromised', lifting, 'longRun', 'threshold', 'stations', 'easyRun', 'recovery']
-    .slice(0, perWeek)
-    .map((kind) => ({ kind }));
-}
-
 /** A standard week at the athlete's present running. It is `logged` when logs give its minutes. */
-function startingWeek({ pattern, options }) {
-  const usual = usualWeek(options, pattern.size);
-  const running = { runM: usual.runM, longestM: usual.longestRunM, options };
-  const minutes = balancedMinutes(shareRunning(standardWeek(pattern.size), running), options);
+function startingWeek(standard, { options }) {
+  const usual = usualWeek(options, standard.length);
+  // A club run is part of the running that the athlete stated.
+  const clubMinutes = fixedMinutesOf(standard.filter(({ fixed }) => fixed?.type === 'run'));
+  const clubM = (clubMinutes * CLUB_RUN_SHARE * 60_000) / paceOf(options.paces, 'easy');
+  const runM = Math.max(usual.runM - clubM, usual.runM / 2, starterWeek(0).runM);
+  const own = shareRunning(ownOf(standard), { runM, longestM: usual.longestRunM, options });
+  const fixedMinutes = fixedMinutesOf(standard);
+  const minutes = balancedMinutes(own, options) + fixedMinutes;
   return {
     ...usual,
+    runM,
     minutes: Math.min(minutes, usual.minutes ?? minutes),
     logged: usual.minutes !== null,
   };
 }
 
-/** The highest week and longest run of the last three weeks, the athlete's own at first. */
-function recentHighs(week, { sized, start, firstWeek }) {
-  const recent = sized.filter((draft) => draft.week < week && draft.week >= week - GROWTH_WEEKS);
-  const ownM = week < firstWeek + GROWTH_WEEKS ? start.longestRunM : 0;
-  return {
-    ...highestOf(weekTotals(recent)),
-    longestRunM: Math.max(...recent.map(({ runM }) => runM), ownM),
-  };
+/** The highest of the last three weeks, where the first 7 days back from a break are one too. */
+function recentHighs(week, { sized }) {
+  const recent = (draft) => draft.week >= week - GROWTH_WEEKS;
+  const weeks = totalsBy(
+    sized.filter((draft) => recent(draft) && draft.week < week),
+    'week',
+  );
+  const comebacks = totalsBy(
+    sized.filter((draft) => recent(draft) && draft.comeback),
+    'comeback.day',
+  );
+  return highestOf([...weeks, ...comebacks]);
 }
 
 // Until the block has a full week of its own, its peak is the athlete's usual week.
 function peakWeek({ sized, start, plan }) {
   const loading = sized.filter(({ phase, daysOut }) => isLoadingPhase(phase) && daysOut > 0);
   const weeks = Object.values(groupBy(loading, 'week'));
-  const hasFullWeek = weeks.some((week) => week.length === plan.pattern.size);
+  const hasFullWeek = weeks.some((week) => week.length === plan.pattern.length);
   return highestOf([...weeks.map(totalOf), ...(hasFullWeek ? [] : [start])]);
 }
 
+/** The last 7 days of training before a break, or null when nothing is known of them. */
+function weekBefore({ comeback }, { sized, start, plan }) {
+  const before = sized.filter(({ day }) => day < comeback.day && day >= plan.firstDay);
+  const week = before.filter(({ day }) => day > before.at(-1).day - 7);
+  if (week.length > 1) return totalOf(week);
+  return start.logged || comeback.day >= RETURN.missedDays ? start : null;
+}
+
 /** The volume of a week that is a share of another, or null for one that builds. */
-function lighterTarget(first, state) {
-  const { sized, start } = state;
-  if (first.phase === 'taper') {
-    const share = Math.min(taperWeekOf(first).share.aim, first.returning ? RETURN_SHARE_AIM : 1);
-    return scaled(peakWeek(state), share);
+function lighterTarget(period, state) {
+  const [first] = period;
+  const back = period.find(({ comeback }) => comeback);
+  const before = back && weekBefore(back, state);
+  const eased = before && scaled(before, RETURN_SHARE_AIM);
+  if (!isLoadingPhase(first.phase)) {
+    const share = first.phase === 'taper' ? taperWeekOf(first).share.aim : RECOVERY_SHARE;
+    const peak = peakWeek(state);
+    const target = { ...scaled(peak, share), runM: peak.runM * (share + TAPER_RUN_EXTRA) };
+    return eased?.minutes < target.minutes ? eased : target;
   }
-  if (first.phase === 'recovery') return scaled(peakWeek(state), RECOVERY_SHARE);
-  if (first.returning && start.logged) return scaled(start, RETURN_SHARE_AIM);
-  if (!first.deload) return null;
-  return scaled(totalOf(sized.filter(({ week }) => week === first.week - 1)), DELOAD_SHARE.aim);
+  if (eased || !first.deload) return eased;
+  const last = state.sized.filter(({ week }) => week === first.week - 1);
+  return scaled(totalOf(last), DELOAD_SHARE.aim);
 }
 
 function grownRunM(highestM, { start, plan }) {
-  const topM = Math.max(start.runM * TOP_RUN_OVER_USUAL, plan.pattern.size * TOP_RUN_PER_SESSION_M);
+  const topM = Math.max(
+    start.runM * TOP_RUN.overUsual,
+    plan.roles.length * TOP_RUN_PER_SESSION_M[plan.options.level],
+    TOP_RUN.leastM,
+  );
   const evenStepM = (topM - start.runM) / Math.max(1, (plan.calendar.span / 7) * RUN_STEP.ofWeeks);
-  const stepM = clamp(
-    evenStepM,
-    RUN_STEP.leastM,
-    (weeklyRunLimitM(highestM) - highestM) * RUN_STEP.ofLimit,
-  );
-  return Math.min(highestM + stepM, topM);
+  // Running that a break took away is won back as fast as the rule allows.
+  const wantedM = Math.max(evenStepM, start.runM - highestM);
+  const mostM = (weeklyRunLimitM(highestM) - highestM) * RUN_STEP.ofLimit;
+  return Math.min(highestM + clamp(wantedM, RUN_STEP.leastM, mostM), topM);
 }
 
-// A full simulation is for athletes whose running and time can carry one.
-function fitSimulation(drafts, { runM, longestM, options }) {
-  const carriesFull =
-    drafts.length > 2 &&
-    runM >= FULL_SIMULATION.fromWeeklyRunM &&
-    longestM >= RUN_COUNT * RUN_DISTANCE_M &&
-    (options.sessionMinutes ?? Infinity) >= FULL_SIMULATION.fromSessionMinutes;
+// A full simulation is for athletes whose running can carry one.
+function fitSimulation(drafts, { runM, state }) {
+  const carriesFull = (draft) =>
+    runM >= FULL_SIMULATION_FROM_WEEKLY_M &&
+    longestAllowedM(draft, state) >= RUN_COUNT * RUN_DISTANCE_M;
   return drafts.map((draft) =>
-    draft.kind === 'simulation' && !carriesFull ? { ...draft, kind: 'halfSimulation' } : draft,
+    draft.kind === 'simulation' && !carriesFull(draft)
+      ? { ...draft, kind: 'halfSimulation' }
+      : draft,
   );
 }
 
-// How much of a whole week these sessions stand for, when the block or another period cuts it.
-function coverageOf(period, { weeks, plan: { calendar, pattern } }) {
+// How much of a whole week these sessions stand for, when the block, a trip or another period cuts it.
+function coverageOf(period, { weeks, standard, plan: { calendar } }) {
   const [first] = period;
   const week = weeks[first.week];
   const daysOut = first.phase === 'taper' && taperWeekOf(first).daysOut;
   const whole = daysOut
-    ? calendar.raceDay >= daysOut.most && calendar.raceDay - daysOut.least < calendar.dayCount
-    : period.length >= (first.deload ? week.length : pattern.size);
+    ? calendar.raceDay >= daysOut.most &&
+      calendar.raceDay - daysOut.least < calendar.dayCount &&
+      period.length >= standard.length * 0.6
+    : period.length >= (first.deload ? week.length : standard.length);
   if (whole) return { minutes: 1, runM: 1 };
   return {
-    minutes: period.length / pattern.size,
-    runM: Math.min(
-      runningShareOf(period, standardWeek(pattern.size)),
-      runningShareOf(period, week),
-    ),
+    minutes: period.length / standard.length,
+    runM: Math.min(runningShareOf(period, standard), runningShareOf(period, week)),
   };
+}
+
+/** Fixed sessions keep their length while our own are left `ownLeast`, and are cut short past that. */
+function withMinutes(period, { own, minutes, ownLeast, options }) {
+  const share = clamp((minutes - ownLeast) / fixedMinutesOf(period), 0, 1);
+
+  const kept = period
+    .filter(({ fixed }) => fixed)
+    .map((draft) => {
+      const cut = Math.max(2 * STEP_MINUTES, downToStep(draft.fixed.minutes * share, STEP_MINUTES));
+      return { ...draft, runM: 0, minutes: share < 1 ? cut : draft.fixed.minutes };
+    });
+  const left = minutes - sumBy(kept, 'minutes');
+  return sortBy([...kept, ...shareMinutes(own, { minutes: left, options })], 'day');
 }
 
 function sizeLighterPeriod(period, { target, state }) {
   const { options } = state.plan;
   const coverage = coverageOf(period, state);
-  const longestM = recentHighs(period[0].week, state).longestRunM;
-  const drafts = shareRunning(period, { runM: target.runM * coverage.runM, longestM, options });
-  const minutes = nearestStep(target.minutes * coverage.minutes);
-  const most = period[0].phase === 'recovery' ? unhurriedMinutes(drafts, options) : minutes;
-  return shareMinutes(drafts, { minutes: Math.min(minutes, most), options });
+  const own = shareWithLongRun(ownOf(period), { runM: target.runM * coverage.runM, state });
+  const unhurried = unhurriedMinutes(own, options);
+  const most = period[0].phase === 'recovery' ? unhurried : Infinity;
+  const minutes = Math.min(nearestStep(target.minutes * coverage.minutes), most);
+  const ownLeast = Math.min(unhurried, (0.7 * minutes * own.length) / period.length);
+  return withMinutes(period, { own, minutes, ownLeast, options });
 }
 
 /** The most that a week which builds may hold. */
 function limitsOf(week, state) {
-  const { start, firstWeek, plan } = state;
+  const { start, firstWeek, comeback, standard } = state;
   if (week <= firstWeek) {
     const { share, longBreakDays, longBreakShare } = AFTER_RETURN;
-    const eased = plan.options.daysMissed < longBreakDays ? share : longBreakShare;
-    const part = start.logged && Number.isFinite(plan.returnDay) ? eased : 1;
-    return { minutes: start.minutes * part, runM: start.runM * part, longestM: start.longestRunM };
+    const eased = comeback?.daysOff < longBreakDays ? share : longBreakShare;
+    const part = start.logged && comeback ? eased : 1;
+    return { minutes: start.minutes * part, runM: start.runM * part };
   }
   const recent = recentHighs(week, state);
-  const starter = starterWeek(plan.pattern.size);
+  const starter = starterWeek(standard.length);
   return {
     minutes: Math.max(weeklyMinutesLimit(recent.minutes), starter.minutes),
     runM: Math.max(grownRunM(recent.runM, state), starter.runM),
-    longestM: Math.max(longestRunLimitM(recent.longestRunM), starter.longestRunM),
   };
 }
 
 function sizeBuildingPeriod(period, state) {
-  const { options, pattern } = state.plan;
+  const { options } = state.plan;
+  const [{ week }] = period;
   const coverage = coverageOf(period, state);
-  const limits = limitsOf(period[0].week, state);
+  const limits = limitsOf(week, state);
+  const spent = totalOf(state.sized.filter((draft) => draft.week === week));
   // A week with fewer runs than usual runs less, instead of making each one far longer.
-  const usualShare = runningShareOf(period, standardWeek(pattern.size)) * MOST_RUN_STRETCH;
-  const running = {
-    runM: limits.runM * Math.min(coverage.runM, usualShare),
-    longestM: limits.longestM,
-    options,
-  };
-  const drafts = shareRunning(fitSimulation(period, running), running);
+  const usualShare = runningShareOf(period, state.standard) * MOST_RUN_STRETCH;
+  const runM = Math.min(
+    limits.runM * Math.min(coverage.runM, usualShare),
+    limits.runM - spent.runM,
+  );
+  const fitted = fitSimulation(ownOf(period), { runM, state });
+  const own = shareWithLongRun(fitted, { runM, state, builds: true });
   // The easy days round a simulation never take its week lower than a deload would.
-  const least = recentHighs(period[0].week, state).minutes * DELOAD_SHARE.aim * coverage.minutes;
-  const wanted = nearestStep(Math.max(balancedMinutes(drafts, options), least));
-  return shareMinutes(drafts, {
-    minutes: Math.min(wanted, limits.minutes * coverage.minutes),
-    options,
-  });
+  const least = recentHighs(week, state).minutes * DELOAD_SHARE.aim * coverage.minutes;
+  const wanted = Math.max(
+    nearestStep(balancedMinutes(own, options)) + fixedMinutesOf(period),
+    period.some(({ quiet }) => quiet) ? 0 : nearestStep(least),
+  );
+  const ownLeast = own.length * SHORTEST_OWN_MINUTES;
+  const share = Math.max(limits.minutes * coverage.minutes, fixedMinutesOf(period) + ownLeast);
+  const minutes = Math.min(wanted, share, limits.minutes - spent.minutes);
+  return withMinutes(period, { own, minutes, ownLeast, options });
+}
+
+/** The last week that is sized from the athlete's own volume: the first that nothing cuts short. */
+function firstWholeWeek(weeks, { pattern, firstDay }) {
+  const whole = Object.values(weeks).find(
+    (week) =>
+      week.length === pattern.length &&
+      week.at(-1).day >= firstDay &&
+      !week.some(({ comeback, quiet }) => comeback || quiet),
+  );
+  return whole?.[0].week ?? Infinity;
 }
 
 /** The drafts with `minutes` and `runM`. */
 export function sizeSessions(drafts, plan) {
+  const weeks = groupBy(drafts, 'week');
+  const liftingIn = (role) => drafts.find((draft) => draft.role === role)?.lifting;
+  const standard = plan.pattern.map((one) => ({
+    ...one,
+    kind: standardKind(one, plan),
+    lifting: liftingIn(one.role),
+  }));
   const state = {
     plan,
-    weeks: groupBy(drafts, 'week'),
+    weeks,
+    standard,
     sized: [],
-    start: startingWeek(plan),
-    // The last week that is sized from the athlete's own volume. Growth begins after it.
-    firstWeek: weekOfDay(Number.isFinite(plan.returnDay) ? plan.returnDay + 7 : plan.firstDay),
+    start: startingWeek(standard, plan),
+    firstWeek: firstWholeWeek(weeks, plan),
+    comeback: drafts.find(({ day }) => day >= plan.firstDay)?.comeback,
   };
   for (const period of Object.values(groupBy(drafts, periodOf))) {
-    const target = lighterTarget(period[0], state);
+    const target = lighterTarget(period, state);
     const sized = target
       ? sizeLighterPeriod(period, { target, state })
       : sizeBuildingPeriod(period, state);
     state.sized.push(...sized);
   }
-  return state.sized;
+  return sortBy(state.sized, 'day');
 }

@@ -1,88 +1,101 @@
-// Rules 1, 6, 8, 10 and 12: the days of a block that are trained, and the kind of session on each.
+// Rules 6, 8, 10, 12 and 21: the kind of session on each trained day, and which of them lift.
 import countBy from 'lodash/countBy.js';
+import groupBy from 'lodash/groupBy.js';
 import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
-import without from 'lodash/without.js';
-import { weekOfDay } from '../../calendar/weeks.js';
-import { isHardKind } from '../kinds.js';
+import { SLOT_KINDS, isHardKind, isLongRun } from '../kinds.js';
+import { isLoadingPhase } from '../phases.js';
 import {
+  LAST_HEAVY_DAYS_OUT,
+  LIFT_TWICE_FROM_SESSIONS,
   LIGHTER_WEEK_FROM_SESSIONS,
   NO_HEAVY_LEGS_DAYS,
   QUIET_DAYS,
-  RETURN,
   TOUCH_DAYS_OUT,
   hardDayLimit,
   within,
 } from '../thresholds.js';
 import { placeBenchmarks } from './benchmarks.js';
-import { deloadWeeks } from './deloads.js';
-import { openOffsets } from './weekPattern.js';
+import { trainedDays } from './days.js';
 
 // Four days out is best, then five, three and six.
 const TOUCH_AIM_DAYS_OUT = 4.4;
 const EXTRA_REST_FROM_SESSIONS = 6;
+const RUN_EVERY_DAY_FROM_M = 9000;
+const HARD_RUNS_FROM_WEEKLY_M = 12_000;
 // Hard kinds in the order they keep their place, each with what it becomes when it cannot.
 const SOFTENED = new Map([
   ['racePace', 'steadyCompromised'],
   ['simulation', 'steadyCompromised'],
   ['halfSimulation', 'steadyCompromised'],
   ['test', 'stations'],
+  ['fixed', 'fixed'],
   ['compromised', 'steadyCompromised'],
   ['threshold', 'easyRun'],
   ['intervals', 'easyRun'],
 ]);
+const ROLE_KINDS = { long: 'longRun', easy: 'easyRun', quality: 'threshold' };
 
-function qualityKind({ phase, week }, perWeek) {
-  // Three sessions leave one day for running alone, which the long run and the hard run share.
-  if (perWeek === 3 && week % 2 === 1 && phase !== 'taper') return 'longRun';
-  if (phase === 'base') return 'threshold';
-  const turn = perWeek === 3 ? Math.floor(week / 2) : week;
-  return turn % 2 === 1 ? 'intervals' : 'threshold';
+const isHard = ({ fixed, eased, kind }) =>
+  fixed ? fixed.intensity === 'hard' && !eased : isHardKind(kind);
+
+/** What a session of the pattern is in an ordinary week. */
+export function standardKind({ role, fixed }, { roles, options }) {
+  if (fixed) return 'fixed';
+  if (role !== 'strength') return ROLE_KINDS[role] ?? role;
+  const runsToo = roles.length <= 3 || options.weeklyRunM / roles.length > RUN_EVERY_DAY_FROM_M;
+  return runsToo && !roles.includes('easy') ? 'runAndStrength' : 'strength';
 }
 
-function usualKind(draft, perWeek) {
+function qualityKind({ phase, week }, { options: { level, weeklyRunM, emphasis } }) {
+  const fast = week % 2 === 1 ? 'intervals' : 'threshold';
+  if (phase !== 'base') return fast;
+  if ((weeklyRunM ?? Infinity) < HARD_RUNS_FROM_WEEKLY_M) return 'easyRun';
+  const asked = emphasis.includes('speed') || emphasis.includes('hills');
+  return asked || level !== 'first' ? fast : 'threshold';
+}
+
+function usualKind(draft, plan) {
   const { role, phase, week, deload } = draft;
-  if (role === 'quality') return qualityKind(draft, perWeek);
-  if (role === 'strength') return perWeek <= 3 ? 'runAndStrength' : 'strength';
-  if (role !== 'compromised') return { long: 'longRun', easy: 'easyRun' }[role] ?? role;
-  if (phase === 'base' && week % 2 === 0 && !draft.endsInBuild) {
-    return perWeek >= 5 ? 'runAndStrength' : 'stations';
+  const { calendar, options, roles } = plan;
+  const raced = options.level !== 'first';
+  if (role === 'quality') return qualityKind(draft, plan);
+  if (role === 'long') {
+    const ready = isLoadingPhase(phase) && (phase !== 'base' || !roles.includes('quality'));
+    return raced && ready && week % 2 === 1 && !deload && !draft.comeback
+      ? 'progressionRun'
+      : 'longRun';
   }
-  return deload ? 'steadyCompromised' : 'compromised';
+  if (role !== 'compromised') return standardKind(draft, plan);
+  const allBase = phase === 'base' && calendar.phaseOn(calendar.mondayOf(week) + 6) === 'base';
+  if (allBase && week % 2 === 0) return raced ? 'steadyCompromised' : 'stations';
+  const learning = !raced && draft.day < 7 && phase !== 'taper';
+  return deload || learning ? 'steadyCompromised' : 'compromised';
 }
 
-function kindOf(draft, perWeek) {
-  const { role, phase, daysOut } = draft;
+function kindOf(draft, plan) {
+  const { role, phase, daysOut, sinceOtherRace } = draft;
   if (phase === 'recovery' || role === 'recovery') return 'recovery';
-  if (phase !== 'taper' || daysOut > NO_HEAVY_LEGS_DAYS) return usualKind(draft, perWeek);
-  if (daysOut === QUIET_DAYS && perWeek >= 5) return 'recovery';
+  if (sinceOtherRace !== null) {
+    return { '-1': 'shakeout', 1: 'recovery', 2: 'recovery' }[sinceOtherRace] ?? 'easyRun';
+  }
+  if (phase !== 'taper' || daysOut > NO_HEAVY_LEGS_DAYS) return usualKind(draft, plan);
+  if (daysOut === QUIET_DAYS && plan.pattern.length >= 5) return 'recovery';
   if (daysOut <= QUIET_DAYS) return 'shakeout';
-  return role === 'strength' ? 'easyErgs' : 'easyRun';
-}
-
-const touchMiss = (daysOut) => Math.abs(daysOut - TOUCH_AIM_DAYS_OUT);
-
-// When the usual days leave no room for the race-pace touch, one moves to another open day.
-function trainedDays({ calendar: { dayCount, raceDay }, pattern, options }) {
-  const days = range(dayCount).filter((day) => pattern.has(day % 7) && day !== raceDay);
-  const suitsTouch = (day) => within(raceDay - day, TOUCH_DAYS_OUT);
-  const inBlock = raceDay >= TOUCH_DAYS_OUT.most && raceDay - TOUCH_DAYS_OUT.least < dayCount;
-  if (!inBlock || days.some(suitsTouch)) return days;
-  const open = openOffsets(options);
-  const to = range(dayCount).find((day) => suitsTouch(day) && open.includes(day % 7));
-  const from = days.findLast(
-    (day) => day > 0 && day >= raceDay - 7 && day < raceDay && weekOfDay(day) === weekOfDay(to),
-  );
-  return from ? sortBy([...without(days, from), to]) : days;
+  return role === 'strength' || role === 'compromised' ? 'easyErgs' : 'easyRun';
 }
 
 function placeRacePaceTouch(drafts, calendar) {
   const open = drafts.filter(
-    ({ phase, role, daysOut }) =>
-      phase === 'taper' && role !== 'recovery' && daysOut >= TOUCH_DAYS_OUT.least,
+    ({ phase, role, daysOut, sinceOtherRace }) =>
+      phase === 'taper' &&
+      role &&
+      role !== 'recovery' &&
+      daysOut >= TOUCH_DAYS_OUT.least &&
+      sinceOtherRace === null,
   );
-  const touch = minBy(open, (draft) => touchMiss(draft.daysOut) + Number(draft.quiet));
+  const touch = minBy(open, ({ daysOut, quiet }) => Math.abs(daysOut - TOUCH_AIM_DAYS_OUT) + quiet);
   // When the block ends first, a better day for it may come after the end.
   const endsFirst = calendar.raceDay - TOUCH_DAYS_OUT.least >= calendar.dayCount;
   if (touch && (!endsFirst || within(touch.daysOut, TOUCH_DAYS_OUT))) touch.kind = 'racePace';
@@ -91,80 +104,89 @@ function placeRacePaceTouch(drafts, calendar) {
 // A busy week gives up one session in a deload, and one in the last days before the race.
 function withRestDays(drafts, perWeek) {
   const counts = countBy(drafts, 'week');
-  const beforeRace = drafts.filter(
-    ({ phase, daysOut, kind, week, day }) =>
-      phase === 'taper' &&
-      daysOut <= 3 &&
-      kind !== 'racePace' &&
-      counts[week] === perWeek &&
-      day > 0,
-  );
+  const spare = ({ week, kind, day }) => counts[week] === perWeek && kind !== 'racePace' && day > 0;
   const raceRest =
     perWeek >= LIGHTER_WEEK_FROM_SESSIONS &&
-    minBy(beforeRace, ({ daysOut }) => Math.abs(daysOut - QUIET_DAYS));
-  const deloadRest = ({ deload, role }) =>
-    deload && role === 'easy' && perWeek >= EXTRA_REST_FROM_SESSIONS;
+    minBy(
+      drafts.filter((draft) => draft.phase === 'taper' && draft.daysOut <= 3 && spare(draft)),
+      ({ daysOut }) => Math.abs(daysOut - QUIET_DAYS),
+    );
+  const easyDays = drafts.filter((draft) => draft.deload && draft.role === 'easy' && spare(draft));
+  const deloadRest = (draft) =>
+    perWeek >= EXTRA_REST_FROM_SESSIONS &&
+    draft === easyDays.find(({ week }) => week === draft.week);
   return drafts.filter((draft) => draft !== raceRest && !deloadRest(draft));
 }
 
-// The limit holds in any 7 days, and in a block week that has fewer sessions than usual.
-function limitHardDays(drafts, perWeek) {
+// The limit holds in any 7 days, and in a week that has fewer sessions than usual.
+function limitHardDays(drafts, { pattern, calendar }) {
   const counts = countBy(drafts, 'week');
   const order = [...SOFTENED.keys()];
-  const wanted = drafts.filter(({ kind }) => isHardKind(kind));
   const kept = [];
-  for (const draft of sortBy(wanted, ({ kind }) => order.indexOf(kind))) {
+  for (const draft of sortBy(drafts.filter(isHard), ({ kind }) => order.indexOf(kind))) {
     const near = kept.filter(({ day }) => Math.abs(day - draft.day) < 7);
     const countFrom = (first) => near.filter(({ day }) => day >= first && day < first + 7).length;
     const fits =
       !draft.quiet &&
       near.every(({ day }) => Math.abs(day - draft.day) > 1) &&
-      countFrom((draft.week - 1) * 7) < hardDayLimit(counts[draft.week]) &&
-      range(7).every((back) => countFrom(draft.day - back) < hardDayLimit(perWeek));
+      countFrom(calendar.mondayOf(draft.week)) < hardDayLimit(counts[draft.week]) &&
+      range(7).every((back) => countFrom(draft.day - back) < hardDayLimit(pattern.length));
     if (fits) kept.push(draft);
-    else draft.kind = SOFTENED.get(draft.kind);
+    else Object.assign(draft, { kind: SOFTENED.get(draft.kind), eased: true });
   }
 }
 
-function strengthOf(draft, drafts) {
-  if (draft.sharesStrength) return 'light';
-  if (draft.kind !== 'strength' && draft.kind !== 'runAndStrength') return 'none';
-  const spares = ({ day, kind }) =>
-    (day === draft.day + 1 && isHardKind(kind)) ||
-    (Math.abs(day - draft.day) <= 2 && kind === 'simulation');
-  const light =
-    draft.deload || draft.phase === 'taper' || draft.returning || draft.role !== 'strength';
-  return light || drafts.some(spares) ? 'light' : 'heavy';
+function mustSpareLegs(draft, drafts) {
+  const spares = (other) =>
+    (other.day === draft.day + 1 && isHard(other)) ||
+    (Math.abs(other.day - draft.day) <= 2 && other.kind === 'simulation');
+  return draft.deload || Boolean(draft.comeback) || drafts.some(spares);
 }
 
-/**
- * A draft for each session of the whole block, which the later steps add to. `endsInBuild` is true
- * of a week that base only begins. After a break, the first days are `returning`, and `quiet`.
- */
+const canLift = ({ fixed, kind, daysOut, sinceOtherRace }) =>
+  !fixed &&
+  kind !== 'recovery' &&
+  SLOT_KINDS[kind].purpose === 'training' &&
+  Math.abs(daysOut) > NO_HEAVY_LEGS_DAYS &&
+  sinceOtherRace === null;
+
+/** Gives the drafts that lift their `lifting`, 'legs' or 'upper', and every draft its `strength`. */
+function placeLifting(drafts, { pattern, roles }) {
+  const able = drafts.filter(canLift);
+  const liftsElsewhere = pattern.some(({ fixed }) => fixed?.type === 'strength');
+  const sharedRoles = liftsElsewhere ? [] : ['compromised', 'long'];
+  const legRoles = roles.includes('strength') ? ['strength'] : sharedRoles;
+  const upperRoles = pattern.length >= LIFT_TWICE_FROM_SESSIONS ? ['stations', 'easy'] : [];
+  for (const week of Object.values(groupBy(able, 'week'))) {
+    for (const [lifting, wanted] of Object.entries({ legs: legRoles, upper: upperRoles })) {
+      const [draft] = wanted.flatMap((role) => week.filter((one) => one.role === role));
+      if (draft) draft.lifting = lifting;
+    }
+  }
+
+  const lastHeavy = minBy(
+    able.filter((one) => within(one.daysOut, LAST_HEAVY_DAYS_OUT) && !mustSpareLegs(one, drafts)),
+    ({ lifting, kind }) => Number(lifting !== 'legs') + Number(!lifting) + isLongRun(kind),
+  );
+  if (lastHeavy && legRoles.length > 0) {
+    const usual = able.find(({ phase, lifting }) => phase === 'taper' && lifting === 'legs');
+    if (usual)
+      usual.lifting = lastHeavy.lifting ?? (usual.role === 'strength' ? 'upper' : undefined);
+    lastHeavy.lifting = 'legs';
+  }
+  for (const draft of drafts) {
+    const heavy = draft.lifting === 'legs' && !mustSpareLegs(draft, drafts);
+    draft.strength = draft.lifting ? (heavy ? 'heavy' : 'light') : 'none';
+  }
+}
+
+/** The trained days, each with its `kind`. A fixed session that may not be hard is `eased`. */
 export function scheduleSessions(plan) {
-  const { calendar, pattern, returnDay } = plan;
-  const perWeek = pattern.size;
-  const deloads = deloadWeeks(calendar);
-
-  const trained = trainedDays(plan).map((day) => {
-    const week = weekOfDay(day);
-    const draft = {
-      day,
-      week,
-      daysOut: calendar.raceDay - day,
-      role: pattern.get(day % 7),
-      phase: calendar.phaseOn(day),
-      endsInBuild: calendar.phaseOn(week * 7 - 1) === 'build',
-      deload: deloads.includes(week),
-      returning: day >= returnDay && day < returnDay + 7,
-      quiet: day >= returnDay && day < returnDay + RETURN.quietDays,
-    };
-    return { ...draft, kind: kindOf(draft, perWeek) };
-  });
-  placeRacePaceTouch(trained, calendar);
-
-  const drafts = withRestDays(trained, perWeek);
+  const trained = trainedDays(plan).map((draft) => ({ ...draft, kind: kindOf(draft, plan) }));
+  placeRacePaceTouch(trained, plan.calendar);
+  const drafts = withRestDays(trained, plan.pattern.length);
   placeBenchmarks(drafts, plan);
-  limitHardDays(drafts, perWeek);
-  return drafts.map((draft) => ({ ...draft, strength: strengthOf(draft, drafts) }));
+  limitHardDays(drafts, plan);
+  placeLifting(drafts, plan);
+  return drafts;
 }

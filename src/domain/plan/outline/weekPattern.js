@@ -1,13 +1,21 @@
-// The athlete's standard week: which of its seven days are trained, and the job of each.
+// The athlete's standard week: which of its days are trained, and the job of each.
+import difference from 'lodash/difference.js';
 import minBy from 'lodash/minBy.js';
-import range from 'lodash/range.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import union from 'lodash/union.js';
 import without from 'lodash/without.js';
-import { weekdayOf } from '../../../utils/days.js';
+import zipObject from 'lodash/zipObject.js';
+import { LAST_HEAVY_DAYS_OUT, hardDayLimit, within } from '../thresholds.js';
 
-const WEEKEND = [6, 7];
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 // A week of n sessions has the first n roles. Where the first four go is searched for.
-const KEY_ROLES = ['compromised', 'strength', 'quality', 'long'];
+const KEY_ROLES = ['compromised', 'long', 'strength', 'quality'];
+const ROLES = [...KEY_ROLES, 'stations', 'easy', 'recovery'];
+
+export const isWeekend = (weekday) => weekday >= 6;
+export const openWeekdays = ({ trainingDays }) =>
+  WEEKDAYS.filter((weekday) => !trainingDays?.length || trainingDays.includes(weekday));
 
 const daysUntil = (from, to) => (to - from + 7) % 7;
 
@@ -21,58 +29,89 @@ function subsetsOf(values, size) {
 function ordersOf(values, size) {
   if (size === 0) return [[]];
   return values.flatMap((value) =>
-    ordersOf(without(values, value), size - 1).map((rest) => [value, ...rest]),
+    ordersOf(
+      values.filter((other) => other !== value),
+      size - 1,
+    ).map((rest) => [value, ...rest]),
   );
 }
 
-const bunching = (offsets) =>
-  sumBy(range(offsets.length), (index) => daysUntil(offsets.at(index - 1), offsets[index]) ** 2);
+function rolesLike({ type, intensity }, perWeek) {
+  if (type === 'strength') return ['strength', 'stations'];
+  if (type === 'recovery') return ['recovery', 'easy'];
+  if (type === 'run') return intensity === 'hard' ? ['quality', 'easy'] : ['easy', 'quality'];
+  const takesHardRun = intensity === 'hard' && hardDayLimit(perWeek) < 3;
+  return takesHardRun ? ['quality', 'stations'] : ['stations', 'quality'];
+}
+
+// Each fixed session takes the place of the role most like it.
+function rolesBeside(fixedSessions, count) {
+  const perWeek = Math.min(count + fixedSessions.length, ROLES.length);
+  let roles = ROLES.slice(0, perWeek);
+  for (const fixed of fixedSessions.slice(0, perWeek - count)) {
+    const alike = rolesLike(fixed, perWeek).find((role) => roles.includes(role));
+    roles = without(roles, alike ?? roles.findLast((role) => role !== 'recovery'));
+  }
+  return roles;
+}
+
+const bunching = (weekdays) =>
+  sumBy([...weekdays.keys()], (index) => daysUntil(weekdays.at(index - 1), weekdays[index]) ** 2);
 
 // A role that a short week lacks is undefined here, and is on the eve of nothing.
-function awkwardness([compromised, strength, quality, long], isWeekend) {
-  const eveOf = (first, second) => daysUntil(first, second) === 1;
-  const hardGap = Math.min(daysUntil(compromised, quality), daysUntil(quality, compromised));
+function awkwardness(
+  { compromised, long, strength, quality },
+  { hardFixed, longDay, raceWeekday },
+) {
+  const hard = [compromised, quality, ...hardFixed].filter(Boolean);
+  const hardIn = (days, from) => hard.some((weekday) => daysUntil(from, weekday) === days);
+  const lastHeavyDaysOut = 7 + daysUntil(strength, raceWeekday);
   return (
-    100 * (hardGap === 1) +
-    30 * eveOf(strength, compromised) +
-    20 * eveOf(strength, quality) +
-    6 * (eveOf(long, compromised) || eveOf(long, quality)) +
-    4 * (hardGap === 2) +
-    3 * eveOf(strength, long) +
-    3 * eveOf(compromised, strength) +
-    3 * !isWeekend(long ?? compromised) +
-    eveOf(compromised, long)
+    sumBy(hard, (weekday) => 100 * hardIn(1, weekday) + 4 * hardIn(2, weekday)) +
+    (longDay ? 200 * ((long ?? compromised) !== longDay) : 25 * !isWeekend(long ?? compromised)) +
+    30 * hardIn(1, strength) +
+    6 * hardIn(1, long) +
+    // Simulations take this day, and could not move to the weekend past a second hard one.
+    9 * Boolean(quality && !isWeekend(compromised)) +
+    3 * (daysUntil(strength, long) === 1) +
+    3 * (daysUntil(compromised, strength) === 1) +
+    2 * (daysUntil(long, strength) === 1) +
+    2 * !within(lastHeavyDaysOut, LAST_HEAVY_DAYS_OUT)
   );
 }
 
-function offsetsOf(weekdays, startDate) {
-  const startWeekday = weekdayOf(startDate);
-  return range(7).filter((offset) => weekdays.includes(((startWeekday - 1 + offset) % 7) + 1));
-}
+/** The week's sessions as [{ weekday, role }]. A fixed one has its session as `fixed`, and no role. */
+export function weekPattern({ options, calendar }) {
+  const { sessionsPerWeek, fixedSessions, longDay } = options;
+  const weekdaysOf = (sessions) => sessions.map(({ weekday }) => weekday);
+  const taken = weekdaysOf(fixedSessions);
+  const open = difference(openWeekdays(options), taken);
+  const count = Math.min(Math.max(1, sessionsPerWeek - fixedSessions.length), open.length);
+  const roles = rolesBeside(fixedSessions, count);
+  const keyRoles = roles.filter((role) => KEY_ROLES.includes(role));
+  const life = {
+    longDay,
+    hardFixed: weekdaysOf(fixedSessions.filter(({ intensity }) => intensity === 'hard')),
+    raceWeekday: calendar.tapers ? calendar.weekdayOn(calendar.raceDay) : undefined,
+  };
 
-/** The days of a block week, from 0 to 6, on which the athlete can train. */
-export const openOffsets = ({ startDate, trainingDays }) =>
-  trainingDays?.length ? offsetsOf(trainingDays, startDate) : range(7);
+  const weeks = subsetsOf(open, count).map((weekdays) => {
+    const placings = ordersOf(weekdays, keyRoles.length).map((order) => zipObject(keyRoles, order));
+    const key = minBy(placings, (placing) => awkwardness(placing, life));
+    const trained = sortBy(union(weekdays, taken));
+    // Other things being equal, a block has a session on its first day.
+    const startsLate = 3 * !trained.includes(calendar.weekdayOn(0));
+    return { weekdays, key, cost: bunching(trained) + awkwardness(key, life) + startsLate };
+  });
+  const { weekdays, key } = minBy(weeks, 'cost');
 
-/** A Map from the trained days of a block week to their roles. */
-export function weekPattern(options) {
-  const { startDate, sessionsPerWeek } = options;
-  const weekend = offsetsOf(WEEKEND, startDate);
-  const isWeekend = (offset) => weekend.includes(offset);
-  const open = openOffsets(options);
-  // The first of equally even choices wins, and that one begins on the earliest open day.
-  const offsets = minBy(subsetsOf(open, Math.min(sessionsPerWeek, open.length)), bunching);
-  const keyOffsets = minBy(ordersOf(offsets, Math.min(offsets.length, KEY_ROLES.length)), (order) =>
-    awkwardness(order, isWeekend),
-  );
-
-  const roles = new Map(keyOffsets.map((offset, index) => [offset, KEY_ROLES[index]]));
-  const [compromised, , quality] = keyOffsets;
-  const daysToHard = (offset) =>
-    Math.min(daysUntil(offset, compromised) - 0.5, daysUntil(offset, quality));
   // The lighter the session, the nearer it sits to the next hard one.
-  without(offsets, ...keyOffsets)
-    .sort((a, b) => daysToHard(b) - daysToHard(a))
-    .forEach((offset, index) => roles.set(offset, ['stations', 'easy', 'recovery'][index]));
-  return roles;
+  const hard = [key.compromised, key.quality, ...life.hardFixed].filter(Boolean);
+  const daysToHard = (weekday) => Math.min(...hard.map((other) => daysUntil(weekday, other)));
+  const others = sortBy(difference(weekdays, Object.values(key)), (day) => -daysToHard(day));
+  const placed = { ...key, ...zipObject(difference(roles, keyRoles), others) };
+  return [
+    ...roles.map((role) => ({ weekday: placed[role], role })),
+    ...fixedSessions.map((fixed) => ({ weekday: fixed.weekday, fixed })),
+  ];
 }

@@ -1,0 +1,46 @@
+// Turns the lines of a template or of the planner into one athlete's work.
+import omitBy from 'lodash/omitBy.js';
+import uniq from 'lodash/uniq.js';
+import { toStep } from '../../utils/numbers.js';
+import { fromMetres, toMetres } from '../../utils/units.js';
+import { distanceUnitOf } from '../items/describe.js';
+import { assembleWork, newItem } from '../items/items.js';
+import { PACE_ZONES } from '../plan/paces.js';
+import { resolveItem } from '../plan/resolve.js';
+
+const FEELS = {
+  race: PACE_ZONES.compromised.effort,
+  steady: 'Steady, RPE 5 to 6: short sentences.',
+};
+
+/** An athlete who runs in miles is given 3.75 of them, not 3.73. */
+function distanceOf({ distanceM = null }, { exercise, units, mileStep }) {
+  if (!distanceM || distanceUnitOf(exercise, { distanceM, units }) !== 'mi') return distanceM;
+  return toMetres(toStep(fromMetres(distanceM, 'mi'), mileStep), 'mi');
+}
+
+function fillLine({ exerciseId, ...values }, athlete) {
+  const exercise = athlete.library.get(exerciseId);
+  const { effort, note } = values;
+  const byFeel = effort && exercise.category === 'run' && !athlete.facts.paces;
+  const item = newItem(exercise, {
+    ...omitBy(values, (value) => value === undefined),
+    distanceM: distanceOf(values, { ...athlete, exercise }),
+    note: byFeel ? `${feelOf(effort)} ${note}`.trim() : note,
+  });
+  return resolveItem(item, athlete);
+}
+
+/** How a running effort feels, for an athlete who has no pace to go by. */
+export const feelOf = (effort) => FEELS[effort] ?? PACE_ZONES[effort].effort;
+
+/** { items, groups }. `athlete` is { facts, library, units, mileStep }. */
+export function fillLines(lines, athlete) {
+  const groups = uniq(lines.flatMap(({ group }) => group ?? []));
+  return assembleWork(
+    lines.map(({ group, ...one }) => ({
+      ...fillLine(one, athlete),
+      group: group && { ...group, id: `g${groups.indexOf(group) + 1}` },
+    })),
+  );
+}
