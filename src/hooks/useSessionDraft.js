@@ -9,10 +9,11 @@ import {
   sessionToForm,
 } from '../domain/blocks/sessionForm.js';
 import { nearestDayIn } from '../domain/calendar/weeks.js';
-import { readWork } from '../domain/workForm/workForm.js';
+import { readWork, withNotes } from '../domain/workForm/workForm.js';
 import { sessionMinutes } from '../domain/plan/volume.js';
 import { useBlockSessions, useSessionLogs } from './useBlocks.js';
 import { useDraft } from './useDraft.js';
+import { useAthleteFacts } from './useGeneration.js';
 import { useItemFormat } from './useRecords.js';
 import { useSave } from './useSave.js';
 import { useStores } from './useStores.js';
@@ -23,6 +24,7 @@ import { useToday } from './useToday.js';
 export function useSessionDraft({ block, stored, params }) {
   const sessions = useBlockSessions(block.id);
   const itemFormat = useItemFormat();
+  const facts = useAthleteFacts();
   const templates = useTemplates();
   const logged = useSessionLogs().has(stored?.id);
   const today = useToday();
@@ -41,10 +43,15 @@ export function useSessionDraft({ block, stored, params }) {
   });
   const { form } = draft;
 
-  const { items, groups, problem } = readWork(form.work, itemFormat);
   const deleted = !sessions.some((each) => each.id === stored?.id);
   const session = stored ?? { id, blockId: block.id };
-  const { value, errors = {} } = readSessionForm(form, { session, block, logged });
+  const date = dateInForm(form, { session, logged });
+  const athlete = { facts, division: facts.division, date };
+  const { items, groups, notes, problem } = readWork(form.work, itemFormat, athlete);
+  const { value, errors = {} } = readSessionForm(
+    { ...form, notes: withNotes(form.notes, notes) },
+    { session, block, logged },
+  );
 
   /** Resolves to whether the session was saved. */
   async function submit() {
@@ -59,7 +66,7 @@ export function useSessionDraft({ block, stored, params }) {
 
   return {
     draft,
-    date: dateInForm(form, { session, logged }),
+    date,
     logged,
     errors,
     problem,

@@ -1,15 +1,10 @@
 // A month of every block and log, in whole weeks from Monday.
 import { addMonths } from 'date-fns/addMonths';
 import chunk from 'lodash/chunk.js';
-import groupBy from 'lodash/groupBy.js';
-import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { daysBetween, listDays, mondayOf, toDate, toDay } from '../../utils/days.js';
-import { isSession } from '../items/items.js';
 import { runMetres } from '../plan/volume.js';
-import { inDateOrder } from './schedule.js';
-import { sessionTypeOf } from './sessionType.js';
-import { sessionState } from './status.js';
+import { calendarDays } from './calendarDays.js';
 
 const COUNTED = ['logged', 'today', 'toCome'];
 
@@ -22,36 +17,18 @@ export function turnMonth(day, { count, today }) {
 }
 
 /**
- * The weeks of the month that holds `day`, each { days, runM }, and each day { day, entries, isRace }. An
- * entry has its `type` and `state`, with a planned `session` or a `log`. A session that was logged
- * shows as its log, on the day it was done, and `runM` is what was run and what is still to come.
+ * The weeks of the month that holds `day`, each with its `calendarDays` and its `runM`: what was
+ * run, and what is still to come.
  */
-export function buildMonth(day, { sessions, logs, loggedIds, today, raceDate, library, paces }) {
+export function buildMonth(day, training) {
   const from = mondayOf(firstOfMonth(day));
-  const next = firstOfMonth(turnMonth(day, { count: 1, today }));
-  const days = listDays(from, Math.ceil(daysBetween(from, next) / 7) * 7);
-  const isShown = ({ date }) => date >= from && date <= days.at(-1);
-
-  const done = sortBy(logs.filter(isShown), 'createdAt').map((log) => ({
-    log,
-    type: log.type ?? sessionTypeOf(log, library),
-    state: isSession(log) ? 'logged' : 'note',
-  }));
-  const planned = inDateOrder(sessions.filter(isShown))
-    .filter(({ id }) => !loggedIds.has(id))
-    .map((session) => ({ session, type: session.type, state: sessionState(session, { today }) }));
-  const byDay = groupBy([...done, ...planned], ({ log, session }) => (log ?? session).date);
-  const hasRace = byDay[raceDate]?.some(({ log, session }) => (log ?? session).purpose === 'race');
-
-  return chunk(days, 7).map((week) => ({
-    days: week.map((each) => ({
-      day: each,
-      entries: byDay[each] ?? [],
-      isRace: each === raceDate && !hasRace,
-    })),
+  const next = firstOfMonth(turnMonth(day, { count: 1, today: training.today }));
+  const shown = listDays(from, Math.ceil(daysBetween(from, next) / 7) * 7);
+  return chunk(calendarDays(shown, training), 7).map((days) => ({
+    days,
     runM: sumBy(
-      week.flatMap((each) => byDay[each] ?? []).filter(({ state }) => COUNTED.includes(state)),
-      ({ log, session }) => runMetres(log ?? session, { library, paces }),
+      days.flatMap(({ entries }) => entries).filter(({ state }) => COUNTED.includes(state)),
+      ({ log, session }) => runMetres(log ?? session, training),
     ),
   }));
 }

@@ -12,6 +12,7 @@ import EmptyState from '../../components/kit/EmptyState.js';
 import RoundButton from '../../components/kit/RoundButton.js';
 import Row from '../../components/kit/Row.js';
 import Screen from '../../components/kit/Screen.js';
+import { withNotes } from '../../domain/workForm/workForm.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useSessionDraft } from '../../hooks/useSessionDraft.js';
 
@@ -84,7 +85,15 @@ function SessionEditor({ block, stored, params, navigation }) {
         {...{ block, logged, estimatedMinutes, change }}
       >
         {form.work.entries.length === 0 && NO_ITEMS}
-        <ItemsEditor work={form.work} change={change} picking={picking} onPicked={stopPicking} />
+        <ItemsEditor
+          work={form.work}
+          change={change}
+          date={form.date ?? stored.date}
+          picking={picking}
+          scrollRef={scroll}
+          onPicked={stopPicking}
+          onNotes={(lines) => change(({ notes }) => ({ notes: withNotes(notes, lines) }))}
+        />
       </SessionFields>
       {stored && (
         <SessionMenu
