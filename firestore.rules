@@ -271,6 +271,20 @@ service cloud.firestore {
           && isMoment(data.createdAt);
       }
 
+      match /reports/{id} {
+        allow read: if isOwner();
+        allow create, update: if maySave(id)
+          && (sent().deleted ? holdsOnly(sent(), []) : fitsReports(sent()));
+      }
+      function fitsReports(data) {
+        return holdsOnly(data, ['reason', 'note', 'question', 'reply', 'createdAt'])
+          && data.reason in ['unsafe', 'wrong', 'offensive', 'other']
+          && (!('note' in data) || textUpTo(data.note, 500))
+          && (!('question' in data) || textUpTo(data.question, 2000))
+          && (!('reply' in data) || textUpTo(data.reply, 8000))
+          && isMoment(data.createdAt);
+      }
+
       match /replaced/{id} {
         allow read: if isOwner();
         allow create, update: if maySave(id)
@@ -281,7 +295,7 @@ service cloud.firestore {
       function fitsReplaced(data) {
         return holdsOnly(data, ['kind', 'record', 'replacedAt', 'byRestore', 'expiresAt'])
           && data.kind in ['profile', 'targets', 'exercises', 'blocks', 'plannedSessions',
-              'loggedSessions', 'chatMessages', 'templates']
+              'loggedSessions', 'chatMessages', 'templates', 'reports']
           && data.record is map
           && isMoment(data.replacedAt)
           && (!('byRestore' in data) || data.byRestore is bool)

@@ -72,6 +72,8 @@ export const aTemplate = maker('templates', {
   ...CREATED,
 });
 
+export const aReport = maker('reports', { reason: 'wrong', reply: 'Rest less.', ...CREATED });
+
 const versionOf = ({ kind, record, deleted }, { userId, at }) => ({
   kind,
   record: { ...record, userId, updatedAt: at, writeId: `replaced-${record.id}`, deleted },

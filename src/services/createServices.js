@@ -28,6 +28,7 @@ export function createServices({ settings, credentials, connect }) {
     connection: createConnection(),
     shareFile,
     forgetSharedFile,
+    disclosure: settings.disclosure,
     schedule,
     newId,
     now,

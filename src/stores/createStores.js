@@ -19,6 +19,7 @@ export function createStores(services) {
     generation: createGenerationStore({ services, account, records, sync, drafts }),
     chat: createChatStore({ services, account, records, sync }),
     exportData: createDataExport({ services, account, records, sync }),
+    disclosure: services.disclosure,
     newId: services.newId,
     now: services.now,
   };

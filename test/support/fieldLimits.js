@@ -184,6 +184,14 @@ export const FIELDS = {
     }),
     createdAt: moment,
   },
+  reports: {
+    id,
+    reason: among('unsafe', 'wrong', 'offensive', 'other'),
+    note: text(500),
+    question: text(LIMITS.chatInput),
+    reply: text(LIMITS.chatText),
+    createdAt: moment,
+  },
   chatMessages: {
     id,
     role: among('user', 'assistant'),

@@ -8,6 +8,7 @@ import {
   aMessage,
   aProfile,
   aReplacedEdit,
+  aReport,
   aSession,
   aTarget,
   aTemplate,
@@ -27,6 +28,7 @@ const oneOfEach = (userId) => [
   aLog('one'),
   aMessage('one'),
   aTemplate('one'),
+  aReport('one'),
   aReplacedEdit(aLog('one'), { userId }),
   aTrashedCopy(aLog('one'), { userId }),
 ];

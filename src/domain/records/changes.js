@@ -2,6 +2,9 @@
 
 export const put = (kind, record) => ({ kind, record, deleted: false });
 
+/** Adds what another device may have added too. Whatever that one has done with it since stands. */
+export const addOnce = (kind, record) => ({ ...put(kind, record), givesWay: true });
+
 /** Writes these fields alone, onto whichever version is the latest by then. */
 export const patch = (kind, record, fields) => ({
   ...put(kind, { ...record, ...fields }),

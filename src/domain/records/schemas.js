@@ -15,7 +15,7 @@ import { upTo } from '../../utils/upTo.js';
 import { day, flag, id, moment, name, oneOf, orNull, seconds, text, whole } from './fields.js';
 import { Generation } from './generationSchemas.js';
 import { LIMITS } from './limits.js';
-import { actionOn } from './actionSchemas.js';
+import { Report, actionOn } from './actionSchemas.js';
 import { Profile, Target } from './profileSchemas.js';
 import { Debrief, Group, Item, heartRate } from './workSchemas.js';
 
@@ -145,5 +145,6 @@ export const SCHEMAS = {
   loggedSessions: LoggedSession,
   chatMessages: ChatMessage,
   templates: SessionTemplate,
+  reports: Report,
 };
 export const KINDS = Object.keys(SCHEMAS);

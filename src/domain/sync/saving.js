@@ -132,9 +132,10 @@ function overwritesUnseen({ kind, record, undoes }, previous) {
 const isAsAiMadeIt = (exercise) =>
   isMatch(exercise, exerciseFromAi(exercise.name, { now: exercise.createdAt }));
 
-function entryOf({ kind, record, deleted }, { content, previous, userId, at, writeId }) {
-  const addedByAi = !previous && kind === 'exercises' && !deleted && isAsAiMadeIt(content);
-  const updatedAt = addedByAi ? UNEDITED : Math.max(at, (previous?.record.updatedAt ?? 0) + 1);
+function entryOf({ kind, record, deleted, givesWay }, { content, previous, userId, at, writeId }) {
+  const addedByAi = kind === 'exercises' && !deleted && isAsAiMadeIt(content);
+  const isUnedited = !previous && (givesWay || addedByAi);
+  const updatedAt = isUnedited ? UNEDITED : Math.max(at, (previous?.record.updatedAt ?? 0) + 1);
   const parent = previous?.record.writeId ?? record.writeId;
   return {
     kind,

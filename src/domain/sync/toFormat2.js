@@ -1,5 +1,6 @@
 // The one step from format 1. Nothing past it knows that shape.
 import pick from 'lodash/pick.js';
+import { blockToFormat2 } from '../records/generationToFormat2.js';
 import { workToFormat2 } from '../records/workToFormat2.js';
 
 const olderLogsDivision = (profile) => profile?.olderLogsDivision ?? profile?.division;
@@ -13,6 +14,7 @@ const STEPS = {
     olderLogsDivision: olderLogsDivision(profile ?? stored),
     aiWithdrawnAt: stored.aiConsentAt ? null : stored.updatedAt,
   }),
+  blocks: blockToFormat2,
   plannedSessions: workToFormat2,
   loggedSessions: logToFormat2,
   chatMessages: ({ proposedAction: action, ...message }, profile) => ({

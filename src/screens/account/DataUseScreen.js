@@ -1,4 +1,5 @@
 // How data is used, in plain words. It opens from sign-in and from Settings.
+import PrivacyPolicyLink from '../../components/generation/PrivacyPolicyLink.js';
 import AppText from '../../components/kit/AppText.js';
 import Card from '../../components/kit/Card.js';
 import IconDisc from '../../components/kit/IconDisc.js';
@@ -49,6 +50,7 @@ export default function DataUseScreen() {
           </AppText>
         </Card>
       ))}
+      <PrivacyPolicyLink />
     </Screen>
   );
 }
