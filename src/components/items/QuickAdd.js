@@ -1,62 +1,81 @@
-// One typed line, shown as the items it would become before they are added.
-import { useDeferredValue } from 'react';
+// A typed line or a pasted workout, shown as the work it would become before it is added.
+// `date` and `division` are the session's, and `units` are those that the text was begun in.
+import { useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Size, Spacing } from '../../constants/theme.js';
-import { addLine, readLine } from '../../domain/workForm/workForm.js';
+import { Size } from '../../constants/theme.js';
+import { replaceLine } from '../../domain/parsing/lines.js';
+import { readQuickAdd } from '../../domain/parsing/quickAdd.js';
+import { put } from '../../domain/records/changes.js';
+import { TOO_MANY_ITEMS } from '../../domain/workForm/workForm.js';
+import { useAthleteFacts } from '../../hooks/useGeneration.js';
 import { usePause } from '../../hooks/usePause.js';
-import { useItemFormat } from '../../hooks/useRecords.js';
+import { useLibrary } from '../../hooks/useRecords.js';
+import { useSave } from '../../hooks/useSave.js';
+import { useStores } from '../../hooks/useStores.js';
+import { useRaiseTapShield } from '../../hooks/useTapShield.js';
 import TextField from '../fields/TextField.js';
-import AppText from '../kit/AppText.js';
-import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
 import TextButton from '../kit/TextButton.js';
-import ItemLines from './ItemLines.js';
+import ReadingPreview from '../reading/ReadingPreview.js';
 
-export default function QuickAdd({ line, room, edit }) {
-  const itemFormat = useItemFormat();
+function QuickAddField({ text, room, onChange, onAdd, ...athlete }) {
+  const options = { ...athlete, library: useLibrary() };
+  const { now } = useStores();
+  const save = useSave();
+  const raiseShield = useRaiseTapShield();
+  const adding = useRef(false);
+  const [focused, setFocused] = useState(false);
+  const { paused } = usePause(text);
   // The key is drawn first, and the reading follows it.
-  const read = useDeferredValue(line);
-  const { items = [], groups, headings = [], error } = readLine(read, { room, itemFormat });
-  const { paused, settle } = usePause(line);
+  const shown = useDeferredValue(text);
+  const reading = shown.trim() ? readQuickAdd(shown, options) : null;
+  const errorOf = ({ items, error }) => (items.length > room ? TOO_MANY_ITEMS : error);
+  const error = reading && errorOf(reading);
 
-  const add = () => edit(addLine, itemFormat);
+  async function add() {
+    const read = readQuickAdd(text, { ...options, now: now() });
+    if (adding.current || errorOf(read)) return;
+    adding.current = true;
+    const changes = read.newExercises.map(({ exercise }) => put('exercises', exercise));
+    if (changes.length === 0 || (await save(changes))) onAdd(read);
+    adding.current = false;
+    raiseShield();
+  }
 
-  // Multiline, so that a pasted workout keeps its line breaks; Return still adds.
   return (
     <Column gap="sm">
       <TextField
         hideLabel
         multiline
-        blurOnSubmit
         icon="flash"
         label="Quick add"
-        placeholder="Quick add: 5x1k run @4:30"
+        placeholder="Type or paste: 5x1k run @4:30"
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="done"
-        value={line}
-        error={paused && error}
-        onBlur={settle}
-        onChange={(typed) => edit((work) => ({ ...work, line: typed }))}
-        onSubmitEditing={add}
+        value={text}
+        error={error}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        onChange={onChange}
         inputStyle={styles.line}
-        trailing={items.length > 0 && <TextButton label="Add" onPress={add} />}
+        trailing={reading && !error ? <TextButton label="Add" onPress={add} /> : null}
       />
-      {items.length > 0 && (
-        <Card tone="ahead" gap="sm" label="Preview" style={styles.preview}>
-          <ItemLines work={{ items, groups }} />
-          {headings.length > 0 && (
-            <AppText variant="caption" tone="behind">
-              {`Passed over as a heading: ${headings.join(', ')}`}
-            </AppText>
-          )}
-        </Card>
-      )}
+      {reading && !error ? (
+        <ReadingPreview
+          reading={reading}
+          unfinishedLine={focused && !paused ? shown.trimEnd().split('\n').length : null}
+          onFix={(line, written) => onChange(replaceLine(text, line, written))}
+        />
+      ) : null}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { minHeight: Size.touch },
-  preview: { paddingVertical: Spacing.md },
-});
+const PlanningField = (props) => <QuickAddField {...props} facts={useAthleteFacts()} />;
+
+// A log takes no pace from a zone, which would record a result that nobody measured.
+export default function QuickAdd({ logged, ...props }) {
+  return logged ? <QuickAddField {...props} /> : <PlanningField {...props} />;
+}
+
+const styles = StyleSheet.create({ line: { minHeight: Size.touch } });

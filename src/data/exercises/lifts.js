@@ -60,7 +60,6 @@ export const LIFTS = {
   },
   kettlebellDeadlift: {
     name: 'Kettlebell deadlift',
-    aliases: ['KB deadlift'],
     cue: 'Start with the bell between your ankles and your back flat.',
     measure: 'load',
     fields: LIFTED,

@@ -21,3 +21,9 @@ export function guessKind(name) {
     HINTS.find(([hint]) => hint.test(words)) ?? [];
   return { category, measure };
 }
+
+/** Whether an athlete's own exercise is better the longer it lasts, or with less help. */
+export const guessTraits = ({ name, measure }) => ({
+  hold: measure === 'time' && /\b(plank|hold|hang|sit)s?\b(?!.?up)/i.test(name),
+  assisted: /\bassist/i.test(name),
+});

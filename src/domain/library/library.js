@@ -2,17 +2,20 @@
 import once from 'lodash/once.js';
 import pick from 'lodash/pick.js';
 import { BUILT_IN_EXERCISES, LATER_EXERCISES, NO_TRAITS } from '../../data/exercises.js';
-import { COUNTED, HAULED, HELD, LIFTED, PACED } from '../../data/exercises/fields.js';
+import { ASSISTED, COUNTED, HAULED, HELD, LIFTED, PACED } from '../../data/exercises/fields.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { LIMITS } from '../records/limits.js';
-import { guessKind } from './guess.js';
+import { guessKind, guessTraits } from './guess.js';
 import { nameKey, tidyName } from './names.js';
 
 export const BUILT_IN_LIBRARY = new Map(BUILT_IN_EXERCISES.map((each) => [each.id, each]));
 
 function withTraits(stored) {
   const original = BUILT_IN_LIBRARY.get(stored.id);
-  if (!original) return { ...NO_TRAITS, ...stored, standsInFor: stored.stationCode ?? null };
+  if (!original) {
+    const standsInFor = stored.stationCode ?? null;
+    return { ...NO_TRAITS, ...guessTraits(stored), ...stored, standsInFor };
+  }
   // Templates and the model go on calling a renamed built-in by its first name.
   const renamed = nameKey(stored.name) !== nameKey(original.name);
   const aliases = renamed ? [original.name, ...original.aliases] : original.aliases;
@@ -81,10 +84,14 @@ const KIT_BY_KEY = new Map([
 ]);
 const NO_KIT = /^(bodyweight|weighted|indoor|outdoor|treadmill)$/;
 
-/** `findExercise`, also for names as other loggers write them: "Squat (Barbell)". */
+const KIT_INITIALS = { db: 'dumbbell', kb: 'kettlebell', bb: 'barbell' };
+
+const spellKit = (name) => name.replace(/\b[dkb]b\b/gi, (kit) => KIT_INITIALS[kit.toLowerCase()]);
+
+/** `findExercise`, also for names as others write them: "KB deadlift" or "Squat (Barbell)". */
 export function matchExercise(library, written) {
   const [, name, kit] = KIT_IN_BRACKETS.exec(written) ?? [];
-  const exact = findExercise(library, written);
+  const exact = findExercise(library, written) ?? findExercise(library, spellKit(written));
   if (exact || !name) return exact;
   const plain = findExercise(library, name);
   const suits =
@@ -118,13 +125,20 @@ export const exerciseFromAi = (written, { now }) => ({
 
 /** What a model means by a name: the library's exercise, or else a new one. */
 export const exerciseNamed = (name, { library, now }) =>
-  findExercise(library, name) ?? exerciseFromAi(name, { now });
+  matchExercise(library, name) ?? exerciseFromAi(name, { now });
 
 const FIELDS_BY_MEASURE = { reps: COUNTED, distance: HAULED, time: HELD, load: LIFTED };
+const RUN_FIELDS_BY_MEASURE = {
+  reps: [...COUNTED, 'durationSec'],
+  distance: PACED,
+  time: PACED,
+  load: HAULED,
+};
 
 /** The item fields to show first. A built-in keeps its own until its measure is changed. */
-export function fieldsOf({ id, category, measure }) {
+export function fieldsOf({ id, category, measure, assisted }) {
   const original = BUILT_IN_LIBRARY.get(id);
   if (original?.measure === measure) return original.fields;
-  return category === 'run' ? PACED : FIELDS_BY_MEASURE[measure];
+  if (assisted && ['reps', 'load'].includes(measure)) return ASSISTED;
+  return (category === 'run' ? RUN_FIELDS_BY_MEASURE : FIELDS_BY_MEASURE)[measure];
 }

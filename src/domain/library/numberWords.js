@@ -13,7 +13,7 @@ const VALUES = new Map([
 const anyOf = (words) => `(?:${words.join('|')})\\b`;
 const SMALL = `(?:${anyOf(TENS)}(?:[ -]${anyOf(ONES)})?|${anyOf(TEENS)}|${anyOf(ONES)})`;
 const SCALE = `(?:hundred\\b(?: (?:and )?${SMALL})?|thousand\\b)`;
-const WORDED = new RegExp(
+export const WORDED_NUMBER = new RegExp(
   `\\b(?:${SMALL}|a(?= hundred| thousand))(?: ${SCALE}| and a half\\b)?`,
   'g',
 );
@@ -29,4 +29,4 @@ function sumWords(phrase) {
 }
 
 /** Lower-case text with "twenty three" as "23". "Four thirty" stays two numbers. */
-export const inDigits = (text) => text.replace(WORDED, sumWords);
+export const inDigits = (text) => text.replace(WORDED_NUMBER, sumWords);

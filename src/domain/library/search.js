@@ -52,3 +52,26 @@ export function searchExercises(exercises, query) {
     'rank',
   ).map(({ exercise }) => exercise);
 }
+
+const MOST_NEAREST = 2;
+const LEAST_LIKENESS = 0.45;
+
+const pairsIn = (key) =>
+  new Set(Array.from(key.slice(1), (_, index) => key.slice(index, index + 2)));
+const letterPairsOf = weakMemo(({ name, aliases }) =>
+  [name, ...aliases].map((each) => pairsIn(nameKey(each))),
+);
+
+/** The exercises that an unknown name is most like, by the pairs of letters that they share. */
+export function nearestExercises(library, name) {
+  const typed = [...pairsIn(nameKey(name))];
+  const likeness = (pairs) =>
+    (2 * typed.filter((pair) => pairs.has(pair)).length) / (typed.length + pairs.size);
+  const alike = [...library.values()]
+    .filter(({ archived }) => !archived)
+    .map((exercise) => ({ exercise, score: Math.max(...letterPairsOf(exercise).map(likeness)) }))
+    .filter(({ score }) => score >= LEAST_LIKENESS);
+  return sortBy(alike, ({ score }) => -score)
+    .slice(0, MOST_NEAREST)
+    .map(({ exercise }) => exercise);
+}

@@ -11,7 +11,11 @@ export const sessionsWith = (sessions, exerciseId) =>
 
 /** The exercises of whatever was saved last. `logs` are newest first. */
 export function recentExerciseIds({ logs, sessions }) {
-  const saved = orderBy([...logs.slice(0, RECENT_SESSIONS), ...sessions], 'updatedAt', 'desc');
+  const saved = orderBy(
+    [...logs.slice(0, RECENT_SESSIONS), ...sessions],
+    ({ updatedAt, createdAt }) => updatedAt || createdAt,
+    'desc',
+  );
   const items = saved.slice(0, RECENT_SESSIONS).flatMap((session) => session.items);
   return uniq(items.map(({ exerciseId }) => exerciseId)).slice(0, RECENT_EXERCISES);
 }

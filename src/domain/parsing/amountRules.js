@@ -114,16 +114,16 @@ const NUMBERED = [
   [`(${QUANTITY})([ -]?)${spelt('km', 'mi', 'm', 'yd', 'ft')}`, distance],
   [
     `(${NUMBER})[ -]?${spelt('kg', 'lb')}`,
-    (amount, word) => ({ type: 'load', loadKg: toKg(valueOf(amount), unitOf(word)) }),
+    (amount, word) => ({
+      type: 'load',
+      loadKg: toKg(valueOf(amount), unitOf(word)),
+      unit: unitOf(word),
+    }),
   ],
   [`(${NUMBER}) ?(?:reps?|repetitions?)${END}`, count('reps')],
   [`(${NUMBER}) ?(?:working )?sets?${END}`, count('sets')],
   [`(?:x ?)?(${NUMBER}) ?(?:rounds?|rnds?|rds?|rft)${END}`, count('rounds')],
   [`(${NUMBER}) times(?! ?${NUMBER})`, count('repeats')],
-  [
-    String.raw`\d[\d:.]*[-–]\d[\d:.]*`,
-    () => ({ type: 'unknown', advice: 'Give one number, not a range' }),
-  ],
   [`(${NUMBER})`, count('number')],
 ];
 

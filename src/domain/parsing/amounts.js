@@ -1,7 +1,7 @@
 // A clause's amounts, each with what the words around it say about it.
 import { quote, refuse } from './refusal.js';
 
-export const AMOUNT_TYPES = [
+const AMOUNT_TYPES = [
   'number',
   'sets',
   'repeats',
@@ -10,8 +10,9 @@ export const AMOUNT_TYPES = [
   'time',
   'pace',
   'load',
+  'calories',
 ];
-const WORK = ['number', 'reps', 'distance', 'time'];
+const WORK = ['number', 'reps', 'distance', 'time', 'calories'];
 
 /** The types of amount that each tag can qualify. */
 const TAGGED = {

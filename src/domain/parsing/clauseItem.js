@@ -3,7 +3,7 @@ import partition from 'lodash/partition.js';
 import { effortDisagrees, newItem } from '../items/items.js';
 import { fieldsOf } from '../library/library.js';
 import { isAmount, listAmounts } from './amounts.js';
-import { quote, refuse } from './refusal.js';
+import { choice, quote, refuse } from './refusal.js';
 import { isSteady } from './speeds.js';
 import { isExercise } from './tokenise.js';
 import { readValues } from './values.js';
@@ -38,7 +38,10 @@ function settleLetter(amount, { exercise, amounts }) {
   const { letter, distanceM, lead, tags } = amount;
   const covers = fieldsOf(exercise).includes('distanceM');
   if (letter === 'k' && fieldsOf(exercise).includes('loadKg') && (!covers || distanceM > 2000)) {
-    refuse(`Is ${quote(amount)} a load or a distance? Write kg or km`);
+    refuse(
+      `Is ${quote(amount)} a load or a distance?`,
+      ['kg', 'km'].map((unit) => choice(`${distanceM / 1000} ${unit}`, amount)),
+    );
   }
   const mayBeMinutes = letter === 'm' && distanceM < 100;
   if (distanceM && lead === 'in' && !mayBeMinutes)
@@ -52,7 +55,10 @@ function settleLetter(amount, { exercise, amounts }) {
     (isSteady(exercise) && besideDistance && lead !== 'pause');
   if (isMinutes) return { ...amount, type: 'time', sec: distanceM * 60 };
   return isSteady(exercise)
-    ? refuse(`Is ${quote(amount)} minutes or metres? Write ${distanceM} min or ${distanceM} metres`)
+    ? refuse(
+        `Is ${quote(amount)} minutes or metres?`,
+        ['min', 'metres'].map((unit) => choice(`${amount.text.slice(0, -1)} ${unit}`, amount)),
+      )
     : amount;
 }
 
@@ -106,4 +112,13 @@ export function readClause({ tokens, group }, { library, units }) {
   const values = readValues(amounts, { exercise, units, rounds, impliedM });
   checkAgreement(values, { amounts, repeats: (values.sets ?? 1) * rounds });
   return newItem(exercise, { ...values, easy });
+}
+
+/** The same reading of amounts, for tokens that hold nothing else and whose exercise is known. */
+export function readAmounts(tokens, { exercise, units }) {
+  const listed = listAmounts(tokens);
+  const amounts = listed.map((amount) => settleLetter(amount, { exercise, amounts: listed }));
+  const values = readValues(amounts, { exercise, units, rounds: 1 });
+  checkAgreement(values, { amounts, repeats: values.sets ?? 1 });
+  return values;
 }

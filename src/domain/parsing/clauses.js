@@ -53,7 +53,6 @@ function splitAtPauses(tokens) {
 function endsList(line, listed) {
   if (listed.length === 0) return false;
   return (
-    line.headed ||
     line.depth < listed[0].depth ||
     listed.some(({ gap }) => line.gap > gap) ||
     line.tokens[0]?.kind === 'then'

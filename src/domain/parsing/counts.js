@@ -1,7 +1,7 @@
 // What a number without a unit means, from where it stands and which exercise it is for.
 import { toKg } from '../../utils/units.js';
 import { fieldsOf } from '../library/library.js';
-import { quote, refuse } from './refusal.js';
+import { choice, quote, refuse } from './refusal.js';
 import { isPaced } from './speeds.js';
 
 const MOST_USUAL_SETS = 10;
@@ -14,8 +14,23 @@ const isCountable = (exercise) =>
   fieldsOf(exercise).includes('reps') ||
   ['burpeeBroadJump', 'sandbagLunge', 'dumbbellLunge'].includes(exercise.id);
 
-const refuseBare = (number) =>
-  refuse(`What is ${quote(number)}? Add a unit, such as reps, m, min, kg or lb`);
+const LIKELY_UNITS = {
+  reps: ['reps', 'kg', 'lb'],
+  load: ['reps', 'kg', 'lb'],
+  time: ['sec', 'min'],
+  distance: ['metres', 'kg', 'lb'],
+};
+
+function refuseBare(number, exercise) {
+  const paced = exercise.calories
+    ? ['cal', 'min', 'metres']
+    : isPaced(exercise) && ['min', 'km', 'miles'];
+  const units = paced || LIKELY_UNITS[exercise.measure];
+  refuse(
+    `What is ${quote(number)}?`,
+    units.map((unit) => choice(`${number.text} ${unit}`, number)),
+  );
+}
 
 /** The 3 of "3 x 5", the 5 of "3 x 5 x 100kg" or the 2 of "2 x 24kg". */
 function readMultiplier(number, exercise) {
@@ -35,11 +50,11 @@ function readMultiplier(number, exercise) {
   return { sets: count };
 }
 
-function readBareLoad(number, units) {
+function readBareLoad(number, { exercise, units }) {
   // 135, 185 and 225 are what pound plates add up to, whichever unit the profile has.
   const soundsLikePounds = number.count >= 135 && number.count % 10 === 5;
   if (!units || number.count < EMPTY_BAR || (units.weightUnit === 'kg' && soundsLikePounds)) {
-    refuseBare(number);
+    refuseBare(number, exercise);
   }
   return { loadKg: toKg(number.count, units.weightUnit) };
 }
@@ -52,12 +67,13 @@ function readFactor(number, { exercise, amounts }) {
   const isWork = (amount) =>
     amount.type === 'time'
       ? amount === partner || exercise.measure !== 'reps'
-      : ['number', 'reps', 'distance'].includes(amount.type);
+      : ['number', 'reps', 'distance', 'calories'].includes(amount.type);
   const repeatsWork = amounts.some((amount) => amount !== number && isWork(amount));
 
   if (multiplies && (repeatsWork || besideLoad)) return readMultiplier(number, exercise);
   // A carry's "24kg x 2" is as likely two weights as two sets.
-  if (repeatsWork) return besideLoad && isCarry(exercise) ? refuseBare(number) : { sets: count };
+  if (repeatsWork)
+    return besideLoad && isCarry(exercise) ? refuseBare(number, exercise) : { sets: count };
   return isCountable(exercise) && (besideLoad || count > MOST_USUAL_SETS)
     ? { reps: count }
     : refuse(`Is ${quote(number)} sets or reps? Say which`);
@@ -78,7 +94,7 @@ export function readCount(number, context) {
     return { distanceM: count };
   }
   if (exercise.measure === 'load' && values.reps && [null, 'at'].includes(lead)) {
-    return readBareLoad(number, units);
+    return readBareLoad(number, context);
   }
   const counted = (after?.kind === 'of' ? after.after : after)?.type === 'exercise';
   const isReps =
@@ -86,5 +102,7 @@ export function readCount(number, context) {
     counted ||
     (lead === 'for' && exercise.measure === 'load') ||
     (exercise.measure === 'reps' && (lead === null || count > HEAVIEST_BALL_LB));
-  return isCountable(exercise) && isReps && lead !== 'at' ? { reps: count } : refuseBare(number);
+  return isCountable(exercise) && isReps && lead !== 'at'
+    ? { reps: count }
+    : refuseBare(number, exercise);
 }

@@ -3,7 +3,8 @@ import { foldText } from '../library/names.js';
 import { inDigits } from '../library/numberWords.js';
 
 const MARGIN = /^\s*(?:[-–—•◦▪‣·>]\s*|\*\s+|(?:\d\d?|[a-h]\d?)[.)]\s+)?(?:\[[ x]?\]\s*)?/;
-const RULED_LINE = /^\s*[-=_*–—]{3,}\s*$/;
+export const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
+export const RULED_LINE = /^\s*[-=_*–—]{3,}\s*$/;
 const CIRCUIT = String.raw`[([]([^()[\]]*(?:[+&]|, | and | / )[^()[\]]*)[)\]]`;
 const COUNT_FIRST = new RegExp(String.raw`\b(\d+) ?(?:x|rounds(?: of)?) ?${CIRCUIT}`, 'g');
 const COUNT_LAST = new RegExp(String.raw`${CIRCUIT} ?x ?(\d+)(?: rounds)?(?![.,:]?\w)`, 'g');
@@ -28,20 +29,27 @@ const unbracket = (text) =>
     .filter(Boolean);
 
 /**
- * The lines that hold anything: `text` to read, `typed` as it came, its `number`, the `depth` of
+ * The lines that hold anything: `text` to read, its `number`, the `depth` of
  * its indent and bullet, and the `gap` in lines from the one before.
  */
 export function splitLines(pasted) {
   const lines = [];
   const visible = pasted.replace(/\p{Cf}|\uFE0F/gu, '');
-  visible.split(/\r\n|[\n\r\u2028\u2029]/).forEach((typed, index) => {
+  visible.split(LINE_BREAK).forEach((typed, index) => {
     const folded = foldText(typed).replace(RULED_LINE, '');
     const depth = MARGIN.exec(folded)[0].length;
     const number = index + 1;
     for (const text of unbracket(joinDictated(inDigits(tidy(folded.slice(depth)))))) {
       const gap = number - (lines.at(-1)?.number ?? 0);
-      lines.push({ text, typed: typed.trim(), number, depth, gap });
+      lines.push({ text, number, depth, gap });
     }
   });
   return lines;
 }
+
+/** The text with the line of that `number`, from 1, written another way. */
+export const replaceLine = (text, number, written) =>
+  text
+    .split(LINE_BREAK)
+    .map((line, index) => (index + 1 === number ? written : line))
+    .join('\n');

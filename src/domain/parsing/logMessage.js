@@ -2,6 +2,7 @@
 import { completeEffort } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { LIMITS } from '../records/limits.js';
+import { AMOUNT_RULES } from './amountRules.js';
 import {
   dayReported,
   isMisleading,
@@ -16,9 +17,10 @@ import { MESSAGE_RULES } from './messageRules.js';
 import { orRefusal } from './refusal.js';
 import { buildGrammar, isExercise, tokenise } from './tokenise.js';
 import { respell } from './typos.js';
+import { WORD_RULES } from './wordRules.js';
 import { checkLimits, readWork } from './work.js';
 
-const GRAMMAR = buildGrammar(MESSAGE_RULES);
+const GRAMMAR = buildGrammar([...AMOUNT_RULES, ...WORD_RULES, ...MESSAGE_RULES]);
 const EARLIEST_HOUR = 5;
 
 /** "Ran 5k at 6:30" and "did 100 wall balls at 4:30" may be telling the time of day. */

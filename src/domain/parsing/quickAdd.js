@@ -1,86 +1,153 @@
-// Quick add: a typed line or a pasted session becomes items, or a sentence saying what is unclear.
-import takeWhile from 'lodash/takeWhile.js';
+// Quick add: a typed line or a pasted workout becomes work, notes and questions.
+// docs/quick-add.md follows the steps, which are in ./workout.
 import { formatNumber } from '../../utils/numbers.js';
 import { assembleWork } from '../items/items.js';
-import { AMOUNT_TYPES } from './amounts.js';
-import { MONTH } from './dayRules.js';
-import { splitLines } from './lines.js';
-import { orRefusal, quote, refuse } from './refusal.js';
-import { buildGrammar, tokenise } from './tokenise.js';
-import { phrases } from './wordRules.js';
-import { readWork } from './work.js';
+import { BUILT_IN_LIBRARY } from '../library/library.js';
+import { resolveItem } from '../plan/resolve.js';
+import { LIMITS } from '../records/limits.js';
+import { orRefusal, quote } from './refusal.js';
+import { gatherBlocks } from './workout/blocks.js';
+import { itemsOf } from './workout/groups.js';
+import { askAmounts, withMembers } from './workout/members.js';
+import { impliedBy } from './workout/naming.js';
+import { withNeighbours } from './workout/neighbours.js';
+import { startReport } from './workout/report.js';
+import { placeRests } from './workout/rests.js';
+import { FIGURE, fits, spanOf, typedOf } from './workout/shapes.js';
+import { plainLines } from './workout/spelling.js';
+import { hasAmount, isWork, statementsOf } from './workout/statements.js';
+import { linesAside, readTogether } from './workout/subjects.js';
+import { tokensOf } from './workout/tokens.js';
 
-const MOST_CHARACTERS = 4000;
-// "30s on, 30s off". In the chat, "30s off" may be the gap to a best.
-const GRAMMAR = buildGrammar(phrases({ type: 'tag', kind: 'rest' }, 'off'));
+const MOST_CHARACTERS = 8000;
+const METRIC = { weightUnit: 'kg', distanceUnit: 'km' };
+const NOTHING = {
+  items: [],
+  groups: [],
+  title: '',
+  notes: [],
+  unread: [],
+  questions: [],
+  newExercises: [],
+};
 
-const SECTION =
-  /^(main( set| work)?|workout|strength|conditioning|stations|core|accessor\w+|finisher|intervals)$/;
-const OPENS_LIST = /[:x]$/;
-const MARKED = /^#|^\*\*.*\*\*$|:$/;
-// The number of "Workout 4 rounds" counts work.
-const UNIT = String.raw`(x|k|km|m|mi|miles?|min\w*|rounds?|sets?)(?![a-z])`;
-const LADDER = /(?<!\d)\d\d?([-/]\d\d?){2,}(?!\d)/;
-const LABEL_NUMBERS = new RegExp(
-  [
-    String.raw`\b(weeks?|wk|w|day|d|session|workout|block|part|phase) ?#?\d\d?(( of |[-–])\d+)?(?!\d| ?${UNIT})`,
-    String.raw`\d+[-/.]\d+[-/.]\d+`,
-    String.raw`\d\d?(st|nd|rd|th)? ${MONTH}|\b${MONTH} \d\d?\b`,
-    String.raw`(?<!^)\b20[2-9]\d\b(?! ?${UNIT})|#\d+`,
-  ].join('|'),
-  'g',
-);
-
-const AMOUNTS = [...AMOUNT_TYPES, 'rounds'];
-const has = (tokens, types) => tokens.some(({ type }) => types.includes(type));
-
-/** A heading has no amounts and stands above work. Below the top, it must be marked as one. */
-function isHeading(line, { atTop, next, library }) {
-  const marked = MARKED.test(line.typed) || SECTION.test(line.text);
-  if (!next || !(marked || atTop)) return false;
-  const [own, below] = [line, next].map(({ text }) =>
-    tokenise(text.replace(LABEL_NUMBERS, '#'), { grammar: GRAMMAR, library }),
+function readStatements(lines, { library, report }) {
+  for (const line of lines) {
+    const tokens = orRefusal(() => tokensOf(line, library));
+    if (tokens.error) report.doubt(line, tokens.error);
+    line.tokens = tokens.error ? [] : tokens;
+  }
+  const aside = linesAside(lines);
+  const statements = readTogether(
+    lines.flatMap((line) => (aside.has(line) ? [] : statementsOf(line, line.tokens))),
   );
-  // "AMRAP" changes the work below it, and the "5-5-5" beside an exercise is no date.
-  const prescribes =
-    own.some(({ advice }) => advice) ||
-    (LADDER.test(line.text) && (has(own, ['exercise']) || !has(below, [...AMOUNTS, 'unknown'])));
-  if (prescribes || has(own, AMOUNTS)) return false;
-  // "Warm-up:" heads "10 min jog", but "Back squat:" is the exercise of "3x5 100kg".
-  if (has(below, AMOUNTS) && !has(below, ['exercise', 'rounds']) && !OPENS_LIST.test(next.text))
-    return false;
-  return marked || has(own, ['unknown']);
+  for (const { type, line, tokens } of statements) {
+    if (type === 'heading' || type === 'remark') tokens.forEach(report.note);
+    if (type === 'doubt')
+      report.doubt(line, `Can’t read ${quote({ text: typedOf(spanOf(tokens)) })} as work`);
+  }
+  return statements;
 }
 
-function workTokens(line, { library, numbered }) {
-  const tokens = tokenise(line.text, { grammar: GRAMMAR, library });
-  const start = tokens.findIndex(({ type }) => type === 'unknown');
-  if (start < 0) return tokens.filter(({ type }) => type !== 'filler');
-  const unknown = takeWhile(tokens.slice(start), ({ type }) => type === 'unknown');
-  const words = quote(...unknown);
-  const { advice = 'Use an exercise from your library, with amounts like 3x10, 400m or 20kg' } =
-    unknown[0];
-  return refuse(`Can’t read ${words}${numbered ? ` on line ${line.number}` : ''}. ${advice}`);
+function readItems(statements, context) {
+  const { report } = context;
+  const gathered = gatherBlocks(statements, report).map((block) => withMembers(block, context));
+  placeRests(gathered, report);
+  for (const { headers, members } of gathered) {
+    if (members.length === 0) headers.forEach(({ line }) => report.note(spanOf(line.tokens)));
+  }
+  const blocks = gathered
+    .filter(({ members }) => members.length > 0)
+    .flatMap((block) => withNeighbours(block, report));
+  const items = blocks.flatMap((block, index) =>
+    itemsOf(block, {
+      id: `g${index + 1}`,
+      next: blocks[index + 1],
+      isOnly: blocks.length === 1,
+      report,
+    }),
+  );
+  // A list of bare names is a way to pick exercises, whose figures are filled in afterwards.
+  if (statements.some((each) => each.type === 'format' || (isWork(each) && hasAmount(each)))) {
+    askAmounts(
+      blocks.flatMap(({ members }) => members),
+      report,
+    );
+  }
+  return items;
 }
 
-/** { items, headings } with the headings that were passed over, or { error }. Blank has no items. */
-export const readQuickAdd = (text, { library, units }) =>
-  orRefusal(() => {
-    if (text.length > MOST_CHARACTERS)
-      refuse(`Keep this to ${formatNumber(MOST_CHARACTERS)} characters`);
-    const lines = splitLines(text);
-    const numbered = lines.at(-1)?.number > 1;
-    const headings = [];
-    const work = [];
-    lines.forEach((line, index) => {
-      const place = { atTop: work.length === 0, next: lines[index + 1], library };
-      if (isHeading(line, place)) headings.push(line);
-      else {
-        const headed = index > 0 && headings.at(-1) === lines[index - 1];
-        work.push({ ...line, headed, tokens: workTokens(line, { library, numbered }) });
-      }
-    });
-    const items = readWork(work, { library, units });
-    if (lines.length > 0 && items.length === 0) refuse('Name an exercise, like 100 wall balls 6kg');
-    return { ...assembleWork(items), headings: headings.map(({ typed }) => typed) };
+/** A figure that was written stands, and a pace is not added to a distance with its time. */
+function withOwnFigures(item, athlete) {
+  if (!athlete.library.has(item.exerciseId)) return item;
+  const resolved = resolveItem(item, athlete);
+  const fill = (written, { loadKg, paceSecPerKm }) => ({
+    ...written,
+    ...(loadKg && !written.loadKg && !item.loadKg && { loadKg }),
+    ...(paceSecPerKm &&
+      !written.paceSecPerKm &&
+      !item.paceSecPerKm &&
+      !(item.distanceM && item.durationSec) && { paceSecPerKm }),
   });
+  const each = item.each?.map((row, index) => fill(row, resolved.each[index]));
+  return { ...fill(item, resolved), ...(each && { each }) };
+}
+
+function titleOf([first], { working, unread }) {
+  if (
+    !first ||
+    working.has(first) ||
+    unread[0]?.line === first.number ||
+    fits(first.tokens, 'note|verb')
+  )
+    return '';
+  const title = first.typed.replace(/^[\s\p{Cf}#*_"“]+|[\s*_:"”]+$/gu, '');
+  return title.length <= LIMITS.sessionTitle && !/^warm.?up$/i.test(title) ? title : '';
+}
+
+/**
+ * The work in `text` as { items, groups }, beside:
+ * - `title`, its first line if that is a heading;
+ * - `notes`, its headings, remarks and unread lines as typed;
+ * - `unread`, { line, text, reason, choices } for each line that was not read whole;
+ * - `questions`, those of them with choices, each a { label, text } to put in the line's place;
+ * - `newExercises`, { exercise, line, text, choices } for names that the library lacks.
+ * Past a limit there is only an `error`. `facts` are those of `athleteFacts`, which turn efforts
+ * and percentages into figures for the session's `date`, and `now` dates the new exercises.
+ */
+export function readQuickAdd(text, options = {}) {
+  if (text.length > MOST_CHARACTERS) {
+    return { ...NOTHING, error: `Keep this to ${formatNumber(MOST_CHARACTERS)} characters` };
+  }
+  const { library = BUILT_IN_LIBRARY, facts, date, now = 0 } = options;
+  const units = { ...METRIC, ...options.units };
+  const division = options.division ?? facts?.division ?? 'openMen';
+  const report = startReport(library);
+
+  const lines = plainLines(text);
+  const statements = readStatements(lines, { library, report });
+  const works = statements.filter(isWork);
+  const inList = works.length > 1 || statements.some(({ type }) => type === 'format');
+  const implied = impliedBy(lines, works, library);
+  const items = readItems(statements, { library, units, division, now, inList, implied, report });
+  if (items.length > LIMITS.sessionItems) {
+    return { ...NOTHING, error: `A session holds at most ${LIMITS.sessionItems} items` };
+  }
+  for (const line of items.length === 0 ? lines : []) {
+    if (fits(line.tokens, FIGURE)) report.doubt(line, 'Name an exercise, like 100 wall balls 6kg');
+  }
+
+  const working = new Set([
+    ...statements
+      .filter(({ type }) => !['heading', 'remark'].includes(type))
+      .map(({ line }) => line),
+    ...works.flatMap(({ parts }) => parts.map(({ tokens }) => tokens[0].line)),
+  ]);
+  const said = report.finish(lines, working);
+  const athlete = { library, units, date, facts: { ...facts, division } };
+  return {
+    ...assembleWork(items.map((item) => withOwnFigures(item, athlete))),
+    title: titleOf(lines, { working, unread: said.unread }),
+    ...said,
+  };
+}

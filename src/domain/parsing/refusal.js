@@ -3,9 +3,12 @@ import truncate from 'lodash/truncate.js';
 
 class Refusal extends Error {}
 
-export function refuse(sentence) {
-  throw new Refusal(sentence);
+export function refuse(sentence, choices = []) {
+  throw Object.assign(new Refusal(sentence), { choices });
 }
+
+/** An answer to a refusal's question: the `text` to write in place of the token or `span`. */
+export const choice = (label, span, text = label) => ({ label, span, text });
 
 /** The words of some tokens, as a refusal shows them. */
 export function quote(...tokens) {
@@ -13,12 +16,12 @@ export function quote(...tokens) {
   return `“${truncate(words, { length: 40, omission: '…' })}”`;
 }
 
-/** What `read` returns, or { error } when it refuses. */
+/** What `read` returns, or { error, choices } when it refuses. */
 export function orRefusal(read) {
   try {
     return read();
   } catch (error) {
-    if (error instanceof Refusal) return { error: error.message };
+    if (error instanceof Refusal) return { error: error.message, choices: error.choices };
     throw error;
   }
 }

@@ -1,8 +1,8 @@
 // What a time means: how long one set took, a pace, or a total that cannot be shared out.
 import uniq from 'lodash/uniq.js';
-import { readDuration } from '../../utils/durations.js';
+import { formatDuration, readDuration } from '../../utils/durations.js';
 import { toPacePerKm } from '../../utils/units.js';
-import { quote, refuse } from './refusal.js';
+import { choice, quote, refuse } from './refusal.js';
 import { fastestSec, isBelievablePace, isBelievableTime, isPaced, isSteady } from './speeds.js';
 
 const FAST_MILE_SEC = 360;
@@ -36,9 +36,10 @@ function readPaceOrTime(time, context) {
   if (mayBeTime && paces.length === 0) return { durationSec: Math.round(time.sec) };
   const agrees = !mayBeTime || Math.abs((paces[0] * values.distanceM) / 1000 - time.sec) < 1;
   if (paces.length === 1 && agrees) return { paceSecPerKm: paces[0] };
-  return refuse(
-    `Is ${quote(time)} a pace or a time? Write ${paceExample(time, context)}, or “in ${time.text}”`,
-  );
+  return refuse(`Is ${quote(time)} a pace or a time?`, [
+    choice(paceExample(time, context), time),
+    choice(`A time of ${time.text}`, time, `in ${time.text}`),
+  ]);
 }
 
 function checkIsPerSet(time, { exercise, values, repeats }) {
@@ -51,7 +52,13 @@ function checkIsPerSet(time, { exercise, values, repeats }) {
   const mayBeTotal = time.tags.has('total') || time.sec >= fastestSec(exercise, values) * repeats;
   if (mayBeTotal || mayBeRest) {
     const other = mayBeTotal ? 'all of them' : 'the rest';
-    refuse(`Is ${quote(time)} for one set or ${other}? Give one set’s time, followed by “each”`);
+    const shared = `${formatDuration(time.sec / repeats)} each`;
+    refuse(`Is ${quote(time)} for one set or ${other}?`, [
+      choice('One set', time, `${time.text} each`),
+      mayBeTotal
+        ? choice('All of them', time, shared)
+        : choice('The rest', time, `${time.text} rest`),
+    ]);
   }
 }
 
@@ -79,14 +86,17 @@ export function readTime(time, context) {
   if (repeats > 1 && !perSet && !tags.has('average')) checkIsPerSet(time, context);
 
   if (repeats === 1 && mayBeHours(time, context)) {
-    refuse(`Is ${quote(time)} hours or minutes? Write it like 1h30 or 90s`);
+    refuse(`Is ${quote(time)} hours or minutes?`, [
+      choice(`${sec} min`, time),
+      choice(`${sec} sec`, time),
+    ]);
   }
 
   const believable = (each) => isBelievableTime(each, { exercise, ...values });
   if (believable(sec)) return { durationSec: Math.round(sec) };
   const mayBePace =
     isPaced(exercise) && isBelievablePace(exercise.erg ? sec * 2 : sec, { exercise });
-  if (mayBePace) refuse(`Is ${quote(time)} a pace? Write ${paceExample(time, context)}`);
+  if (mayBePace) refuse(`Is ${quote(time)} a pace?`, [choice(paceExample(time, context), time)]);
   const inHours = time.twoPart && values.distanceM >= SHORTEST_HOUR_M && believable(sec * 60);
   return inHours
     ? { durationSec: Math.round(sec * 60) }
@@ -107,5 +117,8 @@ export function asTime(number, { exercise, values }) {
   );
   return readings.length === 1 && isPaced(exercise) && /^\d\d?$/.test(text)
     ? { ...number, sec: readings[0] }
-    : refuse(`Is ${quote(number)} minutes or seconds? Add min or s`);
+    : refuse(`Is ${quote(number)} minutes or seconds?`, [
+        choice(`${text} min`, number),
+        choice(`${text} sec`, number),
+      ]);
 }

@@ -1,10 +1,9 @@
 // Turns text into lines of tokens. Every character lands in a token, if only an `unknown` one.
 import memoize from 'lodash/memoize.js';
+import sortedIndex from 'lodash/sortedIndex.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { nameIndex } from '../library/library.js';
 import { singularOf, WORD } from '../library/names.js';
-import { AMOUNT_RULES } from './amountRules.js';
-import { WORD_RULES } from './wordRules.js';
 
 export const isExercise = ({ type }) => type === 'exercise';
 
@@ -13,17 +12,22 @@ const UNKNOWN_RULE = [String.raw`[\p{L}\p{M}]+|\S`, () => ({ type: 'unknown' })]
 const compile = weakMemo(([source, toToken]) => ({ pattern: new RegExp(source, 'uy'), toToken }));
 
 /**
- * Gives the rules to try at a character: those for work, with any that a caller adds. A rule may end
- * with the characters it can open with, and is compiled only once one of them is met.
+ * Gives the rules to try at a character. A rule may end with the characters it can open with, and
+ * is compiled only once one of them is met.
  */
-export function buildGrammar(ownRules = []) {
-  const rules = [...AMOUNT_RULES, ...WORD_RULES, ...ownRules, UNKNOWN_RULE];
+export function buildGrammar(ownRules) {
+  const rules = [...ownRules, UNKNOWN_RULE];
   return memoize((initial) =>
     rules.filter(([, , initials = initial]) => initials.includes(initial)).map(compile),
   );
 }
 
-const nameKeys = weakMemo((library) => [...nameIndex(library).keys()]);
+const nameKeys = weakMemo((library) => [...nameIndex(library).keys()].sort());
+
+function opensAName(key, library) {
+  const keys = nameKeys(library);
+  return keys[sortedIndex(keys, key)]?.startsWith(key);
+}
 
 function exerciseAt(text, library) {
   let key = '';
@@ -31,12 +35,12 @@ function exerciseAt(text, library) {
   for (const { 0: word, index } of text.matchAll(WORD)) {
     if (key === '' && index > 0) break;
     key += singularOf(word);
-    if (!nameKeys(library).some((name) => name.startsWith(key))) break;
+    if (!opensAName(key, library)) break;
     const exercise = nameIndex(library).get(key);
     if (!exercise) continue;
     const written = text.slice(0, index + word.length);
-    const marks = written.match(/[,;+./&]/g) ?? [];
-    if (marks.every((mark) => exercise.name.includes(mark))) {
+    const marks = written.match(/[,;+./&:|·→()]| - /g) ?? [];
+    if (marks.every((mark) => [exercise.name, ...exercise.aliases].join('').includes(mark))) {
       found = { type: 'exercise', exerciseId: exercise.id, text: written };
     }
   }
@@ -54,11 +58,11 @@ function tokenAt(text, { position, grammar, library }) {
   const [written, ...groups] = best.match;
   const named = exerciseAt(text.slice(position), library);
   return named?.text.length >= written.length
-    ? named
-    : { ...best.toToken(...groups), text: written };
+    ? { ...named, position }
+    : { ...best.toToken(...groups), text: written, position };
 }
 
-/** The tokens of one line's `text`, each with its `type` and its own `text`. */
+/** The tokens of one line's `text`, each with its `type`, its own `text` and its `position`. */
 export function tokenise(text, { grammar, library }) {
   const tokens = [];
   let position = 0;

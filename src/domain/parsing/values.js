@@ -36,6 +36,7 @@ const READERS = {
   load: readLoad,
   repeats: ({ count }) => ({ sets: count }),
   reps: ({ count }) => ({ reps: count }),
+  calories: ({ count }) => ({ calories: count }),
   distance: ({ distanceM }) => ({ distanceM }),
   pace: ({ paceSecPerKm }) => ({ paceSecPerKm }),
 };

@@ -12,25 +12,14 @@ const joiner = (kind) => ({ type: 'joiner', kind });
 const link = (kind) => ({ type: 'link', kind });
 const tag = (kind) => ({ type: 'tag', kind });
 const kit = (equipment) => ({ ...tag('kit'), equipment });
-const unknown = (advice) => ({ type: 'unknown', advice });
+const UNKNOWN = { type: 'unknown' };
 const GENTLE = '(?:jog|row|ski|bike|walk)';
 export const FILLER = { type: 'filler' };
 
-export const WORD_RULES = [
+/** Links say what the next amount is. */
+export const LINK_RULES = [
   // The added load of "pull-ups 3x5 +10kg".
   [String.raw`\+(?=[\d.,]+ ?(?:kg|lb)s?(?:$|[,;]))(?<!sled.*)`, () => link('with')],
-
-  // Joiners end one exercise's work. A pause does so only when another exercise follows it.
-  ['[+&]|(?<![a-z])/|/(?![a-z])', () => joiner('plus')],
-  ['->|→', () => joiner('then')],
-  ['[.!]+', () => joiner('stop')],
-  ...phrases(joiner('plus'), 'and, plus, (?:straight )?into'),
-  ...phrases(joiner('then'), '(?:and )?then, followed by, after that, (?:and )?finished with'),
-  // A dash that touches only the number after it is a minus sign.
-  [String.raw`[,;|()[\]]|[-–—]+(?!\d)|(?<! )[-–—]`, () => ({ type: 'pause', kind: 'pause' })],
-  ['·', () => ({ type: 'pause', kind: 'dot' })],
-
-  // Links say what the next amount is.
   ['@', () => link('at')],
   ['w/', () => link('with')],
   ...phrases(link('times'), 'x, (?<=\\d )(?:by|times)(?= \\d)'),
@@ -40,14 +29,10 @@ export const WORD_RULES = [
   ...phrases(link('with'), 'with, w, using'),
   ...phrases(link('on'), 'on'),
   ...phrases(link('of'), 'of'),
+];
 
-  // Tags qualify the amount beside them.
-  ...phrases(
-    tag('rest'),
-    `(?:rests?|rested|resting|recovery(?! ${GENTLE})|recoveries|rec)(?: (?:in )?between(?: (?:sets|reps|each))?)?,
-    (?:in )?between(?: sets| reps)?, r(?= ?\\d)`,
-  ),
-  ...phrases({ ...tag('rest'), ofRound: true }, '(?:rest )?(?:between rounds|after each round)'),
+/** Tags qualify the amount beside them. */
+export const TAG_RULES = [
   ...phrases(tag('pace'), '(?:(?:average|avg|av) )?pace'),
   ...phrases(
     tag('average'),
@@ -64,6 +49,29 @@ export const WORD_RULES = [
   ...phrases(kit('wallBall'), '(?:med )?ball'),
   ...phrases(kit('sandbag'), '(?:sand)?bag'),
   ...phrases(kit('weights'), '(?:kettle|dumb)?bell, [kd]b'),
+];
+
+/** All that a chat message may have between its exercises and amounts. */
+export const WORD_RULES = [
+  ...LINK_RULES,
+
+  // Joiners end one exercise's work. A pause does so only when another exercise follows it.
+  ['[+&]|(?<![a-z])/|/(?![a-z])', () => joiner('plus')],
+  ['->|→', () => joiner('then')],
+  ['[.!]+', () => joiner('stop')],
+  ...phrases(joiner('plus'), 'and, plus, (?:straight )?into'),
+  ...phrases(joiner('then'), '(?:and )?then, followed by, after that, (?:and )?finished with'),
+  // A dash that touches only the number after it is a minus sign.
+  [String.raw`[,;|()[\]]|[-–—]+(?!\d)|(?<! )[-–—]`, () => ({ type: 'pause', kind: 'pause' })],
+  ['·', () => ({ type: 'pause', kind: 'dot' })],
+
+  ...phrases(
+    tag('rest'),
+    `(?:rests?|rested|resting|recovery(?! ${GENTLE})|recoveries|rec)(?: (?:in )?between(?: (?:sets|reps|each))?)?,
+    (?:in )?between(?: sets| reps)?, r(?= ?\\d)`,
+  ),
+  ...phrases({ ...tag('rest'), ofRound: true }, '(?:rest )?(?:between rounds|after each round)'),
+  ...TAG_RULES,
 
   ...phrases(
     { type: 'easy' },
@@ -74,13 +82,7 @@ export const WORD_RULES = [
   ...phrases({ ...FILLER, kind: 'plural' }, 'intervals, repeats'),
   ...phrases(FILLER, 'an?, the, unbroken, for time, steady'),
 
-  // Common ways to prescribe work that an item has no field for.
-  ...phrases(unknown('Give the load in kg or lb'), '[\\d.]+ ?%, (?:race|comp) (?:weight|load)'),
-  ...phrases(unknown('Write it like 2 rounds'), 'twice'),
-  ...phrases(unknown('Add one choice, and put the other in its note'), '^or'),
-  ...phrases(unknown('Give the pace as a time, like 5:10/km'), 'race pace'),
-  ...phrases(
-    unknown('Add the exercise without it, then put it in the note'),
-    'rpe, rir, emom, amrap, tabata, cal(?:orie)?s?',
-  ),
+  // A range or a target is prescribed, not done. Left to the other rules, each would be half read.
+  [String.raw`\d[\d:.]*[-–]\d[\d:.]*`, () => UNKNOWN],
+  ...phrases(UNKNOWN, 'race (?:weight|load|pace)'),
 ];

@@ -1,7 +1,7 @@
-// The reader that quick add and the chat share: lines of tokens in, valid items out.
+// The chat's strict reader of work: lines of tokens in, valid items out.
 import { checkForm } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
-import { Item } from '../records/workSchemas.js';
+import { Group, Item } from '../records/workSchemas.js';
 import { readClause } from './clauseItem.js';
 import { splitClauses } from './clauses.js';
 import { quote, refuse } from './refusal.js';
@@ -15,8 +15,9 @@ const FIELD_NAMES = {
   loadKg: 'kilograms',
   paceSecPerKm: 'seconds per km',
   restSec: 'seconds of rest',
-  'group.rounds': 'rounds',
-  'group.restSec': 'seconds of rest',
+  calories: 'calories',
+  rpe: 'RPE',
+  rounds: 'rounds',
 };
 
 const hasWork = ({ distanceM, reps }) => Boolean(distanceM || reps);
@@ -53,19 +54,21 @@ function checkReachOfSets(first, second) {
 }
 
 /** "1k run + 50 wall balls in 8:00" times the wall balls, or both. */
-function checkReachOfTime(first, second) {
-  const kinds = second.tokens.map(({ kind }) => kind);
-  const apart = second.joiner === 'line' && !kinds.includes('line') && !kinds.includes('total');
-  if (apart || kinds.includes('dot') || !hasWork(second.item) || !second.item.durationSec) return;
+export function mayTimeBoth(first, second) {
   const { durationSec, paceSecPerKm } = first.item;
   const untimed =
     hasWork(first.item) && !durationSec && !paceSecPerKm && first.exercise.measure !== 'load';
   const bothSec = fastestSec(first.exercise, first.item) + fastestSec(second.exercise, second.item);
+  return untimed && hasWork(second.item) && second.item.durationSec >= bothSec;
+}
+
+function checkReachOfTime(first, second) {
+  const kinds = second.tokens.map(({ kind }) => kind);
+  const apart = second.joiner === 'line' && !kinds.includes('line') && !kinds.includes('total');
+  if (apart || kinds.includes('dot') || !hasWork(second.item) || !second.item.durationSec) return;
   const saysTotal = kinds.includes('total') && !second.item.loadKg;
-  if (saysTotal || (untimed && second.item.durationSec >= bothSec)) {
-    refuse(
-      `Is that time for ${second.exercise.name} alone? If so, put them on a line of their own`,
-    );
+  if (saysTotal || mayTimeBoth(first, second)) {
+    refuse(`Is that time for ${second.exercise.name} alone?`);
   }
 }
 
@@ -105,12 +108,15 @@ function withGroup(clause, clauses) {
   };
 }
 
-export function checkLimits(item) {
-  const { errors = {} } = checkForm(Item, { ...item, id: 'i1', order: 0 });
-  for (const [field, message] of Object.entries(errors)) {
-    refuse(`${message} for the ${FIELD_NAMES[field]} of ${item.exerciseName}`);
+function checkFits(schema, value, name) {
+  const { errors = {} } = checkForm(schema, { ...value, id: 'i1', order: 0 });
+  for (const [path, message] of Object.entries(errors)) {
+    refuse(`${message} for the ${FIELD_NAMES[path.split('.').at(-1)] ?? 'figures'} of ${name}`);
   }
 }
+
+export const checkLimits = (item) => checkFits(Item, item, item.exerciseName);
+export const checkGroupLimits = (group) => checkFits(Group, group, 'this list');
 
 /** Items for lines whose tokens are all about work. It refuses whatever has two meanings. */
 export function readWork(lines, itemFormat) {
@@ -129,5 +135,6 @@ export function readWork(lines, itemFormat) {
   });
   const items = clauses.map((clause) => withGroup(clause, clauses));
   items.forEach(checkLimits);
+  items.forEach(({ group }) => group && checkGroupLimits(group));
   return items;
 }

@@ -1,0 +1,253 @@
+// Step 6. Gathers statements into blocks of { format, header, entries }: lists of work and rests
+// that are done in one way. Work under no header makes a block with an empty format.
+import isEqual from 'lodash/isEqual.js';
+import { choice, quote } from '../refusal.js';
+import { fits, spanOf, typedOf, WORK } from './shapes.js';
+import { isNamed, isWork, tokensIn } from './statements.js';
+
+export const worksOf = (block) => block?.entries.filter(isWork) ?? [];
+
+const names = (work, id) => tokensIn(work).some(({ exerciseId }) => exerciseId === id);
+const agrees = (format, more) =>
+  Object.keys(more).every(
+    (key) => !(key in format) || (key !== 'ladder' && isEqual(format[key], more[key])),
+  );
+/** "For time" above a plain list covers all that follows. */
+const isChipper = (block) =>
+  block?.format.kind === 'forTime' && !block.format.rounds && !block.format.ladder;
+const isFootnote = ({ capSec, result, ...others }) => Object.keys(others).length === 0;
+
+function layoutEnds(line, block) {
+  const listed = block.entries
+    .map((entry) => entry.line)
+    .filter((each) => each !== block.header?.line);
+  if (worksOf(block).length === 0 || isChipper(block)) return false;
+  if (!block.header) return line.gap > 1;
+  if (listed.length === 0) return line.depth <= block.header.line.depth;
+  return (
+    line.depth < listed[0].depth - 1 ||
+    listed.every(({ gap }, index) => line.gap > gap || (index === 0 && listed.length > 1)) ||
+    (Boolean(line.numbering) &&
+      line.numbering === block.header.line.numbering &&
+      !listed[0].numbering)
+  );
+}
+
+function begin(state, header = null) {
+  state.open = {
+    format: { ...header?.format },
+    header,
+    headers: header ? [header] : [],
+    entries: [],
+  };
+  state.blocks.push(state.open);
+}
+
+function extend(block, statement) {
+  Object.assign(block.format, statement.format);
+  block.header ??= statement;
+  block.headers.push(statement);
+}
+
+function addFormat(statement, state, next) {
+  const { open, blocks, report } = state;
+  const { format, line } = statement;
+  const last = blocks.findLast((block) => worksOf(block).length > 0);
+  const isAlone = next?.line !== line && !/(:|following|of)\W*$/.test(line.text);
+  const looksBack =
+    isAlone && (statement.looksBack || (line.gap === 1 && !last?.header && next?.line.gap > 1));
+
+  if (open?.header && worksOf(open).length === 0 && agrees(open.format, format))
+    return extend(open, statement);
+  if (isFootnote(format) && last && !statement.trails) {
+    const timed = blocks.findLast((block) => block.header) ?? last;
+    if (!agrees(timed.format, format))
+      return report.doubt(line, 'The work above already has its time');
+    // The cap may be for more than this block, so its words are kept too.
+    if (blocks.length > 1) report.note(statement);
+    return extend(timed, statement);
+  }
+  if (
+    statement.trails &&
+    open?.header &&
+    !format.rounds &&
+    format.kind !== 'emom' &&
+    format.kind !== 'amrap'
+  ) {
+    return report.note(statement);
+  }
+  if (looksBack && last) {
+    state.open = null;
+    if (agrees(last.format, format) && !last.format.rounds) return extend(last, statement);
+    return report.doubt(line, 'Rounds inside rounds can’t be stored. Write each list out');
+  }
+  if (open?.header && line.depth > open.header.line.depth && !isChipper(open)) {
+    report.doubt(line, 'Rounds inside rounds can’t be stored. Write each list out');
+  }
+  // In "For time: run, then 3 rounds of…" the rounds are what is timed.
+  const timed =
+    isChipper(last) &&
+    last === blocks.at(-1) &&
+    open &&
+    isWork(last.entries.at(-1)) &&
+    !format.kind;
+  begin(state, statement);
+  if (timed) {
+    state.open.format = { ...last.format, ...format };
+    Object.assign(last, { format: {}, header: null, headers: [] });
+  }
+}
+
+function addBreak({ opener, line }, state, next) {
+  const works = worksOf(state.open);
+  const last = works.at(-1);
+  if (!last || (opener !== 'end' && isChipper(state.open))) return;
+  const inLine = last.line === line && next?.line === line && isWork(next);
+  const { header } = state.open;
+  if (opener !== 'end' && isWork(next)) {
+    if (opener === 'into' && (inLine || works.length === 1 || last.line === line)) return;
+    if (
+      inLine &&
+      (header?.line !== line || works.length === 1 || last.opener === 'then') &&
+      !header?.trails
+    )
+      return;
+    if (inLine && last.opener === 'comma') {
+      const then = line.tokens.findLast(
+        ({ type, end }) => type === 'then' && end <= tokensIn(next)[0].start,
+      );
+      state.report.doubt(line, `Is what follows ${quote(then)} in every round?`, [
+        choice('In every round', then, '+'),
+        choice('Once, after them', then, 'after that'),
+      ]);
+    }
+  }
+  state.open = null;
+}
+
+/** "4 rounds 800m run", with the wall balls on the next line. */
+function askReach(work, { blocks, report }) {
+  const above = blocks.at(-1);
+  const [only, second] = above?.entries ?? [];
+  if (!above?.header || above.header.trails || second || only?.line !== above.header.line) return;
+  if (
+    work.line.number !== only.line.number + 1 ||
+    fits(tokensIn(work), 'times|sets') ||
+    fits(only.line.tokens, 'end') ||
+    !isWork(only) ||
+    work.opener !== 'line'
+  )
+    return;
+  const first = spanOf(only.parts[0].tokens);
+  const end = { line: only.line, start: only.line.typed.length, end: only.line.typed.length };
+  report.doubt(
+    only.line,
+    `Does ${quote({ text: typedOf(above.header) })} cover the lines below too?`,
+    [choice('Those too', first, `\n${typedOf(first)}`), choice('This line only', end, '\n')],
+  );
+}
+
+function addWork(work, state) {
+  const tokens = tokensIn(work);
+  const headed = state.blocks.findLast((block) => block.header);
+  // "RPE 7" beside a header, or under its list, is for all of the list.
+  if (!isNamed(work) && !fits(tokens, `${WORK}|sets|repeats|laps|unclear`)) {
+    const block = state.open ?? state.blocks.at(-1);
+    if (block && !fits(tokens, 'load|pace'))
+      block.shared = [...(block.shared ?? []), ...work.parts];
+    else if (fits(tokens, 'load|pace'))
+      state.report.doubt(
+        work.line,
+        `Which exercise is ${quote({ text: typedOf(spanOf(work.parts[0].tokens)) })} for? Put it on that line`,
+      );
+    state.report.note(spanOf(work.line.tokens));
+    return;
+  }
+  if (headed && tokens.some(({ scope }) => scope === 'rounds')) {
+    headed.entries.push(work);
+    return;
+  }
+  const isBookend = names(work, 'coolDown') || (names(work, 'warmUp') && !state.open?.header);
+  const isListed = work.parts.some(({ opener }) => opener === 'dot');
+  if (isBookend && !isListed && worksOf(state.open).length > 0) state.open = null;
+  if (!state.open) {
+    if (!isBookend) askReach(work, state);
+    begin(state);
+  }
+  state.open.entries.push({ ...work, label: state.label });
+  if (isBookend && !state.open.header) state.open = null;
+}
+
+function addRest(rest, state) {
+  const block = state.open ?? state.blocks.at(-1);
+  if (!block) begin(state);
+  const apart = !state.open && block.entries.at(-1)?.line !== rest.line;
+  (block ?? state.open).entries.push({ ...rest, apart, label: state.label });
+  if (['rounds', 'after', 'blocks'].includes(rest.scope) && worksOf(state.open).length > 0)
+    state.open = null;
+}
+
+function addHeading(heading, state) {
+  const { open } = state;
+  const isInList =
+    open?.header &&
+    heading.line.depth > open.header.line.depth &&
+    !fits(heading.tokens, 'section|bookend');
+  const labelsLine =
+    heading.line.tokens.at(-1).type !== 'colon' &&
+    fits(heading.line.tokens, `colon .* (${WORK}|rest)`) &&
+    !fits(heading.tokens, 'section|bookend|exercise');
+  if (worksOf(open).length > 0 && !isInList && !labelsLine) state.open = null;
+}
+
+const STEPS = {
+  format: addFormat,
+  break: addBreak,
+  work: addWork,
+  rest: addRest,
+  heading: addHeading,
+  label({ label }, state) {
+    state.label = label;
+    const last = state.blocks.at(-1);
+    if (last?.entries.some((entry) => entry.label?.type === label.type)) state.open = last;
+  },
+};
+
+/** A header with nothing under it, as "3 rounds" below its list, is for the block above. */
+function withoutEmpty(blocks, report) {
+  const filled = [];
+  for (const block of blocks) {
+    const above = filled.at(-1);
+    if (worksOf(block).length > 0) filled.push(block);
+    else if (
+      above &&
+      agrees(above.format, block.format) &&
+      !(above.format.rounds && block.format.rounds)
+    ) {
+      if (block.header) extend(above, { ...block.header, format: block.format });
+      above.entries.push(...block.entries);
+    } else {
+      for (const { line } of [block.header ?? [], block.entries].flat()) {
+        report.doubt(line, 'Which exercises is this for? List them below it');
+      }
+    }
+  }
+  return filled;
+}
+
+export function gatherBlocks(statements, report) {
+  const state = { blocks: [], open: null, label: null, report };
+  const steps = statements.filter(({ type }) => STEPS[type]);
+  steps.forEach((statement, index) => {
+    const { line } = statement;
+    const previous = steps[index - 1];
+    if (line !== previous?.line) {
+      if (state.open && layoutEnds(line, state.open)) state.open = null;
+      const headsLines =
+        state.label && fits(state.label.line.tokens, '^ . (colon|dash)? $') && state.open;
+      if (!headsLines && previous?.type !== 'label') state.label = null;
+    }
+    STEPS[statement.type](statement, state, steps[index + 1]);
+  });
+  return withoutEmpty(state.blocks, report);
+}

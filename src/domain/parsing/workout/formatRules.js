@@ -1,0 +1,103 @@
+// The ways to say how a list is done. Each becomes a token whose `format` holds some of: kind,
+// rounds, roundsUpTo, capSec, intervalSec, intervals, totalSec, inTurn, workSec, offSec and result.
+import { allOf, firstOf, fits, is } from './shapes.js';
+
+const GAP = '(colon|dash|comma|open)?';
+// "AMRAP 20" and "20m AMRAP" are minutes, unless the figure is an exercise's.
+const LENGTH = '(time | (number|distance) (?! manner* (exercise|word|tag|times|inCalories)))';
+const LONGEST_MINUTES = 120;
+
+function secondsOf({ type, sec, count, distanceM, letter }) {
+  if (type === 'time') return Math.round(sec);
+  const minutes = letter === 'm' ? distanceM : count;
+  return minutes <= LONGEST_MINUTES ? minutes * 60 : null;
+}
+
+const format = (fields, more) => ({ type: 'format', format: fields, ...more });
+
+/** A rule's maker for a run with one length of time, which goes in `field`. */
+const timed = (field, fieldsOf) => (run) => {
+  const length = firstOf(run, 'time|number|distance');
+  const sec = !length.steps && !length.pair && secondsOf(length);
+  const kept = Boolean(length.upTo) || fits(run, 'word|section|manner');
+  return sec ? format({ ...fieldsOf?.(run), [field]: sec }, { kept }) : null;
+};
+
+const amrap = () => ({ kind: 'amrap' });
+const emom = (run) => ({
+  kind: 'emom',
+  intervalSec: firstOf(run, 'emom').intervalSec,
+  ...(run.some(({ text }) => text.startsWith('alt')) && { inTurn: true }),
+});
+
+export function roundsFormat(run) {
+  const { count, upTo, steps, pair } = firstOf(run, 'number|rounds|repeats|sets');
+  if (steps || pair) return null;
+  const fields = { rounds: count, ...(upTo && { roundsUpTo: upTo.count }) };
+  return format(fields, { looksBack: is(run[0], 'repeat|times') || run[0].text.startsWith('x') });
+}
+
+function result(run) {
+  const [rounds, reps, time] = ['rounds', 'reps', 'time'].map((role) => firstOf(run, role));
+  const fields = {
+    ...(rounds && { rounds: rounds.count }),
+    ...(reps && { reps: reps.count }),
+    ...(time && { durationSec: Math.round(time.sec) }),
+  };
+  return format({ result: fields });
+}
+
+const isSingle = ({ upTo, steps, pair }) => !upTo && !steps && !pair;
+const ifSingle = (make) => (run) => (run.every(isSingle) ? make(run) : null);
+
+/** Rules for `fuse`, applied in turn. */
+export const FORMAT_RULES = [
+  ['result colon (rounds (plus reps)? (in time)? | reps (in time)? | time) $', ifSingle(result)],
+  [
+    'every time (emom | open emom close)? | (?<= distance exercise?) on time',
+    ifSingle((run) => ({ type: 'emom', intervalSec: Math.round(firstOf(run, 'time').sec) })),
+  ],
+  [
+    'time (manner|word|section){0,2} dash? emom | ^ (number|distance) emom',
+    timed('totalSec', emom),
+  ],
+  [
+    'emom times number | number times emom',
+    ifSingle((run) => format({ ...emom(run), intervals: firstOf(run, 'number').count })),
+  ],
+  [`emom manner? ${GAP} (for|times)? ${LENGTH} (?! exercise|on|working)`, timed('totalSec', emom)],
+  ['emom', (run) => format(emom(run))],
+
+  ['(?<= (number times|sets of?|sets times)) amrap (?! in? time|number)', () => ({ type: 'max' })],
+  [
+    'time (manner|word|section){0,2} (dash|colon|comma)? amrap | ^ (number|distance) amrap',
+    timed('capSec', amrap),
+  ],
+  [`amrap ${GAP} (in|for|of|times)? ${LENGTH}`, timed('capSec', amrap)],
+  ['amrap (?= of? exercise) | (?<= exercise (dash|colon|times)?) amrap', () => ({ type: 'max' })],
+  ['amrap', () => format(amrap())],
+
+  ['time cap', timed('capSec')],
+  [`cap ${GAP} (of|at|verb)? ${LENGTH}`, timed('capSec')],
+  [
+    'repeat (times number | number times? | repeats | rounds | sets) | for? rounds | number times (?= format) | (?<= format) times (number|sets)',
+    roundsFormat,
+  ],
+];
+
+/** The same for a line that names no exercise, where "40s on, 20s off" is for the list below. */
+export const HEADER_RULES = [
+  [
+    'time (on|working) (comma|slash|stroke|dash|colon|plus)? rest',
+    ifSingle((run) => format({ workSec: run[0].sec, offSec: run.at(-1).sec })),
+  ],
+  [
+    '(?<! (distance|reps|number) .*) time (at|on|working)? (tag vague? | prose vague)',
+    ifSingle((run) =>
+      allOf(run, 'tag|prose').every(({ text }) => /^(each|per)$/.test(text))
+        ? format({ workSec: run[0].sec })
+        : null,
+    ),
+  ],
+  ['number times (?= format) | (?<= format) times number', roundsFormat],
+];

@@ -1,0 +1,148 @@
+// Step 9. A block as items, each with the `group` that it is stored under.
+import isNil from 'lodash/isNil.js';
+import omitBy from 'lodash/omitBy.js';
+import uniq from 'lodash/uniq.js';
+import { LIMITS } from '../../records/limits.js';
+import { choice, orRefusal } from '../refusal.js';
+import { checkGroupLimits } from '../work.js';
+import { emomFields } from './emom.js';
+import { addToNote } from './rests.js';
+import { typedOf } from './shapes.js';
+
+const USUAL_MINUTES = [10, 12, 20, 30];
+
+function askLength({ header }, name, report) {
+  report.doubt(
+    header.line,
+    `How long is the ${name}?`,
+    USUAL_MINUTES.map((minutes) =>
+      choice(`${minutes} min`, header, `${typedOf(header)} for ${minutes} min`),
+    ),
+  );
+}
+
+/** "5 x 500m row every 3 min" counts its rounds as sets. */
+function withSetsAsRounds(block) {
+  const { format, members } = block;
+  const [{ item }] = members;
+  if (
+    format.kind !== 'emom' ||
+    format.rounds ||
+    format.totalSec ||
+    format.intervals ||
+    members.length > 1 ||
+    !item.sets ||
+    item.upTo?.sets
+  )
+    return block;
+  return {
+    ...block,
+    format: { ...format, rounds: item.sets },
+    members: [{ ...members[0], item: { ...item, sets: null } }],
+  };
+}
+
+function groupFields(block, { isOnly, report }) {
+  const { kind, ladder, roundsUpTo, capSec, result } = block.format;
+  const steps = ladder?.[0].steps.length;
+  const fields = {
+    kind: kind ?? (capSec ? 'forTime' : 'rounds'),
+    rounds: steps ?? (kind === 'amrap' ? null : (block.format.rounds ?? 1)),
+    roundsUpTo,
+    capSec,
+    result,
+    restSec: block.roundRest?.sec,
+    restAfterSec: block.restAfter?.sec,
+    ...(kind === 'emom' && emomFields(block, report)),
+    ...(!kind && block.format.rounds && { kind: 'rounds' }),
+  };
+  if (kind === 'amrap' && !capSec) askLength(block, 'AMRAP', report);
+  // "Every 4 min do 8 squats" lasts as long as the work beside it.
+  if (kind === 'emom' && !fields.rounds && isOnly) askLength(block, 'EMOM', report);
+  return omitBy(fields, isNil);
+}
+
+/** Rounds of one exercise are its sets, and a list done once needs no group. */
+function asLoneItems(
+  { members, roundRest, restAfter },
+  { kind, rounds, roundsUpTo, capSec, result },
+) {
+  const { item, work } = members.at(-1);
+  const rest = roundRest ?? restAfter;
+  const isSets = members.length === 1 && !item.sets && !restAfter;
+  if (
+    kind !== 'rounds' ||
+    capSec ||
+    result ||
+    (rest && item.restSec !== null) ||
+    (roundRest && restAfter)
+  )
+    return null;
+  if ((rounds > 1 || roundsUpTo) && (!isSets || work.printed)) return null;
+  const upTo = omitBy({ sets: roundsUpTo, restSec: rest?.upTo?.sec, ...item.upTo }, isNil);
+  const last = {
+    ...item,
+    ...((rounds > 1 || roundsUpTo) && { sets: rounds }),
+    ...(rest && { restSec: rest.sec }),
+    ...(Object.keys(upTo).length > 0 && { upTo }),
+  };
+  if (rest?.kept) addToNote(last, rest);
+  return [...members.slice(0, -1).map((member) => member.item), last];
+}
+
+/** "3 x 5 min AMRAP" and "2 rounds of 21-15-9" are that many groups. */
+function timesOver({ format, members, header }, { next, report }) {
+  const { kind, rounds, ladder } = format;
+  const steps = ladder?.[0].steps.length;
+  if (!rounds || (kind !== 'amrap' && (!ladder || steps === rounds))) return 1;
+  const lines = uniq(members.map(({ work }) => work.line));
+  const mayDiffer =
+    members.some(({ work }) => work.label) ||
+    (lines.length === rounds && members.length > rounds) ||
+    (next &&
+      !next.header &&
+      !next.members[0].item.easy &&
+      next.members[0].exercise.category !== 'mobility');
+  if (
+    !mayDiffer &&
+    !format.roundsUpTo &&
+    Number.isInteger(rounds) &&
+    rounds * members.length <= LIMITS.sessionItems
+  )
+    return rounds;
+  report.doubt(header.line, 'What is repeated? Give each part its own heading, like AMRAP 6 min');
+  return 1;
+}
+
+/** `id` is for the block's group, `next` is the block after it, and `isOnly` says that it is alone. */
+export function itemsOf(written, { id, ...context }) {
+  const { report } = context;
+  const block = withSetsAsRounds(written);
+  const { members, roundRest, restAfter } = block;
+  const fields = groupFields(block, context);
+  const { error } = orRefusal(() => checkGroupLimits(fields)) ?? {};
+  if (error) {
+    for (const { line } of [
+      ...(block.headers ?? [members[0].work]),
+      roundRest ?? [],
+      restAfter ?? [],
+    ].flat())
+      report.doubt(line, error);
+    return members.map(({ item }) => item);
+  }
+  const times = timesOver(block, context);
+  const lone = times === 1 && asLoneItems(block, fields);
+  if (lone) return lone;
+
+  // A group's rest has no range and no note.
+  for (const rest of [roundRest, restAfter]) if (rest?.upTo || rest?.kept) report.note(rest);
+  return Array.from({ length: times }, (_, time) => {
+    const { restSec, ...others } = fields;
+    const between = time < times - 1 && (restSec ?? others.restAfterSec);
+    const group =
+      times === 1
+        ? { ...fields, id }
+        : { ...others, ...(between && { restAfterSec: between }), id: `${id}-${time + 1}` };
+    return members.map(({ item }) => ({ ...item, group }));
+  }).flat();
+}

@@ -1,0 +1,94 @@
+// A block's work as `members` of { work, exercise, item }, with the amounts that its format gives.
+import { LIMITS } from '../../records/limits.js';
+import { choice } from '../refusal.js';
+import { isSteady } from '../speeds.js';
+import { worksOf } from './blocks.js';
+import { readItem } from './item.js';
+import { fits, spanOf, typedOf } from './shapes.js';
+import { hasAmount, tokensIn } from './statements.js';
+
+const USUAL_AMOUNTS = {
+  reps: ['10 reps', '20 reps', 'max reps'],
+  load: ['5 reps', '10 reps', 'max reps'],
+  time: ['30 s', '1 min', '5 min'],
+  distance: ['20 m', '50 m', '100 m'],
+  steady: ['250 m', '500 m', '1 km'],
+};
+
+const leadingLadder = (work) => (tokensIn(work)[0].steps ? tokensIn(work)[0] : null);
+
+/** "21-15-9 thrusters and pull-ups", and lines that each open with a ladder, are done in turn. */
+function withLadder(block) {
+  const { format } = block;
+  const works = worksOf(block);
+  const ladders = works.map(leadingLadder);
+  if (format.ladder || format.rounds || works.length < 2 || !ladders[0]) return format;
+  if (works.slice(1).every((work) => !hasAmount(work))) return { ...format, ladder: [ladders[0]] };
+  const { length } = ladders[0].steps;
+  const fitsIn = (work, index) =>
+    ladders[index]?.steps.length === length || fits(tokensIn(work), 'scope');
+  return works.every(fitsIn) ? { ...format, ladder: [ladders[0]] } : format;
+}
+
+function withGivenAmount(work, { ladder, workSec }, { header, shared = [] }) {
+  const lacksAmount = !fits(
+    tokensIn(work).filter(({ pair }, index) => !pair || index === 0),
+    'number|reps|distance|time|calories',
+  );
+  const given =
+    ladder?.map((token) => ({ ...token, shared: true })) ??
+    (workSec && [{ ...spanOf([header]), type: 'time', sec: workSec }]);
+  const [first, ...others] = work.parts;
+  const takes = given && lacksAmount && !(ladder && fits(first.tokens, 'max'));
+  const parts = [takes ? { ...first, tokens: [...given, ...first.tokens] } : first, ...others];
+  return { ...work, source: work, takes, parts: [...parts, ...shared] };
+}
+
+const hasFigures = ({ reps, distanceM, durationSec, calories, max }) =>
+  Boolean(reps || distanceM || durationSec || calories || max);
+
+/** Asks about each exercise that is left with nothing to do. */
+export function askAmounts(members, report) {
+  for (const { work, exercise, item, doubted } of members) {
+    if (doubted || work.printed || hasFigures(item) || exercise.category === 'mobility') continue;
+    const name = spanOf(work.parts[0].tokens);
+    const amounts =
+      USUAL_AMOUNTS[
+        isSteady(exercise) && exercise.measure === 'distance' ? 'steady' : exercise.measure
+      ];
+    report.doubt(
+      work.line,
+      `${exercise.name} has no amount. How much?`,
+      amounts.map((amount) => choice(amount, name, `${typedOf(name)} ${amount}`)),
+    );
+  }
+}
+
+export function withMembers(block, context) {
+  const format = withLadder(block);
+  const steps = format.ladder?.[0].steps.length;
+  const roundCount = steps ?? format.result?.rounds ?? format.rounds;
+  const isStorable = Number.isInteger(roundCount) && roundCount >= 1 && roundCount <= LIMITS.rounds;
+  const works = worksOf(block).map((work) => withGivenAmount(work, format, block));
+  const members = works
+    .map((work) =>
+      readItem(work, {
+        ...context,
+        roundCount: isStorable && (format.kind !== 'amrap' || !format.rounds) ? roundCount : 1,
+      }),
+    )
+    .filter(Boolean);
+  if (block.format.ladder && !works.some(({ takes }) => takes)) {
+    context.report.doubt(
+      format.ladder[0].line,
+      'Which exercises is this ladder for? List them with no amounts',
+    );
+  }
+  if (format.workSec && !works.every(({ takes }) => takes))
+    context.report.note(spanOf(block.header.line.tokens));
+  for (const { item } of members) {
+    if (format.offSec) item.restSec ??= format.offSec;
+    if (format.sets && !format.rounds) item.sets ??= format.sets;
+  }
+  return { ...block, format, members };
+}

@@ -1,0 +1,179 @@
+// Which exercise a piece of work is: one in the library, a new one, or the run that goes unsaid.
+import upperFirst from 'lodash/upperFirst.js';
+import { exerciseFromName, findExercise } from '../../library/library.js';
+import { nameKey } from '../../library/names.js';
+import { LIMITS } from '../../records/limits.js';
+import { choice, quote, refuse } from '../refusal.js';
+import { isSteady } from '../speeds.js';
+import { allOf, firstOf, fits, is, spanOf, typedOf } from './shapes.js';
+import { tokensIn } from './statements.js';
+
+const BOOKENDS = ['warmUp', 'coolDown'];
+const KIT = [
+  [/^(db|dumbbell)s?$/, 'dumbbell'],
+  [/^(kb|kettlebell)s?$/, 'kettlebell'],
+  [/^(sandbag|bag)$/, 'sandbag'],
+  [/^(bb|barbell)$/, 'barbell'],
+  [/^(bw|body ?weight|unweighted|unloaded)$/, 'bodyweight'],
+];
+// With no sign of a load, the bare name is the bodyweight exercise.
+const UNLOADED = new Map([
+  ['squat', 'airSquat'],
+  ['lunge', 'walkingLunge'],
+]);
+const MOST_LIFTED_REPS = 12;
+const SHORTEST_RUN_M = 100;
+
+const kitOf = ({ text }) => KIT.find(([pattern]) => pattern.test(text))?.[1];
+export const isBookend = ({ exerciseId }) => BOOKENDS.includes(exerciseId);
+
+/** The neighbouring tokens that make up the name around `anchor`. */
+function nameAround(anchor, tokens) {
+  const belongs = (token) =>
+    token && !isBookend(token) && (is(token, 'word|exercise') || token.equipment || kitOf(token));
+  let [from, to] = [tokens.indexOf(anchor), tokens.indexOf(anchor)];
+  while (
+    belongs(tokens[from - 1]) ||
+    (is(tokens[from - 1], 'manner') && is(tokens[from - 2], 'word'))
+  )
+    from -= 1;
+  while (belongs(tokens[to + 1])) to += 1;
+  return tokens.slice(from, to + 1);
+}
+
+function newExercise(name, { library, now }) {
+  const span = spanOf(name);
+  const written = upperFirst(typedOf(span));
+  if (written.length > LIMITS.exerciseName) refuse(`Can’t read ${quote(span)} as an exercise`);
+  const known = findExercise(library, written);
+  return {
+    exercise: known ?? { ...exerciseFromName(written, { now }), builtIn: false },
+    name,
+    offered: !known && span,
+  };
+}
+
+/** "KB lunges" are not the station, and "20 squats" had no barbell. */
+function variantOf(anchor, { tokens, library }) {
+  const kitToken = tokens.find((token) => token !== anchor && kitOf(token));
+  const kit = kitToken && kitOf(kitToken);
+  const withKit = kit && findExercise(library, `${kit} ${anchor.text}`);
+  if (withKit) return { exercise: withKit, name: [anchor, kitToken] };
+
+  const unloadedId = UNLOADED.get(nameKey(anchor.text));
+  const isLift =
+    unloadedId === 'airSquat' &&
+    (fits(tokens, 'rpe') ||
+      firstOf(tokens, '(?<= number times|sets .?) (number|reps)')?.count <= MOST_LIFTED_REPS ||
+      (fits(tokens, '^ exercise') &&
+        firstOf(tokens, 'number')?.steps?.every(({ count }) => count <= MOST_LIFTED_REPS)));
+  const loaded =
+    isLift ||
+    fits(tokens, 'load|percent|raceLoad') ||
+    tokens.some(
+      ({ text, pair }) =>
+        /^(heavy|weighted|loaded)$/.test(text) || (pair && tokens[0].text !== text),
+    );
+  const otherKit = kit && unloadedId === 'walkingLunge';
+  if (unloadedId && (!loaded || otherKit))
+    return { exercise: library.get(unloadedId), name: [anchor] };
+
+  const travels =
+    anchor.exerciseId === 'burpee' && firstOf(tokens, '(?<! in) distance')?.distanceM >= 10;
+  const lifted = anchor.text === 'rows' && !fits(tokens, 'distance|time|calories');
+  const id = (travels && 'burpeeBroadJump') || (lifted && 'bentOverRow') || anchor.exerciseId;
+  return { exercise: library.get(id), name: [anchor] };
+}
+
+function impliedExercise(work, { library, implied }) {
+  const tokens = tokensIn(work);
+  const bookend = tokens.find(isBookend);
+  const subject = library.get(work.subjectId);
+  const far = firstOf(tokens, 'distance')?.distanceM >= SHORTEST_RUN_M;
+  if (subject && (!bookend || isSteady(subject))) return subject;
+  if (bookend && !far && !(implied.onlyRuns && fits(tokens, 'time')))
+    return library.get(bookend.exerciseId);
+  const paced =
+    fits(tokens, 'effort|easy|pace|at time') && !/500/.test(firstOf(tokens, 'pace')?.text);
+  const runs = far
+    ? paced || bookend || implied.runs || fits(tokens, 'manner|rpe')
+    : fits(tokens, 'time') &&
+      ((paced && (implied.runs || implied.onlyRuns)) ||
+        (implied.runs && implied.onlyRuns && fits(tokens, 'times|manner|rpe')));
+  if (runs && (!implied.ergs || /km|mi/.test(firstOf(tokens, 'pace')?.text)))
+    return library.get('run');
+
+  const amount = firstOf(tokens, 'distance|time|calories');
+  const typed = amount && typedOf(amount);
+  const options = [...(amount?.type === 'calories' ? ['bike'] : ['run']), 'row', 'skiErg'].map(
+    (id) => library.get(id).name,
+  );
+  const formats = fits(tokens, '^ (for|in)? time of? $') ? ['AMRAP', 'Time cap'] : [];
+  return refuse(
+    `What is ${quote({ text: typedOf(spanOf(work.parts[0].tokens)) })} for?`,
+    amount ? [...formats, ...options].map((name) => choice(name, amount, `${typed} ${name}`)) : [],
+  );
+}
+
+/**
+ * { exercise, name, offered }: `name` holds the tokens that were taken for it, and `offered` is
+ * where a name that the library lacks was typed.
+ */
+export function chooseExercise(work, context) {
+  const { library } = context;
+  const tokens = tokensIn(work);
+  if (work.printed) return { exercise: library.get(tokens[0].exerciseId), name: [tokens[0]] };
+  const named = allOf(tokens, 'exercise').filter((token) => !isBookend(token));
+  const anchor = named.find(({ loose }) => !loose) ?? named[0] ?? firstOf(tokens, 'word');
+  if (!anchor) {
+    const exercise = impliedExercise(work, context);
+    return { exercise, name: tokens.filter(({ exerciseId }) => exerciseId === exercise.id) };
+  }
+
+  const name = nameAround(anchor, work.parts.find((part) => part.tokens.includes(anchor)).tokens);
+  const exercise = library.get(anchor.exerciseId);
+  const isOther = (token) =>
+    token.exerciseId &&
+    token.exerciseId !== anchor.exerciseId &&
+    !(token.loose && token.exerciseId !== 'farmersCarry');
+  const second = named.find(
+    (token) =>
+      isOther(token) &&
+      !name.includes(token) &&
+      !is(tokens[tokens.indexOf(token) - 1], 'on|with|at|in'),
+  );
+  if (second)
+    refuse(`Put a + between ${quote(anchor)} and ${quote(second)}, each with its amounts`);
+  // Any word may describe a run or a station, where "Zercher" makes another squat.
+  const takesAnyWord =
+    exercise &&
+    !(anchor.loose && exercise.category === 'station') &&
+    (isSteady(exercise)
+      ? exercise.category !== 'mobility' &&
+        exercise.id !== 'walk' &&
+        fits(tokens, 'distance|time|calories')
+      : exercise.category === 'station');
+  const isNew = !exercise || name.some(isOther) || (fits(name, 'word') && !takesAnyWord);
+  return isNew ? newExercise(name, context) : variantOf(anchor, { tokens, library });
+}
+
+/** What the whole text says about work with no name: whether it mentions `runs`, `ergs`, or `onlyRuns`. */
+export function impliedBy(lines, works, library) {
+  const exercisesIn = (tokens) =>
+    allOf(tokens, 'exercise')
+      .map(({ exerciseId }) => library.get(exerciseId))
+      .filter(({ category }) => category !== 'mobility');
+  const mentioned = exercisesIn(lines.flatMap(({ tokens }) => tokens));
+  const isRun = ({ category, id }) => category === 'run' || id === 'walk';
+  const main = works.map(tokensIn).filter((tokens) => !tokens.some(isBookend));
+  return {
+    runs: mentioned.some(isRun),
+    ergs: mentioned.some(({ calories }) => calories),
+    onlyRuns:
+      main.length > 0 &&
+      main.every(
+        (tokens) =>
+          exercisesIn(tokens).every(isRun) && (fits(tokens, 'exercise') || !fits(tokens, 'word')),
+      ),
+  };
+}

@@ -1,0 +1,175 @@
+// What one piece of work says about the others in its block: a jog between repeats, a run between
+// stations, or a station for each round.
+import groupBy from 'lodash/groupBy.js';
+import omit from 'lodash/omit.js';
+import partition from 'lodash/partition.js';
+import { choice } from '../refusal.js';
+import { mayBeRecovery, mayTimeBoth } from '../work.js';
+import { addToNote } from './rests.js';
+import { firstOf, fits, spanOf, typedOf } from './shapes.js';
+import { tokensIn } from './statements.js';
+
+const scopeOf = ({ work }) => firstOf(tokensIn(work), 'scope');
+const placeOf = ({ work }) => spanOf(work.source.parts[0].tokens);
+
+/** Whether `second` is done after every set of `first`. */
+function followsEachSet(first, second) {
+  if (!(first.item.sets > 1) || second.item.sets > 1 || second.work.printed) return false;
+  const tokens = tokensIn(second.work);
+  if (
+    tokens.some(({ recovers }) => recovers) ||
+    ['sets', 'rounds'].includes(scopeOf(second)?.scope)
+  )
+    return true;
+  const { easy, exerciseId } = second.item;
+  const isGentle = easy || tokens.some(({ text }) => /^(jog|walk|float)/.test(text));
+  const isShort = mayBeRecovery(
+    { ...second.item, exerciseId: exerciseId === first.item.exerciseId ? 'run' : exerciseId },
+    first.item,
+  );
+  return (
+    isGentle && isShort && first.work.line === second.work.line && second.work.opener !== 'then'
+  );
+}
+
+function askReach(first, second, report) {
+  const { line, opener } = second.work;
+  const next = placeOf(second);
+  const once = (label) => choice(label, next, `then ${typedOf(next)}`);
+  if (second.work.printed || opener === 'then') return;
+  if (line !== first.work.line) {
+    if (
+      mayBeRecovery(second.item, first.item) &&
+      first.exercise.category === 'run' &&
+      /jog|walk/.test(line.text)
+    ) {
+      report.doubt(line, 'Is that the recovery between repeats?', [
+        choice('Between repeats', next, `${typedOf(next)} between`),
+        once('Once, after them'),
+      ]);
+    }
+    return;
+  }
+  const opening = first.work.parts[0].tokens;
+  const joined =
+    ['plus', 'into', 'slash'].includes(opener) ||
+    (opener === 'comma' && first.item.exerciseId !== second.item.exerciseId);
+  const mayRepeat =
+    fits(opening, '^ (number times | sets)') &&
+    !first.item.restSec &&
+    !second.item.sets &&
+    second.exercise.category !== 'mobility' &&
+    (first.exercise.measure !== 'load' || second.item.reps);
+  if (joined && mayRepeat && first.item.sets > 1) {
+    const count = spanOf(opening.slice(0, fits(opening, '^ sets') ? 1 : 2));
+    report.doubt(line, 'Do both exercises repeat?', [
+      choice('Both repeat', count, `${typedOf(opening[0]).replace(/\s*sets?/i, '')} rounds `),
+      once(`Only ${first.exercise.name}`),
+    ]);
+  } else if (
+    joined &&
+    !first.item.sets &&
+    second.item.sets > 1 &&
+    fits(
+      second.work.parts[0].tokens,
+      '^ [^ exercise] .* exercise .* (times number | sets | repeats) $',
+    )
+  ) {
+    const count = second.work.parts[0].tokens.findLast(
+      ({ kind, type }) => kind === 'times' || type === 'sets' || type === 'repeats',
+    );
+    report.doubt(line, 'Do both exercises repeat?', [
+      choice('Both repeat', count, `, ${typedOf(count)}`),
+      once(`Only ${second.exercise.name}`),
+    ]);
+  } else if (mayTimeBoth(first, second)) {
+    report.doubt(line, `Is that time for ${second.exercise.name} alone?`, [
+      once(`${second.exercise.name} alone`),
+    ]);
+  }
+}
+
+/** "1km run between each station" stands between the others, or before or after each. */
+function interleaved(members) {
+  const [[between], others] = partition(
+    members,
+    (member) => scopeOf(member)?.scope === 'exercises',
+  );
+  if (!between || others.length !== members.length - 1 || others.length === 0) return members;
+  const { text } = scopeOf(between);
+  const woven = others.flatMap((member) =>
+    text.startsWith('before') ? [between, member] : [member, between],
+  );
+  return /^(before|after)/.test(text) ? woven : woven.slice(0, -1);
+}
+
+/** "Round 1: ski" and "Round 2: row" under "2 rounds" are each done once. */
+function unrolled(block, report) {
+  const isTurn = ({ work }) => work.label?.type === 'turn';
+  const turns = Object.values(groupBy(block.members.filter(isTurn), 'work.label.count'));
+  const { rounds, kind } = block.format;
+  if (turns.length === 0 || (!rounds && kind !== 'emom')) return block;
+  if (turns.length !== rounds || kind === 'emom') {
+    report.doubt(
+      block.header.line,
+      'These rounds differ. Write each one out, with no count above them',
+    );
+    return block;
+  }
+  const before = block.members.slice(0, block.members.findIndex(isTurn));
+  const after = block.members.slice(before.length).filter((member) => !isTurn(member));
+  const rested = (member, index, round) =>
+    block.roundRest && index === round.length - 1
+      ? { ...member, item: { ...member.item, restSec: block.roundRest.sec } }
+      : member;
+  const members = turns.flatMap((turn) => [...before, ...turn, ...after].map(rested));
+  return { ...block, members, roundRest: null, format: omit(block.format, 'rounds') };
+}
+
+/** Sets with work between them are rounds, and a timed jog between them is their rest. */
+function splitAtRecoveries(block, report) {
+  const blocks = [];
+  for (const member of block.members) {
+    const last = blocks.at(-1);
+    const first = last?.members[0];
+    if (!first || !followsEachSet(first, member)) {
+      if (first) askReach(last.members.at(-1), member, report);
+      blocks.push({ format: {}, members: [member] });
+    } else if (
+      member.item.durationSec &&
+      first.item.restSec === null &&
+      !member.item.restSec &&
+      /jog|walk|rec/.test(placeOf(member).text)
+    ) {
+      first.item.restSec = member.item.durationSec;
+      addToNote(
+        first.item,
+        spanOf(tokensIn(member.work).filter(({ line }) => line === member.work.line)),
+      );
+    } else last.members.push(member);
+  }
+  return blocks.map(({ members: [first, ...others] }, index) => {
+    const restAfter = index === blocks.length - 1 ? block.restAfter : null;
+    if (others.length === 0) return { format: {}, members: [first], restAfter };
+    const { sets: roundsUpTo, ...upTo } = first.item.upTo ?? {};
+    const item = {
+      ...omit(first.item, 'upTo'),
+      ...(Object.keys(upTo).length > 0 && { upTo }),
+      sets: null,
+    };
+    return {
+      format: { rounds: first.item.sets, roundsUpTo },
+      header: first.work,
+      members: [{ ...first, item }, ...others],
+      restAfter,
+    };
+  });
+}
+
+/** The blocks that this one comes to. */
+export function withNeighbours(written, report) {
+  const block = unrolled({ ...written, members: interleaved(written.members) }, report);
+  return Object.keys(block.format).length > 0 || block.roundRest
+    ? [block]
+    : splitAtRecoveries(block, report);
+}

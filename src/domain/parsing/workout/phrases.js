@@ -1,0 +1,69 @@
+// Step 3. Cuts a line's tokens into phrases of { opener, tokens, aside }. The `opener` is the role
+// of the mark in front, and an `aside` stood in brackets.
+import { fits, is, placeOf, roleOf, WORK } from './shapes.js';
+
+const SEPARATOR = 'comma|dash|colon|dot|slash|stroke|plus|then|into|end|stop';
+const NAME = '(exercise|word)';
+const LEAD = '(manner|tag|easy|effort|inCalories|detail|of)*';
+const AMOUNT = `((number times|sets of)? ${WORK})`;
+const SAID = `(${WORK} .* ${NAME} | ${NAME} .* ${WORK} | ${WORK} .* (effort|easy|pace))`;
+
+/** Where a phrase goes on to something else with no mark between, and the opener that stands for. */
+const SEAMS = [
+  ['(?<= .) note', 'comma'],
+  ['(?<= load|raceLoad|percent|effort) or', 'tail'],
+  [
+    `(?<= ${SAID} .*) (with|at|in|on|for)? manner* (or|advice|prose|to|vague|section|resting|working|every|repeat)`,
+    'tail',
+  ],
+  [`(?<= ${WORK} .*) with ${AMOUNT} ${LEAD} (exercise|easy)`, 'with'],
+  [
+    `(?<= ^ ${AMOUNT} .* exercise [^ times at in for of number sets]*) ${AMOUNT} ${LEAD} exercise`,
+    'comma',
+  ],
+  [`(?<= ^ exercise [^ exercise]* ${WORK}) exercise ${WORK}`, 'comma'],
+  ['(?<= times .* (time|distance) (manner|effort|on)) (time|distance) easy', 'comma'],
+];
+
+function cutAtSeams(phrase) {
+  const { tokens } = phrase;
+  if (fits(tokens, '^ (advice|or)') || fits(tokens, `^ [^ prose]* verb`)) return [phrase];
+  const seams = SEAMS.slice(0, phrase.opener === 'tail' ? 1 : undefined)
+    .map(([shape, opener]) => ({ place: placeOf(tokens, shape), opener }))
+    .filter(({ place }) => place > 0);
+  if (seams.length === 0) return [phrase];
+  const { place, opener } = seams.reduce((first, seam) =>
+    seam.place < first.place ? seam : first,
+  );
+  const rest = tokens.slice(opener === 'with' ? place + 1 : place);
+  return [
+    { ...phrase, tokens: tokens.slice(0, place), closer: opener },
+    ...cutAtSeams({ ...phrase, opener, tokens: rest }),
+  ];
+}
+
+/** What stands in brackets follows the phrase that it interrupts. `closer` is the mark behind. */
+export function splitPhrases(tokens) {
+  let outer = { opener: 'line', tokens: [] };
+  let current = outer;
+  let depth = 0;
+  const phrases = [outer];
+  function begin(opener) {
+    current = { opener, tokens: [], aside: depth > 0 };
+    if (depth === 0) outer = current;
+    phrases.push(current);
+  }
+  for (const token of tokens) {
+    if (token.type === 'open') {
+      depth += 1;
+      begin('open');
+    } else if (token.type === 'close') {
+      depth = Math.max(0, depth - 1);
+      if (depth === 0) current = outer;
+    } else if (is(token, SEPARATOR)) {
+      current.closer = roleOf(token);
+      begin(roleOf(token));
+    } else current.tokens.push(token);
+  }
+  return phrases.flatMap(cutAtSeams);
+}

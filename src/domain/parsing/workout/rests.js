@@ -1,0 +1,117 @@
+// Step 8. Gives each rest its place: after a set, between rounds, or between two blocks.
+import { LIMITS } from '../../records/limits.js';
+import { noteOf } from './item.js';
+import { spanOf } from './shapes.js';
+import { isWork } from './statements.js';
+
+const LONGEST_ROUND_REST_SEC = 150;
+
+const isRest = (entry) => entry?.type === 'rest';
+const repeats = ({ format }) => Boolean(format.rounds || format.ladder || format.kind === 'amrap');
+
+export function addToNote(item, span) {
+  const note = [item.note, noteOf([span])].filter(Boolean).join(', ');
+  if (note.length <= LIMITS.itemNote) item.note = note;
+}
+
+function restItems(members, rest) {
+  const free = members.filter(({ item }) => item.restSec === null);
+  for (const { item } of free) {
+    item.restSec = rest.sec;
+    if (rest.upTo) item.upTo = { ...item.upTo, restSec: rest.upTo.sec };
+    if (rest.kept) addToNote(item, rest);
+  }
+  return free.length > 0;
+}
+
+/** Sets a block's `roundRest` or `restAfter`, unless it has one. */
+function restBlock(block, field, rest) {
+  if (block[field]) return false;
+  block[field] = rest;
+  return true;
+}
+
+/** Whether a rest that ends a list of rounds comes once, before the next block. */
+function isBetweenBlocks(rest, { block, later }) {
+  const last = block.members.at(-1).work;
+  if (later.length === 0) return false;
+  if (rest.apart || !repeats(block) || block.format.kind === 'amrap') return true;
+  const isListed = rest.line === last.line || rest.line.depth > block.header.line.depth;
+  if (isListed || block.members.length === 1 || !later[0].header) return false;
+  if (isRest(later.findLast(({ header }) => header).entries.at(-1))) return false;
+  return later[0].header.line.gap === 1 || rest.sec > LONGEST_ROUND_REST_SEC;
+}
+
+function placeUnscoped(rest, { block, above, later }) {
+  const { entries, header, members } = block;
+  const isLast = !entries.slice(entries.indexOf(rest)).some(isWork);
+  if (above.length === 0) return header ? restBlock(block, 'roundRest', rest) : false;
+  const own = () => restItems(above.slice(-1), rest);
+  if (!isLast || !header) return own();
+  if (isBetweenBlocks(rest, { block, later })) return restBlock(block, 'restAfter', rest);
+  const othersRest =
+    members.length > 1 && members.slice(0, -1).every(({ item }) => item.restSec === rest.sec);
+  const isOwn =
+    !repeats(block) ||
+    othersRest ||
+    (above.at(-1).item.sets > 1 && rest.line === above.at(-1).work.line);
+  return (isOwn && own()) || restBlock(block, 'roundRest', rest);
+}
+
+function placeBetweenSets(rest, { block, above }) {
+  const last = above.at(-1);
+  const withSets = (members) => members.filter(({ item }) => item.sets > 1);
+  if (last?.item.sets > 1 && rest.line === last.work.line) return restItems([last], rest);
+  if (repeats(block) && !(last?.item.sets > 1)) return restBlock(block, 'roundRest', rest);
+  const listed = last ? above : block.members;
+  return restItems(withSets(listed).length > 0 ? withSets(listed) : listed, rest);
+}
+
+const PLACES = {
+  sets: placeBetweenSets,
+  rounds: (rest, place) =>
+    place.block.header ? restBlock(place.block, 'roundRest', rest) : placeBetweenSets(rest, place),
+  exercises: (rest, { block }) =>
+    restItems(
+      block.members.length > 1 && block.entries.some(({ scope }) => scope === 'rounds')
+        ? block.members.slice(0, -1)
+        : block.members,
+      rest,
+    ),
+  after: (rest, { block }) => restBlock(block, 'restAfter', rest),
+  blocks(rest, { block, blocks }) {
+    const parted = blocks.filter(({ header }) => header).slice(0, -1);
+    return parted.length > 0
+      ? parted.map((each) => restBlock(each, 'restAfter', rest)).includes(true)
+      : restBlock(block, 'roundRest', rest);
+  },
+};
+
+/** Whether a rest is one of an EMOM's intervals. */
+export const isEmptyInterval = (entry, { format, header }) =>
+  isRest(entry) &&
+  format.kind === 'emom' &&
+  !entry.apart &&
+  !entry.scope &&
+  (entry.sec === undefined || (entry.sec === format.intervalSec && entry.line !== header.line));
+
+export function placeRests(blocks, report) {
+  blocks.forEach((block, index) => {
+    for (const rest of block.entries.filter(
+      (entry) => isRest(entry) && !isEmptyInterval(entry, block),
+    )) {
+      if (rest.sec === undefined) {
+        report.note(spanOf(rest.tokens));
+        continue;
+      }
+      const before = block.entries.slice(0, block.entries.indexOf(rest));
+      const above = block.members.filter(({ work }) => before.includes(work.source));
+      const place = { block, blocks, above, later: blocks.slice(index + 1) };
+      if (Math.max(rest.sec, rest.upTo?.sec ?? 0) > LIMITS.restSec || rest.upTo?.sec === null)
+        report.doubt(rest.line, 'A rest can last an hour at most');
+      else if (block.members.length === 0 || !(PLACES[rest.scope] ?? placeUnscoped)(rest, place)) {
+        report.doubt(rest.line, 'What does this rest follow? Put it after its exercise');
+      }
+    }
+  });
+}

@@ -1,0 +1,86 @@
+// Figures written together become one token: the first of them, with the top of its range in
+// `upTo`, a ladder's `steps`, or the `pair` that a man and a woman choose from.
+import { is } from './shapes.js';
+
+const ONE = '(number|reps|distance|time|load|pace|calories|percent|rounds|sets|repeats)';
+// How many times the smaller figure the larger can be, for the two to belong together.
+const WIDEST = { range: 4, spacedRange: 2, pair: 1.7, loads: 3 };
+
+export const sizeOf = (token) =>
+  token.count ?? token.distanceM ?? token.sec ?? token.loadKg ?? token.paceSecPerKm;
+
+const spreadOf = (figures) => Math.max(...figures.map(sizeOf)) / Math.min(...figures.map(sizeOf));
+
+/** The figures of a run, all in the unit of its last, or null when they are of different kinds. */
+function figuresOf(run, readFigure) {
+  const written = run.filter((token) => is(token, ONE));
+  if (written.some(({ upTo, steps, pair }) => upTo || steps || pair)) return null;
+  const last = written.at(-1);
+  const unit = last.text.replace(/^[\d.,:]+/, '');
+  const lacksUnit = ({ type, twoPart }) => type === 'number' || (twoPart && last.type === 'pace');
+  const figures = written.map((token) =>
+    lacksUnit(token)
+      ? { ...readFigure(token.text + unit), line: token.line, start: token.start, end: token.end }
+      : token,
+  );
+  return figures.every(({ type }) => type === last.type) ? figures : null;
+}
+
+const ladder = (steps) => ({ ...steps[0], steps });
+
+function rangeOrLadder(figures, { run, widest }) {
+  if (figures.length > 2) return { ...ladder(figures), endless: run.at(-1).type === 'more' };
+  const [first, second] = figures;
+  if (spreadOf(figures) > widest) return null;
+  if (sizeOf(first) < sizeOf(second)) return { ...first, upTo: second };
+  if (first.type === 'pace') return { ...second, upTo: first };
+  return run[1].type === 'hyphen' ? ladder(figures) : null;
+}
+
+function pairOrLadder(figures, { run, after }) {
+  if (figures.length > 2) return ladder(figures);
+  const [first, second] = figures;
+  const isLoad = first.type === 'load';
+  if (!isLoad && (is(after, 'resting|easy') || /^(jog|walk)$/.test(after?.text))) return null;
+  if (!isLoad && run[1].type === 'slash' && run[0].type !== 'number') return null;
+  if (first.type === 'time' && !first.prime) {
+    return [first, { ...run[1], type: 'working' }, second, { ...second, type: 'resting' }];
+  }
+  const widest = isLoad || first.type === 'number' ? WIDEST.loads : WIDEST.pair;
+  return spreadOf(figures) <= widest ? { ...first, pair: figures } : null;
+}
+
+const SERIES = [
+  [
+    `${ONE} (hyphen ${ONE})+ ((hyphen|comma)? more)?`,
+    (figures, { run }) => rangeOrLadder(figures, { run, widest: WIDEST.range }),
+  ],
+  [`${ONE} (stroke ${ONE})+`, pairOrLadder],
+  [
+    `${ONE} to ${ONE} | number or ${ONE}`,
+    (figures, { run }) => rangeOrLadder(figures, { run, widest: WIDEST.range }),
+  ],
+  [
+    `${ONE} (dash ${ONE})+ | ${ONE} (comma ${ONE}){2,} (comma? more)?`,
+    (figures, { run }) => rangeOrLadder(figures, { run, widest: WIDEST.spacedRange }),
+  ],
+  [`${ONE} (slash ${ONE})+`, pairOrLadder],
+  // The splits of "4x1k run 4:10 4:05 4:02 3:58".
+  [
+    '(?<! resting) time (comma? time)+ (?! resting|exercise|easy)',
+    (figures) =>
+      figures.every(({ twoPart }) => twoPart) && spreadOf(figures) < WIDEST.pair
+        ? ladder(figures)
+        : null,
+  ],
+];
+
+/** Rules for `fuse`. `readFigure` gives the token for a text such as "30 secs". */
+export const seriesRules = (readFigure) =>
+  SERIES.map(([shape, make]) => [
+    shape,
+    (run, around) => {
+      const figures = figuresOf(run, readFigure);
+      return figures && make(figures, { run, ...around });
+    },
+  ]);

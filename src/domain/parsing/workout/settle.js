@@ -1,0 +1,251 @@
+// Gives a figure its meaning from the exercise: a wall ball's "10 ft" is a height, and "9/6 kg" is
+// one load for this athlete. A token marked `kept` also goes in the item's note, as typed.
+import maxBy from 'lodash/maxBy.js';
+import minBy from 'lodash/minBy.js';
+import { DIVISIONS } from '../../../data/race.js';
+import { toKg, toMetres } from '../../../utils/units.js';
+import { fieldsOf } from '../../library/library.js';
+import { isCarry } from '../counts.js';
+import { choice, quote, refuse } from '../refusal.js';
+import { isSteady } from '../speeds.js';
+import { sizeOf } from './series.js';
+import { allOf, firstOf, fits, fuse, is, spanOf, typedOf } from './shapes.js';
+
+const HIGHEST_TARGET_M = 5;
+const SHORTEST_REPEAT_M = 30;
+// The heavier of a pair, where only one unit has such a weight.
+const USUAL = {
+  kg: [6, 9, 12, 16, 22.5, 24, 28, 32, 42.5, 43],
+  lb: [14, 35, 44, 53, 75, 95, 115, 135, 155, 165, 185, 205, 225, 245, 275, 315],
+};
+const TIMED_OUTINGS = ['run', 'trailRun', 'row', 'skiErg', 'bike', 'airBike', 'walk'];
+
+const detail = () => ({ type: 'detail' });
+
+/** The same change to a token and to every figure of its series. */
+const recast = (token, change) => ({
+  ...token,
+  ...change(token),
+  ...(token.upTo && { upTo: recast(token.upTo, change) }),
+  ...(token.steps && { steps: token.steps.map((step) => recast(step, change)) }),
+  ...(token.pair && { pair: token.pair.map((each) => recast(each, change)) }),
+});
+const retype = (token, type) => recast(token, () => ({ type }));
+
+/** "(20/14)" has no unit, so the weights that gyms stock must tell. */
+function asLoads(token, exercise) {
+  const heavier = Math.max(...token.pair.map(sizeOf));
+  const raced = Object.values(DIVISIONS).some(({ loadsKg }) => loadsKg[exercise.id] === heavier);
+  const isPounds =
+    USUAL.lb.includes(heavier) ||
+    token.pair.some(({ count }) => [14, 35, 53].includes(count)) ||
+    (exercise.id === 'wallBall' && heavier >= 20);
+  if (!raced && !isPounds && !USUAL.kg.includes(heavier)) {
+    const typed = typedOf(token);
+    refuse(
+      `Is ${quote({ text: typed })} in kg or lb?`,
+      ['kg', 'lb'].map((unit) => choice(`${typed} ${unit}`, token)),
+    );
+  }
+  const unit = isPounds && !raced ? 'lb' : 'kg';
+  return recast(token, ({ count }) => ({
+    type: 'load',
+    unit,
+    count: undefined,
+    loadKg: toKg(count, unit),
+  }));
+}
+
+function chooseOfPair({ pair }, { division, units }) {
+  const [first, second] = pair;
+  const isConversion =
+    first.unit !== second.unit && Math.abs(sizeOf(first) / sizeOf(second) - 1) < 0.12;
+  if (isConversion)
+    return (
+      pair.find(({ unit }) => ['m', units.weightUnit, units.distanceUnit].includes(unit)) ?? first
+    );
+  return (/Women$/.test(division) ? minBy : maxBy)(pair, sizeOf);
+}
+
+const lengthRules = ({ exercise, tokens, inList }) => [
+  [
+    'distance',
+    ([token]) => {
+      const isHeight = exercise.measure === 'reps' && token.distanceM < HIGHEST_TARGET_M;
+      if (isHeight) return detail();
+      const covers = fieldsOf(exercise).includes('distanceM') || exercise.measure !== 'time';
+      const repeated =
+        (inList || fits(tokens, 'times')) &&
+        token.distanceM >= SHORTEST_REPEAT_M &&
+        !fits(tokens, 'easy|effort');
+      const isMetres =
+        covers &&
+        (!TIMED_OUTINGS.includes(exercise.id) || repeated || tokens.some(({ loose }) => loose));
+      return isMetres && token.letter === 'm' && !fits(tokens, 'in distance')
+        ? [recast(token, () => ({ letter: null }))]
+        : null;
+    },
+  ],
+  [
+    'time',
+    ([token]) => {
+      const inches = token.prime && /["”″]|''/.test(token.text);
+      if (inches && exercise.equipment.includes('box') && fits(tokens, 'number|reps'))
+        return detail();
+      if (
+        token.prime &&
+        !inches &&
+        exercise.measure === 'distance' &&
+        !isSteady(exercise) &&
+        token.sec >= 20 * 60
+      ) {
+        return [
+          recast(token, ({ sec }) => ({
+            type: 'distance',
+            prime: false,
+            sec: undefined,
+            distanceM: toMetres(sec / 60, 'ft'),
+          })),
+        ];
+      }
+      if (
+        token.prime &&
+        !inches &&
+        fits(tokens, '(?<! times) (number|reps) (?! times)') &&
+        ['wallBall', 'ropeClimb'].includes(exercise.id)
+      )
+        return detail();
+      // A clock beside other work, or with its unit, is not hours.
+      const isPlain = !fits(tokens, 'distance|at time|tag') && (inList || /min/.test(token.text));
+      return [recast(token, ({ twoPart }) => ({ prime: false, twoPart: twoPart && !isPlain }))];
+    },
+  ],
+];
+
+const pairRules = ({ exercise, tokens, ...athlete }) => [
+  [
+    'number',
+    ([token], { before, after }) => {
+      const others = allOf(tokens, 'number|reps|distance|time|calories|max').length > 1;
+      const isAmount =
+        !others ||
+        is(after, 'exercise|word|manner|inCalories') ||
+        (is(before, 'times') && !isCarry(exercise));
+      if (!token.pair || isAmount) return null;
+      if (exercise.equipment.includes('box') && exercise.measure === 'reps') return detail();
+      return [asLoads(token, exercise)];
+    },
+  ],
+  [
+    'number|reps|distance|calories|load|percent|time|pace|sets|repeats',
+    ([token]) => {
+      if (!token.pair) return null;
+      const chosen = {
+        ...chooseOfPair(token, athlete),
+        line: token.line,
+        start: token.start,
+        end: token.end,
+      };
+      const bothSides = is(token, 'number|reps') && token.pair[0].count === token.pair[1].count;
+      return bothSides
+        ? [chosen, { ...chosen, type: 'tag', kind: 'perSide' }]
+        : [{ ...chosen, kept: true }];
+    },
+  ],
+];
+
+/** The app stores a carry's load for one hand, and any other as the whole. */
+function twoWeights(run, exercise) {
+  const hands = isCarry(exercise) ? 1 : 2;
+  const load = recast(firstOf(run, 'load'), ({ loadKg }) => ({ loadKg: loadKg * hands }));
+  return [{ ...load, ...spanOf(run), kept: load.kept || hands === 2 }];
+}
+
+const loadRules = ({ exercise, tokens, units }) => [
+  [
+    '(?<! times) number times load | load times number (?! times)',
+    (run) => {
+      const hasWork = allOf(tokens, 'number|reps|distance|time|max').length > 1;
+      const isPair =
+        firstOf(run, 'number').count === 2 && hasWork && !exercise.equipment.includes('barbell');
+      return isPair ? twoWeights(run, exercise) : null;
+    },
+  ],
+  [
+    'load tag',
+    (run) =>
+      run[1].kind === 'perHand' ||
+      (run[1].kind === 'each' && exercise.equipment.includes('weights')) ||
+      (run[1].kind === 'perSide' && isCarry(exercise))
+        ? twoWeights(run, exercise)
+        : null,
+  ],
+  ['load assist', ([load]) => retype(load, 'assistance')],
+  [
+    'load',
+    ([load]) => {
+      const inOwnUnit = allOf(tokens, 'load').find(({ unit }) => unit === units.weightUnit);
+      const repeatsIt =
+        inOwnUnit &&
+        load.unit !== inOwnUnit.unit &&
+        Math.abs(load.loadKg / inOwnUnit.loadKg - 1) < 0.15;
+      return repeatsIt ? detail() : null;
+    },
+  ],
+];
+
+const countRules = ({ exercise, tokens }) => {
+  const counted = !isSteady(exercise)
+    ? !isCarry(exercise) && !exercise.equipment.includes('sled') && !exercise.hold
+    : !TIMED_OUTINGS.includes(exercise.id) && fieldsOf(exercise).length > 1;
+  const isOnlyAmount = allOf(tokens, 'number|reps|distance|time|calories|max').length === 1;
+  return [
+    ['number times (?= max)', ([number]) => [retype(number, 'sets')]],
+    [
+      '(number|reps) (?! times)',
+      ([token]) => (fits(tokens, 'inCalories') ? [retype(token, 'calories')] : null),
+    ],
+    // "6 reps of 400m" are sets.
+    [
+      'reps',
+      ([token]) =>
+        fits(tokens, 'distance | reps (of|times) time | time times reps')
+          ? [retype(token, 'repeats')]
+          : null,
+    ],
+    [
+      'sets',
+      ([token]) =>
+        allOf(tokens, 'number|reps').some(({ count }) => count >= 50)
+          ? null
+          : [retype(token, 'repeats')],
+    ],
+    [
+      '(?<! at|in|load times) times? number times? (?! times|load)',
+      (run, { before }) => {
+        const number = firstOf(run, 'number');
+        const mayBeLoad =
+          exercise.measure === 'load' &&
+          run.length === 1 &&
+          is(before, 'exercise') &&
+          number.count > 30 &&
+          !fits(tokens, 'load');
+        return counted && isOnlyAmount && !mayBeLoad ? [retype(number, 'reps')] : null;
+      },
+    ],
+    [
+      '(?<= number times | (sets|repeats) (of|times)?) number (?! times)',
+      ([token]) =>
+        counted && !isSteady(exercise) && !fieldsOf(exercise).includes('reps')
+          ? [retype(token, 'reps')]
+          : null,
+    ],
+  ];
+};
+
+/** `context` is the athlete's `division` and `units`, the `exercise`, and whether it is `inList`. */
+export const settleFigures = (written, context) =>
+  [lengthRules, pairRules, loadRules, countRules].reduce(
+    (tokens, rulesFor) => rulesFor({ ...context, tokens }).reduce(fuse, tokens),
+    written,
+  );

@@ -1,0 +1,70 @@
+// Patterns over tokens. A shape is a regular expression whose words are the tokens' roles, so
+// 'amrap (in|for)? time' fits "AMRAP in 12 minutes".
+import memoize from 'lodash/memoize.js';
+
+/** How much there is to do. */
+export const WORK = '(number|reps|distance|time|calories|max)';
+/** Whatever holds a number that must end in a field. */
+export const FIGURE =
+  '(number|reps|distance|time|calories|sets|repeats|rounds|load|pace|percent|rpe|laps|unclear)';
+
+const FIRST_MARK = 0xe000;
+const marks = new Map();
+
+function markOf(role) {
+  if (!marks.has(role)) marks.set(role, String.fromCharCode(FIRST_MARK + marks.size));
+  return marks.get(role);
+}
+
+const compile = memoize(
+  (shape) => new RegExp(shape.replace(/[a-z]+/gi, markOf).replace(/\s/g, ''), 'g'),
+);
+
+/** A link's role is its kind, such as `at` or `times`, and any other token's is its type. */
+export const roleOf = (token) => (token?.type === 'link' ? token.kind : token?.type);
+
+function spell(tokens) {
+  let spelt = '';
+  for (const token of tokens) spelt += markOf(roleOf(token));
+  return spelt;
+}
+
+/** The index of the first token of the first fit, or -1. */
+export const placeOf = (tokens, shape) => spell(tokens).search(compile(shape));
+export const fits = (tokens, shape) => placeOf(tokens, shape) >= 0;
+export const firstOf = (tokens, shape) => tokens[placeOf(tokens, shape)];
+export const is = (token, shape) => Boolean(token) && fits([token], shape);
+export const allOf = (tokens, shape) => tokens.filter((token) => is(token, shape));
+
+/** Where some neighbouring tokens stand, as one token would have it. */
+export const spanOf = (tokens) => ({
+  line: tokens[0].line,
+  start: tokens[0].start,
+  end: tokens.at(-1).end,
+  text: tokens
+    .map(({ text, start }, index) => (start > tokens[index - 1]?.end ? ` ${text}` : text))
+    .join(''),
+});
+
+export const typedOf = ({ line, start, end }) => line.typed.slice(start, end);
+
+/**
+ * Replaces each fit with what `make(run, { before, after })` gives: the fields of one token, a list
+ * of tokens, or null to leave it.
+ */
+export function fuse(tokens, [shape, make]) {
+  const spelt = spell(tokens);
+  if (spelt.search(compile(shape)) < 0) return tokens;
+  const fused = [];
+  let done = 0;
+  for (const { 0: fit, index } of spelt.matchAll(compile(shape))) {
+    const run = tokens.slice(index, index + fit.length);
+    const made = make(run, { before: tokens[index - 1], after: tokens[index + fit.length] }) ?? run;
+    fused.push(
+      ...tokens.slice(done, index),
+      ...(Array.isArray(made) ? made : [{ ...made, ...spanOf(run) }]),
+    );
+    done = index + fit.length;
+  }
+  return fused.concat(tokens.slice(done));
+}

@@ -1,0 +1,104 @@
+// Step 1. Each typed line in one plain spelling, remembering where each character was typed.
+import { foldText } from '../../library/names.js';
+import { inDigits, WORDED_NUMBER } from '../../library/numberWords.js';
+import { LINE_BREAK, RULED_LINE } from '../lines.js';
+
+const BULLET = String.raw`[-–—•◦▪‣·>+→●○■✓]+\s*|\*\s+|(?![♀♂])\p{Extended_Pictographic}\uFE0F?\s*`;
+const NUMBERING = String.raw`\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|[a-h]\d\s+|\d\uFE0F?\u20E3\s*`;
+const MARGIN = new RegExp(
+  String.raw`^\p{Cf}*(\s*)(${BULLET})?(?:\*\*)?(${NUMBERING})?(?:\[[ x]?\]\s*)?`,
+  'iu',
+);
+
+const MEN = '(?:(?:men|male|guy)s?|m|♂)';
+const WOMEN = '(?:(?:women|female|girl)s?|ladies|[fw]|♀)';
+const SEX = `(?:${MEN}|${WOMEN})(?![a-z])`;
+const LOAD = String.raw`(?:2 ?x ?)?(\d[\d.]* ?(?:kgs?|lbs?|#))`;
+const BETWEEN = '(?: ?[,/|;] ?| and | )';
+
+/** Each is a pattern and its replacement, applied in turn. */
+const RESPELLINGS = [
+  [/\p{Cf}|\p{M}|\*\*|__|(?<=\p{L})['’]/gu, ''],
+  [/[×✕]|(?<=\d[a-z]{0,2} ?)\*(?= ?\d)/g, 'x'],
+  [/(?<=\d) ?½/g, '.5'],
+  [/½|(?<![\d/])1\/2(?= ?(?:mi|k|h))/g, '0.5'],
+  [/¼|(?<![\d/])1\/4(?= ?mi)/g, '0.25'],
+  [/[‐-–−]/g, '-'],
+  [/—/g, ' - '],
+  [/[•∙]/g, '·'],
+  [/[➡➔➜⇒⟶]/g, '→'],
+  [/(?![a-z])\p{L}|[０-９]/gu, (letter) => foldText(letter.normalize('NFKC'))],
+  [/(?<=\S) *\t\s*(?=\S)/g, ' | '],
+  [/\s{2,}|[^\S ]/g, ' '],
+  [/^ | $/g, ''],
+  [WORDED_NUMBER, inDigits],
+  [/(?<=\d) point (?=\d)/g, '.'],
+  [/(?<=\d) oh (?=\d\b)/g, ':0'],
+  [/\btwice(?: through)?\b/g, '2 times'],
+  [/(?<![\w)]):(?=\d\d\b)/g, '0:'],
+  [/(?<=\b0:\d\d) ?sec(?:ond)?s?\b/g, ''],
+  [/(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|cal|rd|alt|approx|max|incl|reps?))\.(?! rest \d)/g, ''],
+  [/(?<=(?:^|[^\d x]|[a-wyz] )\d) (?=000 ?m)/g, ''],
+  [/(?<![\d,])\d+(?:,\d{1,3}){2,}/g, (list) => list.replaceAll(',', '-')],
+  // The 10 of "12 min 10 burpees" is not seconds.
+  [/(?<=\d ?min(?:ute)?s?) (?=\d\d (?!s\b|sec|pace|each|per|rest)[a-z])/g, ' , '],
+  [/(?<=\d:\d\d) ?(?=(?:km|mi|mile) pace)/g, '/'],
+  [/(?<=\d ?|\b)rft\b/g, ' rounds for time'],
+  [/(?<=^\d\d?)r\b/g, ' rounds'],
+  [/(?<=\d)(?: ?x| total| full| big)? +(?=(?:rounds|sets)\b)/g, ' '],
+  [new RegExp(`(?<![a-z]|\\d ?)${SEX}:? ?${LOAD}${BETWEEN}${SEX}:? ?${LOAD}`, 'g'), '$1/$2'],
+  [new RegExp(`${LOAD} ?(?:for )?${SEX}${BETWEEN}${LOAD} ?(?:for )?${SEX}`, 'g'), '$1/$2'],
+  [/(?<=2 ?x ?[\d.]+ ?(?:kg|lb)?s?) ?\/ ?2 ?x ?/g, '/'],
+  [/\b(\d+) ?(?:l|left) ?[/+,] ?\1 ?(?:r|right)\b/g, '$1 e/s'],
+  [/\bw\/(?:u|up)\b/g, 'warm-up'],
+  [/\b[cw]\/d\b/g, 'cool-down'],
+];
+
+const expand = (replacement, match) =>
+  typeof replacement === 'function'
+    ? replacement(match[0])
+    : replacement.replace(/\$(\d)/g, (_, group) => match[group]);
+
+function respell({ text, spans }, [pattern, replacement]) {
+  if (text.search(pattern) < 0) return { text, spans };
+  const respelt = { text: '', spans: [] };
+  let done = 0;
+  for (const match of text.matchAll(pattern)) {
+    const written = expand(replacement, match);
+    const after = match.index + match[0].length;
+    const span = { start: spans[match.index].start, end: spans[after - 1].end };
+    respelt.text += text.slice(done, match.index) + written;
+    respelt.spans.push(...spans.slice(done, match.index), ...Array(written.length).fill(span));
+    done = after;
+  }
+  return { text: respelt.text + text.slice(done), spans: respelt.spans.concat(spans.slice(done)) };
+}
+
+function plainLine(typed) {
+  const [margin, indent, bullet, numbering] = MARGIN.exec(typed);
+  const text = typed.slice(margin.length).replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase());
+  const spans = Array.from({ length: text.length }, (_, index) => ({
+    start: margin.length + index,
+    end: margin.length + index + 1,
+  }));
+  return {
+    ...RESPELLINGS.reduce(respell, { text, spans }),
+    depth: indent.length + (bullet || numbering ? 2 : 0),
+    numbering: numbering && (/^\(?\d/.test(numbering) ? 'number' : 'letter'),
+  };
+}
+
+/**
+ * The lines that hold anything: `typed` as it came, its plain `text`, and the `spans` of `typed`
+ * that each character of that stands for. The layout is in the line's `number`, the `gap` from the
+ * line before, the `depth` of its indent and bullet, and its kind of `numbering`.
+ */
+export function plainLines(pasted) {
+  const lines = [];
+  pasted.split(LINE_BREAK).forEach((typed, index) => {
+    if (!/[^\s\p{Cf}]/u.test(typed) || RULED_LINE.test(typed)) return;
+    const number = index + 1;
+    lines.push({ ...plainLine(typed), typed, number, gap: number - (lines.at(-1)?.number ?? 0) });
+  });
+  return lines;
+}

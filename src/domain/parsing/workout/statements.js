@@ -1,0 +1,260 @@
+// Step 4. What each phrase of a line says. A statement has its `line` and one of these types:
+//   work     one exercise: its `parts`, which are phrases, and the `remarks` for its note
+//   format   how a list is done             rest   a rest, with no `sec` for an EMOM's empty interval
+//   break    "then", which may end a list   label  "Min 1" or "Round 2"
+//   heading  ends a list, and is a note     remark a note
+//   doubt    may be work, and is not read
+import partition from 'lodash/partition.js';
+import { roundsFormat } from './formatRules.js';
+import { splitPhrases } from './phrases.js';
+import { allOf, FIGURE, firstOf, fits, is, placeOf, spanOf, typedOf, WORK } from './shapes.js';
+
+const COUNT =
+  '^ (section|manner)* (for? sets | number times | times number | repeats) (of|tag|manner)* $';
+const LADDER =
+  '^ manner* (number|reps|calories|distance|time) (of|tag|manner|inCalories|prose|vague)* $';
+const SENTENCE = 'prose|verb|to|or|advice|vague|resting|working|every|repeat|cap|more|result';
+const QUALITY = 'effort|easy|raceLoad|max|inCalories|heartRate|tag|scope';
+// Words that ask for work though they hold no number.
+const PRESCRIBES = /\b(repeat|reverse order|in reverse|back (down|up) the|(work|build)( up)? to)\b/;
+const LEFT_OPEN = /^(your|any|1|choose|pick) |choice|weakest/;
+
+export const tokensIn = ({ parts }) => parts.flatMap(({ tokens }) => tokens);
+export const isWork = (statement) => statement?.type === 'work';
+export const hasAmount = (work) => fits(tokensIn(work), WORK);
+export const isNamed = (work) => fits(tokensIn(work), 'exercise|word');
+
+/** The "one" of "one works while one rests" is not a figure. */
+const isFigure = (token) =>
+  is(token, `${FIGURE}|rest|format`) &&
+  (/\d/.test(typedOf(token)) || (/^\d/.test(token.text) && token.type !== 'number'));
+
+const isSentence = (tokens) => fits(tokens, SENTENCE) || allOf(tokens, 'word').length > 4;
+
+/** The exercise that a phrase may say more about. */
+function workInHand({ statements }) {
+  const last = statements.findLast(
+    ({ type, trails }) =>
+      ['work', 'break', 'label'].includes(type) || (type === 'format' && !trails),
+  );
+  return isWork(last) ? last : null;
+}
+
+function addRemark(phrase, said) {
+  const work =
+    phrase.opener !== 'stop' && said.statements.at(-1)?.type !== 'remark' && workInHand(said);
+  if (work) work.remarks.push(spanOf(phrase.tokens));
+  else said.add('remark', { tokens: phrase.tokens });
+}
+
+function addWords(phrase, said) {
+  const { tokens, aside } = phrase;
+  const prescribes =
+    tokens.some(isFigure) ||
+    (!aside && !workInHand(said) && PRESCRIBES.test(spanOf(tokens).text)) ||
+    fits(tokens, 'number exercise | ^ repeat') ||
+    (fits(tokens, 'vague') &&
+      !fits(tokens, 'verb|resting|section') &&
+      (['plus', 'into'].includes(phrase.opener)
+        ? workInHand(said)
+        : LEFT_OPEN.test(spanOf(tokens).text) && !workInHand(said)));
+  if (prescribes) said.add('doubt', { tokens });
+  else addRemark(phrase, said);
+}
+
+/** Whether "3km tempo" after "2km easy" is another piece of work, and not more about the first. */
+function isNextPiece({ tokens, opener, aside }, work) {
+  if (aside || ['dot', 'colon', 'tail'].includes(opener) || !hasAmount(work)) return false;
+  if (!fits(tokens, 'distance|time')) return false;
+  if (['plus', 'stop', 'with'].includes(opener)) return true;
+  const before = tokensIn(work);
+  if (!fits(before, 'distance|time')) return false;
+  const length = firstOf(tokens, 'distance|time');
+  return fits(tokens, 'times|effort|easy|manner')
+    ? !length.twoPart || fits(tokens, 'easy')
+    : !isNamed(work) && length.type === 'distance';
+}
+
+function addWork(phrase, said) {
+  const { tokens, aside, opener } = phrase;
+  const work = workInHand(said);
+  const begin = (fields) => said.add('work', { opener, parts: [phrase], remarks: [], ...fields });
+  const known = allOf(tokens, 'exercise').some(
+    ({ loose }) => !loose || !work || fits(tokens, WORK),
+  );
+  const figured = fits(tokens, `${FIGURE}|max`);
+  const isBookend =
+    fits(tokens, '^ exercise $') && ['warmUp', 'coolDown'].includes(tokens[0].exerciseId);
+
+  if (!work)
+    return known || figured || fits(tokens, '^ (manner|tag)* word+ $')
+      ? begin()
+      : addWords(phrase, said);
+  if (isBookend && opener !== 'plus' && opener !== 'stop') return work.parts.push(phrase);
+  if (known || fits(tokens, 'word')) {
+    if (!isNamed(work) && !fits(tokens, WORK) && (known || !aside)) return work.parts.push(phrase);
+    const recovers =
+      fits(tokens, '^ (time|distance) easy? exercise easy? scope? $') &&
+      /^(jog|walk|rec)/.test(firstOf(tokens, 'exercise').text);
+    const isOwn = aside
+      ? recovers
+      : known || fits(tokens, WORK) || (opener === 'plus' && !hasAmount(work));
+    return isOwn ? begin() : addWords(phrase, said);
+  }
+  if (isNextPiece(phrase, work)) return begin({ follows: work });
+  const qualifies = figured || (fits(tokens, QUALITY) && opener !== 'stop');
+  return qualifies ? work.parts.push(phrase) : addRemark(phrase, said);
+}
+
+/** A phrase that is only a count or a ladder heads a list, unless it is one exercise's. */
+function asFormat({ tokens, closer }, said) {
+  const works = said.statements.filter(isWork).length;
+  if (fits(tokens, COUNT) && (works !== 1 || !workInHand(said))) return roundsFormat(tokens);
+  const ladder = fits(tokens, LADDER) && firstOf(tokens, FIGURE);
+  if (!ladder?.steps || (workInHand(said) && closer !== 'colon')) return null;
+  const counted = fits(tokens, 'inCalories') ? [ladder, firstOf(tokens, 'inCalories')] : [ladder];
+  return { type: 'format', format: { ladder: counted }, kept: ladder.endless };
+}
+
+function addFormat(token, said, { trails, words = [] }) {
+  const inTurn = words.some(({ text }) => /^(alt|rotat)/.test(text));
+  said.add('format', { ...token, format: { ...token.format, ...(inTurn && { inTurn }) }, trails });
+  if (token.kept) said.add('remark', { tokens: [token] });
+}
+
+function isHeading({ tokens, closer, aside }, said) {
+  if (aside || fits(tokens, 'exercise') || (workInHand(said) && closer !== 'colon')) return false;
+  if (!fits(tokens, FIGURE)) {
+    const marked = closer === 'colon' || /^\s*(#|\*\*.*\*\*\s*$)/.test(said.line.typed);
+    if (workInHand(said)) return fits(tokens, 'section|bookend');
+    return marked || (fits(tokens, 'section|bookend') && !isSentence(tokens));
+  }
+  // "Conditioning 35 min" gives the length of what follows.
+  return (
+    fits(tokens, 'section') &&
+    allOf(tokens, FIGURE).every(({ type }) => type === 'time') &&
+    !fits(tokens, `${SENTENCE}|effort|easy`)
+  );
+}
+
+/** What is left of a phrase once its formats and rests are out. */
+function addContent(phrase, said, { besideFormat }) {
+  const { tokens } = phrase;
+  if (!fits(tokens, '[^ of for with in at on times]')) return;
+  const format = asFormat(phrase, said);
+  if (format) {
+    const kept = format.kept || fits(tokens, 'section|manner|prose');
+    addFormat({ ...format, ...spanOf(tokens), kept }, said, {
+      trails: Boolean(workInHand(said)) && phrase.closer !== 'colon',
+    });
+  } else if (fits(tokens, '^ resting $') && phrase.opener !== 'tail' && !phrase.aside)
+    said.add('rest', { ...spanOf(tokens), tokens });
+  else if (!besideFormat && isHeading(phrase, said)) said.add('heading', { tokens });
+  else if (
+    isSentence(tokens) ||
+    (fits(tokens, 'section') && !fits(tokens, `${WORK} .* exercise | exercise .* ${WORK}`))
+  )
+    addWords(phrase, said);
+  else if (besideFormat && !fits(tokens, `exercise|${FIGURE}`)) said.add('remark', { tokens });
+  else if (besideFormat && !fits(tokens, `exercise|${WORK}`) && !workInHand(said))
+    said.add('work', { parts: [phrase], remarks: [], opener: 'comma' });
+  else addWork(phrase, said);
+}
+
+function addPhrase(phrase, said) {
+  const { tokens, opener } = phrase;
+  const work = workInHand(said);
+  // In the app's own lines a rest after a dot is the item's.
+  if (
+    opener === 'dot' &&
+    work?.parts.length > 0 &&
+    fits(work.parts[0].tokens, '^ exercise $ | ^ [^ exercise]+ $') &&
+    fits(tokens, '^ rest $') &&
+    !tokens[0].scope
+  ) {
+    work.parts.push(phrase);
+    return;
+  }
+  if (fits(tokens, '(prose|verb) .* format | format .* verb | verb .* rest')) {
+    addWords(phrase, said);
+    return;
+  }
+  const [taken, content] = partition(tokens, (token) => is(token, 'format|rest'));
+  const named = placeOf(tokens, 'exercise');
+  const [leading, trailing] = partition(
+    taken,
+    (token) => tokens.indexOf(token) < named || (named < 0 && token.format),
+  );
+  const words = named < 0 ? content : [];
+  const add = (trails) => (token) =>
+    token.format ? addFormat(token, said, { trails, words }) : said.add('rest', token);
+  leading.forEach(
+    add(Boolean(work) && named < 0 && phrase.closer !== 'colon' && !fits(content, WORK)),
+  );
+  addContent({ ...phrase, tokens: content }, said, {
+    besideFormat: taken.some(({ format }) => format),
+  });
+  trailing.forEach(add(true));
+}
+
+/** Takes "Min 1", "Round 2" or "Buy-in" off the front of a phrase. */
+function withoutLabel(phrase, said) {
+  const [first, ...rest] = phrase.tokens;
+  const bookend = firstOf(phrase.tokens, 'bookend');
+  if (bookend && !phrase.aside) {
+    said.add('heading', { tokens: [bookend] });
+    return { ...phrase, tokens: phrase.tokens.filter((token) => token !== bookend) };
+  }
+  if (!is(first, 'slot|turn|place') || phrase.aside) return phrase;
+  said.add('label', { label: first });
+  return { ...phrase, tokens: rest };
+}
+
+/** "A + B, 3 rounds" is "3 rounds: A + B". */
+function withFormatsFirst(statements) {
+  const ordered = [];
+  for (const statement of statements) {
+    const start = ordered.findLastIndex(({ type }) =>
+      ['break', 'heading', 'format'].includes(type),
+    );
+    ordered.splice(statement.trails ? start + 1 : ordered.length, 0, statement);
+  }
+  return ordered;
+}
+
+export function statementsOf(line, tokens) {
+  const statements = [];
+  const said = {
+    line,
+    statements,
+    add: (type, fields) => statements.push({ ...fields, type, line }),
+  };
+  // Advice runs to the end of the bracket or sentence that it opens, and so does prose.
+  let voice = null;
+  for (const written of splitPhrases(tokens)) {
+    const { opener, aside } = written;
+    if (
+      opener === 'stop' ||
+      (voice?.aside && (!aside || opener === 'open')) ||
+      (opener === 'colon' && !voice?.advises)
+    )
+      voice = null;
+    if (['then', 'into', 'end'].includes(opener) && !aside && !voice) said.add('break', { opener });
+    const phrase = voice ? written : withoutLabel(written, said);
+    if (phrase.tokens.length === 0) continue;
+
+    const advises =
+      fits(phrase.tokens, '^ (manner|word|section|with|at|in)? (advice|or)') &&
+      !fits(phrase.tokens, '^ advice .* format');
+    const opens = opener === 'open' || opener === 'stop' || !statements.some(isWork);
+    if (fits(phrase.tokens, '^ note')) addRemark(phrase, said);
+    else if (fits(phrase.tokens, '^ format $') && phrase.tokens[0].format.capSec)
+      addPhrase(phrase, said);
+    else if (advises || voice?.advises) addRemark(phrase, said);
+    else if (voice && !fits(phrase.tokens, '^ (format|rest)')) addWords(phrase, said);
+    else addPhrase(phrase, said);
+    if (opens && (advises || fits(phrase.tokens, '^ [^ format rest]* (verb|prose .* prose)')))
+      voice ??= { advises, aside };
+  }
+  return withFormatsFirst(statements);
+}

@@ -1,0 +1,101 @@
+// Step 2. A plain line as tokens, with each series, rest, format and alternative fused into one.
+import { isSteady } from '../speeds.js';
+import { buildGrammar, tokenise } from '../tokenise.js';
+import { FORMAT_RULES, HEADER_RULES, roundsFormat } from './formatRules.js';
+import { REST_RULES } from './restRules.js';
+import { seriesRules } from './series.js';
+import { allOf, FIGURE, fits, fuse, is, placeOf, spanOf, WORK } from './shapes.js';
+import { WORKOUT_RULES } from './vocabulary.js';
+import { classOf } from './wordClasses.js';
+
+const GRAMMAR = buildGrammar(WORKOUT_RULES);
+
+// Names that mean an exercise in a workout, and are too loose for the library.
+const SHORTHAND = [
+  [/^(sprints?|fartlek|float)$/, { exerciseId: 'run', loose: true, kept: true }],
+  [/^(spin|ride)$/, { exerciseId: 'bike', loose: true }],
+  [/^carr(y|ies)$/, { exerciseId: 'farmersCarry', loose: true }],
+  [/^kbs$/, { exerciseId: 'kettlebellSwing', loose: true }],
+];
+
+function classify(token) {
+  const [, named] = SHORTHAND.find(([pattern]) => pattern.test(token.text)) ?? [];
+  if (named && token.type !== 'exercise') return { ...named, type: 'exercise', text: token.text };
+  return token.type === 'unknown' ? { ...token, type: classOf(token.text) } : token;
+}
+
+/** "4 x (A + B)" and "(A, B) x 4" are rounds that end with their bracket. */
+function circuit(run) {
+  const [open, close] = [placeOf(run, 'open'), placeOf(run, 'close')];
+  const inner = run.slice(open + 1, close);
+  const count = open > 0 ? run.slice(0, open) : run.slice(close + 1);
+  const rounds = count[0].format ? count[0] : roundsFormat(count);
+  const holdsWork = fits(inner, WORK) && (!count[0].format || fits(inner, 'exercise'));
+  if (!rounds || !holdsWork || fits(inner, 'prose|verb|advice')) return null;
+  return [
+    { ...rounds, ...spanOf(count), looksBack: false },
+    ...inner,
+    { ...run[close], type: 'end' },
+  ];
+}
+
+/** "25m sled push/pull" is each of them. */
+function bothSleds(run) {
+  const [push, joiner, pull] = run.slice(-3);
+  if (push.exerciseId !== 'sledPush' || !/^pulls?$/.test(pull.text)) return null;
+  const amount = run.slice(0, -3);
+  const second = { ...pull, type: 'exercise', exerciseId: 'sledPull' };
+  return [...amount, push, { ...joiner, type: 'plus' }, ...amount, second];
+}
+
+/** Of "row or ski" the first is read, and the others are kept in its note. */
+const alternatives =
+  (library) =>
+  (run, { before, after }) => {
+    const machines = allOf(run, 'exercise').every(({ exerciseId }) =>
+      isSteady(library.get(exerciseId)),
+    );
+    const hasOwnAmount = is(before, WORK) && is(after, WORK);
+    const listed = !fits(run, 'or') && (fits(run, 'slash') || before?.steps);
+    if (hasOwnAmount || (!machines && (listed || fits(run, 'comma')))) return null;
+    const others = run[1].type === 'or' ? run.slice(1) : run;
+    return [run[0], { type: 'detail', ...spanOf(others) }];
+  };
+
+const INSIDE = '[^ open close]+';
+const listRules = (library) => [
+  [`(number times | format of? | sets of?) open ${INSIDE} close`, circuit],
+  [`(?<! exercise|${WORK}) open ${INSIDE} close (times number | format)`, circuit],
+  ['(number times)? distance exercise (stroke|slash|plus) word', bothSleds],
+  [
+    'exercise ((comma exercise)* comma? or (manner|word|tag)* exercise | (stroke|slash) exercise)+',
+    alternatives(library),
+  ],
+];
+
+/** A hyphen inside a name says nothing, but one left between figures is a series gone wrong. */
+const HYPHEN_RULES = [
+  [`${FIGURE} (hyphen ${FIGURE})+`, () => ({ type: 'unclear' })],
+  ['hyphen', () => []],
+];
+
+/** Each token has its `line`, and the `start` and `end` of what was typed for it. */
+export function tokensOf(line, library) {
+  const read = (text) => tokenise(text, { grammar: GRAMMAR, library });
+  const words = read(line.text)
+    .map(({ position, ...token }) => ({
+      ...classify(token),
+      line,
+      start: line.spans[position].start,
+      end: line.spans[position + token.text.length - 1].end,
+    }))
+    .filter(({ type }) => type !== 'filler');
+  return [
+    ...seriesRules((text) => read(text)[0]),
+    ...HYPHEN_RULES,
+    ...REST_RULES,
+    ...FORMAT_RULES,
+    ...(fits(words, '^ [^ colon]* exercise') ? [] : HEADER_RULES),
+    ...listRules(library),
+  ].reduce(fuse, words);
+}

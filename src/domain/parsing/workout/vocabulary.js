@@ -1,0 +1,219 @@
+// The tokeniser's rules for what coaches write. The longest match wins, then the first.
+import { AMOUNT_RULES } from '../amountRules.js';
+import { MONTH } from '../dayRules.js';
+import { FILLER, LINK_RULES, phrases, TAG_RULES } from '../wordRules.js';
+
+const KG_IN_A_POOD = 16;
+const N = String.raw`\d+(?:\.\d+)?`;
+const SOME = String.raw`\d[\d.:]*(?: ?(?:[-/]|to) ?\d[\d.:]*){0,3}`;
+const NO_UNIT = String.raw`(?![\d.,:]?\d| ?(?:x|k|km|m|mi|miles?|min\w*|sec\w*|rounds?|sets?|reps?)(?![a-z]))`;
+const ENDS_LABEL = String.raw`(?= ?(?:[:.)(|,=]|-(?!\d)|$))`;
+const RACE =
+  '(?:(?:target|goal|your|full) )*(?:hyrox race|race|comp|competition|hyrox|event)(?:[ -]day)?';
+const GENTLE =
+  '(?:easy|light|slow|full|complete|active|passive|static|standing|walk(?:ing)?|jog(?:ging)?|float)';
+const EACH = '(?:(?:in[ -]?)?between|b/[tw]|btwn?|after|before)(?: each| every| all| the)?';
+
+const words = (type, list, fields) => phrases({ type, ...fields }, list);
+const mark = (type, pattern) => [pattern, () => ({ type })];
+const effort = (key, list) => words('effort', list, { effort: key });
+const format = (fields, list) => words('format', list, { format: fields });
+const scope = (key, nouns) => words('scope', `${EACH} (?:${nouns})s?`, { scope: key });
+const rpe = (low, high) => ({
+  type: 'rpe',
+  rpe: Number(low),
+  upTo: high && { type: 'rpe', rpe: Number(high) },
+});
+
+const MARKS = [
+  mark('hyphen', '(?<! )-(?! |>)'),
+  mark('stroke', '(?<! )/(?! )'),
+  mark('dash', '-+'),
+  mark('slash', '/+'),
+  mark('comma', '[,;|]'),
+  mark('colon', '[:=]'),
+  mark('dot', '·'),
+  mark('open', '[([{]'),
+  mark('close', String.raw`[)\]}]`),
+  mark('plus', '[+&→]|[-=]*>'),
+  mark('more', String.raw`…|\.{2,}|etc\b\.*|and so on`),
+  mark('stop', '[.!?]+'),
+  ...words('plus', 'and, plus, superset(?:ted)? with'),
+  ...words('then', '(?:and )?then, finally, (?:and )?(?:finish|end)(?:ed|ing)?(?: off)? with'),
+  ...words('into', '(?:straight |directly |immediately |right )?(?:into|followed by)'),
+  ...words('end', 'after that, afterwards'),
+  ['x(?=amrap|max|fail)', () => ({ type: 'link', kind: 'times' })],
+  ...words('or', 'or'),
+  ...words('to', 'to'),
+];
+
+const FIGURES = [
+  [`(${N})[ -]?k?cal(?:orie)?s?(?![a-z])`, (count) => ({ type: 'calories', count: Number(count) })],
+  [`(${N}) ?poods?`, (count) => ({ type: 'load', loadKg: count * KG_IN_A_POOD })],
+  [`(${N}) ?%`, (count) => ({ type: 'percent', count: Number(count) })],
+  [String.raw`(\d+) ?bpm`, (count) => ({ type: 'heartRate', count: Number(count) })],
+  [`rpe(?: of| ?[:=-])? ?(${N})(?: ?(?:-|to|/(?!10)) ?(10|\\d)${NO_UNIT})?(?: ?/ ?10)?`, rpe],
+  [`(?<![x\\d] ?)(${N})(?:-(${N}))?(?:/10)? ?rpe(?!:? ?\\d)`, rpe],
+  [`(${N})(?:-(${N}))?(?:/| out of )10 (?:effort|intensity)`, rpe],
+  [String.raw`(?<=(?:@|at) ?)(\d)(?:-(\d))?/10(?! ?[\dkl])`, rpe],
+  [
+    String.raw`(\d+) (?:circuits|cycles|supersets|times through)`,
+    (count) => ({ type: 'rounds', count: Number(count) }),
+  ],
+  [
+    String.raw`(\d+) (?:intervals|repeats|efforts)`,
+    (count) => ({ type: 'sets', count: Number(count) }),
+  ],
+  ...words('laps', `${SOME} (?:laps?|lengths?)`),
+  ...words('inCalories', '(?:for )?(?:max )?cal(?:orie)?s?'),
+  ...words(
+    'max',
+    `(?:for )?max(?:imum|imal)?(?:[ -](?:unbroken )?(?:reps?|distance|met(?:er|re)s|effort|time|hold))?(?: of)?,
+    for (?:total )?(?:reps|distance|met(?:er|re)s), (?:to |until |till )?failure, as (?:many|far|long) as (?:possible|you can)`,
+  ),
+  ...words('raceLoad', `(?:of )?${RACE}[ -](?:weight|load|standard)s?, rw`),
+  ...words('oneRepMax', '(?:of )?(?:your )?1[ -]?(?:rm|rep[ -]max), (?<=% )of (?:your )?max(?! h)'),
+  ...words('assist', 'assist(?:ance)?'),
+];
+
+const EFFORTS = [
+  [
+    String.raw`(?:in )?(?:hr )?z(?:one)? ?([1-5])(?!\d)( ?(?:[-/]|to) ?(?:z|zone )?[1-5]${NO_UNIT})?(?: pace| effort)?`,
+    (zone, higher) => ({ type: 'effort', effort: `zone${zone}`, kept: Boolean(higher) }),
+  ],
+  ...effort('race', `${RACE}(?: run)?[ -]pace, (?:goal|target) pace(?!:? \\d), rp`),
+  ...effort('compromised', `${RACE}[ -](?:effort|intensity)`),
+  ...effort('threshold', '(?:lactate )?threshold(?: pace| effort)?, tempo(?: pace| effort)?'),
+  ...effort('tenK', '(?:your )?10 ?km?(?: race)? (?:pace|effort)'),
+  ...effort('fiveK', '(?:your )?5 ?km?(?: race)? (?:pace|effort)'),
+  ...effort('interval', 'interval pace, vo2 ?max (?:pace|effort)'),
+  ...effort('steady', 'steady(?:[ -]state)?(?: pace| effort)?'),
+  ...effort('easy', '(?:easy|conversation(?:al)?|recovery) (?:pace|effort), conversational'),
+  ...words('easy', 'easy, gentle'),
+  ...words('easy', 'recovery(?= (?:jog|row|ski|bike|walk|spin))', { recovers: true }),
+];
+
+const FORMATS = [
+  ...words(
+    'amrap',
+    'amraps?, as many (?:rounds|reps)(?: (?:and|&|\\+) reps|/reps)? as (?:possible|you can)(?: \\(amrap\\))?, max rounds',
+  ),
+  [
+    String.raw`e(\d+)m(?:o[mt]m?)?(?![a-z])`,
+    (minutes) => ({ type: 'emom', intervalSec: minutes * 60 }),
+  ],
+  ...words(
+    'emom',
+    'emoms?, e?otm, (?:every|each) min(?:ute)?(?:,? on the min(?:ute)?)?(?: \\(emom\\))?',
+    {
+      intervalSec: 60,
+    },
+  ),
+  ...words('every', '(?:start(?:ing)? |go(?:ing)? )?every'),
+  ...words('cap', '(?:time[ -]?)?cap(?:ped)?, time limit, tc, cut[ -]?off'),
+  ...words(
+    'repeat',
+    'repeat(?:ed)?(?: (?:this|that|it|all|the|above|whole|circuit|sequence|for|a total of)(?![a-z]))*',
+  ),
+  ...words('result', '^result'),
+  ...words('working', '(?:of )?work'),
+  ...format(
+    { kind: 'forTime' },
+    '(?:all |each )?for (?:total )?time, as (?:fast|quickly) as possible, afap',
+  ),
+  ...format({ inTurn: false }, 'all in each interval'),
+  ...format({ sets: 8, workSec: 20, offSec: 10 }, 'tabata'),
+];
+
+const RESTS = [
+  ...words(
+    'resting',
+    `(?:${GENTLE}(?: or |[ /]))*(?:rest(?:s|ed|ing)?|recover(?:y(?! (?:jog|row|ski|bike|walk|spin))|ies)?|rec|break|off)(?: period|/walk|/transition)?,
+    (?<![a-z] ?)r(?=:? ?\\d), (?<= )r(?=\\d)`,
+  ),
+  ...scope('rounds', 'round|circuit'),
+  ...scope('sets', 'set|rep|repeat|interval|effort|run|row|sprint|length'),
+  ...scope('exercises', 'exercise|station|movement|move|machine'),
+  ...scope('blocks', 'block|part|section|amrap|emom|piece|workout'),
+  ...words('scope', '(?:per|each|every) round, at the end of (?:each|every) round', {
+    scope: 'rounds',
+  }),
+  ...words('scope', '(?:in[ -]?)?between(?: each)?, after each(?: 1)?, b/t', { scope: 'sets' }),
+  ...words('scope', '(?<=rest )after(?= ·|$), before (?:the )?next(?: block| part)?', {
+    scope: 'after',
+  }),
+];
+
+const LABELS = [
+  ...words(
+    'slot',
+    `(?:min(?:ute)?|interval) ?\\d\\d?(?:${ENDS_LABEL}|(?= \\d)), \\d(?:st|nd|rd|th) min(?:ute)?,
+    (?:odd|even)s?(?: min(?:ute)?s?|(?= ?[:-]| \\d))`,
+  ).map(([pattern, toToken]) => [`(?<!\\d ?)${pattern}`, toToken]),
+  [
+    `(?:round|rd|set) ?(\\d{1,3})${ENDS_LABEL}`,
+    (count) => ({ type: 'turn', count: Number(count) }),
+  ],
+  ...words(
+    'place',
+    `(?:station|exercise|movement) ?#?\\d\\d?${NO_UNIT}, (?<=^run )\\d(?=:)(?!:\\d)`,
+  ),
+  ...words(
+    'section',
+    `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section) ?#?(?:\\d\\d?(?:(?: of |[-.])\\d+)?${NO_UNIT}),
+    (?:block|part|circuit|workout|strength|superset) [a-h], (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
+  ),
+  ...words('bookend', '(?:buy|cash)[ -]?(?:in|out)'),
+];
+
+// Figures that say how to do the work, and have no field. They stay in a note, as typed.
+const DETAILS = words(
+  'detail',
+  String.raw`${SOME}[ -]?(?:inch(?:es)?(?![ -]?worm)|cm|in(?! ?\w)|in(?= box))(?: box)?, ${SOME}[ -]?(?:ft|foot|m|') target,
+  ${SOME} ?(?:spm|rpm|s/m|watts?|w(?![/ ])|rir|reps? in reserve|km/?h|kph|mph), \d+-\d+ ?bpm,
+  (?:damper|level|resistance|rir|incline|cadence|stroke rate|rate|hr|heart rate)(?: setting| at| of|:)? ?[<>]?${SOME}(?: ?%| ?bpm)?,
+  ${SOME} ?%(?: ?- ?\d+%)? (?:of )?(?:your )?(?:(?:max )?(?:effort|intensity|hr|heart rate|speed|pace)(?: ?max)?|mhr|ftp|incline|gradient|grade|body ?weight|bw),
+  ${N} ?x (?:body ?weight|bw), tempo:? \d-?[\dx]-?[\dx](?:-?[\dx])?${NO_UNIT}, \d-\d-[\dx](?:-\d)? tempo, \d\dx\d(?<=[01]x[01])(?!\d)(?<=(?:@|\() ?....),
+  \d ?-?s(?:ec(?:ond)?s?)? (?:pause|eccentric|lower(?:ing)?|down|descent|negative),
+  ${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?: ?/ ?km| per km)? (?:faster|slower|heavier|lighter|above|below|over|under)[a-z ]*(?:\d+k pace)?,
+  (?:${RACE}|\d+ ?km?|threshold) (?:pace|weight) ?[+-] ?${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?,
+  (?:${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
+  (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12](?! ?[:-]), [1-3]:[1-3](?!\d), 50[:/]50(?!\d),
+  vo2(?: ?max)?, concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
+  \d{4}-\d\d-\d\d, \d\d?[-/.]\d\d?[-/.]20\d\d, (?:0\d/\d\d|\d\d?/0\d)/\d\d(?![\d/]), \d{6}(?!\d| ?m), (?<!^)20[12]\d(?<!0)${NO_UNIT},
+  \d\d?(?:st|nd|rd|th)? ${MONTH}, ${MONTH} \d\d?${NO_UNIT}`,
+);
+
+const REMARKS = [
+  [String.raw`(?<![a-z] )(?:notes?|nb): ?\S.*`, () => ({ type: 'note' })],
+  ...words(
+    'manner',
+    `(?:in|for|with) (?:the )?(?:time (?:left|remaining)|remaining time|remainder(?: of (?:the )?(?:time|minute))?),
+    all[ -]out, as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
+    you go,? i go, (?:bar|line|box)[ -](?:facing|over), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
+    (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk|jog) (?:back|down)(?: down)?(?: recovery)?`,
+  ),
+  ...words(
+    'advice',
+    '(?:in|into|break into|broken into) sets of, e\\.g\\.?, i\\.e\\.?, your score, (?:coach(?:e?s|ing)?|athlete) notes?',
+  ),
+  ...phrases(
+    FILLER,
+    `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?the following(?: circuit| exercises)?,
+    about, around, approx(?:imately)?, roughly, (?:target|goal)(?= pace), to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
+  ),
+];
+
+export const WORKOUT_RULES = [
+  ...LINK_RULES,
+  ...MARKS,
+  ...FIGURES,
+  ...EFFORTS,
+  ...FORMATS,
+  ...RESTS,
+  ...LABELS,
+  ...DETAILS,
+  ...REMARKS,
+  ...AMOUNT_RULES,
+  ...TAG_RULES,
+];

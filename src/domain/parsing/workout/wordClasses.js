@@ -1,0 +1,48 @@
+// The role of a word that no rule reads. One that is on no list may be part of an exercise's name.
+
+const CLASSES = {
+  // How the work is done. It does not make another exercise, and goes in the item's note.
+  manner: `hard fast faster quick slow moderate medium heavy heavier light lighter strong smooth relaxed
+    controlled comfortable comfortably continuous nonstop consistent explosive progressive progression
+    building increasing descending ascending sustainable challenging brisk aerobic very ahap effort
+    intensity speed weight weights load loaded unloaded weighted unweighted empty bw rx unbroken ub
+    alt alternating alternate alternated strict kipping butterfly abmat russian american synchro
+    synchronised synchronized sync double dual single forward forwards backward backwards lateral
+    together shared partner ygig igyg solo outside outdoor outdoors indoor indoors track uphill flat
+    full deep standard regular plain paused dynamic optional barbell bb plate vest tt erg machine
+    fresh quality technique ladder pyramid chipper straight steps`,
+  // Opens a remark whose figures are not work to do.
+  advice: `goal goals target aim aiming score scoring scale scaled scaling sub substitute swap
+    alternative alternatively option options modify modification modifications tip tips focus stimulus
+    strategy purpose objective intent note notes equipment compare post record if beginner beginners
+    intermediate advanced elite wear duration level why cue cues pacing`,
+  // Heads a part of a session.
+  section: `main workout wod metcon session strength conditioning condition core accessory accessories
+    finisher circuit block part superset skill cardio endurance engine class training hyrox
+    monday tuesday wednesday thursday friday saturday sunday mon tue wed thu fri sat sun`,
+  // Stands where an exercise should be named.
+  vague: 'station stations movement movements exercise exercises choice',
+  // Only a sentence has these.
+  verb: `is are was were be been should will would can could may must has have had takes means counts
+    consists equals`,
+  prose: `i we you your our my they their them it its this that these those there here what which who
+    when while until where how as so but not no dont never than too also just only even still by from
+    after before during through throughout across over under above below within without per up down
+    out back around near towards onto both any some same other next last first final previous more less
+    most least much many few again try keep keeping stay maintain make take use get go going give let
+    feel feeling leave start starting finish add adding increase decrease reduce drop build switch
+    change choose pick share move moving need needed possible remaining left whatever today day days
+    week weeks round rounds set sets rep reps minute minutes min mins second seconds sec secs km
+    transition transitions form good great well fun power capacity minimal minimum including
+    men women male female open pro doubles people person athlete athletes team teams ♀ ♂`,
+};
+
+const CLASS_OF = new Map(
+  Object.entries(CLASSES).flatMap(([type, list]) => list.split(/\s+/).map((word) => [word, type])),
+);
+
+/** Quotes, stars and pictures are `filler`, and a number that no rule reads is `unclear`. */
+export function classOf(text) {
+  if (/\p{N}/u.test(text)) return 'unclear';
+  return CLASS_OF.get(text) ?? (/\p{L}/u.test(text) ? 'word' : 'filler');
+}
