@@ -1,6 +1,6 @@
 // A draft as the device keeps it.
+import { FORMAT } from '../records/format.js';
 import { draftToFormat2 } from './draftToFormat2.js';
-const FORMAT = 2;
 
 export const storedDraft = (draft) => ({ ...draft, format: FORMAT });
 
