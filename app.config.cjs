@@ -1,4 +1,4 @@
-const { withGradleProperties } = require('expo/config-plugins');
+const { withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
 
 const IDENTIFIER = process.env.EXPO_PUBLIC_IOS_BUNDLE_ID || 'app.sledline';
 const BLACK = '#000000';
@@ -11,7 +11,14 @@ const withRoomForLogs = (config) =>
     return { ...gradle, modResults: [...others, { type: 'property', key, value: '64' }] };
   });
 
-module.exports = withRoomForLogs({
+// expo-notifications claims the right to push, which local notifications do not need.
+const withoutPush = (config) =>
+  withEntitlementsPlist(config, (plist) => {
+    const { 'aps-environment': push, ...modResults } = plist.modResults;
+    return { ...plist, modResults };
+  });
+
+const config = {
   name: 'Sledline',
   slug: 'sledline',
   description: 'Training planner and coach for hybrid fitness races.',
@@ -36,6 +43,8 @@ module.exports = withRoomForLogs({
       monochromeImage: './assets/icon-foreground.png',
       backgroundColor: '#8B5CF6',
     },
+    // Without it, Android may deliver the end of a rest minutes late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -48,9 +57,15 @@ module.exports = withRoomForLogs({
   plugins: [
     'expo-apple-authentication',
     [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 96, backgroundColor: BLACK },
     ],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],
-});
+};
+
+module.exports = withoutPush(withRoomForLogs(config));

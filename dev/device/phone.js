@@ -43,6 +43,11 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
     /** How far this phone's clock is ahead. */
     skewMs: 0,
     sharedFiles: [],
+    cues: [],
+    keptAwake: false,
+    allowsNotifications: true,
+    /** The waiting notifications, by channel. */
+    alerts: {},
     services: null,
     stores: null,
 
@@ -68,6 +73,15 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
         ...backendOf({ ...timing, isAlive }),
         ...timing,
         now: () => now() + phone.skewMs,
+        uptime: now,
+        cues: {
+          give: (cue, { muted }) => phone.cues.push(muted ? 'buzz' : cue),
+          keepAwake: (on) => (phone.keptAwake = on),
+        },
+        notifications: {
+          ask: async () => phone.allowsNotifications,
+          replace: (channel, alerts) => (phone.alerts[channel] = alerts),
+        },
         device: createDevice(storage),
         errors: createErrorLog({ storage, now }),
         shareFile: async (file) => void phone.sharedFiles.push(file),

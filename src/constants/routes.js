@@ -21,8 +21,9 @@ export const Routes = {
   GenerateAsk: 'GenerateAsk', // { blockId, mode?, sessionId? }
   Generation: 'Generation', // { blockId }
 
-  LogSession: 'LogSession', // { plannedSessionId? }, { testMetric } or { logId }
-  LogRace: 'LogRace', // { plannedSessionId? } or { logId }
+  LogSession: 'LogSession', // { plannedSessionId? }, { date }, { testMetric }, { workoutId } or { logId }
+  LogRace: 'LogRace', // { plannedSessionId? }, { workoutId } or { logId }
+  Timer: 'Timer',
   History: 'History', // { exerciseId? }
   Patterns: 'Patterns',
   Metric: 'Metric', // { metric }

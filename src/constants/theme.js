@@ -41,6 +41,7 @@ export const Fonts = {
 };
 
 export const Type = {
+  clock: { fontFamily: Fonts.bold, fontSize: 104, letterSpacing: -3 },
   hero: { fontFamily: Fonts.bold, fontSize: 44, lineHeight: 52, letterSpacing: -1 },
   display: { fontFamily: Fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.3 },
   figure: { fontFamily: Fonts.bold, fontSize: 24, lineHeight: 30 },

@@ -6,6 +6,7 @@ import { newsOf } from '../domain/logs/bests.js';
 import { logDraftKey } from '../domain/drafts/logDrafts.js';
 import { newLog } from '../domain/logs/logForm.js';
 import { put, remove } from '../domain/records/changes.js';
+import { timedLog } from '../domain/timer/timedLog.js';
 import { useDraft } from './useDraft.js';
 import { useProfile, useRecord, useItemFormat } from './useRecords.js';
 import { useSave } from './useSave.js';
@@ -16,20 +17,19 @@ import { useToday } from './useToday.js';
  * `formFrom(log, planned)` opens the form, given the planned session of a new log, and `readForm`
  * reads it. Its `errors` and `problem` are shown from the first attempt to save.
  */
-export function useLogDraft({
-  name,
-  params: { logId, plannedSessionId } = {},
-  formFrom,
-  readForm,
-}) {
+export function useLogDraft({ name, params = {}, formFrom, readForm }) {
+  const { logId, plannedSessionId, workoutId, date } = params;
   const navigation = useNavigation();
-  const { newId, now, records } = useStores();
+  const { newId, now, records, timer } = useStores();
   const today = useToday();
   const itemFormat = useItemFormat();
   const save = useSave();
   const { division } = useProfile();
   const stored = useRecord('loggedSessions', logId);
   const planned = useRecord('plannedSessions', plannedSessionId);
+  const [timed] = useState(
+    () => workoutId && timedLog(timer.getState().timing, itemFormat.library),
+  );
   const [attempted, setAttempted] = useState(false);
   const leaving = useRef(false);
 
@@ -38,15 +38,20 @@ export function useLogDraft({
     if (before && (logId ? !stored : plannedSessionId && !planned)) return before;
     const begun = pick(before?.log, 'id', 'date', 'createdAt');
     return formFrom(
-      stored ?? { ...newLog({ id: newId(), now: now(), today, planned }), ...begun },
+      stored ??
+        timed?.log ?? {
+          ...newLog({ id: newId(), now: now(), today: date ?? today, planned }),
+          ...begun,
+        },
       planned,
     );
   }
 
-  const draft = useDraft(logDraftKey(name, { logId, plannedSessionId }), openForm, {
+  const draft = useDraft(logDraftKey(name, params), openForm, {
     record: stored,
-    // The app was closed between saving a new log and clearing its draft.
-    isSpent: ({ log }) => !logId && records.getState().loggedSessions.has(log.id),
+    // It was another workout's, or the app closed between saving a new log and clearing its draft.
+    isSpent: ({ log }) =>
+      workoutId ? log.id !== workoutId : !logId && records.getState().loggedSessions.has(log.id),
   });
   const read = (fields) =>
     readForm({ ...draft.form, ...fields }, { today, division, itemFormat, before: stored });
@@ -84,6 +89,7 @@ export function useLogDraft({
   const { errors, problem } = attempted ? read() : {};
   return {
     draft,
+    timed,
     errors,
     problem,
     check,

@@ -16,6 +16,7 @@ export function useOpenLog() {
         plannedSessionId: session.id,
       }),
     continueLog: ({ isRace, params }) => navigation.navigate(routeFor(isRace), params),
+    openTimedLog: (log) => navigation.navigate(routeFor(fitsRaceForm(log)), { workoutId: log.id }),
     openLog: (log) => navigation.navigate(routeFor(fitsRaceForm(log)), { logId: log.id }),
   };
 }

@@ -4,8 +4,20 @@ import { useRecords } from './useRecords.js';
 import { useStoreState } from './useStores.js';
 
 const useDrafts = () => useStoreState('drafts', (drafts) => drafts.all);
+const useTimedSession = () =>
+  useStoreState('timer', ({ timing }) => timing?.progress.startedAt && timing.workout.session);
 
-export const useUnfinishedLogs = () => unfinishedLogs(useDrafts(), useRecords('loggedSessions'));
+/** Those in a form, apart from one that the timer has taken over. */
+export function useUnfinishedLogs() {
+  const timed = useTimedSession();
+  return unfinishedLogs(useDrafts(), useRecords('loggedSessions')).filter(
+    ({ log }) => log.id !== timed?.id,
+  );
+}
 
-export const useStartedSessionIds = () =>
-  startedSessionIds(useDrafts(), useRecords('loggedSessions'));
+/** The planned sessions that are being logged or timed. */
+export function useStartedSessionIds() {
+  const inForms = startedSessionIds(useDrafts(), useRecords('loggedSessions'));
+  const timedId = useTimedSession()?.plannedSessionId;
+  return timedId ? new Set([...inForms, timedId]) : inForms;
+}

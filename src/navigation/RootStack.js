@@ -24,6 +24,7 @@ import EditBaselineScreen from '../screens/targets/EditBaselineScreen.js';
 import EditProfileScreen from '../screens/targets/EditProfileScreen.js';
 import EditTargetsScreen from '../screens/targets/EditTargetsScreen.js';
 import OnboardingScreen from '../screens/targets/OnboardingScreen.js';
+import TimerScreen from '../screens/timer/TimerScreen.js';
 import HistoryScreen from '../screens/training/HistoryScreen.js';
 import LogRaceScreen from '../screens/training/LogRaceScreen.js';
 import LogSessionScreen from '../screens/training/LogSessionScreen.js';
@@ -45,6 +46,7 @@ const SIGNED_IN = {
   [Routes.Generation]: () => GenerationScreen,
   [Routes.LogSession]: () => LogSessionScreen,
   [Routes.LogRace]: () => LogRaceScreen,
+  [Routes.Timer]: () => TimerScreen,
   [Routes.History]: () => HistoryScreen,
   [Routes.Patterns]: () => PatternsScreen,
   [Routes.Metric]: () => MetricScreen,

@@ -1,5 +1,6 @@
 // The five tabs.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import TimerBar from '../components/timer/TimerBar.js';
 import { Routes } from '../constants/routes.js';
 import PlanScreen from '../screens/blocks/PlanScreen.js';
 import ChatScreen from '../screens/chat/ChatScreen.js';
@@ -11,7 +12,12 @@ import TabBar from './TabBar.js';
 
 const Tab = createBottomTabNavigator();
 
-const drawTabBar = (props) => <TabBar {...props} />;
+const drawTabBar = (props) => (
+  <>
+    <TimerBar />
+    <TabBar {...props} />
+  </>
+);
 
 export default function Tabs() {
   return (

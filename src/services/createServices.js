@@ -4,8 +4,10 @@ import { createBackend } from './backend/createBackend.js';
 import { startFirebase } from './backend/firebase.js';
 import { persistence } from './backend/persistence';
 import { createConnection } from './connection.js';
+import { createCues } from './cues.js';
 import { createDevice } from './deviceCopy.js';
 import { createErrorLog } from './errorLog.js';
+import { createNotifications } from './notifications';
 import { forgetSharedFile, shareFile } from './shareFile';
 import { claimStorage } from './storage';
 import { schedule } from './time.js';
@@ -26,11 +28,14 @@ export function createServices({ settings, credentials, connect }) {
     device: createDevice(storage),
     errors,
     connection: createConnection(),
+    cues: createCues(),
+    notifications: createNotifications(),
     shareFile,
     forgetSharedFile,
     disclosure: settings.disclosure,
     schedule,
     newId,
     now,
+    uptime: () => performance.now(),
   };
 }

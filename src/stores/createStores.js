@@ -5,7 +5,9 @@ import { createDraftsStore } from './draftsStore.js';
 import { createDataExport } from './exportData.js';
 import { createGenerationStore } from './generationStore.js';
 import { createRecordsStore } from './recordsStore.js';
+import { createRemindersStore } from './remindersStore.js';
 import { createSyncStore } from './syncStore.js';
+import { createTimerStore } from './timerStore.js';
 
 export function createStores(services) {
   const parts = [createRecordsStore(), createDraftsStore(services), createSyncStore(services)];
@@ -18,6 +20,8 @@ export function createStores(services) {
     drafts,
     generation: createGenerationStore({ services, account, records, sync, drafts }),
     chat: createChatStore({ services, account, records, sync }),
+    timer: createTimerStore({ services, account, records, drafts }),
+    reminders: createRemindersStore({ services, account, records, drafts }),
     exportData: createDataExport({ services, account, records, sync }),
     disclosure: services.disclosure,
     newId: services.newId,

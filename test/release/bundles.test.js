@@ -65,6 +65,8 @@ test('the native projects ask only for what the app uses', () => {
 
   expect(asked.map(({ $ }) => $['android:name']).sort()).toEqual([
     'android.permission.INTERNET',
+    'android.permission.MODIFY_AUDIO_SETTINGS',
+    'android.permission.SCHEDULE_EXACT_ALARM',
     'android.permission.VIBRATE',
   ]);
   expect(android.gradleProperties).toContainEqual(

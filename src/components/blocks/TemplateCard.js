@@ -16,8 +16,18 @@ import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
 import Titled from '../kit/Titled.js';
 
+const ADD = { icon: 'add', word: 'Add' };
+
 /** Only the athlete's own has an `onDelete`. */
-export default function TemplateCard({ session, open, onToggle, onAdd, onEdit, onDelete }) {
+export default function TemplateCard({
+  session,
+  open,
+  action = ADD,
+  onToggle,
+  onAdd,
+  onEdit,
+  onDelete,
+}) {
   const itemFormat = useItemFormat();
   const minutes = sessionMinutes(session, itemFormat.library);
   const facts = [
@@ -43,7 +53,7 @@ export default function TemplateCard({ session, open, onToggle, onAdd, onEdit, o
             )}
           </Titled>
         </Tap>
-        <RoundButton icon="add" label={`Add ${session.title}`} onPress={onAdd} />
+        <RoundButton icon={action.icon} label={`${action.word} ${session.title}`} onPress={onAdd} />
       </Row>
       {open && (
         <>
@@ -53,7 +63,9 @@ export default function TemplateCard({ session, open, onToggle, onAdd, onEdit, o
             </AppText>
           ) : null}
           <ItemLines notes work={session} />
-          <AppButton kind="secondary" icon="create-outline" label="Edit first" onPress={onEdit} />
+          {onEdit && (
+            <AppButton kind="secondary" icon="create-outline" label="Edit first" onPress={onEdit} />
+          )}
           {onDelete && (
             <AppButton
               kind="text"

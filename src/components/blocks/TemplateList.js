@@ -17,7 +17,7 @@ const kindsOf = ({ own, session: { type, purpose } }) => [
   purpose === 'training' ? type : purpose,
 ];
 
-export default function TemplateList({ templates, onAdd, onEdit, onDelete, children }) {
+export default function TemplateList({ templates, action, onAdd, onEdit, onDelete, children }) {
   const facts = useAthleteFacts();
   const [kind, setKind] = useState('all');
   const [openId, setOpenId] = useState(null);
@@ -68,8 +68,9 @@ export default function TemplateList({ templates, onAdd, onEdit, onDelete, child
           open={id === openId}
           onToggle={() => setOpenId(id === openId ? null : id)}
           onAdd={() => onAdd(session)}
-          onEdit={() => onEdit(id)}
-          onDelete={own && (() => onDelete(own))}
+          onEdit={onEdit && (() => onEdit(id))}
+          action={action}
+          onDelete={own && onDelete && (() => onDelete(own))}
         />
       )}
     />

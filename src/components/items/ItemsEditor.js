@@ -43,6 +43,7 @@ export default function ItemsEditor({
   scrollRef,
   onPicked,
   onNotes,
+  onTicked,
 }) {
   const itemFormat = useItemFormat();
   const profile = useProfile();
@@ -64,15 +65,19 @@ export default function ItemsEditor({
   const unfold = (key) => show(key, true);
   const fold = (key) => show(key, false);
 
-  const tick = ({ key, indexes, done }) =>
+  function tick({ key, indexes, done }) {
+    let ticked;
     edit((before) => {
       const after = indexes.reduce((now, index) => tickSet(now, { key, index, done }), before);
       const entry = after.entries.find((each) => each.key === key);
+      ticked = after;
       if (isFinished(entry)) raiseShield();
       // Without a plan, another set may be about to follow.
       if (isFinished(entry) && entry.plan) show(key, undefined);
       return after;
     });
+    if (done && indexes.length === 1) onTicked(ticked, { key, index: indexes[0] });
+  }
 
   function pick(exercise) {
     onPicked();

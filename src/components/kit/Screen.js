@@ -18,7 +18,7 @@ function SystemBack({ onBack }) {
 export default function Screen({
   title,
   tab,
-  back = !tab,
+  back = !tab && { icon: 'arrow-back', label: 'Back' },
   onBack,
   action,
   header,
@@ -42,13 +42,7 @@ export default function Screen({
         {title ? (
           <Row style={styles.titleBar}>
             <View style={styles.side}>
-              {back && (
-                <RoundButton
-                  icon="arrow-back"
-                  label="Back"
-                  onPress={onBack ?? (() => navigation.goBack())}
-                />
-              )}
+              {back && <RoundButton {...back} onPress={onBack ?? (() => navigation.goBack())} />}
             </View>
             <AppText role="heading" variant="title" align="center" numberOfLines={2} grow>
               {title}

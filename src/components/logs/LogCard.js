@@ -16,6 +16,8 @@ import Card from '../kit/Card.js';
 import CardHeading from '../kit/CardHeading.js';
 import Icon from '../kit/Icon.js';
 
+const DONE = { icon: 'checkmark-sharp', tone: 'ahead' };
+
 function lookOf(log, library) {
   if (isFullRace(log)) return { icon: 'flag', tone: 'behind' };
   if (log.type) return SessionLook[log.type];
@@ -25,7 +27,7 @@ function lookOf(log, library) {
   return CategoryLook[category];
 }
 
-export default function LogCard({ log, exerciseId, onPress }) {
+export default function LogCard({ log, exerciseId, ticked, onPress }) {
   const library = useLibrary();
   const today = useToday();
   const pending = useStoreState('records', (state) =>
@@ -44,7 +46,7 @@ export default function LogCard({ log, exerciseId, onPress }) {
   return (
     <Card gap="md" onPress={onPress && (() => onPress(log))}>
       <CardHeading
-        {...lookOf(log, library)}
+        {...(ticked && isSession(log) ? DONE : lookOf(log, library))}
         title={logTitle(log, library)}
         detail={[formatDayFrom(log.date, today), log.minutes && formatMinutes(log.minutes)]
           .filter(Boolean)

@@ -1,4 +1,6 @@
 // The screen around either log form: its date at the top, its debrief, and Save at the foot.
+import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
 import { useToday } from '../../hooks/useToday.js';
 import DateField from '../fields/DateField.js';
 import FieldError from '../fields/FieldError.js';
@@ -9,14 +11,18 @@ import Later from '../kit/Later.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 import Screen from '../kit/Screen.js';
+import FormTimerButton from '../timer/FormTimerButton.js';
+import TimedLogNews from '../timer/TimedLogNews.js';
+import TimerBar from '../timer/TimerBar.js';
 import DebriefCard from './DebriefCard.js';
 
 export default function LogFrame({ title, editing, beside, after, scrollRef, onSave, children }) {
-  const { draft, errors, problem, submit, setLog, deleteLog } = editing;
+  const { draft, timed, errors, problem, submit, setLog, deleteLog } = editing;
   const today = useToday();
 
   const footer = (
     <>
+      {!timed && <TimerBar style={styles.bar} />}
       {problem && <FieldError>{problem}</FieldError>}
       <Row gap="md">
         {beside}
@@ -28,13 +34,16 @@ export default function LogFrame({ title, editing, beside, after, scrollRef, onS
       </Row>
     </>
   );
-  const action = deleteLog && (
+  const action = deleteLog ? (
     <RoundButton icon="trash-outline" tone="error" label="Delete log" onPress={deleteLog} />
+  ) : (
+    !timed && <FormTimerButton form={draft.form} />
   );
 
   return (
     <Screen title={title} action={action} footer={footer} scrollRef={scrollRef}>
       <DraftBanner draft={draft} />
+      {timed && <TimedLogNews timed={timed} />}
       <DateField
         hideLabel
         label="Date"
@@ -51,3 +60,7 @@ export default function LogFrame({ title, editing, beside, after, scrollRef, onS
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { marginHorizontal: -Spacing.gutter, marginTop: -Spacing.md, marginBottom: Spacing.xs },
+});

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import { PHASES } from '../../data/vocabulary.js';
+import { describeCountdown } from '../../domain/scoreboard/contribution.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useStores } from '../../hooks/useStores.js';
 import { useClock, useToday } from '../../hooks/useToday.js';
@@ -23,12 +24,14 @@ function partOfDay(moment) {
 export default function Greeting({ place, onSettings }) {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
-  const [firstName] = useProfile().displayName.split(/\s+/);
+  const today = useToday();
+  const { displayName, raceDate } = useProfile();
+  const [firstName] = displayName.split(/\s+/);
   const part = useClock(useStores().now, partOfDay);
   const line = [
-    formatDay(useToday()),
-    place && `Week ${place.week} of ${place.weeks}`,
+    place ? `Week ${place.week} of ${place.weeks}` : formatDay(today),
     PHASES[place?.phase],
+    raceDate >= today && describeCountdown({ today, raceDate }),
   ];
 
   return (

@@ -1,11 +1,14 @@
-// A session planned for today, ready to follow and to log.
+// A planned session, ready to follow, to time and to log. It opens on its main work, so that its
+// buttons are in view.
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SessionLook, Spacing } from '../../constants/theme.js';
 import { INTENSITIES, SESSION_TYPES } from '../../data/vocabulary.js';
+import { mainWork } from '../../domain/items/describe.js';
 import { sessionMinutes } from '../../domain/plan/volume.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useLibrary } from '../../hooks/useRecords.js';
+import { useOpenTimer, useTiming } from '../../hooks/useTimer.js';
 import { formatMinutes } from '../../utils/durations.js';
 import ItemLines from '../items/ItemLines.js';
 import AppButton from '../kit/AppButton.js';
@@ -16,16 +19,46 @@ import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 import TextButton from '../kit/TextButton.js';
 
-export default function PlannedCard({ session, unfinished, onOptions }) {
+const MOST_LINES = 5;
+
+function StartButtons({ session, unfinished }) {
   const { startLog, continueLog } = useOpenLog();
-  const minutes = sessionMinutes(session, useLibrary());
-  const [notesOpen, setNotesOpen] = useState(false);
+  const { showTimer, timePlan, timeForm } = useOpenTimer();
+  const timing = useTiming();
+  if (timing?.progress.startedAt && timing.workout.session?.plannedSessionId === session.id) {
+    return <AppButton icon="stopwatch-outline" label="Back to the timer" onPress={showTimer} />;
+  }
+  const time = () => (unfinished?.form.work ? timeForm(unfinished.form) : timePlan(session));
+  return (
+    <Row gap="md">
+      {unfinished ? (
+        <AppButton grow label="Continue" onPress={() => continueLog(unfinished)} />
+      ) : (
+        <AppButton grow label="Start/Log" onPress={() => startLog(session)} />
+      )}
+      {session.items.length > 0 && (
+        <AppButton grow kind="secondary" icon="stopwatch-outline" label="Timer" onPress={time} />
+      )}
+    </Row>
+  );
+}
+
+export default function PlannedCard({ session, unfinished, onOptions }) {
+  const library = useLibrary();
+  const minutes = sessionMinutes(session, library);
+  const [open, setOpen] = useState(false);
+  const lines =
+    session.items.length > MOST_LINES
+      ? mainWork(session.items, library).slice(0, MOST_LINES)
+      : session.items;
+  const more = session.items.length - lines.length;
   const hasNotes = Boolean(session.notes) || session.items.some((item) => item.note);
   const facts = [
     SESSION_TYPES[session.type],
     minutes && formatMinutes(minutes),
     INTENSITIES[session.intensity],
   ];
+  const folded = more ? `${more} more${hasNotes ? ', and notes' : ''}` : 'Notes';
 
   return (
     <Card selected gap="md" label={session.title}>
@@ -42,25 +75,25 @@ export default function PlannedCard({ session, unfinished, onOptions }) {
           style={styles.options}
         />
       </CardHeading>
-      {notesOpen && session.notes ? <AppText variant="small">{session.notes}</AppText> : null}
-      {session.items.length > 0 && <ItemLines work={session} notes={notesOpen} />}
-      <Row gap="lg">
-        {unfinished ? (
-          <AppButton grow label="Continue" onPress={() => continueLog(unfinished)} />
-        ) : (
-          <AppButton grow icon="play" label="Start/Log" onPress={() => startLog(session)} />
-        )}
-        {hasNotes && (
-          <TextButton
-            icon={notesOpen ? 'chevron-up' : 'chevron-down'}
-            label="Notes"
-            spokenLabel={notesOpen ? 'Hide notes' : 'Show notes'}
-            onPress={() => setNotesOpen(!notesOpen)}
-          />
-        )}
-      </Row>
+      {open && session.notes ? <AppText variant="small">{session.notes}</AppText> : null}
+      {lines.length > 0 && (
+        <ItemLines work={open ? session : { ...session, items: lines }} notes={open} />
+      )}
+      {(more > 0 || hasNotes) && (
+        <TextButton
+          icon={open ? 'chevron-up' : 'chevron-down'}
+          label={open ? 'Less' : folded}
+          spokenLabel={open ? 'Show less' : 'Show the whole session'}
+          onPress={() => setOpen(!open)}
+          style={styles.fold}
+        />
+      )}
+      <StartButtons session={session} unfinished={unfinished} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ options: { marginHorizontal: -Spacing.md } });
+const styles = StyleSheet.create({
+  options: { marginHorizontal: -Spacing.md },
+  fold: { marginVertical: -Spacing.md + 2 },
+});

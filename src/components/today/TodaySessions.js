@@ -1,23 +1,28 @@
-// Today's planned sessions and a recently missed one, with moving and skipping them.
+// A day's planned sessions, and today a recently missed one, with moving and skipping them.
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Routes } from '../../constants/routes.js';
 import { put } from '../../domain/records/changes.js';
+import { useSessionLogs } from '../../hooks/useBlocks.js';
+import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useUnfinishedLogs } from '../../hooks/useUnfinishedLogs.js';
 import MoveSessionSheet from '../blocks/MoveSessionSheet.js';
 import SessionRow from '../blocks/SessionRow.js';
 import MenuSheet from '../kit/MenuSheet.js';
+import LogCard from '../logs/LogCard.js';
 import MissedCard from './MissedCard.js';
 import PlannedCard from './PlannedCard.js';
 import UnfinishedLog from './UnfinishedLog.js';
 
-export default function TodaySessions({ due, skipped, missed }) {
+export default function TodaySessions({ due, skipped, doneAnotherDay, missed, isToday }) {
   const navigation = useNavigation();
   const save = useSave();
   const [chosen, setChosen] = useState(null);
   const [moving, setMoving] = useState(null);
   const unfinished = useUnfinishedLogs();
+  const logOf = useSessionLogs();
+  const { openLog } = useOpenLog();
   const begunOf = (session) => unfinished.find(({ log }) => log.plannedSessionId === session.id);
 
   const toggleSkip = (session) =>
@@ -31,7 +36,7 @@ export default function TodaySessions({ due, skipped, missed }) {
   return (
     <>
       {unfinished
-        .filter((begun) => !due.some((session) => begun === begunOf(session)))
+        .filter((begun) => isToday && !due.some((session) => begun === begunOf(session)))
         .map((begun) => (
           <UnfinishedLog key={begun.key} unfinished={begun} />
         ))}
@@ -51,7 +56,10 @@ export default function TodaySessions({ due, skipped, missed }) {
           onPress={() => setChosen(session)}
         />
       ))}
-      {missed && <MissedCard session={missed} onMove={setMoving} onSkip={toggleSkip} />}
+      {doneAnotherDay.map(({ id }) => (
+        <LogCard key={id} ticked log={logOf.get(id)} onPress={openLog} />
+      ))}
+      {isToday && missed && <MissedCard session={missed} onMove={setMoving} onSkip={toggleSkip} />}
       <MenuSheet
         visible={Boolean(chosen)}
         title={chosen?.title}

@@ -1,5 +1,6 @@
 // In format 1 a draft was its form alone. Only a log's also held what it was opened as.
+import { formToFormat2 } from '../workForm/formToFormat2.js';
 
 export function draftToFormat2(key, { opened, clashes, ...form }) {
-  return { form, opened };
+  return { form: formToFormat2(form), opened: opened && formToFormat2(opened) };
 }

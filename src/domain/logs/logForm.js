@@ -23,7 +23,7 @@ export const newLog = ({ id, now, today, planned }) => ({
   createdAt: now,
 });
 
-const TARGETS = ['paceSecPerKm', 'restSec', 'rpe', 'heartRate', 'upTo'];
+export const TARGETS = ['paceSecPerKm', 'restSec', 'rpe', 'heartRate', 'upTo'];
 
 /** A target never becomes a result by itself: a planned time is only offered, unless time is the work. */
 function plannedRow(row, { exerciseId }) {

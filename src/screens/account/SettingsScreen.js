@@ -7,6 +7,7 @@ import ListCard from '../../components/kit/ListCard.js';
 import ListRow from '../../components/kit/ListRow.js';
 import Screen from '../../components/kit/Screen.js';
 import SectionTitle from '../../components/kit/SectionTitle.js';
+import ReminderSettings from '../../components/today/ReminderSettings.js';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
 import { DIVISIONS } from '../../data/race.js';
@@ -55,6 +56,8 @@ export default function SettingsScreen({ navigation }) {
           onPress={open(Routes.EditTargets)}
         />
       </ListCard>
+
+      <ReminderSettings />
 
       <SectionTitle small title="AI" />
       <AiSettings />

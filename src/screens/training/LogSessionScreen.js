@@ -12,12 +12,15 @@ import UntickedSheet from '../../components/logs/UntickedSheet.js';
 import { Routes } from '../../constants/routes.js';
 import { logFormFrom, readLogForm } from '../../domain/logs/logForm.js';
 import { raceEffort } from '../../domain/logs/raceForm.js';
+import { restAfter } from '../../domain/timer/sessions.js';
 import { onlyTicked, setsLeft } from '../../domain/workForm/ticks.js';
 import { withNotes } from '../../domain/workForm/workForm.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useItemRemarks } from '../../hooks/useItemRemarks.js';
 import { useLogDraft } from '../../hooks/useLogDraft.js';
 import { useItemFormat, useProfile } from '../../hooks/useRecords.js';
+import { useTimer } from '../../hooks/useTimer.js';
+import { useToday } from '../../hooks/useToday.js';
 
 function AlreadyLogged({ log }) {
   const linked = useSessionLogs().get(log.plannedSessionId);
@@ -28,6 +31,8 @@ function AlreadyLogged({ log }) {
 export default function LogSessionScreen({ navigation, route: { params } }) {
   const itemFormat = useItemFormat();
   const { division } = useProfile();
+  const today = useToday();
+  const { startRest } = useTimer();
   const scrollRef = useRef(null);
   const [picking, setPicking] = useState(false);
   const [asking, setAsking] = useState(false);
@@ -56,6 +61,12 @@ export default function LogSessionScreen({ navigation, route: { params } }) {
     setAsking(false);
     if (await editing.submit({ work: kept })) feelSuccess();
   }
+  const logId = log.id;
+  const isLive = log.date === today;
+  function rest(ticked, set) {
+    const restSec = isLive && restAfter(set, { work: ticked, library: itemFormat.library });
+    if (restSec) startRest({ logId, restSec });
+  }
   const addNotes = (lines) =>
     change(({ debrief }) => ({ debrief: { ...debrief, note: withNotes(debrief.note, lines) } }));
 
@@ -80,7 +91,8 @@ export default function LogSessionScreen({ navigation, route: { params } }) {
         {...{ work, change, remarks, picking, scrollRef }}
         date={log.date}
         division={log.division}
-        ticking={isNew}
+        ticking={isNew && !editing.timed}
+        onTicked={rest}
         onPicked={() => setPicking(false)}
         onNotes={addNotes}
       />

@@ -1,25 +1,29 @@
-// Today: where the athlete stands, what is planned, and what has been logged.
+// Today: the session first, under a week whose days open, and then where the athlete stands.
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import SessionRow from '../../components/blocks/SessionRow.js';
+import BuildPlanCard from '../../components/generation/BuildPlanCard.js';
 import AppButton from '../../components/kit/AppButton.js';
-import Card from '../../components/kit/Card.js';
-import Column from '../../components/kit/Column.js';
-import EmptyState from '../../components/kit/EmptyState.js';
+import Row from '../../components/kit/Row.js';
 import Screen from '../../components/kit/Screen.js';
 import SectionTitle from '../../components/kit/SectionTitle.js';
 import TextButton from '../../components/kit/TextButton.js';
 import LogCard from '../../components/logs/LogCard.js';
 import ScoreboardCard from '../../components/scoreboard/ScoreboardCard.js';
 import Greeting from '../../components/today/Greeting.js';
+import NothingPlanned from '../../components/today/NothingPlanned.js';
 import TodaySessions from '../../components/today/TodaySessions.js';
-import TodayTiles from '../../components/today/TodayTiles.js';
+import WeekStrip from '../../components/today/WeekStrip.js';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
-import { todayAgenda } from '../../domain/logs/agenda.js';
+import { sessionsDoneInWeek } from '../../domain/patterns/weeks.js';
+import { agendaOf, placeInBlock } from '../../domain/today/agenda.js';
+import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useRecordList } from '../../hooks/useRecords.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { useTraining } from '../../hooks/useTraining.js';
+import { formatDay } from '../../utils/days.js';
+import { countOf } from '../../utils/words.js';
 
 function SyncLine({ onPress }) {
   const { icon, label, needsAttention } = useSyncStatus();
@@ -27,20 +31,24 @@ function SyncLine({ onPress }) {
 }
 
 export default function TodayScreen({ navigation }) {
-  const training = useTraining();
+  const { today, sessions, logs } = useTraining();
   const blocks = useRecordList('blocks');
   const { openLog } = useOpenLog();
-  const agenda = todayAgenda({ ...training, blocks });
-  const { due, skipped, missed, logs, next, nothingPlanned } = agenda;
-  const items = [...due, ...logs].flatMap((session) => session.items);
+  const [chosen, setChosen] = useState({});
+  // A day chosen yesterday is no longer wanted.
+  const day = chosen[today] ?? today;
+  const isToday = day === today;
+  const agenda = agendaOf(day, { sessions, logs, logOf: useSessionLogs() });
+  const items = [...agenda.due, ...agenda.logs].flatMap((session) => session.items);
 
   const open = (route, params) => () => navigation.navigate(route, params);
-  const logUnplanned = (
+  const logUnplanned = day <= today && (
     <AppButton
       kind="secondary"
       icon="add"
       label="Log unplanned"
-      onPress={open(Routes.LogSession)}
+      onPress={open(Routes.LogSession, isToday ? undefined : { date: day })}
+      style={agenda.nothingPlanned && styles.fills}
     />
   );
 
@@ -48,52 +56,44 @@ export default function TodayScreen({ navigation }) {
     <Screen
       tab
       underStatusBar
-      header={<Greeting place={agenda.place} onSettings={open(Routes.Settings)} />}
+      header={
+        <Greeting
+          place={placeInBlock(today, { blocks, sessions })}
+          onSettings={open(Routes.Settings)}
+        />
+      }
       contentStyle={styles.content}
     >
-      <ScoreboardCard items={items} onPress={open(Routes.Progress)} />
-      <TodayTiles week={agenda.week} />
-      <TodaySessions {...{ due, skipped, missed }} />
-      {logs.length > 0 && <SectionTitle small title="Logged today" />}
-      {logs.map((log) => (
-        <LogCard key={log.id} log={log} onPress={openLog} />
+      <WeekStrip value={day} onChange={(next) => setChosen({ [today]: next })} />
+      {!isToday && (
+        <SectionTitle title={formatDay(day, 'EEEE d MMMM')}>
+          <TextButton label="Today" spokenLabel="Show today" onPress={() => setChosen({})} />
+        </SectionTitle>
+      )}
+      <TodaySessions {...agenda} isToday={isToday} />
+      {agenda.logs.length > 0 && <SectionTitle small title={isToday ? 'Logged today' : 'Logged'} />}
+      {agenda.logs.map((log) => (
+        <LogCard key={log.id} ticked log={log} onPress={openLog} />
       ))}
-      {nothingPlanned ? (
-        <Card>
-          <EmptyState
-            compact
-            icon={next ? 'cafe' : 'calendar'}
-            title="No session planned today"
-            message={
-              next ? 'Rest is where the work sinks in.' : 'Build a block by hand, or with AI.'
-            }
-          >
-            <Column gap="sm">
-              <AppButton
-                kind={next ? 'secondary' : 'primary'}
-                icon="calendar-outline"
-                label="Plan"
-                onPress={open(Routes.Plan)}
-              />
-              {logUnplanned}
-            </Column>
-          </EmptyState>
-        </Card>
-      ) : (
-        logUnplanned
+      {isToday && !blocks.some(({ endDate }) => endDate >= today) && <BuildPlanCard />}
+      {agenda.nothingPlanned && (
+        <NothingPlanned day={day} next={agenda.next}>
+          {logUnplanned}
+        </NothingPlanned>
       )}
-      {next && due.length === 0 && (
-        <>
-          <SectionTitle small title="Next session" />
-          <SessionRow
-            session={next}
-            onPress={open(Routes.SessionEditor, { blockId: next.blockId, sessionId: next.id })}
-          />
-        </>
-      )}
-      <SyncLine onPress={open(Routes.Sync)} />
+      {isToday && <ScoreboardCard items={items} onPress={open(Routes.Progress)} />}
+      {!agenda.nothingPlanned && logUnplanned}
+      <Row spread wrap>
+        <TextButton
+          tone="muted"
+          icon="time-outline"
+          label={`${countOf(sessionsDoneInWeek(logs, today), 'session')} this week`}
+          onPress={open(Routes.History)}
+        />
+        <SyncLine onPress={open(Routes.Sync)} />
+      </Row>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: Spacing.md } });
+const styles = StyleSheet.create({ content: { paddingTop: Spacing.md }, fills: { flexGrow: 1 } });

@@ -1,0 +1,66 @@
+// Times a log form's work in place of the form. With no work yet, it offers something to time.
+import { useState } from 'react';
+import { SIMULATIONS, simulationSession } from '../../domain/timer/simulation.js';
+import { useProfile, useRecord } from '../../hooks/useRecords.js';
+import { useTemplates } from '../../hooks/useTemplates.js';
+import { useOpenTimer } from '../../hooks/useTimer.js';
+import TemplateList from '../blocks/TemplateList.js';
+import ListCard from '../kit/ListCard.js';
+import ListRow from '../kit/ListRow.js';
+import RoundButton from '../kit/RoundButton.js';
+import Sheet from '../kit/Sheet.js';
+
+const TIME_IT = { icon: 'play', word: 'Time' };
+
+function Choices({ onChoose }) {
+  const { division } = useProfile();
+  return (
+    <TemplateList templates={useTemplates()} action={TIME_IT} onAdd={onChoose}>
+      <ListCard>
+        {SIMULATIONS.map((simulation, index) => (
+          <ListRow
+            key={simulation.title}
+            divided={index > 0}
+            icon="flag"
+            label={simulation.title}
+            title={simulation.title}
+            detail={simulation.detail}
+            onPress={() => onChoose(simulationSession(simulation, division))}
+          />
+        ))}
+      </ListCard>
+    </TemplateList>
+  );
+}
+
+export default function FormTimerButton({ form }) {
+  const { timeForm, timePlan, timeSession } = useOpenTimer('replace');
+  const [choosing, setChoosing] = useState(false);
+  const { log, work } = form;
+  const planned = useRecord('plannedSessions', log.plannedSessionId);
+
+  function time() {
+    if (work?.entries.length > 0 || work?.line.trim()) timeForm(form);
+    else if (planned && !work) timePlan(planned);
+    else setChoosing(true);
+  }
+
+  return (
+    <>
+      <RoundButton icon="stopwatch-outline" label="Timer" onPress={time} />
+      <Sheet
+        tall
+        scroll={false}
+        visible={choosing}
+        title="What to time"
+        onClose={() => setChoosing(false)}
+      >
+        <Choices
+          onChoose={({ id, ...session }) =>
+            timeSession({ ...session, plannedSessionId: log.plannedSessionId })
+          }
+        />
+      </Sheet>
+    </>
+  );
+}

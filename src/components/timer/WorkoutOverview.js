@@ -1,0 +1,33 @@
+// A workout before its start.
+import { isRacePurpose } from '../../domain/scoreboard/efforts.js';
+import { useTimer } from '../../hooks/useTimer.js';
+import ItemLines from '../items/ItemLines.js';
+import Card from '../kit/Card.js';
+import ListCard from '../kit/ListCard.js';
+import ListRow from '../kit/ListRow.js';
+import SwitchMark from '../kit/SwitchMark.js';
+
+export default function WorkoutOverview({ workout: { session, transitions = false } }) {
+  const { timeTransitions } = useTimer();
+  return (
+    <>
+      {isRacePurpose(session.purpose) && (
+        <ListCard>
+          <ListRow
+            role="switch"
+            label="Time transitions too"
+            aria-checked={transitions}
+            icon="footsteps"
+            title="Time transitions too"
+            detail="One more tap into and out of each station"
+            trailing={<SwitchMark on={transitions} />}
+            onPress={() => timeTransitions(!transitions)}
+          />
+        </ListCard>
+      )}
+      <Card>
+        <ItemLines work={session} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+// What Today shows.
+import { addDays } from '../../utils/days.js';
+import { inDateOrder } from '../blocks/schedule.js';
+import { coversDay, weekCountOf, weekNumberOf } from '../calendar/weeks.js';
+
+const MISSED_DAYS = 3;
+
+/** Where a day falls in the block that is being followed: { week, weeks, phase }, or null. */
+export function placeInBlock(day, { blocks, sessions: all }) {
+  const active = blocks.filter((block) => coversDay(block, day));
+  const [from, to] = [addDays(day, -7), addDays(day, 7)];
+  const sessions = inDateOrder(all.filter(({ date }) => date >= from && date <= to));
+  const soonest = sessions.find(({ date }) => date >= day);
+  const block = active.find(({ id }) => id === soonest?.blockId) ?? active[0];
+  if (!block) return null;
+  const week = weekNumberOf(block, day);
+  const own = sessions.filter(({ blockId, phase }) => blockId === block.id && phase);
+  const nearest = own.find(({ date }) => date >= day && weekNumberOf(block, date) === week);
+  const { phase = null } = nearest ?? own.findLast(({ date }) => date < day) ?? {};
+  return { week, weeks: weekCountOf(block), phase };
+}
+
+/**
+ * A day's sessions from every block (`due`, `skipped`, and `doneAnotherDay`) and its `logs`, the
+ * latest session `missed` in the three days before, and the `next` one planned. `logOf` is a Map
+ * from a planned session's id to its log.
+ */
+export function agendaOf(day, { sessions: all, logs, logOf }) {
+  const lately = addDays(day, -MISSED_DAYS);
+  const sessions = inDateOrder(all.filter(({ date }) => date >= lately));
+  const own = sessions.filter(({ date }) => date === day);
+  const open = sessions.filter(({ id, skipped }) => !skipped && !logOf.has(id));
+
+  return {
+    due: open.filter(({ date }) => date === day),
+    skipped: own.filter(({ id, skipped }) => skipped && !logOf.has(id)),
+    doneAnotherDay: own.filter(({ id }) => logOf.has(id) && logOf.get(id).date !== day),
+    nothingPlanned: own.length === 0,
+    logs: logs.filter(({ date }) => date === day),
+    missed: open.findLast(({ date }) => date < day) ?? null,
+    next: open.find(({ date }) => date > day) ?? null,
+  };
+}

@@ -1,0 +1,35 @@
+// The timer's beeps and buzzes, and a screen that stays on.
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import mapValues from 'lodash/mapValues.js';
+import noop from 'lodash/noop.js';
+import once from 'lodash/once.js';
+import count from '../../assets/count.wav';
+import go from '../../assets/go.wav';
+
+const TAG = 'timer';
+
+export function createCues() {
+  const players = once(async () => {
+    // iOS dips other audio only for sound that also plays with the ringer off.
+    await setAudioModeAsync({ interruptionMode: 'duckOthers', playsInSilentMode: true });
+    return mapValues({ count, go }, (sound) => createAudioPlayer(sound));
+  });
+
+  async function play(cue) {
+    const player = (await players())[cue];
+    await player.seekTo(0);
+    player.play();
+  }
+
+  // A phone on a call refuses sound, and one on low power a lit screen. The workout goes on.
+  return {
+    /** `cue` is 'count' for each of the last seconds, or 'go' as a step ends. */
+    give(cue, { muted }) {
+      impactAsync(cue === 'go' ? ImpactFeedbackStyle.Heavy : ImpactFeedbackStyle.Light);
+      if (!muted) play(cue).catch(noop);
+    },
+    keepAwake: (on) => (on ? activateKeepAwakeAsync : deactivateKeepAwake)(TAG).catch(noop),
+  };
+}
