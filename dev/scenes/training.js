@@ -1,12 +1,46 @@
 // Today, logging, History and Patterns.
 import { addDays, toDay } from '../../src/utils/days.js';
+import { gymDayAthlete } from '../athletes/gymDay.js';
 import { onboardedAthlete } from '../athletes/onboarded.js';
 import { sampleAthlete } from '../athletes/sample.js';
-import { button, field, text } from '../browser.js';
+import { button, choice, field, tab, text } from '../browser.js';
 
 const today = toDay(Date.now());
 
+async function tourSets({ page, shot }) {
+  const tick = (set) => choice(page, `Done, set ${set}`).first().click();
+  await button(page, 'Start/Log').click();
+  await choice(page, 'Done, Warm-up').click();
+  for (const set of [1, 2]) await tick(set);
+  await shot('log-sets');
+  await button(page, /^Options for set 3/).click();
+  await shot('log-set-menu');
+  await button(page, /^Same as last time/).click();
+  for (const set of [3, 4]) await tick(set);
+  await field(page, 'Time, round 1').first().fill('508');
+  await shot('log-rounds');
+  await field(page, 'Rounds done').fill('5');
+  await field(page, 'Extra reps').fill('14');
+  await button(page, /^Deadlift/).click();
+  await shot('log-amrap');
+  await button(page, 'Save').click();
+  await shot('log-unticked');
+  await button(page, 'I did them all').click();
+
+  await tab(page, 'Library').click();
+  for (const name of ['Back squat', 'Run']) {
+    await field(page, 'Search exercises').fill(name);
+    await button(page, new RegExp(`^${name}`))
+      .first()
+      .click();
+    await page.getByRole('img', { name: /chart: from/ }).scrollIntoViewIfNeeded();
+    await shot(`chart-${name.split(' ').at(-1).toLowerCase()}`);
+    await button(page, 'Back').click();
+  }
+}
+
 export default [
+  { open: () => ({ changes: gymDayAthlete() }), tour: tourSets },
   {
     open: () => ({ changes: onboardedAthlete() }),
     async tour({ page, shot }) {
@@ -36,9 +70,15 @@ export default [
       await button(page, 'Discard draft').click();
       await field(page, 'Quick add').fill('500m row + 1k run');
       await button(page, 'Add').click();
+      await button(page, 'More').first().click();
       await button(page, 'Remove Row').click();
       await field(page, 'Distance').fill('40');
       await shot('log-put-back');
+      await button(page, 'More').click();
+      await button(page, 'Do in rounds').click();
+      await choice(page, 'For time').click();
+      await field(page, 'Time cap').fill('20');
+      await shot('log-group');
       await button(page, 'Remove Run').click();
       await text(page, 'Race or simulation').click();
       await field(page, 'Total time').fill('128');

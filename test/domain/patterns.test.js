@@ -54,13 +54,16 @@ test('a week runs from Monday, and its averages pass over what was left unset', 
 });
 
 test('short sleep is remarked on only with five sessions on each side and a clear difference', () => {
-  const nights = (sleepHours, efforts) => efforts.map((rpe) => log(-40, { rpe, sleepHours }));
+  const nights = (sleepHours, efforts) =>
+    efforts.map((rpe, day) => log(-40 - 5 * sleepHours - day, { rpe, sleepHours }));
   const rested = nights(7, [5, 5, 5, 5, 5]);
   expect(said({ logs: [...rested, ...nights(5, [6, 6, 6, 7, 7])] })).toEqual([
     'RPE averaged 1.4 higher after under 6 h of sleep, over 5 sessions',
   ]);
   expect(said({ logs: [...rested, ...nights(5, [7, 7, 7, 7]), ...nights(null, [7])] })).toEqual([]);
   expect(said({ logs: [...rested, ...nights(5, [5, 5, 5, 5, 6])] })).toEqual([]);
+  const secondSession = log(-65, { rpe: 7 });
+  expect(said({ logs: [...rested, ...nights(5, [7, 7, 7, 7]), secondSession] })).toHaveLength(1);
 });
 
 test('a weekday is named only when it slips more than the others', () => {

@@ -18,20 +18,20 @@ test('a search that finds nothing becomes a new exercise, once its name is its o
   const device = await renderApp({ changes: onboardedAthlete(), route: Routes.Library });
   await type('Search exercises', 'bbj');
   expect(screen.getByText('Burpee broad jumps')).toBeOnTheScreen();
-  await type('Search exercises', 'leg press');
+  await type('Search exercises', 'tyre drag');
   expect(screen.getByText('No exercise found')).toBeOnTheScreen();
 
   await press('Add exercise');
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Leg press');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tyre drag');
   await type('Name', 'Wall-Ball');
   await press('Save');
   expect(screen.getByText('Wall balls is already in your library')).toBeOnTheScreen();
   expect(storedExercises(device)).toEqual([]);
 
-  await type('Name', 'Leg press');
+  await type('Name', 'Tyre drag');
   await press('Save');
   expect(storedExercises(device)).toMatchObject([
-    { name: 'Leg press', category: 'strength', measure: 'load' },
+    { name: 'Tyre drag', category: 'strength', measure: 'load' },
   ]);
 });
 

@@ -8,7 +8,13 @@ import Column from '../kit/Column.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 
-export default function TrendReadout({ points, selected, onSelect }) {
+export default function TrendReadout({
+  points,
+  selected,
+  format = formatDuration,
+  detail,
+  onSelect,
+}) {
   const today = useToday();
   const index = points.indexOf(selected);
   const stepTo = (point) => ({ plain: true, disabled: !point, onPress: () => onSelect(point) });
@@ -17,13 +23,13 @@ export default function TrendReadout({ points, selected, onSelect }) {
       <Column accessible aria-live="polite" grow>
         <AppText variant="small" tone="secondary">
           <AppText variant="heading" weight="bold" tabular>
-            {formatDuration(selected.sec)}
+            {format(selected.sec)}
           </AppText>
           {' · '}
           {selected.logId ? formatDayFrom(selected.date, today) : 'Your baseline'}
         </AppText>
         <AppText variant="caption" tone="secondary">
-          {describeKind(selected)}
+          {detail ?? describeKind(selected)}
         </AppText>
       </Column>
       {points.length > 1 && (
