@@ -13,6 +13,7 @@ const firstRun = {
 
     await button(page, 'Continue').click();
     await shot('baseline-empty');
+    await choice(page, 'Once or twice').click();
     await field(page, 'Race time').fill('1:25');
     await field(page, 'SkiErg').fill('245');
     await button(page, 'Continue').click();
@@ -25,6 +26,9 @@ const firstRun = {
     await field(page, 'Result text').fill(resultPage());
     await button(page, 'Use these times').click();
     await shot('baseline');
+    await choice(page, '4–12 months ago').click();
+    await field(page, 'Row').scrollIntoViewIfNeeded();
+    await shot('baseline-race');
 
     await button(page, 'Continue').click();
     await shot('goal-empty');
@@ -56,4 +60,38 @@ const firstRun = {
   },
 };
 
-export default [firstRun];
+const firstTimer = {
+  open: () => ({}),
+  async tour({ page, shot }) {
+    await choice(page, /^Men Open/).click();
+    await button(page, 'Continue').click();
+    await choice(page, 'Erg').click();
+    await field(page, '2 km row time').fill('810');
+    await shot('baseline-erg');
+    await field(page, '2 km row time').fill('');
+    await choice(page, 'Other').click();
+    await shot('baseline-other');
+    await choice(page, '1 km').click();
+    await field(page, '1 km run').fill('2930');
+    await button(page, 'It was 5 km').waitFor();
+    await shot('baseline-wrong-distance');
+    await button(page, 'It was 5 km').click();
+    await choice(page, 'Not yet').click();
+    await choice(page, 'Some').click();
+    await shot('baseline-5k');
+
+    await button(page, 'Continue').click();
+    await field(page, 'Race date').fill(addDays(toDay(Date.now()), 98));
+    await choice(page, /^Realistic/).click();
+    await shot('goal-suggested');
+    await field(page, 'Goal race time').fill('11000');
+    await text(page, 'probably out of reach').waitFor();
+    await shot('goal-out-of-reach');
+    await choice(page, /^Realistic/).click();
+    await button(page, 'Save and start').click();
+    await tab(page, 'Progress').click();
+    await shot('progress-day-one');
+  },
+};
+
+export default [firstRun, firstTimer];

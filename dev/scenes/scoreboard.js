@@ -22,6 +22,7 @@ const midBlock = {
       effortLog(ago(21), [effort('run1k', 319), effort('skiErg', 262), effort('wallBall', 470)], {
         type: 'compromisedRun',
       }),
+      effortLog(ago(15), [effort('run1k', 1405, { distanceM: 5000 })]),
       effortLog(ago(12), [effort('wallBall', 330, { loadKg: 4 })]),
       effortLog(ago(7), [effort('wallBall', 370, { loadKg: 6 })]),
       effortLog(ago(2), [effort('wallBall', 52, { sets: 5, reps: 20, loadKg: 6 })]),
@@ -29,11 +30,16 @@ const midBlock = {
   async tour({ page, shot }) {
     await shot('today-rest');
     await tab(page, 'Progress').click();
-    await shot('table');
-    await scrollTo(page, 'Projected finish');
     await shot('projection');
+    await button(page, /^4 more/).click();
+    await scrollTo(page, 'Where the time is');
+    await shot('breakdown');
+    await button(page, /^Wall balls baseline/).scrollIntoViewIfNeeded();
+    await shot('table');
     await scrollTo(page, 'Trend');
     await shot('trend');
+    await scrollTo(page, 'Planned and done');
+    await shot('weekly-volume');
     await button(page, /^Wall balls baseline/).click();
     await shot('metric');
     await scrollTo(page, 'Did not count');
@@ -46,8 +52,6 @@ const nothingTimed = {
   async tour({ page, shot }) {
     await shot('today-day-one');
     await tab(page, 'Progress').click();
-    await shot('table-empty');
-    await scrollTo(page, 'Projected finish');
     await shot('projection-empty');
     await button(page, /^Time your 1 km run next/).click();
     await shot('metric-empty');
@@ -62,8 +66,9 @@ const doublesRaceDay = {
   async tour({ page, shot }) {
     await shot('today-race-day');
     await tab(page, 'Progress').click();
+    await button(page, /^Row baseline/).scrollIntoViewIfNeeded();
     await shot('table-doubles');
-    await scrollTo(page, 'Where the time is');
+    await scrollTo(page, 'Trend');
     await shot('trend-one-point');
   },
 };

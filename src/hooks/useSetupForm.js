@@ -1,35 +1,31 @@
 // The setup form's state for onboarding, which edits all its parts, or Settings, which edits one.
 import { useState } from 'react';
+import { describeMove } from '../domain/scoreboard/effect.js';
+import { baselinesAsSaved, setupChanges } from '../domain/targets/setupChanges.js';
 import { checkSetup } from '../domain/targets/setupChecks.js';
-import { setupChanges, setupFormOf } from '../domain/targets/setupForm.js';
+import { applyEdit, formWithEdits } from '../domain/targets/setupDraft.js';
 import { useDraft } from './useDraft.js';
-import { useProfile, useRecords } from './useRecords.js';
+import { useProfile, useRecordList, useRecords } from './useRecords.js';
 import { useSave } from './useSave.js';
 import { useStores, useStoreState } from './useStores.js';
 import { useToday } from './useToday.js';
 
-/**
- * Gives { form, draft, fieldsOf(part), check(part), save(options) }. The draft holds only the
- * fields that were changed, so an old one never undoes what was saved elsewhere.
- */
+/** Gives { form, draft, fieldsOf(part), check(part), save(options) }. */
 export function useSetupForm(draftKey) {
   const { now } = useStores();
   const commit = useSave();
   const today = useToday();
   const profile = useProfile();
   const targets = useRecords('targets');
+  const logs = useRecordList('loggedSessions');
   const displayName = useStoreState('account', (state) => state.user?.displayName);
   const draft = useDraft(draftKey, () => ({}));
   const [refusedPart, setRefusedPart] = useState(null);
 
-  const saved = setupFormOf({ profile: profile ?? { displayName }, targets });
-  const form = { ...saved, ...draft.form };
-  const { change: changeDraft } = draft;
-  const change = (update) =>
-    changeDraft((edits) =>
-      typeof update === 'function' ? update({ ...saved, ...edits }) : update,
-    );
-  const errorsOf = (part) => checkSetup(form, { part, today, savedRaceDate: saved.raceDate });
+  const account = { profile: profile ?? { displayName }, targets };
+  const form = formWithEdits(draft.form, account);
+  const change = (update) => draft.change((edits) => applyEdit(edits, { update, account }));
+  const errorsOf = (part) => checkSetup(form, { part, today, savedRaceDate: profile?.raceDate });
 
   /** Whether the part is sound. If not, its errors show until they are put right. */
   function check(part) {
@@ -38,9 +34,21 @@ export function useSetupForm(draftKey) {
     return sound;
   }
 
-  async function save({ message, cleared }) {
-    const changes = setupChanges(form, { profile, targets, cleared, now: now() });
-    const stored = await commit(changes, { message });
+  /** `fields` are saved over the form's. */
+  async function save({ message, fields }) {
+    const changes = setupChanges({ ...form, ...fields }, { profile, targets, now: now() });
+    const { division } = form;
+    const moved =
+      division === profile?.division &&
+      describeMove(
+        [targets, baselinesAsSaved(form, { profile, targets, today })].map((each) => ({
+          division,
+          targets: each,
+          logs,
+          today,
+        })),
+      );
+    const stored = await commit(changes, { message: moved ? `${message}. ${moved}` : message });
     if (stored) draft.finish();
     return stored;
   }

@@ -35,6 +35,25 @@ test('acceptance 1: a new account sets a goal of 1:25:00, and Today shows it as 
   );
 });
 
+test('a first-timer who knows only a 5 km time reaches Today with a sensible goal in 12 taps', async (t) => {
+  const { page } = await openAppFor(t);
+  await page.evaluate('window.taps = 0; addEventListener("pointerdown", () => taps++, true)');
+  await choice(page, /^Men Open/).click();
+  await button(page, 'Continue').click();
+  await field(page, '1 km run').click();
+  await page.keyboard.type('2930');
+  await button(page, 'It was 5 km').click();
+  await text(page, '5:54/km · easy runs at about').waitFor();
+  await choice(page, 'Not yet').click();
+  await choice(page, 'Some').click();
+  await button(page, 'Continue').click();
+  await choice(page, /^Realistic/).click();
+  await button(page, 'Save and start').click();
+
+  expect(await wordsIn(page, 'Scoreboard')).toMatch(/Projected finish1:49:\d\d.*Target 1:44:00/);
+  expect(await page.evaluate('taps')).toBeLessThanOrEqual(12);
+});
+
 test('a pasted result survives a restart and Back, and reaches the board', async (t) => {
   const { page } = await openAppFor(t, { permissions: ['clipboard-read', 'clipboard-write'] });
   await choice(page, /^Men Open/).click();
@@ -48,7 +67,7 @@ test('a pasted result survives a restart and Back, and reaches the board', async
   await field(page, 'Goal race time').pressSequentially('1h25');
 
   await page.reload();
-  await text(page, '6:40 under your last race').waitFor();
+  await text(page, 'From your 1:31:40 race').waitFor();
   await button(page, 'Back').click();
   expect(await field(page, '1 km run').inputValue()).toBe('5:28');
   await button(page, 'Continue').click();
@@ -58,7 +77,9 @@ test('a pasted result survives a restart and Back, and reaches the board', async
   await button(page, 'Race baseline 1:31:40 latest 1:31:40 target 1:25:00 gap +6:40').waitFor();
   await button(page, '1 km run baseline 5:28 latest 5:28 target 5:10 gap +0:18').waitFor();
   expect(await wordsIn(page, 'Projected finish')).toMatch(/Estimate\s*1:31:40/);
-  expect(await wordsIn(page, 'Where the time is')).toMatch(/Running.*2:24\s*Wall balls\s*1:19/);
+  expect(await wordsIn(page, 'Where the time is')).toMatch(
+    /6:40 in all.*Runs × 8\+2:24Wall balls\+1:19/,
+  );
   expect(await page.evaluate('JSON.stringify(localStorage)')).not.toContain('Okafor');
 });
 

@@ -200,3 +200,9 @@ test('the review lets parts pass the total by 12 seconds, and no more', () => {
   expect(notesAt(5488)).toEqual([]);
   expect(notesAt(5487)).toEqual(['The splits add up to 1:31:40, more than the overall time.']);
 });
+
+test('words in brackets do not part a label from its time', () => {
+  const text =
+    'Rowing (Machine): 4:40\nStation 1 (SkiErg): 4:31\nWall Ball (medicine ball) (6 kg) 7:02';
+  expect(readRaceResult(text).stationsSec).toMatchObject({ row: 280, skiErg: 271, wallBall: 422 });
+});

@@ -1,71 +1,75 @@
-// The second part of setup: the times an athlete starts from, typed or pasted.
-import { DIVISIONS, METRIC_CODES } from '../../data/race.js';
-import { baselineKind, withResult } from '../../domain/targets/setupForm.js';
-import FieldError from '../fields/FieldError.js';
+// The second part of setup: one recent time, the athlete's experience, and any race or station times.
+import { DIVISIONS, LIFTING, RACES_DONE, STATION_CODES } from '../../data/race.js';
+import { RACE_AGES, raceAgeOf, withResult } from '../../domain/targets/setupForm.js';
+import { useToday } from '../../hooks/useToday.js';
+import { addDays } from '../../utils/days.js';
+import Field from '../fields/Field.js';
 import Segments from '../fields/Segments.js';
 import AppText from '../kit/AppText.js';
-import Card from '../kit/Card.js';
-import Column from '../kit/Column.js';
-import Icon from '../kit/Icon.js';
+import Chip from '../kit/Chip.js';
 import Row from '../kit/Row.js';
-import Tap from '../kit/Tap.js';
 import PasteResultCard from '../scoreboard/PasteResultCard.js';
 import BaselineRow from './BaselineRow.js';
+import FoldCard from './FoldCard.js';
+import StartCard from './StartCard.js';
 
-const KINDS = { fresh: 'Timed fresh', raceDay: 'From a race' };
-const DOUBLES_HINT = 'A station from a race is your team’s time. A fresh one is kept as solo.';
+const FOLDED = ['raceTotal', ...STATION_CODES];
+const WHEN = 'Roughly when was that race?';
 
-function UntimedRun({ checked, error, onChange }) {
+function RaceAge({ form, change }) {
+  const today = useToday();
   return (
-    <>
-      <Tap role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)}>
-        <Row>
-          <Icon
-            name={checked ? 'checkbox' : 'square-outline'}
-            tone={checked ? 'accent' : 'secondary'}
+    <Field label={WHEN}>
+      <Row wrap role="radiogroup" aria-label={WHEN}>
+        {Object.entries(RACE_AGES).map(([label, { daysAgo }]) => (
+          <Chip
+            key={label}
+            label={label}
+            selected={label === raceAgeOf(form.racedOn, today)}
+            onPress={() => change({ racedOn: addDays(today, -daysAgo) })}
           />
-          <AppText variant="small" tone={checked ? 'text' : 'secondary'} grow>
-            I haven&apos;t timed it
-          </AppText>
-        </Row>
-      </Tap>
-      {error ? <FieldError>{error}</FieldError> : null}
-    </>
+        ))}
+      </Row>
+    </Field>
   );
 }
 
-export default function BaselineFields({ form, change, errors }) {
-  const { division, weightUnit } = form;
+export default function BaselineFields(fields) {
+  const { form, change, errors } = fields;
+  const hasRaced = (form.racesDone ?? 'none') !== 'none';
   return (
     <>
-      <PasteResultCard onApply={(result) => change(withResult(form, result))} />
+      <StartCard {...fields} />
       <Segments
-        label="How your times were set"
-        hideLabel
-        hint={DIVISIONS[division].doubles ? DOUBLES_HINT : undefined}
-        choices={KINDS}
-        value={form.defaultKind}
-        onChange={(defaultKind) => change({ defaultKind })}
+        label="Have you raced one?"
+        choices={RACES_DONE}
+        value={form.racesDone}
+        onChange={(racesDone) => change({ racesDone })}
       />
-      <Card gap="md">
-        {METRIC_CODES.map((metric) => (
-          <Column key={metric}>
-            <BaselineRow
-              {...{ metric, division, weightUnit, change }}
-              text={form.times[metric]}
-              kind={baselineKind(form, metric)}
-              refused={metric in errors}
-            />
-            {metric === 'run1k' && form.times.run1k.trim() === '' && (
-              <UntimedRun
-                checked={form.runUntimed}
-                error={errors.runUntimed}
-                onChange={(runUntimed) => change({ runUntimed })}
-              />
-            )}
-          </Column>
+      <Segments
+        label="Lifting"
+        choices={LIFTING}
+        value={form.lifting}
+        onChange={(lifting) => change({ lifting })}
+      />
+      <PasteResultCard onApply={(result) => change((latest) => withResult(latest, result))} />
+      <FoldCard
+        title="Race and station times"
+        detail="Optional. Your plan tests the rest."
+        wanted={hasRaced || FOLDED.some((metric) => form.times[metric] && !form.longErgs[metric])}
+        invalid={FOLDED.some((metric) => metric in errors)}
+      >
+        <BaselineRow metric="raceTotal" {...fields} />
+        {form.times.raceTotal !== '' && <RaceAge {...fields} />}
+        {STATION_CODES.map((metric) => (
+          <BaselineRow key={metric} metric={metric} {...fields} />
         ))}
-      </Card>
+        {DIVISIONS[form.division].doubles && (
+          <AppText variant="caption" tone="secondary">
+            A station from a race is your team’s time. A fresh one is kept as solo.
+          </AppText>
+        )}
+      </FoldCard>
     </>
   );
 }

@@ -1,69 +1,50 @@
-// One baseline: its race standard, its time, and whether that was fresh or from a race.
+// The baseline of the race or a station: its standard, its time, and how that was set.
 import { StyleSheet } from 'react-native';
-import { Spacing } from '../../constants/theme.js';
 import { METRICS } from '../../data/race.js';
-import { describeStandard, isTeamStation } from '../../domain/race/standards.js';
-import { useTimeVerdict } from '../../hooks/useTimeVerdict.js';
+import { describeStandard } from '../../domain/race/standards.js';
+import { baselineDistanceM, withTime } from '../../domain/targets/setupForm.js';
+import { useBaselineVerdict } from '../../hooks/useTimeVerdict.js';
 import { formatDuration } from '../../utils/durations.js';
+import { formatDistance } from '../../utils/units.js';
 import TimeCell from '../fields/TimeCell.js';
-import Badge from '../kit/Badge.js';
 import Column from '../kit/Column.js';
-import { feelChoice } from '../kit/haptics.js';
 import Row from '../kit/Row.js';
-import Tap from '../kit/Tap.js';
 import Titled from '../kit/Titled.js';
+import MetricIcon from '../scoreboard/MetricIcon.js';
 import TimeVerdict from '../scoreboard/TimeVerdict.js';
+import KindSwitch from './KindSwitch.js';
 
-function hintOf(metric, { kind, ...options }) {
-  if (metric === 'raceTotal') return 'Optional';
-  if (metric === 'run1k') return kind === 'fresh' ? 'Your best effort' : 'Mean of the runs';
-  return describeStandard(metric, options);
-}
-
-export default function BaselineRow({ metric, text, kind, division, weightUnit, refused, change }) {
-  const { verdict, settle } = useTimeVerdict(text, { metric, division, refused });
-  const label = metric === 'raceTotal' ? 'Race time' : METRICS[metric].label;
-  const fromRace = kind === 'raceDay';
-  const alone = isTeamStation(metric, division) ? 'Solo' : 'Fresh';
-
-  const setText = (next) => change(({ times }) => ({ times: { ...times, [metric]: next } }));
-  function switchKind() {
-    feelChoice();
-    change(({ kinds }) => ({ kinds: { ...kinds, [metric]: fromRace ? 'fresh' : 'raceDay' } }));
-  }
+export default function BaselineRow({ metric, form, errors, change }) {
+  const { verdict, settle } = useBaselineVerdict(metric, { form, errors });
+  const isRace = metric === 'raceTotal';
+  const distanceM = baselineDistanceM(form, metric);
+  const setText = (text) => change((latest) => withTime(latest, { metric, text }));
 
   return (
     <Column gap="xs">
-      <Row>
-        <Titled
-          title={label}
-          detail={hintOf(metric, { kind, division, weightUnit })}
-          detailVariant="caption"
-          maxFontSizeMultiplier={1.2}
-        />
-        {text !== '' && metric !== 'raceTotal' && (
-          <Tap
-            role="switch"
-            aria-checked={fromRace}
-            label={`From a race: ${label}`}
-            onPress={switchKind}
-          >
-            <Badge
-              icon="swap-horizontal"
-              label={fromRace ? 'Race' : alone}
-              tone={fromRace ? 'accent' : 'run'}
-              style={styles.kind}
-            />
-          </Tap>
-        )}
-        <TimeCell
-          label={label}
-          value={text}
-          invalid={Boolean(verdict?.error)}
-          onChange={setText}
-          onBlur={settle}
-          style={[styles.cell, metric === 'raceTotal' && styles.withHours]}
-        />
+      <Row wrap style={styles.row}>
+        <Row style={styles.name}>
+          <MetricIcon metric={metric} />
+          <Titled
+            title={isRace ? 'Race time' : METRICS[metric].short}
+            detail={distanceM ? formatDistance(distanceM, 'm') : describeStandard(metric, form)}
+            variant="small"
+            weight="semibold"
+            detailVariant="caption"
+            maxFontSizeMultiplier={1.2}
+          />
+        </Row>
+        <Row gap="xs">
+          <KindSwitch {...{ metric, form, change }} />
+          <TimeCell
+            label={isRace ? 'Race time' : METRICS[metric].label}
+            value={form.times[metric]}
+            invalid={Boolean(verdict?.error)}
+            onChange={setText}
+            onBlur={settle}
+            style={isRace ? styles.withHours : styles.cell}
+          />
+        </Row>
       </Row>
       <TimeVerdict verdict={verdict} onUse={(sec) => setText(formatDuration(sec))} />
     </Column>
@@ -71,7 +52,8 @@ export default function BaselineRow({ metric, text, kind, division, weightUnit, 
 }
 
 const styles = StyleSheet.create({
-  kind: { paddingHorizontal: Spacing.xs + 2 },
-  cell: { width: '31%', minWidth: 80 },
-  withHours: { minWidth: 98 },
+  row: { justifyContent: 'flex-end' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  cell: { width: 78 },
+  withHours: { width: 104 },
 });

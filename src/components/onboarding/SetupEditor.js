@@ -1,32 +1,33 @@
 // One part of the setup form as a Settings screen.
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { staleBaselines } from '../../domain/targets/setupForm.js';
-import { useProfile } from '../../hooks/useRecords.js';
+import { reviewMove } from '../../domain/targets/divisionChange.js';
+import { useProfile, useRecords } from '../../hooks/useRecords.js';
 import { useSetupForm } from '../../hooks/useSetupForm.js';
 import AppButton from '../kit/AppButton.js';
 import DraftBanner from '../kit/DraftBanner.js';
 import Screen from '../kit/Screen.js';
+import DivisionChangeSheet from './DivisionChangeSheet.js';
 import SetupFooter from './SetupFooter.js';
-import StaleBaselinesSheet from './StaleBaselinesSheet.js';
 
 export default function SetupEditor({ title, part, Fields, savedMessage }) {
   const navigation = useNavigation();
   const { division } = useProfile();
+  const targets = useRecords('targets');
   const setup = useSetupForm(`setup-${part}`);
-  const [stale, setStale] = useState([]);
+  const [review, setReview] = useState(null);
   const fields = setup.fieldsOf(part);
 
-  async function save(cleared) {
-    setStale([]);
-    if (await setup.save({ message: savedMessage, cleared })) navigation.goBack();
+  async function save(chosen) {
+    setReview(null);
+    if (await setup.save({ message: savedMessage, fields: chosen })) navigation.goBack();
   }
 
   async function submit() {
     if (!setup.check(part)) return;
-    const metrics = staleBaselines(setup.form, division);
-    if (metrics.length > 0) setStale(metrics);
-    else await save([]);
+    const move = reviewMove(targets, { from: division, to: setup.form.division });
+    if (move.setAside.length + move.restored.length > 0) setReview(move);
+    else await save();
   }
 
   const footer = (
@@ -38,12 +39,12 @@ export default function SetupEditor({ title, part, Fields, savedMessage }) {
     <Screen title={title} footer={footer}>
       <DraftBanner draft={setup.draft} />
       <Fields {...fields} />
-      {stale.length > 0 && (
-        <StaleBaselinesSheet
+      {review && (
+        <DivisionChangeSheet
           form={setup.form}
-          metrics={stale}
+          review={review}
           onSave={save}
-          onClose={() => setStale([])}
+          onClose={() => setReview(null)}
         />
       )}
     </Screen>

@@ -12,11 +12,13 @@ import Column from '../kit/Column.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
+import MetricIcon from '../scoreboard/MetricIcon.js';
 import TimeVerdict from '../scoreboard/TimeVerdict.js';
 
-function Suggestion({ name, now, sec, usable }) {
+function Suggestion({ metric, name, now, sec, usable }) {
   return (
     <Row style={styles.line}>
+      <MetricIcon metric={metric} />
       <AppText variant="small" grow>
         {name}
       </AppText>
@@ -45,15 +47,17 @@ function TypedGoal({
   division,
   refused,
   problem,
+  note,
   onChange,
   ...cell
 }) {
-  const { verdict, settle } = useTimeVerdict(text, { metric, division, refused });
+  const { verdict, settle } = useTimeVerdict(text, { metric, division, refused, note });
   const { label } = METRICS[metric];
   return (
     <Column gap="xs" style={styles.typed}>
       <Row gap="none">
-        <Column grow>
+        <MetricIcon metric={metric} />
+        <Column grow style={styles.name}>
           <AppText variant="small">{name}</AppText>
           <AppText variant="caption" tone="secondary" tabular>
             {now ? `Your goal · ${now}` : 'Your goal'}
@@ -89,32 +93,28 @@ function TypedGoal({
   );
 }
 
-export default function SplitRow({ segment, now, sec, usable, text, change, ...judging }) {
+export default function SplitRow({ metric, now, sec, usable, text, ...typing }) {
   const [editing, setEditing] = useState(false);
-  if (segment === 'transitions') {
+  if (metric === 'transitions') {
     return (
       <Column accessible style={styles.row}>
-        <Suggestion name="Transitions" {...{ now, sec, usable }} />
+        <Suggestion name="Transitions" {...{ metric, now, sec, usable }} />
       </Column>
     );
   }
 
-  const { short } = METRICS[segment];
-  const split = { name: segment === 'run1k' ? `${short} × ${RUN_COUNT}` : short, now, sec };
+  const { short } = METRICS[metric];
+  const split = { name: metric === 'run1k' ? `${short} × ${RUN_COUNT}` : short, metric, now, sec };
   return (
     <Column style={styles.row}>
       {editing || text !== '' ? (
         <TypedGoal
           {...split}
-          {...judging}
-          metric={segment}
+          {...typing}
           text={text}
           autoFocus={editing}
           onFocus={() => setEditing(true)}
           onBlur={() => setEditing(false)}
-          onChange={(next) =>
-            change(({ goals }) => ({ goals: { ...goals, [segment]: next }, lastTyped: segment }))
-          }
         />
       ) : (
         <Tap accessibilityHint="Sets your own goal" onPress={() => setEditing(true)}>
@@ -128,6 +128,7 @@ export default function SplitRow({ segment, now, sec, usable, text, change, ...j
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: Colors.edgeStrong },
   line: { minHeight: Size.touch },
+  name: { marginLeft: Spacing.sm },
   time: { minWidth: 52 },
   typed: { paddingVertical: Spacing.xs },
   cell: { width: '28%', minWidth: 72 },

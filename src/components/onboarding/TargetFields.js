@@ -1,57 +1,44 @@
-// The third part of setup: the goal, the race date, and splits that add up to the goal.
-import { useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
-import { Spacing } from '../../constants/theme.js';
-import { SPLIT_METRICS } from '../../domain/race/curves.js';
-import { buildRows } from '../../domain/scoreboard/scoreboard.js';
-import { bestsSoFar, describeNow, explainSplits, planGoal } from '../../domain/targets/goal.js';
+// The third part of setup: the race date, a goal to suit it, and splits that add up to the goal.
+import { useDeferredValue, useState } from 'react';
+import { describeOutlook, goalOutOfReach, outlookOf } from '../../domain/scoreboard/outlook.js';
+import { baselinesAsSaved } from '../../domain/targets/setupChanges.js';
 import { choicesOf } from '../../domain/targets/setupForm.js';
-import { useRecordList } from '../../hooks/useRecords.js';
+import { useProfile, useRecordList, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { daysBetween } from '../../utils/days.js';
-import { formatDuration } from '../../utils/durations.js';
 import { countOf } from '../../utils/words.js';
 import DateField from '../fields/DateField.js';
-import FieldError from '../fields/FieldError.js';
-import AppText from '../kit/AppText.js';
-import Card from '../kit/Card.js';
-import Column from '../kit/Column.js';
-import Row from '../kit/Row.js';
-import GoalCard from './GoalCard.js';
-import SplitRow from './SplitRow.js';
-
-const SEGMENTS = [...SPLIT_METRICS, 'transitions'];
+import Sentence from '../scoreboard/Sentence.js';
+import GoalField from './GoalField.js';
+import GoalSplits from './GoalSplits.js';
+import SuggestedGoals from './SuggestedGoals.js';
 
 function describeWait(days) {
   if (days <= 0) return days === 0 ? 'Race day' : 'Past';
   return `${days < 14 ? countOf(days, 'day') : countOf(Math.round(days / 7), 'week')} away`;
 }
 
-function readGoal(form, loggedRows) {
-  const choices = choicesOf(form);
-  const bests = bestsSoFar(choices, loggedRows);
-  return { ...planGoal(choices), choices, bests, now: describeNow(choices, bests) };
-}
-
 export default function TargetFields({ form, change, errors }) {
+  const [hasTyped, setHasTyped] = useState(false);
   const today = useToday();
-  const { division } = form;
+  const account = { profile: useProfile(), targets: useRecords('targets'), today };
   const logs = useRecordList('loggedSessions');
-  const loggedRows = buildRows({ division, targets: new Map(), logs });
   // The key is drawn first, and the splits follow it.
   const settled = useDeferredValue(form);
-  const { choices, splits, problem, bests, now } = readGoal(settled, loggedRows);
-  // The problem shows where the athlete is looking: under the goal they typed last.
-  const problemRow = form.lastTyped in choices.typed ? form.lastTyped : null;
+  const choices = choicesOf(settled);
+  const { goalSec } = choices;
+  const targets = baselinesAsSaved(settled, account);
+  const outlook = outlookOf({ profile: settled, targets, logs, today });
+  const isOwnGoal = Boolean(goalSec) && outlook.goals.every(({ sec }) => sec !== goalSec);
+  const setGoal = (goal) => change({ goal });
+
+  function typeGoal(text) {
+    setHasTyped(true);
+    setGoal(text);
+  }
 
   return (
     <>
-      <GoalCard
-        text={form.goal}
-        {...{ choices, bests, errors }}
-        splits={problem ? null : splits}
-        onChange={(goal) => change({ goal })}
-      />
       <DateField
         label="Race date"
         hideLabel
@@ -64,41 +51,19 @@ export default function TargetFields({ form, change, errors }) {
         error={errors.raceDate}
         onChange={(raceDate) => change({ raceDate })}
       />
-      <Card label="Splits" style={styles.splits}>
-        <Column gap="sm" style={styles.head}>
-          <Row spread wrap gap="xs">
-            <AppText role="heading" variant="heading" weight="bold">
-              {splits ? `Your splits for ${formatDuration(choices.goalSec)}` : 'Your splits'}
-            </AppText>
-            <AppText variant="caption" tone="secondary">
-              {splits ? 'Tap to change' : 'They follow your goal'}
-            </AppText>
-          </Row>
-          {problem && !problemRow && <FieldError>{problem}</FieldError>}
-        </Column>
-        {SEGMENTS.map((segment) => (
-          <SplitRow
-            key={segment}
-            segment={segment}
-            now={now[segment]}
-            sec={splits?.[segment]}
-            usable={Boolean(splits) && !problem}
-            text={form.goals[segment]}
-            division={division}
-            problem={segment === problemRow ? problem : null}
-            refused={segment in errors}
-            change={change}
-          />
-        ))}
-      </Card>
-      <AppText variant="caption" tone="secondary">
-        {explainSplits(choices, bests)}
-      </AppText>
+      <Sentence words={describeOutlook(outlook, form)} />
+      <SuggestedGoals goals={outlook.goals} goalSec={goalSec} onChoose={setGoal} />
+      <GoalField
+        title="Or type your own"
+        {...{ form, errors }}
+        note={goalOutOfReach(goalSec, outlook)}
+        selected={isOwnGoal}
+        onChange={typeGoal}
+      />
+      <GoalSplits
+        wanted={hasTyped || isOwnGoal || Boolean(account.profile)}
+        {...{ form, choices, outlook, errors, change }}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  splits: { paddingBottom: Spacing.xs },
-  head: { paddingBottom: Spacing.md },
-});

@@ -1,86 +1,104 @@
-// "Where the time is": the gaps to target, ranked by what each costs over the whole race.
+// "Where the time is": each part of the projection against its target, over the whole race.
+import difference from 'lodash/difference.js';
+import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Colors, Radius, Spacing } from '../../constants/theme.js';
-import { METRICS, RUN_COUNT } from '../../data/race.js';
-import { SPLIT_METRICS } from '../../domain/race/curves.js';
-import { workName } from '../../domain/scoreboard/wording.js';
-import { formatDuration } from '../../utils/durations.js';
-import { listOf } from '../../utils/words.js';
+import { Colors, Radius, Size } from '../../constants/theme.js';
+import { describeGap, partName, tagOfPart } from '../../domain/scoreboard/wording.js';
+import { useTapShield } from '../../hooks/useTapShield.js';
+import { formatDuration, formatGap } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
+import Icon from '../kit/Icon.js';
 import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
+import Titled from '../kit/Titled.js';
+import { iconOfMetric } from './MetricIcon.js';
+import { toneOfGap } from './toneOfGap.js';
 
-function GapRow({ gap: { metric, sec }, estimated, largestSec, onPress }) {
-  const isRun = metric === 'run1k';
-  const details = [
-    isRun && `${formatDuration(sec / RUN_COUNT)} × ${RUN_COUNT}`,
-    estimated && 'estimate',
-  ];
+const FOLDED_AWAY = 4;
+
+function GapRow({ icon, name, tag, sec, largestSec, faint, onPress }) {
+  const tone = sec === 0 ? 'secondary' : toneOfGap(sec);
+  const width = `${Math.min(100, (100 * Math.abs(sec)) / largestSec)}%`;
+  const Frame = onPress ? Tap : View;
   return (
-    <Tap onPress={onPress} style={styles.row}>
-      <Row align="baseline">
-        <AppText variant="small">{isRun ? 'Running' : METRICS[metric].short}</AppText>
-        <AppText variant="caption" tone="muted" grow>
-          {details.filter(Boolean).join(' · ')}
-        </AppText>
-        <AppText variant="small" weight="bold" tone="behind" tabular>
-          {formatDuration(sec)}
+    <Frame accessible onPress={onPress}>
+      <Row style={styles.row}>
+        <Icon name={icon} size={22} tone="accent" />
+        <Titled title={name} detail={tag} variant="small" detailVariant="caption" />
+        <View style={styles.track}>
+          <View
+            style={[styles.bar, faint && styles.faint, { width, backgroundColor: Colors[tone] }]}
+          />
+        </View>
+        <AppText variant="small" weight="bold" tone={tone} align="right" tabular style={styles.gap}>
+          {formatGap(sec)}
         </AppText>
       </Row>
-      <View style={[styles.bar, { width: `${(100 * sec) / largestSec}%` }]} />
-    </Tap>
+    </Frame>
   );
 }
 
-function introOf({ gaps, untimed }) {
-  if (gaps.length > 0) return 'Race-day time behind target, over the whole race.';
-  return untimed.length < SPLIT_METRICS.length
-    ? 'Every timed split is on target.'
-    : 'Time a run or a station, and your gaps are ranked here.';
-}
-
-export default function GapsCard({ scoreboard: { rows, gaps }, onOpen }) {
-  const untimed = SPLIT_METRICS.filter((metric) => !rows[metric].raceDaySec);
+export default function GapsCard({ scoreboard: { projection, breakdown }, onOpen }) {
+  const [showsAll, setShowsAll] = useState(false);
+  useTapShield(showsAll);
+  const bySize = sortBy(breakdown, ({ sec }) => Math.abs(sec));
+  // The table has no transitions, and the strongest part is worth knowing however small.
+  const foldable = bySize.filter(
+    (part) => part.metric !== 'transitions' && part !== breakdown.at(-1),
+  );
+  const folded = showsAll ? [] : foldable.slice(0, FOLDED_AWAY);
+  const [ahead, behind] = partition(difference(breakdown, folded), ({ sec }) => sec < 0);
+  const largestSec = Math.abs(bySize.at(-1).sec) || 1;
+  const totalSec = sumBy(breakdown, 'sec');
+  const rowOf = ({ metric, sec }) => (
+    <GapRow
+      key={metric}
+      icon={iconOfMetric(metric)}
+      name={partName(metric)}
+      tag={tagOfPart(projection.parts[metric])}
+      faint={projection.parts[metric].assumed}
+      {...{ sec, largestSec }}
+      onPress={metric === 'transitions' ? undefined : () => onOpen(metric)}
+    />
+  );
   return (
-    <Card gap="sm" label="Where the time is">
+    <Card gap="xs" label="Where the time is">
       <Row spread wrap>
         <AppText role="heading" variant="heading">
           Where the time is
         </AppText>
-        {gaps.length > 1 && (
-          <Badge tone="behind" label={`${formatDuration(sumBy(gaps, 'sec'))} in all`} />
-        )}
+        <Badge
+          tone={toneOfGap(totalSec)}
+          label={totalSec > 0 ? `${formatDuration(totalSec)} in all` : describeGap(totalSec)}
+        />
       </Row>
-      <AppText variant="small" tone="secondary">
-        {introOf({ gaps, untimed })}
-      </AppText>
-      {gaps.length > 0 && (
-        <Column>
-          {gaps.map((gap) => (
-            <GapRow
-              key={gap.metric}
-              gap={gap}
-              estimated={rows[gap.metric].best.kind === 'fresh'}
-              largestSec={gaps[0].sec}
-              onPress={() => onOpen(gap.metric)}
-            />
-          ))}
-        </Column>
-      )}
-      {untimed.length > 0 && untimed.length < SPLIT_METRICS.length && (
-        <AppText variant="caption" tone="secondary">
-          No race-day figure yet for {listOf(untimed.map(workName))}.
-        </AppText>
-      )}
+      <Column>
+        {behind.map(rowOf)}
+        {!showsAll && (
+          <GapRow
+            icon="ellipsis-horizontal"
+            name={`${folded.length} more`}
+            sec={sumBy(folded, 'sec')}
+            largestSec={largestSec}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+        {ahead.map(rowOf)}
+      </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: Spacing.xs },
-  bar: { height: 6, minWidth: 6, borderRadius: Radius.pill, backgroundColor: Colors.accentFill },
+  row: { minHeight: Size.touch },
+  track: { width: '28%' },
+  bar: { height: 8, minWidth: 8, borderRadius: Radius.pill },
+  faint: { opacity: 0.45 },
+  gap: { minWidth: 52 },
 });

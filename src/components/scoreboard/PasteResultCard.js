@@ -13,7 +13,7 @@ export default function PasteResultCard({ onApply }) {
         <ListRow
           icon="clipboard"
           title="Paste a race result"
-          detail="Fills every time below"
+          detail="Fills all 16 splits"
           trailing={<Icon name="chevron-forward" size={18} tone="secondary" />}
         />
       </ListCard>

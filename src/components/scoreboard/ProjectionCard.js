@@ -1,9 +1,10 @@
-// The projected finish with its range, or the test that would give one.
-import { StyleSheet, View } from 'react-native';
-import { Colors, Radius, tint } from '../../constants/theme.js';
+// The projected finish with its course and range, and the test that would tell most.
 import { describeStandard, metricInSentence } from '../../domain/race/standards.js';
+import { describeCourse, projectionCourse } from '../../domain/scoreboard/course.js';
 import { describeBasis, describeGap, describeRange } from '../../domain/scoreboard/wording.js';
 import { useProfile } from '../../hooks/useRecords.js';
+import { useScoreboardInputs } from '../../hooks/useScoreboard.js';
+import { toDay } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
@@ -11,50 +12,40 @@ import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
 import ListRow from '../kit/ListRow.js';
 import Row from '../kit/Row.js';
-
-/** The likely range as a band, with a dot at the projection and a mark at the target. */
-function RangeBar({ projection: { sec, lowSec, highSec }, targetSec }) {
-  const [fastest, slowest] = [Math.min(lowSec, targetSec), Math.max(highSec, targetSec)];
-  const percent = (time) => 5 + (90 * (time - fastest)) / (slowest - fastest);
-  const band = { left: `${percent(lowSec)}%`, right: `${100 - percent(highSec)}%` };
-  return (
-    <View aria-hidden style={styles.scale}>
-      <View style={styles.track} />
-      <View style={[styles.track, styles.band, band]} />
-      <View style={[styles.dot, { left: `${percent(sec)}%` }]} />
-      <View style={[styles.target, { left: `${percent(targetSec)}%` }]} />
-    </View>
-  );
-}
+import { iconOfMetric } from './MetricIcon.js';
+import ProjectionChart from './ProjectionChart.js';
+import { toneOfGap } from './toneOfGap.js';
 
 function Estimate({ projection, targetSec }) {
-  const { sec, highSec } = projection;
-  // Green is kept for a goal that the whole range beats.
-  const toneAhead = highSec <= targetSec ? 'ahead' : 'secondary';
+  const profile = useProfile();
+  const athlete = useScoreboardInputs();
+  const points = projectionCourse({ ...athlete, joinedOn: toDay(profile.onboardedAt) });
+  const { sec } = projection;
+  const change = describeCourse(points);
   return (
     <>
-      <Row spread wrap align="baseline">
+      <Row spread wrap gap="xs">
         <AppText variant="hero" tone="accent">
           {formatDuration(sec)}
         </AppText>
-        <AppText variant="heading" tone={sec > targetSec ? 'behind' : toneAhead}>
+        <AppText variant="heading" tone={toneOfGap(sec - targetSec)}>
           {describeGap(sec - targetSec)}
         </AppText>
       </Row>
-      <Column gap="xs">
-        <RangeBar projection={projection} targetSec={targetSec} />
-        <Row spread wrap gap="xs" style={targetSec < sec && styles.goalFirst}>
-          <AppText variant="small" tabular>
-            Likely {describeRange(projection)}
-          </AppText>
-          <AppText variant="small" tone="ahead" tabular>
-            Goal {formatDuration(targetSec)}
-          </AppText>
+      {change && (
+        <Row>
+          <Badge tone={toneOfGap(sec - points[0].sec)} label={change} />
         </Row>
+      )}
+      <ProjectionChart {...{ points, targetSec }} />
+      <Column>
+        <AppText variant="small" tabular>
+          Likely {describeRange(projection)}
+        </AppText>
+        <AppText variant="caption" tone="secondary">
+          {describeBasis(projection, profile)}
+        </AppText>
       </Column>
-      <AppText variant="caption" tone="secondary">
-        {describeBasis(projection, { distanceUnit: 'km' })}
-      </AppText>
     </>
   );
 }
@@ -64,10 +55,10 @@ export default function ProjectionCard({ scoreboard: { rows, projection, nextTes
   return (
     <Card gap="sm" label="Projected finish">
       <Row spread wrap>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="overline" tone="secondary">
           Projected finish
         </AppText>
-        <Badge label="Estimate" />
+        {projection && <Badge label="Estimate" />}
       </Row>
       {projection ? (
         <Estimate projection={projection} targetSec={rows.raceTotal.targetSec} />
@@ -79,38 +70,12 @@ export default function ProjectionCard({ scoreboard: { rows, projection, nextTes
       {nextTest && (
         <ListRow
           divided
-          icon="stopwatch"
+          icon={iconOfMetric(nextTest)}
           title={`Time your ${metricInSentence(nextTest)} next`}
-          detail={describeStandard(nextTest, profile)}
+          detail={`A test of ${describeStandard(nextTest, profile)}`}
           onPress={() => onOpen(nextTest)}
         />
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  // Each label sits on the same side as its mark.
-  goalFirst: { flexDirection: 'row-reverse' },
-  scale: { height: 22, justifyContent: 'center' },
-  track: { height: 8, borderRadius: Radius.pill, backgroundColor: Colors.edgeStrong },
-  band: { position: 'absolute', backgroundColor: tint('accentFill', 0.7) },
-  dot: {
-    position: 'absolute',
-    width: 16,
-    height: 16,
-    marginLeft: -8,
-    borderRadius: Radius.pill,
-    borderWidth: 2,
-    borderColor: Colors.card,
-    backgroundColor: Colors.text,
-  },
-  target: {
-    position: 'absolute',
-    width: 4,
-    height: 22,
-    marginLeft: -2,
-    borderRadius: Radius.pill,
-    backgroundColor: Colors.ahead,
-  },
-});

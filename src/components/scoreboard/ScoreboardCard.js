@@ -1,28 +1,24 @@
-// Today's summary: the race time against its target, and what today's work does about the gap.
+// Today's summary: the projection against its target, and what today's work does about the gap.
 import { useNavigation } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues.js';
 import { StyleSheet } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
-import {
-  describeCountdown,
-  describeToday,
-  resultOfRace,
-} from '../../domain/scoreboard/contribution.js';
-import { describeRange } from '../../domain/scoreboard/wording.js';
+import { describeToday, resultOfRace } from '../../domain/scoreboard/contribution.js';
+import { describeGap } from '../../domain/scoreboard/wording.js';
 import { useLibrary, useProfile } from '../../hooks/useRecords.js';
 import { useEfforts, useScoreboard } from '../../hooks/useScoreboard.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatDuration } from '../../utils/durations.js';
 import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
-import Badge from '../kit/Badge.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
 import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
 import RaceStrip from './RaceStrip.js';
+import Sentence from './Sentence.js';
 import Standing from './Standing.js';
+import { toneOfGap } from './toneOfGap.js';
 
 export default function ScoreboardCard({ items, onPress }) {
   const navigation = useNavigation();
@@ -34,7 +30,8 @@ export default function ScoreboardCard({ items, onPress }) {
 
   const { rows, projection } = scoreboard;
   const { metrics, words } = describeToday({ items, library, scoreboard, today, raceDate, result });
-  const [before, stressed, after] = words;
+  const { targetSec } = rows.raceTotal;
+  const gapSec = projection?.sec - targetSec;
   const isRaceDay = raceDate === today;
   const raceHasCome = Boolean(raceDate) && raceDate <= today;
 
@@ -42,33 +39,18 @@ export default function ScoreboardCard({ items, onPress }) {
     <Card gap="md" label="Scoreboard">
       <Tap accessibilityHint="Opens Progress" onPress={onPress} style={styles.summary}>
         <Column>
-          <Row spread wrap>
-            <AppText variant="overline" tone="secondary">
-              Latest race time
-            </AppText>
-            {raceDate ? (
-              <Badge
-                icon="flag"
-                tone={isRaceDay ? 'behind' : 'secondary'}
-                label={describeCountdown({ today, raceDate })}
-              />
-            ) : null}
-          </Row>
-          <Standing row={rows.raceTotal} />
-          {projection && projection.sec !== rows.raceTotal.latestSec && (
-            <AppText variant="caption" tone="secondary">
-              Estimate {formatDuration(projection.sec)} · likely {describeRange(projection)}
-            </AppText>
-          )}
+          <AppText variant="overline" tone="secondary">
+            Projected finish
+          </AppText>
+          <Standing
+            sec={projection?.sec}
+            targetSec={targetSec}
+            gap={projection && describeGap(gapSec)}
+            tone={toneOfGap(gapSec)}
+          />
         </Column>
         <RaceStrip splits={mapValues(rows, 'targetSec')} lit={metrics} />
-        <AppText variant="small" tone="secondary">
-          {before}
-          <AppText variant="small" weight="bold">
-            {stressed}
-          </AppText>
-          {after}
-        </AppText>
+        <Sentence variant="small" words={words} />
       </Tap>
       {raceHasCome && (
         <Row>

@@ -2,15 +2,18 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Colors, Spacing } from '../../constants/theme.js';
 import { METRIC_CODES, METRICS } from '../../data/race.js';
-import { describeLatest, NOT_TESTED, timeOrDash } from '../../domain/scoreboard/wording.js';
+import { NOT_TESTED, tagOfRow, timeOrDash } from '../../domain/scoreboard/wording.js';
+import { useUnits } from '../../hooks/useRecords.js';
 import { formatDuration, formatGap } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
+import MetricIcon from './MetricIcon.js';
 
 // Any narrower, and a name goes above its four figures.
 const MIN_ONE_LINE_WIDTH = 350;
+const GLYPH = 20;
 const HEADINGS = { baseline: 'Baseline', latest: 'Latest', target: 'Target', gap: 'Gap' };
 
 function TableCell({ column, ...props }) {
@@ -30,7 +33,8 @@ function TableCell({ column, ...props }) {
 }
 
 function MetricRow({ row, stacked, onPress }) {
-  const { metric, baselineSec, latestSec, latestKind, targetSec, gapSec, standing } = row;
+  const { metric, baselineSec, latestSec, targetSec, gapSec, standing } = row;
+  const tag = tagOfRow(row, useUnits());
   // A screen reader takes the row as one sentence, so each figure says its column.
   const figure = (column, text) => ({
     column: stacked ? 'quarter' : column,
@@ -40,13 +44,12 @@ function MetricRow({ row, stacked, onPress }) {
   return (
     <Tap onPress={onPress} style={styles.row}>
       <Row gap="none" wrap={stacked}>
-        <AppText
-          variant="small"
-          weight={metric === 'raceTotal' ? 'bold' : 'regular'}
-          style={stacked ? styles.ownLine : styles.name}
-        >
-          {METRICS[metric].short}
-        </AppText>
+        <Row gap="xs" style={stacked ? styles.ownLine : styles.name}>
+          <MetricIcon metric={metric} size={GLYPH} />
+          <AppText variant="small" weight={metric === 'raceTotal' ? 'bold' : 'regular'} grow>
+            {METRICS[metric].short}
+          </AppText>
+        </Row>
         <TableCell {...figure('baseline', baselineSec && formatDuration(baselineSec))} />
         {latestSec ? (
           <TableCell {...figure('latest', formatDuration(latestSec))} weight="bold" tone="text" />
@@ -55,14 +58,14 @@ function MetricRow({ row, stacked, onPress }) {
         )}
         <TableCell {...figure('target', timeOrDash(targetSec))} />
         <TableCell
-          {...figure('gap', latestSec && formatGap(gapSec))}
+          {...figure('gap', gapSec === null ? null : formatGap(gapSec))}
           weight="bold"
           tone={standing ?? 'secondary'}
         />
       </Row>
-      {latestKind && latestKind !== 'raceDay' && (
-        <AppText variant="caption" tone="muted" align="right">
-          {describeLatest(row)}
+      {tag && (
+        <AppText variant="caption" tone="muted" style={styles.tag}>
+          {tag}
         </AppText>
       )}
     </Tap>
@@ -101,6 +104,7 @@ const styles = StyleSheet.create({
   head: { justifyContent: 'flex-end', paddingTop: Spacing.xs, paddingBottom: Spacing.sm },
   row: { paddingVertical: Spacing.sm, borderTopWidth: 1, borderTopColor: Colors.edgeStrong },
   name: { flex: 1, paddingRight: Spacing.xs },
+  tag: { marginLeft: GLYPH + Spacing.xs },
   latest: { minWidth: 68 },
   target: { minWidth: 62 },
   gap: { minWidth: 58 },

@@ -1,8 +1,8 @@
-// A metric's Latest as a headline, with its gap and target beside it.
+// A time as a headline, with its gap and target beside it.
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Type } from '../../constants/theme.js';
 import { NOT_TESTED, timeOrDash } from '../../domain/scoreboard/wording.js';
-import { formatDuration, formatGap } from '../../utils/durations.js';
+import { formatDuration } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import Row from '../kit/Row.js';
@@ -10,10 +10,9 @@ import Row from '../kit/Row.js';
 // Any narrower, and the largest type would push the gap onto a line of its own.
 const MIN_HERO_WIDTH = 360;
 
-export default function Standing({ row }) {
+export default function Standing({ sec, targetSec, gap, tone }) {
   const { width, fontScale } = useWindowDimensions();
-  const { latestSec, targetSec, gapSec, standing } = row;
-  if (!latestSec) {
+  if (!sec) {
     return (
       <Row spread wrap align="baseline">
         <AppText variant="title" tone="secondary">
@@ -31,11 +30,11 @@ export default function Standing({ row }) {
   return (
     <Row spread wrap gap="xs">
       <AppText variant={width / fontScale < MIN_HERO_WIDTH ? 'display' : 'hero'} tone="accent">
-        {formatDuration(latestSec)}
+        {formatDuration(sec)}
       </AppText>
       <Column align="flex-end" style={styles.beside}>
-        <AppText variant="title" weight="bold" tone={standing ?? 'secondary'} tabular>
-          {formatGap(gapSec)}
+        <AppText variant="heading" weight="bold" tone={tone ?? 'secondary'} tabular>
+          {gap}
         </AppText>
         <AppText variant="small" tone="secondary" tabular maxFontSizeMultiplier={1.2}>
           Target {timeOrDash(targetSec)}

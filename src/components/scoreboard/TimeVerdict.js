@@ -8,7 +8,7 @@ import Column from '../kit/Column.js';
 import Icon from '../kit/Icon.js';
 import Row from '../kit/Row.js';
 
-export default function TimeVerdict({ verdict, onUse }) {
+export default function TimeVerdict({ verdict, onUse, children }) {
   if (!verdict) return null;
   const { note, error, likelySec } = verdict;
   if (note) {
@@ -29,6 +29,7 @@ export default function TimeVerdict({ verdict, onUse }) {
       {likelySec ? (
         <Chip label={`Use ${formatDuration(likelySec)}`} onPress={() => onUse(likelySec)} />
       ) : null}
+      {children}
     </Row>
   );
 }

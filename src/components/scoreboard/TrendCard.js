@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Size } from '../../constants/theme.js';
 import { METRICS } from '../../data/race.js';
 import { describeStandard } from '../../domain/race/standards.js';
+import { projectedChange } from '../../domain/scoreboard/course.js';
 import { buildTrend } from '../../domain/scoreboard/trend.js';
 import { describeChange, describeTrend, trendNotes } from '../../domain/scoreboard/wording.js';
 import { useProfile } from '../../hooks/useRecords.js';
-import { useEfforts, useScoreboard } from '../../hooks/useScoreboard.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useEfforts, useScoreboard, useScoreboardInputs } from '../../hooks/useScoreboard.js';
 import { addDays, toDay } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
 import ChoicePicker from '../fields/ChoicePicker';
@@ -21,6 +21,8 @@ import Divider from '../kit/Divider.js';
 import EmptyState from '../kit/EmptyState.js';
 import Icon from '../kit/Icon.js';
 import Row from '../kit/Row.js';
+import MetricIcon from './MetricIcon.js';
+import { toneOfGap } from './toneOfGap.js';
 import TrendChart from './TrendChart.js';
 import TrendReadout from './TrendReadout.js';
 
@@ -44,6 +46,7 @@ function Title({ metric, onChoose }) {
         onChange={onChoose}
       >
         <Row gap="xs" style={styles.choice}>
+          <MetricIcon metric={metric} />
           <AppText variant="heading">{METRICS[metric].short}</AppText>
           <Icon name="chevron-down" size={18} tone="secondary" />
         </Row>
@@ -76,30 +79,30 @@ function Trend({ metric, trend, targetSec }) {
 }
 
 export default function TrendCard({ metric, onChooseMetric }) {
-  const today = useToday();
+  const athlete = useScoreboardInputs();
   const profile = useProfile();
   const efforts = useEfforts(metric);
-  const { baseline, latest, targetSec } = useScoreboard().rows[metric];
+  const { baseline, baselineSec, latest, targetSec } = useScoreboard().rows[metric];
   const [range, setRange] = useState('3 months');
 
+  const joinedOn = toDay(profile.onboardedAt);
+  const since = RANGE_DAYS[range] ? addDays(athlete.today, -RANGE_DAYS[range]) : undefined;
   const trend = buildTrend({
     efforts,
-    baseline: baseline && { ...baseline, date: toDay(profile.onboardedAt) },
+    baseline: baselineSec && { ...baseline, date: baseline.date ?? joinedOn },
     targetSec,
-    since: RANGE_DAYS[range] ? addDays(today, -RANGE_DAYS[range]) : undefined,
+    since,
   });
+  const changeSec = projectedChange(metric, { ...athlete, joinedOn, since });
   const test = `Log a timed effort (${describeStandard(metric, profile)})`;
 
   return (
     <Card gap="md" label="Trend">
       <Row spread wrap>
         <Title metric={metric} onChoose={onChooseMetric} />
-        {trend?.changeSec ? (
-          <Badge
-            tone={trend.changeSec < 0 ? 'ahead' : 'behind'}
-            label={describeChange(trend.changeSec)}
-          />
-        ) : null}
+        {changeSec !== 0 && (
+          <Badge tone={toneOfGap(changeSec)} label={`Projected ${describeChange(changeSec)}`} />
+        )}
       </Row>
       {latest && (
         <Row wrap role="radiogroup" aria-label="Chart range">

@@ -6,20 +6,15 @@ import { LineChart } from 'react-native-gifted-charts';
 import { Line, Svg } from 'react-native-svg';
 import { Colors, Radius, Spacing, tint } from '../../constants/theme.js';
 import { formatDuration } from '../../utils/durations.js';
-import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import Row from '../kit/Row.js';
+import ChartLabel, { LABEL_HEIGHT } from './ChartLabel.js';
 
 const HEIGHT = 140;
 // The chart leaves this much above its highest value; the same at the sides keeps end dots whole.
 const INSET = 10;
-const LABEL_HEIGHT = 16;
 const RING = 18;
 const MAX_DOTS = 24;
-
-function Label(props) {
-  return <AppText variant="caption" tone="secondary" tabular allowFontScaling={false} {...props} />;
-}
 
 function Plot({ trend: { points, ticks }, targetSec, selected, width, onSelect }) {
   const [lowSec, highSec] = [ticks[0], ticks.at(-1)];
@@ -69,12 +64,12 @@ function Plot({ trend: { points, ticks }, targetSec, selected, width, onSelect }
         dataPointsRadius={4.5}
       />
       {targetSec && (
-        <Label
+        <ChartLabel
           tone="ahead"
           style={[styles.target, { top: yOf(targetSec) + (targetIsAbove ? -LABEL_HEIGHT - 1 : 1) }]}
         >
           Target {formatDuration(targetSec)}
-        </Label>
+        </ChartLabel>
       )}
       <View style={[styles.ring, { left: xOf(selected), top: yOf(selected.plotSec) }]} />
       <View
@@ -96,7 +91,7 @@ export default function TrendChart({ label, format = formatDuration, ...plot }) 
     <Row accessible role="img" aria-label={label} align="flex-start">
       <View style={styles.scale}>
         {ticks.map((sec) => (
-          <Label key={sec}>{format(sec)}</Label>
+          <ChartLabel key={sec}>{format(sec)}</ChartLabel>
         ))}
       </View>
       <Column grow gap="xs">
@@ -108,7 +103,7 @@ export default function TrendChart({ label, format = formatDuration, ...plot }) 
         </View>
         <Row spread style={dateLabels.length === 1 && styles.centred}>
           {dateLabels.map((text) => (
-            <Label key={text}>{text}</Label>
+            <ChartLabel key={text}>{text}</ChartLabel>
           ))}
         </Row>
       </Column>

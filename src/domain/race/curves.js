@@ -60,10 +60,6 @@ export function percentAhead(division, finishSec) {
   return clamp(Math.round(interpolate(ranks, finishSec)), 1, 99);
 }
 
-/** The finish in the middle of the division's results, or null when unknown. */
-export const medianFinish = (division) =>
-  SPLIT_MODEL[division]?.rankSec[RANK_PERCENTS.indexOf(50)] ?? null;
-
 /** The finish that `percent`, one of RANK_PERCENTS, of the nearest division with results beat. */
 export const finishAtRank = (division, percent) =>
   SPLIT_MODEL[DERIVED[division]?.[0] ?? division].rankSec[RANK_PERCENTS.indexOf(percent)];

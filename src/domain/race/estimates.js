@@ -1,9 +1,9 @@
 // What a time over another distance says about the race's own. All are coaches' rules of thumb.
-import { METRICS } from '../../data/race.js';
+import { METRICS, RUN_DISTANCE_M } from '../../data/race.js';
 
 export const FIVE_K_OVER_FRESH_KM = 1.12;
-export const RUN_RANGE_M = { min: 1500, max: 21_200 };
 
+const RUN_RANGE_M = { min: 1500, max: 21_200 };
 const ERG_RANGE_M = { min: 500, max: 5000 };
 const RIEGEL_EXPONENT = 1.06;
 const ERG_SEC_PER_KM_PER_DOUBLING = 10;
@@ -13,6 +13,8 @@ const LEAST_STATION_SHARE = 0.5;
 export const isErg = (metric) => metric === 'row' || metric === 'skiErg';
 
 const within = (amount, { min, max }) => amount >= min && amount <= max;
+
+export const isRunToJudgeBy = (metres) => metres === RUN_DISTANCE_M || within(metres, RUN_RANGE_M);
 
 function scale(metric, { sec, amount }) {
   const share = amount / (METRICS[metric].reps ?? METRICS[metric].distanceM);

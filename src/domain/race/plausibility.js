@@ -3,6 +3,7 @@ import minBy from 'lodash/minBy.js';
 import { DIVISIONS, RUN_COUNT } from '../../data/race.js';
 import { formatDuration, readDuration } from '../../utils/durations.js';
 import { fittedRange, typicalSplits } from './curves.js';
+import { isErg } from './estimates.js';
 import { metricInSentence, RACE_DAY_FACTOR } from './standards.js';
 
 // Seconds, from a little under the best ever done to well past the slowest finishers.
@@ -35,10 +36,9 @@ function usualRange(metric, division) {
 /** What the common slips would have meant. */
 function rereadings(metric, sec) {
   const digits = formatDuration(sec).replaceAll(':', '');
-  const isErg = metric === 'row' || metric === 'skiErg';
   const meanings = {
     unitsTooSmall: sec * 60,
-    pacePer500M: isErg && sec * 2,
+    pacePer500M: isErg(metric) && sec * 2,
     zeroLeftOff: readDuration(`${digits}0`).value,
     unitsTooLarge: Math.round(sec / 60),
     zeroTooMany: digits.endsWith('0') && readDuration(digits.slice(0, -1)).value,

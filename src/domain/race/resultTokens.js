@@ -29,6 +29,8 @@ const LABEL_PATTERNS = {
 const OTHER_PATTERNS = {
   places: 'place|rank|position',
   filler: '(?:\\d+ ?[x×] ?)?\\d+(?:[.,]\\d+)? ?(?:k?m|kg|lbs?|reps|x)(?!\\d)|times?|splits?|mins?',
+  // A word in brackets qualifies its label, as in "Rowing (Machine)".
+  aside: '[a-z]{1,20}(?=[^()\\d]{0,30}\\))',
   time: '\\d+(?:[:.]\\d+)+|(?:\\d+h ?)?\\d+m(?:in)?\\d\\ds?',
   number: '\\d+',
   word: '[a-z][a-z\\d]*|\\d+[a-z][a-z\\d]*',
@@ -65,7 +67,7 @@ export function tokeniseResult(text) {
     .split(/[\r\n\u2028]+/)
     .map((row, line) =>
       Array.from(row.matchAll(TOKEN), (match) => toToken(match, line)).filter(
-        (token) => token.type !== 'filler',
+        (token) => token.type !== 'filler' && token.type !== 'aside',
       ),
     );
 }

@@ -7,7 +7,7 @@ import { projectFinish } from './projection.js';
 export const MIN_TRANSITIONS_SEC = 120;
 
 /** What a race time leaves after all nine splits, or null when they cannot be from one race. */
-export function transitionsOf(raceSec, splits) {
+function transitionsOf(raceSec, splits) {
   if (!raceSec || !SPLIT_METRICS.every((metric) => splits[metric])) return null;
   const restSec = raceSec - sumSplits(splits);
   return restSec >= MIN_TRANSITIONS_SEC ? restSec : null;

@@ -17,9 +17,9 @@ function metricsTrainedBy({ exerciseId }, library) {
 }
 
 /** The metrics that these items train, in race order, and the seconds of gap that lie in them. */
-function contributionOf(items, { library, gaps }) {
+function contributionOf(items, { library, breakdown }) {
   const touched = new Set(items.flatMap((item) => metricsTrainedBy(item, library)));
-  const open = gaps.filter(({ metric }) => touched.has(metric));
+  const open = breakdown.filter(({ metric }) => touched.has(metric));
   return { metrics: SPLIT_METRICS.filter((each) => touched.has(each)), sec: sumBy(open, 'sec') };
 }
 
@@ -28,16 +28,25 @@ const nameWork = (metrics) =>
     ? 'running and all eight stations'
     : listOf(metrics.map(workName));
 
+// Parts that are ahead can leave the whole gap smaller than today's share of it.
+function describeShare(sec, gapSec) {
+  if (sec <= 0) return '.';
+  return sec <= gapSec
+    ? `: ${formatDuration(sec)} of your gap.`
+    : `, where you are ${describeGap(sec)}.`;
+}
+
 const about = (metrics, ...words) => ({ metrics, words });
 
-function restDayLine({ gaps: [largest], nextTest }) {
+function restDayLine({ breakdown: [largest], projection, nextTest }) {
   const rest = 'No race work today.';
-  if (largest) {
+  const isGuess = nextTest && projection?.parts[largest?.metric]?.assumed;
+  if (largest?.sec > 0 && !isGuess) {
     const { metric, sec } = largest;
     const cost = `: ${formatDuration(sec)} over the race.`;
     return about([metric], `${rest} Your biggest gap is `, workName(metric), cost);
   }
-  if (!nextTest) return about([], `${rest} `, 'Every timed split is on target', '.');
+  if (!nextTest) return about([], `${rest} `, 'Every part is on target', '.');
   return about(
     [nextTest],
     'Time your ',
@@ -51,19 +60,19 @@ function restDayLine({ gaps: [largest], nextTest }) {
  * `result` is the race effort first logged from the race date on, if any.
  */
 export function describeToday({ items, library, scoreboard, today, raceDate, result }) {
-  const { raceTotal, run1k } = scoreboard.rows;
-  const { metrics, sec } = contributionOf(items, { library, gaps: scoreboard.gaps });
+  const { rows, breakdown, projection } = scoreboard;
+  const { metrics, sec } = contributionOf(items, { library, breakdown });
   if (result && (result.date === today || metrics.length === 0)) {
     const day = result.date === today ? 'today' : `on ${formatDay(result.date)}`;
-    const gap = describeGap(result.sec - raceTotal.targetSec);
+    const gap = describeGap(result.sec - rows.raceTotal.targetSec);
     return about(SPLIT_METRICS, 'You raced ', formatDuration(result.sec), ` ${day}: ${gap}.`);
   }
   if (raceDate === today) {
-    const pace = `${formatDuration(run1k.targetSec)} per km`;
+    const pace = `${formatDuration(projection?.parts.run1k.sec ?? rows.run1k.targetSec)} per km`;
     return about(SPLIT_METRICS, 'Settle into ', pace, ' from the first run, and hold your splits.');
   }
   if (metrics.length === 0) return restDayLine(scoreboard);
-  const share = sec ? `: ${formatDuration(sec)} of your gap.` : '.';
+  const share = describeShare(sec, sumBy(breakdown, 'sec'));
   return about(metrics, 'Today works on ', nameWork(metrics), share);
 }
 
@@ -74,8 +83,10 @@ export function describeCountdown({ today, raceDate }) {
   return days > 0 ? `${countOf(days, 'day')} to go` : `Race was ${countOf(-days, 'day')} ago`;
 }
 
-/** The first full race logged on or after the race date, if there is one. */
+/** The first real race logged on or after the race date, if there is one. */
 export function resultOfRace(races, raceDate) {
-  const since = races.filter(({ date }) => raceDate && date >= raceDate);
+  const since = races.filter(
+    ({ date, purpose }) => purpose === 'race' && raceDate && date >= raceDate,
+  );
   return minBy(since, 'date');
 }

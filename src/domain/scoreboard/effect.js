@@ -29,14 +29,16 @@ export function scoreboardEffect(athlete, change) {
   );
 }
 
-/** "Projected finish 1:31:20, 0:20 faster" for the same change, or null when it does not move. */
-export function describeProjectionMove(athlete, change) {
-  const [from, to] = logsEitherSide(athlete.logs, change).map(
-    (logs) => projectionOf({ ...athlete, logs })?.sec,
-  );
+/** "Projected finish 1:31:20, 0:20 faster" for an athlete [before, after], or null for no move. */
+export function describeMove(athletes) {
+  const [from, to] = athletes.map((athlete) => projectionOf(athlete)?.sec);
   if (!to || to === from) return null;
   const finish = formatDuration(to);
   return from
     ? `Projected finish ${finish}, ${describeChange(to - from)}`
     : `Your first projected finish: about ${finish}`;
 }
+
+/** The same when log `before` becomes `after`. */
+export const describeProjectionMove = (athlete, change) =>
+  describeMove(logsEitherSide(athlete.logs, change).map((logs) => ({ ...athlete, logs })));

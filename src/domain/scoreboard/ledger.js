@@ -13,6 +13,7 @@ import { currentSince, raceDayTimes } from './evidence.js';
 // Splits that leave the others less than this share of their usual time do not fit their total.
 const LEAST_ROOM = 0.5;
 
+/** A part's `behind` lists the other logs without which it would stand elsewhere. */
 export const newLedger = (division) => ({
   division,
   anchor: null,
@@ -24,7 +25,8 @@ export const newLedger = (division) => ({
 });
 
 const timesOf = (efforts) => mapValues(efforts, 'raceDaySec');
-const logIdsOf = (efforts) => Object.values(efforts).map(({ logId }) => logId);
+const logIdsOf = (efforts) =>
+  Object.values(efforts).flatMap((each) => [each.logId, each.beatLogId]);
 const excessOver = (others, times) =>
   mapValues(times, (sec, key) => Math.max(0, sec - others[key]));
 
@@ -68,7 +70,11 @@ function standOn(ledger, result) {
   const { source, date, logId } = result;
   const known = formAt(result, ledger);
   const segments = segmentsOf(result, { ...ledger, known });
-  const splits = keyBy(result.efforts, 'metric');
+  const beatLogId = source === 'simulation' && ledger.lastRace?.logId;
+  const splits = keyBy(
+    result.efforts.map((effort) => ({ ...effort, beatLogId })),
+    'metric',
+  );
   const isWhole = result.efforts.length === SPLIT_METRICS.length;
   Object.assign(ledger.proven, splits);
   ledger.anchor = { ...result, segments, logIds: [logId, ...logIdsOf(known)] };
@@ -108,10 +114,10 @@ function prove(ledger, effort, source) {
   setPart(ledger, effort, { source, behind: [effort.logId] });
 }
 
-function improve(ledger, effort, sec = effort.raceDaySec) {
+function improve(ledger, effort, { sec = effort.raceDaySec, logIds = [] } = {}) {
   const part = ledger.parts[effort.metric];
   if (part?.sec < sec) return;
-  setPart(ledger, effort, { sec, source: 'training', behind: part?.behind ?? [] });
+  setPart(ledger, effort, { sec, source: 'training', behind: logIds.concat(part?.behind ?? []) });
 }
 
 /** Part of a simulation gains only what its quick splits have left after paying for its slow ones. */
@@ -123,8 +129,8 @@ function improveTogether(ledger, { efforts }) {
   const gained = scaleTo(excessOver(times, before), netSec);
   for (const effort of efforts) {
     const { metric } = effort;
-    if (!(metric in before)) improve(ledger, effort);
-    else if (gained[metric] > 0) improve(ledger, effort, before[metric] - gained[metric]);
+    const sec = metric in before ? before[metric] - gained[metric] : times[metric];
+    if (gained[metric] !== 0) improve(ledger, effort, { sec, logIds: logIdsOf(ledger.proven) });
   }
 }
 

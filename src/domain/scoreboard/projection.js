@@ -40,8 +40,10 @@ function rangeOf(sec, { parts, anchor }) {
   const known = Object.values(parts).filter((part) => anchor || !part.assumed);
   const weigh = (shareOf) =>
     sumBy(known, (part) => shareOf(part) * part.sec * timesInRace(part.metric));
+  // A race bears out all of an estimate but the distance it has moved from that race.
+  const shareMoved = (part) => Math.abs(1 - (anchor?.segments[part.metric] ?? 0) / part.sec);
   const doubts = [
-    ({ estimated }) => (estimated ? FRESH_DOUBT : 0),
+    (part) => (part.estimated ? Math.min(FRESH_DOUBT, shareMoved(part)) : 0),
     ({ weeksOld }) => Math.min(MOST_AGE_DOUBT, (weeksOld ?? 0) * DOUBT_PER_WEEK),
   ].map((doubtOf) => weigh(doubtOf) / weigh(() => 1));
   const covered = SPLIT_METRICS.filter((metric) => known.includes(parts[metric]));

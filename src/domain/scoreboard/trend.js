@@ -39,15 +39,8 @@ function dateLabelsOf(points) {
   return [...new Set([start, middle, end])];
 }
 
-/** From the first point to the last. A solo time is never set against a pair's. */
-function changeOver(points) {
-  const last = points.at(-1);
-  const first = points.find((point) => (point.kind === 'solo') === (last.kind === 'solo'));
-  return first === last ? null : last.plotSec - first.plotSec;
-}
-
 /**
- * { points, ticks, dateLabels, changeSec, daysPerPoint } from day `since` on, or null with no
+ * { points, ticks, dateLabels, daysPerPoint } from day `since` on, or null with no
  * times. Points run oldest first with `share`, 0 to 1, as their place by date; each is the best of
  * its days. `baseline` is null or an effort with a date.
  */
@@ -59,8 +52,9 @@ export function buildTrend({ efforts, baseline, targetSec, since = '' }) {
   const daysPerPoint =
     daily.length > MAX_POINTS ? Math.ceil((lastDay - daily[0].day + 1) / MAX_POINTS) : 1;
   const points = bestOfEach(daily, ({ day }) => Math.floor((lastDay - day) / daysPerPoint));
-  // Half a day early, so that it comes before a time logged on the day it was given.
-  if (baseline?.date >= since) points.push(toPoint(baseline, dayNumber(baseline.date) - 0.5));
+  // The baseline's day is only roughly known, so it goes half a day before any logged time.
+  const date = baseline && minBy([baseline, ...efforts], 'date').date;
+  if (date && date >= since) points.push(toPoint({ ...baseline, date }, dayNumber(date) - 0.5));
   if (points.length === 0) return null;
 
   points.sort((a, b) => a.day - b.day);
@@ -70,7 +64,6 @@ export function buildTrend({ efforts, baseline, targetSec, since = '' }) {
     points: points.map((point) => ({ ...point, share: shareOf(point) })),
     ticks: ticksAround([...points.map((point) => point.plotSec), targetSec].filter(Boolean)),
     dateLabels: dateLabelsOf(points),
-    changeSec: changeOver(points),
     daysPerPoint,
   };
 }

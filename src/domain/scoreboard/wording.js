@@ -1,18 +1,20 @@
 // Efforts, gaps, projections and trends in words.
+import compact from 'lodash/compact.js';
 import max from 'lodash/max.js';
-import { METRICS } from '../../data/race.js';
+import { METRICS, RUN_COUNT } from '../../data/race.js';
 import { formatDay } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
 import { formatDistance } from '../../utils/units.js';
 import { describeStandard, metricInSentence } from '../race/standards.js';
 
 const WEEKS_IN_MONTH = 4.35;
+const WORK_NAMES = { run1k: 'running', transitions: 'transitions' };
 
 export const NOT_TESTED = 'Not tested';
 export const EFFORT_KINDS = { fresh: 'Fresh', raceDay: 'Race-day', solo: 'Solo' };
 
 /** What training at a metric is called: "running", "wall balls". */
-export const workName = (metric) => (metric === 'run1k' ? 'running' : metricInSentence(metric));
+export const workName = (metric) => WORK_NAMES[metric] ?? metricInSentence(metric);
 
 export const timeOrDash = (sec) => (sec > 0 ? formatDuration(sec) : '–');
 
@@ -28,11 +30,23 @@ export function describeKind({ kind, raceDaySec }) {
   return kind === 'solo' ? 'Solo · the target is your team’s' : 'Race-day time';
 }
 
-/** A row's Latest against its target, in race-day terms. */
-export function describeLatest({ latest, targetSec, standing }) {
-  const kind = describeKind(latest);
-  return standing ? `${kind} · ${describeGap(latest.raceDaySec - targetSec)}` : kind;
+/** What to know about a row of the table, when its Latest is not a race-day time. */
+export function tagOfRow({ metric, latest, baseline }, units) {
+  if (!latest) return baseline && `Baseline: ${describeEffort(baseline, units)}`;
+  if (metric === 'raceTotal')
+    return latest.logId && latest.purpose !== 'race' ? 'Simulation' : null;
+  if (latest.kind === 'raceDay') return null;
+  return latest.kind === 'solo' ? describeKind(latest) : EFFORT_KINDS.fresh;
 }
+
+const PART_NAMES = { run1k: `Runs × ${RUN_COUNT}`, transitions: 'Transitions' };
+export const partName = (metric) => PART_NAMES[metric] ?? METRICS[metric].short;
+
+/** "Assumed", or "Estimate · 5 months old"; empty for a current race-day time. */
+export const tagOfPart = ({ assumed, estimated, weeksOld }) =>
+  assumed
+    ? 'Assumed'
+    : compact([estimated && 'Estimate', weeksOld && describeAge(weeksOld)]).join(' · ');
 
 export function describeWhatCounts(metric, { division, weightUnit }) {
   if (metric === 'raceTotal') return 'Latest is your fastest logged race or full simulation.';
@@ -45,7 +59,7 @@ export const describeRange = ({ lowSec, highSec }) =>
   `${formatDuration(lowSec)} to ${formatDuration(highSec)}`;
 
 /** "5 months old", for evidence that is no longer current. */
-export function describeAge(weeksOld) {
+function describeAge(weeksOld) {
   const months = Math.round(weeksOld / WEEKS_IN_MONTH);
   return months < 24 ? `${months} months old` : `${Math.floor(months / 12)} years old`;
 }

@@ -32,3 +32,13 @@ export function baselineOf(target, division) {
   const raceDaySec = raceDayEquivalent(metric, { sec: ownDistanceSec(metric, time), kind });
   return { metric, sec: time.sec, kind, raceDaySec, amount: time.distanceM, date: time.date };
 }
+
+/** The fields of a target that hold the baseline in use, or none. */
+export const baselineFields = (metric, time) => ({
+  metric,
+  baselineSec: time?.sec ?? null,
+  baselineKind: metric === 'raceTotal' ? 'raceDay' : (time?.kind ?? 'fresh'),
+  baselineDistanceM: time?.distanceM ?? null,
+  baselineDate: time?.date ?? null,
+  baselineDivision: time?.division ?? null,
+});

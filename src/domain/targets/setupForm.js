@@ -1,56 +1,106 @@
 // The form behind onboarding and its three Settings screens. Times are held as the text typed.
+import findKey from 'lodash/findKey.js';
 import mapValues from 'lodash/mapValues.js';
+import omit from 'lodash/omit.js';
 import pickBy from 'lodash/pickBy.js';
-import { METRICS } from '../../data/race.js';
+import { METRICS, RUN_DISTANCE_M } from '../../data/race.js';
+import { daysBetween } from '../../utils/days.js';
 import { formatDuration, readDuration } from '../../utils/durations.js';
+import { readNumber } from '../../utils/numbers.js';
+import { fromMetres, toMetres } from '../../utils/units.js';
 import { isPossibleTime } from '../race/plausibility.js';
 import { resultByMetric } from '../race/resultReview.js';
-import { comparesAcross } from '../race/standards.js';
-import { put } from '../records/changes.js';
-import { PROFILE_ID } from '../records/profileSchemas.js';
-import { targetChanges } from './targets.js';
+import { baselineIn, baselinesHeld, ownDistanceSec } from './baselines.js';
+
+/** By metres. */
+export const RUN_DISTANCES = { 1000: '1 km', 5000: '5 km', 10000: '10 km' };
+const LONG_ERG_M = 2000;
+
+/** Roughly when a past race was: `within` so many days, and taken to be `daysAgo`. */
+export const RACE_AGES = {
+  'This month': { within: 31, daysAgo: 14 },
+  '1–4 months ago': { within: 122, daysAgo: 75 },
+  '4–12 months ago': { within: 365, daysAgo: 240 },
+  'Over a year ago': { within: Infinity, daysAgo: 540 },
+};
+
+export const raceAgeOf = (day, today) =>
+  day && findKey(RACE_AGES, ({ within }) => daysBetween(day, today) <= within);
 
 const textOf = (sec) => (sec ? formatDuration(sec) : '');
 
-/** The form for whatever profile and targets exist so far. */
+function runFields(distanceM, unit) {
+  return distanceM in RUN_DISTANCES
+    ? { runDistance: String(distanceM), otherRun: null }
+    : { runDistance: 'other', otherRun: [String(fromMetres(distanceM, unit)), unit] };
+}
+
+/** The form for whatever profile and targets exist so far. `otherRun` is [text, unit]. */
 export function setupFormOf({ profile, targets }) {
-  const stored = mapValues(METRICS, (_, metric) => targets.get(metric) ?? {});
-  const { raceTotal, ...splits } = stored;
+  const { division = null, distanceUnit = 'km' } = profile;
+  const stored = mapValues(METRICS, (_, metric) => targets.get(metric));
+  const baselines = mapValues(stored, (target, metric) =>
+    baselineIn(division, { metric, held: division ? baselinesHeld(target, division) : [] }),
+  );
+  const goals = mapValues(stored, (target) => textOf(target?.targetTyped && target.targetSec));
   return {
     displayName: profile.displayName ?? '',
     weightUnit: profile.weightUnit ?? 'kg',
-    distanceUnit: profile.distanceUnit ?? 'km',
-    division: profile.division ?? null,
-    times: mapValues(stored, (target) => textOf(target.baselineSec)),
-    kinds: mapValues(pickBy(splits, 'baselineSec'), 'baselineKind'),
-    defaultKind: stored.run1k.baselineKind ?? 'fresh',
-    runUntimed: stored.run1k.baselineSec === null,
-    goal: textOf(raceTotal.targetSec),
-    goals: mapValues(splits, (target) => textOf(target.targetTyped && target.targetSec)),
+    distanceUnit,
+    division,
+    racesDone: profile.racesDone ?? null,
+    lifting: profile.lifting ?? null,
+    times: mapValues(baselines, (time) => textOf(time?.sec)),
+    kinds: mapValues(pickBy(baselines), 'kind'),
+    ...runFields(baselines.run1k?.distanceM ?? RUN_DISTANCE_M, distanceUnit),
+    longErgs: { row: !!baselines.row?.distanceM, skiErg: !!baselines.skiErg?.distanceM },
+    racedOn: baselines.raceTotal?.date ?? null,
+    runUntimed: Boolean(division) && !baselines.run1k,
+    goal: goals.raceTotal,
+    goals: omit(goals, 'raceTotal'),
     raceDate: profile.raceDate ?? null,
   };
 }
 
-/** A time is of the switch's kind until it is marked otherwise. */
-export const baselineKind = (form, metric) =>
-  metric === 'raceTotal' ? 'raceDay' : (form.kinds[metric] ?? form.defaultKind);
-
-function possibleSec(text, metric) {
-  const { value } = readDuration(text);
-  return isPossibleTime(metric, value) ? value : null;
+/** The metres that a baseline was timed over: null for the race's own, NaN when unreadable. */
+export function baselineDistanceM(form, metric) {
+  if (metric !== 'run1k') return form.longErgs[metric] ? LONG_ERG_M : null;
+  const [text, unit] = form.otherRun ?? ['', form.distanceUnit];
+  const metres = Number(form.runDistance) || toMetres(readNumber(text).value || NaN, unit);
+  return metres === RUN_DISTANCE_M ? null : metres;
 }
 
-const possibleTimes = (texts) => pickBy(mapValues(texts, possibleSec));
+/** Until it is marked otherwise, a station's time is from the race if there is a race time. */
+export function baselineKind(form, metric) {
+  if (metric === 'raceTotal') return 'raceDay';
+  if (baselineDistanceM(form, metric) !== null) return 'fresh';
+  return form.kinds[metric] ?? (metric !== 'run1k' && form.times.raceTotal ? 'raceDay' : 'fresh');
+}
+
+function possibleSec(text, { metric, distanceM = null }) {
+  const { value: sec } = readDuration(text);
+  if (!sec || Number.isNaN(distanceM)) return null;
+  return isPossibleTime(metric, ownDistanceSec(metric, { sec, distanceM })) ? sec : null;
+}
+
+function baselineFrom(form, metric) {
+  const distanceM = baselineDistanceM(form, metric);
+  const sec = possibleSec(form.times[metric], { metric, distanceM });
+  return sec && { sec, kind: baselineKind(form, metric), distanceM };
+}
 
 /** What `targetChanges` takes, passing over any time that is blank, half typed or impossible. */
 export const choicesOf = (form) => ({
   division: form.division,
-  goalSec: possibleSec(form.goal, 'raceTotal'),
-  baselines: mapValues(possibleTimes(form.times), (sec, metric) => ({
-    sec,
-    kind: baselineKind(form, metric),
-  })),
-  typed: possibleTimes(form.goals),
+  goalSec: possibleSec(form.goal, { metric: 'raceTotal' }),
+  baselines: pickBy(mapValues(form.times, (_, metric) => baselineFrom(form, metric))),
+  typed: pickBy(mapValues(form.goals, (text, metric) => possibleSec(text, { metric }))),
+});
+
+/** The fields that typing a baseline changes. An erg's stays over 2 km until it is cleared. */
+export const withTime = ({ times, longErgs }, { metric, text, isLong = longErgs[metric] }) => ({
+  times: { ...times, [metric]: text },
+  ...(isLong && { longErgs: { ...longErgs, [metric]: text !== '' } }),
 });
 
 /** The fields that a pasted result changes. A time it lacks stays as it was, fresh or not. */
@@ -62,35 +112,8 @@ export function withResult(form, result) {
       ...mapValues(pickBy(form.times), (_, metric) => baselineKind(form, metric)),
       ...mapValues(found, () => 'raceDay'),
     },
-    defaultKind: 'raceDay',
+    longErgs: mapValues(form.longErgs, (isLong, metric) => isLong && !found[metric]),
+    ...(found.run1k && runFields(RUN_DISTANCE_M)),
+    racesDone: form.racesDone ?? 'few',
   };
-}
-
-/** The metrics whose baseline, set in division `from`, is other work in the form's division. */
-export function staleBaselines(form, from) {
-  const { baselines, division: to } = choicesOf(form);
-  return Object.keys(baselines).filter(
-    (metric) => !comparesAcross({ metric, kind: baselines[metric].kind }, { from, to }),
-  );
-}
-
-/**
- * The changes that save a checked form, less the baselines in `cleared`. A record that is left as
- * it was is not written again.
- */
-export function setupChanges(form, { profile, targets, cleared = [], now }) {
-  const { displayName, weightUnit, distanceUnit, division, raceDate } = form;
-  const times = pickBy(form.times, (_, metric) => !cleared.includes(metric));
-  const changes = [
-    ...targetChanges(choicesOf({ ...form, times })),
-    // Last, because an account with a profile is taken to have its targets.
-    put('profile', {
-      ...(profile ?? { id: PROFILE_ID, onboardedAt: now, createdAt: now }),
-      ...{ displayName: displayName.trim(), weightUnit, distanceUnit, division, raceDate },
-    }),
-  ];
-  return changes.filter(({ kind, record }) => {
-    const stored = kind === 'profile' ? profile : targets.get(record.id);
-    return Object.keys(record).some((field) => record[field] !== stored?.[field]);
-  });
 }

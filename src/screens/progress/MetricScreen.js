@@ -5,24 +5,29 @@ import Card from '../../components/kit/Card.js';
 import Column from '../../components/kit/Column.js';
 import Divider from '../../components/kit/Divider.js';
 import RoundButton from '../../components/kit/RoundButton.js';
+import Row from '../../components/kit/Row.js';
 import Screen from '../../components/kit/Screen.js';
 import MetricEfforts from '../../components/scoreboard/MetricEfforts.js';
+import MetricIcon from '../../components/scoreboard/MetricIcon.js';
 import MetricSources from '../../components/scoreboard/MetricSources.js';
 import Standing from '../../components/scoreboard/Standing.js';
 import TrendCard from '../../components/scoreboard/TrendCard.js';
 import { Routes } from '../../constants/routes.js';
 import { METRICS } from '../../data/race.js';
-import { describeLatest, describeWhatCounts } from '../../domain/scoreboard/wording.js';
+import { describeWhatCounts, tagOfRow } from '../../domain/scoreboard/wording.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useProfile, useRecords } from '../../hooks/useRecords.js';
 import { useScoreboard } from '../../hooks/useScoreboard.js';
+import { formatGap } from '../../utils/durations.js';
 
 export default function MetricScreen({ navigation, route }) {
   const { metric } = route.params;
   const { label, exerciseId } = METRICS[metric];
   const profile = useProfile();
   const logs = useRecords('loggedSessions');
-  const row = useScoreboard().rows[metric];
+  const { rows, projection } = useScoreboard();
+  const row = rows[metric];
+  const tag = tagOfRow(row, profile);
   const { openLog } = useOpenLog();
   const openLogById = (id) => openLog(logs.get(id));
 
@@ -51,13 +56,21 @@ export default function MetricScreen({ navigation, route }) {
     <Screen title={label} action={history} footer={footer}>
       <Card gap="md" label="Standing">
         <Column>
-          <AppText variant="overline" tone="secondary">
-            Latest
-          </AppText>
-          <Standing row={row} />
-          {row.latest && (
+          <Row>
+            <MetricIcon metric={metric} />
+            <AppText variant="overline" tone="secondary">
+              Latest
+            </AppText>
+          </Row>
+          <Standing
+            sec={row.latestSec}
+            targetSec={row.targetSec}
+            gap={row.gapSec === null ? null : formatGap(row.gapSec)}
+            tone={row.standing}
+          />
+          {tag && (
             <AppText variant="small" tone="secondary">
-              {describeLatest(row)}
+              {tag}
             </AppText>
           )}
         </Column>
@@ -66,7 +79,7 @@ export default function MetricScreen({ navigation, route }) {
           {describeWhatCounts(metric, profile)}
         </AppText>
       </Card>
-      <MetricSources row={row} onOpenLog={openLogById} />
+      <MetricSources row={row} part={projection?.parts[metric]} onOpenLog={openLogById} />
       <TrendCard metric={metric} />
       <MetricEfforts metric={metric} onOpenLog={openLogById} />
     </Screen>

@@ -1,4 +1,4 @@
-// The scoreboard, what it projects, where the time is, the trend, and patterns in the debriefs.
+// The projection, where the time is, the scoreboard, its trends, and patterns in the training.
 import { useState } from 'react';
 import Later from '../../components/kit/Later.js';
 import RoundButton from '../../components/kit/RoundButton.js';
@@ -8,6 +8,7 @@ import GapsCard from '../../components/scoreboard/GapsCard.js';
 import ProjectionCard from '../../components/scoreboard/ProjectionCard.js';
 import ScoreboardTable from '../../components/scoreboard/ScoreboardTable.js';
 import TrendCard from '../../components/scoreboard/TrendCard.js';
+import WeeklyVolumeCard from '../../components/scoreboard/WeeklyVolumeCard.js';
 import { Routes } from '../../constants/routes.js';
 import { metricToChart } from '../../domain/scoreboard/trend.js';
 import { useScoreboard } from '../../hooks/useScoreboard.js';
@@ -29,11 +30,12 @@ export default function ProgressScreen({ navigation }) {
   );
   return (
     <Screen tab title="Progress" action={history}>
-      <ScoreboardTable rows={scoreboard.rows} onOpen={openMetric} />
       <ProjectionCard scoreboard={scoreboard} onOpen={openMetric} />
+      {scoreboard.breakdown.length > 0 && <GapsCard scoreboard={scoreboard} onOpen={openMetric} />}
       <Later>
-        <GapsCard scoreboard={scoreboard} onOpen={openMetric} />
+        <ScoreboardTable rows={scoreboard.rows} onOpen={openMetric} />
         <ChosenTrend rows={scoreboard.rows} />
+        <WeeklyVolumeCard />
         <PatternsSection />
       </Later>
     </Screen>

@@ -29,7 +29,7 @@ const STEPS = [
     part: 'baseline',
     Fields: BaselineFields,
     title: 'Where are you now?',
-    intro: 'Your paces start from these. Skip what you haven’t timed.',
+    intro: 'One recent run is enough to start.',
   },
   { part: 'targets', Fields: TargetFields, title: 'What’s the goal?' },
 ];

@@ -1,0 +1,53 @@
+// The projection over time.
+import minBy from 'lodash/minBy.js';
+import range from 'lodash/range.js';
+import { addDays, daysBetween } from '../../utils/days.js';
+import { countOf } from '../../utils/words.js';
+import { projectionsOn } from './projection.js';
+import { describeChange } from './wording.js';
+
+const MOST_DAYS = 182;
+const MOST_STEPS = 26;
+
+/** The day before the athlete joined or first logged, so that a course starts at the baseline. */
+function startOf({ logs, joinedOn }, since = '') {
+  const [first] = [joinedOn, minBy(logs, 'date')?.date ?? joinedOn].sort();
+  return first > since ? addDays(first, -1) : since;
+}
+
+/**
+ * Up to half a year of { date, share, sec, lowSec, highSec }, oldest first and ending today.
+ * `share`, 0 to 1, is a point's place by date.
+ */
+export function projectionCourse(athlete) {
+  const { today } = athlete;
+  const span = Math.max(1, daysBetween(startOf(athlete, addDays(today, -MOST_DAYS)), today));
+  const daysAgo = [...range(span, 0, -Math.ceil(span / MOST_STEPS)), 0];
+  const days = daysAgo.map((ago) => addDays(today, -ago));
+  const projections = projectionsOn(days, athlete);
+  const drawnDays = daysAgo[projections.findIndex(Boolean)] || 1;
+  return projections.flatMap((projection, index) => {
+    if (!projection) return [];
+    const { sec, lowSec, highSec } = projection;
+    return { date: days[index], share: 1 - daysAgo[index] / drawnDays, sec, lowSec, highSec };
+  });
+}
+
+/** "3:20 faster in 5 weeks", or null for a course that ends where it began. */
+export function describeCourse(points) {
+  const [first, last] = [points[0], points.at(-1)];
+  if (first.sec === last.sec) return null;
+  const days = daysBetween(first.date, last.date);
+  const span = days < 14 ? countOf(days, 'day') : countOf(Math.round(days / 7), 'week');
+  return `${describeChange(last.sec - first.sec)} in ${span}`;
+}
+
+/** The projection's time for a metric: the finish, or that part. */
+export const projectedSec = (projection, metric) =>
+  (metric === 'raceTotal' ? projection : projection?.parts[metric])?.sec;
+
+/** How far that has moved `since` a day, or from the baseline. */
+export function projectedChange(metric, { since, ...athlete }) {
+  const [then, now] = projectionsOn([startOf(athlete, since), athlete.today], athlete);
+  return then ? projectedSec(now, metric) - projectedSec(then, metric) : 0;
+}
