@@ -17,6 +17,9 @@ const questions = {
     await button(page, 'Confirm').click();
     await ask(page, 'Review my week');
     await shot('week');
+    await button(page, 'Report this reply').first().click();
+    await shot('report');
+    await button(page, 'Close').click();
     await ask(page, 'delete yesterday’s log');
     await button(page, 'Confirm').click();
     await shot('delete');

@@ -64,11 +64,15 @@ export function createGenerationStore({ services, account, records, sync, drafts
   async function* askServer(asked, signal) {
     const request = buildRequest({ ...asked, ...athlete.training(), units: athlete.profile() });
     const stream = () => services.ai.stream('generateBlock', request, { signal });
+    let hasBegun = false;
     try {
-      yield* stream();
+      for await (const line of stream()) {
+        hasBegun = true;
+        yield line;
+      }
     } catch (error) {
       // Consent given a moment ago may not have reached the server yet.
-      if (error.code !== 'consent' || !athlete.profile()?.aiConsentAt) throw error;
+      if (hasBegun || error.code !== 'consent' || !athlete.profile()?.aiConsentAt) throw error;
       await sync.getState().syncNow();
       yield* stream();
     }

@@ -49,7 +49,7 @@ test('acceptance 5: stopping after 3 cards keeps those 3 sessions, and the statu
     sessionsPerWeek: 4,
     division: 'openMen',
   });
-  const model = watchModel({ fault: 'stall', on: slots[3].date, pace: 20_000 });
+  const model = watchModel({ fault: 'stall', from: slots[3].date, pace: 20_000 });
   await askForBlock(page, { weeks: 2, sessionsPerWeek: 4, note: model.tag });
   await button(page, 'Generate').click();
 

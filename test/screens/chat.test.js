@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { chatAthlete, logWith } from '../../dev/eval/chatAthlete.js';
 import { Routes } from '../../src/constants/routes.js';
+import { AiFailure } from '../../src/domain/ai/failures.js';
 import { newMessage } from '../../src/domain/chat/messages.js';
 import { put } from '../../src/domain/records/changes.js';
 import { toDay } from '../../src/utils/days.js';
@@ -69,6 +70,45 @@ test('a message whose reply was cut short by a restart offers Retry', async () =
   await press('Retry');
   expect(await screen.findByText('Nearly.')).toBeOnTheScreen();
   expect(screen.queryByText('Retry')).toBeNull();
+});
+
+test('an expired sign-in offers to sign in again, and the message can then be retried', async () => {
+  const device = await openChat({ lines: [{ type: 'text', text: 'Nearly.' }] });
+  device.services.ai.stream.mockImplementationOnce(() => {
+    throw new AiFailure('signedOut');
+  });
+  type('Am I ready?');
+  await press('Send');
+  expect(await screen.findByText(/Your sign-in has expired/)).toBeOnTheScreen();
+  expect(screen.queryByText('Retry')).toBeNull();
+
+  await press('Sign in again');
+  expect(screen.queryByText('Am I ready?')).toBeNull();
+  await act(() => device.signIn());
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Chat' })));
+  await press('Retry');
+  expect(await screen.findByText('Nearly.')).toBeOnTheScreen();
+});
+
+test('a reply is reported with its question, and the report can be withdrawn', async () => {
+  const messages = [
+    { id: 'q', role: 'user', text: 'Should I rest?', createdAt: 1 },
+    { id: 'q-reply', text: 'Never.', createdAt: 3 },
+  ];
+  const device = await openChat({ messages });
+  const reports = () => [...device.state('records').reports.values()];
+  await press('Report this reply');
+  await press('Report');
+  expect(screen.getByText('Choose a reason')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('radio', { name: 'Unsafe advice' }));
+  await press('Report');
+  expect(reports()).toMatchObject([
+    { id: 'q-reply', reason: 'unsafe', question: 'Should I rest?', reply: 'Never.' },
+  ]);
+
+  await press('Report this reply');
+  await press('Withdraw report');
+  expect(reports()).toEqual([]);
 });
 
 test('a warning sign gets its advice before consent is asked for', async () => {

@@ -14,13 +14,20 @@ export default function ActionButtons({ card }) {
   const { chat } = useStores();
   const notify = useNotice();
   const [askingAgain, setAskingAgain] = useState(false);
+  const [waitingFor, setWaitingFor] = useState(null);
 
   async function settle(choice) {
-    try {
-      if ((await chat.getState()[choice](card.id)) === 'confirmed') feelSuccess();
-    } catch (error) {
-      notify({ message: error.message, tone: 'error' });
-    }
+    setWaitingFor(choice);
+    const answer = chat.getState()[choice];
+    const state = await answer(card.id).catch(({ message }) => notify({ message, tone: 'error' }));
+    setWaitingFor(null);
+    if (state === 'confirmed') feelSuccess();
+  }
+
+  function keep() {
+    chat.getState().takeBack(card.id);
+    setWaitingFor(null);
+    setAskingAgain(false);
   }
 
   if (askingAgain) {
@@ -28,21 +35,28 @@ export default function ActionButtons({ card }) {
     return (
       <Column gap="sm">
         <AppText role="alert" variant="small" weight="semibold">
-          Delete this whole log from {formatDay(before.date)}? This can’t be undone.
+          Delete this whole log from {formatDay(before.date)}? It goes to Recently deleted.
         </AppText>
         <Row>
           <AppButton grow kind="danger" label="Delete" onPress={() => settle('confirm')} />
-          <AppButton grow kind="secondary" label="Keep it" onPress={() => setAskingAgain(false)} />
+          <AppButton grow kind="secondary" label="Keep it" onPress={keep} />
         </Row>
       </Column>
     );
   }
   return (
     <Row>
-      <AppButton grow kind="secondary" label="Cancel" onPress={() => settle('cancel')} />
+      <AppButton
+        grow
+        kind="secondary"
+        label="Cancel"
+        disabled={waitingFor === 'confirm'}
+        onPress={() => settle('cancel')}
+      />
       <AppButton
         grow
         label="Confirm"
+        disabled={waitingFor === 'cancel'}
         onPress={() => (after ? settle('confirm') : setAskingAgain(true))}
       />
     </Row>

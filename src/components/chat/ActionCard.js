@@ -68,7 +68,7 @@ export default function ActionCard({ message }) {
       {pending && type !== 'debrief' && <ScoreboardEffect action={action} />}
       {pending && <ActionButtons card={message} />}
       {outcome && <Badge {...outcome} style={styles.outcome} />}
-      {problem !== '' && <FieldError>{problem} Nothing was saved.</FieldError>}
+      {actionState === 'failed' && <FieldError>{problem} Nothing was saved.</FieldError>}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
 import Column from '../kit/Column.js';
 import Icon from '../kit/Icon.js';
+import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 import WaitingDots from '../kit/WaitingDots.js';
 import ActionCard from './ActionCard.js';
@@ -17,7 +18,7 @@ const UNFINISHED = {
   failed: { label: 'Reply failed', icon: 'alert-circle', tone: 'error' },
 };
 
-export default function Message({ message, streaming }) {
+export default function Message({ message, streaming, onReport }) {
   const { role, text, status, proposedAction } = message;
   if (role === 'user') {
     return (
@@ -38,9 +39,20 @@ export default function Message({ message, streaming }) {
   return (
     <Column gap="sm" align="flex-start">
       {(text !== '' || streaming) && (
-        <View style={[styles.bubble, styles.coach]}>
-          {text ? <RichText text={text} /> : <WaitingDots label="The coach is replying" />}
-        </View>
+        <Row gap="none" align="flex-end" style={styles.reply}>
+          <View style={[styles.bubble, styles.coach]}>
+            {text ? <RichText text={text} /> : <WaitingDots label="The coach is replying" />}
+          </View>
+          {!streaming && (
+            <RoundButton
+              plain
+              tone="muted"
+              icon="flag-outline"
+              label="Report this reply"
+              onPress={() => onReport(message)}
+            />
+          )}
+        </Row>
       )}
       {proposedAction && <ActionCard message={message} />}
       {UNFINISHED[status] && <Badge {...UNFINISHED[status]} />}
@@ -49,7 +61,9 @@ export default function Message({ message, streaming }) {
 }
 
 const styles = StyleSheet.create({
+  reply: { alignSelf: 'stretch' },
   bubble: {
+    flexShrink: 1,
     maxWidth: '88%',
     paddingHorizontal: Spacing.lg,
     paddingVertical: Spacing.sm + 2,

@@ -3,17 +3,21 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { unansweredIn } from '../../domain/chat/messages.js';
-import { useOnline, useStoreState } from '../../hooks/useStores.js';
+import { useOnline, useStores, useStoreState } from '../../hooks/useStores.js';
 import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import EarlierMessages from './EarlierMessages.js';
 import Message from './Message.js';
 
-export default function MessageList({ conversation, onRetry }) {
+export default function MessageList({ conversation, onRetry, onReport }) {
   const list = useRef(null);
+  const { account } = useStores();
   const online = useOnline();
-  const { reply, failure, paging, loadEarlier } = useStoreState('chat', (state) => state);
+  const { reply, failure, needsSignIn, paging, loadEarlier } = useStoreState(
+    'chat',
+    (state) => state,
+  );
   const replyId = reply?.id;
   const finished = conversation.filter(({ id }) => id !== replyId).reverse();
 
@@ -26,13 +30,17 @@ export default function MessageList({ conversation, onRetry }) {
       <AppText role="alert" variant="small" tone="secondary">
         {failure ?? 'The coach didn’t finish replying.'}
       </AppText>
-      <AppButton
-        kind="secondary"
-        icon="refresh"
-        label="Retry"
-        disabled={!online}
-        onPress={onRetry}
-      />
+      {needsSignIn ? (
+        <AppButton label="Sign in again" onPress={() => account.getState().signInAgain()} />
+      ) : (
+        <AppButton
+          kind="secondary"
+          icon="refresh"
+          label="Retry"
+          disabled={!online}
+          onPress={onRetry}
+        />
+      )}
     </Column>
   );
 
@@ -47,7 +55,7 @@ export default function MessageList({ conversation, onRetry }) {
       data={reply ? [reply, ...finished] : finished}
       renderItem={({ item }) => (
         <View style={styles.message}>
-          <Message message={item} streaming={item === reply} />
+          <Message message={item} streaming={item === reply} onReport={onReport} />
         </View>
       )}
       ListHeaderComponent={retryOffer || null}

@@ -1,5 +1,5 @@
 // Everything in a log that a card would add or delete.
-import { logDetails } from '../../domain/chat/cards.js';
+import { fitsFigures, logDetails } from '../../domain/chat/cards.js';
 import ItemLines from '../items/ItemLines.js';
 import Column from '../kit/Column.js';
 import Divider from '../kit/Divider.js';
@@ -10,7 +10,7 @@ export default function WholeLog({ log, tone }) {
   const { items, title } = log;
   const details = logDetails(log);
   // A log with no title of its own is headed by its one exercise's name.
-  const asFigures = items.length === 1 && !items[0].groupId && !title;
+  const asFigures = items.length === 1 && fitsFigures(items[0]) && !title;
   return (
     <Column gap="sm">
       {asFigures && <ItemFigures item={items[0]} tone={tone} />}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Composer from '../../components/chat/Composer.js';
 import MessageList from '../../components/chat/MessageList.js';
+import ReportSheet from '../../components/chat/ReportSheet.js';
 import SafetyNote from '../../components/chat/SafetyNote.js';
 import Suggestions from '../../components/chat/Suggestions.js';
 import AiConsentSheet from '../../components/generation/AiConsentSheet.js';
@@ -26,6 +27,7 @@ export default function ChatScreen() {
   const notify = useNotice();
   const { consented, withConsent, sheet } = useAiConsent();
   const [warning, setWarning] = useState(null);
+  const [reporting, setReporting] = useState(null);
   const isEmpty = conversation.length === 0;
 
   function ask(text, onTaken) {
@@ -66,7 +68,11 @@ export default function ChatScreen() {
         </ScrollView>
       ) : (
         <>
-          <MessageList conversation={conversation} onRetry={() => withConsent(retry)} />
+          <MessageList
+            conversation={conversation}
+            onRetry={() => withConsent(retry)}
+            onReport={setReporting}
+          />
           {suggestions}
         </>
       )}
@@ -84,6 +90,13 @@ export default function ChatScreen() {
       >
         {warning && <SafetyNote text={warning.advice} />}
       </Sheet>
+      {reporting && (
+        <ReportSheet
+          reply={reporting}
+          conversation={conversation}
+          onClose={() => setReporting(null)}
+        />
+      )}
       <AiConsentSheet {...sheet} />
     </Screen>
   );
