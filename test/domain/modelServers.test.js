@@ -10,9 +10,9 @@ import { checkModel } from '../../dev/eval/modelCheck.js';
 import { SHAPES } from '../../dev/model/blockAnswer.js';
 import { modelTag } from '../../dev/model/faults.js';
 import { SERVERS } from '../../dev/model/servers.js';
-import { buildBlock } from '../../src/domain/planner/buildBlock.js';
 import { put } from '../../src/domain/records/changes.js';
 import { addDays } from '../../src/utils/days.js';
+import { generatedBlock } from '../support/generatedBlock.js';
 import { openModel, SECOND_MS } from '../support/standIn.js';
 
 // Far more than fits a small window: a month of logs, a full plan and a long conversation.
@@ -27,7 +27,7 @@ const changes = [
     const date = addDays(TODAY, -ago);
     return put('loggedSessions', logWith({ id: `log${ago}`, date, work, debrief: { note } }));
   }),
-  ...buildBlock(requestFor({ ...busy, weeks: 2 }, TODAY).options).sessions.map((session) =>
+  ...generatedBlock(requestFor({ ...busy, weeks: 2 }, TODAY)).sessions.map((session) =>
     put('plannedSessions', { ...session, id: session.date, blockId: 'build' }),
   ),
 ];

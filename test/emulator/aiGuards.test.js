@@ -6,6 +6,7 @@ import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { ATHLETES, requestFor } from '../../dev/eval/blockAthletes.js';
 import { STAND_IN, watchModel } from '../../dev/model/faults.js';
 import { PROVIDER_ERROR } from '../../dev/model/wire.js';
+import { HOST, PORTS, PROJECT_ID } from '../../dev/ports.js';
 import { admin, seedAthlete } from '../../dev/seed.js';
 import { createModel } from '../../functions/src/ai/provider.js';
 import { allowanceOf } from '../../src/domain/ai/allowance.js';
@@ -17,6 +18,7 @@ const block = requestFor(ATHLETES[0], '2027-01-11');
 const BODIES = {
   generateBlock: (words) => ({ ...block, slots: block.slots.slice(0, 1), focusNote: words }),
   coachChat: (words) => ({
+    format: block.format,
     messageId: 'm1',
     message: words,
     today: '2027-01-11',
@@ -31,16 +33,25 @@ const newAthlete = (aiConsentAt = 1) => seedAthlete({ changes: onboardedAthlete(
 const accountOf = ({ uid }) => admin.firestore.doc(`users/${uid}`);
 const usedBy = async (athlete) => (await accountOf(athlete).get()).get('aiUsage')?.used ?? 0;
 
+function withSettings(t, settings) {
+  Object.assign(process.env, settings);
+  t.after(() => Object.keys(settings).forEach((variable) => delete process.env[variable]));
+}
+
+const post = (name, { idToken }, body) =>
+  fetch(`${served.url}/${name}`, {
+    method: 'POST',
+    headers: idToken ? { Authorization: `Bearer ${idToken}` } : {},
+    body: typeof body === 'string' ? body : JSON.stringify(body),
+  });
+
+async function endingOf(response) {
+  const text = await response.text();
+  return { status: response.status, text, ...JSON.parse(text.trim().split('\n').at(-1)) };
+}
+
 for (const [name, bodyWith] of Object.entries(BODIES)) {
-  async function call({ idToken }, body) {
-    const response = await fetch(`${served.url}/${name}`, {
-      method: 'POST',
-      headers: idToken ? { Authorization: `Bearer ${idToken}` } : {},
-      body: typeof body === 'string' ? body : JSON.stringify(body),
-    });
-    const text = await response.text();
-    return { status: response.status, text, ...JSON.parse(text.trim().split('\n').at(-1)) };
-  }
+  const call = (athlete, body) => post(name, athlete, body).then(endingOf);
 
   function question(wishes) {
     const model = watchModel({ pace: 50_000, ...wishes });
@@ -98,14 +109,30 @@ for (const [name, bodyWith] of Object.entries(BODIES)) {
     expect(await usedBy(athlete)).toBe(limit);
   });
 
-  test(`${name} gives the allowance back when the provider fails before writing anything`, async () => {
+  test(`${name} charges nothing when nothing usable came`, async () => {
     const athlete = await newAthlete();
-    expect(await call(athlete, question({ fault: 401 }).body)).toMatchObject({ code: 'model' });
-    expect(await usedBy(athlete)).toBe(0);
-    expect(await call(athlete, question({ fault: 'length' }).body)).toMatchObject({
-      code: 'model',
+    for (const fault of [401, 'length']) {
+      expect(await call(athlete, question({ fault }).body)).toMatchObject({ code: 'model' });
+    }
+    expect((await accountOf(athlete).get()).get('aiUsage')).toMatchObject({ used: 0, wasted: 1 });
+  });
+
+  test(`${name} tells a phone of the first release to update`, async () => {
+    const { model, body } = question();
+    expect(await call(await newAthlete(), { ...body, format: undefined })).toMatchObject({
+      code: 'outdated',
+      message: expect.stringMatching(/^Update Sledline/),
     });
-    expect(await usedBy(athlete)).toBe(1);
+    expect(await model.calls()).toEqual([]);
+  });
+
+  test(`${name} stops at the project’s daily cap, at no cost to the athlete`, async (t) => {
+    const athlete = await newAthlete();
+    const { model, body } = question();
+    withSettings(t, { AI_DAILY_REQUESTS: '1' });
+    await call(await newAthlete(), question().body);
+    expect(await call(athlete, body)).toMatchObject({ status: 429, code: 'capacity' });
+    expect([await model.calls(), await usedBy(athlete)]).toEqual([[], 0]);
   });
 
   test(`${name} keeps athlete text, tokens, the key and provider errors out of logs and replies`, async (t) => {
@@ -120,7 +147,14 @@ for (const [name, bodyWith] of Object.entries(BODIES)) {
     const logged = outputs
       .flatMap(({ mock }) => mock.calls.map((each) => each.arguments[0]))
       .join('');
-    expect(logged).toContain('"statusCode":429');
+    expect(logged).toContain('"status":429');
+    for (const fact of [
+      '"code":"asked_for"',
+      '"param":"messages"',
+      '"finishReason":"content-filter"',
+    ]) {
+      expect(logged).toContain(fact);
+    }
     expect(replies.map(({ type }) => type)).toEqual(Array(6).fill('error'));
     const said = logged + replies.map(({ text }) => text).join('');
     for (const secret of [
@@ -134,8 +168,10 @@ for (const [name, bodyWith] of Object.entries(BODIES)) {
   });
 
   test(`${name} has the settings the emulator hides: a timeout, CORS and a revocation check`, async (t) => {
-    const { timeoutSeconds, secretEnvironmentVariables } = served.functions[name].__endpoint;
+    const { timeoutSeconds, maxInstances, secretEnvironmentVariables } =
+      served.functions[name].__endpoint;
     expect(timeoutSeconds).toBeGreaterThan({ generateBlock: 480, coachChat: 120 }[name]);
+    expect(maxInstances).toBe(10);
     expect(secretEnvironmentVariables).toEqual([{ key: 'MODEL_API_KEY' }]);
 
     const { headers } = await fetch(`${served.url}/${name}`, {
@@ -150,6 +186,63 @@ for (const [name, bodyWith] of Object.entries(BODIES)) {
     expect(verify.mock.calls[0].arguments).toEqual(['any', true]);
   });
 }
+
+/** Three weeks, one at a time, with the model silent inside the first. The caller never hangs up. */
+async function stallInWeekOne(t) {
+  withSettings(t, { MODEL_CONCURRENCY: '1' });
+  const athlete = await newAthlete();
+  const slots = block.slots.filter(({ week }) => week <= 3);
+  const model = watchModel({ pace: 50_000, fault: 'stall', on: slots[1].date });
+  const body = { ...block, slots, focusNote: model.tag, runId: 'run-1' };
+  return { athlete, model, body, response: await post('generateBlock', athlete, body) };
+}
+
+test('Stop ends the call under way, starts no further week and gives those back', async (t) => {
+  const { athlete, model, body, response } = await stallInWeekOne(t);
+  await post('generateBlock', athlete, { stopRun: 'run-1' });
+  expect(await endingOf(response)).toMatchObject({ code: 'stopped' });
+  expect([(await model.lift()).length, await usedBy(athlete)]).toEqual([1, 1]);
+
+  // A stop can overtake its own request.
+  expect(await post('generateBlock', athlete, body).then(endingOf)).toMatchObject({
+    code: 'stopped',
+  });
+  expect(await model.calls()).toHaveLength(1);
+});
+
+test('a stop for another run, or from another athlete, stops nothing', async (t) => {
+  const { athlete, model, response } = await stallInWeekOne(t);
+  await post('generateBlock', athlete, { stopRun: 'run-0' });
+  await post('generateBlock', await newAthlete(), { stopRun: 'run-1' });
+  await model.lift();
+  expect([(await endingOf(response)).type, await usedBy(athlete)]).toEqual(['done', 3]);
+});
+
+test('consent withdrawn during a run lets no further call begin', async (t) => {
+  const { athlete, model, response } = await stallInWeekOne(t);
+  await accountOf(athlete).collection('profile').doc('me').update({ aiConsentAt: null });
+  await model.lift();
+  expect(await endingOf(response)).toMatchObject({ code: 'consent' });
+  expect([(await model.calls()).length, await usedBy(athlete)]).toEqual([1, 1]);
+});
+
+test('the first line is long enough that iOS does not hold it back', async () => {
+  const response = await post('coachChat', await newAthlete(), BODIES.coachChat('what is on?'));
+  expect(response.headers.get('X-Content-Type-Options')).toBe('nosniff');
+  expect((await response.text()).indexOf('\n')).toBeGreaterThanOrEqual(512);
+});
+
+test('no athlete can read or write the project’s count', async () => {
+  const { idToken } = await newAthlete();
+  const address = `http://${HOST}:${PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents/aiUsage/2027-01-11`;
+  for (const request of [{ method: 'GET' }, { method: 'PATCH', body: '{}' }]) {
+    const response = await fetch(address, {
+      ...request,
+      headers: { Authorization: `Bearer ${idToken}` },
+    });
+    expect(response.status).toBe(403);
+  }
+});
 
 test('the model has no default address, and one off this machine must be HTTPS', () => {
   const creating = (baseUrl) => () => createModel({ ...STAND_IN, baseUrl });

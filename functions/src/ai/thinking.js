@@ -9,7 +9,7 @@ const PERHAPS_A_TAG = /[<[◁]\S{0,30}$/;
 
 // Text that opens like this is held back until it proves to be the answer, which only delays it.
 const SOUNDS_LIKE_THINKING =
-  /^\s*(ok(ay)?[,.]|alright[,.]|hmm|first, |so,? the|thinking|let['’]s |let me (think|see|check|look)|(we|i) (need|are|should|must)\b)|^[^.]{0,20}\bthe (user|athlete)\b/i;
+  /^\s*((ok|okay|alright|first|so)[,.](?! here)|hmm|thinking|let['’]s |(we|i) (need|are|should|must)\b|the (user|athlete)\b|user\b)/i;
 const ENOUGH_TO_TELL = /\S\s+\S+\s+\S|\S{12}/;
 
 /**

@@ -1,5 +1,4 @@
-// The daily AI allowance, of each athlete and of the whole project. A chat reply is one request,
-// and so is each week of a generated block.
+// The daily AI allowance. A chat reply is one request, and so is each week of a generated block.
 import { DAY_MS } from '../../utils/days.js';
 import { formatMinutes } from '../../utils/durations.js';
 
@@ -37,20 +36,11 @@ export function spendAllowance(account, { requests, now }) {
   return { aiUsage: { ...usage, used: usage.used + requests } };
 }
 
-/** The same for the project's cap, which all athletes share. */
-export function spendCapacity(stored, { requests, limit, now }) {
-  const usage = todays(stored, now);
-  const used = usage.used + requests;
-  if (used <= limit) return { aiUsage: { ...usage, used } };
-  const wait = waitUntil(usage.resetsAt, now);
-  return { refusal: `AI has reached today’s limit for all athletes. It is back in ${wait}.` };
-}
-
 /**
- * A usage with requests given back, unless the day they were charged to has ended. `wasted` is how
- * many of them the provider will bill all the same.
+ * The account's usage with requests given back, unless the day they were charged to has ended. `wasted`
+ * is how many of them the provider will bill all the same.
  */
-export function usageAfterRefund(usage, { requests, wasted = 0, resetsAt }) {
+export function usageAfterRefund({ aiUsage: usage }, { requests, wasted = 0, resetsAt }) {
   if (usage?.resetsAt !== resetsAt) return usage;
   const used = Math.max(0, usage.used - requests);
   return { used, wasted: (usage.wasted ?? 0) + wasted, resetsAt };

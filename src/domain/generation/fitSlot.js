@@ -12,6 +12,8 @@ import { shortfallsOf } from '../plan/shortfalls.js';
 import { COMPROMISED } from '../plan/thresholds.js';
 import { exerciseOf, isRun } from '../plan/volume.js';
 
+// Room for the nearest load in pounds: a 14 lb ball is 6.35 kg.
+const LOAD_SLACK = 0.06;
 const NO_DEMANDS = { doses: {}, lifts: [], racePaceSecPerKm: null, features: [] };
 
 const fallsShort = (work, { library, ...demands }) =>
@@ -33,14 +35,28 @@ function withSlotPace(item, { slot, options, library }) {
   return { ...withPace(item, pace), effort };
 }
 
+const liftFor = (item, slot) => slot.lifts.find(({ exerciseId }) => exerciseId === item.exerciseId);
+const slotLoadKg = (item, slot) => liftFor(item, slot)?.loadKg ?? slot.loadsKg[item.exerciseId];
+
+/** An item fault, as in the item rules, for a station or a main lift above its slot's load. */
+export function overloadFault(item, { slot }) {
+  const loadKg = slotLoadKg(item, slot);
+  const isOver = (set) => set.loadKg > loadKg * (1 + LOAD_SLACK);
+  if (![item, ...(item.each ?? [])].some(isOver)) return null;
+  return {
+    rule: liftFor(item, slot) ? 'lifts' : 'load',
+    message: `Heavier than the slot’s ${loadKg} kg`,
+    fixed: changeSets(item, (set) => (isOver(set) ? { ...set, loadKg } : set)),
+  };
+}
+
 function withSlotLoad(item, { slot, library }) {
   const exercise = exerciseOf(item, library);
   // A station's load means nothing on what stands in for it.
   if (exercise.standsInFor && !fieldsOf(exercise).includes('loadKg')) {
     return changeSets(item, (set) => ({ ...set, loadKg: null }));
   }
-  const lift = slot.lifts.find(({ exerciseId }) => exerciseId === item.exerciseId);
-  const loadKg = lift?.loadKg ?? slot.loadsKg[item.exerciseId];
+  const [lift, loadKg] = [liftFor(item, slot), slotLoadKg(item, slot)];
   const share = lift?.share ?? slot.doses[item.exerciseId]?.loadShare;
   if (!loadKg || item.easy) return item;
   return changeSets(item, (set) => {
@@ -88,13 +104,6 @@ function capDose(work, { code, dose, library }) {
   return changeItems(fewer, isOwn, (item) => changeSets(item, smaller));
 }
 
-function capLift(work, { lift, library }) {
-  if (!lift.loadKg || !fallsShort(work, { lifts: [lift], library })) return work;
-  const capped = (set) => (set.loadKg > lift.loadKg ? { ...set, loadKg: lift.loadKg } : set);
-  const isLift = ({ exerciseId }) => exerciseId === lift.exerciseId;
-  return changeItems(work, isLift, (item) => changeSets(item, capped));
-}
-
 function atRacePace(work, { slot: { racePaceSecPerKm }, library }) {
   if (!fallsShort(work, { racePaceSecPerKm, library })) return work;
   const isMain = (item) =>
@@ -103,12 +112,11 @@ function atRacePace(work, { slot: { racePaceSecPerKm }, library }) {
   return changeItems(work, isMain, (item) => changeSets(item, paced));
 }
 
-/** The work with no more of a station or a lift than its slot allows, and at its race pace. */
+/** The work with no more of a station than its slot allows, and at its race pace. */
 export function fitSlot(written, { slot, library }) {
   let work = atRacePace(written, { slot, library });
   for (const [code, dose] of Object.entries(slot.doses)) {
     work = capDose(work, { code, dose, library });
   }
-  for (const lift of slot.lifts) work = capLift(work, { lift, library });
   return work;
 }

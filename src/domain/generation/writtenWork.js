@@ -11,6 +11,8 @@ import { countIn, readFigures, secondsIn, withRowPerSet } from './writtenFigures
 const EASY_PART = /warm.?(up|down)|cool.?down/i;
 const HOLDS_WORK =
   /^(parts|items|exercises|movements|blocks|sections|steps|session|work(out)?|main.*|circuit|finisher|warm.?up|cool.?down)$/i;
+const MANNER =
+  /^(easy|light|steady|recovery|tempo|race.pace|warm.?up|cool.?down):? | \((for|sub|in place).*/gi;
 // Faster than any record, so it was meant per 500 m.
 const FASTEST_ERG_SEC_PER_KM = 165;
 
@@ -46,7 +48,10 @@ function exerciseIn(written, { distanceM, library }) {
   const name = textIn(written, ['exercise', 'name', 'exerciseName', 'movement', 'station']);
   if (!name || name.length > LIMITS.exerciseName) return null;
   const exercise =
-    library.get(name) ?? matchExercise(library, name) ?? exerciseNamed(name, { library, now: 0 });
+    library.get(name) ??
+    matchExercise(library, name) ??
+    matchExercise(library, name.replace(MANNER, '')) ??
+    exerciseNamed(name, { library, now: 0 });
   const isBookend = exercise.id === 'warmUp' || exercise.id === 'coolDown';
   // A warm-up of 2,000 m is running, and has to count as such.
   return isBookend && distanceM ? { ...library.get('run'), easy: true } : exercise;
