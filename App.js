@@ -12,7 +12,7 @@ const stores = settings && createStores(createServices({ settings, credentials }
 
 export default function App() {
   return (
-    <AppFrame>
+    <AppFrame errors={stores?.errors}>
       {stores ? <AppShell stores={stores} /> : <MissingSettingsScreen problems={problems} />}
     </AppFrame>
   );

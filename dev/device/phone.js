@@ -84,8 +84,10 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
         },
         device: createDevice(storage),
         errors: createErrorLog({ storage, now }),
+        release: { version: '0.0.0', system: 'node' },
+        disclosure: {},
         shareFile: async (file) => void phone.sharedFiles.push(file),
-        forgetSharedFile: () => phone.sharedFiles.splice(0),
+        forgetSharedFiles: () => phone.sharedFiles.splice(0),
         connection: {
           onOnline(listener) {
             mine.onOnline.push(listener);

@@ -21,7 +21,7 @@ export function createDevApp({ login, onStores }) {
 
   return function App() {
     return (
-      <AppFrame>
+      <AppFrame errors={stores.errors}>
         <AppShell stores={stores} />
       </AppFrame>
     );

@@ -1,8 +1,10 @@
 // Opening and deleting accounts. `admin` is the Admin SDK's { auth, firestore }.
 import { HttpsError } from 'firebase-functions/https';
+import * as v from 'valibot';
 import { ACCOUNT_DELETED, NEW_ACCOUNT } from '../../src/domain/sync/account.js';
 
 const MOST_BODY_BYTES = 256;
+const Uid = v.pipe(v.string(), v.regex(/^[\w-]{1,128}$/));
 const USER_GONE = 'auth/user-not-found';
 const BAD_TOKEN = [
   'auth/argument-error',
@@ -16,10 +18,20 @@ const signedOut = () => new HttpsError('unauthenticated', 'Sign in again to cont
 const deleted = () =>
   new HttpsError('unauthenticated', 'This account has been deleted.', ACCOUNT_DELETED);
 
-/** Neither function takes any input, so whose account it is can come only from the token. */
-export function callerOf(request) {
-  if (request.rawRequest.rawBody.length <= MOST_BODY_BYTES) return request.auth;
+function ifSmall(request) {
+  if (request.rawRequest.rawBody.length <= MOST_BODY_BYTES) return request;
   throw new HttpsError('invalid-argument', 'This request is too large.');
+}
+
+/** Opening and deleting take no input, so whose account it is can come only from the token. */
+export const callerOf = (request) => ifSmall(request).auth;
+
+/** Says only whether a uid still has a user. Uids are random, so nobody can guess one to ask about. */
+export async function stateOfUser(request, { auth }) {
+  const uid = ifSmall(request).data?.uid;
+  if (!v.is(Uid, uid)) throw new HttpsError('invalid-argument', 'This request names no account.');
+  const { users } = await auth.getUsers([{ uid }]);
+  return { state: users.length > 0 ? 'kept' : 'deleted' };
 }
 
 /** A callable checks only a token's signature and age, and a token outlives its user by an hour. */

@@ -1,26 +1,16 @@
-// The state of sync in a few words.
-import { countOf } from '../utils/words.js';
+// How sync stands, for a line on a screen.
+import { syncStatus } from '../domain/sync/status.js';
 import { useStoreState } from './useStores.js';
+
+const failureOf = ({ outcome }) => (['failed', 'unreachable'].includes(outcome) ? outcome : null);
 
 /** { icon, label, needsAttention }. */
 export function useSyncStatus() {
   const online = useStoreState('sync', (sync) => sync.online);
-  const waiting = useStoreState('sync', (sync) => sync.phase === 'waiting');
+  const failure = useStoreState('sync', failureOf);
   const storageFull = useStoreState('sync', (sync) => sync.storageFull);
+  const unread = useStoreState('sync', (sync) => sync.unread);
   const pending = useStoreState('records', (records) => records.pending);
-  const replaced = useStoreState('records', (records) => records.replaced.size);
-  const refused = [...pending.values()].filter(({ refusal }) => refusal).length;
-  const changes = countOf(pending.size, 'change');
-  const trouble = { icon: 'alert-circle-outline', needsAttention: true };
-
-  if (storageFull) return { ...trouble, label: 'This device’s storage is full' };
-  if (refused) return { ...trouble, label: `${countOf(refused, 'change')} could not sync` };
-  if (!online || waiting) {
-    const state = online ? 'Reconnecting' : 'Offline';
-    const label = pending.size ? `${state} · ${changes} waiting` : `${state} · nothing waiting`;
-    return { icon: 'cloud-offline-outline', label };
-  }
-  if (pending.size) return { icon: 'cloud-upload-outline', label: `Syncing ${changes}` };
-  const restorable = replaced ? ` · ${countOf(replaced, 'replaced edit')}` : '';
-  return { icon: 'cloud-done-outline', label: `All synced${restorable}` };
+  const replaced = useStoreState('records', (records) => records.replaced);
+  return syncStatus({ online, failure, storageFull, unread, pending, replaced });
 }

@@ -22,7 +22,7 @@ const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 // Fetched while the device copy is read. `useFonts` joins this load, and reports its failure.
 loadAsync(FONTS).catch(noop);
 
-export default function AppFrame({ children }) {
+export default function AppFrame({ errors, children }) {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const reducedMotion = useReducedMotionSetting();
   return (
@@ -32,7 +32,9 @@ export default function AppFrame({ children }) {
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
           <View role="main" style={styles.column}>
             <ReducedMotionContext value={reducedMotion}>
-              <ErrorBoundary>{fontsLoaded || fontError ? children : null}</ErrorBoundary>
+              <ErrorBoundary errors={errors}>
+                {fontsLoaded || fontError ? children : null}
+              </ErrorBoundary>
             </ReducedMotionContext>
           </View>
         </PaperProvider>

@@ -2,6 +2,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import Notices from '../components/kit/Notices.js';
 import SheetHost from '../components/kit/SheetHost.js';
+import SyncWatcher from '../components/sync/SyncWatcher.js';
 import { StoresContext } from '../hooks/useStores.js';
 import { TodayContext, useClock } from '../hooks/useToday.js';
 import RootStack from './RootStack.js';
@@ -19,6 +20,7 @@ export default function AppShell({ stores, ...container }) {
             <SheetHost>
               <RootStack />
             </SheetHost>
+            <SyncWatcher />
           </NavigationContainer>
         </Notices>
       </TodayContext>

@@ -7,6 +7,7 @@ import { useMotion } from '../hooks/useMotion.js';
 import { useStoreState } from '../hooks/useStores.js';
 import DataUseScreen from '../screens/account/DataUseScreen.js';
 import OpeningScreen from '../screens/account/OpeningScreen.js';
+import RecentlyDeletedScreen from '../screens/account/RecentlyDeletedScreen.js';
 import SettingsScreen from '../screens/account/SettingsScreen.js';
 import SignInScreen from '../screens/account/SignInScreen.js';
 import SyncScreen from '../screens/account/SyncScreen.js';
@@ -57,6 +58,7 @@ const SIGNED_IN = {
   [Routes.EditBaseline]: () => EditBaselineScreen,
   [Routes.EditTargets]: () => EditTargetsScreen,
   [Routes.Sync]: () => SyncScreen,
+  [Routes.RecentlyDeleted]: () => RecentlyDeletedScreen,
   [Routes.DataUse]: () => DataUseScreen,
 };
 const OPENING = { [Routes.Opening]: () => OpeningScreen };

@@ -1,5 +1,7 @@
 // All of the app's input and output, built once and handed to the stores.
+import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { createBackend } from './backend/createBackend.js';
 import { startFirebase } from './backend/firebase.js';
 import { persistence } from './backend/persistence';
@@ -8,7 +10,7 @@ import { createCues } from './cues.js';
 import { createDevice } from './deviceCopy.js';
 import { createErrorLog } from './errorLog.js';
 import { createNotifications } from './notifications';
-import { forgetSharedFile, shareFile } from './shareFile';
+import { forgetSharedFiles, shareFile } from './shareFile';
 import { claimStorage } from './storage';
 import { schedule } from './time.js';
 import { onUncaught } from './uncaught';
@@ -27,11 +29,15 @@ export function createServices({ settings, credentials, connect }) {
     ...createBackend({ firebase, settings, credentials, schedule, newId }),
     device: createDevice(storage),
     errors,
+    release: {
+      version: Constants.expoConfig.version,
+      system: `${Platform.OS} ${Platform.Version}`,
+    },
     connection: createConnection(),
     cues: createCues(),
     notifications: createNotifications(),
     shareFile,
-    forgetSharedFile,
+    forgetSharedFiles,
     disclosure: settings.disclosure,
     schedule,
     newId,

@@ -15,9 +15,11 @@ const Reports = storedJson(
 
 export function createErrorLog({ storage, now }) {
   const inTurn = createSerialQueue();
+  const watchers = new Set();
   const read = async () => v.parse(Reports, await storage.getItem(KEY)) ?? [];
   // There is nowhere left to report that a report could not be kept.
   const quietly = (task) => inTurn(task).catch(noop);
+  const tell = (reports) => watchers.forEach((watcher) => watcher(reports));
 
   return {
     /** `where` is a word of the app's own, such as 'sync'. A repeat is counted, not listed again. */
@@ -29,10 +31,18 @@ export function createErrorLog({ storage, now }) {
         const latest = { failure, count: (same?.count ?? 0) + 1, lastAt: now() };
         const kept = [latest, ...reports.filter((report) => report !== same)].slice(0, MOST_KEPT);
         await storage.setItem(KEY, JSON.stringify(kept));
+        tell(kept);
       }),
 
     /** Newest first. */
     list: () => inTurn(read),
-    clear: () => quietly(() => storage.removeItem(KEY)),
+    clear: () => quietly(() => storage.removeItem(KEY).then(() => tell([]))),
+
+    /** `watcher` hears the list now and after each change. Returns the function that stops it. */
+    watch(watcher) {
+      watchers.add(watcher);
+      quietly(() => read().then(tell));
+      return () => void watchers.delete(watcher);
+    },
   };
 }

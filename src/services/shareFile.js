@@ -1,16 +1,29 @@
-// Hands a JSON file to the phone's share sheet.
-import { File, Paths } from 'expo-file-system';
+// Hands a file to the phone's share sheet, and leaves no copy of it behind.
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
-export async function shareFile({ name, text }) {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
-  file.write(text);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+/** Android's receiving app reads the file after the sheet has closed. */
+const READING_MS = Platform.OS === 'android' ? 5 * 60_000 : 0;
+
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
+let forgetting;
+
+export async function shareFile({ name, text, mimeType }) {
+  clearTimeout(forgetting);
+  const file = new File(sharedFolder(), name);
+  try {
+    file.create({ intermediates: true, overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  } finally {
+    forgetting = setTimeout(forgetSharedFiles, READING_MS);
+  }
 }
 
-/** Android's receiving app reads the file after the sheet has closed, so it is removed only now. */
-export function forgetSharedFile(name) {
-  const file = new File(Paths.cache, name);
-  if (file.exists) file.delete();
+/** The first release left its export beside the folder. */
+export function forgetSharedFiles() {
+  for (const left of [sharedFolder(), new File(Paths.cache, 'sledline-export.json')]) {
+    if (left.exists) left.delete();
+  }
 }

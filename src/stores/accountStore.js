@@ -1,34 +1,20 @@
 // Who is signed in, how far their account has opened, and the ways out of it.
 import noop from 'lodash/noop.js';
+import once from 'lodash/once.js';
 import { createStore } from 'zustand/vanilla';
-import { countOf } from '../utils/words.js';
-import { openSession } from './sync/session.js';
+import { NOT_DELETED, NOT_OPENED, PARTINGS, signInError } from '../domain/sync/accountWords.js';
+import { isOutOfReach } from '../domain/sync/failures.js';
 import { createSerialQueue } from '../utils/tasks.js';
+import { createLeftovers } from './leftovers.js';
+import { openSession } from './sync/session.js';
 
 const LAST_PUSH_MS = 10_000;
-
-const SIGN_IN_ERRORS = new Map([
-  ['deadline-exceeded', 'Signing in took too long. Check your connection and try again.'],
-  ['auth/network-request-failed', 'Signing in needs a connection. Check yours and try again.'],
-  ['auth/user-disabled', 'This account has been disabled.'],
-  ['auth/popup-blocked', 'Your browser blocked the sign-in window. Allow pop-ups and try again.'],
-  ['PLAY_SERVICES_NOT_AVAILABLE', 'Signing in needs Google Play services on this phone.'],
-]);
-const SIGN_IN_REFUSED = 'You could not be signed in. Try again.';
-const UNREACHABLE = 'Your account could not be reached. Check your connection and try again.';
-const UNREADABLE = 'This device’s storage could not be read. Try again.';
-const DELETION_OFFLINE = 'Deleting your account needs a connection. Nothing was deleted.';
-const DELETION_UNCONFIRMED = 'Apple did not confirm the request, so nothing was deleted.';
-const DELETION_UNFINISHED = 'Deleting has not finished. Check your connection and try again.';
-const DELETION_SIGNED_OUT =
-  'Your sign-in ended during deletion. Sign in to check that it finished.';
-
-const signInEnded = (unsynced) =>
-  `Your sign-in has ended. Sign in again to ${unsynced ? `sync ${countOf(unsynced, 'change')}` : 'carry on'}.`;
+const DELETED_ELSEWHERE = { wipe: true, parting: PARTINGS.deletedElsewhere };
 
 /** `parts` attach and detach the stores that hold one athlete's data. */
 export function createAccountStore({ services, parts, records, sync }) {
-  const { accounts, auth, connection, device, schedule } = services;
+  const { accounts, auth, cloudOf, connection, device, errors, schedule } = services;
+  const leftovers = createLeftovers(services);
   const inTurn = createSerialQueue();
   let authUser = null;
   let session = null;
@@ -39,10 +25,16 @@ export function createAccountStore({ services, parts, records, sync }) {
     user: null,
     signingIn: false,
     error: null,
+    /** While signed out: { title, detail } of how the last athlete left, if they should know. */
+    parting: null,
+    /** While deleting: the request failed, and the server has said that nothing was deleted. */
+    intact: false,
     signIn,
+    signInAgain,
     retry,
     signOut,
     deleteAccount,
+    keepAccount,
     readAccount: async () => session.readAccount(),
   }));
   const { getState: get, setState: set } = store;
@@ -51,12 +43,13 @@ export function createAccountStore({ services, parts, records, sync }) {
   const remember = (more) => device.writeSession({ user: get().user, ...more }).catch(noop);
 
   async function enter(user) {
-    set({ user, error: null });
+    set({ user, error: null, parting: null, intact: false });
     try {
       session = await openSession(user.uid, { services, parts, onOutcome });
       set({ status: session.isUsable() ? 'ready' : 'opening' });
-    } catch {
-      set({ status: 'unreachable', error: UNREADABLE });
+    } catch (error) {
+      errors.report('open', error);
+      set({ status: 'unreachable', error: NOT_OPENED.storage });
     }
   }
 
@@ -64,11 +57,13 @@ export function createAccountStore({ services, parts, records, sync }) {
   function onOutcome(outcome) {
     if (!session) return;
     const { status, user } = get();
-    if (outcome === 'deleted') forUser(user, () => leave({ wipe: true }));
+    const unread = session.whyProfileIsUnread();
+    if (outcome === 'deleted') forUser(user, () => leave(DELETED_ELSEWHERE));
     else if (outcome === 'deleting') forUser(user, finishDeletion);
     else if (session.isUsable()) show('ready');
+    else if (unread) show('unreachable', NOT_OPENED[unread]);
     else if (outcome === 'synced') show('onboarding');
-    else if (status === 'opening') show('unreachable', UNREACHABLE);
+    else if (status === 'opening') show('unreachable', NOT_OPENED[outcome]);
   }
 
   function show(status, error = null) {
@@ -84,12 +79,14 @@ export function createAccountStore({ services, parts, records, sync }) {
     await closing?.close();
   }
 
-  async function forgetUser({ wipe = false, error = null }) {
+  async function forgetUser({ wipe = false, parting = null }) {
     const copy = device.copyOf(get().user.uid);
     deletionToken = null;
-    set({ status: 'signedOut', user: null, error });
+    set({ status: 'signedOut', user: null, error: null, parting, intact: false });
     await closeSession();
+    if (wipe) errors.clear();
     await (wipe ? copy.wipe() : copy.removeSynced()).finally(device.clearSession);
+    leftovers.forgetOwners();
   }
 
   function leave(options) {
@@ -98,20 +95,31 @@ export function createAccountStore({ services, parts, records, sync }) {
   }
 
   async function start() {
-    const stored = await device.readSession();
+    const stored = await device.readSession().catch(noop);
     if (stored?.deletionToken) {
       deletionToken = stored.deletionToken;
       set({ user: stored.user });
-      await finishDeletion();
+      await resumeDeletion();
     } else if (stored) {
       await enter(stored.user);
     }
   }
 
+  /** Auth drops a user without saying whether their sign-in expired or their account is gone. */
+  async function whySignInEnded() {
+    const isDeleted = await accounts.isDeleted(get().user.uid).catch(noop);
+    return isDeleted ? DELETED_ELSEWHERE : { parting: PARTINGS.expired(session?.unsyncedCount()) };
+  }
+
+  /** For a sign-in that the server no longer takes. Unsynced work and drafts stay. */
+  function signInAgain() {
+    return forUser(get().user, async () => leave(await whySignInEnded()));
+  }
+
   async function followAuth(signedIn) {
     const { status, user: shown } = get();
     if (status === 'deleting' || (shown && shown.uid === signedIn?.uid)) return;
-    if (shown) await forgetUser({ error: signInEnded(session?.unsyncedCount()) });
+    if (shown) await forgetUser(await whySignInEnded());
     if (signedIn) {
       await enter(signedIn);
       await remember();
@@ -128,8 +136,9 @@ export function createAccountStore({ services, parts, records, sync }) {
       await inTurn(
         () => displayName && get().user && set({ user: { ...get().user, displayName } }),
       );
-    } catch ({ code }) {
-      if (!get().user) set({ error: SIGN_IN_ERRORS.get(code) ?? SIGN_IN_REFUSED });
+    } catch (error) {
+      if (!isOutOfReach(error)) errors.report('signIn', error);
+      if (!get().user) set({ error: signInError(error.code) });
     }
     set({ signingIn: false });
   }
@@ -145,7 +154,7 @@ export function createAccountStore({ services, parts, records, sync }) {
 
   /** Unsynced records stay on the device for this athlete's next sign-in. */
   async function signOut({ force = false } = {}) {
-    const { user, status } = get();
+    const { user, status, intact } = get();
     if (!force && session?.unsyncedCount() > 0) {
       await new Promise((resolve) => {
         sync.getState().syncNow().then(schedule(resolve, LAST_PUSH_MS)).then(resolve);
@@ -153,7 +162,8 @@ export function createAccountStore({ services, parts, records, sync }) {
     }
     const unsynced = session?.unsyncedCount() ?? 0;
     if (user && (force || unsynced === 0)) {
-      await forUser(user, () => leave({ wipe: status === 'deleting' }));
+      const parting = intact ? PARTINGS.notDeleted : PARTINGS.maybeDeleted;
+      await forUser(user, () => leave(status === 'deleting' ? { wipe: !intact, parting } : {}));
     }
     return { unsynced };
   }
@@ -162,15 +172,15 @@ export function createAccountStore({ services, parts, records, sync }) {
     const { user } = get();
     const refuse = (sentence) => (cause) => Promise.reject(new Error(sentence, { cause }));
     // There is no way back once the request may have left, so first see that it can arrive.
-    await get().readAccount().catch(refuse(DELETION_OFFLINE));
-    await auth.revokeProvider().catch(refuse(DELETION_UNCONFIRMED));
+    await get().readAccount().catch(refuse(NOT_DELETED.offline));
+    await auth.revokeProvider().catch(refuse(NOT_DELETED.unconfirmed));
     await forUser(user, finishDeletion);
     if (get().error) throw new Error(get().error);
   }
 
   /** The token is stored because Auth drops a deleted user, whose deletion may have a step to go. */
   async function finishDeletion() {
-    show('deleting');
+    set({ status: 'deleting', error: null, intact: false });
     await closeSession();
     try {
       deletionToken = await auth
@@ -178,22 +188,62 @@ export function createAccountStore({ services, parts, records, sync }) {
         .catch((error) => deletionToken ?? Promise.reject(error));
       await remember({ deletionToken });
       await accounts.delete(deletionToken);
-    } catch ({ code }) {
-      if (code !== 'unauthenticated') return show('deleting', DELETION_UNFINISHED);
-      return leave({ wipe: true, error: DELETION_SIGNED_OUT });
+    } catch (error) {
+      if (!isOutOfReach(error)) errors.report('deleteAccount', error);
+      if (await showIfIntact()) return;
+      if (error.code !== 'unauthenticated') return show('deleting', NOT_DELETED.unfinished);
+      return leave({ wipe: true, parting: PARTINGS.maybeDeleted });
     }
     return leave({ wipe: true });
   }
 
+  /** A deletion's first step marks the account, so one that is still open has lost nothing. */
+  async function showIfIntact() {
+    const account = await cloudOf(get().user.uid).readAccount().catch(noop);
+    const intact = account?.state === 'open';
+    if (intact) set({ error: NOT_DELETED.untouched, intact });
+    return intact;
+  }
+
+  /** Carries on with a deletion that has begun. One that has not waits for the athlete's word. */
+  async function resumeDeletion() {
+    show('deleting');
+    if (!(await showIfIntact())) await finishDeletion();
+  }
+
+  async function keepAccount() {
+    const { user } = get();
+    await forUser(user, async () => {
+      if (!get().intact) return;
+      deletionToken = null;
+      await remember();
+      await enter(user);
+    });
+  }
+
+  async function wipeLeftovers() {
+    const wiped = await leftovers.wipeDeleted({ except: get().user?.uid }).catch(noop);
+    if (wiped && !get().user) set({ parting: PARTINGS.deletedElsewhere });
+  }
+
+  function onReachable() {
+    const { status, user, error, intact } = get();
+    if (status === 'starting') return;
+    if (status === 'deleting' && error && !intact) forUser(user, resumeDeletion);
+    wipeLeftovers();
+  }
+
   // Auth asks its server before it names a stored user, which can take a minute on a poor network.
   // So the last athlete's copy opens first, and Auth's latest word is followed when it comes.
+  const wipeOnce = once(wipeLeftovers);
   inTurn(start);
   auth.onUser((user) => {
     authUser = user;
-    inTurn(() => followAuth(authUser));
+    inTurn(() => followAuth(authUser)).then(wipeOnce);
   });
   records.subscribe(() => get().status === 'onboarding' && session?.isUsable() && show('ready'));
-  connection.onOnline((online) => online && get().status === 'deleting' && get().error && retry());
+  connection.onOnline((online) => online && onReachable());
+  connection.onForeground((inFront) => inFront && onReachable());
 
   return store;
 }

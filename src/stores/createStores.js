@@ -2,7 +2,7 @@
 import { createAccountStore } from './accountStore.js';
 import { createChatStore } from './chatStore.js';
 import { createDraftsStore } from './draftsStore.js';
-import { createDataExport } from './exportData.js';
+import { createDataExport, shareErrorReport } from './exportData.js';
 import { createGenerationStore } from './generationStore.js';
 import { createRecordsStore } from './recordsStore.js';
 import { createRemindersStore } from './remindersStore.js';
@@ -13,6 +13,10 @@ export function createStores(services) {
   const parts = [createRecordsStore(), createDraftsStore(services), createSyncStore(services)];
   const [records, drafts, sync] = parts.map((part) => part.store);
   const account = createAccountStore({ services, parts, records, sync });
+  // At a start this removes what a killed app left.
+  account.subscribe(
+    ({ user }, before) => user?.uid !== before.user?.uid && services.forgetSharedFiles(),
+  );
   return {
     account,
     records,
@@ -22,7 +26,10 @@ export function createStores(services) {
     chat: createChatStore({ services, account, records, sync }),
     timer: createTimerStore({ services, account, records, drafts }),
     reminders: createRemindersStore({ services, account, records, drafts }),
-    exportData: createDataExport({ services, account, records, sync }),
+    prepareExport: createDataExport({ services, account, records, sync }),
+    shareFile: services.shareFile,
+    errors: services.errors,
+    shareErrorReport: () => shareErrorReport(services),
     disclosure: services.disclosure,
     newId: services.newId,
     now: services.now,

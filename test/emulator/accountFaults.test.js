@@ -9,6 +9,7 @@ import { athleteWithBlock, startRun, untilRun } from '../../dev/generate.js';
 import { modelTag } from '../../dev/model/faults.js';
 import { admin, newLogin, readServer } from '../../dev/seed.js';
 import { deleteAccountOf } from '../../functions/src/accounts.js';
+import { remove } from '../../src/domain/records/changes.js';
 import {
   athleteFor,
   deviceFor,
@@ -76,7 +77,7 @@ test('fault 9: signing out pushes first, and leaves no synced record behind', as
 
   expect(await phone.state('account').signOut()).toEqual({ unsynced: 0 });
   expect(await readServer(uid, LOGS)).toHaveLength(2);
-  expect(keysOf(phone, uid)).toEqual([`v1/${uid}/meta/owner`]);
+  expect(keysOf(phone, uid)).toEqual([]);
 });
 
 test('fault 9: offline, signing out warns with a count and keeps the writes for that athlete', async (t) => {
@@ -162,6 +163,9 @@ test('fault 13: a second phone’s token and queue bring nothing back, and it wi
   const { uid, phone: a, tablet: b } = await athleteFor(t, { changes: HISTORY, skewsMs: [0, 0] });
   b.setOnline(false);
   await b.commit([aLog('queued')]);
+  await a.commit([remove(LOGS, { id: 'old' })]);
+  await a.syncNow();
+  expect(await tracesOf(uid)).toContain('trash');
   await a.state('account').deleteAccount();
   await expectWiped(a, uid);
 
@@ -171,21 +175,38 @@ test('fault 13: a second phone’s token and queue bring nothing back, and it wi
   await expectWiped(b, uid);
 });
 
-test('fault 13: a phone that Auth signed out first wipes the old copy at the next sign-in', async (t) => {
+/** A second phone, closed with an unsynced log and a draft while the first deletes the account. */
+async function closedThroughDeletion(t) {
   const { uid, phone: a, tablet: b } = await athleteFor(t, { changes: HISTORY, skewsMs: [0, 0] });
   b.setOnline(false);
   await b.commit([aLog('queued')]);
+  b.state('drafts').write('chat', { text: 'My knee' });
+  await b.state('drafts').flush();
   b.kill();
   await a.state('account').deleteAccount();
-
   b.setOnline(true);
   await recheckUser(b);
+  return { uid, b };
+}
+
+test('fault 13: a phone that was closed meanwhile wipes its unsynced work as it starts', async (t) => {
+  const { uid, b } = await closedThroughDeletion(t);
+  await b.reopen();
+  await expectWiped(b, uid);
+  expect(b.state('account').parting.title).toBe('Your account was deleted');
+});
+
+test('fault 13: one that cannot ask then does so at the next chance, with nobody signed in', async (t) => {
+  const { uid, b } = await closedThroughDeletion(t);
+  b.setOnline(false);
   await b.reopen();
   await untilStatus(b, 'signedOut');
-  await b.signIn();
-  expect(b.state('account').status).toBe('onboarding');
-  expect(keysOf(b, uid)).toEqual([]);
-  expect(await tracesOf(uid)).toEqual([]);
+  await b.reopen();
+  expect(keysOf(b, uid)).toContain(`v1/${uid}/${LOGS}/queued`);
+
+  b.setOnline(true);
+  await expectWiped(b, uid);
+  await until(b.stores.account, ({ parting }) => parting?.title === 'Your account was deleted');
 });
 
 /** Lets `count` calls of an Admin SDK method work, and fails just before or after the next. */
@@ -210,7 +231,7 @@ for (const [when, cut] of Object.entries(CUTS)) {
   test(`fault 14: a deletion cut ${when} finishes at the next start`, async (t) => {
     const { uid, idToken, phone } = await athleteFor(t, { changes: HISTORY });
     interceptOnce(phone, isDeletion, 'drop');
-    await expect(phone.state('account').deleteAccount()).rejects.toThrow('has not finished');
+    await expect(phone.state('account').deleteAccount()).rejects.toThrow('still there');
     phone.kill();
     cutAt(t, cut);
     await expect(deleteAccountOf({ uid, rawToken: idToken }, admin)).rejects.toThrow('cut');

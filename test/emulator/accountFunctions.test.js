@@ -114,3 +114,15 @@ test('deletion has 540 s, and both functions ask whether a token was revoked', a
   await deleteAccountOf({ uid, rawToken: idToken }, admin);
   expect(verify.mock.calls.map((made) => made.arguments)).toEqual(Array(3).fill([idToken, true]));
 });
+
+test('checkAccount says only whether a user is gone, and refuses anything but one uid', async () => {
+  const [kept, gone] = await Promise.all([newAthlete(), newAthlete()]);
+  await call('deleteAccount', gone.idToken);
+  const check = (data) => call('checkAccount', null, data);
+  expect(await check({ uid: kept.uid })).toEqual({ status: 200, result: { state: 'kept' } });
+  expect(await check({ uid: gone.uid })).toEqual({ status: 200, result: { state: 'deleted' } });
+  for (const data of [null, {}, { uid: [kept.uid] }, { uid: 'a/b' }, { uid: 'a'.repeat(300) }]) {
+    expect(await check(data)).toMatchObject({ status: 400 });
+  }
+  expect(await tracesOf(kept.uid)).toEqual(WHOLE);
+});

@@ -23,7 +23,7 @@ const DAY_MS = 86_400_000;
 const LOGS = 'loggedSessions';
 
 const restore = (device, edit) =>
-  device.commit(restoreChanges(edit, { ...device.state('records'), now: Date.now() }));
+  device.commit(restoreChanges(edit, { records: device.state('records'), now: Date.now() }));
 
 /** Two devices that have pulled `changes` and then lost the network. */
 async function twoApart(t, changes, skewsMs = [0, 0]) {
@@ -53,7 +53,7 @@ for (const first of ['earlier', 'later']) {
     await restore(b, shownOn(b, 'replaced')[0]);
     await syncInTurn(b, a);
     expect(titlesOn(a)).toEqual(['Earlier']);
-    expect(replacedOn(a)).toEqual([]);
+    expect(replacedOn(a)).toMatchObject([{ title: 'Later' }]);
   });
 }
 
@@ -132,8 +132,8 @@ for (const first of ['deletion', 'use']) {
 
     await restore(a, shownOn(a, 'replaced')[0]);
     await syncInTurn(a, b);
-    expect(shownOn(b, 'blocks')).toMatchObject([{ name: 'Restored sessions' }]);
-    expect(shownOn(b, 'plannedSessions')).toMatchObject([{ id: 'new' }]);
+    expect(shownOn(b, 'blocks')).toMatchObject([{ name: 'Spring' }]);
+    expect([...b.state('records').plannedSessions.keys()].sort()).toEqual(['new', 'old']);
   });
 
   test(`fault 6: a deleted exercise that was logged returns archived (${first} syncs first)`, async (t) => {

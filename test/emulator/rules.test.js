@@ -58,6 +58,7 @@ async function operationsOpenTo({ firestore }, document) {
 const RECORD_RIGHTS = ['create', 'get', 'list', 'update'];
 const OWNER_RIGHTS = {
   replaced: [...RECORD_RIGHTS, 'delete'],
+  trash: [...RECORD_RIGHTS, 'delete'],
   clock: ['create', 'get', 'update'],
   account: ['get'],
 };

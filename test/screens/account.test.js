@@ -35,7 +35,7 @@ test('AI consent is withdrawn in Settings, and signing out warns that this has n
   });
   expect(await screen.findByText(/^0 of 150 requests used/)).toBeOnTheScreen();
   await act(async () => device.setOnline(false));
-  await press(screen.getByRole('switch'));
+  await press(screen.getByRole('switch', { name: 'Share training with AI' }));
   expect(await screen.findByText('Off: nothing is sent')).toBeOnTheScreen();
 
   await press(screen.getByText('Sign out'));

@@ -109,3 +109,72 @@ test('a phone that wrongly thinks it is offline still syncs within a minute', as
   await settled();
   expect(device.state('records').pending.size).toBe(0);
 });
+
+test('a glance finds another phone’s change, and one that comes too soon waits its turn', async () => {
+  const device = await open();
+  const glanceAt = async (id) => {
+    device.server.receive([aLog(id)]);
+    device.state('sync').glance();
+    await settled();
+    return device.state('records').loggedSessions.has(id);
+  };
+  expect([await glanceAt('b'), await glanceAt('c')]).toEqual([true, false]);
+  device.skip(15_000);
+  await settled();
+  expect(device.state('records').loggedSessions.has('c')).toBe(true);
+});
+
+/** A phone with an unsynced log, whose request to delete the account has just been answered 503. */
+async function afterFailedDeletion({ state = 'open' } = {}) {
+  const device = await open();
+  device.server.refuses = ({ id }) => id === 'unsynced';
+  await device.commit([aLog('unsynced')]);
+  device.services.accounts.delete = async () => {
+    device.server.documents.get('users/sam').state = state;
+    throw Object.assign(new Error('503'), { code: 'unavailable' });
+  };
+  await expect(device.state('account').deleteAccount()).rejects.toThrow();
+  return device;
+}
+
+test('a deletion that the server did not take says so, also after Sign out, and loses nothing', async () => {
+  const device = await afterFailedDeletion();
+  await device.state('account').signOut({ force: true });
+  expect(device.state('account').parting.title).toBe('Nothing was deleted');
+  await device.signIn();
+  expect([...device.state('records').loggedSessions.keys()].sort()).toEqual(['a', 'unsynced']);
+});
+
+test('it is not tried again unasked, and the athlete can keep the account', async () => {
+  const device = await afterFailedDeletion();
+  device.services.accounts.delete = async () => device.server.documents.clear();
+  await device.reopen();
+  await settled();
+  device.setForeground(true);
+  await device.state('account').keepAccount();
+  await device.reopen();
+  expect(device.state('account').status).toBe('ready');
+  expect(device.server.documents.has('users/sam/loggedSessions/a')).toBe(true);
+});
+
+test('signing out of a deletion that was cut off does not look like its end', async () => {
+  const device = await afterFailedDeletion({ state: 'deleting' });
+  await device.state('account').signOut({ force: true });
+  expect(device.state('account').parting.title).toBe('Deleting did not finish');
+});
+
+test('signing in again keeps unsynced work, for as long as the account exists', async () => {
+  const device = await open();
+  device.setOnline(false);
+  await device.commit([aLog('b')]);
+  await device.state('account').signInAgain();
+  expect(device.state('account').parting.detail).toBe('Sign in again to sync 1 change.');
+  device.setOnline(true);
+  await settled();
+  expect([...device.disk.values.keys()]).toEqual(['v1/sam/loggedSessions/b']);
+
+  device.server.documents.clear();
+  device.setForeground(true);
+  await settled();
+  expect([...device.disk.values.keys()]).toEqual([]);
+});

@@ -2,6 +2,9 @@
 import { openDevice } from '../../dev/device.js';
 import { aLog, aProfile } from '../../dev/device/records.js';
 import { admin, readServer, seedAthlete } from '../../dev/seed.js';
+import { shownOn } from './memoryPhones.js';
+
+export { shownOn, syncInTurn } from './memoryPhones.js';
 
 /** Its retries and deadlines wait for `skip`, so a busy machine cannot change what a test sees. */
 export async function deviceFor(t, options) {
@@ -18,7 +21,6 @@ export async function athleteFor(t, { changes = [], skewsMs = [0] } = {}) {
   return { ...athlete, phone, tablet };
 }
 
-export const shownOn = (device, kind) => [...device.state('records')[kind].values()];
 export const replacedOn = (device) => shownOn(device, 'replaced').map(({ record }) => record);
 
 // Versions of one log, told apart by their titles.
@@ -26,14 +28,6 @@ const titlesOf = (logs) => logs.map(({ title }) => title);
 export const titled = (title) => [aLog('row', { title })];
 export const titlesOn = (device) => titlesOf(shownOn(device, 'loggedSessions'));
 export const serverTitles = async (uid) => titlesOf(await readServer(uid, 'loggedSessions'));
-
-/** Brings each device online and syncs it, in the order given. */
-export async function syncInTurn(...devices) {
-  for (const device of devices) {
-    device.setOnline(true);
-    await device.syncNow();
-  }
-}
 
 /** Whether a request is Firestore's write of a document whose path holds these words. */
 export const writes = (words) => (request) =>

@@ -47,7 +47,8 @@ function memoryDatabase(server, reach) {
 /**
  * A phone on which Sam is signed in and has pulled `changes`. `ai` is the AI service to use, and
  * `device.server` is the other side: its `documents`, `receive(changes)` as if from another device,
- * `refuses(document)`, and `signInError`, a Firebase error code.
+ * `refuses(document)`, and `signInError`, a Firebase error code. Pass another phone's `server` to
+ * share its account.
  */
 export async function openMemoryDevice(options = {}) {
   const { changes = [], signIn = true, now = () => Date.now(), ai = {} } = options;
@@ -59,7 +60,7 @@ export async function openMemoryDevice(options = {}) {
       return call(...inputs);
     };
 
-  const server = {
+  const server = options.server ?? {
     documents: new Map(),
     now,
     refuses: () => false,
@@ -92,6 +93,7 @@ export async function openMemoryDevice(options = {}) {
   const accounts = {
     open: reach(() => server.documents.set(ROOT, { ...NEW_ACCOUNT }) && 'open'),
     delete: reach(() => server.documents.clear() ?? 'deleted'),
+    isDeleted: reach(() => !server.documents.has(ROOT)),
   };
   const database = memoryDatabase(server, reach);
   const backendOf = ({ newId }) => ({

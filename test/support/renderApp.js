@@ -17,7 +17,7 @@ const stateAt = (route) => ({
 export async function renderApp({ route, params, ...options } = {}) {
   const device = await openMemoryDevice(options);
   render(
-    <AppFrame>
+    <AppFrame errors={device.stores.errors}>
       <AppShell stores={device.stores} initialState={route && stateAt({ name: route, params })} />
     </AppFrame>,
   );

@@ -19,7 +19,7 @@ function DeleteSheet({ onClose }) {
     <ConfirmSheet
       visible
       title="Delete your account?"
-      message="Your profile, targets, blocks, logs, exercises and chat go from this device and from the server. This cannot be undone, so export your data first if you want a copy."
+      message="Your profile, targets, blocks, logs, exercises, chat and Recently deleted go from this device and from the server. This cannot be undone, so export your data first if you want a copy."
       confirmLabel="Delete everything"
       disabled={typed.trim().toUpperCase() !== DELETE_WORD}
       onConfirm={() => deleteAccount().catch(({ message }) => setError(message))}

@@ -1,4 +1,4 @@
-// Catches a screen that failed to draw, and offers to open the app again.
+// Catches a screen that failed to draw, reports it, and offers to open the app again.
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
@@ -10,6 +10,10 @@ export default class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { failed: true };
+  }
+
+  componentDidCatch(error) {
+    this.props.errors?.report('screen', error);
   }
 
   render() {

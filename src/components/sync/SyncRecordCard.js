@@ -17,16 +17,19 @@ const ICONS = {
   loggedSessions: 'create',
   chatMessages: 'chatbubble',
   replaced: 'git-compare',
+  trash: 'trash',
 };
 
-export default function SyncRecordCard({ version, note, noteTone, onPress }) {
+export default function SyncRecordCard({ version, more, note, noteTone, onPress }) {
   const { kind, record } = version;
   const current = useRecord(kind, record.id);
-  const { title, detail } = labelVersion(version, { current, library: useLibrary() });
+  const library = useLibrary();
+  const { title, detail: what } = labelVersion(version, { current, library });
+  const detail = more ? `${what} · ${more}` : what;
   return (
     <Card label={`${title}, ${detail}. ${note}`} onPress={onPress}>
       <Row gap="md">
-        <IconDisc icon={ICONS[kind]} />
+        <IconDisc icon={ICONS[kind] ?? 'document-text'} />
         <Titled title={title} detail={detail} numberOfLines={2}>
           <AppText variant="small" tone={noteTone}>
             {note}

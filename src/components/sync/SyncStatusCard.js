@@ -1,4 +1,4 @@
-// How sync stands, when it last succeeded, and anything wrong with this device's storage.
+// How sync stands, when it last succeeded, and anything that could not be stored or read.
 import { format } from 'date-fns/format';
 import { useStoreState } from '../../hooks/useStores.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
@@ -21,7 +21,10 @@ function lastSynced(moment, today) {
 export default function SyncStatusCard() {
   const today = useToday();
   const { label, icon, needsAttention } = useSyncStatus();
-  const { lastSyncedAt, storageFull, damagedCount } = useStoreState('sync', (state) => state);
+  const { lastSyncedAt, storageFull, damagedCount, unread } = useStoreState(
+    'sync',
+    (state) => state,
+  );
 
   return (
     <Column gap="md">
@@ -36,6 +39,19 @@ export default function SyncStatusCard() {
           tone="error"
           title="Not everything fits on this device"
           detail="Synced records are safe in your account, but not all of them will open offline. Free some space, then reopen the app."
+        />
+      )}
+      {unread.newer > 0 && (
+        <Banner
+          icon="arrow-up-circle"
+          title={`${countOf(unread.newer, 'record was', 'records were')} saved by a later version`}
+          detail="Nothing is lost. Update Sledline on this device to see the latest."
+        />
+      )}
+      {unread.damaged > 0 && (
+        <Banner
+          title={`${countOf(unread.damaged, 'record in your account is', 'records in your account are')} damaged`}
+          detail="Nothing damaged is shown or overwritten. An update may be able to read it."
         />
       )}
       {damagedCount > 0 && (

@@ -9,16 +9,18 @@ import FactRow from '../kit/FactRow.js';
 
 const DIFFERS = { tone: 'accent', weight: 'semibold' };
 
-export default function VersionCard({ label, kind, record, other, selected }) {
+export default function VersionCard({ label, kind, record, other = record, selected }) {
   const library = useLibrary();
   const { title, facts } = describeVersion({ kind, record }, library);
   const otherFacts = new Map(describeVersion({ kind, record: other }, library).facts);
 
   return (
     <Card label={label} selected={selected} gap="sm">
-      <AppText variant="overline" tone={selected ? 'accent' : 'secondary'}>
-        {label}
-      </AppText>
+      {label && (
+        <AppText variant="overline" tone={selected ? 'accent' : 'secondary'}>
+          {label}
+        </AppText>
+      )}
       <AppText variant="heading">{title}</AppText>
       {facts.map(([name, value]) => (
         <FactRow

@@ -25,7 +25,7 @@ const TOPICS = [
   {
     icon: 'trash',
     title: 'Taking it or deleting it',
-    text: 'Settings exports everything as one file. Deleting your account removes every record and your sign-in for good.',
+    text: 'Settings exports everything as one file. A deleted log, session or block waits 30 days in Recently deleted, unless you delete it there. Deleting your account removes every record and your sign-in for good.',
   },
   {
     icon: 'medkit',

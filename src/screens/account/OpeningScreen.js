@@ -6,29 +6,33 @@ import AppText from '../../components/kit/AppText.js';
 import EmptyState from '../../components/kit/EmptyState.js';
 import Screen from '../../components/kit/Screen.js';
 import WaitingDots from '../../components/kit/WaitingDots.js';
+import { NOT_OPENED } from '../../domain/sync/accountWords.js';
 import { useStoreState } from '../../hooks/useStores.js';
 
 const WAITS = { opening: 'Fetching your training', deleting: 'Deleting your account and data' };
 
+function headingOf({ status, error, intact }) {
+  if (intact) return { icon: 'alert-circle', title: 'Nothing was deleted' };
+  if (error === NOT_OPENED.newer) return { icon: 'arrow-up-circle', title: 'Update Sledline' };
+  const title = status === 'deleting' ? 'Deleting was interrupted' : 'Your account did not open';
+  return { icon: 'cloud-offline', title };
+}
+
 export default function OpeningScreen() {
-  const { status, error, retry, signOut } = useStoreState('account');
+  const { status, error, intact, retry, keepAccount, signOut } = useStoreState('account');
 
   if (status === 'starting') return null;
   if (error) {
     const footer = (
       <>
         <AppButton icon="refresh" label="Retry" onPress={retry} />
+        {intact && <AppButton kind="secondary" label="Keep my account" onPress={keepAccount} />}
         <AppButton kind="text" label="Sign out" onPress={() => signOut({ force: true })} />
       </>
     );
     return (
       <Screen footer={footer}>
-        <EmptyState
-          icon="cloud-offline"
-          tone="behind"
-          title={status === 'deleting' ? 'Deleting was interrupted' : 'Your account did not open'}
-          message={error}
-        />
+        <EmptyState {...headingOf({ status, error, intact })} tone="behind" message={error} />
       </Screen>
     );
   }

@@ -2,6 +2,7 @@
 import { StyleSheet } from 'react-native';
 import AccountActions from '../../components/account/AccountActions.js';
 import AiSettings from '../../components/account/AiSettings.js';
+import DataSettings from '../../components/account/DataSettings.js';
 import AppText from '../../components/kit/AppText.js';
 import ListCard from '../../components/kit/ListCard.js';
 import ListRow from '../../components/kit/ListRow.js';
@@ -11,10 +12,7 @@ import ReminderSettings from '../../components/today/ReminderSettings.js';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
 import { DIVISIONS } from '../../data/race.js';
-import { useNotice } from '../../hooks/useNotice.js';
 import { useProfile, useRecord, useRecordList } from '../../hooks/useRecords.js';
-import { useStores } from '../../hooks/useStores.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { formatDay } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
 
@@ -22,9 +20,6 @@ export default function SettingsScreen({ navigation }) {
   const { displayName, division, weightUnit, distanceUnit, raceDate } = useProfile();
   const targets = useRecordList('targets');
   const goalSec = useRecord('targets', 'raceTotal')?.targetSec;
-  const syncStatus = useSyncStatus();
-  const { exportData } = useStores();
-  const notify = useNotice();
   const timed = targets.filter((target) => target.baselineSec).length;
   const open = (route) => () => navigation.navigate(route);
   const goal = [
@@ -63,32 +58,7 @@ export default function SettingsScreen({ navigation }) {
       <AiSettings />
 
       <SectionTitle small title="Your data" />
-      <ListCard>
-        <ListRow
-          icon={syncStatus.icon}
-          tone={syncStatus.needsAttention ? 'behind' : 'accent'}
-          title="Sync"
-          detail={syncStatus.label}
-          onPress={open(Routes.Sync)}
-        />
-        <ListRow
-          divided
-          icon="download"
-          title="Export my data"
-          detail="Everything, as one JSON file"
-          onPress={() =>
-            exportData().catch(({ message }) =>
-              notify({ message: `Nothing was exported. ${message}`, tone: 'error' }),
-            )
-          }
-        />
-        <ListRow
-          divided
-          icon="shield-checkmark"
-          title="How your data is used"
-          onPress={open(Routes.DataUse)}
-        />
-      </ListCard>
+      <DataSettings />
 
       <SectionTitle small title="Account" />
       <AccountActions />

@@ -14,10 +14,11 @@ import { Spacing } from '../../constants/theme.js';
 import { useStoreState } from '../../hooks/useStores.js';
 
 export default function SignInScreen({ navigation }) {
-  const { signIn, signingIn, error } = useStoreState('account');
+  const { signIn, signingIn, error, parting } = useStoreState('account');
 
   const footer = (
     <>
+      {parting && !error && <Banner icon="information-circle" {...parting} />}
       {error ? (
         <>
           <Banner tone="error" title="Sign-in did not work" detail={error} />

@@ -8,6 +8,7 @@ import Column from '../../components/kit/Column.js';
 import EmptyState from '../../components/kit/EmptyState.js';
 import Screen from '../../components/kit/Screen.js';
 import SectionTitle from '../../components/kit/SectionTitle.js';
+import DamagedCopySheet from '../../components/sync/DamagedCopySheet.js';
 import ReplacedEditSheet from '../../components/sync/ReplacedEditSheet.js';
 import SyncRecordCard from '../../components/sync/SyncRecordCard.js';
 import SyncStatusCard from '../../components/sync/SyncStatusCard.js';
@@ -20,9 +21,9 @@ import { useStoreState, useStores } from '../../hooks/useStores.js';
 import { countOf } from '../../utils/words.js';
 
 export default function SyncScreen() {
-  const { now, records, sync } = useStores();
+  const { records, sync } = useStores();
   const notify = useNotice();
-  const { online, phase, syncNow } = useStoreState('sync', (state) => state);
+  const { online, phase, outcome, syncNow, serverNow } = useStoreState('sync', (state) => state);
   const unsynced = orderBy(
     useRecordList('pending'),
     ['refusal', 'record.updatedAt'],
@@ -30,12 +31,16 @@ export default function SyncScreen() {
   );
   const replaced = orderBy(useRecordList('replaced'), 'replacedAt', 'desc');
   const [openId, setOpenId] = useState(null);
+  const [sendingId, setSendingId] = useState(null);
   const openEdit = replaced.find(({ id }) => id === openId);
+  const damaged = unsynced.find(({ record }) => record.writeId === sendingId);
 
   async function retry() {
     await syncNow();
     const left = records.getState().pending.size;
     if (left > 0) notify({ message: `${countOf(left, 'change')} still not synced`, tone: 'error' });
+    else if (sync.getState().outcome === 'failed')
+      notify({ message: 'An error stopped syncing. Settings has the report.', tone: 'error' });
     else if (sync.getState().phase === 'waiting')
       notify({ message: 'Syncing needs a connection', tone: 'error' });
     else notify({ message: 'Synced' });
@@ -49,8 +54,11 @@ export default function SyncScreen() {
       renderItem: ({ item: entry }) => (
         <SyncRecordCard
           version={entry}
-          note={unsyncedReason(entry, { online, phase })}
+          note={unsyncedReason(entry, { online, phase, outcome })}
           noteTone={entry.refusal ? 'error' : 'behind'}
+          onPress={
+            entry.refusal === 'damaged' ? () => setSendingId(entry.record.writeId) : undefined
+          }
         />
       ),
     },
@@ -61,7 +69,7 @@ export default function SyncScreen() {
       renderItem: ({ item: edit }) => (
         <SyncRecordCard
           version={edit}
-          note={`${countOf(daysLeft(edit, now()), 'day')} left to restore`}
+          note={`${countOf(daysLeft(edit, serverNow()), 'day')} left to restore`}
           noteTone="accent"
           onPress={() => setOpenId(edit.id)}
         />
@@ -101,6 +109,7 @@ export default function SyncScreen() {
         }
       />
       {openEdit && <ReplacedEditSheet edit={openEdit} onClose={() => setOpenId(null)} />}
+      {damaged && <DamagedCopySheet entry={damaged} onClose={() => setSendingId(null)} />}
     </Screen>
   );
 }
