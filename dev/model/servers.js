@@ -63,7 +63,7 @@ const noMoreThan = (tokens) => (call) =>
 
 /**
  * Beside what it `refuses`, a server may have `contextTokens`, answer `oneAtATime`, `think` aloud,
- * cut answers at `answerTokens`, or take only `callsPerMinute`.
+ * cut answers at `answerTokens`, or refuse for a minute after `callsBeforeLimit`.
  */
 export const SERVERS = {
   'stand-in': { refuses: Object.values(REFUSALS) },
@@ -81,7 +81,7 @@ export const SERVERS = {
   ollama: { contextTokens: 4096, oneAtATime: true, fingerprint: 'fp_ollama', shape: 'flat' },
   reasoning: { thinks: '<think>', answerTokens: 1200 },
   'reasoning-untagged': { thinks: '', toolCallsAsText: true },
-  'rate-limited': { callsPerMinute: 8 },
+  'rate-limited': { callsBeforeLimit: 8 },
 };
 
 /** The call as a server with a small window reads it, and the characters left for its answer. */

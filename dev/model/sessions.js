@@ -1,6 +1,7 @@
 // The stand-in model's sessions: the planner's, in the shape that a model is asked for. It sees only
 // the brief, as a real model would, and takes no notice of what the athlete typed.
 import findKey from 'lodash/findKey.js';
+import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
 import pickBy from 'lodash/pickBy.js';
 import uniq from 'lodash/uniq.js';
@@ -14,13 +15,16 @@ import { writeSlots } from '../../src/domain/planner/buildBlock.js';
 
 const UNSAID = { deload: false, stations: [], paces: null, loadsKg: {}, stationSec: {} };
 
-function slotFrom({ lifts = [], features = [], ...slot }, week) {
+function slotFrom({ lifts = [], features = [], ...slot }, { week, raceStandards }) {
+  const withShare = (dose, code) =>
+    pickBy({ ...dose, loadShare: slot.loadsKg?.[code] / raceStandards[code].loadKg });
   return v.parse(Slot, {
     ...UNSAID,
     ...SLOT_KINDS[slot.kind],
     ...slot,
     week: week.number,
     hard: isHardKind(slot.kind),
+    doses: mapValues(slot.doses, withShare),
     lifts: lifts.flatMap((lift) => {
       const exercise = findExercise(BUILT_IN_LIBRARY, lift.name);
       return exercise ? { ...lift, exerciseId: exercise.id } : [];
@@ -66,7 +70,7 @@ function writtenParts(work) {
   return parts;
 }
 
-export function writeSessions({ athlete, week, slots, rewrite }) {
+export function writeSessions({ athlete, slots, rewrite, ...brief }) {
   const options = {
     ...omit(athlete, 'gaps'),
     equipment: Array.isArray(athlete.equipment) ? athlete.equipment : null,
@@ -76,7 +80,7 @@ export function writeSessions({ athlete, week, slots, rewrite }) {
     variant: rewrite ? 1 : 0,
   };
   return writeSlots(
-    slots.map((slot) => slotFrom(slot, week)),
+    slots.map((slot) => slotFrom(slot, brief)),
     options,
   ).map(({ date, title, notes, ...work }) => ({ date, title, notes, parts: writtenParts(work) }));
 }

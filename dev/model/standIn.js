@@ -2,6 +2,7 @@
 import { EventEmitter, once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
+import attempt from 'lodash/attempt.js';
 import memoize from 'lodash/memoize.js';
 import noop from 'lodash/noop.js';
 import { HOST } from '../ports.js';
@@ -15,13 +16,16 @@ import { refuse, sendAnswer } from './wire.js';
 export const THOUGHT = 'Okay, the user wants {"date":"this"}. Mulling it over in private.';
 
 /** The app's JSON, which follows the instructions when a server has no system role. */
-const dataIn = ({ content }) => JSON.parse(content.slice(content.lastIndexOf('\n') + 1));
+const dataIn = ({ content }) => attempt(JSON.parse, content.slice(content.lastIndexOf('\n') + 1));
 
 function answerByRule({ messages, tools }, wishes) {
   const [first, ...turns] = messages.filter(({ role }) => role !== 'system');
-  if (!tools) return answerBlock(dataIn(first), wishes);
+  const data = dataIn(first);
+  // A small window drops the oldest message without a word.
+  if (data instanceof Error) return { text: 'I know nothing about your training.' };
+  if (!tools) return answerBlock(data, wishes);
   const said = turns.map(({ content }) => content.replace(MODEL_TAG, ''));
-  const { text = '', toolCall } = answerCoach(said, dataIn(first));
+  const { text = '', toolCall } = answerCoach(said, data);
   return { text, toolCall, breakAt: Math.ceil(text.length / 2) };
 }
 
@@ -49,15 +53,15 @@ export async function startStandIn(options = {}) {
     const events = new EventEmitter();
     return { calls: [], isLifted: false, events, lifted: once(events, 'lift') };
   });
-  let takenAt = [];
+  let [taken, limitedUntil] = [0, 0];
   let queue = Promise.resolve();
 
-  function isOverLimit({ callsPerMinute }) {
-    if (!callsPerMinute) return false;
-    takenAt = takenAt.filter((at) => at > Date.now() - minuteMs);
-    if (takenAt.length >= callsPerMinute) return true;
-    takenAt.push(Date.now());
-    return false;
+  function isOverLimit({ callsBeforeLimit }) {
+    if (!callsBeforeLimit) return false;
+    if (Date.now() < limitedUntil) return true;
+    if (++taken <= callsBeforeLimit) return false;
+    [taken, limitedUntil] = [0, Date.now() + minuteMs];
+    return true;
   }
 
   async function complete(request, response) {

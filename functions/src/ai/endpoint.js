@@ -13,7 +13,7 @@ const CLOSING_SEC = 10;
 // iOS holds a response back until it has this much to guess its type from.
 const SNIFFED_BYTES = 512;
 
-const HOSTING = { cors: true, memory: '512MiB', concurrency: 20, maxInstances: 10 };
+const HOSTING = { cors: true, memory: '512MiB', concurrency: 20 };
 
 const HEADERS = {
   'Content-Type': 'application/x-ndjson; charset=utf-8',

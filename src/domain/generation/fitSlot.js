@@ -8,7 +8,7 @@ import { setsOf } from '../items/sets.js';
 import { fieldsOf } from '../library/library.js';
 import { changeSets, withPace } from '../plan/itemRules.js';
 import { ergPaceAt, PACE_ZONES, runPaceAt } from '../plan/paces.js';
-import { shortfallsOf } from '../plan/shortfalls.js';
+import { dosedSets, shortfallsOf } from '../plan/shortfalls.js';
 import { COMPROMISED } from '../plan/thresholds.js';
 import { exerciseOf, isRun } from '../plan/volume.js';
 
@@ -81,8 +81,9 @@ const changeItems = (work, isMeant, change) => ({
 function capDose(work, { code, dose, library }) {
   if (!fallsShort(work, { doses: { [code]: dose }, library })) return work;
   const field = STATIONS[code].reps ? 'reps' : 'distanceM';
-  const isOwn = ({ exerciseId }) => exerciseId === code;
-  const totalOf = (each) => sumBy(setsOf(each).filter(isOwn), field);
+  const dosed = (each) => dosedSets(setsOf(each), code);
+  const isOwn = ({ id }) => dosed(work).some(({ item }) => item.id === id);
+  const totalOf = (each) => sumBy(dosed(each), field);
   const atMost = (most) => (set) =>
     set[field] > most(set) ? { ...set, [field]: most(set), durationSec: null } : set;
 

@@ -112,7 +112,8 @@ function loadFault(item, { options, units }) {
   if (!raceKg || !item.loadKg) return null;
   const { least, most } = loadShareOf(code);
   const share = item.loadKg / raceKg;
-  if (share >= least - LOAD_SLACK && share <= most + LOAD_SLACK) return null;
+  const isHeavyEnough = share >= least - LOAD_SLACK || item.easy || item.warmUp;
+  if (isHeavyEnough && share <= most + LOAD_SLACK) return null;
   const band = [Math.ceil(raceKg * least), Math.floor(raceKg * most)];
   const [from, to, race] = [...band, raceKg].map((kg) => formatLoad(kg, units.weightUnit));
   return {

@@ -16,10 +16,16 @@ const PACE_SLACK_SEC = 3;
 const unitOf = (code) => (STATIONS[code].reps ? 'reps' : 'm');
 const amountOf = (set) => (STATIONS[set.exerciseId].reps ? set.reps : set.distanceM) ?? 0;
 
-// A substitute has other units, so only the station itself is counted.
+/** The sets that make up a station's dose: not a warm-up for it, nor a substitute, with its other units. */
+export function dosedSets(sets, code) {
+  const own = sets.filter(({ exerciseId }) => exerciseId === code);
+  const main = own.filter(({ easy, warmUp }) => !easy && !warmUp);
+  return main.length > 0 ? main : own;
+}
+
 function* doseShortfalls(sets, { slot }) {
   for (const [code, { total, setSize }] of Object.entries(slot.doses)) {
-    const own = sets.filter(({ exerciseId }) => exerciseId === code);
+    const own = dosedSets(sets, code);
     if (own.length === 0) continue;
     const [what, unit] = [metricInSentence(code), unitOf(code)];
     const done = sumBy(own, amountOf);
