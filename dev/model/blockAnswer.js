@@ -19,8 +19,8 @@ const MISTAKES = new Map(
     split: (session) => ({ ...session, notes: `Zügig – 4 × 1 km 🏃 ${session.notes}` }),
     names: (session) =>
       withItems(session, [
-        { exercise: 'wall balls', reps: 11 },
-        { exercise: 'Wall-Ball', reps: 13 },
+        { exercise: 'wall balls', reps: 11, note: 'Spelt another way' },
+        { exercise: 'Wall-Ball', reps: 13, note: 'Spelt another way' },
         { exercise: 'Tyre flip and hop', reps: 6 },
       ]),
     numbers: (session) =>

@@ -1,5 +1,5 @@
 // A request asks the stand-in for a fault or a pace with a tag anywhere in its last message, such as
-// `[model fault=length from=2027-01-11]` typed into a focus note. docs/ai-blocks.md lists them.
+// `[model fault=length from=2027-01-11]` typed into a focus note. docs/models.md lists them.
 import { HOST, PORTS } from '../ports.js';
 
 export const STAND_IN = {

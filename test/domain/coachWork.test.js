@@ -55,6 +55,16 @@ test('differing sets are logged, and edited one at a time or all together', () =
   expect(() => after({ set: 4, reps: '1' })).toThrow('couldn’t turn');
 });
 
+test('one call corrects both a figure and how it felt', () => {
+  const log = athlete.logs.find(({ id }) => id === 'ergs');
+  const input = { change: [{ itemId: 'i1', time: '4:09' }], debrief: { rpe: 9 } };
+  expect(edited(log, input)).toMatchObject({
+    items: [{ durationSec: 249 }, {}],
+    debrief: { rpe: 9, note: log.debrief.note },
+  });
+  expect(edited(logOf(squats), { minutes: 40, debrief: { rpe: 0 } }).debrief).toBeNull();
+});
+
 const circuit = (group, reps = '10') =>
   logOf({
     groups: [{ id: 'a', ...group }],

@@ -149,6 +149,38 @@ test('too much of a station is brought down to its dose and set size', () => {
   });
 });
 
+test('a light warm-up on a station stays light, and costs no working set', () => {
+  const push = (values) => item('sledPush', { distanceM: 12.5, ...values });
+  const written = [push({ loadKg: 80, easy: true }), push({ sets: 3, loadKg: 152 })];
+  const slot = { doses: { sledPush: { total: 37.5, setSize: 12.5 } }, loadsKg: { sledPush: 152 } };
+  expect(correct(written, slot)).toMatchObject({ items: written, rules: [] });
+  expect(correct(written, { ...slot, loadsKg: { sledPush: 105 } })).toMatchObject({
+    items: [{ loadKg: 80 }, { loadKg: 105 }],
+    rules: ['load'],
+  });
+});
+
+const deadlifts = (values, lift) =>
+  correct([item('deadlift', values)], {
+    strength: 'heavy',
+    lifts: [{ exerciseId: 'deadlift', name: 'Deadlift', sets: 3, reps: 5, share: 0.8, ...lift }],
+  });
+
+test('a main lift is held to its sets and reps, but may be built up to', () => {
+  expect(deadlifts({ sets: 5, reps: 12 }, { loadKg: 100 })).toMatchObject({
+    items: [{ sets: 3, reps: 5, loadKg: 100 }],
+    rules: ['lifts'],
+  });
+  const ramp = { sets: 4, reps: 5, loadKg: 100, each: [{ reps: 10, loadKg: 60 }, {}, {}, {}] };
+  expect(deadlifts(ramp, { loadKg: 100 }).rules).toEqual([]);
+});
+
+test('a lift that the athlete has never logged goes by RPE, and can take its load later', () => {
+  expect(deadlifts({ sets: 3, reps: 5, loadKg: 140 }).items).toMatchObject([
+    { loadKg: null, rpe: 7, loadShare: { of: 'oneRepMax', share: 0.8 } },
+  ]);
+});
+
 test('a main lift is held to its load, and the main runs to race pace', () => {
   const lifts = [{ exerciseId: 'deadlift', name: 'Deadlift', sets: 3, reps: 5, loadKg: 100 }];
   const written = [item('deadlift', { sets: 3, reps: 5, loadKg: 140 }), easy(500), run(1000)];

@@ -92,7 +92,10 @@ test('a Pro’s block, handed to a beginner, is corrected to within every item r
   ];
   const correct = (work, index) =>
     correctWork(work, { slot: { ...request.slots[index], paces: null }, options, library });
-  const corrected = sessions.map(correct);
+  // An effort would simply take the beginner's pace.
+  const corrected = sessions
+    .map((session) => ({ ...session, items: session.items.map((item) => omit(item, 'effort')) }))
+    .map(correct);
   const itemRules = ['pace', 'load', 'equipment', 'avoidAndReturn'];
   expect(rulesOf(corrected)).toEqual(expect.arrayContaining(itemRules));
   const left = rulesOf(corrected.map(correct).filter(({ usable }) => usable));

@@ -108,7 +108,7 @@ test('the model gets 14 days, 30 logs, recent turns and a scoreboard of all time
     { name: 'Sled push', raceStandard: expect.stringMatching(/^50 m · 335/) },
   ]);
   expect(context.cards).toMatchObject([{ state: 'pending' }]);
-  expect(messages[2].content).toBe('log 1 km row in 4:05');
+  expect(messages[3].content).toBe('log 1 km row in 4:05');
   expect(JSON.stringify(messages)).not.toMatch(new RegExp(`${device.uid}|${device.login}`));
 });
 

@@ -1,8 +1,7 @@
 // Asks the model for one week's sessions, and once more for any it left out or got wrong.
 import { dayIn } from '../../../src/domain/ai/written.js';
 import { readAnswer } from '../../../src/domain/generation/answer.js';
-import { blockPrompts, INSTRUCTIONS } from './blockPrompt.js';
-import { createCaller } from './caller.js';
+import { blockPrompts } from './blockPrompt.js';
 import { createObjectFinder, readObject } from './jsonObjects.js';
 import { ModelFailure } from './modelFailure.js';
 
@@ -74,14 +73,5 @@ export async function* writeWeek(slots, { request, library, caller, task }) {
     while (wanted().length > 0) yield* askOnce(wanted());
   } finally {
     yield* [...open.values()].filter(({ problem }) => problem).map(settle);
-  }
-}
-
-/** Yields each session of one model call, unchecked. */
-export async function* askForSessions(brief, { model }) {
-  const messages = [{ role: 'user', content: JSON.stringify(brief) }];
-  const findObjects = createObjectFinder();
-  for await (const part of createCaller(model).ask(() => [{ system: INSTRUCTIONS, messages }])) {
-    yield* findObjects(part.text ?? '').flatMap(sessionIn);
   }
 }

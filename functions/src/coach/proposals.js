@@ -145,6 +145,12 @@ function debriefIn(input, { message }) {
   };
 }
 
+/** The log's debrief with what has now been said. A note goes under the one that it has. */
+function debriefWith({ debrief }, { said, replaceNote }) {
+  const notes = new Set([replaceNote ? '' : debrief?.note, said.note]);
+  return { ...debrief, ...said, note: [...notes].filter(Boolean).join('\n') };
+}
+
 const deletionOf = (log) => ({ type: 'delete', before: v.parse(LoggedSession, log), after: null });
 
 const PROPOSALS = {
@@ -180,7 +186,8 @@ const PROPOSALS = {
       touched.every(({ exerciseId }) => other.items.some((item) => item.exerciseId === exerciseId));
     requireSingledOut(log, { ...athlete, fits });
     if (work.items.length === 0 && touched.length > 0 && !log.debrief) return deletionOf(log);
-    const fields = { ...detailsIn(input, athlete), ...work };
+    const said = debriefIn(fieldIn(input, 'debrief') ?? {}, athlete);
+    const fields = { ...detailsIn(input, athlete), ...work, debrief: debriefWith(log, { said }) };
     return proposeChange('edit', { log, fields }, athlete);
   },
 
@@ -200,8 +207,7 @@ const PROPOSALS = {
     if (logs.length > 1) throw askWhich(logs, athlete);
     const [log] = logs;
     requireSingledOut(log, athlete);
-    const notes = new Set([flagIn(input, 'replaceNote') ? '' : log.debrief?.note, said.note]);
-    const debrief = { ...log.debrief, ...said, note: [...notes].filter(Boolean).join('\n') };
+    const debrief = debriefWith(log, { said, replaceNote: flagIn(input, 'replaceNote') });
     return proposeChange('debrief', { log, fields: { debrief } }, athlete);
   },
 };

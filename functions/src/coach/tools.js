@@ -85,6 +85,7 @@ export const TOOLS = {
         add: listOf(object(item, ['exercise'])),
         remove: listOf(text(), 'Item ids'),
         groups,
+        debrief: object(debrief),
       },
       ['logId'],
     ),

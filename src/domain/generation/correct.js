@@ -13,7 +13,7 @@ import { elapsedSeconds, exerciseOf, isMobility, isRun, runMetres } from '../pla
 import { metricInSentence } from '../race/standards.js';
 import { isRaceTotal } from '../scoreboard/efforts.js';
 import { fitRunning, runsOver } from './fitRunning.js';
-import { fitSlot, overloadFault, withSlotFigures } from './fitSlot.js';
+import { fitSlot, liftVolumeFault, overloadFault, withSlotFigures } from './fitSlot.js';
 
 const MODEL_UNITS = { weightUnit: 'kg', distanceUnit: 'km' };
 // Times are estimates, so only a session far from its length is sent back.
@@ -51,7 +51,14 @@ function heavyLegsFault(item, { slot, library }) {
   };
 }
 
-const FAULTS = [raceTotalFault, overloadFault, itemFault, unknownKitFault, heavyLegsFault];
+const FAULTS = [
+  raceTotalFault,
+  overloadFault,
+  liftVolumeFault,
+  itemFault,
+  unknownKitFault,
+  heavyLegsFault,
+];
 
 function fixEach(items, context) {
   const breaches = [];

@@ -1,5 +1,6 @@
 // Holds written work to its slot's figures. Code only fills in and lowers: less than the slot asks
 // may be what a sore athlete's note called for, so that is for the model to think over.
+import omit from 'lodash/omit.js';
 import sumBy from 'lodash/sumBy.js';
 import { STATIONS } from '../../data/race.js';
 import { downToStep } from '../../utils/numbers.js';
@@ -14,6 +15,7 @@ import { exerciseOf, isRun } from '../plan/volume.js';
 
 // Room for the nearest load in pounds: a 14 lb ball is 6.35 kg.
 const LOAD_SLACK = 0.06;
+const UNKNOWN_LOAD_RPE = 7;
 const NO_DEMANDS = { doses: {}, lifts: [], racePaceSecPerKm: null, features: [] };
 
 const fallsShort = (work, { library, ...demands }) =>
@@ -37,16 +39,36 @@ function withSlotPace(item, { slot, options, library }) {
 
 const liftFor = (item, slot) => slot.lifts.find(({ exerciseId }) => exerciseId === item.exerciseId);
 const slotLoadKg = (item, slot) => liftFor(item, slot)?.loadKg ?? slot.loadsKg[item.exerciseId];
+const awaitsLoad = (lift) => lift && !lift.loadKg && (lift.share || lift.finds);
+const rowsOf = (item) => (item.each ?? [{}]).map((row) => ({ ...item, ...row }));
 
 /** An item fault, as in the item rules, for a station or a main lift above its slot's load. */
 export function overloadFault(item, { slot }) {
   const loadKg = slotLoadKg(item, slot);
   const isOver = (set) => set.loadKg > loadKg * (1 + LOAD_SLACK);
-  if (![item, ...(item.each ?? [])].some(isOver)) return null;
+  if (!rowsOf(item).some(isOver)) return null;
   return {
     rule: liftFor(item, slot) ? 'lifts' : 'load',
     message: `Heavier than the slot’s ${loadKg} kg`,
     fixed: changeSets(item, (set) => (isOver(set) ? { ...set, loadKg } : set)),
+  };
+}
+
+/** The same for a loaded main lift with more sets or reps than its load was chosen for. */
+export function liftVolumeFault(item, { slot }) {
+  const lift = liftFor(item, slot);
+  if (!lift || item.easy || !(lift.loadKg || awaitsLoad(lift))) return null;
+  const isOver = (set) =>
+    set.reps > lift.reps && !set.warmUp && !(set.loadKg < lift.loadKg * (1 - LOAD_SLACK));
+  const hasSpareSets = !item.each && item.sets > lift.sets;
+  if (!hasSpareSets && !rowsOf(item).some(isOver)) return null;
+  const fixed = changeSets(item, (set) =>
+    isOver(set) ? { ...omit(set, 'upTo'), reps: lift.reps } : set,
+  );
+  return {
+    rule: 'lifts',
+    message: `More than the slot’s ${lift.sets} × ${lift.reps}`,
+    fixed: hasSpareSets ? { ...fixed, sets: lift.sets } : fixed,
   };
 }
 
@@ -58,14 +80,13 @@ function withSlotLoad(item, { slot, library }) {
   }
   const [lift, loadKg] = [liftFor(item, slot), slotLoadKg(item, slot)];
   const share = lift?.share ?? slot.doses[item.exerciseId]?.loadShare;
-  if (!loadKg || item.easy) return item;
+  if (item.easy || !(loadKg || awaitsLoad(lift))) return item;
+  const marked = share && { loadShare: { of: lift ? 'oneRepMax' : 'race', share } };
   return changeSets(item, (set) => {
-    if (set.warmUp || (set.loadKg ?? loadKg) !== loadKg) return set;
-    return {
-      ...set,
-      loadKg,
-      ...(share && { loadShare: { of: lift ? 'oneRepMax' : 'race', share } }),
-    };
+    if (set.warmUp) return set;
+    // Nobody knows yet what this athlete lifts, so a written load is a guess.
+    if (!loadKg) return { ...set, ...marked, loadKg: null, rpe: set.rpe ?? UNKNOWN_LOAD_RPE };
+    return (set.loadKg ?? loadKg) === loadKg ? { ...set, ...marked, loadKg } : set;
   });
 }
 
