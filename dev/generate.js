@@ -1,4 +1,5 @@
 // Does on a device what the Ask screen does, for tests and benchmarks.
+import { startedSessionIds } from '../src/domain/drafts/logDrafts.js';
 import { planOf } from '../src/domain/generation/openings.js';
 import { outlinePlan } from '../src/domain/generation/outlining.js';
 import { outlineRewrite } from '../src/domain/generation/rewrite.js';
@@ -28,8 +29,11 @@ export function athleteWithBlock({ weeks = 2, today = toDay(Date.now()), ...athl
   ];
 }
 
-export const planIn = (stores) =>
-  planOf(stores.records.getState(), { blockId: BLOCK_ID, today: toDay(stores.now()) });
+export function planIn(stores) {
+  const records = stores.records.getState();
+  const startedIds = startedSessionIds(stores.drafts.getState().all, records.loggedSessions);
+  return planOf(records, { blockId: BLOCK_ID, startedIds, today: toDay(stores.now()) });
+}
 
 export function factsIn(stores) {
   const { profile, targets, loggedSessions, exercises } = stores.records.getState();

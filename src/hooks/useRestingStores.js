@@ -25,7 +25,7 @@ function holdUpdates(stores) {
     missed.clear();
   }
 
-  return { setResting, stores: mapValues(stores, (each) => (each?.subscribe ? held(each) : each)) };
+  return { setResting, stores: mapValues(stores, (each) => (each.subscribe ? held(each) : each)) };
 }
 
 /** While `resting`, subscribers hear nothing; they catch up before the screen is next painted. */

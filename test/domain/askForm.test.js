@@ -9,8 +9,12 @@ import {
   ownDaysOf,
   readAskForm,
 } from '../../src/domain/generation/askForm.js';
+import { describeErrors, describeLimits } from '../../src/domain/generation/askWording.js';
 import { BLANKS, withFirstDay } from '../../src/domain/generation/lifeForm.js';
 import { startingVolume } from '../../src/domain/generation/outlining.js';
+import { inWeeks } from '../../src/domain/generation/progress.js';
+import { usualWeekOf } from '../../src/domain/generation/usualWeek.js';
+import { outlineBlock } from '../../src/domain/plan/outline.js';
 import { PlanPrefs } from '../../src/domain/records/planPrefs.js';
 
 const today = '2027-01-11';
@@ -76,7 +80,7 @@ test('each fault is named at its field, and the rest can still be previewed', ()
     'away.0.to': 'The last day must be on or after the first',
     'otherRaces.0.date': 'Choose a date',
     'lifts.deadlift.loadKg': 'Enter a number',
-    'lifts.backSquat.loadKg': 'Enter 3 to 1322',
+    'lifts.backSquat.loadKg': 'Enter 3 to 1322 lb',
     'lifts.backSquat.reps': 'Enter 1 to 20',
   });
   expect(v.is(PlanPrefs, prefs)).toBe(true);
@@ -100,10 +104,10 @@ test('a trip lasts a week until it is given a last day', () => {
 test('logs replace stated running only once they cover two full weeks', () => {
   const prefs = { weeklyRunM: 30_000, longestRunM: 12_000 };
   const logged = { weeklyRunM: 5700, longestRunM: 5700 };
-  const after = (loggedWeeks) => formOf({ prefs, facts: { ...logged, loggedWeeks } });
-  expect(after(1)).toMatchObject({ weeklyRun: '30', longestRun: '12' });
-  expect(after(2)).toMatchObject({ weeklyRun: '5.7', longestRun: '5.7' });
-  expect(startingVolume({ prefs: {}, facts: { ...logged, loggedWeeks: 0 } }).weeklyRunM).toBeNull();
+  const after = (fewLogs) => formOf({ prefs, facts: { ...logged, fewLogs } });
+  expect(after(true)).toMatchObject({ weeklyRun: '30', longestRun: '12' });
+  expect(after(false)).toMatchObject({ weeklyRun: '5.7', longestRun: '5.7' });
+  expect(startingVolume({ prefs: {}, facts: { ...logged, fewLogs: true } }).weeklyRunM).toBeNull();
 });
 
 test('a replan starts from the days that the block trains on, not from a stray session or a race', () => {
@@ -145,4 +149,33 @@ test('a first plan is named and dated through race day, or for 12 weeks with no 
   });
   expect(suggested(null)).toMatchObject({ name: 'Training to 4 Apr', endDate: '2027-04-04' });
   expect(suggested('2028-01-01').name).toBe('Training to 11 Jul');
+});
+
+test('a fault that is folded away is found by its fold', () => {
+  expect(describeErrors(readWith({ weeklyRun: 'lots' }).errors)).toBe(
+    'Check “Running and lifts now”',
+  );
+  expect(describeErrors(readWith({}).errors)).toBeUndefined();
+});
+
+test('equipment is summed up by the little that is missing, or the little that is there', () => {
+  const full = formOf().equipment;
+  const kits = [null, full.slice(2), ['sled'], full.slice(0, 5), []];
+  expect(kits.map((equipment) => describeLimits({ equipment, avoid: [] }))).toEqual([
+    'Full gym',
+    'No SkiErg or rower',
+    'Only sled',
+    '5 kinds of equipment',
+    'No equipment',
+  ]);
+});
+
+test('the usual week shows the class and the long day where they were asked for', () => {
+  const block = { startDate: today, endDate: '2027-04-04' };
+  const { slots, commitments } = outlineBlock({ ...block, ...LIFE, division: 'openMen' });
+  const weeks = inWeeks(block, [...slots, ...commitments]);
+  const week = usualWeekOf(weeks);
+  expect(Object.keys(week)).toEqual(['1', '2', '4', '7']);
+  expect(week).toMatchObject({ 2: { word: 'Class', name: 'Spin' }, 7: { word: 'Long' } });
+  expect(usualWeekOf(weeks.slice(0, 2))).toBeNull();
 });

@@ -57,8 +57,15 @@ test('what the logs do not show is left out', () => {
   expect(factsOf({})).not.toHaveProperty('weeklyRunM');
   expect(factsOf({ logs: [ran(90, 10_000)] })).not.toHaveProperty('longestRunM');
   const firstDays = factsOf({ logs: [ran(2, 6000)] });
-  expect(firstDays).toMatchObject({ weeklyRunM: 6000, partWeek: true });
+  expect(firstDays).toMatchObject({ weeklyRunM: 6000, fewLogs: true });
   expect(firstDays).not.toHaveProperty('weeklyMinutes');
+});
+
+test('logs are few until they cover two full weeks in a row', () => {
+  const areFew = (...daysAgo) =>
+    Boolean(factsOf({ logs: daysAgo.map((days) => ran(days, 5700)) }).fewLogs);
+  expect([areFew(1), areFew(15), areFew(1, 4, 8, 11), areFew(1, 20)]).not.toContain(false);
+  expect([areFew(1, 4, 8, 11, 14), areFew(1, 17, 20, 24)]).not.toContain(true);
 });
 
 test('a session without minutes is timed from its items, and the race counts for none', () => {

@@ -173,7 +173,7 @@ describe('growth', () => {
   });
 
   test('a first short log does not turn a sound week into a jump', () => {
-    const firstLog = { weeklyRunM: 3000, longestRunM: 3000, partWeek: true };
+    const firstLog = { weeklyRunM: 3000, longestRunM: 3000, fewLogs: true };
     expect(
       ['weeklyGrowth', 'longestRun'].flatMap((rule) => said(rule, weeksOf(10_000), firstLog)),
     ).toEqual([]);

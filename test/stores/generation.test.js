@@ -5,6 +5,7 @@ import { until } from '../../dev/device/phone.js';
 import { BLOCK_ID, planIn, rewriteIn, startRun, untilRun } from '../../dev/generate.js';
 import { AiFailure } from '../../src/domain/ai/failures.js';
 import { emptyOpenings } from '../../src/domain/generation/openings.js';
+import { GENERATION_TIMEOUT_SEC } from '../../src/domain/generation/request.js';
 import { put, remove } from '../../src/domain/records/changes.js';
 import { addDays, DAY_MS } from '../../src/utils/days.js';
 import {
@@ -165,6 +166,22 @@ test('a block renamed during its run keeps the name, and one deleted stays delet
   expect(statusIn(stores)).toBe('partial');
 });
 
+test('undoing a rename made during a run does not bring back “Generating”', async () => {
+  const { device, stores } = await open();
+  await startRun(stores);
+  await untilRun(stores, { landed: 1 });
+  const undoing = await device.commit([
+    put('blocks', { ...planIn(stores).block, name: 'Renamed' }),
+  ]);
+  await untilRun(stores);
+  await device.commit(undoing);
+  expect(planIn(stores).block).toMatchObject({
+    name: 'Spring race build',
+    genStatus: 'complete',
+    generation: { openings: [] },
+  });
+});
+
 test('fault 15: a run on another device is left alone until it cannot still be going', async () => {
   const { device, stores } = await open(firstSlots(2));
   await generate(stores);
@@ -172,7 +189,7 @@ test('fault 15: a run on another device is left alone until it cannot still be g
   await device.syncNow();
   expect(statusIn(stores)).toBe('generating');
 
-  device.skewMs = 11 * 60_000;
+  device.skewMs = (GENERATION_TIMEOUT_SEC + 120) * 1000;
   await device.syncNow();
   await until(stores.records, () => statusIn(stores) !== 'generating');
   expect(statusIn(stores)).toBe('partial');
@@ -214,7 +231,8 @@ test('consent that had not reached the server is pushed, and the request made ag
     if (ai.requests.length === 1) throw new AiFailure('consent');
     return firstSlots(1)(request);
   });
-  expect(await generate(stores)).toMatchObject({ landed: [MONDAY], error: null });
+  const [first] = slotDatesIn(stores);
+  expect(await generate(stores)).toMatchObject({ landed: [first], error: null });
 });
 
 test('when the device fills up mid-run, the run says so and the block can be finished later', async () => {

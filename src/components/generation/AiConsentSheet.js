@@ -16,7 +16,7 @@ const pointsOf = (provider) => [
   {
     icon: 'server',
     title: 'Who gets it',
-    detail: `Sledline’s server, and ${provider ? `${provider}, ` : ''}the third-party AI provider that writes the answer.`,
+    detail: `Sledline’s server and ${provider ? `${provider}, ` : ''}the third-party AI provider that writes the answer.`,
   },
   {
     icon: 'lock-closed',
@@ -38,7 +38,7 @@ export default function AiConsentSheet({ visible, onAllow, onClose }) {
       onConfirm={onAllow}
       onClose={onClose}
     >
-      {pointsOf(disclosure?.aiProvider).map(({ icon, title, detail }) => (
+      {pointsOf(disclosure.aiProvider).map(({ icon, title, detail }) => (
         <Row key={title} gap="md" align="flex-start">
           <IconDisc icon={icon} size={36} />
           <Titled title={title} detail={detail} />

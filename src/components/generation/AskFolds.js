@@ -7,6 +7,8 @@ import {
   describeEmphasis,
   describeLife,
   describeStart,
+  FOLDS,
+  hasErrorIn,
 } from '../../domain/generation/askWording.js';
 import { PREF_LIMITS } from '../../domain/records/planPrefs.js';
 import { useItemFormat } from '../../hooks/useRecords.js';
@@ -20,39 +22,36 @@ import StartFields from './StartFields.js';
 export default function AskFolds({ prefs, facts, noteNamesDays, ...fields }) {
   const { form, errors, onChange } = fields;
   const itemFormat = useItemFormat();
-  const hasErrorIn = (...names) =>
-    Object.keys(errors).some((path) => names.includes(path.split('.')[0]));
-
   const logged = loggedRunning(facts, form.distanceUnit);
 
   return (
     <Column gap="sm">
       <Fold
-        title="Days, equipment and limits"
+        title={FOLDS.days.title}
         summary={describeDays(prefs)}
-        needsAttention={noteNamesDays || hasErrorIn('trainingDays', 'longDay')}
+        needsAttention={noteNamesDays || hasErrorIn(FOLDS.days, errors)}
       >
         <DaysFields {...fields} noteNamesDays={noteNamesDays} />
       </Fold>
       <Fold
         icon="calendar"
-        title="Classes, trips and races"
+        title={FOLDS.life.title}
         summary={describeLife(prefs)}
-        needsAttention={hasErrorIn('fixedSessions', 'away', 'otherRaces')}
+        needsAttention={hasErrorIn(FOLDS.life, errors)}
       >
         <LifeFields {...fields} />
       </Fold>
       <Fold
         icon="barbell"
-        title="Running and lifts now"
+        title={FOLDS.start.title}
         summary={describeStart(prefs, itemFormat)}
-        needsAttention={hasErrorIn('weeklyRun', 'longestRun', 'lifts')}
+        needsAttention={hasErrorIn(FOLDS.start, errors)}
       >
         <StartFields {...fields} runningIsFromLogs={logged !== null && isMatch(form, logged)} />
       </Fold>
       <Fold icon="locate" title="Emphasis" summary={describeEmphasis(prefs)}>
         <ChipsField
-          label={`Give extra time to, up to ${PREF_LIMITS.emphasis}`}
+          label={`Choose up to ${PREF_LIMITS.emphasis} to get extra time`}
           most={PREF_LIMITS.emphasis}
           choices={EMPHASES}
           values={form.emphasis}

@@ -1,10 +1,11 @@
 // The questions before a block is built, generated or replanned, under a live preview of its outline.
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useDeferredValue, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
 import { namesDays, newAskForm, ownDaysOf, readAskForm } from '../../domain/generation/askForm.js';
+import { describeErrors } from '../../domain/generation/askWording.js';
 import { outlinePlan } from '../../domain/generation/outlining.js';
 import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useBuild } from '../../hooks/useBuild.js';
@@ -59,6 +60,8 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
   const { withConsent, sheet } = useAiConsent();
   const [writer, setWriter] = useState(firstWriter);
   const [replacesOwn, setReplacesOwn] = useState(false);
+  const scroll = useRef(null);
+  const noteTop = useRef(0);
   const blockId = plan.block.id;
   const last = useRun(blockId).outline?.generation ?? plan.block.generation;
   const withAi = writer === 'ai';
@@ -75,7 +78,6 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
   const { form, change } = draft;
   const note = withAi ? form.note : '';
   const { prefs, errors } = readAskForm({ ...form, note });
-  const [firstError] = Object.values(errors);
 
   // Compared as text, so that typing the note does not outline the block again.
   const previewed = useDeferredValue(JSON.stringify(prefs));
@@ -105,8 +107,15 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
     navigation.popTo(Routes.BlockDetail, { blockId });
   }
 
+  function changeNote(typed) {
+    change({ note: typed });
+    // The day picker opens beneath the note, and there is room to scroll to only once it is drawn.
+    if (namesDays(typed) && !namesDays(note))
+      requestAnimationFrame(() => scroll.current?.scrollTo({ y: noteTop.current }));
+  }
+
   const isCutOff = withAi && !online;
-  const obstacle = isCutOff ? words.offline : firstError;
+  const obstacle = isCutOff ? words.offline : describeErrors(errors);
   const footer = (
     <>
       <AppButton
@@ -116,7 +125,7 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
         onPress={withAi ? () => withConsent(generate) : buildHere}
       />
       {obstacle && <FootNote warns>{obstacle}</FootNote>}
-      {isCutOff && (
+      {isCutOff && !replan && (
         <Row>
           <AppButton
             grow
@@ -135,6 +144,7 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
       title={isNew ? plan.block.name : words.title}
       onBack={onLeave}
       footer={footer}
+      scrollRef={scroll}
       contentStyle={styles.content}
     >
       <DraftBanner draft={draft} />
@@ -152,7 +162,6 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
           <ListRow
             role="switch"
             aria-checked={replacesOwn}
-            icon="create-outline"
             title="Replace my own sessions too"
             detail={`${countOf(preview.own.length, 'session')} that you added or changed`}
             trailing={<SwitchMark on={replacesOwn} />}
@@ -172,14 +181,16 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
         onChange={(count) => change({ sessionsPerWeek: Number(count) })}
       />
       {withAi && (
-        <TextField
-          multiline
-          label="Focus note (optional)"
-          placeholder={words.example}
-          value={form.note}
-          error={errors.note}
-          onChange={(typed) => change({ note: typed })}
-        />
+        <View onLayout={({ nativeEvent }) => (noteTop.current = nativeEvent.layout.y)}>
+          <TextField
+            multiline
+            label="Focus note (optional)"
+            placeholder={words.example}
+            value={form.note}
+            error={errors.note}
+            onChange={changeNote}
+          />
+        </View>
       )}
       <AskFolds
         {...{ form, errors, prefs, facts }}

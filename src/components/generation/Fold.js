@@ -1,7 +1,7 @@
 // Questions that most athletes can leave alone, behind a line that sums up their answers.
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Spacing } from '../../constants/theme.js';
+import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import Column from '../kit/Column.js';
 import Icon from '../kit/Icon.js';
 import ListCard from '../kit/ListCard.js';
@@ -38,4 +38,13 @@ export default function Fold({
   );
 }
 
-const styles = StyleSheet.create({ open: { paddingBottom: Spacing.lg } });
+// The frame lies in the gutter, so the fields keep their width.
+const styles = StyleSheet.create({
+  open: {
+    marginHorizontal: -Spacing.md,
+    padding: Spacing.md - 1,
+    borderWidth: 1,
+    borderRadius: Radius.hero,
+    borderColor: Colors.edgeStrong,
+  },
+});

@@ -40,7 +40,7 @@ export default function LifeEntryFields({ list, entry, errors, onChange }) {
           />
         </Row>
         <SelectField label="Type" choices={SESSION_TYPES} {...bound('type')} />
-        <Segments label="Effort" choices={INTENSITIES} {...bound('intensity')} />
+        <Segments inset label="Effort" choices={INTENSITIES} {...bound('intensity')} />
       </>
     );
   }
@@ -53,7 +53,7 @@ export default function LifeEntryFields({ list, entry, errors, onChange }) {
           onChange={(from) => onChange(withFirstDay(entry, from))}
         />
         <DateField label="Last day away" min={entry.from ?? today} {...bound('to')} />
-        <Segments label="Training there" choices={TRAINING_AWAY} {...bound('training')} />
+        <Segments inset label="Training there" choices={TRAINING_AWAY} {...bound('training')} />
         {entry.training === 'kit' && (
           <ChipsField
             label="Equipment there"

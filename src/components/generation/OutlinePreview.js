@@ -3,6 +3,7 @@ import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { inWeeks } from '../../domain/generation/progress.js';
+import { usualWeekOf } from '../../domain/generation/usualWeek.js';
 import { metricInSentence } from '../../domain/race/standards.js';
 import { useUnits } from '../../hooks/useRecords.js';
 import { formatDay, formatDayRange } from '../../utils/days.js';
@@ -15,19 +16,18 @@ import Column from '../kit/Column.js';
 import Icon from '../kit/Icon.js';
 import Row from '../kit/Row.js';
 import OutlineStrip from './OutlineStrip.js';
+import UsualWeek from './UsualWeek.js';
 
-function pointsOf({ options, slots, commitments, generation }, { weeks, distanceUnit }) {
+function pointsOf({ options, slots, generation }, { weeks, distanceUnit }) {
   const peakRunM = max(weeks.map(({ days }) => sumBy(days, 'runM')));
   const running = peakRunM ? `, ${formatDistance(peakRunM, distanceUnit, 0)} of running` : '';
   const gaps = options.gaps.slice(0, 2).map(({ metric }) => metricInSentence(metric));
   const tapers = slots.some(({ phase }) => phase === 'taper');
   const replaced = sumBy(generation.openings, ({ replaces }) => replaces.length);
-  const classes = commitments.filter(({ fixed }) => fixed).length;
   return Object.entries({
     'trending-up': `Peak week: ${formatMinutes(max(weeks.map((week) => week.minutes)))}${running}`,
     locate: gaps.length > 0 && `Biggest ${gaps.length > 1 ? 'gaps' : 'gap'}: ${listOf(gaps)}`,
     flag: tapers && `Tapers for your race on ${formatDay(options.raceDate)}`,
-    repeat: classes > 0 && `Includes ${countOf(classes, 'class', 'classes')} of your own`,
     'swap-horizontal':
       replaced > 0 && `Replaces ${countOf(replaced, 'session')}, none past or logged`,
   }).filter(([, point]) => point);
@@ -37,6 +37,7 @@ export default function OutlinePreview({ outline }) {
   const { distanceUnit } = useUnits();
   const days = sortBy([...outline.slots, ...outline.commitments], 'date');
   const weeks = inWeeks(outline.options, days);
+  const usualWeek = usualWeekOf(weeks);
   return (
     <Card gap="md" label="Outline">
       <Row spread wrap align="baseline">
@@ -45,7 +46,8 @@ export default function OutlinePreview({ outline }) {
           {formatDayRange(days[0].date, days.at(-1).date)}
         </AppText>
       </Row>
-      <OutlineStrip weeks={weeks} />
+      <OutlineStrip weeks={weeks} height={44} />
+      {usualWeek && <UsualWeek week={usualWeek} />}
       <Column gap="xs">
         {pointsOf(outline, { weeks, distanceUnit }).map(([icon, point]) => (
           <Row key={icon}>

@@ -14,7 +14,7 @@ function inDays(days) {
   }));
 }
 
-export default function OutlineStrip({ weeks, isLit = () => true }) {
+export default function OutlineStrip({ weeks, height, isLit = () => true }) {
   const spans = weeks.length > FEW_WEEKS ? weeks : inDays(weeks.flatMap(({ days }) => days));
   const bars = spans.map(({ phase, days }) => ({
     phase,
@@ -23,7 +23,7 @@ export default function OutlineStrip({ weeks, isLit = () => true }) {
   }));
   return (
     <View aria-hidden>
-      <VolumeStrip weeks={bars} />
+      <VolumeStrip weeks={bars} height={height} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useStores } from '../../hooks/useStores.js';
 import TextButton from '../kit/TextButton.js';
 
 export default function PrivacyPolicyLink() {
-  const url = useStores().disclosure?.privacyPolicyUrl;
+  const url = useStores().disclosure.privacyPolicyUrl;
   const notify = useNotice();
   if (!url) return null;
   const open = () =>

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SessionLook, Spacing } from '../../constants/theme.js';
-import { SESSION_TYPES } from '../../data/vocabulary.js';
 import { limitsToForm, noteError, readLimits } from '../../domain/generation/askForm.js';
 import { describeLimits } from '../../domain/generation/askWording.js';
 import { keepRewrite, LENGTHS, outlineRewrite } from '../../domain/generation/rewrite.js';
@@ -29,6 +28,7 @@ import DraftBanner from '../kit/DraftBanner.js';
 import { feelSuccess } from '../kit/haptics.js';
 import Row from '../kit/Row.js';
 import Screen from '../kit/Screen.js';
+import TextButton from '../kit/TextButton.js';
 import WaitingDots from '../kit/WaitingDots.js';
 import AiConsentSheet from './AiConsentSheet.js';
 import Fold from './Fold.js';
@@ -37,7 +37,7 @@ import LimitsFields from './LimitsFields.js';
 
 function SessionCard({ session, mark, notes, ...card }) {
   const { date, type, minutes } = session;
-  const detail = [formatDay(date), SESSION_TYPES[type], minutes && formatMinutes(minutes)];
+  const detail = [formatDay(date), minutes && formatMinutes(minutes)];
   return (
     <Card gap="md" {...card}>
       <CardHeading
@@ -69,6 +69,7 @@ export default function RewriteAsk({ block, session }) {
   const { withConsent, sheet } = useAiConsent();
   const scroll = useRef(null);
   const [writing, setWriting] = useState(false);
+  const [notes, setNotes] = useState(false);
 
   // The rewrite is part of the draft, so one that was paid for outlives Back.
   const draft = useDraft(
@@ -120,12 +121,19 @@ export default function RewriteAsk({ block, session }) {
       <Screen title="Rewrite session" footer={choices} scrollRef={scroll}>
         <SessionCard
           selected
-          notes
+          notes={notes}
           label="Rewrite"
           session={{ ...session, ...rewrite }}
           mark={<Badge label="New" />}
         />
+        <TextButton
+          icon={notes ? 'chevron-up' : 'chevron-down'}
+          label={notes ? 'Hide notes' : 'Show notes'}
+          onPress={() => setNotes(!notes)}
+          style={styles.notes}
+        />
         <SessionCard
+          notes={notes}
           label="In your plan"
           session={session}
           mark={<Badge label="Now" tone="secondary" />}
@@ -192,4 +200,7 @@ export default function RewriteAsk({ block, session }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: Spacing.lg } });
+const styles = StyleSheet.create({
+  content: { gap: Spacing.lg },
+  notes: { marginVertical: -Spacing.md },
+});

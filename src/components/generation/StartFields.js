@@ -1,7 +1,9 @@
 // The running and the lifts that week 1 starts from.
+import lowerFirst from 'lodash/lowerFirst.js';
 import { StyleSheet } from 'react-native';
 import { errorsUnder } from '../../domain/generation/lifeForm.js';
 import { useLibrary } from '../../hooks/useRecords.js';
+import FieldError from '../fields/FieldError.js';
 import TextField from '../fields/TextField.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
@@ -26,28 +28,35 @@ export default function StartFields({ form, errors, runningIsFromLogs, onChange 
     const { name } = library.get(id);
     const wrong = errorsUnder(errors, `lifts.${id}`);
     const change = (fields) => onChange({ lifts: { ...form.lifts, [id]: { ...lift, ...fields } } });
+    const error = wrong.loadKg ?? (wrong.reps && `Reps: ${lowerFirst(wrong.reps)}`);
     return (
-      <Row key={id} gap="md" align="flex-start">
-        <TextField
-          grow
-          label={`${name} (${form.weightUnit})`}
-          inputMode="decimal"
-          placeholder="Not sure"
-          value={lift.load}
-          error={wrong.loadKg}
-          onChange={(load) => change({ load })}
-        />
-        <TextField
-          label="Reps"
-          aria-label={`${name} reps`}
-          inputMode="numeric"
-          placeholder="5"
-          value={lift.reps}
-          error={wrong.reps}
-          onChange={(reps) => change({ reps })}
-          style={styles.reps}
-        />
-      </Row>
+      <Column key={id} gap="xs">
+        <Row>
+          <AppText grow>{name}</AppText>
+          <TextField
+            hideLabel
+            label={`${name} (${form.weightUnit})`}
+            inputMode="decimal"
+            placeholder={form.weightUnit}
+            value={lift.load}
+            onChange={(load) => change({ load })}
+            style={styles.load}
+          />
+          <AppText aria-hidden tone="secondary">
+            ×
+          </AppText>
+          <TextField
+            hideLabel
+            label={`${name} reps`}
+            inputMode="numeric"
+            placeholder="5"
+            value={lift.reps}
+            onChange={(reps) => change({ reps })}
+            style={styles.reps}
+          />
+        </Row>
+        {error && <FieldError>{error}</FieldError>}
+      </Column>
     );
   }
 
@@ -65,13 +74,16 @@ export default function StartFields({ form, errors, runningIsFromLogs, onChange 
         </AppText>
       </Column>
       <Column gap="sm">
+        <AppText variant="small" tone="secondary">
+          A set you can do now ({form.weightUnit} × reps)
+        </AppText>
         {Object.entries(form.lifts).map(liftRow)}
         <AppText variant="caption" tone="secondary">
-          A set you can do now, with a rep or two to spare. Fill in only those you know.
+          With a rep or two to spare. Fill in only those you know.
         </AppText>
       </Column>
     </>
   );
 }
 
-const styles = StyleSheet.create({ reps: { width: 84 } });
+const styles = StyleSheet.create({ load: { width: 84 }, reps: { width: 60 } });

@@ -13,7 +13,7 @@ import { fromMetres, toMetres } from '../../utils/units.js';
 import { checkForm, text } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
 import { lifeToForm, readLifeForm } from './lifeForm.js';
-import { logsTellVolume, weekdaysOf } from './outlining.js';
+import { weekdaysOf } from './outlining.js';
 
 export const WEEKDAYS = { 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri', 6: 'Sat', 7: 'Sun' };
 const EVERY_DAY = Object.keys(WEEKDAYS);
@@ -40,7 +40,7 @@ export function runningToForm(figures, distanceUnit) {
 
 /** The same from the logs, or null while they are too few to overrule what the athlete said. */
 export const loggedRunning = (facts, distanceUnit) =>
-  logsTellVolume(facts) && facts.weeklyRunM ? runningToForm(facts, distanceUnit) : null;
+  !facts.fewLogs && facts.weeklyRunM ? runningToForm(facts, distanceUnit) : null;
 
 /** The count and the weekdays that a block trains on now, whatever was last asked of another. */
 export function ownDaysOf({ block, sessions }) {

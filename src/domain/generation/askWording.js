@@ -1,4 +1,6 @@
 // The folded answers, each set in one line.
+import difference from 'lodash/difference.js';
+import toLower from 'lodash/toLower.js';
 import { EMPHASES, INTENSITIES, MOVEMENTS } from '../../data/vocabulary.js';
 import { formatDay, formatDayRange } from '../../utils/days.js';
 import { formatDistance, formatLoad } from '../../utils/units.js';
@@ -16,11 +18,37 @@ export const DAY_NAMES = {
   7: 'Sunday',
 };
 
+/** Each fold's title, and the fields inside it that can be wrong. */
+export const FOLDS = {
+  days: { title: 'Days, equipment and limits', fields: ['trainingDays', 'longDay'] },
+  life: { title: 'Classes, trips and races', fields: ['fixedSessions', 'away', 'otherRaces'] },
+  start: { title: 'Running and lifts now', fields: ['weeklyRun', 'longestRun', 'lifts'] },
+};
+
+export const hasErrorIn = ({ fields }, errors) =>
+  Object.keys(errors).some((path) => fields.includes(path.split('.')[0]));
+
+/** What stands in the way, for the foot of the screen, where the field may be out of sight. */
+export function describeErrors(errors) {
+  const fold = Object.values(FOLDS).find((each) => hasErrorIn(each, errors));
+  const plain = errors.note ?? errors.sessionsPerWeek ?? errors.trainingDays;
+  return plain ?? (fold && `Check “${fold.title}”`);
+}
+
 const inOneLine = (parts) => parts.filter(Boolean).join(' · ');
 
+const MOST_NAMED = 2;
+
 function describeEquipment(equipment) {
-  if (!equipment) return 'Full gym';
-  return equipment.length ? `${countOf(equipment.length, 'kind')} of equipment` : 'No equipment';
+  const lacking = equipment ? difference(Object.keys(EQUIPMENT), equipment) : [];
+  // SkiErg is a name, and keeps its capitals.
+  const named = (kit) =>
+    kit.map((each) => EQUIPMENT[each].replace(/^[A-Z](?![a-z]*[A-Z])/, toLower));
+  if (lacking.length === 0) return 'Full gym';
+  if (lacking.length <= MOST_NAMED) return `No ${listOf(named(lacking), 'or')}`;
+  if (equipment.length === 0) return 'No equipment';
+  if (equipment.length <= MOST_NAMED) return `Only ${listOf(named(equipment))}`;
+  return `${countOf(equipment.length, 'kind')} of equipment`;
 }
 
 /** "Full gym · No jumping or lunging". */

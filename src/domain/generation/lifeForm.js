@@ -67,7 +67,7 @@ const READERS = {
     const reps = readNumber(typed.reps);
     const loadKg = toKg(load.value ?? 0, weightUnit);
     const [least, most] = [1, LIMITS.loadKg].map((limit) => fromKg(limit, weightUnit));
-    const range = `Enter ${Math.ceil(least)} to ${Math.floor(most)}`;
+    const range = `Enter ${Math.ceil(least)} to ${Math.floor(most)} ${weightUnit}`;
     return {
       input: { exerciseId, loadKg, reps: reps.value ?? undefined },
       errors: {

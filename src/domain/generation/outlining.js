@@ -16,15 +16,11 @@ import { commitmentsOf, isCalledOff, isCommitment, lackedBy } from './commitment
 import { emptyOpenings, nextRound, reasonToKeep, writtenSessions } from './openings.js';
 import { openingKey } from './sessions.js';
 
-const WEEKS_THAT_TELL = 2;
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 const NOTHING = { slots: [], commitments: [] };
 
-/** Whether the logs cover enough to speak for the athlete's usual week. */
-export const logsTellVolume = (facts) => facts.loggedWeeks >= WEEKS_THAT_TELL;
-
 export function startingVolume({ facts, prefs }) {
-  const logged = logsTellVolume(facts) ? facts : {};
+  const logged = facts.fewLogs ? {} : facts;
   return {
     weeklyRunM: prefs.weeklyRunM ?? logged.weeklyRunM ?? null,
     longestRunM: prefs.longestRunM ?? logged.longestRunM ?? null,

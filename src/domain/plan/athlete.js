@@ -1,5 +1,6 @@
 // What an athlete's times and logs say about the training they can start from.
 import maxBy from 'lodash/maxBy.js';
+import minBy from 'lodash/minBy.js';
 import pickBy from 'lodash/pickBy.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
@@ -23,7 +24,7 @@ function trainingSecOf({ metric, latest, raceDaySec }) {
 
 /**
  * A figure the logs do not give is left out, so that it never overwrites one the athlete stated.
- * `partWeek` says that they began less than a week ago, so the athlete may well do more.
+ * `fewLogs` says that they cover less than two full weeks, so the athlete may well do more.
  */
 function recentVolume(logs, { today, library, paces }) {
   const trained = logs.filter(({ date, items }) => date <= today && items.length > 0);
@@ -35,20 +36,23 @@ function recentVolume(logs, { today, library, paces }) {
     const before = addDays(last, -dayCount);
     return trained.filter(({ date }) => date > before && date <= last);
   };
-  const weeks = range(GROWTH_WEEKS).map((back) => loggedIn(7, addDays(lastDate, -7 * back)));
+  const weekOf = (back) => loggedIn(7, addDays(lastDate, -7 * back));
+  const weeks = range(GROWTH_WEEKS).map(weekOf);
   const runM = (log) => runMetres(log, { library, paces });
   const minutes = weeks.map((week) => sumBy(week, (log) => sessionMinutes(log, library)));
   const highest = (values) => Math.round(Math.max(...values));
-  const weekAgo = addDays(today, -7);
-  const partWeek = weeks.flat().every(({ date }) => date > weekAgo);
+  const isSecondInARow = (back) => weekOf(back).length > 0 && weekOf(back + 1).length > 0;
+  const fewLogs =
+    daysBetween(minBy(trained, 'date').date, today) < 14 ||
+    !range(FITNESS_KEPT_DAYS / 7).some(isSecondInARow);
   const usualMinutes = daysMissed >= RETURN.missedDays ? minutes[0] : highest(minutes);
   return {
     daysMissed,
     ...pickBy({
-      partWeek,
+      fewLogs,
       weeklyRunM: highest(weeks.map((week) => sumBy(week, runM))),
       longestRunM: highest(loggedIn(LONGEST_RUN_DAYS, lastDate).map(runM)),
-      weeklyMinutes: !partWeek && usualMinutes,
+      weeklyMinutes: !fewLogs && usualMinutes,
     }),
   };
 }

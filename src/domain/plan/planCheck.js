@@ -102,7 +102,7 @@ function nameWeeks(numbers) {
 
 // Logs may show only part of the volume that was stated or assumed when the block was made.
 function withStartingVolume(options, block) {
-  const sources = [options, block.generation?.volume, options.partWeek && {}].filter(Boolean);
+  const sources = [options, block.generation?.volume, options.fewLogs && {}].filter(Boolean);
   if (sources.length === 1) return options;
   const highest = (field) => Math.max(...sources.map((source) => usualWeek(source, 0)[field]));
   return { ...options, weeklyRunM: highest('runM'), longestRunM: highest('longestRunM') };
