@@ -5,7 +5,7 @@ import { APP_URL } from './ports.js';
 import { seedAthlete } from './seed.js';
 
 const PHONE = { width: 390, height: 844 };
-const PATIENCE_MS = 60_000;
+const PATIENCE_MS = 1000 * Number(process.env.SLEDLINE_PATIENCE_SEC ?? 60);
 // Printed by React Navigation's own views, in development builds only.
 const LIBRARY_NOTICE = /props\.pointerEvents is deprecated|"shadow\*" style props are deprecated/;
 // The browser's own line for a request that failed or was refused.

@@ -48,9 +48,6 @@ export default [
       await text(page, 'this week').click();
       await shot('history-empty');
       await button(page, 'Back').click();
-      await text(page, 'average RPE').click();
-      await shot('patterns-empty');
-      await button(page, 'Back').click();
 
       await button(page, 'Log unplanned').click();
       await shot('log-empty');
@@ -91,7 +88,7 @@ export default [
     open: () => ({ changes: sampleAthlete() }),
     async tour({ page, shot }) {
       await shot('today');
-      await button(page, 'Show notes').click();
+      await button(page, /^Show (notes|\d)/).click();
       await button(page, 'Log unplanned').scrollIntoViewIfNeeded();
       await shot('today-notes');
       await button(page, 'Start/Log').click();
@@ -106,7 +103,12 @@ export default [
       await text(page, 'this week').click();
       await shot('history');
       await button(page, 'Back').click();
-      await text(page, 'average RPE').click();
+      await choice(page, /^(Mon|Tue) /)
+        .first()
+        .click();
+      await shot('today-another-day');
+      await tab(page, 'Progress').click();
+      await button(page, 'All weeks').click();
       await shot('patterns');
     },
   },

@@ -35,7 +35,7 @@ export function createServices({ settings, credentials, connect }) {
     },
     connection: createConnection(),
     cues: createCues(),
-    notifications: createNotifications(),
+    notifications: createNotifications({ now }),
     shareFile,
     forgetSharedFiles,
     disclosure: settings.disclosure,

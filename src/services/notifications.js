@@ -7,7 +7,7 @@ const CHANNELS = { timer: 'Timer', reminders: 'Training reminders' };
 // iOS drops the milliseconds, and throws for a moment that has passed.
 const SOONEST_MS = 1500;
 
-export function createNotifications() {
+export function createNotifications({ now }) {
   const inTurn = createSerialQueue();
   const requestOnce = once(() => Notifications.requestPermissionsAsync());
 
@@ -28,7 +28,7 @@ export function createNotifications() {
     }
     if (alerts.length === 0 || !(await isAllowed(channelId, requestOnce))) return;
     for (const { at, title, body } of alerts) {
-      if (at < Date.now() + SOONEST_MS) continue;
+      if (at < now() + SOONEST_MS) continue;
       await Notifications.scheduleNotificationAsync({
         identifier: `${channelId}-${at}`,
         content: { title, body, sound: true },

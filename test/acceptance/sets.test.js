@@ -101,7 +101,7 @@ test('sets are ticked off, survive a restart, and Save asks about the rest', asy
 test('a plan takes differing sets and another kind of group', async (t) => {
   const { page, uid } = await openAppFor(t, { changes: gymDayAthlete() });
   await tab(page, 'Plan').click();
-  await button(page, /^Block/)
+  await button(page, /^Week 1 of/i)
     .first()
     .click();
   await text(page, 'Squats and sleds').click();

@@ -2,7 +2,7 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
-import { button, field, tab, text } from '../../dev/browser.js';
+import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer } from '../../dev/seed.js';
 import { newItem, numberItems } from '../../src/domain/items/items.js';
 import { BUILT_IN_LIBRARY } from '../../src/domain/library/library.js';
@@ -132,7 +132,7 @@ test('everyday: Today rolls over at midnight in New York', async (t) => {
   const due = page.getByRole('group').filter({ has: page.getByText('Start/Log') });
   expect(await due.getAttribute('aria-label')).toBe('Thursday sleds');
   await page.clock.fastForward('04:01:00');
-  await text(page, 'Fri 8 Jan').waitFor();
+  await choice(page, /^Today, Fri 8 Jan/).waitFor();
   expect(await due.getAttribute('aria-label')).toBe('Friday ergs');
 });
 

@@ -29,7 +29,16 @@ function markOf({ log, session, type, state }, library) {
   };
 }
 
-export default function MonthDay({ day, entries, isRace, isToday, outside, selected, onPress }) {
+export default function MonthDay({
+  day,
+  entries,
+  isRace,
+  isToday,
+  outside,
+  selected,
+  withWeekday,
+  onPress,
+}) {
   const library = useLibrary();
   const marks = [...(isRace ? [RACE_MARK] : []), ...entries.map((each) => markOf(each, library))];
   const shown = marks.slice(0, MOST_MARKS);
@@ -43,6 +52,11 @@ export default function MonthDay({ day, entries, isRace, isToday, outside, selec
       onPress={() => onPress(day)}
       style={[styles.cell, selected && styles.selected]}
     >
+      {withWeekday && (
+        <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.2}>
+          {formatDay(day, 'EEE')}
+        </AppText>
+      )}
       <AppText
         variant="small"
         tabular

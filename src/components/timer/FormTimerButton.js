@@ -22,7 +22,6 @@ function Choices({ onChoose }) {
             key={simulation.title}
             divided={index > 0}
             icon="flag"
-            label={simulation.title}
             title={simulation.title}
             detail={simulation.detail}
             onPress={() => onChoose(simulationSession(simulation, division))}

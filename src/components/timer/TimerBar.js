@@ -50,7 +50,7 @@ function Workout({ timing: { workout, steps, progress } }) {
   const icon = progress.status === 'ended' ? 'flag' : stepLook(step, library).icon;
   return (
     <Tap
-      label="Open the timer"
+      accessibilityHint="Opens the timer"
       onPress={() => navigation.navigate(Routes.Timer)}
       style={styles.bar}
     >

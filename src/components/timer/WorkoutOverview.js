@@ -2,6 +2,7 @@
 import { isRacePurpose } from '../../domain/scoreboard/efforts.js';
 import { useTimer } from '../../hooks/useTimer.js';
 import ItemLines from '../items/ItemLines.js';
+import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import ListCard from '../kit/ListCard.js';
 import ListRow from '../kit/ListRow.js';
@@ -28,6 +29,10 @@ export default function WorkoutOverview({ workout: { session, transitions = fals
       <Card>
         <ItemLines work={session} />
       </Card>
+      <AppText variant="small" tone="secondary" align="center">
+        Tap Done as you finish each step. Rests and timed work move on by themselves, and your times
+        go into the log.
+      </AppText>
     </>
   );
 }

@@ -58,7 +58,7 @@ export default function PlannedCard({ session, unfinished, onOptions }) {
     minutes && formatMinutes(minutes),
     INTENSITIES[session.intensity],
   ];
-  const folded = more ? `${more} more${hasNotes ? ', and notes' : ''}` : 'Notes';
+  const folded = more ? `Show ${more} more${hasNotes ? ', and notes' : ''}` : 'Show notes';
 
   return (
     <Card selected gap="md" label={session.title}>
@@ -82,8 +82,7 @@ export default function PlannedCard({ session, unfinished, onOptions }) {
       {(more > 0 || hasNotes) && (
         <TextButton
           icon={open ? 'chevron-up' : 'chevron-down'}
-          label={open ? 'Less' : folded}
-          spokenLabel={open ? 'Show less' : 'Show the whole session'}
+          label={open ? 'Show less' : folded}
           onPress={() => setOpen(!open)}
           style={styles.fold}
         />

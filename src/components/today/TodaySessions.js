@@ -2,10 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Routes } from '../../constants/routes.js';
-import { put } from '../../domain/records/changes.js';
+import { skipSession } from '../../domain/blocks/reschedule.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
-import { useSave } from '../../hooks/useSave.js';
+import { useReschedule, useWholePlan } from '../../hooks/usePlanning.js';
 import { useUnfinishedLogs } from '../../hooks/useUnfinishedLogs.js';
 import MoveSessionSheet from '../blocks/MoveSessionSheet.js';
 import SessionRow from '../blocks/SessionRow.js';
@@ -17,7 +17,8 @@ import UnfinishedLog from './UnfinishedLog.js';
 
 export default function TodaySessions({ due, skipped, doneAnotherDay, missed, isToday }) {
   const navigation = useNavigation();
-  const save = useSave();
+  const plan = useWholePlan();
+  const reschedule = useReschedule();
   const [chosen, setChosen] = useState(null);
   const [moving, setMoving] = useState(null);
   const unfinished = useUnfinishedLogs();
@@ -26,10 +27,10 @@ export default function TodaySessions({ due, skipped, doneAnotherDay, missed, is
   const begunOf = (session) => unfinished.find(({ log }) => log.plannedSessionId === session.id);
 
   const toggleSkip = (session) =>
-    save([put('plannedSessions', { ...session, skipped: !session.skipped })], {
-      message: session.skipped ? 'Back in the plan' : 'Session skipped',
-      undo: true,
-    });
+    reschedule(
+      skipSession(session, !session.skipped, plan),
+      session.skipped ? 'Back in the plan' : 'Session skipped',
+    );
   const edit = ({ blockId, id }) =>
     navigation.navigate(Routes.SessionEditor, { blockId, sessionId: id });
 

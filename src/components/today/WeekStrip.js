@@ -5,8 +5,7 @@ import { calendarDays } from '../../domain/blocks/calendarDays.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useLibrary, useProfile } from '../../hooks/useRecords.js';
 import { useTraining } from '../../hooks/useTraining.js';
-import { formatDay, listDays, mondayOf } from '../../utils/days.js';
-import AppText from '../kit/AppText.js';
+import { listDays, mondayOf } from '../../utils/days.js';
 import MonthDay from '../month/MonthDay.js';
 
 export default function WeekStrip({ value, onChange }) {
@@ -19,38 +18,22 @@ export default function WeekStrip({ value, onChange }) {
   });
 
   return (
-    <View style={styles.strip}>
-      <View aria-hidden style={styles.row}>
-        {days.map(({ day }) => (
-          <AppText
-            key={day}
-            grow
-            variant="caption"
-            tone="secondary"
-            align="center"
-            maxFontSizeMultiplier={1.2}
-          >
-            {formatDay(day, 'EEEEE')}
-          </AppText>
-        ))}
-      </View>
-      <View role="radiogroup" aria-label="This week" style={styles.row}>
-        {days.map((cell) => (
-          <MonthDay
-            key={cell.day}
-            {...cell}
-            isToday={cell.day === today}
-            selected={cell.day === value}
-            onPress={onChange}
-          />
-        ))}
-      </View>
+    <View role="radiogroup" aria-label="This week" style={styles.strip}>
+      {days.map((cell) => (
+        <MonthDay
+          key={cell.day}
+          {...cell}
+          withWeekday
+          isToday={cell.day === today}
+          selected={cell.day === value}
+          onPress={onChange}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // On the narrowest phones, seven thumb-wide days take some of the gutter.
-  strip: { alignSelf: 'center', width: '100%', minWidth: 7 * Size.touch },
-  row: { flexDirection: 'row' },
+  strip: { flexDirection: 'row', alignSelf: 'center', width: '100%', minWidth: 7 * Size.touch },
 });

@@ -1,5 +1,6 @@
 // What the timer says of a step, on its screen and on a locked phone.
 import compact from 'lodash/compact.js';
+import omit from 'lodash/omit.js';
 import uniq from 'lodash/uniq.js';
 import { formatDuration } from '../../utils/durations.js';
 import { describeItem, itemName } from '../items/describe.js';
@@ -32,7 +33,9 @@ function describeStep(index, { itemFormat, ...timing }) {
   const name = stepName(step, itemFormat.library);
   if (!step.sets) return compact([name, step.limitSec && formatDuration(step.limitSec)]).join(' ');
   const [set, ...others] = setsAt(index, timing);
-  return compact([name, !others.length && describeSet(set, itemFormat)]).join(' · ');
+  const amount =
+    !others.length && describeSet(omit(set, 'paceSecPerKm', 'effort', 'rpe'), itemFormat);
+  return compact([name, amount]).join(' · ');
 }
 
 /** The next work, as { step, words }, with any timed rest before it. Null on the last of it. */

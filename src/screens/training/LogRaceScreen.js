@@ -104,7 +104,9 @@ export default function LogRaceScreen({ route: { params } }) {
           />
         )}
       </Card>
-      <PasteResultCard onApply={(result) => draft.change((form) => withResult(form, result))} />
+      {!editing.timed && (
+        <PasteResultCard onApply={(result) => draft.change((form) => withResult(form, result))} />
+      )}
       <RaceSplitsCard {...{ reading, cellOf, verdictOf }} />
     </LogFrame>
   );
