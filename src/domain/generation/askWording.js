@@ -1,7 +1,7 @@
 // The folded answers, each set in one line.
 import difference from 'lodash/difference.js';
 import toLower from 'lodash/toLower.js';
-import { EMPHASES, INTENSITIES, MOVEMENTS } from '../../data/vocabulary.js';
+import { EMPHASES, EQUIPMENT, INTENSITIES, MOVEMENTS } from '../../data/vocabulary.js';
 import { formatDay, formatDayRange } from '../../utils/days.js';
 import { formatDistance, formatLoad } from '../../utils/units.js';
 import { countOf, listOf } from '../../utils/words.js';
