@@ -63,12 +63,12 @@ export async function seedAthlete({ login = newLogin(), changes = [] } = {}) {
 }
 
 /** The server's live records of one kind, or with `tombstones` all of them. */
-export async function readServer(uid, kind, { tombstones = false } = {}) {
+export async function readServer(uid, kind, { tombstones = false, profile } = {}) {
   const root = admin.firestore.doc(`users/${uid}`);
   const parents =
     kind === 'plannedSessions' ? await root.collection('blocks').listDocuments() : [root];
   const pages = await Promise.all(parents.map((parent) => parent.collection(kind).get()));
   return pages
-    .flatMap(({ docs }) => docs.map((snapshot) => readVersion(kind, snapshot.data())))
+    .flatMap(({ docs }) => docs.map((snapshot) => readVersion(kind, snapshot.data(), profile)))
     .filter((record) => tombstones || !record.deleted);
 }

@@ -1,4 +1,5 @@
 // Sign-in and Settings.
+import { onboardedAthlete } from '../athletes/onboarded.js';
 import { sampleAthlete } from '../athletes/sample.js';
 import { button, field, text } from '../browser.js';
 
@@ -37,11 +38,34 @@ export default [
       await button(page, 'Cancel').click();
 
       await page.context().setOffline(true);
-      await page.getByRole('switch').click();
+      await page.getByRole('switch', { name: 'Share training with AI' }).click();
       await button(page, 'Allow').click();
       await button(page, /^Sign out/).click();
       await button(page, 'Sign out anyway').waitFor();
       await shot('sign-out-unsynced');
+    },
+  },
+  {
+    open: () => ({ changes: onboardedAthlete() }),
+    async tour({ page, shot }) {
+      await button(page, 'Settings').click();
+      await page.context().setOffline(true);
+      await button(page, /^Export my data/).click();
+      await button(page, 'Export anyway').waitFor();
+      await shot('export-partial');
+      await button(page, 'Cancel').click();
+
+      await page.context().setOffline(false);
+      await page.route(/deleteAccount/, (route) => route.fulfill({ status: 503 }));
+      await button(page, 'Delete my account and data').click();
+      await field(page, 'Type DELETE to confirm').fill('DELETE');
+      await button(page, 'Delete everything').click();
+      await button(page, 'Keep my account').waitFor();
+      await shot('not-deleted');
+      await button(page, 'Sign out').click();
+      await button(page, 'Continue with Google').waitFor();
+      await text(page, 'Nothing was deleted').waitFor();
+      await shot('not-deleted-signed-out');
     },
   },
 ];

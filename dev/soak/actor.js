@@ -1,6 +1,8 @@
 // One device in the simulation, and the things that go wrong for it.
 import { EventEmitter, once } from 'node:events';
+import { SYNCED_KINDS } from '../../src/domain/sync/versions.js';
 import { openDevice } from '../device.js';
+import { leaveInFormat1 } from '../device/firstRelease.js';
 
 const DAY_MS = 86_400_000;
 const LONGEST_DEADLINE_MS = 30_000;
@@ -9,7 +11,7 @@ export const SKEWS_MS = [0, DAY_MS, -DAY_MS];
 export const INTERRUPTIONS = ['cut', 'drop', 'loseReply', 'landLate', 'kill', 'killWriting'];
 
 /** `onInterruption` hears of one when it really strikes, which for most is at a later request. */
-export async function openActor({ login, skewMs, dice, ledger, onInterruption }) {
+export async function openActor({ login, skewMs, dice, ledger, consent, onInterruption }) {
   const device = await openDevice({ login, skewMs, realTimers: false });
   const events = new EventEmitter();
   const lateRequests = [];
@@ -39,10 +41,20 @@ export async function openActor({ login, skewMs, dice, ledger, onInterruption })
     return new Promise((release) => lateRequests.push(release));
   };
   device.network.onReply = () => void events.emit('step');
-  device.disk.beforeWrite = (key, text) => {
-    if (strike(['killWriting'])) kill();
-    else ledger.noteWrite({ key, text, overwritten: device.disk.values.get(key) });
-  };
+
+  function noteWrite(key, text) {
+    const kind = key.split('/')[2];
+    if (!SYNCED_KINDS.includes(kind)) return;
+    const { record, pending } = JSON.parse(text);
+    const held = JSON.parse(device.disk.values.get(key) ?? '{}');
+    const seen = held.migrated ? { ...held.record, format: undefined } : held.record;
+    ledger.note({ kind, record, madeFrom: pending ? seen : undefined });
+    if (kind !== 'profile') return;
+    consent.noteChange(device, { before: held.record.aiConsentAt, after: record.aiConsentAt });
+  }
+  device.disk.beforeWrite = (key, text) =>
+    strike(['killWriting']) ? kill() : noteWrite(key, text);
+
   const watchSync = () => device.stores.sync.subscribe(() => events.emit('step'));
   watchSync();
 
@@ -94,6 +106,19 @@ export async function openActor({ login, skewMs, dice, ledger, onInterruption })
       );
       while (alive && !undo) await once(events, 'step');
       return undo ?? [];
+    },
+
+    /** The first release saves this, and the next start is the update. Gives the entry it left. */
+    saveInFormat1(edit) {
+      const at = Date.now();
+      const held = device.disk.values.get(`v1/${device.uid}/${edit.kind}/${edit.id}`);
+      const { pending, record } = JSON.parse(held ?? '{}');
+      // A pull that is not on screen yet may have taken the record.
+      if (pending || record?.deleted) return null;
+      kill();
+      const entry = leaveInFormat1(device, { ...edit, at });
+      ledger.note(entry);
+      return entry;
     },
 
     /** Ends all trouble, and restarts so that only what is on the disk counts. */

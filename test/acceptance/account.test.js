@@ -8,7 +8,7 @@ import { admin } from '../../dev/seed.js';
 import { onboard } from '../../dev/tour/onboard.js';
 import { put } from '../../src/domain/records/changes.js';
 import { KINDS } from '../../src/domain/records/schemas.js';
-import { openAppFor } from '../support/browser.js';
+import { openAppFor, storedIn } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 
 test('a sign-in that hangs fails after 10 s, Retry works, and it lasts through a restart', async (t) => {
@@ -55,9 +55,7 @@ test('acceptance 11: a deleted account leaves nothing, and signing in again star
   const root = admin.firestore.doc(`users/${uid}`);
   expect([(await root.get()).exists, await root.listCollections()]).toEqual([false, []]);
   await expect(admin.auth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
-  await eventually(async () =>
-    expect(await page.evaluate('JSON.stringify(localStorage)')).not.toContain(uid),
-  );
+  await eventually(async () => expect(await storedIn(page)).not.toContain(uid));
 
   await button(page, 'Continue with Google').click();
   await text(page, 'Step 1 of 3').waitFor();

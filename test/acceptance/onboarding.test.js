@@ -7,7 +7,7 @@ import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer, signInAs } from '../../dev/seed.js';
 import { put } from '../../src/domain/records/changes.js';
 import { addDays, toDay } from '../../src/utils/days.js';
-import { openAppFor } from '../support/browser.js';
+import { openAppFor, storedIn } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 
 const wordsIn = (page, name) => page.getByRole('group', { name, exact: true }).textContent();
@@ -80,7 +80,7 @@ test('a pasted result survives a restart and Back, and reaches the board', async
   expect(await wordsIn(page, 'Where the time is')).toMatch(
     /6:40 in all.*Runs × 8\+2:24Wall balls\+1:19/,
   );
-  expect(await page.evaluate('JSON.stringify(localStorage)')).not.toContain('Okafor');
+  expect(await storedIn(page)).not.toContain('Okafor');
 });
 
 test('tapping the trend chart reads out the point nearest by date', async (t) => {

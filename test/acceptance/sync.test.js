@@ -1,13 +1,18 @@
 // What only a browser can show of sync: Firebase Auth's own start-up, and real storage.
 import { test } from 'node:test';
 import { expect } from 'expect';
+import times from 'lodash/times.js';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { button, field, tab, text } from '../../dev/browser.js';
-import { aBlock } from '../../dev/device/records.js';
-import { admin } from '../../dev/seed.js';
-import { openAppFor } from '../support/browser.js';
+import { aBlock, aLog, anItem } from '../../dev/device/records.js';
+import { admin, readServer, signInAs } from '../../dev/seed.js';
+import { LIMITS } from '../../src/domain/records/limits.js';
+import { openAppFor, storedIn } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
+import { readFixture } from '../support/firstRelease.js';
 
+const FIRESTORE = /\/v1\/projects\//;
+const LOCAL_STORAGE_BYTES = 5.5e6;
 const changes = [...onboardedAthlete(), aBlock('spring')];
 
 test('a start opens the device copy while every request still hangs', async (t) => {
@@ -23,27 +28,70 @@ test('a start opens the device copy while every request still hangs', async (t) 
   expect(hanging).toEqual([expect.stringContaining('accounts:lookup')]);
 });
 
-test('fault 13: a browser that starts after its account was deleted keeps no record of it', async (t) => {
+async function logUnsynced(page, note) {
+  await page.context().route(FIRESTORE, (route) => route.abort());
+  await button(page, 'Log unplanned').click();
+  await field(page, 'Debrief note').fill(note);
+  await button(page, 'Save').click();
+  await text(page, 'Logged today').waitFor();
+}
+
+test('fault 13: a browser that starts after its account was deleted keeps no word of it', async (t) => {
   const { page, uid } = await openAppFor(t, { changes });
+  await logUnsynced(page, 'My knee hurts');
+  expect(await storedIn(page)).toContain('My knee hurts');
   await admin.auth.deleteUser(uid);
   await page.reload();
-  await text(page, 'Your sign-in has ended').waitFor();
-  const keysLeft = async () =>
-    (await page.evaluate(() => Object.keys(localStorage))).filter((key) => key.includes(uid));
-  await eventually(async () => expect(await keysLeft()).toEqual([`v1/${uid}/meta/owner`]));
+  await text(page, 'Your account was deleted').waitFor();
+  await eventually(async () => expect(await storedIn(page)).not.toMatch(new RegExp(`${uid}|knee`)));
+});
 
-  await button(page, 'Retry').click();
-  await text(page, 'Step 1 of 3').waitFor();
-  expect(await keysLeft()).toEqual([]);
+test('what the first release left in a browser moves to IndexedDB, opens offline and then syncs', async (t) => {
+  const { page, login } = await openAppFor(t, {
+    now: readFixture('release-1').savedAt,
+    timezoneId: 'UTC',
+  });
+  const { uid } = await signInAs(login);
+  const { device, firestore } = readFixture('release-1', { uid, login });
+  const address = page.url();
+  await page.goto(new URL('elsewhere.html', address).href);
+  for (const [path, data] of Object.entries(firestore)) await admin.firestore.doc(path).set(data);
+  await page.evaluate((left) => {
+    indexedDB.deleteDatabase('sledline');
+    Object.assign(localStorage, left);
+  }, device);
+
+  await page.context().route(FIRESTORE, (route) => route.abort());
+  await page.goto(address);
+  await text(page, 'Saved in the basement gym.').waitFor();
+  expect(await page.evaluate('Object.keys(localStorage).join()')).not.toContain('v1/');
+  await page.reload();
+  await text(page, '2 changes waiting').waitFor();
+  const stored = await storedIn(page);
+  for (const key of Object.keys(device)) expect(stored).toContain(key);
+
+  await page.context().unroute(FIRESTORE);
+  await page.reload();
+  await tab(page, 'Chat').click();
+  expect(await page.getByRole('textbox').inputValue()).toBe('How should I pace');
+  await eventually(async () => expect(await readServer(uid, 'loggedSessions')).toHaveLength(4));
+});
+
+test('a browser holding more than localStorage could keeps all of it, and goes on saving', async (t) => {
+  const note = 'x'.repeat(LIMITS.itemNote);
+  const items = times(LIMITS.sessionItems, (order) => anItem({ id: `i${order}`, order, note }));
+  const count = Math.ceil(LOCAL_STORAGE_BYTES / JSON.stringify(items).length);
+  const logs = times(count, (n) => aLog(`log${n}`, { date: '2024-01-01', items }));
+  const { page } = await openAppFor(t, { changes: [...changes, ...logs] });
+  await logUnsynced(page, 'Still saves');
+  await page.reload();
+  await text(page, 'Still saves').waitFor();
+  expect((await storedIn(page)).match(/\/loggedSessions\//g)).toHaveLength(count + 1);
 });
 
 test('a second tab takes over from the first, with its unsynced log', async (t) => {
   const { page } = await openAppFor(t, { changes });
-  await page.context().route(/\/v1\/projects\//, (route) => route.abort());
-  await button(page, 'Log unplanned').click();
-  await field(page, 'Debrief note').fill('From the first tab');
-  await button(page, 'Save').click();
-  await text(page, 'Logged today').waitFor();
+  await logUnsynced(page, 'From the first tab');
 
   const second = await page.context().newPage();
   await second.goto(page.url());

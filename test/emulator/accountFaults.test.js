@@ -103,8 +103,8 @@ test('fault 9: a sign-in that has ended says how many writes wait, and keeps the
   await admin.auth.updateUser(uid, { disabled: true });
   phone.network.reachable = true;
   await recheckUser(phone);
-  const { error } = await untilStatus(phone, 'signedOut');
-  expect(error).toBe('Your sign-in has ended. Sign in again to sync 1 change.');
+  const { parting } = await untilStatus(phone, 'signedOut');
+  expect(parting.detail).toBe('Sign in again to sync 1 change.');
 
   await phone.signIn();
   expect(phone.state('account').error).toBe('This account has been disabled.');

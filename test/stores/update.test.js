@@ -2,9 +2,12 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { leaveInFormat1 } from '../../dev/device/firstRelease.js';
+import { until } from '../../dev/device/phone.js';
 import { aLog, aProfile, anItem } from '../../dev/device/records.js';
-import { patch } from '../../src/domain/records/changes.js';
+import { patch, remove } from '../../src/domain/records/changes.js';
 import { consentChange } from '../../src/domain/sync/consent.js';
+import { LEFT, justUpdated } from '../support/firstRelease.js';
+import { scriptedAi } from '../support/generation.js';
 import { idsOn, openPhone, openTwoPhones, shownOn, syncInTurn } from '../support/memoryPhones.js';
 import { openMemoryDevice } from '../support/memoryServices.js';
 
@@ -61,6 +64,25 @@ test('where it changed the very items that it saw only part of, the whole ones c
   expect(shownOn(old, 'replaced')).toMatchObject([{ record: RICH }]);
 });
 
+test('its waiting deletion of a new record leaves the whole of it in Recently deleted', async () => {
+  const [old] = await openTwoPhones([richLog]);
+  await update(old, { kind: LOGS, id: 'a', edit: { deleted: true } });
+  expect(idsOn(old, LOGS)).toEqual([]);
+  expect(shownOn(old, 'trash')).toMatchObject([{ record: RICH }]);
+});
+
+test('so does a deletion before the first pull, unless it was deleted for good', async () => {
+  for (const forGood of [false, true]) {
+    const [old] = await openTwoPhones([richLog]);
+    old.setOnline(false);
+    await update(old, { kind: LOGS, id: 'a' });
+    await old.commit([remove(LOGS, shownOn(old, LOGS)[0])]);
+    if (forGood) await old.commit([remove('trash', shownOn(old, 'trash')[0])]);
+    await syncInTurn(old);
+    expect(shownOn(old, 'trash')).toMatchObject(forGood ? [] : [{ record: RICH }]);
+  }
+});
+
 test('its waiting profile never brings back consent, and its waiting withdrawal always counts', async () => {
   const profileOn = (phone) => shownOn(phone, 'profile')[0];
   const cases = [
@@ -94,4 +116,26 @@ test('older logs take the division they are first opened in, and keep it on ever
     expect(shownOn(each, LOGS).map(({ division }) => division)).toEqual(['openMen', 'doublesMen']);
   }
   expect(phone.server.documents.get(`users/sam/${LOGS}/a`)).not.toHaveProperty('format');
+});
+
+test('the card that it left waiting can be confirmed', async () => {
+  const phone = await openMemoryDevice(justUpdated());
+  await phone.state('chat').confirm(LEFT.cardId);
+  const { chatMessages, loggedSessions } = phone.state('records');
+  expect(chatMessages.get(LEFT.cardId).actionState).toBe('confirmed');
+  expect(loggedSessions.get(LEFT.cardLogId)).toMatchObject({
+    items: [{ distanceM: 400 }, { reps: 20 }, { durationSec: 165 }],
+    groups: [{ rounds: 3 }],
+    debrief: { note: 'Sleds felt heavy.' },
+  });
+});
+
+test('the block that it left partial is finished on its empty days alone', async () => {
+  const phone = await openMemoryDevice({ ...justUpdated(), ai: scriptedAi() });
+  const before = shownOn(phone, 'plannedSessions');
+  await phone.state('generation').retry(LEFT.blockId);
+  await until(phone.stores.generation, ({ runs }) => !runs.get(LEFT.blockId).running);
+  const added = LEFT.emptyDays.map((date) => ({ date }));
+  expect(shownOn(phone, 'plannedSessions')).toMatchObject([...before, ...added]);
+  expect(shownOn(phone, 'blocks')).toMatchObject([{ genStatus: 'complete' }]);
 });

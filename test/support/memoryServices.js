@@ -48,10 +48,10 @@ function memoryDatabase(server, reach) {
  * A phone on which Sam is signed in and has pulled `changes`. `ai` is the AI service to use, and
  * `device.server` is the other side: its `documents`, `receive(changes)` as if from another device,
  * `refuses(document)`, and `signInError`, a Firebase error code. Pass another phone's `server` to
- * share its account.
+ * share its account, or what is `stored` already as { device, firestore }.
  */
 export async function openMemoryDevice(options = {}) {
-  const { changes = [], signIn = true, now = () => Date.now(), ai = {} } = options;
+  const { changes = [], signIn = true, now = () => Date.now(), ai = {}, stored } = options;
   const network = { reachable: true, hangUp() {} };
   const reach =
     (call) =>
@@ -61,7 +61,7 @@ export async function openMemoryDevice(options = {}) {
     };
 
   const server = options.server ?? {
-    documents: new Map(),
+    documents: new Map(Object.entries(stored?.firestore ?? {})),
     now,
     refuses: () => false,
     signInError: null,
@@ -74,7 +74,7 @@ export async function openMemoryDevice(options = {}) {
   };
   server.receive(changes);
 
-  let user = null;
+  let user = stored ? SAM : null;
   let onUser = null;
   const auth = {
     onUser(listener) {
@@ -104,7 +104,9 @@ export async function openMemoryDevice(options = {}) {
   });
 
   const device = Object.assign(createPhone({ backendOf, network, now }), { server });
+  device.disk.values = new Map(Object.entries(stored?.device ?? {}));
   await device.reopen();
-  if (signIn) await device.signIn();
+  if (stored) await device.syncNow();
+  else if (signIn) await device.signIn();
   return device;
 }

@@ -1,6 +1,6 @@
 // One athlete's records on the server.
 import { settle } from '../../domain/sync/conflicts.js';
-import { expiryOf, replacedEdit } from '../../domain/sync/copies.js';
+import { expiryOf, replacedEdit, trashedCopy } from '../../domain/sync/copies.js';
 import { COPY_KINDS, readStored, storedVersion } from '../../domain/sync/versions.js';
 
 export const PAGE_SIZE = 250;
@@ -23,6 +23,13 @@ const readAll = (documents, { kind, profile }) =>
 
 export function createCloudCopy({ database, uid, newId }) {
   let closed = false;
+  const stamped = (copy, updatedAt) => ({
+    ...copy,
+    userId: uid,
+    updatedAt,
+    writeId: newId(),
+    deleted: false,
+  });
 
   /** Firebase signs a request as whoever is signed in by then, so a closed copy must send none. */
   function open(target = database) {
@@ -58,12 +65,18 @@ export function createCloudCopy({ database, uid, newId }) {
         if (outcome === 'newer' || (outcome === 'damaged' && !entry.overDamaged)) {
           return { refusal: outcome };
         }
-        const { winner, loser } = settle(entry, found, { profile, newId });
+        const { winner, loser, trashed } = settle(entry, found, { profile, newId });
         if (winner !== found.record) write({ kind, record: winner });
         if (loser) {
           const edit = replacedEdit({ kind, record: loser }, serverTime);
-          const stamp = { userId: uid, updatedAt: serverTime, writeId: newId(), deleted: false };
-          write({ kind: 'replaced', record: { ...edit, ...stamp } });
+          write({ kind: 'replaced', record: stamped(edit, serverTime) });
+        }
+        if (trashed) {
+          const copy = trashedCopy(
+            { kind, record: trashed },
+            { deletedAt: serverTime, withBlock: true },
+          );
+          write({ kind: 'trash', record: stamped(copy, winner.updatedAt) });
         }
         return { winner, loser };
       }),
