@@ -52,7 +52,17 @@ export const ATHLETES = [
     division: 'proMen',
     goalSec: 3840,
     baselines: FRONT_OF_FIELD,
-    prefs: { sessionsPerWeek: 6, weeklyRunM: 48_000, longestRunM: 16_000, sessionMinutes: 90 },
+    prefs: {
+      level: 'competitive',
+      sessionsPerWeek: 6,
+      weeklyRunM: 48_000,
+      longestRunM: 16_000,
+      sessionMinutes: 90,
+      lifts: [
+        { exerciseId: 'backSquat', loadKg: 120 },
+        { exerciseId: 'deadlift', loadKg: 150 },
+      ],
+    },
   },
   {
     name: 'Gym with no sled',
@@ -124,7 +134,7 @@ export const ATHLETES = [
     division: 'proDoublesMen',
     goalSec: 3600,
     baselines: FRONT_OF_FIELD,
-    prefs: { sessionsPerWeek: 7, weeklyRunM: 40_000 },
+    prefs: { level: 'raced', sessionsPerWeek: 7, weeklyRunM: 40_000 },
     focusNote: 'Hills and core',
     weeks: 26,
     raceOnDay: 182,

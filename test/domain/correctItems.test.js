@@ -67,6 +67,14 @@ test('an effort takes the slot’s pace, and a station with no load the slot’s
   });
 });
 
+test('a long run’s quick finish is kept only where the slot has one', () => {
+  const written = [easy(7000), run(2000, { effort: 'compromised' })];
+  const finishOf = (kind) => correct(written, { kind, runM: 9000 }).items[1];
+  expect(finishOf('progressionRun')).toMatchObject({ paceSecPerKm: pacesFrom(268).compromised });
+  expect(finishOf('longRun').paceSecPerKm).toBeGreaterThan(360);
+  expect(finishOf('longRun')).not.toHaveProperty('effort');
+});
+
 test('holds loads to 60–110% of race load, and sleds to 125%', () => {
   const { items } = correct([
     item('sledPush', { distanceM: 25, loadKg: 300 }),

@@ -94,6 +94,7 @@ test('each server’s way of wording an error is understood', () => {
   const read = (statusCode, body) =>
     failureOf({ statusCode, responseBody: JSON.stringify(body) }, {}).details;
   expect(read(429, { error: { code: 'insufficient_quota' } }).why).toBe('credit');
+  expect(read(400, { message: 'Conversation roles must alternate' }).why).toBe('systemRole');
   expect(read(400, [{ error: { code: 400, status: 'INVALID_ARGUMENT' } }])).toMatchObject({
     why: 'refused',
     code: 'INVALID_ARGUMENT',

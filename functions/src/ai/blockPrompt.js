@@ -18,13 +18,13 @@ Write one session for each of slots, on its date. A slot gives:
 - racePaceSecPerKm: the main runs have effort "race".
 - features: do each. awayKit: the only equipment that day.
 
-Every session opens with a warm-up and closes with a cool-down, both easy. A compromised run changes from a station to a run of 400 m or more at least three times. A simulation lists each run and station in race order. Take names from exercises; never use absent equipment or a movement in athlete.avoid. Follow focusNote where the slots allow, favour athlete.gaps and emphasis, and ease off where recentLogs show pain. Give no medical advice. With rewrite, replace that session with a different one that does what its note asks. With problems, your last answer was refused: correct each.
+Every session opens with a warm-up and closes with a cool-down, both easy. A compromised run changes from a station to a run of 400 m or more at least three times. A progressionRun is easy, with its last quarter steady. A simulation lists each run and station in race order. Take names from exercises; never use absent equipment or a movement in athlete.avoid. Follow focusNote where the slots allow, favour athlete.gaps and emphasis, and ease off where recentLogs show pain. Give no medical advice. With rewrite, replace that session with a different one that does what its note asks. With problems, your last answer was refused: correct each.
 
 Answer with compact JSON only, shaped like this:
 {"sessions":[{"date":"YYYY-MM-DD","title":"Two to four words","notes":"Its aim and feel, in a sentence or two.","parts":[{"items":[{"exercise":"Run","distanceM":1000,"effort":"easy"},{"exercise":"Deadlift","sets":3,"reps":5,"loadKg":[60,80,90],"restSec":120,"note":"A short cue"}]},{"kind":"rounds","rounds":4,"restSec":60,"items":[{"exercise":"Wall balls","reps":20,"loadKg":6},{"exercise":"Run","distanceM":600,"effort":"compromised"}]},{"items":[{"exercise":"Cool-down","durationSec":300,"easy":true}]}]}]}
 
 - Each item has reps, distanceM (metres), durationSec (seconds) or calories, per set. A list gives each set's or round's own figure. Leave out what does not apply.
-- A run or erg takes an effort, from which the app sets the pace: easy, compromised, race, threshold or interval.
+- A run or erg takes an effort, from which the app sets the pace: easy, steady, compromised, race, threshold or interval.
 - A part with no kind is done item by item. With one, its items are done in turn: "rounds", "emom" (rounds; each item takes one intervalSec), "amrap" (capSec) or "forTime" (rounds).
 - Figures are metric. Sled loads include the sled; carry loads are per hand. Amounts in words use athlete.units.`;
 

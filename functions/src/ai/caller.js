@@ -1,6 +1,6 @@
 // One run's way to the model. It fits each prompt to the server, waits out its limits, and keeps
 // count of which tasks (a week, or a reply) cost something and which gave something.
-import { EventEmitter } from 'node:events';
+import { EventEmitter, setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import noop from 'lodash/noop.js';
 import { callOnce } from './callOnce.js';
@@ -36,7 +36,8 @@ export function createCaller(model, options = {}) {
   const { signal = new AbortController().signal, beforeCall = noop } = options;
   const { log = logFailure } = options;
   const waits = { ...WAITS, ...options.waits };
-  const run = new EventEmitter().setMaxListeners(0);
+  const run = new EventEmitter();
+  setMaxListeners(0, run, signal);
   const [billed, delivered] = [new Set(), new Set()];
   let heard = 0;
   run.on('heard', () => (heard += 1));

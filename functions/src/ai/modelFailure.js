@@ -8,7 +8,8 @@ const BY_WORDS = {
   credit: /insufficient_quota|credit balance/i,
   context: /context.(size|length|window)|maximum model length|prompt is too long/i,
   reasoning: /reasoning.effort/i,
-  systemRole: /system role|developer instruction/i,
+  // Our roles always alternate, so a template that says otherwise has tripped on the system message.
+  systemRole: /system role|developer instruction|roles must alternate/i,
   tools: /not support tools|tool.choice|--jinja/i,
   key: /api.key/i,
 };

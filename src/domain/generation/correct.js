@@ -60,6 +60,11 @@ const FAULTS = [
   heavyLegsFault,
 ];
 
+function zonesFor({ kind, purpose }) {
+  if (purpose === 'test') return [];
+  return [kind === 'progressionRun' ? 'compromised' : SLOT_KINDS[kind].zone, 'easy'];
+}
+
 function fixEach(items, context) {
   const breaches = [];
   function fix(item, faultOf) {
@@ -129,7 +134,7 @@ function failings(work, context) {
  */
 export function correctWork({ items, groups }, { slot, options: usual, library, madeUp = [] }) {
   const options = optionsOn(slot, usual);
-  const zones = slot.purpose === 'test' ? [] : [SLOT_KINDS[slot.kind].zone, 'easy'];
+  const zones = zonesFor(slot);
   const athlete = { library, paces: options.paces };
   const context = { slot, options, library, athlete, madeUp, zones, units: MODEL_UNITS };
 

@@ -85,7 +85,8 @@ function withSlotLoad(item, { slot, library }) {
   return changeSets(item, (set) => {
     if (set.warmUp) return set;
     // Nobody knows yet what this athlete lifts, so a written load is a guess.
-    if (!loadKg) return { ...set, ...marked, loadKg: null, rpe: set.rpe ?? UNKNOWN_LOAD_RPE };
+    const byFeel = set.loadKg && { loadKg: null, rpe: set.rpe ?? UNKNOWN_LOAD_RPE };
+    if (!loadKg) return { ...set, ...marked, ...byFeel };
     return (set.loadKg ?? loadKg) === loadKg ? { ...set, ...marked, loadKg } : set;
   });
 }

@@ -102,7 +102,7 @@ function paceFault(item, { library, options, units, zones, slot }) {
     rule: 'pace',
     message: `Running too ${paceSecPerKm < band[0] ? 'fast' : 'slow'} for your 1 km time`,
     advice: `The run at ${planned} would suit you at ${from} to ${to}.`,
-    fixed: withPace(item, clamp(paceSecPerKm, ...band)),
+    fixed: withPace(omit(item, 'effort'), clamp(paceSecPerKm, ...band)),
   };
 }
 
