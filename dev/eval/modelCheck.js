@@ -87,7 +87,7 @@ const notesOn = ({ needs, settings, thinksUntagged }) =>
         'logs. Give the model 32,768 and set MODEL_CONTEXT_TOKENS to match. If the server answers ' +
         'one call at a time, set MODEL_CONCURRENCY=1 so that chat never waits behind a block.',
     needs.toolsWithoutThinking &&
-      'This model takes tools only without reasoning, so chat has none.',
+      'This model takes tools only without reasoning, so chat asks for no reasoning.',
     needs.noSystemRole && 'This model has no system role, so instructions go in the first message.',
     thinksUntagged &&
       'The server sends thinking with no opening tag, so replies wait for its end. Turn on its ' +

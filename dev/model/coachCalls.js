@@ -133,8 +133,9 @@ const writtenWork = ({ items, groups = [] }) => ({
 function workIn(text, { exercises, profile, today }) {
   const work = text.replace(OPENING, '').replace(/[,.]? (please|log (it|that))\W*$|[\s,?]+$/, '');
   const known = { library: BUILT_IN_LIBRARY, units: profile, today };
-  const { items, groups } = readLogMessage(`log ${work}`, known) ?? readQuickAdd(work, known);
-  if (items) return writtenWork({ items, groups });
+  const { items, groups, unread } =
+    readLogMessage(`log ${work}`, known) ?? readQuickAdd(work, known);
+  if (items) return { ...writtenWork({ items, groups }), unread };
   const { values, bare, rest } = amountsIn(work);
   const ownName =
     /^log\b/.test(text) && rest.replace(/\b(at|in|of|for|with)\b|[^a-z ]/g, '').trim();
@@ -158,8 +159,13 @@ function plannedLogCall({ rest, message }, { plan, today }) {
 function logCall({ message, rest, days }, context) {
   if (!/\d/.test(rest) || !DID.test(rest)) return null;
   const { debrief, rest: words } = debriefIn(message);
-  const work = workIn(daysIn(words.replace(FEELING, ''), context.today).rest, context);
+  const { unread, ...work } = workIn(
+    daysIn(words.replace(FEELING, ''), context.today).rest,
+    context,
+  );
   if (work.items.length === 0) return null;
+  if (!isEmpty(unread))
+    return say('I can’t read all of that. Try “log back squat 3x5 at 60/80/100 kg”.');
   const input = {
     date: days[0] ?? context.today,
     ...work,

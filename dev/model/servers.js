@@ -82,6 +82,11 @@ export const SERVERS = {
   reasoning: { thinks: '<think>', answerTokens: 1200 },
   'reasoning-untagged': { thinks: '', toolCallsAsText: true },
   'rate-limited': { callsBeforeLimit: 8 },
+  worst: {
+    refuses: [...Object.values(REFUSALS), noSystemRole, noMoreThan(4096)],
+    ...{ contextTokens: 4096, oneAtATime: true, callsBeforeLimit: 30 },
+    ...{ thinks: '<think>', shape: 'chatty', bareToolCalls: true },
+  },
 };
 
 /** The call as a server with a small window reads it, and the characters left for its answer. */
