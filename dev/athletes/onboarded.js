@@ -9,6 +9,7 @@ export function onboardedAthlete({
   division = 'openMen',
   goalSec = 5100,
   baselines = { run1k: { sec: 260, kind: 'fresh' } },
+  others,
   ...profile
 } = {}) {
   const onboardedAt = toDate(today).getTime();
@@ -24,6 +25,6 @@ export function onboardedAthlete({
       createdAt: onboardedAt,
       ...profile,
     }),
-    ...targetChanges({ division, goalSec, baselines }),
+    ...targetChanges({ division, goalSec, baselines, others }),
   ];
 }

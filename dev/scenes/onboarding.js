@@ -13,6 +13,8 @@ const firstRun = {
 
     await button(page, 'Continue').click();
     await shot('baseline-empty');
+    await field(page, '1 km run').fill('415');
+    await shot('baseline-1k');
     await choice(page, 'Once or twice').click();
     await field(page, 'Race time').fill('1:25');
     await field(page, 'SkiErg').fill('245');

@@ -4,6 +4,7 @@ import { addDays, listDays, toDay } from '../../src/utils/days.js';
 import { effort, effortLog, raceLog } from '../athletes/efforts.js';
 import { onboardedAthlete } from '../athletes/onboarded.js';
 import { RACE_RESULT, RACED_BASELINES } from '../athletes/raceResult.js';
+import { sampleAthlete } from '../athletes/sample.js';
 import { button, choice, tab } from '../browser.js';
 
 const ago = (days) => addDays(toDay(Date.now()), -days);
@@ -38,12 +39,47 @@ const midBlock = {
     await shot('table');
     await scrollTo(page, 'Trend');
     await shot('trend');
-    await scrollTo(page, 'Planned and done');
-    await shot('weekly-volume');
     await button(page, /^Wall balls baseline/).click();
     await shot('metric');
     await scrollTo(page, 'Did not count');
     await shot('metric-efforts');
+  },
+};
+
+const onAPlan = {
+  open: () => ({ changes: sampleAthlete() }),
+  async tour({ page, shot }) {
+    await tab(page, 'Progress').click();
+    await shot('projection-on-a-plan');
+    await scrollTo(page, 'Planned and done');
+    await shot('weekly-running');
+    await choice(page, 'Hours').click();
+    await shot('weekly-hours');
+  },
+};
+
+const onlyRuns = {
+  open: () =>
+    athlete(
+      {
+        today: ago(30),
+        goalSec: 6240,
+        baselines: {},
+        others: { run1k: { sec: 1770, distanceM: 5000 } },
+      },
+      [
+        [20, 1745],
+        [12, 1900],
+        [4, 1700],
+      ].map(([days, sec]) => effortLog(ago(days), [effort('run1k', sec, { distanceM: 5000 })])),
+    ),
+  async tour({ page, shot }) {
+    await tab(page, 'Progress').click();
+    await shot('projection-from-runs');
+    await button(page, /^Runs × 8/).click();
+    await shot('metric-estimated');
+    await scrollTo(page, 'Trend');
+    await shot('trend-estimated');
   },
 };
 
@@ -91,4 +127,4 @@ const afterTheRace = {
   },
 };
 
-export default [midBlock, nothingTimed, doublesRaceDay, afterTheRace];
+export default [midBlock, onAPlan, onlyRuns, nothingTimed, doublesRaceDay, afterTheRace];

@@ -69,7 +69,7 @@ test('a pasted result survives a restart and Back, and reaches the board', async
   await page.reload();
   await text(page, 'From your 1:31:40 race').waitFor();
   await button(page, 'Back').click();
-  expect(await field(page, '1 km run').inputValue()).toBe('5:28');
+  expect(await field(page, 'Run split').inputValue()).toBe('5:28');
   await button(page, 'Continue').click();
   await button(page, 'Save and start').click();
 

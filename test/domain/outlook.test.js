@@ -9,9 +9,8 @@ import {
 import { athleteLevel } from '../../src/domain/targets/level.js';
 import { addDays } from '../../src/utils/days.js';
 import { formatDuration } from '../../src/utils/durations.js';
-import { athlete, board, DAY, fresh } from '../support/scoredAthlete.js';
+import { athlete, board, DAY, FIVE_K, fresh } from '../support/scoredAthlete.js';
 
-const FIVE_K = { run1k: fresh(1770, 5000) };
 const units = { distanceUnit: 'km' };
 
 function outlook({ weeks, division = 'openMen', ...options }) {
@@ -21,9 +20,9 @@ function outlook({ weeks, division = 'openMen', ...options }) {
 const goalsOf = (options) => outlook(options).goals.map(({ sec }) => formatDuration(sec));
 
 test('three goals follow the baseline, the level and the weeks left', () => {
-  expect(goalsOf({ baselines: FIVE_K, weeks: 12 })).toEqual(['1:48:00', '1:44:00', '1:40:00']);
-  expect(goalsOf({ baselines: FIVE_K })).toEqual(goalsOf({ baselines: FIVE_K, weeks: 12 }));
-  expect(goalsOf({ baselines: FIVE_K, weeks: 2 })).toEqual(['1:49:00', '1:48:00', '1:47:00']);
+  expect(goalsOf({ ...FIVE_K, weeks: 12 })).toEqual(['1:48:00', '1:44:00', '1:40:00']);
+  expect(goalsOf({ ...FIVE_K })).toEqual(goalsOf({ ...FIVE_K, weeks: 12 }));
+  expect(goalsOf({ ...FIVE_K, weeks: 2 })).toEqual(['1:49:00', '1:48:00', '1:47:00']);
   expect(goalsOf({ weeks: 12 })).toEqual(['1:30:00', '1:28:00', '1:25:00']);
   expect(goalsOf({ baselines: { raceTotal: { sec: 3900 } }, weeks: 12 })).toEqual([
     '1:04:00',
@@ -34,13 +33,15 @@ test('three goals follow the baseline, the level and the weeks left', () => {
 });
 
 test('today’s estimate is as wide as what it stands on is thin', () => {
-  const say = (baselines) => describeOutlook(outlook({ baselines, weeks: 12 }), units).join('');
+  const say = (options) => describeOutlook(outlook({ ...options, weeks: 12 }), units).join('');
   expect(say(FIVE_K)).toBe(
     'From your 5 km, you would finish today in about 1 h 50 min, give or take 13 minutes.',
   );
-  expect(say(undefined)).toMatch(/^From your 1:31:40 race.*2 minutes/);
-  expect(say({ row: fresh(520, 2000) })).toMatch(/give or take 1\d minutes/);
-  expect(say({})).toContain('With nothing timed');
+  expect(say()).toMatch(/^From your 1:31:40 race.*2 minutes/);
+  expect(say({ baselines: {}, others: { row: { sec: 520, distanceM: 2000 } } })).toMatch(
+    /rough guess.*give or take 1\d minutes/,
+  );
+  expect(say({ baselines: {} })).toContain('With nothing timed');
   expect(goalsOf({ baselines: {}, division: 'proDoublesMen' })).toHaveLength(3);
 });
 
@@ -54,9 +55,7 @@ test('a goal or a split far out of reach is named, and an ambitious one is not',
   expect(splitOutOfReach({ metric: 'wallBall', sec: 406 }, racer)).toBeNull();
   expect(splitOutOfReach({ metric: 'wallBall', sec: 270 }, racer)).toContain('now take 8:05');
   expect(splitOutOfReach({ metric: 'row', sec: 235 }, racer)).toContain('now take 4:57');
-  expect(splitOutOfReach({ metric: 'run1k', sec: 270 }, outlook({ baselines: FIVE_K }))).toContain(
-    '6:35',
-  );
+  expect(splitOutOfReach({ metric: 'run1k', sec: 270 }, outlook({ ...FIVE_K }))).toContain('6:35');
 });
 
 test('the level comes from races, lifting and times, and never from the goal', () => {

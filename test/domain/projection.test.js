@@ -7,6 +7,7 @@ import { RACE_RESULT, RACED_BASELINES } from '../../dev/athletes/raceResult.js';
 import { resultOfRace } from '../../src/domain/scoreboard/contribution.js';
 import {
   describeCourse,
+  estimatesUsed,
   projectedChange,
   projectionCourse,
 } from '../../src/domain/scoreboard/course.js';
@@ -20,7 +21,7 @@ import {
   tagOfRow,
 } from '../../src/domain/scoreboard/wording.js';
 import { addDays } from '../../src/utils/days.js';
-import { athlete, board, DAY, fresh } from '../support/scoredAthlete.js';
+import { athlete, board, DAY, FIVE_K, fresh } from '../support/scoredAthlete.js';
 
 const units = { distanceUnit: 'km' };
 const ago = (days) => addDays(DAY, -days);
@@ -28,7 +29,6 @@ const projected = (options) => board(options).projection.sec;
 const logged = (items, fields) => ({ logs: [effortLog(DAY, items, fields)] });
 const finish = (date, sec, purpose) => effortLog(date, [effort('raceTotal', sec)], { purpose });
 const gapOf = ({ breakdown }, metric) => breakdown.find((part) => part.metric === metric).sec;
-const FIVE_K = { run1k: fresh(1770, 5000) };
 
 test('the breakdown equals the distance from the goal, slow transitions included', () => {
   expect(sumBy(board().breakdown, 'sec')).toBe(400);
@@ -109,7 +109,7 @@ test('of sets that differ the best counts, and a warm-up never does', () => {
 });
 
 test('a 5 km alone gives a wide projection whose stations are assumed', () => {
-  const { projection, rows, gaps } = board({ baselines: FIVE_K, goalSec: 6000 });
+  const { projection, rows, gaps } = board({ ...FIVE_K, goalSec: 6000 });
   expect(Math.round(projection.sec / 60)).toBe(110);
   expect(projection.highSec - projection.lowSec).toBeGreaterThan(20 * 60);
   expect(mapValues(projection.parts, tagOfPart)).toMatchObject({
@@ -122,14 +122,24 @@ test('a 5 km alone gives a wide projection whose stations are assumed', () => {
   expect(gaps.map(({ metric }) => metric)).toEqual(['run1k']);
 });
 
+test('of other distances, a trend has only those that moved the projection', () => {
+  const logs = [1745, 1900, 1700].map((sec, index) =>
+    effortLog(ago(9 - index), [effort('run1k', sec, { distanceM: 5000 })]),
+  );
+  expect(estimatesUsed('run1k', athlete({ ...FIVE_K, logs }))).toMatchObject([
+    { sec: 1745, raceDaySec: 390 },
+    { sec: 1700, raceDaySec: 380 },
+  ]);
+});
+
 test('a blank load is that of the division it was logged in', () => {
   const pushed = {
-    baselines: FIVE_K,
+    ...FIVE_K,
     ...logged([effort('sledPush', 130)], { division: 'openMen' }),
   };
   expect(board(pushed).rows.sledPush.latestSec).toBe(130);
   expect(board({ ...pushed, division: 'proMen' })).toEqual(
-    board({ baselines: FIVE_K, division: 'proMen' }),
+    board({ ...FIVE_K, division: 'proMen' }),
   );
 });
 
@@ -171,8 +181,8 @@ test('a new best on the day of the best simulation counts, in whatever order log
 });
 
 test('a recent run shapes a recent race, and moves an old one', () => {
-  const run1k = { ...fresh(1400, 5000), date: DAY };
-  const raced = (days) => ({ baselines: { raceTotal: { sec: 5500, date: ago(days) }, run1k } });
+  const others = { run1k: { sec: 1400, distanceM: 5000, date: DAY } };
+  const raced = (days) => ({ baselines: { raceTotal: { sec: 5500, date: ago(days) } }, others });
   expect(board(raced(75)).projection).toMatchObject({ sec: 5500, parts: { run1k: { sec: 313 } } });
   expect(projected(raced(540))).toBeLessThan(5400);
 });

@@ -29,7 +29,7 @@ test('Progress follows a log as it is edited and deleted', async () => {
   const app = await renderApp({ changes, route: Routes.Progress });
   expect(button('latest 4:05')).toHaveTextContent(/−0:46Fresh$/);
   expect(screen.getByLabelText('Projected finish')).toHaveTextContent(
-    /1:31:206:20 behind0:20 faster in 6 weeks/,
+    /0:20 faster in 6 weeks1:31:206:20 behind/,
   );
   await act(async () => fireEvent.press(button(/4 more/)));
   expect(screen.getByLabelText('Where the time is')).toHaveTextContent(

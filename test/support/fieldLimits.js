@@ -99,12 +99,9 @@ export const FIELDS = {
     baselineKind: among('fresh', 'raceDay'),
     targetSec: whole(1, LIMITS.durationSec),
     targetTyped: flag,
-    baselineDistanceM: orNull({
-      good: [1, 1609.3, LIMITS.distanceM],
-      bad: [0.5, LIMITS.distanceM + 1, '1'],
-    }),
     baselineDate: orNull(day),
     baselineDivision: orNull(oneOf(DIVISIONS)),
+    otherBaseline: { ...nested, good: [null, { sec: 1770, distanceM: 5000 }] },
     baselinesAside: perDivision,
     goalsAside: perDivision,
   },

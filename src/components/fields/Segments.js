@@ -1,4 +1,4 @@
-// One choice among a few. `choices` maps each value to its label.
+// One choice among a few. `choices` maps each value to its label. In a card it is `inset`.
 import { StyleSheet } from 'react-native';
 import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import Chip from '../kit/Chip.js';
@@ -8,7 +8,7 @@ import Row from '../kit/Row.js';
 // More than this share a small phone's width by the length of their words.
 const MOST_EQUAL = 3;
 
-export default function Segments({ choices, value, onChange, ...field }) {
+export default function Segments({ choices, value, onChange, inset, ...field }) {
   return (
     <Field {...field}>
       <Row
@@ -16,7 +16,7 @@ export default function Segments({ choices, value, onChange, ...field }) {
         aria-label={field.label}
         gap="none"
         align="stretch"
-        style={styles.track}
+        style={[styles.track, inset && styles.inset]}
       >
         {Object.entries(choices).map(([choice, label], _, all) => (
           <Chip
@@ -34,12 +34,13 @@ export default function Segments({ choices, value, onChange, ...field }) {
 
 const styles = StyleSheet.create({
   track: { backgroundColor: Colors.card, borderRadius: Radius.card, padding: Spacing.xs },
+  inset: { backgroundColor: Colors.surface },
   equal: { flex: 1 },
   fitted: { flexGrow: 1, flexShrink: 1 },
   segment: {
     paddingHorizontal: Spacing.xs,
     borderRadius: Radius.input,
     borderWidth: 0,
-    backgroundColor: Colors.card,
+    backgroundColor: 'transparent',
   },
 });

@@ -1,5 +1,6 @@
 // The second part of setup: one recent time, the athlete's experience, and any race or station times.
-import { DIVISIONS, LIFTING, RACES_DONE, STATION_CODES } from '../../data/race.js';
+import { DIVISIONS, LIFTING, METRIC_CODES, RACES_DONE } from '../../data/race.js';
+import { SPLIT_METRICS } from '../../domain/race/curves.js';
 import { RACE_AGES, raceAgeOf, withResult } from '../../domain/targets/setupForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { addDays } from '../../utils/days.js';
@@ -13,7 +14,6 @@ import BaselineRow from './BaselineRow.js';
 import FoldCard from './FoldCard.js';
 import StartCard from './StartCard.js';
 
-const FOLDED = ['raceTotal', ...STATION_CODES];
 const WHEN = 'Roughly when was that race?';
 
 function RaceAge({ form, change }) {
@@ -41,13 +41,13 @@ export default function BaselineFields(fields) {
     <>
       <StartCard {...fields} />
       <Segments
-        label="Have you raced one?"
+        label="Have you done a hybrid race?"
         choices={RACES_DONE}
         value={form.racesDone}
         onChange={(racesDone) => change({ racesDone })}
       />
       <Segments
-        label="Lifting"
+        label="Do you lift weights?"
         choices={LIFTING}
         value={form.lifting}
         onChange={(lifting) => change({ lifting })}
@@ -56,12 +56,12 @@ export default function BaselineFields(fields) {
       <FoldCard
         title="Race and station times"
         detail="Optional. Your plan tests the rest."
-        wanted={hasRaced || FOLDED.some((metric) => form.times[metric] && !form.longErgs[metric])}
-        invalid={FOLDED.some((metric) => metric in errors)}
+        wanted={hasRaced || Object.values(form.times).some(Boolean)}
+        invalid={METRIC_CODES.some((metric) => metric in errors)}
       >
         <BaselineRow metric="raceTotal" {...fields} />
         {form.times.raceTotal !== '' && <RaceAge {...fields} />}
-        {STATION_CODES.map((metric) => (
+        {SPLIT_METRICS.map((metric) => (
           <BaselineRow key={metric} metric={metric} {...fields} />
         ))}
         {DIVISIONS[form.division].doubles && (

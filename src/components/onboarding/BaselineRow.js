@@ -1,11 +1,10 @@
-// The baseline of the race or a station: its standard, its time, and how that was set.
+// The baseline of the race or one of its splits: its standard, its time, and how that was set.
 import { StyleSheet } from 'react-native';
 import { METRICS } from '../../data/race.js';
 import { describeStandard } from '../../domain/race/standards.js';
-import { baselineDistanceM, withTime } from '../../domain/targets/setupForm.js';
-import { useBaselineVerdict } from '../../hooks/useTimeVerdict.js';
+import { judgeBaseline } from '../../domain/targets/setupChecks.js';
+import { useVerdict } from '../../hooks/useTimeVerdict.js';
 import { formatDuration } from '../../utils/durations.js';
-import { formatDistance } from '../../utils/units.js';
 import TimeCell from '../fields/TimeCell.js';
 import Column from '../kit/Column.js';
 import Row from '../kit/Row.js';
@@ -14,11 +13,17 @@ import MetricIcon from '../scoreboard/MetricIcon.js';
 import TimeVerdict from '../scoreboard/TimeVerdict.js';
 import KindSwitch from './KindSwitch.js';
 
+const NAMES = { raceTotal: 'Race time', run1k: 'Run split' };
+
+// No-break spaces keep each figure on one line with its unit.
+const keepUnits = (text) => text.replace(/([\d×]) /g, '$1\u00a0');
+
 export default function BaselineRow({ metric, form, errors, change }) {
-  const { verdict, settle } = useBaselineVerdict(metric, { form, errors });
-  const isRace = metric === 'raceTotal';
-  const distanceM = baselineDistanceM(form, metric);
-  const setText = (text) => change((latest) => withTime(latest, { metric, text }));
+  const { verdict, settle } = useVerdict(form.times[metric], {
+    judge: () => judgeBaseline(form, metric),
+    refused: metric in errors,
+  });
+  const setText = (text) => change(({ times }) => ({ times: { ...times, [metric]: text } }));
 
   return (
     <Column gap="xs">
@@ -26,8 +31,8 @@ export default function BaselineRow({ metric, form, errors, change }) {
         <Row style={styles.name}>
           <MetricIcon metric={metric} />
           <Titled
-            title={isRace ? 'Race time' : METRICS[metric].short}
-            detail={distanceM ? formatDistance(distanceM, 'm') : describeStandard(metric, form)}
+            title={NAMES[metric] ?? METRICS[metric].short}
+            detail={metric === 'run1k' ? 'Average 1 km' : keepUnits(describeStandard(metric, form))}
             variant="small"
             weight="semibold"
             detailVariant="caption"
@@ -37,12 +42,12 @@ export default function BaselineRow({ metric, form, errors, change }) {
         <Row gap="xs">
           <KindSwitch {...{ metric, form, change }} />
           <TimeCell
-            label={isRace ? 'Race time' : METRICS[metric].label}
+            label={NAMES[metric] ?? METRICS[metric].label}
             value={form.times[metric]}
             invalid={Boolean(verdict?.error)}
             onChange={setText}
             onBlur={settle}
-            style={isRace ? styles.withHours : styles.cell}
+            style={metric === 'raceTotal' ? styles.withHours : styles.cell}
           />
         </Row>
       </Row>

@@ -12,7 +12,7 @@ import Row from '../kit/Row.js';
 import Titled from '../kit/Titled.js';
 import TimeVerdict from '../scoreboard/TimeVerdict.js';
 
-const HOW_TO_TYPE = '13000 is 1:30:00';
+const HOW_TO_TYPE = 'Type 13000 for 1:30:00';
 
 export default function GoalField({ title, form, errors, note, selected, onChange }) {
   const choices = choicesOf(form);

@@ -4,6 +4,7 @@ import { SEGMENTS, typicalSplits } from '../../domain/race/curves.js';
 import { splitOutOfReach } from '../../domain/scoreboard/outlook.js';
 import { describeNow, explainSplits, planGoal } from '../../domain/targets/goal.js';
 import { formatDuration } from '../../utils/durations.js';
+import { formatPace } from '../../utils/units.js';
 import FieldError from '../fields/FieldError.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
@@ -29,7 +30,11 @@ export default function GoalSplits({ form, choices, outlook, wanted, errors, cha
     <FoldCard
       label="Splits"
       title={splits ? `Your splits for ${formatDuration(goalSec)}` : 'Your splits'}
-      detail={splits ? 'Tap one to set your own' : 'They follow your goal'}
+      detail={
+        usable
+          ? `Runs at ${formatPace(splits.run1k, form.distanceUnit)}. Tap to set your own.`
+          : 'They follow your goal'
+      }
       summary={<RaceStrip splits={usable ? splits : null} lit={usable ? undefined : []} />}
       wanted={wanted || Object.keys(typed).length > 0}
       invalid={[...SEGMENTS, 'splits'].some((field) => field in errors)}

@@ -3,14 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { METRICS } from '../../data/race.js';
 import { isTeamStation } from '../../domain/race/standards.js';
-import { baselineDistanceM, baselineKind } from '../../domain/targets/setupForm.js';
+import { baselineKind } from '../../domain/targets/setupForm.js';
 import Badge from '../kit/Badge.js';
 import { feelChoice } from '../kit/haptics.js';
 import Tap from '../kit/Tap.js';
 
 export default function KindSwitch({ metric, form, change }) {
-  const couldBeEither = metric !== 'raceTotal' && baselineDistanceM(form, metric) === null;
-  if (!couldBeEither || form.times[metric] === '') return null;
+  if (metric === 'raceTotal' || form.times[metric] === '') return null;
   const fromRace = baselineKind(form, metric) === 'raceDay';
   const alone = isTeamStation(metric, form.division) ? 'Solo' : 'Fresh';
 

@@ -1,8 +1,7 @@
 // What the athlete has timed lately: a run of any length, or 2 km on an erg.
-import findKey from 'lodash/findKey.js';
 import { useState } from 'react';
 import { metricInSentence } from '../../domain/race/standards.js';
-import { RUN_DISTANCES, withTime } from '../../domain/targets/setupForm.js';
+import { RUN_DISTANCES } from '../../domain/targets/setupForm.js';
 import FieldError from '../fields/FieldError.js';
 import Segments from '../fields/Segments.js';
 import TextField from '../fields/TextField.js';
@@ -48,14 +47,8 @@ function RunFields(fields) {
           onChange={(text) => change({ otherRun: text ? [text, unit] : null })}
         />
       )}
-      <StartingTime
-        {...fields}
-        metric="run1k"
-        label={named ? `${named} run` : 'Run time'}
-        text={form.times.run1k}
-        onChange={(text) => change((latest) => withTime(latest, { metric: 'run1k', text }))}
-      />
-      {form.times.run1k.trim() === '' && (
+      <StartingTime {...fields} metric="run1k" label={named ? `${named} run` : 'Run time'} />
+      {form.recent.run1k.trim() === '' && (
         <UntimedRun checked={form.runUntimed} onChange={(runUntimed) => change({ runUntimed })} />
       )}
     </>
@@ -64,8 +57,8 @@ function RunFields(fields) {
 
 export default function StartCard(fields) {
   const { form, errors, change } = fields;
-  const timedErg = findKey(form.longErgs);
-  const [erg, setErg] = useState(form.times.run1k ? null : timedErg);
+  const timedErg = Object.keys(ERGS).find((metric) => form.recent[metric]);
+  const [erg, setErg] = useState(form.recent.run1k ? null : timedErg);
 
   function choose(choice) {
     setErg(choice === 'erg' ? (timedErg ?? 'row') : null);
@@ -75,6 +68,7 @@ export default function StartCard(fields) {
   return (
     <Card selected gap="sm">
       <Segments
+        inset
         label="What you timed"
         hideLabel
         choices={CHOICES}
@@ -83,15 +77,19 @@ export default function StartCard(fields) {
       />
       {erg ? (
         <>
-          <Segments label="Which erg" hideLabel choices={ERGS} value={erg} onChange={setErg} />
+          <Segments
+            inset
+            label="Which erg"
+            hideLabel
+            choices={ERGS}
+            value={erg}
+            onChange={setErg}
+          />
           <StartingTime
+            key={erg}
             {...fields}
             metric={erg}
             label={`2 km ${metricInSentence(erg)} time`}
-            text={form.longErgs[erg] ? form.times[erg] : ''}
-            onChange={(text) =>
-              change((latest) => withTime(latest, { metric: erg, text, isLong: true }))
-            }
           />
         </>
       ) : (

@@ -2,56 +2,53 @@
 import { StyleSheet } from 'react-native';
 import { Colors, Radius, Type } from '../../constants/theme.js';
 import { describeImpliedPaces } from '../../domain/plan/impliedPaces.js';
-import { choicesOf, RUN_DISTANCES } from '../../domain/targets/setupForm.js';
-import { useBaselineVerdict } from '../../hooks/useTimeVerdict.js';
+import { judgeRecent } from '../../domain/targets/setupChecks.js';
+import { recentTimeOf, RUN_DISTANCES } from '../../domain/targets/setupForm.js';
+import { useVerdict } from '../../hooks/useTimeVerdict.js';
 import { formatDuration } from '../../utils/durations.js';
 import TimeCell from '../fields/TimeCell.js';
 import AppText from '../kit/AppText.js';
 import Chip from '../kit/Chip.js';
-import Row from '../kit/Row.js';
 import TimeVerdict from '../scoreboard/TimeVerdict.js';
-import KindSwitch from './KindSwitch.js';
 
-export default function StartingTime({ metric, label, text, onChange, form, errors, change }) {
-  const { verdict, settle } = useBaselineVerdict(metric, { form, errors });
-  const time = text && !verdict?.error && choicesOf(form).baselines[metric];
+export default function StartingTime({ metric, label, form, errors, change }) {
+  const { verdict, settle } = useVerdict(form.recent[metric], {
+    judge: () => judgeRecent(form, metric),
+    refused: `recent.${metric}` in errors,
+  });
+  const time = !verdict?.error && recentTimeOf(form, metric);
   const likely = verdict?.likelyDistance;
-  const mayBeFromRace = form.times.raceTotal !== '' || time?.kind === 'raceDay';
+  const setText = (text) => change(({ recent }) => ({ recent: { ...recent, [metric]: text } }));
   return (
     <>
       <TimeCell
-        {...{ label, onChange }}
+        label={label}
         placeholder="mm:ss"
-        value={text}
-        invalid={Boolean(text && verdict?.error)}
+        value={form.recent[metric]}
+        invalid={Boolean(verdict?.error)}
+        onChange={setText}
         onBlur={settle}
         style={[styles.cell, time && styles.filled]}
         inputStyle={styles.figure}
       />
       {time ? (
-        <Row wrap style={styles.centred}>
-          <AppText variant="small" tone="secondary" align="center">
-            {describeImpliedPaces({ metric, ...time }, form)}
-          </AppText>
-          {mayBeFromRace && <KindSwitch {...{ metric, form, change }} />}
-        </Row>
+        <AppText variant="small" tone="secondary" align="center">
+          {describeImpliedPaces({ metric, ...time }, form)}
+        </AppText>
       ) : null}
-      {text !== '' && (
-        <TimeVerdict verdict={verdict} onUse={(sec) => onChange(formatDuration(sec))}>
-          {likely && (
-            <Chip
-              label={`It was ${RUN_DISTANCES[likely]}`}
-              onPress={() => change({ runDistance: likely })}
-            />
-          )}
-        </TimeVerdict>
-      )}
+      <TimeVerdict verdict={verdict} onUse={(sec) => setText(formatDuration(sec))}>
+        {likely && (
+          <Chip
+            label={`It was ${RUN_DISTANCES[likely]}`}
+            onPress={() => change({ runDistance: likely })}
+          />
+        )}
+      </TimeVerdict>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  centred: { justifyContent: 'center' },
   cell: { borderRadius: Radius.input },
   filled: { borderColor: Colors.card, backgroundColor: Colors.card },
   figure: { ...Type.hero, minHeight: Type.hero.lineHeight, color: Colors.accent },

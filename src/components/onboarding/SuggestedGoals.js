@@ -1,4 +1,5 @@
 // Three goals to choose from with one tap.
+import { describeRank } from '../../domain/targets/goal.js';
 import { formatDuration } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
@@ -7,7 +8,7 @@ import { feelChoice } from '../kit/haptics.js';
 import Row from '../kit/Row.js';
 import Titled from '../kit/Titled.js';
 
-export default function SuggestedGoals({ goals, goalSec, onChoose }) {
+export default function SuggestedGoals({ goals, division, goalSec, onChoose }) {
   function choose(sec) {
     feelChoice();
     onChoose(formatDuration(sec));
@@ -23,7 +24,13 @@ export default function SuggestedGoals({ goals, goalSec, onChoose }) {
           onPress={() => choose(sec)}
         >
           <Row>
-            <Titled {...{ title, detail }} detailVariant="caption" />
+            <Titled {...{ title, detail }} detailVariant="caption">
+              {sec === goalSec && (
+                <AppText variant="caption" tone="accent">
+                  {describeRank({ division, goalSec })}
+                </AppText>
+              )}
+            </Titled>
             <AppText variant="figure" tone={sec === goalSec ? 'accent' : 'text'}>
               {formatDuration(sec)}
             </AppText>

@@ -6,6 +6,7 @@ import { choicesOf } from '../../domain/targets/setupForm.js';
 import { useProfile, useRecordList, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { daysBetween } from '../../utils/days.js';
+import { readDuration } from '../../utils/durations.js';
 import { countOf } from '../../utils/words.js';
 import DateField from '../fields/DateField.js';
 import Sentence from '../scoreboard/Sentence.js';
@@ -29,13 +30,13 @@ export default function TargetFields({ form, change, errors }) {
   const { goalSec } = choices;
   const targets = baselinesAsSaved(settled, account);
   const outlook = outlookOf({ profile: settled, targets, logs, today });
-  const isOwnGoal = Boolean(goalSec) && outlook.goals.every(({ sec }) => sec !== goalSec);
-  const setGoal = (goal) => change({ goal });
+  const isSuggested = outlook.goals.some(({ sec }) => sec === readDuration(form.goal).value);
+  const isOwnGoal = Boolean(goalSec) && !isSuggested;
 
-  function typeGoal(text) {
-    setHasTyped(true);
-    setGoal(text);
-  }
+  const setGoal = (byTyping) => (goal) => {
+    setHasTyped(byTyping);
+    change({ goal });
+  };
 
   return (
     <>
@@ -52,13 +53,19 @@ export default function TargetFields({ form, change, errors }) {
         onChange={(raceDate) => change({ raceDate })}
       />
       <Sentence words={describeOutlook(outlook, form)} />
-      <SuggestedGoals goals={outlook.goals} goalSec={goalSec} onChoose={setGoal} />
+      <SuggestedGoals
+        goals={outlook.goals}
+        division={form.division}
+        goalSec={goalSec}
+        onChoose={setGoal(false)}
+      />
       <GoalField
         title="Or type your own"
-        {...{ form, errors }}
+        form={isSuggested && !hasTyped ? { ...form, goal: '' } : form}
+        errors={errors}
         note={goalOutOfReach(goalSec, outlook)}
         selected={isOwnGoal}
-        onChange={typeGoal}
+        onChange={setGoal(true)}
       />
       <GoalSplits
         wanted={hasTyped || isOwnGoal || Boolean(account.profile)}

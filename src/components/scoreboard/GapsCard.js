@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Colors, Radius, Size } from '../../constants/theme.js';
+import { Colors, Radius, Size, Spacing } from '../../constants/theme.js';
 import { describeGap, partName, tagOfPart } from '../../domain/scoreboard/wording.js';
 import { useTapShield } from '../../hooks/useTapShield.js';
 import { formatDuration, formatGap } from '../../utils/durations.js';
@@ -48,13 +48,13 @@ export default function GapsCard({ scoreboard: { projection, breakdown }, onOpen
   const [showsAll, setShowsAll] = useState(false);
   useTapShield(showsAll);
   const bySize = sortBy(breakdown, ({ sec }) => Math.abs(sec));
-  // The table has no transitions, and the strongest part is worth knowing however small.
-  const foldable = bySize.filter(
-    (part) => part.metric !== 'transitions' && part !== breakdown.at(-1),
-  );
+  // The table has no transitions, and the part most ahead is worth knowing however small.
+  const kept = ['transitions', breakdown.findLast(({ sec }) => sec < 0)?.metric];
+  const foldable = bySize.filter(({ metric }) => !kept.includes(metric));
   const folded = showsAll ? [] : foldable.slice(0, FOLDED_AWAY);
   const [ahead, behind] = partition(difference(breakdown, folded), ({ sec }) => sec < 0);
-  const largestSec = Math.abs(bySize.at(-1).sec) || 1;
+  const foldedSec = sumBy(folded, 'sec');
+  const largestSec = Math.max(1, Math.abs(bySize.at(-1).sec), Math.abs(foldedSec));
   const totalSec = sumBy(breakdown, 'sec');
   const rowOf = ({ metric, sec }) => (
     <GapRow
@@ -84,7 +84,8 @@ export default function GapsCard({ scoreboard: { projection, breakdown }, onOpen
           <GapRow
             icon="ellipsis-horizontal"
             name={`${folded.length} more`}
-            sec={sumBy(folded, 'sec')}
+            sec={foldedSec}
+            faint={folded.every(({ metric }) => projection.parts[metric].assumed)}
             largestSec={largestSec}
             onPress={() => setShowsAll(true)}
           />
@@ -96,7 +97,7 @@ export default function GapsCard({ scoreboard: { projection, breakdown }, onOpen
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: Size.touch },
+  row: { minHeight: Size.touch, paddingVertical: Spacing.xs },
   track: { width: '28%' },
   bar: { height: 8, minWidth: 8, borderRadius: Radius.pill },
   faint: { opacity: 0.45 },

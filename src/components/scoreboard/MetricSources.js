@@ -2,9 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../../constants/routes.js';
 import {
-  describeEffort,
   describePart,
   EFFORT_KINDS,
+  nameEffort,
   NOT_TESTED,
 } from '../../domain/scoreboard/wording.js';
 import { useRecord, useUnits } from '../../hooks/useRecords.js';
@@ -20,7 +20,7 @@ function targetDetail(metric, target) {
 export default function MetricSources({ row, part, onOpenLog }) {
   const navigation = useNavigation();
   const today = useToday();
-  const { metric, baseline, latest, targetSec } = row;
+  const { metric, baseline, otherBaseline, latest, targetSec } = row;
   const units = useUnits();
   const target = useRecord('targets', metric);
 
@@ -41,12 +41,17 @@ export default function MetricSources({ row, part, onOpenLog }) {
       sec: part.sec,
       onPress: part.assumed ? undefined : open(part),
     },
-    {
+    (baseline || !otherBaseline) && {
       title: 'Baseline',
-      detail: baseline?.amount
-        ? describeEffort(baseline, units)
-        : (EFFORT_KINDS[baseline?.kind] ?? NOT_TESTED),
+      detail: EFFORT_KINDS[baseline?.kind] ?? NOT_TESTED,
       sec: baseline?.sec,
+      onPress: editBaseline,
+    },
+    otherBaseline && {
+      id: 'other',
+      title: 'Baseline',
+      detail: nameEffort(otherBaseline, units),
+      sec: otherBaseline.sec,
       onPress: editBaseline,
     },
     {

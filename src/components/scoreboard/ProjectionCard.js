@@ -1,4 +1,6 @@
 // The projected finish with its course and range, and the test that would tell most.
+import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
 import { describeStandard, metricInSentence } from '../../domain/race/standards.js';
 import { describeCourse, projectionCourse } from '../../domain/scoreboard/course.js';
 import { describeBasis, describeGap, describeRange } from '../../domain/scoreboard/wording.js';
@@ -14,7 +16,19 @@ import ListRow from '../kit/ListRow.js';
 import Row from '../kit/Row.js';
 import { iconOfMetric } from './MetricIcon.js';
 import ProjectionChart from './ProjectionChart.js';
+import RangeBar from './RangeBar.js';
 import { toneOfGap } from './toneOfGap.js';
+
+function Heading({ children }) {
+  return (
+    <Row spread wrap>
+      <AppText role="heading" variant="overline" tone="secondary">
+        Projected finish
+      </AppText>
+      {children}
+    </Row>
+  );
+}
 
 function Estimate({ projection, targetSec }) {
   const profile = useProfile();
@@ -22,28 +36,38 @@ function Estimate({ projection, targetSec }) {
   const points = projectionCourse({ ...athlete, joinedOn: toDay(profile.onboardedAt) });
   const { sec } = projection;
   const change = describeCourse(points);
+  const hasMoved = points.some((point) => point.sec !== sec);
   return (
     <>
-      <Row spread wrap gap="xs">
-        <AppText variant="hero" tone="accent">
-          {formatDuration(sec)}
-        </AppText>
-        <AppText variant="heading" tone={toneOfGap(sec - targetSec)}>
-          {describeGap(sec - targetSec)}
-        </AppText>
-      </Row>
-      {change && (
-        <Row>
-          <Badge tone={toneOfGap(sec - points[0].sec)} label={change} />
+      <Column>
+        <Heading>
+          {change ? (
+            <Badge tone={toneOfGap(sec - points[0].sec)} label={change} />
+          ) : (
+            <Badge label="Estimate" />
+          )}
+        </Heading>
+        <Row spread wrap gap="xs">
+          <AppText variant="hero" tone="accent">
+            {formatDuration(sec)}
+          </AppText>
+          <AppText variant="heading" tone={toneOfGap(sec - targetSec)}>
+            {describeGap(sec - targetSec)}
+          </AppText>
         </Row>
+      </Column>
+      {hasMoved ? (
+        <ProjectionChart {...{ points, targetSec }} />
+      ) : (
+        <RangeBar {...{ projection, targetSec }} />
       )}
-      <ProjectionChart {...{ points, targetSec }} />
       <Column>
         <AppText variant="small" tabular>
           Likely {describeRange(projection)}
         </AppText>
         <AppText variant="caption" tone="secondary">
           {describeBasis(projection, profile)}
+          {!hasMoved && ' Timed runs and stations will move it.'}
         </AppText>
       </Column>
     </>
@@ -53,19 +77,16 @@ function Estimate({ projection, targetSec }) {
 export default function ProjectionCard({ scoreboard: { rows, projection, nextTest }, onOpen }) {
   const profile = useProfile();
   return (
-    <Card gap="sm" label="Projected finish">
-      <Row spread wrap>
-        <AppText role="heading" variant="overline" tone="secondary">
-          Projected finish
-        </AppText>
-        {projection && <Badge label="Estimate" />}
-      </Row>
+    <Card gap="sm" label="Projected finish" style={nextTest && styles.endsInRow}>
       {projection ? (
         <Estimate projection={projection} targetSec={rows.raceTotal.targetSec} />
       ) : (
-        <AppText variant="small" tone="secondary">
-          Too little is timed to give an honest number yet.
-        </AppText>
+        <>
+          <Heading />
+          <AppText variant="small" tone="secondary">
+            Too little is timed to give an honest number yet. One run is enough.
+          </AppText>
+        </>
       )}
       {nextTest && (
         <ListRow
@@ -79,3 +100,5 @@ export default function ProjectionCard({ scoreboard: { rows, projection, nextTes
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ endsInRow: { paddingBottom: Spacing.xs } });

@@ -20,6 +20,9 @@ function Plot({ points, targetSec, width }) {
   const trace = (field) =>
     drawn.map((point) => `${point.share * (width - DOT)},${yOf(point[field])}`);
   const targetY = yOf(targetSec);
+  // The label goes on the side away from the line, where it has the room.
+  const labelIsBelow =
+    points[0].sec > targetSec ? targetY < HEIGHT - LABEL_HEIGHT : targetY < LABEL_HEIGHT;
   return (
     <>
       <Svg width={width} height={HEIGHT}>
@@ -46,7 +49,7 @@ function Plot({ points, targetSec, width }) {
       </Svg>
       <ChartLabel
         tone="ahead"
-        style={[styles.target, { top: targetY + (targetY > LABEL_HEIGHT ? -LABEL_HEIGHT - 2 : 2) }]}
+        style={[styles.target, { top: targetY + (labelIsBelow ? 2 : -LABEL_HEIGHT - 2) }]}
       >
         Target {formatDuration(targetSec)}
       </ChartLabel>

@@ -12,14 +12,14 @@ import Tap from '../kit/Tap.js';
 import MetricIcon from './MetricIcon.js';
 
 // Any narrower, and a name goes above its four figures.
-const MIN_ONE_LINE_WIDTH = 350;
+const MIN_ONE_LINE_WIDTH = 370;
 const GLYPH = 20;
 const HEADINGS = { baseline: 'Baseline', latest: 'Latest', target: 'Target', gap: 'Gap' };
 
 function TableCell({ column, ...props }) {
   return (
     <AppText
-      variant="small"
+      variant="caption"
       tone="secondary"
       align="right"
       tabular
@@ -43,25 +43,33 @@ function MetricRow({ row, stacked, onPress }) {
   });
   return (
     <Tap onPress={onPress} style={styles.row}>
-      <Row gap="none" wrap={stacked}>
-        <Row gap="xs" style={stacked ? styles.ownLine : styles.name}>
+      <Row gap="none" wrap style={styles.line}>
+        <Row style={stacked ? styles.ownLine : styles.name}>
           <MetricIcon metric={metric} size={GLYPH} />
           <AppText variant="small" weight={metric === 'raceTotal' ? 'bold' : 'regular'} grow>
             {METRICS[metric].short}
           </AppText>
         </Row>
-        <TableCell {...figure('baseline', baselineSec && formatDuration(baselineSec))} />
-        {latestSec ? (
-          <TableCell {...figure('latest', formatDuration(latestSec))} weight="bold" tone="text" />
-        ) : (
-          <TableCell {...figure('latest', NOT_TESTED)} variant="caption" tabular={false} />
-        )}
-        <TableCell {...figure('target', timeOrDash(targetSec))} />
-        <TableCell
-          {...figure('gap', gapSec === null ? null : formatGap(gapSec))}
-          weight="bold"
-          tone={standing ?? 'secondary'}
-        />
+        <Row gap="none" style={stacked && styles.ownLine}>
+          <TableCell {...figure('baseline', baselineSec && formatDuration(baselineSec))} />
+          {latestSec ? (
+            <TableCell
+              {...figure('latest', formatDuration(latestSec))}
+              variant="small"
+              weight="bold"
+              tone="text"
+            />
+          ) : (
+            <TableCell {...figure('latest', NOT_TESTED)} tabular={false} />
+          )}
+          <TableCell {...figure('target', timeOrDash(targetSec))} />
+          <TableCell
+            {...figure('gap', gapSec === null ? null : formatGap(gapSec))}
+            variant="small"
+            weight="bold"
+            tone={standing ?? 'secondary'}
+          />
+        </Row>
       </Row>
       {tag && (
         <AppText variant="caption" tone="muted" style={styles.tag}>
@@ -82,7 +90,7 @@ export default function ScoreboardTable({ rows, onOpen }) {
       </AppText>
       <Row aria-hidden gap="none" style={styles.head}>
         {Object.entries(HEADINGS).map(([column, heading]) => (
-          <TableCell key={column} variant="caption" column={stacked ? 'quarter' : column}>
+          <TableCell key={column} column={stacked ? 'quarter' : column}>
             {heading}
           </TableCell>
         ))}
@@ -95,6 +103,11 @@ export default function ScoreboardTable({ rows, onOpen }) {
           onPress={() => onOpen(metric)}
         />
       ))}
+      {Object.values(rows).some(({ latestKind }) => latestKind === 'fresh') && (
+        <AppText variant="caption" tone="muted" style={styles.note}>
+          Targets are for race day, on tired legs, so a fresh time’s gap is grey.
+        </AppText>
+      )}
     </Card>
   );
 }
@@ -103,11 +116,13 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: Spacing.md + 2, paddingBottom: Spacing.xs },
   head: { justifyContent: 'flex-end', paddingTop: Spacing.xs, paddingBottom: Spacing.sm },
   row: { paddingVertical: Spacing.sm, borderTopWidth: 1, borderTopColor: Colors.edgeStrong },
-  name: { flex: 1, paddingRight: Spacing.xs },
-  tag: { marginLeft: GLYPH + Spacing.xs },
-  latest: { minWidth: 68 },
-  target: { minWidth: 62 },
-  gap: { minWidth: 58 },
+  line: { justifyContent: 'flex-end' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 76, paddingRight: Spacing.xs },
+  tag: { marginLeft: GLYPH + Spacing.sm },
+  note: { paddingBottom: Spacing.md },
+  latest: { minWidth: 62, paddingLeft: Spacing.xs },
+  target: { minWidth: 54, paddingLeft: Spacing.xs },
+  gap: { minWidth: 54, paddingLeft: Spacing.xs },
   ownLine: { width: '100%' },
   quarter: { width: '25%' },
 });

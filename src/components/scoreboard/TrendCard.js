@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Size } from '../../constants/theme.js';
 import { METRICS } from '../../data/race.js';
 import { describeStandard } from '../../domain/race/standards.js';
-import { projectedChange } from '../../domain/scoreboard/course.js';
+import { estimatesUsed, projectedChange } from '../../domain/scoreboard/course.js';
 import { buildTrend } from '../../domain/scoreboard/trend.js';
 import { describeChange, describeTrend, trendNotes } from '../../domain/scoreboard/wording.js';
 import { useProfile } from '../../hooks/useRecords.js';
@@ -45,7 +45,7 @@ function Title({ metric, onChoose }) {
         value={metric}
         onChange={onChoose}
       >
-        <Row gap="xs" style={styles.choice}>
+        <Row style={styles.choice}>
           <MetricIcon metric={metric} />
           <AppText variant="heading">{METRICS[metric].short}</AppText>
           <Icon name="chevron-down" size={18} tone="secondary" />
@@ -81,15 +81,17 @@ function Trend({ metric, trend, targetSec }) {
 export default function TrendCard({ metric, onChooseMetric }) {
   const athlete = useScoreboardInputs();
   const profile = useProfile();
-  const efforts = useEfforts(metric);
-  const { baseline, baselineSec, latest, targetSec } = useScoreboard().rows[metric];
+  const efforts = [...useEfforts(metric), ...estimatesUsed(metric, athlete)];
+  const { baseline, otherBaseline, targetSec } = useScoreboard().rows[metric];
+  const start = baseline ?? otherBaseline;
+  const hasTimes = Boolean(start) || efforts.length > 0;
   const [range, setRange] = useState('3 months');
 
   const joinedOn = toDay(profile.onboardedAt);
   const since = RANGE_DAYS[range] ? addDays(athlete.today, -RANGE_DAYS[range]) : undefined;
   const trend = buildTrend({
     efforts,
-    baseline: baselineSec && { ...baseline, date: baseline.date ?? joinedOn },
+    baseline: start && { ...start, date: start.date ?? joinedOn },
     targetSec,
     since,
   });
@@ -104,7 +106,7 @@ export default function TrendCard({ metric, onChooseMetric }) {
           <Badge tone={toneOfGap(changeSec)} label={`Projected ${describeChange(changeSec)}`} />
         )}
       </Row>
-      {latest && (
+      {hasTimes && (
         <Row wrap role="radiogroup" aria-label="Chart range">
           {Object.keys(RANGE_DAYS).map((label) => (
             <Chip
@@ -122,7 +124,7 @@ export default function TrendCard({ metric, onChooseMetric }) {
         <EmptyState
           compact
           icon="trending-down"
-          title={latest ? `Nothing in the last ${range}` : 'No times yet'}
+          title={hasTimes ? `Nothing in the last ${range}` : 'No times yet'}
           message={`${test} to see it against your ${formatDuration(targetSec)} target.`}
         />
       )}

@@ -1,5 +1,6 @@
 // The chosen point of a trend in words, with steps to its neighbours.
 import { describeKind } from '../../domain/scoreboard/wording.js';
+import { useUnits } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDayFrom } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
@@ -16,6 +17,7 @@ export default function TrendReadout({
   onSelect,
 }) {
   const today = useToday();
+  const units = useUnits();
   const index = points.indexOf(selected);
   const stepTo = (point) => ({ plain: true, disabled: !point, onPress: () => onSelect(point) });
   return (
@@ -29,7 +31,7 @@ export default function TrendReadout({
           {selected.logId ? formatDayFrom(selected.date, today) : 'Your baseline'}
         </AppText>
         <AppText variant="caption" tone="secondary">
-          {detail ?? describeKind(selected)}
+          {detail ?? describeKind(selected, units)}
         </AppText>
       </Column>
       {points.length > 1 && (

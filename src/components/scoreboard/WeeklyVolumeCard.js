@@ -44,6 +44,7 @@ export default function WeeklyVolumeCard() {
 
   const { tone, inFull, inShort } = MEASURES[field];
   const most = Math.max(1, ...weeks.flatMap(({ planned, done }) => [planned[field], done[field]]));
+  const doneLook = { backgroundColor: Colors[tone] };
   const heightOf = (side) => ({ height: (HEIGHT * side[field]) / most });
   const say = ({ planned, done }) =>
     inFull(done[field], distanceUnit) +
@@ -59,44 +60,59 @@ export default function WeeklyVolumeCard() {
           This week: {say(weeks.at(-1))}
         </AppText>
       </Column>
-      <Row gap="xs" align="flex-start">
-        {weeks.map((week) => (
-          <Column
-            key={week.monday}
-            grow
-            accessible
-            role="img"
-            aria-label={`Week of ${formatDay(week.monday, 'd MMMM')}: ${say(week)}`}
-            align="center"
-            gap="xs"
-          >
-            <View style={styles.bars}>
-              <View style={[styles.bar, { backgroundColor: Colors[tone] }, heightOf(week.done)]} />
-              {week.planned[field] > 0 && (
-                <View style={[styles.bar, styles.planned, heightOf(week.planned)]} />
-              )}
-            </View>
-            <ChartLabel tone="text">{inShort(week.done[field], distanceUnit)}</ChartLabel>
-          </Column>
-        ))}
-      </Row>
-      <AppText variant="caption" tone="secondary">
-        Weekly {field === 'runM' ? distanceUnit : 'hours'} from{' '}
-        {formatDay(weeks[0].monday, 'd MMM')}. An outline is the plan.
-      </AppText>
       <Segments
+        inset
         label="Weekly measure"
         hideLabel
         choices={CHOICES}
         value={field}
         onChange={setField}
       />
+      <Column gap="xs">
+        <Row gap="xs">
+          {weeks.map((week) => (
+            <Column
+              key={week.monday}
+              grow
+              accessible
+              role="img"
+              aria-label={`Week of ${formatDay(week.monday, 'd MMMM')}: ${say(week)}`}
+              align="center"
+              gap="xs"
+            >
+              <View style={styles.pair}>
+                <View style={[styles.bar, styles.planned, heightOf(week.planned)]} />
+                <View style={[styles.bar, doneLook, heightOf(week.done)]} />
+              </View>
+              <ChartLabel tone="text">{inShort(week.done[field], distanceUnit)}</ChartLabel>
+            </Column>
+          ))}
+        </Row>
+        <Row spread aria-hidden>
+          <ChartLabel>{formatDay(weeks[0].monday, 'd MMM')}</ChartLabel>
+          <Row gap="xs">
+            <View style={[styles.swatch, styles.planned]} />
+            <ChartLabel>Planned</ChartLabel>
+            <View style={[styles.swatch, doneLook]} />
+            <ChartLabel>Done</ChartLabel>
+          </Row>
+          <ChartLabel>Now</ChartLabel>
+        </Row>
+      </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  bars: { height: HEIGHT, width: '80%', maxWidth: 36 },
-  bar: { position: 'absolute', left: 0, right: 0, bottom: 0, borderRadius: Spacing.xs },
-  planned: { borderWidth: 1.5, borderColor: Colors.secondary },
+  pair: {
+    height: HEIGHT,
+    width: '84%',
+    maxWidth: 40,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 2,
+  },
+  bar: { flex: 1, minHeight: 2, borderRadius: Spacing.xs },
+  planned: { backgroundColor: Colors.edgeInput },
+  swatch: { width: Spacing.sm, height: Spacing.sm, marginLeft: Spacing.xs, borderRadius: 2 },
 });

@@ -1,9 +1,10 @@
 // The paces that an athlete's times imply.
 import { RUN_DISTANCE_M } from '../../data/race.js';
+import { formatDuration } from '../../utils/durations.js';
 import { toStep } from '../../utils/numbers.js';
 import { formatPace } from '../../utils/units.js';
-import { RACE_DAY_FACTOR, raceDayEquivalent } from '../race/standards.js';
-import { ownDistanceSec } from '../targets/baselines.js';
+import { estimatedEffort } from '../race/estimates.js';
+import { RACE_DAY_FACTOR } from '../race/standards.js';
 import { pacesFrom } from './paces.js';
 
 const pacesOfRaceKm = (sec) => pacesFrom(sec / RACE_DAY_FACTOR.run1k);
@@ -12,12 +13,16 @@ export const pacesOfProjection = (projection) =>
   projection && pacesOfRaceKm(projection.parts.run1k.sec);
 
 /** "5:54/km · easy runs at about 7:45/km", or the like for an erg. */
-export function describeImpliedPaces({ metric, ...time }, { distanceUnit }) {
-  const secPerKm = (time.sec * 1000) / (time.distanceM ?? RUN_DISTANCE_M);
-  const raceSec = raceDayEquivalent(metric, { ...time, sec: ownDistanceSec(metric, time) });
+export function describeImpliedPaces({ metric, sec, distanceM }, { distanceUnit }) {
+  const secPerKm = (sec * 1000) / distanceM;
+  const { raceDaySec } = estimatedEffort(metric, { sec, amount: distanceM });
   if (metric !== 'run1k') {
-    return `${formatPace(secPerKm, '500 m')} · about ${formatPace(raceSec, '500 m')} in the race`;
+    return `${formatPace(secPerKm, '500 m')} · about ${formatPace(raceDaySec, '500 m')} in the race`;
   }
-  const easy = toStep(pacesOfRaceKm(raceSec).easy, 5);
-  return `${formatPace(secPerKm, distanceUnit)} · easy runs at about ${formatPace(easy, distanceUnit)}`;
+  const { fiveK, easy } = pacesOfRaceKm(raceDaySec);
+  const first =
+    distanceM === RUN_DISTANCE_M
+      ? `5 km ≈ ${formatDuration(toStep(5 * fiveK, 10))}`
+      : formatPace(secPerKm, distanceUnit);
+  return `${first} · easy runs at about ${formatPace(toStep(easy, 5), distanceUnit)}`;
 }

@@ -2,8 +2,7 @@
 import mapValues from 'lodash/mapValues.js';
 import { daysBetween } from '../../utils/days.js';
 import { toStep } from '../../utils/numbers.js';
-
-const FIVE_K_OVER_FRESH_KM = 1.12;
+import { FIVE_K_OVER_FRESH_KM } from '../race/estimates.js';
 
 /** Rule 13: the band of each kind of running, the point sessions aim for, and how it feels. */
 export const PACE_ZONES = {

@@ -1,5 +1,6 @@
 // What a time over another distance says about the race's own. All are coaches' rules of thumb.
 import { METRICS, RUN_DISTANCE_M } from '../../data/race.js';
+import { raceDayEquivalent } from './standards.js';
 
 export const FIVE_K_OVER_FRESH_KM = 1.12;
 
@@ -34,4 +35,10 @@ function scale(metric, { sec, amount }) {
 export function estimateSec(metric, effort) {
   const sec = Math.round(scale(metric, effort));
   return sec > 0 ? sec : null;
+}
+
+/** Such a time as a fresh effort, with what it is worth on race day. */
+export function estimatedEffort(metric, { sec, amount }) {
+  const fresh = { sec: estimateSec(metric, { sec, amount }), kind: 'fresh' };
+  return { ...fresh, metric, sec, amount, raceDaySec: raceDayEquivalent(metric, fresh) };
 }

@@ -10,7 +10,7 @@ import { readRaceResult } from './raceResult.js';
 import { metricInSentence } from './standards.js';
 
 // Each split is rounded up on its own, so together they can pass the total by this much.
-export const ROUNDING_SEC = 12;
+const ROUNDING_SEC = 12;
 const NOTHING_FOUND =
   'No race times found. Copy the table of splits, with names such as “Running 1” and “SkiErg”.';
 

@@ -25,28 +25,28 @@ export const Profile = v.object({
 
 const division = oneOf(DIVISIONS);
 const baselineKind = v.optional(v.picklist(['fresh', 'raceDay']), 'fresh');
-const otherDistance = orNull(amount(1, LIMITS.distanceM));
 const onePerDivision = (fields) =>
   v.optional(upTo(Object.keys(DIVISIONS).length, v.object({ division, ...fields })), () => []);
 
 /**
- * Its id is its metric. A target that was not typed follows the goal race time. A baseline has a
- * distance only when that is not the race's own. What was set in another division waits aside.
+ * Its id is its metric. A target that was not typed follows the goal race time. `otherBaseline` is
+ * a fresh run or erg of any length. What was set in another division waits aside.
  */
 export const Target = v.object({
   id: oneOf(METRICS),
   metric: oneOf(METRICS),
   baselineSec: orNull(seconds),
   baselineKind,
-  baselineDistanceM: otherDistance,
   baselineDate: orNull(day),
   baselineDivision: orNull(division),
+  otherBaseline: v.nullish(
+    v.object({ sec: seconds, distanceM: amount(1, LIMITS.distanceM), date: orNull(day) }),
+  ),
   targetSec: seconds,
   targetTyped: flag,
   baselinesAside: onePerDivision({
     sec: seconds,
     kind: baselineKind,
-    distanceM: otherDistance,
     date: orNull(day),
   }),
   goalsAside: onePerDivision({ sec: seconds }),

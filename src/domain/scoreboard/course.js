@@ -3,11 +3,13 @@ import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import { addDays, daysBetween } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
+import { evidenceOf } from './evidence.js';
+import { enter, newLedger } from './ledger.js';
 import { projectionsOn } from './projection.js';
 import { describeChange } from './wording.js';
 
 const MOST_DAYS = 182;
-const MOST_STEPS = 26;
+const DAILY_UP_TO = 20;
 
 /** The day before the athlete joined or first logged, so that a course starts at the baseline. */
 function startOf({ logs, joinedOn }, since = '') {
@@ -22,7 +24,8 @@ function startOf({ logs, joinedOn }, since = '') {
 export function projectionCourse(athlete) {
   const { today } = athlete;
   const span = Math.max(1, daysBetween(startOf(athlete, addDays(today, -MOST_DAYS)), today));
-  const daysAgo = [...range(span, 0, -Math.ceil(span / MOST_STEPS)), 0];
+  const steps = span > DAILY_UP_TO ? Math.round(span / 7) : span;
+  const daysAgo = range(steps, -1, -1).map((step) => Math.round((span * step) / steps));
   const days = daysAgo.map((ago) => addDays(today, -ago));
   const projections = projectionsOn(days, athlete);
   const drawnDays = daysAgo[projections.findIndex(Boolean)] || 1;
@@ -43,11 +46,22 @@ export function describeCourse(points) {
 }
 
 /** The projection's time for a metric: the finish, or that part. */
-export const projectedSec = (projection, metric) =>
+const projectedSec = (projection, metric) =>
   (metric === 'raceTotal' ? projection : projection?.parts[metric])?.sec;
 
 /** How far that has moved `since` a day, or from the baseline. */
 export function projectedChange(metric, { since, ...athlete }) {
   const [then, now] = projectionsOn([startOf(athlete, since), athlete.today], athlete);
   return then ? projectedSec(now, metric) - projectedSec(then, metric) : 0;
+}
+
+/** The logged efforts over other distances that have at some time set this part. */
+export function estimatesUsed(metric, athlete) {
+  const ledger = newLedger(athlete.division);
+  const used = new Set();
+  for (const evidence of evidenceOf(athlete)) {
+    enter(ledger, evidence);
+    used.add(ledger.parts[metric]?.effort);
+  }
+  return [...used].filter((effort) => effort?.amount && effort.logId);
 }

@@ -8,7 +8,7 @@ import { weakMemo } from '../../utils/weakMemo.js';
 import { completeEffort } from '../items/items.js';
 import { setsOf } from '../items/sets.js';
 import { SPLIT_METRICS, timesInRace } from '../race/curves.js';
-import { estimateSec } from '../race/estimates.js';
+import { estimatedEffort, estimateSec } from '../race/estimates.js';
 import { meanLapSec } from '../race/laps.js';
 import { isPossibleTime, judgeTime } from '../race/plausibility.js';
 import {
@@ -171,9 +171,7 @@ function readEfforts(log, division) {
     }
     const scaled = minBy(own, 'estimateSec');
     if (scaled && scaled.kind !== 'solo') {
-      const { sec, amount } = scaled;
-      const raceDaySec = raceDayEquivalent(metric, { sec: scaled.estimateSec, kind: 'fresh' });
-      estimates.push({ metric, kind: 'fresh', sec, amount, raceDaySec, logId, date, purpose });
+      estimates.push({ ...estimatedEffort(metric, scaled), logId, date, purpose });
     }
   }
   return { counting, estimates };

@@ -7,7 +7,7 @@ import { addDays } from '../../utils/days.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { SPLIT_METRICS, sumSplits } from '../race/curves.js';
 import { splitsFromField } from '../race/projection.js';
-import { baselineOf } from '../targets/baselines.js';
+import { baselineOf, otherBaselineOf } from '../targets/baselines.js';
 import { countingEfforts, estimatedEfforts, isRacePurpose } from './efforts.js';
 
 /** For this long, a time describes the athlete as they are. */
@@ -45,10 +45,12 @@ const evidenceIn = mapValues(DIVISIONS, (_, division) =>
 function evidenceOfBaselines({ targets, division }) {
   const race = baselineOf(targets.get('raceTotal'), division);
   const times = SPLIT_METRICS.map((metric) => baselineOf(targets.get(metric), division));
-  const [splits, others] = partition(
+  const [splits, lone] = partition(
     times.filter((time) => time?.raceDaySec),
     ({ kind }) => race && kind === 'raceDay',
   );
+  const estimates = SPLIT_METRICS.map((metric) => otherBaselineOf(targets.get(metric)));
+  const others = uniqBy([...lone, ...estimates.filter(Boolean)], 'metric');
   const entry = ({ date }, fields) => ({ date, from: date ?? '', createdAt: -1, ...fields });
   return [
     // Only the day it was typed is known, so it goes before all that was then current.

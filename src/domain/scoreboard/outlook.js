@@ -8,7 +8,6 @@ import { countOf } from '../../utils/words.js';
 import { finishAtRank } from '../race/curves.js';
 import { isErg } from '../race/estimates.js';
 import { FRESH_DOUBT, projectFinish } from '../race/projection.js';
-import { describeRank } from '../targets/goal.js';
 import { athleteLevel, isFast } from '../targets/level.js';
 import { projectionOf } from './projection.js';
 import { buildRows } from './scoreboard.js';
@@ -16,7 +15,7 @@ import { nameBasis } from './wording.js';
 
 // `gain` is a first-timer's in a usual block. `rank` places the goal when nothing is timed.
 const AMBITIONS = [
-  { title: 'Steady', detail: 'Finish well on two or three days a week', gain: 0.02, rank: 85 },
+  { title: 'Steady', detail: 'Two or three days a week', gain: 0.02, rank: 85 },
   { title: 'Realistic', detail: 'Three or four days a week', gain: 0.05, rank: 70 },
   { title: 'Stretch', detail: 'Five days, and all goes right', gain: 0.09, rank: 50 },
 ];
@@ -46,10 +45,11 @@ function goalsFrom(nowSec, room) {
 }
 
 const goalsFromField = (division) =>
-  AMBITIONS.map(({ title, rank }) => {
-    const sec = finishAtRank(division, rank);
-    return { title, detail: describeRank({ division, goalSec: sec }), sec: toStep(sec, 60) };
-  });
+  AMBITIONS.map(({ title, detail, rank }) => ({
+    title,
+    detail,
+    sec: toStep(finishAtRank(division, rank), 60),
+  }));
 
 /**
  * { projection, estimate, weeks, mostGain, goals }. `estimate` is the projection, or with too
@@ -77,11 +77,13 @@ export function outlookOf({ profile, targets, logs, today }) {
 export function describeOutlook({ projection, estimate, weeks }, units) {
   if (!estimate)
     return ['With nothing timed, these are usual first finishes. Change yours any time.'];
-  const basis = projection ? nameBasis(projection, units) : 'the little you have timed';
+  const basis = projection
+    ? `From ${nameBasis(projection, units)}`
+    : 'As a rough guess with no run timed';
   const doubt = countOf(Math.round((estimate.highSec - estimate.lowSec) / 120), 'minute');
-  const block = weeks ? '' : ` These goals allow ${USUAL_WEEKS} weeks of training.`;
+  const block = weeks ? '' : ` After ${USUAL_WEEKS} weeks of training:`;
   return [
-    `From ${basis}, you would finish today in about `,
+    `${basis}, you would finish today in about `,
     formatMinutes(estimate.sec / 60),
     `, give or take ${doubt}.${block}`,
   ];

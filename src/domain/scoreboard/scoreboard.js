@@ -5,7 +5,7 @@ import { METRIC_CODES, METRICS } from '../../data/race.js';
 import { SPLIT_METRICS, sumSplits, timesInRace } from '../race/curves.js';
 import { mostTellingTest } from '../race/projection.js';
 import { isTeamStation } from '../race/standards.js';
-import { baselineOf } from '../targets/baselines.js';
+import { baselineOf, otherBaselineOf } from '../targets/baselines.js';
 import { countingEfforts } from './efforts.js';
 import { projectionOf } from './projection.js';
 
@@ -22,13 +22,14 @@ function standingOf(latest, targetSec) {
 }
 
 function buildRow(metric, { target, baseline, fastest, bestOnRaceDay }) {
-  const ownBaseline = baseline?.amount ? null : baseline;
-  const latest = fastest ?? ownBaseline;
-  const best = baseline ? better(bestOnRaceDay, baseline, 'raceDaySec') : bestOnRaceDay;
+  const otherBaseline = otherBaselineOf(target);
+  const start = baseline ?? otherBaseline;
+  const latest = fastest ?? baseline;
+  const best = start ? better(bestOnRaceDay, start, 'raceDaySec') : bestOnRaceDay;
   const targetSec = target?.targetSec ?? null;
   return {
     metric,
-    baselineSec: ownBaseline?.sec ?? null,
+    baselineSec: baseline?.sec ?? null,
     latestSec: latest?.sec ?? null,
     latestKind: latest?.kind ?? null,
     raceDaySec: best?.raceDaySec ?? null,
@@ -36,6 +37,7 @@ function buildRow(metric, { target, baseline, fastest, bestOnRaceDay }) {
     gapSec: latest?.raceDaySec && targetSec ? latest.sec - targetSec : null,
     standing: standingOf(latest, targetSec),
     baseline,
+    otherBaseline,
     latest,
     best,
   };
@@ -43,9 +45,8 @@ function buildRow(metric, { target, baseline, fastest, bestOnRaceDay }) {
 
 /**
  * A row by metric. `raceDaySec` is the best race-day equivalent, and `standing` ('ahead', 'behind'
- * or null) is given only to a race-day Latest. `baseline`, `latest` and `best` are the efforts behind the
- * numbers: { sec, kind, raceDaySec }, with `logId` and `date` when logged. A baseline over another
- * distance has that `amount`, and is never Latest.
+ * or null) is given only to a race-day Latest. `baseline`, `otherBaseline`, `latest` and `best` are
+ * the efforts behind the numbers: { sec, kind, raceDaySec, date }, with `logId` when logged.
  */
 export function buildRows({ division, targets, logs }) {
   const logged = mapValues(METRICS, () => ({ fastest: null, bestOnRaceDay: null }));
@@ -63,12 +64,6 @@ export function buildRows({ division, targets, logs }) {
       return [metric, buildRow(metric, { target, baseline, ...logged[metric] })];
     }),
   );
-}
-
-/** The rows as they stood on the day of a race: the baselines alone, unless it was logged. */
-export function rowsAtRace(race, athlete) {
-  const logs = race?.logId ? athlete.logs.filter((log) => log.date <= race.date) : [];
-  return buildRows({ ...athlete, logs });
 }
 
 function breakdownOf({ parts }, rows) {

@@ -4,6 +4,7 @@ import max from 'lodash/max.js';
 import { METRICS, RUN_COUNT } from '../../data/race.js';
 import { formatDay } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
+import { toStep } from '../../utils/numbers.js';
 import { formatDistance } from '../../utils/units.js';
 import { describeStandard, metricInSentence } from '../race/standards.js';
 
@@ -25,14 +26,17 @@ export function describeGap(sec) {
 }
 
 /** How a time bears on race day: "Fresh · about 5:25 on race day". */
-export function describeKind({ kind, raceDaySec }) {
+export function describeKind(effort, units) {
+  const { kind, raceDaySec, amount } = effort;
+  if (amount)
+    return `${nameEffort(effort, units)} · estimated ${formatDuration(raceDaySec)} on race day`;
   if (kind === 'fresh') return `Fresh · about ${formatDuration(raceDaySec)} on race day`;
   return kind === 'solo' ? 'Solo · the target is your team’s' : 'Race-day time';
 }
 
 /** What to know about a row of the table, when its Latest is not a race-day time. */
-export function tagOfRow({ metric, latest, baseline }, units) {
-  if (!latest) return baseline && `Baseline: ${describeEffort(baseline, units)}`;
+export function tagOfRow({ metric, latest, otherBaseline }, units) {
+  if (!latest) return otherBaseline && `Baseline: ${describeEffort(otherBaseline, units)}`;
   if (metric === 'raceTotal')
     return latest.logId && latest.purpose !== 'race' ? 'Simulation' : null;
   if (latest.kind === 'raceDay') return null;
@@ -55,8 +59,9 @@ export function describeWhatCounts(metric, { division, weightUnit }) {
   return metric === 'run1k' ? `${rule} A race counts as the mean of its runs.` : rule;
 }
 
+/** To the minute, which is as much as a range knows. */
 export const describeRange = ({ lowSec, highSec }) =>
-  `${formatDuration(lowSec)} to ${formatDuration(highSec)}`;
+  [lowSec, highSec].map((sec) => formatDuration(toStep(sec, 60))).join(' to ');
 
 /** "5 months old", for evidence that is no longer current. */
 function describeAge(weeksOld) {
@@ -65,7 +70,7 @@ function describeAge(weeksOld) {
 }
 
 /** "5 km", "2,000 m row" or "50 wall balls": an effort by its length. */
-function nameEffort({ metric, amount }, { distanceUnit }) {
+export function nameEffort({ metric, amount }, { distanceUnit }) {
   const { reps, distanceM } = METRICS[metric];
   if (reps) return `${amount ?? reps} ${metricInSentence(metric)}`;
   const metres = amount ?? distanceM;
@@ -75,7 +80,7 @@ function nameEffort({ metric, amount }, { distanceUnit }) {
 }
 
 /** "5 km in 29:30". */
-export const describeEffort = (effort, units) =>
+const describeEffort = (effort, units) =>
   `${nameEffort(effort, units)} in ${formatDuration(effort.sec)}`;
 
 /** Where one part of the projection came from. */
@@ -89,18 +94,18 @@ export function describePart({ assumed, estimated, effort, source, weeksOld }, u
 
 /** "your 1:31:40 race" or "your 5 km": what a projection stands on. */
 export function nameBasis({ anchor, parts }, units) {
-  if (anchor) return `your ${formatDuration(anchor.sec)} ${anchor.source}`;
+  if (anchor) {
+    const moved = Object.values(parts).some((part) => part.effort || part.logId !== anchor.logId);
+    return `your ${formatDuration(anchor.sec)} ${anchor.source}${moved ? ' and your times since' : ''}`;
+  }
   const timed = Object.values(parts).filter(({ assumed }) => !assumed);
   return `your ${timed.length > 1 ? `${timed.length} timed parts` : nameEffort(timed[0].effort, units)}`;
 }
 
 /** What a projection rests on, and what widens its range. */
 export function describeBasis(projection, units) {
-  const { anchor } = projection;
-  const parts = Object.values(projection.parts);
-  const moved = anchor && parts.some((part) => part.effort || part.logId !== anchor.logId);
-  const oldest = max(parts.map(({ weeksOld }) => weeksOld));
-  const basis = `From ${nameBasis(projection, units)}${moved ? ' and your times since' : ''}.`;
+  const oldest = max(Object.values(projection.parts).map(({ weeksOld }) => weeksOld));
+  const basis = `From ${nameBasis(projection, units)}.`;
   return oldest ? `${basis} Times up to ${describeAge(oldest)} widen the range.` : basis;
 }
 

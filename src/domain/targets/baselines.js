@@ -1,5 +1,6 @@
-// The times an athlete started from. Each is { sec, kind, distanceM, date, division }.
-import { estimateSec } from '../race/estimates.js';
+// The times an athlete started from. Each is { sec, kind, date, division }.
+import { METRICS } from '../../data/race.js';
+import { estimatedEffort } from '../race/estimates.js';
 import { countsAcross, isTeamStation, raceDayEquivalent } from '../race/standards.js';
 
 /** Every baseline that a target holds. One that names no division was set in `division`. */
@@ -7,7 +8,6 @@ export function baselinesHeld(target, division) {
   const inUse = target?.baselineSec && {
     sec: target.baselineSec,
     kind: target.metric === 'raceTotal' ? 'raceDay' : (target.baselineKind ?? 'fresh'),
-    distanceM: target.baselineDistanceM ?? null,
     date: target.baselineDate ?? null,
     division: target.baselineDivision ?? division,
   };
@@ -19,18 +19,25 @@ export const baselineIn = (division, { metric, held }) =>
   held.find((time) => time.division === division) ??
   held.find(({ kind, division: from }) => countsAcross({ metric, kind }, { from, to: division }));
 
-/** A baseline's seconds over the race's own distance. */
-export const ownDistanceSec = (metric, { sec, distanceM }) =>
-  distanceM ? estimateSec(metric, { sec, amount: distanceM }) : sec;
-
-/** A target's baseline as an effort, { metric, sec, kind, raceDaySec, amount, date }, or null. */
+/** A target's baseline as an effort, { metric, sec, kind, raceDaySec, date }, or null. */
 export function baselineOf(target, division) {
-  const metric = target?.metric;
-  const time = baselineIn(division, { metric, held: baselinesHeld(target, division) });
+  if (!target) return null;
+  const { metric, otherBaseline } = target;
+  const isOwnLength = otherBaseline && otherBaseline.distanceM === METRICS[metric].distanceM;
+  const time =
+    baselineIn(division, { metric, held: baselinesHeld(target, division) }) ??
+    (isOwnLength && { ...otherBaseline, kind: 'fresh' });
   if (!time) return null;
+  const { sec, date } = time;
   const kind = time.kind === 'fresh' && isTeamStation(metric, division) ? 'solo' : time.kind;
-  const raceDaySec = raceDayEquivalent(metric, { sec: ownDistanceSec(metric, time), kind });
-  return { metric, sec: time.sec, kind, raceDaySec, amount: time.distanceM, date: time.date };
+  return { metric, sec, kind, raceDaySec: raceDayEquivalent(metric, { sec, kind }), date };
+}
+
+/** The same for its other baseline, with the `amount` of metres. */
+export function otherBaselineOf(target) {
+  if (!target?.otherBaseline) return null;
+  const { sec, distanceM: amount, date } = target.otherBaseline;
+  return { ...estimatedEffort(target.metric, { sec, amount }), date };
 }
 
 /** The fields of a target that hold the baseline in use, or none. */
@@ -38,7 +45,6 @@ export const baselineFields = (metric, time) => ({
   metric,
   baselineSec: time?.sec ?? null,
   baselineKind: metric === 'raceTotal' ? 'raceDay' : (time?.kind ?? 'fresh'),
-  baselineDistanceM: time?.distanceM ?? null,
   baselineDate: time?.date ?? null,
   baselineDivision: time?.division ?? null,
 });

@@ -33,7 +33,7 @@ function sortOut(target, { metric, from, to }) {
     comparesAcross({ metric, kind: 'raceDay' }, { from: division, to }),
   );
   const aside = { baselines: without(held, baseline), goals: without(goals, goal) };
-  return { baseline, goalSec: goal?.sec, aside };
+  return { baseline, other: target?.otherBaseline, goalSec: goal?.sec, aside };
 }
 
 /** The targets, by metric, as they stand after a move `from` one division `to` another. */
@@ -46,6 +46,7 @@ export function moveTargets(targets, move) {
     division: move.to,
     goalSec: sorted.raceTotal.goalSec ?? likeGoal(targets.get('raceTotal').targetSec, move),
     baselines: mapValues(sorted, 'baseline'),
+    others: mapValues(sorted, 'other'),
     typed: pickBy(mapValues(omit(sorted, 'raceTotal'), 'goalSec')),
     aside: mapValues(sorted, 'aside'),
   });

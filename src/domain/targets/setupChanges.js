@@ -12,7 +12,7 @@ import { patch, put } from '../records/changes.js';
 import { PROFILE_ID } from '../records/profileSchemas.js';
 import { baselineFields, baselineIn, baselinesHeld } from './baselines.js';
 import { moveTargets } from './divisionChange.js';
-import { choicesOf, setupFormOf } from './setupForm.js';
+import { choicesOf, setupFormOf, storedTimes } from './setupForm.js';
 import { targetChanges } from './targets.js';
 
 const PROFILE_FIELDS = [
@@ -35,15 +35,23 @@ function choicesToStore(form, { profile, targets: stored, today }) {
   const targets = moveTargets(stored, { from: profile?.division, to: division });
   const choices = choicesOf(form);
   const untouched = choicesOf(setupFormOf({ profile: form, targets })).baselines;
+  const { recent } = storedTimes(targets, division);
+  const dated = (time, metric) => ({
+    ...time,
+    date: recent[metric]?.sec === time.sec ? recent[metric].date : today,
+  });
   const sorted = mapValues(METRICS, (_, metric) => {
     const held = baselinesHeld(targets.get(metric), division);
     const before = baselineIn(division, { metric, held });
     const typed = choices.baselines[metric];
     const isSame = isEqual(typed, untouched[metric]);
-    const time = isSame ? before : typed && { ...typed, division, date: today };
+    const time = isSame ? before : typed && { ...dated(typed, metric), division };
     const isOfRace = time?.kind === 'raceDay' && choices.baselines.raceTotal;
     const keepsBefore = typed && before && !isSame && outlives(before, { metric, division });
+    // A recent kilometre stays where it is while the race's split that displaced it waits aside.
+    const other = isSame && typed && !before ? recent[metric] : choices.others[metric];
     return {
+      other: other && dated(other, metric),
       baseline: isOfRace ? { ...time, date: form.racedOn } : time,
       aside: {
         baselines: keepsBefore ? held : without(held, before),
@@ -54,16 +62,19 @@ function choicesToStore(form, { profile, targets: stored, today }) {
   return {
     ...choices,
     baselines: mapValues(sorted, 'baseline'),
+    others: mapValues(sorted, 'other'),
     aside: mapValues(sorted, 'aside'),
   };
 }
 
 /** The baselines that saving would leave, as targets by metric, before there is any goal. */
 export function baselinesAsSaved(form, account) {
-  const { baselines } = choicesToStore(form, account);
-  return new Map(
-    Object.entries(mapValues(baselines, (time, metric) => baselineFields(metric, time))),
-  );
+  const { baselines, others } = choicesToStore(form, account);
+  const targetOf = (time, metric) => ({
+    ...baselineFields(metric, time),
+    otherBaseline: others[metric],
+  });
+  return new Map(Object.entries(mapValues(baselines, targetOf)));
 }
 
 function profileChanges(form, { profile, now }) {
@@ -83,7 +94,7 @@ export function setupChanges(form, { profile, targets, now }) {
     const named = stored?.baselineSec && {
       baselineDivision: stored.baselineDivision ?? form.division,
     };
-    return !isEqual(record, pick({ ...stored, ...named }, Object.keys(record)));
+    return !isEqual(record, pick({ ...stored, ...named }, Object.keys(record), 'otherBaseline'));
   }
   // The profile is last, because an account with a profile is taken to have its targets.
   return [...targetChanges(choices).filter(differs), ...profileChanges(form, { profile, now })];

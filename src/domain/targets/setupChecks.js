@@ -1,4 +1,5 @@
 // What stops each part of the setup form from being saved.
+import mapKeys from 'lodash/mapKeys.js';
 import mapValues from 'lodash/mapValues.js';
 import minBy from 'lodash/minBy.js';
 import pickBy from 'lodash/pickBy.js';
@@ -8,15 +9,14 @@ import { formatDuration, readDuration } from '../../utils/durations.js';
 import { formatDistance } from '../../utils/units.js';
 import { listOf } from '../../utils/words.js';
 import { sumSplits } from '../race/curves.js';
-import { isRunToJudgeBy } from '../race/estimates.js';
+import { estimateSec, isRunToJudgeBy } from '../race/estimates.js';
 import { judgeTime } from '../race/plausibility.js';
 import { totalProblem } from '../race/resultReview.js';
 import { metricInSentence } from '../race/standards.js';
 import { checkForm } from '../records/fields.js';
 import { Profile } from '../records/profileSchemas.js';
-import { ownDistanceSec } from './baselines.js';
 import { planGoal } from './goal.js';
-import { baselineDistanceM, choicesOf, RUN_DISTANCES } from './setupForm.js';
+import { choicesOf, ownTimesOf, recentDistanceM, RUN_DISTANCES } from './setupForm.js';
 
 // A slower kilometre than this can happen in a race, but is nobody's best effort.
 const WALKED_KM_SEC = 900;
@@ -27,7 +27,10 @@ const FIELD_NAMES = {
   displayName: 'name',
   division: 'division',
   raceTotal: 'race time',
-  run1k: 'run',
+  run1k: 'run split',
+  'recent.run1k': 'run',
+  'recent.row': '2 km row',
+  'recent.skiErg': '2 km SkiErg',
   runUntimed: 'run',
   otherRun: 'distance',
   goal: 'goal',
@@ -44,8 +47,9 @@ export function judgeTimeText(metric, text, { division }) {
 }
 
 function judgeOver(metric, { sec, distanceM, form }) {
-  if (!distanceM) return judgeTime(metric, sec, form);
-  const judge = (time) => judgeTime(metric, ownDistanceSec(metric, { sec: time, distanceM }), form);
+  if (distanceM === RUN_DISTANCE_M) return judgeTime(metric, sec, form);
+  const judge = (time) =>
+    judgeTime(metric, estimateSec(metric, { sec: time, amount: distanceM }), form);
   const verdict = judge(sec);
   if (!verdict?.error) return verdict;
   const distance = formatDistance(distanceM, distanceM % 1000 ? form.distanceUnit : 'km');
@@ -57,7 +61,7 @@ function judgeOver(metric, { sec, distanceM, form }) {
 
 function judgeRun({ sec, distanceM, form }) {
   const verdict = judgeOver('run1k', { sec, distanceM, form });
-  if (!verdict?.error && (distanceM || sec < WALKED_KM_SEC)) return verdict;
+  if (!verdict?.error && (distanceM > RUN_DISTANCE_M || sec < WALKED_KM_SEC)) return verdict;
   const likelyDistance = minBy(Object.keys(RUN_DISTANCES), (metres) =>
     Math.abs(Math.log(sec / metres / USUAL_SEC_PER_M)),
   );
@@ -66,36 +70,42 @@ function judgeRun({ sec, distanceM, form }) {
   return { error, likelyDistance };
 }
 
-function judgeTotal(form) {
-  const { raceTotal, ...splits } = choicesOf(form).baselines;
-  const splitsSec = sumSplits(mapValues(splits, (time, metric) => ownDistanceSec(metric, time)));
-  const error = totalProblem({ totalSec: raceTotal?.sec, splitsSec });
-  return error && { error };
+const hasRunDistance = (form) => isRunToJudgeBy(recentDistanceM(form, 'run1k'));
+
+/** The same for a recent time, over its own distance. A run's error may have a `likelyDistance`. */
+export function judgeRecent(form, metric) {
+  const { value: sec } = readDuration(form.recent[metric]);
+  if (!sec) return judgeTimeText(metric, form.recent[metric], form);
+  const time = { sec, distanceM: recentDistanceM(form, metric), form };
+  if (metric !== 'run1k') return judgeOver(metric, time);
+  return hasRunDistance(form) ? judgeRun(time) : null;
 }
 
-const hasRunDistance = (form) => isRunToJudgeBy(baselineDistanceM(form, 'run1k') ?? RUN_DISTANCE_M);
-
-/** The same for a baseline, over its own distance. A run's error may have a `likelyDistance`. */
+/** The same for the race or one of its splits. */
 export function judgeBaseline(form, metric) {
-  const { value: sec } = readDuration(form.times[metric]);
-  if (!sec) return judgeTimeText(metric, form.times[metric], form);
-  const time = { sec, distanceM: baselineDistanceM(form, metric), form };
-  if (metric === 'run1k') return hasRunDistance(form) ? judgeRun(time) : null;
-  return (metric === 'raceTotal' && judgeTotal(form)) || judgeOver(metric, time);
+  const verdict = judgeTimeText(metric, form.times[metric], form);
+  if (metric !== 'raceTotal') return verdict;
+  const { raceTotal: totalSec, ...splits } = mapValues(ownTimesOf(form), 'sec');
+  const error = totalProblem({ totalSec, splitsSec: sumSplits(splits) });
+  return error ? { error } : verdict;
 }
 
-const hasStart = ({ times }) =>
-  ['run1k', 'raceTotal', 'row', 'skiErg'].some((key) => times[key].trim());
+const hasAnyTime = ({ recent, times }) =>
+  [...Object.values(recent), times.raceTotal, times.run1k].some((text) => text.trim());
 
 const CHECKS = {
   profile: (form) => checkForm(ProfileFields, form).errors,
   baseline: (form) => ({
-    ...mapValues(form.times, (_, metric) => judgeBaseline(form, metric)?.error),
+    ...mapKeys(
+      mapValues(form.recent, (_, metric) => judgeRecent(form, metric)?.error),
+      (_, metric) => `recent.${metric}`,
+    ),
     otherRun:
-      form.times.run1k.trim() &&
+      form.recent.run1k.trim() &&
       !hasRunDistance(form) &&
       'Enter a distance from a mile to a half marathon',
-    runUntimed: !form.runUntimed && !hasStart(form) && 'Enter a recent time, or tick the box',
+    runUntimed: !form.runUntimed && !hasAnyTime(form) && 'Enter a recent time, or tick the box',
+    ...mapValues(form.times, (_, metric) => judgeBaseline(form, metric)?.error),
   }),
   targets: (form, { today, savedRaceDate }) => ({
     noGoal: !form.goal.trim() && 'Enter a goal race time',

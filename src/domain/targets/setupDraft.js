@@ -8,6 +8,24 @@ import { comparesAcross } from '../race/standards.js';
 import { moveTargets } from './divisionChange.js';
 import { baselineKind, setupFormOf } from './setupForm.js';
 
+// A draft that named no division belongs, like a log, to the one in use when the app was updated.
+const BEFORE_FORMAT_2 = 'older';
+
+/** Format 1 had one switch for every time's kind, and held a fresh kilometre among the `times`. */
+export function setupDraftToFormat2({ defaultKind, ...edits }) {
+  const draft = { ...edits, typedIn: BEFORE_FORMAT_2 };
+  const { times } = edits;
+  if (!times) return draft;
+  const { run1k, ...kinds } = {
+    ...pickBy(mapValues(times, (text) => text && defaultKind)),
+    ...edits.kinds,
+  };
+  const isRaceSplit = run1k ? run1k === 'raceDay' : Object.values(times).every(Boolean);
+  return isRaceSplit
+    ? { ...draft, kinds: { ...kinds, run1k: 'raceDay' } }
+    : { ...draft, kinds, times: { ...times, run1k: '' }, recent: { run1k: times.run1k } };
+}
+
 /** What is saved, as it would stand in the `division` that the form has chosen. */
 function savedIn(division, { profile, targets }) {
   if (!profile.division || !division) return setupFormOf({ profile, targets });
@@ -26,7 +44,8 @@ const overlay = (saved, edits) => ({
 });
 
 /** The whole form for a draft's edits, less any typed in a division that they don't carry over from. */
-export function formWithEdits({ typedIn, ...edits }, account) {
+export function formWithEdits({ typedIn: named, ...edits }, account) {
+  const typedIn = named === BEFORE_FORMAT_2 ? account.profile.olderLogsDivision : named;
   const saved = savedIn(edits.division, account);
   const form = overlay(saved, edits);
   if (!typedIn || !form.division || typedIn === form.division) return form;
@@ -38,9 +57,7 @@ export function formWithEdits({ typedIn, ...edits }, account) {
     ...edits,
     times: pickBy(edits.times, timeCarries),
     kinds: pickBy(edits.kinds, timeCarries),
-    longErgs: pickBy(edits.longErgs, timeCarries),
     goals: pickBy(edits.goals, (_, metric) => carries(metric, 'raceDay')),
-    ...(!timeCarries(null, 'run1k') && { runDistance: undefined, otherRun: undefined }),
     ...(!carries('raceTotal', 'raceDay') && { goal: undefined, racedOn: undefined }),
   });
 }

@@ -2,19 +2,22 @@
 import findKey from 'lodash/findKey.js';
 import mapValues from 'lodash/mapValues.js';
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import { METRICS, RUN_DISTANCE_M } from '../../data/race.js';
 import { daysBetween } from '../../utils/days.js';
 import { formatDuration, readDuration } from '../../utils/durations.js';
 import { readNumber } from '../../utils/numbers.js';
 import { fromMetres, toMetres } from '../../utils/units.js';
+import { estimateSec } from '../race/estimates.js';
 import { isPossibleTime } from '../race/plausibility.js';
 import { resultByMetric } from '../race/resultReview.js';
-import { baselineIn, baselinesHeld, ownDistanceSec } from './baselines.js';
+import { baselineIn, baselinesHeld } from './baselines.js';
 
 /** By metres. */
 export const RUN_DISTANCES = { 1000: '1 km', 5000: '5 km', 10000: '10 km' };
-const LONG_ERG_M = 2000;
+const RECENT_METRICS = ['run1k', 'row', 'skiErg'];
+const RECENT_ERG_M = 2000;
 
 /** Roughly when a past race was: `within` so many days, and taken to be `daysAgo`. */
 export const RACE_AGES = {
@@ -35,13 +38,31 @@ function runFields(distanceM, unit) {
     : { runDistance: 'other', otherRun: [String(fromMetres(distanceM, unit)), unit] };
 }
 
-/** The form for whatever profile and targets exist so far. `otherRun` is [text, unit]. */
+/** { baselines, recent } by metric. A fresh kilometre is a recent run like any other. */
+export function storedTimes(targets, division) {
+  const baselines = mapValues(METRICS, (_, metric) => {
+    const held = division ? baselinesHeld(targets.get(metric), division) : [];
+    return baselineIn(division, { metric, held });
+  });
+  const recent = mapValues(
+    pick(METRICS, RECENT_METRICS),
+    (_, metric) => targets.get(metric)?.otherBaseline,
+  );
+  if (recent.run1k || baselines.run1k?.kind !== 'fresh') return { baselines, recent };
+  return {
+    baselines: { ...baselines, run1k: undefined },
+    recent: { ...recent, run1k: { ...baselines.run1k, distanceM: RUN_DISTANCE_M } },
+  };
+}
+
+/**
+ * The form for whatever profile and targets exist so far. `recent` holds the run or 2 km erg to
+ * start from, and `times` the race's own work. `otherRun` is a distance as [text, unit].
+ */
 export function setupFormOf({ profile, targets }) {
   const { division = null, distanceUnit = 'km' } = profile;
   const stored = mapValues(METRICS, (_, metric) => targets.get(metric));
-  const baselines = mapValues(stored, (target, metric) =>
-    baselineIn(division, { metric, held: division ? baselinesHeld(target, division) : [] }),
-  );
+  const { baselines, recent } = storedTimes(targets, division);
   const goals = mapValues(stored, (target) => textOf(target?.targetTyped && target.targetSec));
   return {
     displayName: profile.displayName ?? '',
@@ -52,56 +73,63 @@ export function setupFormOf({ profile, targets }) {
     lifting: profile.lifting ?? null,
     times: mapValues(baselines, (time) => textOf(time?.sec)),
     kinds: mapValues(pickBy(baselines), 'kind'),
-    ...runFields(baselines.run1k?.distanceM ?? RUN_DISTANCE_M, distanceUnit),
-    longErgs: { row: !!baselines.row?.distanceM, skiErg: !!baselines.skiErg?.distanceM },
+    recent: mapValues(recent, (time) => textOf(time?.sec)),
+    ...runFields(recent.run1k?.distanceM ?? RUN_DISTANCE_M, distanceUnit),
     racedOn: baselines.raceTotal?.date ?? null,
-    runUntimed: Boolean(division) && !baselines.run1k,
+    runUntimed: Boolean(division) && !recent.run1k,
     goal: goals.raceTotal,
     goals: omit(goals, 'raceTotal'),
     raceDate: profile.raceDate ?? null,
   };
 }
 
-/** The metres that a baseline was timed over: null for the race's own, NaN when unreadable. */
-export function baselineDistanceM(form, metric) {
-  if (metric !== 'run1k') return form.longErgs[metric] ? LONG_ERG_M : null;
+/** The metres that a recent time was set over, or NaN when they cannot be read. */
+export function recentDistanceM(form, metric) {
+  if (metric !== 'run1k') return RECENT_ERG_M;
   const [text, unit] = form.otherRun ?? ['', form.distanceUnit];
-  const metres = Number(form.runDistance) || toMetres(readNumber(text).value || NaN, unit);
-  return metres === RUN_DISTANCE_M ? null : metres;
+  return Number(form.runDistance) || toMetres(readNumber(text).value || NaN, unit);
 }
 
-/** Until it is marked otherwise, a station's time is from the race if there is a race time. */
-export function baselineKind(form, metric) {
-  if (metric === 'raceTotal') return 'raceDay';
-  if (baselineDistanceM(form, metric) !== null) return 'fresh';
-  return form.kinds[metric] ?? (metric !== 'run1k' && form.times.raceTotal ? 'raceDay' : 'fresh');
+/** A recent time as { sec, distanceM }, or null when it is blank, half typed or impossible. */
+export function recentTimeOf(form, metric) {
+  const [sec, distanceM] = [readDuration(form.recent[metric]).value, recentDistanceM(form, metric)];
+  const isSound = sec && isPossibleTime(metric, estimateSec(metric, { sec, amount: distanceM }));
+  return isSound ? { sec, distanceM } : null;
 }
 
-function possibleSec(text, { metric, distanceM = null }) {
-  const { value: sec } = readDuration(text);
-  if (!sec || Number.isNaN(distanceM)) return null;
-  return isPossibleTime(metric, ownDistanceSec(metric, { sec, distanceM })) ? sec : null;
+/** Until it is marked otherwise, a split is from the race if there is a race time. */
+export const baselineKind = (form, metric) =>
+  metric === 'raceTotal'
+    ? 'raceDay'
+    : (form.kinds[metric] ?? (form.times.raceTotal ? 'raceDay' : 'fresh'));
+
+function possibleSec(text, metric) {
+  const { value } = readDuration(text);
+  return isPossibleTime(metric, value) ? value : null;
 }
 
-function baselineFrom(form, metric) {
-  const distanceM = baselineDistanceM(form, metric);
-  const sec = possibleSec(form.times[metric], { metric, distanceM });
-  return sec && { sec, kind: baselineKind(form, metric), distanceM };
+const possibleTimes = (texts) => pickBy(mapValues(texts, possibleSec));
+
+/** The sound ones of the form's `times`, each as { sec, kind }. */
+export const ownTimesOf = (form) =>
+  mapValues(possibleTimes(form.times), (sec, metric) => ({
+    sec,
+    kind: baselineKind(form, metric),
+  }));
+
+/** What `targetChanges` takes. A recent kilometre is the run's baseline, unless a race's split is. */
+export function choicesOf(form) {
+  const own = ownTimesOf(form);
+  const recent = pickBy(mapValues(form.recent, (_, metric) => recentTimeOf(form, metric)));
+  const isBaseline = !own.run1k && recent.run1k?.distanceM === RUN_DISTANCE_M;
+  return {
+    division: form.division,
+    goalSec: possibleSec(form.goal, 'raceTotal'),
+    baselines: isBaseline ? { ...own, run1k: { sec: recent.run1k.sec, kind: 'fresh' } } : own,
+    others: isBaseline ? omit(recent, 'run1k') : recent,
+    typed: possibleTimes(form.goals),
+  };
 }
-
-/** What `targetChanges` takes, passing over any time that is blank, half typed or impossible. */
-export const choicesOf = (form) => ({
-  division: form.division,
-  goalSec: possibleSec(form.goal, { metric: 'raceTotal' }),
-  baselines: pickBy(mapValues(form.times, (_, metric) => baselineFrom(form, metric))),
-  typed: pickBy(mapValues(form.goals, (text, metric) => possibleSec(text, { metric }))),
-});
-
-/** The fields that typing a baseline changes. An erg's stays over 2 km until it is cleared. */
-export const withTime = ({ times, longErgs }, { metric, text, isLong = longErgs[metric] }) => ({
-  times: { ...times, [metric]: text },
-  ...(isLong && { longErgs: { ...longErgs, [metric]: text !== '' } }),
-});
 
 /** The fields that a pasted result changes. A time it lacks stays as it was, fresh or not. */
 export function withResult(form, result) {
@@ -112,8 +140,6 @@ export function withResult(form, result) {
       ...mapValues(pickBy(form.times), (_, metric) => baselineKind(form, metric)),
       ...mapValues(found, () => 'raceDay'),
     },
-    longErgs: mapValues(form.longErgs, (isLong, metric) => isLong && !found[metric]),
-    ...(found.run1k && runFields(RUN_DISTANCE_M)),
-    racesDone: form.racesDone ?? 'few',
+    racesDone: form.racesDone === 'many' ? 'many' : 'few',
   };
 }

@@ -18,12 +18,14 @@ export const splitsFor = ({ division, goalSec, baselines, typed }) =>
     raceSec: baselines.raceTotal?.sec,
   });
 
-/** All ten targets. `aside` holds, by metric, what waits for another division. */
-export function targetRecords({ division, goalSec, baselines = {}, typed = {}, aside = {} }) {
+/** All ten targets. `others` are their other baselines, and `aside` waits for another division. */
+export function targetRecords(choices) {
+  const { division, goalSec, baselines = {}, others = {}, typed = {}, aside = {} } = choices;
   const targetSec = { ...splitsFor({ division, goalSec, baselines, typed }), raceTotal: goalSec };
   return METRIC_CODES.map((metric) => ({
     id: metric,
     ...baselineFields(metric, baselines[metric] && { division, ...baselines[metric] }),
+    ...(others[metric] && { otherBaseline: { date: null, ...others[metric] } }),
     targetSec: targetSec[metric],
     targetTyped: metric === 'raceTotal' || Boolean(typed[metric]),
     baselinesAside: aside[metric]?.baselines ?? [],
