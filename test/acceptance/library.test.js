@@ -67,14 +67,14 @@ test('an exercise made in the picker is known to quick add at once, and is logge
   const { page, uid } = await openAppFor(t, { changes: onboardedAthlete() });
   await button(page, 'Log unplanned').click();
   await button(page, 'Exercise').click();
-  await field(page, 'Search exercises').fill('devil press');
+  await field(page, 'Search exercises').fill('tyre press');
   await button(page, 'Create and add').click();
   await field(page, 'Reps').fill('10');
-  await field(page, 'Quick add').fill('Finisher:\n- Devil-Presses 3x8 22,5kg');
+  await field(page, 'Quick add').fill('Finisher:\n- Tyre-Presses 3x8 22,5kg');
   await button(page, 'Add').click();
   await button(page, 'Save').click();
 
-  await expectOnServer(uid, 'exercises', [{ name: 'Devil press', category: 'strength' }]);
+  await expectOnServer(uid, 'exercises', [{ name: 'Tyre press', category: 'strength' }]);
   const [{ id: exerciseId }] = await readServer(uid, 'exercises');
   await expectOnServer(uid, 'loggedSessions', [
     {

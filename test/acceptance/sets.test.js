@@ -78,7 +78,7 @@ test('a twelve-item session fits 2,048 points, and an added exercise is scrolled
 test('sets are ticked off, survive a restart, and Save asks about the rest', async (t) => {
   const { page, uid } = await openAppFor(t, { changes: gymDayAthlete() });
   await button(page, 'Start/Log').click();
-  await button(page, 'Options for set 2, last time 70 × 5').waitFor();
+  await button(page, 'Options for set 2, 70 × 5 last time').waitFor();
   await field(page, 'Load, set 2').first().fill('85');
   for (const set of [1, 2, 3]) await choice(page, `Done, set ${set}`).first().click();
   await field(page, 'Rounds done').fill('1');

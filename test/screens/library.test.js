@@ -52,17 +52,10 @@ test('a station shows its cue, standard, best and logs in the athlete’s units'
     route: Routes.ExerciseDetail,
     params: { exerciseId: 'sledPush' },
   });
-  for (const words of [
-    sledPush.cue,
-    'Mixed Doubles race',
-    'Fastest 50 m',
-    '2:51',
-    '335 lb',
-    'Wall drive',
-    'Sled day',
-  ]) {
-    expect(screen.getAllByText(words)[0]).toBeOnTheScreen();
+  for (const words of [sledPush.cue, 'Mixed Doubles race', '335 lb', 'Wall drive', 'Sled day']) {
+    expect(screen.getByText(words)).toBeOnTheScreen();
   }
+  expect(screen.getByLabelText('Your best')).toHaveTextContent(/2:51Fastest 50 m/);
 });
 
 test('a deleted exercise comes back with Undo', async () => {

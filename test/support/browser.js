@@ -23,3 +23,28 @@ export const storedIn = (page) =>
     database.close();
     return JSON.stringify([localStorage, kept]);
   });
+
+const DOUBLE_TAP_MS = 120;
+
+/**
+ * Taps a button twice on one spot, and fails if the second tap lands on another control. It runs
+ * inside the page, so that a busy computer cannot stretch the gap between the taps.
+ */
+export async function doubleTap(locator) {
+  await locator.click({ trial: true });
+  const pressedNext = await locator.evaluate(async (first, gapMs) => {
+    const { x, y, width, height } = first.getBoundingClientRect();
+    const at = { clientX: x + width / 2, clientY: y + height / 2, bubbles: true };
+    function tap() {
+      const target = document.elementFromPoint(at.clientX, at.clientY);
+      for (const type of ['mousedown', 'mouseup', 'click'])
+        target.dispatchEvent(new MouseEvent(type, at));
+      return target.closest('button, input, textarea, a, [role=tab], [role=radio]');
+    }
+    tap();
+    await new Promise((resolve) => setTimeout(resolve, gapMs));
+    const second = tap();
+    return second === first ? undefined : second?.outerHTML;
+  }, DOUBLE_TAP_MS);
+  expect(pressedNext).toBeUndefined();
+}

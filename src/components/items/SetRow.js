@@ -86,7 +86,7 @@ export default function SetRow({
   }
 
   const lead = beside ? columnStyles.lastTime : columnStyles.number;
-  const spoken = [name ?? 'set 1', set.warmUp && 'warm-up', lastTime && `last time ${lastTime}`];
+  const spoken = [name ?? 'set 1', set.warmUp && 'warm-up W', lastTime && `${lastTime} last time`];
   const number = (
     <Tap
       label={`Options for ${spoken.filter(Boolean).join(', ')}`}
@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',
-    gap: Spacing.xs,
+    gap: Spacing.xs + 2,
   },
   number: { width: Spacing.gutter },
   cell: { paddingHorizontal: 3 },

@@ -44,7 +44,7 @@ function Heading({ columns, perLine, scales, distanceUnit, lead, beside, ticked 
     <Row aria-hidden style={columnStyles.line}>
       {lead && (
         <Caption style={beside ? columnStyles.lastTime : columnStyles.number}>
-          {beside ? `${lead}  ${perLine > 2 ? 'Last' : 'Last time'}` : lead}
+          {beside ? `${lead}\u2002${perLine > 2 ? 'Last' : 'Last time'}` : lead}
         </Caption>
       )}
       {columns.split(' ', perLine).map((field) => (

@@ -37,9 +37,8 @@ export default function ExerciseBests({ exercise, logs }) {
   const today = useToday();
   const [chosen, setChosen] = useState(ONE_REP_MAX);
   const bests = bestsOf(exercise, { logs, division, units });
-  const [best] = bests;
-  if (!best) return null;
-  const charted = bests.find(({ label }) => label === chosen) ?? best;
+  const charted = bests.find(({ label }) => label === chosen) ?? bests[0];
+  if (!charted) return null;
 
   return (
     <Card label="Your best" gap="md">
@@ -48,11 +47,10 @@ export default function ExerciseBests({ exercise, logs }) {
           Your best
         </AppText>
         <AppText variant="hero" tone="accent">
-          {best.value}
+          {charted.value}
         </AppText>
-        <AppText variant="small">{best.label}</AppText>
-        <AppText variant="caption" tone="secondary">
-          {formatDayFrom(best.date, today)}
+        <AppText variant="small" tone="secondary">
+          {`${charted.label} · ${formatDayFrom(charted.date, today)}`}
         </AppText>
       </Column>
       {bests.length > 1 && (
