@@ -45,6 +45,12 @@ test('double taps while planning and logging do one thing each, and leave Undo s
   await tab(page, 'Chat').click();
   await field(page, 'Message').fill('How should I pace the race?');
   await doubleTap(button(page, 'Send'));
+  await eventually(async () =>
+    expect(await readServer(uid, 'chatMessages')).toMatchObject([
+      { status: 'sent' },
+      { status: 'sent' },
+    ]),
+  );
 });
 
 test('a double tap on Save and start opens Today, and no other tab', async (t) => {
