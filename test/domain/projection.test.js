@@ -4,6 +4,8 @@ import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import { effort, effortLog, raceLog } from '../../dev/athletes/efforts.js';
 import { RACE_RESULT, RACED_BASELINES } from '../../dev/athletes/raceResult.js';
+import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
+import { athleteFacts } from '../../src/domain/plan/athlete.js';
 import { resultOfRace } from '../../src/domain/scoreboard/contribution.js';
 import {
   describeCourse,
@@ -206,4 +208,17 @@ test('a save says how far it moved the projection, or nothing', () => {
   expect(say(256)).toBe('Projected finish 1:30:36, 1:04 faster');
   expect(say(300)).toBeNull();
   expect(say(260, { baselines: {} })).toBe('Your first projected finish: about 1:29:30');
+});
+
+test('the planner reads the projection, also after a slower test, and the athlete’s experience', () => {
+  const profile = { division: 'openMen', lifting: 'new' };
+  const slower = logged([effort('run1k', 280), effort('row', 280)], { purpose: 'test' });
+  expect(athleteFacts({ ...athlete(slower), profile, library })).toMatchObject({
+    level: 'raced',
+    newLifter: true,
+    raceSec: projected(slower),
+    racePace: { nowSecPerKm: 350, goalSecPerKm: 310 },
+    paces: { fiveK: 314 },
+    stationSec: { row: 316 },
+  });
 });

@@ -7,9 +7,10 @@ import sumBy from 'lodash/sumBy.js';
 import { STATION_CODES } from '../../data/race.js';
 import { addDays, daysBetween } from '../../utils/days.js';
 import { SPLIT_METRICS } from '../race/curves.js';
-import { RACE_DAY_FACTOR, raceDayEquivalent } from '../race/standards.js';
+import { raceDayEquivalent } from '../race/standards.js';
 import { buildScoreboard } from '../scoreboard/scoreboard.js';
-import { pacesFrom } from './paces.js';
+import { athleteLevel } from '../targets/level.js';
+import { pacesOfProjection } from './impliedPaces.js';
 import { GROWTH_WEEKS, LONGEST_RUN_DAYS, RETURN } from './thresholds.js';
 import { runMetres, sessionMinutes } from './volume.js';
 
@@ -17,8 +18,8 @@ import { runMetres, sessionMinutes } from './volume.js';
 const FITNESS_KEPT_DAYS = 42;
 
 // In Doubles a solo effort is no team time, but it is the right one to train by.
-function trainingSecOf({ metric, latest, raceDaySec }) {
-  if (latest?.kind !== 'solo') return raceDaySec;
+function trainingSecOf({ metric, latest, raceDaySec }, part) {
+  if (latest?.kind !== 'solo') return part && !part.assumed ? part.sec : raceDaySec;
   return raceDayEquivalent(metric, { sec: latest.sec, kind: 'fresh' });
 }
 
@@ -60,18 +61,26 @@ function recentVolume(logs, { today, library, paces }) {
 /** Plain JSON for the options of `outlineBlock` and `checkPlan`. Paces never come from a goal. */
 export function athleteFacts({ profile, targets, logs, library, today }) {
   const { division, raceDate } = profile;
-  const { rows, gaps } = buildScoreboard({ division, targets, logs });
-  const raceKmSec = rows.run1k.raceDaySec;
-  const paces = raceKmSec ? pacesFrom(raceKmSec / RACE_DAY_FACTOR.run1k) : null;
+  const { rows, gaps, projection } = buildScoreboard({ division, targets, logs, today });
+  const paces = pacesOfProjection(projection);
   return {
     today,
     division,
     raceDate,
+    level: athleteLevel({ profile, projection }),
+    newLifter: profile.lifting ? profile.lifting === 'new' : null,
     paces,
+    racePace: projection && {
+      nowSecPerKm: projection.parts.run1k.sec,
+      goalSecPerKm: rows.run1k.targetSec,
+    },
+    raceSec: projection?.sec ?? null,
     gaps,
     untested: SPLIT_METRICS.filter((metric) => !rows[metric].latestSec),
     stationSec: pickBy(
-      Object.fromEntries(STATION_CODES.map((code) => [code, trainingSecOf(rows[code])])),
+      Object.fromEntries(
+        STATION_CODES.map((code) => [code, trainingSecOf(rows[code], projection?.parts[code])]),
+      ),
     ),
     ...recentVolume(logs, { today, library, paces }),
   };
