@@ -66,6 +66,19 @@ const corrections = {
   },
 };
 
+const setsAndGroups = {
+  open: () => ({ changes: onboardedAthlete({ aiConsentAt: 1 }) }),
+  async tour({ page, shot }) {
+    await tab(page, 'Chat').click();
+    await ask(page, 'log back squat 60kg x5, 80kg x5, 100kg x3');
+    await ask(page, 'log 21-15-9 thrusters and pull-ups for time');
+    await shot('sets');
+    await ask(page, 'log AMRAP 12 min: 10 wall balls, 200m row');
+    await ask(page, 'log EMOM 10: 12 cal ski\n3 rounds: 400m run, 20 lunges');
+    await shot('groups');
+  },
+};
+
 const beforeConsent = {
   open: () => ({ changes: onboardedAthlete() }),
   async tour({ page, shot }) {
@@ -75,4 +88,4 @@ const beforeConsent = {
   },
 };
 
-export default [questions, corrections, beforeConsent];
+export default [questions, corrections, setsAndGroups, beforeConsent];

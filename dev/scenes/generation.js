@@ -1,6 +1,7 @@
 // A block built on the phone or written by AI: the questions, the endings, a replan and a rewrite.
 import { addDays, toDay, weekdayOf } from '../../src/utils/days.js';
 import { onboardedAthlete } from '../athletes/onboarded.js';
+import { sampleAthlete } from '../athletes/sample.js';
 import { button, choice, field, text } from '../browser.js';
 import { modelTag, watchModel } from '../model/faults.js';
 import { askForBlock } from '../tour/askForBlock.js';
@@ -69,7 +70,8 @@ const firstBlock = {
     await shot('ask');
     await field(page, NOTE).fill('No training on Saturday or Sunday');
     await shot('ask-days');
-    for (const chip of ['Wed', 'Sat', 'Sun', 'Sled', 'Jumping']) await choice(page, chip).click();
+    for (const chip of ['Wed', 'Sat', 'Sun', 'Some kit', 'Sled', 'Jumping'])
+      await choice(page, chip).click();
     await shot('ask-limits');
     for (const chip of ['Sat', 'Sled', 'Jumping']) await choice(page, chip).click();
 
@@ -78,7 +80,7 @@ const firstBlock = {
     await button(page, 'Generate').click();
     await shot('consent');
     await button(page, 'Allow').click();
-    await text(page, 'Writing week 2').waitFor();
+    await text(page, /^[5-9] of \d+ sessions/).waitFor();
     await shot('writing');
     await button(page, 'Stop').click();
     await text(page, 'Stopped').waitFor();
@@ -132,4 +134,24 @@ const secondThoughts = {
   },
 };
 
-export default [firstPlan, firstBlock, secondThoughts];
+const fromLogs = {
+  open: () => ({
+    changes: sampleAthlete({
+      aiConsentAt: 1,
+      planPrefs: { sessionsPerWeek: 4, weeklyRunM: 60_000 },
+    }),
+  }),
+  async tour({ page, shot }) {
+    await askForBlock(page, { weeks: 6, sessionsPerWeek: 4, note: modelTag({ fault: 500 }) });
+    await text(page, 'From your logs').scrollIntoViewIfNeeded();
+    await shot('from-logs');
+    await button(page, 'Generate').click();
+    await button(page, 'Build the rest').waitFor();
+    await shot('failed');
+    await button(page, 'Build the rest').click();
+    await button(page, 'Block options').waitFor();
+    await shot('rest-built');
+  },
+};
+
+export default [firstPlan, firstBlock, secondThoughts, fromLogs];

@@ -6,22 +6,22 @@ import { useLibrary, useProfile } from './useRecords.js';
 import { useSave } from './useSave.js';
 import { useStores } from './useStores.js';
 
-/** Gives `build(plan, { outline, remember })`, which resolves to whether the sessions were saved. */
+/**
+ * Gives `build(plan, { outline, remember, undo })`, which resolves to whether the sessions were
+ * saved. The prefs to `remember` are saved apart, so that Undo keeps the athlete's answers.
+ */
 export function useBuild() {
   const { generation, now } = useStores();
   const profile = useProfile();
   const library = useLibrary();
   const save = useSave();
 
-  return async function build(plan, { outline, remember }) {
+  return async function build(plan, { outline, remember, undo = true }) {
+    const message = `${countOf(outline.slots.length + outline.commitments.length, 'session')} planned`;
     const changes = buildChanges(plan, { outline, library, now: now() });
-    if (remember) changes.push(patch('profile', profile, { planPrefs: outline.generation.prefs }));
-    const count = outline.slots.length + outline.commitments.length;
-    const saved = await save(changes, {
-      message: `${countOf(count, 'session')} planned`,
-      undo: true,
-    });
-    if (saved) generation.getState().dismiss(plan.block.id);
-    return saved;
+    if (!(await save(changes, { message, undo }))) return false;
+    if (remember) save([patch('profile', profile, { planPrefs: remember })]);
+    generation.getState().dismiss(plan.block.id);
+    return true;
   };
 }

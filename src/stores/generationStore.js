@@ -140,15 +140,15 @@ export function createGenerationStore({ services, account, records, sync, drafts
   const store = createStore(() => ({
     runs: new Map(),
 
-    /** Has the AI write what `outlinePlan` makes of `ask`, and remembers its `prefs` for next time. */
-    async start(blockId, ask) {
+    /** Has the AI write what `outlinePlan` makes of `ask`, and saves the prefs to `remember`. */
+    async start(blockId, { remember, ...ask }) {
       const plan = athlete.plan(blockId);
       const outline = outlinePlan(plan, { ...ask, facts: athlete.facts() });
       if (outline.slots.length === 0) throw new Error('This block has no days left to plan.');
       await beginRun(plan.block, {
         outline,
         before: ask.replan ? stateBeforeReplan(plan) : null,
-        alsoSave: [patch('profile', athlete.profile(), { planPrefs: ask.prefs })],
+        alsoSave: [patch('profile', athlete.profile(), { planPrefs: remember ?? ask.prefs })],
       });
     },
 

@@ -8,6 +8,7 @@ import {
   newAskForm,
   ownDaysOf,
   readAskForm,
+  rememberedOfReplan,
 } from '../../src/domain/generation/askForm.js';
 import { describeErrors, describeLimits } from '../../src/domain/generation/askWording.js';
 import { BLANKS, withFirstDay } from '../../src/domain/generation/lifeForm.js';
@@ -178,4 +179,11 @@ test('the usual week shows the class and the long day where they were asked for'
   expect(Object.keys(week)).toEqual(['1', '2', '4', '7']);
   expect(week).toMatchObject({ 2: { word: 'Class', name: 'Spin' }, 7: { word: 'Long' } });
   expect(usualWeekOf(weeks.slice(0, 2))).toBeNull();
+});
+
+test('a replan remembers days that were chosen, but not those that the block happened to have', () => {
+  const plan = { block: { startDate: today }, sessions: [{ date: today }, { date: '2027-01-14' }] };
+  const remembered = (trainingDays) =>
+    rememberedOfReplan({ sessionsPerWeek: 2, trainingDays }, { plan, stated: null }).trainingDays;
+  expect([remembered([1, 4]), remembered([1, 5])]).toEqual([null, [1, 5]]);
 });

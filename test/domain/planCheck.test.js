@@ -110,6 +110,8 @@ describe('the calendar', () => {
       'A session on a day off in week 1',
       'Sessions missing in week 1',
     ]);
+    const midWeek = { source: 'ai', generation: { prefs, fromDate: on(3).date } };
+    expect(said('calendar', [on(4)], { block: midWeek })).toEqual([]);
   });
 
   test('phases', () => {

@@ -223,6 +223,17 @@ test('a first plan is built offline with no consent, and is saved only once it i
   expect([ai.requests, profile.get('me').aiConsentAt]).toEqual([[], null]);
 });
 
+test('Undo takes back a build, and keeps the answers', async () => {
+  const device = await openAsk({ params: { mode: 'build' } });
+  await press(/^Emphasis/);
+  await press('Wall balls', 'checkbox');
+  await press('Build my plan');
+  expect(sessionsIn(device.stores)).toHaveLength(8);
+  await press('Undo');
+  expect(sessionsIn(device.stores)).toEqual([]);
+  expect(device.state('records').profile.get('me').planPrefs.emphasis).toEqual(['wallBall']);
+});
+
 test('the editor that a rewrite was asked from saves the rewrite, not the old workout', async () => {
   const { stores } = await renderApp({
     ai: scriptedAi(),

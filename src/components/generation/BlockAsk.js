@@ -4,7 +4,13 @@ import { useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
-import { namesDays, newAskForm, ownDaysOf, readAskForm } from '../../domain/generation/askForm.js';
+import {
+  namesDays,
+  newAskForm,
+  ownDaysOf,
+  readAskForm,
+  rememberedOfReplan,
+} from '../../domain/generation/askForm.js';
 import { describeErrors } from '../../domain/generation/askWording.js';
 import { outlinePlan } from '../../domain/generation/outlining.js';
 import { useAiConsent } from '../../hooks/useAiConsent.js';
@@ -89,10 +95,11 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
   });
   const hasRoom = preview.slots.length > 0;
   const ask = { prefs, replan, replacesOwn, focusNote: note.trim() };
+  const remember = replan ? rememberedOfReplan(prefs, { plan, stated: profile.planPrefs }) : prefs;
 
   async function generate() {
     try {
-      await generation.getState().start(blockId, ask);
+      await generation.getState().start(blockId, { ...ask, remember });
     } catch (error) {
       return notify({ message: error.message, tone: 'error' });
     }
@@ -101,8 +108,8 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
   }
 
   async function buildHere() {
-    if (!(await build(plan, { outline: outlinePlan(plan, { ...ask, facts }), remember: true })))
-      return;
+    const outline = outlinePlan(plan, { ...ask, facts });
+    if (!(await build(plan, { outline, remember, undo: !isNew }))) return;
     draft.finish();
     navigation.popTo(Routes.BlockDetail, { blockId });
   }

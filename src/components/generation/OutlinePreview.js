@@ -47,7 +47,6 @@ export default function OutlinePreview({ outline }) {
         </AppText>
       </Row>
       <OutlineStrip weeks={weeks} height={44} />
-      {usualWeek && <UsualWeek week={usualWeek} />}
       <Column gap="xs">
         {pointsOf(outline, { weeks, distanceUnit }).map(([icon, point]) => (
           <Row key={icon}>
@@ -58,6 +57,7 @@ export default function OutlinePreview({ outline }) {
           </Row>
         ))}
       </Column>
+      {usualWeek && <UsualWeek week={usualWeek} />}
     </Card>
   );
 }

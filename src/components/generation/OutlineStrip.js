@@ -19,7 +19,7 @@ export default function OutlineStrip({ weeks, height, isLit = () => true }) {
   const bars = spans.map(({ phase, days }) => ({
     phase,
     minutes: sumBy(days, 'minutes'),
-    lit: days.some(isLit),
+    lit: days.length > 0 && days.every(isLit),
   }));
   return (
     <View aria-hidden>

@@ -1,6 +1,6 @@
 // The week that an outline mostly repeats: what falls on each day, and which are rest.
 import { StyleSheet, View } from 'react-native';
-import { Colors, Radius, SessionLook } from '../../constants/theme.js';
+import { Colors, Radius, SessionLook, Spacing } from '../../constants/theme.js';
 import { WEEKDAYS } from '../../domain/generation/askForm.js';
 import { DAY_NAMES } from '../../domain/generation/askWording.js';
 import AppText from '../kit/AppText.js';
@@ -22,6 +22,7 @@ export default function UsualWeek({ week }) {
       aria-label={`A usual week: ${spoken.join('; ')}`}
       gap="none"
       align="flex-start"
+      style={styles.week}
     >
       {Object.entries(WEEKDAYS).map(([weekday, label]) => {
         const session = week[weekday];
@@ -46,6 +47,7 @@ export default function UsualWeek({ week }) {
 }
 
 const styles = StyleSheet.create({
+  week: { paddingTop: Spacing.md, borderTopWidth: 1, borderTopColor: Colors.edgeStrong },
   rest: {
     width: DISC,
     height: DISC,

@@ -5,8 +5,7 @@ import omit from 'lodash/omit.js';
 import zip from 'lodash/zip.js';
 import { METRICS } from '../../data/race.js';
 import { formatDay } from '../../utils/days.js';
-import { formatDuration, formatMinutes, formatSpan } from '../../utils/durations.js';
-import { formatNumber } from '../../utils/numbers.js';
+import { formatDuration, formatHours, formatMinutes, formatSpan } from '../../utils/durations.js';
 import { formatDistance, formatLoad, formatPace } from '../../utils/units.js';
 import {
   describeGroup,
@@ -51,7 +50,7 @@ const detailsOf = ({ minutes, debrief }) => ({
   Length: minutes ? formatMinutes(minutes) : null,
   RPE: debrief?.rpe ? `${debrief.rpe}/10` : null,
   Energy: debrief?.energy ? `${debrief.energy}/5` : null,
-  Sleep: Number.isFinite(debrief?.sleepHours) ? `${formatNumber(debrief.sleepHours)} h` : null,
+  Sleep: Number.isFinite(debrief?.sleepHours) ? formatHours(debrief.sleepHours) : null,
   Note: debrief?.note || null,
 });
 

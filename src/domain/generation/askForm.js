@@ -1,6 +1,7 @@
 // The questions asked before a block is planned, as the form holds them.
 import clamp from 'lodash/clamp.js';
 import countBy from 'lodash/countBy.js';
+import isEqual from 'lodash/isEqual.js';
 import max from 'lodash/max.js';
 import pickBy from 'lodash/pickBy.js';
 import union from 'lodash/union.js';
@@ -57,6 +58,14 @@ export function ownDaysOf({ block, sessions }) {
   const trainingDays =
     used.length < sessionsPerWeek ? asked?.trainingDays : used.slice(0, sessionsPerWeek).sort();
   return { sessionsPerWeek, trainingDays };
+}
+
+/** A replan's answers for next time. Days that only echo the block's own are no limit on another. */
+export function rememberedOfReplan(prefs, { plan, stated }) {
+  const areOwnDays = isEqual(prefs.trainingDays, ownDaysOf(plan).trainingDays);
+  const trainingDays = stated?.trainingDays ?? null;
+  const haveRoom = !trainingDays || trainingDays.length >= prefs.sessionsPerWeek;
+  return areOwnDays && haveRoom ? { ...prefs, trainingDays } : prefs;
 }
 
 export const limitsToForm = (prefs) => ({

@@ -1,7 +1,5 @@
 // Writing one session again.
-import { toStep } from '../../utils/numbers.js';
-import { slotOfSession } from '../plan/sessionSlot.js';
-import { LIMITS } from '../records/limits.js';
+import { resizeSlot, slotOfSession } from '../plan/sessionSlot.js';
 import { USUAL_SESSIONS_PER_WEEK } from './askForm.js';
 import { optionsOf, startingVolume } from './outlining.js';
 import { sessionChanges } from './sessions.js';
@@ -14,10 +12,7 @@ export function outlineRewrite(session, { block, facts, library, length = 'same'
   const prefs = { sessionsPerWeek: USUAL_SESSIONS_PER_WEEK, ...asked.prefs };
   const options = optionsOf(block, { facts, prefs, volume: startingVolume({ facts, prefs }) });
   const slot = slotOfSession(session, { ...options, library });
-  const factor = LENGTH_FACTORS[length];
-  const minutes = Math.min(LIMITS.sessionMinutes, Math.ceil(slot.minutes * factor));
-  const runM = Math.min(LIMITS.distanceM, toStep(slot.runM * factor, 100));
-  return { options, slot: { ...slot, minutes, runM } };
+  return { options, slot: resizeSlot(slot, LENGTH_FACTORS[length]) };
 }
 
 /** What a rewrite would put in place of a session's own, if the athlete keeps it. */

@@ -42,7 +42,7 @@ export default function GenerationScreen({ navigation, route }) {
 
   const isDone = generation?.stage === 'ended' && generation.empty === 0 && !run.unchanged;
   const moveOn = useEffectEvent(() => {
-    notify({ message: `${countOf(generation.written, 'session')} saved` });
+    notify({ message: `${countOf(generation?.written, 'session')} saved` });
     showBlock();
   });
   useEffect(() => {
@@ -53,7 +53,8 @@ export default function GenerationScreen({ navigation, route }) {
   }, [isDone, focused]);
 
   if (run.unchanged) return <UnchangedPlan blockId={blockId} run={run} onLeave={showBlock} />;
-  if (!generation) return <GoneScreen />;
+  // A failed replan gives a manual block back a moment before its run ends.
+  if (!generation) return run.running ? null : <GoneScreen />;
 
   const { plan, stage, empty, nextDay } = generation;
   const { block } = plan;

@@ -40,7 +40,8 @@ export function* doubleDays({ sessions }) {
 }
 
 // Only a generated block was asked for a count and for weekdays.
-export function* requestedDays({ block, uncounted, options, calendar, sessions, weeks, weekOf }) {
+export function* requestedDays({ block, uncounted, options, calendar, ...survey }) {
+  const { sessions, weeks, weekOf, replanDay } = survey;
   if (block.source === 'manual') return;
   const { sessionsPerWeek, trainingDays } = block.generation?.prefs ?? options;
   for (const session of sessions.filter(({ own }) => own)) {
@@ -57,7 +58,8 @@ export function* requestedDays({ block, uncounted, options, calendar, sessions, 
     const lighter = !week.loading || week.minutes <= weeks[index - 1]?.minutes * DELOAD_SHARE.most;
     const oneFewer =
       week.number === weekOf(calendar.raceDay) || (lighter && asked >= LIGHTER_WEEK_FROM_SESSIONS);
-    if (week.full && week.sessions.length > 0 && counts[week.number] < asked - Number(oneFewer)) {
+    const isWhole = week.full && week.firstDay >= replanDay;
+    if (isWhole && week.sessions.length > 0 && counts[week.number] < asked - Number(oneFewer)) {
       const advice = `You asked for ${countOf(asked, 'session')} a week.`;
       yield {
         rule: 'calendar',
