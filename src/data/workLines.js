@@ -49,7 +49,11 @@ export const GYM_WARM_UP = easyFor(
 export const GYM_COOL_DOWN = easyFor('coolDown', 5, 'Walk until your breathing settles.');
 
 /** The whole of a station against the clock, so with no pace to hold. */
-export const timeTrial = (code, note) => ({ ...station(code, { note }), effort: undefined });
+export function timeTrial(code, note) {
+  const { effort, ...whole } = station(code, { note });
+  return whole;
+}
+
 export const KILOMETRE_TRIAL = line(
   'run',
   { distanceM: RUN_DISTANCE_M },

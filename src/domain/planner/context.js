@@ -1,4 +1,6 @@
 // What the writer of one session knows: its slot, the athlete, and how to measure a draft.
+import sumBy from 'lodash/sumBy.js';
+import uniq from 'lodash/uniq.js';
 import { DIVISIONS } from '../../data/race.js';
 import { line } from '../../data/workLines.js';
 import { downToStep, toStep } from '../../utils/numbers.js';
@@ -42,6 +44,22 @@ export function contextFor(slot, { athlete, library, variant }) {
   const asDone = (one) =>
     runs || one.exerciseId !== 'run' ? one : onMachine(one, { machine, paces });
 
+  // A draft is measured again each time it grows, so each lone line or group is measured once.
+  const measures = new Map();
+  function measureOf(part, lines) {
+    if (!measures.has(part)) {
+      const work = fill(lines.filter((one) => (one.group ?? one) === part));
+      const speeds = { library, paces, stationSec };
+      measures.set(part, {
+        seconds: elapsedSeconds(work, speeds),
+        metres: runMetres(work, speeds),
+      });
+    }
+    return measures.get(part);
+  }
+  const totalOf = (field, lines) =>
+    sumBy(uniq(lines.map((one) => one.group ?? one)), (part) => measureOf(part, lines)[field]);
+
   return {
     ...athlete,
     slot,
@@ -55,8 +73,8 @@ export function contextFor(slot, { athlete, library, variant }) {
     runM: runs ? slot.runM : machineMetres(slot, athlete),
     /** Takes the choices in turn, moving on after `every` weeks. */
     vary: (list, every = 1) => list[(Math.floor((slot.week - 1) / every) + variant) % list.length],
-    secondsOf: (lines) => elapsedSeconds(fill(lines), { library, paces, stationSec }),
-    metresOf: (lines) => runMetres(fill(lines), { library, paces }),
+    secondsOf: (lines) => totalOf('seconds', lines),
+    metresOf: (lines) => totalOf('metres', lines),
     workOf: (lines) => fill(lines.map(asDone)),
   };
 }

@@ -1,5 +1,4 @@
 // Turns the lines of a template or of the planner into one athlete's work.
-import omitBy from 'lodash/omitBy.js';
 import uniq from 'lodash/uniq.js';
 import { toStep } from '../../utils/numbers.js';
 import { fromMetres, toMetres } from '../../utils/units.js';
@@ -24,7 +23,7 @@ function fillLine({ exerciseId, ...values }, athlete) {
   const { effort, note } = values;
   const byFeel = effort && exercise.category === 'run' && !athlete.facts.paces;
   const item = newItem(exercise, {
-    ...omitBy(values, (value) => value === undefined),
+    ...values,
     distanceM: distanceOf(values, { ...athlete, exercise }),
     note: byFeel ? `${feelOf(effort)} ${note}`.trim() : note,
   });

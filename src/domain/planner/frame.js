@@ -9,16 +9,21 @@ import {
   isErg,
 } from '../../data/workLines.js';
 import { downToStep, toStep } from '../../utils/numbers.js';
+import { workingMinutesOf } from '../plan/outline/shareOut.js';
+import { paceOf } from '../plan/paces.js';
 
 const RUN_DRILLS = { ...GYM_WARM_UP, note: 'Brisk walk, leg swings and ankle rolls.' };
 const SHORTEST_JOG_M = 400;
 const OFF_FEET_FROM_SEC = 480;
 
-const frameSeconds = ({ slot }) => clamp(slot.minutes * 0.14, 4, 9) * 60;
+function spareMetres(main, context) {
+  const spareM = downToStep(context.runM - context.metresOf(main), 100);
+  return spareM < SHORTEST_JOG_M ? 0 : spareM;
+}
 
 function jogsAround(main, context) {
-  const spareM = downToStep(context.runM - context.metresOf(main), 100);
-  if (spareM < SHORTEST_JOG_M) return [[], []];
+  const spareM = spareMetres(main, context);
+  if (spareM === 0) return [[], []];
   const afterM = downToStep(spareM * 0.42, 500);
   const after = afterM > 0 ? [{ ...RUN_COOL_DOWN, distanceM: afterM }] : [];
   return [
@@ -29,8 +34,8 @@ function jogsAround(main, context) {
 
 /** Seconds left for more work once these lines, the rest of the running and the frame are done. */
 export function secondsLeft(main, context) {
-  const lines = [...main, ...jogsAround(main, context).flat()];
-  return context.slot.minutes * 60 - frameSeconds(context) - context.secondsOf(lines);
+  const jogSec = (spareMetres(main, context) * paceOf(context.paces, 'easy')) / 1000;
+  return workingMinutesOf(context.slot) * 60 - context.secondsOf(main) - jogSec;
 }
 
 /** Easy time that costs the legs nothing: on a machine that the session has not used, if it can be. */

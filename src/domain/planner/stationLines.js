@@ -53,13 +53,18 @@ function substituteLine(code, { amount, cued, context }) {
   );
 }
 
-/** `amount` of a station at the slot's load. `effort` is for an erg. */
+const ergEffortOf = (usual, { slot, level }) => {
+  if (!slot.features.includes('ergIntervals')) return usual;
+  return level === 'first' ? 'threshold' : 'interval';
+};
+
+/** `amount` of a station at the slot's load. `effort` is for an erg, unless the slot has intervals. */
 export function stationLine(code, { amount, effort = 'race', cued = true }, context) {
   if (!context.can(code)) return substituteLine(code, { amount, cued, context });
   const { loadShare } = context.slot.doses[code];
   return {
     ...station(code, { amount, note: cued ? context.vary(STATION_SETS[code].cues) : '' }),
     ...(loadShare && { loadShare: ofRaceLoad(loadShare) }),
-    ...(isErg(code) && { effort }),
+    ...(isErg(code) && { effort: ergEffortOf(effort, context) }),
   };
 }

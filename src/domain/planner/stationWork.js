@@ -15,11 +15,11 @@ const EMOM_MINUTES = { least: 4, most: 14 };
 
 const setCountOf = ({ total, setSize }) => Math.max(1, Math.round(total / setSize));
 
-function straightSets(code, context, effort) {
+function straightSets(code, context) {
   const dose = context.slot.doses[code];
   const sets = setCountOf(dose);
   return {
-    ...stationLine(code, { amount: dose.setSize, effort }, context),
+    ...stationLine(code, { amount: dose.setSize, effort: 'steady' }, context),
     ...(sets > 1 && { sets, restSec: STATION_SETS[code].restSec }),
   };
 }
@@ -89,15 +89,13 @@ function circuit(codes, context) {
 
 /** Sleds while the legs are fresh, then ergs, then the rest, and wall balls last as in the race. */
 export function stationWork(context) {
-  const { slot, level } = context;
+  const { slot } = context;
   const codes = stationsOf(context);
-  const fast = level === 'first' ? 'threshold' : 'interval';
-  const effort = slot.features.includes('ergIntervals') ? fast : 'steady';
   const others = codes.filter((code) => !isSled(code) && !isErg(code) && code !== 'wallBall');
   const alike = Object.values(groupBy(others, (code) => setCountOf(slot.doses[code])));
   return [
     ...codes.filter(isSled).map((code) => straightSets(code, context)),
-    ...codes.filter(isErg).map((code) => straightSets(code, context, effort)),
+    ...codes.filter(isErg).map((code) => straightSets(code, context)),
     ...alike.flatMap((same) => chunk(same, 2)).flatMap((pair) => circuit(pair, context)),
     ...(codes.includes('wallBall') ? wallBalls(context) : []),
   ];

@@ -258,7 +258,7 @@ function firstWholeWeek(weeks, { pattern, firstDay }) {
     (week) =>
       week.length === pattern.length &&
       week.at(-1).day >= firstDay &&
-      !week.some(({ comeback, quiet }) => comeback || quiet),
+      !week.some(({ comeback, quiet, awayKit }) => comeback || quiet || awayKit),
   );
   return whole?.[0].week ?? Infinity;
 }

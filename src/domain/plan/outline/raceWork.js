@@ -1,4 +1,5 @@
 // Rules 14, 17 and 23: the load of each station, and the work that makes a session like the race.
+import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 import { DIVISIONS } from '../../../data/race.js';
@@ -11,7 +12,6 @@ import { RACE_LOAD, isSled } from '../thresholds.js';
 const FIRST_SHARES = [0.7, 0.8, 0.9];
 const AT_RACE_LOAD_FROM = 0.6;
 const SLED_OVERLOAD = { build: 1.1, specific: 1.2 };
-const ERG_INTERVALS_EVERY_DAYS = 7;
 
 const isPastBase = ({ phase }) => phase === 'build' || phase === 'specific';
 const isTraining = ({ kind }) => SLOT_KINDS[kind].purpose === 'training';
@@ -45,6 +45,18 @@ function withLoads(drafts, plan) {
   return drafts.map((draft) => ({ ...draft, doses: mapValues(draft.doses, withLoad(draft)) }));
 }
 
+// One a week: on a gym day if that has an erg, and else between the runs.
+function ergIntervalDays(drafts, { timed }) {
+  const hasErg = ({ doses, awayKit }) =>
+    !awayKit && timed.some((code) => isErg(code) && doses[code]);
+  const open = drafts.filter(
+    (one) => hasErg(one) && isPastBase(one) && isTraining(one) && !one.quiet,
+  );
+  return Object.values(groupBy(open, 'week')).map(
+    (week) => week.find(({ kind }) => !isRaceLike(kind)) ?? week[0],
+  );
+}
+
 // One early enough to arrange a visit, and one while there is still time for a second.
 function sledReminders(drafts, { options, firstDay }) {
   if (!options.equipment || options.equipment.includes('sled')) return [];
@@ -61,18 +73,12 @@ function sledReminders(drafts, { options, firstDay }) {
 export function addRaceWork(drafts, plan) {
   const reminders = sledReminders(drafts, plan);
   const runs = !plan.options.avoid.includes('running');
-  let lastIntervalsDay = -Infinity;
+  const intervals = ergIntervalDays(drafts, plan);
   const featured = drafts.map((draft) => {
-    const { kind, doses, day } = draft;
-    const hasErg = plan.timed.some((code) => isErg(code) && doses[code]) && !draft.awayKit;
-    const due = day - lastIntervalsDay >= ERG_INTERVALS_EVERY_DAYS;
-    const suits = !isRaceLike(kind) && !draft.deload;
-    const ergIntervals =
-      hasErg && isPastBase(draft) && isTraining(draft) && !draft.quiet && (due || suits);
-    if (ergIntervals) lastIntervalsDay = day;
+    const { kind, doses } = draft;
     const features = {
       wallBallsAfterRun: runs && isRaceLike(kind) && doses.wallBall,
-      ergIntervals,
+      ergIntervals: intervals.includes(draft),
       findSled: reminders.includes(draft),
     };
     return { ...draft, features: Object.keys(pickBy(features)) };

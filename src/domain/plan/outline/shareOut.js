@@ -105,9 +105,12 @@ export function runThatFits(draft, options) {
 export const runMinutesOf = (drafts, options) =>
   sumBy(drafts, ({ kind, runM }) => runM * minutesPerM(kind, options));
 
-/** Seconds of a session that its running, warm-up and cool-down leave for the gym. */
+/** A session's minutes less its drills and cool-down. */
+export const workingMinutesOf = ({ minutes }) => minutes - clamp(minutes * 0.14, 4, 9);
+
+/** Seconds of a session that are left for the gym once its running is done. */
 export const gymSecondsOf = (draft, options) =>
-  60 * (draft.minutes - runMinutesOf([draft], options) - clamp(draft.minutes * 0.14, 4, 9));
+  60 * (workingMinutesOf(draft) - runMinutesOf([draft], options));
 
 // Rule 22: where the athlete allows one longer session, it builds towards their race time.
 function longerSessionMinutes({ kind, progress = 0, phase, deload, comeback }, options) {

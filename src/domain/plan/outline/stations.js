@@ -2,6 +2,7 @@
 import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
 import intersection from 'lodash/intersection.js';
+import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
 import union from 'lodash/union.js';
@@ -56,7 +57,7 @@ function testedStations(draft, { plan, toTest, biggestSession }) {
 }
 
 /** What cannot wait for a later session. */
-function neededStations(draft, { next, besideHalfSimulation, lastDays, peaked, plan }) {
+function neededStations(draft, { next, besideHalfSimulation, ergWeek, lastDays, peaked, plan }) {
   const { calendar, trainable, focus } = plan;
   const { suits } = CARRIERS[draft.kind];
   const monday = calendar.mondayOf(draft.week);
@@ -77,7 +78,11 @@ function neededStations(draft, { next, besideHalfSimulation, lastDays, peaked, p
   const owed = trainable.filter(
     (code) => draft.lastPeak && lastChance && !peaked.has(code) && lastDays.get(code) < monday,
   );
-  return intersection(union(always, overdue, weekly, owed), trainable);
+  const needed = intersection(union(always, overdue, weekly, owed), trainable);
+  // Past base, every week has an erg for its intervals.
+  const ergDue = pastBase && ergWeek !== draft.week && (lastChance || suits.some(isErg));
+  const erg = minBy(plan.timed.filter(isErg), (code) => lastDays.get(code));
+  return ergDue && erg && !needed.some(isErg) ? [...needed, erg] : needed;
 }
 
 // After what cannot wait comes what this day of the week has gone longest without, so that every
@@ -129,12 +134,14 @@ export function assignStations(drafts, plan) {
     toTest: new Set(plan.untested),
     peaked: new Set(),
     biggestSession: {},
+    ergWeek: null,
   };
 
   function withStations(draft, _, week) {
     const next = carriers[carriers.indexOf(draft) + 1];
     const besideHalfSimulation = week.some(({ kind }) => kind === 'halfSimulation');
     const chosen = stationsOf(draft, { ...memory, next, besideHalfSimulation });
+    if (draft.kind in CARRIERS && chosen.some(isErg)) memory.ergWeek = draft.week;
     for (const code of chosen) {
       memory.lastDays.set(code, draft.day);
       if (!isSimulation(draft.kind)) memory.lastInRole.set(`${draft.role} ${code}`, draft.day);

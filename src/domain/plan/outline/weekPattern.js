@@ -99,8 +99,8 @@ export function weekPattern({ options, calendar }) {
     const placings = ordersOf(weekdays, keyRoles.length).map((order) => zipObject(keyRoles, order));
     const key = minBy(placings, (placing) => awkwardness(placing, life));
     const trained = sortBy(union(weekdays, taken));
-    // Other things being equal, a block has a session on its first day.
-    const startsLate = 3 * !trained.includes(calendar.weekdayOn(0));
+    // Unless hard days would crowd, a block has a session on its first day.
+    const startsLate = 12 * !trained.includes(calendar.weekdayOn(0));
     return { weekdays, key, cost: bunching(trained) + awkwardness(key, life) + startsLate };
   });
   const { weekdays, key } = minBy(weeks, 'cost');
