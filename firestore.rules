@@ -109,19 +109,22 @@ service cloud.firestore {
           && (sent().deleted ? holdsOnly(sent(), []) : fitsTargets(sent()));
       }
       function fitsTargets(data) {
-        return holdsOnly(data, ['metric', 'baselineSec', 'baselineKind', 'baselineDistanceM',
-              'baselineDate', 'baselineDivision', 'targetSec', 'targetTyped', 'baselinesAside',
+        return holdsOnly(data, ['metric', 'baselineSec', 'baselineKind', 'baselineDate',
+              'baselineDivision', 'otherBaseline', 'targetSec', 'targetTyped', 'baselinesAside',
               'goalsAside'])
           && data.metric in ['raceTotal', 'run1k', 'skiErg', 'sledPush', 'sledPull',
               'burpeeBroadJump', 'row', 'farmersCarry', 'sandbagLunge', 'wallBall']
           && (data.get('baselineSec', null) == null || whole(data.baselineSec, 1, 86400))
           && (!('baselineKind' in data) || data.baselineKind in ['fresh', 'raceDay'])
-          && (data.get('baselineDistanceM', null) == null || amount(data.baselineDistanceM, 1,
-              300000))
           && (data.get('baselineDate', null) == null || isDay(data.baselineDate))
           && (data.get('baselineDivision', null) == null || data.baselineDivision in ['openWomen',
               'openMen', 'proWomen', 'proMen', 'doublesWomen', 'doublesMen', 'doublesMixed',
               'proDoublesWomen', 'proDoublesMen'])
+          && (data.get('otherBaseline', null) == null || (data.otherBaseline.keys().hasOnly(['sec',
+              'distanceM', 'date'])
+            && whole(data.otherBaseline.sec, 1, 86400)
+            && amount(data.otherBaseline.distanceM, 1, 300000)
+            && (data.otherBaseline.get('date', null) == null || isDay(data.otherBaseline.date))))
           && whole(data.targetSec, 1, 86400)
           && (!('targetTyped' in data) || data.targetTyped is bool)
           && (!('baselinesAside' in data) || listUpTo(data.baselinesAside, 9))

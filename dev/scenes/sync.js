@@ -73,7 +73,7 @@ export default [
       await button(page, /^Error report/).scrollIntoViewIfNeeded();
       await shot('your-data');
       await button(page, /^Error report/).click();
-      await button(page, 'Share report').waitFor();
+      await button(page, 'Share error report').waitFor();
       await shot('error-report');
     },
   },

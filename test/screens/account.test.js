@@ -53,10 +53,42 @@ test('offline, deleting the account says that nothing was deleted', async () => 
   expect(await screen.findByText(/Nothing was deleted/)).toBeOnTheScreen();
 });
 
-test('a screen that fails to draw can be opened again', async () => {
+test('offline, the export first says what it would leave out', async () => {
+  const device = await renderApp({ changes: onboardedAthlete(), route: Routes.Settings });
+  await act(async () => device.setOnline(false));
+  await press(screen.getByText('Export my data'));
+  expect(await screen.findByText(/^Changes on other devices/)).toBeOnTheScreen();
+  expect(device.sharedFiles).toEqual([]);
+  await press(screen.getByLabelText('Export anyway'));
+  expect(JSON.parse(device.sharedFiles[0].text).missing).toHaveLength(1);
+});
+
+test('an error in sync is named as one, and its report is shared from Settings', async () => {
+  const device = await renderApp({ changes: onboardedAthlete(), route: Routes.Settings });
+  device.server.refuses = () => null.crash;
+  await act(device.syncNow);
+  expect(screen.getByText(/^Sync error/)).toBeOnTheScreen();
+  await press(await screen.findByText(/^1 error, last on/));
+  await press(screen.getByLabelText('Share error report'));
+  const { errors } = JSON.parse(device.sharedFiles[0].text);
+  expect(errors).toMatchObject([{ where: 'sync', name: 'TypeError' }]);
+  await press(screen.getByLabelText('Clear'));
+  expect(await screen.findByText('No errors on this device')).toBeOnTheScreen();
+});
+
+test('an error that keeps the account from opening can be shared too', async () => {
+  const device = await renderApp({ changes: onboardedAthlete(), signIn: false });
+  device.server.refuses = () => null.crash;
+  await press(screen.getByLabelText(SIGN_IN));
+  await press(await screen.findByLabelText('Share error report'));
+  expect(device.sharedFiles).toMatchObject([{ name: 'sledline-errors.json' }]);
+});
+
+test('a screen that fails to draw is reported, and can be opened again', async () => {
   console.error.mockImplementation(() => {});
+  const errors = { report: jest.fn() };
   const app = (problems) => (
-    <AppFrame>
+    <AppFrame errors={errors}>
       <MissingSettingsScreen problems={problems} />
     </AppFrame>
   );
@@ -64,4 +96,5 @@ test('a screen that fails to draw can be opened again', async () => {
   screen.rerender(app(['The key is missing.']));
   await press(screen.getByLabelText('Reopen Sledline'));
   expect(screen.getByText('The key is missing.')).toBeOnTheScreen();
+  expect(errors.report).toHaveBeenCalledWith('screen', expect.any(TypeError));
 });

@@ -1,4 +1,4 @@
-// The Sync screen, and a form on a full device.
+// The Sync screen, Recently deleted, and a form on a full device.
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import {
@@ -57,6 +57,60 @@ test('a replaced edit is compared with the current one, restored, and that undon
   await press('Keep current');
   expect(note()).toBe('Theirs');
   expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
+});
+
+test('two versions that differ only in Type are told apart, and each can be restored', async () => {
+  const typed = (type) => aSession('one', { type });
+  const device = await openSync([
+    aBlock('spring'),
+    typed('mixed'),
+    aReplacedEdit(typed('strength')),
+  ]);
+  for (const [replaced, current] of [
+    ['Strength', 'Mixed'],
+    ['Mixed', 'Strength'],
+  ]) {
+    await press(/^Row intervals.*left to restore/);
+    expect(within(screen.getByLabelText('Replaced')).getByText(replaced)).toBeOnTheScreen();
+    expect(within(screen.getByLabelText('Current')).getByText(current)).toBeOnTheScreen();
+    await press('Restore');
+  }
+  expect(device.state('records').plannedSessions.get('one').type).toBe('mixed');
+});
+
+test('returning to a screen finds another phone’s edit, and says that it replaced one', async () => {
+  const titled = (title) => aLog('a', { title });
+  const device = await renderApp({ changes: [...onboardedAthlete(), titled('Mine')] });
+  await press('Settings');
+  await act(async () => device.skip(60_000));
+  device.server.receive([titled('Theirs'), aReplacedEdit(titled('Mine'))]);
+  await press('Back');
+  expect(await screen.findByText('1 replaced edit to review')).toBeOnTheScreen();
+  expect(device.state('records').loggedSessions.get('a').title).toBe('Theirs');
+  await press('Review');
+  expect(screen.getByLabelText(/^Mine.*left to restore/)).toBeOnTheScreen();
+});
+
+test('a deleted log is restored from Settings, and the rest deleted for good', async () => {
+  const logs = ['Row test', 'Easy run', 'Sleds'].map((title, n) =>
+    aLog(`log${n}`, { title, date: '2026-01-05' }),
+  );
+  const device = await renderApp({
+    route: Routes.LogSession,
+    params: { logId: 'log0' },
+    changes: [...onboardedAthlete(), ...logs],
+  });
+  await press('Delete log');
+  await act(() => device.commit(logs.slice(1).map(({ kind, record }) => remove(kind, record))));
+  await press('Settings');
+  await press(/^Recently deleted/);
+  await press(/^Row test.*30 days left/);
+  await press('Restore');
+  await press('Delete all now');
+  await press('Delete for good');
+  expect(screen.getByText('Nothing deleted lately')).toBeOnTheScreen();
+  const { loggedSessions, trash } = device.state('records');
+  expect([...loggedSessions.keys(), ...trash.keys()]).toEqual(['log0']);
 });
 
 test('every kind of replaced edit can be read, a deletion included', async () => {

@@ -67,6 +67,24 @@ test('a session whose block is gone for good comes back in a block of its own', 
   expect(idsOn(phone, SESSIONS)).toEqual(['one']);
 });
 
+test('a session whose block has moved too far to stretch comes back on its first day', async () => {
+  const [phone] = await openTwoPhones(PLAN);
+  await phone.commit([remove(SESSIONS, aSession('one').record)]);
+  await phone.commit([aBlock('spring', { startDate: '2027-09-01', endDate: '2027-10-01' })]);
+  await apply(phone, undeleteChanges, deletedOn(phone)[0]);
+  expect(phone.state('records')[SESSIONS].get('one').date).toBe('2027-09-01');
+});
+
+test('a copy that the server holds damaged can still be deleted for good', async () => {
+  const [phone] = await openTwoPhones([noted]);
+  await phone.commit([remove(LOGS, { id: 'a' })]);
+  await phone.syncNow();
+  phone.server.documents.get(`users/sam/trash/${deletedOn(phone)[0].id}`).kind = 'other';
+  await phone.commit(purgeChanges(deletedOn(phone), phone.state('records')));
+  await phone.syncNow();
+  expect(everythingOf(phone)).not.toContain(NOTE);
+});
+
 test('"Delete now" leaves no word of it on any phone or the server', async () => {
   const [a, b] = await openTwoPhones([noted, aReplacedEdit(noted, { at: 1_800_000_000_000 })]);
   await a.commit([remove(LOGS, { id: 'a' })]);

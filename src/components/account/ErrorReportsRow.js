@@ -1,7 +1,6 @@
 // The failures that this device has recorded, for the athlete to pass on.
 import sumBy from 'lodash/sumBy.js';
 import { useEffect, useState } from 'react';
-import { useNotice } from '../../hooks/useNotice.js';
 import { useStores } from '../../hooks/useStores.js';
 import { formatDay, toDay } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
@@ -9,10 +8,10 @@ import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
 import ListRow from '../kit/ListRow.js';
 import Sheet from '../kit/Sheet.js';
+import ShareReportButton from './ShareReportButton.js';
 
 export default function ErrorReportsRow() {
-  const { errors, shareErrorReport } = useStores();
-  const notify = useNotice();
+  const { errors } = useStores();
   const [reports, setReports] = useState([]);
   const [open, setOpen] = useState(false);
   useEffect(() => errors.watch(setReports), [errors]);
@@ -22,17 +21,13 @@ export default function ErrorReportsRow() {
 
   const latest = formatDay(toDay(reports[0].lastAt));
   const summary = `${countOf(sumBy(reports, 'count'), 'error')}, last on ${latest}`;
-  const share = () =>
-    shareErrorReport().catch(() =>
-      notify({ message: 'Nothing was shared. Try again.', tone: 'error' }),
-    );
   function clear() {
     setOpen(false);
     errors.clear();
   }
   const footer = (
     <>
-      <AppButton icon="share-outline" label="Share report" onPress={share} />
+      <ShareReportButton />
       <AppButton kind="secondary" label="Clear" onPress={clear} />
     </>
   );

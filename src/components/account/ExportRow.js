@@ -44,7 +44,7 @@ export default function ExportRow() {
         visible={partial !== null}
         kind="primary"
         title="This export would not be whole"
-        message="It holds everything on this device, and says what it leaves out:"
+        message="It would hold everything on this device, but leave out:"
         confirmLabel="Export anyway"
         onConfirm={shareAnyway}
         onClose={() => setPartial(null)}

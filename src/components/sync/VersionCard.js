@@ -1,4 +1,5 @@
-// One version of a record in full. Facts that differ from the `other` version's stand out.
+// One version of a record in full. What differs from the `other` version stands out.
+import isEqual from 'lodash/isEqual.js';
 import { describeVersion } from '../../domain/sync/describe.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import ItemLines from '../items/ItemLines.js';
@@ -9,10 +10,15 @@ import FactRow from '../kit/FactRow.js';
 
 const DIFFERS = { tone: 'accent', weight: 'semibold' };
 
+const workOf = ({ id, order, ...work }) => work;
+
 export default function VersionCard({ label, kind, record, other = record, selected }) {
   const library = useLibrary();
   const { title, facts } = describeVersion({ kind, record }, library);
-  const otherFacts = new Map(describeVersion({ kind, record: other }, library).facts);
+  const theirs = describeVersion({ kind, record: other }, library);
+  const otherFacts = new Map(theirs.facts);
+  const lookOf = (item) =>
+    !other.items?.some((each) => isEqual(workOf(each), workOf(item))) && DIFFERS;
 
   return (
     <Card label={label} selected={selected} gap="sm">
@@ -21,7 +27,9 @@ export default function VersionCard({ label, kind, record, other = record, selec
           {label}
         </AppText>
       )}
-      <AppText variant="heading">{title}</AppText>
+      <AppText variant="heading" {...(title !== theirs.title && DIFFERS)}>
+        {title}
+      </AppText>
       {facts.map(([name, value]) => (
         <FactRow
           key={name}
@@ -33,7 +41,7 @@ export default function VersionCard({ label, kind, record, other = record, selec
       {record.items?.length > 0 && (
         <>
           <Divider />
-          <ItemLines work={record} notes />
+          <ItemLines work={record} notes lookOf={lookOf} />
         </>
       )}
     </Card>

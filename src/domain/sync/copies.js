@@ -1,8 +1,9 @@
 // Replaced edits and Recently deleted: versions that are kept for a while, and how they come back.
 import clamp from 'lodash/clamp.js';
 import orderBy from 'lodash/orderBy.js';
-import { DAY_MS } from '../../utils/days.js';
+import { DAY_MS, daysBetween } from '../../utils/days.js';
 import { put, remove } from '../records/changes.js';
+import { LIMITS } from '../records/limits.js';
 import { TRASHED_KINDS, contentOf, keyOf } from './versions.js';
 
 export const KEPT_DAYS = 30;
@@ -51,11 +52,10 @@ export const deletedBlockOf = ({ record }, records) =>
 
 /** The changes that bring back an entry of Recently deleted. */
 export function undeleteChanges(deleted, { records, now }) {
-  const copies = [deleted, ...deleted.sessions];
   return [
-    ...roomFor(deleted, { records, now }),
-    ...copies.map(({ kind, record }) => put(kind, contentOf(record))),
-    ...copies.map((copy) => remove('trash', copy)),
+    ...bringBack(deleted, { records, now }),
+    ...deleted.sessions.map(({ kind, record }) => put(kind, contentOf(record))),
+    ...[deleted, ...deleted.sessions].map((copy) => remove('trash', copy)),
   ];
 }
 
@@ -74,17 +74,20 @@ export function restoreChanges(edit, { records, now }) {
   const goesToTrash = record.deleted && TRASHED_KINDS.includes(kind);
   const displaced = current && !goesToTrash && replacedEdit({ kind, record: current }, now);
   return [
-    ...roomFor(edit, { records, now }),
-    (record.deleted ? remove : put)(kind, contentOf(record)),
+    ...bringBack(edit, { records, now }),
     remove('replaced', edit),
     ...(displaced ? [put('replaced', { ...displaced, byRestore: true })] : []),
   ];
 }
 
-/** A session needs a block that covers its day, and its own may have shrunk or gone. */
-function roomFor(version, { records, now }) {
-  const { blockId, date, deleted } = version.record;
-  if (version.kind !== 'plannedSessions' || deleted) return [];
+/** A session needs a block that covers its day, and its own may have shrunk, moved or gone. */
+function bringBack(version, { records, now }) {
+  const { kind } = version;
+  const content = contentOf(version.record);
+  if (version.record.deleted) return [remove(kind, content)];
+  if (kind !== 'plannedSessions') return [put(kind, content)];
+
+  const { blockId, date } = content;
   const deletedBlock = deletedBlockOf(version, records);
   const block = records.blocks.get(blockId) ??
     deletedBlock?.record ?? {
@@ -96,9 +99,12 @@ function roomFor(version, { records, now }) {
       genStatus: 'none',
       createdAt: now,
     };
-  const [startDate, , endDate] = [block.startDate, block.endDate, date].sort();
+  const [startDate, nearestDay, endDate] = [block.startDate, block.endDate, date].sort();
+  const canStretch = daysBetween(startDate, endDate) < LIMITS.blockDays;
   return [
     ...(deletedBlock ? undeleteChanges(deletedBlock, { records, now }) : []),
-    put('blocks', { ...block, startDate, endDate }),
+    ...(canStretch
+      ? [put('blocks', { ...block, startDate, endDate }), put(kind, content)]
+      : [put(kind, { ...content, date: nearestDay })]),
   ];
 }

@@ -58,7 +58,9 @@ const DESCRIPTIONS = {
     facts: (target) => ({
       Baseline: target.baselineSec && formatDuration(target.baselineSec),
       Timed: target.baselineSec && (target.baselineKind === 'fresh' ? 'Fresh' : 'In a race'),
-      Over: target.baselineDistanceM && `${Math.round(target.baselineDistanceM)} m`,
+      'Recent time':
+        target.otherBaseline &&
+        `${Math.round(target.otherBaseline.distanceM)} m in ${formatDuration(target.otherBaseline.sec)}`,
       'Timed on': fullDay(target.baselineDate),
       Target: formatDuration(target.targetSec),
       'Typed by you': yes(target.targetTyped),

@@ -1,6 +1,7 @@
 // Between sign-in and the app: waiting for the account, or asking to try again.
 import { StyleSheet } from 'react-native';
 import Logo from '../../components/account/Logo.js';
+import ShareReportButton from '../../components/account/ShareReportButton.js';
 import AppButton from '../../components/kit/AppButton.js';
 import AppText from '../../components/kit/AppText.js';
 import EmptyState from '../../components/kit/EmptyState.js';
@@ -10,6 +11,9 @@ import { NOT_OPENED } from '../../domain/sync/accountWords.js';
 import { useStoreState } from '../../hooks/useStores.js';
 
 const WAITS = { opening: 'Fetching your training', deleting: 'Deleting your account and data' };
+const RETRY = { icon: 'refresh', label: 'Retry' };
+const DELETE_AGAIN = { kind: 'danger', label: 'Try deleting again' };
+const REPORTED = [NOT_OPENED.failed, NOT_OPENED.storage];
 
 function headingOf({ status, error, intact }) {
   if (intact) return { icon: 'alert-circle', title: 'Nothing was deleted' };
@@ -25,7 +29,8 @@ export default function OpeningScreen() {
   if (error) {
     const footer = (
       <>
-        <AppButton icon="refresh" label="Retry" onPress={retry} />
+        <AppButton {...(intact ? DELETE_AGAIN : RETRY)} onPress={retry} />
+        {REPORTED.includes(error) && <ShareReportButton kind="secondary" />}
         {intact && <AppButton kind="secondary" label="Keep my account" onPress={keepAccount} />}
         <AppButton kind="text" label="Sign out" onPress={() => signOut({ force: true })} />
       </>

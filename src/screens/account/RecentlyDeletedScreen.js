@@ -62,7 +62,7 @@ export default function RecentlyDeletedScreen() {
         ListHeaderComponent={
           all.length > 0 && (
             <AppText variant="small" tone="secondary" style={styles.about}>
-              {`These count for nothing while they are here, and go for good after ${KEPT_DAYS} days.`}
+              {`These are left out of your plan and progress, and go for good after ${KEPT_DAYS} days.`}
             </AppText>
           )
         }

@@ -20,7 +20,7 @@ export default function SettingsScreen({ navigation }) {
   const { displayName, division, weightUnit, distanceUnit, raceDate } = useProfile();
   const targets = useRecordList('targets');
   const goalSec = useRecord('targets', 'raceTotal')?.targetSec;
-  const timed = targets.filter((target) => target.baselineSec).length;
+  const timed = targets.filter((target) => target.baselineSec ?? target.otherBaseline).length;
   const open = (route) => () => navigation.navigate(route);
   const goal = [
     goalSec && formatDuration(goalSec),

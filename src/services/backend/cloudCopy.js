@@ -62,7 +62,9 @@ export function createCloudCopy({ database, uid, newId }) {
           open(transaction).set(documentPath(uid, version), documentOf(version));
         const found = readStored(kind, await transaction.get(documentPath(uid, entry)), profile);
         const { outcome } = found;
-        if (outcome === 'newer' || (outcome === 'damaged' && !entry.overDamaged)) {
+        // A copy's id names the one version that it can hold, so a damaged one has nothing to lose.
+        const overDamaged = entry.overDamaged || COPY_KINDS.includes(kind);
+        if (outcome === 'newer' || (outcome === 'damaged' && !overDamaged)) {
           return { refusal: outcome };
         }
         const { winner, loser, trashed } = settle(entry, found, { profile, newId });
