@@ -27,9 +27,7 @@ function slotFrom({ lifts = [], features = [], ...slot }, { week, raceStandards 
     doses: mapValues(slot.doses, withShare),
     lifts: lifts.flatMap((lift) => {
       const exercise = findExercise(BUILT_IN_LIBRARY, lift.name);
-      // The brief has no shares, and the planner needs only to know which lifts are loaded.
-      const share = exercise?.measure === 'load' ? 1 : null;
-      return exercise ? { ...lift, exerciseId: exercise.id, share } : [];
+      return exercise ? { ...lift, exerciseId: exercise.id } : [];
     }),
     features: features.map((words) => findKey(SLOT_FEATURES, (each) => each === words)),
   });

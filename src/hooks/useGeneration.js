@@ -58,5 +58,6 @@ export function useAthleteFacts() {
   const logs = useRecordList('loggedSessions');
   const library = useLibrary();
   const today = useToday();
-  return athleteFacts({ profile, targets, logs, library, today });
+  const plannedSessions = useRecords('plannedSessions');
+  return athleteFacts({ profile, targets, logs, library, today, plannedSessions });
 }

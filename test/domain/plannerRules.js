@@ -100,7 +100,8 @@ function* safety({ options, sessions, own, weeks, whole }) {
     const limit = Math.max(highest('minutes') * 1.15, 35 * options.sessionsPerWeek);
     if (sumBy(week, 'minutes') > limit) yield '3: minutes';
   }
-  const statedM = Math.max(options.weeklyRunM ? options.weeklyRunM / 3 : 5000, 2000);
+  const usualM = options.longestRunM ?? (options.weeklyRunM ? options.weeklyRunM / 3 : 5000);
+  const statedM = Math.max(usualM, 2000);
   for (const { day, runM, hard } of sessions) {
     const month = sessions.filter((one) => one.day < day && one.day >= day - 30 && one.runM);
     const longestM = most([
@@ -189,9 +190,8 @@ function* lifts({ options, own, whole, ownCount }) {
   for (const [id, items] of Object.entries(groupBy(own.flatMap(mainLifts), 'exerciseId'))) {
     if (library.get(id).equipment.length === 0) continue;
     const stated = options.lifts?.some(({ exerciseId }) => exerciseId === id);
-    const loaded = (item, index) =>
-      stated ? item.loadKg && item.loadShare : index ? item.loadShare : item.rpe;
-    if (!items.every(loaded)) yield '21: no load';
+    if (!items.every(({ loadKg }) => loadKg)) yield '21: no load';
+    if (items.some(({ loadShare }) => !loadShare !== !stated)) yield '21: a share of no known max';
   }
   const heavy = ({ sets }) => sets.some((set) => exerciseOf(set).heavyLegs && !set.easy);
   if (own.some((one) => one.out > 0 && one.out <= 7 && heavy(one))) yield '8: heavy in race week';

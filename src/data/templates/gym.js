@@ -115,9 +115,9 @@ export const GYM_TEMPLATES = [
     notes: 'Stronger legs make the sleds lighter. Keep it away from the day before a hard run.',
     lines: [
       GYM_WARM_UP,
-      line('backSquat', { sets: 4, reps: 5, restSec: 150 }, TWO_IN_RESERVE),
-      line('romanianDeadlift', { sets: 3, reps: 8, restSec: 120 }, 'Three seconds down.'),
-      line('splitSquat', { sets: 3, reps: 8, restSec: 90 }, 'Each leg.'),
+      line('backSquat', { sets: 4, reps: 5, rpe: 8, restSec: 150 }, TWO_IN_RESERVE),
+      line('romanianDeadlift', { sets: 3, reps: 8, rpe: 7, restSec: 120 }, 'Three seconds down.'),
+      line('splitSquat', { sets: 3, reps: 8, rpe: 7, restSec: 90 }, 'Each leg.'),
       line('calfRaise', { sets: 3, reps: 15, restSec: 60 }, 'Full range, with a pause at the top.'),
       GYM_COOL_DOWN,
     ],
@@ -131,8 +131,8 @@ export const GYM_TEMPLATES = [
     lines: [
       GYM_WARM_UP,
       line('pullUp', { sets: 4, reps: 6, restSec: 120 }, 'Use a band if you need one.'),
-      line('overheadPress', { sets: 3, reps: 8, restSec: 90 }, TWO_IN_RESERVE),
-      line('dumbbellRow', { sets: 3, reps: 10, restSec: 60 }, 'Each arm.'),
+      line('overheadPress', { sets: 3, reps: 8, rpe: 8, restSec: 90 }, TWO_IN_RESERVE),
+      line('dumbbellRow', { sets: 3, reps: 10, rpe: 7, restSec: 60 }, 'Each arm.'),
       line(
         'farmersCarry',
         { sets: 4, distanceM: 50, loadShare: ofRaceLoad(1), restSec: 45 },
@@ -150,11 +150,15 @@ export const GYM_TEMPLATES = [
     notes: 'Everything in one visit, for weeks with a single strength day.',
     lines: [
       GYM_WARM_UP,
-      line('deadlift', { sets: 3, reps: 5, restSec: 150 }, TWO_IN_RESERVE),
-      line('frontSquat', { sets: 3, reps: 6, restSec: 120 }, 'Wall-ball depth, elbows high.'),
+      line('deadlift', { sets: 3, reps: 5, rpe: 8, restSec: 150 }, TWO_IN_RESERVE),
+      line(
+        'frontSquat',
+        { sets: 3, reps: 6, rpe: 7, restSec: 120 },
+        'Wall-ball depth, elbows high.',
+      ),
       ...inRounds({ rounds: 3, restSec: 90 }, [
-        line('pushPress', { reps: 8 }, TWO_IN_RESERVE),
-        line('bentOverRow', { reps: 10 }),
+        line('pushPress', { reps: 8, rpe: 8 }, TWO_IN_RESERVE),
+        line('bentOverRow', { reps: 10, rpe: 7 }),
         line('plank', { durationSec: 45 }),
       ]),
       GYM_COOL_DOWN,

@@ -11,6 +11,7 @@ import { raceDayEquivalent } from '../race/standards.js';
 import { buildScoreboard } from '../scoreboard/scoreboard.js';
 import { athleteLevel } from '../targets/level.js';
 import { pacesOfProjection } from './impliedPaces.js';
+import { loggedLifts } from './liftFacts.js';
 import { GROWTH_WEEKS, LONGEST_RUN_DAYS, RETURN } from './thresholds.js';
 import { runMetres, sessionMinutes } from './volume.js';
 
@@ -59,14 +60,15 @@ function recentVolume(logs, { today, library, paces }) {
 }
 
 /** Plain JSON for the options of `outlineBlock` and `checkPlan`. Paces never come from a goal. */
-export function athleteFacts({ profile, targets, logs, library, today }) {
-  const { division, raceDate } = profile;
+export function athleteFacts({ profile, targets, logs, library, today, plannedSessions }) {
+  const { division, raceDate, weightUnit = 'kg', distanceUnit = 'km' } = profile;
   const { rows, gaps, projection } = buildScoreboard({ division, targets, logs, today });
   const paces = pacesOfProjection(projection);
   return {
     today,
     division,
     raceDate,
+    units: { weightUnit, distanceUnit },
     level: athleteLevel({ profile, projection }),
     newLifter: profile.lifting ? profile.lifting === 'new' : null,
     paces,
@@ -82,6 +84,8 @@ export function athleteFacts({ profile, targets, logs, library, today }) {
         STATION_CODES.map((code) => [code, trainingSecOf(rows[code], projection?.parts[code])]),
       ),
     ),
+    lifts: profile.planPrefs?.lifts ?? [],
+    ...loggedLifts(logs, { today, library, plannedSessions }),
     ...recentVolume(logs, { today, library, paces }),
   };
 }

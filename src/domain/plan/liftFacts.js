@@ -2,13 +2,19 @@
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import maxBy from 'lodash/maxBy.js';
+import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
+import { MENS_DIVISIONS, STARTING_LIFTS, STARTING_SHARES } from '../../data/startingLifts.js';
 import { addDays } from '../../utils/days.js';
 import { estimateOneRepMax } from '../bests/oneRepMax.js';
 import { setsOf } from '../items/sets.js';
+import { stockedLoadKg } from './resolve.js';
+import { isNewLifter } from './substitutes.js';
 
 const REMEMBERED_DAYS = 84;
 const MOST_REPS = 12;
+// However strong the athlete is elsewhere, a lift that they have not shown starts no higher.
+const MOST_OVER_CAUTIOUS = 1.5;
 
 /** The share of a one-rep max that can be lifted this many times: Epley's formula, turned round. */
 export const shareForReps = (reps) => 1 / (1 + reps / 30);
@@ -58,8 +64,35 @@ export function loggedLifts(logs, { today, library, plannedSessions }) {
   };
 }
 
-/** The logged lifts, with the stated `lifts` for those that have no log. */
-export function liftsKnown({ lifts = [], oneRepMaxKg, lastLifts }) {
-  const stated = Object.fromEntries(lifts.map((lift) => [lift.exerciseId, maxOf(lift)]));
-  return { oneRepMaxKg: { ...stated, ...oneRepMaxKg }, lastLifts };
+function cautiousMaxKg(id, athlete) {
+  const { family, maxKg } = STARTING_LIFTS[id];
+  const level = athlete.level ?? 'first';
+  const practice = isNewLifter({ ...athlete, level })
+    ? STARTING_SHARES.newLifter
+    : STARTING_SHARES.level[level];
+  const build = MENS_DIVISIONS.includes(athlete.division) ? 1 : STARTING_SHARES.women[family];
+  return maxKg * practice * build;
+}
+
+/**
+ * { maxKg, known }. A max is `known` from that lift's logs or the athlete's stated `lifts`. Any other
+ * is a guess: from the weakest like lift that is known, else from their level and division. Null for
+ * a lift that there is no guessing.
+ */
+export function liftMaxOf(id, athlete) {
+  const stated = (athlete.lifts ?? []).map((lift) => [lift.exerciseId, maxOf(lift)]);
+  const maxes = { ...Object.fromEntries(stated), ...athlete.oneRepMaxKg };
+  if (maxes[id]) return { maxKg: maxes[id], known: true };
+  if (!STARTING_LIFTS[id]) return null;
+  const ratios = Object.keys(maxes)
+    .filter((other) => STARTING_LIFTS[other]?.family === STARTING_LIFTS[id].family)
+    .map((other) => maxes[other] / cautiousMaxKg(other, athlete));
+  const ratio = Math.min(min(ratios) ?? 1, MOST_OVER_CAUTIOUS);
+  return { maxKg: cautiousMaxKg(id, athlete) * ratio, known: false };
+}
+
+/** The stocked load at which these reps feel like this RPE, or null. */
+export function loadAtRpe({ reps, rpe }, { exercise, athlete, weightUnit }) {
+  const max = liftMaxOf(exercise.id, athlete);
+  return max && stockedLoadKg(max.maxKg * shareForReps(reps + 10 - rpe), { exercise, weightUnit });
 }

@@ -34,12 +34,13 @@ const perLift = (schema) =>
 
 /** What a session is written for, whichever block its slot is in. */
 export const Athlete = v.object({
-  ...v.pick(PlanPrefs, ['equipment', 'avoid', 'emphasis']).entries,
+  ...v.pick(PlanPrefs, ['equipment', 'avoid', 'emphasis', 'lifts']).entries,
   division: oneOf(DIVISIONS),
   level: v.nullish(oneOf(LEVELS), 'first'),
   newLifter: orNull(v.boolean()),
   units: v.optional(v.pick(Profile, ['weightUnit', 'distanceUnit']), METRIC_UNITS),
   paces: orNull(Paces),
+  oneRepMaxKg: perLift(positive),
 });
 
 /** The block, the athlete's preferences and what `athleteFacts` knows. */
@@ -57,7 +58,6 @@ export const OutlineOptions = v.pipe(
     gaps: v.optional(perMetric(v.object({ metric: oneOf(METRICS), sec: v.number() })), () => []),
     untested: orNull(perMetric(oneOf(METRICS))),
     stationSec: v.optional(ByStation, () => ({})),
-    oneRepMaxKg: perLift(positive),
     lastLifts: perLift(LastLift),
     weeklyMinutes: orNull(positive),
     daysMissed: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0)), 0),
@@ -73,8 +73,8 @@ export const OutlineOptions = v.pipe(
 const Dose = v.object({ total: positive, setSize: positive, loadShare: v.optional(positive) });
 
 /**
- * `share` is of the one-rep max. A lift that `finds` its load has none yet, and nor have those
- * after it until it is logged. One with neither `share` nor `finds` is done with body weight.
+ * `share` is of the one-rep max, where that is known. Otherwise the load is a cautious guess, and the
+ * lift's first session `finds` the true one. A lift with no load is done with body weight.
  */
 const Lift = v.object({
   exerciseId: id,

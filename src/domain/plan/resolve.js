@@ -14,6 +14,7 @@ const STEPS = {
   sandbag: { kg: 2.5, lb: 5 },
 };
 const HAND_WEIGHT_STEP = { kg: 2, lb: 5 };
+const LIGHTEST_BAR = { kg: 15, lb: 35 };
 
 const stepOf = ({ equipment = [] }) =>
   STEPS[equipment.find((kit) => STEPS[kit])] ?? HAND_WEIGHT_STEP;
@@ -25,9 +26,10 @@ export const loadStepKg = (exercise, weightUnit) => toKg(stepOf(exercise)[weight
 export function stockedLoadKg(loadKg, { exercise, weightUnit }) {
   const load = fromKg(loadKg, weightUnit);
   const step = stepOf(exercise)[weightUnit];
+  const least = exercise.equipment?.includes('barbell') ? LIGHTEST_BAR[weightUnit] : step;
   const stocked = exercise.equipment?.includes('wallBall')
     ? minBy(BALLS[weightUnit], (size) => Math.abs(size - load))
-    : Math.max(step, toStep(load, step));
+    : Math.max(least, toStep(load, step));
   return toKg(stocked, weightUnit);
 }
 

@@ -39,7 +39,7 @@ export function contextFor(slot, { athlete, library, variant }) {
   const runs = !avoid.includes('running');
   const machine = Object.keys(MACHINES).find(can) ?? 'walk';
   const racePace = racePaceSecPerKm && { nowSecPerKm: racePaceSecPerKm };
-  const facts = { division, paces, stationSec, racePace };
+  const facts = { ...athlete, stationSec, racePace };
   const fill = (lines) => fillLines(lines, { facts, library, units, mileStep: MILE_STEP });
   const asDone = (one) =>
     runs || one.exerciseId !== 'run' ? one : onMachine(one, { machine, paces });

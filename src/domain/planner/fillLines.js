@@ -1,9 +1,11 @@
 // Turns the lines of a template or of the planner into one athlete's work.
 import uniq from 'lodash/uniq.js';
+import { STARTING_LIFTS } from '../../data/startingLifts.js';
 import { toStep } from '../../utils/numbers.js';
 import { fromMetres, toMetres } from '../../utils/units.js';
 import { distanceUnitOf } from '../items/describe.js';
 import { assembleWork, newItem } from '../items/items.js';
+import { loadAtRpe } from '../plan/liftFacts.js';
 import { PACE_ZONES } from '../plan/paces.js';
 import { resolveItem } from '../plan/resolve.js';
 
@@ -18,14 +20,24 @@ function distanceOf({ distanceM = null }, { exercise, units, mileStep }) {
   return toMetres(toStep(fromMetres(distanceM, 'mi'), mileStep), 'mi');
 }
 
+/** A lift that goes by RPE is given the load to try. */
+function loadOf({ loadKg = null, reps, rpe }, { exercise, facts, units: { weightUnit } }) {
+  if (loadKg || !reps || !rpe) return loadKg;
+  return loadAtRpe({ reps, rpe }, { exercise, athlete: facts, weightUnit });
+}
+
 function fillLine({ exerciseId, ...values }, athlete) {
   const exercise = athlete.library.get(exerciseId);
   const { effort, note } = values;
   const byFeel = effort && exercise.category === 'run' && !athlete.facts.paces;
+  const perHand = STARTING_LIFTS[exerciseId]?.perHand;
   const item = newItem(exercise, {
     ...values,
     distanceM: distanceOf(values, { ...athlete, exercise }),
-    note: byFeel ? `${feelOf(effort)} ${note}`.trim() : note,
+    loadKg: loadOf(values, { ...athlete, exercise }),
+    note: [byFeel && feelOf(effort), note, perHand && 'Load is per hand.']
+      .filter(Boolean)
+      .join(' '),
   });
   return resolveItem(item, athlete);
 }

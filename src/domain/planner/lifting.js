@@ -33,14 +33,14 @@ const sideOf = (id) => ONE_SIDED.includes(id) && { perSide: true };
 function loadingOf({ finds, share, loadKg }, { light }) {
   if (finds) {
     const note =
-      'Start light and add load each set, to one that leaves two reps. Log it: your loads come from it.';
+      'A cautious start. Add load each set until two reps are left, and log what you lift.';
     return { rpe: 8, note };
   }
-  if (!share) return { note: loadKg ? '' : 'Three seconds down, a pause, then up fast.' };
-  const loadShare = { of: 'oneRepMax', share };
-  if (light) return { loadShare, note: 'Lighter on purpose. Make every rep quick and tidy.' };
-  if (loadKg) return { loadShare, note: 'If you missed a rep last time, repeat that load.' };
-  return { loadShare, rpe: 8, note: 'Leave two reps. Go up one step once you make them all.' };
+  if (!loadKg && !share) return { note: 'Three seconds down, a pause, then up fast.' };
+  const loadShare = share && { loadShare: { of: 'oneRepMax', share } };
+  if (light) return { ...loadShare, note: 'Lighter on purpose. Make every rep quick and tidy.' };
+  if (share) return { ...loadShare, note: 'If you missed a rep last time, repeat that load.' };
+  return { rpe: 8, note: 'Use more or less if you need to, so that two reps are left.' };
 }
 
 export function mainLifts({ slot, library, can }) {

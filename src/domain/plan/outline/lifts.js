@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
 import { roundTo } from '../../../utils/numbers.js';
 import { BUILT_IN_LIBRARY } from '../../library/library.js';
-import { liftsKnown, shareForReps } from '../liftFacts.js';
+import { liftMaxOf, shareForReps } from '../liftFacts.js';
 import { loadStepKg, stockedLoadKg } from '../resolve.js';
 import { choicesOn, isAllowed, isNewLifter } from '../substitutes.js';
 import { LIFT_TWICE_FROM_SESSIONS } from '../thresholds.js';
@@ -34,21 +34,20 @@ const SCHEMES = {
   bodyweight: [scheme(3, 10, 60), scheme(3, 8, 60), scheme(3, 6, 60)],
 };
 const STAGES = { base: 0, build: 1, specific: 2, taper: 2 };
-// A phase opens with three reps to spare, and no load gets ahead of the strength gained by then.
 const OPENING_SPARE_REPS = 3;
-const WEEKLY_GAIN = { newLifter: 0.025, lifter: 0.005 };
-const UNKNOWN_STEP_SHARE = 0.025;
+// A new lifter gains fast, and a guessed load has room above it.
+const WEEKLY_GAIN = { unproven: 0.025, proven: 0.005 };
 const LIGHT = { share: 0.85, sets: 2, restSec: 75 };
 const MOST_OF_GYM_TIME = 0.5;
 const THIRD_LIFT_FROM_SEC = 1800;
 const MOST_BODYWEIGHT_REPS = 16;
 
-function chooseLift(pattern, { draft, options, known }) {
+function chooseLift(pattern, { draft, options }) {
   const choices = choicesOn(draft, options);
   const allowed = (ids) =>
     ids.map((id) => BUILT_IN_LIBRARY.get(id)).filter((one) => isAllowed(one, choices));
   const loaded = allowed(PATTERNS[pattern].loaded);
-  const exercise = loaded.find(({ id }) => known.oneRepMaxKg[id]) ?? loaded[0];
+  const exercise = loaded.find(({ id }) => liftMaxOf(id, options).known) ?? loaded[0];
   if (exercise) {
     return { exercise, style: exercise.equipment.includes('barbell') ? 'barbell' : 'handWeights' };
   }
@@ -65,42 +64,33 @@ function patternsOf(draft, { pattern, options }) {
     : ['squat', 'hinge'];
 }
 
-/** The next working load, as a share of the one-rep max and in kg where that is known. */
-function nextLoad(exercise, { reps, last, weeks, options, known }) {
-  const maxKg = known.oneRepMaxKg[exercise.id];
+/** The next working load: one step up, unless that gets ahead of the strength gained by then. */
+function nextLoadKg(exercise, { reps, last, weeks, options }) {
+  const { maxKg, known } = liftMaxOf(exercise.id, options);
   const { weightUnit } = options.units;
-  const stocked = (share) =>
-    maxKg ? stockedLoadKg(share * maxKg, { exercise, weightUnit }) / maxKg : share;
-  const step = maxKg ? loadStepKg(exercise, weightUnit) / maxKg : UNKNOWN_STEP_SHARE;
-  const gain = WEEKLY_GAIN[isNewLifter(options) ? 'newLifter' : 'lifter'];
-  const ceiling = shareForReps(reps + 1) * (1 + gain * weeks);
-  const opening = stocked(shareForReps(reps + OPENING_SPARE_REPS));
-  const logged = known.lastLifts[exercise.id];
+  const stepKg = loadStepKg(exercise, weightUnit);
+  const gain = WEEKLY_GAIN[known && !isNewLifter(options) ? 'proven' : 'unproven'];
+  const ceilingKg = maxKg * shareForReps(reps + 1) * (1 + gain * weeks);
+  const openingKg = maxKg * shareForReps(reps + OPENING_SPARE_REPS);
+  const logged = options.lastLifts[exercise.id];
 
-  if (!last && maxKg && logged?.reps === reps) {
-    return stocked(logged.loadKg / maxKg + (logged.made ? step : 0));
-  }
-  if (!last || last.reps < reps) return opening;
-  const raised = last.share + step <= ceiling ? last.share + step : last.share;
-  return stocked(Math.max(opening, raised));
-}
-
-function loadOf(exercise, { share, options, known }) {
-  const maxKg = known.oneRepMaxKg[exercise.id];
-  if (!maxKg) return { loadKg: null, share: roundTo(Math.min(share, 1), 2) };
-  const loadKg = stockedLoadKg(share * maxKg, { exercise, weightUnit: options.units.weightUnit });
-  return { loadKg, share: roundTo(loadKg / maxKg, maxKg > 200 ? 3 : 2) };
+  if (!last && logged?.reps === reps) return logged.loadKg + (logged.made ? stepKg : 0);
+  if (!last || last.reps < reps) return openingKg;
+  // Fewer reps take a load that is as hard as the last one was.
+  const alikeKg = (last.loadKg * shareForReps(reps)) / shareForReps(last.reps);
+  const raisedKg = last.loadKg + stepKg;
+  return Math.max(openingKg, alikeKg, raisedKg <= ceilingKg ? raisedKg : 0);
 }
 
 /** One lift. `history` holds each exercise's last working session, and is brought up to date. */
-function liftOn(draft, { exercise, style, history, ...athlete }) {
+function liftOn(draft, { exercise, style, history, options }) {
   const usual = SCHEMES[style][STAGES[draft.phase]];
   const last = history.get(exercise.id);
   const resting = draft.deload || Boolean(draft.comeback);
   const light = resting || (draft.strength === 'light' && draft.lifting === 'legs');
   // Heavy pulls from the floor cost more recovery than they are worth past three sets.
   const sets = exercise.movements.includes('hinging') ? Math.min(usual.sets, 3) : usual.sets;
-  const extra = Number(athlete.options.emphasis.includes('strength'));
+  const extra = Number(options.emphasis.includes('strength'));
   const lift = {
     exerciseId: exercise.id,
     name: exercise.name,
@@ -116,17 +106,18 @@ function liftOn(draft, { exercise, style, history, ...athlete }) {
     history.set(exercise.id, { reps });
     return { ...lift, reps };
   }
-  if (!history.has(exercise.id) && !athlete.known.oneRepMaxKg[exercise.id]) {
-    history.set(exercise.id, null);
-    return { ...lift, finds: true };
-  }
+  const stocked = (kg) => stockedLoadKg(kg, { exercise, weightUnit: options.units.weightUnit });
   const since = last?.since ?? draft.week;
   const holds = last?.reps === usual.reps && (resting || draft.phase === 'taper');
-  const share = holds
-    ? last.share
-    : nextLoad(exercise, { reps: usual.reps, last, weeks: draft.week - since, ...athlete });
-  if (!resting) history.set(exercise.id, { share, reps: usual.reps, since });
-  return { ...lift, ...loadOf(exercise, { share: share * (light ? LIGHT.share : 1), ...athlete }) };
+  const workingKg = holds
+    ? last.loadKg
+    : stocked(nextLoadKg(exercise, { reps: usual.reps, last, weeks: draft.week - since, options }));
+  const { maxKg, known } = liftMaxOf(exercise.id, options);
+  const finds = !known && !last && !resting;
+  if (!resting) history.set(exercise.id, { loadKg: workingKg, reps: usual.reps, since });
+  const loadKg = light && !finds ? stocked(workingKg * LIGHT.share) : workingKg;
+  const share = known ? roundTo(loadKg / maxKg, maxKg > 200 ? 3 : 2) : null;
+  return { ...lift, loadKg, share, finds };
 }
 
 // A short session keeps its lifts, and gives up rest and then sets.
@@ -143,14 +134,13 @@ function fitted(lifts, seconds) {
 /** The drafts with `lifts`. Loads start from the athlete's own on the first day that is planned. */
 export function assignLifts(drafts, plan) {
   const { options, firstDay } = plan;
-  const athlete = { options, known: liftsKnown(options) };
   const history = new Map();
   return drafts.map((draft) => {
     if (!draft.lifting || draft.day < firstDay) return { ...draft, lifts: [] };
     const lifts = patternsOf(draft, plan)
-      .map((pattern) => chooseLift(pattern, { draft, ...athlete }))
+      .map((pattern) => chooseLift(pattern, { draft, options }))
       .filter(Boolean)
-      .map((choice) => liftOn(draft, { ...choice, ...athlete, history }));
+      .map((choice) => liftOn(draft, { ...choice, options, history }));
     const seconds = Math.max(1, gymSecondsOf(draft, options) * MOST_OF_GYM_TIME);
     return { ...draft, lifts: fitted(lifts, seconds) };
   });
