@@ -10,6 +10,7 @@ import { createCues } from './cues.js';
 import { createDevice } from './deviceCopy.js';
 import { createErrorLog } from './errorLog.js';
 import { createNotifications } from './notifications';
+import { pickFiles } from './pickFiles.js';
 import { forgetSharedFiles, shareFile } from './shareFile';
 import { claimStorage } from './storage';
 import { schedule } from './time.js';
@@ -36,6 +37,7 @@ export function createServices({ settings, credentials, connect }) {
     connection: createConnection(),
     cues: createCues(),
     notifications: createNotifications({ now }),
+    pickFiles,
     shareFile,
     forgetSharedFiles,
     disclosure: settings.disclosure,
