@@ -36,7 +36,7 @@ test('acceptance 1: a new account sets a goal of 1:25:00, and Today shows it as 
 });
 
 test('a first-timer who knows only a 5 km time reaches Today with a sensible goal in 12 taps', async (t) => {
-  const { page } = await openAppFor(t);
+  const { page, login } = await openAppFor(t);
   await page.evaluate('window.taps = 0; addEventListener("pointerdown", () => taps++, true)');
   await choice(page, /^Men Open/).click();
   await button(page, 'Continue').click();
@@ -52,6 +52,11 @@ test('a first-timer who knows only a 5 km time reaches Today with a sensible goa
 
   expect(await wordsIn(page, 'Scoreboard')).toMatch(/Projected finish1:49:\d\d.*Target 1:44:00/);
   expect(await page.evaluate('taps')).toBeLessThanOrEqual(12);
+  const { uid } = await signInAs(login);
+  await eventually(async () => {
+    const run = (await readServer(uid, 'targets')).find(({ metric }) => metric === 'run1k');
+    expect(run).toMatchObject({ otherBaseline: { sec: 1770, distanceM: 5000 } });
+  });
 });
 
 test('a pasted result survives a restart and Back, and reaches the board', async (t) => {

@@ -39,7 +39,7 @@ export const Target = v.object({
   baselineKind,
   baselineDate: orNull(day),
   baselineDivision: orNull(division),
-  otherBaseline: v.nullish(
+  otherBaseline: orNull(
     v.object({ sec: seconds, distanceM: amount(1, LIMITS.distanceM), date: orNull(day) }),
   ),
   targetSec: seconds,

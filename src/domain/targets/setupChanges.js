@@ -94,7 +94,7 @@ export function setupChanges(form, { profile, targets, now }) {
     const named = stored?.baselineSec && {
       baselineDivision: stored.baselineDivision ?? form.division,
     };
-    return !isEqual(record, pick({ ...stored, ...named }, Object.keys(record), 'otherBaseline'));
+    return !isEqual(record, pick({ ...stored, ...named }, Object.keys(record)));
   }
   // The profile is last, because an account with a profile is taken to have its targets.
   return [...targetChanges(choices).filter(differs), ...profileChanges(form, { profile, now })];

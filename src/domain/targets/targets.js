@@ -25,7 +25,7 @@ export function targetRecords(choices) {
   return METRIC_CODES.map((metric) => ({
     id: metric,
     ...baselineFields(metric, baselines[metric] && { division, ...baselines[metric] }),
-    ...(others[metric] && { otherBaseline: { date: null, ...others[metric] } }),
+    otherBaseline: others[metric] ? { date: null, ...others[metric] } : null,
     targetSec: targetSec[metric],
     targetTyped: metric === 'raceTotal' || Boolean(typed[metric]),
     baselinesAside: aside[metric]?.baselines ?? [],
