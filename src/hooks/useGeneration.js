@@ -5,6 +5,7 @@ import { genStatusOf, hasGaps, planOf } from '../domain/generation/openings.js';
 import { progressOf } from '../domain/generation/progress.js';
 import { athleteFacts } from '../domain/plan/athlete.js';
 import { useLibrary, useProfile, useRecordList, useRecords } from './useRecords.js';
+import { useScoreboard } from './useScoreboard.js';
 import { useStoreState } from './useStores.js';
 import { useToday } from './useToday.js';
 import { useStartedSessionIds } from './useUnfinishedLogs.js';
@@ -59,5 +60,6 @@ export function useAthleteFacts() {
   const library = useLibrary();
   const today = useToday();
   const plannedSessions = useRecords('plannedSessions');
-  return athleteFacts({ profile, targets, logs, library, today, plannedSessions });
+  const scoreboard = useScoreboard();
+  return athleteFacts({ profile, targets, logs, library, today, plannedSessions, scoreboard });
 }

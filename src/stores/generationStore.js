@@ -58,7 +58,12 @@ export function createGenerationStore({ services, account, records, sync, drafts
       library: athlete.library(),
       today: toDay(services.now()),
     }),
-    facts: () => athleteFacts({ ...athlete.training(), profile: athlete.profile() }),
+    facts: () =>
+      athleteFacts({
+        ...athlete.training(),
+        profile: athlete.profile(),
+        plannedSessions: records.getState().plannedSessions,
+      }),
   };
 
   async function* askServer(asked, signal) {

@@ -149,6 +149,7 @@ test('a first plan is named and dated through race day, or for 12 weeks with no 
     endDate: '2027-04-17',
   });
   expect(suggested(null)).toMatchObject({ name: 'Training to 4 Apr', endDate: '2027-04-04' });
+  expect(suggested(today).name).toBe('Training to 4 Apr');
   expect(suggested('2028-01-01').name).toBe('Training to 11 Jul');
 });
 

@@ -88,7 +88,7 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
   // Compared as text, so that typing the note does not outline the block again.
   const previewed = useDeferredValue(JSON.stringify(prefs));
   const preview = outlinePlan(useDeferredValue(plan), {
-    facts,
+    facts: useDeferredValue(facts),
     prefs: JSON.parse(previewed),
     replan,
     replacesOwn,

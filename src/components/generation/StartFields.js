@@ -1,6 +1,7 @@
 // The running and the lifts that week 1 starts from.
 import lowerFirst from 'lodash/lowerFirst.js';
 import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
 import { errorsUnder } from '../../domain/generation/lifeForm.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import FieldError from '../fields/FieldError.js';
@@ -41,6 +42,7 @@ export default function StartFields({ form, errors, runningIsFromLogs, onChange 
             value={lift.load}
             onChange={(load) => change({ load })}
             style={styles.load}
+            inputStyle={styles.figure}
           />
           <AppText aria-hidden tone="secondary">
             ×
@@ -53,6 +55,7 @@ export default function StartFields({ form, errors, runningIsFromLogs, onChange 
             value={lift.reps}
             onChange={(reps) => change({ reps })}
             style={styles.reps}
+            inputStyle={styles.figure}
           />
         </Row>
         {error && <FieldError>{error}</FieldError>}
@@ -86,4 +89,8 @@ export default function StartFields({ form, errors, runningIsFromLogs, onChange 
   );
 }
 
-const styles = StyleSheet.create({ load: { width: 84 }, reps: { width: 60 } });
+const styles = StyleSheet.create({
+  load: { width: 76 },
+  reps: { width: 52 },
+  figure: { marginHorizontal: -Spacing.md, textAlign: 'center' },
+});

@@ -38,7 +38,7 @@ function defaultEnd(today, raceDate) {
 
 /** "Race build to 17 Apr", or "Training to 3 Apr" for a block that stops short of a race. */
 export function suggestedName({ startDate, endDate }, raceDate) {
-  const races = raceDate >= startDate && raceDate <= endDate;
+  const races = raceDate > startDate && raceDate <= endDate;
   return `${races ? 'Race build' : 'Training'} to ${formatDay(races ? raceDate : endDate, 'd MMM')}`;
 }
 

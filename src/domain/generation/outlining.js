@@ -10,6 +10,7 @@ import sortBy from 'lodash/sortBy.js';
 import union from 'lodash/union.js';
 import * as v from 'valibot';
 import { addDays, weekdayOf } from '../../utils/days.js';
+import { isSession } from '../items/items.js';
 import { outlineBlock } from '../plan/outline.js';
 import { OutlineOptions } from '../plan/outlineSchemas.js';
 import { commitmentsOf, isCalledOff, isCommitment, lackedBy } from './commitments.js';
@@ -33,7 +34,7 @@ export const optionsOf = ({ startDate, endDate }, { facts, prefs, volume, fromDa
 
 /** Today, or for a replan tomorrow once today's training is done. */
 function firstDayToPlan({ block, logs, today }, { replan }) {
-  const isTraining = (log) => log.date === today && (log.items.length > 0 || log.minutes > 0);
+  const isTraining = (log) => log.date === today && isSession(log);
   const day = replan && logs.some(isTraining) ? addDays(today, 1) : today;
   return day > block.startDate ? day : block.startDate;
 }

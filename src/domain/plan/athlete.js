@@ -60,9 +60,18 @@ function recentVolume(logs, { today, library, paces }) {
 }
 
 /** Plain JSON for the options of `outlineBlock` and `checkPlan`. Paces never come from a goal. */
-export function athleteFacts({ profile, targets, logs, library, today, plannedSessions }) {
+export function athleteFacts({
+  profile,
+  targets,
+  logs,
+  library,
+  today,
+  plannedSessions,
+  scoreboard,
+}) {
   const { division, raceDate, weightUnit = 'kg', distanceUnit = 'km' } = profile;
-  const { rows, gaps, projection } = buildScoreboard({ division, targets, logs, today });
+  const { rows, gaps, projection } =
+    scoreboard ?? buildScoreboard({ division, targets, logs, today });
   const paces = pacesOfProjection(projection);
   return {
     today,
