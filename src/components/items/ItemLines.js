@@ -8,7 +8,7 @@ import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import FactRow from '../kit/FactRow.js';
 
-export default function ItemLines({ work, notes, describe = describeItem }) {
+export default function ItemLines({ work, notes, describe = describeItem, lookOf }) {
   const itemFormat = useItemFormat();
 
   const drawItem = (item, index) => (
@@ -17,6 +17,7 @@ export default function ItemLines({ work, notes, describe = describeItem }) {
         tabular
         label={itemName(item, itemFormat.library)}
         value={describe(item, itemFormat)}
+        {...lookOf?.(item)}
       />
       {notes && item.note ? (
         <AppText variant="caption" tone="muted">

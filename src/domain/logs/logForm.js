@@ -15,7 +15,8 @@ export const newLog = ({ id, now, today, planned }) => ({
   type: planned?.type ?? null,
   purpose: planned?.purpose ?? 'training',
   intensity: planned?.intensity ?? null,
-  minutes: null,
+  // A class is prescribed by its time, so that is prefilled.
+  minutes: (planned?.fixed && planned.minutes) || null,
   source: 'form',
   items: [],
   groups: [],
