@@ -167,7 +167,7 @@ export const BODYWEIGHT = {
   },
   superman: {
     name: 'Supermans',
-    aliases: ['arch-ups'],
+    aliases: ['arch-ups', 'supermen'],
     cue: 'Lift your chest and thighs a little, looking at the floor.',
     measure: 'reps',
     fields: [...COUNTED, 'durationSec'],

@@ -56,7 +56,7 @@ export const CIRCUIT_WORK = {
   },
   boxStepOver: {
     name: 'Box step-overs',
-    aliases: ['step-overs'],
+    aliases: ['step-overs', 'step over box'],
     cue: 'Turn on top of the box, ready to come straight back.',
     measure: 'reps',
     fields: LIFTED,
@@ -90,7 +90,7 @@ export const CIRCUIT_WORK = {
   },
   jumpingLunge: {
     name: 'Jumping lunges',
-    aliases: ['jump lunges', 'lunge jumps', 'split jumps'],
+    aliases: ['jump lunges', 'lunge jumps', 'split jumps', 'split squat jumps'],
     cue: 'Change legs in the air and land softly.',
     measure: 'reps',
     fields: [...COUNTED, 'durationSec'],

@@ -181,7 +181,7 @@ export const CONDITIONING = {
   },
   jumpSquat: {
     name: 'Jump squats',
-    aliases: ['squat jumps'],
+    aliases: ['squat jumps', 'jumping squats'],
     cue: 'Squat to race depth and land straight into the next one.',
     measure: 'reps',
     fields: COUNTED,

@@ -191,7 +191,7 @@ export const LIFTS = {
   },
   reverseLunge: {
     name: 'Reverse lunges',
-    aliases: ['backward lunges', 'step-back lunges'],
+    aliases: ['backward lunges', 'step-back lunges', 'back lunges'],
     cue: 'Step back softly and stand through the front heel.',
     measure: 'reps',
     fields: LIFTED,
@@ -215,7 +215,7 @@ export const LIFTS = {
   },
   overheadLunge: {
     name: 'Overhead lunges',
-    aliases: ['overhead walking lunges'],
+    aliases: ['overhead walking lunges', 'OH lunges'],
     cue: 'Lock the weight over your shoulder before you step.',
     measure: 'reps',
     fields: [...LIFTED, 'distanceM'],

@@ -16,7 +16,7 @@ export const STATION_WORK = {
   },
   sledPush: {
     name: 'Sled push',
-    aliases: ['prowler', 'prowler push', 'push sled'],
+    aliases: ['prowler', 'prowler push', 'push sled', 'sled sprint'],
     cue: 'Get low, lock your arms and keep short steps coming.',
     measure: 'distance',
     fields: HAULED,

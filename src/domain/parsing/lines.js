@@ -4,7 +4,7 @@ import { inDigits } from '../library/numberWords.js';
 
 const MARGIN = /^\s*(?:[-–—•◦▪‣·>]\s*|\*\s+|(?:\d\d?|[a-h]\d?)[.)]\s+)?(?:\[[ x]?\]\s*)?/;
 export const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
-export const RULED_LINE = /^\s*[-=_*–—]{3,}\s*$/;
+const RULED_LINE = /^\s*[-=_*–—]{3,}\s*$/;
 const CIRCUIT = String.raw`[([]([^()[\]]*(?:[+&]|, | and | / )[^()[\]]*)[)\]]`;
 const COUNT_FIRST = new RegExp(String.raw`\b(\d+) ?(?:x|rounds(?: of)?) ?${CIRCUIT}`, 'g');
 const COUNT_LAST = new RegExp(String.raw`${CIRCUIT} ?x ?(\d+)(?: rounds)?(?![.,:]?\w)`, 'g');

@@ -5,19 +5,23 @@ import { assembleWork } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { resolveItem } from '../plan/resolve.js';
 import { LIMITS } from '../records/limits.js';
-import { orRefusal, quote } from './refusal.js';
+import { orRefusal } from './refusal.js';
 import { gatherBlocks } from './workout/blocks.js';
 import { itemsOf } from './workout/groups.js';
+import { tokensFor, withLegends } from './workout/legend.js';
 import { askAmounts, withMembers } from './workout/members.js';
 import { impliedBy } from './workout/naming.js';
 import { withNeighbours } from './workout/neighbours.js';
+import { withParts } from './workout/parts.js';
 import { startReport } from './workout/report.js';
 import { placeRests } from './workout/rests.js';
-import { FIGURE, fits, spanOf, typedOf } from './workout/shapes.js';
+import { FIGURE, fits, spanOf } from './workout/shapes.js';
 import { plainLines } from './workout/spelling.js';
 import { hasAmount, isWork, statementsOf } from './workout/statements.js';
 import { linesAside, readTogether } from './workout/subjects.js';
 import { tokensOf } from './workout/tokens.js';
+import { isPlaceholder, reportUnread } from './workout/unread.js';
+import { withWindows } from './workout/windows.js';
 
 const MOST_CHARACTERS = 8000;
 const METRIC = { weightUnit: 'kg', distanceUnit: 'km' };
@@ -31,34 +35,46 @@ const NOTHING = {
   newExercises: [],
 };
 
-function readStatements(lines, { library, report }) {
+/** The "station" in a list of rounds, when "Round 1: ski" and the like follow to name it. */
+function filledPlaceholder(statements) {
+  const place = statements.findIndex(({ label }) => label?.type === 'turn');
+  return statements.slice(0, Math.max(place, 0)).findLast(isPlaceholder);
+}
+
+function readStatements(lines, context) {
+  const { library, division, report } = context;
   for (const line of lines) {
-    const tokens = orRefusal(() => tokensOf(line, library));
+    const tokens = orRefusal(() => tokensOf(line, context));
     if (tokens.error) report.doubt(line, tokens.error);
     line.tokens = tokens.error ? [] : tokens;
   }
   const aside = linesAside(lines);
-  const statements = readTogether(
-    lines.flatMap((line) => (aside.has(line) ? [] : statementsOf(line, line.tokens))),
-  );
-  for (const { type, line, tokens } of statements) {
-    if (type === 'heading' || type === 'remark') tokens.forEach(report.note);
-    if (type === 'doubt')
-      report.doubt(line, `Can’t read ${quote({ text: typedOf(spanOf(tokens)) })} as work`);
+  const said = lines
+    .filter((line) => !aside.has(line))
+    .flatMap((line) => statementsOf(line, tokensFor(line, division)));
+  const statements = readTogether(withLegends(said, library));
+  const filled = filledPlaceholder(statements);
+  for (const statement of statements) {
+    if (['heading', 'remark'].includes(statement.type)) statement.tokens.forEach(report.note);
+    if (statement.type === 'doubt' && statement !== filled) reportUnread(statement, context);
   }
   return statements;
 }
 
 function readItems(statements, context) {
   const { report } = context;
-  const gathered = gatherBlocks(statements, report).map((block) => withMembers(block, context));
+  const gathered = withParts(gatherBlocks(statements, report), report).map((block) =>
+    withMembers(block, context),
+  );
   placeRests(gathered, report);
   for (const { headers, members } of gathered) {
     if (members.length === 0) headers.forEach(({ line }) => report.note(spanOf(line.tokens)));
   }
   const blocks = gathered
     .filter(({ members }) => members.length > 0)
-    .flatMap((block) => withNeighbours(block, report));
+    .flatMap((block) =>
+      withNeighbours(block, { placeholder: filledPlaceholder(statements), report }),
+    );
   const items = blocks.flatMap((block, index) =>
     itemsOf(block, {
       id: `g${index + 1}`,
@@ -124,8 +140,8 @@ export function readQuickAdd(text, options = {}) {
   const division = options.division ?? facts?.division ?? 'openMen';
   const report = startReport(library);
 
-  const lines = plainLines(text);
-  const statements = readStatements(lines, { library, report });
+  const lines = withWindows(plainLines(text));
+  const statements = readStatements(lines, { library, units, division, report });
   const works = statements.filter(isWork);
   const inList = works.length > 1 || statements.some(({ type }) => type === 'format');
   const implied = impliedBy(lines, works, library);
@@ -141,7 +157,9 @@ export function readQuickAdd(text, options = {}) {
     ...statements
       .filter(({ type }) => !['heading', 'remark'].includes(type))
       .map(({ line }) => line),
-    ...works.flatMap(({ parts }) => parts.map(({ tokens }) => tokens[0].line)),
+    ...works.flatMap(({ parts }) =>
+      parts.filter(({ isLabel }) => !isLabel).map(({ tokens }) => tokens[0].line),
+    ),
   ]);
   const said = report.finish(lines, working);
   const athlete = { library, units, date, facts: { ...facts, division } };

@@ -1,37 +1,26 @@
 // Step 6. Gathers statements into blocks of { format, header, entries }: lists of work and rests
-// that are done in one way. Work under no header makes a block with an empty format.
+// that are done in one way. Work under no header makes a block with an empty format. Its `section`
+// is the heading above its header, and its `heading` the last one above its work.
 import isEqual from 'lodash/isEqual.js';
 import { choice, quote } from '../refusal.js';
+import {
+  askReach,
+  headingEnds,
+  isChipper,
+  isNested,
+  joinSpaced,
+  layoutEnds,
+  worksOf,
+} from './layout.js';
 import { fits, spanOf, typedOf, WORK } from './shapes.js';
-import { isNamed, isWork, tokensIn } from './statements.js';
+import { idsIn, isNamed, isWork, tokensIn } from './statements.js';
 
-export const worksOf = (block) => block?.entries.filter(isWork) ?? [];
-
-const names = (work, id) => tokensIn(work).some(({ exerciseId }) => exerciseId === id);
+const names = (work, id) => idsIn(work).includes(id);
 const agrees = (format, more) =>
   Object.keys(more).every(
     (key) => !(key in format) || (key !== 'ladder' && isEqual(format[key], more[key])),
   );
-/** "For time" above a plain list covers all that follows. */
-const isChipper = (block) =>
-  block?.format.kind === 'forTime' && !block.format.rounds && !block.format.ladder;
 const isFootnote = ({ capSec, result, ...others }) => Object.keys(others).length === 0;
-
-function layoutEnds(line, block) {
-  const listed = block.entries
-    .map((entry) => entry.line)
-    .filter((each) => each !== block.header?.line);
-  if (worksOf(block).length === 0 || isChipper(block)) return false;
-  if (!block.header) return line.gap > 1;
-  if (listed.length === 0) return line.depth <= block.header.line.depth;
-  return (
-    line.depth < listed[0].depth - 1 ||
-    listed.every(({ gap }, index) => line.gap > gap || (index === 0 && listed.length > 1)) ||
-    (Boolean(line.numbering) &&
-      line.numbering === block.header.line.numbering &&
-      !listed[0].numbering)
-  );
-}
 
 function begin(state, header = null) {
   state.open = {
@@ -39,7 +28,9 @@ function begin(state, header = null) {
     header,
     headers: header ? [header] : [],
     entries: [],
+    section: state.heading,
   };
+  state.ladder = null;
   state.blocks.push(state.open);
 }
 
@@ -47,6 +38,22 @@ function extend(block, statement) {
   Object.assign(block.format, statement.format);
   block.header ??= statement;
   block.headers.push(statement);
+}
+
+/** "21-15-9 swings" straight under "50-40-30 wall balls" gives the same rounds other counts. */
+function sharesRounds({ format, line }, { open, next }) {
+  const works = worksOf(open);
+  return (
+    Object.keys(format).length === 1 &&
+    Boolean(format.ladder) &&
+    isWork(open?.entries.at(-1)) &&
+    (open.format.ladder ? [open.format.ladder] : works.map(tokensIn)).every(
+      ([{ steps }]) => steps?.length === format.ladder[0].steps.length,
+    ) &&
+    isWork(next) &&
+    !line.numbering &&
+    !works.some((work) => idsIn(next).some((id) => names(work, id)))
+  );
 }
 
 function addFormat(statement, state, next) {
@@ -59,7 +66,14 @@ function addFormat(statement, state, next) {
 
   if (open?.header && worksOf(open).length === 0 && agrees(open.format, format))
     return extend(open, statement);
-  if (isFootnote(format) && last && !statement.trails) {
+  if (sharesRounds(statement, { open, next })) {
+    state.ladder = format.ladder;
+    if (!open.format.ladder) extend(open, statement);
+    return undefined;
+  }
+  const opensNext =
+    !format.result && next && (state.heading || (line.gap > 1 && next.line.gap === 1));
+  if (isFootnote(format) && last && !statement.trails && !opensNext) {
     const timed = blocks.findLast((block) => block.header) ?? last;
     if (!agrees(timed.format, format))
       return report.doubt(line, 'The work above already has its time');
@@ -78,10 +92,11 @@ function addFormat(statement, state, next) {
   }
   if (looksBack && last) {
     state.open = null;
+    joinSpaced(blocks);
     if (agrees(last.format, format) && !last.format.rounds) return extend(last, statement);
     return report.doubt(line, 'Rounds inside rounds can’t be stored. Write each list out');
   }
-  if (open?.header && line.depth > open.header.line.depth && !isChipper(open)) {
+  if (isNested(line, open)) {
     report.doubt(line, 'Rounds inside rounds can’t be stored. Write each list out');
   }
   // In "For time: run, then 3 rounds of…" the rounds are what is timed.
@@ -125,28 +140,6 @@ function addBreak({ opener, line }, state, next) {
   state.open = null;
 }
 
-/** "4 rounds 800m run", with the wall balls on the next line. */
-function askReach(work, { blocks, report }) {
-  const above = blocks.at(-1);
-  const [only, second] = above?.entries ?? [];
-  if (!above?.header || above.header.trails || second || only?.line !== above.header.line) return;
-  if (
-    work.line.number !== only.line.number + 1 ||
-    fits(tokensIn(work), 'times|sets') ||
-    fits(only.line.tokens, 'end') ||
-    !isWork(only) ||
-    work.opener !== 'line'
-  )
-    return;
-  const first = spanOf(only.parts[0].tokens);
-  const end = { line: only.line, start: only.line.typed.length, end: only.line.typed.length };
-  report.doubt(
-    only.line,
-    `Does ${quote({ text: typedOf(above.header) })} cover the lines below too?`,
-    [choice('Those too', first, `\n${typedOf(first)}`), choice('This line only', end, '\n')],
-  );
-}
-
 function addWork(work, state) {
   const tokens = tokensIn(work);
   const headed = state.blocks.findLast((block) => block.header);
@@ -167,14 +160,23 @@ function addWork(work, state) {
     headed.entries.push(work);
     return;
   }
-  const isBookend = names(work, 'coolDown') || (names(work, 'warmUp') && !state.open?.header);
+  // "Accumulate 100m of sled push throughout" is done once, whichever list it stands in.
+  if (state.open && work.line.tokens.some(({ once }) => once)) {
+    state.blocks.push({ format: {}, header: null, headers: [], entries: [work] });
+    return;
+  }
+  const isBookend =
+    names(work, 'coolDown') ||
+    (names(work, 'warmUp') && !state.open?.header && !work.needsNoAmount);
   const isListed = work.parts.some(({ opener }) => opener === 'dot');
   if (isBookend && !isListed && worksOf(state.open).length > 0) state.open = null;
   if (!state.open) {
     if (!isBookend) askReach(work, state);
     begin(state);
   }
-  state.open.entries.push({ ...work, label: state.label });
+  if (worksOf(state.open).length === 0) state.open.heading = state.heading;
+  state.heading = null;
+  state.open.entries.push({ ...work, label: state.label, ladder: state.ladder });
   if (isBookend && !state.open.header) state.open = null;
 }
 
@@ -188,16 +190,8 @@ function addRest(rest, state) {
 }
 
 function addHeading(heading, state) {
-  const { open } = state;
-  const isInList =
-    open?.header &&
-    heading.line.depth > open.header.line.depth &&
-    !fits(heading.tokens, 'section|bookend');
-  const labelsLine =
-    heading.line.tokens.at(-1).type !== 'colon' &&
-    fits(heading.line.tokens, `colon .* (${WORK}|rest)`) &&
-    !fits(heading.tokens, 'section|bookend|exercise');
-  if (worksOf(open).length > 0 && !isInList && !labelsLine) state.open = null;
+  if (headingEnds(heading, state.open)) state.open = null;
+  state.heading = heading;
 }
 
 const STEPS = {
@@ -216,9 +210,13 @@ const STEPS = {
 /** A header with nothing under it, as "3 rounds" below its list, is for the block above. */
 function withoutEmpty(blocks, report) {
   const filled = [];
-  for (const block of blocks) {
+  for (const [index, block] of blocks.entries()) {
     const above = filled.at(-1);
+    const { kind, rounds } = block.format;
+    const announced = blocks.slice(index + 1).filter(({ format }) => kind && format.kind === kind);
     if (worksOf(block).length > 0) filled.push(block);
+    else if (announced.length === rounds && block.entries.length === 0)
+      report.note(spanOf(block.header.line.tokens));
     else if (
       above &&
       agrees(above.format, block.format) &&

@@ -51,7 +51,8 @@ export function emomFields(block, report) {
   const intervals = totalSec ? totalSec / intervalSec : format.intervals;
   const doubt = (reason) => report.doubt(header.line, reason);
 
-  const slots = members.map(({ work }) => work.label ?? (work.line.numbering ? work.line : work));
+  const isListed = members.some(({ work }) => work.line !== members[0].work.line);
+  const slots = members.map(({ work }) => work.label ?? (isListed ? work.line : work));
   if (inTurn && uniq(slots).length < members.length)
     doubt('An interval that takes its turn can hold only one exercise');
   if (

@@ -7,9 +7,9 @@ import { isAmount } from '../amounts.js';
 import { readAmounts } from '../clauseItem.js';
 import { quote, refuse } from '../refusal.js';
 import { isPaced, isSteady } from '../speeds.js';
-import { isBookend } from './naming.js';
 import { settleFigures } from './settle.js';
 import { firstOf, fits, is, typedOf } from './shapes.js';
+import { isBookend } from './statements.js';
 
 const EASY_EFFORTS = ['easy', 'zone1', 'zone2'];
 const EFFORT_IN_NAME = [
@@ -58,11 +58,17 @@ const MARKS = {
       ...(token.exerciseId === 'warmUp' && { warmUp: true }),
     };
   },
-  name: ({ text }) => EFFORT_IN_NAME.find(([pattern]) => pattern.test(text))?.[1] ?? {},
+  field: () => ({}),
+  name({ text }, { tokens }) {
+    const [, effort = {}] = EFFORT_IN_NAME.find(([pattern]) => pattern.test(text)) ?? [];
+    return fits(tokens, 'easy|effort') || tokens.some(isBookend) ? {} : effort;
+  },
 };
 
 /** Whether the reader of plain amounts has a use for this link or tag. */
 function qualifies(token, { before, after, tokens, exercise }) {
+  if (token.kind === 'with')
+    return is(after, 'load|pace|number') || (isAmount(after) && tokens.filter(isAmount).length > 1);
   if (token.type === 'link') {
     return (
       isAmount(after) ||

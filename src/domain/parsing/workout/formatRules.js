@@ -1,10 +1,12 @@
 // The ways to say how a list is done. Each becomes a token whose `format` holds some of: kind,
 // rounds, roundsUpTo, capSec, intervalSec, intervals, totalSec, inTurn, workSec, offSec and result.
-import { allOf, firstOf, fits, is } from './shapes.js';
+// `lengthSec` is how long the list lasts, said before its kind is known.
+import { allOf, firstOf, fits, is, spanOf } from './shapes.js';
 
 const GAP = '(colon|dash|comma|open)?';
 // "AMRAP 20" and "20m AMRAP" are minutes, unless the figure is an exercise's.
 const LENGTH = '(time | (number|distance) (?! manner* (exercise|word|tag|times|inCalories)))';
+const ASIDE = '(open (manner|detail|word|section|prose|in|with)+ close)?';
 const LONGEST_MINUTES = 120;
 
 function secondsOf({ type, sec, count, distanceM, letter }) {
@@ -19,7 +21,7 @@ const format = (fields, more) => ({ type: 'format', format: fields, ...more });
 const timed = (field, fieldsOf) => (run) => {
   const length = firstOf(run, 'time|number|distance');
   const sec = !length.steps && !length.pair && secondsOf(length);
-  const kept = Boolean(length.upTo) || fits(run, 'word|section|manner');
+  const kept = Boolean(length.upTo) || fits(run, 'word|section|manner|detail|prose|max|inCalories');
   return sec ? format({ ...fieldsOf?.(run), [field]: sec }, { kept }) : null;
 };
 
@@ -38,7 +40,7 @@ export function roundsFormat(run) {
 }
 
 function result(run) {
-  const [rounds, reps, time] = ['rounds', 'reps', 'time'].map((role) => firstOf(run, role));
+  const [rounds, reps, time] = ['rounds', 'reps|number', 'time'].map((role) => firstOf(run, role));
   const fields = {
     ...(rounds && { rounds: rounds.count }),
     ...(reps && { reps: reps.count }),
@@ -50,9 +52,22 @@ function result(run) {
 const isSingle = ({ upTo, steps, pair }) => !upTo && !steps && !pair;
 const ifSingle = (make) => (run) => (run.every(isSingle) ? make(run) : null);
 
+function timedResult(run) {
+  const place = run.findLastIndex(({ type }) => type === 'time');
+  const time = run[place];
+  if (firstOf(run, 'format').format.kind !== 'forTime' || !time.twoPart || !isSingle(time))
+    return null;
+  return [...run.slice(0, place - 1), { ...result([time]), ...spanOf([time]) }];
+}
+
 /** Rules for `fuse`, applied in turn. */
 export const FORMAT_RULES = [
-  ['result colon (rounds (plus reps)? (in time)? | reps (in time)? | time) $', ifSingle(result)],
+  [
+    'result colon? (rounds (plus (reps|number))? (in time)? | reps (in time)? | time) (?= stop? $) | (?<= ^|stop|comma|dash|colon) rounds plus (reps|number) (?= stop? $)',
+    ifSingle(result),
+  ],
+  // The time that ends "21-15-9 thrusters and pull-ups for time in 6:40" is for all of it.
+  ['(format .* exercise .* | exercise .* format) in time stop? $', timedResult],
   [
     'every time (emom | open emom close)? | (?<= distance exercise?) on time',
     ifSingle((run) => ({ type: 'emom', intervalSec: Math.round(firstOf(run, 'time').sec) })),
@@ -65,7 +80,10 @@ export const FORMAT_RULES = [
     'emom times number | number times emom',
     ifSingle((run) => format({ ...emom(run), intervals: firstOf(run, 'number').count })),
   ],
-  [`emom manner? ${GAP} (for|times)? ${LENGTH} (?! exercise|on|working)`, timed('totalSec', emom)],
+  [
+    `emom manner? ${ASIDE} ${GAP} (for|times)? ${LENGTH} (?! exercise|on|working)`,
+    timed('totalSec', emom),
+  ],
   ['emom', (run) => format(emom(run))],
 
   ['(?<= (number times|sets of?|sets times)) amrap (?! in? time|number)', () => ({ type: 'max' })],
@@ -73,14 +91,14 @@ export const FORMAT_RULES = [
     'time (manner|word|section){0,2} (dash|colon|comma)? amrap | ^ (number|distance) amrap',
     timed('capSec', amrap),
   ],
-  [`amrap ${GAP} (in|for|of|times)? ${LENGTH}`, timed('capSec', amrap)],
+  [`amrap ${ASIDE} ${GAP} (in|for|of|times)? ${LENGTH}`, timed('capSec', amrap)],
   ['amrap (?= of? exercise) | (?<= exercise (dash|colon|times)?) amrap', () => ({ type: 'max' })],
   ['amrap', () => format(amrap())],
 
   ['time cap', timed('capSec')],
   [`cap ${GAP} (of|at|verb)? ${LENGTH}`, timed('capSec')],
   [
-    'repeat (times number | number times? | repeats | rounds | sets) | for? rounds | number times (?= format) | (?<= format) times (number|sets)',
+    'repeat (times number | number times? (?! vague) | repeats | rounds | sets) | for? rounds | number times (?= format) | (?<= format) times (number|sets)',
     roundsFormat,
   ],
 ];
@@ -88,8 +106,8 @@ export const FORMAT_RULES = [
 /** The same for a line that names no exercise, where "40s on, 20s off" is for the list below. */
 export const HEADER_RULES = [
   [
-    'time (on|working) (comma|slash|stroke|dash|colon|plus)? rest',
-    ifSingle((run) => format({ workSec: run[0].sec, offSec: run.at(-1).sec })),
+    '(time (on|working) | working (for|colon)? time) (comma|slash|stroke|dash|colon|plus)? then? rest',
+    ifSingle((run) => format({ workSec: firstOf(run, 'time').sec, offSec: run.at(-1).sec })),
   ],
   [
     '(?<! (distance|reps|number) .*) time (at|on|working)? (tag vague? | prose vague)',
@@ -99,5 +117,17 @@ export const HEADER_RULES = [
         : null,
     ),
   ],
-  ['number times (?= format) | (?<= format) times number', roundsFormat],
+  ['number times (?= format) | (?<= format) times number | ^ number (?= format)', roundsFormat],
+  // "5 rounds for total reps in 20 minutes" says how it is scored.
+  ['(?<= format) (max|inCalories)? in time | ^ (max|inCalories) in time', timed('lengthSec')],
+  [
+    '(?<= format|^) (max|inCalories) (?= of? colon? $ | open)',
+    ([{ text }]) => (text.startsWith('for') ? { type: 'manner' } : null),
+  ],
+  [
+    '(in|with|on)? time clock | clock (for|to) time | ^ in time (?= comma? colon? $) | (?<= format) for time',
+    timed('lengthSec'),
+  ],
+  ['^ (for time | time of) (?= (comma? manner)* comma? colon? $)', timed('capSec', amrap)],
+  ['(?<= format) open time tag? close (?= colon? $)', timed('roughSec')],
 ];

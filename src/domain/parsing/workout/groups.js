@@ -62,14 +62,18 @@ function groupFields(block, { isOnly, report }) {
   return omitBy(fields, isNil);
 }
 
-/** Rounds of one exercise are its sets, and a list done once needs no group. */
+/** "4 x" above one exercise is its sets, and a list done once needs no group. */
 function asLoneItems(
-  { members, roundRest, restAfter },
+  { members, roundRest, restAfter, headers = [] },
   { kind, rounds, roundsUpTo, capSec, result },
 ) {
   const { item, work } = members.at(-1);
   const rest = roundRest ?? restAfter;
-  const isSets = members.length === 1 && !item.sets && !restAfter;
+  const isSets =
+    members.length === 1 &&
+    !item.sets &&
+    !restAfter &&
+    !headers.some(({ text }) => /r(oun|n)?d/.test(text));
   if (
     kind !== 'rounds' ||
     capSec ||

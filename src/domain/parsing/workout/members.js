@@ -2,10 +2,11 @@
 import { LIMITS } from '../../records/limits.js';
 import { choice } from '../refusal.js';
 import { isSteady } from '../speeds.js';
-import { worksOf } from './blocks.js';
 import { readItem } from './item.js';
+import { worksOf } from './layout.js';
+import { withLengths } from './lengths.js';
 import { fits, spanOf, typedOf } from './shapes.js';
-import { hasAmount, tokensIn } from './statements.js';
+import { hasAmount, lacksAmount, tokensIn } from './statements.js';
 
 const USUAL_AMOUNTS = {
   reps: ['10 reps', '20 reps', 'max reps'],
@@ -30,16 +31,13 @@ function withLadder(block) {
   return works.every(fitsIn) ? { ...format, ladder: [ladders[0]] } : format;
 }
 
-function withGivenAmount(work, { ladder, workSec }, { header, shared = [] }) {
-  const lacksAmount = !fits(
-    tokensIn(work).filter(({ pair }, index) => !pair || index === 0),
-    'number|reps|distance|time|calories',
-  );
+function withGivenAmount(work, { ladder: usual, workSec }, { header, shared = [] }) {
+  const ladder = work.ladder ?? usual;
   const given =
     ladder?.map((token) => ({ ...token, shared: true })) ??
     (workSec && [{ ...spanOf([header]), type: 'time', sec: workSec }]);
   const [first, ...others] = work.parts;
-  const takes = given && lacksAmount && !(ladder && fits(first.tokens, 'max'));
+  const takes = given && lacksAmount(work) && !(ladder && fits(first.tokens, 'max'));
   const parts = [takes ? { ...first, tokens: [...given, ...first.tokens] } : first, ...others];
   return { ...work, source: work, takes, parts: [...parts, ...shared] };
 }
@@ -50,7 +48,14 @@ const hasFigures = ({ reps, distanceM, durationSec, calories, max }) =>
 /** Asks about each exercise that is left with nothing to do. */
 export function askAmounts(members, report) {
   for (const { work, exercise, item, doubted } of members) {
-    if (doubted || work.printed || hasFigures(item) || exercise.category === 'mobility') continue;
+    if (
+      doubted ||
+      work.printed ||
+      work.needsNoAmount ||
+      hasFigures(item) ||
+      exercise.category === 'mobility'
+    )
+      continue;
     const name = spanOf(work.parts[0].tokens);
     const amounts =
       USUAL_AMOUNTS[
@@ -64,7 +69,8 @@ export function askAmounts(members, report) {
   }
 }
 
-export function withMembers(block, context) {
+export function withMembers(written, context) {
+  const block = withLengths(written, context.report);
   const format = withLadder(block);
   const steps = format.ladder?.[0].steps.length;
   const roundCount = steps ?? format.result?.rounds ?? format.rounds;
@@ -86,6 +92,9 @@ export function withMembers(block, context) {
   }
   if (format.workSec && !works.every(({ takes }) => takes))
     context.report.note(spanOf(block.header.line.tokens));
+  const [only, second] = members;
+  if (format.kind === 'amrap' && only && !second && !only.work.printed && !hasFigures(only.item))
+    only.item.max = true;
   for (const { item } of members) {
     if (format.offSec) item.restSec ??= format.offSec;
     if (format.sets && !format.rounds) item.sets ??= format.sets;

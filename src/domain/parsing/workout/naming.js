@@ -1,14 +1,13 @@
 // Which exercise a piece of work is: one in the library, a new one, or the run that goes unsaid.
 import upperFirst from 'lodash/upperFirst.js';
-import { exerciseFromName, findExercise } from '../../library/library.js';
+import { exerciseFromName, fieldsOf, findExercise } from '../../library/library.js';
 import { nameKey } from '../../library/names.js';
 import { LIMITS } from '../../records/limits.js';
 import { choice, quote, refuse } from '../refusal.js';
 import { isSteady } from '../speeds.js';
 import { allOf, firstOf, fits, is, spanOf, typedOf } from './shapes.js';
-import { tokensIn } from './statements.js';
+import { isBookend, tokensIn } from './statements.js';
 
-const BOOKENDS = ['warmUp', 'coolDown'];
 const KIT = [
   [/^(db|dumbbell)s?$/, 'dumbbell'],
   [/^(kb|kettlebell)s?$/, 'kettlebell'],
@@ -21,11 +20,11 @@ const UNLOADED = new Map([
   ['squat', 'airSquat'],
   ['lunge', 'walkingLunge'],
 ]);
+const TRACK_REPEATS_M = [200, 400, 800, 1200, 1600];
 const MOST_LIFTED_REPS = 12;
-const SHORTEST_RUN_M = 100;
+export const SHORTEST_RUN_M = 100;
 
 const kitOf = ({ text }) => KIT.find(([pattern]) => pattern.test(text))?.[1];
-export const isBookend = ({ exerciseId }) => BOOKENDS.includes(exerciseId);
 
 /** The neighbouring tokens that make up the name around `anchor`. */
 function nameAround(anchor, tokens) {
@@ -85,20 +84,28 @@ function variantOf(anchor, { tokens, library }) {
   return { exercise: library.get(id), name: [anchor] };
 }
 
+const isTrackWork = (tokens) =>
+  TRACK_REPEATS_M.includes(firstOf(tokens, '(?<= number times) distance')?.distanceM);
+
 function impliedExercise(work, { library, implied }) {
   const tokens = tokensIn(work);
   const bookend = tokens.find(isBookend);
   const subject = library.get(work.subjectId);
   const far = firstOf(tokens, 'distance')?.distanceM >= SHORTEST_RUN_M;
-  if (subject && (!bookend || isSteady(subject))) return subject;
+  const suits = !fits(tokens, 'distance') || (subject && fieldsOf(subject).includes('distanceM'));
+  if (subject && suits && (!bookend || isSteady(subject))) return subject;
   if (bookend && !far && !(implied.onlyRuns && fits(tokens, 'time')))
     return library.get(bookend.exerciseId);
+  const previous = library.get(work.previousId);
+  const goesOn = !bookend && !far && fits(tokens, 'time') && fits(tokens, 'easy|effort|manner|rpe');
+  if (goesOn && previous?.calories) return previous;
   const paced =
     fits(tokens, 'effort|easy|pace|at time') && !/500/.test(firstOf(tokens, 'pace')?.text);
   const runs = far
-    ? paced || bookend || implied.runs || fits(tokens, 'manner|rpe')
+    ? paced || bookend || implied.runs || isTrackWork(tokens) || fits(tokens, 'manner|rpe')
     : fits(tokens, 'time') &&
-      ((paced && (implied.runs || implied.onlyRuns)) ||
+      (bookend ||
+        (paced && (implied.runs || implied.onlyRuns)) ||
         (implied.runs && implied.onlyRuns && fits(tokens, 'times|manner|rpe')));
   if (runs && (!implied.ergs || /km|mi/.test(firstOf(tokens, 'pace')?.text)))
     return library.get('run');
@@ -124,7 +131,11 @@ export function chooseExercise(work, context) {
   const tokens = tokensIn(work);
   if (work.printed) return { exercise: library.get(tokens[0].exerciseId), name: [tokens[0]] };
   const named = allOf(tokens, 'exercise').filter((token) => !isBookend(token));
-  const anchor = named.find(({ loose }) => !loose) ?? named[0] ?? firstOf(tokens, 'word');
+  // A sprint for calories is on a machine.
+  const loose = named.find(({ exerciseId }) => exerciseId !== 'run' || !fits(tokens, 'calories'));
+  // Words after a pace or an effort describe it.
+  const word = firstOf(tokens, '(?<! (pace|effort|rpe|at) .*) word');
+  const anchor = named.find((token) => !token.loose) ?? loose ?? word;
   if (!anchor) {
     const exercise = impliedExercise(work, context);
     return { exercise, name: tokens.filter(({ exerciseId }) => exerciseId === exercise.id) };
@@ -149,9 +160,7 @@ export function chooseExercise(work, context) {
     exercise &&
     !(anchor.loose && exercise.category === 'station') &&
     (isSteady(exercise)
-      ? exercise.category !== 'mobility' &&
-        exercise.id !== 'walk' &&
-        fits(tokens, 'distance|time|calories')
+      ? exercise.id !== 'walk' && fits(tokens, 'distance|time|calories')
       : exercise.category === 'station');
   const isNew = !exercise || name.some(isOther) || (fits(name, 'word') && !takesAnyWord);
   return isNew ? newExercise(name, context) : variantOf(anchor, { tokens, library });

@@ -3,11 +3,16 @@
 import groupBy from 'lodash/groupBy.js';
 import omit from 'lodash/omit.js';
 import partition from 'lodash/partition.js';
+import takeWhile from 'lodash/takeWhile.js';
 import { choice } from '../refusal.js';
+import { isPaced } from '../speeds.js';
 import { mayBeRecovery, mayTimeBoth } from '../work.js';
 import { addToNote } from './rests.js';
 import { firstOf, fits, spanOf, typedOf } from './shapes.js';
-import { tokensIn } from './statements.js';
+import { isBookend, isNamed, tokensIn } from './statements.js';
+
+// A longer jog on a line of its own may be the cool-down.
+const LONGEST_PLAIN_RECOVERY_SEC = 180;
 
 const scopeOf = ({ work }) => firstOf(tokensIn(work), 'scope');
 const placeOf = ({ work }) => spanOf(work.source.parts[0].tokens);
@@ -27,8 +32,14 @@ function followsEachSet(first, second) {
     { ...second.item, exerciseId: exerciseId === first.item.exerciseId ? 'run' : exerciseId },
     first.item,
   );
+  const isBrief =
+    second.item.durationSec <= LONGEST_PLAIN_RECOVERY_SEC ||
+    second.item.distanceM <= first.item.distanceM;
+  const isBeside =
+    first.work.line === second.work.line ||
+    (isBrief && isPaced(first.exercise) && second.work.line.gap === 1);
   return (
-    isGentle && isShort && first.work.line === second.work.line && second.work.opener !== 'then'
+    isGentle && isShort && isBeside && second.work.opener !== 'then' && !tokens.some(isBookend)
   );
 }
 
@@ -104,7 +115,7 @@ function interleaved(members) {
 }
 
 /** "Round 1: ski" and "Round 2: row" under "2 rounds" are each done once. */
-function unrolled(block, report) {
+function unrolled(block, { placeholder, report }) {
   const isTurn = ({ work }) => work.label?.type === 'turn';
   const turns = Object.values(groupBy(block.members.filter(isTurn), 'work.label.count'));
   const { rounds, kind } = block.format;
@@ -116,7 +127,8 @@ function unrolled(block, report) {
     );
     return block;
   }
-  const before = block.members.slice(0, block.members.findIndex(isTurn));
+  const isLater = (member) => isTurn(member) || member.work.line.number > placeholder?.line.number;
+  const before = block.members.slice(0, block.members.findIndex(isLater));
   const after = block.members.slice(before.length).filter((member) => !isTurn(member));
   const rested = (member, index, round) =>
     block.roundRest && index === round.length - 1
@@ -166,9 +178,29 @@ function splitAtRecoveries(block, report) {
   });
 }
 
+/** "10km run: 5km easy, 5km tempo" is 10 km and not 20. */
+function withoutTotals(members, report) {
+  return members.filter(({ work, item }, index) => {
+    const field = item.distanceM ? 'distanceM' : 'durationSec';
+    const pieces = takeWhile(
+      members.slice(index + 1),
+      (other) =>
+        !isNamed(other.work) && other.item.exerciseId === item.exerciseId && other.item[field],
+    );
+    let sum = 0;
+    const sums = pieces.map((piece) => (sum += piece.item[field] * (piece.item.sets ?? 1)));
+    const isTotal = isNamed(work) && !item.sets && !item.easy && sums.indexOf(item[field]) > 0;
+    if (isTotal) report.note(spanOf(work.line.tokens));
+    return !isTotal;
+  });
+}
+
 /** The blocks that this one comes to. */
-export function withNeighbours(written, report) {
-  const block = unrolled({ ...written, members: interleaved(written.members) }, report);
+export function withNeighbours(written, { placeholder, report }) {
+  const block = unrolled(
+    { ...written, members: interleaved(withoutTotals(written.members, report)) },
+    { placeholder, report },
+  );
   return Object.keys(block.format).length > 0 || block.roundRest
     ? [block]
     : splitAtRecoveries(block, report);

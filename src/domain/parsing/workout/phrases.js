@@ -1,5 +1,6 @@
 // Step 3. Cuts a line's tokens into phrases of { opener, tokens, aside }. The `opener` is the role
 // of the mark in front, and an `aside` stood in brackets.
+import sortBy from 'lodash/sortBy.js';
 import { fits, is, placeOf, roleOf, WORK } from './shapes.js';
 
 const SEPARATOR = 'comma|dash|colon|dot|slash|stroke|plus|then|into|end|stop';
@@ -13,7 +14,7 @@ const SEAMS = [
   ['(?<= .) note', 'comma'],
   ['(?<= load|raceLoad|percent|effort) or', 'tail'],
   [
-    `(?<= ${SAID} .*) (with|at|in|on|for)? manner* (or|advice|prose|to|vague|section|resting|working|every|repeat)`,
+    `(?<= ${SAID} .*) (with|at|in|on|for)? manner* (or|advice|prose|to|vague|section|resting|working|every|repeat|(?<! word) particle)`,
     'tail',
   ],
   [`(?<= ${WORK} .*) with ${AMOUNT} ${LEAD} (exercise|easy)`, 'with'],
@@ -42,16 +43,37 @@ function cutAtSeams(phrase) {
   ];
 }
 
+function withAsides([outer, ...asides]) {
+  const [first, ...later] = cutAtSeams(outer);
+  const said = [...asides.flatMap(cutAtSeams), ...later].filter(({ tokens }) => tokens.length > 0);
+  return [first, ...sortBy(said, 'tokens.0.start')];
+}
+
+/** "Back" is part of the name in "10 back lunges", and of a sentence in "back down the ladder". */
+function withoutParticles(phrase) {
+  const { tokens, opener } = phrase;
+  const names =
+    opener !== 'tail' && fits(tokens, `^ ${AMOUNT}? ${LEAD} (particle ${NAME} | word+ particle)`);
+  const type = names ? 'word' : 'prose';
+  return {
+    ...phrase,
+    tokens: tokens.map((token) => (token.type === 'particle' ? { ...token, type } : token)),
+  };
+}
+
 /** What stands in brackets follows the phrase that it interrupts. `closer` is the mark behind. */
 export function splitPhrases(tokens) {
   let outer = { opener: 'line', tokens: [] };
   let current = outer;
   let depth = 0;
-  const phrases = [outer];
+  const groups = [[outer]];
   function begin(opener) {
     current = { opener, tokens: [], aside: depth > 0 };
-    if (depth === 0) outer = current;
-    phrases.push(current);
+    if (depth === 0) {
+      outer = current;
+      groups.push([]);
+    }
+    groups.at(-1).push(current);
   }
   for (const token of tokens) {
     if (token.type === 'open') {
@@ -65,5 +87,5 @@ export function splitPhrases(tokens) {
       begin(roleOf(token));
     } else current.tokens.push(token);
   }
-  return phrases.flatMap(cutAtSeams);
+  return groups.flatMap(withAsides).map(withoutParticles);
 }

@@ -1,32 +1,41 @@
 // The ways to write a rest. Each becomes a token with its `sec`, and the `scope` that it is between.
-import { firstOf, fits } from './shapes.js';
+import { firstOf, fits, is } from './shapes.js';
 
 const SHORTEST_BARE_SEC = 15;
+const MOST_BARE_MINUTES = 4;
 const LONGEST_MINUTES = 10;
 
-/** "Rest 90" is seconds and "rest 2m" is minutes. */
+/** "Rest 90" is seconds, and "rest 2" and "rest 2m" are minutes. */
 function secondsOf({ type, sec, count, distanceM, unit }) {
   if (type === 'time') return Math.round(sec);
-  if (type === 'number') return count >= SHORTEST_BARE_SEC ? count : null;
+  if (type === 'number') {
+    if (count <= MOST_BARE_MINUTES) return Math.round(count * 60);
+    return count >= SHORTEST_BARE_SEC ? Math.round(count) : null;
+  }
   return unit === 'm' && distanceM <= LONGEST_MINUTES ? distanceM * 60 : null;
 }
 
 /** "200m jog recovery" covers ground, so it is work. */
-function recoveryWork(distance, resting) {
+function recoveryWork(distance, resting, before) {
   const exerciseId = /^walk/.test(resting.text) ? 'walk' : 'run';
   return [
+    ...(is(before, 'effort|rpe|pace|time|manner|close|detail|exercise|distance')
+      ? [{ ...distance, type: 'comma' }]
+      : []),
     distance,
     { ...resting, type: 'exercise', exerciseId },
     { ...resting, type: 'easy', recovers: true },
   ];
 }
 
-function rest(run) {
+function rest(run, { before }) {
   const length = firstOf(run, 'time|number|distance');
   const resting = firstOf(run, 'resting');
   const sec = secondsOf(length);
   if (length.steps || length.pair) return null;
-  if (sec === null) return fits(run, 'distance') ? recoveryWork(length, resting) : null;
+  // "1 rests while 1 works" and "2 rest days" give no length.
+  if (length.count < SHORTEST_BARE_SEC && !fits(run, 'resting .* number')) return null;
+  if (sec === null) return fits(run, 'distance') ? recoveryWork(length, resting, before) : null;
   return {
     type: 'rest',
     sec,
@@ -40,11 +49,23 @@ const LENGTH = '(time|number|distance)';
 
 /** Rules for `fuse`. Between two times, as in "@4:30 rest 90s", the word opens the second. */
 export const REST_RULES = [
+  // In "40 on, 20 off" a bare number is seconds.
   [
-    `with? (scope comma?)? resting scope? (colon|dash|for|of|times|comma)? ${LENGTH} (?! exercise|times|word) scope?`,
+    '(?<= time (on|working) comma?) number (?= resting) | number (?= (on|working) (comma|slash|stroke)? (number|time) resting) | (?<= number (on|working) (comma|slash|stroke)?) number (?= resting)',
+    ([{ count, upTo, steps, pair }]) =>
+      count > MOST_BARE_MINUTES * 2 && !upTo && !steps && !pair
+        ? { type: 'time', sec: count }
+        : null,
+  ],
+  [
+    `with? (scope comma?)? resting scope? (colon|dash|for|of|times|comma)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
     (run, { before }) =>
-      before?.type === 'time' && fits(run, 'comma|dash|times|colon') ? null : rest(run),
+      before?.type === 'time' && fits(run, 'comma|dash|times|colon') ? null : rest(run, { before }),
   ],
   [`with? (scope comma?)? (?<! times) ${LENGTH} (of|dash|colon)? resting scope?`, rest],
   ['(?<! times|exercise) with? time scope', rest],
+  [
+    '(?<= rest) times number $',
+    ([, number]) => (number.steps || number.upTo ? null : { ...number, type: 'repeats' }),
+  ],
 ];

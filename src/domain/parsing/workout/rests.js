@@ -4,7 +4,8 @@ import { noteOf } from './item.js';
 import { spanOf } from './shapes.js';
 import { isWork } from './statements.js';
 
-const LONGEST_ROUND_REST_SEC = 150;
+// The longest rest that ends a list and is still between its rounds, by what comes next.
+const LONGEST_ROUND_REST_SEC = { header: 60, gap: 150, section: 180 };
 
 const isRest = (entry) => entry?.type === 'rest';
 const repeats = ({ format }) => Boolean(format.rounds || format.ladder || format.kind === 'amrap');
@@ -39,7 +40,12 @@ function isBetweenBlocks(rest, { block, later }) {
   const isListed = rest.line === last.line || rest.line.depth > block.header.line.depth;
   if (isListed || block.members.length === 1 || !later[0].header) return false;
   if (isRest(later.findLast(({ header }) => header).entries.at(-1))) return false;
-  return later[0].header.line.gap === 1 || rest.sec > LONGEST_ROUND_REST_SEC;
+  const { header, section } = later[0];
+  const isNewSection =
+    header.line.numbering === 'letter' ||
+    (section && !/^(block|part|circuit)/.test(section.tokens[0].text));
+  const next = (isNewSection && 'section') || (header.line.gap > 1 ? 'gap' : 'header');
+  return rest.sec > LONGEST_ROUND_REST_SEC[next];
 }
 
 function placeUnscoped(rest, { block, above, later }) {

@@ -1,13 +1,15 @@
 // Figures written together become one token: the first of them, with the top of its range in
 // `upTo`, a ladder's `steps`, or the `pair` that a man and a woman choose from.
-import { is } from './shapes.js';
+import { firstOf, is } from './shapes.js';
 
 const ONE = '(number|reps|distance|time|load|pace|calories|percent|rounds|sets|repeats)';
 // How many times the smaller figure the larger can be, for the two to belong together.
-const WIDEST = { range: 4, spacedRange: 2, pair: 1.7, loads: 3 };
+const WIDEST = { range: 4, spacedRange: 2, pair: 1.7, loads: 3, twins: 1.3 };
 
 export const sizeOf = (token) =>
   token.count ?? token.distanceM ?? token.sec ?? token.loadKg ?? token.paceSecPerKm;
+
+const isImperial = ({ unit }) => ['lb', 'ft', 'yd', 'mi'].includes(unit);
 
 const spreadOf = (figures) => Math.max(...figures.map(sizeOf)) / Math.min(...figures.map(sizeOf));
 
@@ -41,6 +43,7 @@ function pairOrLadder(figures, { run, after }) {
   if (figures.length > 2) return ladder(figures);
   const [first, second] = figures;
   const isLoad = first.type === 'load';
+  if (isImperial(first) !== isImperial(second)) return null;
   if (!isLoad && (is(after, 'resting|easy') || /^(jog|walk)$/.test(after?.text))) return null;
   if (!isLoad && run[1].type === 'slash' && run[0].type !== 'number') return null;
   if (first.type === 'time' && !first.prime) {
@@ -72,6 +75,37 @@ const SERIES = [
       figures.every(({ twoPart }) => twoPart) && spreadOf(figures) < WIDEST.pair
         ? ladder(figures)
         : null,
+  ],
+];
+
+/** Of "50ft/12.5m" or "20/14 lb or 9/6 kg", the figure in the athlete's own unit is read. */
+export const twinRules = ({ weightUnit }) => [
+  [
+    'load (or|stroke|slash) load | distance (or|stroke|slash) distance',
+    ([first, joiner, second]) => {
+      if (isImperial(first) === isImperial(second)) return null;
+      if (joiner.type === 'slash' && spreadOf([first, second]) > WIDEST.twins) return null;
+      const wantsImperial = first.type === 'load' && weightUnit === 'lb';
+      return { ...(isImperial(first) === wantsImperial ? first : second), kept: true };
+    },
+  ],
+  [
+    'distance stroke number (?= exercise)',
+    ([feet, , { count }]) =>
+      feet.unit === 'ft' && count < feet.distanceM
+        ? { type: 'distance', distanceM: count, kept: true }
+        : null,
+  ],
+  // "(2 x 24kg)" and "24/16kg x 2" are a weight for each hand.
+  [
+    '(?<! times) number times load | load times number (?! times)',
+    (run, { before }) => {
+      const [load, number] = [firstOf(run, 'load'), firstOf(run, 'number')];
+      const isPair =
+        number.text === '2' &&
+        (load.pair || is(before, 'open|with') || (is(before, 'at') && run[0] === number));
+      return isPair ? { ...load, inEachHand: true } : null;
+    },
   ],
 ];
 

@@ -13,6 +13,7 @@ import { allOf, firstOf, fits, fuse, is, spanOf, typedOf } from './shapes.js';
 
 const HIGHEST_TARGET_M = 5;
 const SHORTEST_REPEAT_M = 30;
+const MOST_REPEATS = 30;
 // The heavier of a pair, where only one unit has such a weight.
 const USUAL = {
   kg: [6, 9, 12, 16, 22.5, 24, 28, 32, 42.5, 43],
@@ -56,23 +57,17 @@ function asLoads(token, exercise) {
   }));
 }
 
-function chooseOfPair({ pair }, { division, units }) {
-  const [first, second] = pair;
-  const isConversion =
-    first.unit !== second.unit && Math.abs(sizeOf(first) / sizeOf(second) - 1) < 0.12;
-  if (isConversion)
-    return (
-      pair.find(({ unit }) => ['m', units.weightUnit, units.distanceUnit].includes(unit)) ?? first
-    );
-  return (/Women$/.test(division) ? minBy : maxBy)(pair, sizeOf);
-}
+export const isWomens = (division) => division.endsWith('Women');
+
+const chooseOfPair = ({ pair }, { division }) => (isWomens(division) ? minBy : maxBy)(pair, sizeOf);
 
 const lengthRules = ({ exercise, tokens, inList }) => [
   [
     'distance',
     ([token]) => {
       const isHeight = exercise.measure === 'reps' && token.distanceM < HIGHEST_TARGET_M;
-      if (isHeight) return detail();
+      const isLane = exercise.id === 'shuttleRun' && fits(tokens, '^ (time|number|reps) [^ times]');
+      if (isHeight || isLane) return detail();
       const covers = fieldsOf(exercise).includes('distanceM') || exercise.measure !== 'time';
       const repeated =
         (inList || fits(tokens, 'times')) &&
@@ -90,7 +85,7 @@ const lengthRules = ({ exercise, tokens, inList }) => [
     'time',
     ([token]) => {
       const inches = token.prime && /["”″]|''/.test(token.text);
-      if (inches && exercise.equipment.includes('box') && fits(tokens, 'number|reps'))
+      if (inches && exercise.equipment.includes('box') && fits(tokens, 'number|reps|time .* time'))
         return detail();
       if (
         token.prime &&
@@ -126,11 +121,11 @@ const pairRules = ({ exercise, tokens, ...athlete }) => [
   [
     'number',
     ([token], { before, after }) => {
-      const others = allOf(tokens, 'number|reps|distance|time|calories|max').length > 1;
+      const others = allOf(tokens, 'number|reps|distance|time|calories|max').length - 1;
       const isAmount =
-        !others ||
+        others === 0 ||
         is(after, 'exercise|word|manner|inCalories') ||
-        (is(before, 'times') && !isCarry(exercise));
+        (is(before, 'times') && !isCarry(exercise) && others === 1);
       if (!token.pair || isAmount) return null;
       if (exercise.equipment.includes('box') && exercise.measure === 'reps') return detail();
       return [asLoads(token, exercise)];
@@ -145,6 +140,7 @@ const pairRules = ({ exercise, tokens, ...athlete }) => [
         line: token.line,
         start: token.start,
         end: token.end,
+        inEachHand: token.inEachHand,
       };
       const bothSides = is(token, 'number|reps') && token.pair[0].count === token.pair[1].count;
       return bothSides
@@ -157,18 +153,25 @@ const pairRules = ({ exercise, tokens, ...athlete }) => [
 /** The app stores a carry's load for one hand, and any other as the whole. */
 function twoWeights(run, exercise) {
   const hands = isCarry(exercise) ? 1 : 2;
-  const load = recast(firstOf(run, 'load'), ({ loadKg }) => ({ loadKg: loadKg * hands }));
-  return [{ ...load, ...spanOf(run), kept: load.kept || hands === 2 }];
+  const written = firstOf(run, 'load');
+  const load = recast(written, ({ loadKg }) => ({
+    loadKg: loadKg * (written.isWhole ? 1 : hands),
+  }));
+  return [{ ...load, ...spanOf(run), isWhole: true, kept: load.kept || hands === 2 }];
 }
 
 const loadRules = ({ exercise, tokens, units }) => [
+  ['load', (run) => (run[0].inEachHand ? twoWeights(run, exercise) : null)],
   [
     '(?<! times) number times load | load times number (?! times)',
     (run) => {
       const hasWork = allOf(tokens, 'number|reps|distance|time|max').length > 1;
       const isPair =
         firstOf(run, 'number').count === 2 && hasWork && !exercise.equipment.includes('barbell');
-      return isPair ? twoWeights(run, exercise) : null;
+      if (isPair) return twoWeights(run, exercise);
+      // A lifter's "5 x 100kg" is reps.
+      const isReps = !hasWork && run[0].type === 'number' && exercise.equipment.includes('barbell');
+      return isReps ? [retype(run[0], 'reps'), run[2]] : null;
     },
   ],
   [
@@ -204,6 +207,14 @@ const countRules = ({ exercise, tokens }) => {
     [
       '(number|reps) (?! times)',
       ([token]) => (fits(tokens, 'inCalories') ? [retype(token, 'calories')] : null),
+    ],
+    // The count in "6 hill repeats (45s)" is sets.
+    [
+      '(?<! times) number (?= manner* name pause? (of|for)? (time|distance))',
+      ([number]) =>
+        exercise.category === 'run' && number.count < MOST_REPEATS
+          ? [retype(number, 'repeats')]
+          : null,
     ],
     // "6 reps of 400m" are sets.
     [

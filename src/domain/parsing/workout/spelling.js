@@ -1,12 +1,14 @@
 // Step 1. Each typed line in one plain spelling, remembering where each character was typed.
 import { foldText } from '../../library/names.js';
 import { inDigits, WORDED_NUMBER } from '../../library/numberWords.js';
-import { LINE_BREAK, RULED_LINE } from '../lines.js';
+import { LINE_BREAK } from '../lines.js';
+import { columnsOf, rowRespellings } from './tables.js';
 
+const BLANK = /^[\s\p{Cf}\p{Pd}=_*+~.…|:]*$/u;
 const BULLET = String.raw`[-–—•◦▪‣·>+→●○■✓]+\s*|\*\s+|(?![♀♂])\p{Extended_Pictographic}\uFE0F?\s*`;
 const NUMBERING = String.raw`\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|[a-h]\d\s+|\d\uFE0F?\u20E3\s*`;
 const MARGIN = new RegExp(
-  String.raw`^\p{Cf}*(\s*)(${BULLET})?(?:\*\*)?(${NUMBERING})?(?:\[[ x]?\]\s*)?`,
+  String.raw`^\p{Cf}*(\s*)(${BULLET})?(?:\*\*)?(${NUMBERING})?(?:(?:\[[ x]?\]|\(\d\))\s*)?`,
   'iu',
 );
 
@@ -14,12 +16,15 @@ const MEN = '(?:(?:men|male|guy)s?|m|♂)';
 const WOMEN = '(?:(?:women|female|girl)s?|ladies|[fw]|♀)';
 const SEX = `(?:${MEN}|${WOMEN})(?![a-z])`;
 const LOAD = String.raw`(?:2 ?x ?)?(\d[\d.]* ?(?:kgs?|lbs?|#))`;
+const LABELLED = String.raw`(?<=^\D*(?:(?:sets|reps|rounds)\b.*)?)\b`;
+const BELL = '(?:[dk]b|dumbbell|kettlebell)s?';
 const BETWEEN = '(?: ?[,/|;] ?| and | )';
 
 /** Each is a pattern and its replacement, applied in turn. */
 const RESPELLINGS = [
   [/\p{Cf}|\p{M}|\*\*|__|(?<=\p{L})['’]/gu, ''],
   [/[×✕]|(?<=\d[a-z]{0,2} ?)\*(?= ?\d)/g, 'x'],
+  [/(?<![a-z])x(?=amrap|max|fail)/g, 'x '],
   [/(?<=\d) ?½/g, '.5'],
   [/½|(?<![\d/])1\/2(?= ?(?:mi|k|h))/g, '0.5'],
   [/¼|(?<![\d/])1\/4(?= ?mi)/g, '0.25'],
@@ -31,17 +36,30 @@ const RESPELLINGS = [
   [/(?<=\S) *\t\s*(?=\S)/g, ' | '],
   [/\s{2,}|[^\S ]/g, ' '],
   [/^ | $/g, ''],
-  [WORDED_NUMBER, inDigits],
+  [WORDED_NUMBER, (words) => inDigits(words)],
+  [/\bhr(?=[ -](?:push|press|burpee))/g, 'hand-release'],
+  [/\bs2oh?\b/g, 'stoh'],
+  // "Sets: 4 Reps: 8" has each unit in front.
+  [new RegExp(`${LABELLED}reps:? (?=\\d[\\d-]* ?(?:m|s|sec\\w*|min\\w*|cals?)\\b)`, 'g'), ''],
+  [
+    new RegExp(
+      `${LABELLED}(sets|reps|rounds):? (\\d+(?:-\\d+)*)(?=$|[,;|)]| (?:[-|/·(]|sets|reps|rest|time|distance|each|per|\\d))`,
+      'g',
+    ),
+    '$2 $1',
+  ],
   [/(?<=\d) point (?=\d)/g, '.'],
   [/(?<=\d) oh (?=\d\b)/g, ':0'],
   [/\btwice(?: through)?\b/g, '2 times'],
   [/(?<![\w)]):(?=\d\d\b)/g, '0:'],
   [/(?<=\b0:\d\d) ?sec(?:ond)?s?\b/g, ''],
-  [/(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|cal|rd|alt|approx|max|incl|reps?))\.(?! rest \d)/g, ''],
+  [/(?<=\d ?(?:sec|min))\.(?=[a-z])/g, ' '],
+  [/(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|cal|rd|alt|approx|max|incl))\.(?! rest \d| \d+ ?x)/g, ''],
+  [/(?<=\. )[a-h]\d?[.)] /g, ''],
   [/(?<=(?:^|[^\d x]|[a-wyz] )\d) (?=000 ?m)/g, ''],
   [/(?<![\d,])\d+(?:,\d{1,3}){2,}/g, (list) => list.replaceAll(',', '-')],
   // The 10 of "12 min 10 burpees" is not seconds.
-  [/(?<=\d ?min(?:ute)?s?) (?=\d\d (?!s\b|sec|pace|each|per|rest)[a-z])/g, ' , '],
+  [/(?<=\d ?min(?:ute)?s?) (?=\d\d (?![sm]\b|sec|pace|each|per|rest)[a-z])/g, ' , '],
   [/(?<=\d:\d\d) ?(?=(?:km|mi|mile) pace)/g, '/'],
   [/(?<=\d ?|\b)rft\b/g, ' rounds for time'],
   [/(?<=^\d\d?)r\b/g, ' rounds'],
@@ -50,13 +68,22 @@ const RESPELLINGS = [
   [new RegExp(`${LOAD} ?(?:for )?${SEX}${BETWEEN}${LOAD} ?(?:for )?${SEX}`, 'g'), '$1/$2'],
   [/(?<=2 ?x ?[\d.]+ ?(?:kg|lb)?s?) ?\/ ?2 ?x ?/g, '/'],
   [/\b(\d+) ?(?:l|left) ?[/+,] ?\1 ?(?:r|right)\b/g, '$1 e/s'],
+  [/\b(?:r ?[/+&] ?l|l ?[/+&] ?r)\b(?! ?=)/g, 'e/s'],
+  [
+    new RegExp(
+      `(?<=\\d |[@(] ?|with )2(?: ?x ?)?(?=${BELL})|(?<=[@(] ?|with )2 (?=${BELL}\\)?$)`,
+      'g',
+    ),
+    'double ',
+  ],
+  [new RegExp(`(?<=\\d |[@(] ?|with )1(?: ?x ?)?(?=${BELL})`, 'g'), 'single '],
   [/\bw\/(?:u|up)\b/g, 'warm-up'],
   [/\b[cw]\/d\b/g, 'cool-down'],
 ];
 
 const expand = (replacement, match) =>
   typeof replacement === 'function'
-    ? replacement(match[0])
+    ? replacement(match[0], match)
     : replacement.replace(/\$(\d)/g, (_, group) => match[group]);
 
 function respell({ text, spans }, [pattern, replacement]) {
@@ -74,7 +101,7 @@ function respell({ text, spans }, [pattern, replacement]) {
   return { text: respelt.text + text.slice(done), spans: respelt.spans.concat(spans.slice(done)) };
 }
 
-function plainLine(typed) {
+function plainLine(typed, columns) {
   const [margin, indent, bullet, numbering] = MARGIN.exec(typed);
   const text = typed.slice(margin.length).replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase());
   const spans = Array.from({ length: text.length }, (_, index) => ({
@@ -82,7 +109,10 @@ function plainLine(typed) {
     end: margin.length + index + 1,
   }));
   return {
-    ...RESPELLINGS.reduce(respell, { text, spans }),
+    ...[...RESPELLINGS, ...(columns ? rowRespellings(columns) : [])].reduce(respell, {
+      text,
+      spans,
+    }),
     depth: indent.length + (bullet || numbering ? 2 : 0),
     numbering: numbering && (/^\(?\d/.test(numbering) ? 'number' : 'letter'),
   };
@@ -95,10 +125,13 @@ function plainLine(typed) {
  */
 export function plainLines(pasted) {
   const lines = [];
+  let columns = null;
   pasted.split(LINE_BREAK).forEach((typed, index) => {
-    if (!/[^\s\p{Cf}]/u.test(typed) || RULED_LINE.test(typed)) return;
+    if (BLANK.test(typed)) return;
     const number = index + 1;
-    lines.push({ ...plainLine(typed), typed, number, gap: number - (lines.at(-1)?.number ?? 0) });
+    const line = plainLine(typed, /[|\t]/.test(typed) && columns);
+    columns = columnsOf(line.text) ?? columns;
+    lines.push({ ...line, typed, number, gap: number - (lines.at(-1)?.number ?? 0) });
   });
   return lines;
 }

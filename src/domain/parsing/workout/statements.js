@@ -7,29 +7,31 @@
 import partition from 'lodash/partition.js';
 import { roundsFormat } from './formatRules.js';
 import { splitPhrases } from './phrases.js';
-import { allOf, FIGURE, firstOf, fits, is, placeOf, spanOf, typedOf, WORK } from './shapes.js';
+import { isFigure, isSentence, prescribes, qualifies, SENTENCE } from './prose.js';
+import { allOf, FIGURE, firstOf, fits, is, placeOf, spanOf, WORK } from './shapes.js';
 
 const COUNT =
   '^ (section|manner)* (for? sets | number times | times number | repeats) (of|tag|manner)* $';
 const LADDER =
   '^ manner* (number|reps|calories|distance|time) (of|tag|manner|inCalories|prose|vague)* $';
-const SENTENCE = 'prose|verb|to|or|advice|vague|resting|working|every|repeat|cap|more|result';
 const QUALITY = 'effort|easy|raceLoad|max|inCalories|heartRate|tag|scope';
-// Words that ask for work though they hold no number.
-const PRESCRIBES = /\b(repeat|reverse order|in reverse|back (down|up) the|(work|build)( up)? to)\b/;
-const LEFT_OPEN = /^(your|any|1|choose|pick) |choice|weakest/;
 
 export const tokensIn = ({ parts }) => parts.flatMap(({ tokens }) => tokens);
+export const idsIn = (work) =>
+  allOf(tokensIn(work), 'exercise').map(({ exerciseId }) => exerciseId);
+export const isBookend = ({ exerciseId }) => ['warmUp', 'coolDown'].includes(exerciseId);
+export const isPreparation = (work) =>
+  idsIn(work).length > 0 &&
+  idsIn(work).every((id) => ['warmUp', 'coolDown', 'mobilityFlow'].includes(id));
 export const isWork = (statement) => statement?.type === 'work';
 export const hasAmount = (work) => fits(tokensIn(work), WORK);
+/** The pair of "thrusters 43/30" is a load. */
+export const lacksAmount = (work) =>
+  !fits(
+    tokensIn(work).filter(({ pair }, index) => !pair || index === 0),
+    `(?! max) ${WORK}`,
+  );
 export const isNamed = (work) => fits(tokensIn(work), 'exercise|word');
-
-/** The "one" of "one works while one rests" is not a figure. */
-const isFigure = (token) =>
-  is(token, `${FIGURE}|rest|format`) &&
-  (/\d/.test(typedOf(token)) || (/^\d/.test(token.text) && token.type !== 'number'));
-
-const isSentence = (tokens) => fits(tokens, SENTENCE) || allOf(tokens, 'word').length > 4;
 
 /** The exercise that a phrase may say more about. */
 function workInHand({ statements }) {
@@ -40,6 +42,9 @@ function workInHand({ statements }) {
   return isWork(last) ? last : null;
 }
 
+const beginWork = (phrase, said, fields) =>
+  said.add('work', { opener: phrase.opener, parts: [phrase], remarks: [], ...fields });
+
 function addRemark(phrase, said) {
   const work =
     phrase.opener !== 'stop' && said.statements.at(-1)?.type !== 'remark' && workInHand(said);
@@ -48,23 +53,25 @@ function addRemark(phrase, said) {
 }
 
 function addWords(phrase, said) {
-  const { tokens, aside } = phrase;
-  const prescribes =
-    tokens.some(isFigure) ||
-    (!aside && !workInHand(said) && PRESCRIBES.test(spanOf(tokens).text)) ||
-    fits(tokens, 'number exercise | ^ repeat') ||
-    (fits(tokens, 'vague') &&
-      !fits(tokens, 'verb|resting|section') &&
-      (['plus', 'into'].includes(phrase.opener)
-        ? workInHand(said)
-        : LEFT_OPEN.test(spanOf(tokens).text) && !workInHand(said)));
-  if (prescribes) said.add('doubt', { tokens });
+  const work = workInHand(said);
+  if (
+    work &&
+    phrase.opener !== 'stop' &&
+    qualifies(phrase.tokens) &&
+    !fits(phrase.tokens, 'exercise')
+  )
+    work.parts.push(phrase);
+  else if (prescribes(phrase, { besideWork: Boolean(work) }))
+    said.add('doubt', { tokens: phrase.tokens });
   else addRemark(phrase, said);
 }
 
 /** Whether "3km tempo" after "2km easy" is another piece of work, and not more about the first. */
 function isNextPiece({ tokens, opener, aside }, work) {
-  if (aside || ['dot', 'colon', 'tail'].includes(opener) || !hasAmount(work)) return false;
+  const isWhole =
+    hasAmount(work) ||
+    (opener !== 'dash' && work.parts.length > 1 && tokensIn(work).some(isBookend));
+  if (aside || ['dot', 'colon', 'tail'].includes(opener) || !isWhole) return false;
   if (!fits(tokens, 'distance|time')) return false;
   if (['plus', 'stop', 'with'].includes(opener)) return true;
   const before = tokensIn(work);
@@ -75,35 +82,49 @@ function isNextPiece({ tokens, opener, aside }, work) {
     : !isNamed(work) && length.type === 'distance';
 }
 
+/** A phrase with a name in it, or words that may be one, after other `work` on its line. */
+function addNamed(phrase, said, { work, known }) {
+  const { tokens, aside, opener } = phrase;
+  const counted = fits(tokens, WORK);
+  const isApart = ['stop', 'plus'].includes(opener);
+  if (!isNamed(work) && !counted && !isApart) {
+    const mayName = !aside && !fits(tokensIn(work), 'pace|effort|easy|rpe');
+    if (known || mayName) return work.parts.push(phrase);
+  }
+  if (!known && counted && !hasAmount(work) && !isApart) return work.parts.push(phrase);
+  const recovers =
+    fits(tokens, '^ (time|distance) easy? exercise easy? scope? $') &&
+    /^(jog|walk|rec)/.test(firstOf(tokens, 'exercise').text);
+  const isListed =
+    (known && (counted || !['dash', 'tail'].includes(opener) || !hasAmount(work))) ||
+    (counted && (tokens.some(isFigure) || fits(tokens, '^ max'))) ||
+    (opener === 'plus' && !hasAmount(work));
+  return (aside ? recovers : isListed) ? beginWork(phrase, said) : addWords(phrase, said);
+}
+
 function addWork(phrase, said) {
   const { tokens, aside, opener } = phrase;
   const work = workInHand(said);
-  const begin = (fields) => said.add('work', { opener, parts: [phrase], remarks: [], ...fields });
   const known = allOf(tokens, 'exercise').some(
     ({ loose }) => !loose || !work || fits(tokens, WORK),
   );
   const figured = fits(tokens, `${FIGURE}|max`);
-  const isBookend =
-    fits(tokens, '^ exercise $') && ['warmUp', 'coolDown'].includes(tokens[0].exerciseId);
 
-  if (!work)
-    return known || figured || fits(tokens, '^ (manner|tag)* word+ $')
-      ? begin()
-      : addWords(phrase, said);
-  if (isBookend && opener !== 'plus' && opener !== 'stop') return work.parts.push(phrase);
-  if (known || fits(tokens, 'word')) {
-    if (!isNamed(work) && !fits(tokens, WORK) && (known || !aside)) return work.parts.push(phrase);
-    const recovers =
-      fits(tokens, '^ (time|distance) easy? exercise easy? scope? $') &&
-      /^(jog|walk|rec)/.test(firstOf(tokens, 'exercise').text);
-    const isOwn = aside
-      ? recovers
-      : known || fits(tokens, WORK) || (opener === 'plus' && !hasAmount(work));
-    return isOwn ? begin() : addWords(phrase, said);
+  if (!work) {
+    const isRemark =
+      aside && (known ? !tokens.some(isFigure) : fits(tokens, 'word') || !tokens.some(isFigure));
+    const isPronoun = tokens[0].text === '1' && !isFigure(tokens[0]) && !tokens.some(isFigure);
+    const mayBeWork = known || (figured && !isPronoun) || fits(tokens, '^ (manner|tag)* word+ $');
+    return mayBeWork && !isRemark ? beginWork(phrase, said) : addWords(phrase, said);
   }
-  if (isNextPiece(phrase, work)) return begin({ follows: work });
-  const qualifies = figured || (fits(tokens, QUALITY) && opener !== 'stop');
-  return qualifies ? work.parts.push(phrase) : addRemark(phrase, said);
+  if (tokens.length === 1 && isBookend(tokens[0]) && !['plus', 'stop'].includes(opener)) {
+    const isOwn = opener === 'comma' && fits(tokensIn(work), 'times|effort|pace');
+    return isOwn ? beginWork(phrase, said) : work.parts.push(phrase);
+  }
+  if (known || fits(tokens, 'word')) return addNamed(phrase, said, { work, known });
+  if (isNextPiece(phrase, work)) return beginWork(phrase, said, { follows: work });
+  const saysMore = figured || (fits(tokens, QUALITY) && opener !== 'stop');
+  return saysMore ? work.parts.push(phrase) : addRemark(phrase, said);
 }
 
 /** A phrase that is only a count or a ladder heads a list, unless it is one exercise's. */
@@ -144,7 +165,7 @@ function addContent(phrase, said, { besideFormat }) {
   const format = asFormat(phrase, said);
   if (format) {
     const kept = format.kept || fits(tokens, 'section|manner|prose');
-    addFormat({ ...format, ...spanOf(tokens), kept }, said, {
+    addFormat({ ...format, ...spanOf(tokens), tokens, kept }, said, {
       trails: Boolean(workInHand(said)) && phrase.closer !== 'colon',
     });
   } else if (fits(tokens, '^ resting $') && phrase.opener !== 'tail' && !phrase.aside)
@@ -251,10 +272,19 @@ export function statementsOf(line, tokens) {
     else if (fits(phrase.tokens, '^ format $') && phrase.tokens[0].format.capSec)
       addPhrase(phrase, said);
     else if (advises || voice?.advises) addRemark(phrase, said);
-    else if (voice && !fits(phrase.tokens, '^ (format|rest)')) addWords(phrase, said);
+    else if (voice && !fits(phrase.tokens, '^ (format (?! tag)|rest)')) addWords(phrase, said);
     else addPhrase(phrase, said);
-    if (opens && (advises || fits(phrase.tokens, '^ [^ format rest]* (verb|prose .* prose)')))
-      voice ??= { advises, aside };
+    const isProse =
+      fits(phrase.tokens, '^ ([^ format rest]* (verb|prose .* prose) | every in prose)') ||
+      (aside &&
+        fits(phrase.tokens, '^ (prose | word every)') &&
+        !fits(phrase.tokens, 'format|rest'));
+    if (opens && (advises || isProse)) voice ??= { advises, aside };
   }
-  return withFormatsFirst(statements);
+  // The "then" of a sentence ends no list.
+  const isCue =
+    statements[0]?.type === 'remark' &&
+    statements.at(-1).type === 'remark' &&
+    !statements.some(isWork);
+  return withFormatsFirst(statements.filter(({ type }) => !isCue || type !== 'break'));
 }

@@ -1,14 +1,23 @@
 // Step 5. Reads the lines together: amounts find the name above them, a name with no amount may be
 // a heading, and what stands under "Scaling:" or "Or" is not more work.
-import { allOf, FIGURE, firstOf, fits, WORK } from './shapes.js';
-import { hasAmount, isNamed, isWork, tokensIn } from './statements.js';
+import { withBookends } from './bookends.js';
+import { withAmountsJoined } from './joining.js';
+import { isSentence } from './prose.js';
+import { FIGURE, firstOf, fits, WORK } from './shapes.js';
+import {
+  hasAmount,
+  idsIn,
+  isNamed,
+  isPreparation,
+  isWork,
+  lacksAmount,
+  tokensIn,
+} from './statements.js';
+
+const HIGHEST_TITLE_NUMBER = 20;
 
 const isBare = (work) =>
   !fits(tokensIn(work), `${FIGURE}|max`) && work.parts.every(({ opener }) => opener !== 'dot');
-const idsIn = (work) => allOf(tokensIn(work), 'exercise').map(({ exerciseId }) => exerciseId);
-const isBookend = (work) =>
-  idsIn(work).length > 0 &&
-  idsIn(work).every((id) => ['warmUp', 'coolDown', 'mobilityFlow'].includes(id));
 const asType = (type, work) => ({
   type,
   line: work.line,
@@ -36,56 +45,39 @@ export function linesAside(lines) {
   return aside;
 }
 
-/** Whether a line with no name says more about the exercise above it. */
-function continues(work, above) {
-  if (!hasAmount(above)) return !isBookend(above) || !fits(tokensIn(work), 'times');
-  const tokens = tokensIn(work);
-  const isOwnLine = !fits(above.parts[0].tokens, WORK);
-  if (!fits(tokens, WORK))
-    return isOwnLine || work.line.depth > above.line.depth || fits(tokensIn(above), 'times|sets');
-  if (fits(tokens, 'distance|time')) {
-    const { twoPart } = firstOf(tokens, 'distance|time');
-    return Boolean(twoPart) && fits(tokens, '^ in? time $') && !fits(tokensIn(above), 'time');
-  }
-  return fits(above.parts[0].tokens, '^ (manner|tag)* (exercise|word)');
-}
-
-function joinAmounts(statements) {
-  const joined = [];
-  for (const statement of statements) {
-    const label = joined.at(-1)?.label?.type === 'turn' && joined.at(-1);
-    const above = joined.at(label ? -2 : -1);
-    const isMore =
-      isWork(statement) &&
-      isWork(above) &&
-      above.line !== statement.line &&
-      isNamed(above) &&
-      (label
-        ? !isNamed(statement) || isBookend(statement)
-        : !isNamed(statement) && continues(statement, above));
-    if (!isMore) {
-      joined.push(statement);
-      continue;
-    }
-    if (label) joined.pop();
-    const [first, ...others] = statement.parts;
-    above.parts.push({ ...first, opener: 'line', isSet: Boolean(label) }, ...others);
-    above.remarks.push(...statement.remarks);
-  }
-  return joined;
+/** The 2 of "Engine builder 2" is not reps, unless the lines below are written that way too. */
+function withNumberedTitle([first, ...others]) {
+  if (!first) return [];
+  const { tokens } = first.line;
+  const isTitle =
+    fits(tokens, '^ (word|section|prose|particle|exercise|manner)+ number colon? $') &&
+    fits(tokens, 'word|section') &&
+    firstOf(tokens, 'number').count <= HIGHEST_TITLE_NUMBER &&
+    others.some(isWork) &&
+    !others.some(({ line }) => fits(line.tokens, '(exercise|word) number $'));
+  return [isTitle ? { type: 'heading', line: first.line, tokens } : first, ...others];
 }
 
 function isHeading(work, { before, after }) {
   const next = after.find(({ type }) => ['work', 'format'].includes(type));
+  if (isPreparation(work) && isBare(work)) {
+    return [...before, ...after].some((other) => isWork(other) && hasAmount(other));
+  }
   if (!next) return false;
   const { closer } = work.parts.at(-1);
-  const headsList = closer === 'colon' || next.line.depth > work.line.depth;
-  if (isBookend(work))
-    return isBare(work)
-      ? work.line.depth === 0 || headsList
-      : headsList && (!isWork(next) || hasAmount(next));
+  const headsList = closer === 'colon' || next.line.depth > work.line.depth + 1;
+  if (isPreparation(work)) {
+    const isInBrackets = work.parts.at(-1).aside && !fits(work.parts[0].tokens, WORK);
+    const isLettered = next.line.numbering === 'letter';
+    const isNext = after.find(({ type }) => type !== 'remark') === next;
+    return (
+      (isInBrackets || (headsList && !isLettered)) && isNext && (!isWork(next) || hasAmount(next))
+    );
+  }
   if (!isBare(work)) return false;
-  if (headsList || /^\s*(#|\*\*)/.test(work.line.typed)) return true;
+  if (headsList || /^\s*(#|\*\*)/.test(work.line.typed) || /^["“].*["”]$/.test(work.line.text))
+    return true;
+  if (idsIn(work).includes('warmUp')) return true;
   const opens = !before.some(({ type }) => ['work', 'format'].includes(type)) || work.line.gap > 1;
   const later = after.filter(isWork);
   if (!opens || work.line.depth > 0 || !later.some(hasAmount))
@@ -97,18 +89,47 @@ function isHeading(work, { before, after }) {
   );
 }
 
+/** Whether the list that these statements leave open has a header with its amounts. */
+function givesAmounts(before) {
+  const listed = before.slice(
+    before.findLastIndex(({ type }) => ['heading', 'break'].includes(type)) + 1,
+  );
+  return listed.some(({ format }) => format?.ladder || format?.workSec);
+}
+
+/** A few words amid the bare names of such a list may be one more of them. */
+function withStrayNames(statements) {
+  return statements.map((statement, index) => {
+    const { type, tokens, line } = statement;
+    const isBareName = (other, step) =>
+      isWork(other) && lacksAmount(other) && other.line.number === line.number + step;
+    const mayBeName =
+      type === 'remark' &&
+      !isSentence(tokens) &&
+      !fits(line.tokens, '^ open') &&
+      isBareName(statements[index - 1], -1) &&
+      isBareName(statements[index + 1], 1) &&
+      givesAmounts(statements.slice(0, index));
+    return mayBeName ? { ...statement, type: 'doubt' } : statement;
+  });
+}
+
 /** Unknown words with no amount are an exercise only where a format gives the amount. */
 function settleBare(work, { before, after }) {
   if (isHeading(work, { before, after })) {
     const labelled = after.find((next) => isWork(next) && next.line === work.line);
-    if (labelled && isBookend(work) && isBare(work))
+    if (
+      labelled &&
+      isPreparation(work) &&
+      isBare(work) &&
+      !['stop', 'then'].includes(labelled.opener)
+    )
       labelled.parts.push({ ...work.parts[0], opener: 'comma', isLabel: true });
-    return { ...asType('heading', work), subject: !isBookend(work) && work };
+    return { ...asType('heading', work), subject: !isPreparation(work) && work };
   }
   if (!isBare(work) || idsIn(work).length > 0) return work;
   const header = before.findLast(({ type }) => ['format', 'heading'].includes(type));
   if (header?.type !== 'format' || work.line.gap > 1) return asType('remark', work);
-  const { ladder, workSec } = header.format;
   if (
     work.parts[0].aside ||
     (header.line === work.line && work.opener !== 'colon' && !before.some(isWork))
@@ -119,18 +140,20 @@ function settleBare(work, { before, after }) {
     after.some(
       (next) => isWork(next) && hasAmount(next) && next.line.number === work.line.number + 1,
     );
-  if (ladder || workSec || before.at(-1).type === 'label') return work;
+  if (givesAmounts(before) || before.at(-1).type === 'label') return work;
   return asType(isListed ? 'doubt' : 'remark', work);
 }
 
 /** Work with no name gets the `subject` that a heading or "Row:" above it gave. */
 function withSubjects(statements) {
   let subject = null;
+  let previousId;
   return statements.map((statement) => {
     if (statement.type === 'heading' && statement.subject) subject = statement.subject;
     if (!isWork(statement)) return statement;
-    if (isNamed(statement) && !isBookend(statement)) {
+    if (isNamed(statement) && !isPreparation(statement)) {
       subject = fits(statement.parts[0].tokens, WORK) ? null : statement;
+      [previousId] = idsIn(statement);
       return statement;
     }
     const onLine = statements.findLast(
@@ -138,23 +161,22 @@ function withSubjects(statements) {
         isWork(other) &&
         other.line === statement.line &&
         isNamed(other) &&
-        !isBookend(other) &&
+        !isPreparation(other) &&
         statement.follows &&
         tokensIn(other)[0].start < tokensIn(statement)[0].start,
     );
     const named = onLine ?? subject;
     const [exerciseId, other] = named ? idsIn(named) : [];
-    return { ...statement, subjectId: other ? undefined : exerciseId };
+    return { ...statement, previousId, subjectId: other ? undefined : exerciseId };
   });
 }
 
 export function readTogether(statements) {
-  const joined = joinAmounts(statements);
-  return withSubjects(
-    joined.map((statement, index) =>
-      isWork(statement) && (isBare(statement) || isBookend(statement))
-        ? settleBare(statement, { before: joined.slice(0, index), after: joined.slice(index + 1) })
-        : statement,
-    ),
+  const joined = withAmountsJoined(withNumberedTitle(statements));
+  const settled = joined.map((statement, index) =>
+    isWork(statement) && (isBare(statement) || isPreparation(statement))
+      ? settleBare(statement, { before: joined.slice(0, index), after: joined.slice(index + 1) })
+      : statement,
   );
+  return withSubjects(withBookends(withStrayNames(settled)));
 }

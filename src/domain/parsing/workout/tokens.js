@@ -3,9 +3,11 @@ import { isSteady } from '../speeds.js';
 import { buildGrammar, tokenise } from '../tokenise.js';
 import { FORMAT_RULES, HEADER_RULES, roundsFormat } from './formatRules.js';
 import { REST_RULES } from './restRules.js';
-import { seriesRules } from './series.js';
+import { seriesRules, twinRules } from './series.js';
 import { allOf, FIGURE, fits, fuse, is, placeOf, spanOf, WORK } from './shapes.js';
+import { isBookend } from './statements.js';
 import { WORKOUT_RULES } from './vocabulary.js';
+import { WINDOW_RULES } from './windows.js';
 import { classOf } from './wordClasses.js';
 
 const GRAMMAR = buildGrammar(WORKOUT_RULES);
@@ -73,6 +75,56 @@ const listRules = (library) => [
   ],
 ];
 
+const SLEDS = new Map([
+  ['push', 'sledPush'],
+  ['pull', 'sledPull'],
+]);
+
+/** Words that name an exercise, or are part of its name, only where they stand. */
+const nameRules = ([first]) => [
+  [
+    `(?<= exercise) to (?= exercise) | (?<= ^ exercise) to (?= word+ colon? number times)`,
+    () => ({ type: 'word' }),
+  ],
+  // Of "KB/DB swings" and "ring/TRX rows", the name that is whole is read.
+  [
+    `(?<= ^|${WORK}) (tag|word) stroke (?= exercise|tag)`,
+    (run, { after }) =>
+      after.equipment || after.text.includes(' ') ? [{ ...run[0], type: 'detail' }] : null,
+  ],
+  [
+    '(?<= (^|comma|plus|colon) (number times)? distance) word (?! word|exercise) | (?<= ^|comma|plus) word (?= (number times)? distance)',
+    ([{ text }]) => SLEDS.get(text) && { type: 'exercise', exerciseId: SLEDS.get(text) },
+  ],
+  [
+    '(?<= ^ (number times)? (distance|calories|time)) manner (?! .* (exercise|word))',
+    ([{ text }]) => (text === 'erg' ? { type: 'exercise', exerciseId: 'row', kept: true } : null),
+  ],
+  // The last word of "Farmers carry: 3 x 40s walk" is not another exercise.
+  [
+    '(?<= ^ exercise (colon|dash) (number times)? (time|distance) manner*) exercise (?! .* exercise)',
+    ([{ text }]) => (/^(walk|sprint)/.test(text) && !isBookend(first) ? { type: 'manner' } : null),
+  ],
+  ['(?<= ^ time .*) section', ([{ text }]) => (text === 'cardio' ? { type: 'word' } : null)],
+];
+
+const LONGEST_LANE_M = 25;
+
+/** "4 lengths of 12.5m" are sets, where "4 lengths (50m)" gives their total. */
+const LAP_RULES = [
+  [
+    'laps (of? exercise)? (of|times|open) distance tag?',
+    ([laps, ...others]) => {
+      const isEach =
+        !fits(others, 'open') ||
+        others.at(-1).kind === 'each' ||
+        others.at(-1).distanceM < LONGEST_LANE_M;
+      const count = Number(laps.text.split(' ')[0]);
+      return isEach && count ? [{ ...laps, type: 'repeats', count }, ...others] : null;
+    },
+  ],
+];
+
 /** A hyphen inside a name says nothing, but one left between figures is a series gone wrong. */
 const HYPHEN_RULES = [
   [`${FIGURE} (hyphen ${FIGURE})+`, () => ({ type: 'unclear' })],
@@ -80,7 +132,7 @@ const HYPHEN_RULES = [
 ];
 
 /** Each token has its `line`, and the `start` and `end` of what was typed for it. */
-export function tokensOf(line, library) {
+export function tokensOf(line, { library, units }) {
   const read = (text) => tokenise(text, { grammar: GRAMMAR, library });
   const words = read(line.text)
     .map(({ position, ...token }) => ({
@@ -92,10 +144,14 @@ export function tokensOf(line, library) {
     .filter(({ type }) => type !== 'filler');
   return [
     ...seriesRules((text) => read(text)[0]),
+    ...twinRules(units),
     ...HYPHEN_RULES,
+    ...nameRules(words),
+    ...LAP_RULES,
     ...REST_RULES,
     ...FORMAT_RULES,
     ...(fits(words, '^ [^ colon]* exercise') ? [] : HEADER_RULES),
+    ...WINDOW_RULES,
     ...listRules(library),
-  ].reduce(fuse, words);
+  ].reduce(fuse, line.window ? [{ ...line.window, line }, ...words] : words);
 }

@@ -9,7 +9,7 @@ const SOME = String.raw`\d[\d.:]*(?: ?(?:[-/]|to) ?\d[\d.:]*){0,3}`;
 const NO_UNIT = String.raw`(?![\d.,:]?\d| ?(?:x|k|km|m|mi|miles?|min\w*|sec\w*|rounds?|sets?|reps?)(?![a-z]))`;
 const ENDS_LABEL = String.raw`(?= ?(?:[:.)(|,=]|-(?!\d)|$))`;
 const RACE =
-  '(?:(?:target|goal|your|full) )*(?:hyrox race|race|comp|competition|hyrox|event)(?:[ -]day)?';
+  '(?:(?:target|goal|your|full) )*(?:hyrox (?:1 ?km? )?race|race|comp|competition|hyrox|event)(?:[ -]day)?';
 const GENTLE =
   '(?:easy|light|slow|full|complete|active|passive|static|standing|walk(?:ing)?|jog(?:ging)?|float)';
 const EACH = '(?:(?:in[ -]?)?between|b/[tw]|btwn?|after|before)(?: each| every| all| the)?';
@@ -57,21 +57,29 @@ const FIGURES = [
   [`(${N})(?:-(${N}))?(?:/| out of )10 (?:effort|intensity)`, rpe],
   [String.raw`(?<=(?:@|at) ?)(\d)(?:-(\d))?/10(?! ?[\dkl])`, rpe],
   [
-    String.raw`(\d+) (?:circuits|cycles|supersets|times through)`,
+    String.raw`(\d+) (?:circuits|cycles|super[ -]?sets|giant sets|times through)`,
     (count) => ({ type: 'rounds', count: Number(count) }),
   ],
   [
     String.raw`(\d+) (?:intervals|repeats|efforts)`,
     (count) => ({ type: 'sets', count: Number(count) }),
   ],
-  ...words('laps', `${SOME} (?:laps?|lengths?)`),
-  ...words('inCalories', '(?:for )?(?:max )?cal(?:orie)?s?'),
+  [
+    String.raw`(?<!(?:%|of|your) ?)([2-9]|\d\d)[ -]?(?:rm|rep[ -]max)(?![a-z])`,
+    (count) => ({ type: 'reps', count: Number(count), kept: true }),
+  ],
+  ...words('laps', `${SOME} (?:x )?(?:laps?|lengths?)`),
+  ...words(
+    'field',
+    '^(?:distance|duration|time|length|weight|load):(?= \\d), (?<=sets |reps )(?:distance|time):?(?= \\d)',
+  ),
+  ...words('inCalories', '(?:for (?:total )?)?(?:max )?cal(?:orie)?s?'),
   ...words(
     'max',
-    `(?:for )?max(?:imum|imal)?(?:[ -](?:unbroken )?(?:reps?|distance|met(?:er|re)s|effort|time|hold))?(?: of)?,
+    `(?:for )?max(?:imum|imal)?(?:[ -](?:unbroken )?(?:reps?|set|distance|met(?:er|re)s|effort|time|hold))?(?: of)?,
     for (?:total )?(?:reps|distance|met(?:er|re)s), (?:to |until |till )?failure, as (?:many|far|long) as (?:possible|you can)`,
   ),
-  ...words('raceLoad', `(?:of )?${RACE}[ -](?:weight|load|standard)s?, rw`),
+  ...words('raceLoad', `(?:of )?${RACE}[ -](?:weight|wt|load|standard)s?, rw`),
   ...words('oneRepMax', '(?:of )?(?:your )?1[ -]?(?:rm|rep[ -]max), (?<=% )of (?:your )?max(?! h)'),
   ...words('assist', 'assist(?:ance)?'),
 ];
@@ -81,7 +89,7 @@ const EFFORTS = [
     String.raw`(?:in )?(?:hr )?z(?:one)? ?([1-5])(?!\d)( ?(?:[-/]|to) ?(?:z|zone )?[1-5]${NO_UNIT})?(?: pace| effort)?`,
     (zone, higher) => ({ type: 'effort', effort: `zone${zone}`, kept: Boolean(higher) }),
   ],
-  ...effort('race', `${RACE}(?: run)?[ -]pace, (?:goal|target) pace(?!:? \\d), rp`),
+  ...effort('race', `${RACE}(?: run| 1 ?km?)?[ -]pace, (?:goal|target) pace(?!:? \\d), rp`),
   ...effort('compromised', `${RACE}[ -](?:effort|intensity)`),
   ...effort('threshold', '(?:lactate )?threshold(?: pace| effort)?, tempo(?: pace| effort)?'),
   ...effort('tenK', '(?:your )?10 ?km?(?: race)? (?:pace|effort)'),
@@ -111,11 +119,12 @@ const FORMATS = [
   ),
   ...words('every', '(?:start(?:ing)? |go(?:ing)? )?every'),
   ...words('cap', '(?:time[ -]?)?cap(?:ped)?, time limit, tc, cut[ -]?off'),
+  ...words('clock', '(?:running )?clock, window, set (?:an?|the|your) (?:timer|clock)'),
   ...words(
     'repeat',
     'repeat(?:ed)?(?: (?:this|that|it|all|the|above|whole|circuit|sequence|for|a total of)(?![a-z]))*',
   ),
-  ...words('result', '^result'),
+  ...words('result', '(?:result|score)(?=:? \\d)'),
   ...words('working', '(?:of )?work'),
   ...format(
     { kind: 'forTime' },
@@ -128,11 +137,12 @@ const FORMATS = [
 const RESTS = [
   ...words(
     'resting',
-    `(?:${GENTLE}(?: or |[ /]))*(?:rest(?:s|ed|ing)?|recover(?:y(?! (?:jog|row|ski|bike|walk|spin))|ies)?|rec|break|off)(?: period|/walk|/transition)?,
+    `(?:${GENTLE}(?: or |[ /]))*(?:rest(?:s|ed|ing)?|recover(?:y(?! (?:jog|row|ski|bike|walk|spin))|ies)?|rec|break|off|(?<=\\d ?[a-z]* )(?:transition|changeover|to (?:rotate|transition|switch|change)))(?: period|/walk|/transition)?,
     (?<![a-z] ?)r(?=:? ?\\d), (?<= )r(?=\\d)`,
   ),
-  ...scope('rounds', 'round|circuit'),
-  ...scope('sets', 'set|rep|repeat|interval|effort|run|row|sprint|length'),
+  ...scope('rounds', 'round|rd|circuit'),
+  ...words('scope', '(?<=rest.*)/ ?(?:set|round)', { scope: 'sets' }),
+  ...scope('sets', 'set|superset|rep|repeat|interval|effort|run|row|sprint|length'),
   ...scope('exercises', 'exercise|station|movement|move|machine'),
   ...scope('blocks', 'block|part|section|amrap|emom|piece|workout'),
   ...words('scope', '(?:per|each|every) round, at the end of (?:each|every) round', {
@@ -164,6 +174,13 @@ const LABELS = [
     (?:block|part|circuit|workout|strength|superset) [a-h], (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out)'),
+  ...words(
+    'detail',
+    '(?<=accumulate .*)(?:throughout|across|over)(?: the| all)?(?: \\d+)?(?: rounds| workout)?',
+    {
+      once: true,
+    },
+  ),
 ];
 
 // Figures that say how to do the work, and have no field. They stay in a note, as typed.
@@ -171,15 +188,16 @@ const DETAILS = words(
   'detail',
   String.raw`${SOME}[ -]?(?:inch(?:es)?(?![ -]?worm)|cm|in(?! ?\w)|in(?= box))(?: box)?, ${SOME}[ -]?(?:ft|foot|m|') target,
   ${SOME} ?(?:spm|rpm|s/m|watts?|w(?![/ ])|rir|reps? in reserve|km/?h|kph|mph), \d+-\d+ ?bpm,
-  (?:damper|level|resistance|rir|incline|cadence|stroke rate|rate|hr|heart rate)(?: setting| at| of|:)? ?[<>]?${SOME}(?: ?%| ?bpm)?,
+  (?:damper|level|resistance|rpm|spm|rir|incline|cadence|stroke rate|rate|hr|heart rate)(?: setting| at| of| below| under| above|:)? ?[<>]?${SOME}(?: ?%| ?bpm)?,
   ${SOME} ?%(?: ?- ?\d+%)? (?:of )?(?:your )?(?:(?:max )?(?:effort|intensity|hr|heart rate|speed|pace)(?: ?max)?|mhr|ftp|incline|gradient|grade|body ?weight|bw),
   ${N} ?x (?:body ?weight|bw), tempo:? \d-?[\dx]-?[\dx](?:-?[\dx])?${NO_UNIT}, \d-\d-[\dx](?:-\d)? tempo, \d\dx\d(?<=[01]x[01])(?!\d)(?<=(?:@|\() ?....),
   \d ?-?s(?:ec(?:ond)?s?)? (?:pause|eccentric|lower(?:ing)?|down|descent|negative),
   ${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?: ?/ ?km| per km)? (?:faster|slower|heavier|lighter|above|below|over|under)[a-z ]*(?:\d+k pace)?,
   (?:${RACE}|\d+ ?km?|threshold) (?:pace|weight) ?[+-] ?${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?,
-  (?:${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
+  (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
+  (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
   (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12](?! ?[:-]), [1-3]:[1-3](?!\d), 50[:/]50(?!\d),
-  vo2(?: ?max)?, concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
+  leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap)-\d, l ?\+ ?r ?= ?1, vo2(?: ?max)?, concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
   \d{4}-\d\d-\d\d, \d\d?[-/.]\d\d?[-/.]20\d\d, (?:0\d/\d\d|\d\d?/0\d)/\d\d(?![\d/]), \d{6}(?!\d| ?m), (?<!^)20[12]\d(?<!0)${NO_UNIT},
   \d\d?(?:st|nd|rd|th)? ${MONTH}, ${MONTH} \d\d?${NO_UNIT}`,
 );
@@ -189,13 +207,14 @@ const REMARKS = [
   ...words(
     'manner',
     `(?:in|for|with) (?:the )?(?:time (?:left|remaining)|remaining time|remainder(?: of (?:the )?(?:time|minute))?),
-    all[ -]out, as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
-    you go,? i go, (?:bar|line|box)[ -](?:facing|over), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
+    all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
+    (?:work|build)(?:ing)? (?:up )?to, ^rest or(?= \\d), movement prep, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
+    you go,? i go, (?:bar|line|box)[ -](?:facing|over)(?= burpee), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk|jog) (?:back|down)(?: down)?(?: recovery)?`,
   ),
   ...words(
     'advice',
-    '(?:in|into|break into|broken into) sets of, e\\.g\\.?, i\\.e\\.?, your score, (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into|break into|broken into) sets of, e\\.g\\.?, i\\.e\\.?, your score, (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^total(?= ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,

@@ -8,9 +8,11 @@ const CLASSES = {
     intensity speed weight weights load loaded unloaded weighted unweighted empty bw rx unbroken ub
     alt alternating alternate alternated strict kipping butterfly abmat russian american synchro
     synchronised synchronized sync double dual single forward forwards backward backwards lateral
-    together shared partner ygig igyg solo outside outdoor outdoors indoor indoors track uphill flat
+    together shared partner ygig igyg ygiygo solo outside outdoor outdoors indoor indoors track uphill flat
     full deep standard regular plain paused dynamic optional barbell bb plate vest tt erg machine
-    fresh quality technique ladder pyramid chipper straight steps`,
+    fresh quality technique ladder pyramid chipper straight steps left right l r mod dbl ctp ctf
+    standing eccentric accumulated heavyweight variation variations individual include find establish
+    assault mixed`,
   // Opens a remark whose figures are not work to do.
   advice: `goal goals target aim aiming score scoring scale scaled scaling sub substitute swap
     alternative alternatively option options modify modification modifications tip tips focus stimulus
@@ -24,16 +26,18 @@ const CLASSES = {
   vague: 'station stations movement movements exercise exercises choice',
   // Only a sentence has these.
   verb: `is are was were be been should will would can could may must has have had takes means counts
-    consists equals`,
+    consists equals includes`,
+  // May be part of a name, as in "back lunges", when a sentence has nothing else to show for itself.
+  particle: 'back over under up down out around through across power drop',
   prose: `i we you your our my they their them it its this that these those there here what which who
     when while until where how as so but not no dont never than too also just only even still by from
-    after before during through throughout across over under above below within without per up down
-    out back around near towards onto both any some same other next last first final previous more less
+    after before during throughout above below within without per
+    near towards onto both any some same other next last middle first final previous more less
     most least much many few again try keep keeping stay maintain make take use get go going give let
-    feel feeling leave start starting finish add adding increase decrease reduce drop build switch
-    change choose pick share move moving need needed possible remaining left whatever today day days
+    feel feeling leave start starting finish add adding increase decrease reduce build switch
+    change choose pick share move moving need needed possible remaining whatever today day days
     week weeks round rounds set sets rep reps minute minutes min mins second seconds sec secs km
-    transition transitions form good great well fun power capacity minimal minimum including
+    transition transitions form good great well fun capacity minimal minimum including
     men women male female open pro doubles people person athlete athletes team teams ♀ ♂`,
 };
 

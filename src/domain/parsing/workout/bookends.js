@@ -1,0 +1,26 @@
+// The work that stands under a "Warm-up" or "Cool-down" heading.
+import { fits } from './shapes.js';
+import { isBookend, isWork, tokensIn } from './statements.js';
+
+/** Such work needs no amount, and is marked as a warm-up where a later heading shows its end. */
+export function withBookends(statements) {
+  statements.forEach((heading, index) => {
+    const [label] = heading.type === 'heading' ? heading.tokens : [];
+    if (!label || !isBookend(label)) return;
+    const below = statements.slice(index + 1);
+    const end = below.findIndex(
+      ({ type, line }, place) =>
+        type === 'heading' || (place > 0 && line.gap > 1 && line !== below[0].line),
+    );
+    const isClosed = below[end]?.type === 'heading' && fits(below[end].tokens, 'section');
+    const isInline = below[0]?.line === heading.line || heading.tokens.length > 1;
+    for (const work of below.slice(0, end < 0 ? undefined : end).filter(isWork)) {
+      if (isInline && work.line !== heading.line) return;
+      work.needsNoAmount = isInline || isClosed || label.exerciseId === 'coolDown';
+      if (isClosed && label.exerciseId === 'warmUp' && !tokensIn(work).some(isBookend)) {
+        work.parts.push({ opener: 'comma', tokens: [label], isLabel: true });
+      }
+    }
+  });
+  return statements;
+}

@@ -1,0 +1,117 @@
+// Amounts that are written apart from their exercise find its name, before or above them.
+import flow from 'lodash/flow.js';
+import { SHORTEST_RUN_M } from './naming.js';
+import { firstOf, fits, spanOf, WORK } from './shapes.js';
+import { hasAmount, isNamed, isPreparation, isWork, tokensIn } from './statements.js';
+
+/** Whether a line with no name says more about the exercise above it. */
+function continues(work, above, { isOnly }) {
+  if (!hasAmount(above)) return !isPreparation(above) || !fits(tokensIn(work), 'times');
+  const tokens = tokensIn(work);
+  const isOwnLine = !fits(above.parts[0].tokens, WORK);
+  if (!fits(tokens, WORK))
+    return (
+      isOnly ||
+      isOwnLine ||
+      work.line.depth > above.line.depth ||
+      fits(tokensIn(above), 'times|sets')
+    );
+  if (fits(tokens, 'distance|time')) {
+    const { twoPart } = firstOf(tokens, 'distance|time');
+    return (
+      Boolean(twoPart) && fits(tokens, '^ (in|field)? time $') && !fits(tokensIn(above), 'time')
+    );
+  }
+  return fits(above.parts[0].tokens, '^ (manner|tag)* (exercise|word)');
+}
+
+/** "Sissy squats: 3 x 10" opens like a heading, and names the work that follows it. */
+function withHeadingsAsNames(statements) {
+  const named = [];
+  for (const statement of statements) {
+    const place = named.findLastIndex(({ type }) => type !== 'remark');
+    const heading = named[place];
+    const isName =
+      heading?.type === 'heading' &&
+      isWork(statement) &&
+      !isNamed(statement) &&
+      hasAmount(statement) &&
+      statement.line.number - heading.line.number <= 1 &&
+      fits(heading.tokens, 'word') &&
+      !fits(heading.tokens, 'section') &&
+      !fits(tokensIn(statement), 'pace|effort|easy | time .* (manner|rpe)') &&
+      !(firstOf(tokensIn(statement), 'distance')?.distanceM >= SHORTEST_RUN_M);
+    if (!isName) {
+      named.push(statement);
+      continue;
+    }
+    const remarks = named
+      .splice(place)
+      .slice(1)
+      .map(({ tokens }) => spanOf(tokens));
+    named.push({
+      ...statement,
+      line: heading.line,
+      opener: 'line',
+      parts: [{ opener: 'line', tokens: heading.tokens }, ...statement.parts],
+      remarks: [...remarks, ...statement.remarks],
+    });
+  }
+  return named;
+}
+
+/** "3 sets" between a name and its amount is not a header. */
+const withCountsAsWork = (statements) =>
+  statements.map((statement, index) => {
+    const { type, tokens, line } = statement;
+    const [above, below] = [statements[index - 1], statements[index + 1]];
+    const isCount =
+      type === 'format' &&
+      fits(tokens ?? [], '^ sets $') &&
+      isWork(above) &&
+      (isWork(below) && !isNamed(below) ? !hasAmount(above) : /^\W*sets/i.test(line.typed));
+    return isCount
+      ? { type: 'work', line, opener: 'line', parts: [{ tokens }], remarks: [] }
+      : statement;
+  });
+
+/** "Time: 45 min" that belongs to no exercise is about the whole session. */
+const withFieldsAsRemarks = (statements) =>
+  statements.map((statement) =>
+    isWork(statement) && fits(tokensIn(statement), '^ field (time|distance) tag? $')
+      ? { type: 'remark', line: statement.line, tokens: tokensIn(statement) }
+      : statement,
+  );
+
+function joinAmounts(statements) {
+  const joined = [];
+  for (const statement of statements) {
+    const label = joined.at(-1)?.label?.type === 'turn' && joined.at(-1);
+    const above = joined.at(label ? -2 : -1);
+    const isMore =
+      isWork(statement) &&
+      isWork(above) &&
+      above.line !== statement.line &&
+      isNamed(above) &&
+      (label
+        ? !isNamed(statement) || isPreparation(statement)
+        : !isNamed(statement) &&
+          continues(statement, above, { isOnly: joined.filter(isWork).length === 1 }));
+    if (!isMore) {
+      joined.push(statement);
+      continue;
+    }
+    if (label) joined.pop();
+    const [first, ...others] = statement.parts;
+    above.parts.push({ ...first, opener: 'line', isSet: Boolean(label) }, ...others);
+    above.remarks.push(...statement.remarks);
+  }
+  return joined;
+}
+
+export const withAmountsJoined = flow(
+  withHeadingsAsNames,
+  withCountsAsWork,
+  joinAmounts,
+  withFieldsAsRemarks,
+);

@@ -1,0 +1,84 @@
+// What the layout of lines says about where a list ends.
+import { choice, quote } from '../refusal.js';
+import { fits, spanOf, typedOf, WORK } from './shapes.js';
+import { isBookend, isWork, tokensIn } from './statements.js';
+
+export const worksOf = (block) => block?.entries.filter(isWork) ?? [];
+
+/** "For time" above a plain list covers all that follows. */
+export const isChipper = (block) =>
+  block?.format.kind === 'forTime' && !block.format.rounds && !block.format.ladder;
+
+export function layoutEnds(line, block) {
+  const listed = block.entries
+    .map((entry) => entry.line)
+    .filter((each) => each !== block.header?.line);
+  if (worksOf(block).length === 0) return false;
+  const isNextPart =
+    Boolean(line.numbering) &&
+    !listed[0]?.numbering &&
+    (block.headers.some((header) => header.line.numbering === line.numbering) ||
+      (line.numbering === 'letter' && Boolean(block.header)));
+  if (isChipper(block) || isNextPart) return isNextPart;
+  if (!block.header) return line.gap > 1;
+  if (listed.length === 0) return line.depth <= block.header.line.depth;
+  return (
+    line.depth < listed[0].depth - 1 ||
+    listed.every(({ gap }, index) => line.gap > gap || (index === 0 && listed.length > 1))
+  );
+}
+
+/** Single lines with blank ones between them are one list, for a "Repeat 4 times" beneath. */
+export function joinSpaced(blocks) {
+  const last = blocks.at(-1);
+  const isSingle = (block) =>
+    Boolean(block) &&
+    !block.header &&
+    worksOf(block).length === 1 &&
+    !tokensIn(worksOf(block)[0]).some(isBookend);
+  if (!isSingle(last)) return;
+  let { heading } = last;
+  while (!heading && last.entries[0].line.gap > 1 && isSingle(blocks.at(-2))) {
+    const [above] = blocks.splice(-2, 1);
+    last.entries.unshift(...above.entries);
+    heading = above.heading;
+  }
+}
+
+/** Whether a header stands in the list of another, as deep as its work. */
+export const isNested = (line, block) =>
+  Boolean(block?.header) && !isChipper(block) && line.depth > block.headers.at(-1).line.depth + 1;
+
+/** A heading ends a list, unless it stands in it or labels one of its lines. */
+export function headingEnds({ line, tokens }, block) {
+  if (worksOf(block).length === 0) return false;
+  if (fits(tokens, 'section|bookend')) return true;
+  const isInList = block.header && line.depth > block.header.line.depth;
+  const labelsLine =
+    line.tokens.at(-1).type !== 'colon' &&
+    fits(line.tokens, `colon .* (${WORK}|rest)`) &&
+    !fits(tokens, 'exercise');
+  return !isInList && !labelsLine;
+}
+
+/** "4 rounds 800m run", with the wall balls on the next line. */
+export function askReach(work, { blocks, report }) {
+  const above = blocks.at(-1);
+  const [only, second] = above?.entries ?? [];
+  if (!above?.header || above.header.trails || second || only?.line !== above.header.line) return;
+  if (
+    work.line.number !== only.line.number + 1 ||
+    fits(tokensIn(work), 'times|sets') ||
+    fits(only.line.tokens, 'end') ||
+    !isWork(only) ||
+    work.opener !== 'line'
+  )
+    return;
+  const first = spanOf(only.parts[0].tokens);
+  const end = { line: only.line, start: only.line.typed.length, end: only.line.typed.length };
+  report.doubt(
+    only.line,
+    `Does ${quote({ text: typedOf(above.header) })} cover the lines below too?`,
+    [choice('Those too', first, `\n${typedOf(first)}`), choice('This line only', end, '\n')],
+  );
+}

@@ -1,0 +1,83 @@
+// What a length of time in a block's header means, once its kind and its work are known.
+import omit from 'lodash/omit.js';
+import uniq from 'lodash/uniq.js';
+import { worksOf } from './layout.js';
+import { spanOf } from './shapes.js';
+import { lacksAmount } from './statements.js';
+
+const headerWith = ({ headers }, field) => headers.find(({ format }) => field in format);
+const noteHeader = (block, field, report) =>
+  report.note(spanOf(headerWith(block, field).line.tokens));
+
+function withLength(block, report) {
+  const { lengthSec, roughSec, ...format } = block.format;
+  const isTimed = ['amrap', 'emom'].includes(format.kind);
+  const field = format.kind === 'emom' ? 'totalSec' : 'capSec';
+  const sec = lengthSec ?? (isTimed ? roughSec : undefined);
+  if (sec && !format[field]) format[field] = sec;
+  for (const [said, value] of Object.entries({ lengthSec, roughSec })) {
+    if (value && value !== format[field]) noteHeader(block, said, report);
+  }
+  return { ...block, format };
+}
+
+/** Equal windows, each with its own work, are the intervals of an EMOM. */
+function withWindows(block, report) {
+  const labels = worksOf(block).map(({ label }) => label);
+  if (!labels.some((label) => label?.sec)) return block;
+  const { kind, capSec, rounds = capSec ? undefined : 1 } = block.format;
+  const isEven =
+    uniq(labels.map((label) => label?.sec)).length === 1 &&
+    uniq(labels).length === block.entries.length;
+  if (kind || !isEven) {
+    labels.filter((label) => label?.sec).forEach(report.note);
+    return block;
+  }
+  const emom = { kind: 'emom', intervalSec: labels[0].sec, inTurn: true, totalSec: capSec, rounds };
+  return {
+    ...block,
+    header: block.header ?? labels[0],
+    format: { ...omit(block.format, 'capSec'), ...emom },
+  };
+}
+
+/** "AMRAP 25 min" above "5 rounds of" is five rounds in that time, and not five AMRAPs. */
+function withRoundsInside(block) {
+  const [timed, counted] = [headerWith(block, 'kind'), headerWith(block, 'rounds')];
+  const isInside =
+    block.format.kind === 'amrap' &&
+    counted?.line.number > timed.line.number &&
+    counted.line.number <= worksOf(block)[0].line.number &&
+    !counted.looksBack;
+  return isInside ? { ...block, format: omit(block.format, 'kind') } : block;
+}
+
+/** "3:00 on, 3:00 off" is for each exercise, or for the round when they have their own amounts. */
+function withTimeOff(block, report) {
+  const { kind, capSec, workSec, offSec } = block.format;
+  const works = worksOf(block);
+  const entries = block.entries.map((entry) =>
+    entry.type === 'rest' && entry.sec === undefined && kind !== 'emom'
+      ? { ...entry, sec: workSec }
+      : entry,
+  );
+  const counted = works.filter((work) => !lacksAmount(work));
+  const isForRound =
+    kind !== 'emom' &&
+    (workSec === capSec ||
+      (works.length > 1 && counted.length >= works.length - 1 && workSec > 60));
+  if (!offSec || !isForRound) return { ...block, entries };
+  if (workSec !== capSec) noteHeader(block, 'workSec', report);
+  const rest = { ...headerWith(block, 'offSec'), type: 'rest', sec: offSec, scope: 'rounds' };
+  return {
+    ...block,
+    format: omit(block.format, ['workSec', 'offSec']),
+    entries: [...entries, rest],
+  };
+}
+
+export const withLengths = (block, report) =>
+  [withLength, withWindows, withRoundsInside, withTimeOff].reduce(
+    (read, step) => step(read, report),
+    block,
+  );

@@ -1,0 +1,76 @@
+// A header that speaks for several lists, as "3 x 8 min AMRAP" does for "Block A", B and C.
+import groupBy from 'lodash/groupBy.js';
+import omit from 'lodash/omit.js';
+import takeWhile from 'lodash/takeWhile.js';
+import { worksOf } from './layout.js';
+import { spanOf } from './shapes.js';
+import { isWork } from './statements.js';
+
+const stemOf = ({ heading }) => heading?.tokens[0].text.split(/[ \d#]/)[0];
+const isTimed = ({ kind, totalSec }) => kind === 'amrap' || Boolean(totalSec);
+
+/** The header's rest comes after each part but the last. */
+function withRests(parts, { entries, header }) {
+  const rest = entries.find(({ type, line }) => type === 'rest' && line === header.line);
+  if (!rest) return parts;
+  return parts.map((part, index) => {
+    const own = part.entries.filter((entry) => entry !== rest);
+    const rests = index < parts.length - 1 && isWork(own.at(-1));
+    return { ...part, entries: rests ? [...own, { ...rest, scope: 'after' }] : own };
+  });
+}
+
+/** The parts that take the place of `block`, and how many `later` blocks they use up. */
+function partsOf(block, { later, report }) {
+  const { format, header, headers, entries } = block;
+  const once = omit(format, 'rounds');
+  const named = block.heading?.line.number > header.line.number;
+  const alike = takeWhile(
+    later,
+    (other) => named && !other.header && stemOf(other) === stemOf(block),
+  );
+  if (alike.length > 0) {
+    if (!isTimed(format) || format.rounds !== alike.length + 1) {
+      if (format.rounds || format.kind !== 'forTime') {
+        report.doubt(
+          header.line,
+          'Is this for each part below, or for all? Write it above each list',
+        );
+      }
+      return null;
+    }
+    const parts = [block, ...alike].map((part) => ({ ...part, format: once, header, headers }));
+    return { parts, used: alike.length };
+  }
+  if (!isTimed(format) || !(format.rounds > 1)) return null;
+
+  const headed = takeWhile(
+    later,
+    (other) => other.format.kind === format.kind && !other.format.rounds,
+  );
+  if (headed.length === format.rounds - 1 && headers.at(-1).line !== header.line) {
+    report.note(spanOf(header.line.tokens));
+    return { parts: [{ ...block, format: once }, ...headed], used: headed.length };
+  }
+  const lines = Object.values(groupBy(entries, 'line.number')).filter((line) => line.some(isWork));
+  const eachHasALine =
+    format.kind === 'amrap' &&
+    lines.length === format.rounds &&
+    lines.every((line) => line.length > 1) &&
+    lines.flat().length + entries.filter(({ line }) => line === header.line).length ===
+      entries.length;
+  return eachHasALine && worksOf(block).length > lines.length
+    ? { parts: lines.map((line) => ({ ...block, format: once, entries: line })), used: 0 }
+    : null;
+}
+
+export function withParts(blocks, report) {
+  const split = [];
+  for (let index = 0; index < blocks.length; index += 1) {
+    const block = blocks[index];
+    const found = block.header && partsOf(block, { later: blocks.slice(index + 1), report });
+    split.push(...(found ? withRests(found.parts, block) : [block]));
+    index += found?.used ?? 0;
+  }
+  return split;
+}

@@ -1,0 +1,64 @@
+// Whether words that were not read as work ask for some, or are only a remark.
+import { allOf, FIGURE, fits, is, spanOf, typedOf, WORK } from './shapes.js';
+
+export const SENTENCE =
+  'prose|verb|to|or|advice|vague|resting|working|every|repeat|cap|clock|more|result';
+
+// These ask for work though they hold no number.
+const PRESCRIBES = /\b(repeat|reverse order|in reverse|back (down|up) the|(work|build)( up)? to)\b/;
+const LEFT_OPEN =
+  /^(your|any|1|choose|pick) |choice|weakest|^(workout |hyrox )?(station|movement)$/;
+// A figure beside these says how to do the work, unless it adds to it.
+const MANNER =
+  /\b(paces?|pacing|faster|fastest|slower|harder|effort|controlled|switch\w*|swap\w*|splits?|breath\w*|drink|gels?|fuel|unbroken|should|pause|^under)\b/;
+const PARTLY = /\b(first|last|final|next|more|less|than|if|build\w*|progress\w*|wom[ae]n|men)\b/;
+const ADDS = /\b(add\w*|includ\w*|extra|finish|repeat|then|until)\b/;
+
+/** The "one" of "one works while one rests" is not a figure. */
+export const isFigure = (token) =>
+  is(token, `${FIGURE}|rest|format`) &&
+  (/\d/.test(typedOf(token)) || (/^\d/.test(token.text) && token.type !== 'number'));
+
+export const isSentence = (tokens) => fits(tokens, SENTENCE) || allOf(tokens, 'word').length > 4;
+
+/** "Your weakest station" leaves the exercise to the athlete. */
+export function leavesOpen({ tokens, opener }, { besideWork }) {
+  if (!fits(tokens, 'vague') || fits(tokens, 'verb|resting')) return false;
+  if (['plus', 'into'].includes(opener)) return besideWork;
+  return LEFT_OPEN.test(spanOf(tokens).text) && !besideWork;
+}
+
+function saysHow(tokens) {
+  const { text } = spanOf(tokens);
+  const holdsWork =
+    fits(tokens, `rest|times|(?<! prose|every) ${WORK} manner* exercise`) ||
+    tokens.some(({ format }) => format && !format.intervalSec);
+  return MANNER.test(text) && !ADDS.test(text) && !holdsWork && !fits(tokens, `^ ${FIGURE}`);
+}
+
+/** Whether a sentence's only figure is a load, pace or effort for the work beside it. */
+export function qualifies(tokens) {
+  const [figure, second] = tokens.filter(isFigure);
+  const isPlain = is(figure, 'pace|rpe') || (figure === tokens[0] && is(figure, 'load'));
+  return isPlain && !second && !fits(tokens, 'or|advice') && !PARTLY.test(spanOf(tokens).text);
+}
+
+/** "Jump forward and repeat" is about one rep. */
+const endsACue = ({ tokens: [first], opener }) =>
+  first.type === 'repeat' &&
+  (/(other|opposite) (side|leg|arm)/.test(first.line.text) ||
+    (opener !== 'line' &&
+      !first.line.tokens.some(isFigure) &&
+      allOf(first.line.tokens, 'word').length > 2));
+
+export function prescribes(phrase, { besideWork }) {
+  const { tokens, aside } = phrase;
+  if (tokens.some(isFigure)) return !saysHow(tokens);
+  if (endsACue(phrase)) return false;
+  return (
+    (!aside && !besideWork && PRESCRIBES.test(spanOf(tokens).text)) ||
+    fits(tokens, 'number exercise | ^ repeat') ||
+    /\b(equal|same) distance/.test(spanOf(tokens).text) ||
+    leavesOpen(phrase, { besideWork })
+  );
+}
