@@ -8,7 +8,8 @@ const MOST_USUAL_SETS = 10;
 const EMPTY_BAR = 20;
 const HEAVIEST_BALL_LB = 20;
 
-export const isCarry = (exercise) => exercise.movements.includes('carrying');
+export const isCarry = (exercise) =>
+  exercise.movements.includes('carrying') || /\bcarr(y|ies)$/i.test(exercise.name);
 
 const isCountable = (exercise) =>
   fieldsOf(exercise).includes('reps') ||

@@ -13,6 +13,7 @@ import { askAmounts, withMembers } from './workout/members.js';
 import { impliedBy } from './workout/naming.js';
 import { withNeighbours } from './workout/neighbours.js';
 import { withParts } from './workout/parts.js';
+import { filledPlaceholder, withTurns } from './workout/placeholders.js';
 import { startReport } from './workout/report.js';
 import { placeRests } from './workout/rests.js';
 import { FIGURE, fits, spanOf } from './workout/shapes.js';
@@ -20,7 +21,8 @@ import { plainLines } from './workout/spelling.js';
 import { hasAmount, isWork, statementsOf } from './workout/statements.js';
 import { linesAside, readTogether } from './workout/subjects.js';
 import { tokensOf } from './workout/tokens.js';
-import { isPlaceholder, reportUnread } from './workout/unread.js';
+import { withoutTotals } from './workout/totals.js';
+import { reportUnread } from './workout/unread.js';
 import { withWindows } from './workout/windows.js';
 
 const MOST_CHARACTERS = 8000;
@@ -35,12 +37,6 @@ const NOTHING = {
   newExercises: [],
 };
 
-/** The "station" in a list of rounds, when "Round 1: ski" and the like follow to name it. */
-function filledPlaceholder(statements) {
-  const place = statements.findIndex(({ label }) => label?.type === 'turn');
-  return statements.slice(0, Math.max(place, 0)).findLast(isPlaceholder);
-}
-
 function readStatements(lines, context) {
   const { library, division, report } = context;
   for (const line of lines) {
@@ -52,7 +48,7 @@ function readStatements(lines, context) {
   const said = lines
     .filter((line) => !aside.has(line))
     .flatMap((line) => statementsOf(line, tokensFor(line, division)));
-  const statements = readTogether(withLegends(said, library));
+  const statements = withTurns(readTogether(withLegends(said, library)));
   const filled = filledPlaceholder(statements);
   for (const statement of statements) {
     if (['heading', 'remark'].includes(statement.type)) statement.tokens.forEach(report.note);
@@ -63,8 +59,10 @@ function readStatements(lines, context) {
 
 function readItems(statements, context) {
   const { report } = context;
-  const gathered = withParts(gatherBlocks(statements, report), report).map((block) =>
-    withMembers(block, context),
+  const parts = withParts(gatherBlocks(statements, report), report);
+  const gathered = withoutTotals(
+    parts.map((block) => withMembers(block, context)),
+    report,
   );
   placeRests(gathered, report);
   for (const { headers, members } of gathered) {
@@ -110,6 +108,8 @@ function withOwnFigures(item, athlete) {
 }
 
 function titleOf([first], { working, unread }) {
+  const [, given] = /^title: *(.*)/i.exec(first?.typed) ?? [];
+  if (given) return given.trim().slice(0, LIMITS.sessionTitle);
   if (
     !first ||
     working.has(first) ||

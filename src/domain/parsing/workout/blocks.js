@@ -101,11 +101,12 @@ function addFormat(statement, state, next) {
   }
   // In "For time: run, then 3 rounds of…" the rounds are what is timed.
   const timed =
-    isChipper(last) &&
+    Boolean(last) &&
     last === blocks.at(-1) &&
-    open &&
     isWork(last.entries.at(-1)) &&
-    !format.kind;
+    (format.kind === 'amrap'
+      ? last.format.kind === 'amrap' && !format.capSec && !format.lengthSec
+      : isChipper(last) && open && !format.kind);
   begin(state, statement);
   if (timed) {
     state.open.format = { ...last.format, ...format };
@@ -203,7 +204,8 @@ const STEPS = {
   label({ label }, state) {
     state.label = label;
     const last = state.blocks.at(-1);
-    if (last?.entries.some((entry) => entry.label?.type === label.type)) state.open = last;
+    if (label.reopens || last?.entries.some((entry) => entry.label?.type === label.type))
+      state.open = last;
   },
 };
 

@@ -48,7 +48,10 @@ export function emomFields(block, report) {
   const empty = entries.filter((entry) => isEmptyInterval(entry, block));
   const inTurn = takesTurns(block, { empty, report });
   const perRound = inTurn ? members.length + empty.length : 1;
-  const intervals = totalSec ? totalSec / intervalSec : format.intervals;
+  const counted = totalSec ? totalSec / intervalSec : format.intervals;
+  // The last round's rest may be left off the clock.
+  const intervals =
+    inTurn && (counted + empty.length) % perRound === 0 ? counted + empty.length : counted;
   const doubt = (reason) => report.doubt(header.line, reason);
 
   const isListed = members.some(({ work }) => work.line !== members[0].work.line);

@@ -19,9 +19,10 @@ const EFFORT_IN_NAME = [
 
 const hasRaceLoad = ({ id }) => id in DIVISIONS.openMen.loadsKg;
 
-function readShare({ count }, { tokens, exercise }) {
+function readShare({ count }, { tokens, exercise, printed }) {
   const share = roundTo(count / 100, 3);
-  if (fits(tokens, 'raceLoad')) return { loadShare: { of: 'race', share } };
+  if (fits(tokens, 'raceLoad'))
+    return printed || hasRaceLoad(exercise) ? { loadShare: { of: 'race', share } } : null;
   const isOfMax = fits(tokens, 'oneRepMax') || exercise.measure === 'load';
   return isOfMax ? { loadShare: { of: 'oneRepMax', share } } : null;
 }
@@ -45,8 +46,8 @@ const MARKS = {
   percent: readShare,
   oneRepMax: (token, { tokens }) => (fits(tokens, 'percent') ? {} : null),
   raceLoad(token, { tokens, exercise, printed }) {
-    if (fits(tokens, 'percent')) return {};
-    return printed || hasRaceLoad(exercise) ? { loadShare: { of: 'race', share: 1 } } : null;
+    if (!printed && !hasRaceLoad(exercise)) return null;
+    return fits(tokens, 'percent') ? {} : { loadShare: { of: 'race', share: 1 } };
   },
   max: readMax,
   inCalories: (token, context) => (fits(context.tokens, 'calories') ? {} : readMax(token, context)),
@@ -67,6 +68,7 @@ const MARKS = {
 
 /** Whether the reader of plain amounts has a use for this link or tag. */
 function qualifies(token, { before, after, tokens, exercise }) {
+  if (token.kind === 'on') return is(after, 'time');
   if (token.kind === 'with')
     return is(after, 'load|pace|number') || (isAmount(after) && tokens.filter(isAmount).length > 1);
   if (token.type === 'link') {

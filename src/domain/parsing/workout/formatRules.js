@@ -69,7 +69,7 @@ export const FORMAT_RULES = [
   // The time that ends "21-15-9 thrusters and pull-ups for time in 6:40" is for all of it.
   ['(format .* exercise .* | exercise .* format) in time stop? $', timedResult],
   [
-    'every time (emom | open emom close)? | (?<= distance exercise?) on time',
+    'every time (emom | open emom close)? | (?<= distance exercise? | ^) on time (?! clock)',
     ifSingle((run) => ({ type: 'emom', intervalSec: Math.round(firstOf(run, 'time').sec) })),
   ],
   [
@@ -95,6 +95,7 @@ export const FORMAT_RULES = [
   ['amrap (?= of? exercise) | (?<= exercise (dash|colon|times)?) amrap', () => ({ type: 'max' })],
   ['amrap', () => format(amrap())],
 
+  ['^ number times (?= number times distance)', roundsFormat],
   ['time cap', timed('capSec')],
   [`cap ${GAP} (of|at|verb)? ${LENGTH}`, timed('capSec')],
   [

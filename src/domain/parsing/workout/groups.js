@@ -6,7 +6,7 @@ import { LIMITS } from '../../records/limits.js';
 import { choice, orRefusal } from '../refusal.js';
 import { checkGroupLimits } from '../work.js';
 import { emomFields } from './emom.js';
-import { addToNote } from './rests.js';
+import { addToNote } from './notes.js';
 import { typedOf } from './shapes.js';
 
 const USUAL_MINUTES = [10, 12, 20, 30];

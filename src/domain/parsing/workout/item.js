@@ -1,7 +1,6 @@
 // Step 7. One piece of work as an item. What cannot be read is reported, and the rest still counts.
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
-import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
 import uniq from 'lodash/uniq.js';
 import { NO_TRAITS } from '../../../data/exercises.js';
@@ -11,32 +10,9 @@ import { orRefusal, refuse } from '../refusal.js';
 import { checkLimits } from '../work.js';
 import { readFigures } from './figures.js';
 import { chooseExercise } from './naming.js';
+import { noteOf } from './notes.js';
 import { sizeOf } from './series.js';
-import { allOf, fits, spanOf, typedOf, WORK } from './shapes.js';
-
-// What may stand between two words of one note.
-const WITHIN_A_NOTE = /^(?:[\s,/&+:@-]|\b(?:an?|the|and|of|on|at|in|for|with|then)\b)*$/i;
-const LINK_BEFORE = /\b(?:on|with|for|in) (?:an? |the )?$/i;
-
-/** The words of some spans as they were typed, with neighbours run together. */
-export function noteOf(spans) {
-  const runs = [];
-  for (const span of sortBy(spans, ['line.number', 'start'])) {
-    const last = runs.at(-1);
-    const joins =
-      last?.line === span.line && WITHIN_A_NOTE.test(span.line.typed.slice(last.end, span.start));
-    const link = LINK_BEFORE.exec(span.line.typed.slice(0, span.start))?.[0] ?? '';
-    if (joins) last.end = Math.max(last.end, span.end);
-    else runs.push({ line: span.line, start: span.start - link.length, end: span.end });
-  }
-  return uniq(
-    runs.map((run) =>
-      typedOf(run)
-        .replace(/^notes?:\s*/i, '')
-        .trim(),
-    ),
-  ).join(', ');
-}
+import { allOf, fits, spanOf, WORK } from './shapes.js';
 
 const joined = (parts, { printed }) =>
   parts.flatMap(({ tokens, opener }, index) => {

@@ -75,13 +75,23 @@ const withCountsAsWork = (statements) =>
       : statement;
   });
 
-/** "Time: 45 min" that belongs to no exercise is about the whole session. */
+/** "Time: 45 min" and "Strength (20 min)" say how long the work below takes. */
 const withFieldsAsRemarks = (statements) =>
-  statements.map((statement) =>
-    isWork(statement) && fits(tokensIn(statement), '^ field (time|distance) tag? $')
-      ? { type: 'remark', line: statement.line, tokens: tokensIn(statement) }
-      : statement,
-  );
+  statements.map((statement, index) => {
+    if (!isWork(statement)) return statement;
+    const { line, opener } = statement;
+    const tokens = tokensIn(statement);
+    const above = statements[index - 1];
+    const endsHeading =
+      above?.type === 'heading' &&
+      above.line === line &&
+      ['dash', 'open', 'comma'].includes(opener) &&
+      statements.slice(index + 1).some(isWork);
+    const isLength =
+      fits(tokens, '^ field (time|distance) tag? $') ||
+      (endsHeading && fits(tokens, '^ time tag? $'));
+    return isLength ? { type: 'remark', line, tokens } : statement;
+  });
 
 function joinAmounts(statements) {
   const joined = [];

@@ -107,7 +107,11 @@ function impliedExercise(work, { library, implied }) {
       (bookend ||
         (paced && (implied.runs || implied.onlyRuns)) ||
         (implied.runs && implied.onlyRuns && fits(tokens, 'times|manner|rpe')));
-  if (runs && (!implied.ergs || /km|mi/.test(firstOf(tokens, 'pace')?.text)))
+  if (
+    runs &&
+    !fits(tokens, 'load|raceLoad') &&
+    (!implied.ergs || /km|mi/.test(firstOf(tokens, 'pace')?.text))
+  )
     return library.get('run');
 
   const amount = firstOf(tokens, 'distance|time|calories');
@@ -176,7 +180,7 @@ export function impliedBy(lines, works, library) {
   const isRun = ({ category, id }) => category === 'run' || id === 'walk';
   const main = works.map(tokensIn).filter((tokens) => !tokens.some(isBookend));
   return {
-    runs: mentioned.some(isRun),
+    runs: mentioned.some(isRun) || lines.some(({ text }) => text.includes('jog')),
     ergs: mentioned.some(({ calories }) => calories),
     onlyRuns:
       main.length > 0 &&

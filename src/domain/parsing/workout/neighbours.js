@@ -3,13 +3,12 @@
 import groupBy from 'lodash/groupBy.js';
 import omit from 'lodash/omit.js';
 import partition from 'lodash/partition.js';
-import takeWhile from 'lodash/takeWhile.js';
 import { choice } from '../refusal.js';
 import { isPaced } from '../speeds.js';
 import { mayBeRecovery, mayTimeBoth } from '../work.js';
-import { addToNote } from './rests.js';
+import { addToNote } from './notes.js';
 import { firstOf, fits, spanOf, typedOf } from './shapes.js';
-import { isBookend, isNamed, tokensIn } from './statements.js';
+import { isBookend, tokensIn } from './statements.js';
 
 // A longer jog on a line of its own may be the cool-down.
 const LONGEST_PLAIN_RECOVERY_SEC = 180;
@@ -178,27 +177,10 @@ function splitAtRecoveries(block, report) {
   });
 }
 
-/** "10km run: 5km easy, 5km tempo" is 10 km and not 20. */
-function withoutTotals(members, report) {
-  return members.filter(({ work, item }, index) => {
-    const field = item.distanceM ? 'distanceM' : 'durationSec';
-    const pieces = takeWhile(
-      members.slice(index + 1),
-      (other) =>
-        !isNamed(other.work) && other.item.exerciseId === item.exerciseId && other.item[field],
-    );
-    let sum = 0;
-    const sums = pieces.map((piece) => (sum += piece.item[field] * (piece.item.sets ?? 1)));
-    const isTotal = isNamed(work) && !item.sets && !item.easy && sums.indexOf(item[field]) > 0;
-    if (isTotal) report.note(spanOf(work.line.tokens));
-    return !isTotal;
-  });
-}
-
 /** The blocks that this one comes to. */
 export function withNeighbours(written, { placeholder, report }) {
   const block = unrolled(
-    { ...written, members: interleaved(withoutTotals(written.members, report)) },
+    { ...written, members: interleaved(written.members) },
     { placeholder, report },
   );
   return Object.keys(block.format).length > 0 || block.roundRest

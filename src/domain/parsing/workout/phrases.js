@@ -7,7 +7,7 @@ const SEPARATOR = 'comma|dash|colon|dot|slash|stroke|plus|then|into|end|stop';
 const NAME = '(exercise|word)';
 const LEAD = '(manner|tag|easy|effort|inCalories|detail|of)*';
 const AMOUNT = `((number times|sets of)? ${WORK})`;
-const SAID = `(${WORK} .* ${NAME} | ${NAME} .* ${WORK} | ${WORK} .* (effort|easy|pace))`;
+const SAID = `(${WORK} .* ${NAME} | ${NAME} .* ${WORK} | ${WORK} .* (effort|easy|pace|rpe|detail) | ^ (number times|sets of) ${WORK} | ^ reps)`;
 
 /** Where a phrase goes on to something else with no mark between, and the opener that stands for. */
 const SEAMS = [

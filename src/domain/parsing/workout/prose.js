@@ -10,7 +10,7 @@ const LEFT_OPEN =
   /^(your|any|1|choose|pick) |choice|weakest|^(workout |hyrox )?(station|movement)$/;
 // A figure beside these says how to do the work, unless it adds to it.
 const MANNER =
-  /\b(paces?|pacing|faster|fastest|slower|harder|effort|controlled|switch\w*|swap\w*|splits?|breath\w*|drink|gels?|fuel|unbroken|should|pause|^under)\b/;
+  /\b(paces?|pacing|faster|fastest|slower|harder|effort|controlled|switch\w*|swap\w*|splits?|breath\w*|drink|gels?|fuel|unbroken|should|pause|^under|^(first|middle|last|final) .* (at|easy|hard))\b/;
 const PARTLY = /\b(first|last|final|next|more|less|than|if|build\w*|progress\w*|wom[ae]n|men)\b/;
 const ADDS = /\b(add\w*|includ\w*|extra|finish|repeat|then|until)\b/;
 
@@ -20,6 +20,14 @@ export const isFigure = (token) =>
   (/\d/.test(typedOf(token)) || (/^\d/.test(token.text) && token.type !== 'number'));
 
 export const isSentence = (tokens) => fits(tokens, SENTENCE) || allOf(tokens, 'word').length > 4;
+
+/** Whether unknown words are part of a sentence, and not the name of a new exercise. */
+export function mentions({ tokens, opener, closer }, { afterProse }) {
+  if (!fits(tokens, 'word') || fits(tokens, `times|sets | ^ ${WORK}`)) return false;
+  const runsOn =
+    closer === 'tail' && fits(tokens, '^ word') && (!fits(tokens, 'exercise') || opener === 'stop');
+  return runsOn || (!fits(tokens, `(?! max) ${WORK}`) && (opener === 'stop' || afterProse));
+}
 
 /** "Your weakest station" leaves the exercise to the athlete. */
 export function leavesOpen({ tokens, opener }, { besideWork }) {

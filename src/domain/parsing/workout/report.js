@@ -2,7 +2,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { nearestExercises } from '../../library/search.js';
 import { choice } from '../refusal.js';
-import { noteOf } from './item.js';
+import { noteOf } from './notes.js';
 
 /** A choice as the whole line that it would leave. */
 const asAnswer = ({ label, span: { line, start, end }, text }) => ({

@@ -1,6 +1,6 @@
 // Step 8. Gives each rest its place: after a set, between rounds, or between two blocks.
 import { LIMITS } from '../../records/limits.js';
-import { noteOf } from './item.js';
+import { addToNote } from './notes.js';
 import { spanOf } from './shapes.js';
 import { isWork } from './statements.js';
 
@@ -9,11 +9,6 @@ const LONGEST_ROUND_REST_SEC = { header: 60, gap: 150, section: 180 };
 
 const isRest = (entry) => entry?.type === 'rest';
 const repeats = ({ format }) => Boolean(format.rounds || format.ladder || format.kind === 'amrap');
-
-export function addToNote(item, span) {
-  const note = [item.note, noteOf([span])].filter(Boolean).join(', ');
-  if (note.length <= LIMITS.itemNote) item.note = note;
-}
 
 function restItems(members, rest) {
   const free = members.filter(({ item }) => item.restSec === null);
@@ -67,6 +62,8 @@ function placeUnscoped(rest, { block, above, later }) {
 function placeBetweenSets(rest, { block, above }) {
   const last = above.at(-1);
   const withSets = (members) => members.filter(({ item }) => item.sets > 1);
+  if (last?.item.sets > 1 && last.item.restSec !== null && repeats(block))
+    return restBlock(block, 'roundRest', rest);
   if (last?.item.sets > 1 && rest.line === last.work.line) return restItems([last], rest);
   if (repeats(block) && !(last?.item.sets > 1)) return restBlock(block, 'roundRest', rest);
   const listed = last ? above : block.members;

@@ -58,7 +58,10 @@ const SERIES = [
     `${ONE} (hyphen ${ONE})+ ((hyphen|comma)? more)?`,
     (figures, { run }) => rangeOrLadder(figures, { run, widest: WIDEST.range }),
   ],
-  [`${ONE} (stroke ${ONE})+`, pairOrLadder],
+  [
+    `${ONE} (stroke ${ONE})+ | (?<= exercise open) number comma (number|load) (?= close)`,
+    pairOrLadder,
+  ],
   [
     `${ONE} to ${ONE} | number or ${ONE}`,
     (figures, { run }) => rangeOrLadder(figures, { run, widest: WIDEST.range }),

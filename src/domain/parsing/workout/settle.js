@@ -66,7 +66,8 @@ const lengthRules = ({ exercise, tokens, inList }) => [
     'distance',
     ([token]) => {
       const isHeight = exercise.measure === 'reps' && token.distanceM < HIGHEST_TARGET_M;
-      const isLane = exercise.id === 'shuttleRun' && fits(tokens, '^ (time|number|reps) [^ times]');
+      const isLane =
+        exercise.id === 'shuttleRun' && fits(tokens, '^ (time|number|reps|max) [^ times]');
       if (isHeight || isLane) return detail();
       const covers = fieldsOf(exercise).includes('distanceM') || exercise.measure !== 'time';
       const repeated =

@@ -31,6 +31,7 @@ const RESPELLINGS = [
   [/[‐-–−]/g, '-'],
   [/—/g, ' - '],
   [/[•∙]/g, '·'],
+  [/(?<=[a-z]{2})(?<!etc)(?:…|\.{2,})$/g, ':'],
   [/[➡➔➜⇒⟶]/g, '→'],
   [/(?![a-z])\p{L}|[０-９]/gu, (letter) => foldText(letter.normalize('NFKC'))],
   [/(?<=\S) *\t\s*(?=\S)/g, ' | '],
@@ -131,7 +132,13 @@ export function plainLines(pasted) {
     const number = index + 1;
     const line = plainLine(typed, /[|\t]/.test(typed) && columns);
     columns = columnsOf(line.text) ?? columns;
-    lines.push({ ...line, typed, number, gap: number - (lines.at(-1)?.number ?? 0) });
+    lines.push({
+      ...line,
+      typed,
+      number,
+      isFirst: lines.length === 0,
+      gap: number - (lines.at(-1)?.number ?? 0),
+    });
   });
   return lines;
 }

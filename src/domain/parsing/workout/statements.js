@@ -7,13 +7,14 @@
 import partition from 'lodash/partition.js';
 import { roundsFormat } from './formatRules.js';
 import { splitPhrases } from './phrases.js';
-import { isFigure, isSentence, prescribes, qualifies, SENTENCE } from './prose.js';
+import { isFigure, isSentence, mentions, prescribes, qualifies, SENTENCE } from './prose.js';
 import { allOf, FIGURE, firstOf, fits, is, placeOf, spanOf, WORK } from './shapes.js';
 
 const COUNT =
   '^ (section|manner)* (for? sets | number times | times number | repeats) (of|tag|manner)* $';
 const LADDER =
   '^ manner* (number|reps|calories|distance|time) (of|tag|manner|inCalories|prose|vague)* $';
+const FEWEST_WORDED_REPS = 4;
 const QUALITY = 'effort|easy|raceLoad|max|inCalories|heartRate|tag|scope';
 
 export const tokensIn = ({ parts }) => parts.flatMap(({ tokens }) => tokens);
@@ -36,8 +37,10 @@ export const isNamed = (work) => fits(tokensIn(work), 'exercise|word');
 /** The exercise that a phrase may say more about. */
 function workInHand({ statements }) {
   const last = statements.findLast(
-    ({ type, trails }) =>
-      ['work', 'break', 'label'].includes(type) || (type === 'format' && !trails),
+    ({ type, trails, opener }) =>
+      ['work', 'break', 'label', 'heading'].includes(type) ||
+      (type === 'format' && !trails) ||
+      opener === 'stop',
   );
   return isWork(last) ? last : null;
 }
@@ -49,7 +52,7 @@ function addRemark(phrase, said) {
   const work =
     phrase.opener !== 'stop' && said.statements.at(-1)?.type !== 'remark' && workInHand(said);
   if (work) work.remarks.push(spanOf(phrase.tokens));
-  else said.add('remark', { tokens: phrase.tokens });
+  else said.add('remark', { tokens: phrase.tokens, opener: phrase.opener });
 }
 
 function addWords(phrase, said) {
@@ -62,7 +65,7 @@ function addWords(phrase, said) {
   )
     work.parts.push(phrase);
   else if (prescribes(phrase, { besideWork: Boolean(work) }))
-    said.add('doubt', { tokens: phrase.tokens });
+    said.add('doubt', { tokens: phrase.tokens, opener: phrase.opener });
   else addRemark(phrase, said);
 }
 
@@ -71,7 +74,11 @@ function isNextPiece({ tokens, opener, aside }, work) {
   const isWhole =
     hasAmount(work) ||
     (opener !== 'dash' && work.parts.length > 1 && tokensIn(work).some(isBookend));
-  if (aside || ['dot', 'colon', 'tail'].includes(opener) || !isWhole) return false;
+  if (aside || ['colon', 'tail'].includes(opener) || !isWhole) return false;
+  if (opener === 'dot')
+    return (
+      fits(tokens, 'distance') && fits(work.parts[0].tokens, `^ ${WORK} .* (exercise|word|effort)`)
+    );
   if (!fits(tokens, 'distance|time')) return false;
   if (['plus', 'stop', 'with'].includes(opener)) return true;
   const before = tokensIn(work);
@@ -110,10 +117,18 @@ function addWork(phrase, said) {
   );
   const figured = fits(tokens, `${FIGURE}|max`);
 
+  if (
+    mentions(phrase, {
+      afterProse: said.statements.some((each) => each.opener === 'stop' && !isWork(each)),
+    })
+  )
+    return addWords(phrase, said);
   if (!work) {
     const isRemark =
       aside && (known ? !tokens.some(isFigure) : fits(tokens, 'word') || !tokens.some(isFigure));
-    const isPronoun = tokens[0].text === '1' && !isFigure(tokens[0]) && !tokens.some(isFigure);
+    // "One works" and "three-quarter" count nothing.
+    const isPronoun =
+      fits(tokens, '^ number') && !tokens.some(isFigure) && tokens[0].count < FEWEST_WORDED_REPS;
     const mayBeWork = known || (figured && !isPronoun) || fits(tokens, '^ (manner|tag)* word+ $');
     return mayBeWork && !isRemark ? beginWork(phrase, said) : addWords(phrase, said);
   }
@@ -277,7 +292,7 @@ export function statementsOf(line, tokens) {
     const isProse =
       fits(phrase.tokens, '^ ([^ format rest]* (verb|prose .* prose) | every in prose)') ||
       (aside &&
-        fits(phrase.tokens, '^ (prose | word every)') &&
+        fits(phrase.tokens, '^ prose | word .* (every|scope|prose)') &&
         !fits(phrase.tokens, 'format|rest'));
     if (opens && (advises || isProse)) voice ??= { advises, aside };
   }

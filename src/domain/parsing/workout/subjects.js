@@ -117,7 +117,9 @@ function withStrayNames(statements) {
 /** Unknown words with no amount are an exercise only where a format gives the amount. */
 function settleBare(work, { before, after }) {
   if (isHeading(work, { before, after })) {
-    const labelled = after.find((next) => isWork(next) && next.line === work.line);
+    const labelled =
+      idsIn(work)[0] !== 'mobilityFlow' &&
+      after.find((next) => isWork(next) && next.line === work.line);
     if (
       labelled &&
       isPreparation(work) &&

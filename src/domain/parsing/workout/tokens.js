@@ -93,7 +93,7 @@ const nameRules = ([first]) => [
       after.equipment || after.text.includes(' ') ? [{ ...run[0], type: 'detail' }] : null,
   ],
   [
-    '(?<= (^|comma|plus|colon) (number times)? distance) word (?! word|exercise) | (?<= ^|comma|plus) word (?= (number times)? distance)',
+    '(?<= (^|comma|plus|colon|slash) (number times)? distance) word (?! word|exercise) | (?<= ^|comma|plus) word (?= (number times)? distance)',
     ([{ text }]) => SLEDS.get(text) && { type: 'exercise', exerciseId: SLEDS.get(text) },
   ],
   [

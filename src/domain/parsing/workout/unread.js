@@ -1,16 +1,10 @@
 // What to say, or ask, about words that may be work and were not read.
 import { STATIONS } from '../../../data/race.js';
 import { choice, quote } from '../refusal.js';
-import { isFigure } from './prose.js';
+import { isPlaceholder } from './placeholders.js';
 import { fits, spanOf, typedOf } from './shapes.js';
 
 const USUAL_ROUNDS = [2, 3, 4];
-
-/** Whether a statement stands where an exercise should be named, as "your weakest station" does. */
-export const isPlaceholder = ({ type, tokens }) =>
-  type === 'doubt' &&
-  fits(tokens, 'vague') &&
-  tokens.filter(isFigure).every(({ text }) => text === '1');
 
 export function reportUnread(statement, { library, report }) {
   const { line, tokens } = statement;

@@ -7,12 +7,13 @@ const KG_IN_A_POOD = 16;
 const N = String.raw`\d+(?:\.\d+)?`;
 const SOME = String.raw`\d[\d.:]*(?: ?(?:[-/]|to) ?\d[\d.:]*){0,3}`;
 const NO_UNIT = String.raw`(?![\d.,:]?\d| ?(?:x|k|km|m|mi|miles?|min\w*|sec\w*|rounds?|sets?|reps?)(?![a-z]))`;
-const ENDS_LABEL = String.raw`(?= ?(?:[:.)(|,=]|-(?!\d)|$))`;
+const ENDS_LABEL = String.raw`(?= ?(?:[:.)(|,=·]|-(?!\d)|$))`;
 const RACE =
   '(?:(?:target|goal|your|full) )*(?:hyrox (?:1 ?km? )?race|race|comp|competition|hyrox|event)(?:[ -]day)?';
 const GENTLE =
   '(?:easy|light|slow|full|complete|active|passive|static|standing|walk(?:ing)?|jog(?:ging)?|float)';
-const EACH = '(?:(?:in[ -]?)?between|b/[tw]|btwn?|after|before)(?: each| every| all| the)?';
+const EACH =
+  '(?:(?:in[ -]?)?between|b/[tw]|bw(?= [rs])|btwn?|after|before)(?: each| every| all| the)?';
 
 const words = (type, list, fields) => phrases({ type, ...fields }, list);
 const mark = (type, pattern) => [pattern, () => ({ type })];
@@ -191,10 +192,10 @@ const DETAILS = words(
   (?:damper|level|resistance|rpm|spm|rir|incline|cadence|stroke rate|rate|hr|heart rate)(?: setting| at| of| below| under| above|:)? ?[<>]?${SOME}(?: ?%| ?bpm)?,
   ${SOME} ?%(?: ?- ?\d+%)? (?:of )?(?:your )?(?:(?:max )?(?:effort|intensity|hr|heart rate|speed|pace)(?: ?max)?|mhr|ftp|incline|gradient|grade|body ?weight|bw),
   ${N} ?x (?:body ?weight|bw), tempo:? \d-?[\dx]-?[\dx](?:-?[\dx])?${NO_UNIT}, \d-\d-[\dx](?:-\d)? tempo, \d\dx\d(?<=[01]x[01])(?!\d)(?<=(?:@|\() ?....),
-  \d ?-?s(?:ec(?:ond)?s?)? (?:pause|eccentric|lower(?:ing)?|down|descent|negative),
+  \d ?-?s(?:ec(?:ond)?s?)? (?:pause|eccentric|lower(?:ing)?|down|up|descent|negative|hinge|squeeze|tempo),
   ${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?: ?/ ?km| per km)? (?:faster|slower|heavier|lighter|above|below|over|under)[a-z ]*(?:\d+k pace)?,
   (?:${RACE}|\d+ ?km?|threshold) (?:pace|weight) ?[+-] ?${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?,
-  (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
+  (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:(?:your|target|goal) )*(?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
   (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
   (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12](?! ?[:-]), [1-3]:[1-3](?!\d), 50[:/]50(?!\d),
   leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap)-\d, l ?\+ ?r ?= ?1, vo2(?: ?max)?, concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
@@ -203,13 +204,13 @@ const DETAILS = words(
 );
 
 const REMARKS = [
-  [String.raw`(?<![a-z] )(?:notes?|nb): ?\S.*`, () => ({ type: 'note' })],
+  [String.raw`(?<![a-z] )(?:notes?|nb|^title): ?\S.*`, () => ({ type: 'note' })],
   ...words(
     'manner',
     `(?:in|for|with) (?:the )?(?:time (?:left|remaining)|remaining time|remainder(?: of (?:the )?(?:time|minute))?),
     all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
     (?:work|build)(?:ing)? (?:up )?to, ^rest or(?= \\d), movement prep, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
-    you go,? i go, (?:bar|line|box)[ -](?:facing|over)(?= burpee), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
+    you go,? i go, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk|jog) (?:back|down)(?: down)?(?: recovery)?`,
   ),
   ...words(
@@ -218,8 +219,8 @@ const REMARKS = [
   ),
   ...phrases(
     FILLER,
-    `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?the following(?: circuit| exercises)?,
-    about, around, approx(?:imately)?, roughly, (?:target|goal)(?= pace), to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
+    `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
+    about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), work through, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];
 
