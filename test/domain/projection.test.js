@@ -189,6 +189,12 @@ test('a recent run shapes a recent race, and moves an old one', () => {
   expect(projected(raced(540))).toBeLessThan(5400);
 });
 
+test('a test that shaped a race’s untimed parts is named, even once training has beaten it', () => {
+  const tested = effortLog(ago(9), [effort('run1k', 250)], { purpose: 'test' });
+  const logs = [tested, effortLog(ago(5), [effort('run1k', 240)]), finish(DAY, 5400, 'race')];
+  expect(board({ baselines: {}, logs }).projection.logIds).toContain(tested.id);
+});
+
 test('evidence older than 16 weeks shows its age and widens the range', () => {
   const [current, old] = [112, 240].map(
     (days) => board({ logs: [raceLog(ago(days), RACE_RESULT)] }).projection,

@@ -7,6 +7,7 @@ import { effort, effortLog } from '../../dev/athletes/efforts.js';
 import { RACED_BASELINES } from '../../dev/athletes/raceResult.js';
 import { DIVISIONS, METRICS } from '../../src/data/race.js';
 import { SPLIT_METRICS, sumSplits, timesInRace } from '../../src/domain/race/curves.js';
+import { isPossibleTime } from '../../src/domain/race/plausibility.js';
 import { RACE_DAY_FACTOR } from '../../src/domain/race/standards.js';
 import { addDays } from '../../src/utils/days.js';
 import { board, DAY } from '../support/scoredAthlete.js';
@@ -107,6 +108,7 @@ test('the parts add up to the projection, and the breakdown to its distance from
 test('no race or simulation slower than the projection improves it', () =>
   holds(fc.nat(900), someSplits, anyRace, (options, lostSec, splits, purpose) => {
     const { sec, anchor } = projectionBefore(options);
+    fc.pre(isPossibleTime('raceTotal', sec + lostSec));
     const items = [effort('raceTotal', sec + lostSec), ...splits];
     const after = projectedWith(options, effortLog(DAY, items, { ...SAVED_NOW, purpose }));
     expect(after).toBeGreaterThanOrEqual(sec);

@@ -76,8 +76,9 @@ function standOn(ledger, result) {
     'metric',
   );
   const isWhole = result.efforts.length === SPLIT_METRICS.length;
+  const logIds = [logId, ...logIdsOf(ledger.proven), ...logIdsOf(known)];
+  ledger.anchor = { ...result, segments, logIds };
   Object.assign(ledger.proven, splits);
-  ledger.anchor = { ...result, segments, logIds: [logId, ...logIdsOf(known)] };
   if (source === 'race') ledger.lastRace = result;
   ledger.parts = mapValues(segments, (sec, metric) => {
     const isOwn = isWhole || metric in splits;
