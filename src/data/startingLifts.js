@@ -14,13 +14,13 @@ export const STARTING_LIFTS = {
   deadlift: lift('legs', 95),
   trapBarDeadlift: lift('legs', 100),
   romanianDeadlift: lift('legs', 60),
-  kettlebellSwing: lift('legs', 30),
+  kettlebellSwing: lift('legs', 24),
   overheadPress: lift('arms', 38),
   pushPress: lift('arms', 48),
   benchPress: lift('arms', 58),
   floorPress: lift('arms', 22, PER_HAND),
   bentOverRow: lift('arms', 55),
-  dumbbellRow: lift('arms', 28, PER_HAND),
+  dumbbellRow: lift('arms', 32, PER_HAND),
   thruster: lift('arms', 12, PER_HAND),
 };
 

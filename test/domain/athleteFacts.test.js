@@ -53,6 +53,32 @@ test('a rest-day note does not end a break, and the last full week is the one be
   expect(factsOf({ logs })).toMatchObject({ daysMissed: 9, weeklyMinutes: 50 });
 });
 
+test('a class with only a title and minutes is training', () => {
+  const logs = [1, 8, 15].map((ago) => ({
+    date: addDays(today, -ago),
+    title: 'Class',
+    minutes: 45,
+    items: [],
+  }));
+  expect(factsOf({ logs: [...logs, ran(20, 5000)] })).toMatchObject({
+    daysMissed: 0,
+    weeklyMinutes: 95,
+  });
+});
+
+test('logged lifts give a max, and say whether every rep of the last one was made', () => {
+  const squatted = (daysAgo, values) => ({
+    date: addDays(today, -daysAgo),
+    items: [item('backSquat', { sets: 3, reps: 5, ...values })],
+  });
+  const missed = squatted(2, { loadKg: 92.5, each: [{}, {}, { reps: 3 }] });
+  const logs = [squatted(200, { loadKg: 140 }), squatted(9, { loadKg: 90 }), missed];
+  expect(factsOf({ logs })).toMatchObject({
+    oneRepMaxKg: { backSquat: 105 },
+    lastLifts: { backSquat: { loadKg: 92.5, reps: 5, made: false } },
+  });
+});
+
 test('what the logs do not show is left out', () => {
   expect(factsOf({})).not.toHaveProperty('weeklyRunM');
   expect(factsOf({ logs: [ran(90, 10_000)] })).not.toHaveProperty('longestRunM');

@@ -62,7 +62,7 @@ describe('the outline', () => {
   test('a race just before the block leaves recovery days', () => {
     const { slots } = outlineBlock({ ...FIVE_INPUTS, raceDate: '2027-01-09' });
     const recovering = slots.filter(({ type }) => type === 'recovery').map(({ date }) => date);
-    expect(recovering).toEqual(slots.slice(0, 5).map(({ date }) => date));
+    expect(recovering).toEqual(['11', '12', '14', '16'].map((day) => `2027-01-${day}`));
   });
 });
 

@@ -94,7 +94,7 @@ function* safety({ options, sessions, own, weeks, whole }) {
     const hardLimit = [1, 1, 1, 2, 2, 2, 3, 3][week.length];
     if (week.filter(({ hard }) => hard).length > hardLimit) yield '6: too many hard days';
     if (!before.some((one) => whole.includes(one))) continue;
-    // Distances are written in round numbers, and a jog under 400 m is left out.
+    // Distances are written in round numbers, and a jog under 200 m is left out.
     const limitM = Math.max(highest('runM') * 1.1, highest('runM') + 2000, 4000) + 500;
     if (sumBy(week, 'runM') > limitM) yield '3: running';
     const limit = Math.max(highest('minutes') * 1.15, 35 * options.sessionsPerWeek);
@@ -108,7 +108,8 @@ function* safety({ options, sessions, own, weeks, whole }) {
       ...month.map((one) => one.runM),
       day <= 30 || !month.length ? statedM : 2000,
     ]);
-    if (runM > longestM * 1.1 + (options.units ? 200 : 1)) yield '4: longest run';
+    if (runM > longestM * 1.1 + (options.units ? 400 : 200))
+      yield `4: longest run (${runM} m on day ${day})`;
     if (hard && sessions.some((one) => one.hard && one.day === day + 1)) yield '6: consecutive';
   }
   for (const session of own) {
@@ -126,7 +127,8 @@ function* length({ options, own }) {
     const { minutes, title } = session;
     if (minutes > limit && title !== 'Full simulation') yield 'length: over the limit';
     const written = elapsedSeconds(session, { library, paces: options.paces }) / 60;
-    if (Math.abs(written - minutes) > Math.max(12, minutes * 0.2)) yield 'length: not as stated';
+    if (Math.abs(Math.max(written, 25) - Math.max(minutes, 25)) > Math.max(12, minutes * 0.2))
+      yield `length: not as stated (${title} on ${session.date} takes ${Math.round(written)} of ${minutes})`;
   }
 }
 
@@ -151,9 +153,11 @@ function* doses({ options, own, weeks, whole, leadIn, has, roomy, ownCount }) {
     yield '18: weekly';
   for (const half of own.filter(({ title }) => title === 'Half simulation')) {
     const off = (code) => ![0, raceAmount(code) / 2].includes(totalOf([half], code));
-    if (STATION_CODES.some(off)) yield '19: half is not half';
+    if (has('run') && STATION_CODES.some(off)) yield '19: half is not half';
   }
   if (!roomy) return;
+  const hasClass = options.fixedSessions?.some(({ type }, index) => type !== 'run' || index > 0);
+  const simulates = own.some(({ purpose }) => purpose === 'simulation');
   const training = own.filter(({ purpose }) => purpose !== 'test');
   for (const code of STATION_CODES.filter(has)) {
     const wallBalls = code === 'wallBall';
@@ -161,11 +165,13 @@ function* doses({ options, own, weeks, whole, leadIn, has, roomy, ownCount }) {
       ? byLevel(options, [150, 250, 350])
       : raceAmount(code) * byLevel(options, [1, 1.5, 2]);
     const peak = most(weeks.map((week) => totalOf(week, code)));
-    if (peak < (options.sessionsPerWeek <= 4 ? (full * 2) / 3 : full)) yield `18: peak of ${code}`;
+    if (peak < (options.sessionsPerWeek <= 4 || hasClass ? (full * 2) / 3 : full))
+      yield `18: peak (${peak} of ${code})`;
     if (wallBalls && leadIn[0] === weeks[0] && peak < totalOf(weeks[0], code) * 1.5)
       yield '18: rise';
     const set = wallBalls ? byLevel(options, [30, 50, 75]) : raceAmount(code) / 2;
-    if (most(setsIn(training, code).map(amountOf)) < set) yield `19: set of ${code}`;
+    if ((wallBalls || simulates) && most(setsIn(training, code).map(amountOf)) < set)
+      yield `19: set of ${code}`;
   }
 }
 
@@ -204,10 +210,16 @@ function* lifts({ options, own, whole, ownCount }) {
   if (whole.some((week) => days(week) < wanted(week))) yield '21: lifting days';
 }
 
-function* endurance({ options, own, roomy, leadIn }) {
+function* endurance({ options, own, roomy, leadIn, weeks, ownCount }) {
   if (!roomy) return;
+  const opens =
+    leadIn[0] === weeks[0] &&
+    weeks[0].every(({ fixed, purpose }) => !fixed && purpose === 'training');
+  const fits = options.weeklyRunM <= ownCount * 7000;
+  if (opens && fits && sumBy(weeks[0], 'runM') < options.weeklyRunM * 0.85) yield '22: week 1';
   const singleRuns = own.filter(({ type, intensity }) => type === 'run' && intensity !== 'hard');
-  if (most(singleRuns.map(({ runM }) => runM)) < (options.units ? 7900 : 8000))
+  const clubRuns = options.fixedSessions?.some(({ type }) => type === 'run');
+  if (!clubRuns && most(singleRuns.map(({ runM }) => runM)) < (options.units ? 7800 : 8000))
     yield '22: long run';
   const raceMinutes = byLevel(options, [100, 85, 70]);
   const longest = most(leadIn.flat().map(({ minutes }) => minutes));

@@ -2,9 +2,10 @@
 import { DIVISIONS } from '../../data/race.js';
 import { TEMPLATES } from '../../data/templates.js';
 import { DOUBLES_NOTE } from '../../data/workLines.js';
+import { toStep } from '../../utils/numbers.js';
 import { fillLines } from '../planner/fillLines.js';
 
-const MILE_STEP = 0.25;
+const roundMiles = (miles) => toStep(miles, 0.25);
 
 /**
  * A planned session, but for its id, blockId and date. `athlete` is { facts, library, units }, and
@@ -24,6 +25,6 @@ export function sessionFromTemplate(templateId, athlete) {
     phase: null,
     order: 0,
     skipped: false,
-    ...fillLines(lines, { ...athlete, mileStep: MILE_STEP }),
+    ...fillLines(lines, { ...athlete, roundMiles }),
   };
 }

@@ -6,6 +6,7 @@ import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import { STATION_CODES } from '../../data/race.js';
 import { addDays, daysBetween } from '../../utils/days.js';
+import { isSession } from '../items/items.js';
 import { SPLIT_METRICS } from '../race/curves.js';
 import { raceDayEquivalent } from '../race/standards.js';
 import { buildScoreboard } from '../scoreboard/scoreboard.js';
@@ -29,7 +30,7 @@ function trainingSecOf({ metric, latest, raceDaySec }, part) {
  * `fewLogs` says that they cover less than two full weeks, so the athlete may well do more.
  */
 function recentVolume(logs, { today, library, paces }) {
-  const trained = logs.filter(({ date, items }) => date <= today && items.length > 0);
+  const trained = logs.filter((log) => log.date <= today && isSession(log));
   const lastDate = maxBy(trained, 'date')?.date;
   const daysMissed = lastDate ? Math.max(0, daysBetween(lastDate, today) - 1) : 0;
   if (!lastDate || daysMissed > FITNESS_KEPT_DAYS) return { daysMissed };

@@ -8,6 +8,10 @@ export function awayOn(date, { away = [] }) {
   return trips.find(({ kit }) => !kit) ?? trips[0] ?? null;
 }
 
+/** Whether a trip or another race has a say in this date. */
+export const isDisturbed = (date, options) =>
+  Boolean(awayOn(date, options)) || daysSinceOtherRace(date, options) !== null;
+
 /** Days since another race whose easy days cover this date: negative before it, and null with none. */
 export function daysSinceOtherRace(date, { otherRaces = [] }) {
   const near = otherRaces

@@ -14,7 +14,7 @@ import { isNewLifter } from './substitutes.js';
 const REMEMBERED_DAYS = 84;
 const MOST_REPS = 12;
 // However strong the athlete is elsewhere, a lift that they have not shown starts no higher.
-const MOST_OVER_CAUTIOUS = 1.5;
+const MOST_OVER_CAUTIOUS = 1.25;
 
 /** The share of a one-rep max that can be lifted this many times: Epley's formula, turned round. */
 export const shareForReps = (reps) => 1 / (1 + reps / 30);

@@ -1,5 +1,6 @@
 // What the plan rules need to know about one session.
 import sumBy from 'lodash/sumBy.js';
+import { isErg } from '../../data/workLines.js';
 import { completeEffort } from '../items/items.js';
 import { setsOf } from '../items/sets.js';
 import { PACE_ZONES } from './paces.js';
@@ -75,12 +76,17 @@ export function measureSession(session, athlete) {
   );
   const sets = setsOf(session);
   const runs = sets.filter((set) => isRun(set, library));
+  // Unhurried sets of sleds, carries, lunges and the like are nearer to lifting than to endurance.
+  const practice = items.filter((_, index) => {
+    const code = stationOf(exercises[index]);
+    return code && !isErg(code) && !isHard(session) && type !== 'compromisedRun';
+  });
   return {
     minutes,
     hard: isHard(session),
     runM: runMetres(session, athlete),
     runMinutes: workMinutes(runs, athlete) || (type === 'run' ? minutes : 0),
-    ...enduranceOf(session, { minutes, lifting, athlete }),
+    ...enduranceOf(session, { minutes, lifting: [...lifting, ...practice], athlete }),
     lifts: type === 'strength' || lifting.length > 0,
     heavyLegs: session.intensity !== 'easy' && items.some((item) => isHeavyLegs(item, library)),
     stations: new Set(exercises.map(stationOf).filter(Boolean)),

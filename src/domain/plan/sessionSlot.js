@@ -1,4 +1,5 @@
 // The slot that an existing session fills, for writing it again.
+import find from 'lodash/find.js';
 import intersection from 'lodash/intersection.js';
 import isMatch from 'lodash/isMatch.js';
 import maxBy from 'lodash/maxBy.js';
@@ -17,6 +18,7 @@ import { isRunningType, SLOT_KINDS } from './kinds.js';
 import { awayOn } from './life.js';
 import { measureSession } from './measure.js';
 import { outlineBlock, slotOf } from './outline.js';
+import { openingLifts } from './outline/lifts.js';
 import { runThatFits } from './outline/shareOut.js';
 import { OutlineOptions } from './outlineSchemas.js';
 import { blockCalendar } from './phases.js';
@@ -93,7 +95,8 @@ export function slotOfSession(session, { library = BUILT_IN_LIBRARY, ...input })
   const options = v.parse(OutlineOptions, input);
   const day = daysBetween(options.startDate, session.date);
   const work = measureSession(session, { library, paces: options.paces });
-  const outlined = outlineBlock({ ...options, fromDate: null }).slots.find((slot) =>
+  const { slots } = outlineBlock({ ...options, fromDate: null });
+  const outlined = slots.find((slot) =>
     isMatch(slot, pick(session, ['date', 'type', 'purpose', 'intensity'])),
   );
   const kind = outlined?.kind ?? kindOfSession(session, work);
@@ -125,6 +128,11 @@ export function slotOfSession(session, { library = BUILT_IN_LIBRARY, ...input })
     ),
     awayKit: awayOn(session.date, options)?.kit ?? null,
   };
+  // A strength session with nothing in it yet is heavy only where the outline would lift heavy.
+  if (kind === 'strength' && session.items.length === 0) {
+    draft.strength = find(slots, { date: session.date })?.strength === 'heavy' ? 'heavy' : 'light';
+    draft.lifts = openingLifts(draft, options);
+  }
   const slot = slotOf(draft, options);
   const intensity = session.intensity ?? slot.intensity;
   return { ...slot, ...pick(session, ['type', 'purpose']), intensity, hard: work.hard };

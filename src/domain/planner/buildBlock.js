@@ -44,7 +44,7 @@ const remindersOf = ({ deload, awayKit, features }) => [
   deload && 'This is a lighter week, in which the last ones sink in. Add nothing.',
   awayKit && 'Written for the kit you have while away.',
   features.includes('findSled') &&
-    'Find a gym with a sled this week, and push and pull it at race load: nothing else feels like it.',
+    'Find a gym with a sled this week, and push and pull it at race load: nothing else feels like it. Try any other station that you lack while you are there.',
 ];
 
 function writeSlot(context) {

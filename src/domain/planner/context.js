@@ -10,11 +10,13 @@ import { choicesOn, isAllowed } from '../plan/substitutes.js';
 import { elapsedSeconds, runMetres } from '../plan/volume.js';
 import { feelOf, fillLines } from './fillLines.js';
 
-const MILE_STEP = 0.1;
 // What takes the place of running, best first, with the word for a session of it.
 const MACHINES = { bike: 'ride', row: 'row', skiErg: 'ski', airBike: 'ride', walk: 'walk' };
 // Of the running that a session could hold, the share that a machine is given in its place.
 const MACHINE_SHARE = { alone: 0.95, besideGymWork: 0.6 };
+
+// Down, so as to stay inside the slot, but for a distance as near to 5 miles as 8 km.
+const roundMiles = (miles) => downToStep(miles + 0.03, 0.1);
 
 function onMachine({ exerciseId, distanceM, effort, note, ...values }, { machine, paces }) {
   const seconds = (distanceM * paceOf(paces, effort === 'easy' ? 'easy' : 'threshold')) / 1000;
@@ -40,7 +42,7 @@ export function contextFor(slot, { athlete, library, variant }) {
   const machine = Object.keys(MACHINES).find(can) ?? 'walk';
   const racePace = racePaceSecPerKm && { nowSecPerKm: racePaceSecPerKm };
   const facts = { ...athlete, stationSec, racePace };
-  const fill = (lines) => fillLines(lines, { facts, library, units, mileStep: MILE_STEP });
+  const fill = (lines) => fillLines(lines, { facts, library, units, roundMiles });
   const asDone = (one) =>
     runs || one.exerciseId !== 'run' ? one : onMachine(one, { machine, paces });
 

@@ -1,7 +1,6 @@
 // Turns the lines of a template or of the planner into one athlete's work.
 import uniq from 'lodash/uniq.js';
 import { STARTING_LIFTS } from '../../data/startingLifts.js';
-import { toStep } from '../../utils/numbers.js';
 import { fromMetres, toMetres } from '../../utils/units.js';
 import { distanceUnitOf } from '../items/describe.js';
 import { assembleWork, newItem } from '../items/items.js';
@@ -15,9 +14,9 @@ const FEELS = {
 };
 
 /** An athlete who runs in miles is given 3.75 of them, not 3.73. */
-function distanceOf({ distanceM = null }, { exercise, units, mileStep }) {
+function distanceOf({ distanceM = null }, { exercise, units, roundMiles }) {
   if (!distanceM || distanceUnitOf(exercise, { distanceM, units }) !== 'mi') return distanceM;
-  return toMetres(toStep(fromMetres(distanceM, 'mi'), mileStep), 'mi');
+  return toMetres(roundMiles(fromMetres(distanceM, 'mi')), 'mi');
 }
 
 /** A lift that goes by RPE is given the load to try. */
@@ -45,7 +44,7 @@ function fillLine({ exerciseId, ...values }, athlete) {
 /** How a running effort feels, for an athlete who has no pace to go by. */
 export const feelOf = (effort) => FEELS[effort] ?? PACE_ZONES[effort].effort;
 
-/** { items, groups }. `athlete` is { facts, library, units, mileStep }. */
+/** { items, groups }. `athlete` is { facts, library, units, roundMiles }. */
 export function fillLines(lines, athlete) {
   const groups = uniq(lines.flatMap(({ group }) => group ?? []));
   return assembleWork(

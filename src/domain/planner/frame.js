@@ -13,7 +13,7 @@ import { workingMinutesOf } from '../plan/outline/shareOut.js';
 import { paceOf } from '../plan/paces.js';
 
 const RUN_DRILLS = { ...GYM_WARM_UP, note: 'Brisk walk, leg swings and ankle rolls.' };
-const SHORTEST_JOG_M = 400;
+const SHORTEST_JOG_M = 200;
 const OFF_FEET_FROM_SEC = 480;
 
 function spareMetres(main, context) {
@@ -54,7 +54,7 @@ export function framed(main, context) {
   const [before, after] = jogsAround(main, context);
   const seconds = secondsLeft(main, context);
   const extra =
-    seconds >= OFF_FEET_FROM_SEC && slot.purpose !== 'simulation'
+    seconds >= OFF_FEET_FROM_SEC && (slot.purpose !== 'simulation' || !context.runs)
       ? [offFeet(main, { seconds, context })]
       : [];
   // A hard session with no running to spare for a jog warms up with that time instead.

@@ -42,11 +42,10 @@ export function gymDay(context) {
   const lifts = mainLifts(context);
   const work = [...lifts, ...stationWork(context)];
   const fresh = !slot.deload && slot.phase !== 'taper';
-  const extras =
-    slot.kind === 'stations' && fresh && context.vary([false, true])
-      ? [finisher, accessories]
-      : [accessories];
-  for (const extra of extras) {
+  // Spare time goes to an AMRAP or to a machine in turn, where there is a machine.
+  const finishes = fresh && (context.machine === 'walk' || context.vary([false, true]));
+  const order = slot.kind === 'stations' ? [finisher, accessories] : [accessories, finisher];
+  for (const extra of finishes ? order : [accessories]) {
     work.push(...extra(work, { seconds: secondsLeft([...run, ...work], context), context }));
   }
   const warmsUp = runM <= WARM_UP_RUN_M;

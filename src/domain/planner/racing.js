@@ -75,7 +75,7 @@ function layOut(codes, { rounds, wantedM, mostM, runM }) {
       const sound =
         runs > COMPROMISED.leastChanges && runs <= RUN_COUNT && distanceM >= COMPROMISED.leastRunM;
       const crowded = legsOf(codes, legCount).some((leg) => leg.length > MOST_STATIONS_IN_A_LEG);
-      const worth = runs * distanceM ** 1.5 * (crowded ? 0.6 : 1);
+      const worth = runs * distanceM ** 1.5 * (crowded ? 0.75 : 1);
       return { legCount, closes, distanceM, score: sound ? worth : -runs };
     }),
   );
@@ -186,7 +186,7 @@ export function test(context) {
       .map((code) => timeTrial(code, 'The clock runs through any break.')),
   ];
   if (efforts.length === 0) return threshold(context);
-  const restSec = clamp(downToStep(secondsLeft(efforts, context) / efforts.length, 60), 120, 360);
+  const restSec = clamp(downToStep(secondsLeft(efforts, context) / efforts.length, 60), 180, 360);
   const rested = efforts.map((one) => (one === efforts.at(-1) ? one : { ...one, restSec }));
   const effort =
     level === 'first' ? 'strong but in control, at RPE 8' : 'as fast as good form allows';

@@ -4,6 +4,7 @@ import sum from 'lodash/sum.js';
 import { easyFor, easyRun, line } from '../../data/workLines.js';
 import { weekdayOf } from '../../utils/days.js';
 import { downToStep } from '../../utils/numbers.js';
+import { secondsLeft } from './frame.js';
 
 const STRIDES = line(
   'strides',
@@ -131,13 +132,18 @@ export function threshold(context) {
   };
 }
 
-function hillRepeats(workM) {
-  const sets = clamp(Math.floor(workM / 300), 3, 12);
+function hillRepeats(workM, context) {
+  const restSec = 90;
+  const sets = clamp(
+    Math.floor(Math.min(workM / 300, secondsLeft([], context) / restSec + 1)),
+    4,
+    12,
+  );
   const note = 'A steady slope. Drive your knees, and walk or jog down.';
   return {
     title: 'Hill repeats',
     notes: 'Hills build the same drive as the sled push. Keep the last as strong as the first.',
-    main: [line('hillRepeat', { sets, distanceM: 200, restSec: 90, rpe: 8 }, note)],
+    main: [line('hillRepeat', { sets, distanceM: 200, restSec, rpe: 8 }, note)],
   };
 }
 
@@ -149,7 +155,7 @@ export function intervals(context) {
   const workM = fastMetres(context, { most: INTERVALS_M, share: 0.62 });
   const early = slot.phase === 'base' || (slot.phase === 'build' && vary([true, false], 2));
   if (emphasis.includes('hills') && early && can('hillRepeat') && workM >= 900)
-    return hillRepeats(workM);
+    return hillRepeats(workM, context);
 
   const notes = 'About your 5 km effort, so that race pace feels calm. Keep moving in the rests.';
   const cue = 'If two in a row are clearly slower, stop there.';

@@ -11,6 +11,7 @@ import { stationSeconds } from '../plan/volume.js';
 import { metricInSentence } from '../race/standards.js';
 
 const SEC_PER_REP = 6;
+const AIR_SQUATS_PER_WALL_BALL = 1.5;
 const SHORTEST_M = 15;
 // These take the station's own load.
 const LOADED_ALIKE = ['dumbbellLunge', 'suitcaseCarry'];
@@ -29,7 +30,7 @@ function substituteAmount(exercise, { code, amount }) {
   const seconds = (amount / raceAmountOf(code)) * stationSeconds(code, {});
   const [measure] = fieldsOf(exercise).filter((field) => field !== 'sets');
   if (measure === 'reps') {
-    if (exercise.id === 'airSquat') return { reps: amount };
+    if (exercise.id === 'airSquat') return { reps: toStep(amount * AIR_SQUATS_PER_WALL_BALL, 5) };
     const taxing = exercise.category === 'strength' || exercise.movements.includes('jumping');
     return { reps: clamp(toStep(seconds / SEC_PER_REP, 2), 8, taxing ? 16 : 30) };
   }

@@ -44,7 +44,7 @@ export function* requestedDays({ block, uncounted, options, calendar, ...survey 
   const { sessions, weeks, weekOf, replanDay } = survey;
   if (block.source === 'manual') return;
   const { sessionsPerWeek, trainingDays } = block.generation?.prefs ?? options;
-  for (const session of sessions.filter(({ own }) => own)) {
+  for (const session of sessions.filter(({ own, fixed }) => own && !fixed)) {
     const { date } = session;
     if (!trainingDays?.length || trainingDays.includes(weekdayOf(date))) continue;
     const advice = `${formatDay(date, 'EEEE')} is not one of your training days.`;
@@ -58,7 +58,9 @@ export function* requestedDays({ block, uncounted, options, calendar, ...survey 
     const lighter = !week.loading || week.minutes <= weeks[index - 1]?.minutes * DELOAD_SHARE.most;
     const oneFewer =
       week.number === weekOf(calendar.raceDay) || (lighter && asked >= LIGHTER_WEEK_FROM_SESSIONS);
-    const isWhole = week.full && week.firstDay >= replanDay;
+    // A weekly class is dropped in the days round a race.
+    const dropsClass = !week.loading && sessions.some(({ fixed }) => fixed);
+    const isWhole = !dropsClass && week.full && week.firstDay >= replanDay;
     if (isWhole && week.sessions.length > 0 && counts[week.number] < asked - Number(oneFewer)) {
       const advice = `You asked for ${countOf(asked, 'session')} a week.`;
       yield {

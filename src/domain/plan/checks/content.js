@@ -19,7 +19,7 @@ import {
   leastEasyShare,
   weakestStations,
 } from '../thresholds.js';
-import { canRun, sessionsFrom, sessionsOf, percent, spansOf } from './survey.js';
+import { canRun, hasOwnTraining, sessionsFrom, sessionsOf, percent, spansOf } from './survey.js';
 import { tooLow } from './trifles.js';
 
 const RISING_SHARE = 1.05;
@@ -47,13 +47,15 @@ export function* items({ own, library, options, units }) {
 
 // Growth outranks balance, so running that is already being built up is not called too little.
 const isRunningRising = (span) =>
-  span.filter((week, index) => week.runM > span[index - 1]?.runM * RISING_SHARE).length >= 2;
+  span.filter((week, index) => week.runM > span[index - 1]?.runM * RISING_SHARE).length >= 2 ||
+  maxBy(span, 'runM').runM > span[0].runM * RISING_SHARE ** 2;
 
 export function* balance({ trainingWeeks, options }) {
   for (const weeks of spansOf(trainingWeeks, BALANCE_WEEKS)) {
     const sessions = sessionsOf(weeks);
     // Nobody knows what a weekly class will hold.
     const known = sessions.filter(({ fixed }) => !fixed);
+    if (known.length <= sessions.length / 2) continue;
     const total = (field) => sumBy(known, field);
     const easyShare = 1 - total('effortMinutes') / total('enduranceMinutes');
     const least = leastEasyShare(Math.round(sessions.length / BALANCE_WEEKS));
@@ -62,7 +64,8 @@ export function* balance({ trainingWeeks, options }) {
       const session = maxBy(weeks.at(-1).sessions, 'effortMinutes');
       yield { rule: 'mostlyEasy', session, weeks, message: 'Too little easy training', advice };
     }
-    const runShare = total('runMinutes') / total('minutes');
+    const clubMinutes = sumBy(sessions, 'runMinutes') - total('runMinutes');
+    const runShare = (total('runMinutes') + clubMinutes) / (total('minutes') + clubMinutes);
     if (tooLow(runShare, LEAST_RUN_SHARE) && canRun(options) && !isRunningRising(weeks)) {
       const advice = `Running is half of the race and ${percent(runShare)} of this training. Build it to 45%.`;
       const session = minBy(weeks.at(-1).sessions, 'runMinutes');
@@ -91,7 +94,7 @@ export function* strength({ around, trainingWeeks }) {
       };
     }
   }
-  for (const week of trainingWeeks) {
+  for (const week of trainingWeeks.filter(hasOwnTraining)) {
     if (week.sessions.some(({ lifts }) => lifts)) continue;
     const advice = 'Lift once a week until the taper. It can share a session with an easy run.';
     yield { rule: 'strength', session: week.sessions.at(-1), message: 'No strength work', advice };
@@ -131,7 +134,7 @@ export function* largestGaps({ trainingWeeks, library, options }) {
     ({ phase }) => phase === 'build' || phase === 'specific',
   )) {
     const missing = weakest.filter((code) => !trains(week.sessions, code));
-    if (missing.length === 0) continue;
+    if (missing.length === 0 || !hasOwnTraining(week)) continue;
     yield {
       rule: 'stations',
       session: stationDayOf(week.sessions),
@@ -153,7 +156,7 @@ export function* compromisedRuns({ own, trainingWeeks, options }) {
       trainingWeeks.filter(({ phase }) => phase !== 'base'),
       1,
     ),
-  ].filter((weeks) => !sessionsOf(weeks).some(isCompromised));
+  ].filter((weeks) => weeks.every(hasOwnTraining) && !sessionsOf(weeks).some(isCompromised));
   for (const weeks of lacking) {
     const advice = 'Practise running off a station once a fortnight in base, then every week.';
     const session = stationDayOf(weeks.at(-1).sessions);

@@ -22,15 +22,21 @@ import { tooFar, tooLong } from './trifles.js';
 
 const distanceIn = (units) => (metres) => formatDistance(metres, units.distanceUnit, 1);
 
+const totalsOf = (sessions) => ({
+  minutes: sumBy(sessions, 'minutes'),
+  runM: sumBy(sessions, 'runM'),
+});
+
 /** The weeks that other blocks still have planned before this one starts, as far back as growth looks. */
 const weeksLeadingIn = ({ around, today }) =>
   range(-GROWTH_WEEKS * 7, 0, 7).map((first) => {
     const sessions = first + 7 > today ? sessionsFrom(around, { first, dayCount: 7 }) : [];
-    const totals = { minutes: sumBy(sessions, 'minutes'), runM: sumBy(sessions, 'runM') };
-    return { ...totals, planned: sessions.length > 1, full: true };
+    return { ...totalsOf(sessions), planned: sessions.length > 1, full: true };
   });
 
-export function* weeklyGrowth({ weeks, around, options, units, today }) {
+export function* weeklyGrowth(survey) {
+  const { weeks, around, options, units, today } = survey;
+  const returns = [...comebacks(survey)];
   const earlier = [...weeksLeadingIn({ around, today }), ...weeks];
   const far = distanceIn(units);
   const opening = weeks.find(({ planned }) => planned);
@@ -39,18 +45,26 @@ export function* weeklyGrowth({ weeks, around, options, units, today }) {
     if (!week.planned) continue;
     const usual = usualWeek(options, week.sessions.length);
     const starter = starterWeek(week.sessions.length);
-    // A short first week is no measure of what a whole one may hold.
-    const before = earlier
-      .slice(index, index + GROWTH_WEEKS)
-      .filter(({ planned, full }) => planned && full);
+    // A week that was cut short, or the first 7 days back, can raise the limit but never lower it.
+    const recent = [
+      ...earlier.slice(index, index + GROWTH_WEEKS),
+      ...returns
+        .filter(
+          ({ first }) => first < week.firstDay && first + 7 * (GROWTH_WEEKS + 1) > week.firstDay,
+        )
+        .map(({ first }) => totalsOf(sessionsFrom(around, { first, dayCount: 7 }))),
+    ];
+    const before = recent.filter(({ planned, full }) => planned && full);
+    const highestOf = (field) => maxBy(recent, field)[field];
     const remembered = before.length === 0 || week.firstDay < usualUntil;
     const known = [...before, remembered && usual, before.length > 0 && starter].filter(Boolean);
 
     const guessed = before.length === 0 && !usual.runKnown;
     const highestM = maxBy(usual.runKnown || guessed ? known : [...before, starter], 'runM').runM;
-    const limitM = guessed ? highestM : weeklyRunLimitM(highestM);
+    const afterM = Math.max(guessed ? 0 : highestM, highestOf('runM'));
+    const limitM = Math.max(highestM, weeklyRunLimitM(afterM));
     if (tooFar(week.runM, limitM)) {
-      const from = guessed ? 'with no running logged' : `after ${far(highestM)}`;
+      const from = guessed ? 'with no running logged' : `after ${far(afterM)}`;
       yield {
         rule: 'weeklyGrowth',
         session: maxBy(week.sessions, 'runM'),
@@ -60,7 +74,8 @@ export function* weeklyGrowth({ weeks, around, options, units, today }) {
       };
     }
 
-    const highest = maxBy(known, 'minutes')?.minutes;
+    const knownMinutes = maxBy(known, 'minutes')?.minutes;
+    const highest = knownMinutes && Math.max(knownMinutes, highestOf('minutes'));
     if (highest && tooLong(week.minutes, weeklyMinutesLimit(highest))) {
       const [now, was, limit] = [week.minutes, highest, weeklyMinutesLimit(highest)].map(
         formatMinutes,
@@ -136,7 +151,7 @@ function* comebacks({ sessions, options, today }) {
     const lastWeek = sessionsFrom(sessions, { first: lastDay - 6, dayCount: 7 });
     const raced = sessions[index - 1].daysOut > 0 && sessions[index].daysOut < 0;
     if (lastWeek.length < 2) continue;
-    yield { first: day, fullMinutes: raced ? null : sumBy(lastWeek, 'minutes') };
+    yield { first: day, fullMinutes: raced || lastDay < 6 ? null : sumBy(lastWeek, 'minutes') };
   }
 }
 

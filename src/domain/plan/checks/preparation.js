@@ -1,6 +1,7 @@
 // Rules 18 to 23: whether a long block's biggest weeks come up to what the race asks.
 import maxBy from 'lodash/maxBy.js';
 import meanBy from 'lodash/meanBy.js';
+import reject from 'lodash/reject.js';
 import sum from 'lodash/sum.js';
 import { STATION_CODES } from '../../../data/race.js';
 import { toStep } from '../../../utils/numbers.js';
@@ -14,13 +15,14 @@ import { exerciseOf, isRun } from '../volume.js';
 import { canRun, sessionsOf } from './survey.js';
 
 // These rules give way to growth and to the length of a session, so a small plan owes none of them.
-const ROOM = { weeks: 8, sessionMinutes: 45 };
+const ROOM = { weeks: 8, sessions: 2.5, sessionMinutes: 45 };
 const NEAR_ENOUGH = { stations: 0.6, run: 0.85 };
 const MOST_NAMED = 3;
 
 const hasRoom = ({ trainingWeeks, calendar }) =>
   calendar.tapers &&
   trainingWeeks.length >= ROOM.weeks &&
+  meanBy(trainingWeeks, ({ sessions }) => reject(sessions, 'fixed').length) >= ROOM.sessions &&
   meanBy(sessionsOf(trainingWeeks), 'minutes') >= ROOM.sessionMinutes;
 
 /** The size of each set of a station. One given in time or calories has none. */

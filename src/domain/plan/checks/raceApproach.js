@@ -4,9 +4,11 @@ import intersection from 'lodash/intersection.js';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { addDays, listDays } from '../../../utils/days.js';
 import { formatMinutes } from '../../../utils/durations.js';
 import { metricInSentence } from '../../race/standards.js';
 import { metricOfExercise } from '../../scoreboard/efforts.js';
+import { isDisturbed } from '../life.js';
 import { stationChoices } from '../substitutes.js';
 import {
   FIRST_TEST_DAYS,
@@ -27,7 +29,13 @@ const outBy = (sessions, days) => sessions.filter(({ daysOut }) => within(daysOu
 const isSimulation = (session) => session.purpose === 'simulation';
 const measures = (session) => session.purpose !== 'training';
 
-export function* taperVolume({ sessions, weeks, trainingWeeks, calendar, replanDay }) {
+/** Whether the athlete is at home and has no other race on all of these days before the race. */
+const areFree = ({ least, most }, options) =>
+  !listDays(addDays(options.raceDate, -most), most - least + 1).some((date) =>
+    isDisturbed(date, options),
+  );
+
+export function* taperVolume({ sessions, weeks, trainingWeeks, calendar, replanDay, options }) {
   const leadsIn = ({ firstDay }) =>
     firstDay >= replanDay && firstDay < calendar.raceDay - TAPER_DAYS;
   if (!trainingWeeks.some(leadsIn)) return;
@@ -36,7 +44,10 @@ export function* taperVolume({ sessions, weeks, trainingWeeks, calendar, replanD
     const week = outBy(sessions, daysOut);
     const minutes = sumBy(week, 'minutes');
     const over = tooLong(minutes, peak * share.most);
-    const whole = week.length > 1 && calendar.raceDay - daysOut.least < calendar.dayCount;
+    const whole =
+      week.length > 1 &&
+      calendar.raceDay - daysOut.least < calendar.dayCount &&
+      areFree({ ...daysOut, most: daysOut.most + 7 }, options);
     if (!peak || !(over || (whole && tooLong(peak * share.least, minutes)))) continue;
     const [from, to] = [share.least, share.most].map((part) => formatMinutes(peak * part));
     yield {
@@ -61,17 +72,19 @@ export function* lastDays({ own }) {
   }
 }
 
-export function* racePaceTouch({ sessions, trainingWeeks, calendar }) {
+export function* racePaceTouch({ sessions, trainingWeeks, calendar, options }) {
   const days = outBy(sessions, TOUCH_DAYS_OUT);
   const inBlock = calendar.raceDay - TOUCH_DAYS_OUT.least < calendar.dayCount;
   if (!inBlock || days.length === 0 || trainingWeeks.length === 0) return;
+  if (!areFree(TOUCH_DAYS_OUT, options)) return;
   if (days.some(({ hard, type }) => hard || type === 'compromisedRun')) return;
   const advice = 'A few short rounds at race pace, 3–6 days out, keep you sharp.';
   yield { rule: 'taper', session: days.at(-1), headline: 'No race-pace work in race week', advice };
 }
 
 export function* simulation({ sessions, calendar, trainingWeeks }) {
-  if (!calendar.tapers || calendar.dayCount < LONG_BLOCK_DAYS) return;
+  if (!calendar.tapers || Math.min(calendar.dayCount, calendar.raceDay + 7) < LONG_BLOCK_DAYS)
+    return;
   const open = outBy(sessionsOf(trainingWeeks), SIMULATION_DAYS_OUT).filter(({ day }) => day >= 7);
   if (open.length === 0 || outBy(sessions, SIMULATION_DAYS_OUT).some(isSimulation)) return;
   yield {

@@ -7,7 +7,7 @@ import sumBy from 'lodash/sumBy.js';
 import { addDays, daysBetween, listDays } from '../../../utils/days.js';
 import { roundTo } from '../../../utils/numbers.js';
 import { coversDay, leadDaysOf, weekOfDay } from '../../calendar/weeks.js';
-import { awayOn, daysSinceOtherRace } from '../life.js';
+import { isDisturbed } from '../life.js';
 import { measureSession } from '../measure.js';
 import { blockCalendar, isLoadingPhase } from '../phases.js';
 import { LONGEST_RUN_DAYS } from '../thresholds.js';
@@ -18,8 +18,8 @@ const PLANNED_FROM_SESSIONS = 2;
 function surveyWeek(number, { sessions = [], block, calendar, options }) {
   const firstDay = (number - 1) * 7 - leadDaysOf(block);
   // A week cut by a trip or another race is as little a measure as one cut by the block's ends.
-  const isCut = listDays(addDays(block.startDate, firstDay), 7).some(
-    (date) => awayOn(date, options) || daysSinceOtherRace(date, options) !== null,
+  const isCut = listDays(addDays(block.startDate, firstDay), 7).some((date) =>
+    isDisturbed(date, options),
   );
   const full = firstDay >= 0 && firstDay + 7 <= calendar.dayCount && !isCut;
   const planned = sessions.length >= PLANNED_FROM_SESSIONS;
@@ -92,6 +92,10 @@ export const spansOf = (weeks, size) =>
   weeks
     .map((_, index) => weeks.slice(index, index + size))
     .filter((span) => span.length === size && span.at(-1).number - span[0].number === size - 1);
+
+/** A week of only classes, tests and simulations has no session to put anything in. */
+export const hasOwnTraining = ({ sessions }) =>
+  sessions.some(({ fixed, purpose }) => !fixed && purpose === 'training');
 
 export const canRun = ({ avoid }) => !avoid?.includes('running');
 

@@ -95,12 +95,14 @@ function deloadWeeks(drafts, { calendar, pattern }) {
     weekOf,
   );
   const kept = countBy(
-    drafts.filter(({ comeback, sinceOtherRace }) => !comeback && sinceOtherRace === null),
+    drafts.filter(({ sinceOtherRace }) => sinceOtherRace === null),
     'week',
   );
+  const returns = drafts.map(({ comeback }) => comeback?.day);
   const stretches = [new Set()];
   for (const day of days) {
     const week = weekOf(day);
+    if (returns.includes(day)) stretches.push(new Set());
     if (day === raceDay || (kept[week] ?? 0) <= usual[week] * RESTFUL_SHARE)
       stretches.push(new Set());
     else if (isLoadingPhase(phaseOn(day))) stretches.at(-1).add(week);

@@ -21,33 +21,44 @@ const HELD_SHARE = 0.75;
 const LIGHTER_SHARE = 0.55;
 // Wall balls go on rising through the weeks of the peak.
 const WALL_BALLS_BEFORE_PEAK = 0.9;
+// The `share` is of their week, in a plan that usually has two days for them.
+const WALL_BALLS_A_DAY = { most: 225, share: 0.6 };
 // Between runs, a station takes less of its week, and no more than the race has of it.
 const GYM_WEIGHT = 1.5;
 const RACED_SET_SHARE = 1.5;
 const ROUNDS = { least: 2, most: 4 };
 const ROUND_REST_SEC = 60;
 // Of the race's amount: the least that is worth setting up for, and the least when time is short.
-const LEAST_OF_RACE = { erg: 0.75, sled: 0.75, others: 0.35, hurried: 0.2 };
+const LEAST_OF_RACE = { erg: 0.75, sled: 0.75, wallBall: 0.25, others: 0.35, hurried: 0.2 };
 // Of a gym day's amount, so that erg work is intervals and anything else at least two sets.
 const MOST_IN_A_SET = { erg: 1 / 3, others: 0.76 };
-const TOUCH = { rounds: 3, ofRace: 0.25, wallBalls: { first: 10, raced: 15, competitive: 20 } };
+const TOUCH = {
+  rounds: 3,
+  fromMinutes: 30,
+  ofRace: 0.25,
+  wallBalls: { first: 10, raced: 15, competitive: 20 },
+};
 // A simulation may run this far over its time before it is made shorter.
 const SIMULATION_SLACK_SEC = 240;
 
 const rising = (from, progress) => from + (1 - from) * progress;
-const isLighter = ({ deload, comeback, phase }) => deload || comeback || phase === 'taper';
+const isLighter = ({ deload, comeback, nearSimulation, phase }) =>
+  deload || comeback || nearSimulation || phase === 'taper';
 const byStation = (codes, valueOf) =>
   Object.fromEntries(codes.map((code) => [code, valueOf(code)]));
 const sizeUpTo = (code, most) =>
   STATION_SETS[code].sizes.findLast((size) => size <= most) ?? STATION_SETS[code].sizes[0];
 const sizeFrom = (code, least) =>
   STATION_SETS[code].sizes.find((size) => size >= least) ?? STATION_SETS[code].sizes.at(-1);
+const hurriedOf = (code) => raceAmountOf(code) * LEAST_OF_RACE.hurried;
 const workSeconds = (code, amount, options) =>
   (amount / raceAmountOf(code)) * stationSeconds(code, options);
 
 /** What a station's biggest week should hold. `focus` lists the stations that get extra. */
-export function peakOf(code, { options, pattern, focus }) {
-  const peak = peakDoseOf(code, { level: options.level, sessionsPerWeek: pattern.length });
+export function peakOf(code, { options, pattern, roles, focus }) {
+  // A class that takes the place of a gym day is trusted with that day's part.
+  const hasGymDays = roles.includes('strength') && roles.includes('stations');
+  const peak = peakDoseOf(code, { ...options, sessionsPerWeek: hasGymDays ? pattern.length : 0 });
   return peak * (focus.includes(code) ? (FOCUS_SHARE[code] ?? FOCUS_SHARE.others) : 1);
 }
 
@@ -63,10 +74,11 @@ function biggestSet(code, draft, options) {
 function inSets(wanted, { draft, options }) {
   return mapValues(wanted, (amount, code) => {
     const ofAmount = isErg(code) ? MOST_IN_A_SET.erg : MOST_IN_A_SET.others;
-    const setSize = sizeUpTo(code, Math.min(biggestSet(code, draft, options), amount * ofAmount));
+    const most = amount > hurriedOf(code) ? amount * ofAmount : hurriedOf(code);
+    const setSize = sizeUpTo(code, Math.min(biggestSet(code, draft, options), most));
     if (code === 'wallBall') return { total: upToStep(amount, 5), setSize };
     const sets = (draft.peak ? Math.ceil : Math.round)(amount / setSize - 1e-6);
-    return { total: Math.max(2, sets) * setSize, setSize };
+    return { total: Math.max(amount > hurriedOf(code) ? 2 : 1, sets) * setSize, setSize };
   });
 }
 
@@ -95,17 +107,21 @@ function secondsOf(doses, { draft, options }) {
   );
 }
 
-// The longest work gives way first, and what is `owed` its peak last.
+// The longest work gives way first. What is `owed` its peak goes one at a time, and wall balls last.
 function fitDoses(wanted, { owed, ...context }) {
   const { draft, options } = context;
   const roomSec = gymSecondsOf(draft, options) - sumBy(draft.lifts, liftSeconds);
   const shape = isRaceLike(draft.kind) ? inRounds : inSets;
   const amounts = { ...wanted };
+  const yieldOf = (code) => {
+    if (code === 'wallBall') return 0.01;
+    return owed.includes(code) && amounts[code] === wanted[code] ? 0.1 : 1;
+  };
   for (;;) {
     const doses = shape(amounts, context);
     const longest = maxBy(
-      draft.stations.filter((code) => amounts[code] > raceAmountOf(code) * LEAST_OF_RACE.hurried),
-      (code) => workSeconds(code, amounts[code], options) * (owed.includes(code) ? 0.1 : 1),
+      draft.stations.filter((code) => amounts[code] > hurriedOf(code)),
+      (code) => workSeconds(code, amounts[code], options) * yieldOf(code),
     );
     if (!longest || secondsOf(doses, context) <= roomSec) return doses;
     amounts[longest] *= 0.88;
@@ -119,7 +135,7 @@ function setDosesOf(draft, options) {
     byStation(stations, (code) => ({ total: count * sizeOf(code), setSize: sizeOf(code) }));
   if (kind === 'easyErgs') return {};
   if (kind === 'racePace') {
-    return pieces(TOUCH.rounds, (code) =>
+    return pieces(draft.minutes < TOUCH.fromMinutes ? ROUNDS.least : TOUCH.rounds, (code) =>
       code === 'wallBall' ? TOUCH.wallBalls[options.level] : raceAmountOf(code) * TOUCH.ofRace,
     );
   }
@@ -137,6 +153,7 @@ export function doseWeek(week, { plan, peaked }) {
   const open = week.filter((_, index) => !settled[index]);
   const weightOf = ({ kind }) => (isRaceLike(kind) ? 1 : GYM_WEIGHT);
   const holdersOf = (code) => open.filter(({ stations }) => stations.includes(code));
+  const given = [...settled];
   const simulates = week.some(({ kind }) => kind === 'simulation');
 
   function amountOf(code, { draft, owed }) {
@@ -148,16 +165,25 @@ export function doseWeek(week, { plan, peaked }) {
       (wallBalls && !draft.lastPeak ? WALL_BALLS_BEFORE_PEAK : 1);
     const held = simulates || (!wallBalls && peaked.has(code) && !plan.focus.includes(code));
     const weekly = usual * (isLighter(draft) ? LIGHTER_SHARE : held ? HELD_SHARE : 1);
-    const left = weekly - sumBy(settled, (doses) => doses?.[code]?.total ?? 0);
+    // At the peak, what one session had no time for falls to the next.
+    const left = weekly - sumBy(draft.peak ? given : settled, (doses) => doses?.[code]?.total ?? 0);
+    const holders = holdersOf(code).filter(({ day }) => !draft.peak || day >= draft.day);
     // A short week does not pack a whole week's work into the days it has.
     const part = Math.min(
-      weightOf(draft) / sumBy(holdersOf(code), weightOf),
+      weightOf(draft) / sumBy(holders, weightOf),
       (week.length + 1) / plan.roles.length,
     );
-    const capped = isRaceLike(draft.kind) && !isErg(code) && !wallBalls && !owed.includes(code);
+    const shared = wallBalls && plan.roles.includes('stations') && !draft.lastPeak;
+    const amount = Math.min(left * part, shared ? weekly * WALL_BALLS_A_DAY.share : Infinity);
+    const capped = isRaceLike(draft.kind) && !isErg(code) && !owed.includes(code);
     const race = raceAmountOf(code);
-    const least = LEAST_OF_RACE[isErg(code) ? 'erg' : isSled(code) ? 'sled' : 'others'];
-    return clamp(left * part, race * least, capped ? race : Infinity);
+    const least =
+      LEAST_OF_RACE[code] ?? LEAST_OF_RACE[isErg(code) ? 'erg' : isSled(code) ? 'sled' : 'others'];
+    return clamp(
+      amount,
+      race * least,
+      wallBalls ? WALL_BALLS_A_DAY.most : capped ? race : Infinity,
+    );
   }
 
   return week.map((planned, index) => {
@@ -170,6 +196,7 @@ export function doseWeek(week, { plan, peaked }) {
       (code) => code === 'wallBall' || (draft.peak && !peaked.has(code)),
     );
     const wanted = byStation(draft.stations, (code) => amountOf(code, { draft, owed }));
-    return { ...planned, doses: fitDoses(wanted, { draft, options, owed }) };
+    given[index] = fitDoses(wanted, { draft, options, owed });
+    return { ...planned, doses: given[index] };
   });
 }

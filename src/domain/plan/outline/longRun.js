@@ -10,6 +10,7 @@ const MOST_OF_WEEK = { ofTwo: 0.7, ofMore: 0.5 };
 const LAST_GROWTH_DAYS_OUT = 8;
 const LIGHTER_SHARE = 0.78;
 const SAME_WITHIN_M = 200;
+const STEP_ON_M = 500;
 const STEP_BACK = 0.87;
 
 /** The longest run of the 30 days before this one, the athlete's own at first. */
@@ -47,13 +48,18 @@ export function shareWithLongRun(drafts, { runM, state, builds }) {
   const longestM = Math.min(limitOf(drafts[0], state), limitOf(drafts.at(-1), state));
   const ofWeek = drafts.length <= 2 || catchesUp ? MOST_OF_WEEK.ofTwo : MOST_OF_WEEK.ofMore;
   const least = grows ? Math.min(ENDURANCE.longRunM, runM * ofWeek) : 0;
-  const share = (most) => shareRunning(drafts, { runM, longestM, long: { least, most }, options });
+  const share = (most, leastM = least) =>
+    shareRunning(drafts, { runM, longestM, long: { least: leastM, most }, options });
 
   const topM = Math.max(LONGEST_M[options.level], start.longestRunM);
   const shared = share(grows ? topM : longestM * LIGHTER_SHARE);
-  // One that can grow no further steps back every other week, so that no two in a row are alike.
-  const longM = shared[drafts.indexOf(longRun)]?.runM;
-  const same = Math.abs(longM - earlier.at(-1)?.runM) < SAME_WITHIN_M;
-  const arrives = longM >= ENDURANCE.longRunM && earlier.at(-1)?.runM < ENDURANCE.longRunM;
-  return same && !arrives ? share(longM * STEP_BACK) : shared;
+  const lastM = earlier.at(-1)?.runM;
+  const longOf = (some) => some[drafts.indexOf(longRun)]?.runM;
+  const isSame = (some) => Math.abs(longOf(some) - lastM) < SAME_WITHIN_M;
+  const arrives = longOf(shared) >= ENDURANCE.longRunM && lastM < ENDURANCE.longRunM;
+  if (!isSame(shared) || arrives) return shared;
+
+  // No two in a row are alike: one that can grow no further steps back every other week.
+  const longer = grows && share(topM, Math.min(lastM + STEP_ON_M, runM * ofWeek));
+  return longer && !isSame(longer) ? longer : share(longOf(shared) * STEP_BACK);
 }

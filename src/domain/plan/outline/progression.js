@@ -24,6 +24,7 @@ import { shareWithLongRun, longestAllowedM } from './longRun.js';
 import { standardKind } from './schedule.js';
 import {
   STEP_MINUTES,
+  briskMinutes,
   runMinutesOf,
   runningShareOf,
   shareMinutes,
@@ -36,9 +37,11 @@ const TOP_RUN_PER_SESSION_M = { first: 6000, raced: 7500, competitive: 9000 };
 const TOP_RUN = { leastM: 14_000, overUsual: 1.2 };
 // Running reaches its top in about this share of the weeks, in steps short of rule 3's limit.
 const RUN_STEP = { ofWeeks: 0.55, ofLimit: 0.9, leastM: 1200 };
-const MOST_RUN_STRETCH = 1.2;
+const MOST_RUN_STRETCH = 1.35;
 // A taper takes more from the gym than from running.
 const TAPER_RUN_EXTRA = 0.08;
+const WHOLE_TAPER_WEEK = 0.6;
+const HELD_SHARE = 0.92;
 const RECOVERY_SHARE = 0.45;
 const RETURN_SHARE_AIM = RETURN.share - 0.05;
 const AFTER_RETURN = { share: 0.88, longBreakDays: 14, longBreakShare: 0.75 };
@@ -70,11 +73,12 @@ function periodOf(draft) {
   return draft.comeback ? `return ${draft.comeback.day}` : `week ${draft.week}`;
 }
 
-// Sessions are only as long as keeps running near half of the week.
+// Gym time is cut, as far as its work allows, to keep running near half of the week.
 function balancedMinutes(drafts, options) {
   const starter = Math.min(STARTER_SESSION_MINUTES, options.sessionMinutes ?? Infinity);
   const balanced = runMinutesOf(drafts, options) / RUN_SHARE_AIM;
-  return Math.max(Math.min(unhurriedMinutes(drafts, options), balanced), starter * drafts.length);
+  const wanted = clamp(balanced, briskMinutes(drafts, options), unhurriedMinutes(drafts, options));
+  return Math.max(wanted, starter * drafts.length);
 }
 
 /** A standard week at the athlete's present running. It is `logged` when logs give its minutes. */
@@ -121,7 +125,7 @@ function peakWeek({ sized, start, plan }) {
 function weekBefore({ comeback }, { sized, start, plan }) {
   const before = sized.filter(({ day }) => day < comeback.day && day >= plan.firstDay);
   const week = before.filter(({ day }) => day > before.at(-1).day - 7);
-  if (week.length > 1) return totalOf(week);
+  if (week.length > 1 && before.length >= plan.pattern.length) return totalOf(week);
   return start.logged || comeback.day >= RETURN.missedDays ? start : null;
 }
 
@@ -160,11 +164,12 @@ function fitSimulation(drafts, { runM, state }) {
   const carriesFull = (draft) =>
     runM >= FULL_SIMULATION_FROM_WEEKLY_M &&
     longestAllowedM(draft, state) >= RUN_COUNT * RUN_DISTANCE_M;
-  return drafts.map((draft) =>
-    draft.kind === 'simulation' && !carriesFull(draft)
-      ? { ...draft, kind: 'halfSimulation' }
-      : draft,
-  );
+  const tooBig = drafts.find((draft) => draft.kind === 'simulation' && !carriesFull(draft));
+  if (!tooBig) return drafts;
+  return drafts.map((draft) => {
+    const kind = draft.gaveUpLongRun ? 'longRun' : draft.kind;
+    return { ...draft, kind: draft === tooBig ? 'halfSimulation' : kind };
+  });
 }
 
 // How much of a whole week these sessions stand for, when the block, a trip or another period cuts it.
@@ -175,7 +180,7 @@ function coverageOf(period, { weeks, standard, plan: { calendar } }) {
   const whole = daysOut
     ? calendar.raceDay >= daysOut.most &&
       calendar.raceDay - daysOut.least < calendar.dayCount &&
-      period.length >= standard.length * 0.6
+      period.length >= standard.length * (first.comeback ? 1 : WHOLE_TAPER_WEEK)
     : period.length >= (first.deload ? week.length : standard.length);
   if (whole) return { minutes: 1, runM: 1 };
   return {
@@ -205,7 +210,7 @@ function sizeLighterPeriod(period, { target, state }) {
   const unhurried = unhurriedMinutes(own, options);
   const most = period[0].phase === 'recovery' ? unhurried : Infinity;
   const minutes = Math.min(nearestStep(target.minutes * coverage.minutes), most);
-  const ownLeast = Math.min(unhurried, (0.7 * minutes * own.length) / period.length);
+  const ownLeast = Math.min(unhurried, (0.9 * minutes * own.length) / period.length);
   return withMinutes(period, { own, minutes, ownLeast, options });
 }
 
@@ -240,8 +245,14 @@ function sizeBuildingPeriod(period, state) {
   );
   const fitted = fitSimulation(ownOf(period), { runM, state });
   const own = shareWithLongRun(fitted, { runM, state, builds: true });
-  // The easy days round a simulation never take its week lower than a deload would.
-  const least = recentHighs(week, state).minutes * DELOAD_SHARE.aim * coverage.minutes;
+  // A week that loses its long run keeps its gym time, and is never lighter than a deload.
+  const least = Math.min(
+    recentHighs(week, state).minutes * HELD_SHARE * coverage.minutes,
+    Math.max(
+      unhurriedMinutes(own, options) + fixedMinutesOf(period),
+      recentHighs(week, state).minutes * DELOAD_SHARE.aim * coverage.minutes,
+    ),
+  );
   const wanted = Math.max(
     nearestStep(balancedMinutes(own, options)) + fixedMinutesOf(period),
     period.some(({ quiet }) => quiet) ? 0 : nearestStep(least),

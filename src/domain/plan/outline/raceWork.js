@@ -3,9 +3,12 @@ import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 import { DIVISIONS } from '../../../data/race.js';
-import { isErg } from '../../../data/workLines.js';
+import { isErg, ofRaceLoad } from '../../../data/workLines.js';
+import { roundTo } from '../../../utils/numbers.js';
+import { BUILT_IN_LIBRARY } from '../../library/library.js';
 import { SLOT_KINDS, isRaceLike } from '../kinds.js';
 import { isLoadingPhase } from '../phases.js';
+import { loadAt } from '../resolve.js';
 import { RACE_LOAD, isSled } from '../thresholds.js';
 
 // A first-timer's share of race load, from their first week to the middle of the climb.
@@ -27,6 +30,13 @@ function shareOfRaceLoad(draft, { code, plan: { options, roles } }) {
   return draft.strength === 'heavy' ? SLED_OVERLOAD[draft.phase] : 1;
 }
 
+// The nearest ball to 90% of 4 kg is the race's own, and should be called so.
+function stockedShare(share, { code, options }) {
+  const exercise = BUILT_IN_LIBRARY.get(code);
+  const loadKg = loadAt(ofRaceLoad(share), { exercise, facts: options, units: options.units });
+  return Math.min(1, roundTo(loadKg / DIVISIONS[options.division].loadsKg[code], 2));
+}
+
 // However short the climb, each station's last sessions before the taper are at race load.
 function withLoads(drafts, plan) {
   const raceLoads = DIVISIONS[plan.options.division].loadsKg;
@@ -40,7 +50,8 @@ function withLoads(drafts, plan) {
   const withLoad = (draft) => (dose, code) => {
     if (!raceLoads[code]) return dose;
     const least = rehearsals[code].includes(draft) ? 1 : 0;
-    return { ...dose, loadShare: Math.max(shareOfRaceLoad(draft, { code, plan }), least) };
+    const share = Math.max(shareOfRaceLoad(draft, { code, plan }), least);
+    return { ...dose, loadShare: share < 1 ? stockedShare(share, { code, ...plan }) : share };
   };
   return drafts.map((draft) => ({ ...draft, doses: mapValues(draft.doses, withLoad(draft)) }));
 }

@@ -62,7 +62,10 @@ function usualKind(draft, plan) {
   const raced = options.level !== 'first';
   if (role === 'quality') return qualityKind(draft, plan);
   if (role === 'long') {
-    const ready = isLoadingPhase(phase) && (phase !== 'base' || !roles.includes('quality'));
+    // In a week of five, this is the only easy day.
+    const spare = !roles.includes('stations') || roles.includes('easy');
+    const ready =
+      spare && isLoadingPhase(phase) && (phase !== 'base' || !roles.includes('quality'));
     return raced && ready && week % 2 === 1 && !deload && !draft.comeback
       ? 'progressionRun'
       : 'longRun';
@@ -137,10 +140,8 @@ function limitHardDays(drafts, { pattern, calendar }) {
 }
 
 function mustSpareLegs(draft, drafts) {
-  const spares = (other) =>
-    (other.day === draft.day + 1 && isHard(other)) ||
-    (Math.abs(other.day - draft.day) <= 2 && other.kind === 'simulation');
-  return draft.deload || Boolean(draft.comeback) || drafts.some(spares);
+  const isHardTomorrow = (other) => other.day === draft.day + 1 && isHard(other);
+  return draft.deload || draft.comeback || draft.nearSimulation || drafts.some(isHardTomorrow);
 }
 
 const canLift = ({ fixed, kind, daysOut, sinceOtherRace }) =>

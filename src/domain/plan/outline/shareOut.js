@@ -20,11 +20,16 @@ const SHARED_LIFTING_MINUTES = 14;
 const SHARED_LIFTING_RUN_SHARE = 0.7;
 const USUAL_RACE_MINUTES = { first: 100, raced: 85, competitive: 70 };
 const LONGER_SESSION_START = 0.65;
+// Station work grows through the block, and takes more time as it does.
+const GYM_TIME = { opening: 0.9, peak: { first: 1.15, raced: 1.3, competitive: 1.5 } };
+const BRISK = 0.85;
+const MORE_MINUTES = { first: 0, raced: 5, competitive: 10 };
 
 // `run` weighs a kind's part of the week's running, `other` is its usual minutes of everything
 // else, `runShare` the most of its time that running may take, and `most` its longest length.
 // A simulation adds its share `ofRace` of every station, and neither shrinks nor grows.
 const shape = (run, other, values) => ({ run, other, most: 75, leastM: 0, ...values });
+const GYM = { most: 80, grows: true };
 const SHAPES = {
   easyRun: shape(0.9, 6, { runShare: 0.92, most: 60 }),
   longRun: shape(1.6, 6, { runShare: 0.94, most: 110 }),
@@ -32,16 +37,21 @@ const SHAPES = {
   threshold: shape(1.15, 12, { runShare: 0.8, leastM: 1500, mostM: 14_000 }),
   intervals: shape(1.05, 16, { runShare: 0.68, leastM: 1500, mostM: 12_000 }),
   compromised: shape(1.05, 30, {
-    runShare: 0.6,
+    runShare: 0.56,
     leastM: LEAST_COMPROMISED_M,
     mostM: 10_000,
-    most: 80,
+    ...GYM,
   }),
-  steadyCompromised: shape(0.95, 26, { runShare: 0.6, leastM: LEAST_COMPROMISED_M, mostM: 9000 }),
-  stations: shape(0.5, 34, { runShare: 0.4, mostM: 7000, most: 80 }),
+  steadyCompromised: shape(0.95, 26, {
+    runShare: 0.6,
+    leastM: LEAST_COMPROMISED_M,
+    mostM: 9000,
+    ...GYM,
+  }),
+  stations: shape(0.5, 34, { runShare: 0.4, mostM: 7000, ...GYM }),
   easyErgs: shape(0.5, 16, { runShare: 0.55, most: 45 }),
-  strength: shape(0, 55, { runShare: 0, lifts: true }),
-  runAndStrength: shape(0.7, 42, { runShare: 0.45, most: 80, lifts: true }),
+  strength: shape(0, 52, { runShare: 0, lifts: true, ...GYM, most: 70 }),
+  runAndStrength: shape(0.7, 42, { runShare: 0.4, ...GYM, lifts: true }),
   test: shape(0.6, 34, { runShare: 0.5, leastM: 1500, mostM: 8000 }),
   halfSimulation: shape(1, 11, { runShare: 0.6, leastM: 4000, mostM: 7000, ofRace: 0.5 }),
   simulation: shape(1.6, 14, { runShare: 0.6, leastM: 8000, mostM: 10_000, most: 150, ofRace: 1 }),
@@ -72,8 +82,8 @@ function minutesPerM(kind, { paces }) {
   return (2 * paceOf(paces, SLOT_KINDS[kind].zone) + paceOf(paces, 'easy')) / 3 / 60_000;
 }
 
-function longestMinutes(kind, { sessionMinutes, longMinutes }) {
-  const { most } = SHAPES[kind];
+function longestMinutes(kind, { sessionMinutes, longMinutes, level }) {
+  const most = SHAPES[kind].most + (SHAPES[kind].grows ? MORE_MINUTES[level] : 0);
   const longer = (isLongRun(kind) || kind === 'halfSimulation') && longMinutes;
   const asked = longer ? Math.max(longer, sessionMinutes ?? 0) : sessionMinutes;
   if (!asked || kind === 'simulation') return most;
@@ -84,8 +94,10 @@ function longestMinutes(kind, { sessionMinutes, longMinutes }) {
 const sharesLifting = ({ kind, lifting }) => Boolean(lifting) && !SHAPES[kind].lifts;
 const stationMinutes = ({ kind }, options) =>
   ((SHAPES[kind].ofRace ?? 0) * sumBy(STATION_CODES, (code) => stationSeconds(code, options))) / 60;
+const gymShare = ({ kind, progress = 0 }, { level }) =>
+  SHAPES[kind].grows ? GYM_TIME.opening + (GYM_TIME.peak[level] - GYM_TIME.opening) * progress : 1;
 const otherMinutes = (draft, options) =>
-  SHAPES[draft.kind].other +
+  SHAPES[draft.kind].other * gymShare(draft, options) +
   SHARED_LIFTING_MINUTES * sharesLifting(draft) +
   stationMinutes(draft, options);
 
@@ -121,20 +133,22 @@ function longerSessionMinutes({ kind, progress = 0, phase, deload, comeback }, o
 }
 
 function wantedMinutes(draft, { stretch, options }) {
-  const other = otherMinutes(draft, options) * (isSimulation(draft.kind) ? 1 : stretch);
+  const other =
+    otherMinutes(draft, options) * (SLOT_KINDS[draft.kind].purpose === 'training' ? stretch : 1);
   return Math.max(runMinutesOf([draft], options) + other, longerSessionMinutes(draft, options));
 }
 
+const minutesAt = (drafts, { stretch, options }) =>
+  sumBy(drafts, (draft) =>
+    Math.min(wantedMinutes(draft, { stretch, options }), longestMinutes(draft.kind, options)),
+  );
+
 /** How long these sessions would be if nothing but the session length held them back. */
-export function unhurriedMinutes(drafts, options) {
-  const stretch = clamp((options.sessionMinutes ?? 60) / 60, 1, 1.2);
-  return sumBy(drafts, (draft) => {
-    // Station work grows through the block, and takes more time as it does.
-    const grown = stretch * (0.9 + 0.25 * (draft.progress ?? 0));
-    const wanted = wantedMinutes(draft, { stretch: grown, options });
-    return Math.min(wanted, longestMinutes(draft.kind, options));
-  });
-}
+export const unhurriedMinutes = (drafts, options) =>
+  minutesAt(drafts, { stretch: clamp((options.sessionMinutes ?? 60) / 60, 1, 1.05), options });
+
+/** The least time in which these sessions can still do their jobs. */
+export const briskMinutes = (drafts, options) => minutesAt(drafts, { stretch: BRISK, options });
 
 /** The drafts with `runM`. `long` is the { least, most } of a long run, as far as the rest allows. */
 export function shareRunning(drafts, { runM, longestM, long = {}, options }) {
@@ -170,9 +184,10 @@ export function runningShareOf(drafts, week) {
 /** Running gets its time first, and the other work shrinks or grows to fill what is left. */
 export function shareMinutes(drafts, { minutes, options }) {
   const other = sumBy(drafts, (draft) => otherMinutes(draft, options));
-  const stretch = clamp((minutes - runMinutesOf(drafts, options)) / other, 0.5, 1.5);
+  const wanted = sumBy(drafts, (draft) => wantedMinutes(draft, { stretch: 1, options }));
+  const stretch = clamp(1 + (minutes - wanted) / other, 0.5, 1.5);
   const least = clamp(
-    downToStep((0.6 * minutes) / drafts.length, STEP_MINUTES),
+    downToStep((0.8 * minutes) / drafts.length, STEP_MINUTES),
     SHORTEST_MINUTES,
     25,
   );

@@ -8,7 +8,9 @@ import sum from 'lodash/sum.js';
 import union from 'lodash/union.js';
 import { STATION_CODES } from '../../../data/race.js';
 import { isErg } from '../../../data/workLines.js';
+import { listDays } from '../../../utils/days.js';
 import { isRaceLike, isSimulation } from '../kinds.js';
+import { awayOn, isDisturbed } from '../life.js';
 import { isLoadingPhase } from '../phases.js';
 import { RECOVERY_DAYS, STATION_CYCLE_DAYS, raceAmountOf } from '../thresholds.js';
 import { doseWeek, peakOf } from './doses.js';
@@ -29,10 +31,10 @@ const ROTATION = [
   'burpeeBroadJump',
 ];
 // A station's claim on a session is counted in days of waiting.
-const CLAIM_DAYS = { mostWaited: 21, suited: 18, owed: 12, yesterdays: -30 };
+const CLAIM_DAYS = { mostWaited: 21, suited: 18, real: 12, owed: 40, yesterdays: -30 };
 // Simplest to pace and safest to do flat out first.
 const TEST_ORDER = union(['row', 'skiErg', 'farmersCarry', 'sledPush', 'wallBall'], STATION_CODES);
-const TEST_SEC_EACH = 450;
+const TEST_SEC_EACH = 510;
 
 const carrier = (minutesEach, most, suits = []) => ({ minutesEach, most, suits });
 const CARRIERS = {
@@ -46,10 +48,12 @@ const CARRIERS = {
 const carries = ({ kind }) => kind in CARRIERS || isSimulation(kind);
 
 // A first-timer is timed over a whole station only once they have done that much in a session.
+// Nor does anyone open a block with 100 wall balls.
 function testedStations(draft, { plan, toTest, biggestSession }) {
   const room = clamp(Math.floor(gymSecondsOf(draft, plan.options) / TEST_SEC_EACH), 1, 3);
-  const ready = (code) =>
-    plan.options.level !== 'first' || isErg(code) || biggestSession[code] >= raceAmountOf(code);
+  const needsPractice = (code) =>
+    plan.options.level === 'first' ? !isErg(code) : code === 'wallBall' && draft.day < 14;
+  const ready = (code) => !needsPractice(code) || biggestSession[code] >= raceAmountOf(code);
   const missing = TEST_ORDER.filter((code) => toTest.has(code));
   return union(missing, plan.focus, ['row', 'wallBall'], TEST_ORDER)
     .filter((code) => plan.timed.includes(code) && ready(code))
@@ -57,7 +61,8 @@ function testedStations(draft, { plan, toTest, biggestSession }) {
 }
 
 /** What cannot wait for a later session. */
-function neededStations(draft, { next, besideHalfSimulation, ergWeek, lastDays, peaked, plan }) {
+function neededStations(draft, memory) {
+  const { next, besideHalfSimulation, ergWeek, lastDays, daysOff, peaked, plan } = memory;
   const { calendar, trainable, focus } = plan;
   const { suits } = CARRIERS[draft.kind];
   const monday = calendar.mondayOf(draft.week);
@@ -66,14 +71,21 @@ function neededStations(draft, { next, besideHalfSimulation, ergWeek, lastDays, 
   const weekly = ['wallBall', ...(pastBase ? focus : [])].filter(
     (code) => lastDays.get(code) < Math.max(0, monday) && (lastChance || suits.includes(code)),
   );
-  // Half a simulation has too few wall balls to be the week's only ones.
-  const topsUp = besideHalfSimulation && !plan.roles.includes('stations');
+  // One session cannot hold the wall balls of a peak week, least of all half a simulation.
+  const topsUp = plan.roles.includes('stations')
+    ? besideHalfSimulation && draft.lastPeak
+    : besideHalfSimulation || draft.lastPeak;
   const always = draft.kind === 'stations' || isRaceLike(draft.kind) || topsUp ? ['wallBall'] : [];
   if (!isLoadingPhase(draft.phase))
     return intersection(union(always, weekly), ['wallBall'], trainable);
 
+  // The cycle starts again after a race or a trip, so that no session has to make up for them.
   const cycleStart = draft.daysOut < 0 ? calendar.raceDay + RECOVERY_DAYS : -1;
-  const dueOn = (code) => Math.max(lastDays.get(code), cycleStart) + STATION_CYCLE_DAYS;
+  const dueOn = (code) =>
+    daysOff.reduce(
+      (due, day) => (day <= due ? Math.max(due, day + STATION_CYCLE_DAYS) : due),
+      Math.max(lastDays.get(code), cycleStart) + STATION_CYCLE_DAYS,
+    );
   const overdue = trainable.filter((code) => dueOn(code) < (next?.day ?? calendar.dayCount));
   const owed = trainable.filter(
     (code) => draft.lastPeak && lastChance && !peaked.has(code) && lastDays.get(code) < monday,
@@ -99,6 +111,7 @@ function trainedStations(draft, memory) {
       rested +
       Math.min(waited, CLAIM_DAYS.mostWaited) +
       CLAIM_DAYS.suited * suits.includes(code) +
+      CLAIM_DAYS.real * plan.timed.includes(code) +
       CLAIM_DAYS.owed * (draft.peak && !peaked.has(code) && lastDays.get(code) < monday) +
       CLAIM_DAYS.yesterdays * (rested === 1 && draft.day > 0)
     );
@@ -124,12 +137,18 @@ function stationsOf(draft, memory) {
   return carries(draft) ? trainedStations(draft, memory) : [];
 }
 
+const daysOffIn = ({ options, calendar }) =>
+  listDays(options.startDate, calendar.dayCount).flatMap((date, day) =>
+    isDisturbed(date, options) && !awayOn(date, options)?.kit ? day : [],
+  );
+
 /** The drafts with `stations`, in race order, and their `doses`. */
 export function assignStations(drafts, plan) {
   const carriers = drafts.filter(carries);
   const memory = {
     plan,
     lastDays: new Map(plan.trainable.map((code) => [code, -1])),
+    daysOff: daysOffIn(plan),
     lastInRole: new Map(),
     toTest: new Set(plan.untested),
     peaked: new Set(),
@@ -155,7 +174,7 @@ export function assignStations(drafts, plan) {
     const atHome = dosed.filter(({ awayKit }) => !awayKit);
     for (const code of plan.trainable) {
       const totals = atHome.map(({ doses }) => doses[code]?.total ?? 0);
-      if (week[0].peak && sum(totals) >= peakOf(code, plan)) memory.peaked.add(code);
+      if (sum(totals) >= peakOf(code, plan)) memory.peaked.add(code);
       memory.biggestSession[code] = Math.max(memory.biggestSession[code] ?? 0, ...totals);
     }
     return dosed;

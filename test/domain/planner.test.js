@@ -1,0 +1,181 @@
+// Whole blocks from the planner: every rule over seeded athletes, then what a coach would look for.
+import { describe, test } from 'node:test';
+import { expect } from 'expect';
+import uniq from 'lodash/uniq.js';
+import * as v from 'valibot';
+import { LEVELS } from '../../src/data/vocabulary.js';
+import { buildBlock } from '../../src/domain/index.js';
+import {
+  BUILT_IN_LIBRARY,
+  buildLibrary,
+  exerciseFromAi,
+} from '../../src/domain/library/library.js';
+import { pacesFrom } from '../../src/domain/plan/paces.js';
+import { checkPlan } from '../../src/domain/plan/planCheck.js';
+import { PlannedSession } from '../../src/domain/records/schemas.js';
+import { addDays, daysBetween, weekdayOf } from '../../src/utils/days.js';
+import { fromKg } from '../../src/utils/units.js';
+import { seededAthletes } from './plannerAthletes.js';
+import { breachesOf } from './plannerRules.js';
+
+const TWELVE_WEEKS = {
+  startDate: '2027-01-11',
+  endDate: '2027-04-04',
+  raceDate: '2027-04-03',
+  division: 'openMen',
+  sessionsPerWeek: 5,
+  level: 'raced',
+};
+const built = (options) => buildBlock({ ...TWELVE_WEEKS, ...options }).sessions;
+const itemsOf = (id, sessions) =>
+  sessions.flatMap(({ items }) => items.filter(({ exerciseId }) => exerciseId === id));
+const between = (from, to, sessions) => sessions.filter(({ date }) => date >= from && date <= to);
+
+test('300 seeded athletes get blocks that keep the rules and can be stored', () => {
+  const broken = seededAthletes(300, 17).flatMap((options) => {
+    const { sessions } = buildBlock(options);
+    for (const session of sessions)
+      v.parse(PlannedSession, { ...session, id: 's', blockId: 'b', updatedAt: 1, writeId: 'w' });
+    const breaches = breachesOf(sessions, options);
+    return breaches.length > 0 ? { options: JSON.stringify(options), breaches } : [];
+  });
+  expect(broken).toEqual([]);
+});
+
+test('twelve weeks at any level and count keep the rules, and pass their own Plan check', () => {
+  const units = { weightUnit: 'kg', distanceUnit: 'km' };
+  for (const level of Object.keys(LEVELS)) {
+    for (const sessionsPerWeek of [2, 3, 4, 5, 6, 7]) {
+      const options = { ...TWELVE_WEEKS, level, sessionsPerWeek };
+      const sessions = built(options);
+      const findings = checkPlan({
+        block: options,
+        sessions,
+        options,
+        units,
+        library: BUILT_IN_LIBRARY,
+      });
+      const faults = [...breachesOf(sessions, options), ...findings];
+      expect({ level, sessionsPerWeek, faults }).toEqual({ level, sessionsPerWeek, faults: [] });
+    }
+  }
+});
+
+test('the reading of the rules notices a block that prepares nobody', () => {
+  const weakened = (item) =>
+    ({ wallBall: { ...item, reps: 10, each: undefined }, backSquat: { ...item, loadKg: null } })[
+      item.exerciseId
+    ] ?? item;
+  const sessions = built().map((session) => ({ ...session, items: session.items.map(weakened) }));
+  const rules = breachesOf(sessions, TWELVE_WEEKS).map((breach) => parseInt(breach));
+  expect(rules).toEqual(expect.arrayContaining([18, 19, 21]));
+});
+
+test('a block is varied, and the same for the same options', () => {
+  const options = { weeklyRunM: 30_000, paces: pacesFrom(250) };
+  const sessions = built(options);
+  const kinds = sessions.flatMap(({ groups }) => groups.map(({ kind }) => kind));
+  expect(kinds).toEqual(expect.arrayContaining(['emom', 'amrap']));
+  expect(itemsOf('wallBall', sessions).some(({ each }) => each)).toBe(true);
+  const works = sessions
+    .filter(({ intensity }) => intensity !== 'easy')
+    .map(({ items }) => JSON.stringify(items));
+  expect(uniq(works)).toHaveLength(works.length);
+  expect(built(options)).toEqual(sessions);
+});
+
+test('race pace moves from the projection’s towards the goal’s, a second a week', () => {
+  const racePace = { nowSecPerKm: 273, goalSecPerKm: 242 };
+  const runs = itemsOf('run', built({ paces: pacesFrom(218), racePace }));
+  const paces = runs.filter(({ effort }) => effort === 'race').map((run) => run.paceSecPerKm);
+  expect([paces[0], paces.at(-1)]).toEqual([273, 262]);
+});
+
+describe('lifts', () => {
+  const squats = (options) => itemsOf('backSquat', built(options));
+
+  test('start from a stated lift, rise, and are last heavy 8 to 10 days out', () => {
+    const sessions = built({ lifts: [{ exerciseId: 'backSquat', loadKg: 90, reps: 5 }] });
+    const heavy = sessions.filter((one) => itemsOf('backSquat', [one]).some(({ easy }) => !easy));
+    const loads = itemsOf('backSquat', heavy).map(({ loadKg }) => loadKg);
+    expect(loads).toEqual(loads.toSorted((a, b) => a - b));
+    expect([loads[0], loads.at(-1)]).toEqual([77.5, 92.5]);
+    expect(daysBetween(heavy.at(-1).date, TWELVE_WEEKS.raceDate)).toBe(9);
+  });
+
+  test('go up one step after every rep is made, and stay after a miss', () => {
+    const after = (made) =>
+      squats({
+        oneRepMaxKg: { backSquat: 102 },
+        lastLifts: { backSquat: { loadKg: 80, reps: 8, made } },
+      })[0].loadKg;
+    expect([after(true), after(false)]).toEqual([82.5, 80]);
+  });
+
+  test('that are unknown get a cautious load to start from, and no share of a max', () => {
+    const [first, second] = squats();
+    expect(first).toMatchObject({ loadKg: 55, note: expect.stringMatching('cautious start') });
+    expect([first.loadShare, second.loadShare]).toEqual([undefined, undefined]);
+    expect(itemsOf('gobletSquat', built({ level: 'first', division: 'openWomen' }))[0].loadKg).toBe(
+      10,
+    );
+  });
+
+  test('that are unknown start lower when a like lift is weak', () => {
+    expect(squats({ lifts: [{ exerciseId: 'deadlift', loadKg: 50 }] })[0].loadKg).toBe(32.5);
+  });
+
+  test('come in whole plates for an athlete who lifts in pounds', () => {
+    const loads = squats({ units: { weightUnit: 'lb', distanceUnit: 'mi' } });
+    expect(uniq(loads.map(({ loadKg }) => fromKg(loadKg, 'lb') % 5))).toEqual([0]);
+  });
+
+  test('become harder movements where there is no kit', () => {
+    const sessions = built({ equipment: [], level: 'first' });
+    const phaseOf = (id) => sessions.find((one) => itemsOf(id, [one]).length > 0).phase;
+    expect(['reverseLunge', 'bodyweightSplitSquat', 'skaterSquat'].map(phaseOf)).toEqual([
+      'base',
+      'build',
+      'specific',
+    ]);
+  });
+});
+
+test('the athlete’s own substitute takes the place of ours', () => {
+  const own = { ...exerciseFromAi('Treadmill push', { now: 0 }), stationCode: 'sledPush' };
+  const sessions = built({ equipment: ['weights'], library: buildLibrary([own]) });
+  expect(itemsOf(own.id, sessions)[0].note).toMatch('In place of sled push');
+  expect(itemsOf('wallDrive', sessions)).toEqual([]);
+});
+
+describe('life', () => {
+  const away = { from: '2027-02-15', to: '2027-02-21' };
+
+  test('a holiday is empty, and the first three days back are not hard', () => {
+    const sessions = built({ away: [away] });
+    expect(between(away.from, away.to, sessions)).toEqual([]);
+    const back = between(addDays(away.to, 1), addDays(away.to, 3), sessions);
+    expect(back.map(({ intensity }) => intensity)).toEqual(['moderate', 'easy']);
+  });
+
+  test('a trip with dumbbells keeps its sessions, and needs nothing else', () => {
+    const there = between(away.from, away.to, built({ away: [{ ...away, kit: ['weights'] }] }));
+    const kit = there.flatMap(({ items }) =>
+      items.flatMap(({ exerciseId }) => BUILT_IN_LIBRARY.get(exerciseId).equipment),
+    );
+    expect([there.length, uniq(kit)]).toEqual([5, ['weights']]);
+  });
+
+  test('a class is one of the week’s sessions and hard days, and the long run keeps its day', () => {
+    const sessions = built({ fixedSessions: [{ weekday: 2, title: 'Class' }], longDay: 3 });
+    const week = between('2027-01-25', '2027-01-31', sessions);
+    const on = (weekday) => week.find(({ date }) => weekdayOf(date) === weekday);
+    expect([week.length, week.filter(({ intensity }) => intensity === 'hard').length]).toEqual([
+      5, 2,
+    ]);
+    expect([on(2), on(3)]).toMatchObject([
+      { title: 'Class', fixed: true },
+      { title: 'Long easy run' },
+    ]);
+  });
+});
