@@ -3,17 +3,17 @@ import { useNotice } from './useNotice.js';
 import { useStores } from './useStores.js';
 
 /**
- * Gives `save(changes, { message, undo })`, which resolves to whether the changes were stored.
+ * Gives `save(changes, { message, undo, onUndone })`, which resolves to whether they were stored.
  * A failure is shown, so the caller has only to keep its form open.
  */
 export function useSave() {
   const { records } = useStores();
   const notify = useNotice();
 
-  return async function save(changes, { undo, ...notice } = {}) {
+  return async function save(changes, { undo, onUndone, ...notice } = {}) {
     try {
       const inverse = await records.getState().commit(changes);
-      const onPress = () => save(inverse, { message: 'Undone' });
+      const onPress = async () => (await save(inverse, { message: 'Undone' })) && onUndone?.();
       if (notice.message) notify({ ...notice, action: undo && { label: 'Undo', onPress } });
       return true;
     } catch (error) {

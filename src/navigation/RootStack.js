@@ -13,6 +13,7 @@ import SignInScreen from '../screens/account/SignInScreen.js';
 import SyncScreen from '../screens/account/SyncScreen.js';
 import BlockDetailScreen from '../screens/blocks/BlockDetailScreen.js';
 import BlockFormScreen from '../screens/blocks/BlockFormScreen.js';
+import PastePlanScreen from '../screens/blocks/PastePlanScreen.js';
 import PlanCheckScreen from '../screens/blocks/PlanCheckScreen.js';
 import SessionEditorScreen from '../screens/blocks/SessionEditorScreen.js';
 import GenerateAskScreen from '../screens/generation/GenerateAskScreen.js';
@@ -41,6 +42,7 @@ const SIGNED_IN = {
   [Routes.Tabs]: () => Tabs,
   [Routes.BlockForm]: () => BlockFormScreen,
   [Routes.BlockDetail]: () => BlockDetailScreen,
+  [Routes.PastePlan]: () => PastePlanScreen,
   [Routes.PlanCheck]: () => PlanCheckScreen,
   [Routes.SessionEditor]: () => SessionEditorScreen,
   [Routes.GenerateAsk]: () => GenerateAskScreen,

@@ -3,16 +3,18 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import countBy from 'lodash/countBy.js';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
+import { pastedPlan } from '../../dev/athletes/pastedPlan.js';
 import { plannedBlock, SEVEN_DAYS } from '../../dev/athletes/plannedBlock.js';
 import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer } from '../../dev/seed.js';
 import { weekNumberOf } from '../../src/domain/calendar/weeks.js';
-import { addDays, formatDay, toDay } from '../../src/utils/days.js';
-import { openAppFor } from '../support/browser.js';
+import { addDays, formatDay, mondayOf, toDay } from '../../src/utils/days.js';
+import { doubleTap, openAppFor, storedIn } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 
 const today = toDay(Date.now());
-const dayName = (offset) => formatDay(addDays(today, offset));
+const nextMonday = addDays(mondayOf(today), 7);
+const dayName = (offset) => formatDay(addDays(nextMonday, offset));
 
 const openAthlete = (t, { changes = [], ...options } = {}) =>
   openAppFor(t, { changes: [...onboardedAthlete(), ...changes], ...options });
@@ -27,6 +29,20 @@ async function startBlock(page) {
   await button(page, 'New block').click();
   await field(page, 'Name').click();
   await field(page, 'Name').fill('Winter base');
+}
+
+/** Starts counting, and gives the check that there were some taps and no more than `most`. */
+async function countTaps(t, page) {
+  await page.evaluate(() => {
+    globalThis.taps = 0;
+    globalThis.addEventListener('pointerdown', () => (globalThis.taps += 1), { capture: true });
+  });
+  return async (most) => {
+    const taps = await page.evaluate(() => globalThis.taps);
+    t.diagnostic(`${taps} taps`);
+    expect(taps).toBeGreaterThan(0);
+    expect(taps).toBeLessThanOrEqual(most);
+  };
 }
 
 const synced = (uid, kind, count) =>
@@ -88,13 +104,11 @@ test('acceptance 3: a session with wall balls shows on its date in Block Detail 
 test('a 12-week, five-day block takes 60 taps or fewer, all of them offline', async (t) => {
   const { page, uid } = await openAthlete(t);
   await page.context().setOffline(true);
-  await page.evaluate(() => {
-    globalThis.taps = 0;
-    globalThis.addEventListener('pointerdown', () => (globalThis.taps += 1), { capture: true });
-  });
+  const expectTaps = await countTaps(t, page);
 
   await startBlock(page);
   await text(page, 'Generating needs a connection').waitFor();
+  await field(page, 'Start date').fill(nextMonday);
   await choice(page, '12 weeks').click();
   await button(page, 'Create block').click();
   for (const [offset, kind, title] of [
@@ -115,20 +129,60 @@ test('a 12-week, five-day block takes 60 taps or fewer, all of them offline', as
   await button(page, 'Add 55 sessions').click();
   await text(page, '0 of 60 sessions logged').waitFor();
 
-  const taps = await page.evaluate(() => globalThis.taps);
-  t.diagnostic(`${taps} taps`);
-  expect(taps).toBeGreaterThan(0);
-  expect(taps).toBeLessThanOrEqual(60);
+  await expectTaps(60);
 
   expect(await readServer(uid, 'blocks')).toEqual([]);
   await page.context().setOffline(false);
   const sessions = await synced(uid, 'plannedSessions', 60);
-  const perWeek = countBy(sessions, ({ date }) => weekNumberOf({ startDate: today }, date));
+  const perWeek = countBy(sessions, ({ date }) => weekNumberOf({ startDate: nextMonday }, date));
   expect(Object.values(perWeek)).toEqual(Array(12).fill(5));
 });
 
+test('a pasted 12-week plan is a saved block in six taps, offline, and shows on the calendar', async (t) => {
+  const raceDate = addDays(nextMonday, 83);
+  const { page, uid } = await openAppFor(t, {
+    changes: onboardedAthlete({ raceDate }),
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await page.evaluate((plan) => navigator.clipboard.writeText(plan), pastedPlan(12));
+  await page.context().setOffline(true);
+  const expectTaps = await countTaps(t, page);
+
+  await tab(page, 'Plan').click();
+  await button(page, 'Paste a plan').click();
+  await button(page, 'Paste from clipboard').click();
+  await button(page, 'Save block').click();
+  await text(page, '0 of 48 sessions logged').waitFor();
+  await expectTaps(6);
+
+  await button(page, 'Undo').click();
+  await text(page, 'This block was deleted').waitFor();
+  await button(page, 'Back').click();
+  await button(page, 'Paste a plan').click();
+  await doubleTap(button(page, 'Save block'));
+  await text(page, '0 of 48 sessions logged').waitFor();
+  await button(page, 'Back').click();
+  await choice(page, 'Calendar').click();
+
+  await page.context().setOffline(false);
+  await synced(uid, 'plannedSessions', 48);
+  expect(await synced(uid, 'blocks', 1)).toMatchObject([
+    { name: 'Club plan', startDate: nextMonday, endDate: raceDate },
+  ]);
+
+  await eventually(async () => expect(await storedIn(page)).toContain('planView'));
+  await page.reload();
+  await tab(page, 'Plan').click();
+  await button(page, 'Next month').click();
+  await choice(page, /, Run and wall balls$/)
+    .first()
+    .click();
+  await button(page, /^Thu \d+ Run and wall balls/).click();
+  expect(await field(page, 'Title').inputValue()).toBe('Run and wall balls');
+});
+
 test('an unsaved session survives Back and a reload, with its own date', async (t) => {
-  const { changes } = plannedBlock({ startDate: today, weeks: 4, week: [] });
+  const { changes } = plannedBlock({ startDate: nextMonday, weeks: 4, week: [] });
   const { page, uid } = await openAthlete(t, { changes });
   async function continueDraft() {
     await button(page, 'Add session').click();
@@ -155,7 +209,7 @@ test('an unsaved session survives Back and a reload, with its own date', async (
   await continueDraft();
   await button(page, 'Save').click();
   const [saved] = await synced(uid, 'plannedSessions', 1);
-  expect(saved.date).toBe(addDays(today, 3));
+  expect(saved.date).toBe(addDays(nextMonday, 3));
   expect(saved.items.map((item) => item.exerciseId)).toEqual(['run', 'wallBall', 'row']);
 
   await button(page, 'Add session').click();
@@ -164,7 +218,11 @@ test('an unsaved session survives Back and a reload, with its own date', async (
 });
 
 test('a 182-session block opens on this week, draws only the rows near it, and jumps by its strip', async (t) => {
-  const { changes } = plannedBlock({ startDate: addDays(today, -91), weeks: 26, week: SEVEN_DAYS });
+  const { changes } = plannedBlock({
+    startDate: addDays(mondayOf(today), -91),
+    weeks: 26,
+    week: SEVEN_DAYS,
+  });
   const { page } = await openAthlete(t, { changes });
   const list = page.getByRole('region', { name: 'Weeks' });
   const strip = page.getByRole('slider', { name: 'Jump to a week' });

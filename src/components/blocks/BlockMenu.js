@@ -49,6 +49,12 @@ export default function BlockMenu({ block, sessions, visible, onClose }) {
       detail: 'After illness, travel or a moved race',
       onPress: () => setAsking('shift'),
     },
+    {
+      icon: 'clipboard-outline',
+      title: 'Paste sessions',
+      detail: 'A week or more, as text or a spreadsheet',
+      onPress: () => open(Routes.PastePlan),
+    },
     canReplan && {
       icon: 'refresh',
       title: 'Replan from today',

@@ -18,6 +18,12 @@ export default function EmptyBlock({ block }) {
         title="Plan one week, then repeat it"
         message="Add a week of sessions from templates or from scratch. One more step copies it across the block."
       >
+        <AppButton
+          kind="text"
+          icon="clipboard-outline"
+          label="Paste a plan"
+          onPress={() => navigation.navigate(Routes.PastePlan, { blockId: block.id })}
+        />
         {canGenerate && (
           <AppButton
             kind="text"

@@ -9,7 +9,7 @@ import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import EmptyState from '../kit/EmptyState.js';
 import Sheet from '../kit/Sheet.js';
-import SessionRow from './SessionRow.js';
+import CalendarSession from './CalendarSession.js';
 
 export default function SwapSessionSheet({ session, onClose }) {
   const plan = useWholePlan();
@@ -39,11 +39,11 @@ export default function SwapSessionSheet({ session, onClose }) {
             The one you choose moves to {formatDay(session.date)}.
           </AppText>
           {others.map((other) => (
-            <SessionRow
+            <CalendarSession
               key={other.id}
               session={other}
               state={sessionState(other, { today })}
-              onPress={() => swapWith(other)}
+              onOpen={() => swapWith(other)}
             />
           ))}
         </Column>

@@ -2,10 +2,8 @@
 import { StyleSheet } from 'react-native';
 import { PhaseTone } from '../../constants/theme.js';
 import { PHASES } from '../../data/vocabulary.js';
+import { describeWeek } from '../../domain/blocks/calendar.js';
 import { useUnits } from '../../hooks/useRecords.js';
-import { formatDayRange } from '../../utils/days.js';
-import { formatMinutes } from '../../utils/durations.js';
-import { formatDistance } from '../../utils/units.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
 import Chip from '../kit/Chip.js';
@@ -15,14 +13,8 @@ import Row from '../kit/Row.js';
 
 /** `beforeGap` spells Repeat out, since with the next week empty it is the likely next step. */
 export default function WeekHeading({ week, beforeGap, onAdd, onRepeat }) {
-  const { distanceUnit } = useUnits();
-  const { number, days, phase, minutes, runM, sessions } = week;
-  const totals = [
-    formatDayRange(days[0], days.at(-1)),
-    runM && formatDistance(runM, distanceUnit, runM < 10_000 ? 1 : 0),
-    minutes && formatMinutes(minutes),
-    sessions.length === 0 && 'Nothing planned',
-  ];
+  const units = useUnits();
+  const { number, phase, sessions } = week;
   const repeatLabel = `Repeat week ${number}`;
 
   return (
@@ -35,7 +27,7 @@ export default function WeekHeading({ week, beforeGap, onAdd, onRepeat }) {
           {phase && <Badge label={PHASES[phase]} tone={PhaseTone[phase]} />}
         </Row>
         <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
-          {totals.filter(Boolean).join(' · ')}
+          {describeWeek(week, units)}
         </AppText>
       </Column>
       {sessions.length > 0 &&

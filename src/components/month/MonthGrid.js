@@ -21,6 +21,11 @@ const TOTAL_WIDTH = 32;
 // Below this the days need all the room, and the list beneath gives the week's running.
 const ROOMY_WIDTH = DAYS_WIDTH + TOTAL_WIDTH + 2 * (Spacing.gutter + Spacing.xs + 1);
 
+function trainingAway(kit) {
+  if (!kit) return 'no training';
+  return kit.length ? 'with the kit there' : 'no kit';
+}
+
 function Small({ style, children }) {
   return (
     <AppText
@@ -101,7 +106,7 @@ export default function MonthGrid({ weeks, value, onChange }) {
         <Row key={from + to} style={styles.trip}>
           <Icon name="airplane-outline" size={16} tone="secondary" />
           <AppText variant="caption" tone="secondary" grow>
-            Away {formatDayRange(from, to)} · {kit ? 'with the kit there' : 'no training'}
+            Away {formatDayRange(from, to)} · {trainingAway(kit)}
           </AppText>
         </Row>
       ))}

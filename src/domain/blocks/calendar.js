@@ -1,6 +1,8 @@
 // A block laid out in weeks, with each week's totals.
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { formatDayRange } from '../../utils/days.js';
+import { formatMinutes } from '../../utils/durations.js';
 import { formatDistance } from '../../utils/units.js';
 import { runMetres, sessionMinutes } from '../plan/volume.js';
 import { commonPhase } from './schedule.js';
@@ -28,3 +30,14 @@ export function buildWeeks({ block, sessions, library, paces }) {
 /** A week's running, as Plan check gives it, and '' when there is none. */
 export const formatWeekRun = (runM, { distanceUnit }) =>
   runM ? formatDistance(runM, distanceUnit, 1) : '';
+
+/** "11–17 Jan · 28.2 km · 3 h 56 min". */
+export const describeWeek = ({ days, runM, minutes, sessions }, units) =>
+  [
+    formatDayRange(days[0], days.at(-1)),
+    formatWeekRun(runM, units),
+    minutes && formatMinutes(minutes),
+    sessions.length === 0 && 'Nothing planned',
+  ]
+    .filter(Boolean)
+    .join(' · ');

@@ -19,6 +19,8 @@ const SEC_PER_M = new Map([
   ['walk', 0.7],
 ]);
 const SEC_PER_REP = 3.5;
+// Between sets that name no rest.
+const USUAL_REST_SEC = 90;
 
 /** An item's exercise, or what the item itself remembers of one that is gone. */
 export const exerciseOf = (item, library) =>
@@ -80,7 +82,10 @@ export function sessionMinutes(session, library) {
   if (session.minutes) return session.minutes;
   // A simulation's total already holds the splits listed after it.
   const totalSec = session.items.find((item) => item.exerciseId === 'race')?.durationSec;
-  return Math.round((totalSec ?? elapsedSeconds(session, { library })) / 60);
+  const items = session.items.map((item) =>
+    item.sets > 1 && !item.groupId ? { ...item, restSec: item.restSec ?? USUAL_REST_SEC } : item,
+  );
+  return Math.round((totalSec ?? elapsedSeconds({ ...session, items }, { library })) / 60);
 }
 
 export const isHard = ({ intensity, purpose }) =>

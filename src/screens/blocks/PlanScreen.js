@@ -18,13 +18,17 @@ export default function PlanScreen({ navigation }) {
   const [view, setView] = useRemembered('planView', 'blocks');
   const [menuOpen, setMenuOpen] = useState(false);
   const newBlock = () => navigation.navigate(Routes.BlockForm);
+  const pastePlan = () => navigation.navigate(Routes.PastePlan);
   const isCalendar = view === 'calendar';
 
   const menu = {
     title: 'Add to your plan',
     visible: menuOpen,
     onClose: () => setMenuOpen(false),
-    actions: [{ icon: 'calendar', title: 'New block', onPress: newBlock }],
+    actions: [
+      { icon: 'calendar', title: 'New block', onPress: newBlock },
+      { icon: 'clipboard-outline', title: 'Paste a plan', onPress: pastePlan },
+    ],
   };
 
   return (
@@ -50,6 +54,7 @@ export default function PlanScreen({ navigation }) {
       footer={
         !isCalendar && (
           <Row>
+            <AppButton grow kind="secondary" label="Paste a plan" onPress={pastePlan} />
             <AppButton grow label="New block" onPress={newBlock} />
           </Row>
         )

@@ -63,6 +63,7 @@ const RESPELLINGS = [
   [/(?<=\d ?min(?:ute)?s?) (?=\d\d (?![sm]\b|sec|pace|each|per|rest)[a-z])/g, ' , '],
   [/(?<=\d:\d\d) ?(?=(?:km|mi|mile) pace)/g, '/'],
   [/(?<=\d ?|\b)rft\b/g, ' rounds for time'],
+  [/(?<=\d ?)x ?amrap\b(?! ?\d)/g, 'x max reps'],
   [/(?<=^\d\d?)r\b/g, ' rounds'],
   [/(?<=\d)(?: ?x| total| full| big)? +(?=(?:rounds|sets)\b)/g, ' '],
   [new RegExp(`(?<![a-z]|\\d ?)${SEX}:? ?${LOAD}${BETWEEN}${SEX}:? ?${LOAD}`, 'g'), '$1/$2'],

@@ -78,7 +78,11 @@ function isHeading(work, { before, after }) {
   if (headsList || /^\s*(#|\*\*)/.test(work.line.typed) || /^["“].*["”]$/.test(work.line.text))
     return true;
   if (idsIn(work).includes('warmUp')) return true;
-  const opens = !before.some(({ type }) => ['work', 'format'].includes(type)) || work.line.gap > 1;
+  // "Run and wall balls" is one heading.
+  const above = before.filter(
+    (other) => !(other.line === work.line && isWork(other) && isBare(other)),
+  );
+  const opens = !above.some(({ type }) => ['work', 'format'].includes(type)) || work.line.gap > 1;
   const later = after.filter(isWork);
   if (!opens || work.line.depth > 0 || !later.some(hasAmount))
     return opens && next.type === 'format' && idsIn(work).length === 0;
