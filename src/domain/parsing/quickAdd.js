@@ -1,5 +1,6 @@
 // Quick add: a typed line or a pasted workout becomes work, notes and questions.
 // docs/quick-add.md follows the steps, which are in ./workout.
+import compact from 'lodash/compact.js';
 import { formatNumber } from '../../utils/numbers.js';
 import { assembleWork } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
@@ -14,6 +15,7 @@ import { impliedBy } from './workout/naming.js';
 import { withNeighbours } from './workout/neighbours.js';
 import { withParts } from './workout/parts.js';
 import { filledPlaceholder, withTurns } from './workout/placeholders.js';
+import { printedWork } from './workout/printed.js';
 import { startReport } from './workout/report.js';
 import { placeRests } from './workout/rests.js';
 import { FIGURE, fits, spanOf } from './workout/shapes.js';
@@ -45,9 +47,12 @@ function readStatements(lines, context) {
     line.tokens = tokens.error ? [] : tokens;
   }
   const aside = linesAside(lines);
-  const said = lines
-    .filter((line) => !aside.has(line))
-    .flatMap((line) => statementsOf(line, tokensFor(line, division)));
+  const printed = compact(lines.map((line, index) => printedWork(lines.slice(index))));
+  const said = lines.flatMap((line) => {
+    const work = printed.find((each) => each.lines.includes(line));
+    if (work) return work.line === line ? [work] : [];
+    return aside.has(line) ? [] : statementsOf(line, tokensFor(line, division));
+  });
   const statements = withTurns(readTogether(withLegends(said, library)));
   const filled = filledPlaceholder(statements);
   for (const statement of statements) {

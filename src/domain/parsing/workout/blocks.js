@@ -169,8 +169,7 @@ function addWork(work, state) {
   const isBookend =
     names(work, 'coolDown') ||
     (names(work, 'warmUp') && !state.open?.header && !work.needsNoAmount);
-  const isListed = work.parts.some(({ opener }) => opener === 'dot');
-  if (isBookend && !isListed && worksOf(state.open).length > 0) state.open = null;
+  if (isBookend && !work.printed && worksOf(state.open).length > 0) state.open = null;
   if (!state.open) {
     if (!isBookend) askReach(work, state);
     begin(state);

@@ -15,6 +15,7 @@ export function withBookends(statements) {
     const isClosed = below[end]?.type === 'heading' && fits(below[end].tokens, 'section');
     const isInline = below[0]?.line === heading.line || heading.tokens.length > 1;
     for (const work of below.slice(0, end < 0 ? undefined : end).filter(isWork)) {
+      if (work.printed) return;
       if (isInline && work.line !== heading.line) return;
       work.needsNoAmount = isInline || isClosed || label.exerciseId === 'coolDown';
       if (isClosed && label.exerciseId === 'warmUp' && !tokensIn(work).some(isBookend)) {

@@ -143,15 +143,7 @@ export function readFigures(written, context) {
   if (fits(written, 'laps') && !fits(written, 'distance')) {
     refuse(`How far is ${quote(firstOf(written, 'laps'))}? Give it in metres`);
   }
-  const tokens = context.printed
-    ? written.flatMap((token, index) =>
-        token.type === 'assist'
-          ? []
-          : is(written[index + 1], 'assist')
-            ? { ...token, type: 'assistance' }
-            : token,
-      )
-    : settleFigures(written, context);
+  const tokens = settleFigures(written, context);
   const ladders = tokens.filter(({ steps }) => steps);
   if (ladders.length === 0) return readRanged(tokens, context);
 

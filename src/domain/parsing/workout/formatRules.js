@@ -119,6 +119,13 @@ export const HEADER_RULES = [
     ),
   ],
   ['number times (?= format) | (?<= format) times number | ^ number (?= format)', roundsFormat],
+  [
+    'format [^ manner]* (dot|comma|dash|open|colon) manner',
+    ([header, ...others]) =>
+      header.format.kind === 'emom' && others.at(-1).text.startsWith('alt')
+        ? [{ ...header, format: { ...header.format, inTurn: true } }, ...others.slice(0, -1)]
+        : null,
+  ],
   // "5 rounds for total reps in 20 minutes" says how it is scored.
   ['(?<= format) (max|inCalories)? in time | ^ (max|inCalories) in time', timed('lengthSec')],
   [

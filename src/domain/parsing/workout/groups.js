@@ -42,9 +42,15 @@ function withSetsAsRounds(block) {
   };
 }
 
+/** Under "Every 2 min x 3", the three sets of "squat 5-3-1" take an interval each. */
+function withSetsShared({ item, work }, { kind, rounds }) {
+  const isShared = kind === 'emom' && item.sets === rounds && !item.upTo?.sets && !work.printed;
+  return isShared ? { ...item, sets: null } : item;
+}
+
 function groupFields(block, { isOnly, report }) {
   const { kind, ladder, roundsUpTo, capSec, result } = block.format;
-  const steps = ladder?.[0].steps.length;
+  const steps = ladder?.[0].steps.length ?? block.format.plannedRounds;
   const fields = {
     kind: kind ?? (capSec ? 'forTime' : 'rounds'),
     rounds: steps ?? (kind === 'amrap' ? null : (block.format.rounds ?? 1)),
@@ -147,6 +153,6 @@ export function itemsOf(written, { id, ...context }) {
       times === 1
         ? { ...fields, id }
         : { ...others, ...(between && { restAfterSec: between }), id: `${id}-${time + 1}` };
-    return members.map(({ item }) => ({ ...item, group }));
+    return members.map((member) => ({ ...withSetsShared(member, fields), group }));
   }).flat();
 }

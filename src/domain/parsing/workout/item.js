@@ -94,8 +94,20 @@ function readMost(parts, context) {
   return { ...reading, kept: [...reading.kept, ...kept] };
 }
 
+/** In a group, the app prints the sets of one round beside the name, and lists those of all. */
+function readPrintedSets([name, ...parts], context) {
+  const count = parts[0].isSet ? null : parts.shift().tokens[0].count;
+  return { ...readSets([name, ...parts], context), setsEachRound: count ?? 1 };
+}
+
 function readParts(parts, context) {
-  if (parts.some(({ isSet }) => isSet)) return readSets(parts, context);
+  if (parts.some(({ isSet }) => isSet)) {
+    const isCounted = parts[1].isSet || fits(parts[1].tokens, '^ sets $');
+    return (context.printed && context.inGroup && isCounted ? readPrintedSets : readSets)(
+      parts,
+      context,
+    );
+  }
   const whole = orRefusal(() => readFigures(joined(parts, context), context));
   if (!whole.error) return whole;
   const sets = orRefusal(() => readSets(parts, context));
@@ -103,12 +115,12 @@ function readParts(parts, context) {
 }
 
 /** A list of figures is one for each round where it fits them, and else one for each set. */
-function withRows({ values, steps, acrossRounds }, rounds) {
+function withRows({ values, steps, acrossRounds, setsEachRound }, rounds) {
   if (!steps) return values;
   const perRound = acrossRounds
-    ? steps.length % rounds === 0
+    ? setsEachRound || steps.length % rounds === 0
     : steps.length === rounds * (values.sets ?? 1);
-  const sets = perRound ? steps.length / rounds : steps.length;
+  const sets = setsEachRound ?? (perRound ? steps.length / rounds : steps.length);
   if (values.sets && values.sets !== sets)
     refuse(`That is ${values.sets} sets and ${steps.length} figures. Give one for each set`);
   const cleared = Object.fromEntries(Object.keys(values).map((field) => [field, null]));
@@ -151,14 +163,8 @@ function itemOf(work, { exercise, name, ...context }) {
  * { work, exercise, item }, or null when it names no exercise. An item whose figures could not be
  * read has none, and is `doubted`.
  */
-export function readItem(written, context) {
+export function readItem(work, context) {
   const { report } = context;
-  const [first, second] = written.parts;
-  const printed =
-    fits(first.tokens, '^ exercise $') &&
-    (second?.opener === 'dot' ||
-      (second?.isSet && second.opener === 'line' && /·/.test(second.tokens[0].line.text)));
-  const work = { ...written, printed };
   const doubt = ({ error, choices }) =>
     uniq(work.parts.map(({ tokens }) => tokens[0].line)).forEach((line) =>
       report.doubt(line, error, choices),

@@ -19,7 +19,9 @@ export function layoutEnds(line, block) {
     !listed[0]?.numbering &&
     (block.headers.some((header) => header.line.numbering === line.numbering) ||
       (line.numbering === 'letter' && Boolean(block.header)));
-  if ((isChipper(block) && !block.header.trails) || isNextPart) return isNextPart;
+  if (isNextPart) return true;
+  if (isChipper(block) && !block.header.trails)
+    return line.gap > 1 && line.depth < listed[0]?.depth - 1;
   if (!block.header) return line.gap > 1;
   if (listed.length === 0) return line.depth <= block.header.line.depth;
   return (

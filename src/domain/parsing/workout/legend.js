@@ -42,7 +42,8 @@ function worksFor(legend, { above, library }) {
 export function withLegends(statements, library) {
   return statements.map((legend, index) => {
     const next = statements[index + 1];
-    const isLoadAlone = isWork(legend) && !hasAmount(legend) && fits(tokensIn(legend), 'load');
+    const isLoadAlone =
+      isWork(legend) && !legend.printed && !hasAmount(legend) && fits(tokensIn(legend), 'load');
     if (!isLoadAlone || (isWork(next) && hasAmount(next))) return legend;
     const above = statements.slice(0, index).filter(isWork);
     const works = worksFor(legend, { above, library });

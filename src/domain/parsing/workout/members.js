@@ -73,13 +73,14 @@ export function withMembers(written, context) {
   const block = withLengths(written, context.report);
   const format = withLadder(block);
   const steps = format.ladder?.[0].steps.length;
-  const roundCount = steps ?? format.result?.rounds ?? format.rounds;
+  const roundCount = steps ?? format.result?.rounds ?? format.plannedRounds ?? format.rounds;
   const isStorable = Number.isInteger(roundCount) && roundCount >= 1 && roundCount <= LIMITS.rounds;
   const works = worksOf(block).map((work) => withGivenAmount(work, format, block));
   const members = works
     .map((work) =>
       readItem(work, {
         ...context,
+        inGroup: Boolean(block.header),
         roundCount: isStorable && (format.kind !== 'amrap' || !format.rounds) ? roundCount : 1,
       }),
     )

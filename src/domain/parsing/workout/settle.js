@@ -184,7 +184,6 @@ const loadRules = ({ exercise, tokens, units }) => [
         ? twoWeights(run, exercise)
         : null,
   ],
-  ['load assist', ([load]) => retype(load, 'assistance')],
   [
     'load',
     ([load]) => {
@@ -204,7 +203,6 @@ const countRules = ({ exercise, tokens }) => {
     : !TIMED_OUTINGS.includes(exercise.id) && fieldsOf(exercise).length > 1;
   const isOnlyAmount = allOf(tokens, 'number|reps|distance|time|calories|max').length === 1;
   return [
-    ['number times (?= max)', ([number]) => [retype(number, 'sets')]],
     [
       '(number|reps) (?! times)',
       ([token]) => (fits(tokens, 'inCalories') ? [retype(token, 'calories')] : null),
@@ -255,9 +253,14 @@ const countRules = ({ exercise, tokens }) => {
   ];
 };
 
+const exactRules = () => [
+  ['load assist', ([load]) => retype(load, 'assistance')],
+  ['number times (?= max)', ([number]) => [retype(number, 'sets')]],
+];
+
 /** `context` is the athlete's `division` and `units`, the `exercise`, and whether it is `inList`. */
 export const settleFigures = (written, context) =>
-  [lengthRules, pairRules, loadRules, countRules].reduce(
+  [exactRules, ...(context.printed ? [] : [lengthRules, pairRules, loadRules, countRules])].reduce(
     (tokens, rulesFor) => rulesFor({ ...context, tokens }).reduce(fuse, tokens),
     written,
   );

@@ -198,19 +198,8 @@ function addContent(phrase, said, { besideFormat }) {
 }
 
 function addPhrase(phrase, said) {
-  const { tokens, opener } = phrase;
+  const { tokens } = phrase;
   const work = workInHand(said);
-  // In the app's own lines a rest after a dot is the item's.
-  if (
-    opener === 'dot' &&
-    work?.parts.length > 0 &&
-    fits(work.parts[0].tokens, '^ exercise $ | ^ [^ exercise]+ $') &&
-    fits(tokens, '^ rest $') &&
-    !tokens[0].scope
-  ) {
-    work.parts.push(phrase);
-    return;
-  }
   if (fits(tokens, '(prose|verb) .* format | format .* verb | verb .* rest')) {
     addWords(phrase, said);
     return;

@@ -16,8 +16,7 @@ import {
 
 const HIGHEST_TITLE_NUMBER = 20;
 
-const isBare = (work) =>
-  !fits(tokensIn(work), `${FIGURE}|max`) && work.parts.every(({ opener }) => opener !== 'dot');
+const isBare = (work) => !fits(tokensIn(work), `${FIGURE}|max`);
 const asType = (type, work) => ({
   type,
   line: work.line,
@@ -180,7 +179,7 @@ function withSubjects(statements) {
 export function readTogether(statements) {
   const joined = withAmountsJoined(withNumberedTitle(statements));
   const settled = joined.map((statement, index) =>
-    isWork(statement) && (isBare(statement) || isPreparation(statement))
+    isWork(statement) && !statement.printed && (isBare(statement) || isPreparation(statement))
       ? settleBare(statement, { before: joined.slice(0, index), after: joined.slice(index + 1) })
       : statement,
   );

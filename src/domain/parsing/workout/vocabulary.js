@@ -72,7 +72,7 @@ const FIGURES = [
   ...words('laps', `${SOME} (?:x )?(?:laps?|lengths?)`),
   ...words(
     'field',
-    '^(?:distance|duration|time|length|weight|load):(?= \\d), (?<=sets |reps )(?:distance|time):?(?= \\d)',
+    '(?<=· )as you like, ^(?:distance|duration|time|length|weight|load):(?= \\d), (?<=sets |reps )(?:distance|time):?(?= \\d)',
   ),
   ...words('inCalories', '(?:for (?:total )?)?(?:max )?cal(?:orie)?s?'),
   ...words(
@@ -131,6 +131,10 @@ const FORMATS = [
     { kind: 'forTime' },
     '(?:all |each )?for (?:total )?time, as (?:fast|quickly) as possible, afap',
   ),
+  [
+    String.raw`(\d+) rounds? planned`,
+    (count) => ({ type: 'format', format: { plannedRounds: Number(count) } }),
+  ],
   ...format({ inTurn: false }, 'all in each interval'),
   ...format({ sets: 8, workSec: 20, offSec: 10 }, 'tabata'),
 ];
@@ -197,7 +201,7 @@ const DETAILS = words(
   (?:${RACE}|\d+ ?km?|threshold) (?:pace|weight) ?[+-] ?${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?,
   (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:(?:your|target|goal) )*(?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
   (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
-  (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12](?! ?[:-]), [1-3]:[1-3](?!\d), 50[:/]50(?!\d),
+  (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12](?! ?[:-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
   leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap)-\d, l ?\+ ?r ?= ?1, vo2(?: ?max)?, concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
   \d{4}-\d\d-\d\d, \d\d?[-/.]\d\d?[-/.]20\d\d, (?:0\d/\d\d|\d\d?/0\d)/\d\d(?![\d/]), \d{6}(?!\d| ?m), (?<!^)20[12]\d(?<!0)${NO_UNIT},
   \d\d?(?:st|nd|rd|th)? ${MONTH}, ${MONTH} \d\d?${NO_UNIT}`,

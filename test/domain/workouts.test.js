@@ -1,0 +1,142 @@
+// Workouts in the forms that coaches publish. All are model-written and model-labelled.
+import { readFileSync } from 'node:fs';
+import { describe, test } from 'node:test';
+import { expect } from 'expect';
+import sumBy from 'lodash/sumBy.js';
+import { readQuickAdd, setsOf } from '../../src/domain/index.js';
+import { BUILT_IN_LIBRARY, findExercise } from '../../src/domain/library/library.js';
+import { workInWords } from './workInWords.js';
+
+function formatsOf({ items, groups }) {
+  const kinds = groups.map(({ kind }) => kind).filter((kind) => kind !== 'rounds');
+  if (items.some(({ each }) => each)) return new Set([...kinds, 'ladder']);
+  const repeats = groups.some(({ kind, rounds }) => kind !== 'emom' && rounds > 1);
+  return new Set(repeats ? [...kinds, 'rounds'] : kinds);
+}
+
+describe('labelled workouts', () => {
+  const lines = readFileSync(new URL('workouts.jsonl', import.meta.url), 'utf8')
+    .trim()
+    .split('\n');
+  for (const { text, expect: meant } of lines.map((line) => JSON.parse(line))) {
+    test(JSON.stringify(text), () => {
+      const reading = readQuickAdd(text);
+      const runs = setsOf(reading).filter(({ exerciseId }) => exerciseId === 'run');
+      expect(formatsOf(reading)).toEqual(new Set(meant.formats));
+      expect(reading.items.map(({ exerciseId }) => exerciseId)).toEqual(
+        meant.exercises.map((name) => findExercise(BUILT_IN_LIBRARY, name).id),
+      );
+      if (meant.runM !== null) expect(sumBy(runs, 'distanceM')).toBe(meant.runM);
+      expect(reading.unread).toEqual(reading.questions);
+      expect(reading.questions).toHaveLength(meant.ask ? 1 : 0);
+    });
+  }
+});
+
+const READINGS = {
+  'where a list ends': {
+    '600 m Run, then\n3 Rounds\n12 Burpees\n16 Sit Ups, then\n600 m Run':
+      'Run 600 m | 3 rounds [Burpees 12 reps | Sit-ups 16 reps] | Run 600 m',
+    '3 rounds\n300m ski\n9 burpees\nrest 2 min between rounds\n700m jog':
+      '3 rounds · 2 min rest [SkiErg 300 m | Burpees 9 reps] | Run 700 m',
+    'a) For time\n900m row\nb) 3 rounds\n9 burpees\n11 dips':
+      'For time [Row 900 m] | 3 rounds [Burpees 9 reps | Dips 11 reps]',
+    '300m ski\n\n9 burpees\n\n11 dips\n\nRepeat 3 times':
+      '3 rounds [SkiErg 300 m | Burpees 9 reps | Dips 11 reps]',
+    '1. Ski 300m\nReach up, then pull down past your hips.\n2. Burpees x 9\nRest 1 minute and repeat 3 times.':
+      '3 rounds · 60 s rest [SkiErg 300 m | Burpees 9 reps]',
+    '3 rounds\n300m ski\n*Accumulate 60m sled pull throughout\n9 burpees':
+      '3 rounds [SkiErg 300 m | Burpees 9 reps] | Sled pull 60 m',
+    'Deadlift 3x4\nMetcon (14 min cap)\n3 RFT\n9 burpees\n11 dips':
+      'Deadlift 3 × 4 | 3 rounds for time · 14 min cap [Burpees 9 reps | Dips 11 reps]',
+    '2 x (700m run + station)\nStations:\n1. 300m ski\n2. 35 wall balls':
+      'Run 700 m | SkiErg 300 m | Run 700 m | Wall balls 35 reps',
+  },
+  rests: {
+    '3 rounds\n300m ski\n9 burpees\nrest 5 min\n3 rounds\n300m row\n11 dips':
+      '3 rounds · 5 min rest after [SkiErg 300 m | Burpees 9 reps] | 3 rounds [Row 300 m | Dips 11 reps]',
+    'a) 3 Rounds\n7 Deadlift\n9 Dips\n2 Min. Rest\nb) 2 Rounds\n9 Burpees\n11 Sit Ups':
+      '3 rounds · 2 min rest [Deadlift 7 reps | Dips 9 reps] | 2 rounds [Burpees 9 reps | Sit-ups 11 reps]',
+    '6 x 500m Run\n75s rest between runs': 'Run 6 × 500 m · 75 s rest',
+    '7 x 300m Run\n45 sec walk': 'Run 7 × 300 m · 45 s rest',
+    '2 x (3 x 400m), 45s rest between reps and 4 min between sets':
+      '2 rounds · 4 min rest [Run 3 × 400 m · 45 s rest]',
+    'Work for 35 seconds, rest for 25 seconds. 3 rounds.\nWall balls\nBurpees':
+      '3 rounds [Wall balls 35 s · 25 s rest | Burpees 35 s · 25 s rest]',
+    'Wall sit: 25 secs on 15 rest x 3': 'Wall sit 3 × 25 s · 15 s rest',
+  },
+  clocks: {
+    'AMRAP (in pairs) in 22 minutes\n300m ski\n9 burpees':
+      'AMRAP 22 min [SkiErg 300 m | Burpees 9 reps]',
+    '6 Rounds for Total Reps in 12 minutes\n1 minute Max Dips\n1 minute Max Burpees':
+      '6 rounds · 12 min cap [Dips 60 s · max reps | Burpees 60 s · max reps]',
+    'AMRAP in 12 minutes\nComplete 3 rounds of:\n2 min dips\n2 min burpees':
+      '3 rounds · 12 min cap [Dips 2 min | Burpees 2 min]',
+    '2 x 4 min AMRAP: 4:00 on/2:00 off\n9 burpees\nMax dips':
+      'AMRAP 4 min · 2 min rest after [Burpees 9 reps | Dips max reps] | AMRAP 4 min [Burpees 9 reps | Dips max reps]',
+    '2 x 7 min AMRAP, 1 min rest between\nBlock A\n300m ski\n9 dips\nBlock B\n300m row\n9 burpees':
+      'AMRAP 7 min · 60 s rest after [SkiErg 300 m | Dips 9 reps] | AMRAP 7 min [Row 300 m | Burpees 9 reps]',
+    'From 0:00-8:00, every 2 minutes:\n15m sled push\n8:00 - 14:00 AMRAP\n9 dips\n9 burpees':
+      'Every 2 min × 4 [Sled push 15 m] | AMRAP 6 min [Dips 9 reps | Burpees 9 reps]',
+    '0:00-3:00: 25 cal row\n3:00-6:00: 25 burpees\nRepeat 4x':
+      'Every 3 min × 8 [Row 25 cal | Burpees 25 reps]',
+    'EMOM 12\nMin 1 - 14 wall balls\nMin 2 - 9 burpees':
+      'EMOM 12 min [Wall balls 14 reps | Burpees 9 reps]',
+    'Every 3 min x 3\nDeadlift 6-4-2': 'Every 3 min × 3 [Deadlift 6-4-2 reps]',
+    '24-16-8\nWall balls\n9-6-3\nBurpees\n*300m run after each round':
+      '3 rounds [Wall balls 24-16-8 reps | Burpees 9-6-3 reps | Run 300 m]',
+  },
+  running: {
+    'Run: WU. 5x700m @ 5k pace (RPE 8) w/ 2 min jog. CD.':
+      'Run 5 × 700 m · 5 km pace · RPE 8 · 2 min rest',
+    '4x1200m at target 10K pace with 300m jog recovery':
+      '4 rounds [Run 1.2 km · 10 km pace | Run 300 m · easy]',
+    '7km progression run\n4km @ 5:20\n3km @ 4:50': 'Run 4 km · 5:20/km | Run 3 km · 4:50/km',
+    'Zone 2 run 35 min\n35 minutes at zone 2.': 'Run 35 min · zone 2 · easy',
+    '14km run (last 3km at tempo)': 'Run 14 km',
+    '3 rounds\n3 min row hard\n1 min easy': '3 rounds [Row 3 min | Row 60 s · easy]',
+  },
+  names: {
+    '3 rounds\n20 Squats\n20 Lunges': '3 rounds [Air squats 20 reps | Walking lunges 20 reps]',
+    'Squats 3x5 100kg\nLunges 40m 20kg': 'Back squat 3 × 5 · 100 kg | Sandbag lunges 40 m · 20 kg',
+    'Walking lunges 3×20/leg': 'Walking lunges 3 × 20 per side',
+    'Push press: 3x8\nSissy squats (or split squats): 3x12':
+      'Push press 3 × 8 | Sissy squats 3 × 12',
+    'Farmers carry: 3 x 45 sec walk': 'Farmers carry 3 × 45 s',
+    '14 HR Push Ups\n12 KB/DB Swings\n8 Back Lunges r/l':
+      'Hand-release push-ups 14 reps | Kettlebell swings 12 reps | Reverse lunges 8 reps per side',
+    'Engine Builder 2\n300m ski\n9 burpees': 'SkiErg 300 m | Burpees 9 reps',
+  },
+  figures: {
+    '14 KB deadlifts (44/26lbs or 20/12kg x 2)\n65ft/20m sled pull':
+      'Kettlebell deadlift 14 reps · 40 kg | Sled pull 20 m',
+    '9-6-3\nDB push press (20/12kg x 2)\nBurpees':
+      '3 rounds [Dumbbell push press 9-6-3 reps · 40 kg | Burpees 9-6-3 reps]',
+    '30 wall balls\n9 deadlifts\n♀ 4kg ball, 50kg deadlift\n♂ 6kg ball, 80kg deadlift':
+      'Wall balls 30 reps · 6 kg | Deadlift 9 reps · 80 kg',
+    'Sled pull - 6 lengths (10m each)': 'Sled pull 6 × 10 m',
+    'Deadlift\nSets 3 Reps 6 Rest 75sec\nSled push\nSets: 2\nDistance: 30m':
+      'Deadlift 3 × 6 · 75 s rest | Sled push 2 × 30 m',
+    'Exercise\tSets\tReps\tLoad (kg)\tRest\nDeadlift\t3\t4-6\t120\t2 min\nSled push\t5\t15m\t150\t75':
+      'Deadlift 3 × 4–6 · 120 kg · 2 min rest | Sled push 5 × 15 m · 150 kg · 75 s rest',
+  },
+  logs: {
+    'squat 60kg x 8, 80kg x 5, 100kg x 3': 'Back squat 8-5-3 reps · 60/80/100 kg',
+    'back squat 5x60kg, 5x80kg, 3x100kg': 'Back squat 5-5-3 reps · 60/80/100 kg',
+    '4x1k run 4:10 4:05 4:02 3:58': 'Run 4 × 1,000 m · 4:10, 4:05, 4:02, 3:58',
+    'AMRAP 12 min: 10 wall balls, 200m row. 6 rounds + 4 reps':
+      'AMRAP 12 min · 6 rounds + 4 reps [Wall balls 10 reps | Row 200 m]',
+    '21-15-9 thrusters and pull-ups for time in 6:40':
+      '3 rounds for time · 6:40 [Thrusters 21-15-9 reps | Pull-ups 21-15-9 reps]',
+  },
+};
+for (const [kind, readings] of Object.entries(READINGS)) {
+  describe(kind, () => {
+    for (const [text, meant] of Object.entries(readings)) {
+      test(JSON.stringify(text), () => {
+        const reading = readQuickAdd(text);
+        expect([workInWords(reading), ...reading.unread]).toEqual([meant]);
+      });
+    }
+  });
+}
