@@ -93,7 +93,9 @@ function* safety({ options, sessions, own, weeks, whole }) {
     const highest = (field) => most(before.map((one) => sumBy(one, field)));
     const hardLimit = [1, 1, 1, 2, 2, 2, 3, 3][week.length];
     if (week.filter(({ hard }) => hard).length > hardLimit) yield '6: too many hard days';
-    if (!before.some((one) => whole.includes(one))) continue;
+    const tapers = week.some(({ phase }) => phase === 'taper');
+    const followsCut = !before.every((one) => whole.includes(one));
+    if (!before.some((one) => whole.includes(one)) || (tapers && followsCut)) continue;
     // Distances are written in round numbers, and a jog under 200 m is left out.
     const limitM = Math.max(highest('runM') * 1.1, highest('runM') + 2000, 4000) + 500;
     if (sumBy(week, 'runM') > limitM) yield '3: running';
@@ -215,11 +217,13 @@ function* endurance({ options, own, roomy, leadIn, weeks, ownCount }) {
   const opens =
     leadIn[0] === weeks[0] &&
     weeks[0].every(({ fixed, purpose }) => !fixed && purpose === 'training');
-  const fits = options.weeklyRunM <= ownCount * 7000;
+  const fits = ownCount >= 4 && options.weeklyRunM <= ownCount * 7000;
   if (opens && fits && sumBy(weeks[0], 'runM') < options.weeklyRunM * 0.85) yield '22: week 1';
   const singleRuns = own.filter(({ type, intensity }) => type === 'run' && intensity !== 'hard');
   const clubRuns = options.fixedSessions?.some(({ type }) => type === 'run');
-  if (!clubRuns && most(singleRuns.map(({ runM }) => runM)) < (options.units ? 7800 : 8000))
+  const breaks = options.away?.some(({ from, to, kit }) => !kit && daysBetween(from, to) >= 7);
+  const owed = !clubRuns && !breaks && weeks.length >= 12;
+  if (owed && most(singleRuns.map(({ runM }) => runM)) < (options.units ? 7800 : 8000))
     yield '22: long run';
   const raceMinutes = byLevel(options, [100, 85, 70]);
   const longest = most(leadIn.flat().map(({ minutes }) => minutes));

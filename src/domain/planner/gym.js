@@ -43,7 +43,9 @@ export function gymDay(context) {
   const work = [...lifts, ...stationWork(context)];
   const fresh = !slot.deload && slot.phase !== 'taper';
   // Spare time goes to an AMRAP or to a machine in turn, where there is a machine.
-  const finishes = fresh && (context.machine === 'walk' || context.vary([false, true]));
+  const finishes =
+    fresh &&
+    (context.machine === 'walk' || context.vary([false, true]) === (slot.kind === 'stations'));
   const order = slot.kind === 'stations' ? [finisher, accessories] : [accessories, finisher];
   for (const extra of finishes ? order : [accessories]) {
     work.push(...extra(work, { seconds: secondsLeft([...run, ...work], context), context }));

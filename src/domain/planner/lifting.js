@@ -19,13 +19,12 @@ const ONE_SIDED = [
 const PULLS = { pullUp: 6, invertedRow: 8, dumbbellRow: 10, bandRow: 12, towelRow: 10 };
 const HIPS = { singleLegBridge: 8, hamstringWalkout: 6 };
 const TRUNK = { plank: 40, deadBug: 8, sidePlank: 25, hollowHold: 25, birdDog: 8 };
-const AMRAP_MOVES = [
-  { kettlebellSwing: 12, gluteBridge: 12 },
-  { pushUp: 8, inclinePushUp: 8 },
-  { sitUp: 10 },
+const AMRAPS = [
+  [{ kettlebellSwing: 12, gluteBridge: 12 }, { pushUp: 8, inclinePushUp: 8 }, { sitUp: 10 }],
+  [{ inchworm: 4 }, { lateralLunge: 10, superman: 10 }, { legRaise: 10 }],
 ];
 const TOO_HARD_AT_FIRST = ['pullUp', 'pushUp'];
-const AMRAP_MINUTES = { least: 6, most: 12 };
+const AMRAP_MINUTES = { least: 6, most: 10 };
 const ROUND_REST_SEC = 45;
 
 const sideOf = (id) => ONE_SIDED.includes(id) && { perSide: true };
@@ -102,9 +101,9 @@ export function accessories(taken, { seconds, context }) {
 /** A steady AMRAP in `seconds`, or nothing when they are too few for one. */
 export function finisher(taken, { seconds, context }) {
   const minutes = Math.min(Math.floor(seconds / 120) * 2, AMRAP_MINUTES.most);
-  const round = AMRAP_MOVES.flatMap((amounts) =>
-    choicesIn(amounts, { taken, context }).slice(0, 1),
-  );
+  const round = context
+    .vary(AMRAPS, 2)
+    .flatMap((amounts) => choicesIn(amounts, { taken, context }).slice(0, 1));
   if (minutes < AMRAP_MINUTES.least || round.length < 2) return [];
   round[0].note = 'Keep moving at RPE 6: the last round as tidy as the first.';
   return inRounds({ kind: 'amrap', capSec: minutes * 60 }, round);

@@ -19,10 +19,12 @@ const ROOM = { weeks: 8, sessions: 2.5, sessionMinutes: 45 };
 const NEAR_ENOUGH = { stations: 0.6, run: 0.85 };
 const MOST_NAMED = 3;
 
+const ownPerWeek = (weeks) => meanBy(weeks, ({ sessions }) => reject(sessions, 'fixed').length);
+
 const hasRoom = ({ trainingWeeks, calendar }) =>
   calendar.tapers &&
   trainingWeeks.length >= ROOM.weeks &&
-  meanBy(trainingWeeks, ({ sessions }) => reject(sessions, 'fixed').length) >= ROOM.sessions &&
+  ownPerWeek(trainingWeeks) >= ROOM.sessions &&
   meanBy(sessionsOf(trainingWeeks), 'minutes') >= ROOM.sessionMinutes;
 
 /** The size of each set of a station. One given in time or calories has none. */
@@ -47,7 +49,7 @@ export function* stationWork(survey) {
   const { trainingWeeks: weeks, options } = survey;
   const athlete = {
     level: options.level ?? 'first',
-    sessionsPerWeek: Math.round(meanBy(weeks, 'sessions.length')),
+    sessionsPerWeek: Math.round(ownPerWeek(weeks)),
   };
   const codes = countableStations(survey);
   const peakOf = (code) => Math.max(...weeks.map(({ sessions }) => sum(amountsOf(code, sessions))));

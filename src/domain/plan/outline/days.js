@@ -70,7 +70,7 @@ function returnDays(drafts, { options, firstDay }) {
   return drafts.flatMap((draft, index) => {
     const daysOff = draft.day - (drafts[index - 1]?.day ?? -1) - 1;
     if (draft === first) return { day: draft.day, daysOff: options.daysMissed };
-    return daysOff >= RETURN.missedDays ? { day: draft.day, daysOff } : [];
+    return daysOff >= RETURN.missedDays ? { day: draft.day, daysOff, planned: true } : [];
   });
 }
 

@@ -27,6 +27,7 @@ const WALL_BALLS_A_DAY = { most: 225, share: 0.6 };
 const GYM_WEIGHT = 1.5;
 const RACED_SET_SHARE = 1.5;
 const ROUNDS = { least: 2, most: 4 };
+const CUT_TO = 0.88;
 const ROUND_REST_SEC = 60;
 // Of the race's amount: the least that is worth setting up for, and the least when time is short.
 const LEAST_OF_RACE = { erg: 0.75, sled: 0.75, wallBall: 0.25, others: 0.35, hurried: 0.2 };
@@ -115,7 +116,8 @@ function fitDoses(wanted, { owed, ...context }) {
   const amounts = { ...wanted };
   const yieldOf = (code) => {
     if (code === 'wallBall') return 0.01;
-    return owed.includes(code) && amounts[code] === wanted[code] ? 0.1 : 1;
+    const ofPeak = (amounts[code] / wanted[code]) * (isErg(code) ? ERG_SHARE : 1);
+    return owed.includes(code) && ofPeak >= 1 && ofPeak * CUT_TO < 1 ? 0.1 : 1;
   };
   for (;;) {
     const doses = shape(amounts, context);
@@ -124,7 +126,7 @@ function fitDoses(wanted, { owed, ...context }) {
       (code) => workSeconds(code, amounts[code], options) * yieldOf(code),
     );
     if (!longest || secondsOf(doses, context) <= roomSec) return doses;
-    amounts[longest] *= 0.88;
+    amounts[longest] *= CUT_TO;
   }
 }
 
@@ -167,7 +169,9 @@ export function doseWeek(week, { plan, peaked }) {
     const weekly = usual * (isLighter(draft) ? LIGHTER_SHARE : held ? HELD_SHARE : 1);
     // At the peak, what one session had no time for falls to the next.
     const left = weekly - sumBy(draft.peak ? given : settled, (doses) => doses?.[code]?.total ?? 0);
-    const holders = holdersOf(code).filter(({ day }) => !draft.peak || day >= draft.day);
+    const holders = holdersOf(code).filter(
+      ({ day, peak }) => !draft.peak || (peak && day >= draft.day),
+    );
     // A short week does not pack a whole week's work into the days it has.
     const part = Math.min(
       weightOf(draft) / sumBy(holders, weightOf),

@@ -216,8 +216,9 @@ function sizeLighterPeriod(period, { target, state }) {
 
 /** The most that a week which builds may hold. */
 function limitsOf(week, state) {
-  const { start, firstWeek, comeback, standard } = state;
-  if (week <= firstWeek) {
+  const { start, firstWeek, comeback, standard, sized, plan } = state;
+  const beenAway = sized.some((draft) => draft.comeback?.planned && draft.day >= plan.firstDay);
+  if (week <= firstWeek && !beenAway) {
     const { share, longBreakDays, longBreakShare } = AFTER_RETURN;
     const eased = comeback?.daysOff < longBreakDays ? share : longBreakShare;
     const part = start.logged && comeback ? eased : 1;

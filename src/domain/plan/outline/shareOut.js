@@ -14,6 +14,7 @@ const STEP_M = 100;
 const ROUND_STEP_M = 500;
 const ROUND_FROM_M = 3000;
 const SHORTEST_MINUTES = 10;
+const LONGEST_MINUTES = 120;
 // A compromised run opens with a run, so it has one more of them than it has changes.
 const LEAST_COMPROMISED_M = (COMPROMISED.leastChanges + 1) * COMPROMISED.leastRunM;
 const SHARED_LIFTING_MINUTES = 14;
@@ -21,7 +22,11 @@ const SHARED_LIFTING_RUN_SHARE = 0.7;
 const USUAL_RACE_MINUTES = { first: 100, raced: 85, competitive: 70 };
 const LONGER_SESSION_START = 0.65;
 // Station work grows through the block, and takes more time as it does.
-const GYM_TIME = { opening: 0.9, peak: { first: 1.15, raced: 1.3, competitive: 1.5 } };
+const GYM_TIME = {
+  opening: 0.9,
+  shortTest: 0.6,
+  peak: { first: 1.15, raced: 1.3, competitive: 1.5 },
+};
 const BRISK = 0.85;
 const MORE_MINUTES = { first: 0, raced: 5, competitive: 10 };
 
@@ -94,8 +99,13 @@ function longestMinutes(kind, { sessionMinutes, longMinutes, level }) {
 const sharesLifting = ({ kind, lifting }) => Boolean(lifting) && !SHAPES[kind].lifts;
 const stationMinutes = ({ kind }, options) =>
   ((SHAPES[kind].ofRace ?? 0) * sumBy(STATION_CODES, (code) => stationSeconds(code, options))) / 60;
-const gymShare = ({ kind, progress = 0 }, { level }) =>
-  SHAPES[kind].grows ? GYM_TIME.opening + (GYM_TIME.peak[level] - GYM_TIME.opening) * progress : 1;
+
+function gymShare({ kind, progress = 0, simulationWeek, fewToTime }, { level }) {
+  if (kind === 'test' && fewToTime) return GYM_TIME.shortTest;
+  if (!SHAPES[kind].grows || simulationWeek) return 1;
+  return GYM_TIME.opening + (GYM_TIME.peak[level] - GYM_TIME.opening) * progress;
+}
+
 const otherMinutes = (draft, options) =>
   SHAPES[draft.kind].other * gymShare(draft, options) +
   SHARED_LIFTING_MINUTES * sharesLifting(draft) +
@@ -205,7 +215,7 @@ export function shareMinutes(drafts, { minutes, options }) {
     parts[index] = { weight, least: served, most: isSimulation(kind) ? served : most };
   }
   // A taper's volume outranks the usual length of its sessions, though the touch stays short.
-  const most = downToStep(options.sessionMinutes ?? minutes, STEP_MINUTES);
+  const most = downToStep(options.sessionMinutes ?? LONGEST_MINUTES, STEP_MINUTES);
   const stretched = parts.map((part, index) =>
     drafts[index].kind === 'racePace'
       ? part

@@ -1,5 +1,6 @@
 // The athlete's standard week: which of its days are trained, and the job of each.
 import difference from 'lodash/difference.js';
+import intersection from 'lodash/intersection.js';
 import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
@@ -12,6 +13,7 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 // A week of n sessions has the first n roles. Where the first four go is searched for.
 const KEY_ROLES = ['compromised', 'long', 'strength', 'quality'];
 const ROLES = [...KEY_ROLES, 'stations', 'easy', 'recovery'];
+const GYM_ROLES = ['strength', 'stations'];
 
 export const isWeekend = (weekday) => weekday >= 6;
 export const openWeekdays = ({ trainingDays }) =>
@@ -49,8 +51,11 @@ function rolesBeside(fixedSessions, count) {
   const perWeek = Math.min(count + fixedSessions.length, ROLES.length);
   let roles = ROLES.slice(0, perWeek);
   for (const fixed of fixedSessions.slice(0, perWeek - count)) {
-    const alike = rolesLike(fixed, perWeek).find((role) => roles.includes(role));
-    roles = without(roles, alike ?? roles.findLast((role) => role !== 'recovery'));
+    // A week of five or more keeps a gym day of its own.
+    const gym = intersection(GYM_ROLES, roles);
+    const spare = count >= 3 && gym.length === 1 && perWeek > 4 ? difference(roles, gym) : roles;
+    const alike = rolesLike(fixed, perWeek).find((role) => spare.includes(role));
+    roles = without(roles, alike ?? spare.findLast((role) => role !== 'recovery'));
   }
   return roles;
 }
