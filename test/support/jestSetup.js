@@ -25,6 +25,14 @@ jest.mock(
   '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
   () => ({}),
 );
+// A phone has no Buffer. Seeing Node's, this library would take Expo's TextDecoder for Node's too.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});
 // Animations would outlive their test.
 AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
 
