@@ -85,6 +85,18 @@ function awkwardness(
   );
 }
 
+// Days that cost more by themselves than the best week so far need not be searched.
+function leastAwkward(choices, { keyRoles, life }) {
+  let best = { cost: Infinity };
+  for (const { weekdays, cost } of sortBy(choices, 'cost')) {
+    if (cost >= best.cost) break;
+    const placings = ordersOf(weekdays, keyRoles.length).map((order) => zipObject(keyRoles, order));
+    const key = minBy(placings, (placing) => awkwardness(placing, life));
+    best = minBy([best, { weekdays, key, cost: cost + awkwardness(key, life) }], 'cost');
+  }
+  return best;
+}
+
 /** The week's sessions as [{ weekday, role }]. A fixed one has its session as `fixed`, and no role. */
 export function weekPattern({ options, calendar }) {
   const { sessionsPerWeek, fixedSessions, longDay } = options;
@@ -100,15 +112,13 @@ export function weekPattern({ options, calendar }) {
     raceWeekday: calendar.tapers ? calendar.weekdayOn(calendar.raceDay) : undefined,
   };
 
-  const weeks = subsetsOf(open, count).map((weekdays) => {
-    const placings = ordersOf(weekdays, keyRoles.length).map((order) => zipObject(keyRoles, order));
-    const key = minBy(placings, (placing) => awkwardness(placing, life));
+  const choices = subsetsOf(open, count).map((weekdays) => {
     const trained = sortBy(union(weekdays, taken));
     // Unless hard days would crowd, a block has a session on its first day.
     const startsLate = 12 * !trained.includes(calendar.weekdayOn(0));
-    return { weekdays, key, cost: bunching(trained) + awkwardness(key, life) + startsLate };
+    return { weekdays, cost: bunching(trained) + startsLate };
   });
-  const { weekdays, key } = minBy(weeks, 'cost');
+  const { weekdays, key } = leastAwkward(choices, { keyRoles, life });
 
   // The lighter the session, the nearer it sits to the next hard one.
   const hard = [key.compromised, key.quality, ...life.hardFixed].filter(Boolean);
