@@ -62,7 +62,7 @@ const paste = {
     await text(page, '48 sessions').waitFor();
     await shot('paste-preview');
     await button(page, 'Use Sled drag').click();
-    await field(page, 'Name').scrollIntoViewIfNeeded();
+    await choice(page, 'Keep weekdays').scrollIntoViewIfNeeded();
     await shot('paste-dates');
     await button(page, /^Week 2 /).scrollIntoViewIfNeeded();
     await shot('paste-weeks');

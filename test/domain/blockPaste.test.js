@@ -36,6 +36,12 @@ const span = ({ block }) => [block.startDate, block.endDate];
 describe('a day', () => {
   for (const [text, expected] of [
     ['Mon: 6 km easy run', { title: 'Easy run', type: 'run', intensity: 'easy', notes: '' }],
+    ['Mon: 6 miles', { title: 'Run', items: [{ exerciseId: 'run' }] }],
+    ['Day,Type,Details\nMon,Bike,20 km', { items: [{ exerciseId: 'bike' }] }],
+    [
+      'Day,Type,Name,Km,Time\nMon,run,Long run,12,7:00 AM',
+      { title: 'Long run', notes: 'run\nTime: 7:00 AM' },
+    ],
     ['Mon: Tempo run 20 min', { title: 'Tempo run', intensity: 'hard' }],
     ['Mon: Yoga with Jo', { title: 'Yoga with Jo', type: 'recovery' }],
     ['Mon: Heavy squats + easy run\nsquat 5x5\n3k run', { type: 'mixed', intensity: 'moderate' }],
@@ -80,6 +86,8 @@ describe('dates', () => {
   test('are the plan’s own, unless they have all passed', () => {
     expect(days(preview('Date,Workout\n2027-02-03,5k run'))).toEqual(['02-03']);
     expect(days(preview('Date,Workout\n2021-02-03,5k run'))).toEqual(['01-13']);
+    const from2023 = 'Monday, December 11: 5k\nFriday, December 15: 6k';
+    expect(days(preview(from2023))).toEqual(['01-11', '01-15']);
   });
 
   test('of numbered days are spread, or go on the weekdays chosen', () => {

@@ -61,6 +61,11 @@ describe('the same two weeks', () => {
 describe('headings', () => {
   for (const [name, text, expected] of [
     ['a range of weeks', 'Weeks 1-2\nTue: A\nWeek 3 - 20 km\nTue: B', ['1.2 A', '2.2 A', '3.2 B']],
+    [
+      'a day of no miles, and a total',
+      'Fri: 0 miles\nSun: 6 miles\nTotal: 6 miles',
+      ['1.7 6 miles'],
+    ],
     ['a repeated week', 'Week 1\nTue: A\nWeek 2: repeat week 1', ['1.2 A', '2.2 A']],
     ['several days', 'Mon/Thu: A\nFri-Sat: B', ['1.1 A', '1.4 A', '1.5 B', '1.6 B']],
     [
@@ -134,6 +139,10 @@ describe('spreadsheets', () => {
     expect(read('Day,Workout,Km,Description\nMon,Run,6,Steady run').entries).toMatchObject([
       { text: 'Run 6 km', notes: ['Steady run'] },
     ]);
+  });
+
+  test('rows that count exercises are one week', () => {
+    expect(shape('Exercise,Mon,Wed,Fri\n1,A,,\n2,B,,')).toEqual(['1.1 A\nB']);
   });
 
   test('columns that name sessions are numbered days, with the long run last', () => {

@@ -29,7 +29,7 @@ function Body({ row, twins, onChange }) {
         onChange={change}
       />
       <ReadingPreview
-        reading={row.reading}
+        reading={{ ...row.reading, notes: row.session.notes.split('\n').filter(Boolean) }}
         onFix={(line, fixed) => change(replaceLine(text, line, fixed))}
       />
     </>

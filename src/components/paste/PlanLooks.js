@@ -70,7 +70,7 @@ export default function PlanLooks({ looks, rows, onFix, onOpen }) {
         <SectionTitle small title={looks.length ? `${looks.length} to look at` : 'All read'} />
         {looks.length > 0 && (
           <AppText variant="caption" tone="secondary">
-            An answer holds for the whole plan. You can also save as it is.
+            Answer once for the whole plan, or save as it is.
           </AppText>
         )}
       </Column>

@@ -1,49 +1,37 @@
 // Where a pasted plan goes in the calendar, and whatever had to be assumed to put it there.
-import range from 'lodash/range.js';
 import { useState } from 'react';
 import pick from 'lodash/pick.js';
-import xor from 'lodash/xor.js';
 import { describeShift } from '../../domain/blocks/shift.js';
-import { addDays, formatDay, mondayOf } from '../../utils/days.js';
+import { WEEKDAYS } from '../../domain/generation/askForm.js';
+import { mondayOf } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
 import DateField from '../fields/DateField.js';
-import Field from '../fields/Field.js';
 import Segments from '../fields/Segments.js';
+import ChipsField from '../generation/ChipsField.js';
 import Banner from '../kit/Banner.js';
-import Chip from '../kit/Chip.js';
-import Row from '../kit/Row.js';
 
 const FITS = { start: 'From a date', race: 'End on race day', dates: 'As dated' };
 const UNITS = { km: 'Kilometres', mi: 'Miles' };
 const KEPT = 'Kept in the block as skipped, to move or put back.';
 
-function Weekdays({ weekdays, monday, change }) {
-  const [ticked, setTicked] = useState(weekdays);
+function Weekdays({ weekdays, change }) {
+  const [ticked, setTicked] = useState(weekdays.map(String));
   const count = weekdays.length;
 
-  function toggle(weekday) {
-    const next = xor(ticked, [weekday]);
+  function tick(next) {
     setTicked(next);
-    if (next.length === count) change({ weekdays: next });
+    if (next.length === count) change({ weekdays: next.map(Number) });
   }
 
   return (
-    <Field
+    <ChipsField
+      fill
       label={`Days 1–${count} go on`}
+      choices={WEEKDAYS}
+      values={ticked}
       error={ticked.length !== count && `Choose ${count} days`}
-    >
-      <Row wrap gap="xs" role="group" aria-label="Training days">
-        {range(1, 8).map((weekday) => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            label={formatDay(addDays(monday, weekday - 1), 'EEE')}
-            selected={ticked.includes(weekday)}
-            onPress={() => toggle(weekday)}
-          />
-        ))}
-      </Row>
-    </Field>
+      onChange={tick}
+    />
   );
 }
 
@@ -79,7 +67,7 @@ export default function PlanPlacing({ preview, form, change }) {
           onChange={(way) => change({ keepWeekdays: way === 'keep' })}
         />
       ) : null}
-      {weekdays && <Weekdays weekdays={weekdays} monday={mondayOf(start)} change={change} />}
+      {weekdays && <Weekdays weekdays={weekdays} change={change} />}
       {bareUnit && (
         <Segments
           label="A number on its own is a run in"

@@ -13,7 +13,6 @@ import AppButton from '../kit/AppButton.js';
 import Card from '../kit/Card.js';
 import DraftBanner from '../kit/DraftBanner.js';
 import Screen from '../kit/Screen.js';
-import SectionTitle from '../kit/SectionTitle.js';
 import Titled from '../kit/Titled.js';
 import PastedSessionSheet from './PastedSessionSheet.js';
 import PlanLooks from './PlanLooks.js';
@@ -68,10 +67,9 @@ export default function PlanPreview({ preview, draft, isNew, onEdit, onSave }) {
         onFix={(fix) => change((latest) => withFix(latest, fix))}
         onOpen={setOpenId}
       />
-      <SectionTitle small title={isNew ? 'Name and dates' : 'Dates'} />
       {isNew && (
         <TextField
-          label="Name"
+          label="Block name"
           value={block.name}
           error={errors.name}
           onChange={(name) => change({ name })}

@@ -10,7 +10,7 @@ const ROLES = {
   week: /^(plan |training )?(weeks?|wk|w)( no\.?| number| ?#| (until|to) \w+| out)?$/,
   title: /^((session|workout|run|training) )?(title|name|type|category|focus)$/,
   exercise: /^(exercise|movement|lift)( name)?$/,
-  work: /^((session|workout|planned) )?(sessions?|workouts?|training|activity|exercises|main( set| work)?|prescription|wod)$|^(?!plan |program)(\w+ )?(details?|description)$|^exercise\W*\d$/,
+  work: /^((session|workout|planned) )?(sessions?|workouts?|training|activity|exercises|main( set| work)?|prescription|wod)$|^(?!plan |program)(\w+ )*(details?|description)$|^exercise\W*\d$/,
   part: /^(warm[ -]?up|cool[ -]?down|finisher|am|pm)$/,
   sets: /^sets$/,
   reps: /^(reps|repetitions|sets ?[x×/] ?reps)$/,

@@ -1,5 +1,6 @@
 // Dates as plans write them, with or without a year, and with the day or the month first.
 import minBy from 'lodash/minBy.js';
+import range from 'lodash/range.js';
 import { daysBetween, isDay, weekdayOf } from '../../../utils/days.js';
 import { padZeros } from '../../../utils/numbers.js';
 import { MONTH } from '../../parsing/dayRules.js';
@@ -42,13 +43,17 @@ export const isPlainlyDate = (date) => Boolean(date) && (!date.numeric || date.y
 
 /** One with no year takes the year that fits its weekday, nearest to the date before it. */
 function inOrder(dates, { monthFirst, today }) {
+  // A published plan may be years old, and its weekdays come round within twelve.
+  const steps = range(dates.length > 1 ? -12 : -1, 2);
   let near = today;
   return dates.map(({ numeric, year, weekday, ...parts }) => {
     const [month, day] =
       numeric && monthFirst ? [parts.day, parts.month] : [parts.month, parts.day];
-    const years = year ? [year.padStart(4, '20')] : [-1, 0, 1].map((by) => +near.slice(0, 4) + by);
+    const years = year ? [year.padStart(4, '20')] : steps.map((by) => +near.slice(0, 4) + by);
     const days = years.map((each) => `${each}-${padZeros(month)}-${padZeros(day)}`).filter(isDay);
-    const fitting = days.filter((each) => near === today && weekdayOf(each) === weekday);
+    const fitting = days.filter(
+      (each) => near === today && weekdayOf(each) === weekday && daysBetween(today, each) < 365,
+    );
     const found = minBy(fitting.length ? fitting : days, (each) =>
       Math.abs(daysBetween(near, each)),
     );

@@ -22,7 +22,8 @@ const NUMBERED = new RegExp(
   'i',
 );
 // "Sunday is for rest" and "Sun salutations" head nothing.
-const GOES_ON = /^(['’]s| (is|are|was|will|should|can|has|we|you|focus\w+|salut\w*))\b/i;
+const GOES_ON =
+  /^(['’]s| ((session |workout )?is|are|was|will|should|can|has|we|you|focus\w+|salut\w*))\b/i;
 const PHASE = /^(phase|month|cycle) (\d+|[ivx]+|one|two|three|four)\b|^\w+ phase\b/i;
 const PHASE_WORDS = {
   base: /\b(base|foundation)\b/i,

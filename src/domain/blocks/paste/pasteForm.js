@@ -18,6 +18,8 @@ import { numberedWeekdays, placeEntries } from './place.js';
 import { PLAN_LIMITS, TOO_LONG } from './readPlan.js';
 
 const BARE_NUMBER = /^\d+([.,]\d+)?$/;
+const BARE_DISTANCE = /^[\d.,–-]+ ?(km?|mi|miles?)$/i;
+const OTHER_SPORT = /\b(bik|cycl|ride|swim|row|ski|walk|hik|cross|strength|gym|yoga)/i;
 const USUAL_NAME = 'My plan';
 
 /** Null leaves a choice to the plan. `edits` are pairs of a day's text as pasted and as corrected. */
@@ -51,6 +53,12 @@ export function readPlanFile({ name, bytes }) {
 
 /** Reads each distinct text once, however many weeks repeat it. */
 export const dayReader = (athlete) => memoize((text) => readQuickAdd(text, athlete));
+
+/** A day that is only "5" or "5 miles" is a run, unless its title names another sport. */
+function spelledOut({ text, title }, unit) {
+  const distance = text.replace(BARE_NUMBER, `$& ${unit}`);
+  return OTHER_SPORT.test(title) ? text : distance.replace(BARE_DISTANCE, '$& run');
+}
 
 /** Takes as many of the `waiting` lines as fit after `lines`, a long one in parts. */
 function filled(lines, { waiting, most }) {
@@ -88,10 +96,7 @@ export function readPasteForm(form, { plan, block, sessions, readDay, batchId, .
   const bareUnit = form.bareUnit ?? plan.unit ?? units.distanceUnit;
   const edits = new Map(form.edits);
   const entries = plan.entries.map((written) => {
-    const entry = withHeading({
-      ...written,
-      text: written.text.replace(BARE_NUMBER, `$& ${bareUnit} run`),
-    });
+    const entry = withHeading({ ...written, text: spelledOut(written, bareUnit) });
     const pasted = entry.text;
     const text = edits.get(pasted) ?? pasted;
     const reading = readDay(text);
@@ -146,7 +151,7 @@ export function readPasteForm(form, { plan, block, sessions, readDay, batchId, .
 
   const { errors = {} } = checkForm(Block, shown);
   if (errors.endDate)
-    errors.plan = `${errors.endDate}, and this would be ${Math.ceil((daysBetween(shown.startDate, shown.endDate) + 1) / 7)}`;
+    errors.plan = `${errors.endDate}, and this would be ${Math.ceil((daysBetween(shown.startDate, shown.endDate) + 1) / 7)}. Paste it in parts`;
   const over = rows.find(({ isOver }) => isOver);
   if (over) errors.plan ??= `Shorten the session on ${formatDay(over.session.date)} first`;
   if (waiting.length > 0)

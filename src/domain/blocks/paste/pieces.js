@@ -64,6 +64,14 @@ function piecesOfLine(line) {
   return [{ line, level, section: isPhaseHeading(text) && text }];
 }
 
+/** A total under a week's last day is the week's. */
+function asWeekTotal(piece, index, pieces) {
+  const text = unmarked(piece.line ?? '');
+  if (!/^total\W+\d/i.test(text)) return piece;
+  const next = pieces.slice(index + 1, index + 5).find(({ line }) => line?.trim() !== '');
+  return !next || next.week ? { weekNote: text } : piece;
+}
+
 /** Gives the `pieces`, and the `unit` that a table's header gives its distances. */
 export function piecesOf(text, units) {
   const pieces = [];
@@ -83,5 +91,5 @@ export function piecesOf(text, units) {
     const standsAlone = cells?.[0] && !cells.slice(1).some(Boolean);
     pieces.push(...((table && !standsAlone && piecesOfRow(cells, table)) || piecesOfLine(line)));
   }
-  return { pieces, unit };
+  return { pieces: pieces.map(asWeekTotal), unit };
 }

@@ -64,7 +64,8 @@ export function placeEntries(plan, { choices, today, freeFrom, raceDate }) {
   const ways = {
     start: from(choices.startDate ?? soonest),
     ...(raceDate > today && { race: toRace(entries, { ...choices, raceDate }) }),
-    ...(plan.monday && { dates: from(plan.monday) }),
+    ...(plan.monday &&
+      addDays(plan.monday, entries.at(-1).offset) >= today && { dates: from(plan.monday) }),
   };
 
   const isForRace =
@@ -72,9 +73,7 @@ export function placeEntries(plan, { choices, today, freeFrom, raceDate }) {
     Math.abs(daysBetween(soonest, ways.race.start)) <= NEAR_DAYS &&
     entries.at(-1).offset >= NEAR_DAYS;
   const hasRace = ways.race && entries.at(-1).session.purpose === 'race';
-  const usual =
-    (ways.dates?.placed.at(-1).date >= today && 'dates') ||
-    (isForRace || hasRace ? 'race' : 'start');
+  const usual = (ways.dates && 'dates') || (isForRace || hasRace ? 'race' : 'start');
   const fit = ways[choices.fit] ? choices.fit : usual;
   return { ...ways[fit], placed: sortBy(ways[fit].placed, 'date'), fit, fits: Object.keys(ways) };
 }

@@ -1,4 +1,5 @@
 // A row of a plan's table, as the pieces that a typed plan is made of (see pieces.js).
+import sortBy from 'lodash/sortBy.js';
 import without from 'lodash/without.js';
 import { readMinutes } from '../../../utils/durations.js';
 import { refuse } from '../../parsing/refusal.js';
@@ -6,6 +7,8 @@ import { isPlainlyDate, leadingDate } from './dates.js';
 import { dayHeading, unmarked, weekHeading } from './headings.js';
 
 const BARE = /^\d+([.,]\d+)?$/;
+const COUNTER = /index|exercise|order/;
+const CLOCK = /\d ?[ap]m\b/i;
 const NOTHING = /^([-–—]*|n\/?a|none|0([.,]0+)?)$/i;
 
 const labelled = ({ label, text }) => (label ? `${label}: ${text}` : text);
@@ -21,7 +24,10 @@ function weekRow(cells, { columns, underHeading }) {
   const others = cells.filter(({ day }) => !day);
   const dated = others.find(wholeDate);
   const named = others.find(
-    (cell) => cell !== dated && (cell.role === 'week' || !cell.index) && weekIn(cell),
+    (cell) =>
+      cell !== dated &&
+      (cell.role === 'week' || (!cell.index && !COUNTER.test(cell.name))) &&
+      weekIn(cell),
   );
   // A second row under one week's name or heading says more about the same days.
   const isNew = named || dated || (columns[0].day && !underHeading);
@@ -80,7 +86,10 @@ function workOf(cells, units) {
   const find = (wanted) => cells.find(({ role }) => role === wanted);
   const worded = cells.filter(({ role }) => ['title', 'work', 'part', 'exercise'].includes(role));
   const detailed = worded.filter(({ role, text }) => role !== 'title' && /\d/.test(text));
-  const names = worded.filter((cell) => !detailed.includes(cell) && cell.role !== 'part');
+  const names = sortBy(
+    worded.filter((cell) => !detailed.includes(cell) && cell.role !== 'part'),
+    ({ name, role }) => !(role === 'title' && /name|title/.test(name)),
+  );
   const figures = !/^(rest|off)$/i.test(names[0]?.text) && figuresOf(find, units);
   const subject =
     find('exercise') ?? (figures && detailed.length === 0 && (names[0] ?? { text: 'Run' }));
@@ -157,6 +166,7 @@ export function piecesOfRow(row, table) {
   const cells = row
     .map((text, index) => ({
       ...table.columns[index],
+      ...(table.columns[index]?.role === 'duration' && CLOCK.test(text) && { role: undefined }),
       index,
       text: text.replace(/<br ?\/?>/gi, '\n'),
     }))
