@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { STATIONS } from '../../data/race.js';
 import { CATEGORIES, EQUIPMENT } from '../../data/vocabulary.js';
 import { weakMemo } from '../../utils/weakMemo.js';
+import { findExercise } from './library.js';
 import { nameKey, singularOf, wordsOf } from './names.js';
 
 /** A phrase's words and the phrase run together, each as written and in the singular. */
@@ -67,9 +68,16 @@ export function nearestExercises(library, name) {
   const typed = [...pairsIn(nameKey(name))];
   const likeness = (pairs) =>
     (2 * typed.filter((pair) => pairs.has(pair)).length) / (typed.length + pairs.size);
+  // "Zercher squat" is first of all a squat.
+  const plain = wordsOf(name)
+    .map((_, index, words) => findExercise(library, words.slice(index).join(' ')))
+    .find(Boolean);
   const alike = [...library.values()]
     .filter(({ archived }) => !archived)
-    .map((exercise) => ({ exercise, score: Math.max(...letterPairsOf(exercise).map(likeness)) }))
+    .map((exercise) => ({
+      exercise,
+      score: exercise === plain ? 1 : Math.max(...letterPairsOf(exercise).map(likeness)),
+    }))
     .filter(({ score }) => score >= LEAST_LIKENESS);
   return sortBy(alike, ({ score }) => -score)
     .slice(0, MOST_NEAREST)

@@ -28,6 +28,7 @@ import { reportUnread } from './workout/unread.js';
 import { withWindows } from './workout/windows.js';
 
 const MOST_CHARACTERS = 8000;
+const MOST_LINES = 300;
 const METRIC = { weightUnit: 'kg', distanceUnit: 'km' };
 const NOTHING = {
   items: [],
@@ -70,9 +71,6 @@ function readItems(statements, context) {
     report,
   );
   placeRests(gathered, report);
-  for (const { headers, members } of gathered) {
-    if (members.length === 0) headers.forEach(({ line }) => report.note(spanOf(line.tokens)));
-  }
   const blocks = gathered
     .filter(({ members }) => members.length > 0)
     .flatMap((block) =>
@@ -86,6 +84,10 @@ function readItems(statements, context) {
       report,
     }),
   );
+  for (const { headers, members } of gathered) {
+    const isUnsure = members.length === 0 || headers.some(({ line }) => report.doubts(line));
+    if (isUnsure) headers.forEach(({ line }) => report.note(spanOf(line.tokens)));
+  }
   // A list of bare names is a way to pick exercises, whose figures are filled in afterwards.
   if (statements.some((each) => each.type === 'format' || (isWork(each) && hasAmount(each)))) {
     askAmounts(
@@ -146,6 +148,7 @@ export function readQuickAdd(text, options = {}) {
   const report = startReport(library);
 
   const lines = withWindows(plainLines(text));
+  if (lines.length > MOST_LINES) return { ...NOTHING, error: `Keep this to ${MOST_LINES} lines` };
   const statements = readStatements(lines, { library, units, division, report });
   const works = statements.filter(isWork);
   const inList = works.length > 1 || statements.some(({ type }) => type === 'format');

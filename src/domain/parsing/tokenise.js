@@ -67,9 +67,9 @@ export function tokenise(text, { grammar, library }) {
   const tokens = [];
   let position = 0;
   while (position < text.length) {
-    tokens.push(tokenAt(text, { position, grammar, library }));
-    position += tokens.at(-1).text.length;
-    if (text[position] === ' ') position += 1;
+    const token = text[position] === ' ' ? null : tokenAt(text, { position, grammar, library });
+    if (token) tokens.push(token);
+    position += token?.text.length ?? 1;
   }
   return tokens;
 }

@@ -48,6 +48,14 @@ function SessionEditor({ block, stored, params, navigation }) {
     else if (errors.notes || errors.minutes) scroll.current.scrollToEnd();
   }
 
+  // A pasted heading is the first of the notes, and names a session that has no title yet.
+  const addNotes = (lines, heading) =>
+    change(({ title, notes }) =>
+      heading && !title.trim()
+        ? { title: heading, notes: withNotes(notes, lines.slice(1)) }
+        : { notes: withNotes(notes, lines) },
+    );
+
   const menuButton = (
     <RoundButton
       icon="ellipsis-horizontal"
@@ -92,7 +100,7 @@ function SessionEditor({ block, stored, params, navigation }) {
           picking={picking}
           scrollRef={scroll}
           onPicked={stopPicking}
-          onNotes={(lines) => change(({ notes }) => ({ notes: withNotes(notes, lines) }))}
+          onNotes={addNotes}
         />
       </SessionFields>
       {stored && (

@@ -105,7 +105,7 @@ function addFormat(statement, state, next) {
     last === blocks.at(-1) &&
     isWork(last.entries.at(-1)) &&
     (format.kind === 'amrap'
-      ? last.format.kind === 'amrap' && !format.capSec && !format.lengthSec
+      ? last.format.kind === 'amrap' && isWork(next) && !format.capSec && !format.lengthSec
       : isChipper(last) && open && !format.kind);
   begin(state, statement);
   if (timed) {
@@ -223,10 +223,10 @@ function withoutEmpty(blocks, report) {
       agrees(above.format, block.format) &&
       !(above.format.rounds && block.format.rounds)
     ) {
-      if (block.header) extend(above, { ...block.header, format: block.format });
+      block.headers.forEach((header) => extend(above, header));
       above.entries.push(...block.entries);
     } else {
-      for (const { line } of [block.header ?? [], block.entries].flat()) {
+      for (const { line } of [...block.headers, ...block.entries]) {
         report.doubt(line, 'Which exercises is this for? List them below it');
       }
     }

@@ -1,6 +1,7 @@
 // The ways to say how a list is done. Each becomes a token whose `format` holds some of: kind,
 // rounds, roundsUpTo, capSec, intervalSec, intervals, totalSec, inTurn, workSec, offSec and result.
 // `lengthSec` is how long the list lasts, said before its kind is known.
+import { LIMITS } from '../../records/limits.js';
 import { allOf, firstOf, fits, is, spanOf } from './shapes.js';
 
 const GAP = '(colon|dash|comma|open)?';
@@ -108,7 +109,11 @@ export const FORMAT_RULES = [
 export const HEADER_RULES = [
   [
     '(time (on|working) | working (for|colon)? time) (comma|slash|stroke|dash|colon|plus)? then? rest',
-    ifSingle((run) => format({ workSec: firstOf(run, 'time').sec, offSec: run.at(-1).sec })),
+    ifSingle((run) =>
+      run.at(-1).sec <= LIMITS.restSec
+        ? format({ workSec: firstOf(run, 'time').sec, offSec: run.at(-1).sec })
+        : null,
+    ),
   ],
   [
     '(?<! (distance|reps|number) .*) time (at|on|working)? (tag vague? | prose vague)',

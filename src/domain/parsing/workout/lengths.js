@@ -6,7 +6,7 @@ import { spanOf } from './shapes.js';
 import { lacksAmount } from './statements.js';
 
 const headerWith = ({ headers }, field) => headers.find(({ format }) => field in format);
-const noteHeader = (block, field, report) =>
+export const noteHeader = (block, field, report) =>
   report.note(spanOf(headerWith(block, field).line.tokens));
 
 function withLength(block, report) {

@@ -4,7 +4,7 @@ import { choice } from '../refusal.js';
 import { isSteady } from '../speeds.js';
 import { readItem } from './item.js';
 import { worksOf } from './layout.js';
-import { withLengths } from './lengths.js';
+import { noteHeader, withLengths } from './lengths.js';
 import { fits, spanOf, typedOf } from './shapes.js';
 import { hasAmount, lacksAmount, tokensIn } from './statements.js';
 
@@ -92,7 +92,7 @@ export function withMembers(written, context) {
     );
   }
   if (format.workSec && !works.every(({ takes }) => takes))
-    context.report.note(spanOf(block.header.line.tokens));
+    noteHeader(block, 'workSec', context.report);
   const [only, second] = members;
   if (format.kind === 'amrap' && only && !second && !only.work.printed && !hasFigures(only.item))
     only.item.max = true;

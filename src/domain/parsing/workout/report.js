@@ -23,6 +23,8 @@ export function startReport(library) {
       doubts.set(line, { line: line.number, text: line.typed, reason, choices: answers });
     },
 
+    doubts: (line) => doubts.has(line),
+
     note(span) {
       remarks.set(span.line, [...(remarks.get(span.line) ?? []), span]);
     },

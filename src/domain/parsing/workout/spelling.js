@@ -4,6 +4,8 @@ import { inDigits, WORDED_NUMBER } from '../../library/numberWords.js';
 import { LINE_BREAK } from '../lines.js';
 import { columnsOf, rowRespellings } from './tables.js';
 
+export const LONGEST_LINE = 1200;
+
 const BLANK = /^[\s\p{Cf}\p{Pd}=_*+~.…|:]*$/u;
 const BULLET = String.raw`[-–—•◦▪‣·>+→●○■✓]+\s*|\*\s+|(?![♀♂])\p{Extended_Pictographic}\uFE0F?\s*`;
 const NUMBERING = String.raw`\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|[a-h]\d\s+|\d\uFE0F?\u20E3\s*`;
@@ -63,7 +65,6 @@ const RESPELLINGS = [
   [/(?<=\d ?min(?:ute)?s?) (?=\d\d (?![sm]\b|sec|pace|each|per|rest)[a-z])/g, ' , '],
   [/(?<=\d:\d\d) ?(?=(?:km|mi|mile) pace)/g, '/'],
   [/(?<=\d ?|\b)rft\b/g, ' rounds for time'],
-  [/(?<=\d ?)x ?amrap\b(?! ?\d)/g, 'x max reps'],
   [/(?<=^\d\d?)r\b/g, ' rounds'],
   [/(?<=\d)(?: ?x| total| full| big)? +(?=(?:rounds|sets)\b)/g, ' '],
   [new RegExp(`(?<![a-z]|\\d ?)${SEX}:? ?${LOAD}${BETWEEN}${SEX}:? ?${LOAD}`, 'g'), '$1/$2'],
@@ -105,7 +106,9 @@ function respell({ text, spans }, [pattern, replacement]) {
 
 function plainLine(typed, columns) {
   const [margin, indent, bullet, numbering] = MARGIN.exec(typed);
-  const text = typed.slice(margin.length).replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase());
+  const text = typed
+    .slice(margin.length, LONGEST_LINE + 1)
+    .replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase());
   const spans = Array.from({ length: text.length }, (_, index) => ({
     start: margin.length + index,
     end: margin.length + index + 1,

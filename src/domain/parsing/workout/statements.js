@@ -94,7 +94,8 @@ function addNamed(phrase, said, { work, known }) {
   const { tokens, aside, opener } = phrase;
   const counted = fits(tokens, WORK);
   const isApart = ['stop', 'plus'].includes(opener);
-  if (!isNamed(work) && !counted && !isApart) {
+  const repeatsLoad = fits(tokens, 'load') && fits(tokensIn(work), 'load');
+  if (!isNamed(work) && !counted && !isApart && !repeatsLoad) {
     const mayName = !aside && !fits(tokensIn(work), 'pace|effort|easy|rpe');
     if (known || mayName) return work.parts.push(phrase);
   }
@@ -287,8 +288,9 @@ export function statementsOf(line, tokens) {
   }
   // The "then" of a sentence ends no list.
   const isCue =
-    statements[0]?.type === 'remark' &&
-    statements.at(-1).type === 'remark' &&
-    !statements.some(isWork);
+    statements[0]?.type !== 'break' &&
+    statements.at(-1)?.type !== 'break' &&
+    !tokens.some(isFigure) &&
+    fits(tokens, 'prose|verb');
   return withFormatsFirst(statements.filter(({ type }) => !isCue || type !== 'break'));
 }

@@ -1,10 +1,12 @@
 // Step 2. A plain line as tokens, with each series, rest, format and alternative fused into one.
+import { refuse } from '../refusal.js';
 import { isSteady } from '../speeds.js';
 import { buildGrammar, tokenise } from '../tokenise.js';
 import { FORMAT_RULES, HEADER_RULES, roundsFormat } from './formatRules.js';
 import { REST_RULES } from './restRules.js';
 import { seriesRules, twinRules } from './series.js';
 import { allOf, FIGURE, fits, fuse, is, placeOf, spanOf, WORK } from './shapes.js';
+import { LONGEST_LINE } from './spelling.js';
 import { isBookend } from './statements.js';
 import { WORKOUT_RULES } from './vocabulary.js';
 import { WINDOW_RULES } from './windows.js';
@@ -133,6 +135,7 @@ const HYPHEN_RULES = [
 
 /** Each token has its `line`, and the `start` and `end` of what was typed for it. */
 export function tokensOf(line, { library, units }) {
+  if (line.typed.length > LONGEST_LINE) refuse('This line is too long to read. Break it up');
   const read = (text) => tokenise(text, { grammar: GRAMMAR, library });
   const words = read(line.text)
     .map(({ position, ...token }) => ({

@@ -176,7 +176,7 @@ const LABELS = [
   ...words(
     'section',
     `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section) ?#?(?:\\d\\d?(?:(?: of |[-.])\\d+)?${NO_UNIT}),
-    (?:block|part|circuit|workout|strength|superset) [a-h], (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
+    (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out)'),
   ...words(
