@@ -14,7 +14,8 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 process.env.FIRESTORE_EMULATOR_HOST = `${HOST}:${PORTS.firestore}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `${HOST}:${PORTS.auth}`;
 
-const BATCH_SIZE = 400;
+// The emulator takes at most 4 MB at once.
+const BATCH_SIZE = 100;
 const HOUR_MS = 3_600_000;
 
 const app = initializeApp({ projectId: PROJECT_ID }, 'seed');
