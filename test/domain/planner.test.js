@@ -125,6 +125,12 @@ describe('lifts', () => {
     expect(squats({ lifts: [{ exerciseId: 'deadlift', loadKg: 50 }] })[0].loadKg).toBe(32.5);
   });
 
+  test('use a barbell for a first-timer only when they already lift one', () => {
+    const lifts = [{ exerciseId: 'backSquat', loadKg: 90 }];
+    expect(squats({ level: 'first' })).toEqual([]);
+    expect(squats({ level: 'first', lifts })[0].loadKg).toBe(77.5);
+  });
+
   test('come in whole plates for an athlete who lifts in pounds', () => {
     const loads = squats({ units: { weightUnit: 'lb', distanceUnit: 'mi' } });
     expect(uniq(loads.map(({ loadKg }) => fromKg(loadKg, 'lb') % 5))).toEqual([0]);

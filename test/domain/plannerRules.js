@@ -77,6 +77,7 @@ function read(written, options) {
     roomy:
       leadIn.length >= 9 &&
       ownCount >= 3 &&
+      (options.sessionsPerWeek >= 5 || fixedSessions.every(({ type }) => type !== 'strength')) &&
       (options.sessionMinutes ?? 75) >= 75 &&
       (options.weeklyRunM ?? 15_000) >= 15_000 &&
       has('run'),
@@ -138,7 +139,8 @@ function* level({ options, own, has }) {
   const barbell = own.some(({ sets }) =>
     sets.some((set) => exerciseOf(set).equipment.includes('barbell')),
   );
-  if ((options.newLifter ?? options.level === 'first') && barbell) yield '17: barbell';
+  if ((options.newLifter ?? (options.level === 'first' && !options.lifts)) && barbell)
+    yield '17: barbell';
   for (const [code, raceKg] of Object.entries(DIVISIONS[options.division].loadsKg)) {
     const shares = setsIn(own, code).map(({ loadKg }) => loadKg / raceKg);
     if (shares.some((share) => !(share >= 0.6 && share <= 1.25))) yield '14: load';
@@ -155,7 +157,7 @@ function* doses({ options, own, weeks, whole, leadIn, has, roomy, ownCount }) {
     yield '18: weekly';
   for (const half of own.filter(({ title }) => title === 'Half simulation')) {
     const off = (code) => ![0, raceAmount(code) / 2].includes(totalOf([half], code));
-    if (has('run') && STATION_CODES.some(off)) yield '19: half is not half';
+    if (STATION_CODES.some(off)) yield '19: half is not half';
   }
   if (!roomy) return;
   const hasClass = options.fixedSessions?.some(({ type }, index) => type !== 'run' || index > 0);

@@ -66,11 +66,11 @@ const ERG_EFFORTS = {
   zone5: 0.92,
 };
 
-/** Rule 20: the most that race pace gains in a week. */
-export const RACE_PACE_GAIN = 0.005;
+// Rule 20: the most that race pace gains in a week.
+const RACE_PACE_GAIN = 0.005;
 
 /** Race pace after whole weeks of training: from the projection's, towards the goal's. */
-export function racePaceAfter(weeks, { nowSecPerKm, goalSecPerKm }) {
+function racePaceAfter(weeks, { nowSecPerKm, goalSecPerKm }) {
   const now = Math.round(nowSecPerKm);
   const goal = Math.min(now, Math.round(goalSecPerKm ?? now));
   // Whole seconds, so that rounding never makes one week's step too large.

@@ -4,6 +4,7 @@ import intersection from 'lodash/intersection.js';
 import without from 'lodash/without.js';
 import { METRICS, STATION_CODES } from '../../data/race.js';
 import { EQUIPMENT } from '../../data/vocabulary.js';
+import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { SPLIT_METRICS } from '../race/curves.js';
 
 // Only built-in exercises are tagged, so the athlete's and the model's own are read by name.
@@ -62,8 +63,14 @@ export const allowedExercises = (library, options) =>
 export const stationOf = (exercise) =>
   STATION_CODES.includes(exercise.id) ? exercise.id : (exercise.standsInFor ?? null);
 
-/** Rule 17. Unless they have said otherwise, a first-timer is taken to be new to lifting. */
-export const isNewLifter = ({ newLifter, level }) => newLifter ?? level === 'first';
+const liftsBarbell = ({ lifts = [], oneRepMaxKg = {} }) =>
+  [...lifts.map(({ exerciseId }) => exerciseId), ...Object.keys(oneRepMaxKg)].some((id) =>
+    BUILT_IN_LIBRARY.get(id)?.equipment.includes('barbell'),
+  );
+
+/** Rule 17. A first-timer is new to lifting, unless they say otherwise or have a barbell lift. */
+export const isNewLifter = (athlete) =>
+  athlete.newLifter ?? (athlete.level === 'first' && !liftsBarbell(athlete));
 
 /** The options to choose a day's exercises by: its kit, less the barbell for a new lifter. */
 export function choicesOn(slot, options) {

@@ -1,7 +1,7 @@
 // A slot's main lifts, and the smaller strength work that fills a gym day.
 import clamp from 'lodash/clamp.js';
 import { inRounds, line } from '../../data/workLines.js';
-import { isNewLifter } from '../plan/substitutes.js';
+import { isAllowed, isNewLifter, optionsOn } from '../plan/substitutes.js';
 
 const ONE_SIDED = [
   'splitSquat',
@@ -42,9 +42,10 @@ function loadingOf({ finds, share, loadKg }, { light }) {
   return { rpe: 8, note: 'Use more or less if you need to, so that two reps are left.' };
 }
 
-export function mainLifts({ slot, library, can }) {
+export function mainLifts(context) {
+  const { slot, library } = context;
   return slot.lifts
-    .filter(({ exerciseId }) => can(exerciseId))
+    .filter(({ exerciseId }) => isAllowed(library.get(exerciseId), optionsOn(slot, context)))
     .map((lift) => {
       const { exerciseId, sets, reps, restSec, loadKg } = lift;
       const easy = slot.strength !== 'heavy' && library.get(exerciseId).heavyLegs;

@@ -26,7 +26,7 @@ const WALL_BALLS_A_DAY = { most: 225, share: 0.6 };
 // Between runs, a station takes less of its week, and no more than the race has of it.
 const GYM_WEIGHT = 1.5;
 const RACED_SET_SHARE = 1.5;
-const ROUNDS = { least: 2, most: 4 };
+const ROUNDS = { least: 2, most: 4, singleFromStations: 5 };
 const CUT_TO = 0.88;
 const ROUND_REST_SEC = 60;
 // Of the race's amount: the least that is worth setting up for, and the least when time is short.
@@ -87,7 +87,8 @@ function inSets(wanted, { draft, options }) {
 function inRounds(wanted, { draft, options }) {
   const most = mapValues(wanted, (_, code) => biggestSet(code, draft, options));
   const needed = Object.keys(wanted).map((code) => Math.ceil(wanted[code] / most[code] - 0.01));
-  const rounds = clamp(Math.max(...needed), ROUNDS.least, ROUNDS.most);
+  const least = needed.length >= ROUNDS.singleFromStations ? 1 : ROUNDS.least;
+  const rounds = clamp(Math.max(...needed), least, ROUNDS.most);
   return mapValues(wanted, (amount, code) => {
     const even = amount / rounds;
     const size = draft.peak ? sizeFrom(code, even) : sizeUpTo(code, even * 1.15);
