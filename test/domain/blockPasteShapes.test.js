@@ -40,6 +40,8 @@ describe('the same two weeks', () => {
       .toSpliced(1, 0, '---|---|---|---')
       .map((row) => `| ${row} |`)
       .join('\n'),
+    'exported numbers and a row of units':
+      'Week,Day,Workout,Distance\n,,,(km)\n1.0,Mon,5 km run,\n1.0,Wed,squat 3x5,\n２,Mon,6 km run,\n2.0E+00,Wed,squat 4x5,',
     initials: 'Wk,M,T,W,T,F,S,S\n1,5 km run,-,squat 3x5,,,,\n2,6 km run,-,squat 4x5,,,,',
     'a grid with no week column': 'Mon,Tue,Wed\n5 km run,,squat 3x5\n6 km run,,squat 4x5',
     'a column for each week':

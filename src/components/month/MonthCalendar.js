@@ -1,5 +1,8 @@
 // Plan's calendar: a month of every block and log, over the chosen day's week.
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Size, Spacing } from '../../constants/theme.js';
+import { formatWeekRun } from '../../domain/blocks/calendar.js';
 import { buildMonth } from '../../domain/blocks/month.js';
 import { blockOn } from '../../domain/blocks/schedule.js';
 import { useAthleteFacts } from '../../hooks/useGeneration.js';
@@ -8,7 +11,6 @@ import { useItemFormat, useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDay, formatDayRange } from '../../utils/days.js';
 import AddSessionSheet from '../blocks/AddSessionSheet.js';
-import { formatWeekRun } from '../../domain/blocks/calendar.js';
 import FormScroll from '../kit/FormScroll.js';
 import MenuSheet from '../kit/MenuSheet.js';
 import SectionTitle from '../kit/SectionTitle.js';
@@ -42,9 +44,11 @@ export default function MonthCalendar({ menu }) {
     <FormScroll>
       <MonthGrid weeks={weeks} value={day} onChange={setChosen} />
       <SectionTitle small title={totals.filter(Boolean).join(' · ')}>
-        {day !== today && (
-          <TextButton label="Today" spokenLabel="Show today" onPress={() => setChosen(null)} />
-        )}
+        <View style={styles.today}>
+          {day !== today && (
+            <TextButton label="Today" spokenLabel="Show today" onPress={() => setChosen(null)} />
+          )}
+        </View>
       </SectionTitle>
       <WeekAgenda days={days.filter((each) => each.day >= day)} onAdd={add} />
       <MenuSheet
@@ -65,3 +69,6 @@ export default function MonthCalendar({ menu }) {
     </FormScroll>
   );
 }
+
+// The button's room is kept, so that the list does not jump as it comes and goes.
+const styles = StyleSheet.create({ today: { minHeight: Size.touch, marginVertical: -Spacing.md } });

@@ -39,6 +39,15 @@ function columnOf(cell) {
   };
 }
 
+/** The columns with the units that a row under their header gives, or null for any other row. */
+export function withUnits(columns, cells) {
+  const units = cells.map((cell) => UNIT.exec(cell.toLowerCase()));
+  const isUnit = (cell, index) =>
+    !/\w/.test(cell) || cell.replace(/[()[\]]/g, '').toLowerCase() === units[index]?.[0];
+  if (!units.some(Boolean) || !cells.every(isUnit)) return null;
+  return columns.map((column, index) => ({ ...column, unit: units[index]?.[1] ?? column.unit }));
+}
+
 const INITIALS = /^m,tu?,w,(th?|r),f,sa?,su?$/i;
 
 /**

@@ -4,7 +4,7 @@
 //   { line }, { note }               more of the session above, to read or only to keep
 //   { weekNote }, { section }        words about the week, or about the weeks that follow
 import { readTable } from '../../../utils/tables.js';
-import { layoutOf } from './columns.js';
+import { layoutOf, withUnits } from './columns.js';
 import { dayHeading, isPhaseHeading, splitDays, unmarked, weekHeading } from './headings.js';
 import { piecesOfRow } from './rows.js';
 
@@ -78,7 +78,8 @@ export function piecesOf(text, units) {
   let table = null;
   let unit = null;
   for (const { cells, line } of rowsOf(text).filter((row) => !RULED.test(row.line))) {
-    const layout = cells && layoutOf(cells);
+    const columns = cells && table && withUnits(table.columns, cells);
+    const layout = columns ? { ...table, columns } : cells && layoutOf(cells);
     if (layout) {
       const underHeading = Boolean(pieces.findLast(({ week, day }) => week || day)?.week);
       table = { ...layout, units, underHeading };

@@ -138,8 +138,8 @@ function tidied(pasted) {
   if (pasted.length > PLAN_LIMITS.characters) refuse(TOO_LONG);
   const text = pasted
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\u00a0/g, ' ');
+    .replace(/(?!\u200d\p{Extended_Pictographic})\p{Cf}/gu, '')
+    .replace(/[\u00a0\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'));
   const damaged = text.split('\n').findIndex((line) => line.includes('\uFFFD'));
   if (damaged >= 0)
     refuse(

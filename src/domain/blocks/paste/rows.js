@@ -7,6 +7,7 @@ import { isPlainlyDate, leadingDate } from './dates.js';
 import { dayHeading, unmarked, weekHeading } from './headings.js';
 
 const BARE = /^\d+([.,]\d+)?$/;
+const EXPORTED_NUMBER = /^\d+(\.00?|(\.\d+)?e[+-]\d\d)$/i;
 const COUNTER = /index|exercise|order/;
 const CLOCK = /\d ?[ap]m\b/i;
 const NOTHING = /^([-–—]*|n\/?a|none|0([.,]0+)?)$/i;
@@ -168,7 +169,7 @@ export function piecesOfRow(row, table) {
       ...table.columns[index],
       ...(table.columns[index]?.role === 'duration' && CLOCK.test(text) && { role: undefined }),
       index,
-      text: text.replace(/<br ?\/?>/gi, '\n'),
+      text: text.replace(/<br ?\/?>/gi, '\n').replace(EXPORTED_NUMBER, Number),
     }))
     .filter(({ text, role }) => (role === 'week' ? text : !NOTHING.test(text)));
   return READERS[table.kind](cells, table)?.filter(Boolean);
