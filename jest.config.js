@@ -12,7 +12,7 @@ export default {
     setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.js'],
     // As Metro does, so that the tests run what the React Compiler makes.
     transform: {
-      '\\.[jt]sx?$': [
+      '\\.m?[jt]sx?$': [
         'babel-jest',
         { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
