@@ -223,6 +223,18 @@ test('a first plan is built offline with no consent, and is saved only once it i
   expect([ai.requests, profile.get('me').aiConsentAt]).toEqual([[], null]);
 });
 
+test('a block that would come on top of another says so', async () => {
+  const [{ record: session }] = REWRITE.more;
+  const { record: block } = athleteWithBlock().at(-1);
+  const other = [
+    put('blocks', { ...block, id: 'winter', name: 'Winter base' }),
+    put('plannedSessions', { ...session, id: 'theirs', blockId: 'winter' }),
+  ];
+  await openAsk({ more: [...REWRITE.more, ...other] });
+  expect(screen.getByText('These dates already hold 1 session')).toBeOnTheScreen();
+  expect(screen.getByText(/on top of “Winter base”/)).toBeOnTheScreen();
+});
+
 test('Undo takes back a build, and keeps the answers', async () => {
   const device = await openAsk({ params: { mode: 'build' } });
   await press(/^Emphasis/);

@@ -36,6 +36,7 @@ import AskFolds from './AskFolds.js';
 import FootNote from './FootNote.js';
 import LoggedRunningBanner from './LoggedRunningBanner.js';
 import OutlinePreview from './OutlinePreview.js';
+import OverlapBanner from './OverlapBanner.js';
 
 const SESSIONS_PER_WEEK = { 2: '2', 3: '3', 4: '4', 5: '5', 6: '6', 7: '7' };
 const WRITERS = { planner: 'Build it for me', ai: 'With AI' };
@@ -163,6 +164,7 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
           detail="Choose other training days, or give the block a later end date."
         />
       )}
+      <OverlapBanner blockId={blockId} outline={preview} />
       <LoggedRunningBanner form={form} facts={facts} onChange={change} />
       {preview.own.length > 0 && (
         <ListCard>

@@ -1,7 +1,6 @@
 // The running and the lifts that week 1 starts from.
 import lowerFirst from 'lodash/lowerFirst.js';
 import { StyleSheet } from 'react-native';
-import { Spacing } from '../../constants/theme.js';
 import { errorsUnder } from '../../domain/generation/lifeForm.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import FieldError from '../fields/FieldError.js';
@@ -33,7 +32,9 @@ export default function StartFields({ form, errors, runningIsFromLogs, onChange 
     return (
       <Column key={id} gap="xs">
         <Row>
-          <AppText grow>{name}</AppText>
+          <AppText grow variant="small" weight="semibold">
+            {name}
+          </AppText>
           <TextField
             hideLabel
             label={`${name} (${form.weightUnit})`}
@@ -41,8 +42,7 @@ export default function StartFields({ form, errors, runningIsFromLogs, onChange 
             placeholder={form.weightUnit}
             value={lift.load}
             onChange={(load) => change({ load })}
-            style={styles.load}
-            inputStyle={styles.figure}
+            style={styles.figure}
           />
           <AppText aria-hidden tone="secondary">
             ×
@@ -54,8 +54,7 @@ export default function StartFields({ form, errors, runningIsFromLogs, onChange 
             placeholder="5"
             value={lift.reps}
             onChange={(reps) => change({ reps })}
-            style={styles.reps}
-            inputStyle={styles.figure}
+            style={styles.figure}
           />
         </Row>
         {error && <FieldError>{error}</FieldError>}
@@ -89,8 +88,4 @@ export default function StartFields({ form, errors, runningIsFromLogs, onChange 
   );
 }
 
-const styles = StyleSheet.create({
-  load: { width: 76 },
-  reps: { width: 52 },
-  figure: { marginHorizontal: -Spacing.md, textAlign: 'center' },
-});
+const styles = StyleSheet.create({ figure: { width: 76 } });

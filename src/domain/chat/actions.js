@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
 import { exerciseFromAi } from '../library/library.js';
 import { checkLog } from '../logs/logs.js';
-import { put, remove } from '../records/changes.js';
+import { addOnce, put, remove } from '../records/changes.js';
 import { LoggedSession } from '../records/schemas.js';
 import { doneFor } from './messages.js';
 
@@ -60,7 +60,9 @@ function logChanges(action, { log, library, division, today, now, caughtUp }) {
     before: action.before,
   });
   if (errors) return { problem: `${Object.values(errors)[0]}.` };
-  return { changes: [...changes, put('loggedSessions', value)] };
+  // Another phone may have confirmed the same card, and edited its log since.
+  const write = action.before ? put : addOnce;
+  return { changes: [...changes, write('loggedSessions', value)] };
 }
 
 /**

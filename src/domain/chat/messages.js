@@ -24,7 +24,7 @@ export const doneFor = (card) =>
 export const isAdvice = (message) => message.id.endsWith('-advice');
 export const isDone = (message) => message.id.endsWith('-done');
 
-export const inOrder = (messages) => sortBy([...messages], ['createdAt', 'id']);
+const inOrder = (messages) => sortBy([...messages], ['createdAt', 'id']);
 
 /** The messages of a Map in order. A card with a "Done" was confirmed, whatever another phone tapped. */
 export const conversationOf = (messages) =>

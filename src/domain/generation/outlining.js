@@ -86,6 +86,18 @@ export function outlinePlan(plan, { facts, prefs, focusNote = '', replan, replac
   };
 }
 
+/** The training that other blocks have planned between an outline's first and last day. */
+export const sessionsAlongside = ({ options }, { blockId, blocks, sessions }) =>
+  sessions.filter(
+    (session) =>
+      session.blockId !== blockId &&
+      blocks.has(session.blockId) &&
+      !session.skipped &&
+      session.purpose !== 'race' &&
+      session.date >= options.fromDate &&
+      session.date <= options.endDate,
+  );
+
 /** The weekdays that these sessions or openings fall on, the most used first. */
 export function weekdaysOf(dated) {
   const counts = countBy(dated, ({ date }) => weekdayOf(date));
