@@ -98,7 +98,7 @@ export default function ItemsEditor({
 
   function add(reading) {
     edit(addReading, { reading, itemFormat });
-    if (reading.notes?.length > 0) onNotes(reading.notes);
+    if (reading.notes.length > 0) onNotes(reading.notes, reading.title);
   }
 
   function drawEntry(entry) {
@@ -164,8 +164,7 @@ export default function ItemsEditor({
       {room === 0 && !work.line && <FieldError>{TOO_MANY_ITEMS}</FieldError>}
       <QuickAdd
         text={work.line}
-        line={work.line}
-        edit={edit}
+        logged={logged}
         units={work.lineUnits ?? itemFormat.units}
         room={room}
         date={date}

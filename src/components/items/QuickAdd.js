@@ -14,9 +14,13 @@ import { useSave } from '../../hooks/useSave.js';
 import { useStores } from '../../hooks/useStores.js';
 import { useRaiseTapShield } from '../../hooks/useTapShield.js';
 import TextField from '../fields/TextField.js';
+import AppButton from '../kit/AppButton.js';
 import Column from '../kit/Column.js';
 import TextButton from '../kit/TextButton.js';
 import ReadingPreview from '../reading/ReadingPreview.js';
+
+// A longer preview ends out of sight of the field's own button.
+const MOST_IN_VIEW = 3;
 
 function QuickAddField({ text, room, onChange, onAdd, ...athlete }) {
   const options = { ...athlete, library: useLibrary() };
@@ -66,6 +70,9 @@ function QuickAddField({ text, room, onChange, onAdd, ...athlete }) {
           unfinishedLine={focused && !paused ? shown.trimEnd().split('\n').length : null}
           onFix={(line, written) => onChange(replaceLine(text, line, written))}
         />
+      ) : null}
+      {reading?.items.length > MOST_IN_VIEW && !error ? (
+        <AppButton kind="secondary" label={`Add these ${reading.items.length}`} onPress={add} />
       ) : null}
     </Column>
   );

@@ -107,10 +107,3 @@ export function readWork(work, itemFormat, athlete) {
 
 /** A session's or a debrief's note, with these lines from quick add beneath it. */
 export const withNotes = (note, lines = []) => [note.trim(), ...lines].filter(Boolean).join('\n');
-
-export const readLine = (line, { itemFormat }) => readQuickAdd(line, itemFormat);
-
-export function addLine(work, itemFormat) {
-  const reading = readLine(work.line, { itemFormat });
-  return reading.error ? work : addReading(work, { reading, itemFormat });
-}

@@ -92,7 +92,7 @@ function SessionEditor({ block, stored, params, navigation }) {
         errors={tried || form.title.trim() ? errors : { ...errors, title: undefined }}
         {...{ block, logged, estimatedMinutes, change }}
       >
-        {form.work.entries.length === 0 && NO_ITEMS}
+        {form.work.entries.length === 0 && !form.work.line.includes('\n') && NO_ITEMS}
         <ItemsEditor
           work={form.work}
           change={change}

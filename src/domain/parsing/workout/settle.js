@@ -61,7 +61,7 @@ export const isWomens = (division) => division.endsWith('Women');
 
 const chooseOfPair = ({ pair }, { division }) => (isWomens(division) ? minBy : maxBy)(pair, sizeOf);
 
-const lengthRules = ({ exercise, tokens, inList }) => [
+const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
   [
     'distance',
     ([token]) => {
@@ -112,7 +112,13 @@ const lengthRules = ({ exercise, tokens, inList }) => [
       )
         return detail();
       // A clock beside other work, or with its unit, is not hours.
-      const isPlain = !fits(tokens, 'distance|at time|tag') && (inList || /min/.test(token.text));
+      const mayBeOuting =
+        !inGroup &&
+        fits(tokens, '^ (easy|effort)? name') &&
+        (exercise.id === 'bike' || fits(tokens, 'easy|effort'));
+      const isPlain =
+        !fits(tokens, 'distance|at time|tag') &&
+        ((inList && !mayBeOuting) || /min/.test(token.text));
       return [recast(token, ({ twoPart }) => ({ prime: false, twoPart: twoPart && !isPlain }))];
     },
   ],

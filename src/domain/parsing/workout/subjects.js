@@ -15,6 +15,7 @@ import {
 } from './statements.js';
 
 const HIGHEST_TITLE_NUMBER = 20;
+const FORFEIT = /\b(penalty|forfeit|(each|every|per) (break|drop|miss|no.rep))/;
 
 const isBare = (work) => !fits(tokensIn(work), `${FIGURE}|max`);
 const asType = (type, work) => ({
@@ -149,6 +150,17 @@ function settleBare(work, { before, after }) {
   return asType(isListed ? 'doubt' : 'remark', work);
 }
 
+/** A forfeit may never be done, so it is not planned work. */
+const withoutForfeits = (statements) =>
+  statements.map((statement, index) =>
+    isWork(statement) &&
+    !statement.printed &&
+    FORFEIT.test(statement.line.text.replace(/\(.*?\)/g, '')) &&
+    !statements.slice(index + 1).some((later) => isWork(later) && later.line === statement.line)
+      ? asType('doubt', statement)
+      : statement,
+  );
+
 /** Work with no name gets the `subject` that a heading or "Row:" above it gave. */
 function withSubjects(statements) {
   let subject = null;
@@ -183,5 +195,5 @@ export function readTogether(statements) {
       ? settleBare(statement, { before: joined.slice(0, index), after: joined.slice(index + 1) })
       : statement,
   );
-  return withSubjects(withBookends(withStrayNames(settled)));
+  return withSubjects(withBookends(withStrayNames(withoutForfeits(settled))));
 }
