@@ -34,7 +34,7 @@ export default function SyncWatcher() {
       notify({
         tone: 'behind',
         icon: 'git-compare',
-        message: `Two devices changed the same thing. ${countOf(news.length, 'edit was', 'edits were')} replaced.`,
+        message: `${countOf(news.length, 'edit was', 'edits were')} replaced while syncing`,
         action: { label: 'Review', onPress: () => navigation.navigate(Routes.Sync) },
       });
     });
