@@ -87,10 +87,12 @@ const UNREAD = {
   '2 rounds\n  1k row\n  3 rounds\n    9 dips': 'Rounds inside rounds',
   'EMOM 10\n1: 9 dips + 9 burpees\n2: 9 sit-ups': 'can hold only one exercise',
   '3 rounds\nBlock A\n9 dips\nBlock B\n9 burpees': 'for each part below',
+  '50 wall balls\nPenalty: 5 burpees': 'Can’t read “5 burpees”',
+  [`1k row\n${'9 '.repeat(700)}`]: 'too long to read',
   'sled push 4 lengths': 'How far is “4 lengths”?',
 };
 for (const [text, words] of Object.entries(UNREAD)) {
-  test(`says why it cannot read ${JSON.stringify(text)}, and keeps the line`, () => {
+  test(`says why it cannot read ${JSON.stringify(text.slice(0, 60))}, and keeps the line`, () => {
     const { unread, notes } = read(text);
     expect(unread).toMatchObject([{ reason: expect.stringContaining(words) }]);
     expect(unread[0].text).toBe(text.split('\n')[unread[0].line - 1]);

@@ -119,6 +119,8 @@ const READINGS = {
       'Deadlift 3 × 6 · 75 s rest | Sled push 2 × 30 m',
     'Exercise\tSets\tReps\tLoad (kg)\tRest\nDeadlift\t3\t4-6\t120\t2 min\nSled push\t5\t15m\t150\t75':
       'Deadlift 3 × 4–6 · 120 kg · 2 min rest | Sled push 5 × 15 m · 150 kg · 75 s rest',
+    'Exercise\tSets\tReps\tLoad (kg)\nDeadlift\t\t6\t90\nDips\t3\t9\t\nTotal\t3\t15\t90':
+      'Deadlift 6 reps · 90 kg | Dips 3 × 9',
   },
   logs: {
     'squat 60kg x 8, 80kg x 5, 100kg x 3': 'Back squat 8-5-3 reps · 60/80/100 kg',

@@ -6,6 +6,7 @@ import { hasAmount, isNamed, isPreparation, isWork, tokensIn } from './statement
 
 /** Whether a line with no name says more about the exercise above it. */
 function continues(work, above, { isOnly }) {
+  if (fits(tokensIn(work), 'scope')) return false;
   if (!hasAmount(above)) return !isPreparation(above) || !fits(tokensIn(work), 'times');
   const tokens = tokensIn(work);
   const isOwnLine = !fits(above.parts[0].tokens, WORK);

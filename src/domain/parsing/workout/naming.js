@@ -13,6 +13,7 @@ const KIT = [
   [/^(kb|kettlebell)s?$/, 'kettlebell'],
   [/^(sandbag|bag)$/, 'sandbag'],
   [/^(bb|barbell)$/, 'barbell'],
+  [/^plate$/, 'plate'],
   [/^(bw|body ?weight|unweighted|unloaded)$/, 'bodyweight'],
 ];
 // With no sign of a load, the bare name is the bodyweight exercise.
@@ -43,7 +44,8 @@ function nameAround(anchor, tokens) {
 function newExercise(name, { library, now }) {
   const span = spanOf(name);
   const written = upperFirst(typedOf(span));
-  if (written.length > LIMITS.exerciseName) refuse(`Can’t read ${quote(span)} as an exercise`);
+  if (written.length > LIMITS.exerciseName || /^[A-Z]$/.test(written))
+    refuse(`Can’t read ${quote(span)} as an exercise`);
   const known = findExercise(library, written);
   return {
     exercise: known ?? { ...exerciseFromName(written, { now }), builtIn: false },
@@ -149,7 +151,7 @@ export function chooseExercise(work, context) {
   const exercise = library.get(anchor.exerciseId);
   const isOther = (token) =>
     token.exerciseId &&
-    token.exerciseId !== anchor.exerciseId &&
+    ![anchor.exerciseId, 'race'].includes(token.exerciseId) &&
     !(token.loose && token.exerciseId !== 'farmersCarry');
   const second = named.find(
     (token) =>

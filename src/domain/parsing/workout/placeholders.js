@@ -9,7 +9,7 @@ export const isPlaceholder = ({ type, tokens }) =>
   fits(tokens, 'vague') &&
   tokens.filter(isFigure).every(({ text }) => text === '1');
 
-const isTurn = ({ label }) => label?.type === 'turn';
+export const isTurn = ({ label }) => label?.type === 'turn';
 
 /** The placeholder that "Round 1: ski" and the like go on to name. */
 export function filledPlaceholder(statements) {

@@ -10,7 +10,7 @@ const LEFT_OPEN =
   /^(your|any|1|choose|pick) |choice|weakest|^(workout |hyrox )?(station|movement)$/;
 // A figure beside these says how to do the work, unless it adds to it.
 const MANNER =
-  /\b(paces?|pacing|faster|fastest|slower|harder|effort|controlled|switch\w*|swap\w*|splits?|breath\w*|drink|gels?|fuel|unbroken|should|pause|^under|^(first|middle|last|final) .* (at|easy|hard))\b/;
+  /\b(paces?|pacing|faster|fastest|slower|harder|effort|controlled|switch\w*|alternate|swap\w*|splits?|breath\w*|drink|gels?|fuel|unbroken|should|pause|^under|^(first|middle|last|final) .* (at|easy|hard))\b/;
 const PARTLY = /\b(first|last|final|next|more|less|than|if|build\w*|progress\w*|wom[ae]n|men)\b/;
 const ADDS = /\b(add\w*|includ\w*|extra|finish|repeat|then|until)\b/;
 
@@ -66,7 +66,7 @@ export function prescribes(phrase, { besideWork }) {
   return (
     (!aside && !besideWork && PRESCRIBES.test(spanOf(tokens).text)) ||
     fits(tokens, 'number exercise | ^ repeat') ||
-    /\b(equal|same) distance/.test(spanOf(tokens).text) ||
+    /\b(equal|same) ?distance/.test(spanOf(tokens).text) ||
     leavesOpen(phrase, { besideWork })
   );
 }

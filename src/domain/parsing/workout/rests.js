@@ -1,6 +1,7 @@
 // Step 8. Gives each rest its place: after a set, between rounds, or between two blocks.
 import { LIMITS } from '../../records/limits.js';
 import { addToNote } from './notes.js';
+import { isTurn } from './placeholders.js';
 import { spanOf } from './shapes.js';
 import { isWork } from './statements.js';
 
@@ -45,7 +46,9 @@ function isBetweenBlocks(rest, { block, later }) {
 
 function placeUnscoped(rest, { block, above, later }) {
   const { entries, header, members } = block;
-  const isLast = !entries.slice(entries.indexOf(rest)).some(isWork);
+  // What "Round 1: ski" names beneath a list is done before the list's rest.
+  const isFootnote = (work) => isTurn(work) && !above.some((member) => isTurn(member.work));
+  const isLast = entries.slice(entries.indexOf(rest)).filter(isWork).every(isFootnote);
   if (above.length === 0) return header ? restBlock(block, 'roundRest', rest) : false;
   const own = () => restItems(above.slice(-1), rest);
   if (!isLast || !header) return own();

@@ -35,13 +35,14 @@ const RESPELLINGS = [
   [/[•∙]/g, '·'],
   [/(?<=[a-z]{2})(?<!etc)(?:…|\.{2,})$/g, ':'],
   [/[➡➔➜⇒⟶]/g, '→'],
-  [/(?![a-z])\p{L}|[０-９]/gu, (letter) => foldText(letter.normalize('NFKC'))],
-  [/(?<=\S) *\t\s*(?=\S)/g, ' | '],
+  [/(?![a-z])\p{L}|[！-～]/gu, (letter) => foldText(letter.normalize('NFKC'))],
+  [/\t(?!\s*$)/g, ' | '],
   [/\s{2,}|[^\S ]/g, ' '],
   [/^ | $/g, ''],
   [WORDED_NUMBER, (words) => inDigits(words)],
   [/\bhr(?=[ -](?:push|press|burpee))/g, 'hand-release'],
   [/\bs2oh?\b/g, 'stoh'],
+  [/\bequal(?= jog)/g, 'same distance'],
   // "Sets: 4 Reps: 8" has each unit in front.
   [new RegExp(`${LABELLED}reps:? (?=\\d[\\d-]* ?(?:m|s|sec\\w*|min\\w*|cals?)\\b)`, 'g'), ''],
   [
@@ -111,7 +112,8 @@ function plainLine(typed, columns) {
     .replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase());
   const spans = Array.from({ length: text.length }, (_, index) => ({
     start: margin.length + index,
-    end: margin.length + index + 1,
+    // An accent that is stored apart stays with its letter.
+    end: margin.length + index + (/\p{M}/u.test(text[index + 1] ?? '') ? 2 : 1),
   }));
   return {
     ...[...RESPELLINGS, ...(columns ? rowRespellings(columns) : [])].reduce(respell, {

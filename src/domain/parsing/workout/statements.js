@@ -129,7 +129,9 @@ function addWork(phrase, said) {
       aside && (known ? !tokens.some(isFigure) : fits(tokens, 'word') || !tokens.some(isFigure));
     // "One works" and "three-quarter" count nothing.
     const isPronoun =
-      fits(tokens, '^ number') && !tokens.some(isFigure) && tokens[0].count < FEWEST_WORDED_REPS;
+      fits(tokens, '^ number (?! times)') &&
+      !isFigure(tokens[0]) &&
+      tokens[0].count < FEWEST_WORDED_REPS;
     const mayBeWork = known || (figured && !isPronoun) || fits(tokens, '^ (manner|tag)* word+ $');
     return mayBeWork && !isRemark ? beginWork(phrase, said) : addWords(phrase, said);
   }

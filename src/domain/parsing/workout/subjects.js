@@ -169,7 +169,7 @@ function withSubjects(statements) {
     if (statement.type === 'heading' && statement.subject) subject = statement.subject;
     if (!isWork(statement)) return statement;
     if (isNamed(statement) && !isPreparation(statement)) {
-      subject = fits(statement.parts[0].tokens, WORK) ? null : statement;
+      subject = hasAmount(statement) && !fits(statement.parts[0].tokens, WORK) ? statement : null;
       [previousId] = idsIn(statement);
       return statement;
     }

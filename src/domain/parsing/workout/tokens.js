@@ -60,7 +60,8 @@ const alternatives =
       isSteady(library.get(exerciseId)),
     );
     const hasOwnAmount = is(before, WORK) && is(after, WORK);
-    const listed = !fits(run, 'or') && (fits(run, 'slash') || before?.steps);
+    const listed =
+      !fits(run, 'or') && ((fits(run, 'slash') && !is(after, 'colon')) || before?.steps);
     if (hasOwnAmount || (!machines && (listed || fits(run, 'comma')))) return null;
     const others = run[1].type === 'or' ? run.slice(1) : run;
     return [run[0], { type: 'detail', ...spanOf(others) }];
@@ -101,6 +102,10 @@ const nameRules = ([first]) => [
   [
     '(?<= ^ (number times)? (distance|calories|time)) manner (?! .* (exercise|word))',
     ([{ text }]) => (text === 'erg' ? { type: 'exercise', exerciseId: 'row', kept: true } : null),
+  ],
+  [
+    `(?<= ${WORK}) (tag|word) or (?= (tag|word|manner)* exercise)`,
+    (run, { after }) => (/s$/.test(run[0].text) && !after.equipment ? null : { type: 'detail' }),
   ],
   // The last word of "Farmers carry: 3 x 40s walk" is not another exercise.
   [

@@ -108,7 +108,7 @@ const FORMATS = [
     'amraps?, as many (?:rounds|reps)(?: (?:and|&|\\+) reps|/reps)? as (?:possible|you can)(?: \\(amrap\\))?, max rounds',
   ),
   [
-    String.raw`e(\d+)m(?:o[mt]m?)?(?![a-z])`,
+    String.raw`e(\d+)(?:m(?:o[mt]m?)?|om)(?![a-z])`,
     (minutes) => ({ type: 'emom', intervalSec: minutes * 60 }),
   ],
   ...words(
@@ -202,7 +202,7 @@ const DETAILS = words(
   (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:(?:your|target|goal) )*(?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
   (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
   (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12](?! ?[:-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
-  leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap)-\d, l ?\+ ?r ?= ?1, vo2(?: ?max)?, concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
+  leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap)-\d, l ?\+ ?r ?= ?1, vo2(?: ?max)?, p[12](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
   \d{4}-\d\d-\d\d, \d\d?[-/.]\d\d?[-/.]20\d\d, (?:0\d/\d\d|\d\d?/0\d)/\d\d(?![\d/]), \d{6}(?!\d| ?m), (?<!^)20[12]\d(?<!0)${NO_UNIT},
   \d\d?(?:st|nd|rd|th)? ${MONTH}, ${MONTH} \d\d?${NO_UNIT}`,
 );
@@ -219,7 +219,7 @@ const REMARKS = [
   ),
   ...words(
     'advice',
-    '(?:in|into|break into|broken into) sets of, e\\.g\\.?, i\\.e\\.?, your score, (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^total(?= ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into|break into|broken into) sets of, e\\.g\\.?, i\\.e\\.?, your score, (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), (?<=^\\|? ?)totals?(?= ?[:=|]), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,
