@@ -227,7 +227,7 @@ function limitsOf(week, state) {
   const recent = recentHighs(week, state);
   const starter = starterWeek(standard.length);
   return {
-    minutes: Math.max(weeklyMinutesLimit(recent.minutes), starter.minutes),
+    minutes: Math.max(Math.floor(weeklyMinutesLimit(recent.minutes)), starter.minutes),
     runM: Math.max(grownRunM(recent.runM, state), starter.runM),
   };
 }
