@@ -42,6 +42,8 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
     network,
     /** How far this phone's clock is ahead. */
     skewMs: 0,
+    /** What the file picker gives next, each { name, bytes }. */
+    filesToPick: [],
     sharedFiles: [],
     cues: [],
     keptAwake: false,
@@ -86,6 +88,12 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
         errors: createErrorLog({ storage, now }),
         release: { version: '0.0.0', system: 'node' },
         disclosure: {},
+        pickFiles: async ({ mostBytes = Infinity } = {}) =>
+          phone.filesToPick.splice(0).map(({ name, bytes }) => ({
+            name,
+            size: bytes.length,
+            bytes: bytes.length > mostBytes ? null : bytes,
+          })),
         shareFile: async (file) => void phone.sharedFiles.push(file),
         forgetSharedFiles: () => phone.sharedFiles.splice(0),
         connection: {

@@ -46,7 +46,7 @@ const firstBlock = {
 
     await button(page, 'Add 11 sessions').click();
     await button(page, /^Plan check/).click();
-    await shot('check-findings');
+    await shot('check-built-up');
   },
 };
 

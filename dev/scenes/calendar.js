@@ -71,13 +71,18 @@ const paste = {
     await button(page, 'Done').click();
 
     await button(page, 'Back').click();
-    await field(page, 'Plan').fill('Week;Day 1;Day 2;Day 3\n1;5;3;8\n2;5;4;10\n3;6;4;12\n4;4;3;8');
-    await shot('paste-sheet');
-    await button(page, 'Preview').click();
+    await shot('paste-text');
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, /^Choose a CSV file/).click();
+    const buffer = Buffer.from('Week;Day 1;Day 2;Day 3\n1;5;3;8\n2;5;4;10\n3;6;4;12\n4;4;3;8');
+    await (await chooser).setFiles({ name: 'Base miles.csv', mimeType: 'text/csv', buffer });
+    for (const day of ['Sat', 'Sun']) await choice(page, day).click();
     await shot('paste-numbered');
     await button(page, 'Save block').click();
     await text(page, '0 of 12 sessions logged').waitFor();
     await shot('paste-saved');
+    await button(page, /^Plan check/).click();
+    await shot('paste-findings');
   },
 };
 

@@ -27,7 +27,7 @@ export function createStores(services) {
     timer: createTimerStore({ services, account, records, drafts }),
     reminders: createRemindersStore({ services, account, records, drafts }),
     prepareExport: createDataExport({ services, account, records, sync }),
-    pickFiles: (options) => services.pickFiles(options),
+    pickFiles: services.pickFiles,
     shareFile: services.shareFile,
     errors: services.errors,
     shareErrorReport: () => shareErrorReport(services),

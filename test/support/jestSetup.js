@@ -33,7 +33,6 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   globalThis.Buffer = Buffer;
   return library;
 });
-jest.mock('d3-dsv', () => jest.requireActual('../../node_modules/d3-dsv/dist/d3-dsv.js'));
 // Animations would outlive their test.
 AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
 

@@ -69,8 +69,7 @@ export default function PlanSource({ draft, error, onPreview, onType }) {
     >
       <DraftBanner draft={draft} />
       <AppText tone="secondary">
-        A week or a whole plan, from your coach, a web page or a spreadsheet. You see it on its
-        dates before anything is saved.
+        A week or a whole plan, as text or a spreadsheet. You preview it first.
       </AppText>
       <TextField
         multiline
