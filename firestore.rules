@@ -230,9 +230,7 @@ service cloud.firestore {
           && (data.get('startedAt', null) == null || isMoment(data.startedAt))
           && (data.get('elapsedSec', null) == null || whole(data.elapsedSec, 1, 86400))
           && (data.get('heartRate', null) == null || whole(data.heartRate, 20, 250))
-          && (data.get('imported', null) == null || (data.imported.keys().hasOnly(['batchId',
-              'from', 'key'])
-            && isId(data.imported.batchId)
+          && (data.get('imported', null) == null || (data.imported.keys().hasOnly(['from', 'key'])
             && data.imported.from in ['fit', 'tcx', 'gpx', 'strong', 'hevy', 'sledline']
             && (!('key' in data.imported) || textUpTo(data.imported.key, 200))))
           && isMoment(data.createdAt);

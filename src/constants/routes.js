@@ -29,6 +29,7 @@ export const Routes = {
   Metric: 'Metric', // { metric }
 
   ExerciseDetail: 'ExerciseDetail', // { exerciseId }
+  Import: 'Import',
   ExerciseForm: 'ExerciseForm', // { exerciseId? } or { name }
 
   Settings: 'Settings',

@@ -8,3 +8,4 @@ export { readQuickAdd } from './parsing/quickAdd.js';
 export { setsOf } from './items/sets.js';
 export { buildScoreboard } from './scoreboard/scoreboard.js';
 export { buildBlock } from './planner/buildBlock.js';
+export { readActivities } from './imports/readActivities.js';

@@ -18,6 +18,7 @@ import PlanCheckScreen from '../screens/blocks/PlanCheckScreen.js';
 import SessionEditorScreen from '../screens/blocks/SessionEditorScreen.js';
 import GenerateAskScreen from '../screens/generation/GenerateAskScreen.js';
 import GenerationScreen from '../screens/generation/GenerationScreen.js';
+import ImportScreen from '../screens/imports/ImportScreen.js';
 import ExerciseDetailScreen from '../screens/library/ExerciseDetailScreen.js';
 import ExerciseFormScreen from '../screens/library/ExerciseFormScreen.js';
 import MetricScreen from '../screens/progress/MetricScreen.js';
@@ -53,6 +54,7 @@ const SIGNED_IN = {
   [Routes.History]: () => HistoryScreen,
   [Routes.Patterns]: () => PatternsScreen,
   [Routes.Metric]: () => MetricScreen,
+  [Routes.Import]: () => ImportScreen,
   [Routes.ExerciseDetail]: () => ExerciseDetailScreen,
   [Routes.ExerciseForm]: () => ExerciseFormScreen,
   [Routes.Settings]: () => SettingsScreen,

@@ -12,6 +12,7 @@ import { createErrorLog } from './errorLog.js';
 import { createNotifications } from './notifications';
 import { pickFiles } from './pickFiles.js';
 import { forgetSharedFiles, shareFile } from './shareFile';
+import { shareText } from './shareText';
 import { claimStorage } from './storage';
 import { schedule } from './time.js';
 import { onUncaught } from './uncaught';
@@ -40,6 +41,7 @@ export function createServices({ settings, credentials, connect }) {
     pickFiles,
     shareFile,
     forgetSharedFiles,
+    shareText,
     disclosure: settings.disclosure,
     schedule,
     newId,

@@ -4,6 +4,7 @@ import { createChatStore } from './chatStore.js';
 import { createDraftsStore } from './draftsStore.js';
 import { createDataExport, shareErrorReport } from './exportData.js';
 import { createGenerationStore } from './generationStore.js';
+import { createImporter } from './importer.js';
 import { createRecordsStore } from './recordsStore.js';
 import { createRemindersStore } from './remindersStore.js';
 import { createSyncStore } from './syncStore.js';
@@ -26,10 +27,12 @@ export function createStores(services) {
     chat: createChatStore({ services, account, records, sync }),
     timer: createTimerStore({ services, account, records, drafts }),
     reminders: createRemindersStore({ services, account, records, drafts }),
+    importer: createImporter({ services, records, drafts }),
     prepareExport: createDataExport({ services, account, records, sync }),
     pickFiles: services.pickFiles,
     shareFile: services.shareFile,
     errors: services.errors,
+    shareText: services.shareText,
     shareErrorReport: () => shareErrorReport(services),
     disclosure: services.disclosure,
     newId: services.newId,

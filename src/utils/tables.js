@@ -5,6 +5,7 @@ import { dsvFormat } from 'd3-dsv';
 const SEPARATORS = ['\t', ';', ','];
 // Excel's own line above the table.
 const SEPARATOR_HINT = /^\uFEFF?(sep=.\r?\n)?/i;
+const AFTER_QUOTED_CELL = /^"[^"\n]*"([\t;,])/m;
 
 /** A file's text: UTF-8, or whichever Unicode its byte-order mark names. */
 export const decodeText = (bytes) => legacyHookDecode(bytes);
@@ -19,7 +20,9 @@ export function readTable(source, isHeader) {
     SEPARATOR_HINT,
     '',
   );
-  for (const separator of SEPARATORS) {
+  // Any separator would seem to fit a header that is all in quotes.
+  const afterQuotes = AFTER_QUOTED_CELL.exec(text)?.[1];
+  for (const separator of new Set([...(afterQuotes ?? []), ...SEPARATORS])) {
     const rows = dsvFormat(separator)
       .parseRows(text, (cells) => cells.map((cell) => cell.trim()))
       .filter((cells) => cells.some(Boolean));

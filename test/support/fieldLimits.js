@@ -55,7 +55,6 @@ const debriefWith = (fields) => ({
   ...fields,
 });
 const importedWith = (fields) => ({
-  batchId: 'b',
   from: 'fit',
   key: letters(LIMITS.id),
   ...fields,
@@ -159,7 +158,7 @@ export const FIELDS = {
       good: ['fit', 'tcx', 'gpx', 'strong', 'hevy', 'sledline'].map((from) =>
         importedWith({ from }),
       ),
-      bad: [{ from: 'other' }, { batchId: '' }, { key: letters(LIMITS.id + 1) }].map(importedWith),
+      bad: [{ from: 'other' }, { key: letters(LIMITS.id + 1) }].map(importedWith),
     }),
     debrief: orNull({
       good: [

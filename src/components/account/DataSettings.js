@@ -2,6 +2,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../../constants/routes.js';
 import { KEPT_DAYS, recentlyDeleted } from '../../domain/sync/copies.js';
+import { useLogs } from '../../hooks/useRecords.js';
+import { useShare } from '../../hooks/useShare.js';
 import { useStoreState } from '../../hooks/useStores.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import ListCard from '../kit/ListCard.js';
@@ -13,6 +15,8 @@ export default function DataSettings() {
   const navigation = useNavigation();
   const syncStatus = useSyncStatus();
   const deleted = useStoreState('records', (records) => recentlyDeleted(records).length);
+  const logs = useLogs();
+  const { shareLogs } = useShare();
   const open = (route) => () => navigation.navigate(route);
   return (
     <ListCard>
@@ -30,7 +34,23 @@ export default function DataSettings() {
         detail={deleted ? `${deleted} can be restored` : `Kept for ${KEPT_DAYS} days`}
         onPress={open(Routes.RecentlyDeleted)}
       />
+      <ListRow
+        divided
+        icon="watch"
+        title="Import"
+        detail="From a watch, Strong, Hevy or a backup"
+        onPress={open(Routes.Import)}
+      />
       <ExportRow />
+      {logs.length > 0 && (
+        <ListRow
+          divided
+          icon="grid"
+          title="Logs as a spreadsheet"
+          detail="A CSV with a row for each set"
+          onPress={() => shareLogs(logs)}
+        />
+      )}
       <ListRow
         divided
         icon="shield-checkmark"

@@ -5,6 +5,7 @@ import { Routes } from '../../constants/routes.js';
 import { blockStatus } from '../../domain/blocks/status.js';
 import { remove } from '../../domain/records/changes.js';
 import { useSave } from '../../hooks/useSave.js';
+import { useShare } from '../../hooks/useShare.js';
 import { useToday } from '../../hooks/useToday.js';
 import { countOf } from '../../utils/words.js';
 import ConfirmSheet from '../kit/ConfirmSheet.js';
@@ -15,6 +16,7 @@ export default function BlockMenu({ block, sessions, visible, onClose }) {
   const navigation = useNavigation();
   const today = useToday();
   const save = useSave();
+  const { shareBlock } = useShare();
   const [asking, setAsking] = useState(null);
   const stopAsking = () => setAsking(null);
   const open = (route, params) => navigation.navigate(route, { blockId: block.id, ...params });
@@ -60,6 +62,12 @@ export default function BlockMenu({ block, sessions, visible, onClose }) {
       title: 'Replan from today',
       detail: 'Rebuild what is left',
       onPress: () => open(Routes.GenerateAsk, { mode: 'replan' }),
+    },
+    filled && {
+      icon: 'share-outline',
+      title: 'Add to your calendar',
+      detail: 'A file with an event for each session',
+      onPress: () => shareBlock(block, sessions),
     },
     {
       icon: 'trash-outline',

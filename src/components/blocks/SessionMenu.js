@@ -9,6 +9,7 @@ import { put, remove } from '../../domain/records/changes.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useReschedule, useWholePlan } from '../../hooks/usePlanning.js';
 import { useSave } from '../../hooks/useSave.js';
+import { useShare } from '../../hooks/useShare.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
 import { useTemplateAction } from '../../hooks/useTemplates.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -34,6 +35,7 @@ export default function SessionMenu({ session, visible, unsaved, onDeleted, onCl
   const { startLog, openLog } = useOpenLog();
   const { newId } = useStores();
   const save = useSave();
+  const { shareSession } = useShare();
   const [asking, setAsking] = useState(null);
   const stopAsking = () => setAsking(null);
 
@@ -96,6 +98,12 @@ export default function SessionMenu({ session, visible, unsaved, onDeleted, onCl
         navigation.navigate(Routes.GenerateAsk, { blockId, mode: 'rewrite', sessionId }),
       ...(unsaved && UNSAVED),
       ...(!online && OFFLINE),
+    },
+    {
+      icon: 'share-outline',
+      title: 'Share as text',
+      onPress: () => shareSession(session),
+      ...(unsaved && UNSAVED),
     },
     { icon: 'trash-outline', tone: 'error', title: 'Delete session', onPress: deleteSession },
   ];

@@ -19,9 +19,11 @@ export function fitCells(count, { width, numbered, ticked }) {
   return { perLine, beside: room - perLine * (LEAST_CELL + GAP) >= LEAST_LAST_TIME - Spacing.md };
 }
 
-/** Lines of fields, the last filled out with nulls so that the columns align. */
+/** Lines of fields, the last filled out with nulls so that the columns align, unless a pace needs the room for its unit. */
 export const linesOf = (fields, perLine) =>
-  chunk(fields, perLine).map((line) => [...line, ...Array(perLine - line.length).fill(null)]);
+  chunk(fields, perLine).map((line) =>
+    line.includes('paceSecPerKm') ? line : [...line, ...Array(perLine - line.length).fill(null)],
+  );
 
 export const columnStyles = StyleSheet.create({
   line: { gap: GAP },

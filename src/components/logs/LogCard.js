@@ -27,7 +27,7 @@ function lookOf(log, library) {
   return CategoryLook[category];
 }
 
-export default function LogCard({ log, exerciseId, ticked, onPress }) {
+export default function LogCard({ log, exerciseId, ticked, onPress, children }) {
   const library = useLibrary();
   const today = useToday();
   const pending = useStoreState('records', (state) =>
@@ -40,7 +40,9 @@ export default function LogCard({ log, exerciseId, ticked, onPress }) {
     rpe && `RPE ${rpe}`,
     energy && `Energy ${energy}/5`,
     sleepHours !== null && `Slept ${formatHours(sleepHours)}`,
-    log.heartRate && `${log.heartRate} bpm`,
+    log.heartRate &&
+      !items.some((item) => item.heartRate && !item.unbroken) &&
+      `${log.heartRate} bpm`,
   ].filter(Boolean);
 
   return (
@@ -74,6 +76,7 @@ export default function LogCard({ log, exerciseId, ticked, onPress }) {
           {facts.join(' · ')}
         </AppText>
       )}
+      {children}
     </Card>
   );
 }

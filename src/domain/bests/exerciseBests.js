@@ -5,7 +5,7 @@ import { formatNumber, toStep } from '../../utils/numbers.js';
 import { fromKg, fromMetres } from '../../utils/units.js';
 import { distanceUnitOf } from '../items/describe.js';
 import { isTimedWork } from '../items/items.js';
-import { setsOf } from '../items/sets.js';
+import { effortsOf } from '../items/sets.js';
 import { timesByWork } from './fastest.js';
 import { estimateOneRepMax } from './oneRepMax.js';
 import { assistOf } from './topSet.js';
@@ -61,7 +61,7 @@ function measuresOf(exercise, { sets, ...athlete }) {
  */
 export function bestsOf(exercise, { logs, ...athlete }) {
   const sets = logs.flatMap((log) =>
-    setsOf(log)
+    effortsOf(log)
       .filter((set) => set.exerciseId === exercise.id && !set.warmUp)
       .map((set) => ({ ...set, date: log.date, logId: log.id })),
   );

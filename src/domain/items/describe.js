@@ -9,6 +9,7 @@ import { formatNumber } from '../../utils/numbers.js';
 import { formatDistance, formatLoad, formatPace, fromMetres, toMetres } from '../../utils/units.js';
 import { countOf } from '../../utils/words.js';
 import { isTimedWork, partsOf } from './items.js';
+import { asOneSet } from './sets.js';
 
 const LONGEST_TRACK_M = 1000;
 
@@ -97,6 +98,9 @@ function describeShare(sets) {
 }
 
 function describeParts(item, { library, units }) {
+  if (item.unbroken && item.sets > 1) {
+    return [...describeParts(asOneSet(item), { library, units }), `${item.sets} laps`];
+  }
   const exercise = library.get(item.exerciseId);
   const sets = item.each?.length ? item.each.map((row) => ({ ...item, ...row })) : [item];
   const timeIsTheWork = sets.every(isTimedWork);

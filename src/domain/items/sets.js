@@ -1,5 +1,6 @@
 // A session's work as the sets it is done in. Nothing else multiplies sets by rounds.
 import isEqual from 'lodash/isEqual.js';
+import sumBy from 'lodash/sumBy.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { SET_FIELDS } from '../records/workSchemas.js';
 import { partsOf } from './items.js';
@@ -42,6 +43,27 @@ export const setsOf = weakMemo((work) =>
     return reps ? [...whole, ...partOfRound(inRound(rounds), reps)] : whole;
   }),
 );
+
+/** An unbroken item's laps as the one set that they add up to. */
+export function asOneSet(item) {
+  const laps = setsInRound(item, 0);
+  const total = (field) => (laps.every((lap) => lap[field]) ? sumBy(laps, field) : null);
+  const distanceM = sumBy(laps, 'distanceM') || null;
+  return {
+    ...laps[0],
+    distanceM,
+    durationSec: total('durationSec'),
+    paceSecPerKm: null,
+    heartRate: null,
+  };
+}
+
+/** The sets as efforts, to judge speed by: a lap in the middle of a run is not one. */
+export const effortsOf = (work) =>
+  setsOf(work).flatMap((set) => {
+    if (!set.unbroken) return set;
+    return set.index === 0 ? asOneSet(set.item) : [];
+  });
 
 /** The figures and marks that a set has, without those it lacks. */
 export const figuresOf = (set) =>

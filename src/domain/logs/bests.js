@@ -2,7 +2,7 @@
 import minBy from 'lodash/minBy.js';
 import { METRICS } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
-import { setsOf } from '../items/sets.js';
+import { effortsOf } from '../items/sets.js';
 import { raceDayEquivalent } from '../race/standards.js';
 import { describeProjectionMove } from '../scoreboard/effect.js';
 import { countingEfforts, judgeItems } from '../scoreboard/efforts.js';
@@ -52,7 +52,7 @@ export function itemRemarks(log, { rows, earlier, stored, division, itemFormat }
   const { library, units } = itemFormat;
   const before = lastTimes(log, { logs: earlier, library });
   return log.items.map((item, index) => {
-    const sets = setsOf(log).filter((set) => set.item === item);
+    const sets = effortsOf(log).filter((set) => set.item === item);
     const exercise = library.get(item.exerciseId);
     const last = before[index].map((set, at) => ({
       text: describeLastTime(set, { distanceM: sets[at]?.distanceM, exercise, units }),

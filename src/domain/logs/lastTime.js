@@ -8,7 +8,7 @@ import { formatDistance, fromKg } from '../../utils/units.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { distanceUnitOf } from '../items/describe.js';
 import { completeEffort } from '../items/items.js';
-import { figuresOf, setsOf } from '../items/sets.js';
+import { effortsOf, figuresOf, setsOf } from '../items/sets.js';
 import { sessionsWith } from '../library/usage.js';
 
 const RESULTS = ['loadKg', 'assistKg', 'reps', 'distanceM', 'calories', 'durationSec'];
@@ -35,7 +35,7 @@ function isOfKind(set, { item, exercise }) {
 function lastSetsOf(item, { logs, library }) {
   const kind = { item, exercise: library.get(item.exerciseId) };
   for (const log of pastOf(logs)(item.exerciseId)) {
-    const sets = setsOf(log).filter((set) => isOfKind(set, kind));
+    const sets = effortsOf(log).filter((set) => isOfKind(set, kind));
     if (sets.length > 0) return sets;
   }
   return [];

@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import sum from 'lodash/sum.js';
 import { DIVISIONS, METRICS, STATION_CODES } from '../../data/race.js';
+import { PURPOSES } from '../../data/vocabulary.js';
 import { formatDuration, readDuration } from '../../utils/durations.js';
 import { newItem } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
@@ -12,6 +13,7 @@ import { debriefFormFrom } from './debriefForm.js';
 import { finishLog } from './logForm.js';
 import { isFullRace } from './logs.js';
 
+export const RACE_KINDS = { race: PURPOSES.race, simulation: PURPOSES.simulation };
 export const TOTAL = { key: 'total', metric: 'raceTotal', label: 'Total time' };
 /** The eight pairs of a run and its station. */
 export const LEGS = STATION_CODES.map((code, index) => [

@@ -97,9 +97,8 @@ export const PlannedSession = v.object({
 
 const SessionTemplate = v.object({ ...workoutFields, createdAt: moment });
 
-/** `batchId` is shared by everything that one import saved, and `key` tells a second import of it. */
+/** `key` tells a second import of the same activity. */
 const Imported = v.object({
-  batchId: id,
   from: v.picklist(['fit', 'tcx', 'gpx', 'strong', 'hevy', 'sledline']),
   key: text(LIMITS.id),
 });

@@ -66,6 +66,8 @@ export const Item = withRare(
     each: upTo(LIMITS.setRows, SetRow),
     plannedItemId: id,
     raceRun: whole(1, 8),
+    // Its sets are the laps of one continuous effort.
+    unbroken: v.boolean(),
   },
 );
 

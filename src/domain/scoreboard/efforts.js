@@ -6,7 +6,7 @@ import { DIVISIONS, METRIC_CODES, METRICS } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { completeEffort } from '../items/items.js';
-import { setsOf } from '../items/sets.js';
+import { effortsOf, setsOf } from '../items/sets.js';
 import { SPLIT_METRICS, timesInRace } from '../race/curves.js';
 import { estimatedEffort, estimateSec } from '../race/estimates.js';
 import { meanLapSec } from '../race/laps.js';
@@ -101,8 +101,8 @@ function assessItems(log, division) {
     const metric = metricOfExercise(item.exerciseId);
     if (!metric) return [];
     // Start-up reads every log, and outside a race one of several equal sets says it all.
-    const isUniform = !inRace && !item.each && !item.groupId;
-    const sets = isUniform ? [item] : setsOf(log).filter((set) => set.item === item);
+    const isUniform = !inRace && !item.each && !item.groupId && !item.unbroken;
+    const sets = isUniform ? [item] : effortsOf(log).filter((set) => set.item === item);
     return sets.map((set) => assessSet(set, { metric, log, division, inRace }));
   });
   if (!inRace) return items;

@@ -14,7 +14,7 @@ import { roundsBegun } from './groupForm.js';
 import { readRow } from './rows.js';
 import { distanceReading, scalesFor } from './scales.js';
 
-const IDENTITY = ['id', 'plannedItemId', 'raceRun'];
+const IDENTITY = ['id', 'plannedItemId', 'raceRun', 'unbroken'];
 
 export const setsPerRound = (entry) => readRange('sets', entry.sets).value ?? 1;
 

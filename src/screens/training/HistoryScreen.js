@@ -32,6 +32,7 @@ export default function HistoryScreen({ navigation, route }) {
     setPicking(false);
   }
   const logSession = () => navigation.navigate(Routes.LogSession);
+  const importFiles = () => navigation.navigate(Routes.Import);
 
   const filter = logs.length > 0 && (
     <Row gap="xs" style={styles.filter}>
@@ -53,6 +54,7 @@ export default function HistoryScreen({ navigation, route }) {
       <AppText variant="small" tone="secondary" align="right" style={styles.count}>
         {countOf(shown.length, 'log')}
       </AppText>
+      <RoundButton plain icon="download-outline" label="Import" onPress={importFiles} />
     </Row>
   );
 
@@ -76,6 +78,12 @@ export default function HistoryScreen({ navigation, route }) {
             message="Each session you log is kept here, with its debrief."
           >
             <AppButton icon="add" label="Log a session" onPress={logSession} />
+            <AppButton
+              kind="secondary"
+              icon="download-outline"
+              label="Import"
+              onPress={importFiles}
+            />
           </EmptyState>
         }
       />

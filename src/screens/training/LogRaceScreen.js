@@ -15,8 +15,8 @@ import PasteResultCard from '../../components/scoreboard/PasteResultCard.js';
 import TimeVerdict from '../../components/scoreboard/TimeVerdict.js';
 import { Colors, Fonts, Type } from '../../constants/theme.js';
 import { DIVISIONS } from '../../data/race.js';
-import { PURPOSES } from '../../data/vocabulary.js';
 import {
+  RACE_KINDS,
   raceFormFrom,
   readRaceForm,
   readRaceTimes,
@@ -28,7 +28,6 @@ import { usePause } from '../../hooks/usePause.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { formatDuration } from '../../utils/durations.js';
 
-const KINDS = { race: PURPOSES.race, simulation: PURPOSES.simulation };
 const DIVISION_LABELS = mapValues(DIVISIONS, 'label');
 
 export default function LogRaceScreen({ route: { params } }) {
@@ -82,7 +81,7 @@ export default function LogRaceScreen({ route: { params } }) {
       <Segments
         hideLabel
         label="Kind"
-        choices={KINDS}
+        choices={RACE_KINDS}
         value={log.purpose}
         onChange={(purpose) => setLog({ purpose })}
       />

@@ -6,6 +6,8 @@ import AppText from '../../components/kit/AppText.js';
 import Banner from '../../components/kit/Banner.js';
 import { feelSuccess } from '../../components/kit/haptics.js';
 import Later from '../../components/kit/Later.js';
+import ListCard from '../../components/kit/ListCard.js';
+import ListRow from '../../components/kit/ListRow.js';
 import LogDetailsCard from '../../components/logs/LogDetailsCard.js';
 import LogFrame from '../../components/logs/LogFrame.js';
 import UntickedSheet from '../../components/logs/UntickedSheet.js';
@@ -104,13 +106,21 @@ export default function LogSessionScreen({ navigation, route: { params } }) {
         </AppText>
       )}
       {empty && !params && (
-        <Banner
-          tone="accent"
-          icon="flag"
-          title="Race or simulation"
-          detail="A total, or splits from your result"
-          onPress={() => navigation.replace(Routes.LogRace)}
-        />
+        <ListCard>
+          <ListRow
+            icon="flag"
+            title="Race or simulation"
+            detail="A total, or splits from your result"
+            onPress={() => navigation.replace(Routes.LogRace)}
+          />
+          <ListRow
+            divided
+            icon="watch"
+            title="Import"
+            detail="From your watch, Strong or Hevy"
+            onPress={() => navigation.replace(Routes.Import)}
+          />
+        </ListCard>
       )}
       <Later>
         <LogDetailsCard log={log} minutes={form.minutes} errors={editing.errors} change={change} />

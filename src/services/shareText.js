@@ -1,0 +1,4 @@
+// Hands words to the phone's share sheet.
+import { Share } from 'react-native';
+
+export const shareText = (message) => Share.share({ message });
