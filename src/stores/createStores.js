@@ -32,7 +32,7 @@ export function createStores(services) {
     pickFiles: services.pickFiles,
     shareFile: services.shareFile,
     errors: services.errors,
-    shareText: services.shareText,
+    shareText: (text) => services.shareText(text),
     shareErrorReport: () => shareErrorReport(services),
     disclosure: services.disclosure,
     newId: services.newId,

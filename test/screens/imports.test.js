@@ -69,7 +69,7 @@ test('Cancel stops the reading', async () => {
 test('a session goes to the share sheet as words', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   const device = await open(Routes.Plan);
-  device.stores.shareText = shareText;
+  device.services.shareText = shareText;
   await pressText('Block');
   await press('Options for Intervals');
   await pressText('Share as text');

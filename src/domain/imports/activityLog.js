@@ -5,6 +5,7 @@ import { toDay } from '../../utils/days.js';
 import { toKg, toMetres } from '../../utils/units.js';
 import { shorten } from '../ai/shorten.js';
 import { isTooFast, kindOfTravel } from '../items/possible.js';
+import { nameKey } from '../library/names.js';
 import { newLog } from '../logs/logForm.js';
 import { LIMITS } from '../records/limits.js';
 import { addUp, heartRateOf, itemsOfPart, itemsOfSets } from './laps.js';
@@ -38,7 +39,9 @@ function figuresOf(set, { exercise, units, onDoubt }) {
 function itemsOfNamedSets(sets, { exerciseOf, ...reading }) {
   const runs = [];
   for (const set of sets) {
-    if (runs.at(-1)?.[0].name === set.name) runs.at(-1).push(set);
+    const above = runs.at(-1)?.[0].name;
+    if (above === set.name || (above && nameKey(above) === nameKey(set.name)))
+      runs.at(-1).push(set);
     else runs.push([set]);
   }
   const longNotes = [];

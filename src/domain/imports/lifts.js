@@ -14,17 +14,19 @@ const UNITS = [
   [/\b(m|met(er|re)s?)\b/, 'm'],
 ];
 const FIGURES = ['weight', 'reps', 'distance', 'seconds', 'rpe'];
+const LOAD_UNIT = /\s*(kg|lb)s?$/i;
 const THOUSANDS = /^[1-9]\d{0,2}([ ,.'’\u00a0\u202f])\d{3}([.,]\d+)?$/;
 
 const unitIn = (text = '') =>
   UNITS.find(([name]) => name.test(text.toLowerCase().replace('_', ' ')))?.[1];
 
 /** NaN for anything but a number. Only metres and seconds run into thousands. */
-function figureIn(text, isLarge) {
-  if (!text) return 0;
+function figureIn(cell, isLarge) {
+  if (!cell) return 0;
+  const text = cell.normalize('NFKC').replace(LOAD_UNIT, '');
   const [, mark, decimals] = THOUSANDS.exec(text) ?? [];
   const plain = (mark && (isLarge || decimals) ? text.replace(mark, '') : text).replace(',', '.');
-  return /^-?[\d.]+$/.test(plain) ? Number(plain) : NaN;
+  return /^-?[\d.]+(e[+-]?\d+)?$/i.test(plain) ? Number(plain) : NaN;
 }
 
 /** "2h 18m", "1 Std. 5 Min." or a count of seconds. */
@@ -73,7 +75,10 @@ export function readLifts(text) {
       name: cell('name'),
       note: cell('note'),
       warmUp: /^w(arm.?up)?$/i.test(cell('kind') || cell('order')),
-      weightUnit: (cell('weightUnit') && unitIn(cell('weightUnit'))) || weightUnit,
+      weightUnit:
+        LOAD_UNIT.exec(cell('weight'))?.[1].toLowerCase() ||
+        (cell('weightUnit') && unitIn(cell('weightUnit'))) ||
+        weightUnit,
       distanceUnit: (cell('distanceUnit') && unitIn(cell('distanceUnit'))) || distanceUnit,
     };
     const isLarge = { seconds: true, distance: set.distanceUnit === 'm' };
