@@ -51,6 +51,8 @@ const READINGS = {
       'Deadlift 3 × 4 | 3 rounds for time · 14 min cap [Burpees 9 reps | Dips 11 reps]',
     '2 x (700m run + station)\nStations:\n1. 300m ski\n2. 35 wall balls':
       'Run 700 m | SkiErg 300 m | Run 700 m | Wall balls 35 reps',
+    '3 rounds\n9 dips\nstraight into\n9 burpees\nstraight into\n300m run':
+      '3 rounds [Dips 9 reps | Burpees 9 reps | Run 300 m]',
   },
   rests: {
     '3 rounds\n300m ski\n9 burpees\nrest 5 min\n3 rounds\n300m row\n11 dips':
@@ -105,6 +107,7 @@ const READINGS = {
     'Farmers carry: 3 x 45 sec walk': 'Farmers carry 3 × 45 s',
     '14 HR Push Ups\n12 KB/DB Swings\n8 Back Lunges r/l':
       'Hand-release push-ups 14 reps | Kettlebell swings 12 reps | Reverse lunges 8 reps per side',
+    '“Lucky 7 Dip”\n300m ski\n9 burpees': 'SkiErg 300 m | Burpees 9 reps',
     'Engine Builder 2\n300m ski\n9 burpees': 'SkiErg 300 m | Burpees 9 reps',
   },
   figures: {
@@ -114,6 +117,9 @@ const READINGS = {
       '3 rounds [Dumbbell push press 9-6-3 reps · 40 kg | Burpees 9-6-3 reps]',
     '30 wall balls\n9 deadlifts\n♀ 4kg ball, 50kg deadlift\n♂ 6kg ball, 80kg deadlift':
       'Wall balls 30 reps · 6 kg | Deadlift 9 reps · 80 kg',
+    'Wall balls 30 reps (women) / 40 reps (men)': 'Wall balls 40 reps',
+    '300m run\n15m sled push\n(all stations at race weight)':
+      'Run 300 m | Sled push 15 m · 152 kg · race load',
     'Sled pull - 6 lengths (10m each)': 'Sled pull 6 × 10 m',
     'Deadlift\nSets 3 Reps 6 Rest 75sec\nSled push\nSets: 2\nDistance: 30m':
       'Deadlift 3 × 6 · 75 s rest | Sled push 2 × 30 m',

@@ -82,7 +82,7 @@ function readFactor(number, { exercise, amounts }) {
 
 /** The fields that a bare number sets, given its clause's `amounts` and the `values` so far. */
 export function readCount(number, context) {
-  const { exercise, units, values } = context;
+  const { exercise, values } = context;
   const { count, lead, before, after } = number;
   const setsSaid = lead === 'of' ? before.before : before;
   const followsSets =

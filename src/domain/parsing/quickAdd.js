@@ -20,12 +20,13 @@ import { startReport } from './workout/report.js';
 import { placeRests } from './workout/rests.js';
 import { FIGURE, fits, spanOf } from './workout/shapes.js';
 import { plainLines } from './workout/spelling.js';
-import { hasAmount, isWork, statementsOf } from './workout/statements.js';
+import { statementsOf } from './workout/statements.js';
 import { linesAside, readTogether } from './workout/subjects.js';
 import { tokensOf } from './workout/tokens.js';
 import { withoutTotals } from './workout/totals.js';
 import { reportUnread } from './workout/unread.js';
 import { withWindows } from './workout/windows.js';
+import { hasAmount, isWork } from './workout/works.js';
 
 const MOST_CHARACTERS = 8000;
 const MOST_LINES = 300;

@@ -1,4 +1,4 @@
-// Step 6. Gathers statements into blocks of { format, header, entries }: lists of work and rests
+// Gathers statements into blocks of { format, header, entries }: lists of work and rests
 // that are done in one way. Work under no header makes a block with an empty format. Its `section`
 // is the heading above its header, and its `heading` the last one above its work.
 import isEqual from 'lodash/isEqual.js';
@@ -13,7 +13,7 @@ import {
   worksOf,
 } from './layout.js';
 import { fits, spanOf, typedOf, WORK } from './shapes.js';
-import { idsIn, isNamed, isWork, tokensIn } from './statements.js';
+import { idsIn, isNamed, isWork, tokensIn } from './works.js';
 
 const names = (work, id) => idsIn(work).includes(id);
 const agrees = (format, more) =>
@@ -121,7 +121,8 @@ function addBreak({ opener, line }, state, next) {
   const inLine = last.line === line && next?.line === line && isWork(next);
   const { header } = state.open;
   if (opener !== 'end' && isWork(next)) {
-    if (opener === 'into' && (inLine || works.length === 1 || last.line === line)) return;
+    state.open.runsOn ||= opener === 'into' && works.length === 1 && last.line !== line;
+    if (opener === 'into' && (inLine || state.open.runsOn || last.line === line)) return;
     if (
       inLine &&
       (header?.line !== line || works.length === 1 || last.opener === 'then') &&
@@ -148,7 +149,10 @@ function addWork(work, state) {
   if (!isNamed(work) && !fits(tokens, `${WORK}|sets|repeats|laps|unclear`)) {
     const block = state.open ?? state.blocks.at(-1);
     if (block && !fits(tokens, 'load|pace'))
-      block.shared = [...(block.shared ?? []), ...work.parts];
+      block.shared = [
+        ...(block.shared ?? []),
+        ...work.parts.map((part) => ({ ...part, isLabel: true })),
+      ];
     else if (fits(tokens, 'load|pace'))
       state.report.doubt(
         work.line,

@@ -1,6 +1,6 @@
 // The work that stands under a "Warm-up" or "Cool-down" heading.
 import { fits } from './shapes.js';
-import { isBookend, isWork, tokensIn } from './statements.js';
+import { isBookend, isWork, tokensIn } from './works.js';
 
 /** Such work needs no amount, and is marked as a warm-up where a later heading shows its end. */
 export function withBookends(statements) {

@@ -9,7 +9,7 @@ import { quote, refuse } from '../refusal.js';
 import { isPaced, isSteady } from '../speeds.js';
 import { settleFigures } from './settle.js';
 import { firstOf, fits, is, typedOf } from './shapes.js';
-import { isBookend } from './statements.js';
+import { isBookend } from './works.js';
 
 const EASY_EFFORTS = ['easy', 'zone1', 'zone2'];
 const EFFORT_IN_NAME = [

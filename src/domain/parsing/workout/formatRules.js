@@ -131,6 +131,14 @@ export const HEADER_RULES = [
         ? [{ ...header, format: { ...header.format, inTurn: true } }, ...others.slice(0, -1)]
         : null,
   ],
+  [
+    '^ number times? time prose (?= of? colon? $)',
+    ifSingle((run) =>
+      run.at(-1).text === 'rounds'
+        ? format({ ...amrap(), rounds: run[0].count, capSec: Math.round(run.at(-2).sec) })
+        : null,
+    ),
+  ],
   // "5 rounds for total reps in 20 minutes" says how it is scored.
   ['(?<= format) (max|inCalories)? in time | ^ (max|inCalories) in time', timed('lengthSec')],
   [

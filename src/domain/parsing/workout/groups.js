@@ -1,4 +1,4 @@
-// Step 9. A block as items, each with the `group` that it is stored under.
+// A block as items, each with the `group` that it is stored under.
 import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
 import uniq from 'lodash/uniq.js';

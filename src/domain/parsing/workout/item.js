@@ -1,4 +1,4 @@
-// Step 7. One piece of work as an item. What cannot be read is reported, and the rest still counts.
+// One piece of work as an item. What cannot be read is reported, and the rest still counts.
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import sum from 'lodash/sum.js';

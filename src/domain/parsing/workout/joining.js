@@ -2,7 +2,7 @@
 import flow from 'lodash/flow.js';
 import { SHORTEST_RUN_M } from './naming.js';
 import { firstOf, fits, spanOf, WORK } from './shapes.js';
-import { hasAmount, isNamed, isPreparation, isWork, tokensIn } from './statements.js';
+import { hasAmount, isNamed, isPreparation, isWork, tokensIn } from './works.js';
 
 /** Whether a line with no name says more about the exercise above it. */
 function continues(work, above, { isOnly }) {
@@ -37,6 +37,7 @@ function withHeadingsAsNames(statements) {
       isWork(statement) &&
       !isNamed(statement) &&
       hasAmount(statement) &&
+      !(fits(tokensIn(statement), '^ number $') && tokensIn(statement)[0].pair) &&
       statement.line.number - heading.line.number <= 1 &&
       fits(heading.tokens, 'word') &&
       !fits(heading.tokens, 'section') &&

@@ -1,7 +1,7 @@
 // What the layout of lines says about where a list ends.
 import { choice, quote } from '../refusal.js';
 import { fits, spanOf, typedOf, WORK } from './shapes.js';
-import { isBookend, isWork, tokensIn } from './statements.js';
+import { isBookend, isWork, tokensIn } from './works.js';
 
 export const worksOf = (block) => block?.entries.filter(isWork) ?? [];
 

@@ -2,7 +2,7 @@
 import uniq from 'lodash/uniq.js';
 import { isWomens } from './settle.js';
 import { allOf, fits, WORK } from './shapes.js';
-import { hasAmount, idsIn, isWork, tokensIn } from './statements.js';
+import { hasAmount, idsIn, isWork, tokensIn } from './works.js';
 
 const WHO =
   /^\(?(?:rxd?:? )?(?:(open|pro) )?(?:(♀|women|female|ladies)|♂|men|male)s?(?: (open|pro|rx))?(?![a-z]) ?[:=-]?/;

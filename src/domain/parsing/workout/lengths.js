@@ -3,7 +3,7 @@ import omit from 'lodash/omit.js';
 import uniq from 'lodash/uniq.js';
 import { worksOf } from './layout.js';
 import { spanOf } from './shapes.js';
-import { lacksAmount } from './statements.js';
+import { lacksAmount } from './works.js';
 
 const headerWith = ({ headers }, field) => headers.find(({ format }) => field in format);
 export const noteHeader = (block, field, report) =>

@@ -6,7 +6,7 @@ import { readItem } from './item.js';
 import { worksOf } from './layout.js';
 import { noteHeader, withLengths } from './lengths.js';
 import { fits, spanOf, typedOf } from './shapes.js';
-import { hasAmount, lacksAmount, tokensIn } from './statements.js';
+import { hasAmount, lacksAmount, tokensIn } from './works.js';
 
 const USUAL_AMOUNTS = {
   reps: ['10 reps', '20 reps', 'max reps'],
@@ -91,7 +91,7 @@ export function withMembers(written, context) {
       'Which exercises is this ladder for? List them with no amounts',
     );
   }
-  if (format.workSec && !works.every(({ takes }) => takes))
+  if (format.workSec && (format.ladder || !works.every(({ takes }) => takes)))
     noteHeader(block, 'workSec', context.report);
   const [only, second] = members;
   if (format.kind === 'amrap' && only && !second && !only.work.printed && !hasFigures(only.item))

@@ -6,7 +6,7 @@ import { LIMITS } from '../../records/limits.js';
 import { choice, quote, refuse } from '../refusal.js';
 import { isSteady } from '../speeds.js';
 import { allOf, firstOf, fits, is, spanOf, typedOf } from './shapes.js';
-import { isBookend, tokensIn } from './statements.js';
+import { isBookend, tokensIn } from './works.js';
 
 const KIT = [
   [/^(db|dumbbell)s?$/, 'dumbbell'],
@@ -166,7 +166,8 @@ export function chooseExercise(work, context) {
     exercise &&
     !(anchor.loose && exercise.category === 'station') &&
     (isSteady(exercise)
-      ? exercise.id !== 'walk' && fits(tokens, 'distance|time|calories')
+      ? exercise.id === 'stretching' ||
+        (exercise.id !== 'walk' && fits(tokens, 'distance|time|calories'))
       : exercise.category === 'station');
   const isNew = !exercise || name.some(isOther) || (fits(name, 'word') && !takesAnyWord);
   return isNew ? newExercise(name, context) : variantOf(anchor, { tokens, library });

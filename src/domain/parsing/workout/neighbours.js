@@ -8,7 +8,7 @@ import { isPaced } from '../speeds.js';
 import { mayBeRecovery, mayTimeBoth } from '../work.js';
 import { addToNote } from './notes.js';
 import { firstOf, fits, spanOf, typedOf } from './shapes.js';
-import { isBookend, tokensIn } from './statements.js';
+import { isBookend, tokensIn } from './works.js';
 
 // A longer jog on a line of its own may be the cool-down.
 const LONGEST_PLAIN_RECOVERY_SEC = 180;

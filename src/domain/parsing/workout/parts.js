@@ -4,7 +4,7 @@ import omit from 'lodash/omit.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { worksOf } from './layout.js';
 import { spanOf } from './shapes.js';
-import { isWork } from './statements.js';
+import { isWork } from './works.js';
 
 const stemOf = ({ heading }) => heading?.tokens[0].text.split(/[ \d#]/)[0];
 const isTimed = ({ kind, totalSec }) => kind === 'amrap' || Boolean(totalSec);

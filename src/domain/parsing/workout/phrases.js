@@ -1,4 +1,4 @@
-// Step 3. Cuts a line's tokens into phrases of { opener, tokens, aside }. The `opener` is the role
+// Cuts a line's tokens into phrases of { opener, tokens, aside }. The `opener` is the role
 // of the mark in front, and an `aside` stood in brackets.
 import sortBy from 'lodash/sortBy.js';
 import { fits, is, placeOf, roleOf, WORK } from './shapes.js';
@@ -19,7 +19,7 @@ const SEAMS = [
   ],
   [`(?<= ${WORK} .*) with ${AMOUNT} ${LEAD} (exercise|easy)`, 'with'],
   [
-    `(?<= ^ ${AMOUNT} .* exercise [^ times at in for of number sets]*) ${AMOUNT} ${LEAD} exercise`,
+    `(?<= ^ format* ${AMOUNT} .* exercise [^ times at in for of number sets]*) ${AMOUNT} ${LEAD} exercise`,
     'comma',
   ],
   [`(?<= ^ exercise [^ exercise]* ${WORK}) exercise ${WORK}`, 'comma'],

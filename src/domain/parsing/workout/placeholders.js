@@ -2,7 +2,7 @@
 import takeWhile from 'lodash/takeWhile.js';
 import { isFigure } from './prose.js';
 import { fits } from './shapes.js';
-import { isWork } from './statements.js';
+import { isWork } from './works.js';
 
 export const isPlaceholder = ({ type, tokens }) =>
   type === 'doubt' &&

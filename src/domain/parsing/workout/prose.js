@@ -12,6 +12,7 @@ const LEFT_OPEN =
 const MANNER =
   /\b(paces?|pacing|faster|fastest|slower|harder|effort|controlled|switch\w*|alternate|swap\w*|splits?|breath\w*|drink|gels?|fuel|unbroken|should|pause|^under|^(first|middle|last|final) .* (at|easy|hard))\b/;
 const PARTLY = /\b(first|last|final|next|more|less|than|if|build\w*|progress\w*|wom[ae]n|men)\b/;
+const SHARED = /\bper (person|partner|athlete)\b|\b\d (works|rests|working|resting)\b/;
 const ADDS = /\b(add\w*|includ\w*|extra|finish|repeat|then|until)\b/;
 
 /** The "one" of "one works while one rests" is not a figure. */
@@ -41,8 +42,17 @@ function saysHow(tokens) {
   const holdsWork =
     fits(tokens, `rest|times|(?<! prose|every) ${WORK} manner* exercise`) ||
     tokens.some(({ format }) => format && !format.intervalSec);
-  return MANNER.test(text) && !ADDS.test(text) && !holdsWork && !fits(tokens, `^ ${FIGURE}`);
+  const isShare = SHARED.test(text);
+  return (
+    (isShare || (MANNER.test(text) && !fits(tokens, `^ ${FIGURE}`))) &&
+    !ADDS.test(text) &&
+    !holdsWork
+  );
 }
+
+/** "All stations at race weight" is about the whole list. */
+export const isForAll = (tokens) =>
+  tokens[0].kind === 'all' && fits(tokens, '^ . vague at word? (raceLoad|effort) $');
 
 /** Whether a sentence's only figure is a load, pace or effort for the work beside it. */
 export function qualifies(tokens) {

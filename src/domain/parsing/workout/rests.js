@@ -1,9 +1,9 @@
-// Step 8. Gives each rest its place: after a set, between rounds, or between two blocks.
+// Gives each rest its place: after a set, between rounds, or between two blocks.
 import { LIMITS } from '../../records/limits.js';
 import { addToNote } from './notes.js';
 import { isTurn } from './placeholders.js';
 import { spanOf } from './shapes.js';
-import { isWork } from './statements.js';
+import { isWork } from './works.js';
 
 // The longest rest that ends a list and is still between its rounds, by what comes next.
 const LONGEST_ROUND_REST_SEC = { header: 60, gap: 150, section: 180 };

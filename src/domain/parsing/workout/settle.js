@@ -40,7 +40,7 @@ function asLoads(token, exercise) {
   const isPounds =
     USUAL.lb.includes(heavier) ||
     token.pair.some(({ count }) => [14, 35, 53].includes(count)) ||
-    (exercise.id === 'wallBall' && heavier >= 20);
+    (exercise.equipment.includes('wallBall') && heavier >= 20);
   if (!raced && !isPounds && !USUAL.kg.includes(heavier)) {
     const typed = typedOf(token);
     refuse(

@@ -1,4 +1,4 @@
-// Step 1. Each typed line in one plain spelling, remembering where each character was typed.
+// Each typed line in one plain spelling, remembering where each character was typed.
 import { foldText } from '../../library/names.js';
 import { inDigits, WORDED_NUMBER } from '../../library/numberWords.js';
 import { LINE_BREAK } from '../lines.js';
@@ -17,9 +17,10 @@ const MARGIN = new RegExp(
 const MEN = '(?:(?:men|male|guy)s?|m|♂)';
 const WOMEN = '(?:(?:women|female|girl)s?|ladies|[fw]|♀)';
 const SEX = `(?:${MEN}|${WOMEN})(?![a-z])`;
-const LOAD = String.raw`(?:2 ?x ?)?(\d[\d.]* ?(?:kgs?|lbs?|#))`;
+const LOAD = String.raw`(?:2 ?x ?)?(\d[\d.]* ?(?:kgs?|lbs?|#|reps|cals?))`;
 const LABELLED = String.raw`(?<=^\D*(?:(?:sets|reps|rounds)\b.*)?)\b`;
 const BELL = '(?:[dk]b|dumbbell|kettlebell)s?';
+const FOR_SEX = String.raw` ?(?:(?:for )?${SEX}|\((?:for )?${SEX}\))`;
 const BETWEEN = '(?: ?[,/|;] ?| and | )';
 
 /** Each is a pattern and its replacement, applied in turn. */
@@ -69,7 +70,7 @@ const RESPELLINGS = [
   [/(?<=^\d\d?)r\b/g, ' rounds'],
   [/(?<=\d)(?: ?x| total| full| big)? +(?=(?:rounds|sets)\b)/g, ' '],
   [new RegExp(`(?<![a-z]|\\d ?)${SEX}:? ?${LOAD}${BETWEEN}${SEX}:? ?${LOAD}`, 'g'), '$1/$2'],
-  [new RegExp(`${LOAD} ?(?:for )?${SEX}${BETWEEN}${LOAD} ?(?:for )?${SEX}`, 'g'), '$1/$2'],
+  [new RegExp(`${LOAD}${FOR_SEX}${BETWEEN}${LOAD}${FOR_SEX}`, 'g'), '$1/$2'],
   [/(?<=2 ?x ?[\d.]+ ?(?:kg|lb)?s?) ?\/ ?2 ?x ?/g, '/'],
   [/\b(\d+) ?(?:l|left) ?[/+,] ?\1 ?(?:r|right)\b/g, '$1 e/s'],
   [/\b(?:r ?[/+&] ?l|l ?[/+&] ?r)\b(?! ?=)/g, 'e/s'],

@@ -1,4 +1,4 @@
-// Step 4. What each phrase of a line says. A statement has its `line` and one of these types:
+// What each phrase of a line says. A statement has its `line` and one of these types:
 //   work     one exercise: its `parts`, which are phrases, and the `remarks` for its note
 //   format   how a list is done             rest   a rest, with no `sec` for an EMOM's empty interval
 //   break    "then", which may end a list   label  "Min 1" or "Round 2"
@@ -7,8 +7,17 @@
 import partition from 'lodash/partition.js';
 import { roundsFormat } from './formatRules.js';
 import { splitPhrases } from './phrases.js';
-import { isFigure, isSentence, mentions, prescribes, qualifies, SENTENCE } from './prose.js';
+import {
+  isFigure,
+  isForAll,
+  isSentence,
+  mentions,
+  prescribes,
+  qualifies,
+  SENTENCE,
+} from './prose.js';
 import { allOf, FIGURE, firstOf, fits, is, placeOf, spanOf, WORK } from './shapes.js';
+import { hasAmount, isBookend, isNamed, isWork, tokensIn } from './works.js';
 
 const COUNT =
   '^ (section|manner)* (for? sets | number times | times number | repeats) (of|tag|manner)* $';
@@ -16,23 +25,6 @@ const LADDER =
   '^ manner* (number|reps|calories|distance|time) (of|tag|manner|inCalories|prose|vague)* $';
 const FEWEST_WORDED_REPS = 4;
 const QUALITY = 'effort|easy|raceLoad|max|inCalories|heartRate|tag|scope';
-
-export const tokensIn = ({ parts }) => parts.flatMap(({ tokens }) => tokens);
-export const idsIn = (work) =>
-  allOf(tokensIn(work), 'exercise').map(({ exerciseId }) => exerciseId);
-export const isBookend = ({ exerciseId }) => ['warmUp', 'coolDown'].includes(exerciseId);
-export const isPreparation = (work) =>
-  idsIn(work).length > 0 &&
-  idsIn(work).every((id) => ['warmUp', 'coolDown', 'mobilityFlow'].includes(id));
-export const isWork = (statement) => statement?.type === 'work';
-export const hasAmount = (work) => fits(tokensIn(work), WORK);
-/** The pair of "thrusters 43/30" is a load. */
-export const lacksAmount = (work) =>
-  !fits(
-    tokensIn(work).filter(({ pair }, index) => !pair || index === 0),
-    `(?! max) ${WORK}`,
-  );
-export const isNamed = (work) => fits(tokensIn(work), 'exercise|word');
 
 /** The exercise that a phrase may say more about. */
 function workInHand({ statements }) {
@@ -64,6 +56,8 @@ function addWords(phrase, said) {
     !fits(phrase.tokens, 'exercise')
   )
     work.parts.push(phrase);
+  else if (!work && isForAll(phrase.tokens))
+    beginWork({ ...phrase, tokens: allOf(phrase.tokens, 'raceLoad|effort') }, said);
   else if (prescribes(phrase, { besideWork: Boolean(work) }))
     said.add('doubt', { tokens: phrase.tokens, opener: phrase.opener });
   else addRemark(phrase, said);

@@ -1,4 +1,4 @@
-// Step 5. Reads the lines together: amounts find the name above them, a name with no amount may be
+// Reads the lines together: amounts find the name above them, a name with no amount may be
 // a heading, and what stands under "Scaling:" or "Or" is not more work.
 import { withBookends } from './bookends.js';
 import { withAmountsJoined } from './joining.js';
@@ -12,11 +12,12 @@ import {
   isWork,
   lacksAmount,
   tokensIn,
-} from './statements.js';
+} from './works.js';
 
 const HIGHEST_TITLE_NUMBER = 20;
 const FORFEIT = /\b(penalty|forfeit|(each|every|per) (break|drop|miss|no.rep))/;
 
+const isQuoted = ({ text }) => /^["“][^"”]*["”]$/.test(text);
 const isBare = (work) => !fits(tokensIn(work), `${FIGURE}|max`);
 const asType = (type, work) => ({
   type,
@@ -24,10 +25,12 @@ const asType = (type, work) => ({
   tokens: [...tokensIn(work), ...work.remarks],
 });
 
-/** The lines of another version of the workout, or of advice under its own heading. */
+/** A title in quotes, another version of the workout, or advice under its own heading. */
 export function linesAside(lines) {
   const aside = new Set();
   lines.forEach((line, index) => {
+    if (line.isFirst && isQuoted(line) && lines.length > 1 && !fits(line.tokens, 'format'))
+      aside.add(line);
     const heads = fits(line.tokens, '^ (advice (advice|word|plus)* | dash? or dash?) colon? $');
     if (
       !heads ||
@@ -74,9 +77,12 @@ function isHeading(work, { before, after }) {
       (isInBrackets || (headsList && !isLettered)) && isNext && (!isWork(next) || hasAmount(next))
     );
   }
-  if (!isBare(work)) return false;
-  if (headsList || /^\s*(#|\*\*)/.test(work.line.typed) || /^["“].*["”]$/.test(work.line.text))
-    return true;
+  if (
+    !isBare(work) ||
+    (fits(work.line.tokens, '(prose|verb) .* stop $') && !fits(work.line.tokens, FIGURE))
+  )
+    return false;
+  if (headsList || /^\s*(#|\*\*)/.test(work.line.typed) || isQuoted(work.line)) return true;
   if (idsIn(work).includes('warmUp')) return true;
   // "Run and wall balls" is one heading.
   const above = before.filter(
@@ -133,7 +139,7 @@ function settleBare(work, { before, after }) {
       labelled.parts.push({ ...work.parts[0], opener: 'comma', isLabel: true });
     return { ...asType('heading', work), subject: !isPreparation(work) && work };
   }
-  if (!isBare(work) || idsIn(work).length > 0) return work;
+  if (!isBare(work) || idsIn(work).length > 0 || !isNamed(work)) return work;
   const header = before.findLast(({ type }) => ['format', 'heading'].includes(type));
   if (header?.type !== 'format' || work.line.gap > 1) return asType('remark', work);
   if (

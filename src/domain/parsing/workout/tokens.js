@@ -1,4 +1,4 @@
-// Step 2. A plain line as tokens, with each series, rest, format and alternative fused into one.
+// A plain line as tokens, with each series, rest, format and alternative fused into one.
 import { refuse } from '../refusal.js';
 import { isSteady } from '../speeds.js';
 import { buildGrammar, tokenise } from '../tokenise.js';
@@ -7,10 +7,10 @@ import { REST_RULES } from './restRules.js';
 import { seriesRules, twinRules } from './series.js';
 import { allOf, FIGURE, fits, fuse, is, placeOf, spanOf, WORK } from './shapes.js';
 import { LONGEST_LINE } from './spelling.js';
-import { isBookend } from './statements.js';
 import { WORKOUT_RULES } from './vocabulary.js';
 import { WINDOW_RULES } from './windows.js';
 import { classOf } from './wordClasses.js';
+import { isBookend } from './works.js';
 
 const GRAMMAR = buildGrammar(WORKOUT_RULES);
 
@@ -106,6 +106,10 @@ const nameRules = ([first]) => [
   [
     `(?<= ${WORK}) (tag|word) or (?= (tag|word|manner)* exercise)`,
     (run, { after }) => (/s$/.test(run[0].text) && !after.equipment ? null : { type: 'detail' }),
+  ],
+  [
+    `(?<= ^ ${WORK}) prose (?= exercise)`,
+    ([{ text }]) => (/^(final|more)$/.test(text) ? { type: 'manner' } : null),
   ],
   // The last word of "Farmers carry: 3 x 40s walk" is not another exercise.
   [

@@ -1,7 +1,7 @@
 // Work that only names or sums up what follows it, and would be counted twice.
 import takeWhile from 'lodash/takeWhile.js';
 import { spanOf } from './shapes.js';
-import { isBookend, isNamed, tokensIn } from './statements.js';
+import { isBookend, isNamed, tokensIn } from './works.js';
 
 const AMOUNTS = ['exerciseId', 'sets', 'reps', 'distanceM', 'durationSec'];
 const TITLE = /\b(test|challenge|workout|session|day|benchmark)\b/;

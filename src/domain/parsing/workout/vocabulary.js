@@ -191,7 +191,7 @@ const LABELS = [
 // Figures that say how to do the work, and have no field. They stay in a note, as typed.
 const DETAILS = words(
   'detail',
-  String.raw`${SOME}[ -]?(?:inch(?:es)?(?![ -]?worm)|cm|in(?! ?\w)|in(?= box))(?: box)?, ${SOME}[ -]?(?:ft|foot|m|') target,
+  String.raw`${SOME}[ -]?(?:inch(?:es)?(?![ -]?worm)|cm|in(?! ?\w)|in(?= box))(?: box)?, ${SOME}[ -]?(?:ft|foot|m|') target, to (?:an? )?(?:10/9|9/10|8|9|10)[ -]?(?:ft|feet|foot)(?: target)?,
   ${SOME} ?(?:spm|rpm|s/m|watts?|w(?![/ ])|rir|reps? in reserve|km/?h|kph|mph), \d+-\d+ ?bpm,
   (?:damper|level|resistance|rpm|spm|rir|incline|cadence|stroke rate|rate|hr|heart rate)(?: setting| at| of| below| under| above|:)? ?[<>]?${SOME}(?: ?%| ?bpm)?,
   ${SOME} ?%(?: ?- ?\d+%)? (?:of )?(?:your )?(?:(?:max )?(?:effort|intensity|hr|heart rate|speed|pace)(?: ?max)?|mhr|ftp|incline|gradient|grade|body ?weight|bw),

@@ -16,7 +16,7 @@ const CLASSES = {
   // Opens a remark whose figures are not work to do.
   advice: `goal goals target aim aiming score scoring scale scaled scaling sub substitute swap
     alternative alternatively option options modify modification modifications tip tips focus stimulus
-    strategy purpose objective intent note notes equipment compare post record if beginner beginners
+    strategy purpose objective intent note notes equipment kit compare post record if beginner beginners
     intermediate advanced elite wear duration level why cue cues pacing`,
   // Heads a part of a session.
   section: `main workout wod metcon session strength conditioning condition core accessory accessories

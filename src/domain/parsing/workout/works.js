@@ -1,0 +1,19 @@
+// What can be told about a statement of work from its tokens.
+import { allOf, fits, WORK } from './shapes.js';
+
+export const tokensIn = ({ parts }) => parts.flatMap(({ tokens }) => tokens);
+export const idsIn = (work) =>
+  allOf(tokensIn(work), 'exercise').map(({ exerciseId }) => exerciseId);
+export const isBookend = ({ exerciseId }) => ['warmUp', 'coolDown'].includes(exerciseId);
+export const isPreparation = (work) =>
+  idsIn(work).length > 0 &&
+  idsIn(work).every((id) => ['warmUp', 'coolDown', 'mobilityFlow'].includes(id));
+export const isWork = (statement) => statement?.type === 'work';
+export const hasAmount = (work) => fits(tokensIn(work), WORK);
+/** The pair of "thrusters 43/30" is a load. */
+export const lacksAmount = (work) =>
+  !fits(
+    tokensIn(work).filter(({ pair }, index) => !pair || index === 0),
+    `(?! max) ${WORK}`,
+  );
+export const isNamed = (work) => fits(tokensIn(work), 'exercise|word');
