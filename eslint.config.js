@@ -43,11 +43,11 @@ const DOMAIN_LAYERS = [
   'raceDay',
   'timer',
   'suggestions',
-  'imports',
   'exports',
   'chat',
   'drafts',
   'sync',
+  'imports',
 ];
 
 const only = (folders) => ({

@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { expect } from 'expect';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import * as v from 'valibot';

@@ -37,7 +37,7 @@ export function debriefMean(logs, field) {
  * `count` is every session logged in the week. `done` is how many of those `planned` for it have been
  * logged, and `extra` how many of its sessions answer no plan.
  */
-export function summariseWeek({ logs = [], sessions = [], isLogged, isPlanned }) {
+function summariseWeek({ logs = [], sessions = [], isLogged, isPlanned }) {
   return {
     rpe: debriefMean(logs, 'rpe'),
     energy: debriefMean(logs, 'energy'),

@@ -9,7 +9,7 @@ import { isFinished } from './ticks.js';
 const ROWS_OPEN = 12;
 const ROWS_AROUND = 3;
 
-export const filledFields = (entry) =>
+const filledFields = (entry) =>
   ROW_FIELDS.filter((field) =>
     rowsOf(entry).some(({ stored, text }) => field in stored || field in text),
   );
