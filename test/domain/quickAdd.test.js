@@ -127,6 +127,10 @@ const QUESTIONS = {
   'AMRAP:\n10 burpees\n200m run': { '20 min': 'AMRAP 20 min [Burpees 10 reps | Run 200 m]' },
   '3 rounds\n500m run\nDevil press': { '10 reps': '3 rounds [Run 500 m | Devil press 10 reps]' },
   '9 dips\n9 burpees\nRepeat': { '3 times': '3 rounds [Dips 9 reps | Burpees 9 reps]' },
+  '24 min run:\n4 min jog\n1 min walk': {
+    Repeated: 'AMRAP 24 min [Run 4 min | Walk 60 s]',
+    'Once, after it': 'Run 24 min | Run 4 min | Walk 60 s',
+  },
   '12 thrusters (40/30)': { '40/30 kg': 'Thrusters 12 reps · 40 kg' },
 };
 for (const [text, answers] of Object.entries(QUESTIONS)) {

@@ -84,6 +84,9 @@ const READINGS = {
       'Every 3 min × 8 [Row 25 cal | Burpees 25 reps]',
     'EMOM 12\nMin 1 - 14 wall balls\nMin 2 - 9 burpees':
       'EMOM 12 min [Wall balls 14 reps | Burpees 9 reps]',
+    '6 rounds\nMin 1: 9 dips\nMin 2: 9 burpees\nMin 3: rest':
+      'EMOM 18 min [Dips 9 reps | Burpees 9 reps]',
+    '50 min bike. Or: 1k row, then 3 min AMRAP of dips': 'Bike 50 min',
     'Every 3 min x 3\nDeadlift 6-4-2': 'Every 3 min × 3 [Deadlift 6-4-2 reps]',
     '24-16-8\nWall balls\n9-6-3\nBurpees\n*300m run after each round':
       '3 rounds [Wall balls 24-16-8 reps | Burpees 9-6-3 reps | Run 300 m]',
@@ -108,6 +111,8 @@ const READINGS = {
     '14 HR Push Ups\n12 KB/DB Swings\n8 Back Lunges r/l':
       'Hand-release push-ups 14 reps | Kettlebell swings 12 reps | Reverse lunges 8 reps per side',
     '“Lucky 7 Dip”\n300m ski\n9 burpees': 'SkiErg 300 m | Burpees 9 reps',
+    'Dips x 9\nRing or TRX Row x 11': 'Dips 9 reps | Inverted row 11 reps',
+    'Sled pull: 3x15m\nWall Ball Skill (calm): 2x12': 'Sled pull 3 × 15 m | Wall balls 2 × 12',
     'Engine Builder 2\n300m ski\n9 burpees': 'SkiErg 300 m | Burpees 9 reps',
   },
   figures: {

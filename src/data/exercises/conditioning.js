@@ -21,7 +21,7 @@ export const CONDITIONING = {
   },
   airBike: {
     name: 'Air bike',
-    aliases: ['assault bike', 'echo bike', 'fan bike'],
+    aliases: ['assault bike', 'echo bike', 'fan bike', 'Airdyne'],
     cue: 'Push and pull the handles and hold one cadence throughout.',
     measure: 'time',
     fields: COVERED,

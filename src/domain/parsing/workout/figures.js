@@ -68,6 +68,10 @@ const MARKS = {
 
 /** Whether the reader of plain amounts has a use for this link or tag. */
 function qualifies(token, { before, after, tokens, exercise }) {
+  // In "lunges @ 25 yards" the sign only parts the name from its one amount.
+  if (token.kind === 'at' && is(before, 'name') && is(after, 'distance|time') && !after.twoPart) {
+    return tokens.filter(isAmount).length > 1;
+  }
   if (token.kind === 'on') return is(after, 'time');
   if (token.kind === 'with')
     return is(after, 'load|pace|number') || (isAmount(after) && tokens.filter(isAmount).length > 1);

@@ -30,17 +30,24 @@ function continues(work, above, { isOnly }) {
 function withHeadingsAsNames(statements) {
   const named = [];
   for (const statement of statements) {
-    const place = named.findLastIndex(({ type }) => type !== 'remark');
+    const opening = named.findIndex(({ line }) => line === statement.line);
+    const opensLine =
+      named[opening]?.type === 'remark' &&
+      named.slice(opening).every(({ type }) => type === 'remark') &&
+      statement.opener === 'colon' &&
+      fits(named[opening].tokens, 'exercise');
+    const place = opensLine ? opening : named.findLastIndex(({ type }) => type !== 'remark');
     const heading = named[place];
     const isName =
-      heading?.type === 'heading' &&
+      (opensLine ||
+        (heading?.type === 'heading' &&
+          fits(heading.tokens, 'word') &&
+          !fits(heading.tokens, 'section'))) &&
       isWork(statement) &&
       !isNamed(statement) &&
       hasAmount(statement) &&
       !(fits(tokensIn(statement), '^ number $') && tokensIn(statement)[0].pair) &&
       statement.line.number - heading.line.number <= 1 &&
-      fits(heading.tokens, 'word') &&
-      !fits(heading.tokens, 'section') &&
       !fits(tokensIn(statement), 'pace|effort|easy | time .* (manner|rpe)') &&
       !(firstOf(tokensIn(statement), 'distance')?.distanceM >= SHORTEST_RUN_M);
     if (!isName) {

@@ -41,6 +41,17 @@ function withWindows(block, report) {
   };
 }
 
+/** Rounds of "Min 1" and "Min 2" are an EMOM, though nothing calls them one. */
+function withMinutes(block) {
+  const { kind, rounds } = block.format;
+  const isByMinute = worksOf(block).every(
+    ({ label }) => label?.type === 'slot' && !label.sec && label.text.includes('min'),
+  );
+  return rounds && !kind && isByMinute
+    ? { ...block, format: { ...block.format, kind: 'emom', intervalSec: 60 } }
+    : block;
+}
+
 /** "AMRAP 25 min" above "5 rounds of" is five rounds in that time, and not five AMRAPs. */
 function withRoundsInside(block) {
   const [timed, counted] = [headerWith(block, 'kind'), headerWith(block, 'rounds')];
@@ -77,7 +88,7 @@ function withTimeOff(block, report) {
 }
 
 export const withLengths = (block, report) =>
-  [withLength, withWindows, withRoundsInside, withTimeOff].reduce(
+  [withMinutes, withLength, withWindows, withRoundsInside, withTimeOff].reduce(
     (read, step) => step(read, report),
     block,
   );

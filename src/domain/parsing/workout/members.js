@@ -53,7 +53,8 @@ export function askAmounts(members, report) {
       work.printed ||
       work.needsNoAmount ||
       hasFigures(item) ||
-      exercise.category === 'mobility'
+      exercise.category === 'mobility' ||
+      exercise.id === 'strides'
     )
       continue;
     const name = spanOf(work.parts[0].tokens);

@@ -135,7 +135,10 @@ function impliedExercise(work, { library, implied }) {
 export function chooseExercise(work, context) {
   const { library } = context;
   const tokens = tokensIn(work);
-  if (work.printed) return { exercise: library.get(tokens[0].exerciseId), name: [tokens[0]] };
+  if (work.printed) {
+    const exact = firstOf(tokens, 'exercise');
+    return { exercise: library.get(exact.exerciseId), name: [exact] };
+  }
   const named = allOf(tokens, 'exercise').filter((token) => !isBookend(token));
   // A sprint for calories is on a machine.
   const loose = named.find(({ exerciseId }) => exerciseId !== 'run' || !fits(tokens, 'calories'));

@@ -10,7 +10,7 @@ const LEFT_OPEN =
   /^(your|any|1|choose|pick) |choice|weakest|^(workout |hyrox )?(station|movement)$/;
 // A figure beside these says how to do the work, unless it adds to it.
 const MANNER =
-  /\b(paces?|pacing|faster|fastest|slower|harder|effort|controlled|switch\w*|alternate|swap\w*|splits?|breath\w*|drink|gels?|fuel|unbroken|should|pause|^under|^(first|middle|last|final) .* (at|easy|hard))\b/;
+  /\b(paces?|pacing|faster|fastest|slower|harder|effort|controlled|switch\w*|alternate|swap\w*|splits?|breath\w*|drink|gels?|fuel|unbroken|should|pause|^under|^(first|middle|last|final) .* (at|@ rpe|easy|hard)|^like)\b/;
 const PARTLY = /\b(first|last|final|next|more|less|than|if|build\w*|progress\w*|wom[ae]n|men)\b/;
 const SHARED = /\bper (person|partner|athlete)\b|\b\d (works|rests|working|resting)\b/;
 const ADDS = /\b(add\w*|includ\w*|extra|finish|repeat|then|until)\b/;
@@ -27,7 +27,11 @@ export function mentions({ tokens, opener, closer }, { afterProse }) {
   if (!fits(tokens, 'word') || fits(tokens, `times|sets | ^ ${WORK}`)) return false;
   const runsOn =
     closer === 'tail' && fits(tokens, '^ word') && (!fits(tokens, 'exercise') || opener === 'stop');
-  return runsOn || (!fits(tokens, `(?! max) ${WORK}`) && (opener === 'stop' || afterProse));
+  return (
+    runsOn ||
+    fits(tokens, '^ [^ word exercise]+ (on|with|in) manner* word') ||
+    (!fits(tokens, `(?! max) ${WORK}`) && (opener === 'stop' || afterProse))
+  );
 }
 
 /** "Your weakest station" leaves the exercise to the athlete. */
@@ -76,7 +80,7 @@ export function prescribes(phrase, { besideWork }) {
   return (
     (!aside && !besideWork && PRESCRIBES.test(spanOf(tokens).text)) ||
     fits(tokens, 'number exercise | ^ repeat') ||
-    /\b(equal|same) ?distance/.test(spanOf(tokens).text) ||
+    /\b(equal|same) ?dist/.test(spanOf(tokens).text) ||
     leavesOpen(phrase, { besideWork })
   );
 }

@@ -43,7 +43,7 @@ const RESPELLINGS = [
   [WORDED_NUMBER, (words) => inDigits(words)],
   [/\bhr(?=[ -](?:push|press|burpee))/g, 'hand-release'],
   [/\bs2oh?\b/g, 'stoh'],
-  [/\bequal(?= jog)/g, 'same distance'],
+  [/\bequal(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
   // "Sets: 4 Reps: 8" has each unit in front.
   [new RegExp(`${LABELLED}reps:? (?=\\d[\\d-]* ?(?:m|s|sec\\w*|min\\w*|cals?)\\b)`, 'g'), ''],
   [
@@ -100,7 +100,12 @@ function respell({ text, spans }, [pattern, replacement]) {
     const after = match.index + match[0].length;
     const span = { start: spans[match.index].start, end: spans[after - 1].end };
     respelt.text += text.slice(done, match.index) + written;
-    respelt.spans.push(...spans.slice(done, match.index), ...Array(written.length).fill(span));
+    respelt.spans.push(
+      ...spans.slice(done, match.index),
+      ...(written === match[0]
+        ? spans.slice(match.index, after)
+        : Array(written.length).fill(span)),
+    );
     done = after;
   }
   return { text: respelt.text + text.slice(done), spans: respelt.spans.concat(spans.slice(done)) };

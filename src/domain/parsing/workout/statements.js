@@ -251,12 +251,13 @@ export function statementsOf(line, tokens) {
     statements,
     add: (type, fields) => statements.push({ ...fields, type, line }),
   };
-  // Advice runs to the end of the bracket or sentence that it opens, and so does prose.
+  // Advice runs to the end of the bracket or sentence that it opens, and so does prose. Another
+  // version of the workout runs to the end of the line.
   let voice = null;
   for (const written of splitPhrases(tokens)) {
     const { opener, aside } = written;
     if (
-      opener === 'stop' ||
+      (opener === 'stop' && !voice?.isAlternative) ||
       (voice?.aside && (!aside || opener === 'open')) ||
       (opener === 'colon' && !voice?.advises)
     )
@@ -266,11 +267,15 @@ export function statementsOf(line, tokens) {
     if (phrase.tokens.length === 0) continue;
 
     const advises =
-      fits(phrase.tokens, '^ (manner|word|section|with|at|in)? (advice|or)') &&
+      fits(phrase.tokens, '^ ((manner|word|section|with|at|in)? advice | manner? or)') &&
       !fits(phrase.tokens, '^ advice .* format');
     const opens = opener === 'open' || opener === 'stop' || !statements.some(isWork);
     if (fits(phrase.tokens, '^ note')) addRemark(phrase, said);
-    else if (fits(phrase.tokens, '^ format $') && phrase.tokens[0].format.capSec)
+    else if (
+      fits(phrase.tokens, '^ format $') &&
+      phrase.tokens[0].format.capSec &&
+      !phrase.tokens[0].format.kind
+    )
       addPhrase(phrase, said);
     else if (advises || voice?.advises) addRemark(phrase, said);
     else if (voice && !fits(phrase.tokens, '^ (format (?! tag)|rest)')) addWords(phrase, said);
@@ -280,7 +285,8 @@ export function statementsOf(line, tokens) {
       (aside &&
         fits(phrase.tokens, '^ prose | word .* (every|scope|prose)') &&
         !fits(phrase.tokens, 'format|rest'));
-    if (opens && (advises || isProse)) voice ??= { advises, aside };
+    if (opens && (advises || isProse))
+      voice ??= { advises, aside, isAlternative: fits(phrase.tokens, '^ or') };
   }
   // The "then" of a sentence ends no list.
   const isCue =

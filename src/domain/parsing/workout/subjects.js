@@ -188,7 +188,14 @@ function withSubjects(statements) {
         statement.follows &&
         tokensIn(other)[0].start < tokensIn(statement)[0].start,
     );
-    const named = onLine ?? subject;
+    // Unread words in front of it may have named another exercise.
+    const followsWords = statements.some(
+      ({ type, line, tokens }) =>
+        type === 'doubt' &&
+        line === statement.line &&
+        tokens[0].start < tokensIn(statement)[0].start,
+    );
+    const named = onLine ?? (followsWords ? null : subject);
     const [exerciseId, other] = named ? idsIn(named) : [];
     return { ...statement, previousId, subjectId: other ? undefined : exerciseId };
   });

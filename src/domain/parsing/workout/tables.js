@@ -14,7 +14,7 @@ const UNITS = [
   [/\bmin/, 'min'],
   [/\b(s|secs?|seconds)\b/, 'sec'],
 ];
-const NAME = /^(exercise|movement|lift|station|activity)s?$/;
+const NAME = /^(exercise|movement|lift|station|activity|work)s?$/;
 const BARE = /^[\d.,]+(?: ?[-/] ?[\d.,]+)*(?=$| (?:each|per)|\/[a-z])/;
 const TIME = /^[\d.:-]+ ?(?:s|sec\w*|min\w*)?$/;
 

@@ -73,7 +73,7 @@ const listRules = (library) => [
   [`(?<! exercise|${WORK}) open ${INSIDE} close (times number | format)`, circuit],
   ['(number times)? distance exercise (stroke|slash|plus) word', bothSleds],
   [
-    'exercise ((comma exercise)* comma? or (manner|word|tag)* exercise | (stroke|slash) exercise)+',
+    'exercise ((comma exercise)* comma? or (manner|word|tag)* exercise | stroke manner* exercise | slash exercise)+',
     alternatives(library),
   ],
 ];
@@ -104,12 +104,17 @@ const nameRules = ([first]) => [
     ([{ text }]) => (text === 'erg' ? { type: 'exercise', exerciseId: 'row', kept: true } : null),
   ],
   [
-    `(?<= ${WORK}) (tag|word) or (?= (tag|word|manner)* exercise)`,
+    `(?<= ^|${WORK}) (tag|word) or (?= (tag|word|manner)* exercise)`,
     (run, { after }) => (/s$/.test(run[0].text) && !after.equipment ? null : { type: 'detail' }),
   ],
   [
     `(?<= ^ ${WORK}) prose (?= exercise)`,
     ([{ text }]) => (/^(final|more)$/.test(text) ? { type: 'manner' } : null),
+  ],
+  // "800m run with walk breaks" is one exercise.
+  [
+    `(?<= ${WORK} .* with (word|manner)*) exercise (?! .* ${WORK})`,
+    ([{ exerciseId }]) => (exerciseId === 'walk' ? { type: 'manner' } : null),
   ],
   // The last word of "Farmers carry: 3 x 40s walk" is not another exercise.
   [

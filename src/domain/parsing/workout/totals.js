@@ -1,6 +1,7 @@
 // Work that only names or sums up what follows it, and would be counted twice.
 import takeWhile from 'lodash/takeWhile.js';
-import { spanOf } from './shapes.js';
+import { choice } from '../refusal.js';
+import { firstOf, fits, spanOf, typedOf } from './shapes.js';
 import { isBookend, isNamed, tokensIn } from './works.js';
 
 const AMOUNTS = ['exerciseId', 'sets', 'reps', 'distanceM', 'durationSec'];
@@ -37,6 +38,24 @@ function isTitle({ work, item }, later) {
   );
 }
 
+/** "40 min run:" above a list may be how long that list goes on. */
+function askIfHeader({ work, item }, later, report) {
+  const { line } = work;
+  if (
+    !item.durationSec ||
+    item.sets ||
+    item.warmUp ||
+    !fits(line.tokens, 'colon $') ||
+    later.length < 2
+  )
+    return;
+  const length = typedOf(firstOf(tokensIn(work), 'time') ?? spanOf(line.tokens));
+  report.doubt(line, 'Is the list below repeated for that long?', [
+    choice('Repeated', spanOf(line.tokens), `AMRAP ${length}`),
+    choice('Once, after it', line.tokens.at(-1), ''),
+  ]);
+}
+
 export function withoutTotals(blocks, report) {
   const all = blocks.flatMap(({ members }) => members);
   return blocks.map((block) => ({
@@ -46,6 +65,7 @@ export function withoutTotals(blocks, report) {
         isTotal(member, block.members.slice(index + 1)) ||
         (member === all[0] && !block.header && isTitle(member, all.slice(1)));
       if (repeats) report.note(spanOf(member.work.line.tokens));
+      else askIfHeader(member, block.members.slice(index + 1), report);
       return !repeats;
     }),
   }));
