@@ -83,8 +83,8 @@ service cloud.firestore {
       }
       function fitsProfile(data) {
         return holdsOnly(data, ['displayName', 'weightUnit', 'distanceUnit', 'division', 'raceDate',
-              'racesDone', 'lifting', 'aiConsentAt', 'planPrefs', 'onboardedAt', 'createdAt',
-              'aiWithdrawnAt', 'olderLogsDivision'])
+              'racesDone', 'lifting', 'aiConsentAt', 'planPrefs', 'partner', 'raceChoices',
+              'onboardedAt', 'createdAt', 'aiWithdrawnAt', 'olderLogsDivision'])
           && nameUpTo(data.displayName, 60)
           && data.weightUnit in ['kg', 'lb']
           && data.distanceUnit in ['km', 'mi']
@@ -95,6 +95,15 @@ service cloud.firestore {
           && (data.get('lifting', null) == null || data.lifting in ['new', 'some', 'years'])
           && (data.get('aiConsentAt', null) == null || isMoment(data.aiConsentAt))
           && (data.get('planPrefs', null) == null || data.planPrefs is map)
+          && (data.get('partner', null) == null || data.partner is map)
+          && (data.get('raceChoices', null) == null || (data.raceChoices.keys().hasOnly(['raceDate',
+              'basis', 'typedSec', 'startMinute'])
+            && (data.raceChoices.get('raceDate', null) == null || isDay(data.raceChoices.raceDate))
+            && data.raceChoices.basis in ['projection', 'goal', 'typed']
+            && (data.raceChoices.get('typedSec', null) == null || whole(data.raceChoices.typedSec,
+              1, 86400))
+            && (data.raceChoices.get('startMinute',
+              null) == null || whole(data.raceChoices.startMinute, 0, 1439))))
           && isMoment(data.onboardedAt)
           && isMoment(data.createdAt)
           && (data.get('aiWithdrawnAt', null) == null || isMoment(data.aiWithdrawnAt))
@@ -205,7 +214,7 @@ service cloud.firestore {
       function fitsLoggedSessions(data) {
         return holdsOnly(data, ['purpose', 'minutes', 'intensity', 'items', 'groups', 'date',
               'plannedSessionId', 'title', 'type', 'source', 'division', 'debrief', 'startedAt',
-              'elapsedSec', 'heartRate', 'imported', 'createdAt'])
+              'elapsedSec', 'heartRate', 'imported', 'aim', 'createdAt'])
           && (!('purpose' in data) || data.purpose in ['training', 'test', 'simulation', 'race'])
           && (data.get('minutes', null) == null || whole(data.minutes, 1, 600))
           && (data.get('intensity', null) == null || data.intensity in ['easy', 'moderate', 'hard'])
@@ -233,6 +242,9 @@ service cloud.firestore {
           && (data.get('imported', null) == null || (data.imported.keys().hasOnly(['from', 'key'])
             && data.imported.from in ['fit', 'tcx', 'gpx', 'strong', 'hevy', 'sledline']
             && (!('key' in data.imported) || textUpTo(data.imported.key, 200))))
+          && (!('aim' in data) || (data.aim.keys().hasOnly(['planSec', 'goalSec'])
+            && whole(data.aim.planSec, 1, 86400)
+            && whole(data.aim.goalSec, 1, 86400)))
           && isMoment(data.createdAt);
       }
 

@@ -1,4 +1,4 @@
-// The scoreboard mid-block, with nothing timed, for a Doubles pair on race day, and after a race.
+// The scoreboard mid-block, with nothing timed, for a Doubles pair, and after a race.
 import { put } from '../../src/domain/records/changes.js';
 import { addDays, listDays, toDay } from '../../src/utils/days.js';
 import { effort, effortLog, raceLog } from '../athletes/efforts.js';
@@ -94,13 +94,12 @@ const nothingTimed = {
   },
 };
 
-const doublesRaceDay = {
+const doubles = {
   open: () =>
-    athlete({ division: 'doublesMixed', weightUnit: 'lb', raceDate: ago(0) }, [
+    athlete({ division: 'doublesMixed', weightUnit: 'lb' }, [
       effortLog(ago(9), [effort('sledPush', 170)]),
     ]),
   async tour({ page, shot }) {
-    await shot('today-race-day');
     await tab(page, 'Progress').click();
     await button(page, /^Row baseline/).scrollIntoViewIfNeeded();
     await shot('table-doubles');
@@ -127,4 +126,4 @@ const afterTheRace = {
   },
 };
 
-export default [midBlock, onAPlan, onlyRuns, nothingTimed, doublesRaceDay, afterTheRace];
+export default [midBlock, onAPlan, onlyRuns, nothingTimed, doubles, afterTheRace];

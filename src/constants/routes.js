@@ -18,15 +18,23 @@ export const Routes = {
   RecentlyDeleted: 'RecentlyDeleted',
   PlanCheck: 'PlanCheck', // { blockId }
   SessionEditor: 'SessionEditor', // { blockId, sessionId?, date?, templateId? }
-  GenerateAsk: 'GenerateAsk', // { blockId, mode?, sessionId? }
+  GenerateAsk: 'GenerateAsk', // { blockId, mode?, sessionId? } or { mode, startDate? }
   Generation: 'Generation', // { blockId }
 
   LogSession: 'LogSession', // { plannedSessionId? }, { date }, { testMetric }, { workoutId } or { logId }
-  LogRace: 'LogRace', // { plannedSessionId? }, { workoutId } or { logId }
+  LogRace: 'LogRace', // { plannedSessionId?, date?, thenReview? }, { workoutId } or { logId }
   Timer: 'Timer',
   History: 'History', // { exerciseId? }
   Patterns: 'Patterns',
   Metric: 'Metric', // { metric }
+
+  RacePlan: 'RacePlan',
+  RacePicture: 'RacePicture',
+  RaceChecklist: 'RaceChecklist',
+  Shares: 'Shares',
+  RaceReview: 'RaceReview', // { logId }
+  RaceCompare: 'RaceCompare', // { logId }
+  NextGoal: 'NextGoal', // { logId }
 
   ExerciseDetail: 'ExerciseDetail', // { exerciseId }
   Import: 'Import',

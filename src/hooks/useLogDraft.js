@@ -15,16 +15,17 @@ import { useToday } from './useToday.js';
 
 /**
  * `formFrom(log, planned)` opens the form, given the planned session of a new log, and `readForm`
- * reads it. Its `errors` and `problem` are shown from the first attempt to save.
+ * reads it. Its `errors` and `problem` are shown from the first attempt to save. `onSaved(log)`
+ * leaves the screen in place of going back.
  */
-export function useLogDraft({ name, params = {}, formFrom, readForm }) {
+export function useLogDraft({ name, params = {}, formFrom, readForm, onSaved }) {
   const { logId, plannedSessionId, workoutId, date } = params;
   const navigation = useNavigation();
   const { newId, now, records, timer } = useStores();
   const today = useToday();
   const itemFormat = useItemFormat();
   const save = useSave();
-  const { division } = useProfile();
+  const { division, partner } = useProfile();
   const stored = useRecord('loggedSessions', logId);
   const planned = useRecord('plannedSessions', plannedSessionId);
   const [timed] = useState(
@@ -63,7 +64,8 @@ export function useLogDraft({ name, params = {}, formFrom, readForm }) {
     leaving.current = await save([change], notice);
     if (!leaving.current) return false;
     draft.finish();
-    navigation.goBack();
+    if (onSaved) onSaved(change.record);
+    else navigation.goBack();
     return true;
   }
 
@@ -79,7 +81,7 @@ export function useLogDraft({ name, params = {}, formFrom, readForm }) {
     if (!value) return false;
     const { targets, loggedSessions } = records.getState();
     const logs = [...loggedSessions.values()];
-    const { message, isBest } = newsOf(value, { division, targets, logs, today });
+    const { message, isBest } = newsOf(value, { division, partner, targets, logs, today });
     const notice = { message, ...(isBest && { icon: 'trophy', tone: 'behind' }) };
     // The version that was opened: if another device has edited it since, that edit is kept too.
     const { writeId } = draft.form.log;

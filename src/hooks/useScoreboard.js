@@ -8,22 +8,26 @@ import { useToday } from './useToday.js';
 
 const scoreboardOf = weakMemo((targets) =>
   weakMemo((logs) =>
-    memoize((division) => memoize((today) => buildScoreboard({ division, targets, logs, today }))),
+    memoize((division) =>
+      memoize((partner) =>
+        memoize((today) => buildScoreboard({ division, partner, targets, logs, today })),
+      ),
+    ),
   ),
 );
 
-/** { division, targets, logs, today }: what the scoreboard's rules take. */
+/** { division, partner, targets, logs, today }: what the scoreboard's rules take. */
 export function useScoreboardInputs() {
-  const { division } = useProfile();
+  const { division, partner } = useProfile();
   const targets = useRecords('targets');
   const logs = useRecordList('loggedSessions');
   const today = useToday();
-  return { division, targets, logs, today };
+  return { division, partner, targets, logs, today };
 }
 
 export function useScoreboard() {
-  const { division, targets, logs, today } = useScoreboardInputs();
-  return scoreboardOf(targets)(logs)(division)(today);
+  const { division, partner, targets, logs, today } = useScoreboardInputs();
+  return scoreboardOf(targets)(logs)(division)(partner)(today);
 }
 
 /** Every logged effort that counts for this metric, in no order. */

@@ -43,6 +43,7 @@ export function useSetupForm(draftKey) {
       describeMove(
         [targets, baselinesAsSaved(form, { profile, targets, today })].map((each) => ({
           division,
+          partner: profile.partner,
           targets: each,
           logs,
           today,

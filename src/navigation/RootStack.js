@@ -23,6 +23,13 @@ import ExerciseDetailScreen from '../screens/library/ExerciseDetailScreen.js';
 import ExerciseFormScreen from '../screens/library/ExerciseFormScreen.js';
 import MetricScreen from '../screens/progress/MetricScreen.js';
 import PatternsScreen from '../screens/progress/PatternsScreen.js';
+import NextGoalScreen from '../screens/race/NextGoalScreen.js';
+import RaceChecklistScreen from '../screens/race/RaceChecklistScreen.js';
+import RaceCompareScreen from '../screens/race/RaceCompareScreen.js';
+import RacePictureScreen from '../screens/race/RacePictureScreen.js';
+import RacePlanScreen from '../screens/race/RacePlanScreen.js';
+import RaceReviewScreen from '../screens/race/RaceReviewScreen.js';
+import SharesScreen from '../screens/race/SharesScreen.js';
 import EditBaselineScreen from '../screens/targets/EditBaselineScreen.js';
 import EditProfileScreen from '../screens/targets/EditProfileScreen.js';
 import EditTargetsScreen from '../screens/targets/EditTargetsScreen.js';
@@ -55,6 +62,13 @@ const SIGNED_IN = {
   [Routes.Patterns]: () => PatternsScreen,
   [Routes.Metric]: () => MetricScreen,
   [Routes.Import]: () => ImportScreen,
+  [Routes.NextGoal]: () => NextGoalScreen,
+  [Routes.RaceChecklist]: () => RaceChecklistScreen,
+  [Routes.RaceCompare]: () => RaceCompareScreen,
+  [Routes.RacePicture]: () => RacePictureScreen,
+  [Routes.RacePlan]: () => RacePlanScreen,
+  [Routes.RaceReview]: () => RaceReviewScreen,
+  [Routes.Shares]: () => SharesScreen,
   [Routes.ExerciseDetail]: () => ExerciseDetailScreen,
   [Routes.ExerciseForm]: () => ExerciseFormScreen,
   [Routes.Settings]: () => SettingsScreen,

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { createBackend } from './backend/createBackend.js';
 import { startFirebase } from './backend/firebase.js';
 import { persistence } from './backend/persistence';
+import { capturePng } from './capturePng.js';
 import { createConnection } from './connection.js';
 import { createCues } from './cues.js';
 import { createDevice } from './deviceCopy.js';
@@ -39,6 +40,7 @@ export function createServices({ settings, credentials, connect }) {
     cues: createCues(),
     notifications: createNotifications({ now }),
     pickFiles,
+    capturePng,
     shareFile,
     forgetSharedFiles,
     shareText,

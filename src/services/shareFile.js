@@ -9,12 +9,12 @@ const READING_MS = Platform.OS === 'android' ? 5 * 60_000 : 0;
 const sharedFolder = () => new Directory(Paths.cache, 'shared');
 let forgetting;
 
-export async function shareFile({ name, text, mimeType }) {
+export async function shareFile({ name, text, bytes, mimeType }) {
   clearTimeout(forgetting);
   const file = new File(sharedFolder(), name);
   try {
     file.create({ intermediates: true, overwrite: true });
-    file.write(text);
+    file.write(bytes ?? text);
     await shareAsync(file.uri, { mimeType });
   } finally {
     forgetting = setTimeout(forgetSharedFiles, READING_MS);

@@ -31,6 +31,8 @@ export function createStores(services) {
     prepareExport: createDataExport({ services, account, records, sync }),
     pickFiles: services.pickFiles,
     shareFile: services.shareFile,
+    sharePicture: async ({ view, name }) =>
+      services.shareFile({ name, bytes: await services.capturePng(view), mimeType: 'image/png' }),
     errors: services.errors,
     shareText: (text) => services.shareText(text),
     shareErrorReport: () => shareErrorReport(services),

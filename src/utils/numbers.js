@@ -10,6 +10,10 @@ export const downToStep = (amount, step) => Math.floor(amount / step + 1e-9) * s
 
 export const upToStep = (amount, step) => Math.ceil(amount / step - 1e-9) * step;
 
+/** A whole number as `count` whole parts that are as equal as can be, the larger first. */
+export const shareEvenly = (total, count) =>
+  Array.from({ length: count }, (_, index) => Math.floor((total + count - 1 - index) / count));
+
 export const padZeros = (number, width = 2) => String(number).padStart(width, '0');
 
 /** "1,000" or "22.5", without trailing zeros. */

@@ -88,6 +88,11 @@ export const FIELDS = {
     aiWithdrawnAt: orNull(moment),
     olderLogsDivision: orNull(oneOf(DIVISIONS)),
     planPrefs: { ...nested, good: [null, { sessionsPerWeek: 4 }] },
+    partner: { ...nested, good: [null, { name: 'Alex', timesSec: { row: 250 } }] },
+    raceChoices: {
+      good: [null, { raceDate: '2027-04-03', basis: 'typed', typedSec: 5100, startMinute: 1439 }],
+      bad: ['text', { basis: 'other' }, { basis: 'goal', startMinute: 1440 }],
+    },
     onboardedAt: moment,
     createdAt: moment,
   },
@@ -154,6 +159,10 @@ export const FIELDS = {
     startedAt: orNull(moment),
     elapsedSec: orNull(whole(1, LIMITS.durationSec)),
     heartRate: orNull(whole(20, 250)),
+    aim: {
+      good: [{ planSec: 1, goalSec: LIMITS.durationSec }],
+      bad: ['text', { planSec: 0, goalSec: 5100 }],
+    },
     imported: orNull({
       good: ['fit', 'tcx', 'gpx', 'strong', 'hevy', 'sledline'].map((from) =>
         importedWith({ from }),

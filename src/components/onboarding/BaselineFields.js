@@ -66,7 +66,8 @@ export default function BaselineFields(fields) {
         ))}
         {DIVISIONS[form.division].doubles && (
           <AppText variant="caption" tone="secondary">
-            A station from a race is your team’s time. A fresh one is kept as solo.
+            A station from a race is your team’s time. A solo one counts once you add your partner,
+            in Progress.
           </AppText>
         )}
       </FoldCard>

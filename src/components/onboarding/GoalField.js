@@ -48,6 +48,6 @@ export default function GoalField({ title, form, errors, note, selected, onChang
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '38%', minWidth: 104 },
+  cell: { width: '38%', minWidth: 116 },
   figure: { ...Type.title, color: Colors.accent },
 });

@@ -29,7 +29,13 @@ export default function TargetFields({ form, change, errors }) {
   const choices = choicesOf(settled);
   const { goalSec } = choices;
   const targets = baselinesAsSaved(settled, account);
-  const outlook = outlookOf({ profile: settled, targets, logs, today });
+  const outlook = outlookOf({
+    profile: settled,
+    partner: account.profile?.partner,
+    targets,
+    logs,
+    today,
+  });
   const isSuggested = outlook.goals.some(({ sec }) => sec === readDuration(form.goal).value);
   const isOwnGoal = Boolean(goalSec) && !isSuggested;
 

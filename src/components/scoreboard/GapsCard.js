@@ -4,45 +4,19 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Colors, Radius, Size, Spacing } from '../../constants/theme.js';
 import { describeGap, partName, tagOfPart } from '../../domain/scoreboard/wording.js';
 import { useTapShield } from '../../hooks/useTapShield.js';
-import { formatDuration, formatGap } from '../../utils/durations.js';
+import { formatDuration } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
-import Icon from '../kit/Icon.js';
 import Row from '../kit/Row.js';
-import Tap from '../kit/Tap.js';
-import Titled from '../kit/Titled.js';
+import GapRow from './GapRow.js';
 import { iconOfMetric } from './MetricIcon.js';
 import { toneOfGap } from './toneOfGap.js';
 
 const FOLDED_AWAY = 4;
-
-function GapRow({ icon, name, tag, sec, largestSec, faint, onPress }) {
-  const tone = sec === 0 ? 'secondary' : toneOfGap(sec);
-  const width = `${Math.min(100, (100 * Math.abs(sec)) / largestSec)}%`;
-  const Frame = onPress ? Tap : View;
-  return (
-    <Frame accessible onPress={onPress}>
-      <Row style={styles.row}>
-        <Icon name={icon} size={22} tone="accent" />
-        <Titled title={name} detail={tag} variant="small" detailVariant="caption" />
-        <View style={styles.track}>
-          <View
-            style={[styles.bar, faint && styles.faint, { width, backgroundColor: Colors[tone] }]}
-          />
-        </View>
-        <AppText variant="small" weight="bold" tone={tone} align="right" tabular style={styles.gap}>
-          {formatGap(sec)}
-        </AppText>
-      </Row>
-    </Frame>
-  );
-}
 
 export default function GapsCard({ scoreboard: { projection, breakdown }, onOpen }) {
   const [showsAll, setShowsAll] = useState(false);
@@ -95,11 +69,3 @@ export default function GapsCard({ scoreboard: { projection, breakdown }, onOpen
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: Size.touch, paddingVertical: Spacing.xs },
-  track: { width: '28%' },
-  bar: { height: 8, minWidth: 8, borderRadius: Radius.pill },
-  faint: { opacity: 0.45 },
-  gap: { minWidth: 52 },
-});

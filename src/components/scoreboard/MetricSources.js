@@ -25,7 +25,10 @@ export default function MetricSources({ row, part, onOpenLog }) {
   const target = useRecord('targets', metric);
 
   const editBaseline = () => navigation.navigate(Routes.EditBaseline);
-  const open = (effort) => (effort.logId ? () => onOpenLog(effort.logId) : editBaseline);
+  function open({ logId, source }) {
+    if (source === 'pair') return () => navigation.navigate(Routes.Shares);
+    return logId ? () => onOpenLog(logId) : editBaseline;
+  }
   const origin = (effort) => (effort.logId ? formatDayFrom(effort.date, today) : 'Your baseline');
 
   const rows = [

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { SIMULATIONS, simulationSession } from '../../domain/timer/simulation.js';
 import { useProfile, useRecord } from '../../hooks/useRecords.js';
+import { useScoreboard } from '../../hooks/useScoreboard.js';
 import { useTemplates } from '../../hooks/useTemplates.js';
 import { useOpenTimer } from '../../hooks/useTimer.js';
 import TemplateList from '../blocks/TemplateList.js';
@@ -14,6 +15,7 @@ const TIME_IT = { icon: 'play', word: 'Time' };
 
 function Choices({ onChoose }) {
   const { division } = useProfile();
+  const { pair } = useScoreboard();
   return (
     <TemplateList templates={useTemplates()} action={TIME_IT} onAdd={onChoose}>
       <ListCard>
@@ -24,7 +26,7 @@ function Choices({ onChoose }) {
             icon="flag"
             title={simulation.title}
             detail={simulation.detail}
-            onPress={() => onChoose(simulationSession(simulation, division))}
+            onPress={() => onChoose(simulationSession({ ...simulation, pair }, division))}
           />
         ))}
       </ListCard>

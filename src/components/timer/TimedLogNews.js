@@ -1,6 +1,7 @@
 // What to know about a log that the timer wrote: a new best, and any time left blank.
 import { useState } from 'react';
 import { newsOf } from '../../domain/logs/bests.js';
+import { useProfile } from '../../hooks/useRecords.js';
 import { useStores } from '../../hooks/useStores.js';
 import { useToday } from '../../hooks/useToday.js';
 import Banner from '../kit/Banner.js';
@@ -8,10 +9,12 @@ import Banner from '../kit/Banner.js';
 export default function TimedLogNews({ timed: { log, blank } }) {
   const { records } = useStores();
   const today = useToday();
+  const { partner } = useProfile();
   const [{ message, isBest }] = useState(() => {
     const { targets, loggedSessions } = records.getState();
     return newsOf(log, {
       division: log.division,
+      partner,
       targets,
       logs: [...loggedSessions.values()],
       today,

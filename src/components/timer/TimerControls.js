@@ -1,5 +1,5 @@
 // What comes next, one huge button, and the three small ones.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import { canGoBack } from '../../domain/timer/progress.js';
 import { nextWork } from '../../domain/timer/wording.js';
@@ -12,6 +12,7 @@ import Row from '../kit/Row.js';
 import HugeButton from './HugeButton.js';
 import { stepLook } from './stepLook.js';
 
+const ROOM_FOR_ICONS = 360;
 const DONE_LABELS = { rest: 'End rest', transition: 'Go', leadIn: 'Go now' };
 
 function NextLine({ timing }) {
@@ -35,10 +36,11 @@ function NextLine({ timing }) {
 
 function SmallButtons({ paused, canBack }) {
   const { send } = useTimer();
+  const hasRoom = useWindowDimensions().width >= ROOM_FOR_ICONS;
   const button = (type, icon, label) => ({
     grow: true,
     kind: 'secondary',
-    icon,
+    icon: hasRoom ? icon : undefined,
     label,
     onPress: () => send({ type }),
   });

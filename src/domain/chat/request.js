@@ -57,7 +57,7 @@ function turnOf({ role, text: words, proposedAction, actionState }, itemFormat) 
 
 export function chatRequest(question, athlete) {
   const { conversation, profile, targets, logs, library, today, unsyncedLogs } = athlete;
-  const { weightUnit, distanceUnit, division } = profile;
+  const { weightUnit, distanceUnit, division, partner } = profile;
   const units = { weightUnit, distanceUnit };
   const turns = conversation
     .filter((message) => message.createdAt < question.createdAt && !isDone(message))
@@ -70,7 +70,7 @@ export function chatRequest(question, athlete) {
     units,
     turns: turns.map((message) => turnOf(message, { library, units })),
     // A best time can be years old. Naming its log spares the server reading a whole history.
-    bestLogIds: decidingLogIds({ division, targets, logs, today }),
+    bestLogIds: decidingLogIds({ division, partner, targets, logs, today }),
     today,
     unsyncedLogs,
   };

@@ -1,4 +1,5 @@
 // What an athlete's times and logs say about the training they can start from.
+import mapValues from 'lodash/mapValues.js';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import pickBy from 'lodash/pickBy.js';
@@ -9,6 +10,7 @@ import { addDays, daysBetween } from '../../utils/days.js';
 import { isSession } from '../items/items.js';
 import { SPLIT_METRICS } from '../race/curves.js';
 import { raceDayEquivalent } from '../race/standards.js';
+import { turnsOf } from '../race/turns.js';
 import { buildScoreboard } from '../scoreboard/scoreboard.js';
 import { athleteLevel } from '../targets/level.js';
 import { pacesOfProjection } from './impliedPaces.js';
@@ -70,9 +72,9 @@ export function athleteFacts({
   plannedSessions,
   scoreboard,
 }) {
-  const { division, raceDate, weightUnit = 'kg', distanceUnit = 'km' } = profile;
-  const { rows, gaps, projection } =
-    scoreboard ?? buildScoreboard({ division, targets, logs, today });
+  const { division, partner, raceDate, weightUnit = 'kg', distanceUnit = 'km' } = profile;
+  const { rows, gaps, projection, pair } =
+    scoreboard ?? buildScoreboard({ division, partner, targets, logs, today });
   const paces = pacesOfProjection(projection);
   return {
     today,
@@ -91,9 +93,17 @@ export function athleteFacts({
     untested: SPLIT_METRICS.filter((metric) => !rows[metric].latestSec),
     stationSec: pickBy(
       Object.fromEntries(
-        STATION_CODES.map((code) => [code, trainingSecOf(rows[code], projection?.parts[code])]),
+        STATION_CODES.map((code) => [
+          code,
+          pair ? pair.stations[code].ownSec : trainingSecOf(rows[code], projection?.parts[code]),
+        ]),
       ),
     ),
+    ...(pair && {
+      turns: mapValues(pair.stations, (shared, code) =>
+        turnsOf(code, { ...shared, sec: projection?.parts[code].sec ?? shared.sec }),
+      ),
+    }),
     lifts: profile.planPrefs?.lifts ?? [],
     ...loggedLifts(logs, { today, library, plannedSessions }),
     ...recentVolume(logs, { today, library, paces }),

@@ -9,8 +9,12 @@ import { pacesFrom } from './paces.js';
 
 const pacesOfRaceKm = (sec) => pacesFrom(sec / RACE_DAY_FACTOR.run1k);
 
-export const pacesOfProjection = (projection) =>
-  projection && pacesOfRaceKm(projection.parts.run1k.sec);
+/** A slower Doubles partner sets the race pace, but not the paces to train at. */
+export function pacesOfProjection(projection) {
+  if (!projection) return null;
+  const { source, sec } = projection.parts.run1k;
+  return pacesOfRaceKm(source === 'pair' ? projection.pair.run.ownSec : sec);
+}
 
 /** "5:54/km · easy runs at about 7:45/km", or the like for an erg. */
 export function describeImpliedPaces({ metric, sec, distanceM }, { distanceUnit }) {

@@ -1,6 +1,6 @@
 // What an outline is made from, and the slots it is made of.
 import * as v from 'valibot';
-import { DIVISIONS, METRICS, METRIC_CODES, STATIONS } from '../../data/race.js';
+import { DIVISIONS, METRICS, METRIC_CODES, STATION_CODES, STATIONS } from '../../data/race.js';
 import {
   EQUIPMENT,
   INTENSITIES,
@@ -32,6 +32,8 @@ const LastLift = v.object({ loadKg: positive, reps: positive, made: v.boolean() 
 const perLift = (schema) =>
   v.optional(v.pipe(v.record(id, schema), v.maxEntries(MOST_LIFTS)), () => ({}));
 
+const Turn = v.object({ isOwn: v.boolean(), amount: positive, sec: positive });
+
 /** What a session is written for, whichever block its slot is in. */
 export const Athlete = v.object({
   ...v.pick(PlanPrefs, ['equipment', 'avoid', 'emphasis', 'lifts']).entries,
@@ -41,6 +43,10 @@ export const Athlete = v.object({
   units: v.optional(v.pick(Profile, ['weightUnit', 'distanceUnit']), METRIC_UNITS),
   paces: orNull(Paces),
   oneRepMaxKg: perLift(positive),
+  // How a Doubles pair takes turns at each station.
+  turns: v.optional(
+    v.object(v.entriesFromList(STATION_CODES, v.pipe(upTo(LIMITS.swaps + 1, Turn), v.nonEmpty()))),
+  ),
 });
 
 /** The block, the athlete's preferences and what `athleteFacts` knows. */

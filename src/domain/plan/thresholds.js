@@ -1,4 +1,6 @@
 // The numbers of the plan rules, shared by the outline, the item check and Plan check.
+import clamp from 'lodash/clamp.js';
+import sumBy from 'lodash/sumBy.js';
 import { STATIONS, STATION_CODES } from '../../data/race.js';
 import { RACE_LOAD_SHARE } from '../race/standards.js';
 import { paceOf } from './paces.js';
@@ -83,10 +85,23 @@ const FULL_DOSE_FROM_SESSIONS = 5;
 /** All of a station, in metres, or reps for wall balls. */
 export const raceAmountOf = (code) => STATIONS[code].reps ?? STATIONS[code].distanceM;
 
+const ownAmountOf = (turns) => sumBy(turns, ({ isOwn, amount }) => (isOwn ? amount : 0));
+
+/** In Doubles, the partner's seconds for this much of the athlete's own work. Otherwise 0. */
+export function partnerSecondsFor(code, { amount, turns }) {
+  const own = ownAmountOf(turns?.[code]);
+  return own && (sumBy(turns[code], ({ isOwn, sec }) => (isOwn ? 0 : sec)) * amount) / own;
+}
+
+// Half of a station trains as in singles, since each turn is faster. More of it asks for more.
+const doseOfShare = (code, turns) =>
+  turns ? clamp(0.5 + ownAmountOf(turns[code]) / raceAmountOf(code), 0.75, 1.25) : 1;
+
 /** What a station's biggest week holds, in its own metres or reps. */
-export function peakDoseOf(code, { level, sessionsPerWeek }) {
+export function peakDoseOf(code, { level, sessionsPerWeek, turns }) {
   const { wallBalls, others } = STATION_WORK[level];
-  const full = code === 'wallBall' ? wallBalls : others * raceAmountOf(code);
+  const full =
+    (code === 'wallBall' ? wallBalls : others * raceAmountOf(code)) * doseOfShare(code, turns);
   return sessionsPerWeek >= FULL_DOSE_FROM_SESSIONS ? full : (full * 2) / 3;
 }
 

@@ -18,6 +18,7 @@ import { COMPROMISED, raceAmountOf } from '../plan/thresholds.js';
 import { secondsLeft } from './frame.js';
 import { accessories } from './lifting.js';
 import { easy, threshold } from './running.js';
+import { inTurns, OWN_SHARE_NOTE, ownShare } from './shares.js';
 import { stationLine, stationsOf } from './stationLines.js';
 
 // Runs grow towards the race's own, and the rests shrink.
@@ -48,6 +49,14 @@ const MOST_STATIONS_IN_A_LEG = 3;
 // Of a session's running, the most that is not warm-up.
 const WORK_SHARE = 0.88;
 const RUN_LENGTHS_M = [100, 200, 300, 400, 500, 600, 800, 1000];
+
+// A race-pace touch is in pieces as short as a turn already.
+const takesTurns = ({ turns, slot }) => Boolean(turns) && slot.hard && slot.kind !== 'racePace';
+
+function withPartnerNote(aim, context) {
+  if (!context.doubles) return aim;
+  return `${aim} ${takesTurns(context) ? OWN_SHARE_NOTE : DOUBLES_NOTE}`;
+}
 
 /** A round's stations in `count` legs, each of which follows a run. Wall balls open the last. */
 function legsOf(codes, count) {
@@ -95,7 +104,7 @@ function runsAndStations(codes, { context, restSec, kind, ...sizes }) {
   const piece = (code) => {
     const { total, setSize } = slot.doses[code];
     const amount = countOf(code) === rounds ? setSize : Math.max(5, toStep(total / rounds, 5));
-    return stationLine(code, { amount, effort }, context);
+    return (takesTurns(context) ? inTurns : stationLine)(code, { amount, effort }, context);
   };
   const round = legsOf(codes, legCount).flatMap((leg) => [run(), ...leg.map(piece)]);
   return [
@@ -105,7 +114,7 @@ function runsAndStations(codes, { context, restSec, kind, ...sizes }) {
 }
 
 export function compromised(context) {
-  const { slot, level, doubles, vary, noun } = context;
+  const { slot, level, vary, noun } = context;
   const codes = stationsOf(context);
   if (codes.length === 0) return slot.hard ? threshold(context) : easy(context);
   const { titles, runM, mostM, restSec } = PHASES[slot.phase] ?? PHASES.base;
@@ -116,7 +125,7 @@ export function compromised(context) {
     : 'Hold this at RPE 6: unhurried stations, then settle into your rhythm. It is practice, not a test.';
   return {
     title: slot.hard ? vary(titles) : `Steady ${noun}s and stations`,
-    notes: doubles ? `${aim} ${DOUBLES_NOTE}` : aim,
+    notes: withPartnerNote(aim, context),
     main: runsAndStations(codes, {
       context,
       wantedM,
@@ -153,8 +162,15 @@ function rehearsed(code, context) {
   };
 }
 
+function simulatedLeg(codes, { distanceM, context }) {
+  const run = line('run', { distanceM, effort: 'race' });
+  if (!takesTurns(context)) return [run, ...codes.map((code) => rehearsed(code, context))];
+  const shares = codes.map((code) => ownShare(code, context));
+  return [{ ...run, restSec: shares[0].waitSec }, ...shares.flatMap(({ lines }) => lines)];
+}
+
 export function simulation(context) {
-  const { slot, runM, doubles } = context;
+  const { slot, runM } = context;
   const codes = stationsOf(context);
   if (codes.length === 0) return threshold(context);
   const share = slot.doses[codes[0]].total / raceAmountOf(codes[0]);
@@ -169,11 +185,8 @@ export function simulation(context) {
     'Race order, race loads and no rests. Rehearse your breakfast, kit and pacing, and record every split.';
   return {
     title: `${size} simulation`,
-    notes: doubles ? `${aim} ${DOUBLES_NOTE}` : aim,
-    main: legs.flatMap((leg) => [
-      line('run', { distanceM, effort: 'race' }),
-      ...leg.map((code) => rehearsed(code, context)),
-    ]),
+    notes: withPartnerNote(aim, context),
+    main: legs.flatMap((leg) => simulatedLeg(leg, { distanceM, context })),
   };
 }
 

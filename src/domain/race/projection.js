@@ -29,7 +29,7 @@ const MEASURED_RANGES = [
   { known: ['run1k'], under: 0.076, over: 0.11 },
   { known: ['row'], under: 0.15, over: 0.2 },
 ];
-const MIDFIELD_SPLITS = typicalSplits('openMen', 5100);
+export const MIDFIELD_SPLITS = typicalSplits('openMen', 5100);
 
 // The run factors in use, 1.15 to 1.32, lie about this far either side of ours.
 export const FRESH_DOUBT = 0.07;

@@ -3,6 +3,7 @@
 export const LIMITS = {
   id: 200,
   displayName: 60,
+  partnerName: 20,
   exerciseName: 60,
   exerciseNotes: 1000,
   blockName: 80,
@@ -28,4 +29,5 @@ export const LIMITS = {
   paceSecPerKm: 3600,
   restSec: 3600,
   sleepHours: 24,
+  swaps: 19,
 };

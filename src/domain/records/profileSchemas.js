@@ -1,12 +1,37 @@
 // The athlete's profile and targets.
 import * as v from 'valibot';
-import { DIVISIONS, LIFTING, METRICS, RACES_DONE } from '../../data/race.js';
+import { DIVISIONS, LIFTING, METRICS, RACES_DONE, STATIONS } from '../../data/race.js';
 import { upTo } from '../../utils/upTo.js';
-import { amount, day, flag, moment, name, oneOf, orNull, seconds } from './fields.js';
+import { amount, day, flag, moment, name, oneOf, orNull, seconds, whole } from './fields.js';
 import { LIMITS } from './limits.js';
 import { PlanPrefs } from './planPrefs.js';
 
 export const PROFILE_ID = 'me';
+
+const baselineKind = v.optional(v.picklist(['fresh', 'raceDay']), 'fresh');
+
+/** A Doubles partner's solo times, and the `shares` that were chosen over the suggested ones. */
+export const Partner = v.object({
+  name: name(LIMITS.partnerName, 'Enter your partner’s name'),
+  fiveKSec: orNull(seconds),
+  timesSec: v.optional(v.record(oneOf(METRICS), seconds), () => ({})),
+  kind: baselineKind,
+  shares: v.optional(
+    v.record(
+      oneOf(STATIONS),
+      v.object({ own: amount(0, STATIONS.row.distanceM), swaps: whole(0, LIMITS.swaps) }),
+    ),
+    () => ({}),
+  ),
+});
+
+/** The finish that one race is planned for, and its start in minutes after midnight. */
+const RaceChoices = v.object({
+  raceDate: orNull(day),
+  basis: v.picklist(['projection', 'goal', 'typed']),
+  typedSec: orNull(seconds),
+  startMinute: orNull(whole(0, 24 * 60 - 1)),
+});
 
 export const Profile = v.object({
   id: v.literal(PROFILE_ID),
@@ -19,12 +44,13 @@ export const Profile = v.object({
   lifting: orNull(oneOf(LIFTING)),
   aiConsentAt: orNull(moment),
   planPrefs: orNull(PlanPrefs),
+  partner: orNull(Partner),
+  raceChoices: orNull(RaceChoices),
   onboardedAt: moment,
   createdAt: moment,
 });
 
 const division = oneOf(DIVISIONS);
-const baselineKind = v.optional(v.picklist(['fresh', 'raceDay']), 'fresh');
 const onePerDivision = (fields) =>
   v.optional(upTo(Object.keys(DIVISIONS).length, v.object({ division, ...fields })), () => []);
 

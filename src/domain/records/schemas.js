@@ -119,6 +119,8 @@ export const LoggedSession = v.object({
   // The mean over the session.
   heartRate: orNull(heartRate),
   imported: orNull(Imported),
+  // The race plan and the goal on the day of a race or simulation.
+  aim: v.optional(v.object({ planSec: seconds, goalSec: seconds })),
   createdAt: moment,
 });
 

@@ -1,7 +1,6 @@
 // How today's work relates to race day.
-import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { daysBetween, formatDay } from '../../utils/days.js';
+import { daysBetween } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
 import { countOf, listOf } from '../../utils/words.js';
 import { SPLIT_METRICS } from '../race/curves.js';
@@ -55,22 +54,10 @@ function restDayLine({ breakdown: [largest], projection, nextTest }) {
   );
 }
 
-/**
- * Today's sentence: its `words` as [before, stressed, after], and the `metrics` it is about.
- * `result` is the race effort first logged from the race date on, if any.
- */
-export function describeToday({ items, library, scoreboard, today, raceDate, result }) {
-  const { rows, breakdown, projection } = scoreboard;
+/** Today's sentence: its `words` as [before, stressed, after], and the `metrics` it is about. */
+export function describeToday({ items, library, scoreboard }) {
+  const { breakdown } = scoreboard;
   const { metrics, sec } = contributionOf(items, { library, breakdown });
-  if (result && (result.date === today || metrics.length === 0)) {
-    const day = result.date === today ? 'today' : `on ${formatDay(result.date)}`;
-    const gap = describeGap(result.sec - rows.raceTotal.targetSec);
-    return about(SPLIT_METRICS, 'You raced ', formatDuration(result.sec), ` ${day}: ${gap}.`);
-  }
-  if (raceDate === today) {
-    const pace = `${formatDuration(projection?.parts.run1k.sec ?? rows.run1k.targetSec)} per km`;
-    return about(SPLIT_METRICS, 'Settle into ', pace, ' from the first run, and hold your splits.');
-  }
   if (metrics.length === 0) return restDayLine(scoreboard);
   const share = describeShare(sec, sumBy(breakdown, 'sec'));
   return about(metrics, 'Today works on ', nameWork(metrics), share);
@@ -81,12 +68,4 @@ export function describeCountdown({ today, raceDate }) {
   const days = daysBetween(today, raceDate);
   if (days === 0) return 'Race day';
   return days > 0 ? `${countOf(days, 'day')} to go` : `Race was ${countOf(-days, 'day')} ago`;
-}
-
-/** The first real race logged on or after the race date, if there is one. */
-export function resultOfRace(races, raceDate) {
-  const since = races.filter(
-    ({ date, purpose }) => purpose === 'race' && raceDate && date >= raceDate,
-  );
-  return minBy(since, 'date');
 }

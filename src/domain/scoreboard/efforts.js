@@ -133,7 +133,7 @@ export function plansWholeRace(session, division) {
 const REASONS = {
   easy: () => 'Training only: marked easy',
   work: (set) =>
-    `${set.estimateSec && set.kind !== 'solo' ? 'Estimate' : 'Training'} only: the race asks for ${describeWork(set.metric)} in one go`,
+    `${set.estimateSec && !isTeamStation(set.metric, set.division) ? 'Estimate' : 'Training'} only: the race asks for ${describeWork(set.metric)} in one go`,
   division: ({ log }) => `Set in ${DIVISIONS[log.division].label}, so it doesn’t compare`,
   load: ({ metric, division, units }) =>
     `Training only: the race load is ${describeLoad(metric, { division, ...units })}`,
@@ -170,7 +170,8 @@ function readEfforts(log, division) {
       counting.push({ metric, kind: whole.kind, sec: whole.sec, raceDaySec, logId, date, purpose });
     }
     const scaled = minBy(own, 'estimateSec');
-    if (scaled && scaled.kind !== 'solo') {
+    // Part of a station may be one partner's turn, which says nothing of the pair's time.
+    if (scaled && !isTeamStation(metric, division)) {
       estimates.push({ ...estimatedEffort(metric, scaled), logId, date, purpose });
     }
   }

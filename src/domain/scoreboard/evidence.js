@@ -7,6 +7,7 @@ import { addDays } from '../../utils/days.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { SPLIT_METRICS, sumSplits } from '../race/curves.js';
 import { splitsFromField } from '../race/projection.js';
+import { isTeamStation } from '../race/standards.js';
 import { baselineOf, otherBaselineOf } from '../targets/baselines.js';
 import { countingEfforts, estimatedEfforts, isRacePurpose } from './efforts.js';
 
@@ -49,7 +50,9 @@ function evidenceOfBaselines({ targets, division }) {
     times.filter((time) => time?.raceDaySec),
     ({ kind }) => race && kind === 'raceDay',
   );
-  const estimates = SPLIT_METRICS.map((metric) => otherBaselineOf(targets.get(metric)));
+  const estimates = SPLIT_METRICS.map(
+    (metric) => !isTeamStation(metric, division) && otherBaselineOf(targets.get(metric)),
+  );
   const others = uniqBy([...lone, ...estimates.filter(Boolean)], 'metric');
   const entry = ({ date }, fields) => ({ date, from: date ?? '', createdAt: -1, ...fields });
   return [

@@ -55,9 +55,9 @@ const goalsFromField = (division) =>
  * { projection, estimate, weeks, mostGain, goals }. `estimate` is the projection, or with too
  * little for one a rougher { sec, lowSec, highSec }, or null. `weeks` is null with no race ahead.
  */
-export function outlookOf({ profile, targets, logs, today }) {
+export function outlookOf({ profile, partner, targets, logs, today }) {
   const { division, raceDate } = profile;
-  const athlete = { division, targets, logs, today };
+  const athlete = { division, partner, targets, logs, today };
   const projection = projectionOf(athlete);
   const estimate =
     projection ??

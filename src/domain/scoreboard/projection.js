@@ -15,6 +15,7 @@ import {
 } from '../race/projection.js';
 import { CURRENT_WEEKS, evidenceOf } from './evidence.js';
 import { enter, newLedger } from './ledger.js';
+import { asSingles, pairOf, partsOfPair, racesAsPair } from './pair.js';
 
 const DOUBT_PER_WEEK = 0.0015;
 const MOST_AGE_DOUBT = 0.1;
@@ -59,9 +60,15 @@ const decidingLogIds = ({ anchor, lastRace, parts }) =>
     ),
   );
 
-function readLedger(ledger, today) {
-  const { anchor } = ledger;
-  const exact = anchor ? ledger.parts : partsFromField(ledger);
+function exactParts(ledger, pair) {
+  if (ledger.anchor) return ledger.parts;
+  return pair ? partsOfPair(pair, ledger) : partsFromField(ledger);
+}
+
+function readLedger(ledger, { today, partner, alone }) {
+  const { anchor, division } = ledger;
+  const pair = partner && pairOf({ division, partner }, { alone, runSec: ledger.parts.run1k?.sec });
+  const exact = exactParts(ledger, pair);
   if (!exact) return null;
   const sec = downToStep(sumSplits(mapValues(exact, 'sec')), 1);
   const splits = mapValues(pick(exact, SPLIT_METRICS), (part) => Math.round(part.sec));
@@ -83,7 +90,8 @@ function readLedger(ledger, today) {
     parts,
     anchor: anchor && { sec: Math.round(anchor.totalSec), ...originOf(anchor) },
     hasRaced: Boolean(ledger.lastRace),
-    logIds: decidingLogIds(ledger),
+    logIds: union(decidingLogIds(ledger), alone?.logIds),
+    ...(pair && { pair }),
   };
 }
 
@@ -91,10 +99,12 @@ function readLedger(ledger, today) {
 export function projectionsOn(days, athlete) {
   const evidence = evidenceOf(athlete);
   const ledger = newLedger(athlete.division);
+  const partner = racesAsPair(athlete) ? athlete.partner : null;
+  const solos = partner && projectionsOn(days, asSingles(athlete));
   let next = 0;
-  return days.map((day) => {
+  return days.map((day, index) => {
     while (next < evidence.length && !(evidence[next].from > day)) enter(ledger, evidence[next++]);
-    return readLedger(ledger, day);
+    return readLedger(ledger, { today: day, partner, alone: solos?.[index] });
   });
 }
 

@@ -7,6 +7,7 @@ import { mostTellingTest } from '../race/projection.js';
 import { isTeamStation } from '../race/standards.js';
 import { baselineOf, otherBaselineOf } from '../targets/baselines.js';
 import { countingEfforts } from './efforts.js';
+import { pairOf, racesAsPair } from './pair.js';
 import { projectionOf } from './projection.js';
 
 /** The effort with the lower `field`. On a tie the earlier stands, in whatever order logs come. */
@@ -76,20 +77,24 @@ function breakdownOf({ parts }, rows) {
 }
 
 /**
- * { rows, projection, breakdown, gaps, nextTest }. `breakdown` is each part's seconds over its
+ * { rows, projection, pair, breakdown, gaps, nextTest }. `breakdown` is each part's seconds over its
  * target in the whole race, largest first, and adds up to the projection less the goal. `gaps` are
  * those of its parts that are behind, were timed and can be trained. `nextTest` is the untimed
  * metric that would say most, or null.
  */
-export function buildScoreboard({ division, targets, logs, today }) {
-  const rows = buildRows({ division, targets, logs });
-  const projection = projectionOf({ division, targets, logs, today });
+export function buildScoreboard(athlete) {
+  const { division } = athlete;
+  const rows = buildRows(athlete);
+  const projection = projectionOf(athlete);
   const breakdown = projection && rows.raceTotal.targetSec ? breakdownOf(projection, rows) : [];
   const isTimed = (metric) =>
     projection ? !projection.parts[metric].assumed : Boolean(rows[metric].raceDaySec);
   return {
     rows,
     projection,
+    pair: racesAsPair(athlete)
+      ? (projection?.pair ?? pairOf(athlete, { runSec: rows.run1k.targetSec }))
+      : null,
     breakdown,
     gaps: breakdown.filter(({ metric, sec }) => sec > 0 && metric in rows && isTimed(metric)),
     nextTest: mostTellingTest(

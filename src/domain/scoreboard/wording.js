@@ -87,17 +87,19 @@ const describeEffort = (effort, units) =>
 export function describePart({ assumed, estimated, effort, source, weeksOld }, units) {
   const age = weeksOld ? `, ${describeAge(weeksOld)}` : '';
   if (assumed) return 'Assumed from athletes with your finish';
+  if (source === 'pair') return 'Estimate from your and your partner’s times';
   if (effort)
     return `${estimated ? 'Estimate from' : 'From'} ${describeEffort(effort, units)}${age}`;
   return `${estimated ? 'Estimate that fits' : 'From'} your ${source}${age}`;
 }
 
 /** "your 1:31:40 race" or "your 5 km": what a projection stands on. */
-export function nameBasis({ anchor, parts }, units) {
+export function nameBasis({ anchor, parts, pair }, units) {
   if (anchor) {
     const moved = Object.values(parts).some((part) => part.effort || part.logId !== anchor.logId);
     return `your ${formatDuration(anchor.sec)} ${anchor.source}${moved ? ' and your times since' : ''}`;
   }
+  if (pair) return 'your and your partner’s solo times and shares';
   const timed = Object.values(parts).filter(({ assumed }) => !assumed);
   return `your ${timed.length > 1 ? `${timed.length} timed parts` : nameEffort(timed[0].effort, units)}`;
 }

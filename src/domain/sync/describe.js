@@ -14,6 +14,8 @@ import {
 import { formatDay, formatDayRange } from '../../utils/days.js';
 import { formatDuration, formatHours, formatMinutes } from '../../utils/durations.js';
 import { logTitle } from '../logs/logs.js';
+import { describeAmount } from '../raceDay/planWording.js';
+import { formatTimeOfDay } from '../raceDay/raceWeek.js';
 import { REPORT_REASONS } from '../records/actionSchemas.js';
 
 const yes = (isSo) => (isSo ? 'Yes' : null);
@@ -38,6 +40,24 @@ const planFacts = (prefs) => ({
   Away: listed(prefs.away, ({ from, to }) => formatDayRange(from, to)),
 });
 
+const partnerFacts = ({ name, fiveKSec, timesSec, shares }) => ({
+  Partner: name,
+  'Their 5 km': fiveKSec && formatDuration(fiveKSec),
+  'Their times': listed(
+    Object.entries(timesSec),
+    ([metric, sec]) => `${METRICS[metric].short} ${formatDuration(sec)}`,
+  ),
+  'Your shares': listed(
+    Object.entries(shares),
+    ([code, { own }]) => `${STATIONS[code].short} ${describeAmount(code, own)}`,
+  ),
+});
+
+const raceFacts = ({ basis, typedSec, startMinute }) => ({
+  'Race plan': basis === 'typed' ? typedSec && formatDuration(typedSec) : upperFirst(basis),
+  'Start time': startMinute && formatTimeOfDay(startMinute),
+});
+
 const DESCRIPTIONS = {
   profile: {
     noun: 'Profile',
@@ -50,6 +70,8 @@ const DESCRIPTIONS = {
       'Raced before': RACES_DONE[profile.racesDone],
       Lifting: LIFTING[profile.lifting],
       ...(profile.planPrefs && planFacts(profile.planPrefs)),
+      ...(profile.partner && partnerFacts(profile.partner)),
+      ...(profile.raceChoices && raceFacts(profile.raceChoices)),
     }),
   },
   targets: {

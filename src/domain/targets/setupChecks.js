@@ -46,7 +46,8 @@ export function judgeTimeText(metric, text, { division }) {
   return value === null ? null : judgeTime(metric, value, { division });
 }
 
-function judgeOver(metric, { sec, distanceM, form }) {
+/** The same for a time over any distance. */
+export function judgeOver(metric, { sec, distanceM, form }) {
   if (distanceM === RUN_DISTANCE_M) return judgeTime(metric, sec, form);
   const judge = (time) =>
     judgeTime(metric, estimateSec(metric, { sec: time, amount: distanceM }), form);

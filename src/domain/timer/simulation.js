@@ -3,6 +3,8 @@ import sumBy from 'lodash/sumBy.js';
 import { STATION_CODES } from '../../data/race.js';
 import { assembleWork, completeEffort, isTimedWork, numberItems } from '../items/items.js';
 import { raceEffort } from '../logs/raceForm.js';
+import { partOfTurns, turnsOf } from '../race/turns.js';
+import { describeTurns } from '../raceDay/planWording.js';
 import { isRaceLog, isRaceTotal, metricOfExercise } from '../scoreboard/efforts.js';
 import { shareOfRace } from './splits.js';
 
@@ -15,18 +17,24 @@ export const SIMULATIONS = [
 export const isRaceLeg = (set) =>
   !set.easy && !set.warmUp && !isTimedWork(set) && Boolean(metricOfExercise(set.exerciseId));
 
-const legsAt = (share, division) =>
+function turnsAt(code, { share, pair }) {
+  const turns = partOfTurns(code, { turns: turnsOf(code, pair.stations[code]), share });
+  return describeTurns(code, { turns, name: pair.name });
+}
+
+const legsAt = (share, { division, pair }) =>
   STATION_CODES.flatMap((code) => ['run1k', code]).map((metric) => {
     const { reps, distanceM, ...item } = raceEffort(metric, division);
-    return { ...item, reps: reps && reps * share, distanceM: distanceM && distanceM * share };
+    const note = pair?.stations[metric] ? turnsAt(metric, { share, pair }) : '';
+    return { ...item, note, reps: reps && reps * share, distanceM: distanceM && distanceM * share };
   });
 
-export const simulationSession = ({ title, share }, division) => ({
+export const simulationSession = ({ title, share, pair }, division) => ({
   title,
   type: 'mixed',
   purpose: 'simulation',
   intensity: 'hard',
-  ...assembleWork(legsAt(share, division)),
+  ...assembleWork(legsAt(share, { division, pair })),
 });
 
 /** The time that a set is meant to take, or null. */
@@ -43,7 +51,7 @@ function withTarget(item, targets) {
 export function sessionToTime(session, { division, targets }) {
   if (!isRaceLog(session)) return session;
   const given = session.items.filter((item) => !isRaceTotal(item));
-  const items = given.some(isRaceLeg) ? given : [...given, ...legsAt(1, division)];
+  const items = given.some(isRaceLeg) ? given : [...given, ...legsAt(1, { division })];
   return {
     ...session,
     purpose: session.purpose === 'race' ? 'race' : 'simulation',

@@ -85,7 +85,8 @@ export const stepsOf = weakMemo(({ session, transitions, restSec }) => {
     const leadIn = clocked &&
       steps.at(-1)?.kind !== 'rest' && { kind: 'leadIn', limitSec: LEAD_IN_SEC };
     const own = compact([leadIn, ...(clocked ?? setBySet)(part)]);
-    steps.push(...own.map((step) => ({ ...step, part })));
+    const named = (step) => step.kind === 'rest' && session.restName && { name: session.restName };
+    steps.push(...own.map((step) => ({ ...step, ...named(step), part })));
   }
   const untilLastWork = steps.slice(0, steps.findLastIndex(({ sets }) => sets) + 1);
   return transitions ? withTransitions(untilLastWork) : untilLastWork;

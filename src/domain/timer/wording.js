@@ -25,8 +25,8 @@ export const describeSet = (set, itemFormat) =>
     itemFormat,
   );
 
-export const stepName = ({ kind, sets }, library) =>
-  PAUSES[kind] ?? uniq(sets.map((set) => itemName(set, library))).join(', ');
+export const stepName = ({ kind, sets, name }, library) =>
+  name ?? PAUSES[kind] ?? uniq(sets.map((set) => itemName(set, library))).join(', ');
 
 function describeStep(index, { itemFormat, ...timing }) {
   const step = timing.steps[index];
@@ -72,7 +72,10 @@ export function describePlace({ workout, steps, progress: { index } }) {
   if (isRacePurpose(workout.session.purpose) && isRaceLeg(set)) {
     const isRun = ({ exerciseId }) => exerciseId === 'run';
     const alike = sets.filter((other) => isRaceLeg(other) && isRun(other) === isRun(set));
-    return placeAmong(isRun(set) ? 'Run' : 'Station', set, alike);
+    if (isRun(set)) return placeAmong('Run', set, alike);
+    // A Doubles athlete's turns are all one station.
+    const stationOf = ({ item, round }) => `${item.id} ${round}`;
+    return placeAmong('Station', stationOf(set), uniq(alike.map(stationOf)));
   }
   if (part.group?.kind === 'amrap') return 'AMRAP';
   if (part.group?.rounds > 1) return `Round ${set.round + 1} of ${part.group.rounds}`;

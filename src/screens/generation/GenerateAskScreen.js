@@ -40,12 +40,15 @@ const OBSTACLES = {
 };
 
 /** A block through race day, which is saved only once it is built. */
-function FirstPlan({ navigation }) {
+function FirstPlan({ navigation, route }) {
   const { newId, now } = useStores();
   const { raceDate } = useProfile();
   const today = useToday();
   const [made] = useState(() => ({ id: newId(), createdAt: now() }));
-  const block = { ...suggestedBlock({ today, raceDate }), ...made };
+  const block = {
+    ...suggestedBlock({ today: route.params.startDate ?? today, raceDate }),
+    ...made,
+  };
   const plan = { block, sessions: [], logs: [], today };
   return <BlockAsk isNew plan={plan} firstWriter="planner" onLeave={() => navigation.goBack()} />;
 }

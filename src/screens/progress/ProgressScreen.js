@@ -4,6 +4,7 @@ import Later from '../../components/kit/Later.js';
 import RoundButton from '../../components/kit/RoundButton.js';
 import Screen from '../../components/kit/Screen.js';
 import PatternsSection from '../../components/patterns/PatternsSection.js';
+import { RacePlanLink, SharesLink } from '../../components/race/RaceLinks.js';
 import GapsCard from '../../components/scoreboard/GapsCard.js';
 import ProjectionCard from '../../components/scoreboard/ProjectionCard.js';
 import ScoreboardTable from '../../components/scoreboard/ScoreboardTable.js';
@@ -32,6 +33,8 @@ export default function ProgressScreen({ navigation }) {
     <Screen tab title="Progress" action={history}>
       <ProjectionCard scoreboard={scoreboard} onOpen={openMetric} />
       {scoreboard.breakdown.length > 0 && <GapsCard scoreboard={scoreboard} onOpen={openMetric} />}
+      <RacePlanLink />
+      <SharesLink />
       <Later>
         <ScoreboardTable rows={scoreboard.rows} onOpen={openMetric} />
         <ChosenTrend rows={scoreboard.rows} />

@@ -1,5 +1,4 @@
 // The timer: a workout about to start, under way, or over and waiting for its log.
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/kit/AppText.js';
@@ -19,6 +18,7 @@ import { Spacing } from '../../constants/theme.js';
 import { logTitle } from '../../domain/logs/logs.js';
 import { timedLog } from '../../domain/timer/timedLog.js';
 import { describePlace } from '../../domain/timer/wording.js';
+import { useLeaveWhen } from '../../hooks/useLeaveWhen.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import { useStoreState } from '../../hooks/useStores.js';
@@ -92,12 +92,9 @@ function Workout({ timing }) {
   );
 }
 
-export default function TimerScreen({ navigation }) {
+export default function TimerScreen() {
   const timing = useTiming();
-  const isOver = useIsFocused() && !timing?.workout.session;
-  useEffect(() => {
-    if (isOver) navigation.goBack();
-  }, [isOver, navigation]);
+  useLeaveWhen(!timing?.workout.session);
   return timing?.workout.session ? <Workout timing={timing} /> : <Screen />;
 }
 

@@ -13,6 +13,7 @@ import LogFrame from '../../components/logs/LogFrame.js';
 import RaceSplitsCard from '../../components/logs/RaceSplitsCard.js';
 import PasteResultCard from '../../components/scoreboard/PasteResultCard.js';
 import TimeVerdict from '../../components/scoreboard/TimeVerdict.js';
+import { Routes } from '../../constants/routes.js';
 import { Colors, Fonts, Type } from '../../constants/theme.js';
 import { DIVISIONS } from '../../data/race.js';
 import {
@@ -23,21 +24,30 @@ import {
   TOTAL,
   withResult,
 } from '../../domain/logs/raceForm.js';
+import { withAim } from '../../domain/raceDay/ownPlan.js';
 import { useLogDraft } from '../../hooks/useLogDraft.js';
 import { usePause } from '../../hooks/usePause.js';
 import { useProfile } from '../../hooks/useRecords.js';
+import { useScoreboard } from '../../hooks/useScoreboard.js';
 import { formatDuration } from '../../utils/durations.js';
 
 const DIVISION_LABELS = mapValues(DIVISIONS, 'label');
 
-export default function LogRaceScreen({ route: { params } }) {
+export default function LogRaceScreen({ navigation, route: { params } }) {
   const profile = useProfile();
+  const scoreboard = useScoreboard();
   const [typingIn, setTypingIn] = useState(null);
   const editing = useLogDraft({
     name: 'race',
     params,
     formFrom: (log) => raceFormFrom(log, profile),
-    readForm: readRaceForm,
+    readForm(form, options) {
+      const { before, today } = options;
+      const log = before ? form.log : withAim(form.log, { profile, scoreboard, today });
+      return readRaceForm({ ...form, log }, options);
+    },
+    onSaved:
+      params?.thenReview && (({ id }) => navigation.replace(Routes.RaceReview, { logId: id })),
   });
   const { draft, errors, setLog } = editing;
   const { log, times } = draft.form;

@@ -8,6 +8,7 @@ import Screen from '../../components/kit/Screen.js';
 import SectionTitle from '../../components/kit/SectionTitle.js';
 import TextButton from '../../components/kit/TextButton.js';
 import LogCard from '../../components/logs/LogCard.js';
+import RaceToday from '../../components/race/RaceToday.js';
 import ScoreboardCard from '../../components/scoreboard/ScoreboardCard.js';
 import Greeting from '../../components/today/Greeting.js';
 import NothingPlanned from '../../components/today/NothingPlanned.js';
@@ -16,9 +17,11 @@ import WeekStrip from '../../components/today/WeekStrip.js';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
 import { sessionsDoneInWeek } from '../../domain/patterns/weeks.js';
+import { besideRace } from '../../domain/raceDay/raceWeek.js';
 import { agendaOf, placeInBlock } from '../../domain/today/agenda.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
+import { useRaceStage } from '../../hooks/useRaceDay.js';
 import { useRecordList } from '../../hooks/useRecords.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { useTraining } from '../../hooks/useTraining.js';
@@ -38,7 +41,11 @@ export default function TodayScreen({ navigation }) {
   // A day chosen yesterday is no longer wanted.
   const day = chosen[today] ?? today;
   const isToday = day === today;
-  const agenda = agendaOf(day, { sessions, logs, logOf: useSessionLogs() });
+  const race = useRaceStage();
+  const isRaceDay = isToday && race.isToday;
+  const planned = agendaOf(day, { sessions, logs, logOf: useSessionLogs() });
+  const agenda = isRaceDay ? besideRace(planned) : planned;
+  const needsPlan = !race.stage && !blocks.some(({ endDate }) => endDate >= today);
   const items = [...agenda.due, ...agenda.logs].flatMap((session) => session.items);
 
   const open = (route, params) => () => navigation.navigate(route, params);
@@ -71,17 +78,18 @@ export default function TodayScreen({ navigation }) {
         </SectionTitle>
       )}
       <TodaySessions {...agenda} isToday={isToday} />
+      {isToday && race.stage && <RaceToday {...race} />}
       {agenda.logs.length > 0 && <SectionTitle small title={isToday ? 'Logged today' : 'Logged'} />}
       {agenda.logs.map((log) => (
         <LogCard key={log.id} ticked log={log} onPress={openLog} />
       ))}
-      {isToday && !blocks.some(({ endDate }) => endDate >= today) && <BuildPlanCard />}
+      {isToday && needsPlan && <BuildPlanCard />}
       {agenda.nothingPlanned && (
         <NothingPlanned day={day} next={agenda.next}>
           {logUnplanned}
         </NothingPlanned>
       )}
-      {isToday && <ScoreboardCard items={items} onPress={open(Routes.Progress)} />}
+      {isToday && !isRaceDay && <ScoreboardCard items={items} onPress={open(Routes.Progress)} />}
       {!agenda.nothingPlanned && logUnplanned}
       <Row spread wrap>
         <TextButton

@@ -49,6 +49,7 @@ export function* stationWork(survey) {
   const { trainingWeeks: weeks, options } = survey;
   const athlete = {
     level: options.level ?? 'first',
+    turns: options.turns,
     sessionsPerWeek: Math.round(ownPerWeek(weeks)),
   };
   const codes = countableStations(survey);
@@ -69,6 +70,8 @@ export function* stationWork(survey) {
     };
   }
 
+  // A pair breaks the wall balls into turns.
+  if (options.turns) return;
   const biggest = Math.max(...amountsOf('wallBall', sessionsOf(weeks)));
   const wanted = peakSetOf('wallBall', athlete);
   if (codes.includes('wallBall') && biggest < wanted * NEAR_ENOUGH.stations) {

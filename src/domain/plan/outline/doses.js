@@ -6,8 +6,8 @@ import sumBy from 'lodash/sumBy.js';
 import { STATION_SETS } from '../../../data/stationSets.js';
 import { isErg } from '../../../data/workLines.js';
 import { upToStep } from '../../../utils/numbers.js';
-import { SLOT_KINDS, isRaceLike } from '../kinds.js';
-import { isSled, peakDoseOf, peakSetOf, raceAmountOf } from '../thresholds.js';
+import { SLOT_KINDS, isHardKind, isRaceLike } from '../kinds.js';
+import { isSled, partnerSecondsFor, peakDoseOf, peakSetOf, raceAmountOf } from '../thresholds.js';
 import { liftSeconds, stationSeconds } from '../volume.js';
 import { gymSecondsOf } from './shareOut.js';
 
@@ -105,7 +105,11 @@ function secondsOf(doses, { draft, options }) {
   return sumBy(
     entries,
     ([code, { total, setSize }]) =>
-      workSeconds(code, total, options) + Math.ceil(total / setSize) * restSec(code),
+      workSeconds(code, total, options) +
+      (isRaceLike(draft.kind) && isHardKind(draft.kind)
+        ? partnerSecondsFor(code, { amount: total, turns: options.turns })
+        : 0) +
+      Math.ceil(total / setSize) * restSec(code),
   );
 }
 

@@ -1,0 +1,43 @@
+// A Doubles athlete's stations between runs: their own turns, with the partner's as rest.
+import omit from 'lodash/omit.js';
+import partition from 'lodash/partition.js';
+import sumBy from 'lodash/sumBy.js';
+import { toStep } from '../../utils/numbers.js';
+import { partnerSecondsFor, raceAmountOf } from '../plan/thresholds.js';
+import { ownTurns, partOfTurns } from '../race/turns.js';
+import { stationLine } from './stationLines.js';
+
+export const OWN_SHARE_NOTE =
+  'The stations are your own turns, and each rest is your partner’s. Together, swap as you will on the day.';
+
+const toFives = (sec) => Math.max(5, toStep(sec, 5));
+
+/** About `amount` of a station, in turns no longer than the athlete's first in the race. */
+export function inTurns(code, { amount, effort }, context) {
+  const turn = context.turns[code].find(({ isOwn }) => isOwn);
+  const sets = turn && context.can(code) ? Math.max(1, Math.round(amount / turn.amount)) : 1;
+  const size = sets > 1 ? turn.amount : amount;
+  const restSec = partnerSecondsFor(code, { amount: size, turns: context.turns });
+  if (!restSec) return stationLine(code, { amount, effort }, context);
+  return {
+    ...stationLine(code, { amount: size, effort }, context),
+    ...(sets > 1 && { sets }),
+    restSec: toFives(restSec),
+  };
+}
+
+/** { waitSec, lines }: the athlete's part of a simulation's station, and any wait before it. */
+export function ownShare(code, context) {
+  const share = context.slot.doses[code].total / raceAmountOf(code);
+  const turns = partOfTurns(code, { turns: context.turns[code], share }).map((turn) => ({
+    ...turn,
+    sec: toFives(turn.sec),
+  }));
+  const { waitSec, figures } = ownTurns(code, turns);
+  if (!figures) return { waitSec, lines: [] };
+  const [own, theirs] = partition(turns, 'isOwn');
+  const piece = stationLine(code, { amount: sumBy(own, 'amount'), cued: false }, context);
+  return piece.exerciseId === code
+    ? { waitSec, lines: [{ ...omit(piece, 'effort'), ...figures }] }
+    : { waitSec: null, lines: [{ ...piece, restSec: sumBy(theirs, 'sec') || null }] };
+}

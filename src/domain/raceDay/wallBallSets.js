@@ -1,0 +1,34 @@
+// How to break up the race's wall balls.
+import max from 'lodash/max.js';
+import { DIVISIONS, STATIONS } from '../../data/race.js';
+import { toStep } from '../../utils/numbers.js';
+import { setsOf } from '../items/sets.js';
+import { RACE_LOAD_SHARE } from '../race/standards.js';
+
+const RACE_REPS = STATIONS.wallBall.reps;
+const STEP = 5;
+// Of the biggest set in training.
+const SHARES = { opening: 0.6, later: 0.5 };
+
+const isWallBall = ({ exerciseId }) => exerciseId === 'wallBall';
+
+/** The most reps logged in one set at race load, or null. A whole station is timed through its breaks. */
+export function biggestWallBallSet(logs, division) {
+  const ballIn = (each) => DIVISIONS[each ?? division].loadsKg.wallBall;
+  const repsIn = (log) =>
+    setsOf(log)
+      .filter((set) => isWallBall(set) && set.reps >= STEP && set.reps < RACE_REPS)
+      .filter(({ loadKg }) => (loadKg ?? ballIn(log.division)) >= ballIn() * RACE_LOAD_SHARE)
+      .map(({ reps }) => reps);
+  return max(logs.filter(({ items }) => items.some(isWallBall)).flatMap(repsIn)) ?? null;
+}
+
+/** Sets that add up to the race's reps. */
+export function wallBallSets(biggest) {
+  const sizeAt = (share) => Math.max(STEP, toStep(biggest * share, STEP));
+  const sets = [sizeAt(SHARES.opening)];
+  for (let left = RACE_REPS - sets[0]; left > 0; left -= sets.at(-1)) {
+    sets.push(Math.min(left, sizeAt(SHARES.later)));
+  }
+  return sets;
+}
