@@ -50,7 +50,8 @@ test('a build without its Firebase settings says which are missing', async (t) =
   await page.goto(await serveFolder(folder));
   await page.getByText('This build is not set up').waitFor();
 
-  const documented = readFileSync('.env.example', 'utf8').match(/^EXPO_PUBLIC_\w+/gm);
+  const [required] = readFileSync('.env.example', 'utf8').split('\n#');
+  const documented = required.match(/^EXPO_PUBLIC_\w+/gm);
   expect(await page.getByRole('alert').allTextContents()).toEqual(
     documented.map((name) => `${name} is missing.`),
   );

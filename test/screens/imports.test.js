@@ -16,7 +16,7 @@ const FILES = [
     name: 'hevy.csv',
     bytes: Uint8Array.from(Buffer.from(hevyFile({ workouts: 1, lastDay: '2027-01-05' }))),
   },
-  { name: 'film.mov', bytes: null },
+  { name: 'film.mov', bytes: { length: 2e9 } },
 ];
 
 const press = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
@@ -31,7 +31,7 @@ const open = (route, params) =>
 
 async function pickFromHistory(files) {
   const device = await open(Routes.History);
-  device.services.pickFiles = async () => files;
+  device.filesToPick = [...files];
   await press('Import');
   await press('Choose files');
   return device;
