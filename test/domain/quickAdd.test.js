@@ -89,6 +89,7 @@ const UNREAD = {
   '3 rounds\nBlock A\n9 dips\nBlock B\n9 burpees': 'for each part below',
   '50 wall balls\nPenalty: 5 burpees': 'Can’t read “5 burpees”',
   [`1k row\n${'9 '.repeat(700)}`]: 'too long to read',
+  'Round\tBuy-in\tBurpees\n1\t300m run\t9 reps': 'beside its amount',
   'sled push 4 lengths': 'How far is “4 lengths”?',
 };
 for (const [text, words] of Object.entries(UNREAD)) {

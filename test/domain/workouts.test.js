@@ -49,6 +49,9 @@ const READINGS = {
       '3 rounds [SkiErg 300 m | Burpees 9 reps] | Sled pull 60 m',
     'Deadlift 3x4\nMetcon (14 min cap)\n3 RFT\n9 burpees\n11 dips':
       'Deadlift 3 × 4 | 3 rounds for time · 14 min cap [Burpees 9 reps | Dips 11 reps]',
+    '9 dips\n9 burpees\nRepeat twice more': '3 rounds [Dips 9 reps | Burpees 9 reps]',
+    '2 rounds\n700m run\nA new station each round:\nRound 1: 300m ski\nRound 2: 300m row':
+      'Run 700 m | SkiErg 300 m | Run 700 m | Row 300 m',
     '2 x (700m run + station)\nStations:\n1. 300m ski\n2. 35 wall balls':
       'Run 700 m | SkiErg 300 m | Run 700 m | Wall balls 35 reps',
     '3 rounds\n9 dips\nstraight into\n9 burpees\nstraight into\n300m run':
@@ -98,6 +101,8 @@ const READINGS = {
       '4 rounds [Run 1.2 km · 10 km pace | Run 300 m · easy]',
     '7km progression run\n4km @ 5:20\n3km @ 4:50': 'Run 4 km · 5:20/km | Run 3 km · 4:50/km',
     'Zone 2 run 35 min\n35 minutes at zone 2.': 'Run 35 min · zone 2 · easy',
+    '5 x 700m Run.\nPace: 10k pace (calm).\nRecovery: 2 mins Slow Jog (no walking).':
+      'Run 5 × 700 m · 10 km pace · 2 min rest',
     '14km run (last 3km at tempo)': 'Run 14 km',
     '3 rounds\n3 min row hard\n1 min easy': '3 rounds [Row 3 min | Row 60 s · easy]',
   },
@@ -113,6 +118,8 @@ const READINGS = {
     '“Lucky 7 Dip”\n300m ski\n9 burpees': 'SkiErg 300 m | Burpees 9 reps',
     'Dips x 9\nRing or TRX Row x 11': 'Dips 9 reps | Inverted row 11 reps',
     'Sled pull: 3x15m\nWall Ball Skill (calm): 2x12': 'Sled pull 3 × 15 m | Wall balls 2 × 12',
+    'Incline DB Press 3x9\n3x7 weighted lunges':
+      'Incline dumbbell press 3 × 9 | Walking lunges 3 × 7',
     'Engine Builder 2\n300m ski\n9 burpees': 'SkiErg 300 m | Burpees 9 reps',
   },
   figures: {

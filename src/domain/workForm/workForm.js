@@ -95,7 +95,14 @@ export function readWork(work, itemFormat, athlete) {
     ? readQuickAdd(work.line, { ...athlete, library, units: work.lineUnits ?? itemFormat.units })
     : { items: [] };
   const { error, items = [], unread = [], newExercises = [], notes = [] } = reading;
-  if (error || unread.length > 0 || newExercises.length > 0 || items.length > roomIn(work))
+  const holdsNoWork = notes.length > 0 && items.length === 0;
+  if (
+    error ||
+    holdsNoWork ||
+    unread.length > 0 ||
+    newExercises.length > 0 ||
+    items.length > roomIn(work)
+  )
     return { problem: 'Finish or clear the quick-add line' };
   const whole = workSoFar(addItems(work, reading, itemFormat));
   return {

@@ -110,6 +110,7 @@ function addFormat(statement, state, next) {
   begin(state, statement);
   if (timed) {
     state.open.format = { ...last.format, ...format };
+    state.open.headers.unshift(...last.headers);
     Object.assign(last, { format: {}, header: null, headers: [] });
   }
 }
@@ -207,7 +208,17 @@ const STEPS = {
   label({ label }, state) {
     state.label = label;
     const last = state.blocks.at(-1);
-    if (label.reopens || last?.entries.some((entry) => entry.label?.type === label.type))
+    const opensTurns =
+      label.type === 'turn' &&
+      label.count === 1 &&
+      last?.format.rounds > 1 &&
+      label.line.gap === 1 &&
+      !fits(state.heading?.tokens ?? [], 'section');
+    if (
+      label.reopens ||
+      opensTurns ||
+      last?.entries.some((entry) => entry.label?.type === label.type)
+    )
       state.open = last;
   },
 };

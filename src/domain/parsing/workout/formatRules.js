@@ -149,6 +149,9 @@ export const HEADER_RULES = [
     '(in|with|on)? time clock | clock (for|to) time | ^ in time (?= comma? colon? $) | (?<= format) for time',
     timed('lengthSec'),
   ],
-  ['^ (for time | time of) (?= (comma? manner)* comma? colon? $)', timed('capSec', amrap)],
+  [
+    '^ (for time | time of) (?= (comma? manner)* comma? colon? $) | ^ time (?= colon $)',
+    timed('capSec', amrap),
+  ],
   ['(?<= format) open time tag? close (?= colon? $)', timed('roughSec')],
 ];

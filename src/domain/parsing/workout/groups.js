@@ -104,7 +104,7 @@ function asLoneItems(
 function timesOver({ format, members, header }, { next, report }) {
   const { kind, rounds, ladder } = format;
   const steps = ladder?.[0].steps.length;
-  if (!rounds || (kind !== 'amrap' && (!ladder || steps === rounds))) return 1;
+  if (rounds === undefined || (kind !== 'amrap' && (!ladder || steps === rounds))) return 1;
   const lines = uniq(members.map(({ work }) => work.line));
   const mayDiffer =
     members.some(({ work }) => work.label) ||

@@ -88,7 +88,8 @@ function readMost(parts, context) {
     if (!more.error) {
       taken.push(part);
       reading = more;
-    } else if (restates(part, reading.values)) kept.push(spanOf(part.tokens));
+    } else if (!fits(part.tokens, 'load|pace') && restates(part, reading.values))
+      kept.push(spanOf(part.tokens));
     else context.report.doubt(part.tokens[0].line, more.error, more.choices);
   }
   return { ...reading, kept: [...reading.kept, ...kept] };

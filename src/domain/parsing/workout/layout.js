@@ -54,6 +54,7 @@ export const isNested = (line, block) =>
 /** A heading ends a list, unless it stands in it or labels one of its lines. */
 export function headingEnds({ line, tokens }, block) {
   if (worksOf(block).length === 0) return false;
+  if (fits(tokens, 'scope')) return false;
   if (fits(tokens, 'section|bookend')) return true;
   const isInList = block.header && line.depth > block.header.line.depth;
   const labelsLine =
@@ -70,6 +71,7 @@ export function askReach(work, { blocks, report }) {
   if (!above?.header || above.header.trails || second || only?.line !== above.header.line) return;
   if (
     work.line.number !== only.line.number + 1 ||
+    (only.line.numbering && work.line.numbering) ||
     fits(tokensIn(work), 'times|sets') ||
     fits(only.line.tokens, 'end') ||
     !isWork(only) ||

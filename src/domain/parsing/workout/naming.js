@@ -1,6 +1,6 @@
 // Which exercise a piece of work is: one in the library, a new one, or the run that goes unsaid.
 import upperFirst from 'lodash/upperFirst.js';
-import { exerciseFromName, fieldsOf, findExercise } from '../../library/library.js';
+import { exerciseFromName, fieldsOf, findExercise, matchExercise } from '../../library/library.js';
 import { nameKey } from '../../library/names.js';
 import { LIMITS } from '../../records/limits.js';
 import { choice, quote, refuse } from '../refusal.js';
@@ -46,7 +46,7 @@ function newExercise(name, { library, now }) {
   const written = upperFirst(typedOf(span));
   if (written.length > LIMITS.exerciseName || /^[A-Z]$/.test(written))
     refuse(`Can’t read ${quote(span)} as an exercise`);
-  const known = findExercise(library, written);
+  const known = matchExercise(library, written);
   return {
     exercise: known ?? { ...exerciseFromName(written, { now }), builtIn: false },
     name,
@@ -75,7 +75,9 @@ function variantOf(anchor, { tokens, library }) {
       ({ text, pair }) =>
         /^(heavy|weighted|loaded)$/.test(text) || (pair && tokens[0].text !== text),
     );
-  const otherKit = kit && unloadedId === 'walkingLunge';
+  const isAnyWeight =
+    kit || (tokens.some(({ text }) => text === 'weighted') && !fits(tokens, 'distance'));
+  const otherKit = isAnyWeight && unloadedId === 'walkingLunge';
   if (unloadedId && (!loaded || otherKit))
     return { exercise: library.get(unloadedId), name: [anchor] };
 

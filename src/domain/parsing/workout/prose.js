@@ -36,7 +36,8 @@ export function mentions({ tokens, opener, closer }, { afterProse }) {
 
 /** "Your weakest station" leaves the exercise to the athlete. */
 export function leavesOpen({ tokens, opener }, { besideWork }) {
-  if (!fits(tokens, 'vague') || fits(tokens, 'verb|resting')) return false;
+  if (!fits(tokens, 'vague') || tokens[0].line.headsTable || fits(tokens, 'verb|resting'))
+    return false;
   if (['plus', 'into'].includes(opener)) return besideWork;
   return LEFT_OPEN.test(spanOf(tokens).text) && !besideWork;
 }

@@ -58,6 +58,13 @@ export const REST_RULES = [
         : null,
   ],
   [
+    '^ resting colon time (manner|easy)? exercise (?= open|stop|scope|$) scope?',
+    (run, around) => {
+      const made = /^(jog|walk)/.test(firstOf(run, 'exercise').text) && rest(run, around);
+      return made ? { ...made, kept: true } : null;
+    },
+  ],
+  [
     `with? (scope comma?)? resting scope? (colon|dash|for|of|times|comma)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
     (run, { before }) =>
       before?.type === 'time' && fits(run, 'comma|dash|times|colon') ? null : rest(run, { before }),

@@ -8,7 +8,7 @@ export const LONGEST_LINE = 1200;
 
 const BLANK = /^[\s\p{Cf}\p{Pd}=_*+~.…|:]*$/u;
 const BULLET = String.raw`[-–—•◦▪‣·>+→●○■✓]+\s*|\*\s+|(?![♀♂])\p{Extended_Pictographic}\uFE0F?\s*`;
-const NUMBERING = String.raw`\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|[a-h]\d\s+|\d\uFE0F?\u20E3\s*`;
+const NUMBERING = String.raw`\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|[a-h]:?\d\s+(?:[-–]\s+)?(?<!:\d\s+)|\d\uFE0F?\u20E3\s*`;
 const MARGIN = new RegExp(
   String.raw`^\p{Cf}*(\s*)(${BULLET})?(?:\*\*)?(${NUMBERING})?(?:(?:\[[ x]?\]|\(\d\))\s*)?`,
   'iu',
@@ -56,6 +56,10 @@ const RESPELLINGS = [
   [/(?<=\d) point (?=\d)/g, '.'],
   [/(?<=\d) oh (?=\d\b)/g, ':0'],
   [/\btwice(?: through)?\b/g, '2 times'],
+  [
+    /(?<=repeat\D*)(?:once more|\d+ (?:more (?:times?|rounds?)|times more))/g,
+    (more) => `${(parseInt(more) || 1) + 1} times`,
+  ],
   [/(?<![\w)]):(?=\d\d\b)/g, '0:'],
   [/(?<=\b0:\d\d) ?sec(?:ond)?s?\b/g, ''],
   [/(?<=\d ?(?:sec|min))\.(?=[a-z])/g, ' '],
@@ -149,6 +153,7 @@ export function plainLines(pasted) {
       typed,
       number,
       isFirst: lines.length === 0,
+      headsTable: Boolean(columnsOf(line.text)),
       gap: number - (lines.at(-1)?.number ?? 0),
     });
   });

@@ -126,7 +126,11 @@ function addWork(phrase, said) {
       fits(tokens, '^ number (?! times)') &&
       !isFigure(tokens[0]) &&
       tokens[0].count < FEWEST_WORDED_REPS;
-    const mayBeWork = known || (figured && !isPronoun) || fits(tokens, '^ (manner|tag)* word+ $');
+    const mayBeWork =
+      known ||
+      fits(tokens, '^ field .* (effort|easy)') ||
+      (figured && !isPronoun) ||
+      fits(tokens, '^ (manner|tag)* word+ $');
     return mayBeWork && !isRemark ? beginWork(phrase, said) : addWords(phrase, said);
   }
   if (tokens.length === 1 && isBookend(tokens[0]) && !['plus', 'stop'].includes(opener)) {

@@ -29,6 +29,7 @@ const asType = (type, work) => ({
 export function linesAside(lines) {
   const aside = new Set();
   lines.forEach((line, index) => {
+    if (line.headsTable && !fits(line.tokens, 'format')) aside.add(line);
     if (line.isFirst && isQuoted(line) && lines.length > 1 && !fits(line.tokens, 'format'))
       aside.add(line);
     const heads = fits(line.tokens, '^ (advice (advice|word|plus)* | dash? or dash?) colon? $');

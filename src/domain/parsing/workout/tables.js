@@ -1,7 +1,7 @@
 // A pasted table's heading row says what the bare numbers beneath it are.
 
 const UNITS = [
-  [/^(sets?|rounds?)$/, 'times'],
+  [/^(sets|rounds)$/, 'times'],
   [/^(reps?|repetitions)$/, 'reps'],
   [/^(rest|recovery)\b.*min/, 'min rest'],
   [/^(rest|recovery)\b/, 'rest'],
@@ -14,7 +14,7 @@ const UNITS = [
   [/\bmin/, 'min'],
   [/\b(s|secs?|seconds)\b/, 'sec'],
 ];
-const NAME = /^(exercise|movement|lift|station|activity|work)s?$/;
+const NAME = /^(exercise|movement|lift|station|activity|work|order|round|set)s?$/;
 const BARE = /^[\d.,]+(?: ?[-/] ?[\d.,]+)*(?=$| (?:each|per)|\/[a-z])/;
 const TIME = /^[\d.:-]+ ?(?:s|sec\w*|min\w*)?$/;
 

@@ -111,6 +111,11 @@ const nameRules = ([first]) => [
     `(?<= ^ ${WORK}) prose (?= exercise)`,
     ([{ text }]) => (/^(final|more)$/.test(text) ? { type: 'manner' } : null),
   ],
+  ['(?<= ^ (number|reps) exercise) with (?= exercise $)', () => ({ type: 'word' })],
+  [
+    '(?<= ^ (tag|manner|word|exercise)+) slash (tag|manner|word|exercise)+ (?= (colon|comma) number times)',
+    (run, { before }) => (before.type === 'word' ? { type: 'detail' } : null),
+  ],
   // "800m run with walk breaks" is one exercise.
   [
     `(?<= ${WORK} .* with (word|manner)*) exercise (?! .* ${WORK})`,
@@ -159,6 +164,8 @@ export function tokensOf(line, { library, units }) {
       end: line.spans[position + token.text.length - 1].end,
     }))
     .filter(({ type }) => type !== 'filler');
+  if (line.headsTable && fits(words, 'exercise'))
+    refuse('Put each exercise’s name beside its amount, not above it');
   return [
     ...seriesRules((text) => read(text)[0]),
     ...twinRules(units),

@@ -72,7 +72,7 @@ const FIGURES = [
   ...words('laps', `${SOME} (?:x )?(?:laps?|lengths?)`),
   ...words(
     'field',
-    '(?<=· )as you like, ^(?:distance|duration|time|length|weight|load):(?= \\d), (?<=sets |reps )(?:distance|time):?(?= \\d)',
+    '(?<=· )as you like, ^(?:pace|intensity|effort):(?= [^\\d]| \\d+ ?k), ^(?:distance|duration|time|length|weight|load):(?= \\d), (?<=sets |reps )(?:distance|time):?(?= \\d)',
   ),
   ...words('inCalories', '(?:for (?:total )?)?(?:max )?cal(?:orie)?s?'),
   ...words(
@@ -202,7 +202,7 @@ const DETAILS = words(
   (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:(?:your|target|goal) )*(?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
   (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
   (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12](?! ?[:-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
-  leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap)-\d, [lr] ?[+/] ?[lr] ?= ?[12], vo2(?: ?max)?, p[12](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
+  leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap)-\d, (?:l|r|left|right) ?[+/] ?(?:l|r|left|right) ?= ?[12], vo2(?: ?max)?, p[12](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
   \d{4}-\d\d-\d\d, \d\d?[-/.]\d\d?[-/.]20\d\d, (?:0\d/\d\d|\d\d?/0\d)/\d\d(?![\d/]), \d{6}(?!\d| ?m), (?<!^)20[12]\d(?<!0)${NO_UNIT},
   \d\d?(?:st|nd|rd|th)? ${MONTH}, ${MONTH} \d\d?${NO_UNIT}`,
 );
@@ -212,8 +212,8 @@ const REMARKS = [
   ...words(
     'manner',
     `(?:in|for|with) (?:the )?(?:time (?:left|remaining)|remaining time|remainder(?: of (?:the )?(?:time|minute))?),
-    all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
-    (?:work|build)(?:ing)? (?:up )?to, ^rest or(?= \\d), movement prep, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
+    all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
+    (?:work|build)(?:ing)? (?:up )?to, ^rest or(?= \\d), movement prep, (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
     you go,? i go, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk/jog|walk|jog)[ -](?:back|down)(?: down)?(?: recovery)?`,
   ),
@@ -224,7 +224,7 @@ const REMARKS = [
   ...phrases(
     FILLER,
     `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
-    about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), work through, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
+    as an?(?= warm| cool), about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), work through, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];
 
