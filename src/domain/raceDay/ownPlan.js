@@ -23,7 +23,7 @@ export const chooseForRace = (profile, fields) =>
   });
 
 /** { basis, finishSec, finishes }: the time that the plan is for, among those it could be for. */
-export function plannedFinish(profile, { projection, rows }) {
+function plannedFinish(profile, { projection, rows }) {
   const { basis: chosen, typedSec } = raceChoicesOf(profile);
   const finishes = { projection: projection?.sec, goal: rows.raceTotal.targetSec, typed: typedSec };
   const basis = [chosen, 'projection', 'goal'].find((each) => finishes[each]);
