@@ -90,6 +90,8 @@ const UNREAD = {
   '50 wall balls\nPenalty: 5 burpees': 'Can’t read “5 burpees”',
   [`1k row\n${'9 '.repeat(700)}`]: 'too long to read',
   'Round\tBuy-in\tBurpees\n1\t300m run\t9 reps': 'beside its amount',
+  '15m sled pull or 1 min plank + 9 dips': 'Can’t read “9 dips”',
+  '9-7-5\nburpees\n30-20-10\n12 wall balls': 'Which exercises is this ladder for?',
   'sled push 4 lengths': 'How far is “4 lengths”?',
 };
 for (const [text, words] of Object.entries(UNREAD)) {

@@ -103,6 +103,9 @@ const READINGS = {
     'Zone 2 run 35 min\n35 minutes at zone 2.': 'Run 35 min · zone 2 · easy',
     '5 x 700m Run.\nPace: 10k pace (calm).\nRecovery: 2 mins Slow Jog (no walking).':
       'Run 5 × 700 m · 10 km pace · 2 min rest',
+    '2 rounds\n700m run (targeting race pace)\n9 dips\nRest: 3 minutes totally off between rounds':
+      '2 rounds · 3 min rest [Run 700 m · race pace | Dips 9 reps]',
+    '3 x (3 x 200m run) w/ 300m jog rec': '3 rounds [Run 3 × 200 m | Run 300 m · easy]',
     '14km run (last 3km at tempo)': 'Run 14 km',
     '3 rounds\n3 min row hard\n1 min easy': '3 rounds [Row 3 min | Row 60 s · easy]',
   },
@@ -120,6 +123,10 @@ const READINGS = {
     'Sled pull: 3x15m\nWall Ball Skill (calm): 2x12': 'Sled pull 3 × 15 m | Wall balls 2 × 12',
     'Incline DB Press 3x9\n3x7 weighted lunges':
       'Incline dumbbell press 3 × 9 | Walking lunges 3 × 7',
+    'Dips\t3 x 9\nIncline DB Press or Bench Press\t4 x 7':
+      'Dips 3 × 9 | Incline dumbbell press 4 × 7',
+    '60m barbell carry\n30m walking lunges (race weight)':
+      'Barbell carry 60 m | Sandbag lunges 30 m · 20 kg · race load',
     'Engine Builder 2\n300m ski\n9 burpees': 'SkiErg 300 m | Burpees 9 reps',
   },
   figures: {
@@ -132,6 +139,9 @@ const READINGS = {
     'Wall balls 30 reps (women) / 40 reps (men)': 'Wall balls 40 reps',
     '300m run\n15m sled push\n(all stations at race weight)':
       'Run 300 m | Sled push 15 m · 152 kg · race load',
+    'For time (30 reps of each):\nDips\nBurpees': 'For time [Dips 30 reps | Burpees 30 reps]',
+    'Exercise\tRound 1\tRound 2\nSki\t300 m\t200 m\nDips\t9 reps\t7 reps':
+      '2 rounds [SkiErg 300-200 m | Dips 9-7 reps]',
     'Sled pull - 6 lengths (10m each)': 'Sled pull 6 × 10 m',
     'Deadlift\nSets 3 Reps 6 Rest 75sec\nSled push\nSets: 2\nDistance: 30m':
       'Deadlift 3 × 6 · 75 s rest | Sled push 2 × 30 m',

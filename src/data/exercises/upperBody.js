@@ -46,6 +46,7 @@ export const UPPER_BODY = {
   inclineDumbbellPress: {
     name: 'Incline dumbbell press',
     aliases: [
+      'incline DB press',
       'incline dumbbell bench press',
       'dumbbell incline press',
       'dumbbell incline bench press',

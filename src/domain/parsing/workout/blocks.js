@@ -68,6 +68,7 @@ function addFormat(statement, state, next) {
     return extend(open, statement);
   if (sharesRounds(statement, { open, next })) {
     state.ladder = format.ladder;
+    open.ladders = [...(open.ladders ?? []), format.ladder];
     if (!open.format.ladder) extend(open, statement);
     return undefined;
   }
@@ -162,7 +163,10 @@ function addWork(work, state) {
     state.report.note(spanOf(work.line.tokens));
     return;
   }
-  if (headed && tokens.some(({ scope }) => scope === 'rounds')) {
+  const endsRound = ({ scope, recovers }) =>
+    scope === 'rounds' ||
+    (recovers && !state.open && headed.header.line === work.line && work.opener === 'comma');
+  if (headed && tokens.some(endsRound)) {
     headed.entries.push(work);
     return;
   }

@@ -1,5 +1,5 @@
 // The ways to say how a list is done. Each becomes a token whose `format` holds some of: kind,
-// rounds, roundsUpTo, capSec, intervalSec, intervals, totalSec, inTurn, workSec, offSec and result.
+// rounds, roundsUpTo, capSec, intervalSec, intervals, totalSec, inTurn, workSec, offSec, amount and result.
 // `lengthSec` is how long the list lasts, said before its kind is known.
 import { LIMITS } from '../../records/limits.js';
 import { allOf, firstOf, fits, is, spanOf } from './shapes.js';
@@ -138,6 +138,13 @@ export const HEADER_RULES = [
         ? format({ ...amrap(), rounds: run[0].count, capSec: Math.round(run.at(-2).sec) })
         : null,
     ),
+  ],
+  [
+    '(?<= ^|format|open|comma|dash|colon) at? (reps|distance) of? tag vague? (?= close? colon? $)',
+    (run) =>
+      firstOf(run, 'tag').text === 'each' && fits(run, 'of|vague')
+        ? format({ amount: firstOf(run, 'reps|distance') }, { kept: true })
+        : null,
   ],
   // "5 rounds for total reps in 20 minutes" says how it is scored.
   ['(?<= format) (max|inCalories)? in time | ^ (max|inCalories) in time', timed('lengthSec')],

@@ -32,9 +32,10 @@ function withHeadingsAsNames(statements) {
   for (const statement of statements) {
     const opening = named.findIndex(({ line }) => line === statement.line);
     const opensLine =
+      isWork(statement) &&
       named[opening]?.type === 'remark' &&
       named.slice(opening).every(({ type }) => type === 'remark') &&
-      statement.opener === 'colon' &&
+      (statement.opener === 'colon' || fits(statement.parts[0].tokens, '^ number times')) &&
       fits(named[opening].tokens, 'exercise');
     const place = opensLine ? opening : named.findLastIndex(({ type }) => type !== 'remark');
     const heading = named[place];
@@ -113,7 +114,8 @@ function joinAmounts(statements) {
       above.line !== statement.line &&
       isNamed(above) &&
       (label
-        ? !isNamed(statement) || isPreparation(statement)
+        ? (!isNamed(statement) || isPreparation(statement)) &&
+          !(fits(above.parts[0].tokens, WORK) && joined.filter(isWork).length > 1)
         : !isNamed(statement) &&
           continues(statement, above, { isOnly: joined.filter(isWork).length === 1 }));
     if (!isMore) {

@@ -31,10 +31,11 @@ function withLadder(block) {
   return works.every(fitsIn) ? { ...format, ladder: [ladders[0]] } : format;
 }
 
-function withGivenAmount(work, { ladder: usual, workSec }, { header, shared = [] }) {
+function withGivenAmount(work, { ladder: usual, workSec, amount }, { header, shared = [] }) {
   const ladder = work.ladder ?? usual;
   const given =
     ladder?.map((token) => ({ ...token, shared: true })) ??
+    (amount && [amount]) ??
     (workSec && [{ ...spanOf([header]), type: 'time', sec: workSec }]);
   const [first, ...others] = work.parts;
   const takes = given && lacksAmount(work) && !(ladder && fits(first.tokens, 'max'));
@@ -70,6 +71,14 @@ export function askAmounts(members, report) {
   }
 }
 
+function doubtUnusedLadders({ format, ladders = [] }, works, report) {
+  const used = works.filter(({ takes }) => takes).map((work) => work.ladder ?? format.ladder);
+  for (const ladder of [format.ladder, ...ladders]) {
+    if (ladder && !used.includes(ladder))
+      report.doubt(ladder[0].line, 'Which exercises is this ladder for? List them with no amounts');
+  }
+}
+
 export function withMembers(written, context) {
   const block = withLengths(written, context.report);
   const format = withLadder(block);
@@ -86,12 +95,7 @@ export function withMembers(written, context) {
       }),
     )
     .filter(Boolean);
-  if (block.format.ladder && !works.some(({ takes }) => takes)) {
-    context.report.doubt(
-      format.ladder[0].line,
-      'Which exercises is this ladder for? List them with no amounts',
-    );
-  }
+  doubtUnusedLadders(block, works, context.report);
   if (format.workSec && (format.ladder || !works.every(({ takes }) => takes)))
     noteHeader(block, 'workSec', context.report);
   const [only, second] = members;

@@ -84,7 +84,12 @@ function variantOf(anchor, { tokens, library }) {
   const travels =
     anchor.exerciseId === 'burpee' && firstOf(tokens, '(?<! in) distance')?.distanceM >= 10;
   const lifted = anchor.text === 'rows' && !fits(tokens, 'distance|time|calories');
-  const id = (travels && 'burpeeBroadJump') || (lifted && 'bentOverRow') || anchor.exerciseId;
+  const raced = anchor.exerciseId === 'walkingLunge' && fits(tokens, 'raceLoad');
+  const id =
+    (raced && 'sandbagLunge') ||
+    (travels && 'burpeeBroadJump') ||
+    (lifted && 'bentOverRow') ||
+    anchor.exerciseId;
   return { exercise: library.get(id), name: [anchor] };
 }
 
@@ -171,10 +176,13 @@ export function chooseExercise(work, context) {
     exercise &&
     !(anchor.loose && exercise.category === 'station') &&
     (isSteady(exercise)
-      ? exercise.id === 'stretching' ||
+      ? ['stretching', 'strides'].includes(exercise.id) ||
         (exercise.id !== 'walk' && fits(tokens, 'distance|time|calories'))
       : exercise.category === 'station');
-  const isNew = !exercise || name.some(isOther) || (fits(name, 'word') && !takesAnyWord);
+  const isOtherCarry =
+    anchor.loose && name.some((token) => ['barbell', 'plate'].includes(kitOf(token)));
+  const isNew =
+    !exercise || isOtherCarry || name.some(isOther) || (fits(name, 'word') && !takesAnyWord);
   return isNew ? newExercise(name, context) : variantOf(anchor, { tokens, library });
 }
 
@@ -188,7 +196,7 @@ export function impliedBy(lines, works, library) {
   const isRun = ({ category, id }) => category === 'run' || id === 'walk';
   const main = works.map(tokensIn).filter((tokens) => !tokens.some(isBookend));
   return {
-    runs: mentioned.some(isRun) || lines.some(({ text }) => text.includes('jog')),
+    runs: mentioned.some(isRun) || lines.some(({ text }) => /jog|marathon/.test(text)),
     ergs: mentioned.some(({ calories }) => calories),
     onlyRuns:
       main.length > 0 &&

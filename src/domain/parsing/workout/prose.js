@@ -34,6 +34,13 @@ export function mentions({ tokens, opener, closer }, { afterProse }) {
   );
 }
 
+/** In "sled push or 1 min wall sit + 10 squats" the squats may go with the wall sit alone. */
+export function mayEndAlternative({ tokens: [first], opener, aside }) {
+  const before = first.line.tokens.filter(({ end }) => end <= first.start);
+  const shape = `exercise .* or ${WORK} [^ close stop comma or]* exercise plus $`;
+  return opener === 'plus' && !aside && fits(before, shape);
+}
+
 /** "Your weakest station" leaves the exercise to the athlete. */
 export function leavesOpen({ tokens, opener }, { besideWork }) {
   if (!fits(tokens, 'vague') || tokens[0].line.headsTable || fits(tokens, 'verb|resting'))

@@ -70,7 +70,10 @@ export const REST_RULES = [
       before?.type === 'time' && fits(run, 'comma|dash|times|colon') ? null : rest(run, { before }),
   ],
   [`with? (scope comma?)? (?<! times) ${LENGTH} (of|dash|colon)? resting scope?`, rest],
-  ['(?<! times|exercise) with? time scope | with? resting open time close', rest],
+  [
+    '^ resting colon? time word resting scope? | (?<! times|exercise) with? time scope | with? resting open time close',
+    rest,
+  ],
   [
     '(?<= rest) times number $',
     ([, number]) => (number.steps || number.upTo ? null : { ...number, type: 'repeats' }),

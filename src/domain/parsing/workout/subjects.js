@@ -105,7 +105,7 @@ function givesAmounts(before) {
   const listed = before.slice(
     before.findLastIndex(({ type }) => ['heading', 'break'].includes(type)) + 1,
   );
-  return listed.some(({ format }) => format?.ladder || format?.workSec);
+  return listed.some(({ format }) => format?.ladder || format?.workSec || format?.amount);
 }
 
 /** A few words amid the bare names of such a list may be one more of them. */
@@ -192,7 +192,7 @@ function withSubjects(statements) {
     // Unread words in front of it may have named another exercise.
     const followsWords = statements.some(
       ({ type, line, tokens }) =>
-        type === 'doubt' &&
+        (type === 'doubt' || (type === 'remark' && fits(tokens, 'exercise|word'))) &&
         line === statement.line &&
         tokens[0].start < tokensIn(statement)[0].start,
     );

@@ -166,6 +166,9 @@ export function tokensOf(line, { library, units }) {
     .filter(({ type }) => type !== 'filler');
   if (line.headsTable && fits(words, 'exercise'))
     refuse('Put each exercise’s name beside its amount, not above it');
+  const rounds = allOf(words, 'turn').length;
+  if (line.headsTable && rounds > 1)
+    return [{ type: 'format', format: { rounds }, kept: true, ...spanOf(words) }];
   return [
     ...seriesRules((text) => read(text)[0]),
     ...twinRules(units),

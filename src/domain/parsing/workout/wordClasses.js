@@ -12,7 +12,7 @@ const CLASSES = {
     full deep standard regular plain paused dynamic optional barbell bb plate vest tt erg machine
     fresh quality technique ladder pyramid chipper straight steps left right l r mod dbl ctp ctf
     standing eccentric accumulated heavyweight variation variations individual include find establish
-    assault mixed`,
+    assault mixed both`,
   // Opens a remark whose figures are not work to do.
   advice: `goal goals target aim aiming score scoring scale scaled scaling sub substitute swap
     alternative alternatively option options modify modification modifications tip tips focus stimulus
@@ -32,7 +32,7 @@ const CLASSES = {
   prose: `i we you your our my they their them it its this that these those there here what which who
     when while until where how as so but not no dont never than too also just only even still by from
     after before during throughout above below within without per
-    near towards onto both any some same other next last middle first final previous more less
+    near towards onto any some same other next last middle first final previous more less
     most least much many few again try keep keeping stay maintain make take use get go going give let
     feel feeling leave start starting finish add adding increase decrease reduce build switch
     change choose pick share move moving need needed possible remaining whatever today day days
