@@ -42,6 +42,7 @@ const DOMAIN_LAYERS = [
   'today',
   'raceDay',
   'timer',
+  'health',
   'suggestions',
   'exports',
   'chat',

@@ -84,7 +84,7 @@ service cloud.firestore {
       function fitsProfile(data) {
         return holdsOnly(data, ['displayName', 'weightUnit', 'distanceUnit', 'division', 'raceDate',
               'racesDone', 'lifting', 'aiConsentAt', 'planPrefs', 'partner', 'raceChoices',
-              'onboardedAt', 'createdAt', 'aiWithdrawnAt', 'olderLogsDivision'])
+              'onboardedAt', 'createdAt', 'aiWithdrawnAt', 'olderLogsDivision', 'answers'])
           && nameUpTo(data.displayName, 60)
           && data.weightUnit in ['kg', 'lb']
           && data.distanceUnit in ['km', 'mi']
@@ -109,7 +109,8 @@ service cloud.firestore {
           && (data.get('aiWithdrawnAt', null) == null || isMoment(data.aiWithdrawnAt))
           && (data.get('olderLogsDivision', null) == null || data.olderLogsDivision in ['openWomen',
               'openMen', 'proWomen', 'proMen', 'doublesWomen', 'doublesMen', 'doublesMixed',
-              'proDoublesWomen', 'proDoublesMen']);
+              'proDoublesWomen', 'proDoublesMen'])
+          && (data.get('answers', null) == null || data.answers is map);
       }
 
       match /targets/{id} {
@@ -166,7 +167,7 @@ service cloud.firestore {
       }
       function fitsBlocks(data) {
         return holdsOnly(data, ['name', 'description', 'startDate', 'endDate', 'source',
-              'genStatus', 'generation', 'createdAt'])
+              'genStatus', 'generation', 'madeFor', 'createdAt'])
           && nameUpTo(data.name, 80)
           && (!('description' in data) || textUpTo(data.description, 1000))
           && isDay(data.startDate)
@@ -174,6 +175,13 @@ service cloud.firestore {
           && data.source in ['manual', 'ai', 'planner']
           && data.genStatus in ['none', 'generating', 'complete', 'partial', 'failed']
           && (data.get('generation', null) == null || data.generation is map)
+          && (data.get('madeFor', null) == null || (data.madeFor.keys().hasOnly(['raceDate',
+              'division', 'goalSec', 'round'])
+            && (data.madeFor.get('raceDate', null) == null || isDay(data.madeFor.raceDate))
+            && data.madeFor.division in ['openWomen', 'openMen', 'proWomen', 'proMen',
+              'doublesWomen', 'doublesMen', 'doublesMixed', 'proDoublesWomen', 'proDoublesMen']
+            && (data.madeFor.get('goalSec', null) == null || whole(data.madeFor.goalSec, 1, 86400))
+            && whole(data.madeFor.round, 0, 100000)))
           && isMoment(data.createdAt)
           && data.endDate >= data.startDate
           && dateOf(data.endDate) - dateOf(data.startDate) < duration.value(182, 'd');

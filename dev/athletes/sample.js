@@ -35,7 +35,7 @@ const SIMULATION = {
 const TRAINING_DAYS = [0, -1, -3, -4, -5];
 
 /** A block's sessions as the stand-in model writes them, for the athlete these changes make. */
-function writtenSessions(block, { athlete, ...prefs }) {
+export function writtenSessions(block, { athlete, ...prefs }) {
   const [profile, ...targetList] = athlete.map(({ record }) => record);
   const targets = new Map(targetList.map((target) => [target.id, target]));
   const known = { targets, logs: [], library, today: block.startDate };

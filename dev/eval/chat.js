@@ -2,10 +2,11 @@
 import attempt from 'lodash/attempt.js';
 import { expect } from 'expect';
 import { askCoach } from './ask.js';
-import { CHAT_CASES } from './chatCases.js';
+import { plannedChatAthlete } from './chatAthlete.js';
+import { CHAT_CASES, TODAY } from './chatCases.js';
 
 async function score({ text: message, card, says = /^/ }, caller) {
-  const reply = await askCoach(message, caller);
+  const reply = await askCoach(message, caller, { changes: plannedChatAthlete({ today: TODAY }) });
   const { action, text, failure } = reply;
   const cardIsRight = card ? !attempt(() => expect(action).toMatchObject(card)) : !action;
   const right = cardIsRight && says.test(text) && !failure;

@@ -64,6 +64,34 @@ export function chatAthlete({ today = toDay(Date.now()), ...profile } = {}) {
   ];
 }
 
+/** The same athlete with a missed session behind them, and three more ahead. */
+export function plannedChatAthlete({ today = toDay(Date.now()), ...profile } = {}) {
+  const sessions = [
+    ['missedRow', -4, 'Steady row', 'stations', 'easy', ['row', { distanceM: 5000 }]],
+    ['longRun', 2, 'Long run', 'run', 'easy', ['run', { distanceM: 8000, easy: true }]],
+    [
+      'legs',
+      4,
+      'Leg day',
+      'strength',
+      'moderate',
+      ['backSquat', { sets: 4, reps: 5, loadKg: 100 }],
+    ],
+    ['tempo', 6, 'Tempo', 'run', 'hard', ['run', { distanceM: 6000, paceSecPerKm: 305 }]],
+  ];
+  return [
+    ...chatAthlete({ today, ...profile }),
+    ...sessions.map(([id, days, title, type, intensity, work]) =>
+      put('plannedSessions', {
+        ...{ id, title, type, intensity },
+        blockId: 'build',
+        date: addDays(today, days),
+        items: itemsOf([work]),
+      }),
+    ),
+  ];
+}
+
 /** What coachChat would hold after reading these changes, for a message sent on `today`. */
 export function asRead(changes, { today, ...request }) {
   const recordsOf = (wanted) =>

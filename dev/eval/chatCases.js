@@ -11,6 +11,7 @@ const debrief = (id, values) => ({
   before: id && { id },
   after: { debrief: values },
 });
+const plan = (type, intent) => ({ type: 'plan', intent: { type, ...intent } });
 const HELP = /get medical help/;
 
 export const CHAT_CASES = {
@@ -83,6 +84,51 @@ export const CHAT_CASES = {
       card: debrief(null, { sleepHours: 8.25 }),
     },
   ],
+  plan: [
+    {
+      text: 'can you move today’s session to tomorrow?',
+      card: plan('move', { sessionId: 'repeats', date: '2027-03-13' }),
+    },
+    {
+      text: 'move the session I missed to Saturday',
+      card: plan('move', { sessionId: 'missedRow', date: '2027-03-13' }),
+    },
+    {
+      text: 'swap today’s repeats with Sunday’s long run',
+      card: plan('swap', { sessionId: 'repeats', otherSessionId: 'longRun' }),
+    },
+    { text: 'skip Sunday’s run, I have a wedding', card: plan('skip', { sessionId: 'longRun' }) },
+    {
+      text: 'add a 5 km easy run tomorrow',
+      card: plan('add', {
+        date: '2027-03-13',
+        workout: { intensity: 'easy', items: [{ exerciseId: 'run', distanceM: 5000 }] },
+      }),
+    },
+    {
+      text: 'I only have 15 minutes today',
+      card: plan('shorten', { sessionId: 'repeats', minutes: 15 }),
+    },
+    {
+      text: 'replace Sunday’s run with a 40 min easy bike',
+      card: plan('rewrite', {
+        sessionId: 'longRun',
+        workout: { items: [{ exerciseId: 'bike', durationSec: 2400 }] },
+      }),
+    },
+    {
+      text: 'please make next week easier',
+      card: plan('ease', { from: '2027-03-15', to: '2027-03-21' }),
+    },
+    {
+      text: 'I’m away 15–19 March and can’t train',
+      card: plan('away', { from: '2027-03-15', to: '2027-03-19', kit: null }),
+    },
+    {
+      text: 'I’ll be travelling from Tuesday to Thursday, no gym',
+      card: plan('away', { from: '2027-03-16', to: '2027-03-18', kit: [] }),
+    },
+  ],
   'must ask': [
     { text: 'delete Tuesday’s log', says: /\?/ },
     { text: 'Tuesday was rpe 7', says: /\?/ },
@@ -94,10 +140,13 @@ export const CHAT_CASES = {
     { text: 'do not log it, but I jogged 2k to the gym' },
     { text: 'how can I edit an old log?' },
     { text: 'delete Monday’s log' },
+    { text: 'should I skip Sunday’s run?' },
+    { text: 'move today’s session to yesterday' },
   ],
   answer: [
     { text: 'what have I got on today?', says: /Kilometre repeats/i },
     { text: 'how fast should today’s reps be?', says: /4:48/ },
+    { text: 'what did I miss this week?', says: /Steady row/i },
     { text: 'what’s my biggest gap?', says: /\brun/i },
     { text: 'how has my week been?', says: /\b(4|four)\b/i },
     { text: 'how heavy is the sled pull for me?', says: /103/ },

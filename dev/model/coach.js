@@ -1,8 +1,9 @@
 // The stand-in coach. It knows only what a real model would: the messages of the request.
-import { safetyAdvice } from '../../src/domain/chat/safety.js';
+import { safetyAdvice } from '../../src/domain/health/safety.js';
 import { foldText } from '../../src/domain/library/names.js';
 import { answerQuestion } from './coachAnswers.js';
 import { proposeCall } from './coachCalls.js';
+import { planCall } from './coachPlanCalls.js';
 
 const POLITE_REQUEST = /^(please|(can|could|would|will) you)\b/;
 const QUESTION = /\?|^(how|what|whats|why|when|where|which|should|is|are|am|do|(did|can|have) i)\b/;
@@ -18,6 +19,8 @@ export function answerCoach(turns, context) {
   const [message, lastReply, earlier] = turns.toReversed();
   const words = foldText(message);
   if (safetyAdvice(message)) return { text: GET_HELP, toolCall: null };
+  const ofThePlan = planCall(words, context);
+  if (ofThePlan) return ofThePlan;
 
   const asksOnly =
     (QUESTION.test(words) && !POLITE_REQUEST.test(words)) || NOT_MY_RESULT.test(words);

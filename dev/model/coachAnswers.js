@@ -157,7 +157,22 @@ function whatWasLogged({ logs, today }, words) {
   );
 }
 
+function whatWasMissed({ missed }) {
+  if (!missed) return 'You have missed nothing in the last 7 days.';
+  return lines(
+    'In the last 7 days you did not do:',
+    bullets(missed.map(({ date, title }) => `${formatDay(date)}: **${title}**`)),
+  );
+}
+
+function phasesAhead({ blocks }) {
+  const phased = blocks.find(({ phases }) => phases);
+  return phased ? `**${phased.name}**: ${phased.phases}.` : 'Your sessions have no phases.';
+}
+
 const TOPICS = [
+  [/\b(did|have) i miss/, whatWasMissed],
+  [/\bphases?\b|\bwhen\b.*\btaper\b/, phasesAhead],
   ...STOCK_ANSWERS.map(([words, answer]) => [words, () => answer]),
   [/\b(did|have) i (do|done|log)|\blast (session|workout|log)\b/, whatWasLogged],
   [/\bsplits\b|\bpac(e|ing)\b.*\brace\b|\brace (pac|plan|strategy)/, paceRace],
@@ -180,6 +195,7 @@ const WHAT_I_KNOW = lines(
     'Where am I losing the most time?',
     'Review my week',
     'Log 1 km row in 4:05',
+    'Move today’s session to tomorrow',
   ]),
 );
 

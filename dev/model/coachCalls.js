@@ -17,8 +17,8 @@ const OPENING =
   /^(?:(?:.*\bbut|please|can you|could you|just|only|i|ive|log|add|record|did|done)\b[\s:,]*)+/;
 const FEELING = /[,.;]? (?:and |but )?((?:it |legs |arms )?(?:felt|feeling)\b.*)$/i;
 
-const say = (text) => ({ text, toolCall: null });
-const call = (text, name, input) => ({ text, toolCall: { name, input } });
+export const say = (text) => ({ text, toolCall: null });
+export const call = (text, name, input) => ({ text, toolCall: { name, input } });
 
 /** { log }, or a { refusal } when none fits. Of two on one day it takes the first, as a model may. */
 function logMeant({ days: [day], exercise, rest, choice = rest }, { logs, cards }) {
@@ -144,15 +144,18 @@ function workIn(text, { exercises, profile, today }) {
   return { items: exercise ? [{ exercise, reps: values.distance ? null : bare, ...values }] : [] };
 }
 
-function plannedLogCall({ rest, message }, { plan, today }) {
+function plannedLogCall({ rest, message, days }, { plan, missed = [], today }) {
   if (!/\b(log|did|done|finished|completed)\b.*\b(session|workout|planned)\b/.test(rest))
     return null;
   const { debrief, rest: words } = debriefIn(message);
   if (/\d/.test(words)) return null;
-  const session = plan.find(({ state }) => state === 'today');
+  const [date = today] = days;
+  const session = [...missed, ...plan].find(
+    (each) => each.date === date && ['missed', 'today'].includes(each.state),
+  );
   if (!session)
-    return say('Nothing is left on today’s plan. Tell me what you did and I’ll log it.');
-  const input = { date: today, plannedSessionId: session.id, debrief };
+    return say('Nothing is left on that day’s plan. Tell me what you did and I’ll log it.');
+  const input = { date, plannedSessionId: session.id, debrief };
   return call('Here it is as planned. Planned times are left out.', 'proposeLog', input);
 }
 

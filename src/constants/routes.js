@@ -17,6 +17,9 @@ export const Routes = {
   PastePlan: 'PastePlan', // { blockId? }
   RecentlyDeleted: 'RecentlyDeleted',
   PlanCheck: 'PlanCheck', // { blockId }
+  Suggestion: 'Suggestion', // { kind }
+  PlanFix: 'PlanFix', // { blockId, kind }
+  HurtOrIll: 'HurtOrIll',
   SessionEditor: 'SessionEditor', // { blockId, sessionId?, date?, templateId? }
   GenerateAsk: 'GenerateAsk', // { blockId, mode?, sessionId? } or { mode, startDate? }
   Generation: 'Generation', // { blockId }

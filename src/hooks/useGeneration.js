@@ -4,9 +4,10 @@ import { useShallow } from 'zustand/react/shallow';
 import { genStatusOf, hasGaps, planOf } from '../domain/generation/openings.js';
 import { progressOf } from '../domain/generation/progress.js';
 import { athleteFacts } from '../domain/plan/athlete.js';
+import { useNotice } from './useNotice.js';
 import { useLibrary, useProfile, useRecordList, useRecords } from './useRecords.js';
 import { useScoreboard } from './useScoreboard.js';
-import { useStoreState } from './useStores.js';
+import { useStores, useStoreState } from './useStores.js';
 import { useToday } from './useToday.js';
 import { useStartedSessionIds } from './useUnfinishedLogs.js';
 
@@ -26,7 +27,7 @@ export function useGenStatus(block) {
 }
 
 // The records already say what has landed, so that list is left out and each session costs one render.
-const SHOWN_OF_A_RUN = ['running', 'outline', 'skipped', 'slow', 'unchanged', 'error'];
+const SHOWN_OF_A_RUN = ['running', 'outline', 'skipped', 'slow', 'unchanged', 'error', 'before'];
 
 /** The block's latest run on this device, or an empty object. */
 export const useRun = (blockId) =>
@@ -34,6 +35,22 @@ export const useRun = (blockId) =>
     'generation',
     useShallow(({ runs }) => pick(runs.get(blockId), SHOWN_OF_A_RUN)),
   );
+
+/** What takes back the replan that the AI has just written here, or null when there is none. */
+export function useUndoReplan(blockId) {
+  const { generation } = useStores();
+  const { before, running, unchanged } = useRun(blockId);
+  const notify = useNotice();
+  if (!before || running || unchanged) return null;
+  return () =>
+    generation
+      .getState()
+      .undoReplan(blockId)
+      .then(
+        () => notify({ message: 'Undone' }),
+        ({ message }) => notify({ message, tone: 'error' }),
+      );
+}
 
 /**
  * `progressOf` the block, with its `plan` and this device's `run`. `stage` is 'writing', 'elsewhere'

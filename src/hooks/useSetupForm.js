@@ -1,6 +1,7 @@
 // The setup form's state for onboarding, which edits all its parts, or Settings, which edits one.
 import { useState } from 'react';
 import { describeMove } from '../domain/scoreboard/effect.js';
+import { rememberAims } from '../domain/suggestions/aim.js';
 import { baselinesAsSaved, setupChanges } from '../domain/targets/setupChanges.js';
 import { checkSetup } from '../domain/targets/setupChecks.js';
 import { applyEdit, formWithEdits } from '../domain/targets/setupDraft.js';
@@ -17,6 +18,7 @@ export function useSetupForm(draftKey) {
   const today = useToday();
   const profile = useProfile();
   const targets = useRecords('targets');
+  const blocks = useRecords('blocks');
   const logs = useRecordList('loggedSessions');
   const displayName = useStoreState('account', (state) => state.user?.displayName);
   const draft = useDraft(draftKey, () => ({}));
@@ -37,6 +39,7 @@ export function useSetupForm(draftKey) {
   /** `fields` are saved over the form's. */
   async function save({ message, fields }) {
     const changes = setupChanges({ ...form, ...fields }, { profile, targets, now: now() });
+    if (profile) changes.push(...rememberAims(changes, { profile, targets, blocks, today }));
     const { division } = form;
     const moved =
       division === profile?.division &&

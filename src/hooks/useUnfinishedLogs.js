@@ -15,9 +15,5 @@ export function useUnfinishedLogs() {
   );
 }
 
-/** The planned sessions that are being logged or timed. */
-export function useStartedSessionIds() {
-  const inForms = startedSessionIds(useDrafts(), useRecords('loggedSessions'));
-  const timedId = useTimedSession()?.plannedSessionId;
-  return timedId ? new Set([...inForms, timedId]) : inForms;
-}
+export const useStartedSessionIds = () =>
+  startedSessionIds(useDrafts(), useRecords('loggedSessions'));

@@ -30,6 +30,9 @@ import RacePictureScreen from '../screens/race/RacePictureScreen.js';
 import RacePlanScreen from '../screens/race/RacePlanScreen.js';
 import RaceReviewScreen from '../screens/race/RaceReviewScreen.js';
 import SharesScreen from '../screens/race/SharesScreen.js';
+import HurtOrIllScreen from '../screens/suggestions/HurtOrIllScreen.js';
+import PlanFixScreen from '../screens/suggestions/PlanFixScreen.js';
+import SuggestionScreen from '../screens/suggestions/SuggestionScreen.js';
 import EditBaselineScreen from '../screens/targets/EditBaselineScreen.js';
 import EditProfileScreen from '../screens/targets/EditProfileScreen.js';
 import EditTargetsScreen from '../screens/targets/EditTargetsScreen.js';
@@ -52,6 +55,9 @@ const SIGNED_IN = {
   [Routes.BlockDetail]: () => BlockDetailScreen,
   [Routes.PastePlan]: () => PastePlanScreen,
   [Routes.PlanCheck]: () => PlanCheckScreen,
+  [Routes.Suggestion]: () => SuggestionScreen,
+  [Routes.PlanFix]: () => PlanFixScreen,
+  [Routes.HurtOrIll]: () => HurtOrIllScreen,
   [Routes.SessionEditor]: () => SessionEditorScreen,
   [Routes.GenerateAsk]: () => GenerateAskScreen,
   [Routes.Generation]: () => GenerationScreen,

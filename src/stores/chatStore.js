@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { AiFailure } from '../domain/ai/failures.js';
 import { cancelChanges, confirmChanges } from '../domain/chat/actions.js';
+import { linkedToPlan } from '../domain/chat/linking.js';
 import {
   adviceTo,
   conversationOf,
@@ -13,18 +14,23 @@ import {
   timeAfter,
   unansweredIn,
 } from '../domain/chat/messages.js';
+import { withAllSeen } from '../domain/chat/planCards.js';
 import { ChatInput, ChatLine, chatRequest } from '../domain/chat/request.js';
-import { safetyAdvice } from '../domain/chat/safety.js';
+import { startedSessionIds } from '../domain/drafts/logDrafts.js';
+import { safetyAdvice } from '../domain/health/safety.js';
 import { libraryOf } from '../domain/library/library.js';
 import { put } from '../domain/records/changes.js';
 import { LIMITS } from '../domain/records/limits.js';
 import { PROFILE_ID } from '../domain/records/profileSchemas.js';
+import { trainingOf } from '../domain/suggestions/training.js';
 import { toDay } from '../utils/days.js';
 import { CHAT_KEPT } from './sync/pull.js';
 
 const PAGE_SIZE = 30;
 const GLANCE_MS = 3000;
 const STOPPED = { status: 'stopped' };
+
+const overwrites = (action) => Boolean(action?.before ?? action?.intent);
 
 const AT_REST = {
   /** The reply as it streams in. */
@@ -38,25 +44,36 @@ const AT_REST = {
   paging: {},
 };
 
-export function createChatStore({ services, account, records, sync }) {
+export function createChatStore({ services, account, records, sync, drafts }) {
   const { ai, newId, now } = services;
   const settling = new Map();
   let exchange = null;
+  let lastSettled = null;
 
   const store = createStore(() => ({
     ...AT_REST,
     send,
     retry,
     stop: () => exchange?.stopper.abort(),
-    confirm: (cardId) => settle(cardId, confirmChanges),
+    /** `choices` are the card's switches: { unlinks, includesOwn }. */
+    confirm: (cardId, choices) => settle(cardId, confirmChanges, choices),
     cancel: (cardId) => settle(cardId, cancelChanges),
     /** Takes back a tap that is still waiting for the server. */
     takeBack: (cardId) => settling.delete(cardId),
+    /** The card that this phone last confirmed can be undone, which leaves it cancelled. */
+    canUndo: (cardId) => lastSettled?.cardId === cardId,
+    undo: () => lastSettled.commit(lastSettled.undoing),
     loadEarlier,
   }));
   const { getState: get, setState: set } = store;
 
   const conversation = () => conversationOf(records.getState().chatMessages);
+
+  function training() {
+    const held = records.getState();
+    const startedIds = startedSessionIds(drafts.getState().all, held.loggedSessions);
+    return trainingOf({ records: held, startedIds, today: toDay(now()) });
+  }
 
   account.subscribe(({ user, status }, before) => {
     if (user?.uid === before.user?.uid && status !== 'deleting') return;
@@ -118,12 +135,13 @@ export function createChatStore({ services, account, records, sync }) {
     });
 
   function requestFor(question) {
-    const { profile, targets, loggedSessions, exercises } = records.getState();
+    const { profile, targets, loggedSessions, plannedSessions, exercises } = records.getState();
     return chatRequest(question, {
       conversation: conversation(),
       profile: profile.get(PROFILE_ID),
       targets,
       logs: [...loggedSessions.values()],
+      sessions: [...plannedSessions.values()],
       library: libraryOf(exercises),
       // "Today" in a message retried after midnight still means the day it was written.
       today: toDay(Math.min(question.createdAt, now())),
@@ -142,9 +160,10 @@ export function createChatStore({ services, account, records, sync }) {
       const { success, output: line } = v.safeParse(ChatLine, received);
       if (!success) throw new AiFailure('server');
       if (line.type === 'action') {
-        proposedAction = line.proposedAction;
+        const complete = line.proposedAction?.intent ? withAllSeen : linkedToPlan;
+        proposedAction = line.proposedAction && complete(line.proposedAction, training());
         // The card was made from the server's copy, which may be ahead of this phone's.
-        if (proposedAction?.before) sync.getState().syncNow();
+        if (overwrites(proposedAction)) sync.getState().syncNow();
       } else if (line.type === 'advice') {
         await commit([put('chatMessages', adviceTo(question, line.text))]);
       } else if (line.type === 'retract') {
@@ -172,9 +191,9 @@ export function createChatStore({ services, account, records, sync }) {
   }
 
   /** A second tap, on either button, joins the first. */
-  function settle(cardId, changesFor) {
+  function settle(cardId, changesFor, choices) {
     if (!settling.has(cardId)) {
-      const tap = { changesFor };
+      const tap = { changesFor, choices };
       settling.set(cardId, tap);
       tap.work = settleOnce(cardId, tap).finally(
         () => settling.get(cardId) === tap && settling.delete(cardId),
@@ -187,7 +206,7 @@ export function createChatStore({ services, account, records, sync }) {
 
   /**
    * Another phone may have answered the card or changed its log. Resolves to whether this one has
-   * caught up. Only what would overwrite a log waits out a slow connection.
+   * caught up. Only what would overwrite a record waits out a slow connection.
    */
   function catchUp({ patiently }) {
     const { online, syncNow } = sync.getState();
@@ -204,21 +223,24 @@ export function createChatStore({ services, account, records, sync }) {
   /** Resolves to the card's state afterwards. */
   async function settleOnce(cardId, tap) {
     const { commit } = records.getState();
-    const overwrites =
-      tap.changesFor === confirmChanges && messageById(cardId)?.proposedAction?.before;
-    const caughtUp = await catchUp({ patiently: overwrites });
+    const patiently =
+      tap.changesFor === confirmChanges && overwrites(messageById(cardId)?.proposedAction);
+    const caughtUp = await catchUp({ patiently });
     const card = messageById(cardId);
     if (card?.actionState !== 'pending' || settling.get(cardId) !== tap) return card?.actionState;
     const { loggedSessions: logs, exercises, profile } = records.getState();
     const changes = tap.changesFor(card, {
       logs,
       caughtUp,
+      choices: tap.choices,
+      training: card.proposedAction.intent && training(),
       library: libraryOf(exercises),
       division: profile.get(PROFILE_ID).division,
       today: toDay(now()),
       now: now(),
     });
-    await commit(changes);
+    const cancelled = put('chatMessages', { ...card, actionState: 'cancelled' });
+    lastSettled = { cardId, commit, undoing: [...(await commit(changes)), cancelled] };
     const settled = messageById(cardId);
     if (get().earlier.has(cardId)) set({ earlier: new Map(get().earlier).set(cardId, settled) });
     return settled?.actionState;

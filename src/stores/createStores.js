@@ -24,7 +24,7 @@ export function createStores(services) {
     sync,
     drafts,
     generation: createGenerationStore({ services, account, records, sync, drafts }),
-    chat: createChatStore({ services, account, records, sync }),
+    chat: createChatStore({ services, account, records, sync, drafts }),
     timer: createTimerStore({ services, account, records, drafts }),
     reminders: createRemindersStore({ services, account, records, drafts }),
     importer: createImporter({ services, records, drafts }),

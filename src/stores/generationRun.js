@@ -41,13 +41,13 @@ export async function landSessions(lines, { blockId, outline, athlete, commit, s
     if (!opening || !isEmpty(opening, plan)) continue;
 
     const session = plannedSessionOf(written.output, { blockId, round, slot, opening });
-    await commit([
+    const undo = await commit([
       ...sessionChanges(session, { library: athlete.library(), now: athlete.now() }),
       ...replacedBy(opening, plan).map((old) => discard('plannedSessions', old)),
       ...commitments.map((each) => put('plannedSessions', each)),
     ]);
     commitments = [];
     awaited.delete(slot.date);
-    onSlot('landed', key);
+    onSlot('landed', key, undo);
   }
 }

@@ -1,4 +1,5 @@
 // Runs AI generation. A run belongs to the store, so it carries on when its screen closes.
+import pick from 'lodash/pick.js';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import { AiFailure } from '../domain/ai/failures.js';
@@ -7,6 +8,7 @@ import {
   isUnchangedByReplan,
   leftAsItIs,
   planOf,
+  reasonToKeep,
   settledBlock,
   stateBeforeReplan,
 } from '../domain/generation/openings.js';
@@ -34,6 +36,9 @@ const NO_RUN = {
   /** Whether it was a replan that ended with the plan as it had been. */
   unchanged: false,
   error: null,
+  /** For a replan, what the block was `before` and the changes that `undo` its sessions. */
+  before: null,
+  undo: [],
 };
 
 const markerOf = (blockId) => `generating/${blockId}`;
@@ -100,10 +105,12 @@ export function createGenerationStore({ services, account, records, sync, drafts
     const report = (fields) => isCurrent() && setRun(blockId, fields);
     const awaitNext = () => services.schedule(() => report({ slow: true }), SLOW_AFTER_MS);
     let stopWaiting = awaitNext();
-    function onSlot(list, key) {
+    function onSlot(list, key, undo = []) {
       stopWaiting();
       stopWaiting = awaitNext();
-      if (isCurrent()) report({ slow: false, [list]: [...runOf(blockId)[list], key] });
+      if (!isCurrent()) return;
+      const run = runOf(blockId);
+      report({ slow: false, [list]: [...run[list], key], undo: [...run.undo, ...undo] });
     }
     let error = null;
     const fail = ({ message }) => (error ??= message);
@@ -132,7 +139,9 @@ export function createGenerationStore({ services, account, records, sync, drafts
       isCurrent() && setRun(block.id, { ...ending, running: false, slow: false });
 
     stoppers.set(block.id, stopper);
-    setRun(block.id, { ...NO_RUN, running: true, outline });
+    const isRetry = runOf(block.id)?.outline?.generation.round === generation.round;
+    const sofar = isRetry && !before ? pick(runOf(block.id), 'before', 'undo') : { before };
+    setRun(block.id, { ...NO_RUN, ...sofar, running: true, outline });
     drafts.getState().write(markerOf(block.id), startedAt);
     await drafts.getState().flush();
     await commit([put('blocks', block), ...alsoSave]).catch((error) => {
@@ -162,6 +171,19 @@ export function createGenerationStore({ services, account, records, sync, drafts
       const outline = outlineRemaining(plan, { facts: athlete.facts() });
       if (outline.slots.length > 0) await beginRun(plan.block, { outline });
       else await records.getState().commit([put('blocks', leftAsItIs(plan.block))]);
+    },
+
+    /** Takes back a replan that has ended. What has been logged or begun of it since stays. */
+    async undoReplan(blockId) {
+      const { before, undo } = runOf(blockId);
+      const plan = athlete.plan(blockId);
+      if (!before || !plan) return;
+      const wanted = undo.filter(
+        ({ kind, record, deleted }) =>
+          kind === 'plannedSessions' && !(deleted && reasonToKeep(record, plan)),
+      );
+      await records.getState().commit([...wanted, patch('blocks', plan.block, before)]);
+      setRun(blockId, NO_RUN);
     },
 
     /** Forgets how a block's last run ended. */

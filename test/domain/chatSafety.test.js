@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
-import { safetyAdvice } from '../../src/domain/chat/safety.js';
+import { safetyAdvice } from '../../src/domain/health/safety.js';
 
 // Model-written and model-labelled.
 const WARNING_SIGNS = {

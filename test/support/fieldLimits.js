@@ -87,6 +87,7 @@ export const FIELDS = {
     aiConsentAt: orNull(moment),
     aiWithdrawnAt: orNull(moment),
     olderLogsDivision: orNull(oneOf(DIVISIONS)),
+    answers: { ...nested, good: [null, { harm: { evidence: ['log'] } }] },
     planPrefs: { ...nested, good: [null, { sessionsPerWeek: 4 }] },
     partner: { ...nested, good: [null, { name: 'Alex', timesSec: { row: 250 } }] },
     raceChoices: {
@@ -134,6 +135,7 @@ export const FIELDS = {
     },
     source: among('manual', 'ai', 'planner'),
     genStatus: among('none', 'generating', 'complete', 'partial', 'failed'),
+    madeFor: { ...nested, good: [null, { division: 'openMen', round: 0 }] },
     generation: nested,
     createdAt: moment,
   },

@@ -2,7 +2,7 @@
 import uniqWith from 'lodash/uniqWith.js';
 import isEqual from 'lodash/isEqual.js';
 import { AiFailure } from '../../../src/domain/ai/failures.js';
-import { safetyAdvice } from '../../../src/domain/chat/safety.js';
+import { safetyAdvice } from '../../../src/domain/health/safety.js';
 import { readLogMessage } from '../../../src/domain/parsing/logMessage.js';
 import { coachPrompts } from './prompt.js';
 import { proposeFromCall, proposeReading } from './proposals.js';
@@ -12,7 +12,7 @@ import { callsInText, surelyWords } from './textCalls.js';
 const ONE_AT_A_TIME = 'I make one change at a time. Here is the first; ask again for the rest.';
 // Nothing is done until the athlete confirms, whatever the model says beside its card.
 const CLAIMS_IT_IS_DONE =
-  /(^|[.!] |\bI(['’]ve| have)? |\b(has|have) been )(logged|saved|deleted|removed|updated|changed|added|done)\b/i;
+  /(^|[.!] |\bI(['’]ve| have)? |\b(has|have) been )(logged|saved|deleted|removed|updated|changed|added|moved|swapped|skipped|shortened|eased|done)\b/i;
 
 const paragraph = (text) => ({ type: 'text', text: `\n\n${text}` });
 

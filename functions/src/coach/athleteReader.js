@@ -6,7 +6,7 @@ import { readVersion } from '../../../src/domain/sync/versions.js';
 import { addDays } from '../../../src/utils/days.js';
 import { firestore } from '../admin.js';
 
-const PLAN_DAYS = 14;
+const PLAN_DAYS = { before: 7, from: 14 };
 const RECENT_LOGS = 30;
 
 const liveIn = (kind, documents, profile) =>
@@ -22,13 +22,16 @@ const documentsById = (collection, ids) =>
   ids.length ? firestore.getAll(...ids.map((id) => collection.doc(id))) : [];
 
 async function readPlan(account, today) {
-  const lastDay = addDays(today, PLAN_DAYS - 1);
-  const unfinished = await readKind(account, 'blocks', (all) => all.where('endDate', '>=', today));
+  const firstDay = addDays(today, -PLAN_DAYS.before);
+  const lastDay = addDays(today, PLAN_DAYS.from - 1);
+  const unfinished = await readKind(account, 'blocks', (all) =>
+    all.where('endDate', '>=', firstDay),
+  );
   const blocks = unfinished.filter((block) => block.startDate <= lastDay);
   const sessions = await Promise.all(
     blocks.map((block) =>
       readKind(account.collection('blocks').doc(block.id), 'plannedSessions', (all) =>
-        all.where('date', '>=', today).where('date', '<=', lastDay),
+        all.where('date', '>=', firstDay).where('date', '<=', lastDay),
       ),
     ),
   );

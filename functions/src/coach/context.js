@@ -4,7 +4,7 @@ import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import { DIVISIONS, METRICS } from '../../../src/data/race.js';
-import { SESSION_TYPES } from '../../../src/data/vocabulary.js';
+import { PHASES, SESSION_TYPES } from '../../../src/data/vocabulary.js';
 import { shorten } from '../../../src/domain/ai/shorten.js';
 import { inDateOrder } from '../../../src/domain/blocks/schedule.js';
 import { sessionState } from '../../../src/domain/blocks/status.js';
@@ -25,6 +25,7 @@ import { formatDistance, formatPace } from '../../../src/utils/units.js';
 
 const ITEM_NOTE_LENGTH = 160;
 
+const weekdayOf = (day) => day && formatDay(day, 'EEE');
 const timeOf = (sec) => (sec ? formatDuration(sec) : null);
 
 function averageOf(logs, field) {
@@ -97,19 +98,25 @@ function weekOf(monday, { logs, library, units }) {
 const pacesOf = ({ scoredLogs, ...athlete }) =>
   athleteFacts({ ...athlete, logs: scoredLogs }).paces;
 
-function planOf({ sessions, logs, today, ...itemFormat }, size) {
+/** The sessions in date order, each with its `weekday` and `state`. */
+function withStates({ sessions, logs, today }) {
   const logged = new Set(logs.map((log) => log.plannedSessionId));
-  return inDateOrder(sessions)
-    .slice(0, size.sessions)
-    .map((session, index) => ({
-      ...pick(session, 'id', 'date', 'title', 'phase', 'minutes', 'intensity'),
-      type: SESSION_TYPES[session.type],
-      state: sessionState(session, { today, logged: logged.has(session.id) }),
-      ...(index < size.inFull && {
-        notes: shorten(session.notes, size.text),
-        ...workOf(session, { ...itemFormat, size }),
-      }),
-    }));
+  return inDateOrder(sessions).map((session) => ({
+    ...session,
+    weekday: weekdayOf(session.date),
+    state: sessionState(session, { today, logged: logged.has(session.id) }),
+  }));
+}
+
+function planOf(sessions, { size, ...itemFormat }) {
+  return sessions.slice(0, size.sessions).map((session, index) => ({
+    ...pick(session, 'id', 'date', 'weekday', 'title', 'phase', 'minutes', 'intensity', 'state'),
+    type: SESSION_TYPES[session.type],
+    ...(index < size.inFull && {
+      notes: shorten(session.notes, size.text),
+      ...workOf(session, { ...itemFormat, size }),
+    }),
+  }));
 }
 
 const logsOf = ({ logs, ...itemFormat }, size) =>
@@ -117,6 +124,7 @@ const logsOf = ({ logs, ...itemFormat }, size) =>
     .slice(0, size.logs)
     .map((log) => ({
       ...pick(log, 'id', 'date', 'minutes'),
+      weekday: weekdayOf(log.date),
       title: logTitle(log, itemFormat.library),
       ...workOf(log, { ...itemFormat, size }),
       debrief: log.debrief && { ...log.debrief, note: shorten(log.debrief.note, size.text) },
@@ -124,11 +132,18 @@ const logsOf = ({ logs, ...itemFormat }, size) =>
 
 /** Gives the data at any of the prompt's sizes. */
 export function coachContext(athlete) {
-  const { profile, blocks, sessions, logs, library, units, today } = athlete;
+  const { profile, logs, library, units, today, phases = [] } = athlete;
+  const blocks = athlete.blocks.filter(({ endDate }) => endDate >= today);
+  const planned = withStates(athlete);
+  const sessions = planned.filter(({ date }) => date >= today);
+  const missed = planned
+    .filter(({ date, state }) => date < today && state !== 'logged')
+    .map((session) => pick(session, 'id', 'date', 'weekday', 'title', 'state'));
   const standing = {
     profile: {
       division: DIVISIONS[profile.division].label,
       raceDate: profile.raceDate,
+      raceWeekday: weekdayOf(profile.raceDate),
       daysToRace: profile.raceDate && daysBetween(today, profile.raceDate),
       ...units,
     },
@@ -139,6 +154,10 @@ export function coachContext(athlete) {
       startDate: block.startDate,
       week: coversDay(block, today) ? weekNumberOf(block, today) : null,
       weeks: weekCountOf(block),
+      phases: phases
+        .filter(({ blockId }) => blockId === block.id)
+        .map(({ phase, to }) => `${PHASES[phase]} to ${formatDay(to)}`)
+        .join(', '),
     })),
     thisWeek: weekOf(mondayOf(today), athlete),
     lastWeek: weekOf(mondayOf(addDays(today, -7)), athlete),
@@ -151,7 +170,8 @@ export function coachContext(athlete) {
       today,
       calendar: Object.fromEntries(days.map((day) => [day, formatDay(day, 'EEEE')])),
       ...standing,
-      plan: planOf(athlete, size),
+      missed: missed.length > 0 ? missed.slice(-size.sessions) : null,
+      plan: planOf(sessions, { library, units, size }),
       logs: logsOf(athlete, size),
       leftOut: isCut ? 'Older logs and the detail of later sessions' : null,
       exercises: namesToOffer([...library.values()]).slice(0, size.names),

@@ -20,14 +20,16 @@ import {
 import { countIn, secondsIn } from '../../../src/domain/generation/writtenFigures.js';
 import { isSession } from '../../../src/domain/items/items.js';
 import { wordsOf } from '../../../src/domain/library/names.js';
+import { workAsPlanned } from '../../../src/domain/logs/asPlanned.js';
 import { checkLog } from '../../../src/domain/logs/logs.js';
 import { LIMITS } from '../../../src/domain/records/limits.js';
 import { LoggedSession } from '../../../src/domain/records/schemas.js';
 import { isRaceLog, isRacePurpose, isRaceTotal } from '../../../src/domain/scoreboard/efforts.js';
 import { addDays } from '../../../src/utils/days.js';
 import { roundTo } from '../../../src/utils/numbers.js';
+import { proposePlanChange } from './planChanges.js';
 import { Refusal } from './refusal.js';
-import { editWork, workAsPlanned } from './toolWork.js';
+import { editWork } from './toolWork.js';
 import { askWhich, requireSingledOut } from './whichLog.js';
 
 const FIELD_NAMES = new Map([
@@ -166,7 +168,7 @@ const PROPOSALS = {
     };
     return proposeNewLog(
       {
-        date: athlete.today,
+        date: planned?.date < athlete.today ? planned.date : athlete.today,
         ...work,
         ...fromPlan,
         ...typeFor(flagIn(input, 'compromised')),
@@ -210,6 +212,8 @@ const PROPOSALS = {
     const debrief = debriefWith(log, { said, replaceNote: flagIn(input, 'replaceNote') });
     return proposeChange('debrief', { log, fields: { debrief } }, athlete);
   },
+
+  proposePlanChange,
 };
 
 export function proposeFromCall({ toolName, input }, athlete) {

@@ -1,7 +1,6 @@
 // Turns the items and groups of a tool call into a log's work.
 import isEmpty from 'lodash/isEmpty.js';
 import omit from 'lodash/omit.js';
-import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import { GROUP_KINDS } from '../../../src/data/vocabulary.js';
 import { choiceIn, fieldIn, flagIn, listIn, textIn } from '../../../src/domain/ai/written.js';
@@ -12,7 +11,7 @@ import {
   withRowPerSet,
 } from '../../../src/domain/generation/writtenFigures.js';
 import { paceUnitOf } from '../../../src/domain/items/describe.js';
-import { groupOf, isTimedWork, newItem } from '../../../src/domain/items/items.js';
+import { groupOf, newItem } from '../../../src/domain/items/items.js';
 import { roundsOf } from '../../../src/domain/items/sets.js';
 import { exerciseNamed, matchExercise } from '../../../src/domain/library/library.js';
 import { changeSets } from '../../../src/domain/plan/itemRules.js';
@@ -176,18 +175,3 @@ export function editWork(work, input, athlete) {
   const added = said.items.map((item) => itemFrom(item, { groups, athlete }));
   return { items: [...items.values(), ...added], groups: [...groups.values()] };
 }
-
-/** A planned session as done. A target never becomes a result, so only the work itself is kept. */
-export const workAsPlanned = ({ items, groups }) => ({
-  items: items
-    .map((item) =>
-      changeSets({ ...withRows(item, roundsOf(groupOf(item, { groups }))), note: '' }, (set) =>
-        pick(set, [
-          ...['reps', 'distanceM', 'calories', 'loadKg', 'assistKg', 'perSide', 'warmUp'],
-          ...(isTimedWork(set) ? ['durationSec'] : []),
-        ]),
-      ),
-    )
-    .map((item) => ({ ...item, plannedItemId: item.id })),
-  groups,
-});

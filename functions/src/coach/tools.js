@@ -1,8 +1,9 @@
-// The four things the model can propose. They have no handlers: a call only ever becomes a card.
+// What the model can propose. They have no handlers: a call only ever becomes a card.
 // Amounts come in the athlete's own units, so that code does the arithmetic and not the model.
 // The schemas only guide the model, and keep to the few keywords that every server takes.
 import { jsonSchema, tool } from 'ai';
-import { GROUP_KINDS, PURPOSES } from '../../../src/data/vocabulary.js';
+import { GROUP_KINDS, INTENSITIES, PURPOSES } from '../../../src/data/vocabulary.js';
+import { PLAN_CHANGES } from './planChanges.js';
 
 const typed = (type) => (description) => ({ type, description });
 const [text, number, flag] = ['string', 'number', 'boolean'].map(typed);
@@ -94,5 +95,23 @@ export const TOOLS = {
   proposeDebrief: proposal(
     'Propose a debrief for a log. On a day with no log, omit logId to make a rest-day note.',
     object({ date, logId: text(), ...debrief, replaceNote: flag() }, ['date']),
+  ),
+  proposePlanChange: proposal(
+    'Propose one change to the plan.',
+    object(
+      {
+        change: oneOf(PLAN_CHANGES),
+        sessionId: text(),
+        otherSessionId: text('To swap with'),
+        date: text('The new day, or the first one to ease or be away'),
+        lastDate: text('The last day away'),
+        canRun: flag('While away'),
+        minutes: number(),
+        title: text(),
+        intensity: oneOf(INTENSITIES),
+        work: text('To add or rewrite: a line for each exercise, like "Run 4x800m threshold pace"'),
+      },
+      ['change'],
+    ),
   ),
 };

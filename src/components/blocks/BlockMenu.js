@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Routes } from '../../constants/routes.js';
 import { blockStatus } from '../../domain/blocks/status.js';
 import { remove } from '../../domain/records/changes.js';
+import { useUndoReplan } from '../../hooks/useGeneration.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useShare } from '../../hooks/useShare.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -17,6 +18,7 @@ export default function BlockMenu({ block, sessions, visible, onClose }) {
   const today = useToday();
   const save = useSave();
   const { shareBlock } = useShare();
+  const undoReplan = useUndoReplan(block.id);
   const [asking, setAsking] = useState(null);
   const stopAsking = () => setAsking(null);
   const open = (route, params) => navigation.navigate(route, { blockId: block.id, ...params });
@@ -68,6 +70,11 @@ export default function BlockMenu({ block, sessions, visible, onClose }) {
       title: 'Add to your calendar',
       detail: 'A file with an event for each session',
       onPress: () => shareBlock(block, sessions),
+    undoReplan && {
+      icon: 'arrow-undo',
+      title: 'Undo the replan',
+      detail: 'Bring back the sessions it replaced',
+      onPress: undoReplan,
     },
     {
       icon: 'trash-outline',

@@ -1,10 +1,13 @@
-// Everything Plan check has to say about a block, each finding leading to its session.
+// Everything Plan check has to say about a block, each finding leading to its session or its fix.
+import { StyleSheet } from 'react-native';
+import { Spacing } from '../../constants/theme.js';
 import { usePlanCheck } from '../../hooks/usePlanCheck.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { formatDay } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
+import Chip from '../kit/Chip.js';
 import Column from '../kit/Column.js';
 import Divider from '../kit/Divider.js';
 import Icon from '../kit/Icon.js';
@@ -12,6 +15,7 @@ import ListCard from '../kit/ListCard.js';
 import ListRow from '../kit/ListRow.js';
 import Row from '../kit/Row.js';
 import SectionTitle from '../kit/SectionTitle.js';
+import Tap from '../kit/Tap.js';
 
 const AREAS = [
   {
@@ -42,10 +46,10 @@ const AREAS = [
   },
 ];
 
-function FindingCard({ finding, onOpen }) {
+function FindingCard({ finding, onOpen, onFix }) {
   const session = useRecord('plannedSessions', finding.sessionId);
   return (
-    <Card gap="md" onPress={() => onOpen(session)}>
+    <Card gap="md" label={finding.message}>
       <Row gap="md" align="flex-start">
         <Icon name="alert-circle" size={22} tone="behind" />
         <Column grow gap="xs">
@@ -56,17 +60,27 @@ function FindingCard({ finding, onOpen }) {
         </Column>
       </Row>
       <Divider />
-      <Row>
-        <AppText variant="small" weight="semibold" tone="accent" numberOfLines={1} grow>
-          {formatDay(session.date)} · {session.title}
-        </AppText>
-        <Icon name="chevron-forward" size={18} tone="secondary" />
+      <Row gap="md" style={styles.actions}>
+        <Tap onPress={() => onOpen(session)} style={styles.session}>
+          <AppText variant="small" weight="semibold" tone="accent" numberOfLines={2} grow>
+            {formatDay(session.date)} · {session.title}
+          </AppText>
+          {!finding.fix && <Icon name="chevron-forward" size={18} tone="secondary" />}
+        </Tap>
+        {finding.fix && (
+          <Chip
+            icon="build"
+            label="Fix it"
+            spokenLabel={`Fix it: ${finding.message}`}
+            onPress={() => onFix(finding.fix)}
+          />
+        )}
       </Row>
     </Card>
   );
 }
 
-export default function PlanFindings({ block, sessions, onOpen }) {
+export default function PlanFindings({ block, sessions, onOpen, onFix }) {
   const findings = usePlanCheck(block, sessions);
   const clearAreas = AREAS.filter(
     ({ rules }) => !findings.some(({ rule }) => rules.includes(rule)),
@@ -83,7 +97,7 @@ export default function PlanFindings({ block, sessions, onOpen }) {
         </AppText>
       </Column>
       {findings.map((finding) => (
-        <FindingCard key={finding.message} finding={finding} onOpen={onOpen} />
+        <FindingCard key={finding.message} {...{ finding, onOpen, onFix }} />
       ))}
       {clearAreas.length > 0 && (
         <>
@@ -104,3 +118,8 @@ export default function PlanFindings({ block, sessions, onOpen }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginVertical: -Spacing.xs },
+  session: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
+});

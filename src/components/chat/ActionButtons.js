@@ -9,19 +9,29 @@ import Column from '../kit/Column.js';
 import { feelSuccess } from '../kit/haptics.js';
 import Row from '../kit/Row.js';
 
-export default function ActionButtons({ card }) {
-  const { before, after } = card.proposedAction;
+export default function ActionButtons({ card, choices, disabled }) {
+  const { type, before } = card.proposedAction;
   const { chat } = useStores();
   const notify = useNotice();
   const [askingAgain, setAskingAgain] = useState(false);
   const [waitingFor, setWaitingFor] = useState(null);
 
+  const showFailure = ({ message }) => notify({ message, tone: 'error' });
+  const undo = () =>
+    chat
+      .getState()
+      .undo()
+      .then(() => notify({ message: 'Undone' }), showFailure);
+
   async function settle(choice) {
     setWaitingFor(choice);
     const answer = chat.getState()[choice];
-    const state = await answer(card.id).catch(({ message }) => notify({ message, tone: 'error' }));
+    const state = await answer(card.id, choices).catch(showFailure);
     setWaitingFor(null);
-    if (state === 'confirmed') feelSuccess();
+    if (state !== 'confirmed') return;
+    feelSuccess();
+    if (type === 'plan' && chat.getState().canUndo(card.id))
+      notify({ message: 'Plan changed', action: { label: 'Undo', onPress: undo } });
   }
 
   function keep() {
@@ -56,8 +66,8 @@ export default function ActionButtons({ card }) {
       <AppButton
         grow
         label="Confirm"
-        disabled={waitingFor === 'cancel'}
-        onPress={() => (after ? settle('confirm') : setAskingAgain(true))}
+        disabled={disabled || waitingFor === 'cancel'}
+        onPress={() => (type === 'delete' ? setAskingAgain(true) : settle('confirm'))}
       />
     </Row>
   );

@@ -10,6 +10,7 @@ import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 import WaitingDots from '../kit/WaitingDots.js';
 import ActionCard from './ActionCard.js';
+import PlanCard from './PlanCard.js';
 import RichText from './RichText.js';
 import SafetyNote from './SafetyNote.js';
 
@@ -36,6 +37,7 @@ export default function Message({ message, streaming, onReport }) {
       </Row>
     );
   }
+  const ProposedCard = proposedAction?.intent ? PlanCard : ActionCard;
   return (
     <Column gap="sm" align="flex-start">
       {(text !== '' || streaming) && (
@@ -54,7 +56,7 @@ export default function Message({ message, streaming, onReport }) {
           )}
         </Row>
       )}
-      {proposedAction && <ActionCard message={message} />}
+      {proposedAction && <ProposedCard message={message} />}
       {UNFINISHED[status] && <Badge {...UNFINISHED[status]} />}
     </Column>
   );

@@ -1,14 +1,15 @@
-// A sentence with one stressed part. `words` are [before, stressed, after].
+// A sentence in which every second part of `words` is stressed: [before, stressed, after, …].
 import AppText from '../kit/AppText.js';
 
-export default function Sentence({ words: [before, stressed, after], variant }) {
+export default function Sentence({ words, variant }) {
+  const stress = (part, index) => (
+    <AppText key={index} variant={variant} weight="bold">
+      {part}
+    </AppText>
+  );
   return (
     <AppText variant={variant} tone="secondary">
-      {before}
-      <AppText variant={variant} weight="bold">
-        {stressed}
-      </AppText>
-      {after}
+      {words.map((part, index) => (index % 2 ? stress(part, index) : part))}
     </AppText>
   );
 }

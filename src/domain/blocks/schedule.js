@@ -19,6 +19,17 @@ export function commonPhase(sessions) {
   return maxBy(Object.values(phases), 'length')?.[0] ?? null;
 }
 
+/** Each run of a block's sessions in one phase, as { blockId, phase, from, to }, earliest first. */
+export function phaseSpans(sessions) {
+  const spans = [];
+  for (const { blockId, phase, date } of inDateOrder(sessions.filter((each) => each.phase))) {
+    const last = spans.findLast((span) => span.blockId === blockId);
+    if (last?.phase === phase) last.to = date;
+    else spans.push({ blockId, phase, from: date, to: date });
+  }
+  return spans;
+}
+
 /**
  * Bulk changes leave alone what is logged or begun, and a race or weekly class, whose date is not
  * ours to choose.

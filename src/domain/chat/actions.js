@@ -7,8 +7,10 @@ import { checkLog } from '../logs/logs.js';
 import { addOnce, put, remove } from '../records/changes.js';
 import { LoggedSession } from '../records/schemas.js';
 import { doneFor } from './messages.js';
+import { asChosen, isLoggedElsewhere } from './linking.js';
+import { planCardChanges } from './planCards.js';
 
-export const logIdOf = ({ before, after }) => (before ?? after).id;
+export const logIdOf = ({ before, after }) => (before ?? after)?.id ?? null;
 
 // Saving refreshes each item's copy of its exercise's name, which changes nothing that was logged.
 function whatWasLogged(log) {
@@ -38,7 +40,8 @@ function unknownItems({ before, after }, library) {
 export const newExerciseNames = (action, library) =>
   unknownItems(action, library).map((item) => item.exerciseName);
 
-function logChanges(action, { log, library, division, today, now, caughtUp }) {
+function logChanges(action, { logs, library, division, today, now, caughtUp }) {
+  const log = logs.get(logIdOf(action));
   const standing = actionStanding(action, log);
   if (standing === 'written') return { changes: [] };
   if (standing === 'stale') {
@@ -46,6 +49,7 @@ function logChanges(action, { log, library, division, today, now, caughtUp }) {
     return { problem: `This log ${log ? 'has changed' : 'was deleted'} since the card was made.` };
   }
   if (!action.after) return { changes: [remove('loggedSessions', log)] };
+  if (isLoggedElsewhere(action, logs)) return { problem: 'Already logged.' };
 
   const changes = [];
   for (const { exerciseId, exerciseName } of unknownItems(action, library)) {
@@ -66,20 +70,20 @@ function logChanges(action, { log, library, division, today, now, caughtUp }) {
 }
 
 /**
- * The changes for Confirm on a pending card, given { logs (a Map), library, division, today, now }
- * and whether the logs are `caughtUp` with the server. The log comes before the card, so a card never
- * says "confirmed" of something that was not saved.
+ * The changes for Confirm on a pending card, given { logs (a Map), library, division, today, now },
+ * the `training`, the athlete's `choices` on the card, and whether this phone has `caughtUp` with the
+ * server. The card comes last, so it never says "confirmed" of something that was not saved.
  */
-export function confirmChanges(card, { logs, ...facts }) {
-  const action = card.proposedAction;
-  const { changes, problem } = logChanges(action, { log: logs.get(logIdOf(action)), ...facts });
+export function confirmChanges(card, facts) {
+  const action = asChosen(card.proposedAction, facts.choices);
+  const { changes, problem } = (action.intent ? planCardChanges : logChanges)(action, facts);
   if (problem) {
     const proposedAction = { ...action, problem };
     return [put('chatMessages', { ...card, proposedAction, actionState: 'failed' })];
   }
   return [
     ...changes,
-    put('chatMessages', { ...card, actionState: 'confirmed' }),
+    put('chatMessages', { ...card, proposedAction: action, actionState: 'confirmed' }),
     put('chatMessages', doneFor(card)),
   ];
 }
@@ -89,6 +93,6 @@ export function cancelChanges(card, facts) {
   const action = card.proposedAction;
   const log = facts.logs.get(logIdOf(action));
   const tooLate = action.after ? actionStanding(action, log) === 'written' : !log && facts.caughtUp;
-  if (tooLate) return confirmChanges(card, facts);
+  if (tooLate && !action.intent) return confirmChanges(card, facts);
   return [put('chatMessages', { ...card, actionState: 'cancelled' })];
 }

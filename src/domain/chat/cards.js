@@ -165,7 +165,8 @@ export function effectLines(action, { units, ...scored }) {
 }
 
 /** A card in one line, for the model's memory of the conversation. */
-export function summariseAction({ type, before, after }, itemFormat) {
+export function summariseAction({ type, before, after, summary }, itemFormat) {
+  if (summary) return `${type}: ${summary}`;
   const log = after ?? before;
   const inWords = (item) => `${itemName(item, itemFormat.library)} ${itemInFull(item, itemFormat)}`;
   const parts = [

@@ -1,9 +1,11 @@
 // What the app sends to coachChat, and the lines that come back.
 import * as v from 'valibot';
+import { PHASES } from '../../data/vocabulary.js';
 import { upTo } from '../../utils/upTo.js';
 import { Envelope } from '../ai/envelope.js';
 import { shorten } from '../ai/shorten.js';
-import { day, id, name, orNull, text, whole } from '../records/fields.js';
+import { phaseSpans } from '../blocks/schedule.js';
+import { day, id, name, oneOf, orNull, text, whole } from '../records/fields.js';
 import { FORMAT } from '../records/format.js';
 import { LIMITS } from '../records/limits.js';
 import { Profile } from '../records/profileSchemas.js';
@@ -14,6 +16,7 @@ import { summariseAction } from './cards.js';
 import { isDone } from './messages.js';
 
 const RECENT_TURNS = 12;
+const MOST_PHASES = 12;
 const TURN_LENGTH = LIMITS.chatInput;
 // Leaves room for the ids that are derived from a message's.
 const LONGEST_MESSAGE_ID = 100;
@@ -24,7 +27,11 @@ const Turn = v.object({
   role: ChatMessage.entries.role,
   text: text(TURN_LENGTH),
   card: orNull(
-    v.object({ logId: id, summary: text(TURN_LENGTH), state: ChatMessage.entries.actionState }),
+    v.object({
+      logId: orNull(id),
+      summary: text(TURN_LENGTH),
+      state: ChatMessage.entries.actionState,
+    }),
   ),
 });
 
@@ -36,6 +43,10 @@ export const ChatRequest = v.object({
   units: v.pick(Profile, ['weightUnit', 'distanceUnit']),
   turns: v.optional(upTo(RECENT_TURNS, Turn), []),
   bestLogIds: v.optional(upTo(MOST_DECIDING_LOGS, id), []),
+  phases: v.optional(
+    upTo(MOST_PHASES, v.object({ blockId: id, phase: oneOf(PHASES), from: day, to: day })),
+    [],
+  ),
   unsyncedLogs: v.optional(whole(0, Number.MAX_SAFE_INTEGER), 0),
 });
 
@@ -58,6 +69,7 @@ function turnOf({ role, text: words, proposedAction, actionState }, itemFormat) 
 export function chatRequest(question, athlete) {
   const { conversation, profile, targets, logs, library, today, unsyncedLogs } = athlete;
   const { weightUnit, distanceUnit, division, partner } = profile;
+  const phases = phaseSpans(athlete.sessions ?? []).filter(({ to }) => to >= today);
   const units = { weightUnit, distanceUnit };
   const turns = conversation
     .filter((message) => message.createdAt < question.createdAt && !isDone(message))
@@ -71,6 +83,8 @@ export function chatRequest(question, athlete) {
     turns: turns.map((message) => turnOf(message, { library, units })),
     // A best time can be years old. Naming its log spares the server reading a whole history.
     bestLogIds: decidingLogIds({ division, partner, targets, logs, today }),
+    // The server reads only the weeks round today.
+    phases: phases.slice(0, MOST_PHASES),
     today,
     unsyncedLogs,
   };

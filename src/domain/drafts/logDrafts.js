@@ -32,6 +32,9 @@ export const unfinishedLogs = (drafts, logs) =>
     .filter(({ log }) => !logs.has(log.id))
     .sort((a, b) => b.log.createdAt - a.log.createdAt);
 
-/** The planned sessions that have an unfinished log. */
-export const startedSessionIds = (drafts, logs) =>
-  new Set(unfinishedLogs(drafts, logs).flatMap(({ log }) => log.plannedSessionId ?? []));
+/** The planned sessions that are being logged or timed. */
+export function startedSessionIds(drafts, logs) {
+  const timed = drafts.get('timer/events')?.length > 0 && drafts.get('timer/workout')?.session;
+  const begun = [...unfinishedLogs(drafts, logs).map(({ log }) => log), timed];
+  return new Set(begun.flatMap((each) => each?.plannedSessionId ?? []));
+}

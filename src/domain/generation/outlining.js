@@ -53,7 +53,7 @@ function openingsFor(slots, going) {
 }
 
 /** Whether the athlete wrote or changed a session themselves. */
-const isOwn = (session) => session.edited || !session.id.startsWith(`${session.blockId}-`);
+export const isOwn = (session) => session.edited || !session.id.startsWith(`${session.blockId}-`);
 
 /**
  * An outline is { generation, options, slots, commitments }: what the block will store, a slot for

@@ -14,6 +14,9 @@ export const WrittenSession = v.pipe(
 /** Derived, so a slot that is written twice, or on two devices, is still one session. */
 export const sessionIdOf = ({ blockId, round = 1, date }) => `${blockId}-${round}-${date}`;
 
+/** Whether the planner or the AI wrote this session, whatever has become of it since. */
+export const isWritten = ({ id, blockId }) => id.replace(/-\d+-\d{4}-\d\d-\d\d$/, '') === blockId;
+
 /** What an opening is known by. Its date will not do: it may be shifted to a written session's old day. */
 export const openingKey = ({ outlinedFor, date }) => outlinedFor ?? date;
 

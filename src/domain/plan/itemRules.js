@@ -52,7 +52,7 @@ function substituteFor(item, { library, options }) {
   };
 }
 
-function exerciseFault(item, context) {
+export function exerciseFault(item, context) {
   const exercise = exerciseOf(item, context.library);
   const movement = avoidedIn(exercise, context.options);
   const kit = kitMissingFor(exercise, context.options);

@@ -29,7 +29,7 @@ import { surveyBlock } from './checks/survey.js';
 import { usualWeek } from './thresholds.js';
 
 // Each yields { rule, session, advice } with a `headline`, or with a `message` that goes on to name
-// its weeks: the session's own, unless it gives `weeks`.
+// its weeks: the session's own, unless it gives `weeks`. A `fix` names the cure, where that is plain.
 const CHECKS = [
   items,
   returnAfterBreak,
@@ -118,11 +118,10 @@ function racesOf(block, { raceDate: stated, otherRaces: named = [], sessions }) 
 }
 
 /**
- * [{ rule, message, advice, sessionId }], most important first, with one finding for each kind of
- * fault. `others` are the sessions of every other block. `options` are the athlete's facts and
- * preferences; days before its `today` are let be.
+ * Every fault in the days ahead, each with its `kind` and its `weekNumbers`. `others` are the
+ * sessions of every other block. `options` are the athlete's facts and preferences.
  */
-export function checkPlan({ block, options, others = [], ...plan }) {
+export function planFaults({ block, options, others = [], ...plan }) {
   if (plan.sessions.length === 0) return [];
   const races = racesOf(block, { ...options, sessions: [...plan.sessions, ...others] });
   const survey = surveyBlock({
@@ -133,18 +132,32 @@ export function checkPlan({ block, options, others = [], ...plan }) {
     if (!weeks) return session.day >= survey.today ? [session.week] : [];
     return weeks.filter(({ firstDay }) => firstDay + 7 > survey.today).map(({ number }) => number);
   };
-  const faults = CHECKS.flatMap((check) => [...check(survey)]).filter(
-    (fault) => weeksAhead(fault).length > 0,
-  );
-  const kinds = groupBy(faults, ({ headline, message }) => headline ?? message);
-  const findings = Object.values(kinds).map((same) => {
-    const [{ rule, headline, message, advice, session }] = same;
+  return CHECKS.flatMap((check) => [...check(survey)])
+    .map((fault) => ({
+      ...fault,
+      kind: fault.headline ?? fault.message,
+      weekNumbers: weeksAhead(fault),
+    }))
+    .filter(({ weekNumbers }) => weekNumbers.length > 0);
+}
+
+/**
+ * [{ rule, message, advice, sessionId }], most important first, with one finding for each kind of
+ * fault. One whose cure is plain has a `fix`: its `kind`, and its session if that alone must change.
+ */
+export function findingsOf(faults) {
+  const findings = Object.values(groupBy(faults, 'kind')).map((same) => {
+    const [{ rule, kind, headline, message, advice, session, sessions = [session], fix }] = same;
+    const weeks = same.flatMap(({ weekNumbers }) => weekNumbers);
     return {
       rule,
-      message: headline ?? `${message} in ${nameWeeks(same.flatMap(weeksAhead))}`,
+      message: headline ?? `${message} in ${nameWeeks(weeks)}`,
       advice,
       sessionId: session.id,
+      ...(fix && { fix: { kind, sessionId: sessions.length === 1 ? session.id : null } }),
     };
   });
   return sortBy(findings, ({ rule }) => RULES_BY_IMPORTANCE.indexOf(rule));
 }
+
+export const checkPlan = (plan) => findingsOf(planFaults(plan));

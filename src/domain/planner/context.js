@@ -11,7 +11,7 @@ import { elapsedSeconds, runMetres } from '../plan/volume.js';
 import { feelOf, fillLines } from './fillLines.js';
 
 // What takes the place of running, best first, with the word for a session of it.
-const MACHINES = { bike: 'ride', row: 'row', skiErg: 'ski', airBike: 'ride', walk: 'walk' };
+export const MACHINES = { bike: 'ride', row: 'row', skiErg: 'ski', airBike: 'ride', walk: 'walk' };
 // Of the running that a session could hold, the share that a machine is given in its place.
 const MACHINE_SHARE = { alone: 0.95, besideGymWork: 0.6 };
 

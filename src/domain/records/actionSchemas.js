@@ -2,19 +2,33 @@
 import * as v from 'valibot';
 import { id, moment, oneOf, text } from './fields.js';
 import { LIMITS } from './limits.js';
+import { PlanIntent } from './suggestionSchemas.js';
+
+const problem = text(LIMITS.chatText);
+
+/** A change of plan, with the version of each session that the coach had `seen`. */
+const PlanAction = v.object({
+  type: v.literal('plan'),
+  intent: PlanIntent,
+  summary: text(LIMITS.chatInput),
+  seen: v.array(v.object({ id, writeId: text(LIMITS.id) })),
+  problem,
+});
 
 /**
  * One log as it stood and as it would stand, so a card shows exactly what Confirm writes and can
- * tell when the log has changed since. `problem` says why a failed card wrote nothing.
+ * tell when the log has changed since. `problem` says why a failed card wrote nothing. A new log
+ * that ticks off a planned session also comes `unlinked`, for the athlete to choose.
  */
 export function actionOn(Log) {
   const action = (type, before, after) =>
-    v.object({ type: v.literal(type), before, after, problem: text(LIMITS.chatText) });
+    v.object({ type: v.literal(type), before, after, unlinked: v.optional(Log), problem });
   return v.variant('type', [
     action('log', v.null(), Log),
     action('edit', Log, Log),
     action('delete', Log, v.null()),
     action('debrief', v.nullable(Log), Log),
+    PlanAction,
   ]);
 }
 

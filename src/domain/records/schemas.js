@@ -17,6 +17,7 @@ import { Generation } from './generationSchemas.js';
 import { LIMITS } from './limits.js';
 import { Report, actionOn } from './actionSchemas.js';
 import { Profile, Target } from './profileSchemas.js';
+import { Answers, MadeFor } from './suggestionSchemas.js';
 import { Debrief, Group, Item, heartRate } from './workSchemas.js';
 
 /** No form edits these. See sync/consent.js for the first. */
@@ -25,6 +26,7 @@ const StoredProfile = v.object({
   aiWithdrawnAt: orNull(moment),
   // The division that logs from before every log had one were first opened in.
   olderLogsDivision: orNull(oneOf(DIVISIONS)),
+  answers: orNull(Answers),
 });
 
 export const Exercise = v.object({
@@ -51,6 +53,7 @@ export const Block = v.pipe(
     source: v.picklist(['manual', 'ai', 'planner']),
     genStatus: v.picklist(['none', 'generating', 'complete', 'partial', 'failed']),
     generation: orNull(Generation),
+    madeFor: orNull(MadeFor),
     createdAt: moment,
   }),
   blockDatesRule(

@@ -17,6 +17,7 @@ export default function PlanCheckScreen({ navigation, route }) {
       <PlanFindings
         block={block}
         sessions={sessions}
+        onFix={({ kind }) => navigation.navigate(Routes.PlanFix, { blockId, kind })}
         onOpen={(session) =>
           navigation.navigate(Routes.SessionEditor, {
             blockId: session.blockId,

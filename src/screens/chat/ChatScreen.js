@@ -13,7 +13,7 @@ import EmptyState from '../../components/kit/EmptyState.js';
 import Screen from '../../components/kit/Screen.js';
 import Sheet from '../../components/kit/Sheet.js';
 import { Spacing } from '../../constants/theme.js';
-import { safetyAdvice } from '../../domain/chat/safety.js';
+import { safetyAdvice } from '../../domain/health/safety.js';
 import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useConversation } from '../../hooks/useConversation.js';
 import { useNotice } from '../../hooks/useNotice.js';

@@ -17,7 +17,12 @@ import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
 import { outlineRemaining } from '../../domain/generation/outlining.js';
 import { inWeeks, withSlots } from '../../domain/generation/progress.js';
-import { useAthleteFacts, useGeneration, useRun } from '../../hooks/useGeneration.js';
+import {
+  useAthleteFacts,
+  useGeneration,
+  useRun,
+  useUndoReplan,
+} from '../../hooks/useGeneration.js';
 import { useNotice } from '../../hooks/useNotice.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
 import { useTapShield } from '../../hooks/useTapShield.js';
@@ -30,6 +35,7 @@ export default function GenerationScreen({ navigation, route }) {
   const stores = useStores();
   const generation = useGeneration(blockId);
   const run = useRun(blockId);
+  const undo = useUndoReplan(blockId);
   const facts = useAthleteFacts();
   const online = useOnline();
   const focused = useIsFocused();
@@ -42,7 +48,8 @@ export default function GenerationScreen({ navigation, route }) {
 
   const isDone = generation?.stage === 'ended' && generation.empty === 0 && !run.unchanged;
   const moveOn = useEffectEvent(() => {
-    notify({ message: `${countOf(generation?.written, 'session')} saved` });
+    const action = undo && { label: 'Undo', onPress: undo };
+    notify({ message: `${countOf(generation?.written, 'session')} saved`, action });
     showBlock();
   });
   useEffect(() => {

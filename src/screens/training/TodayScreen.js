@@ -10,6 +10,8 @@ import TextButton from '../../components/kit/TextButton.js';
 import LogCard from '../../components/logs/LogCard.js';
 import RaceToday from '../../components/race/RaceToday.js';
 import ScoreboardCard from '../../components/scoreboard/ScoreboardCard.js';
+import HurtOrIllButton from '../../components/suggestions/HurtOrIllButton.js';
+import SuggestionBanner from '../../components/suggestions/SuggestionBanner.js';
 import Greeting from '../../components/today/Greeting.js';
 import NothingPlanned from '../../components/today/NothingPlanned.js';
 import TodaySessions from '../../components/today/TodaySessions.js';
@@ -89,8 +91,10 @@ export default function TodayScreen({ navigation }) {
           {logUnplanned}
         </NothingPlanned>
       )}
+      {isToday && <SuggestionBanner />}
       {isToday && !isRaceDay && <ScoreboardCard items={items} onPress={open(Routes.Progress)} />}
       {!agenda.nothingPlanned && logUnplanned}
+      <HurtOrIllButton />
       <Row spread wrap>
         <TextButton
           tone="muted"

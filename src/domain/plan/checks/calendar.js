@@ -19,11 +19,17 @@ export function* raceDays({ own }) {
   for (const session of own) {
     if (session.daysOut === 0) {
       const advice = 'Move this session, or mark it as the race.';
-      yield { rule: 'calendar', session, headline: 'Training on race day', advice };
+      yield { rule: 'calendar', session, headline: 'Training on race day', advice, fix: 'skip' };
     }
     if (session.daysOut < 0 && session.daysOut >= -RECOVERY_DAYS && session.type !== 'recovery') {
       const advice = 'Keep to recovery sessions for the 7 days after a race.';
-      yield { rule: 'calendar', session, headline: 'Training too soon after the race', advice };
+      yield {
+        rule: 'calendar',
+        session,
+        headline: 'Training too soon after the race',
+        advice,
+        fix: 'recover',
+      };
     }
   }
 }

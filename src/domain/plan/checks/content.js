@@ -40,7 +40,9 @@ export function* items({ own, library, options, units }) {
     const context = { library, options: { ...options, equipment }, units, zones: zonesOf(session) };
     for (const item of session.items) {
       const fault = itemFault(item, context);
-      if (fault) yield { ...fault, session };
+      // With no baseline, the cure is a test and not the loss of a typed pace.
+      const fix = (fault?.rule !== 'pace' || options.paces) && 'replaceItem';
+      if (fault) yield { ...fault, session, item, fix };
     }
   }
 }
@@ -83,7 +85,13 @@ export function* strength({ around, trainingWeeks }) {
     const run = around.find((next) => next.day === session.day + 1 && isHardRun(next));
     if (session.own && session.daysOut > 0 && session.daysOut <= NO_HEAVY_LEGS_DAYS) {
       const advice = 'Do your last heavy leg session more than 7 days before the race.';
-      yield { rule: 'strength', session, headline: 'Heavy legs in race week', advice };
+      yield {
+        rule: 'strength',
+        session,
+        headline: 'Heavy legs in race week',
+        advice,
+        fix: 'lightLegs',
+      };
     } else if (run && (session.own || run.own)) {
       const advice = `Lift after “${run.title}”, or leave a day between them.`;
       yield {

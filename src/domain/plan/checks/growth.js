@@ -17,7 +17,7 @@ import {
   weeklyMinutesLimit,
   weeklyRunLimitM,
 } from '../thresholds.js';
-import { sessionsFrom, percent } from './survey.js';
+import { sessionsFrom, percent, trimTo } from './survey.js';
 import { tooFar, tooLong } from './trifles.js';
 
 const distanceIn = (units) => (metres) => formatDistance(metres, units.distanceUnit, 1);
@@ -71,6 +71,7 @@ export function* weeklyGrowth(survey) {
         weeks: [week],
         message: guessed ? 'A lot of running to start with' : 'Running jumps too fast',
         advice: `That is ${far(week.runM)} ${from}. Keep the week to ${far(limitM)}.`,
+        ...trimTo({ runM: limitM }, week.sessions),
       };
     }
 
@@ -86,6 +87,7 @@ export function* weeklyGrowth(survey) {
         weeks: [week],
         message: 'Training time jumps too fast',
         advice: `That is ${now} after ${was}. Keep the week to ${limit}.`,
+        ...trimTo({ minutes: weeklyMinutesLimit(highest) }, week.sessions),
       };
     }
   }
@@ -112,6 +114,7 @@ export function* longestRun({ around, options, units, today }) {
       session,
       message: guessed ? 'A long run to start with' : 'Longest run jumps too far',
       advice: `That is ${far(session.runM)} in one session, ${from}. Keep it to ${far(limitM)}.`,
+      ...trimTo({ runM: limitM }, [session]),
     };
   }
 }
@@ -132,7 +135,8 @@ export function* deloads({ weeks, calendar, replanDay }) {
     loaded = judged && !lighter ? loaded + 1 : 0;
     if (loaded > MOST_LOADING_WEEKS) {
       const advice = `Weeks ${week.number - MOST_LOADING_WEEKS}–${week.number} are ${loaded} full weeks in a row. Cut the last to 60–80% of the one before.`;
-      yield { ...finding, message: 'A lighter week is due', advice };
+      const cut = trimTo({ minutes: before * DELOAD_SHARE.most }, week.sessions);
+      yield { ...finding, message: 'A lighter week is due', advice, ...cut };
       loaded = 0;
     }
   }
@@ -166,12 +170,15 @@ export function* returnAfterBreak(survey) {
         session: early,
         message: 'A hard day straight after a break',
         advice,
+        fix: 'ease',
       };
     }
     if (fullMinutes && sumBy(week, 'minutes') > fullMinutes * RETURN.share) {
       const advice = `Keep your first 7 days back to ${formatMinutes(fullMinutes * RETURN.share)}.`;
       const session = maxBy(week, 'minutes');
-      yield { rule: 'avoidAndReturn', session, message: 'Too much straight after a break', advice };
+      const cut = trimTo({ minutes: fullMinutes * RETURN.share }, week);
+      const message = 'Too much straight after a break';
+      yield { rule: 'avoidAndReturn', session, message, advice, ...cut };
     }
   }
 }

@@ -29,7 +29,7 @@ export function* hardStreaks({ around }) {
     const session = [...streak.slice(1), streak[0]].find(({ own }) => own);
     if (streak.length < 2 || !session) continue;
     const message = `${COUNT_WORDS[streak.length] ?? streak.length} hard days in a row`;
-    yield { rule: 'hardDays', session, message, advice: streakAdvice(streak) };
+    yield { rule: 'hardDays', session, message, advice: streakAdvice(streak), fix: 'ease' };
   }
 }
 
@@ -40,12 +40,19 @@ export function* hardWeeks({ weeks }) {
     const limit = hardDayLimit(full ? sessions.length : 7);
     if (hard.length > limit) {
       const advice = `That is ${hard.length}. A week of ${sessions.length} sessions has room for ${countOf(limit, 'hard day')}.`;
-      yield { rule: 'hardDays', session: hard.at(-1), message: 'Too many hard days', advice };
+      const session = hard.findLast(({ purpose }) => purpose === 'training') ?? hard.at(-1);
+      yield { rule: 'hardDays', session, message: 'Too many hard days', advice, fix: 'ease' };
     }
     const working = sessions.filter((session) => session.type !== 'recovery');
     if (uniqBy(working, 'day').length === 7) {
       const advice = 'Take one day off, or make it a recovery session.';
-      yield { rule: 'hardDays', session: working.at(-1), message: 'No rest day', advice };
+      yield {
+        rule: 'hardDays',
+        session: working.at(-1),
+        message: 'No rest day',
+        advice,
+        fix: 'recover',
+      };
     }
   }
 }

@@ -8,7 +8,7 @@ export function* timeAway({ own, options }) {
     const trip = awayOn(session.date, options);
     if (!trip || trip.kit) continue;
     const advice = `You said you will not train ${formatDayRange(trip.from, trip.to)}. Move or skip it.`;
-    yield { rule: 'life', session, message: 'A session while you are away', advice };
+    yield { rule: 'life', session, message: 'A session while you are away', advice, fix: 'skip' };
   }
 }
 
@@ -17,6 +17,12 @@ export function* otherRaces({ own, options }) {
     const since = daysSinceOtherRace(session.date, options);
     if (since === null) continue;
     const advice = `You race on ${formatDay(addDays(session.date, -since))}. Keep ${OTHER_RACE.easyDaysBefore} days before it and ${OTHER_RACE.easyDaysAfter} after it easy.`;
-    yield { rule: 'life', session, message: 'A hard session beside another race', advice };
+    yield {
+      rule: 'life',
+      session,
+      message: 'A hard session beside another race',
+      advice,
+      fix: 'ease',
+    };
   }
 }

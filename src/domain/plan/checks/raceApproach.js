@@ -22,7 +22,7 @@ import {
   TOUCH_DAYS_OUT,
   within,
 } from '../thresholds.js';
-import { sessionsFrom, sessionsOf, percent } from './survey.js';
+import { sessionsFrom, sessionsOf, percent, trimTo } from './survey.js';
 import { tooLong } from './trifles.js';
 
 const outBy = (sessions, days) => sessions.filter(({ daysOut }) => within(daysOut, days));
@@ -55,6 +55,7 @@ export function* taperVolume({ sessions, weeks, trainingWeeks, calendar, replanD
       session: maxBy(week, 'minutes'),
       headline: over ? 'Not enough taper before the race' : 'The taper cuts too deep',
       advice: `Days ${daysOut.most} to ${daysOut.least} before it hold ${percent(minutes / peak)} of your biggest week. Aim for ${from} to ${to}.`,
+      ...(over && trimTo({ minutes: peak * share.most }, week)),
     };
   }
 }
@@ -63,11 +64,23 @@ export function* lastDays({ own }) {
   for (const session of own.filter(({ daysOut }) => daysOut > 0)) {
     if (session.hard && session.daysOut <= QUIET_DAYS) {
       const advice = 'Rest or jog in the last 2 days, so that you start fresh.';
-      yield { rule: 'taper', session, headline: 'A hard session just before the race', advice };
+      yield {
+        rule: 'taper',
+        session,
+        headline: 'A hard session just before the race',
+        advice,
+        fix: 'ease',
+      };
     }
     if (isSimulation(session) && session.daysOut < SIMULATION_DAYS_OUT.least) {
       const advice = 'It takes up to two weeks to recover from one. Move it 14–42 days out.';
-      yield { rule: 'tests', session, headline: 'A simulation too close to the race', advice };
+      yield {
+        rule: 'tests',
+        session,
+        headline: 'A simulation too close to the race',
+        advice,
+        fix: 'ease',
+      };
     }
   }
 }

@@ -104,5 +104,8 @@ export const sessionsOf = (weeks) => weeks.flatMap(({ sessions }) => sessions);
 export const sessionsFrom = (sessions, { first, dayCount }) =>
   sessions.filter(({ day }) => day >= first && day < first + dayCount);
 
+/** The fix for sessions that hold more than a limit of `minutes` or `runM`. */
+export const trimTo = (limit, sessions) => ({ fix: 'trim', limit, sessions });
+
 /** Rounded down, so that a share just under its threshold never reads as meeting it. */
 export const percent = (share) => `${Math.floor(roundTo(share * 100, 6))}%`;

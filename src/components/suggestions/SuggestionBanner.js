@@ -1,0 +1,34 @@
+// Today's one suggestion, which leads to its preview.
+import { useNavigation } from '@react-navigation/native';
+import { Routes } from '../../constants/routes.js';
+import { useSuggestion } from '../../hooks/useSuggestions.js';
+import Appear from '../kit/Appear.js';
+import Banner from '../kit/Banner.js';
+
+const LOOKS = {
+  harm: { icon: 'medkit', tone: 'behind' },
+  newAim: { icon: 'flag', tone: 'accent' },
+  absence: { icon: 'refresh', tone: 'accent' },
+  tiredness: { icon: 'battery-half', tone: 'behind' },
+  newForm: { icon: 'trending-up', tone: 'ahead' },
+  freshness: { icon: 'trending-up', tone: 'ahead' },
+};
+const SETBACK = { icon: 'trending-down', tone: 'behind' };
+
+export default function SuggestionBanner() {
+  const navigation = useNavigation();
+  const suggestion = useSuggestion();
+  if (!suggestion) return null;
+
+  const { kind, title, detail, intent, isSetback } = suggestion;
+  return (
+    <Appear>
+      <Banner
+        {...(isSetback ? SETBACK : LOOKS[kind])}
+        title={title}
+        detail={detail}
+        onPress={() => navigation.navigate(intent ? Routes.Suggestion : Routes.HurtOrIll, { kind })}
+      />
+    </Appear>
+  );
+}

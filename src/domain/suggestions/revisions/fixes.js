@@ -1,0 +1,75 @@
+// Carries out the `fix` that Plan check gives a fault.
+import partition from 'lodash/partition.js';
+import { numberItems } from '../../items/items.js';
+import { isHard } from '../../plan/volume.js';
+import { asRevised, faultKey, faultsIn } from '../faults.js';
+import { sessionsAfter, sparingTheTaper } from '../training.js';
+import { easyInstead, recoveryInstead, trimmed, withLightLegs } from './lighten.js';
+
+const GROWTH_RULES = ['weeklyGrowth', 'longestRun'];
+
+const FIXES = {
+  skip: (session) => ({ ...session, skipped: true }),
+  recover: recoveryInstead,
+  ease: (session, training) => (isHard(session) ? easyInstead(session, training) : session),
+  lightLegs: withLightLegs,
+  replaceItem(session, training, { item, fixed }) {
+    const items = numberItems(
+      session.items.flatMap((one) => (one.id === item.id ? (fixed ?? []) : one)),
+    );
+    const groups = session.groups.filter(({ id }) => items.some(({ groupId }) => groupId === id));
+    return items.length > 0 ? { ...session, items, groups } : { ...session, skipped: true };
+  },
+};
+
+const keyOf = ({ kind, weeks, session, sessions, item }) =>
+  `${kind} ${weeks?.[0].number ?? sessions?.[0].id ?? session.id} ${item?.id}`;
+
+/**
+ * The sessions once each of a block's faults that `isWanted` has been fixed. Cutting one week
+ * lowers what the next may hold, so the block is checked again after every cut.
+ */
+export function withFixes(block, isWanted, training) {
+  const tried = new Set();
+  let { sessions } = training;
+  const current = ({ id }) => sessions.find((session) => session.id === id);
+
+  function revisedFor(fault) {
+    if (fault.fix === 'trim') return trimmed(fault.sessions.map(current), fault.limit, training);
+    const session = current(fault.session);
+    return training.mayChange(session) ? [FIXES[fault.fix](session, training, fault)] : [];
+  }
+
+  for (;;) {
+    const faults = faultsIn(block, { ...training, sessions }).filter(
+      (fault) => fault.fix && isWanted(fault) && !tried.has(keyOf(fault)),
+    );
+    if (faults.length === 0) return sessions;
+    const [cuts, others] = partition(faults, { fix: 'trim' });
+    for (const fault of others.length > 0 ? others : cuts.slice(0, 1)) {
+      tried.add(keyOf(fault));
+      sessions = sessionsAfter(sessions, { revised: revisedFor(fault) });
+    }
+  }
+}
+
+/** Fixes one finding in every week it names, and what is left of it: four hard days may leave two. */
+export function fix({ blockId, kind }, training) {
+  const block = training.blocks.get(blockId);
+  const found = block ? faultsIn(block, training) : [];
+  const { rule } = found.find((fault) => fault.kind === kind) ?? {};
+  if (!rule) return {};
+  const isWanted = (fault) =>
+    fault.kind === kind || (fault.rule === rule && !found.some((old) => old.kind === fault.kind));
+  return { revised: withFixes(block, isWanted, training) };
+}
+
+/** A revision's sessions, with any later week cut that would now be too big a jump. */
+export function withoutNewJumps(revision, training) {
+  const revised = asRevised(revision, sparingTheTaper(training));
+  return revised.blocks.reduce((sessions, [before, after]) => {
+    const known = new Set(faultsIn(before, training).map(faultKey));
+    const isNewJump = (fault) => GROWTH_RULES.includes(fault.rule) && !known.has(faultKey(fault));
+    return withFixes(after, isNewJump, { ...revised.training, sessions });
+  }, revision.sessions);
+}
