@@ -79,7 +79,8 @@ function nextTest({ scoreboard }) {
 }
 
 function biggestGap(context) {
-  const [first, ...rest] = context.scoreboard.raceDayGaps.slice(0, 3);
+  const timed = context.scoreboard.raceDayGaps.filter(({ costs, assumed }) => costs && !assumed);
+  const [first, ...rest] = timed.slice(0, 3);
   if (!first) return `Nothing you have timed is behind target. ${nextTest(context)}`;
   const next = rest.map(({ name, costs }) => `${inSentence(name)} at **${costs}**`);
   return (
@@ -91,10 +92,10 @@ function biggestGap(context) {
 function onTrack(context) {
   const { projection, rows } = context.scoreboard;
   if (!projection) return `I need more times before I can project a finish. ${nextTest(context)}`;
-  const { finish, from, to, gapToGoal } = projection;
+  const { finish, likely, gapToGoal } = projection;
   const { daysToRace } = context.profile;
   return lines(
-    `Your times point to **${finish}** (likely ${from} to ${to}), which is **${gapToGoal}** ` +
+    `Your times point to **${finish}** (likely ${likely}), which is **${gapToGoal}** ` +
       `against your goal of ${rows[0].target}.` +
       (daysToRace > 0 ? ` You have ${countOf(daysToRace, 'day')} to go.` : ''),
     biggestGap(context),

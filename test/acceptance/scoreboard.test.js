@@ -45,10 +45,14 @@ test('a save says what it moved, and Today, Progress and the coach then agree', 
   await shows(page, 'Projected finish', /1:29:404:40 behind/);
   await shows(page, 'Where the time is', /4:40 in all.*Wall balls\+1:19/);
 
+  const range = await text(page, /^Likely \d/).textContent();
+
   await tab(page, 'Chat').click();
   await say(page, 'am I on track?');
   await button(page, 'Allow').click();
   await text(page, /point to 1:29:40.*\+4:40/).waitFor();
+  await text(page, range.toLowerCase()).waitFor();
+  await text(page, /biggest gap is wall balls: 1:19.*transitions at 0:5\d/).waitFor();
 });
 
 test('an Open sled push is no Pro best, and changing back restores the race', async (t) => {

@@ -7,6 +7,8 @@ import { AiFailure } from '../../src/domain/ai/failures.js';
 import { storedDraft } from '../../src/domain/drafts/stored.js';
 import { patch, put, remove } from '../../src/domain/records/changes.js';
 import { consentChange } from '../../src/domain/sync/consent.js';
+import { contentOf } from '../../src/domain/sync/versions.js';
+import { sessionFromPlan } from '../../src/domain/timer/sessions.js';
 import { DAY_MS, weekdayOf } from '../../src/utils/days.js';
 import {
   build,
@@ -167,4 +169,32 @@ test('withdrawing consent ends a run at once', async () => {
   await device.commit([consentChange(profile, { given: false, now: 2 })]);
   await untilRun(stores);
   expect([statusIn(stores), sessionsIn(stores).length]).toEqual(['partial', 2]);
+});
+
+test('a replan by the AI can be undone, but for what has been logged of it since', async () => {
+  const { ai, device, stores } = await open();
+  await generate(stores);
+  const contentsIn = () => [planIn(stores).block, ...sessionsIn(stores)].map(contentOf);
+  const before = contentsIn();
+  ai.answer = everySlot({ title: 'Anew' });
+
+  await generate(stores, { replan: true, prefs: WITH_SPIN });
+  await stores.generation.getState().undoReplan(BLOCK_ID);
+  expect(contentsIn()).toEqual(before);
+
+  await generate(stores, { replan: true });
+  await device.commit([logOf(sessionsIn(stores)[0])]);
+  await stores.generation.getState().undoReplan(BLOCK_ID);
+  expect(sessionsIn(stores).filter(({ title }) => title === 'Anew')).toHaveLength(1);
+});
+
+test('a replan leaves the session that is in the timer', async () => {
+  const { stores } = await open();
+  await generate(stores);
+  const [timed] = sessionsIn(stores);
+  stores.timer.getState().prepare(sessionFromPlan(timed));
+  expect(planIn(stores).startedIds.size).toBe(0);
+  stores.timer.getState().start();
+  await generate(stores, { replan: true });
+  expect(sessionsIn(stores)).toContain(timed);
 });

@@ -17,7 +17,7 @@ import { countSessions, debriefMean } from '../../../src/domain/patterns/weeks.j
 import { athleteFacts } from '../../../src/domain/plan/athlete.js';
 import { describeStandard } from '../../../src/domain/race/standards.js';
 import { buildScoreboard } from '../../../src/domain/scoreboard/scoreboard.js';
-import { describeBasis } from '../../../src/domain/scoreboard/wording.js';
+import { describeBasis, describeRange } from '../../../src/domain/scoreboard/wording.js';
 import { addDays, daysBetween, formatDay, listDays, mondayOf } from '../../../src/utils/days.js';
 import { formatDuration, formatGap, formatMinutes } from '../../../src/utils/durations.js';
 import { roundTo } from '../../../src/utils/numbers.js';
@@ -50,7 +50,7 @@ function workOf({ items, groups }, { size, ...itemFormat }) {
 
 function scoreboardOf({ profile: { division }, targets, scoredLogs, units, today }) {
   const board = buildScoreboard({ division, targets, logs: scoredLogs, today });
-  const { rows, gaps, projection, nextTest } = board;
+  const { rows, breakdown, projection, nextTest } = board;
   const projected = (metric) => {
     const part = projection?.parts[metric];
     return part?.assumed ? null : timeOf(part?.sec);
@@ -65,15 +65,16 @@ function scoreboardOf({ profile: { division }, targets, scoredLogs, units, today
       onRaceDay: projected(row.metric),
       target: timeOf(row.targetSec),
     })),
-    raceDayGaps: gaps.map(({ metric, sec }) => ({
-      name: METRICS[metric].label,
-      costs: timeOf(sec),
+    raceDayGaps: breakdown.map(({ metric, sec }) => ({
+      name: METRICS[metric]?.label ?? 'Transitions',
+      costs: sec > 0 ? timeOf(sec) : null,
+      ahead: sec < 0 ? timeOf(-sec) : null,
+      assumed: projection.parts[metric].assumed || null,
     })),
     projection: projection && {
       finish: timeOf(projection.sec),
       basis: describeBasis(projection, units),
-      from: timeOf(projection.lowSec),
-      to: timeOf(projection.highSec),
+      likely: describeRange(projection),
       gapToGoal: formatGap(projection.sec - rows.raceTotal.targetSec),
     },
     nextTest: METRICS[nextTest]?.label,

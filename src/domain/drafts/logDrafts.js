@@ -34,7 +34,8 @@ export const unfinishedLogs = (drafts, logs) =>
 
 /** The planned sessions that are being logged or timed. */
 export function startedSessionIds(drafts, logs) {
-  const timed = drafts.get('timer/events')?.length > 0 && drafts.get('timer/workout')?.session;
+  const isTiming = drafts.get('timer/events')?.some(({ type }) => type === 'start');
+  const timed = isTiming && drafts.get('timer/workout')?.session;
   const begun = [...unfinishedLogs(drafts, logs).map(({ log }) => log), timed];
   return new Set(begun.flatMap((each) => each?.plannedSessionId ?? []));
 }

@@ -112,7 +112,15 @@ function withOwnFigures(item, athlete) {
       !(item.distanceM && item.durationSec) && { paceSecPerKm }),
   });
   const each = item.each?.map((row, index) => fill(row, resolved.each[index]));
-  return { ...fill(item, resolved), ...(each && { each }) };
+  const typed = [item, ...(item.each ?? [])].some((written) => {
+    const { loadKg, paceSecPerKm, each: rows, ...asked } = { ...item, ...written };
+    const ours = resolveItem(asked, athlete);
+    return (
+      (asked.effort && paceSecPerKm && !(Math.abs(paceSecPerKm - ours.paceSecPerKm) < 1)) ||
+      (asked.loadShare && loadKg && !(Math.abs(loadKg - ours.loadKg) < 0.1))
+    );
+  });
+  return { ...fill(item, resolved), ...(each && { each }), ...(typed && { typed }) };
 }
 
 function titleOf([first], { working, unread }) {

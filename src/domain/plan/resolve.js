@@ -61,6 +61,7 @@ function resolveFigures(figures, context) {
  * and the session's `date` moves race pace towards the goal's.
  */
 export function resolveItem(item, { library, ...athlete }) {
+  if (item.typed) return item;
   const context = { ...athlete, exercise: exerciseOf(item, library) };
   const each = item.each?.map((row) => resolveFigures(row, context));
   return { ...resolveFigures(item, context), ...(each && { each }) };

@@ -64,6 +64,8 @@ export const Item = withRare(
     ...RARE_IN_A_SET,
     groupId: id,
     each: upTo(LIMITS.setRows, SetRow),
+    // Its pace or load was written beside its effort or share, and is never worked out again.
+    typed: v.boolean(),
     plannedItemId: id,
     raceRun: whole(1, 8),
     // Its sets are the laps of one continuous effort.

@@ -1,5 +1,5 @@
-// Paces and loads that were worked out for the athlete, worked out again. A typed one has no
-// `effort` or `loadShare` beside it, and so stays.
+// Paces and loads that were worked out for the athlete, worked out again. A typed one stays: it
+// has no `effort` or `loadShare` beside it, or is marked `typed`.
 import omit from 'lodash/omit.js';
 import { isWritten } from '../../generation/sessions.js';
 import { changeSets } from '../../plan/itemRules.js';
@@ -20,7 +20,7 @@ export const shareOfMax = ({ loadShare }) => loadShare?.of === 'oneRepMax' && lo
 
 /** Before a lift has been logged, the planner and the AI give it a guess that has no share. */
 export const isWorkedOut = (set, session) =>
-  Boolean(shareOfMax(set) || (set.loadKg && isWritten(session) && !session.edited));
+  !set.typed && Boolean(shareOfMax(set) || (set.loadKg && isWritten(session) && !session.edited));
 
 /** Planned loads already rise week by week, so all of them move by the same `factor`. */
 function reloaded(item, session, { factor, maxKg, library, units: { weightUnit } }) {
