@@ -51,7 +51,7 @@ const fitter = {
     await button(page, /^Targets/).click();
     await field(page, 'Race date').fill(addDays(today, 53));
     await button(page, 'Save').click();
-    await button(page, 'Sign out').waitFor();
+    await button(page, /^Sign out/).waitFor();
     await button(page, 'Back').click();
     await button(page, /^Your race date has changed/).click();
     await shot('refit');
@@ -74,7 +74,7 @@ const byHand = {
     await button(page, 'Close').click();
 
     await tab(page, 'Plan').click();
-    await button(page, /^Spring race build/).click();
+    await button(page, /Spring race build/).click();
     await button(page, /^Plan check/).click();
     await shot('plan-check');
     await button(page, /^Fix it: A hard day straight after a break/).click();
@@ -97,7 +97,7 @@ const coached = {
         .getByRole('button', { name: 'Confirm' })
         .click();
     await confirm('Rewrite');
-    await text(page, 'Plan changed').waitFor();
+    await button(page, 'Undo').waitFor();
     await confirm('Move');
     await text(page, 'Failed').waitFor();
     await shot('card-stale');

@@ -38,6 +38,8 @@ const AT_REST = {
   /** Why the last reply failed, and whether only signing in again can mend that. */
   failure: null,
   needsSignIn: false,
+  /** { cardId, changes } that take back a change of plan, until a session or log next changes. */
+  undoable: null,
   /** Messages too old to be kept on the device, by id. */
   earlier: new Map(),
   /** Holds `loading`, an `error` sentence or `reachedStart`, as each applies. */
@@ -48,7 +50,6 @@ export function createChatStore({ services, account, records, sync, drafts }) {
   const { ai, newId, now } = services;
   const settling = new Map();
   let exchange = null;
-  let lastSettled = null;
 
   const store = createStore(() => ({
     ...AT_REST,
@@ -60,9 +61,7 @@ export function createChatStore({ services, account, records, sync, drafts }) {
     cancel: (cardId) => settle(cardId, cancelChanges),
     /** Takes back a tap that is still waiting for the server. */
     takeBack: (cardId) => settling.delete(cardId),
-    /** The card that this phone last confirmed can be undone, which leaves it cancelled. */
-    canUndo: (cardId) => lastSettled?.cardId === cardId,
-    undo: () => lastSettled.commit(lastSettled.undoing),
+    undo: () => records.getState().commit(get().undoable?.changes ?? []),
     loadEarlier,
   }));
   const { getState: get, setState: set } = store;
@@ -80,6 +79,11 @@ export function createChatStore({ services, account, records, sync, drafts }) {
     exchange?.stopper.abort();
     exchange = null;
     set(AT_REST);
+  });
+  records.subscribe((held, before) => {
+    const hasChanged = (kind) => held[kind] !== before[kind];
+    if (get().undoable && ['plannedSessions', 'loggedSessions'].some(hasChanged))
+      set({ undoable: null });
   });
 
   /** Resolves once the message is on the device, to whether it was taken. The reply follows. */
@@ -239,9 +243,12 @@ export function createChatStore({ services, account, records, sync, drafts }) {
       today: toDay(now()),
       now: now(),
     });
-    const cancelled = put('chatMessages', { ...card, actionState: 'cancelled' });
-    lastSettled = { cardId, commit, undoing: [...(await commit(changes)), cancelled] };
+    const undo = await commit(changes);
     const settled = messageById(cardId);
+    if (card.proposedAction.intent && settled?.actionState === 'confirmed') {
+      const cancelled = put('chatMessages', { ...settled, actionState: 'cancelled' });
+      set({ undoable: { cardId, changes: [...undo, cancelled] } });
+    }
     if (get().earlier.has(cardId)) set({ earlier: new Map(get().earlier).set(cardId, settled) });
     return settled?.actionState;
   }

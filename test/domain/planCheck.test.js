@@ -28,6 +28,7 @@ describe('how it speaks', () => {
       message: 'Two hard days in a row in week 7',
       advice: 'Put an easy day between “Day 43” and “Day 44”.',
       sessionId: 'day44',
+      fix: { kind: 'Two hard days in a row', sessionId: 'day44' },
     });
   });
 

@@ -18,7 +18,9 @@ import { openTraining } from '../support/suggestions.js';
 /** `phone.call` stands in for the model's next tool call, and `phone.told` is the data it was given. */
 async function openChat(changes = plannedChatAthlete({ today: TODAY })) {
   function* ask(prompts) {
-    const [data, ...turns] = prompts().next().value.messages.map(({ content }) => content);
+    const [data, ...turns] = prompts()
+      .next()
+      .value.messages.map(({ content }) => content);
     phone.told = JSON.parse(data);
     const { text, toolCall } = answerCoach(turns, phone.told);
     const call = phone.call ?? toolCall;
@@ -62,7 +64,10 @@ const CHANGES = {
   'replace Thursday with a 6x400m run at interval pace': {
     tempo: { items: [{ sets: 6, distanceM: 400, paceSecPerKm: 283 }] },
   },
-  'make next week easier': { legs: { items: [{ sets: 2, loadKg: 85 }] }, tempo: { intensity: 'easy' } },
+  'make next week easier': {
+    legs: { items: [{ sets: 2, loadKg: 85 }] },
+    tempo: { intensity: 'easy' },
+  },
   'I’m away from Saturday to Tuesday': {
     longRun: { skipped: true },
     legs: { skipped: true },
@@ -124,7 +129,9 @@ for (const [what, [change, problem]] of Object.entries(MEANWHILE)) {
 test('a card for some days fails once they have gained a session, and spares an edited one', async () => {
   const phone = await openChat();
   const first = await phone.say('ease next week');
-  await phone.commit([put('plannedSessions', { ...phone.session('tempo'), id: 'own', edited: true })]);
+  await phone.commit([
+    put('plannedSessions', { ...phone.session('tempo'), id: 'own', edited: true }),
+  ]);
   expect(await phone.confirm(first)).toMatch(/has changed/);
 
   expect(await phone.confirm(await phone.say('ease next week'))).toBe('confirmed');
@@ -184,7 +191,8 @@ test('a session that was logged by the form meanwhile is “Already logged”', 
 
 test('a log that answers a planned session is linked to it, unless the athlete unlinks it', async () => {
   const phone = await openChat();
-  const linkOf = async (message) => (await phone.say(message)).proposedAction.after.plannedSessionId;
+  const linkOf = async (message) =>
+    (await phone.say(message)).proposedAction.after.plannedSessionId;
   await phone.commit([patch('plannedSessions', phone.session('longRun'), { date: '2027-03-11' })]);
   expect(await linkOf('ran 4x1km in 4:45')).toBe('repeats');
   expect(await linkOf('ran 8k in 48:00 yesterday')).toBe('longRun');

@@ -79,14 +79,21 @@ const contentsOn = ({ device }) =>
 
 test('no change of plan touches a protected session, and Undo restores everything', async () => {
   const acted = new Set();
-  for (const draw of sample(untidyPlans, Number(process.env.RUNS ?? 10), Number(process.env.SEED ?? 19))) {
+  for (const draw of sample(
+    untidyPlans,
+    Number(process.env.RUNS ?? 10),
+    Number(process.env.SEED ?? 19),
+  )) {
     const { phone, begun } = await openUntidy(draw);
     const { today } = phone;
     const before = contentsOn(phone);
     const from = addDays(today, draw.start);
     const choices = {
       ...{ ...draw, today, days: { from, to: addDays(from, draw.length) } },
-      ids: phone.training().sessions.flatMap(({ id, date }) => (date >= from ? id : [])).concat('x', 'y'),
+      ids: phone
+        .training()
+        .sessions.flatMap(({ id, date }) => (date >= from ? id : []))
+        .concat('x', 'y'),
       fixes: phone.findings().flatMap(({ fix }) => fix ?? []),
     };
 
@@ -111,7 +118,9 @@ test('no change of plan touches a protected session, and Undo restores everythin
         acted.add(type);
         const words = revision.edits.map((edit) => describeEdit(edit, training));
         expect(words.filter(({ lines }) => lines.some(({ to }) => !to))).toEqual([]);
-        expect(JSON.stringify([words, describeTotals(revision, training)])).not.toMatch(/NaN|undef/);
+        expect(JSON.stringify([words, describeTotals(revision, training)])).not.toMatch(
+          /NaN|undef/,
+        );
       }
       await phone.commit(undo);
       expect(contentsOn(phone)).toEqual(before);
@@ -150,7 +159,11 @@ function steadily({ days }, turn) {
 }
 
 test('in 12 weeks a steady athlete is told neither to ease off nor to step up', async () => {
-  for (const season of sample(seasons, Number(process.env.RUNS ?? 8), Number(process.env.SEED ?? 2))) {
+  for (const season of sample(
+    seasons,
+    Number(process.env.RUNS ?? 8),
+    Number(process.env.SEED ?? 2),
+  )) {
     const told = await toldThrough(season, (turn) => steadily(season, turn));
     expect(told.length).toBeGreaterThan(20);
     expect(told.filter(Boolean)).toEqual([]);
@@ -158,7 +171,11 @@ test('in 12 weeks a steady athlete is told neither to ease off nor to step up', 
 });
 
 test('in 12 weeks an overreaching athlete is told to ease off within four sessions', async () => {
-  for (const season of sample(seasons, Number(process.env.RUNS ?? 8), Number(process.env.SEED ?? 3))) {
+  for (const season of sample(
+    seasons,
+    Number(process.env.RUNS ?? 8),
+    Number(process.env.SEED ?? 3),
+  )) {
     const { days, overreachesAt } = season;
     const told = await toldThrough(season, (turn) =>
       turn < overreachesAt ? steadily(season, turn) : { over: 2 + (days[turn].luck % 2) },

@@ -41,7 +41,9 @@ for (const source of SOURCES) {
     await phone.commit([kilometreIn(221)]);
     expect(phone.suggestion().detail).toBe('Yesterday’s 1 km was 3:41. Update your paces?');
     await phone.apply();
-    const easy = itemsAhead(phone).filter((one) => one.exerciseId === 'run' && one.effort === 'easy');
+    const easy = itemsAhead(phone).filter(
+      (one) => one.exerciseId === 'run' && one.effort === 'easy',
+    );
     expect(new Set(easy.map(({ paceSecPerKm }) => paceSecPerKm))).toEqual(new Set([326]));
     expect(rulesBroken(phone)).not.toContain('pace');
     expect(phone.suggestion()).toBeNull();
@@ -115,7 +117,9 @@ for (const source of SOURCES) {
   test(`suggestion 6: two easy, whole weeks step the ${source} block up, and one missed session or a point of RPE does not`, async () => {
     const oneMissed = (session, ago) => ago !== 9 && logDone(session, { over: -2 });
     expect((await openTraining({ source, logOf: oneMissed })).suggestion()).toBeNull();
-    expect((await openTraining({ source, logOf: lately(14, { over: -1 }) })).suggestion()).toBeNull();
+    expect(
+      (await openTraining({ source, logOf: lately(14, { over: -1 }) })).suggestion(),
+    ).toBeNull();
 
     const phone = await openTraining({ source, logOf: lately(14, { over: -2 }) });
     const [training, before] = [phone.training(), minutesFrom(MONDAY, phone)];
@@ -133,7 +137,11 @@ test('suggestion 1: a pace or load that was typed stays, beside its effort or no
   const typed = readQuickAdd(`${text}\nRun 1km at threshold pace`, phone.training());
   const { items } = readWork(workFrom(typed, phone.training()), phone.training(), {});
   const squat = log({ id: 'max', work: [['backSquat', { reps: 1, loadKg: 160 }]] });
-  await phone.commit([patch('plannedSessions', phone.ahead()[0], { items }), kilometreIn(221), squat]);
+  await phone.commit([
+    patch('plannedSessions', phone.ahead()[0], { items }),
+    kilometreIn(221),
+    squat,
+  ]);
   await phone.apply();
   const figures = phone.ahead()[0].items.map((item) => item.paceSecPerKm ?? item.loadKg);
   expect(figures).toEqual([290, 370, 100, 264]);
@@ -141,8 +149,8 @@ test('suggestion 1: a pace or load that was typed stays, beside its effort or no
 
 test('suggestion 1: loads follow a lift that beat or missed its plan, and not one done as planned', async () => {
   const isSquat = ({ exerciseId }) => exerciseId === 'backSquat';
-  const squatsAfter = async (change) => {
-    const phone = await openTraining();
+  const squatsAfter = async (change, source) => {
+    const phone = await openTraining({ source });
     const done = phone.training().logs.find(({ items }) => items.some(isSquat));
     const lifted = { ...done.items.find(isSquat), ...change(done.items.find(isSquat)) };
     await phone.commit([patch('loggedSessions', done, { items: [lifted] })]);
@@ -153,6 +161,8 @@ test('suggestion 1: loads follow a lift that beat or missed its plan, and not on
     return [title, itemsAhead(phone).find(isSquat).loadKg - lifted.loadKg];
   };
   expect(await squatsAfter(() => ({}))).toEqual([undefined, 0]);
+  const overAGuess = await squatsAfter(() => ({ loadKg: 100 }), 'manual');
+  expect(overAGuess).toEqual(['You’re stronger than your plan', 0]);
   // The next session already repeats the load, which is all that a missed rep calls for.
   expect(await squatsAfter(() => ({ each: [{}, {}, { reps: 5 }] }))).toEqual([undefined, 0]);
   expect(await squatsAfter(({ loadKg }) => ({ loadKg: loadKg + 10 }))).toEqual([

@@ -17,21 +17,13 @@ export default function ActionButtons({ card, choices, disabled }) {
   const [waitingFor, setWaitingFor] = useState(null);
 
   const showFailure = ({ message }) => notify({ message, tone: 'error' });
-  const undo = () =>
-    chat
-      .getState()
-      .undo()
-      .then(() => notify({ message: 'Undone' }), showFailure);
 
   async function settle(choice) {
     setWaitingFor(choice);
     const answer = chat.getState()[choice];
     const state = await answer(card.id, choices).catch(showFailure);
     setWaitingFor(null);
-    if (state !== 'confirmed') return;
-    feelSuccess();
-    if (type === 'plan' && chat.getState().canUndo(card.id))
-      notify({ message: 'Plan changed', action: { label: 'Undo', onPress: undo } });
+    if (state === 'confirmed') feelSuccess();
   }
 
   function keep() {

@@ -6,8 +6,10 @@ import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
+import Row from '../kit/Row.js';
 
-export default function CardFrame({ message, name, done, detail, title, children }) {
+/** `done` is the word for a confirmed card, and `aside` goes beside it. */
+export default function CardFrame({ message, name, done, detail, title, aside, children }) {
   const { proposedAction: action, actionState } = message;
   const pending = actionState === 'pending';
   const outcome = {
@@ -30,7 +32,12 @@ export default function CardFrame({ message, name, done, detail, title, children
         <AppText variant="title">{title}</AppText>
       </Column>
       {children}
-      {outcome && <Badge {...outcome} style={styles.outcome} />}
+      {outcome && (
+        <Row spread>
+          <Badge {...outcome} />
+          {aside}
+        </Row>
+      )}
       {actionState === 'failed' && <FieldError>{action.problem} Nothing was saved.</FieldError>}
     </Card>
   );
@@ -39,5 +46,4 @@ export default function CardFrame({ message, name, done, detail, title, children
 const styles = StyleSheet.create({
   card: { width: '88%', minWidth: 280, backgroundColor: Colors.surface },
   deleting: { borderColor: Colors.error },
-  outcome: { alignSelf: 'flex-start' },
 });

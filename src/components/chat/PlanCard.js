@@ -2,9 +2,12 @@
 import { useState } from 'react';
 import { readPlanCard } from '../../domain/chat/planCards.js';
 import { ownAtStake } from '../../domain/suggestions/revise.js';
+import { useNotice } from '../../hooks/useNotice.js';
+import { useStores, useStoreState } from '../../hooks/useStores.js';
 import { useWholeTraining } from '../../hooks/useSuggestions.js';
 import ItemLines from '../items/ItemLines.js';
 import Divider from '../kit/Divider.js';
+import TextButton from '../kit/TextButton.js';
 import EditList from '../suggestions/EditList.js';
 import NewFindings from '../suggestions/NewFindings.js';
 import OwnSessionsSwitch from '../suggestions/OwnSessionsSwitch.js';
@@ -43,10 +46,24 @@ function Pending({ message }) {
   );
 }
 
+function UndoButton() {
+  const { chat } = useStores();
+  const notify = useNotice();
+  const showFailure = ({ message }) => notify({ message, tone: 'error' });
+  return <TextButton label="Undo" onPress={() => chat.getState().undo().catch(showFailure)} />;
+}
+
 export default function PlanCard({ message }) {
-  const { proposedAction, actionState } = message;
+  const { id, proposedAction, actionState } = message;
+  const canUndo = useStoreState('chat', ({ undoable }) => undoable?.cardId === id);
   return (
-    <CardFrame name="Plan change" done="Changed" message={message} title={proposedAction.summary}>
+    <CardFrame
+      name="Plan change"
+      done="Changed"
+      message={message}
+      title={proposedAction.summary}
+      aside={canUndo && <UndoButton />}
+    >
       {actionState === 'pending' && <Pending message={message} />}
     </CardFrame>
   );

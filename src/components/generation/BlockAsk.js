@@ -27,10 +27,9 @@ import AppButton from '../kit/AppButton.js';
 import Banner from '../kit/Banner.js';
 import DraftBanner from '../kit/DraftBanner.js';
 import ListCard from '../kit/ListCard.js';
-import ListRow from '../kit/ListRow.js';
 import Row from '../kit/Row.js';
 import Screen from '../kit/Screen.js';
-import SwitchMark from '../kit/SwitchMark.js';
+import SwitchRow from '../kit/SwitchRow.js';
 import AiConsentSheet from './AiConsentSheet.js';
 import AskFolds from './AskFolds.js';
 import FootNote from './FootNote.js';
@@ -168,13 +167,11 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
       <LoggedRunningBanner form={form} facts={facts} onChange={change} />
       {preview.own.length > 0 && (
         <ListCard>
-          <ListRow
-            role="switch"
-            aria-checked={replacesOwn}
+          <SwitchRow
             title="Replace my own sessions too"
             detail={`${countOf(preview.own.length, 'session')} that you added or changed`}
-            trailing={<SwitchMark on={replacesOwn} />}
-            onPress={() => setReplacesOwn(!replacesOwn)}
+            on={replacesOwn}
+            onChange={setReplacesOwn}
           />
         </ListCard>
       )}

@@ -58,7 +58,8 @@ function linesOf(edit, training) {
   const [from, to] = [before, after].map((session) => session && headline(session, training));
   if (!after || (after.skipped && !before?.skipped)) return [{ from, to: 'Rest' }];
   if (before && before.date !== after.date) return [{ from: formatDay(before.date), to }];
-  if (before?.id !== after.id || before.title !== after.title) {
+  // “Tempo, no running” is still “Tempo”, and its items say what took the running's place.
+  if (before?.id !== after.id || !`${after.title}, no`.startsWith(`${before.title}, no`)) {
     return [{ from: from === to ? null : from, to }];
   }
   const work = workLines(edit, training);

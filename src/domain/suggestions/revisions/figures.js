@@ -1,8 +1,11 @@
 // Paces and loads that were worked out for the athlete, worked out again. A typed one stays: it
 // has no `effort` or `loadShare` beside it, or is marked `typed`.
+import clamp from 'lodash/clamp.js';
 import omit from 'lodash/omit.js';
+import { roundTo } from '../../../utils/numbers.js';
 import { isWritten } from '../../generation/sessions.js';
 import { changeSets } from '../../plan/itemRules.js';
+import { loadAtRpe } from '../../plan/liftFacts.js';
 import { resolveItem, stockedLoadKg } from '../../plan/resolve.js';
 import { exerciseOf, isRun } from '../../plan/volume.js';
 import { stillToDo } from '../training.js';
@@ -18,17 +21,25 @@ export function repaced(item, { date }, { library, units, facts }) {
 
 export const shareOfMax = ({ loadShare }) => loadShare?.of === 'oneRepMax' && loadShare.share;
 
-/** Before a lift has been logged, the planner and the AI give it a guess that has no share. */
-export const isWorkedOut = (set, session) =>
-  !set.typed && Boolean(shareOfMax(set) || (set.loadKg && isWritten(session) && !session.edited));
+/** Whether a load is the one that a template guesses for a lift that has never been logged. */
+function isGuess(set, { library, facts, units: { weightUnit } }) {
+  const [exercise, athlete] = [exerciseOf(set, library), omit(facts, 'oneRepMaxKg')];
+  return Boolean(set.rpe) && set.loadKg === loadAtRpe(set, { exercise, athlete, weightUnit });
+}
+
+export function isWorkedOut(set, session, training) {
+  if (set.typed || shareOfMax(set)) return !set.typed;
+  return Boolean(set.loadKg) && ((isWritten(session) && !session.edited) || isGuess(set, training));
+}
 
 /** Planned loads already rise week by week, so all of them move by the same `factor`. */
-function reloaded(item, session, { factor, maxKg, library, units: { weightUnit } }) {
-  const exercise = exerciseOf(item, library);
+function reloaded(item, session, { factor, maxKg, ...training }) {
+  const exercise = exerciseOf(item, training.library);
   return changeSets(item, (set) => {
-    const wantedKg = shareOfMax(set) ? shareOfMax(set) * maxKg : set.loadKg * factor;
-    if (!isWorkedOut(set, session) || !wantedKg) return set;
-    return { ...set, loadKg: stockedLoadKg(wantedKg, { exercise, weightUnit }) };
+    if (!isWorkedOut(set, session, training)) return set;
+    const share = shareOfMax(set) || clamp(roundTo((set.loadKg * factor) / maxKg, 2), 0.01, 3);
+    const loadKg = stockedLoadKg(share * maxKg, { exercise, ...training.units });
+    return { ...set, loadKg, loadShare: { of: 'oneRepMax', share } };
   });
 }
 

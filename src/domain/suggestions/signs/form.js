@@ -81,7 +81,7 @@ function nextWorkingSet(exerciseId, ahead) {
     .filter(({ items }) => items.some((item) => item.exerciseId === exerciseId))
     .flatMap((session) => {
       const set = topSetOf(exerciseId, session);
-      return set && isWorkedOut(set, session) ? set : [];
+      return set && isWorkedOut(set, session, training) ? set : [];
     })
     .slice(0, NEXT_LIFTS.count);
   const heaviest = Math.max(...sets.map(strengthOf));
