@@ -143,6 +143,7 @@ const REFUSED = [
   [{ change: 'skip', sessionId: 'invented' }, /can’t find/],
   [{ change: 'move', sessionId: 'repeats', date: '2027-02-30' }, /couldn’t turn/],
   [{ change: 'move', sessionId: 'repeats', date: '2027-03-11' }, /has passed/],
+  [{ change: 'move', sessionId: '2027-03-14', date: '2027-03-14' }, /already on Sun 14 Mar/],
   [{ change: 'shorten', sessionId: 'repeats', minutes: -5 }, /couldn’t turn/],
   [{ change: 'rewrite', sessionId: 'repeats' }, /couldn’t write/],
   [{ change: 'timeAway', date: '2027-03-20', lastDate: '2027-03-15' }, /couldn’t turn/],

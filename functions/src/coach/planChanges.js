@@ -18,6 +18,7 @@ import {
   isDay,
   mondayOf,
 } from '../../../src/utils/days.js';
+import { listOf } from '../../../src/utils/words.js';
 import { Refusal } from './refusal.js';
 
 const DAYS_IN_WORDS = ['today', 'tomorrow'];
@@ -52,7 +53,13 @@ function daysAhead(from, to, { today }) {
 }
 
 function sessionNamed(input, { sessions, logs }, field = 'sessionId') {
-  const session = sessions.find(({ id }) => id === textIn(input, [field]));
+  // A model with a small window is told of only the next few sessions, so a date will do.
+  const said = textIn(input, [field]);
+  const [session, ...rivals] = sessions.filter(({ id, date }) => id === said || date === said);
+  if (rivals.length > 0) {
+    const titles = listOf([session, ...rivals].map(({ title }) => `**${title}**`));
+    throw new Refusal(`${formatDay(said)} has ${titles}. Which do you mean?`);
+  }
   if (!session) {
     throw new Refusal(
       'I can’t find that session between last week and two weeks from now, so nothing has ' +

@@ -101,7 +101,7 @@ export const TOOLS = {
     object(
       {
         change: oneOf(PLAN_CHANGES),
-        sessionId: text(),
+        sessionId: text('Or its date'),
         otherSessionId: text('To swap with'),
         date: text('The new day, or the first one to ease or be away'),
         lastDate: text('The last day away'),

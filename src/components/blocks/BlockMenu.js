@@ -70,6 +70,7 @@ export default function BlockMenu({ block, sessions, visible, onClose }) {
       title: 'Add to your calendar',
       detail: 'A file with an event for each session',
       onPress: () => shareBlock(block, sessions),
+    },
     undoReplan && {
       icon: 'arrow-undo',
       title: 'Undo the replan',
