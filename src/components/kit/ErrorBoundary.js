@@ -1,4 +1,5 @@
-// Catches a screen that failed to draw, reports it, and offers to open the app again.
+// Catches a screen that failed to draw, reports it, and offers to open the app again. A `quiet`
+// one is for a part that its screen can do without.
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
@@ -18,6 +19,7 @@ export default class ErrorBoundary extends Component {
 
   render() {
     if (!this.state.failed) return this.props.children;
+    if (this.props.quiet) return null;
     return (
       <View style={styles.page}>
         <EmptyState

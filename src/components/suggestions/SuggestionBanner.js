@@ -1,9 +1,11 @@
 // Today's one suggestion, which leads to its preview.
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../../constants/routes.js';
+import { useStores } from '../../hooks/useStores.js';
 import { useSuggestion } from '../../hooks/useSuggestions.js';
 import Appear from '../kit/Appear.js';
 import Banner from '../kit/Banner.js';
+import ErrorBoundary from '../kit/ErrorBoundary.js';
 
 const LOOKS = {
   harm: { icon: 'medkit', tone: 'behind' },
@@ -15,7 +17,7 @@ const LOOKS = {
 };
 const SETBACK = { icon: 'trending-down', tone: 'behind' };
 
-export default function SuggestionBanner() {
+function Suggestion() {
   const navigation = useNavigation();
   const suggestion = useSuggestion();
   if (!suggestion) return null;
@@ -30,5 +32,14 @@ export default function SuggestionBanner() {
         onPress={() => navigation.navigate(intent ? Routes.Suggestion : Routes.HurtOrIll, { kind })}
       />
     </Appear>
+  );
+}
+
+export default function SuggestionBanner() {
+  const { errors } = useStores();
+  return (
+    <ErrorBoundary quiet errors={errors}>
+      <Suggestion />
+    </ErrorBoundary>
   );
 }

@@ -76,7 +76,7 @@ const topSetOf = (exerciseId, session) =>
     (set) => set.loadKg ?? 0,
   );
 
-function nextWorkingSet(exerciseId, ahead) {
+function nextWorkingSet(exerciseId, ahead, training) {
   const sets = ahead
     .filter(({ items }) => items.some((item) => item.exerciseId === exerciseId))
     .flatMap((session) => {
@@ -104,7 +104,7 @@ function liftFactor({ lifted, maxKg, asked, next, isTest }) {
 
 function liftMove(exerciseId, { log, lifted, maxKg, ahead }, training) {
   const { library, units, plannedSessions, today } = training;
-  const next = nextWorkingSet(exerciseId, ahead);
+  const next = nextWorkingSet(exerciseId, ahead, training);
   if (!next) return [];
   const planned = plannedSessions.get(log.plannedSessionId);
   const asked = planned && topSetOf(exerciseId, planned);
