@@ -48,8 +48,8 @@ function workOf({ items, groups }, { size, ...itemFormat }) {
   };
 }
 
-function scoreboardOf({ profile: { division }, targets, scoredLogs, units, today }) {
-  const board = buildScoreboard({ division, targets, logs: scoredLogs, today });
+function scoreboardOf({ profile: { division, partner }, targets, scoredLogs, units, today }) {
+  const board = buildScoreboard({ division, partner, targets, logs: scoredLogs, today });
   const { rows, breakdown, projection, nextTest } = board;
   const projected = (metric) => {
     const part = projection?.parts[metric];

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq.js';
 import { patch } from '../records/changes.js';
 import { LIMITS } from '../records/limits.js';
 import { MOST_EVIDENCE } from '../records/suggestionSchemas.js';
-import { revisePlan } from './revise.js';
+import { wouldChange } from './revise.js';
 import { freshness, tiredness } from './signs/effort.js';
 import { newForm } from './signs/form.js';
 import { absence, harm, newAim } from './signs/life.js';
@@ -20,14 +20,14 @@ export function suggestionOf(kind, training) {
 }
 
 export function suggestionFor(training) {
+  if (training.today === training.profile.raceDate) return null;
   const isBeingWritten = [...training.blocks.values()].some(
     ({ genStatus }) => genStatus === 'generating',
   );
-  const wouldChange = (intent) =>
-    revisePlan(intent, training, { includesOwn: true }).edits.length > 0;
   for (const kind of isBeingWritten ? ['harm'] : Object.keys(SIGNS)) {
     const found = suggestionOf(kind, training);
-    if (found && (!found.intent || found.showsAnyway || wouldChange(found.intent))) return found;
+    if (found && (!found.intent || found.showsAnyway || wouldChange(found.intent, training)))
+      return found;
   }
   return null;
 }

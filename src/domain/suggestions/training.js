@@ -17,7 +17,8 @@ export function trainingOf({ records, today, startedIds, scoreboard: known }) {
   const profile = records.profile.get(PROFILE_ID);
   const logs = newestFirst(records.loggedSessions.values());
   const library = libraryOf(records.exercises);
-  const scoreboard = known ?? buildScoreboard({ division: profile.division, targets, logs, today });
+  const { division, partner } = profile;
+  const scoreboard = known ?? buildScoreboard({ division, partner, targets, logs, today });
   const shared = { profile, targets, logs, library, today, plannedSessions };
   const facts = athleteFacts({ ...shared, scoreboard });
   return {
