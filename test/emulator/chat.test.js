@@ -98,7 +98,7 @@ test('the model gets 14 days, 30 logs, recent turns and a scoreboard of all time
 
   const [{ messages, tools }] = await model.calls();
   const context = JSON.parse(messages[1].content);
-  expect(tools).toHaveLength(4);
+  expect(tools).toHaveLength(5);
   expect(context).toMatchObject({ today, profile: { division: 'Men Open', weightUnit: 'lb' } });
   expect(context.plan.map(({ id }) => id)).toEqual(['repeats', 'in13']);
   expect(context.logs).toHaveLength(30);
