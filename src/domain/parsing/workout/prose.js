@@ -42,7 +42,7 @@ export function mayEndAlternative({ tokens: [first], opener, aside }) {
 }
 
 /** "Your weakest station" leaves the exercise to the athlete. */
-export function leavesOpen({ tokens, opener }, { besideWork }) {
+function leavesOpen({ tokens, opener }, { besideWork }) {
   if (!fits(tokens, 'vague') || tokens[0].line.headsTable || fits(tokens, 'verb|resting'))
     return false;
   if (['plus', 'into'].includes(opener)) return besideWork;
