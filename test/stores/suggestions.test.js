@@ -270,12 +270,17 @@ test('a dismissed suggestion stays away, on another phone too, until the evidenc
   expect(phone.suggestion().kind).toBe('tiredness');
 });
 
-test('a week that was eased is not eased again for one more bad day', async () => {
+test('a week that was eased is not eased again for one more bad day, nor made hard by a refit', async () => {
   const phone = await openTraining({ logOf: lately(7, { over: 3 }) });
   await phone.apply();
   phone.today = day(1);
   await phone.commit([logDone(phone.ahead()[0], { over: 3 })]);
   expect(phone.suggestion()).toBeNull();
+
+  const eased = weekFrom(MONDAY, phone);
+  await phone.changeAim({ raceDate: day(83) });
+  await phone.apply();
+  expect(weekFrom(MONDAY, phone)).toEqual(eased);
 });
 
 test('sessions edited by hand are suggested for, and change only when the athlete includes them', async () => {

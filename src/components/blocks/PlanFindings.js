@@ -50,7 +50,7 @@ function FindingCard({ finding, onOpen, onFix }) {
   const session = useRecord('plannedSessions', finding.sessionId);
   return (
     <Card gap="md" label={finding.message}>
-      <Row gap="md" align="flex-start">
+      <Tap onPress={() => onOpen(session)} style={styles.finding}>
         <Icon name="alert-circle" size={22} tone="behind" />
         <Column grow gap="xs">
           <AppText variant="heading">{finding.message}</AppText>
@@ -58,7 +58,7 @@ function FindingCard({ finding, onOpen, onFix }) {
             {finding.advice}
           </AppText>
         </Column>
-      </Row>
+      </Tap>
       <Divider />
       <Row gap="md" style={styles.actions}>
         <Tap onPress={() => onOpen(session)} style={styles.session}>
@@ -120,6 +120,7 @@ export default function PlanFindings({ block, sessions, onOpen, onFix }) {
 }
 
 const styles = StyleSheet.create({
+  finding: { flexDirection: 'row', alignItems: 'flex-start', gap: Spacing.md },
   actions: { marginVertical: -Spacing.xs },
   session: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
 });

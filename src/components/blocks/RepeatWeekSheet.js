@@ -20,28 +20,15 @@ import AppButton from '../kit/AppButton.js';
 import Card from '../kit/Card.js';
 import Chip from '../kit/Chip.js';
 import EmptyState from '../kit/EmptyState.js';
-import ListRow from '../kit/ListRow.js';
 import Row from '../kit/Row.js';
 import Sheet from '../kit/Sheet.js';
-import SwitchMark from '../kit/SwitchMark.js';
+import SwitchRow from '../kit/SwitchRow.js';
 import VolumeStrip from './VolumeStrip.js';
 
 const VOLUMES = { same: 'Keep it the same', buildUp: 'Build up' };
 const CLASHES = { replace: 'Replace them', keep: 'Keep both' };
 
 const BUILD_UP_HINT = `Building up adds up to ${BUILD_UP.step}% a week, at the same paces and loads. Every fourth week is lighter`;
-
-function SwitchRow({ on, onChange, ...words }) {
-  return (
-    <ListRow
-      role="switch"
-      aria-checked={on}
-      trailing={<SwitchMark on={on} />}
-      onPress={() => onChange(!on)}
-      {...words}
-    />
-  );
-}
 
 export default function RepeatWeekSheet({ block, sessions, weeks, source, onClose }) {
   const today = useToday();

@@ -3,6 +3,7 @@ import clamp from 'lodash/clamp.js';
 import minBy from 'lodash/minBy.js';
 import omit from 'lodash/omit.js';
 import range from 'lodash/range.js';
+import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import without from 'lodash/without.js';
 import { downToStep, roundTo, toStep } from '../../../utils/numbers.js';
 import { scaleSession } from '../../blocks/scaleSession.js';
@@ -150,8 +151,10 @@ export function trimmed(sessions, limit, training) {
   const cutTo = (share) =>
     sessions.map((each) => (open.includes(each) ? shortened(each, share, training) : each));
   const fits = (totals) => totals.minutes <= minutes && totals.runM <= runM;
-  const share = TRIMMED_SHARES.find((tried) => fits(totalsOf(cutTo(tried), training)));
-  const cut = cutTo(share ?? TRIMMED_SHARES.at(-1));
+  if (fits(totalsOf(sessions, training))) return sessions;
+  const isEnough = (share) => share === null || fits(totalsOf(cutTo(share), training));
+  const first = sortedIndexBy(TRIMMED_SHARES, null, isEnough);
+  const cut = cutTo(TRIMMED_SHARES[first] ?? TRIMMED_SHARES.at(-1));
 
   const spare = minBy(
     open.filter((session) => !isHard(session)),

@@ -26,7 +26,7 @@ import { put } from '../../records/changes.js';
 import { LIMITS } from '../../records/limits.js';
 import { PlanPrefs } from '../../records/planPrefs.js';
 import { aimsChanged } from '../aim.js';
-import { plannedBetween, sessionsAfter, totalsOf } from '../training.js';
+import { daysToRace, plannedBetween, sessionsAfter, totalsOf } from '../training.js';
 import { repaced } from './figures.js';
 import { withFixes } from './fixes.js';
 
@@ -69,6 +69,13 @@ function runningNow(own, training) {
   };
 }
 
+/** A week that was made gentle stays so, unless the race is now too near. */
+const isInEasedWeek = (session, training) =>
+  daysToRace(session, training) > TAPER_DAYS &&
+  ['tiredness', 'absence'].some(
+    (kind) => training.profile.answers?.[kind]?.settledTo > addDays(session.date, -7),
+  );
+
 /** The planner outlines the rest again, and writes the days whose session no longer suits them. */
 function replanned(block, training) {
   const { profile, facts, logs, library, today, mayChange } = training;
@@ -88,7 +95,10 @@ function replanned(block, training) {
   const outlineOf = (plan) => outlinePlan(plan, { facts, prefs, replan: true, replacesOwn: true });
 
   const staying = sessions.filter(
-    (session) => session.skipped || !mayChange({ ...session, edited: isOwn(session) }),
+    (session) =>
+      session.skipped ||
+      isInEasedWeek(session, training) ||
+      !mayChange({ ...session, edited: isOwn(session) }),
   );
   const { slots } = outlineOf(keeping(staying));
   const suits = (session, slot) =>
