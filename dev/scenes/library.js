@@ -46,7 +46,7 @@ async function tourPicker({ page, shot }) {
   await search.fill('sled');
   await button(page, /^Wall drive/).waitFor();
   await shot('picker-search');
-  await search.fill('sled drag');
+  await search.fill('tyre drag');
   await button(page, 'Create and add').waitFor();
   await shot('picker-create');
   await search.fill(OWN_NAME);

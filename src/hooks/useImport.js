@@ -4,6 +4,7 @@ import { unitsUnsaid } from '../domain/imports/checkedLogs.js';
 import { IMPORT_LIMITS } from '../domain/imports/limits.js';
 import { planImport } from '../domain/imports/planImport.js';
 import { describeChanges } from '../domain/imports/wording.js';
+import { KINDS } from '../domain/records/schemas.js';
 import { loadReaders } from './fileFormats';
 import { useNotice } from './useNotice.js';
 import { useStores } from './useStores.js';
@@ -37,7 +38,8 @@ export function useImport() {
   };
   useEffect(() => cancel, []);
 
-  const planNow = () => planImport(readings, { ...choices, records: records.getState(), today });
+  const planFor = (stored) => planImport(readings, { ...choices, records: stored, today });
+  const plan = readings && planFor(choices.records);
 
   /** Resolves to what the task gives, or to null if it was cancelled or failed. */
   async function run(verb, task) {
@@ -62,14 +64,17 @@ export function useImport() {
         goOn,
       );
       if (read.length === 0 || !wanted.current) return;
-      setChoices({ now: now(), withSetup: records.getState().loggedSessions.size === 0 });
+      const stored = records.getState();
+      setChoices({ records: stored, now: now(), withSetup: stored.loggedSessions.size === 0 });
       setReadings(read);
     });
 
-  /** Resolves to whether it was saved. It is planned afresh, in case another device has added a log. */
+  /** Resolves to whether it was saved. It is planned afresh if another device has changed anything. */
   const save = () =>
     run('Saving', async (goOn) => {
-      const { changes } = planNow();
+      const stored = records.getState();
+      const isCurrent = KINDS.every((kind) => stored[kind] === choices.records[kind]);
+      const { changes } = isCurrent ? plan : planFor(stored);
       const title = describeChanges(changes);
       const receiptId = await importer.save(changes, { title, goOn });
       if (!receiptId) return false;
@@ -82,7 +87,7 @@ export function useImport() {
     });
 
   return {
-    plan: readings && planNow(),
+    plan,
     unitsToAsk: readings && unitsUnsaid(readings),
     choices,
     work,

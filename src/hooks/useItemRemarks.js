@@ -5,7 +5,11 @@ import { buildRows } from '../domain/scoreboard/scoreboard.js';
 import { workSoFar } from '../domain/workForm/workForm.js';
 import { useItemFormat, useLogsOnOpening, useProfile, useRecords } from './useRecords.js';
 
-function historyAround({ id, date }, { logs, division, targets }) {
+// A hook of its own, so that the compiler keeps its result from one key to the next.
+function useHistoryAround({ id, date }, division) {
+  // The form has no use for the history that its own save makes.
+  const logs = useLogsOnOpening();
+  const targets = useRecords('targets');
   const stored = logs.find((log) => log.id === id);
   return {
     stored,
@@ -17,11 +21,8 @@ function historyAround({ id, date }, { logs, division, targets }) {
 /** A Map by each entry's key. */
 export function useItemRemarks(log, work) {
   const itemFormat = useItemFormat();
-  // The form has no use for the history that its own save makes.
-  const logs = useLogsOnOpening();
-  const targets = useRecords('targets');
   const { division } = useProfile();
-  const history = historyAround({ id: log.id, date: log.date }, { logs, division, targets });
+  const history = useHistoryAround(log, division);
   const remarks = itemRemarks({ ...log, ...workSoFar(work) }, { ...history, division, itemFormat });
   return new Map(work.entries.map(({ key }, index) => [key, remarks[index]]));
 }

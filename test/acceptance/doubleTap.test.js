@@ -8,7 +8,7 @@ import { doubleTap, openAppFor } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 
 test('double taps while planning and logging do one thing each, and leave Undo standing', async (t) => {
-  const { page, uid } = await openAppFor(t, withWorkout('Squats'));
+  const { page, uid } = await openAppFor(t, withWorkout('Squats', { aiConsentAt: 1 }));
   async function twiceThenUndo(name) {
     await doubleTap(button(page, name));
     await button(page, 'Undo').click();

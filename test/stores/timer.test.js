@@ -2,7 +2,7 @@
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 import { expect } from 'expect';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sumBy from 'lodash/sumBy.js';
 import { setsOf } from '../../src/domain/items/sets.js';
 import { put, remove } from '../../src/domain/records/changes.js';

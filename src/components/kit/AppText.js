@@ -3,13 +3,14 @@ import { StyleSheet, Text } from 'react-native';
 import { Colors, Fonts, Type } from '../../constants/theme.js';
 
 const LARGE = new Set(['hero', 'display', 'figure']);
+const FIGURES = new Set(['hero', 'figure']);
 
 export default function AppText({
   variant = 'body',
   tone = 'text',
   weight,
   align,
-  tabular = variant === 'hero' || variant === 'figure',
+  tabular,
   grow,
   style,
   ...props
@@ -22,7 +23,7 @@ export default function AppText({
         styles[`tone-${tone}`],
         weight && styles[weight],
         align && styles[align],
-        tabular && styles.tabular,
+        (tabular ?? FIGURES.has(variant)) && styles.tabular,
         grow && styles.grow,
         style,
       ]}

@@ -6,19 +6,10 @@ import { feelChoice } from './haptics.js';
 import Icon from './Icon.js';
 import Tap from './Tap.js';
 
-export default function Chip({
-  label,
-  spokenLabel,
-  icon,
-  selected,
-  role = selected === undefined ? 'button' : 'radio',
-  onPress,
-  style,
-  ...props
-}) {
+export default function Chip({ label, spokenLabel, icon, selected, onPress, style, ...props }) {
   return (
     <Tap
-      role={role}
+      role={selected === undefined ? 'button' : 'radio'}
       label={spokenLabel ?? label}
       aria-checked={selected}
       onPress={() => {

@@ -12,7 +12,7 @@ export default function ListRow({
   title,
   detail,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={18} tone="secondary" />,
+  trailing,
   divided,
   ...tap
 }) {
@@ -21,7 +21,11 @@ export default function ListRow({
     <Frame {...(onPress && { onPress, ...tap })} style={[styles.row, divided && styles.divided]}>
       {icon && <IconDisc icon={icon} tone={tone} size={36} />}
       <Titled title={title} detail={detail} tone={tone === 'error' ? 'error' : 'text'} />
-      {trailing}
+      {trailing === undefined && onPress ? (
+        <Icon name="chevron-forward" size={18} tone="secondary" />
+      ) : (
+        trailing
+      )}
     </Frame>
   );
 }

@@ -19,23 +19,30 @@ function describeWait(days) {
   return `${days < 14 ? countOf(days, 'day') : countOf(Math.round(days / 7), 'week')} away`;
 }
 
+/** Of all that the outlook stands on, these fields change only the race date. */
+function useOutlook(form) {
+  const [opened] = useState(form);
+  const today = useToday();
+  const profile = useProfile();
+  const stored = useRecords('targets');
+  const logs = useRecordList('loggedSessions');
+  return outlookOf({
+    profile: { ...opened, raceDate: form.raceDate },
+    partner: profile?.partner,
+    targets: baselinesAsSaved(opened, { profile, targets: stored, today }),
+    logs,
+    today,
+  });
+}
+
 export default function TargetFields({ form, change, errors }) {
   const [hasTyped, setHasTyped] = useState(false);
   const today = useToday();
-  const account = { profile: useProfile(), targets: useRecords('targets'), today };
-  const logs = useRecordList('loggedSessions');
   // The key is drawn first, and the splits follow it.
   const settled = useDeferredValue(form);
   const choices = choicesOf(settled);
   const { goalSec } = choices;
-  const targets = baselinesAsSaved(settled, account);
-  const outlook = outlookOf({
-    profile: settled,
-    partner: account.profile?.partner,
-    targets,
-    logs,
-    today,
-  });
+  const outlook = useOutlook(settled);
   const isSuggested = outlook.goals.some(({ sec }) => sec === readDuration(form.goal).value);
   const isOwnGoal = Boolean(goalSec) && !isSuggested;
 

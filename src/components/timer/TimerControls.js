@@ -1,10 +1,11 @@
 // What comes next, one huge button, and the three small ones.
+import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import { canGoBack } from '../../domain/timer/progress.js';
 import { nextWork } from '../../domain/timer/wording.js';
 import { useItemFormat } from '../../hooks/useRecords.js';
-import { useTimer } from '../../hooks/useTimer.js';
+import { useTimer, useTiming } from '../../hooks/useTimer.js';
 import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
 import Icon from '../kit/Icon.js';
@@ -55,7 +56,10 @@ function SmallButtons({ paused, canBack }) {
   );
 }
 
-export default function TimerControls({ timing }) {
+export default function TimerControls() {
+  const timing = useTiming();
+  // The step is drawn first, and what follows it a moment later.
+  const settled = useDeferredValue(timing);
   const { send } = useTimer();
   const { steps, progress } = timing;
   const { kind, part } = steps[progress.index];
@@ -63,7 +67,7 @@ export default function TimerControls({ timing }) {
   const done = DONE_LABELS[kind] ?? (part.group?.kind === 'amrap' ? 'Round done' : 'Done');
   return (
     <>
-      <NextLine timing={timing} />
+      <NextLine timing={settled} />
       <HugeButton
         label={paused ? 'Resume' : done}
         onPress={() => send({ type: paused ? 'resume' : 'done' })}

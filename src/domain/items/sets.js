@@ -66,13 +66,11 @@ export const effortsOf = (work) =>
   });
 
 /** The figures and marks that a set has, without those it lacks. */
-export const figuresOf = (set) =>
-  Object.fromEntries(
-    SET_FIELDS.filter((field) => (set[field] ?? false) !== false).map((field) => [
-      field,
-      set[field],
-    ]),
-  );
+export function figuresOf(set) {
+  const figures = {};
+  for (const field of SET_FIELDS) if ((set[field] ?? false) !== false) figures[field] = set[field];
+  return figures;
+}
 
 /** An item's figures for these sets: the first working set's, with `each` if any set differs. */
 export function foldSets(sets) {

@@ -5,7 +5,7 @@ import minBy from 'lodash/minBy.js';
 import { DIVISIONS, METRIC_CODES, METRICS } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
 import { weakMemo } from '../../utils/weakMemo.js';
-import { completeEffort } from '../items/items.js';
+import { completeEffort, groupOf } from '../items/items.js';
 import { effortsOf, setsOf } from '../items/sets.js';
 import { SPLIT_METRICS, timesInRace } from '../race/curves.js';
 import { estimatedEffort, estimateSec } from '../race/estimates.js';
@@ -101,7 +101,7 @@ function assessItems(log, division) {
     const metric = metricOfExercise(item.exerciseId);
     if (!metric) return [];
     // Start-up reads every log, and outside a race one of several equal sets says it all.
-    const isUniform = !inRace && !item.each && !item.groupId && !item.unbroken;
+    const isUniform = !inRace && !item.each && !item.unbroken && !groupOf(item, log)?.result;
     const sets = isUniform ? [item] : effortsOf(log).filter((set) => set.item === item);
     return sets.map((set) => assessSet(set, { metric, log, division, inRace }));
   });

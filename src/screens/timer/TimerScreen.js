@@ -1,5 +1,5 @@
 // The timer: a workout about to start, under way, or over and waiting for its log.
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/kit/AppText.js';
 import Column from '../../components/kit/Column.js';
@@ -40,40 +40,12 @@ function MuteButton() {
   );
 }
 
-function Workout({ timing }) {
-  const library = useLibrary();
-  const { start } = useTimer();
-  const { openTimedLog } = useOpenLog();
-  const [changing, setChanging] = useState(null);
-  const { status, forgotten } = timing.progress;
-  const { log } = status === 'ended' ? timedLog(timing, library) : {};
-  const frame = { title: logTitle(timing.workout.session, library), action: <MuteButton /> };
-
-  const hadEnded = useRef(status === 'ended');
-  const onStatus = useEffectEvent(() => {
-    if (log?.items.length > 0 && !hadEnded.current && !forgotten) openTimedLog(log);
-    hadEnded.current = status === 'ended';
-  });
-  useEffect(() => onStatus(), [status]);
-
-  if (status === 'ready') {
-    return (
-      <Screen {...frame} footer={<HugeButton label="Start" onPress={start} />}>
-        <WorkoutOverview workout={timing.workout} />
-      </Screen>
-    );
-  }
-  if (log) {
-    return (
-      <Screen {...frame} back={SHRINK}>
-        <WorkoutEnd timing={timing} onLog={log.items.length > 0 && (() => openTimedLog(log))} />
-      </Screen>
-    );
-  }
-
-  const header = (
+function Place() {
+  const timing = useTiming();
+  const settled = useDeferredValue(timing);
+  return (
     <Column gap="xs" style={styles.header}>
-      <StepStrip timing={timing} />
+      <StepStrip timing={settled} />
       <Row spread>
         <AppText variant="small" tone="secondary">
           {describePlace(timing)}
@@ -82,20 +54,65 @@ function Workout({ timing }) {
       </Row>
     </Column>
   );
+}
+
+function Step() {
+  const timing = useTiming();
+  const [changing, setChanging] = useState(null);
   return (
-    <Screen {...frame} back={SHRINK} header={header} footer={<TimerControls timing={timing} />}>
+    <>
       <StepView timing={timing} onChange={setChanging} />
       {changing !== null && (
         <ChangeSetSheet timing={timing} index={changing} onClose={() => setChanging(null)} />
       )}
-    </Screen>
+    </>
   );
 }
 
-export default function TimerScreen() {
+/** A workout that has `justEnded` goes straight on to its log. */
+function End({ justEnded }) {
   const timing = useTiming();
-  useLeaveWhen(!timing?.workout.session);
-  return timing?.workout.session ? <Workout timing={timing} /> : <Screen />;
+  const { openTimedLog } = useOpenLog();
+  const { log } = timedLog(timing, useLibrary());
+  const openLog = log.items.length > 0 && (() => openTimedLog(log));
+  const onShown = useEffectEvent(() => {
+    if (justEnded && openLog && !timing.progress.forgotten) openLog();
+  });
+  useEffect(() => onShown(), []);
+  return <WorkoutEnd timing={timing} onLog={openLog} />;
+}
+
+// Its parts follow the timer themselves, so that the frame does not redraw between steps.
+export default function TimerScreen() {
+  const library = useLibrary();
+  const { start } = useTimer();
+  const workout = useStoreState('timer', ({ timing }) => timing?.workout);
+  const status = useStoreState('timer', ({ timing }) => timing?.progress.status);
+  const [hasRun, setHasRun] = useState(false);
+  if (!hasRun && status !== 'ended') setHasRun(true);
+  useLeaveWhen(!workout?.session);
+  if (!workout?.session) return <Screen />;
+
+  const frame = { title: logTitle(workout.session, library), action: <MuteButton /> };
+  if (status === 'ready') {
+    return (
+      <Screen {...frame} footer={<HugeButton label="Start" onPress={start} />}>
+        <WorkoutOverview workout={workout} />
+      </Screen>
+    );
+  }
+  if (status === 'ended') {
+    return (
+      <Screen {...frame} back={SHRINK}>
+        <End justEnded={hasRun} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...frame} back={SHRINK} header={<Place />} footer={<TimerControls />}>
+      <Step />
+    </Screen>
+  );
 }
 
 const styles = StyleSheet.create({ header: { paddingHorizontal: Spacing.gutter } });
