@@ -8,6 +8,20 @@ import { isRaceLeg, targetSecOf } from '../../domain/timer/simulation.js';
 const MOST_APART = 40;
 const USUAL_SEC = 240;
 
+function Mark({ width, tall, done, inHand }) {
+  return (
+    <View
+      style={[
+        styles.mark,
+        { flex: width },
+        tall && styles.station,
+        done && styles.done,
+        inHand && styles.inHand,
+      ]}
+    />
+  );
+}
+
 export default function StepStrip({ timing: { workout, steps, progress } }) {
   const ownerOf = (step) => (step.part.group?.kind === 'amrap' ? step.part : step);
   const marks = uniqBy(
@@ -21,15 +35,12 @@ export default function StepStrip({ timing: { workout, steps, progress } }) {
   return (
     <View aria-hidden style={[styles.strip, marks.length <= MOST_APART && styles.apart]}>
       {marks.map(({ sets: [set] }, index) => (
-        <View
+        <Mark
           key={index}
-          style={[
-            styles.mark,
-            isRace && { flex: targetSecOf(set) ?? USUAL_SEC },
-            isRace && isRaceLeg(set) && set.exerciseId !== 'run' && styles.station,
-            index < place && styles.done,
-            index === place && styles.inHand,
-          ]}
+          width={isRace ? (targetSecOf(set) ?? USUAL_SEC) : 1}
+          tall={isRace && isRaceLeg(set) && set.exerciseId !== 'run'}
+          done={index < place}
+          inHand={index === place}
         />
       ))}
     </View>
@@ -39,7 +50,7 @@ export default function StepStrip({ timing: { workout, steps, progress } }) {
 const styles = StyleSheet.create({
   strip: { height: 16, flexDirection: 'row', alignItems: 'center' },
   apart: { gap: 3 },
-  mark: { flex: 1, height: 7, borderRadius: Radius.pill, backgroundColor: Colors.edgeStrong },
+  mark: { height: 7, borderRadius: Radius.pill, backgroundColor: Colors.edgeStrong },
   station: { height: 16, borderRadius: 5 },
   done: { backgroundColor: Colors.accentFill },
   inHand: { backgroundColor: Colors.text },

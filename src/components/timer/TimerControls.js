@@ -1,5 +1,4 @@
 // What comes next, one huge button, and the three small ones.
-import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Colors, Radius, Spacing } from '../../constants/theme.js';
 import { canGoBack } from '../../domain/timer/progress.js';
@@ -58,8 +57,6 @@ function SmallButtons({ paused, canBack }) {
 
 export default function TimerControls() {
   const timing = useTiming();
-  // The step is drawn first, and what follows it a moment later.
-  const settled = useDeferredValue(timing);
   const { send } = useTimer();
   const { steps, progress } = timing;
   const { kind, part } = steps[progress.index];
@@ -67,7 +64,7 @@ export default function TimerControls() {
   const done = DONE_LABELS[kind] ?? (part.group?.kind === 'amrap' ? 'Round done' : 'Done');
   return (
     <>
-      <NextLine timing={settled} />
+      <NextLine timing={timing} />
       <HugeButton
         label={paused ? 'Resume' : done}
         onPress={() => send({ type: paused ? 'resume' : 'done' })}

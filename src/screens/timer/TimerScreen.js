@@ -1,5 +1,5 @@
 // The timer: a workout about to start, under way, or over and waiting for its log.
-import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/kit/AppText.js';
 import Column from '../../components/kit/Column.js';
@@ -42,10 +42,9 @@ function MuteButton() {
 
 function Place() {
   const timing = useTiming();
-  const settled = useDeferredValue(timing);
   return (
     <Column gap="xs" style={styles.header}>
-      <StepStrip timing={settled} />
+      <StepStrip timing={timing} />
       <Row spread>
         <AppText variant="small" tone="secondary">
           {describePlace(timing)}
