@@ -5,6 +5,7 @@ import { expect } from 'expect';
 import sumBy from 'lodash/sumBy.js';
 import { readQuickAdd, setsOf } from '../../src/domain/index.js';
 import { BUILT_IN_LIBRARY, findExercise } from '../../src/domain/library/library.js';
+import { replaceLine } from '../../src/domain/parsing/lines.js';
 import { workInWords } from './workInWords.js';
 
 function formatsOf({ items, groups }) {
@@ -150,6 +151,18 @@ const READINGS = {
     'Exercise\tSets\tReps\tLoad (kg)\nDeadlift\t\t6\t90\nDips\t3\t9\t\nTotal\t3\t15\t90':
       'Deadlift 6 reps · 90 kg | Dips 3 × 9',
   },
+  sentences: {
+    'Run 700m, then do 9 dips. Repeat this 5 times.': '5 rounds [Run 700 m | Dips 9 reps]',
+    'Push the sled for 15 meters': 'Sled push 15 m',
+    'Perform each exercise for 35 seconds, followed by 25 seconds of rest. Complete 3 rounds.\nDips\nBurpees':
+      '3 rounds [Dips 35 s · 25 s rest | Burpees 35 s · 25 s rest]',
+    '3 rounds\n300m ski\n9 dips\nNotes:\nRest 2 min between rounds':
+      '3 rounds · 2 min rest [SkiErg 300 m | Dips 9 reps]',
+    '5 x 700m run (we went up from 500m)': 'Run 5 × 700 m',
+    '15m sled push or (1 min wall sit + 9 dips)': 'Sled push 15 m',
+    '3 rounds\n9 thrusters\n300m run\nBarbell: 40/30 kg':
+      '3 rounds [Thrusters 9 reps · 40 kg | Run 300 m]',
+  },
   logs: {
     'squat 60kg x 8, 80kg x 5, 100kg x 3': 'Back squat 8-5-3 reps · 60/80/100 kg',
     'back squat 5x60kg, 5x80kg, 3x100kg': 'Back squat 5-5-3 reps · 60/80/100 kg',
@@ -170,3 +183,29 @@ for (const [kind, readings] of Object.entries(READINGS)) {
     }
   });
 }
+
+describe('what could be misread is flagged', () => {
+  for (const [text, reason] of Object.entries({
+    'Beginner: 3 rounds\n300m row\n9 dips': 'What is “3 rounds” for?',
+    '3 rounds\n9 goblet squats\n9 dips\nKit: a 12kg kettlebell': 'What is “12kg” for?',
+    '300m row\n15 strokes hard': 'Can’t read “15 strokes hard”',
+  })) {
+    test(JSON.stringify(text), () => {
+      const { unread, newExercises } = readQuickAdd(text);
+      expect(unread).toMatchObject([{ reason: expect.stringContaining(reason) }]);
+      expect(newExercises).toEqual([]);
+    });
+  }
+});
+
+test('bursts beside a run are asked about, and either answer settles it', () => {
+  for (const text of ['35 min run with 5 x 20s pick-ups', '35 min run\nInclude 5 x 20s surges']) {
+    const [{ line, choices }] = readQuickAdd(text).questions;
+    const readings = choices.map((choice) => readQuickAdd(replaceLine(text, line, choice.text)));
+    expect(readings.flatMap(({ unread }) => unread)).toEqual([]);
+    expect(readings.map((reading) => workInWords(reading))).toEqual([
+      'Run 35 min',
+      'Run 35 min | Strides 5 × 20 s',
+    ]);
+  }
+});

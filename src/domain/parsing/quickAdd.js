@@ -7,6 +7,7 @@ import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { resolveItem } from '../plan/resolve.js';
 import { LIMITS } from '../records/limits.js';
 import { orRefusal } from './refusal.js';
+import { doubtUnplaced, noteOverruled } from './workout/audit.js';
 import { gatherBlocks } from './workout/blocks.js';
 import { itemsOf } from './workout/groups.js';
 import { tokensFor, withLegends } from './workout/legend.js';
@@ -169,6 +170,8 @@ export function readQuickAdd(text, options = {}) {
   for (const line of items.length === 0 ? lines : []) {
     if (fits(line.tokens, FIGURE)) report.doubt(line, 'Name an exercise, like 100 wall balls 6kg');
   }
+  noteOverruled(statements, { items, report });
+  doubtUnplaced(lines, { statements, items, division, report });
 
   const working = new Set([
     ...statements

@@ -116,12 +116,24 @@ export const HEADER_RULES = [
     ),
   ],
   [
-    '(?<! (distance|reps|number) .*) time (at|on|working)? (tag vague? | prose vague)',
+    '(?<! (distance|reps|number) .*) time (at|on|working)? (tag vague? | prose vague) | tag vague for time',
     ifSingle((run) =>
       allOf(run, 'tag|prose').every(({ text }) => /^(each|per)$/.test(text))
-        ? format({ workSec: run[0].sec })
+        ? format({ workSec: firstOf(run, 'time').sec })
         : null,
     ),
+  ],
+  // The rest beside each exercise's time is each exercise's too.
+  [
+    'format (comma|plus)? (then|into)? rest',
+    ifSingle((run) => {
+      const [{ format: fields }, { sec, scope = 'exercises' }] = [run[0], run.at(-1)];
+      return Object.keys(fields).join() === 'workSec' &&
+        scope === 'exercises' &&
+        sec <= LIMITS.restSec
+        ? format({ ...fields, offSec: sec })
+        : null;
+    }),
   ],
   ['number times (?= format) | (?<= format) times number | ^ number (?= format)', roundsFormat],
   [

@@ -30,8 +30,9 @@ function worksFor(legend, { above, library }) {
   );
   const [named] = idsIn(legend);
   if (named) return unloaded.filter((work) => idsIn(work).includes(named));
-  if (!whoseLoads(legend.line)) return [];
-  const kit = tokensIn(legend).find(({ equipment }) => equipment)?.equipment;
+  const [label] = legend.line.tokens;
+  const kit = [...tokensIn(legend), label].find(({ equipment }) => equipment)?.equipment;
+  if (!kit && label.text !== 'barbell' && !whoseLoads(legend.line)) return [];
   const takesIt = (id) =>
     library.get(id).equipment.some((each) => (kit ? each === kit : LOADED.includes(each)));
   const works = unloaded.filter((work) => idsIn(work).some(takesIt));

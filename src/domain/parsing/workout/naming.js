@@ -1,10 +1,12 @@
 // Which exercise a piece of work is: one in the library, a new one, or the run that goes unsaid.
+import uniq from 'lodash/uniq.js';
 import upperFirst from 'lodash/upperFirst.js';
 import { exerciseFromName, fieldsOf, findExercise, matchExercise } from '../../library/library.js';
 import { nameKey } from '../../library/names.js';
 import { LIMITS } from '../../records/limits.js';
 import { choice, quote, refuse } from '../refusal.js';
 import { isSteady } from '../speeds.js';
+import { SENTENCE } from './prose.js';
 import { allOf, firstOf, fits, is, spanOf, typedOf } from './shapes.js';
 import { isBookend, tokensIn } from './works.js';
 
@@ -41,10 +43,22 @@ function nameAround(anchor, tokens) {
   return tokens.slice(from, to + 1);
 }
 
+/** Unknown words are a name only where no sentence runs into them or on from them. */
+function isProse(name) {
+  const { line, start, end } = spanOf(name);
+  const before = line.tokens.filter((token) => token.end <= start);
+  const after = line.tokens.filter((token) => token.start >= end);
+  return (
+    !fits(name, 'exercise|tag') &&
+    (fits(before, `(${SENTENCE}) [^ colon stop then into plus comma dot slash]* $`) ||
+      fits(after, '^ (verb|vague) | ^ [^ open comma dash stop plus]* (verb | scope .* vague)'))
+  );
+}
+
 function newExercise(name, { library, now }) {
   const span = spanOf(name);
   const written = upperFirst(typedOf(span));
-  if (written.length > LIMITS.exerciseName || /^[A-Z]$/.test(written))
+  if (written.length > LIMITS.exerciseName || /^[A-Z]$/.test(written) || isProse(name))
     refuse(`Can’t read ${quote(span)} as an exercise`);
   const known = matchExercise(library, written);
   return {
@@ -175,10 +189,10 @@ export function chooseExercise(work, context) {
   const takesAnyWord =
     exercise &&
     !(anchor.loose && exercise.category === 'station') &&
-    (isSteady(exercise)
-      ? ['stretching', 'strides'].includes(exercise.id) ||
-        (exercise.id !== 'walk' && fits(tokens, 'distance|time|calories'))
-      : exercise.category === 'station');
+    (['stretching', 'strides'].includes(exercise.id) ||
+      (isSteady(exercise)
+        ? exercise.id !== 'walk' && fits(tokens, 'distance|time|calories')
+        : exercise.category === 'station'));
   const isOtherCarry =
     anchor.loose && name.some((token) => ['barbell', 'plate'].includes(kitOf(token)));
   const isNew =
@@ -186,7 +200,7 @@ export function chooseExercise(work, context) {
   return isNew ? newExercise(name, context) : variantOf(anchor, { tokens, library });
 }
 
-/** What the whole text says about work with no name: whether it mentions `runs`, `ergs`, or `onlyRuns`. */
+/** What the whole text says about work with no name: whether it mentions `runs`, `ergs`, or `onlyRuns`, and its `loadUnits`. */
 export function impliedBy(lines, works, library) {
   const exercisesIn = (tokens) =>
     allOf(tokens, 'exercise')
@@ -197,6 +211,9 @@ export function impliedBy(lines, works, library) {
   const main = works.map(tokensIn).filter((tokens) => !tokens.some(isBookend));
   return {
     runs: mentioned.some(isRun) || lines.some(({ text }) => /jog|marathon/.test(text)),
+    loadUnits: uniq(
+      lines.flatMap(({ tokens }) => allOf(tokens, 'load').flatMap(({ unit }) => unit ?? [])),
+    ),
     ergs: mentioned.some(({ calories }) => calories),
     onlyRuns:
       main.length > 0 &&

@@ -13,6 +13,9 @@ import { isBookend, tokensIn } from './works.js';
 // A longer jog on a line of its own may be the cool-down.
 const LONGEST_PLAIN_RECOVERY_SEC = 180;
 
+const INSIDE = /\b(includ\w+|within|during|throughout|middle|mid-run|pick.?ups|surges)\b/;
+const JOINER = / ?(with|w\/|and|[+,&])? ?$/i;
+
 const scopeOf = ({ work }) => firstOf(tokensIn(work), 'scope');
 const placeOf = ({ work }) => spanOf(work.source.parts[0].tokens);
 
@@ -42,11 +45,30 @@ function followsEachSet(first, second) {
   );
 }
 
+/** The bursts of "40 min run with 6 x 30s hard" may be in the 40 minutes, or on top of them. */
+function askIfInside(first, second, report) {
+  const { line, opener } = second.work;
+  const mayHold =
+    [first, second].every(({ exercise }) => exercise.category === 'run') &&
+    !first.item.sets &&
+    (second.item.sets > 1 || second.exercise.id === 'strides' || opener === 'with');
+  if (!mayHold || !(opener === 'with' || INSIDE.test(line.text))) return;
+  const next = placeOf(second);
+  const above = line === first.work.line && tokensIn(first.work).at(-1);
+  const span = above ? { ...next, start: line.typed.slice(0, next.start).search(JOINER) } : next;
+  const lead = above ? ', ' : '';
+  report.doubt(line, 'Is that part of the run, or after it?', [
+    choice('Part of it', span, `${lead}note: ${typedOf(next)}`),
+    choice('After it', span, `${lead}then ${typedOf(next)}`),
+  ]);
+}
+
 function askReach(first, second, report) {
   const { line, opener } = second.work;
   const next = placeOf(second);
   const once = (label) => choice(label, next, `then ${typedOf(next)}`);
   if (second.work.printed || opener === 'then') return;
+  askIfInside(first, second, report);
   if (line !== first.work.line) {
     if (
       mayBeRecovery(second.item, first.item) &&

@@ -81,9 +81,29 @@ const endsACue = ({ tokens: [first], opener }) =>
       !first.line.tokens.some(isFigure) &&
       allOf(first.line.tokens, 'word').length > 2));
 
-export function prescribes(phrase, { besideWork }) {
+/** "(down from 2 min)" and "only 1 rower can be used" count nothing that is to be done. */
+function comments({ tokens, aside }, { afterFigures }) {
+  if (
+    fits(tokens, 'exercise|vague|rest|resting|format|times|sets|load|every') ||
+    ADDS.test(spanOf(tokens).text)
+  )
+    return false;
+  if (aside)
+    return (
+      afterFigures && fits(tokens, `^ (?! ${FIGURE}) .* (prose|verb|word)`) && !fits(tokens, 'reps')
+    );
+  return (
+    fits(tokens, 'verb') &&
+    tokens
+      .filter(isFigure)
+      .every(({ type, pair, steps }) => type === 'number' && !pair && !steps) &&
+    !fits(tokens, 'number manner* word')
+  );
+}
+
+export function prescribes(phrase, { besideWork, afterFigures }) {
   const { tokens, aside } = phrase;
-  if (tokens.some(isFigure)) return !saysHow(tokens);
+  if (tokens.some(isFigure)) return !saysHow(tokens) && !comments(phrase, { afterFigures });
   if (endsACue(phrase)) return false;
   return (
     (!aside && !besideWork && PRESCRIBES.test(spanOf(tokens).text)) ||

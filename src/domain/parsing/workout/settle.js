@@ -13,6 +13,7 @@ import { allOf, firstOf, fits, fuse, is, spanOf, typedOf } from './shapes.js';
 
 const HIGHEST_TARGET_M = 5;
 const SHORTEST_REPEAT_M = 30;
+const HEAVIEST_BELL_KG = 48;
 const MOST_REPEATS = 30;
 // The heavier of a pair, where only one unit has such a weight.
 const USUAL = {
@@ -33,22 +34,27 @@ const recast = (token, change) => ({
 });
 const retype = (token, type) => recast(token, () => ({ type }));
 
-/** "(20/14)" has no unit, so the weights that gyms stock must tell. */
-function asLoads(token, exercise) {
+/** "(20/14)" has no unit, so the weights that gyms stock, or the text's other loads, must tell. */
+function asLoads(token, exercise, { loadUnits }) {
   const heavier = Math.max(...token.pair.map(sizeOf));
   const raced = Object.values(DIVISIONS).some(({ loadsKg }) => loadsKg[exercise.id] === heavier);
   const isPounds =
     USUAL.lb.includes(heavier) ||
     token.pair.some(({ count }) => [14, 35, 53].includes(count)) ||
-    (exercise.equipment.includes('wallBall') && heavier >= 20);
-  if (!raced && !isPounds && !USUAL.kg.includes(heavier)) {
+    (exercise.equipment.includes('wallBall') && heavier >= 20) ||
+    (exercise.equipment.join() === 'weights' && heavier > HEAVIEST_BELL_KG);
+  const unit =
+    (raced && 'kg') ||
+    (isPounds && 'lb') ||
+    (USUAL.kg.includes(heavier) && 'kg') ||
+    (loadUnits.length === 1 && loadUnits[0]);
+  if (!unit) {
     const typed = typedOf(token);
     refuse(
       `Is ${quote({ text: typed })} in kg or lb?`,
       ['kg', 'lb'].map((unit) => choice(`${typed} ${unit}`, token)),
     );
   }
-  const unit = isPounds && !raced ? 'lb' : 'kg';
   return recast(token, ({ count }) => ({
     type: 'load',
     unit,
@@ -135,7 +141,7 @@ const pairRules = ({ exercise, tokens, ...athlete }) => [
         (is(before, 'times') && !isCarry(exercise) && others === 1);
       if (!token.pair || isAmount) return null;
       if (exercise.equipment.includes('box') && exercise.measure === 'reps') return detail();
-      return [asLoads(token, exercise)];
+      return [asLoads(token, exercise, athlete.implied)];
     },
   ],
   [

@@ -42,6 +42,7 @@ const RESPELLINGS = [
   [/^ | $/g, ''],
   [WORDED_NUMBER, (words) => inDigits(words)],
   [/\bhr(?=[ -](?:push|press|burpee))/g, 'hand-release'],
+  [/\b(push|pull|drag) (?:the|a) sled\b/g, 'sled $1'],
   [/\bs2oh?\b/g, 'stoh'],
   [/\bequal(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
   // "Sets: 4 Reps: 8" has each unit in front.

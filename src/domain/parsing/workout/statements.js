@@ -10,7 +10,7 @@ import { splitPhrases } from './phrases.js';
 import { isFigure, isSentence, SENTENCE } from './prose.js';
 import { allOf, FIGURE, firstOf, fits, is, placeOf, spanOf, WORK } from './shapes.js';
 import { addRemark, addWords, addWork, workInHand } from './workPhrases.js';
-import { isWork } from './works.js';
+import { isBookend, isWork, tokensIn } from './works.js';
 
 const COUNT =
   '^ (section|manner)* (for? sets | number times | times number | repeats) (of|tag|manner)* $';
@@ -110,6 +110,19 @@ function withoutLabel(phrase, said) {
   return { ...phrase, tokens: rest };
 }
 
+/** "A, then B. Repeat 5 times" repeats both, so its "then" ends no list. */
+function repeatsChain(statements) {
+  const place = statements.findIndex(({ type }) => type === 'format');
+  const chain = statements.slice(0, place).filter(({ type }) => type !== 'remark');
+  return (
+    statements[place]?.text.startsWith('repeat') &&
+    chain.at(-2)?.type === 'break' &&
+    !chain.filter(isWork).flatMap(tokensIn).some(isBookend) &&
+    isWork(chain[0]) &&
+    !statements.slice(place).some(isWork)
+  );
+}
+
 /** "A + B, 3 rounds" is "3 rounds: A + B". */
 function withFormatsFirst(statements) {
   const ordered = [];
@@ -172,5 +185,6 @@ export function statementsOf(line, tokens) {
     statements.at(-1)?.type !== 'break' &&
     !tokens.some(isFigure) &&
     fits(tokens, 'prose|verb');
-  return withFormatsFirst(statements.filter(({ type }) => !isCue || type !== 'break'));
+  const runsOn = isCue || repeatsChain(statements);
+  return withFormatsFirst(statements.filter(({ type }) => !runsOn || type !== 'break'));
 }

@@ -44,7 +44,11 @@ export function linesAside(lines) {
       ({ gap, tokens }, place) =>
         place > 0 && (gap > 1 || isOneLine || fits(tokens, '^ section+ colon? $')),
     );
-    [line, ...below.slice(0, end < 0 ? undefined : end)].forEach((each) => aside.add(each));
+    const isOwnRest = ({ tokens }) =>
+      line.text.startsWith('note') && fits(tokens, '^ rest stop? $');
+    [line, ...below.slice(0, end < 0 ? undefined : end)]
+      .filter((each) => !isOwnRest(each))
+      .forEach((each) => aside.add(each));
   });
   return aside;
 }

@@ -17,6 +17,7 @@ const GRAMMAR = buildGrammar(WORKOUT_RULES);
 // Names that mean an exercise in a workout, and are too loose for the library.
 const SHORTHAND = [
   [/^(sprints?|fartlek|float)$/, { exerciseId: 'run', loose: true, kept: true }],
+  [/^(pickup|surge|acceleration)s$/, { exerciseId: 'strides', loose: true, kept: true }],
   [/^(spin|ride)$/, { exerciseId: 'bike', loose: true }],
   [/^carr(y|ies)$/, { exerciseId: 'farmersCarry', loose: true }],
   [/^kbs$/, { exerciseId: 'kettlebellSwing', loose: true }],
@@ -69,6 +70,7 @@ const alternatives =
 
 const INSIDE = '[^ open close]+';
 const listRules = (library) => [
+  [`(?<= exercise .*) or open ${INSIDE} close`, () => ({ type: 'detail' })],
   [`(number times | format of? | sets of?) open ${INSIDE} close`, circuit],
   [`(?<! exercise|${WORK}) open ${INSIDE} close (times number | format)`, circuit],
   ['(number times)? distance exercise (stroke|slash|plus) word', bothSleds],

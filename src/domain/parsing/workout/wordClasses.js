@@ -38,6 +38,7 @@ const CLASSES = {
     change choose pick share move moving need needed possible remaining whatever today day days
     week weeks round rounds set sets rep reps minute minutes min mins second seconds sec secs km
     transition transitions form good great well fun capacity minimal minimum including
+    practicing practising strokes breaths
     men women male female open pro doubles people person athlete athletes team teams ♀ ♂`,
 };
 

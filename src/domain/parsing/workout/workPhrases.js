@@ -30,6 +30,7 @@ export function addRemark(phrase, said) {
 
 export function addWords(phrase, said) {
   const work = workInHand(said);
+  const afterFigures = work ? hasAmount(work) : said.statements.some(({ sec }) => sec);
   if (
     work &&
     phrase.opener !== 'stop' &&
@@ -39,7 +40,7 @@ export function addWords(phrase, said) {
     work.parts.push(phrase);
   else if (!work && isForAll(phrase.tokens))
     beginWork({ ...phrase, tokens: allOf(phrase.tokens, 'raceLoad|effort') }, said);
-  else if (prescribes(phrase, { besideWork: Boolean(work) }))
+  else if (prescribes(phrase, { besideWork: Boolean(work), afterFigures }))
     said.add('doubt', { tokens: phrase.tokens, opener: phrase.opener });
   else addRemark(phrase, said);
 }

@@ -1,0 +1,58 @@
+// Holds the finished work against the text, to catch the figures that found no place in it.
+import countBy from 'lodash/countBy.js';
+import { quote } from '../refusal.js';
+import { tokensFor } from './legend.js';
+import { fits, typedOf } from './shapes.js';
+
+const numbersIn = (value) =>
+  value && typeof value === 'object'
+    ? Object.values(value).flatMap(numbersIn)
+    : [value].filter(Number.isFinite);
+
+function heldNumbers(item) {
+  const { rounds, intervalSec, intervalsPerRound = 1 } = item.group ?? {};
+  const intervals = rounds * intervalsPerRound;
+  return numbersIn([item, intervals, intervals * intervalSec]);
+}
+
+/** A header or a rest that another one overruled keeps its words. */
+export function noteOverruled(statements, { items, report }) {
+  // Rounds may be stored by writing the work out that many times.
+  const copies = Object.values(countBy(items, 'exerciseId'));
+  const held = new Set([1, ...copies, ...items.flatMap(heldNumbers)]);
+  for (const statement of statements.filter(({ type }) => ['format', 'rest'].includes(type))) {
+    const { ladder, amount, ...figures } = statement.format ?? {};
+    const said = numbersIn([figures, statement.sec, statement.upTo?.sec]);
+    if (!said.every((number) => held.has(number))) report.note(statement);
+  }
+}
+
+/** The figures that change the work: how a token `says` one, and how an item `holds` one. */
+const KINDS = [
+  {
+    says: ({ type }) => type === 'rest',
+    holds: ({ restSec, group }) =>
+      [restSec, group?.restSec, group?.restAfterSec, group?.intervalSec].some(Number.isFinite),
+  },
+  {
+    // A vest is worn for all of it, and is no exercise's load.
+    says: ({ type, line }) => type === 'load' && !line.text.includes('vest'),
+    holds: ({ loadKg, assistKg, loadShare }) =>
+      loadShare || [loadKg, assistKg].some(Number.isFinite),
+  },
+];
+
+/** Beside work that has its own, such a figure is advice. Where no work has one, it was missed. */
+export function doubtUnplaced(lines, { statements, items, division, report }) {
+  const rows = items.flatMap((item) => [item, ...(item.each ?? [])]);
+  const missed = KINDS.filter(({ holds }) => !rows.some(holds)).map(({ says }) => says);
+  const repeats = statements.some(({ format }) => format) || items.some(({ sets }) => sets);
+  if (!repeats) missed.push(({ format }) => format?.rounds);
+  for (const line of lines) {
+    const tokens = tokensFor(line, division);
+    const place = tokens.findIndex((token) => missed.some((says) => says(token)));
+    if (place < 0 || fits(tokens.slice(0, place), 'or')) continue;
+    const words = quote({ text: typedOf(tokens[place]) });
+    report.doubt(line, `What is ${words} for? Put it beside its work`);
+  }
+}
