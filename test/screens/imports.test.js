@@ -61,8 +61,11 @@ test('a batch is previewed, corrected, saved and undone', async () => {
 });
 
 test('Cancel stops the reading', async () => {
-  await pickFromHistory(Array(5000).fill(FILES[0]));
+  let arrive;
+  const slow = { name: 'slow.fit.gz', bytes: new Promise((resolve) => (arrive = resolve)) };
+  await pickFromHistory([slow, ...FILES]);
   fireEvent.press(await screen.findByLabelText('Cancel'));
+  arrive(FILES[0].bytes);
   expect(await screen.findByLabelText('Choose files')).toBeOnTheScreen();
 });
 

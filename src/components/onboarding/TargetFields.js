@@ -38,6 +38,7 @@ function useOutlook(form) {
 export default function TargetFields({ form, change, errors }) {
   const [hasTyped, setHasTyped] = useState(false);
   const today = useToday();
+  const isOnboarded = Boolean(useProfile());
   // The key is drawn first, and the splits follow it.
   const settled = useDeferredValue(form);
   const choices = choicesOf(settled);
@@ -81,7 +82,7 @@ export default function TargetFields({ form, change, errors }) {
         onChange={setGoal(true)}
       />
       <GoalSplits
-        wanted={hasTyped || isOwnGoal || Boolean(account.profile)}
+        wanted={hasTyped || isOwnGoal || isOnboarded}
         {...{ form, choices, outlook, errors, change }}
       />
     </>
