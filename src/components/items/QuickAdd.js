@@ -40,6 +40,7 @@ function QuickAddField({ text, room, onChange, onAdd, ...athlete }) {
     const read = readQuickAdd(text, { ...options, now: now() });
     if (adding.current || errorOf(read)) return;
     adding.current = true;
+    raiseShield();
     const changes = read.newExercises.map(({ exercise }) => put('exercises', exercise));
     if (changes.length === 0 || (await save(changes))) onAdd(read);
     adding.current = false;
