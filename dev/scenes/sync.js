@@ -63,7 +63,8 @@ export default [
       await button(page, 'Delete again').waitFor();
       await shot('compare-deletion');
       await button(page, 'Keep current').click();
-      await button(page, /left to restore/).click();
+      await button(page, /^Spring build/).waitFor({ state: 'detached' });
+      await button(page, /^Row test.*left to restore/).click();
       await button(page, 'Keep current').click();
       await button(page, 'Retry').click();
       await text(page, 'Nothing is waiting').waitFor();
