@@ -26,6 +26,13 @@ export const METRICS = {
 };
 export const METRIC_CODES = Object.keys(METRICS);
 
+export const isErg = (code) => code === 'skiErg' || code === 'row';
+export const isSled = (code) => code === 'sledPush' || code === 'sledPull';
+
+/** The field of a set that a station or the run is counted in, and how much of it the race asks for. */
+export const amountFieldOf = (metric) => (METRICS[metric].reps ? 'reps' : 'distanceM');
+export const raceAmountOf = (metric) => METRICS[metric][amountFieldOf(metric)];
+
 // Sled loads include the sled; carry loads are per hand.
 const LIGHT = { sledPush: 102, sledPull: 78, farmersCarry: 16, sandbagLunge: 10, wallBall: 4 };
 const MIDDLE = { sledPush: 152, sledPull: 103, farmersCarry: 24, sandbagLunge: 20, wallBall: 6 };

@@ -1,7 +1,7 @@
 // The pieces that templates and the planner write sessions with. A line is an item's values, and
 // gives an `effort` or a `loadShare` where the pace or load depends on the athlete. Notes name no
 // counts, since a repeated week scales them.
-import { DIVISIONS, RUN_DISTANCE_M, STATIONS } from './race.js';
+import { DIVISIONS, RUN_DISTANCE_M, amountFieldOf, isErg, raceAmountOf } from './race.js';
 
 export const line = (exerciseId, values, note = '') => ({ exerciseId, ...values, note });
 
@@ -16,15 +16,12 @@ export const easyRun = (distanceM, note) =>
 /** Lines that are done in turn: in plain rounds, unless the group gives another `kind`. */
 export const inRounds = (group, lines) => lines.map((member) => ({ ...member, group }));
 
-export const isErg = (code) => code === 'skiErg' || code === 'row';
-
 /** A station at race load or race pace: all of it, a share, or an amount of its metres or reps. */
 export function station(code, { share = 1, amount, note } = {}) {
-  const { distanceM, reps } = STATIONS[code];
   return line(
     code,
     {
-      [reps ? 'reps' : 'distanceM']: amount ?? (reps ?? distanceM) * share,
+      [amountFieldOf(code)]: amount ?? raceAmountOf(code) * share,
       ...(code in DIVISIONS.openMen.loadsKg && { loadShare: ofRaceLoad(1) }),
       ...(isErg(code) && { effort: 'race' }),
     },

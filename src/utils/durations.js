@@ -11,6 +11,9 @@ export function formatDuration(seconds) {
     : `${minutes}:${padZeros(whole % 60)}`;
 }
 
+/** The same for a field, which is empty without a time. */
+export const durationText = (seconds) => (seconds ? formatDuration(seconds) : '');
+
 /** "+3:20" behind, "−0:02" ahead, "0:00" level. */
 export function formatGap(seconds) {
   const whole = Math.round(seconds);

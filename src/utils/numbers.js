@@ -2,8 +2,13 @@
 
 export const roundTo = (number, decimals) => Number(number.toFixed(decimals));
 
+export const within = (value, { least, most }) => value >= least && value <= most;
+
 /** To an amount that a coach would write down: the nearest 5 kg, or 100 m. */
 export const toStep = (amount, step) => Math.round(amount / step) * step;
+
+/** The same, but never nothing. */
+export const toSomeSteps = (amount, step) => Math.max(step, toStep(amount, step));
 
 /** An amount that floating point leaves a hair under a step still reaches it. */
 export const downToStep = (amount, step) => Math.floor(amount / step + 1e-9) * step;

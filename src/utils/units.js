@@ -3,6 +3,8 @@
 import { formatDuration } from './durations.js';
 import { formatNumber, roundTo } from './numbers.js';
 
+export const METRIC_UNITS = { weightUnit: 'kg', distanceUnit: 'km' };
+
 const KG_IN = { kg: 1, lb: 0.45359237 };
 const METRES_IN = { m: 1, km: 1000, mi: 1609.344, yd: 0.9144, ft: 0.3048, '500 m': 500 };
 

@@ -3,7 +3,7 @@ import { expect } from 'expect';
 import { assembleWork, newItem } from '../../src/domain/items/items.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { athleteFacts } from '../../src/domain/plan/athlete.js';
-import { sessionMinutes } from '../../src/domain/plan/volume.js';
+import { sessionMinutes, setSeconds } from '../../src/domain/plan/volume.js';
 import { targetChanges } from '../../src/domain/targets/targets.js';
 import { addDays } from '../../src/utils/days.js';
 
@@ -104,4 +104,20 @@ test('a session without minutes is timed from its items, and the race counts for
   expect(sessionMinutes(assembleWork(items), library)).toBe(36);
   expect(sessionMinutes({ items, minutes: 50 }, library)).toBe(50);
   expect(sessionMinutes({ items, minutes: 90, purpose: 'race' }, library)).toBe(0);
+});
+
+test('an EMOM lasts as long as its clock runs, though its interval was left blank', () => {
+  const emom = (group) =>
+    assembleWork([
+      newItem(library.get('wallBall'), { reps: 5, group: { id: 'g1', kind: 'emom', ...group } }),
+    ]);
+  expect(sessionMinutes(emom({ rounds: 12 }), library)).toBe(12);
+  expect(sessionMinutes(emom({ rounds: 6, intervalSec: 90 }), library)).toBe(9);
+  expect(sessionMinutes(emom({ capSec: 600 }), library)).toBe(10);
+});
+
+test('work in calories takes time', () => {
+  const row = newItem(library.get('row'), { calories: 120 });
+  expect(sessionMinutes(assembleWork([row]), library)).toBe(7);
+  expect(setSeconds(row, { library, stationSec: { row: 280 } })).toBe(420);
 });

@@ -8,7 +8,7 @@ import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
 import { effort, effortLog } from '../../dev/athletes/efforts.js';
 import { ALEX, SOLO_BASELINES } from '../../dev/athletes/racers.js';
-import { DIVISIONS, STATION_CODES } from '../../src/data/race.js';
+import { DIVISIONS, STATION_CODES, raceAmountOf } from '../../src/data/race.js';
 import { decidingLogIds } from '../../src/domain/chat/bestLogs.js';
 import { buildBlock, buildScoreboard, setsOf } from '../../src/domain/index.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
@@ -18,9 +18,9 @@ import { SPLIT_METRICS, sumSplits, typicalSplits } from '../../src/domain/race/c
 import {
   fitShare,
   singlesOf,
+  stepOf,
   suggestShare,
   teamSec,
-  unitsOf,
 } from '../../src/domain/race/doubles.js';
 import { splitsFromField } from '../../src/domain/race/projection.js';
 import { RACE_DAY_FACTOR } from '../../src/domain/race/standards.js';
@@ -49,7 +49,7 @@ const anySolo = fc.record({ ownSec: anySec, partnerSec: anySec });
 
 test('suggested shares are never slower than half each, however that is swapped', () => {
   holds(anyStation, anySolo, fc.nat(19), (code, solo, swaps) => {
-    const half = fitShare(code, { own: unitsOf(code).whole / 2, swaps });
+    const half = fitShare(code, { own: raceAmountOf(code) / 2, swaps });
     const share = suggestShare(code, solo);
     expect(teamSec(code, { ...solo, ...share })).toBeLessThanOrEqual(
       teamSec(code, { ...solo, ...half }),
@@ -60,7 +60,7 @@ test('suggested shares are never slower than half each, however that is swapped'
 
 test('any share comes in whole lengths and reps that make up the station', () => {
   holds(anyStation, anySolo, fc.nat(110), fc.nat(25), (code, solo, percent, swaps) => {
-    const { whole, step } = unitsOf(code);
+    const [whole, step] = [raceAmountOf(code), stepOf(code)];
     const share = fitShare(code, { own: (whole * percent) / 100, swaps });
     const turns = turnsOf(code, { ...solo, ...share, sec: 300 });
     expect(turns.every(({ amount }) => amount > 0 && amount % step === 0)).toBe(true);

@@ -5,7 +5,11 @@ import { BUILT_IN_EXERCISES } from '../../src/data/exercises.js';
 import { STATION_CODES } from '../../src/data/race.js';
 import { EQUIPMENT, MOVEMENTS } from '../../src/data/vocabulary.js';
 import { newItem, numberItems } from '../../src/domain/items/items.js';
-import { archiveChanges, checkExercise, reasonToKeep } from '../../src/domain/library/editing.js';
+import {
+  archiveChanges,
+  checkExercise,
+  reasonNotToDelete,
+} from '../../src/domain/library/editing.js';
 import {
   BUILT_IN_LIBRARY,
   buildLibrary,
@@ -144,9 +148,13 @@ test('an exercise stays editable when another device added its name too', () => 
 test('only an unused exercise of the athlete’s own can be deleted', () => {
   const drag = own('Sled drag');
   const using = { items: [newItem(drag)] };
-  expect(reasonToKeep(drag, { logs: [], sessions: [] })).toBeNull();
-  expect(reasonToKeep(drag, { logs: [using], sessions: [using, using] })).toContain(
+  const unused = { logs: [], sessions: [], templates: [] };
+  expect(reasonNotToDelete(drag, unused)).toBeNull();
+  expect(reasonNotToDelete(drag, { ...unused, templates: [using] })).toContain(
+    'Used in 1 template',
+  );
+  expect(reasonNotToDelete(drag, { ...unused, logs: [using], sessions: [using, using] })).toContain(
     '2 planned sessions and 1 log',
   );
-  expect(reasonToKeep(builtIn('row'), { logs: [using], sessions: [] })).toContain('Built in');
+  expect(reasonNotToDelete(builtIn('row'), { ...unused, logs: [using] })).toContain('Built in');
 });

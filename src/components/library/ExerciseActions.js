@@ -1,6 +1,6 @@
 // Archive or Restore, and Delete for an exercise that nothing depends on.
 import { useNavigation } from '@react-navigation/native';
-import { archiveChanges, reasonToKeep } from '../../domain/library/editing.js';
+import { archiveChanges, reasonNotToDelete } from '../../domain/library/editing.js';
 import { remove } from '../../domain/records/changes.js';
 import { useRecordList } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
@@ -11,7 +11,9 @@ import Row from '../kit/Row.js';
 export default function ExerciseActions({ exercise, logs }) {
   const navigation = useNavigation();
   const save = useSave();
-  const reason = reasonToKeep(exercise, { logs, sessions: useRecordList('plannedSessions') });
+  const sessions = useRecordList('plannedSessions');
+  const templates = useRecordList('templates');
+  const reason = reasonNotToDelete(exercise, { logs, sessions, templates });
   const { archived } = exercise;
   const note = archived ? 'It stays in your plans and history, but pickers leave it out.' : reason;
 

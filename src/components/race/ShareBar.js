@@ -1,7 +1,7 @@
 // A station as one bar: the athlete's part, then the partner's.
 import { StyleSheet, View } from 'react-native';
 import { Colors, Radius, Spacing } from '../../constants/theme.js';
-import { unitsOf } from '../../domain/race/doubles.js';
+import { raceAmountOf } from '../../data/race.js';
 import AppText from '../kit/AppText.js';
 import Row from '../kit/Row.js';
 
@@ -23,7 +23,7 @@ function Part({ percent, tone, align }) {
 }
 
 export default function ShareBar({ code, own }) {
-  const percent = Math.round((100 * own) / unitsOf(code).whole);
+  const percent = Math.round((100 * own) / raceAmountOf(code));
   return (
     <Row style={styles.bar}>
       <Part percent={percent} tone="accent" />

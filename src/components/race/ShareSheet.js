@@ -1,6 +1,6 @@
 // Changes how one station is shared, a length or a few reps at a time.
 import { STATIONS } from '../../data/race.js';
-import { fitShare, unitsOf } from '../../domain/race/doubles.js';
+import { fitShare, stepOf } from '../../domain/race/doubles.js';
 import { turnsOf } from '../../domain/race/turns.js';
 import { describeAmount, describeTurns } from '../../domain/raceDay/planWording.js';
 import { formatDuration } from '../../utils/durations.js';
@@ -16,7 +16,7 @@ import ShareBar from './ShareBar.js';
 /** `onChange` is given the share, or null to follow the suggestion again. */
 export default function ShareSheet({ code, pair, isChosen, onChange, onClose }) {
   const shared = pair.stations[code];
-  const { step } = unitsOf(code);
+  const step = stepOf(code);
 
   function stepper(field, by) {
     const next = fitShare(code, { ...shared, [field]: shared[field] + by });

@@ -1,12 +1,11 @@
 // Station practice, strength, recovery and mixed training.
-import { STATION_CODES } from '../race.js';
+import { STATION_CODES, isErg } from '../race.js';
 import {
   GYM_COOL_DOWN,
   GYM_WARM_UP,
   easyFor,
   easyRun,
   inRounds,
-  isErg,
   line,
   ofRaceLoad,
   station,

@@ -2,7 +2,10 @@
 import { roundTo } from '../../utils/numbers.js';
 
 // A longer set measures endurance, and the formula overshoots.
-const MOST_REPS = 12;
+export const MOST_REPS = 12;
+
+/** The share of a one-rep max that can be lifted this many times. */
+export const shareForReps = (reps) => 1 / (1 + reps / 30);
 
 /** In kg, or null for a set that says nothing about it: unloaded, assisted, a warm-up or too long. */
 export function estimateOneRepMax({ reps, loadKg, assistKg, warmUp }) {

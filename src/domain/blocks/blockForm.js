@@ -5,7 +5,7 @@ import { countOf, listOf } from '../../utils/words.js';
 import { shiftedOpenings, withOpenings } from '../generation/refit.js';
 import { put } from '../records/changes.js';
 import { checkForm } from '../records/fields.js';
-import { LIMITS } from '../records/limits.js';
+import { LIMITS, fitsOneBlock } from '../records/limits.js';
 import { Block } from '../records/schemas.js';
 import { refitSessions } from './stranded.js';
 
@@ -17,7 +17,7 @@ const endAfter = (startDate, weeks) => addDays(startDate, weeks * 7 - 1);
 
 /** Whether one block can run from this day through race day. */
 export const canReachRace = (startDate, raceDate) =>
-  Boolean(raceDate) && raceDate >= startDate && daysBetween(startDate, raceDate) < LIMITS.blockDays;
+  Boolean(raceDate) && raceDate >= startDate && fitsOneBlock(startDate, raceDate);
 
 // `weeks` is a length chosen by chip, which a new start date keeps.
 export const withLength = ({ startDate }, weeks) => ({

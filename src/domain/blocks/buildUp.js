@@ -6,6 +6,7 @@ import range from 'lodash/range.js';
 import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import sumBy from 'lodash/sumBy.js';
 import without from 'lodash/without.js';
+import { within } from '../../utils/numbers.js';
 import { tooFar, tooLong } from '../plan/checks/trifles.js';
 import {
   DELOAD_SHARE,
@@ -14,9 +15,8 @@ import {
   longestRunLimitM,
   weeklyMinutesLimit,
   weeklyRunLimitM,
-  within,
 } from '../plan/thresholds.js';
-import { isHard, runMetres, sessionMinutes } from '../plan/volume.js';
+import { isHard, runMetres, totalsOf } from '../plan/volume.js';
 import { scaleSession } from './scaleSession.js';
 
 /** Percentages of the source week's main work. Warm-ups stay whole, so minutes move by less. */
@@ -30,11 +30,10 @@ export const isLighterWeek = (weekNumber) => weekNumber % 4 === 0;
 /** After a race the count starts again, from the week that follows recovery. */
 const weeksBack = (daysOut) => Math.max(1, Math.ceil(-daysOut / 7) - 1);
 
-function totalsOf(sessions, { itemFormat: { library }, facts: { paces } }) {
+function sizeOf(sessions, { itemFormat: { library }, facts: { paces } }) {
   const runs = sessions.map((session) => runMetres(session, { library, paces }));
   return {
-    minutes: sumBy(sessions, (session) => sessionMinutes(session, library)),
-    runM: sumBy(runs),
+    ...totalsOf(sessions, { library, paces }),
     longestM: Math.max(0, ...runs),
   };
 }
@@ -59,7 +58,7 @@ function sized(copies, { level, before, ceiling = Infinity }, athlete) {
   const highest = (field) => maxBy(before, field)[field];
   const caps = copies.map((copy) =>
     highestFitting(level, (tried) => {
-      const { runM } = totalsOf([atLevel(copy, tried, athlete)], athlete);
+      const { runM } = sizeOf([atLevel(copy, tried, athlete)], athlete);
       return !tooFar(runM, longestRunLimitM(highest('longestM')));
     }),
   );
@@ -67,7 +66,7 @@ function sized(copies, { level, before, ceiling = Infinity }, athlete) {
     copies.map((copy, index) => atLevel(copy, Math.min(tried, caps[index]), athlete));
   return at(
     highestFitting(level, (tried) => {
-      const { minutes, runM } = totalsOf(at(tried), athlete);
+      const { minutes, runM } = sizeOf(at(tried), athlete);
       return (
         minutes <= ceiling &&
         !tooLong(minutes, weeklyMinutesLimit(highest('minutes'))) &&
@@ -80,7 +79,7 @@ function sized(copies, { level, before, ceiling = Infinity }, athlete) {
 /** A `share` of `minutes`. Where warm-ups alone are more than that, the longest easy session goes. */
 function eased(copies, { share, minutes, ...limits }, athlete) {
   const sessions = sized(copies, { ...limits, ceiling: minutes * (share.aim + OVER_AIM) }, athlete);
-  const minutesOf = (...some) => totalsOf(some, athlete).minutes;
+  const minutesOf = (...some) => sizeOf(some, athlete).minutes;
   const spare = maxBy(
     copies.filter(({ session, steady }) => !steady && !isHard(session)),
     (copy) => minutesOf(sessions[copies.indexOf(copy)]),
@@ -108,7 +107,7 @@ export function buildUp(copies, { source, ...athlete }) {
     const [{ week, daysOut }] = stretch;
     const weeks = built
       .filter((done) => done.week < week)
-      .map(({ sessions }) => totalsOf(sessions, athlete));
+      .map(({ sessions }) => sizeOf(sessions, athlete));
     const taper = TAPER_WEEKS[taperOf({ daysOut })];
     const share =
       taper?.share ?? (isLighterWeek(daysOut < 0 ? weeksBack(daysOut) : week) && DELOAD_SHARE);

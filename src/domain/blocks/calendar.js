@@ -1,15 +1,14 @@
 // A block laid out in weeks, with each week's totals.
 import groupBy from 'lodash/groupBy.js';
-import sumBy from 'lodash/sumBy.js';
 import { formatDayRange } from '../../utils/days.js';
 import { formatMinutes } from '../../utils/durations.js';
 import { formatDistance } from '../../utils/units.js';
-import { runMetres, sessionMinutes } from '../plan/volume.js';
+import { totalsOf } from '../plan/volume.js';
 import { commonPhase } from './schedule.js';
 import { daysOfWeek, nearestDayIn, weekCountOf } from '../calendar/weeks.js';
 
 /** Each week as { number, days, sessions, phase, minutes, runM }. Totals leave out what is skipped. */
-export function buildWeeks({ block, sessions, library, paces }) {
+export function buildWeeks({ block, sessions, ...athlete }) {
   // Edits on two phones can leave a session outside its block. It is listed at the nearer end.
   const byDay = groupBy(sessions, (session) => nearestDayIn(block, session.date));
   return Array.from({ length: weekCountOf(block) }, (_, index) => {
@@ -21,8 +20,7 @@ export function buildWeeks({ block, sessions, library, paces }) {
       days,
       sessions: own,
       phase: commonPhase(own),
-      minutes: sumBy(counted, (session) => sessionMinutes(session, library)),
-      runM: sumBy(counted, (session) => runMetres(session, { library, paces })),
+      ...totalsOf(counted, athlete),
     };
   });
 }

@@ -1,10 +1,10 @@
 // What changes, beside size, when one week is built up towards a race: retests, a simulation, a
 // race week and recovery. It works on the copies of buildUp.js; one marked `rest` is left out.
-import findLast from 'lodash/findLast.js';
 import minBy from 'lodash/minBy.js';
 import pick from 'lodash/pick.js';
 import { daysBetween } from '../../utils/days.js';
-import { numberItems } from '../items/items.js';
+import { within } from '../../utils/numbers.js';
+import { withItems } from '../items/items.js';
 import { isHeavyLegs } from '../plan/measure.js';
 import {
   NO_HEAVY_LEGS_DAYS,
@@ -14,7 +14,6 @@ import {
   TAPER_DAYS,
   TEST_GAP_DAYS,
   TOUCH_DAYS_OUT,
-  within,
 } from '../plan/thresholds.js';
 import { isHard } from '../plan/volume.js';
 import { isLighterWeek } from './buildUp.js';
@@ -32,10 +31,9 @@ function replaced(copy, templateId, { facts, itemFormat }) {
 
 function withoutHeavyLegs(copy, { itemFormat: { library } }) {
   const { session } = copy;
-  const items = numberItems(session.items.filter((item) => !isHeavyLegs(item, library)));
+  const items = session.items.filter((item) => !isHeavyLegs(item, library));
   if (items.length === session.items.length || session.intensity === 'easy') return copy;
-  const groups = session.groups.filter(({ id }) => items.some(({ groupId }) => groupId === id));
-  return { ...copy, session: { ...session, items, groups }, rest: items.every(({ easy }) => easy) };
+  return { ...copy, session: withItems(session, items), rest: items.every(({ easy }) => easy) };
 }
 
 function aroundRace(copy, athlete) {
@@ -83,7 +81,7 @@ function benchmarksFor(copies, { source }) {
 function sharpenerFor(copies) {
   const days = copies.filter(({ daysOut, rest }) => !rest && within(daysOut, TOUCH_DAYS_OUT));
   const sharp = days.some(({ session }) => isHard(session) || session.type === 'compromisedRun');
-  return sharp ? null : findLast(days, ({ session }) => !session.fixed);
+  return sharp ? null : days.findLast(({ session }) => !session.fixed);
 }
 
 /** `options` are { source, facts, itemFormat, benchmarks }. */

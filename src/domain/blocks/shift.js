@@ -6,7 +6,7 @@ import { addDays, daysBetween } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
 import { shiftedOpenings, withOpenings } from '../generation/refit.js';
 import { put, remove } from '../records/changes.js';
-import { LIMITS } from '../records/limits.js';
+import { fitsOneBlock } from '../records/limits.js';
 import { isFixed } from './schedule.js';
 import { coversDay, nearestDayIn } from '../calendar/weeks.js';
 
@@ -16,9 +16,7 @@ const MOST_ODD_DAYS = 3;
 function stretchedOver(block, days) {
   const all = [block.startDate, block.endDate, ...days].sort();
   const [startDate, endDate] = [all[0], all.at(-1)];
-  return daysBetween(startDate, endDate) < LIMITS.blockDays
-    ? { ...block, startDate, endDate }
-    : null;
+  return fitsOneBlock(startDate, endDate) ? { ...block, startDate, endDate } : null;
 }
 
 /**

@@ -8,6 +8,7 @@ import { formatDay } from '../../utils/days.js';
 import { formatDuration, formatHours, formatMinutes, formatSpan } from '../../utils/durations.js';
 import { formatDistance, formatLoad, formatPace } from '../../utils/units.js';
 import {
+  describeEachPart,
   describeGroup,
   describeItem,
   distanceUnitOf,
@@ -170,9 +171,7 @@ export function summariseAction({ type, before, after, summary }, itemFormat) {
   const log = after ?? before;
   const inWords = (item) => `${itemName(item, itemFormat.library)} ${itemInFull(item, itemFormat)}`;
   const parts = [
-    ...partsOf(log).map(({ group, items }) =>
-      group ? `${describeGroup(group)} (${items.map(inWords).join(', ')})` : inWords(items[0]),
-    ),
+    ...describeEachPart(log, inWords),
     ...logDetails(log).map(({ label, value }) => `${label} ${value}`),
   ];
   return `${type}, ${log.date}: ${parts.join('; ')}`;

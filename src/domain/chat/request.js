@@ -8,7 +8,7 @@ import { phaseSpans } from '../blocks/schedule.js';
 import { day, id, name, oneOf, orNull, text, whole } from '../records/fields.js';
 import { FORMAT } from '../records/format.js';
 import { LIMITS } from '../records/limits.js';
-import { Profile } from '../records/profileSchemas.js';
+import { Units } from '../records/profileSchemas.js';
 import { ChatMessage } from '../records/schemas.js';
 import { logIdOf } from './actions.js';
 import { decidingLogIds, MOST_DECIDING_LOGS } from './bestLogs.js';
@@ -40,7 +40,7 @@ export const ChatRequest = v.object({
   messageId: v.pipe(id, v.maxLength(LONGEST_MESSAGE_ID)),
   message: ChatInput,
   today: day,
-  units: v.pick(Profile, ['weightUnit', 'distanceUnit']),
+  units: Units,
   turns: v.optional(upTo(RECENT_TURNS, Turn), []),
   bestLogIds: v.optional(upTo(MOST_DECIDING_LOGS, id), []),
   phases: v.optional(

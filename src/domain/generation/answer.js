@@ -1,4 +1,5 @@
 // Reads one session as the model wrote it, and makes it fit its slot.
+import difference from 'lodash/difference.js';
 import differenceBy from 'lodash/differenceBy.js';
 import uniq from 'lodash/uniq.js';
 import * as v from 'valibot';
@@ -30,7 +31,7 @@ const outOfRange = ([issue]) => misshapen(`${v.getDotPath(issue)}: ${issue.messa
 
 /** The session's words, without any that speak of an exercise which correction took out. */
 function wordsLeft({ title, notes }, { gone, items, slot }) {
-  const lost = differenceBy(wordsFor(gone), wordsFor(items));
+  const lost = difference(wordsFor(gone), wordsFor(items));
   const speaksOfIt = (text) => keyWords(text).some((word) => lost.includes(word));
   const sentences = (notes.match(SENTENCE) ?? []).filter((sentence) => !speaksOfIt(sentence));
   return {

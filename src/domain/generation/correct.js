@@ -1,6 +1,7 @@
 // Checks the work a model wrote against its slot, and corrects what can be corrected.
 import uniqBy from 'lodash/uniqBy.js';
 import { EQUIPMENT } from '../../data/vocabulary.js';
+import { METRIC_UNITS } from '../../utils/units.js';
 import { listOf } from '../../utils/words.js';
 import { setsOf } from '../items/sets.js';
 import { changeSets, itemFault } from '../plan/itemRules.js';
@@ -15,7 +16,6 @@ import { isRaceTotal } from '../scoreboard/efforts.js';
 import { fitRunning, runsOver } from './fitRunning.js';
 import { fitSlot, liftVolumeFault, overloadFault, withSlotFigures } from './fitSlot.js';
 
-const MODEL_UNITS = { weightUnit: 'kg', distanceUnit: 'km' };
 // Times are estimates, so only a session far from its length is sent back.
 const overlongFrom = (minutes) => minutes * 1.5 + 15;
 const RUN_SHARE = { wanted: 0.7, least: 0.25 };
@@ -136,7 +136,7 @@ export function correctWork({ items, groups }, { slot, options: usual, library, 
   const options = optionsOn(slot, usual);
   const zones = zonesFor(slot);
   const athlete = { library, paces: options.paces };
-  const context = { slot, options, library, athlete, madeUp, zones, units: MODEL_UNITS };
+  const context = { slot, options, library, athlete, madeUp, zones, units: METRIC_UNITS };
 
   const each = fixEach(
     items.map((item) => withSlotFigures(item, context)),

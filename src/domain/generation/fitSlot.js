@@ -2,7 +2,7 @@
 // may be what a sore athlete's note called for, so that is for the model to think over.
 import omit from 'lodash/omit.js';
 import sumBy from 'lodash/sumBy.js';
-import { STATIONS } from '../../data/race.js';
+import { amountFieldOf } from '../../data/race.js';
 import { downToStep } from '../../utils/numbers.js';
 import { completeEffort } from '../items/items.js';
 import { setsOf } from '../items/sets.js';
@@ -102,7 +102,7 @@ const changeItems = (work, isMeant, change) => ({
 
 function capDose(work, { code, dose, library }) {
   if (!fallsShort(work, { doses: { [code]: dose }, library })) return work;
-  const field = STATIONS[code].reps ? 'reps' : 'distanceM';
+  const field = amountFieldOf(code);
   const dosed = (each) => dosedSets(setsOf(each), code);
   const isOwn = ({ id }) => dosed(work).some(({ item }) => item.id === id);
   const totalOf = (each) => sumBy(dosed(each), field);

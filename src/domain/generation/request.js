@@ -7,13 +7,12 @@ import { upTo } from '../../utils/upTo.js';
 import { Envelope } from '../ai/envelope.js';
 import { shorten } from '../ai/shorten.js';
 import { coversDay } from '../calendar/weeks.js';
-import { describeGroup, describeItem, itemName } from '../items/describe.js';
-import { partsOf } from '../items/items.js';
+import { describeEachPart, describeItem, itemName } from '../items/describe.js';
 import { OutlineOptions, Slot } from '../plan/outlineSchemas.js';
 import { orNull, text } from '../records/fields.js';
 import { FORMAT } from '../records/format.js';
 import { LIMITS } from '../records/limits.js';
-import { Profile, Target } from '../records/profileSchemas.js';
+import { Target, Units } from '../records/profileSchemas.js';
 import { Exercise, LoggedSession } from '../records/schemas.js';
 import { Debrief } from '../records/workSchemas.js';
 
@@ -43,7 +42,7 @@ export const BlockRequest = v.pipe(
     rewrite: orNull(
       v.object({ note: text(LIMITS.focusNote), title: text(LIMITS.sessionTitle), work: summary }),
     ),
-    units: v.pick(Profile, ['weightUnit', 'distanceUnit']),
+    units: Units,
     targets: upTo(METRIC_CODES.length, v.pick(Target, ['metric', 'baselineSec', 'targetSec'])),
     // The server has the built-in exercises, so only the athlete's own and edited ones travel.
     exercises: upTo(MOST_EXERCISES, v.omit(Exercise, ['notes', 'createdAt'])),
@@ -57,10 +56,7 @@ export const BlockRequest = v.pipe(
 function describeWork(work, itemFormat) {
   const lineOf = (item) =>
     `${itemName(item, itemFormat.library)} ${describeItem(item, itemFormat)}`;
-  const lines = partsOf(work).map(({ group, items }) =>
-    group ? `${describeGroup(group)} (${items.map(lineOf).join(', ')})` : lineOf(items[0]),
-  );
-  return shorten(lines.join('; '), LONGEST_SUMMARY);
+  return shorten(describeEachPart(work, lineOf).join('; '), LONGEST_SUMMARY);
 }
 
 function recentLogsOf(logs, { today, itemFormat }) {

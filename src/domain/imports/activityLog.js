@@ -2,6 +2,7 @@
 import compact from 'lodash/compact.js';
 import uniq from 'lodash/uniq.js';
 import { toDay } from '../../utils/days.js';
+import { runsOf } from '../../utils/runs.js';
 import { toKg, toMetres } from '../../utils/units.js';
 import { shorten } from '../ai/shorten.js';
 import { isTooFast, kindOfTravel } from '../items/possible.js';
@@ -10,7 +11,7 @@ import { newLog } from '../logs/logForm.js';
 import { LIMITS } from '../records/limits.js';
 import { addUp, heartRateOf, itemsOfPart, itemsOfSets } from './laps.js';
 
-const within = (value, most, least = 1) => (value >= least && value <= most ? value : null);
+const ifUpTo = (value, most, least = 1) => (value >= least && value <= most ? value : null);
 
 /** A figure that cannot be right is left blank, and `onDoubt` is told. */
 function figuresOf(set, { exercise, units, onDoubt }) {
@@ -27,7 +28,7 @@ function figuresOf(set, { exercise, units, onDoubt }) {
   for (const [field, value] of Object.entries(written)) {
     if (!value) continue;
     figures[field] =
-      field === 'rpe' ? within(value, 10) : within(value, LIMITS[field] ?? LIMITS.loadKg, 0.1);
+      field === 'rpe' ? ifUpTo(value, 10) : ifUpTo(value, LIMITS[field] ?? LIMITS.loadKg, 0.1);
     if (!figures[field]) onDoubt(exercise);
   }
   if (!isTooFast(figures, kindOfTravel(exercise))) return figures;
@@ -37,13 +38,10 @@ function figuresOf(set, { exercise, units, onDoubt }) {
 
 /** Neighbouring sets of one exercise are one item. */
 function itemsOfNamedSets(sets, { exerciseOf, ...reading }) {
-  const runs = [];
-  for (const set of sets) {
-    const above = runs.at(-1)?.[0].name;
-    if (above === set.name || (above && nameKey(above) === nameKey(set.name)))
-      runs.at(-1).push(set);
-    else runs.push([set]);
-  }
+  const runs = runsOf(
+    sets,
+    ({ name }, first) => name === first.name || nameKey(name) === nameKey(first.name),
+  );
   const longNotes = [];
   const items = runs.flatMap((run) => {
     const { name } = run[0];
@@ -109,13 +107,13 @@ export function activityLog(activity, reading) {
     type: typeOf({ items, sports, library: reading.library }),
     minutes:
       total.durationSec >= 1
-        ? within(Math.round(total.durationSec / 60) || 1, LIMITS.sessionMinutes)
+        ? ifUpTo(Math.round(total.durationSec / 60) || 1, LIMITS.sessionMinutes)
         : null,
     items,
     debrief: { note: shorten(note, LIMITS.debriefNote) },
     source: 'import',
     startedAt,
-    elapsedSec: within(Math.round(total.elapsedSec), LIMITS.durationSec),
+    elapsedSec: ifUpTo(Math.round(total.elapsedSec), LIMITS.durationSec),
     heartRate: heartRateOf(total.heartRate),
     imported: { from, key },
   };

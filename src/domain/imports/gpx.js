@@ -1,5 +1,6 @@
 // Measures the tracks of a GPX file. No position outlives this reading.
 import mean from 'lodash/mean.js';
+import { within } from '../../utils/numbers.js';
 import { Unreadable } from './limits.js';
 import { knownSport, sportOf } from './sports.js';
 import { all, momentOf, numberAt, rootOf, textAt } from './xml.js';
@@ -47,8 +48,7 @@ function measure(segments) {
 
 function sportOfTrack(track, { distanceM, durationSec }) {
   const type = textAt(track, 'type');
-  const speed = distanceM / durationSec;
-  const couldBeRun = speed >= RUN_METRES_PER_SEC.least && speed <= RUN_METRES_PER_SEC.most;
+  const couldBeRun = within(distanceM / durationSec, RUN_METRES_PER_SEC);
   return (
     knownSport(STRAVA_TYPES[Number(type)] ?? type) ??
     (/[a-z]/i.test(type) ? sportOf(type) : knownSport(textAt(track, 'name'))) ??

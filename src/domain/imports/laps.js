@@ -1,7 +1,7 @@
 // A watch's laps as sets. Laps that only mark off one continuous effort are kept together as such.
 import chunk from 'lodash/chunk.js';
 import sumBy from 'lodash/sumBy.js';
-import { roundTo } from '../../utils/numbers.js';
+import { roundTo, within } from '../../utils/numbers.js';
 import { newItem } from '../items/items.js';
 import { isTooFast, kindOfTravel } from '../items/possible.js';
 import { foldSets } from '../items/sets.js';
@@ -14,8 +14,7 @@ const TOLERANCE = 0.02;
 const STRAY_SEC = 5;
 const REST_SEC = 30;
 
-export const heartRateOf = (rate) =>
-  rate >= HEART_RATES.least && rate <= HEART_RATES.most ? Math.round(rate) : null;
+export const heartRateOf = (rate) => (within(rate, HEART_RATES) ? Math.round(rate) : null);
 
 /** The totals of laps or parts, with the heart rate averaged over the time that it was measured. */
 export function addUp(laps) {

@@ -1,10 +1,9 @@
 // A race that was lapped on a watch: 16 laps, or 31 with the way into and out of each station.
 import sumBy from 'lodash/sumBy.js';
-import { itemsFor, LEGS } from '../logs/raceForm.js';
+import { SPLITS, itemsFor } from '../logs/raceForm.js';
 import { isPossibleTime, judgeTime } from '../race/plausibility.js';
 import { inWholeSeconds } from './laps.js';
 
-const SPLITS = LEGS.flat();
 const TRANSITION = { label: 'Transition' };
 const WITH_TRANSITIONS = SPLITS.flatMap((split) => [TRANSITION, split]).slice(1);
 const MOST_STRAYS = 5;

@@ -16,7 +16,7 @@ export function describeChanges(changes) {
     ...kinds.map(([kind, noun]) => countOf(counts[kind], noun)),
     counts.profile && 'your profile',
   ]);
-  return words.length > 0 ? listOf(words) : '';
+  return listOf(words);
 }
 
 /** One { title, detail } for each cause, under the files that it concerns. */

@@ -164,6 +164,12 @@ export const describeGroup = (group) =>
     describeResult(group),
   ]).join(' · ');
 
+/** Each part of some work in full, given the words for an item: "3 rounds (Row 500 m, Burpees 10 reps)". */
+export const describeEachPart = (work, inWords) =>
+  partsOf(work).map(({ group, items }) =>
+    group ? `${describeGroup(group)} (${items.map(inWords).join(', ')})` : inWords(items[0]),
+  );
+
 /** A session's items without its warm-up, cool-down and easy work, unless they are all it has. */
 export function mainWork(items, library) {
   const training = items.filter((item) => library.get(item.exerciseId)?.category !== 'mobility');

@@ -1,5 +1,6 @@
 // The arithmetic of planned and logged items.
 import uniqBy from 'lodash/uniqBy.js';
+import { runsOf } from '../../utils/runs.js';
 
 const BLANK = {
   sets: null,
@@ -56,17 +57,22 @@ export const isTimedWork = ({ reps, distanceM, calories, exerciseId }) =>
 export const isSession = ({ items, title, minutes, plannedSessionId }) =>
   items.length > 0 || Boolean(title || minutes || plannedSessionId);
 
+/** A session with these items in place of its own, and without any group that they leave empty. */
+export const withItems = (session, items) => ({
+  ...session,
+  items: numberItems(items),
+  groups: session.groups?.filter(({ id }) => items.some(({ groupId }) => groupId === id)),
+});
+
 export const groupOf = (item, { groups }) => groups?.find(({ id }) => id === item.groupId) ?? null;
 
 /** Splits work into parts of { group, items }: one for each group, and one for each lone item. */
 export function partsOf({ items, groups }) {
-  const parts = [];
-  for (const item of items) {
-    const last = parts.at(-1);
-    if (item.groupId && item.groupId === last?.group?.id) last.items.push(item);
-    else parts.push({ group: groupOf(item, { groups }), items: [item] });
-  }
-  return parts;
+  const runs = runsOf(
+    items,
+    (item, first) => item.groupId && item.groupId === groupOf(first, { groups })?.id,
+  );
+  return runs.map((run) => ({ group: groupOf(run[0], { groups }), items: run }));
 }
 
 /** Work to store, { items, groups }, from items that were written with their `group` beside them. */

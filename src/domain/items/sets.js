@@ -8,6 +8,13 @@ import { partsOf } from './items.js';
 /** How many whole rounds a group stands for. An open-ended one has one until it has a result. */
 export const roundsOf = (group) => group?.result?.rounds ?? group?.rounds ?? 1;
 
+/** An EMOM's clock. With no interval it is on the minute, and with no rounds it fills its cap. */
+export function emomOf({ rounds: given, capSec, intervalSec = 60, intervalsPerRound = 1 }) {
+  const roundSec = intervalSec * intervalsPerRound;
+  const rounds = given ?? (Math.ceil(capSec / roundSec) || 1);
+  return { rounds, intervalSec, intervalsPerRound, totalSec: rounds * roundSec };
+}
+
 function setsInRound(item, round) {
   const { id, order, sets, each, ...shared } = item;
   const count = sets ?? 1;

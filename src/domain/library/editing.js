@@ -36,11 +36,15 @@ export const archiveChanges = (exercise, archived) => [
 ];
 
 /** Why an exercise can only be archived, or null when it can be deleted. */
-export function reasonToKeep(exercise, { logs, sessions }) {
-  const uses = [
-    [sessionsWith(sessions, exercise.id).length, 'planned session'],
-    [sessionsWith(logs, exercise.id).length, 'log'],
-  ].flatMap(([count, noun]) => (count > 0 ? countOf(count, noun) : []));
+export function reasonNotToDelete(exercise, { logs, sessions, templates }) {
+  const uses = Object.entries({
+    'planned session': sessions,
+    log: logs,
+    template: templates,
+  }).flatMap(([noun, all]) => {
+    const { length } = sessionsWith(all, exercise.id);
+    return length > 0 ? countOf(length, noun) : [];
+  });
   if (uses.length > 0) return `Used in ${listOf(uses)}, so it can be archived but not deleted.`;
   return exercise.builtIn ? 'Built in, so it can be archived but not deleted.' : null;
 }

@@ -2,7 +2,7 @@
 import sumBy from 'lodash/sumBy.js';
 import { PURPOSES } from '../../data/vocabulary.js';
 import { itemName } from '../items/describe.js';
-import { effortDisagrees, isSession, numberItems } from '../items/items.js';
+import { effortDisagrees, isSession, withItems } from '../items/items.js';
 import { isTooFast, kindOfTravel } from '../items/possible.js';
 import { setsOf } from '../items/sets.js';
 import { judgeTime } from '../race/plausibility.js';
@@ -42,13 +42,9 @@ function workFault(log, library) {
  */
 export function checkLog(log, { today, library, division, before }) {
   const debrief = saysSomething(log.debrief) ? log.debrief : null;
-  const items = numberItems(
-    log.items.map((item) => ({ ...item, exerciseName: itemName(item, library) })),
-  );
+  const items = log.items.map((item) => ({ ...item, exerciseName: itemName(item, library) }));
   const { value, errors = {} } = checkForm(LoggedSession, {
-    ...log,
-    items,
-    groups: log.groups?.filter(({ id }) => items.some(({ groupId }) => groupId === id)),
+    ...withItems(log, items),
     debrief,
     division: log.division ?? division,
   });

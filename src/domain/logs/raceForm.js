@@ -4,7 +4,7 @@ import omit from 'lodash/omit.js';
 import sum from 'lodash/sum.js';
 import { DIVISIONS, METRICS, STATION_CODES } from '../../data/race.js';
 import { PURPOSES } from '../../data/vocabulary.js';
-import { formatDuration, readDuration } from '../../utils/durations.js';
+import { durationText, readDuration } from '../../utils/durations.js';
 import { newItem } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { totalProblem } from '../race/resultReview.js';
@@ -20,11 +20,10 @@ export const LEGS = STATION_CODES.map((code, index) => [
   { key: `run${index + 1}`, metric: 'run1k', label: `Run ${index + 1}`, raceRun: index + 1 },
   { key: code, metric: code, label: METRICS[code].short },
 ]);
-const SPLITS = LEGS.flat();
+export const SPLITS = LEGS.flat();
 const TIMES = [TOTAL, ...SPLITS];
 
 const byKey = (valueOf) => Object.fromEntries(TIMES.map((time) => [time.key, valueOf(time)]));
-const show = (sec) => (sec ? formatDuration(sec) : '');
 
 /** An untimed item of a metric's own work, at the division's load. */
 export function raceEffort(metric, division) {
@@ -66,7 +65,7 @@ export function raceFormFrom({ items, debrief, ...log }, { division }) {
       purpose: log.purpose === 'simulation' ? 'simulation' : 'race',
       division: log.division ?? division,
     },
-    times: byKey(({ key }) => show(seconds[key])),
+    times: byKey(({ key }) => durationText(seconds[key])),
     pastedTransitionsSec: null,
     debrief: debriefFormFrom(debrief),
   };
@@ -77,7 +76,7 @@ export function withResult({ times }, { totalSec, runsSec, stationsSec, transiti
   const runs = LEGS.map(([run], index) => [run.key, runsSec[index]]);
   const seconds = { total: totalSec, ...Object.fromEntries(runs), ...stationsSec };
   return {
-    times: byKey(({ key }) => show(seconds[key]) || times[key]),
+    times: byKey(({ key }) => durationText(seconds[key]) || times[key]),
     pastedTransitionsSec: transitionsSec,
   };
 }

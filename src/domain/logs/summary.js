@@ -1,5 +1,6 @@
 // A log in the few lines that its card has room for.
 import uniqBy from 'lodash/uniqBy.js';
+import { runsOf } from '../../utils/runs.js';
 import { formatLoad } from '../../utils/units.js';
 import { assistOf, topSet } from '../bests/topSet.js';
 import { describeItem, mainWork } from '../items/describe.js';
@@ -12,13 +13,10 @@ const setsIn = (items) => setsOf({ items });
 
 /** A lift that was logged as an item for each set reads as one. */
 function joinLifts(items) {
-  const runs = [];
-  for (const item of items) {
-    const [first] = runs.at(-1) ?? [];
-    if (first?.exerciseId === item.exerciseId && [first, item].every(isLoneLift))
-      runs.at(-1).push(item);
-    else runs.push([item]);
-  }
+  const runs = runsOf(
+    items,
+    (item, first) => item.exerciseId === first.exerciseId && [first, item].every(isLoneLift),
+  );
   return runs.map(([first, ...others]) => {
     if (others.length === 0) return first;
     const { exerciseId, exerciseName } = first;

@@ -4,13 +4,12 @@ import maxBy from 'lodash/maxBy.js';
 import mean from 'lodash/mean.js';
 import partition from 'lodash/partition.js';
 import { addDays, formatDay, weekdayOf } from '../../utils/days.js';
-import { debriefValues, sleepByDay } from './weeks.js';
+import { SHORT_SLEEP_HOURS, debriefValues, sleepByDay } from './weeks.js';
 
 const WINDOW_DAYS = 112;
 const TREND_DAYS = 14;
 export const ENOUGH_SESSIONS = 5;
 const CLEAR_DIFFERENCE = 0.5;
-const SHORT_SLEEP_HOURS = 6;
 const FULL_SLEEP_HOURS = 7.5;
 const HARD_RPE = 8;
 

@@ -5,6 +5,8 @@ import sortBy from 'lodash/sortBy.js';
 import { mondayOf } from '../../utils/days.js';
 import { isSession } from '../items/items.js';
 
+export const SHORT_SLEEP_HOURS = 6;
+
 const giving = (logs, field) => logs.filter((log) => (log.debrief?.[field] ?? null) !== null);
 
 /** A Map from each day to the hours slept before it, as last written, however many logs it has. */

@@ -6,18 +6,14 @@ import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
 import { MENS_DIVISIONS, STARTING_LIFTS, STARTING_SHARES } from '../../data/startingLifts.js';
 import { addDays } from '../../utils/days.js';
-import { estimateOneRepMax } from '../bests/oneRepMax.js';
+import { MOST_REPS, estimateOneRepMax, shareForReps } from '../bests/oneRepMax.js';
 import { setsOf } from '../items/sets.js';
 import { stockedLoadKg } from './resolve.js';
 import { isNewLifter } from './substitutes.js';
 
 const REMEMBERED_DAYS = 84;
-const MOST_REPS = 12;
 // However strong the athlete is elsewhere, a lift that they have not shown starts no higher.
 const MOST_OVER_CAUTIOUS = 1.25;
-
-/** The share of a one-rep max that can be lifted this many times: Epley's formula, turned round. */
-export const shareForReps = (reps) => 1 / (1 + reps / 30);
 
 // A long set says at least as much as the longest that the formula can read.
 const maxOf = ({ loadKg, reps }) => estimateOneRepMax({ loadKg, reps: Math.min(reps, MOST_REPS) });

@@ -1,6 +1,6 @@
 // What the plan rules need to know about one session.
 import sumBy from 'lodash/sumBy.js';
-import { isErg } from '../../data/workLines.js';
+import { isErg } from '../../data/race.js';
 import { completeEffort } from '../items/items.js';
 import { setsOf } from '../items/sets.js';
 import { PACE_ZONES } from './paces.js';
@@ -26,6 +26,14 @@ const stationToRunChanges = (sets, athlete) =>
       stationOf(exerciseOf(sets[index - 1], athlete.library)) &&
       setRunMetres(set, athlete) >= COMPROMISED.leastRunM,
   ).length;
+
+export const hasWallBallsAfterRun = (sets, library) =>
+  sets.some(
+    (set, index) =>
+      index > 0 &&
+      stationOf(exerciseOf(set, library)) === 'wallBall' &&
+      isRun(sets[index - 1], library),
+  );
 
 export const isHeavyLegs = (item, library) => exerciseOf(item, library).heavyLegs && !item.easy;
 

@@ -9,16 +9,14 @@ import {
   PURPOSES,
   SESSION_TYPES,
 } from '../../data/vocabulary.js';
-import { daysBetween } from '../../utils/days.js';
+import { METRIC_UNITS } from '../../utils/units.js';
 import { upTo } from '../../utils/upTo.js';
 import { amount, day, flag, id, name, oneOf, orNull, whole } from '../records/fields.js';
 import { PlanPrefs } from '../records/planPrefs.js';
-import { Profile } from '../records/profileSchemas.js';
-import { LIMITS } from '../records/limits.js';
+import { Units } from '../records/profileSchemas.js';
+import { LIMITS, fitsOneBlock } from '../records/limits.js';
 import { SLOT_FEATURES, SLOT_KINDS } from './kinds.js';
 import { PACE_ZONES } from './paces.js';
-
-const METRIC_UNITS = { weightUnit: 'kg', distanceUnit: 'km' };
 
 const MOST_LIFTS = 500;
 
@@ -40,7 +38,7 @@ export const Athlete = v.object({
   division: oneOf(DIVISIONS),
   level: v.nullish(oneOf(LEVELS), 'first'),
   newLifter: orNull(v.boolean()),
-  units: v.optional(v.pick(Profile, ['weightUnit', 'distanceUnit']), METRIC_UNITS),
+  units: v.optional(Units, METRIC_UNITS),
   paces: orNull(Paces),
   oneRepMaxKg: perLift(positive),
   // How a Doubles pair takes turns at each station.
@@ -69,8 +67,7 @@ export const OutlineOptions = v.pipe(
     daysMissed: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0)), 0),
   }),
   v.check(
-    ({ startDate, endDate }) =>
-      startDate <= endDate && daysBetween(startDate, endDate) < LIMITS.blockDays,
+    ({ startDate, endDate }) => startDate <= endDate && fitsOneBlock(startDate, endDate),
     'A block is 1 day to 26 weeks long',
   ),
 );

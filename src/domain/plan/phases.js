@@ -1,5 +1,6 @@
 // Rule 2: the phase of each day of a block. Days are counted from 0 at the block's start.
 import { daysBetween } from '../../utils/days.js';
+import { within } from '../../utils/numbers.js';
 import { leadDaysOf, weekOfDay } from '../calendar/weeks.js';
 import {
   PHASED_FROM_DAYS,
@@ -8,7 +9,6 @@ import {
   RECOVERY_DAYS,
   SPECIFIC_DAYS,
   TAPER_DAYS,
-  within,
 } from './thresholds.js';
 
 const FULL_SPECIFIC_DAYS = 21;

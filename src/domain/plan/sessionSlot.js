@@ -1,5 +1,4 @@
 // The slot that an existing session fills, for writing it again.
-import find from 'lodash/find.js';
 import intersection from 'lodash/intersection.js';
 import isMatch from 'lodash/isMatch.js';
 import maxBy from 'lodash/maxBy.js';
@@ -8,9 +7,15 @@ import pick from 'lodash/pick.js';
 import sum from 'lodash/sum.js';
 import union from 'lodash/union.js';
 import * as v from 'valibot';
-import { DIVISIONS, RUN_COUNT, RUN_DISTANCE_M } from '../../data/race.js';
+import {
+  DIVISIONS,
+  RUN_COUNT,
+  RUN_DISTANCE_M,
+  amountFieldOf,
+  raceAmountOf,
+} from '../../data/race.js';
 import { daysBetween } from '../../utils/days.js';
-import { roundTo, toStep } from '../../utils/numbers.js';
+import { roundTo, toSomeSteps, toStep } from '../../utils/numbers.js';
 import { setsOf } from '../items/sets.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { LIMITS } from '../records/limits.js';
@@ -23,7 +28,7 @@ import { runThatFits } from './outline/shareOut.js';
 import { OutlineOptions } from './outlineSchemas.js';
 import { blockCalendar } from './phases.js';
 import { stationChoices } from './substitutes.js';
-import { raceAmountOf, weakestStations } from './thresholds.js';
+import { weakestStations } from './thresholds.js';
 import { exerciseOf } from './volume.js';
 
 const UNTIMED_SESSION_MINUTES = 45;
@@ -56,7 +61,7 @@ function stationsOfSession(kind, { work, options }) {
 
 function doseOf(code, { sets, kind, outlined, options }) {
   const own = sets.filter(({ exerciseId }) => exerciseId === code);
-  const amounts = own.flatMap((set) => (code === 'wallBall' ? set.reps : set.distanceM) ?? []);
+  const amounts = own.flatMap((set) => set[amountFieldOf(code)] ?? []);
   const [count, share] = USUAL_DOSES[kind] ?? USUAL_DOSE;
   const setSize = raceAmountOf(code) * share;
   const usual = outlined?.doses[code] ?? { total: count * setSize, setSize };
@@ -130,7 +135,8 @@ export function slotOfSession(session, { library = BUILT_IN_LIBRARY, ...input })
   };
   // A strength session with nothing in it yet is heavy only where the outline would lift heavy.
   if (kind === 'strength' && session.items.length === 0) {
-    draft.strength = find(slots, { date: session.date })?.strength === 'heavy' ? 'heavy' : 'light';
+    draft.strength =
+      slots.find(({ date }) => date === session.date)?.strength === 'heavy' ? 'heavy' : 'light';
     draft.lifts = openingLifts(draft, options);
   }
   const slot = slotOf(draft, options);
@@ -141,7 +147,7 @@ export function slotOfSession(session, { library = BUILT_IN_LIBRARY, ...input })
 // Fewer sets keep a session's character better than smaller ones do.
 function resizedDose({ total, setSize, ...dose }, factor) {
   if (total >= 2 * setSize) {
-    return { ...dose, setSize, total: Math.max(setSize, toStep(total * factor, setSize)) };
+    return { ...dose, setSize, total: toSomeSteps(total * factor, setSize) };
   }
   const piece = Math.min(total, Math.max(5, toStep(total * factor, total > 200 ? 50 : 5)));
   return { ...dose, total: piece, setSize: Math.min(setSize, piece) };

@@ -1,12 +1,12 @@
 // Rules 18 to 23 for one written session: how it falls short of what its slot asks for.
 import sumBy from 'lodash/sumBy.js';
-import { STATIONS } from '../../data/race.js';
+import { STATIONS, amountFieldOf } from '../../data/race.js';
 import { formatPace } from '../../utils/units.js';
 import { completeEffort } from '../items/items.js';
 import { setsOf } from '../items/sets.js';
 import { metricInSentence } from '../race/standards.js';
-import { stationOf } from './substitutes.js';
-import { exerciseOf, isRun } from './volume.js';
+import { hasWallBallsAfterRun } from './measure.js';
+import { isRun } from './volume.js';
 
 // Room for a writer who prefers other round numbers.
 const DOSE_SHARE = { least: 0.85, most: 1.3 };
@@ -14,7 +14,7 @@ const LOAD_SLACK = 0.05;
 const PACE_SLACK_SEC = 3;
 
 const unitOf = (code) => (STATIONS[code].reps ? 'reps' : 'm');
-const amountOf = (set) => (STATIONS[set.exerciseId].reps ? set.reps : set.distanceM) ?? 0;
+const amountOf = (set) => set[amountFieldOf(set.exerciseId)] ?? 0;
 
 /** The sets that make up a station's dose: not a warm-up for it, nor a substitute, with its other units. */
 export function dosedSets(sets, code) {
@@ -58,11 +58,7 @@ function* raceShortfalls(sets, { slot, library }) {
   if (pace && !sets.some(atRacePace)) {
     yield { rule: 'racePace', message: `No running at race pace, ${formatPace(pace, 'km')}` };
   }
-  const followsRun = (set, index) =>
-    index > 0 &&
-    stationOf(exerciseOf(set, library)) === 'wallBall' &&
-    isRun(sets[index - 1], library);
-  if (features.includes('wallBallsAfterRun') && !sets.some(followsRun)) {
+  if (features.includes('wallBallsAfterRun') && !hasWallBallsAfterRun(sets, library)) {
     yield { rule: 'raceLike', message: 'No wall balls straight after a run' };
   }
 }

@@ -1,7 +1,7 @@
 // The numbers of the plan rules, shared by the outline, the item check and Plan check.
 import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
-import { STATIONS, STATION_CODES } from '../../data/race.js';
+import { STATION_CODES, isSled, raceAmountOf } from '../../data/race.js';
 import { RACE_LOAD_SHARE } from '../race/standards.js';
 import { paceOf } from './paces.js';
 
@@ -68,7 +68,6 @@ export const QUIET_DAYS = 2;
 
 // Rule 14
 export const RACE_LOAD = { share: RACE_LOAD_SHARE, sessions: 2, fromWeeks: 4 };
-export const isSled = (code) => code === 'sledPush' || code === 'sledPull';
 export const loadShareOf = (code) => ({ least: 0.6, most: isSled(code) ? 1.25 : 1.1 });
 
 // Rule 16
@@ -81,9 +80,6 @@ const STATION_WORK = {
   competitive: { wallBalls: 350, others: 2, wallBallSet: 75 },
 };
 const FULL_DOSE_FROM_SESSIONS = 5;
-
-/** All of a station, in metres, or reps for wall balls. */
-export const raceAmountOf = (code) => STATIONS[code].reps ?? STATIONS[code].distanceM;
 
 const ownAmountOf = (turns) => sumBy(turns, ({ isOwn, amount }) => (isOwn ? amount : 0));
 
@@ -118,8 +114,6 @@ export const ENDURANCE = { fromWeeks: 12, longRunM: 8000, ofRaceTime: 0.8 };
 
 // Rule 24
 export const OTHER_RACE = { easyDaysBefore: 2, easyDaysAfter: 3 };
-
-export const within = (value, { least, most }) => value >= least && value <= most;
 
 export const STARTER_SESSION_MINUTES = 35;
 const UNKNOWN = { weeklyRunM: 15_000, longestRunM: 5000 };

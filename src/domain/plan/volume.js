@@ -1,9 +1,9 @@
 // How long planned work takes, and how hard it is.
 import sumBy from 'lodash/sumBy.js';
+import { raceAmountOf } from '../../data/race.js';
 import { completeEffort, partsOf } from '../items/items.js';
-import { roundsOf, setsOf } from '../items/sets.js';
+import { emomOf, roundsOf, setsOf } from '../items/sets.js';
 import { paceOf } from './paces.js';
-import { raceAmountOf } from './thresholds.js';
 
 // A mid-field athlete's speeds, for work that gives no time of its own.
 const SEC_PER_M = new Map([
@@ -18,6 +18,7 @@ const SEC_PER_M = new Map([
   ['airBike', 0.13],
   ['walk', 0.7],
 ]);
+// A calorie on a machine takes about as long.
 const SEC_PER_REP = 3.5;
 // Between sets that name no rest.
 const USUAL_REST_SEC = 90;
@@ -40,9 +41,9 @@ export const liftSeconds = ({ sets, reps, restSec }) => sets * (reps * SEC_PER_R
 export function setSeconds(item, { library, paces, stationSec }) {
   const { durationSec, distanceM } = completeEffort(item);
   if (durationSec) return durationSec;
-  const wholeSec = stationSec?.[item.exerciseId];
-  if (wholeSec) return (wholeSec * (distanceM ?? item.reps)) / raceAmountOf(item.exerciseId);
-  if (!distanceM) return (item.reps ?? 0) * SEC_PER_REP;
+  const [wholeSec, amount] = [stationSec?.[item.exerciseId], distanceM ?? item.reps];
+  if (wholeSec && amount) return (wholeSec * amount) / raceAmountOf(item.exerciseId);
+  if (!distanceM) return (item.reps ?? item.calories ?? 0) * SEC_PER_REP;
   if (isRun(item, library)) return (distanceM * paceOf(paces, 'easy')) / 1000;
   const { id, standsInFor } = exerciseOf(item, library);
   return distanceM * (SEC_PER_M.get(id) ?? SEC_PER_M.get(standsInFor) ?? 1);
@@ -52,7 +53,7 @@ function partSeconds({ group, items }, athlete) {
   const rounds = roundsOf(group);
   if (group?.result?.durationSec) return group.result.durationSec;
   if (group?.kind === 'amrap' && group.capSec) return group.capSec;
-  if (group?.intervalSec) return rounds * group.intervalSec * (group.intervalsPerRound ?? 1);
+  if (group?.kind === 'emom') return emomOf(group).totalSec;
   const sets = setsOf({ items, groups: group && [group] });
   const seconds = sumBy(sets, (set) => setSeconds(set, athlete) + (set.restSec ?? 0));
   return Math.min(
@@ -87,6 +88,18 @@ export function sessionMinutes(session, library) {
   );
   return Math.round((totalSec ?? elapsedSeconds({ ...session, items }, { library })) / 60);
 }
+
+/** The {minutes, runM} of some sessions or logs. `athlete` is {library, paces}. */
+export const totalsOf = (sessions, athlete) => ({
+  minutes: sumBy(sessions, (session) => sessionMinutes(session, athlete.library)),
+  runM: sumBy(sessions, (session) => runMetres(session, athlete)),
+});
+
+/** The same for slots or sessions that have been measured already. */
+export const sumTotals = (measured) => ({
+  minutes: sumBy(measured, 'minutes'),
+  runM: sumBy(measured, 'runM'),
+});
 
 export const isHard = ({ intensity, purpose }) =>
   intensity === 'hard' || purpose === 'test' || purpose === 'simulation';

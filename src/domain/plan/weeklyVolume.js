@@ -2,9 +2,8 @@
 import dropWhile from 'lodash/dropWhile.js';
 import groupBy from 'lodash/groupBy.js';
 import range from 'lodash/range.js';
-import sumBy from 'lodash/sumBy.js';
 import { addDays, mondayOf } from '../../utils/days.js';
-import { runMetres, sessionMinutes } from './volume.js';
+import { totalsOf } from './volume.js';
 
 const WEEKS = 8;
 
@@ -12,7 +11,7 @@ const WEEKS = 8;
  * [{ monday, planned, done }], each side as { runM, minutes }, for the weeks up to this one. Empty
  * weeks at the start are left out.
  */
-export function weeklyVolume({ sessions, logs, today, library, paces }) {
+export function weeklyVolume({ sessions, logs, today, ...athlete }) {
   const mondays = range(1 - WEEKS, 1).map((week) => addDays(mondayOf(today), 7 * week));
   const [planned, done] = [sessions, logs].map((records) =>
     groupBy(
@@ -20,13 +19,9 @@ export function weeklyVolume({ sessions, logs, today, library, paces }) {
       ({ date }) => mondayOf(date),
     ),
   );
-  const volumeOf = (records) => ({
-    runM: sumBy(records, (record) => runMetres(record, { library, paces })),
-    minutes: sumBy(records, (record) => sessionMinutes(record, library)),
-  });
   return dropWhile(mondays, (monday) => !planned[monday] && !done[monday]).map((monday) => ({
     monday,
-    planned: volumeOf(planned[monday]),
-    done: volumeOf(done[monday]),
+    planned: totalsOf(planned[monday], athlete),
+    done: totalsOf(done[monday], athlete),
   }));
 }

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { DIVISIONS } from '../../data/race.js';
 import { line } from '../../data/workLines.js';
-import { downToStep, toStep } from '../../utils/numbers.js';
+import { downToStep, toSomeSteps } from '../../utils/numbers.js';
 import { runThatFits } from '../plan/outline/shareOut.js';
 import { paceOf } from '../plan/paces.js';
 import { choicesOn, isAllowed } from '../plan/substitutes.js';
@@ -18,10 +18,11 @@ const MACHINE_SHARE = { alone: 0.95, besideGymWork: 0.6 };
 // Down, so as to stay inside the slot, but for a distance as near to 5 miles as 8 km.
 const roundMiles = (miles) => downToStep(miles + 0.03, 0.1);
 
+export const machineSeconds = (seconds) => toSomeSteps(seconds, seconds < 240 ? 30 : 60);
+
 function onMachine({ exerciseId, distanceM, effort, note, ...values }, { machine, paces }) {
   const seconds = (distanceM * paceOf(paces, effort === 'easy' ? 'easy' : 'threshold')) / 1000;
-  const durationSec = Math.max(30, toStep(seconds, seconds < 240 ? 30 : 60));
-  return line(machine, { ...values, durationSec }, feelOf(effort));
+  return line(machine, { ...values, durationSec: machineSeconds(seconds) }, feelOf(effort));
 }
 
 function machineMetres(slot, athlete) {

@@ -1,12 +1,12 @@
 // Puts a warm-up and a cool-down round a session's main work, out of the running and time it leaves.
 import clamp from 'lodash/clamp.js';
+import { isErg } from '../../data/race.js';
 import {
   GYM_COOL_DOWN,
   GYM_WARM_UP,
   RUN_COOL_DOWN,
   RUN_WARM_UP,
   easyFor,
-  isErg,
 } from '../../data/workLines.js';
 import { downToStep, toStep } from '../../utils/numbers.js';
 import { workingMinutesOf } from '../plan/outline/shareOut.js';

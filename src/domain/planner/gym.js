@@ -1,8 +1,8 @@
 // Strength and station sessions, with or without an easy run.
 import upperFirst from 'lodash/upperFirst.js';
-import { easyFor, isErg } from '../../data/workLines.js';
+import { isErg, isSled } from '../../data/race.js';
+import { easyFor } from '../../data/workLines.js';
 import { listOf } from '../../utils/words.js';
-import { isSled } from '../plan/thresholds.js';
 import { secondsLeft } from './frame.js';
 import { accessories, finisher, mainLifts } from './lifting.js';
 import { steadyRun } from './running.js';

@@ -4,17 +4,10 @@ import clamp from 'lodash/clamp.js';
 import maxBy from 'lodash/maxBy.js';
 import range from 'lodash/range.js';
 import without from 'lodash/without.js';
-import { RUN_COUNT, RUN_DISTANCE_M } from '../../data/race.js';
-import {
-  DOUBLES_NOTE,
-  KILOMETRE_TRIAL,
-  inRounds,
-  isErg,
-  line,
-  timeTrial,
-} from '../../data/workLines.js';
-import { downToStep, toStep } from '../../utils/numbers.js';
-import { COMPROMISED, raceAmountOf } from '../plan/thresholds.js';
+import { RUN_COUNT, RUN_DISTANCE_M, isErg, raceAmountOf } from '../../data/race.js';
+import { DOUBLES_NOTE, KILOMETRE_TRIAL, inRounds, line, timeTrial } from '../../data/workLines.js';
+import { downToStep, toSomeSteps } from '../../utils/numbers.js';
+import { COMPROMISED } from '../plan/thresholds.js';
 import { secondsLeft } from './frame.js';
 import { accessories } from './lifting.js';
 import { easy, threshold } from './running.js';
@@ -103,7 +96,7 @@ function runsAndStations(codes, { context, restSec, kind, ...sizes }) {
   const run = (note) => line('run', { distanceM, effort }, note);
   const piece = (code) => {
     const { total, setSize } = slot.doses[code];
-    const amount = countOf(code) === rounds ? setSize : Math.max(5, toStep(total / rounds, 5));
+    const amount = countOf(code) === rounds ? setSize : toSomeSteps(total / rounds, 5);
     return (takesTurns(context) ? inTurns : stationLine)(code, { amount, effort }, context);
   };
   const round = legsOf(codes, legCount).flatMap((leg) => [run(), ...leg.map(piece)]);
@@ -157,7 +150,7 @@ function rehearsed(code, context) {
   const seconds = (stationSec[code] * amount) / raceAmountOf(code);
   return {
     ...piece,
-    ...(seconds && { durationSec: Math.max(5, toStep(seconds, 5)) }),
+    ...(seconds && { durationSec: toSomeSteps(seconds, 5) }),
     note: code === 'wallBall' ? 'Break them into sets that you have done in training.' : '',
   };
 }

@@ -2,15 +2,14 @@
 import omit from 'lodash/omit.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
-import { toStep } from '../../utils/numbers.js';
-import { partnerSecondsFor, raceAmountOf } from '../plan/thresholds.js';
+import { raceAmountOf } from '../../data/race.js';
+import { toSomeSteps } from '../../utils/numbers.js';
+import { partnerSecondsFor } from '../plan/thresholds.js';
 import { ownTurns, partOfTurns } from '../race/turns.js';
 import { stationLine } from './stationLines.js';
 
 export const OWN_SHARE_NOTE =
   'The stations are your own turns, and each rest is your partner’s. Together, swap as you will on the day.';
-
-const toFives = (sec) => Math.max(5, toStep(sec, 5));
 
 /** About `amount` of a station, in turns no longer than the athlete's first in the race. */
 export function inTurns(code, { amount, effort }, context) {
@@ -22,7 +21,7 @@ export function inTurns(code, { amount, effort }, context) {
   return {
     ...stationLine(code, { amount: size, effort }, context),
     ...(sets > 1 && { sets }),
-    restSec: toFives(restSec),
+    restSec: toSomeSteps(restSec, 5),
   };
 }
 
@@ -31,7 +30,7 @@ export function ownShare(code, context) {
   const share = context.slot.doses[code].total / raceAmountOf(code);
   const turns = partOfTurns(code, { turns: context.turns[code], share }).map((turn) => ({
     ...turn,
-    sec: toFives(turn.sec),
+    sec: toSomeSteps(turn.sec, 5),
   }));
   const { waitSec, figures } = ownTurns(code, turns);
   if (!figures) return { waitSec, lines: [] };

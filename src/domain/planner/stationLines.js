@@ -1,12 +1,12 @@
 // One piece of station work, on the station or on what stands in for it.
 import clamp from 'lodash/clamp.js';
+import { isErg, raceAmountOf } from '../../data/race.js';
 import { STATION_SETS } from '../../data/stationSets.js';
-import { isErg, line, ofRaceLoad, station } from '../../data/workLines.js';
+import { line, ofRaceLoad, station } from '../../data/workLines.js';
 import { toStep } from '../../utils/numbers.js';
 import { fieldsOf } from '../library/library.js';
 import { stockedLoadKg } from '../plan/resolve.js';
 import { substitutesFor } from '../plan/substitutes.js';
-import { raceAmountOf } from '../plan/thresholds.js';
 import { stationSeconds } from '../plan/volume.js';
 import { metricInSentence } from '../race/standards.js';
 

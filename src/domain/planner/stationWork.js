@@ -3,9 +3,9 @@ import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import minBy from 'lodash/minBy.js';
 import sum from 'lodash/sum.js';
+import { isErg, isSled } from '../../data/race.js';
 import { STATION_SETS } from '../../data/stationSets.js';
-import { inRounds, isErg } from '../../data/workLines.js';
-import { isSled } from '../plan/thresholds.js';
+import { inRounds } from '../../data/workLines.js';
 import { stationLine, stationsOf } from './stationLines.js';
 
 // An EMOM has to leave some of each interval to breathe in.

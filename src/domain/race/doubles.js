@@ -7,10 +7,9 @@ import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { STATIONS } from '../../data/race.js';
+import { isErg, raceAmountOf } from '../../data/race.js';
 import { toStep } from '../../utils/numbers.js';
 import { LIMITS } from '../records/limits.js';
-import { isErg } from './estimates.js';
 import { MIDFIELD_SPLITS } from './projection.js';
 
 // Time grows as share^growth. `relief` is how much of being slow alone is resting, which a
@@ -29,11 +28,8 @@ const TURN_GROWTH = { erg: 0.06, others: 0.1 };
 // Both have to run on afterwards, so neither is offered more than this.
 const MOST_SUGGESTED = 0.75;
 
-/** The metres or reps of a whole station, and the `step` that it divides by. */
-export const unitsOf = (code) => ({
-  whole: STATIONS[code].reps ?? STATIONS[code].distanceM,
-  step: SHARING[code].step,
-});
+/** The metres or reps that a station is shared out in. */
+export const stepOf = (code) => SHARING[code].step;
 
 const SINGLES = {
   doublesWomen: 'openWomen',
@@ -48,7 +44,7 @@ export const singlesOf = (division) => SINGLES[division] ?? division;
 
 /** The nearest share in which every turn is at least one whole step. */
 export function fitShare(code, share) {
-  const { whole, step } = unitsOf(code);
+  const [whole, step] = [raceAmountOf(code), stepOf(code)];
   const own = clamp(toStep(share.own, step), 0, whole);
   const lesserSteps = Math.min(own, whole - own) / step;
   const most = Math.min(LIMITS.swaps, 2 * lesserSteps - Number(2 * own === whole));
@@ -57,7 +53,7 @@ export function fitShare(code, share) {
 
 /** Each one's { isOwn, amount, turns, sec }. Whoever does more starts, and comes first. */
 export function sidesOf(code, { own, swaps, ownSec, partnerSec }) {
-  const { whole } = unitsOf(code);
+  const whole = raceAmountOf(code);
   const { growth, relief } = SHARING[code];
   const sides = [
     { isOwn: true, amount: own, soloSec: ownSec },
@@ -83,15 +79,15 @@ function fastestOf(code, { amounts, solo }) {
   const shares = amounts.flatMap((own) =>
     range(fitShare(code, { own, swaps: LIMITS.swaps }).swaps).map((at) => ({ own, swaps: at + 1 })),
   );
-  const tidy = shares.filter(({ own, swaps }) => swaps % 2 || 2 * own !== unitsOf(code).whole);
+  const tidy = shares.filter(({ own, swaps }) => swaps % 2 || 2 * own !== raceAmountOf(code));
   return minBy(tidy, (share) => teamSec(code, { ...solo, ...share }));
 }
 
 export const halfEach = (code, solo) =>
-  fastestOf(code, { amounts: [unitsOf(code).whole / 2], solo });
+  fastestOf(code, { amounts: [raceAmountOf(code) / 2], solo });
 
 export function suggestShare(code, solo) {
-  const { whole, step } = unitsOf(code);
+  const [whole, step] = [raceAmountOf(code), stepOf(code)];
   const larger = (own) => Math.max(own, whole - own);
   const amounts = range(step, whole, step).filter((own) => larger(own) <= whole * MOST_SUGGESTED);
   return fastestOf(code, { amounts: sortBy(amounts, larger), solo });

@@ -1,24 +1,23 @@
 // What a time over another distance says about the race's own. All are coaches' rules of thumb.
-import { METRICS, RUN_DISTANCE_M } from '../../data/race.js';
+import { RUN_DISTANCE_M, isErg, raceAmountOf } from '../../data/race.js';
+import { within } from '../../utils/numbers.js';
 import { raceDayEquivalent } from './standards.js';
 
 export const FIVE_K_OVER_FRESH_KM = 1.12;
 
-const RUN_RANGE_M = { min: 1500, max: 21_200 };
-const ERG_RANGE_M = { min: 500, max: 5000 };
+const RUN_RANGE_M = { least: 1500, most: 21_200 };
+const ERG_RANGE_M = { least: 500, most: 5000 };
 const RIEGEL_EXPONENT = 1.06;
 const ERG_SEC_PER_KM_PER_DOUBLING = 10;
 const STATION_EXPONENT = 1.1;
 const LEAST_STATION_SHARE = 0.5;
 
-export const isErg = (metric) => metric === 'row' || metric === 'skiErg';
-
-const within = (amount, { min, max }) => amount >= min && amount <= max;
+export { isErg };
 
 export const isRunToJudgeBy = (metres) => metres === RUN_DISTANCE_M || within(metres, RUN_RANGE_M);
 
 function scale(metric, { sec, amount }) {
-  const share = amount / (METRICS[metric].reps ?? METRICS[metric].distanceM);
+  const share = amount / raceAmountOf(metric);
   if (share === 1) return sec;
   if (metric === 'run1k') {
     const fiveKSec = sec * (5000 / amount) ** RIEGEL_EXPONENT;

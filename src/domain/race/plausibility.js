@@ -1,9 +1,8 @@
 // Whether a time can be right, and what was probably meant when it cannot.
 import minBy from 'lodash/minBy.js';
-import { DIVISIONS, RUN_COUNT } from '../../data/race.js';
+import { DIVISIONS, RUN_COUNT, isErg } from '../../data/race.js';
 import { formatDuration, readDuration } from '../../utils/durations.js';
 import { fittedRange, typicalSplits } from './curves.js';
-import { isErg } from './estimates.js';
 import { metricInSentence, RACE_DAY_FACTOR } from './standards.js';
 
 // Seconds, from a little under the best ever done to well past the slowest finishers.

@@ -1,17 +1,16 @@
 // A shared station as its turns, each { isOwn, amount, sec }, in whole lengths and reps.
-import filter from 'lodash/filter.js';
 import isEqual from 'lodash/isEqual.js';
 import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
-import { STATIONS } from '../../data/race.js';
+import { amountFieldOf, raceAmountOf } from '../../data/race.js';
 import { shareEvenly, upToStep } from '../../utils/numbers.js';
-import { sidesOf, unitsOf } from './doubles.js';
+import { sidesOf, stepOf } from './doubles.js';
 
 const wholeSec = (sec) => Math.max(1, Math.round(sec));
 
 /** The turns in order, when the station takes the pair `shared.sec`, swaps included. */
 export function turnsOf(code, shared) {
-  const { step } = unitsOf(code);
+  const step = stepOf(code);
   const sides = sidesOf(code, shared);
   const scale = shared.sec / sumBy(sides, 'sec');
   return times(shared.swaps + 1, (index) => {
@@ -23,10 +22,16 @@ export function turnsOf(code, shared) {
 
 /** The opening turns that make up this `share` of the station, divided as in the race. */
 export function partOfTurns(code, { turns, share }) {
-  const { whole, step } = unitsOf(code);
+  const [whole, step] = [raceAmountOf(code), stepOf(code)];
   const own = Math.min(
     whole * share,
-    upToStep(sumBy(filter(turns, 'isOwn'), 'amount') * share, step),
+    upToStep(
+      sumBy(
+        turns.filter(({ isOwn }) => isOwn),
+        'amount',
+      ) * share,
+      step,
+    ),
   );
   const left = { true: own, false: whole * share - own };
   return turns.flatMap(({ isOwn, amount, sec }) => {
@@ -41,7 +46,7 @@ export function partOfTurns(code, { turns, share }) {
  * none. `waitSec` is the partner's opening turn, or null.
  */
 export function ownTurns(code, turns) {
-  const field = STATIONS[code].reps ? 'reps' : 'distanceM';
+  const field = amountFieldOf(code);
   const each = turns.flatMap(({ isOwn, amount, sec }, index) =>
     isOwn ? { [field]: amount, durationSec: sec, restSec: turns[index + 1]?.sec ?? null } : [],
   );

@@ -3,11 +3,12 @@ import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
 import sum from 'lodash/sum.js';
 import { METRICS } from '../../data/race.js';
-import { formatDuration, readDuration } from '../../utils/durations.js';
+import { durationText, readDuration } from '../../utils/durations.js';
 import { halfEach, singlesOf, teamSec } from '../race/doubles.js';
 import { checkForm } from '../records/fields.js';
 import { Partner } from '../records/profileSchemas.js';
 import { FIVE_K_M } from '../scoreboard/pair.js';
+import { describeChange } from '../scoreboard/wording.js';
 import { judgeOver, judgeTimeText } from '../targets/setupChecks.js';
 
 /** The label of each time that can be given. */
@@ -22,7 +23,7 @@ export function partnerFormFrom(partner) {
   return {
     name: partner?.name ?? '',
     kind: partner?.kind ?? 'fresh',
-    times: mapValues(PARTNER_TIMES, (_, key) => (seconds[key] ? formatDuration(seconds[key]) : '')),
+    times: mapValues(PARTNER_TIMES, (_, key) => durationText(seconds[key])),
     shares: partner?.shares ?? {},
   };
 }
@@ -57,6 +58,5 @@ export function describeSharing({ stations }) {
     ([code, shared]) => teamSec(code, { ...shared, ...halfEach(code, shared) }) - shared.sec,
   );
   const sec = sum(gains);
-  if (sec === 0) return 'As fast as half each';
-  return `${formatDuration(Math.abs(sec))} ${sec > 0 ? 'faster' : 'slower'} than half each`;
+  return sec ? `${describeChange(-sec)} than half each` : 'As fast as half each';
 }

@@ -1,13 +1,11 @@
 // A race plan and a pair's shares in words.
 import meanBy from 'lodash/meanBy.js';
 import uniq from 'lodash/uniq.js';
-import { STATIONS } from '../../data/race.js';
+import { STATIONS, isErg, isSled, raceAmountOf } from '../../data/race.js';
 import { formatDuration, formatSpan } from '../../utils/durations.js';
 import { formatDistance, formatPace } from '../../utils/units.js';
 import { countOf } from '../../utils/words.js';
-import { isSled } from '../plan/thresholds.js';
-import { swappingSec, unitsOf } from '../race/doubles.js';
-import { isErg } from '../race/estimates.js';
+import { stepOf, swappingSec } from '../race/doubles.js';
 import { turnsOf } from '../race/turns.js';
 import { wallBallSets } from './wallBallSets.js';
 
@@ -16,7 +14,7 @@ const MOST_SETS_LISTED = 7;
 
 /** "3 lengths", "250 m" or "15 reps". */
 export function describeAmount(code, amount) {
-  if (isSled(code)) return countOf(amount / unitsOf(code).step, 'length');
+  if (isSled(code)) return countOf(amount / stepOf(code), 'length');
   return STATIONS[code].reps ? countOf(amount, 'rep') : formatDistance(amount, 'm');
 }
 
@@ -32,7 +30,7 @@ export function describeRhythm({ station, stationSec }, { biggestSet, pair }) {
   if (station === 'wallBall' && biggestSet && !pair) return describeSets(wallBallSets(biggestSet));
   const piece = isSled(station)
     ? 'a length'
-    : `per ${describeAmount(station, unitsOf(station).whole / PIECES)}`;
+    : `per ${describeAmount(station, raceAmountOf(station) / PIECES)}`;
   return `${formatSpan(Math.round(workSec / PIECES))} ${piece}`;
 }
 

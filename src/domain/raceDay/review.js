@@ -4,7 +4,7 @@ import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { addDays, toDay } from '../../utils/days.js';
-import { LEGS } from '../logs/raceForm.js';
+import { SPLITS } from '../logs/raceForm.js';
 import { SEGMENTS, SPLIT_METRICS, timesInRace, typicalSplits } from '../race/curves.js';
 import { MIN_TRANSITIONS_SEC } from '../race/splits.js';
 import { comparesAcross } from '../race/standards.js';
@@ -109,7 +109,7 @@ export function reviewOf(log, athlete) {
 const COMPARED = [
   { metric: 'raceTotal', label: 'Finish', read: ({ totalSec }) => totalSec },
   { metric: 'run1k', label: 'Mean run', read: ({ splits }) => Math.round(splits.run1k) },
-  ...LEGS.flat().map(({ metric, label, raceRun }) => ({
+  ...SPLITS.map(({ metric, label, raceRun }) => ({
     metric,
     label,
     read: ({ runsSec, splits }) => (raceRun ? runsSec[raceRun - 1] : splits[metric]),

@@ -1,7 +1,7 @@
 // How to break up the race's wall balls.
 import max from 'lodash/max.js';
 import { DIVISIONS, STATIONS } from '../../data/race.js';
-import { toStep } from '../../utils/numbers.js';
+import { toSomeSteps } from '../../utils/numbers.js';
 import { setsOf } from '../items/sets.js';
 import { RACE_LOAD_SHARE } from '../race/standards.js';
 
@@ -25,7 +25,7 @@ export function biggestWallBallSet(logs, division) {
 
 /** Sets that add up to the race's reps. */
 export function wallBallSets(biggest) {
-  const sizeAt = (share) => Math.max(STEP, toStep(biggest * share, STEP));
+  const sizeAt = (share) => toSomeSteps(biggest * share, STEP);
   const sets = [sizeAt(SHARES.opening)];
   for (let left = RACE_REPS - sets[0]; left > 0; left -= sets.at(-1)) {
     sets.push(Math.min(left, sizeAt(SHARES.later)));

@@ -5,7 +5,9 @@ import { isDay } from '../../utils/days.js';
 import { formatNumber } from '../../utils/numbers.js';
 import { LIMITS } from './limits.js';
 
-const atMost = (max) => v.maxLength(max, `Keep this to ${formatNumber(max)} characters`);
+export const tooLongFor = (max) => `Keep this to ${formatNumber(max)} characters`;
+
+const atMost = (max) => v.maxLength(max, tooLongFor(max));
 
 /** Safe in a Firestore path and in a device key. */
 export const id = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w-]*$/), v.maxLength(LIMITS.id));

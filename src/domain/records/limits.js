@@ -1,4 +1,5 @@
 // Every limit on what can be stored. firestore.rules repeats the ones it can check.
+import { daysBetween } from '../../utils/days.js';
 
 export const LIMITS = {
   id: 200,
@@ -31,3 +32,5 @@ export const LIMITS = {
   sleepHours: 24,
   swaps: 19,
 };
+
+export const fitsOneBlock = (first, last) => daysBetween(first, last) < LIMITS.blockDays;

@@ -50,6 +50,8 @@ export const Profile = v.object({
   createdAt: moment,
 });
 
+export const Units = v.pick(Profile, ['weightUnit', 'distanceUnit']);
+
 const division = oneOf(DIVISIONS);
 const onePerDivision = (fields) =>
   v.optional(upTo(Object.keys(DIVISIONS).length, v.object({ division, ...fields })), () => []);

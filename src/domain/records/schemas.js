@@ -10,11 +10,10 @@ import {
   PURPOSES,
   SESSION_TYPES,
 } from '../../data/vocabulary.js';
-import { daysBetween } from '../../utils/days.js';
 import { upTo } from '../../utils/upTo.js';
 import { day, flag, id, moment, name, oneOf, orNull, seconds, text, whole } from './fields.js';
 import { Generation } from './generationSchemas.js';
-import { LIMITS } from './limits.js';
+import { LIMITS, fitsOneBlock } from './limits.js';
 import { Report, actionOn } from './actionSchemas.js';
 import { Profile, Target } from './profileSchemas.js';
 import { Answers, MadeFor } from './suggestionSchemas.js';
@@ -61,7 +60,7 @@ export const Block = v.pipe(
     'The end date must be on or after the start date',
   ),
   blockDatesRule(
-    ({ startDate, endDate }) => daysBetween(startDate, endDate) < LIMITS.blockDays,
+    ({ startDate, endDate }) => fitsOneBlock(startDate, endDate),
     'A block can be at most 26 weeks long',
   ),
 );

@@ -7,8 +7,8 @@ import { formatDay } from '../../utils/days.js';
 import { formatHours, formatMinutes } from '../../utils/durations.js';
 import { formatDistance, formatLoad, formatPace } from '../../utils/units.js';
 import { describeGroup, describeItem, itemName, mainWork, paceUnitOf } from '../items/describe.js';
-import { isHard, isRun, sessionMinutes } from '../plan/volume.js';
-import { plannedBetween, totalsOf } from './training.js';
+import { isHard, isRun, sessionMinutes, totalsOf } from '../plan/volume.js';
+import { plannedBetween } from './training.js';
 
 const MOST_FIGURES = 3;
 const MOST_LINES = 2;

@@ -2,7 +2,6 @@
 // check's fixes and the coach's cards all come through here, so they protect the same sessions.
 import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
-import remove from 'lodash/remove.js';
 import sortBy from 'lodash/sortBy.js';
 import * as v from 'valibot';
 import { toDate } from '../../utils/days.js';
@@ -41,14 +40,14 @@ function obstacleTo(id, training) {
 const contentOf = (session) => v.parse(PlannedSession, session);
 
 function editsOf({ revised = [], removed = [] }, { plannedSessions }) {
-  const gone = [...removed];
+  let gone = removed;
   const edits = revised.flatMap((session) => {
     const before = plannedSessions.get(session.id);
     if (isEqual(before, session)) return [];
     const after = contentOf(session);
     if (before) return isEqual(contentOf(before), after) ? [] : { before, after };
     const replaced = gone.find(({ date }) => date === after.date) ?? null;
-    remove(gone, (one) => one === replaced);
+    gone = gone.filter((one) => one !== replaced);
     return { before: replaced, after };
   });
   return sortBy(

@@ -1,13 +1,12 @@
 // Everything that a suggestion or a change of plan is worked out from.
-import sumBy from 'lodash/sumBy.js';
 import { daysBetween } from '../../utils/days.js';
+import { within } from '../../utils/numbers.js';
 import { inDateOrder } from '../blocks/schedule.js';
 import { reasonToKeep } from '../generation/openings.js';
 import { libraryOf } from '../library/library.js';
 import { newestFirst } from '../logs/logs.js';
 import { athleteFacts } from '../plan/athlete.js';
-import { RECOVERY_DAYS, TAPER_DAYS, within } from '../plan/thresholds.js';
-import { runMetres, sessionMinutes } from '../plan/volume.js';
+import { RECOVERY_DAYS, TAPER_DAYS } from '../plan/thresholds.js';
 import { PROFILE_ID } from '../records/profileSchemas.js';
 import { buildScoreboard } from '../scoreboard/scoreboard.js';
 
@@ -46,6 +45,10 @@ export const plannedBetween = (sessions, { from, to = '9' }) =>
     ({ date, skipped, purpose }) => date >= from && date <= to && !skipped && purpose !== 'race',
   );
 
+/** Those of them that the revision in hand may change. */
+export const openBetween = (days, training) =>
+  plannedBetween(training.sessions, days).filter(training.mayChange);
+
 export const stillToDo = (training) =>
   plannedBetween(training.sessions, { from: training.today }).filter(
     (session) => !whyKept(session, training),
@@ -63,11 +66,6 @@ export const isAroundRace = (session, training) =>
 export const sparingTheTaper = (training) => ({
   ...training,
   mayChange: (session) => training.mayChange(session) && !isAroundRace(session, training),
-});
-
-export const totalsOf = (sessions, training) => ({
-  minutes: sumBy(sessions, (session) => sessionMinutes(session, training.library)),
-  runM: sumBy(sessions, (session) => runMetres(session, training)),
 });
 
 /** The sessions once those `revised` have been changed or added, and those `removed` have gone. */

@@ -6,7 +6,7 @@ import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import { METRICS, RUN_DISTANCE_M } from '../../data/race.js';
 import { daysBetween } from '../../utils/days.js';
-import { formatDuration, readDuration } from '../../utils/durations.js';
+import { durationText, readDuration } from '../../utils/durations.js';
 import { readNumber } from '../../utils/numbers.js';
 import { fromMetres, toMetres } from '../../utils/units.js';
 import { estimateSec } from '../race/estimates.js';
@@ -29,8 +29,6 @@ export const RACE_AGES = {
 
 export const raceAgeOf = (day, today) =>
   day && findKey(RACE_AGES, ({ within }) => daysBetween(day, today) <= within);
-
-const textOf = (sec) => (sec ? formatDuration(sec) : '');
 
 function runFields(distanceM, unit) {
   return distanceM in RUN_DISTANCES
@@ -63,7 +61,9 @@ export function setupFormOf({ profile, targets }) {
   const { division = null, distanceUnit = 'km' } = profile;
   const stored = mapValues(METRICS, (_, metric) => targets.get(metric));
   const { baselines, recent } = storedTimes(targets, division);
-  const goals = mapValues(stored, (target) => textOf(target?.targetTyped && target.targetSec));
+  const goals = mapValues(stored, (target) =>
+    durationText(target?.targetTyped && target.targetSec),
+  );
   return {
     displayName: profile.displayName ?? '',
     weightUnit: profile.weightUnit ?? 'kg',
@@ -71,9 +71,9 @@ export function setupFormOf({ profile, targets }) {
     division,
     racesDone: profile.racesDone ?? null,
     lifting: profile.lifting ?? null,
-    times: mapValues(baselines, (time) => textOf(time?.sec)),
+    times: mapValues(baselines, (time) => durationText(time?.sec)),
     kinds: mapValues(pickBy(baselines), 'kind'),
-    recent: mapValues(recent, (time) => textOf(time?.sec)),
+    recent: mapValues(recent, (time) => durationText(time?.sec)),
     ...runFields(recent.run1k?.distanceM ?? RUN_DISTANCE_M, distanceUnit),
     racedOn: baselines.raceTotal?.date ?? null,
     runUntimed: Boolean(division) && !recent.run1k,
@@ -135,7 +135,7 @@ export function choicesOf(form) {
 export function withResult(form, result) {
   const found = pickBy(resultByMetric(result));
   return {
-    times: { ...form.times, ...mapValues(found, textOf) },
+    times: { ...form.times, ...mapValues(found, durationText) },
     kinds: {
       ...mapValues(pickBy(form.times), (_, metric) => baselineKind(form, metric)),
       ...mapValues(found, () => 'raceDay'),

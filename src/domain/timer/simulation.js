@@ -1,8 +1,7 @@
 // Races and simulations in the timer: their 16 legs, and how each compares with its target.
-import sumBy from 'lodash/sumBy.js';
-import { STATION_CODES } from '../../data/race.js';
+import sum from 'lodash/sum.js';
 import { assembleWork, completeEffort, isTimedWork, numberItems } from '../items/items.js';
-import { raceEffort } from '../logs/raceForm.js';
+import { SPLITS, raceEffort } from '../logs/raceForm.js';
 import { partOfTurns, turnsOf } from '../race/turns.js';
 import { describeTurns } from '../raceDay/planWording.js';
 import { isRaceLog, isRaceTotal, metricOfExercise } from '../scoreboard/efforts.js';
@@ -23,7 +22,7 @@ function turnsAt(code, { share, pair }) {
 }
 
 const legsAt = (share, { division, pair }) =>
-  STATION_CODES.flatMap((code) => ['run1k', code]).map((metric) => {
+  SPLITS.map(({ metric }) => {
     const { reps, distanceM, ...item } = raceEffort(metric, division);
     const note = pair?.stations[metric] ? turnsAt(metric, { share, pair }) : '';
     return { ...item, note, reps: reps && reps * share, distanceM: distanceM && distanceM * share };
@@ -66,5 +65,5 @@ export function secondsBehind({ laps }, steps) {
     const targetSec = outcome === 'done' && set && isRaceLeg(set) && targetSecOf(set);
     return targetSec ? ms / 1000 - targetSec : [];
   });
-  return gaps.length ? Math.round(sumBy(gaps)) : null;
+  return gaps.length ? Math.round(sum(gaps)) : null;
 }

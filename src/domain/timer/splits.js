@@ -1,7 +1,7 @@
 // The sets that a workout's laps amount to, each with its real time where that can be believed.
 import { isTimedWork } from '../items/items.js';
 import { isTooFast, kindOfTravel } from '../items/possible.js';
-import { METRICS } from '../../data/race.js';
+import { amountFieldOf, raceAmountOf } from '../../data/race.js';
 import { isPossibleTime } from '../race/plausibility.js';
 import { metricOfExercise } from '../scoreboard/efforts.js';
 import { setsAt } from './progress.js';
@@ -23,8 +23,8 @@ export function withSeconds(laps) {
 
 /** A set's amount as a share of the race's own, or NaN. */
 export function shareOfRace(set) {
-  const { reps, distanceM } = METRICS[metricOfExercise(set.exerciseId)] ?? {};
-  return (reps ? set.reps / reps : set.distanceM / distanceM) || NaN;
+  const metric = metricOfExercise(set.exerciseId);
+  return (metric && set[amountFieldOf(metric)] / raceAmountOf(metric)) || NaN;
 }
 
 function isBelievable(set, { sec, exercise }) {

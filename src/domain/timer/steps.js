@@ -9,7 +9,7 @@ import groupBy from 'lodash/groupBy.js';
 import times from 'lodash/times.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { isTimedWork, partsOf } from '../items/items.js';
-import { setsOf } from '../items/sets.js';
+import { emomOf, setsOf } from '../items/sets.js';
 import { LIMITS } from '../records/limits.js';
 import { isRaceLeg } from './simulation.js';
 
@@ -40,9 +40,8 @@ function setBySet({ group, items }, window) {
 }
 
 function onTheMinute(part) {
-  const { rounds, capSec, intervalSec = 60, intervalsPerRound = 1, restAfterSec } = part.group;
-  const count = rounds ?? (Math.ceil(capSec / intervalSec / intervalsPerRound) || 1);
-  const intervals = inRounds(part, count).flatMap((sets) => {
+  const { rounds, intervalSec, intervalsPerRound } = emomOf(part.group);
+  const intervals = inRounds(part, rounds).flatMap((sets) => {
     const turnOf = ({ item }) => Math.min(part.items.indexOf(item), intervalsPerRound - 1);
     const turns = groupBy(sets, turnOf);
     return times(intervalsPerRound, (turn) => turns[turn]);
@@ -51,7 +50,7 @@ function onTheMinute(part) {
     const window = { sec: intervalSec };
     return [sets && work(sets, { window }), { kind: 'rest', window }];
   });
-  return [...steps, rest(restAfterSec)];
+  return [...steps, rest(part.group.restAfterSec)];
 }
 
 function roundByRound(part) {

@@ -1,20 +1,17 @@
 // Edits to the order and the groups of a session's work. Each takes the work and gives the next one.
 import clamp from 'lodash/clamp.js';
+import { runsOf } from '../../utils/runs.js';
 import { rowsOf, setCount, withEnoughRows, withUnitsFixed } from './entries.js';
 import { groupFormFrom, roundsBegun } from './groupForm.js';
 
 const DEFAULT_ROUNDS = 3;
 
 /** Splits entries into runs of { group, items }: one per group, one per lone entry. */
-export function groupItems(entries) {
-  const runs = [];
-  for (const entry of entries) {
-    const last = runs.at(-1);
-    if (entry.group && entry.group.id === last?.group?.id) last.items.push(entry);
-    else runs.push({ group: entry.group ?? null, items: [entry] });
-  }
-  return runs;
-}
+export const groupItems = (entries) =>
+  runsOf(entries, ({ group }, first) => group && group.id === first.group?.id).map((items) => ({
+    group: items[0].group ?? null,
+    items,
+  }));
 
 const mapEntries = (work, map) => ({ ...work, entries: work.entries.map(map) });
 

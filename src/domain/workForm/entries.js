@@ -3,11 +3,11 @@
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
-import { formatNumber } from '../../utils/numbers.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { distanceUnitOf } from '../items/describe.js';
 import { newItem } from '../items/items.js';
 import { figuresOf, foldSets } from '../items/sets.js';
+import { tooLongFor } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
 import { readRange, showRange } from './figures.js';
 import { roundsBegun } from './groupForm.js';
@@ -129,8 +129,7 @@ export const readEntry = weakMemo((entry) => {
   if (count.error) errors.sets = count.error;
   else if (entry.bySet && setCount(entry) > LIMITS.setRows)
     errors.sets = `At most ${LIMITS.setRows} sets can each have a row`;
-  if (note.length > LIMITS.itemNote)
-    errors.note = `Keep this to ${formatNumber(LIMITS.itemNote)} characters`;
+  if (note.length > LIMITS.itemNote) errors.note = tooLongFor(LIMITS.itemNote);
   const item = newItem(
     { id: entry.exerciseId, name: entry.exerciseName },
     { ...figuresFrom(sets, { item: entry.item, count }), easy: entry.easy, note },

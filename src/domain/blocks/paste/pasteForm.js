@@ -9,7 +9,7 @@ import { decodeText } from '../../../utils/tables.js';
 import { readQuickAdd } from '../../parsing/quickAdd.js';
 import { put } from '../../records/changes.js';
 import { checkForm } from '../../records/fields.js';
-import { LIMITS } from '../../records/limits.js';
+import { LIMITS, fitsOneBlock } from '../../records/limits.js';
 import { Block } from '../../records/schemas.js';
 import { addSession } from '../schedule.js';
 import { daySession, withHeading } from './daySession.js';
@@ -82,7 +82,7 @@ function datesOver(days, { start, block, raceDate }) {
   const end = raceDate >= last && raceDate <= addDays(sunday, 1) ? raceDate : sunday;
   const needed = [days[0], last, block.startDate, block.endDate];
   const whole = [...needed, block.startDate ?? start, last <= block.endDate ? last : end];
-  const span = daysBetween(min(whole), max(whole)) < LIMITS.blockDays ? whole : needed;
+  const span = fitsOneBlock(min(whole), max(whole)) ? whole : needed;
   return { startDate: min(span), endDate: max(span) };
 }
 
@@ -108,10 +108,11 @@ export function readPasteForm(form, { plan, block, sessions, readDay, batchId, .
       session: daySession({ ...entry, text }, { reading, library }),
     };
   });
-  const freeFrom = [today, block.startDate, sessions.length && addDays(sessions.at(-1).date, 1)]
-    .filter(Boolean)
-    .sort()
-    .at(-1);
+  const freeFrom = max([
+    today,
+    block.startDate,
+    sessions.at(-1) && addDays(sessions.at(-1).date, 1),
+  ]);
   const { placed, ...placing } = placeEntries(
     { ...plan, entries },
     { choices: form, today, freeFrom, raceDate },

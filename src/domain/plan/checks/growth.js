@@ -17,21 +17,17 @@ import {
   weeklyMinutesLimit,
   weeklyRunLimitM,
 } from '../thresholds.js';
+import { sumTotals } from '../volume.js';
 import { sessionsFrom, percent, trimTo } from './survey.js';
 import { tooFar, tooLong } from './trifles.js';
 
 const distanceIn = (units) => (metres) => formatDistance(metres, units.distanceUnit, 1);
 
-const totalsOf = (sessions) => ({
-  minutes: sumBy(sessions, 'minutes'),
-  runM: sumBy(sessions, 'runM'),
-});
-
 /** The weeks that other blocks still have planned before this one starts, as far back as growth looks. */
 const weeksLeadingIn = ({ around, today }) =>
   range(-GROWTH_WEEKS * 7, 0, 7).map((first) => {
     const sessions = first + 7 > today ? sessionsFrom(around, { first, dayCount: 7 }) : [];
-    return { ...totalsOf(sessions), planned: sessions.length > 1, full: true };
+    return { ...sumTotals(sessions), planned: sessions.length > 1, full: true };
   });
 
 export function* weeklyGrowth(survey) {
@@ -52,7 +48,7 @@ export function* weeklyGrowth(survey) {
         .filter(
           ({ first }) => first < week.firstDay && first + 7 * (GROWTH_WEEKS + 1) > week.firstDay,
         )
-        .map(({ first }) => totalsOf(sessionsFrom(around, { first, dayCount: 7 }))),
+        .map(({ first }) => sumTotals(sessionsFrom(around, { first, dayCount: 7 }))),
     ];
     const before = recent.filter(({ planned, full }) => planned && full);
     const highestOf = (field) => maxBy(recent, field)[field];

@@ -3,15 +3,15 @@ import maxBy from 'lodash/maxBy.js';
 import meanBy from 'lodash/meanBy.js';
 import reject from 'lodash/reject.js';
 import sum from 'lodash/sum.js';
-import { STATION_CODES } from '../../../data/race.js';
+import { amountFieldOf, raceAmountOf } from '../../../data/race.js';
 import { toStep } from '../../../utils/numbers.js';
 import { formatDistance } from '../../../utils/units.js';
 import { listOf } from '../../../utils/words.js';
 import { setsOf } from '../../items/sets.js';
 import { metricInSentence } from '../../race/standards.js';
-import { stationChoices, stationOf } from '../substitutes.js';
-import { ENDURANCE, longestRunLimitM, peakDoseOf, peakSetOf, raceAmountOf } from '../thresholds.js';
-import { exerciseOf, isRun } from '../volume.js';
+import { hasWallBallsAfterRun } from '../measure.js';
+import { stationChoices } from '../substitutes.js';
+import { ENDURANCE, longestRunLimitM, peakDoseOf, peakSetOf } from '../thresholds.js';
 import { canRun, sessionsOf } from './survey.js';
 
 // These rules give way to growth and to the length of a session, so a small plan owes none of them.
@@ -32,13 +32,13 @@ const amountsOf = (code, sessions) =>
   sessions
     .flatMap(setsOf)
     .filter(({ exerciseId }) => exerciseId === code)
-    .map((set) => (code === 'wallBall' ? set.reps : set.distanceM));
+    .map((set) => set[amountFieldOf(code)]);
 
 /** A station that is never trained is reported as left out, and one in other units cannot be added up. */
 function countableStations({ trainingWeeks, library, options }) {
   return stationChoices({ library, options }).timed.filter((code) => {
     const amounts = amountsOf(code, sessionsOf(trainingWeeks));
-    return STATION_CODES.includes(code) && amounts.length > 0 && amounts.every(Boolean);
+    return amounts.length > 0 && amounts.every(Boolean);
   });
 }
 
@@ -88,11 +88,7 @@ export function* wallBallsAfterRuns(survey) {
   const { trainingWeeks, library, options } = survey;
   const session = lastWith('wallBall', trainingWeeks);
   if (!session || !hasRoom(survey) || !canRun(options)) return;
-  const followsRun = (set, index, sets) =>
-    index > 0 &&
-    stationOf(exerciseOf(set, library)) === 'wallBall' &&
-    isRun(sets[index - 1], library);
-  if (sessionsOf(trainingWeeks).some((each) => setsOf(each).some(followsRun))) return;
+  if (sessionsOf(trainingWeeks).some((each) => hasWallBallsAfterRun(setsOf(each), library))) return;
   const advice = 'The race ends that way. Practise it once a week in the second half of the block.';
   yield { rule: 'raceLike', session, headline: 'No wall balls straight after a run', advice };
 }

@@ -6,6 +6,7 @@ import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { addDays, listDays } from '../../../utils/days.js';
 import { formatMinutes } from '../../../utils/durations.js';
+import { within } from '../../../utils/numbers.js';
 import { metricInSentence } from '../../race/standards.js';
 import { metricOfExercise } from '../../scoreboard/efforts.js';
 import { isDisturbed } from '../life.js';
@@ -20,7 +21,6 @@ import {
   TAPER_WEEKS,
   TEST_GAP_DAYS,
   TOUCH_DAYS_OUT,
-  within,
 } from '../thresholds.js';
 import { sessionsFrom, sessionsOf, percent, trimTo } from './survey.js';
 import { tooLong } from './trifles.js';

@@ -3,15 +3,10 @@ import countBy from 'lodash/countBy.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import { daysBetween, listDays } from '../../../utils/days.js';
+import { within } from '../../../utils/numbers.js';
 import { awayOn, daysSinceOtherRace } from '../life.js';
 import { isLoadingPhase } from '../phases.js';
-import {
-  MOST_LOADING_WEEKS,
-  NO_HEAVY_LEGS_DAYS,
-  RETURN,
-  TOUCH_DAYS_OUT,
-  within,
-} from '../thresholds.js';
+import { MOST_LOADING_WEEKS, NO_HEAVY_LEGS_DAYS, RETURN, TOUCH_DAYS_OUT } from '../thresholds.js';
 import { openWeekdays } from './weekPattern.js';
 
 const DELOAD_FROM_DAYS = 42;

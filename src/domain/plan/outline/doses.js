@@ -3,11 +3,11 @@ import clamp from 'lodash/clamp.js';
 import mapValues from 'lodash/mapValues.js';
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { isErg, isSled, raceAmountOf } from '../../../data/race.js';
 import { STATION_SETS } from '../../../data/stationSets.js';
-import { isErg } from '../../../data/workLines.js';
 import { upToStep } from '../../../utils/numbers.js';
 import { SLOT_KINDS, isHardKind, isRaceLike } from '../kinds.js';
-import { isSled, partnerSecondsFor, peakDoseOf, peakSetOf, raceAmountOf } from '../thresholds.js';
+import { partnerSecondsFor, peakDoseOf, peakSetOf } from '../thresholds.js';
 import { liftSeconds, stationSeconds } from '../volume.js';
 import { gymSecondsOf } from './shareOut.js';
 

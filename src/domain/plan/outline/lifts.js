@@ -2,8 +2,9 @@
 import clamp from 'lodash/clamp.js';
 import sumBy from 'lodash/sumBy.js';
 import { roundTo } from '../../../utils/numbers.js';
+import { shareForReps } from '../../bests/oneRepMax.js';
 import { BUILT_IN_LIBRARY } from '../../library/library.js';
-import { liftMaxOf, shareForReps } from '../liftFacts.js';
+import { liftMaxOf } from '../liftFacts.js';
 import { loadStepKg, stockedLoadKg } from '../resolve.js';
 import { choicesOn, isAllowed, isNewLifter } from '../substitutes.js';
 import { LIFT_TWICE_FROM_SESSIONS } from '../thresholds.js';

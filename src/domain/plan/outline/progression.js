@@ -13,14 +13,14 @@ import {
   LEAST_RUN_SHARE,
   RETURN,
   STARTER_SESSION_MINUTES,
-  TAPER_WEEKS,
   starterWeek,
   usualWeek,
   weeklyMinutesLimit,
   weeklyRunLimitM,
-  within,
 } from '../thresholds.js';
+import { sumTotals } from '../volume.js';
 import { shareWithLongRun, longestAllowedM } from './longRun.js';
+import { coverageOf, periodOf, taperWeekOf } from './periods.js';
 import { standardKind } from './schedule.js';
 import {
   STEP_MINUTES,
@@ -40,7 +40,6 @@ const RUN_STEP = { ofWeeks: 0.55, ofLimit: 0.9, leastM: 1200 };
 const MOST_RUN_STRETCH = 1.35;
 // A taper takes more from the gym than from running.
 const TAPER_RUN_EXTRA = 0.08;
-const WHOLE_TAPER_WEEK = 0.6;
 const HELD_SHARE = 0.92;
 const RECOVERY_SHARE = 0.45;
 const RETURN_SHARE_AIM = RETURN.share - 0.05;
@@ -50,7 +49,6 @@ const CLUB_RUN_SHARE = 0.8;
 const SHORTEST_OWN_MINUTES = 20;
 
 const nearestStep = (minutes) => toStep(minutes, STEP_MINUTES);
-const totalOf = (drafts) => ({ minutes: sumBy(drafts, 'minutes'), runM: sumBy(drafts, 'runM') });
 const scaled = ({ minutes, runM }, share) => ({
   minutes: nearestStep(minutes * share),
   runM: runM * share,
@@ -63,16 +61,7 @@ function highestOf(totals) {
   return { minutes: highest('minutes'), runM: highest('runM') };
 }
 
-const totalsBy = (drafts, key) => Object.values(groupBy(drafts, key)).map(totalOf);
-const taperWeekOf = (draft) => TAPER_WEEKS.find(({ daysOut }) => within(draft.daysOut, daysOut));
-
-// Taper, recovery and return weeks are counted from their own events, so they cut calendar weeks.
-function periodOf(draft) {
-  if (draft.phase === 'taper') return `taper ${taperWeekOf(draft).daysOut.most}`;
-  if (draft.phase === 'recovery') return 'recovery';
-  return draft.comeback ? `return ${draft.comeback.day}` : `week ${draft.week}`;
-}
-
+const totalsBy = (drafts, key) => Object.values(groupBy(drafts, key)).map(sumTotals);
 // Gym time is cut, as far as its work allows, to keep running near half of the week.
 function balancedMinutes(drafts, options) {
   const starter = Math.min(STARTER_SESSION_MINUTES, options.sessionMinutes ?? Infinity);
@@ -118,14 +107,14 @@ function peakWeek({ sized, start, plan }) {
   const loading = sized.filter(({ phase, daysOut }) => isLoadingPhase(phase) && daysOut > 0);
   const weeks = Object.values(groupBy(loading, 'week'));
   const hasFullWeek = weeks.some((week) => week.length === plan.pattern.length);
-  return highestOf([...weeks.map(totalOf), ...(hasFullWeek ? [] : [start])]);
+  return highestOf([...weeks.map(sumTotals), ...(hasFullWeek ? [] : [start])]);
 }
 
 /** The last 7 days of training before a break, or null when nothing is known of them. */
 function weekBefore({ comeback }, { sized, start, plan }) {
   const before = sized.filter(({ day }) => day < comeback.day && day >= plan.firstDay);
   const week = before.filter(({ day }) => day > before.at(-1).day - 7);
-  if (week.length > 1 && before.length >= plan.pattern.length) return totalOf(week);
+  if (week.length > 1 && before.length >= plan.pattern.length) return sumTotals(week);
   return start.logged || comeback.day >= RETURN.missedDays ? start : null;
 }
 
@@ -143,7 +132,7 @@ function lighterTarget(period, state) {
   }
   if (eased || !first.deload) return eased;
   const last = state.sized.filter(({ week }) => week === first.week - 1);
-  return scaled(totalOf(last), DELOAD_SHARE.aim);
+  return scaled(sumTotals(last), DELOAD_SHARE.aim);
 }
 
 function grownRunM(highestM, { start, plan }) {
@@ -170,23 +159,6 @@ function fitSimulation(drafts, { runM, state }) {
     const kind = draft.gaveUpLongRun ? 'longRun' : draft.kind;
     return { ...draft, kind: draft === tooBig ? 'halfSimulation' : kind };
   });
-}
-
-// How much of a whole week these sessions stand for, when the block, a trip or another period cuts it.
-function coverageOf(period, { weeks, standard, plan: { calendar } }) {
-  const [first] = period;
-  const week = weeks[first.week];
-  const daysOut = first.phase === 'taper' && taperWeekOf(first).daysOut;
-  const whole = daysOut
-    ? calendar.raceDay >= daysOut.most &&
-      calendar.raceDay - daysOut.least < calendar.dayCount &&
-      period.length >= standard.length * (first.comeback ? 1 : WHOLE_TAPER_WEEK)
-    : period.length >= (first.deload ? week.length : standard.length);
-  if (whole) return { minutes: 1, runM: 1 };
-  return {
-    minutes: period.length / standard.length,
-    runM: Math.min(runningShareOf(period, standard), runningShareOf(period, week)),
-  };
 }
 
 /** Fixed sessions keep their length while our own are left `ownLeast`, and are cut short past that. */
@@ -237,7 +209,7 @@ function sizeBuildingPeriod(period, state) {
   const [{ week }] = period;
   const coverage = coverageOf(period, state);
   const limits = limitsOf(week, state);
-  const spent = totalOf(state.sized.filter((draft) => draft.week === week));
+  const spent = sumTotals(state.sized.filter((draft) => draft.week === week));
   // A week with fewer runs than usual runs less, instead of making each one far longer.
   const usualShare = runningShareOf(period, state.standard) * MOST_RUN_STRETCH;
   const runM = Math.min(

@@ -2,14 +2,14 @@
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
-import { DIVISIONS } from '../../../data/race.js';
-import { isErg, ofRaceLoad } from '../../../data/workLines.js';
+import { DIVISIONS, isErg, isSled } from '../../../data/race.js';
+import { ofRaceLoad } from '../../../data/workLines.js';
 import { roundTo } from '../../../utils/numbers.js';
 import { BUILT_IN_LIBRARY } from '../../library/library.js';
 import { SLOT_KINDS, isRaceLike } from '../kinds.js';
 import { isLoadingPhase } from '../phases.js';
 import { loadAt } from '../resolve.js';
-import { RACE_LOAD, isSled } from '../thresholds.js';
+import { RACE_LOAD } from '../thresholds.js';
 
 // A first-timer's share of race load, from their first week to the middle of the climb.
 const FIRST_SHARES = [0.7, 0.8, 0.9];

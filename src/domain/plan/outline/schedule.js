@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
+import { within } from '../../../utils/numbers.js';
 import { SLOT_KINDS, isHardKind, isLongRun } from '../kinds.js';
 import { isLoadingPhase } from '../phases.js';
 import {
@@ -14,7 +15,6 @@ import {
   QUIET_DAYS,
   TOUCH_DAYS_OUT,
   hardDayLimit,
-  within,
 } from '../thresholds.js';
 import { placeBenchmarks } from './benchmarks.js';
 import { trainedDays } from './days.js';

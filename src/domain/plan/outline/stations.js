@@ -6,13 +6,12 @@ import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
 import union from 'lodash/union.js';
-import { STATION_CODES } from '../../../data/race.js';
-import { isErg } from '../../../data/workLines.js';
+import { STATION_CODES, isErg, raceAmountOf } from '../../../data/race.js';
 import { listDays } from '../../../utils/days.js';
 import { isRaceLike, isSimulation } from '../kinds.js';
 import { awayOn, isDisturbed } from '../life.js';
 import { isLoadingPhase } from '../phases.js';
-import { RECOVERY_DAYS, STATION_CYCLE_DAYS, raceAmountOf } from '../thresholds.js';
+import { RECOVERY_DAYS, STATION_CYCLE_DAYS } from '../thresholds.js';
 import { doseWeek, peakOf } from './doses.js';
 import { gymSecondsOf } from './shareOut.js';
 

@@ -7,7 +7,8 @@ import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 import zipObject from 'lodash/zipObject.js';
-import { LAST_HEAVY_DAYS_OUT, hardDayLimit, within } from '../thresholds.js';
+import { within } from '../../../utils/numbers.js';
+import { LAST_HEAVY_DAYS_OUT, hardDayLimit } from '../thresholds.js';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 // A week of n sessions has the first n roles. Where the first four go is searched for.

@@ -1,6 +1,6 @@
 // Carries out the `fix` that Plan check gives a fault.
 import partition from 'lodash/partition.js';
-import { numberItems } from '../../items/items.js';
+import { withItems } from '../../items/items.js';
 import { isHard } from '../../plan/volume.js';
 import { asRevised, faultKey, faultsIn } from '../faults.js';
 import { sessionsAfter, sparingTheTaper } from '../training.js';
@@ -14,11 +14,8 @@ const FIXES = {
   ease: (session, training) => (isHard(session) ? easyInstead(session, training) : session),
   lightLegs: withLightLegs,
   replaceItem(session, training, { item, fixed }) {
-    const items = numberItems(
-      session.items.flatMap((one) => (one.id === item.id ? (fixed ?? []) : one)),
-    );
-    const groups = session.groups.filter(({ id }) => items.some(({ groupId }) => groupId === id));
-    return items.length > 0 ? { ...session, items, groups } : { ...session, skipped: true };
+    const items = session.items.flatMap((one) => (one.id === item.id ? (fixed ?? []) : one));
+    return items.length > 0 ? withItems(session, items) : { ...session, skipped: true };
   },
 };
 

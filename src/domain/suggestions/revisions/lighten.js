@@ -24,10 +24,11 @@ import {
   runMetres,
   sessionMinutes,
   setSeconds,
+  totalsOf,
 } from '../../plan/volume.js';
 import { writeSlots } from '../../planner/buildBlock.js';
 import { LIMITS } from '../../records/limits.js';
-import { daysToRace, totalsOf } from '../training.js';
+import { daysToRace } from '../training.js';
 
 export const EASED_SHARE = 0.65;
 const EASED_LOAD_SHARE = 0.85;

@@ -14,8 +14,8 @@ import {
   weeklyMinutesLimit,
   weeklyRunLimitM,
 } from '../../plan/thresholds.js';
-import { isHard, runMetres } from '../../plan/volume.js';
-import { plannedBetween, sessionsAfter, sparingTheTaper, totalsOf } from '../training.js';
+import { isHard, runMetres, totalsOf } from '../../plan/volume.js';
+import { openBetween, plannedBetween, sessionsAfter, sparingTheTaper } from '../training.js';
 import { eased, easyInstead, trimmed } from './lighten.js';
 
 export const MISSED_SESSIONS = 3;
@@ -30,9 +30,7 @@ const STEP_UP = { weeks: 4, most: 1.1, factors: [1.2, 1.15, 1.1, 1.05] };
 const weekFrom = (from, sessions) => plannedBetween(sessions, { from, to: addDays(from, 6) });
 
 export const ease = (days, training) => ({
-  revised: plannedBetween(training.sessions, days)
-    .filter(training.mayChange)
-    .map((session) => eased(session, training)),
+  revised: openBetween(days, training).map((session) => eased(session, training)),
 });
 
 /** The minutes of the week up to `lastDay`, or of the plan's first if it began since. */

@@ -6,7 +6,7 @@ import partition from 'lodash/partition.js';
 import range from 'lodash/range.js';
 import * as v from 'valibot';
 import { addDays, daysBetween, toDate } from '../../../utils/days.js';
-import { toStep } from '../../../utils/numbers.js';
+import { toStep, within } from '../../../utils/numbers.js';
 import { coversDay } from '../../calendar/weeks.js';
 import { ownDaysOf } from '../../generation/askForm.js';
 import { buildChanges } from '../../generation/build.js';
@@ -14,19 +14,13 @@ import { isOwn, outlinePlan } from '../../generation/outlining.js';
 import { isWritten } from '../../generation/sessions.js';
 import { blockCalendar, isLoadingPhase } from '../../plan/phases.js';
 import { resolveItem } from '../../plan/resolve.js';
-import {
-  DELOAD_SHARE,
-  GROWTH_WEEKS,
-  RECOVERY_DAYS,
-  TAPER_DAYS,
-  within,
-} from '../../plan/thresholds.js';
-import { isRun, runMetres } from '../../plan/volume.js';
+import { DELOAD_SHARE, GROWTH_WEEKS, RECOVERY_DAYS, TAPER_DAYS } from '../../plan/thresholds.js';
+import { isRun, runMetres, totalsOf } from '../../plan/volume.js';
 import { put } from '../../records/changes.js';
 import { LIMITS } from '../../records/limits.js';
 import { PlanPrefs } from '../../records/planPrefs.js';
 import { aimsChanged } from '../aim.js';
-import { daysToRace, plannedBetween, sessionsAfter, totalsOf } from '../training.js';
+import { daysToRace, plannedBetween, sessionsAfter } from '../training.js';
 import { repaced } from './figures.js';
 import { withFixes } from './fixes.js';
 

@@ -2,28 +2,28 @@
 import max from 'lodash/max.js';
 import { MOVEMENTS } from '../../../data/vocabulary.js';
 import { addDays } from '../../../utils/days.js';
-import { toStep } from '../../../utils/numbers.js';
 import { listOf } from '../../../utils/words.js';
 import { shorten } from '../../ai/shorten.js';
 import { USUAL_SESSIONS_PER_WEEK } from '../../generation/askForm.js';
-import { isSession, newItem, numberItems } from '../../items/items.js';
+import { isSession, newItem, withItems } from '../../items/items.js';
 import { exerciseFault, placeOf } from '../../plan/itemRules.js';
 import { isRunningType } from '../../plan/kinds.js';
 import { avoidedIn, isAllowed } from '../../plan/substitutes.js';
 import { exerciseOf, isMobility, isRun, sessionMinutes, setSeconds } from '../../plan/volume.js';
-import { MACHINES } from '../../planner/context.js';
+import { MACHINES, machineSeconds } from '../../planner/context.js';
 import { patch } from '../../records/changes.js';
 import { LIMITS } from '../../records/limits.js';
 import { PREF_LIMITS } from '../../records/planPrefs.js';
-import { plannedBetween, sessionsAfter } from '../training.js';
+import { openBetween, plannedBetween, sessionsAfter } from '../training.js';
 import { pickUp } from './load.js';
 
 /** Skips these days, and makes the way back gentle. */
 export function rest({ from, to }, training) {
   const { logs, today } = training;
-  const skipped = plannedBetween(training.sessions, { from, to })
-    .filter(training.mayChange)
-    .map((session) => ({ ...session, skipped: true }));
+  const skipped = openBetween({ from, to }, training).map((session) => ({
+    ...session,
+    skipped: true,
+  }));
   const lastDay =
     max([
       logs.find(isSession)?.date,
@@ -35,14 +35,12 @@ export function rest({ from, to }, training) {
 }
 
 /** The same time on a machine, at the same effort. */
-function offFeet(item, { machine, ...training }) {
-  const seconds = setSeconds(item, training);
-  return newItem(machine, {
+const offFeet = (item, { machine, ...training }) =>
+  newItem(machine, {
     ...placeOf(item),
-    durationSec: Math.max(30, toStep(seconds, seconds < 240 ? 30 : 60)),
+    durationSec: machineSeconds(setSeconds(item, training)),
     note: 'In place of running, at the same effort.',
   });
-}
 
 /** The session without what these `options` rule out, or skipped when that is all of it. */
 function restricted(session, options, training) {
@@ -60,12 +58,12 @@ function restricted(session, options, training) {
     isRun(item, library) && machine
       ? offFeet(item, { ...training, machine })
       : (exerciseFault(item, { library, options }).fixed ?? []);
-  const items = numberItems(
+  const { items, groups } = withItems(
+    session,
     session.items.flatMap((item) => (barred.includes(item) ? inPlaceOf(item) : item)),
   );
   if (items.every((item) => isMobility(item, library))) return { ...session, skipped: true };
 
-  const groups = session.groups.filter(({ id }) => items.some(({ groupId }) => groupId === id));
   const lost =
     sessionMinutes({ ...session, minutes: null }, library) -
     sessionMinutes({ items, groups }, library);
@@ -85,9 +83,6 @@ function restricted(session, options, training) {
     minutes: session.minutes && Math.max(5, session.minutes - Math.max(0, lost)),
   };
 }
-
-const openBetween = (days, training) =>
-  plannedBetween(training.sessions, days).filter(training.mayChange);
 
 /** What it changes counts as the athlete's own, so that no replan brings the movement back. */
 export function avoid({ movements, ...days }, training) {

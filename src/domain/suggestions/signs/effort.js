@@ -1,6 +1,5 @@
 // Suggestions 2 and 6: how recent sessions felt, against how they were meant to.
 import compact from 'lodash/compact.js';
-import mean from 'lodash/mean.js';
 import meanBy from 'lodash/meanBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { addDays, formatDay, mondayOf } from '../../../utils/days.js';
@@ -8,13 +7,13 @@ import { formatNumber } from '../../../utils/numbers.js';
 import { speaksOfHarm } from '../../health/pain.js';
 import { mainWork } from '../../items/describe.js';
 import { setsOf } from '../../items/sets.js';
+import { SHORT_SLEEP_HOURS } from '../../patterns/weeks.js';
 import { runMetres } from '../../plan/volume.js';
 import { isAroundRace, plannedBetween, stillToDo } from '../training.js';
 
 const PLANNED_RPE = { easy: 4, moderate: 6, hard: 8 };
 const WELL_OFF_RPE = 2;
 const LOW_ENERGY = 2;
-const SHORT_SLEEP_HOURS = 6;
 // Three of the last four readings, the newest of them in the past week.
 const RECENT = { readings: 4, several: 3, days: 21, newestDays: 7 };
 const FORTNIGHT = { days: 14, leastPerWeek: 2, ratedShare: 0.75, doneShare: 0.9 };
@@ -71,7 +70,7 @@ const againstPlan = (efforts) => [
 ];
 
 function describeStrain({ efforts, energies, nights }) {
-  const meanOf = (readings) => show(mean(readings.map(({ value }) => value)));
+  const meanOf = (readings) => show(meanBy(readings, 'value'));
   const last = (readings, noun) => `Your last ${COUNT_WORDS[readings.length]} ${noun} averaged `;
   const [[opening, ...first], ...others] = compact([
     efforts && [last(efforts, 'sessions'), ...againstPlan(efforts)],
