@@ -1,5 +1,5 @@
 // A block's generation, and what an outline starts from.
-import pick from 'lodash/pick.js';
+import omit from 'lodash/omit.js';
 import { useShallow } from 'zustand/react/shallow';
 import { genStatusOf, hasGaps, planOf } from '../domain/generation/openings.js';
 import { progressOf } from '../domain/generation/progress.js';
@@ -26,14 +26,14 @@ export function useGenStatus(block) {
   return plan ? genStatusOf(plan) : block.genStatus;
 }
 
-// The records already say what has landed, so that list is left out and each session costs one render.
-const SHOWN_OF_A_RUN = ['running', 'outline', 'skipped', 'slow', 'unchanged', 'error', 'before'];
+// The records already say what has landed, so these are left out and each session costs one render.
+const GROWS_WITH_EACH_SESSION = ['landed', 'undo'];
 
 /** The block's latest run on this device, or an empty object. */
 export const useRun = (blockId) =>
   useStoreState(
     'generation',
-    useShallow(({ runs }) => pick(runs.get(blockId), SHOWN_OF_A_RUN)),
+    useShallow(({ runs }) => omit(runs.get(blockId), GROWS_WITH_EACH_SESSION)),
   );
 
 /** What takes back the replan that the AI has just written here, or null when there is none. */

@@ -124,7 +124,7 @@ export function createChatStore({ services, account, records, sync, drafts }) {
     set({
       reply: null,
       failure: failure?.message ?? null,
-      needsSignIn: failure?.code === 'signedOut',
+      needsSignIn: failure?.needsSignIn ?? false,
     });
   }
 

@@ -36,6 +36,7 @@ const NO_RUN = {
   /** Whether it was a replan that ended with the plan as it had been. */
   unchanged: false,
   error: null,
+  needsSignIn: false,
   /** For a replan, what the block was `before` and the changes that `undo` its sessions. */
   before: null,
   undo: [],
@@ -99,7 +100,7 @@ export function createGenerationStore({ services, account, records, sync, drafts
     drafts.getState().clear(markerOf(plan.block.id));
   }
 
-  /** Gives how the run ended, as { error, unchanged }. */
+  /** Gives how the run ended, as { error, needsSignIn, unchanged }. */
   async function writeOutline(blockId, { outline, commit, signal, isCurrent }) {
     const { generation, options, slots } = outline;
     const report = (fields) => isCurrent() && setRun(blockId, fields);
@@ -112,17 +113,17 @@ export function createGenerationStore({ services, account, records, sync, drafts
       const run = runOf(blockId);
       report({ slow: false, [list]: [...run[list], key], undo: [...run.undo, ...undo] });
     }
-    let error = null;
-    const fail = ({ message }) => (error ??= message);
+    let failure = null;
+    const fail = ({ message, needsSignIn }) => (failure ??= { error: message, needsSignIn });
 
     const lines = askServer({ options, slots, focusNote: generation.focusNote }, signal);
     await landSessions(lines, { blockId, outline, athlete, commit, signal, onSlot }).catch(fail);
     stopWaiting();
     if (!athlete.profile()?.aiConsentAt) fail(new AiFailure('consent'));
     const plan = athlete.plan(blockId);
-    if (!isCurrent() || plan?.block.generation?.round !== generation.round) return { error };
+    if (!isCurrent() || plan?.block.generation?.round !== generation.round) return failure;
     await settle(plan, runOf(blockId)).catch(fail);
-    return { error, unchanged: isUnchangedByReplan(plan) };
+    return { ...failure, unchanged: isUnchangedByReplan(plan) };
   }
 
   /** Resolves once the block is marked as generating. The run goes on from there. */

@@ -290,3 +290,23 @@ test('a logged session is not offered for rewriting', async () => {
   expect(screen.getByText('This session is logged')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Rewrite' })).toBeNull();
 });
+
+test.each([
+  ['Generate', 'Retry remaining', {}],
+  ['Replan', 'Try AI again', { params: { mode: 'replan' } }],
+  ['Rewrite', 'Rewrite', REWRITE],
+])(
+  'with an expired sign-in, %s offers Sign in again in place of %s',
+  async (action, retry, options) => {
+    const ai = scriptedAi(() => {
+      throw new AiFailure('signedOut');
+    });
+    const device = await openAsk({ ai, ...options });
+    await press(action);
+    expect(await screen.findByText(/Your sign-in has expired/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: retry })).toBeNull();
+
+    await press('Sign in again');
+    expect(device.state('account').status).toBe('signedOut');
+  },
+);

@@ -3,7 +3,8 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { unansweredIn } from '../../domain/chat/messages.js';
-import { useOnline, useStores, useStoreState } from '../../hooks/useStores.js';
+import { useOnline, useStoreState } from '../../hooks/useStores.js';
+import SignInAgainButton from '../account/SignInAgainButton.js';
 import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
@@ -12,7 +13,6 @@ import Message from './Message.js';
 
 export default function MessageList({ conversation, onRetry, onReport }) {
   const list = useRef(null);
-  const { account } = useStores();
   const online = useOnline();
   const { reply, failure, needsSignIn, paging, loadEarlier } = useStoreState(
     'chat',
@@ -31,7 +31,7 @@ export default function MessageList({ conversation, onRetry, onReport }) {
         {failure ?? 'The coach didn’t finish replying.'}
       </AppText>
       {needsSignIn ? (
-        <AppButton label="Sign in again" onPress={() => account.getState().signInAgain()} />
+        <SignInAgainButton />
       ) : (
         <AppButton
           kind="secondary"

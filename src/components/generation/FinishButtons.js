@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import { outlineRemaining } from '../../domain/generation/outlining.js';
 import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useBuild } from '../../hooks/useBuild.js';
-import { useAthleteFacts } from '../../hooks/useGeneration.js';
+import { useAthleteFacts, useRun } from '../../hooks/useGeneration.js';
 import { useNotice } from '../../hooks/useNotice.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
+import SignInAgainButton from '../account/SignInAgainButton.js';
 import AppButton from '../kit/AppButton.js';
 import Row from '../kit/Row.js';
 import AiConsentSheet from './AiConsentSheet.js';
@@ -16,6 +17,7 @@ export default function FinishButtons({ plan, onRetrying, onBuilt }) {
   const online = useOnline();
   const notify = useNotice();
   const facts = useAthleteFacts();
+  const { needsSignIn } = useRun(plan.block.id);
   const build = useBuild();
   const { withConsent, sheet } = useAiConsent();
 
@@ -31,12 +33,16 @@ export default function FinishButtons({ plan, onRetrying, onBuilt }) {
 
   return (
     <Row wrap>
-      <AppButton
-        label="Retry remaining"
-        disabled={!online}
-        onPress={() => withConsent(retry)}
-        style={styles.button}
-      />
+      {needsSignIn ? (
+        <SignInAgainButton style={styles.button} />
+      ) : (
+        <AppButton
+          label="Retry remaining"
+          disabled={!online}
+          onPress={() => withConsent(retry)}
+          style={styles.button}
+        />
+      )}
       <AppButton
         kind="secondary"
         label="Build the rest"

@@ -16,6 +16,7 @@ import { useOnline, useStores } from '../../hooks/useStores.js';
 import { useTapShield } from '../../hooks/useTapShield.js';
 import { formatDay } from '../../utils/days.js';
 import { formatMinutes } from '../../utils/durations.js';
+import SignInAgainButton from '../account/SignInAgainButton.js';
 import Segments from '../fields/Segments.js';
 import TextField from '../fields/TextField.js';
 import ItemLines from '../items/ItemLines.js';
@@ -69,6 +70,7 @@ export default function RewriteAsk({ block, session }) {
   const { withConsent, sheet } = useAiConsent();
   const scroll = useRef(null);
   const [writing, setWriting] = useState(false);
+  const [needsSignIn, setNeedsSignIn] = useState(false);
   const [notes, setNotes] = useState(false);
 
   // The rewrite is part of the draft, so one that was paid for outlives Back.
@@ -90,7 +92,10 @@ export default function RewriteAsk({ block, session }) {
     const written = await generation
       .getState()
       .rewrite(session, { ...outline, note: form.note.trim() })
-      .catch(({ message }) => void notify({ message, tone: 'error' }));
+      .catch((failure) => {
+        notify({ message: failure.message, tone: 'error' });
+        setNeedsSignIn(failure.needsSignIn);
+      });
     setWriting(false);
     if (!written) return;
     change({ rewrite: written });
@@ -155,12 +160,16 @@ export default function RewriteAsk({ block, session }) {
     </>
   ) : (
     <>
-      <AppButton
-        label="Rewrite"
-        icon="sparkles"
-        disabled={!online || Boolean(error)}
-        onPress={() => withConsent(write)}
-      />
+      {needsSignIn ? (
+        <SignInAgainButton />
+      ) : (
+        <AppButton
+          label="Rewrite"
+          icon="sparkles"
+          disabled={!online || Boolean(error)}
+          onPress={() => withConsent(write)}
+        />
+      )}
       {!online && <FootNote warns>Rewriting needs a connection</FootNote>}
     </>
   );

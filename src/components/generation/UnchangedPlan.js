@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../../constants/routes.js';
 import { describeUnchanged } from '../../domain/generation/progress.js';
+import SignInAgainButton from '../account/SignInAgainButton.js';
 import AppButton from '../kit/AppButton.js';
 import EmptyState from '../kit/EmptyState.js';
 import Screen from '../kit/Screen.js';
@@ -13,12 +14,16 @@ export default function UnchangedPlan({ blockId, run, onLeave }) {
   const footer = (
     <>
       <AppButton icon="flash" label="Build it for me" onPress={() => replanWith('planner')} />
-      <AppButton
-        kind="secondary"
-        icon="sparkles"
-        label="Try AI again"
-        onPress={() => replanWith('ai')}
-      />
+      {run.needsSignIn ? (
+        <SignInAgainButton kind="secondary" />
+      ) : (
+        <AppButton
+          kind="secondary"
+          icon="sparkles"
+          label="Try AI again"
+          onPress={() => replanWith('ai')}
+        />
+      )}
       <AppButton kind="text" label="View block" onPress={onLeave} />
     </>
   );

@@ -24,4 +24,9 @@ export class AiFailure extends Error {
     super(message);
     this.code = code;
   }
+
+  /** Whether asking again is no use until the athlete has signed in again. */
+  get needsSignIn() {
+    return this.code === 'signedOut';
+  }
 }
