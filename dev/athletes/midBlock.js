@@ -9,7 +9,7 @@ import { put } from '../../src/domain/records/changes.js';
 import { addDays, daysBetween, toDate, toDay, weekdayOf } from '../../src/utils/days.js';
 import { onboardedAthlete } from './onboarded.js';
 import { plannedBlock } from './plannedBlock.js';
-import { writtenSessions } from './sample.js';
+import { writtenSessions } from './aiBlock.js';
 
 const AS_PLANNED_RPE = { easy: 4, moderate: 6, hard: 8 };
 
@@ -36,7 +36,8 @@ export const logDone = (session, { over = 0, ...debrief } = {}) =>
     },
   });
 
-function blockChanges(block, { athlete, prefs }) {
+/** The changes that save a block and fill it in the way that its `source` names. */
+export function blockChanges(block, { athlete, prefs }) {
   const { source, startDate: today } = block;
   if (source === 'manual') return plannedBlock({ ...block, weeks: 12, week: BY_HAND }).changes;
   if (source === 'ai') {

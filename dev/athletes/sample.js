@@ -1,101 +1,128 @@
-// Sam: one race behind them, and five weeks into a 12-week block that ends on the next.
+// Sam, of `npm start -- --sample`: a race behind them, and five weeks into the block for the next.
 import mapValues from 'lodash/mapValues.js';
-import { readAnswer } from '../../src/domain/generation/answer.js';
-import { briefOf } from '../../src/domain/generation/brief.js';
-import { buildRequest } from '../../src/domain/generation/request.js';
-import { plannedSessionOf } from '../../src/domain/generation/sessions.js';
+import range from 'lodash/range.js';
+import { planImport } from '../../src/domain/imports/planImport.js';
+import { readFiles } from '../../src/domain/imports/readFile.js';
+import { assembleWork, isTimedWork, newItem } from '../../src/domain/items/items.js';
+import { foldSets, setsOf } from '../../src/domain/items/sets.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { newLog } from '../../src/domain/logs/logForm.js';
-import { raceFormFrom, readRaceForm, withResult } from '../../src/domain/logs/raceForm.js';
-import { athleteFacts } from '../../src/domain/plan/athlete.js';
-import { outlineBlock } from '../../src/domain/plan/outline.js';
+import { resultByMetric } from '../../src/domain/race/resultReview.js';
 import { put } from '../../src/domain/records/changes.js';
 import { addDays, toDate, toDay, weekdayOf } from '../../src/utils/days.js';
-import { writeSessions } from '../model/sessions.js';
+import { recordsOf } from '../device/documents.js';
+import { fitFile } from './files.js';
+import { blockChanges } from './midBlock.js';
 import { onboardedAthlete } from './onboarded.js';
 import { RACED_BASELINES } from './raceResult.js';
-import { logOf } from './trainingLogs.js';
+import { BEST_RESULT } from './racers.js';
+import { logOf, resultLog } from './trainingLogs.js';
 
-export const LAST_RACE_SEC = mapValues(RACED_BASELINES, 'sec');
-const SIMULATION = {
-  totalSec: 5300,
-  runsSec: [301, 312, 322, 321, 323, 318, 324, 331],
-  stationsSec: {
-    skiErg: 268,
-    sledPush: 185,
-    sledPull: 318,
-    burpeeBroadJump: 338,
-    row: 287,
-    farmersCarry: 128,
-    sandbagLunge: 321,
-    wallBall: 452,
-  },
+// Days before today, so that today always has a session and yesterday a log.
+const DAYS_AGO = { joined: 54, race: 47, start: 33, trial: 2, club: 3, training: [0, 1, 3, 4, 5] };
+
+const item = (id, values) => newItem(library.get(id), values);
+const rounds = { id: 'g1', rounds: 4, restSec: 90 };
+const TEMPLATE = {
+  id: 'lunch-break',
+  title: 'Lunch-break engine',
+  type: 'stations',
+  intensity: 'moderate',
+  minutes: 30,
+  createdAt: 1,
+  ...assembleWork([
+    item('row', { distanceM: 500, group: rounds }),
+    item('wallBall', { reps: 25, loadKg: 6, group: rounds }),
+    item('burpee', { reps: 10, group: rounds }),
+  ]),
 };
-// Days from today, so that today always has a session and yesterday a log.
-const TRAINING_DAYS = [0, -1, -3, -4, -5];
 
-/** A block's sessions as the stand-in model writes them, for the athlete these changes make. */
-export function writtenSessions(block, { athlete, ...prefs }) {
-  const [profile, ...targetList] = athlete.map(({ record }) => record);
-  const targets = new Map(targetList.map((target) => [target.id, target]));
-  const known = { targets, logs: [], library, today: block.startDate };
-  const { id: blockId, startDate, endDate } = block;
-  const options = { ...athleteFacts({ profile, ...known }), startDate, endDate, ...prefs };
-  const { slots } = outlineBlock(options);
-  const request = buildRequest({ ...known, units: profile, options, slots });
-  return slots.map((slot) => {
-    const [answer] = writeSessions(briefOf(request, { slots: [slot] }));
-    const { session } = readAnswer(answer, { slot, options: request.options, library });
-    return plannedSessionOf(session, { blockId, slot });
-  });
+/** As sets really go: a lift builds to its load, and repeats fade a little. */
+function withUnevenSets(log) {
+  const uneven = (set, place, { length }) =>
+    library.get(set.exerciseId).category === 'strength' && set.loadKg >= 40
+      ? { ...set, loadKg: set.loadKg - 10 * Math.max(0, length - 2 - place) }
+      : {
+          ...set,
+          durationSec: set.durationSec && set.durationSec + (isTimedWork(set) ? 0 : place),
+        };
+  const items = log.items.map((each) => ({
+    ...each,
+    ...foldSets(
+      setsOf(log)
+        .filter((set) => set.item === each)
+        .map(uneven),
+    ),
+  }));
+  return { ...log, items };
 }
 
-function simulationLog(date, profile) {
-  const log = newLog({ id: 'simulation', now: toDate(date).getTime(), today: date });
-  const form = raceFormFrom({ ...log, title: 'Club simulation', purpose: 'simulation' }, profile);
-  const filled = { ...form, ...withResult(form, SIMULATION) };
-  return readRaceForm(filled, { today: date, itemFormat: { library } }).value;
-}
+/** Quicker than the block's paces allow for, which makes Today suggest new ones. */
+const timeTrial = (date) => ({
+  ...newLog({ id: 'trial', now: toDate(date).getTime(), today: date }),
+  title: '5 km time trial',
+  purpose: 'test',
+  ...assembleWork([item('run', { distanceM: 5000, durationSec: 1268 })]),
+  debrief: { note: 'Even splits for once.', rpe: 9, energy: 5, sleepHours: 8 },
+});
 
-export function sampleAthlete({ today = toDay(Date.now()), ...profile } = {}) {
-  const startDate = addDays(today, -33);
+const watchFileOf = ({ date }, week) => ({
+  name: `${date}.fit`,
+  read: () =>
+    fitFile({
+      at: `${date}T18:30`,
+      laps: range(8).map((lap) => ({ m: 1000, sec: 356 - 3 * lap - week, automatic: true })),
+    }),
+});
+
+export async function sampleAthlete({ today = toDay(Date.now()), ...profile } = {}) {
+  const ago = (days) => addDays(today, -days);
+  const startDate = ago(DAYS_AGO.start);
   const block = {
     id: 'spring',
     name: 'Spring race build',
-    description: 'Twelve weeks to 1:25. Fix the wall balls and run better off the sleds.',
+    description: 'From 1:29 to 1:22. Fix the wall balls and run better off the sleds.',
     startDate,
     endDate: addDays(startDate, 83),
-    source: 'ai',
-    genStatus: 'complete',
+    source: 'planner',
+    genStatus: 'none',
     createdAt: toDate(startDate).getTime(),
   };
-  const athlete = onboardedAthlete({
-    today: startDate,
-    raceDate: block.endDate,
-    baselines: RACED_BASELINES,
-    ...profile,
-  });
-  const sessions = writtenSessions(block, {
-    athlete,
-    sessionsPerWeek: TRAINING_DAYS.length,
-    trainingDays: TRAINING_DAYS.map((days) => weekdayOf(addDays(today, days))),
+  const club = { title: 'Run club', type: 'run', minutes: 45, intensity: 'easy' };
+  const prefs = {
+    sessionsPerWeek: DAYS_AGO.training.length,
+    trainingDays: DAYS_AGO.training.map((days) => weekdayOf(ago(days))).sort(),
     weeklyRunM: 24_000,
     longestRunM: 10_000,
+    lifts: [{ exerciseId: 'backSquat', loadKg: 90, reps: 5 }],
+    fixedSessions: [{ ...club, weekday: weekdayOf(ago(DAYS_AGO.club)) }],
+  };
+  const athlete = onboardedAthlete({
+    today: ago(DAYS_AGO.joined),
+    goalSec: 4920,
+    raceDate: block.endDate,
+    baselines: RACED_BASELINES,
+    planPrefs: prefs,
+    ...profile,
   });
-  const logs = sessions
-    .filter(({ date }, turn) => date < today && turn !== 12)
-    .map((session, turn) =>
-      logOf(session, {
-        turn,
-        raceDaySec: mapValues(LAST_RACE_SEC, (sec) => sec * (0.995 - turn / 800)),
-      }),
-    );
-  return [
-    ...athlete,
-    put('blocks', block),
-    ...sessions.map((session) => put('plannedSessions', session)),
-    ...[...logs, simulationLog(addDays(today, -9), athlete[0].record)].map((log) =>
-      put('loggedSessions', log),
-    ),
+  const planned = blockChanges(block, { athlete, prefs });
+  const past = planned.map(({ record }) => record).filter(({ date }) => date < today);
+  const formAt = (turn) => mapValues(resultByMetric(BEST_RESULT), (sec) => sec * (1 - turn / 800));
+  const race = { date: ago(DAYS_AGO.race), title: 'Harbourside', purpose: 'race' };
+  const logs = [
+    resultLog(BEST_RESULT, { ...race, profile: athlete[0].record }),
+    timeTrial(ago(DAYS_AGO.trial)),
+    ...past
+      .filter(({ fixed }, turn) => !fixed && turn !== 9)
+      .map((session, turn) => withUnevenSets(logOf(session, { turn, raceDaySec: formAt(turn) }))),
   ];
+  const typed = [
+    ...athlete,
+    ...planned,
+    ...logs.map((log) => put('loggedSessions', log)),
+    put('templates', TEMPLATE),
+  ];
+  const readings = await readFiles(past.filter(({ fixed }) => fixed).map(watchFileOf));
+  const now = toDate(today).getTime();
+  return [...typed, ...planImport(readings, { records: recordsOf(typed), today, now }).changes];
 }

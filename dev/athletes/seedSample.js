@@ -7,5 +7,5 @@ export async function seedSampleAthlete() {
   const { uid } = await signInAs(SAMPLE_LOGIN);
   await admin.firestore.recursiveDelete(admin.firestore.doc(`users/${uid}`));
   await admin.auth.deleteUser(uid);
-  await seedAthlete({ login: SAMPLE_LOGIN, changes: sampleAthlete() });
+  await seedAthlete({ login: SAMPLE_LOGIN, changes: await sampleAthlete() });
 }

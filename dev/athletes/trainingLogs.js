@@ -1,7 +1,9 @@
 // Believable logs of planned sessions. The same session and turn always give the same log.
 import { METRICS } from '../../src/data/race.js';
 import { completeEffort } from '../../src/domain/items/items.js';
+import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { newLog } from '../../src/domain/logs/logForm.js';
+import { raceFormFrom, readRaceForm, withResult } from '../../src/domain/logs/raceForm.js';
 import { RACE_DAY_FACTOR } from '../../src/domain/race/standards.js';
 import { metricOfExercise } from '../../src/domain/scoreboard/efforts.js';
 import { toDate } from '../../src/utils/days.js';
@@ -49,4 +51,12 @@ export function logOf(planned, { turn, raceDaySec }) {
       sleepHours,
     },
   };
+}
+
+/** A race or simulation, as its form would save this result. Its id is its `purpose`. */
+export function resultLog(result, { date, title, purpose, profile }) {
+  const log = newLog({ id: purpose, now: toDate(date).getTime(), today: date });
+  const form = raceFormFrom({ ...log, title, purpose }, profile);
+  const filled = { ...form, ...withResult(form, result) };
+  return readRaceForm(filled, { today: date, itemFormat: { library } }).value;
 }

@@ -2,14 +2,14 @@
 import mapValues from 'lodash/mapValues.js';
 import random from 'lodash/random.js';
 import range from 'lodash/range.js';
-import sample from 'lodash/sample.js';
+import sample from 'lodash/aiBlock.js';
 import { STATION_CODES } from '../../src/data/race.js';
 import { numberItems } from '../../src/domain/items/items.js';
 import { raceEffort } from '../../src/domain/logs/raceForm.js';
 import { put } from '../../src/domain/records/changes.js';
 import { addDays, toDay } from '../../src/utils/days.js';
 import { plannedBlock, SEVEN_DAYS } from './plannedBlock.js';
-import { LAST_RACE_SEC, sampleAthlete } from './sample.js';
+import { LAST_RACE_SEC, aiBlockAthlete } from './aiBlock.js';
 import { logOf } from './trainingLogs.js';
 
 const CHAT = [
@@ -22,7 +22,7 @@ const CHAT = [
 
 /** Today holds the sample's session and, after it, one of 16 items named "Sixteen". */
 export function veteranAthlete({ logCount, today = toDay(Date.now()) }) {
-  const planning = sampleAthlete({ today, aiConsentAt: 1 }).filter(
+  const planning = aiBlockAthlete({ today, aiConsentAt: 1 }).filter(
     ({ kind }) => kind !== 'loggedSessions',
   );
   const sessions = planning

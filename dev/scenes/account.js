@@ -1,6 +1,6 @@
 // Sign-in and Settings.
 import { onboardedAthlete } from '../athletes/onboarded.js';
-import { sampleAthlete } from '../athletes/sample.js';
+import { aiBlockAthlete } from '../athletes/aiBlock.js';
 import { button, field, text } from '../browser.js';
 
 export default [
@@ -27,7 +27,7 @@ export default [
     },
   },
   {
-    open: () => ({ changes: sampleAthlete() }),
+    open: () => ({ changes: aiBlockAthlete() }),
     async tour({ page, shot }) {
       await button(page, 'Settings').click();
       await text(page, 'requests used').waitFor();

@@ -2,7 +2,7 @@
 import { addDays, toDay } from '../../src/utils/days.js';
 import { onboardedAthlete } from '../athletes/onboarded.js';
 import { plannedBlock } from '../athletes/plannedBlock.js';
-import { sampleAthlete } from '../athletes/sample.js';
+import { aiBlockAthlete } from '../athletes/aiBlock.js';
 import { button, choice, field, tab, text } from '../browser.js';
 
 const today = toDay(Date.now());
@@ -53,7 +53,7 @@ const firstBlock = {
 const blockUnderWay = {
   open: () => ({
     changes: [
-      ...sampleAthlete({ today }),
+      ...aiBlockAthlete({ today }),
       ...plannedBlock({
         id: 'later',
         name: 'Summer base',

@@ -1,13 +1,13 @@
 // The coach: a first question, each kind of card, and the ways a reply can end.
 import { onboardedAthlete } from '../athletes/onboarded.js';
-import { sampleAthlete } from '../athletes/sample.js';
+import { aiBlockAthlete } from '../athletes/aiBlock.js';
 import { button, field, tab, text } from '../browser.js';
 import { chatAthlete } from '../eval/chatAthlete.js';
 import { modelTag, watchModel } from '../model/faults.js';
 import { ask, say } from '../tour/chat.js';
 
 const questions = {
-  open: () => ({ changes: sampleAthlete({ aiConsentAt: 1 }) }),
+  open: () => ({ changes: aiBlockAthlete({ aiConsentAt: 1 }) }),
   async tour({ page, shot }) {
     await tab(page, 'Chat').click();
     await shot('empty');

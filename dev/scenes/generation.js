@@ -1,7 +1,7 @@
 // A block built on the phone or written by AI: the questions, the endings, a replan and a rewrite.
 import { addDays, toDay, weekdayOf } from '../../src/utils/days.js';
 import { onboardedAthlete } from '../athletes/onboarded.js';
-import { sampleAthlete } from '../athletes/sample.js';
+import { aiBlockAthlete } from '../athletes/aiBlock.js';
 import { button, choice, field, text } from '../browser.js';
 import { modelTag, watchModel } from '../model/faults.js';
 import { askForBlock } from '../tour/askForBlock.js';
@@ -136,7 +136,7 @@ const secondThoughts = {
 
 const fromLogs = {
   open: () => ({
-    changes: sampleAthlete({
+    changes: aiBlockAthlete({
       aiConsentAt: 1,
       planPrefs: { sessionsPerWeek: 4, weeklyRunM: 60_000 },
     }),

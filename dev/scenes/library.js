@@ -1,5 +1,5 @@
 // The library, an exercise's page and form, and the picker.
-import { sampleAthlete } from '../athletes/sample.js';
+import { aiBlockAthlete } from '../athletes/aiBlock.js';
 import { button, choice, field, tab, text } from '../browser.js';
 
 const OWN_NAME = 'Half-kneeling single-arm landmine press with a pause';
@@ -56,7 +56,7 @@ async function tourPicker({ page, shot }) {
 
 export default [
   {
-    open: () => ({ changes: sampleAthlete() }),
+    open: () => ({ changes: aiBlockAthlete() }),
     async tour(scene) {
       await tourLibrary(scene);
       await tourPicker(scene);

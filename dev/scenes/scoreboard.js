@@ -4,7 +4,7 @@ import { addDays, listDays, toDay } from '../../src/utils/days.js';
 import { effort, effortLog, raceLog } from '../athletes/efforts.js';
 import { onboardedAthlete } from '../athletes/onboarded.js';
 import { RACE_RESULT, RACED_BASELINES } from '../athletes/raceResult.js';
-import { sampleAthlete } from '../athletes/sample.js';
+import { aiBlockAthlete } from '../athletes/aiBlock.js';
 import { button, choice, tab } from '../browser.js';
 
 const ago = (days) => addDays(toDay(Date.now()), -days);
@@ -47,7 +47,7 @@ const midBlock = {
 };
 
 const onAPlan = {
-  open: () => ({ changes: sampleAthlete() }),
+  open: () => ({ changes: aiBlockAthlete() }),
   async tour({ page, shot }) {
     await tab(page, 'Progress').click();
     await shot('projection-on-a-plan');

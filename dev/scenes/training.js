@@ -2,7 +2,7 @@
 import { addDays, toDay } from '../../src/utils/days.js';
 import { gymDayAthlete } from '../athletes/gymDay.js';
 import { onboardedAthlete } from '../athletes/onboarded.js';
-import { sampleAthlete } from '../athletes/sample.js';
+import { aiBlockAthlete } from '../athletes/aiBlock.js';
 import { button, choice, field, tab, text } from '../browser.js';
 
 const today = toDay(Date.now());
@@ -85,7 +85,7 @@ export default [
     },
   },
   {
-    open: () => ({ changes: sampleAthlete() }),
+    open: () => ({ changes: aiBlockAthlete() }),
     async tour({ page, shot }) {
       await shot('today');
       await button(page, /^Show (notes|\d)/).click();
@@ -114,7 +114,7 @@ export default [
   },
   {
     open: () => ({
-      changes: sampleAthlete({
+      changes: aiBlockAthlete({
         today: addDays(today, -1),
         displayName: 'Maximiliana-Josephine Featherstonehaugh',
         division: 'doublesMixed',

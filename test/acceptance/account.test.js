@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { expect } from 'expect';
-import { sampleAthlete } from '../../dev/athletes/sample.js';
+import { aiBlockAthlete } from '../../dev/athletes/aiBlock.js';
 import { button, field, tab, text } from '../../dev/browser.js';
 import { admin } from '../../dev/seed.js';
 import { onboard } from '../../dev/tour/onboard.js';
@@ -29,7 +29,7 @@ test('the export holds every record, with chat that is no longer on the device',
   const chat = Array.from({ length: 450 }, (_, at) =>
     put('chatMessages', { id: `m${at}`, role: 'user', text: '=1+1 "<b>"', createdAt: at + 1 }),
   );
-  const changes = [...sampleAthlete(), ...chat];
+  const changes = [...aiBlockAthlete(), ...chat];
   const { page } = await openAppFor(t, { changes });
   await button(page, 'Settings').click();
   const [download] = await Promise.all([
@@ -44,7 +44,7 @@ test('the export holds every record, with chat that is no longer on the device',
 });
 
 test('acceptance 11: a deleted account leaves nothing, and signing in again starts afresh', async (t) => {
-  const { page, uid } = await openAppFor(t, { changes: sampleAthlete() });
+  const { page, uid } = await openAppFor(t, { changes: aiBlockAthlete() });
   await button(page, 'Settings').click();
   await button(page, 'Delete my account and data').click();
   expect(await button(page, 'Delete everything').isDisabled()).toBe(true);

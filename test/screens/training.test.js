@@ -1,7 +1,7 @@
 // Today, logging, History and Patterns on each phone.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
-import { sampleAthlete } from '../../dev/athletes/sample.js';
+import { aiBlockAthlete } from '../../dev/athletes/aiBlock.js';
 import { Routes } from '../../src/constants/routes.js';
 import { put } from '../../src/domain/records/changes.js';
 import { renderApp } from '../support/renderApp.js';
@@ -11,7 +11,7 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 const logsOn = (device) => [...device.state('records').loggedSessions.values()];
 
 test('a planned session is logged from Today, with its debrief', async () => {
-  const device = await renderApp({ changes: sampleAthlete() });
+  const device = await renderApp({ changes: aiBlockAthlete() });
   await press('Start/Log');
   fireEvent(screen.getByLabelText('RPE'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
@@ -109,7 +109,7 @@ test.each([
   [Routes.History, /^\d+ logs$/, 'Nothing logged yet'],
   [Routes.Patterns, 'Last week', 'No debriefs yet'],
 ])('%s draws filled and empty', async (route, filled, empty) => {
-  await renderApp({ changes: sampleAthlete(), route });
+  await renderApp({ changes: aiBlockAthlete(), route });
   expect(screen.getByText(filled)).toBeOnTheScreen();
   screen.unmount();
   await renderApp({ changes: onboardedAthlete(), route });

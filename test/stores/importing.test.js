@@ -4,7 +4,7 @@ import { csvFormatRows } from 'd3-dsv';
 import { expect } from 'expect';
 import { EASY_LAPS, fitFile, hevyFile, RACE_LAPS, STRONG_ROWS } from '../../dev/athletes/files.js';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
-import { sampleAthlete } from '../../dev/athletes/sample.js';
+import { aiBlockAthlete } from '../../dev/athletes/aiBlock.js';
 import { athleteWithWorkout } from '../../dev/athletes/workouts.js';
 import { planImport } from '../../src/domain/imports/planImport.js';
 import { couldBeRace, raceOfLaps } from '../../src/domain/imports/raceLaps.js';
@@ -203,7 +203,7 @@ test('Cancel half way leaves nothing, and Undo sends only an edited log to Recen
 });
 
 test('a backup restores the same training in a new account, but never consent', async () => {
-  const old = await open(sampleAthlete({ today, aiConsentAt: 1 }));
+  const old = await open(aiBlockAthlete({ today, aiConsentAt: 1 }));
   await (await old.stores.prepareExport()).share();
   const files = [old.sharedFiles[0].text];
   const phone = await open(onboardedAthlete({ today, division: 'proWomen', aiConsentAt: null }));
