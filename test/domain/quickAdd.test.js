@@ -84,8 +84,6 @@ const UNREAD = {
   '160 rounds 1k row + 1k ski': 'Enter 1 to 100 for the rounds',
   '1k row\nAdd 2 burpees every round': 'Can’t read “Add 2 burpees every round”',
   '50 wall balls\nEvery time you stop, do 5 burpees': 'Can’t read “5 burpees”',
-  '2 rounds\n  1k row\n  3 rounds\n    9 dips': 'Rounds inside rounds',
-  'EMOM 10\n1: 9 dips + 9 burpees\n2: 9 sit-ups': 'can hold only one exercise',
   '3 rounds\nBlock A\n9 dips\nBlock B\n9 burpees': 'for each part below',
   '50 wall balls\nPenalty: 5 burpees': 'Can’t read “5 burpees”',
   [`1k row\n${'9 '.repeat(700)}`]: 'too long to read',

@@ -163,6 +163,60 @@ const READINGS = {
     '3 rounds\n9 thrusters\n300m run\nBarbell: 40/30 kg':
       '3 rounds [Thrusters 9 reps · 40 kg | Run 300 m]',
   },
+  'rounds that a group cannot hold': {
+    '2 rounds\n  1k row\n  3 rounds\n    9 dips':
+      '2 rounds [Row 1,000 m | Dips 9 reps | Dips 9 reps | Dips 9 reps]',
+    '3 sets of:\n2 rounds:\n300m run\n9 dips\nRest 4 min between sets':
+      '3 rounds · 4 min rest [Run 300 m | Dips 9 reps | Run 300 m | Dips 9 reps]',
+    'EMOM 10\n1: 9 dips + 9 burpees\n2: 9 sit-ups':
+      'Every 2 min × 5 [Dips 9 reps | Burpees 9 reps | Sit-ups 9 reps]',
+    'EMOM 12\n1. 9 dips\n2. rest\n3. 9 burpees\n4. rest':
+      'Every 4 min × 3 [Dips 9 reps | Burpees 9 reps]',
+  },
+  'how far a count or a rest reaches': {
+    'Run 700m, then do 9 dips. Rest for 1 minute and repeat for a total of four rounds.':
+      '4 rounds · 60 s rest [Run 700 m | Dips 9 reps]',
+    'Warm up for 8 minutes, then run 3 minutes hard followed by 2 minutes easy. Repeat 5 times and cool down for 6 minutes.':
+      'Run 8 min · warm-up | 5 rounds [Run 3 min | Run 2 min · easy] | Run 6 min · easy',
+    'Ski 300m, straight into 9 dips, straight into 300m run. Rest 75s. 5 rounds.':
+      '5 rounds · 75 s rest [SkiErg 300 m | Dips 9 reps | Run 300 m]',
+    '900-600-300m run\nAfter each run do 9 dips and 7 burpees':
+      '3 rounds [Run 900-600-300 m | Dips 9 reps | Burpees 7 reps]',
+    '40s hard row / 20s easy x 9': '9 rounds [Row 40 s | Row 20 s · easy]',
+    '7 x (40s hard / 20s easy) on the rower': '7 rounds [Row 40 s | Row 20 s · easy]',
+    'Circuit 1 - repeat 4 times\n9 dips\n9 burpees\nCircuit 2 - repeat 2 times\n300m row\n9 sit-ups\nRest 3 min between circuits':
+      '4 rounds · 3 min rest after [Dips 9 reps | Burpees 9 reps] | 2 rounds [Row 300 m | Sit-ups 9 reps]',
+    'Dips 3x9, sit-ups 3x11. Rest 45s between sets.':
+      'Dips 3 × 9 · 45 s rest | Sit-ups 3 × 11 · 45 s rest',
+    '300m run, 9 dips. Repeat for 18 minutes.': 'AMRAP 18 min [Run 300 m | Dips 9 reps]',
+    '3 rounds\n- 9 dips\n- 9 burpees\nRest 45s\nCool-down: 6 min walk':
+      '3 rounds · 45 s rest [Dips 9 reps | Burpees 9 reps] | Walk 6 min · easy',
+    'Dips - 4 rounds of 9 reps': 'Dips 4 × 9',
+    '7x700m run at your own pace with 45s rest': 'Run 7 × 700 m · 45 s rest',
+    '5x300m run with equal distance jog recovery': '5 rounds [Run 300 m | Run 300 m · easy]',
+    'Run 300-500-300m w/ equal jog': '3 rounds [Run 300-500-300 m | Run 300-500-300 m · easy]',
+  },
+  'what is not more work': {
+    '4 rounds\n300m run\n9 dips\nTry to keep each run within 4 seconds of the first. Break the dips into 3 sets if needed.':
+      '4 rounds [Run 300 m | Dips 9 reps]',
+    '1. Farmers carry x 80m\nPick up two heavy kettlebells and walk for 40 metres, then come back.\n2. Dips x 9\nLower yourself until your elbows are square, and press up again.':
+      'Farmers carry 80 m | Dips 9 reps',
+    'Workout 2: The Grinder\nDuration: 35 minutes\n300m row\n9 dips': 'Row 300 m | Dips 9 reps',
+    'Day 2: Tempo Run + Dips\n- 7km @ 4:50/km\n- 9 dips': 'Run 7 km · 4:50/km | Dips 9 reps',
+    '300m row\n4 barbell complexes*\n*1 barbell complex consists of:\n3 deadlifts\n3 front squats':
+      'Row 300 m | Barbell complexes 4 reps',
+    '4 rounds\n300m run\n9 dips\nTime 14:26': '4 rounds · 14:26 [Run 300 m | Dips 9 reps]',
+    'Pull-ups: 3xMax-2': 'Pull-ups 3 × max reps',
+  },
+  'the exercise that is meant': {
+    '9 push-ups (hand release)\n9 hanging leg raises\n9 curtsy lunges':
+      'Hand-release push-ups 9 reps | Hanging leg raises 9 reps | Curtsy lunges 9 reps',
+    '25 sec overhead hold\n25 sec front rack hold': 'Overhead hold 25 s | Front rack hold 25 s',
+    '9 dips\n14 cal sprint (any machine)': 'Dips 9 reps | Any machine 14 cal',
+    'Sled push/pull: 3 x 20m': 'Sled push 3 × 20 m | Sled pull 3 × 20 m',
+    '20m sled pull at race weight + 10kg': 'Sled pull 20 m · 113 kg',
+    '80m farmers carry at race weight + 25%': 'Farmers carry 80 m · 30 kg · 125% of race load',
+  },
   logs: {
     'squat 60kg x 8, 80kg x 5, 100kg x 3': 'Back squat 8-5-3 reps · 60/80/100 kg',
     'back squat 5x60kg, 5x80kg, 3x100kg': 'Back squat 5-5-3 reps · 60/80/100 kg',
@@ -188,6 +242,11 @@ describe('what could be misread is flagged', () => {
   for (const [text, reason] of Object.entries({
     'Beginner: 3 rounds\n300m row\n9 dips': 'What is “3 rounds” for?',
     '3 rounds\n9 goblet squats\n9 dips\nKit: a 12kg kettlebell': 'What is “12kg” for?',
+    '300m run, 9 dips, 9 burpees. Rest 2 min between rounds': 'How many rounds',
+    'Run 700m, take short rests (I do 45 secs) and repeat 5 times': 'What is “45 secs” for?',
+    'Fartlek 24 min: 1 min fast / 3 min easy': 'do not add up',
+    '300m run between each of the following:\n9 dips': 'Between which exercises?',
+    '5 rounds\n9 dips\n300m run\n\nOn the last round, do 12 dips': 'Can’t read',
     '300m row\n15 strokes hard': 'Can’t read “15 strokes hard”',
   })) {
     test(JSON.stringify(text), () => {
@@ -206,6 +265,48 @@ test('bursts beside a run are asked about, and either answer settles it', () => 
     expect(readings.map((reading) => workInWords(reading))).toEqual([
       'Run 35 min',
       'Run 35 min | Strides 5 × 20 s',
+    ]);
+  }
+});
+
+test('work that may or may not end a list of rounds is asked about', () => {
+  for (const text of [
+    '700m run 3 rounds 9 dips 9 burpees 700m run',
+    '700m run, then\n3 rounds:\n\n9 dips\n9 burpees\n\n700m run',
+  ]) {
+    const [{ line, choices }] = readQuickAdd(text).questions;
+    const readings = choices.map((choice) => readQuickAdd(replaceLine(text, line, choice.text)));
+    expect(readings.flatMap(({ unread }) => unread)).toEqual([]);
+    expect(readings.map((reading) => workInWords(reading))).toEqual([
+      'Run 700 m | 3 rounds [Dips 9 reps | Burpees 9 reps | Run 700 m]',
+      'Run 700 m | 3 rounds [Dips 9 reps | Burpees 9 reps] | Run 700 m',
+    ]);
+  }
+});
+
+test('an item’s note keeps what its fields cannot: its minute, its kit and what its max counts', () => {
+  const { items } = readQuickAdd('EMOM 9\n1. 9 kettlebell snatches\n2. rest\n3. max cal row');
+  expect(items.map(({ note }) => note)).toEqual([
+    'kettlebell snatches, start at 0:00',
+    'max cal, start at 2:00',
+  ]);
+});
+
+test('a table reads the same with tabs, commas, semicolons or quotes', () => {
+  const rows = [
+    ['Exercise', 'Sets', 'Reps', 'Rest'],
+    ['Deadlift', 3, 6, 90],
+    ['Dips', 4, 9, 45],
+  ];
+  for (const write of [
+    (row) => row.join('\t'),
+    (row) => row.join(),
+    (row) => row.join(';'),
+    (row) => `"${row.join('","')}"`,
+  ]) {
+    const reading = readQuickAdd(rows.map(write).join('\n'));
+    expect([workInWords(reading), ...reading.unread]).toEqual([
+      'Deadlift 3 × 6 · 90 s rest | Dips 4 × 9 · 45 s rest',
     ]);
   }
 });

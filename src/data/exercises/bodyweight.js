@@ -104,8 +104,16 @@ export const BODYWEIGHT = {
   },
   hangingKneeRaise: {
     name: 'Hanging knee raises',
-    aliases: ['knee raises', 'knees-to-elbows', 'hanging leg raises'],
+    aliases: ['knee raises', 'knees-to-elbows'],
     cue: 'Curl your hips up rather than swinging your legs.',
+    measure: 'reps',
+    fields: COUNTED,
+    equipment: ['pullUpBar'],
+    movements: ['overhead'],
+  },
+  hangingLegRaise: {
+    name: 'Hanging leg raises',
+    cue: 'Lift straight legs to hip height and lower them without a swing.',
     measure: 'reps',
     fields: COUNTED,
     equipment: ['pullUpBar'],
@@ -214,6 +222,14 @@ export const BODYWEIGHT = {
   bodyweightSplitSquat: {
     name: 'Bodyweight split squat',
     cue: 'Hold a long stride and lower the back knee to the floor.',
+    measure: 'reps',
+    fields: COUNTED,
+    movements: ['lunging'],
+  },
+  stationaryLunge: {
+    name: 'Stationary lunges',
+    aliases: ['static lunges', 'forward lunges'],
+    cue: 'Touch the back knee down and push back to where you stood.',
     measure: 'reps',
     fields: COUNTED,
     movements: ['lunging'],

@@ -171,7 +171,7 @@ export const CONDITIONING = {
   },
   thruster: {
     name: 'Thrusters',
-    aliases: ['dumbbell thrusters', 'DB thrusters', 'kettlebell thrusters'],
+    aliases: ['dumbbell thrusters', 'DB thrusters', 'kettlebell thrusters', 'squat to press'],
     cue: 'Ride the drive out of the squat straight into the press.',
     measure: 'reps',
     fields: LIFTED,
@@ -181,7 +181,7 @@ export const CONDITIONING = {
   },
   jumpSquat: {
     name: 'Jump squats',
-    aliases: ['squat jumps', 'jumping squats'],
+    aliases: ['squat jumps', 'jumping squats', 'jumping air squats'],
     cue: 'Squat to race depth and land straight into the next one.',
     measure: 'reps',
     fields: COUNTED,

@@ -7,13 +7,16 @@ import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { resolveItem } from '../plan/resolve.js';
 import { LIMITS } from '../records/limits.js';
 import { orRefusal } from './refusal.js';
+import { linesAside } from './workout/asides.js';
 import { doubtUnplaced, noteOverruled } from './workout/audit.js';
 import { gatherBlocks } from './workout/blocks.js';
 import { itemsOf } from './workout/groups.js';
 import { tokensFor, withLegends } from './workout/legend.js';
+import { askListEnds } from './workout/listEnds.js';
 import { askAmounts, withMembers } from './workout/members.js';
 import { impliedBy } from './workout/naming.js';
 import { withNeighbours } from './workout/neighbours.js';
+import { withInnerRoundsWrittenOut } from './workout/nesting.js';
 import { withParts } from './workout/parts.js';
 import { filledPlaceholder, withTurns } from './workout/placeholders.js';
 import { printedWork } from './workout/printed.js';
@@ -22,7 +25,7 @@ import { placeRests } from './workout/rests.js';
 import { FIGURE, fits, spanOf } from './workout/shapes.js';
 import { plainLines } from './workout/spelling.js';
 import { statementsOf } from './workout/statements.js';
-import { linesAside, readTogether } from './workout/subjects.js';
+import { readTogether } from './workout/subjects.js';
 import { tokensOf } from './workout/tokens.js';
 import { withoutTotals } from './workout/totals.js';
 import { reportUnread } from './workout/unread.js';
@@ -67,11 +70,12 @@ function readStatements(lines, context) {
 
 function readItems(statements, context) {
   const { report } = context;
-  const parts = withParts(gatherBlocks(statements, report), report);
+  const parts = withParts(gatherBlocks(withInnerRoundsWrittenOut(statements), report), report);
   const gathered = withoutTotals(
     parts.map((block) => withMembers(block, context)),
     report,
   );
+  askListEnds(gathered, report);
   placeRests(gathered, report);
   const blocks = gathered
     .filter(({ members }) => members.length > 0)
@@ -171,7 +175,7 @@ export function readQuickAdd(text, options = {}) {
     if (fits(line.tokens, FIGURE)) report.doubt(line, 'Name an exercise, like 100 wall balls 6kg');
   }
   noteOverruled(statements, { items, report });
-  doubtUnplaced(lines, { statements, items, division, report });
+  doubtUnplaced(lines, { statements, items, library, division, report });
 
   const working = new Set([
     ...statements

@@ -30,7 +30,9 @@ export function noteOverruled(statements, { items, report }) {
 /** The figures that change the work: how a token `says` one, and how an item `holds` one. */
 const KINDS = [
   {
-    says: ({ type }) => type === 'rest',
+    says: (token, before) =>
+      token.type === 'rest' ||
+      (token.type === 'time' && fits(before, 'resting open? prose [^ stop exercise]* $')),
     holds: ({ restSec, group }) =>
       [restSec, group?.restSec, group?.restAfterSec, group?.intervalSec].some(Number.isFinite),
   },
@@ -43,15 +45,22 @@ const KINDS = [
 ];
 
 /** Beside work that has its own, such a figure is advice. Where no work has one, it was missed. */
-export function doubtUnplaced(lines, { statements, items, division, report }) {
+export function doubtUnplaced(lines, { statements, items, library, division, report }) {
+  const kit = items.flatMap(({ exerciseId }) => library.get(exerciseId)?.equipment ?? []);
   const rows = items.flatMap((item) => [item, ...(item.each ?? [])]);
   const missed = KINDS.filter(({ holds }) => !rows.some(holds)).map(({ says }) => says);
   const repeats = statements.some(({ format }) => format) || items.some(({ sets }) => sets);
   if (!repeats) missed.push(({ format }) => format?.rounds);
   for (const line of lines) {
     const tokens = tokensFor(line, division);
-    const place = tokens.findIndex((token) => missed.some((says) => says(token)));
-    if (place < 0 || fits(tokens.slice(0, place), 'or')) continue;
+    const place = tokens.findIndex((token, index) =>
+      missed.some((says) => says(token, tokens.slice(0, index))),
+    );
+    if (place < 0) continue;
+    const needsIt = tokens.some(({ equipment }) => kit.includes(equipment));
+    const isAdvice = !tokens[place].format && !needsIt && !line.text.startsWith('note');
+    if (fits(tokens.slice(0, place), isAdvice ? 'or | (^|stop) . ? advice [^ stop]* $' : 'or'))
+      continue;
     const words = quote({ text: typedOf(tokens[place]) });
     report.doubt(line, `What is ${words} for? Put it beside its work`);
   }

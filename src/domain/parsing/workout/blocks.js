@@ -60,7 +60,10 @@ function addFormat(statement, state, next) {
   const { open, blocks, report } = state;
   const { format, line } = statement;
   const last = blocks.findLast((block) => worksOf(block).length > 0);
-  const isAlone = next?.line !== line && !/(:|following|of)\W*$/.test(line.text);
+  const isAlone =
+    next?.line !== line &&
+    !(next && state.heading?.line === line) &&
+    !/(:|following|of)\W*$/.test(line.text);
   const looksBack =
     isAlone && (statement.looksBack || (line.gap === 1 && !last?.header && next?.line.gap > 1));
 
@@ -107,7 +110,10 @@ function addFormat(statement, state, next) {
     isWork(last.entries.at(-1)) &&
     (format.kind === 'amrap'
       ? last.format.kind === 'amrap' && isWork(next) && !format.capSec && !format.lengthSec
-      : isChipper(last) && open && !format.kind);
+      : isChipper(last) &&
+        open &&
+        !format.kind &&
+        !last.headers.some((header) => header.line.window));
   begin(state, statement);
   if (timed) {
     state.open.format = { ...last.format, ...format };
@@ -234,8 +240,10 @@ function withoutEmpty(blocks, report) {
     const above = filled.at(-1);
     const { kind, rounds } = block.format;
     const announced = blocks.slice(index + 1).filter(({ format }) => kind && format.kind === kind);
+    const isOverall =
+      !above && Object.keys(block.format).join() === 'lengthSec' && blocks.length > 2;
     if (worksOf(block).length > 0) filled.push(block);
-    else if (announced.length === rounds && block.entries.length === 0)
+    else if ((announced.length === rounds || isOverall) && block.entries.length === 0)
       report.note(spanOf(block.header.line.tokens));
     else if (
       above &&

@@ -1,10 +1,14 @@
 // An EMOM's rounds, and whether its exercises share each interval or take one each.
+import dropRightWhile from 'lodash/dropRightWhile.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
+import { formatDuration } from '../../../utils/durations.js';
 import { choice } from '../refusal.js';
 import { fastestSec } from '../speeds.js';
+import { extendNote } from './notes.js';
 import { isEmptyInterval } from './rests.js';
-import { typedOf } from './shapes.js';
+import { spanOf, typedOf } from './shapes.js';
+import { isWork } from './works.js';
 
 const USUAL_OVER_FASTEST = 2.5;
 const SEC_PER_CALORIE = 3.5;
@@ -21,7 +25,11 @@ function takesTurns(block, { empty, report }) {
   const { format, members, header } = block;
   const { inTurn, intervalSec, totalSec, rounds } = format;
   if (inTurn !== undefined) return inTurn;
-  if (members.some(({ work }) => work.label?.type === 'slot')) return true;
+  if (
+    members.some(({ work }) => work.label?.type === 'slot') ||
+    /(alternat|rotat)\w* between/.test(header.line.text)
+  )
+    return true;
   if (totalSec && rounds) return totalSec / intervalSec > rounds;
   if (empty.length > 0 && (intervalSec === 60 || empty[0].line.numbering)) return true;
   if (members.length === 1) return false;
@@ -41,44 +49,55 @@ function takesTurns(block, { empty, report }) {
   return filled > overflows && !joined;
 }
 
+/** The members of each interval of a round, in order. An interval of rest has none. */
+function turnsOf({ members, entries }, empty) {
+  const isListed = members.some(({ work }) => work.line !== members[0].work.line);
+  const slotOf = (entry) =>
+    isWork(entry) ? (entry.label ?? (isListed ? entry.line : entry)) : entry;
+  const slots = uniq(entries.filter((entry) => isWork(entry) || empty.includes(entry)).map(slotOf));
+  return slots.map((slot) => members.filter(({ work }) => slotOf(work.source) === slot));
+}
+
+/** A group's intervals hold one exercise each, and then any that are rest. */
+const isStorable = (turns) =>
+  dropRightWhile(turns, ({ length }) => length === 0).every(({ length }) => length === 1);
+
 /** The group's `rounds`, `intervalSec` and `intervalsPerRound`. */
 export function emomFields(block, report) {
   const { format, members, header, entries } = block;
   const { intervalSec, totalSec } = format;
   const empty = entries.filter((entry) => isEmptyInterval(entry, block));
   const inTurn = takesTurns(block, { empty, report });
-  const perRound = inTurn ? members.length + empty.length : 1;
+  const turns = inTurn ? turnsOf(block, empty) : [members];
+  const perRound = turns.length;
   const counted = totalSec ? totalSec / intervalSec : format.intervals;
   // The last round's rest may be left off the clock.
   const intervals =
     inTurn && (counted + empty.length) % perRound === 0 ? counted + empty.length : counted;
-  const doubt = (reason) => report.doubt(header.line, reason);
-
-  const isListed = members.some(({ work }) => work.line !== members[0].work.line);
-  const slots = members.map(({ work }) => work.label ?? (isListed ? work.line : work));
-  if (inTurn && uniq(slots).length < members.length)
-    doubt('An interval that takes its turn can hold only one exercise');
-  if (
-    inTurn &&
-    entries.indexOf(empty[0]) >= 0 &&
-    entries.indexOf(empty[0]) < entries.indexOf(members.at(-1).work.source)
-  ) {
-    doubt('An EMOM can rest only at the end of its round');
-  }
   if (
     intervals &&
     (format.rounds ? format.rounds * perRound !== intervals : intervals % perRound > 0)
   ) {
-    doubt('That time does not come to whole rounds. Check it');
+    report.doubt(header.line, 'That time does not come to whole rounds. Check it');
   }
   if (!inTurn) empty.forEach((rest) => report.note(rest));
   for (const member of inTurn ? members : []) {
-    if (usualSec(member) === 0 && !member.doubted && !member.work.printed)
+    if (
+      usualSec(member) === 0 &&
+      !member.doubted &&
+      !member.work.printed &&
+      turns.some((turn) => turn.length === 1 && turn[0] === member)
+    )
       member.item.durationSec = intervalSec;
   }
-  return {
-    rounds: format.rounds ?? (intervals ? Math.ceil(intervals / perRound) : null),
-    intervalSec,
-    intervalsPerRound: perRound > 1 ? perRound : undefined,
-  };
+  const rounds = format.rounds ?? (intervals ? Math.ceil(intervals / perRound) : null);
+  if (perRound === 1) return { rounds, intervalSec };
+  if (isStorable(turns)) return { rounds, intervalSec, intervalsPerRound: perRound };
+
+  // Any other round is one long interval, whose exercises say when they start.
+  turns.forEach(([first], place) => {
+    if (first) extendNote(first.item, `start at ${formatDuration(place * intervalSec)}`);
+  });
+  report.note(spanOf(header.line.tokens));
+  return { rounds, intervalSec: intervalSec * perRound };
 }

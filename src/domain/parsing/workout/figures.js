@@ -17,6 +17,13 @@ const EFFORT_IN_NAME = [
   [/^(tempo|threshold).run/, { effort: 'threshold' }],
 ];
 
+// An item holds only that it is a max, so what is counted stays in its note unless that is plain.
+const SAYS_WHAT_COUNTS = {
+  distance: /cal|rep|dist|met/,
+  time: /cal|rep|dist|met/,
+  reps: /cal|dist|met/,
+};
+
 const hasRaceLoad = ({ id }) => id in DIVISIONS.openMen.loadsKg;
 
 function readShare({ count }, { tokens, exercise, printed }) {
@@ -45,9 +52,15 @@ const MARKS = {
   },
   percent: readShare,
   oneRepMax: (token, { tokens }) => (fits(tokens, 'percent') ? {} : null),
-  raceLoad(token, { tokens, exercise, printed }) {
+  raceLoad({ morePercent = 0, moreKg }, { tokens, exercise, printed, division }) {
     if (!printed && !hasRaceLoad(exercise)) return null;
-    return fits(tokens, 'percent') ? {} : { loadShare: { of: 'race', share: 1 } };
+    if (moreKg)
+      return fits(tokens, 'load')
+        ? null
+        : { loadKg: DIVISIONS[division].loadsKg[exercise.id] + moreKg };
+    return fits(tokens, 'percent')
+      ? {}
+      : { loadShare: { of: 'race', share: (100 + morePercent) / 100 } };
   },
   max: readMax,
   inCalories: (token, context) => (fits(context.tokens, 'calories') ? {} : readMax(token, context)),
@@ -65,6 +78,20 @@ const MARKS = {
     return fits(tokens, 'easy|effort') || tokens.some(isBookend) ? {} : effort;
   },
 };
+
+/** A "kettlebell snatch" is stored as a dumbbell snatch, so its own name stays in the note. */
+function namesVariant({ text, exerciseId }, { name, category }) {
+  const words = text
+    .split(/[ -]/)
+    .filter((word) => !/^(barbell|bodyweight|hold|db|bb|bw)$/.test(word));
+  const isNew = (word) => !name.toLowerCase().includes(word === 'kb' ? 'kettle' : word.slice(0, 2));
+  return (
+    exerciseId &&
+    ['strength', 'conditioning'].includes(category) &&
+    words.length > 1 &&
+    words.some(isNew)
+  );
+}
 
 /** Whether the reader of plain amounts has a use for this link or tag. */
 function qualifies(token, { before, after, tokens, exercise }) {
@@ -116,7 +143,10 @@ function readPlain(tokens, context) {
     if (isPlain) plain.push(token);
     const saysMore =
       token.kept ||
-      (token.type === 'inCalories' && marked?.max) ||
+      (marked?.max &&
+        !context.printed &&
+        SAYS_WHAT_COUNTS[context.exercise.measure]?.test(token.text)) ||
+      (token.type === 'name' && namesVariant(token, context.exercise)) ||
       (token.type === 'percent' && token.upTo) ||
       (token.type === 'exercise' && token.exerciseId === 'coolDown');
     if (saysMore || (!isFree && !isPlain && token.type !== 'link')) kept.push(token);

@@ -96,6 +96,24 @@ export const FORMAT_RULES = [
   ['amrap (?= of? exercise) | (?<= exercise (dash|colon|times)?) amrap', () => ({ type: 'max' })],
   ['amrap', () => format(amrap())],
 
+  [
+    'repeat (manner for)? time',
+    (run) => {
+      const made = timed('capSec', amrap)(run);
+      return made && { ...made, looksBack: true };
+    },
+  ],
+  [
+    '(?<= ^ manner scope? .* exercise .* exercise) for time',
+    (run) => (run[0].line.text.startsWith('alt') ? timed('capSec', amrap)(run) : null),
+  ],
+  // "At 10:00" is when a part starts.
+  ['^ (at time | open on time close) (?= comma|colon|dash|$)', () => ({ type: 'section' })],
+
+  [
+    '(?<= ^ manner* exercise (colon|dash|comma)) rounds (?= of? (reps|number|distance|time) [^ exercise word]* $)',
+    ([rounds]) => [{ ...rounds, type: 'sets' }],
+  ],
   ['^ number times (?= number times distance)', roundsFormat],
   ['time cap', timed('capSec')],
   [`cap ${GAP} (of|at|verb)? ${LENGTH}`, timed('capSec')],
@@ -152,10 +170,10 @@ export const HEADER_RULES = [
     ),
   ],
   [
-    '(?<= ^|format|open|comma|dash|colon) at? (reps|distance) of? tag vague? (?= close? colon? $)',
+    '(?<= ^|format|open|comma|dash|colon) at? (reps|distance|number) of? tag (vague|of)? (?= close? colon? $)',
     (run) =>
       firstOf(run, 'tag').text === 'each' && fits(run, 'of|vague')
-        ? format({ amount: firstOf(run, 'reps|distance') }, { kept: true })
+        ? format({ amount: firstOf(run, 'reps|distance|number') }, { kept: true })
         : null,
   ],
   // "5 rounds for total reps in 20 minutes" says how it is scored.
@@ -166,10 +184,10 @@ export const HEADER_RULES = [
   ],
   [
     '(in|with|on)? time clock | clock (for|to) time | ^ in time (?= comma? colon? $) | (?<= format) for time',
-    timed('lengthSec'),
+    (run) => (run[0].text.endsWith('time') ? null : timed('lengthSec')(run)),
   ],
   [
-    '^ (for time | time of) (?= (comma? manner)* comma? colon? $) | ^ time (?= colon $)',
+    '^ (for time | time of) (?= (comma? manner)* comma? colon? $) | ^ time manner? (?= colon $)',
     timed('capSec', amrap),
   ],
   ['(?<= format) open time tag? close (?= colon? $)', timed('roughSec')],

@@ -78,6 +78,17 @@ function restates({ tokens }, values) {
     .some((whole) => totals.some((total) => Math.abs(total / whole - 1) < 0.1));
 }
 
+/** Whether a part that does not fit is the amount again, a share of it, or another level's load. */
+function onlyExplains(part, values) {
+  const { tokens, aside, opener } = part;
+  if (aside && values.loadKg && tokens.some(({ pair }) => pair)) return true;
+  return (
+    !fits(tokens, 'load|pace') &&
+    (restates(part, values) ||
+      (aside && fits(tokens, `^ ${WORK} ${opener === 'colon' ? '' : 'manner+'} $`)))
+  );
+}
+
 /** Reads as many parts as agree with the first, and reports the others. */
 function readMost(parts, context) {
   const taken = [parts[0]];
@@ -88,8 +99,7 @@ function readMost(parts, context) {
     if (!more.error) {
       taken.push(part);
       reading = more;
-    } else if (!fits(part.tokens, 'load|pace') && restates(part, reading.values))
-      kept.push(spanOf(part.tokens));
+    } else if (onlyExplains(part, reading.values)) kept.push(spanOf(part.tokens));
     else context.report.doubt(part.tokens[0].line, more.error, more.choices);
   }
   return { ...reading, kept: [...reading.kept, ...kept] };

@@ -2,12 +2,21 @@
 import flow from 'lodash/flow.js';
 import { SHORTEST_RUN_M } from './naming.js';
 import { firstOf, fits, spanOf, WORK } from './shapes.js';
-import { hasAmount, isNamed, isPreparation, isWork, tokensIn } from './works.js';
+import { hasAmount, isBookend, isNamed, isPreparation, isWork, tokensIn } from './works.js';
 
 /** Whether a line with no name says more about the exercise above it. */
 function continues(work, above, { isOnly }) {
   if (fits(tokensIn(work), 'scope')) return false;
-  if (!hasAmount(above)) return !isPreparation(above) || !fits(tokensIn(work), 'times');
+  if (!hasAmount(above))
+    return (
+      above.opener !== 'plus' &&
+      !(tokensIn(above).some(isBookend) && fits(tokensIn(work), 'times')) &&
+      !(
+        fits(tokensIn(work), '^ field time') &&
+        above.line.isFirst &&
+        !fits(tokensIn(above), 'exercise')
+      )
+    );
   const tokens = tokensIn(work);
   const isOwnLine = !fits(above.parts[0].tokens, WORK);
   if (!fits(tokens, WORK))
@@ -103,6 +112,27 @@ const withFieldsAsRemarks = (statements) =>
     return isLength ? { type: 'remark', line, tokens } : statement;
   });
 
+/** "Time 20:37" beneath a list is what all of it took. */
+function withFinishTime(statements) {
+  const works = statements.filter(isWork);
+  const [timed, another] = works.filter(({ line }) => fits(line.tokens, '^ (in|field) time $'));
+  const time = timed?.line.tokens[1];
+  if (
+    another ||
+    timed !== works.at(-1) ||
+    works.length < 3 ||
+    !time.text.includes(':') ||
+    time.upTo ||
+    time.steps ||
+    time.sec % 60 === 0
+  )
+    return statements;
+  const format = { result: { durationSec: Math.round(time.sec) } };
+  return statements.map((each) =>
+    each === timed ? { ...spanOf([time]), type: 'format', format } : each,
+  );
+}
+
 function joinAmounts(statements) {
   const joined = [];
   for (const statement of statements) {
@@ -133,6 +163,7 @@ function joinAmounts(statements) {
 export const withAmountsJoined = flow(
   withHeadingsAsNames,
   withCountsAsWork,
+  withFinishTime,
   joinAmounts,
   withFieldsAsRemarks,
 );

@@ -54,6 +54,8 @@ export function askAmounts(members, report) {
       work.printed ||
       work.needsNoAmount ||
       hasFigures(item) ||
+      item.sets > 1 ||
+      tokensIn(work).some(({ text }) => /^(technique|practice|drills)$/.test(text)) ||
       exercise.category === 'mobility' ||
       exercise.id === 'strides'
     )

@@ -23,7 +23,8 @@ const UNLOADED = new Map([
   ['squat', 'airSquat'],
   ['lunge', 'walkingLunge'],
 ]);
-const TRACK_REPEATS_M = [200, 400, 800, 1200, 1600];
+const TRACK_REPEATS_M = [200, 400, 600, 800, 1200, 1600];
+const LONGEST_STATION_M = 200;
 const MOST_LIFTED_REPS = 12;
 export const SHORTEST_RUN_M = 100;
 
@@ -40,6 +41,7 @@ function nameAround(anchor, tokens) {
   )
     from -= 1;
   while (belongs(tokens[to + 1])) to += 1;
+  if (anchor.text === 'hold' && is(tokens[from - 1], 'manner')) from -= 1;
   return tokens.slice(from, to + 1);
 }
 
@@ -50,7 +52,7 @@ function isProse(name) {
   const after = line.tokens.filter((token) => token.start >= end);
   return (
     !fits(name, 'exercise|tag') &&
-    (fits(before, `(${SENTENCE}) [^ colon stop then into plus comma dot slash]* $`) ||
+    (fits(before, `(${SENTENCE}|detail) [^ colon stop then into plus comma dot slash]* $`) ||
       fits(after, '^ (verb|vague) | ^ [^ open comma dash stop plus]* (verb | scope .* vague)'))
   );
 }
@@ -69,7 +71,13 @@ function newExercise(name, { library, now }) {
 }
 
 /** "KB lunges" are not the station, and "20 squats" had no barbell. */
-function variantOf(anchor, { tokens, library }) {
+function variantOf(anchor, { tokens, remarks, library }) {
+  // "Push-ups (hand release)".
+  const described = remarks
+    .map(({ text }) => findExercise(library, `${text} ${anchor.text}`))
+    .find(Boolean);
+  if (described) return { exercise: described, name: [anchor] };
+
   const kitToken = tokens.find((token) => token !== anchor && kitOf(token));
   const kit = kitToken && kitOf(kitToken);
   const withKit = kit && findExercise(library, `${kit} ${anchor.text}`);
@@ -90,7 +98,10 @@ function variantOf(anchor, { tokens, library }) {
         /^(heavy|weighted|loaded)$/.test(text) || (pair && tokens[0].text !== text),
     );
   const isAnyWeight =
-    kit || (tokens.some(({ text }) => text === 'weighted') && !fits(tokens, 'distance'));
+    kit ||
+    tokens.some(
+      ({ text }) => text.startsWith('front') || (text === 'weighted' && !fits(tokens, 'distance')),
+    );
   const otherKit = isAnyWeight && unloadedId === 'walkingLunge';
   if (unloadedId && (!loaded || otherKit))
     return { exercise: library.get(unloadedId), name: [anchor] };
@@ -116,12 +127,15 @@ function impliedExercise(work, { library, implied }) {
   const subject = library.get(work.subjectId);
   const far = firstOf(tokens, 'distance')?.distanceM >= SHORTEST_RUN_M;
   const suits = !fits(tokens, 'distance') || (subject && fieldsOf(subject).includes('distanceM'));
-  if (subject && suits && (!bookend || isSteady(subject))) return subject;
+  const isOuting =
+    bookend || fits(tokens, 'pace') || firstOf(tokens, 'distance')?.distanceM > LONGEST_STATION_M;
+  if (subject && suits && (!isOuting || isSteady(subject))) return subject;
   if (bookend && !far && !(implied.onlyRuns && fits(tokens, 'time')))
     return library.get(bookend.exerciseId);
   const previous = library.get(work.previousId);
   const goesOn = !bookend && !far && fits(tokens, 'time') && fits(tokens, 'easy|effort|manner|rpe');
   if (goesOn && previous?.calories) return previous;
+  if (fits(tokens, 'calories|inCalories')) return library.get('anyMachine');
   const paced =
     fits(tokens, 'effort|easy|pace|at time') && !/500/.test(firstOf(tokens, 'pace')?.text);
   const runs = far
@@ -137,11 +151,9 @@ function impliedExercise(work, { library, implied }) {
   )
     return library.get('run');
 
-  const amount = firstOf(tokens, 'distance|time|calories');
+  const amount = firstOf(tokens, 'distance|time');
   const typed = amount && typedOf(amount);
-  const options = [...(amount?.type === 'calories' ? ['bike'] : ['run']), 'row', 'skiErg'].map(
-    (id) => library.get(id).name,
-  );
+  const options = ['run', 'row', 'skiErg'].map((id) => library.get(id).name);
   const formats = fits(tokens, '^ (for|in)? time of? $') ? ['AMRAP', 'Time cap'] : [];
   return refuse(
     `What is ${quote({ text: typedOf(spanOf(work.parts[0].tokens)) })} for?`,
@@ -192,12 +204,15 @@ export function chooseExercise(work, context) {
     (['stretching', 'strides'].includes(exercise.id) ||
       (isSteady(exercise)
         ? exercise.id !== 'walk' && fits(tokens, 'distance|time|calories')
-        : exercise.category === 'station'));
+        : exercise.category === 'station' &&
+          !(UNLOADED.has(nameKey(anchor.text)) && is(name[0], 'word'))));
   const isOtherCarry =
     anchor.loose && name.some((token) => ['barbell', 'plate'].includes(kitOf(token)));
   const isNew =
     !exercise || isOtherCarry || name.some(isOther) || (fits(name, 'word') && !takesAnyWord);
-  return isNew ? newExercise(name, context) : variantOf(anchor, { tokens, library });
+  return isNew
+    ? newExercise(name, context)
+    : variantOf(anchor, { tokens, remarks: work.remarks, library });
 }
 
 /** What the whole text says about work with no name: whether it mentions `runs`, `ergs`, or `onlyRuns`, and its `loadUnits`. */

@@ -8,7 +8,7 @@ import { isPaced } from '../speeds.js';
 import { mayBeRecovery, mayTimeBoth } from '../work.js';
 import { addToNote } from './notes.js';
 import { firstOf, fits, spanOf, typedOf } from './shapes.js';
-import { isBookend, tokensIn } from './works.js';
+import { hasAmount, isBookend, tokensIn } from './works.js';
 
 // A longer jog on a line of its own may be the cool-down.
 const LONGEST_PLAIN_RECOVERY_SEC = 180;
@@ -21,13 +21,13 @@ const placeOf = ({ work }) => spanOf(work.source.parts[0].tokens);
 
 /** Whether `second` is done after every set of `first`. */
 function followsEachSet(first, second) {
-  if (!(first.item.sets > 1) || second.item.sets > 1 || second.work.printed) return false;
+  if (!(first.item.sets > 1) || second.work.printed) return false;
   const tokens = tokensIn(second.work);
-  if (
-    tokens.some(({ recovers }) => recovers) ||
-    ['sets', 'rounds'].includes(scopeOf(second)?.scope)
-  )
-    return true;
+  const recovers = tokens.some((token) => token.recovers);
+  if (second.item.sets > 1) return recovers && second.item.sets === first.item.each?.length;
+  // On a line of its own, "after each run" is for all of that line's work.
+  const said = second.work.line === first.work.line ? tokens : second.work.line.tokens;
+  if (recovers || ['sets', 'rounds'].includes(firstOf(said, 'scope')?.scope)) return true;
   const { easy, exerciseId } = second.item;
   const isGentle = easy || tokens.some(({ text }) => /^(jog|walk|float)/.test(text));
   const isShort = mayBeRecovery(
@@ -51,7 +51,12 @@ function askIfInside(first, second, report) {
   const mayHold =
     [first, second].every(({ exercise }) => exercise.category === 'run') &&
     !first.item.sets &&
-    (second.item.sets > 1 || second.exercise.id === 'strides' || opener === 'with');
+    // Strides are too brief for it to matter.
+    !placeOf(second).text.includes('stride') &&
+    (second.item.sets > 1 ||
+      second.exercise.id === 'strides' ||
+      opener === 'with' ||
+      placeOf(second).text.startsWith('includ'));
   if (!mayHold || !(opener === 'with' || INSIDE.test(line.text))) return;
   const next = placeOf(second);
   const above = line === first.work.line && tokensIn(first.work).at(-1);
@@ -90,6 +95,7 @@ function askReach(first, second, report) {
     fits(opening, '^ (number times | sets)') &&
     !first.item.restSec &&
     !second.item.sets &&
+    hasAmount(second.work) &&
     second.exercise.category !== 'mobility' &&
     (first.exercise.measure !== 'load' || second.item.reps);
   if (joined && mayRepeat && first.item.sets > 1) {
@@ -122,12 +128,16 @@ function askReach(first, second, report) {
 }
 
 /** "1km run between each station" stands between the others, or before or after each. */
-function interleaved(members) {
+function interleaved(members, report) {
   const [[between], others] = partition(
     members,
     (member) => scopeOf(member)?.scope === 'exercises',
   );
-  if (!between || others.length !== members.length - 1 || others.length === 0) return members;
+  if (!between || others.length !== members.length - 1) return members;
+  if (others.length < 2) {
+    report.doubt(between.work.line, 'Between which exercises? List them beside this line');
+    return members;
+  }
   const { text } = scopeOf(between);
   const woven = others.flatMap((member) =>
     text.startsWith('before') ? [between, member] : [member, between],
@@ -193,7 +203,10 @@ function splitAtRecoveries(block, report) {
     return {
       format: { rounds: first.item.sets, roundsUpTo },
       header: first.work,
-      members: [{ ...first, item }, ...others],
+      members: [
+        { ...first, item },
+        ...others.map((other) => ({ ...other, item: { ...other.item, sets: null } })),
+      ],
       restAfter,
     };
   });
@@ -202,7 +215,7 @@ function splitAtRecoveries(block, report) {
 /** The blocks that this one comes to. */
 export function withNeighbours(written, { placeholder, report }) {
   const block = unrolled(
-    { ...written, members: interleaved(written.members) },
+    { ...written, members: interleaved(written.members, report) },
     { placeholder, report },
   );
   return Object.keys(block.format).length > 0 || block.roundRest

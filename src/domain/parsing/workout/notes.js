@@ -33,7 +33,9 @@ export function noteOf(spans) {
   ).join(', ');
 }
 
-export function addToNote(item, span) {
-  const note = [item.note, noteOf([span])].filter(Boolean).join(', ');
+export function extendNote(item, words) {
+  const note = [item.note, words].filter(Boolean).join(', ');
   if (note.length <= LIMITS.itemNote) item.note = note;
 }
+
+export const addToNote = (item, span) => extendNote(item, noteOf([span]));

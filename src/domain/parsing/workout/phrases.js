@@ -11,7 +11,7 @@ const SAID = `(${WORK} .* ${NAME} | ${NAME} .* ${WORK} | ${WORK} .* (effort|easy
 
 /** Where a phrase goes on to something else with no mark between, and the opener that stands for. */
 const SEAMS = [
-  ['(?<= .) note', 'comma'],
+  ['(?<= .) note | (?<= ^ at [^ or]*) rest $', 'comma'],
   ['(?<= load|raceLoad|percent|effort) or', 'tail'],
   [
     `(?<= ${SAID} .*) (with|at|in|on|for)? manner* (or|advice|prose|to|vague|section|resting|working|every|repeat|(?<! word) particle)`,
@@ -24,6 +24,8 @@ const SEAMS = [
   ],
   [`(?<= ^ exercise [^ exercise]* ${WORK}) exercise ${WORK}`, 'comma'],
   ['(?<= times .* (time|distance) (manner|effort|on)) (time|distance) easy', 'comma'],
+  [`(?<= ${WORK} ${LEAD} exercise) format (?= of? ${WORK} ${LEAD} exercise)`, 'comma'],
+  ['(?<= ^ (time|distance) (easy|manner|effort)+) times number $ | (?<= load) number tag', 'comma'],
 ];
 
 function cutAtSeams(phrase) {

@@ -2,18 +2,20 @@
 import { allOf, FIGURE, fits, is, spanOf, typedOf, WORK } from './shapes.js';
 
 export const SENTENCE =
-  'prose|verb|to|or|advice|vague|resting|working|every|repeat|cap|clock|more|result';
+  'prose|verb|to|or|advice|vague|resting|working|every|repeat|cap|clock|more|result|same';
 
 // These ask for work though they hold no number.
 const PRESCRIBES = /\b(repeat|reverse order|in reverse|back (down|up) the|(work|build)( up)? to)\b/;
 const LEFT_OPEN =
   /^(your|any|1|choose|pick) |choice|weakest|^(workout |hyrox )?(station|movement)$/;
-// A figure beside these says how to do the work, unless it adds to it.
-const MANNER =
-  /\b(paces?|pacing|faster|fastest|slower|harder|effort|controlled|switch\w*|alternate|swap\w*|splits?|breath\w*|drink|gels?|fuel|unbroken|should|pause|^under|^(first|middle|last|final) .* (at|@ rpe|easy|hard)|^like)\b/;
 const PARTLY = /\b(first|last|final|next|more|less|than|if|build\w*|progress\w*|wom[ae]n|men)\b/;
-const SHARED = /\bper (person|partner|athlete)\b|\b\d (works|rests|working|resting)\b/;
-const ADDS = /\b(add\w*|includ\w*|extra|finish|repeat|then|until)\b/;
+// Whatever figures these stand beside are advice, or say how the work is shared out.
+const ADVISES =
+  /\b(should|can|could|may|would|try|if|switch\w*|swap\w*|splits?|drink|gels?|fuel|remainder|per (person|partner|athlete)|\d (works|rests|working|resting))\b/;
+const ADDS =
+  /\b(add\w*|includ\w*|extra|finish|repeat|then|until|again|^every|stop\w*|penalty|(de|in)creas.* (round|set|minute))\b/;
+const AMOUNT_OF_EXERCISE = `(?<! prose) ${WORK} (of|on|manner|easy|effort|tag|inCalories)* exercise | exercise (for|times)? ${WORK}`;
+const AMOUNT_OF_ANYTHING = `^ manner* ${FIGURE} | of time $ | (?<! prose|every) ${WORK} (of|manner|easy|section)* (word|vague) | vague number | sets | repeats | for (time|distance)`;
 
 /** The "one" of "one works while one rests" is not a figure. */
 export const isFigure = (token) =>
@@ -49,22 +51,9 @@ function leavesOpen({ tokens, opener }, { besideWork }) {
   return LEFT_OPEN.test(spanOf(tokens).text) && !besideWork;
 }
 
-function saysHow(tokens) {
-  const { text } = spanOf(tokens);
-  const holdsWork =
-    fits(tokens, `rest|times|(?<! prose|every) ${WORK} manner* exercise`) ||
-    tokens.some(({ format }) => format && !format.intervalSec);
-  const isShare = SHARED.test(text);
-  return (
-    (isShare || (MANNER.test(text) && !fits(tokens, `^ ${FIGURE}`))) &&
-    !ADDS.test(text) &&
-    !holdsWork
-  );
-}
-
 /** "All stations at race weight" is about the whole list. */
 export const isForAll = (tokens) =>
-  tokens[0].kind === 'all' && fits(tokens, '^ . vague at word? (raceLoad|effort) $');
+  /^(all|use)$/.test(tokens[0].text) && fits(tokens, '^ . vague? at? word? (raceLoad|effort) $');
 
 /** Whether a sentence's only figure is a load, pace or effort for the work beside it. */
 export function qualifies(tokens) {
@@ -81,34 +70,33 @@ const endsACue = ({ tokens: [first], opener }) =>
       !first.line.tokens.some(isFigure) &&
       allOf(first.line.tokens, 'word').length > 2));
 
-/** "(down from 2 min)" and "only 1 rower can be used" count nothing that is to be done. */
-function comments({ tokens, aside }, { afterFigures }) {
+/** Most figures in a sentence say how to do the work. These would change how much there is. */
+function figuresPrescribe({ tokens, aside, opener }, { afterFigures }) {
+  const { text } = spanOf(tokens);
+  if (ADVISES.test(text) && !fits(tokens, `^ (${AMOUNT_OF_EXERCISE} | repeat)`)) return false;
   if (
-    fits(tokens, 'exercise|vague|rest|resting|format|times|sets|load|every') ||
-    ADDS.test(spanOf(tokens).text)
+    ADDS.test(text) ||
+    fits(tokens, `rest | ${WORK} (resting|working) | format (?! tag) | number times | times number`)
   )
-    return false;
-  if (aside)
-    return (
-      afterFigures && fits(tokens, `^ (?! ${FIGURE}) .* (prose|verb|word)`) && !fits(tokens, 'reps')
+    return true;
+  if (aside && (afterFigures || fits(tokens, '^ vague number $')))
+    return fits(
+      tokens,
+      ['comma', 'plus'].includes(opener) ? AMOUNT_OF_EXERCISE : 'exercise .* (scope|prose)',
     );
+  if (opener === 'line' && fits(tokens, '^ (manner|max|tag)* exercise')) return true;
   return (
-    fits(tokens, 'verb') &&
-    tokens
-      .filter(isFigure)
-      .every(({ type, pair, steps }) => type === 'number' && !pair && !steps) &&
-    !fits(tokens, 'number manner* word')
+    fits(tokens, AMOUNT_OF_EXERCISE) || (!fits(tokens, 'verb') && fits(tokens, AMOUNT_OF_ANYTHING))
   );
 }
 
 export function prescribes(phrase, { besideWork, afterFigures }) {
   const { tokens, aside } = phrase;
-  if (tokens.some(isFigure)) return !saysHow(tokens) && !comments(phrase, { afterFigures });
+  if (leavesOpen(phrase, { besideWork })) return true;
+  if (tokens.some(isFigure)) return figuresPrescribe(phrase, { afterFigures });
   if (endsACue(phrase)) return false;
   return (
     (!aside && !besideWork && PRESCRIBES.test(spanOf(tokens).text)) ||
-    fits(tokens, 'number exercise | ^ repeat') ||
-    /\b(equal|same) ?dist/.test(spanOf(tokens).text) ||
-    leavesOpen(phrase, { besideWork })
+    fits(tokens, 'number exercise | ^ repeat | same')
   );
 }

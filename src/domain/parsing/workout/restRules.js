@@ -1,5 +1,5 @@
 // The ways to write a rest. Each becomes a token with its `sec`, and the `scope` that it is between.
-import { firstOf, fits, is } from './shapes.js';
+import { firstOf, fits, is, placeOf } from './shapes.js';
 
 const SHORTEST_BARE_SEC = 15;
 const MOST_BARE_MINUTES = 4;
@@ -45,10 +45,23 @@ function rest(run, { before }) {
   };
 }
 
+/** "With an equal distance jog" is as far as the work before it. */
+function sameRecovery(run) {
+  const place = placeOf(run, `${SAME_RECOVERY} $`);
+  const [work, words] = [run.slice(0, place), run.slice(place)];
+  const named = firstOf(words, 'exercise|resting');
+  if (!named || (named.exerciseId && !/^(jog|walk)/.test(named.text))) return null;
+  const { start, end } = firstOf(words, 'same');
+  return [...work, ...recoveryWork({ ...run[0], start, end }, named, work.at(-1))];
+}
+
+const SAME_RECOVERY =
+  'with? (same easy? (exercise|resting) | (exercise|resting) same) (for? resting)?';
 const LENGTH = '(time|number|distance)';
 
 /** Rules for `fuse`. Between two times, as in "@4:30 rest 90s", the word opens the second. */
 export const REST_RULES = [
+  [`distance [^ distance]*? ${SAME_RECOVERY}`, sameRecovery],
   // In "40 on, 20 off" a bare number is seconds.
   [
     '(?<= time (on|working) comma?) number (?= resting) | number (?= (on|working) (comma|slash|stroke)? (number|time) resting) | (?<= number (on|working) (comma|slash|stroke)?) number (?= resting)',

@@ -2,7 +2,7 @@
 import { LIMITS } from '../../records/limits.js';
 import { addToNote } from './notes.js';
 import { isTurn } from './placeholders.js';
-import { spanOf } from './shapes.js';
+import { opensSentence, spanOf } from './shapes.js';
 import { isWork } from './works.js';
 
 // The longest rest that ends a list and is still between its rounds, by what comes next.
@@ -10,6 +10,11 @@ const LONGEST_ROUND_REST_SEC = { header: 60, gap: 150, section: 180 };
 
 const isRest = (entry) => entry?.type === 'rest';
 const repeats = ({ format }) => Boolean(format.rounds || format.ladder || format.kind === 'amrap');
+
+const coolsDown = ({ heading, members }) =>
+  [...(heading?.tokens ?? []), ...members.flatMap(({ work }) => work.line.tokens)].some(
+    ({ exerciseId }) => exerciseId === 'coolDown',
+  );
 
 function restItems(members, rest) {
   const free = members.filter(({ item }) => item.restSec === null);
@@ -31,7 +36,7 @@ function restBlock(block, field, rest) {
 /** Whether a rest that ends a list of rounds comes once, before the next block. */
 function isBetweenBlocks(rest, { block, later }) {
   const last = block.members.at(-1).work;
-  if (later.length === 0) return false;
+  if (later.length === 0 || (block.format.rounds && later.every(coolsDown))) return false;
   if (rest.apart || !repeats(block) || block.format.kind === 'amrap') return true;
   const isListed = rest.line === last.line || rest.line.depth > block.header.line.depth;
   if (isListed || block.members.length === 1 || !later[0].header) return false;
@@ -67,7 +72,11 @@ function placeBetweenSets(rest, { block, above }) {
   const withSets = (members) => members.filter(({ item }) => item.sets > 1);
   if (last?.item.sets > 1 && last.item.restSec !== null && repeats(block))
     return restBlock(block, 'roundRest', rest);
-  if (last?.item.sets > 1 && rest.line === last.work.line) return restItems([last], rest);
+  if (last?.item.sets > 1 && rest.line === last.work.line)
+    return restItems(
+      opensSentence(rest) ? withSets(above).filter(({ work }) => work.line === rest.line) : [last],
+      rest,
+    );
   if (repeats(block) && !(last?.item.sets > 1)) return restBlock(block, 'roundRest', rest);
   const listed = last ? above : block.members;
   return restItems(withSets(listed).length > 0 ? withSets(listed) : listed, rest);
@@ -75,8 +84,15 @@ function placeBetweenSets(rest, { block, above }) {
 
 const PLACES = {
   sets: placeBetweenSets,
-  rounds: (rest, place) =>
-    place.block.header ? restBlock(place.block, 'roundRest', rest) : placeBetweenSets(rest, place),
+  rounds(rest, place) {
+    const circuits = place.blocks.filter(({ section }) =>
+      section?.tokens[0].text.startsWith('circuit'),
+    );
+    if (circuits.length > 1 && rest.text.includes('circuit')) return PLACES.blocks(rest, place);
+    return place.block.header
+      ? restBlock(place.block, 'roundRest', rest)
+      : placeBetweenSets(rest, place);
+  },
   exercises: (rest, { block }) =>
     restItems(
       block.members.length > 1 && block.entries.some(({ scope }) => scope === 'rounds')
@@ -115,6 +131,13 @@ export function placeRests(blocks, report) {
       const place = { block, blocks, above, later: blocks.slice(index + 1) };
       if (Math.max(rest.sec, rest.upTo?.sec ?? 0) > LIMITS.restSec || rest.upTo?.sec === null)
         report.doubt(rest.line, 'A rest can last an hour at most');
+      else if (
+        rest.scope === 'rounds' &&
+        !block.header &&
+        block.members.length > 1 &&
+        !block.members.some(({ item, work }) => item.sets || work.label)
+      )
+        report.doubt(rest.line, 'How many rounds are there? Write that above the list');
       else if (block.members.length === 0 || !(PLACES[rest.scope] ?? placeUnscoped)(rest, place)) {
         report.doubt(rest.line, 'What does this rest follow? Put it after its exercise');
       }

@@ -99,6 +99,10 @@ export const twinRules = ({ weightUnit }) => [
         ? { type: 'distance', distanceM: count, kept: true }
         : null,
   ],
+  [
+    '(?<= ^ distance) open number close $',
+    (run, { before }) => (isImperial(before) ? { type: 'detail' } : null),
+  ],
   // "(2 x 24kg)" and "24/16kg x 2" are a weight for each hand.
   [
     '(?<! times) number times load | load times number (?! times)',

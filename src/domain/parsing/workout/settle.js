@@ -13,6 +13,7 @@ import { allOf, firstOf, fits, fuse, is, spanOf, typedOf } from './shapes.js';
 
 const HIGHEST_TARGET_M = 5;
 const SHORTEST_REPEAT_M = 30;
+const LONGEST_REPEAT_MIN = 45;
 const HEAVIEST_BELL_KG = 48;
 const MOST_REPEATS = 30;
 // The heavier of a pair, where only one unit has such a weight.
@@ -79,7 +80,8 @@ const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
       const repeated =
         (inList || fits(tokens, 'times')) &&
         token.distanceM >= SHORTEST_REPEAT_M &&
-        !fits(tokens, 'easy|effort');
+        (!fits(tokens, 'easy|effort') ||
+          (fits(tokens, 'times') && token.distanceM > LONGEST_REPEAT_MIN));
       const isMetres =
         covers &&
         (!TIMED_OUTINGS.includes(exercise.id) || repeated || tokens.some(({ loose }) => loose));

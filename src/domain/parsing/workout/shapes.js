@@ -46,6 +46,9 @@ export const spanOf = (tokens) => ({
     .join(''),
 });
 
+export const opensSentence = ({ line, start }) =>
+  line.tokens.findLast(({ end }) => end <= start)?.type === 'stop';
+
 export const typedOf = ({ line, start, end }) => line.typed.slice(start, end);
 
 /**

@@ -2,11 +2,11 @@
 import { foldText } from '../../library/names.js';
 import { inDigits, WORDED_NUMBER } from '../../library/numberWords.js';
 import { LINE_BREAK } from '../lines.js';
-import { columnsOf, rowRespellings } from './tables.js';
+import { inTable, tableUnder } from './tables.js';
 
 export const LONGEST_LINE = 1200;
 
-const BLANK = /^[\s\p{Cf}\p{Pd}=_*+~.…|:]*$/u;
+const BLANK = /^[\s\p{Cf}\p{Pd}=_*+~.…|:,;]*$/u;
 const BULLET = String.raw`[-–—•◦▪‣·>+→●○■✓]+\s*|\*\s+|(?![♀♂])\p{Extended_Pictographic}\uFE0F?\s*`;
 const NUMBERING = String.raw`\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|[a-h]:?\d\s+(?:[-–]\s+)?(?<!:\d\s+)|\d\uFE0F?\u20E3\s*`;
 const MARGIN = new RegExp(
@@ -14,10 +14,14 @@ const MARGIN = new RegExp(
   'iu',
 );
 
+// The 1 of "1 Wall balls" above "Sets 3 Reps 20".
+const BARE_NUMBERING = /^(\s*)()(\d )(?=[A-Z]\D+$)/;
+const FIELD = /^\W*(sets|reps|time|distance)\W+\d/i;
+
 const MEN = '(?:(?:men|male|guy)s?|m|♂)';
 const WOMEN = '(?:(?:women|female|girl)s?|ladies|[fw]|♀)';
 const SEX = `(?:${MEN}|${WOMEN})(?![a-z])`;
-const LOAD = String.raw`(?:2 ?x ?)?(\d[\d.]* ?(?:kgs?|lbs?|#|reps|cals?))`;
+const LOAD = String.raw`(?:2 ?x ?)?(\d[\d.]* ?(?:kgs?|lbs?|#|reps|cals?))(?:(?<=kg)/\d+ ?lbs?)?`;
 const LABELLED = String.raw`(?<=^\D*(?:(?:sets|reps|rounds)\b.*)?)\b`;
 const BELL = '(?:[dk]b|dumbbell|kettlebell)s?';
 const FOR_SEX = String.raw` ?(?:(?:for )?${SEX}|\((?:for )?${SEX}\))`;
@@ -36,15 +40,18 @@ const RESPELLINGS = [
   [/[•∙]/g, '·'],
   [/(?<=[a-z]{2})(?<!etc)(?:…|\.{2,})$/g, ':'],
   [/[➡➔➜⇒⟶]/g, '→'],
-  [/(?![a-z])\p{L}|[！-～]/gu, (letter) => foldText(letter.normalize('NFKC'))],
+  [/(?![a-z])\p{L}|[！-～₂]/gu, (letter) => foldText(letter.normalize('NFKC'))],
   [/\t(?!\s*$)/g, ' | '],
   [/\s{2,}|[^\S ]/g, ' '],
   [/^ | $/g, ''],
   [WORDED_NUMBER, (words) => inDigits(words)],
   [/\bhr(?=[ -](?:push|press|burpee))/g, 'hand-release'],
   [/\b(push|pull|drag) (?:the|a) sled\b/g, 'sled $1'],
+  [/(?<=emom|amrap) ?\((?:every min|as many)[a-z /&]*\)|(?<=\d\))['’]s/g, ''],
+  [/(?<=\d-\d+),? and (?=\d+ rep)/g, '-'],
+  [/(?<=\d )1[ -]legged/g, 'single-leg'],
   [/\bs2oh?\b/g, 'stoh'],
-  [/\bequal(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
+  [/\b(?:equal|same)(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
   // "Sets: 4 Reps: 8" has each unit in front.
   [new RegExp(`${LABELLED}reps:? (?=\\d[\\d-]* ?(?:m|s|sec\\w*|min\\w*|cals?)\\b)`, 'g'), ''],
   [
@@ -64,7 +71,7 @@ const RESPELLINGS = [
   [/(?<![\w)]):(?=\d\d\b)/g, '0:'],
   [/(?<=\b0:\d\d) ?sec(?:ond)?s?\b/g, ''],
   [/(?<=\d ?(?:sec|min))\.(?=[a-z])/g, ' '],
-  [/(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|cal|rd|alt|approx|max|incl))\.(?! rest \d| \d+ ?x)/g, ''],
+  [/(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|cal|rd|alt|approx|max|incl|ea))\.(?! rest \d| \d+ ?x)/g, ''],
   [/(?<=\. )[a-h]\d?[.)] /g, ''],
   [/(?<=(?:^|[^\d x]|[a-wyz] )\d) (?=000 ?m)/g, ''],
   [/(?<![\d,])\d+(?:,\d{1,3}){2,}/g, (list) => list.replaceAll(',', '-')],
@@ -116,8 +123,9 @@ function respell({ text, spans }, [pattern, replacement]) {
   return { text: respelt.text + text.slice(done), spans: respelt.spans.concat(spans.slice(done)) };
 }
 
-function plainLine(typed, columns) {
-  const [margin, indent, bullet, numbering] = MARGIN.exec(typed);
+function plainLine(typed, { table, next = '' }) {
+  const [margin, indent, bullet, numbering] =
+    (FIELD.test(next) && BARE_NUMBERING.exec(typed)) || MARGIN.exec(typed);
   const text = typed
     .slice(margin.length, LONGEST_LINE + 1)
     .replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase());
@@ -127,7 +135,7 @@ function plainLine(typed, columns) {
     end: margin.length + index + (/\p{M}/u.test(text[index + 1] ?? '') ? 2 : 1),
   }));
   return {
-    ...[...RESPELLINGS, ...(columns ? rowRespellings(columns) : [])].reduce(respell, {
+    ...(table ? inTable(RESPELLINGS, table) : RESPELLINGS).reduce(respell, {
       text,
       spans,
     }),
@@ -143,18 +151,22 @@ function plainLine(typed, columns) {
  */
 export function plainLines(pasted) {
   const lines = [];
-  let columns = null;
-  pasted.split(LINE_BREAK).forEach((typed, index) => {
+  let table = null;
+  pasted.split(LINE_BREAK).forEach((typed, index, all) => {
     if (BLANK.test(typed)) return;
     const number = index + 1;
-    const line = plainLine(typed, /[|\t]/.test(typed) && columns);
-    columns = columnsOf(line.text) ?? columns;
+    const line = plainLine(typed, {
+      table: table?.separator.test(typed) && table,
+      next: all[index + 1] || all[index + 2],
+    });
+    const headed = tableUnder(line.text);
+    table = headed ?? table;
     lines.push({
       ...line,
       typed,
       number,
       isFirst: lines.length === 0,
-      headsTable: Boolean(columnsOf(line.text)),
+      headsTable: Boolean(headed),
       gap: number - (lines.at(-1)?.number ?? 0),
     });
   });

@@ -8,14 +8,24 @@ import partition from 'lodash/partition.js';
 import { roundsFormat } from './formatRules.js';
 import { splitPhrases } from './phrases.js';
 import { isFigure, isSentence, SENTENCE } from './prose.js';
-import { allOf, FIGURE, firstOf, fits, is, placeOf, spanOf, WORK } from './shapes.js';
+import {
+  allOf,
+  FIGURE,
+  firstOf,
+  fits,
+  is,
+  opensSentence,
+  placeOf,
+  spanOf,
+  WORK,
+} from './shapes.js';
 import { addRemark, addWords, addWork, workInHand } from './workPhrases.js';
 import { isBookend, isWork, tokensIn } from './works.js';
 
 const COUNT =
   '^ (section|manner)* (for? sets | number times | times number | repeats) (of|tag|manner)* $';
 const LADDER =
-  '^ manner* (number|reps|calories|distance|time) (of|tag|manner|inCalories|prose|vague)* $';
+  '^ manner* (number|reps|calories|distance|time) (of|tag|manner|inCalories|prose|vague|detail)* $';
 
 /** A phrase that is only a count or a ladder heads a list, unless it is one exercise's. */
 function asFormat({ tokens, closer }, said) {
@@ -54,7 +64,7 @@ function addContent(phrase, said, { besideFormat }) {
   if (!fits(tokens, '[^ of for with in at on times]')) return;
   const format = asFormat(phrase, said);
   if (format) {
-    const kept = format.kept || fits(tokens, 'section|manner|prose');
+    const kept = format.kept || fits(tokens, 'section|manner|prose|detail');
     addFormat({ ...format, ...spanOf(tokens), tokens, kept }, said, {
       trails: Boolean(workInHand(said)) && phrase.closer !== 'colon',
     });
@@ -110,17 +120,28 @@ function withoutLabel(phrase, said) {
   return { ...phrase, tokens: rest };
 }
 
-/** "A, then B. Repeat 5 times" repeats both, so its "then" ends no list. */
-function repeatsChain(statements) {
+/** "A, then B. Repeat 5 times" repeats both, though not a warm-up before them. */
+function withChainRepeated(statements) {
   const place = statements.findIndex(({ type }) => type === 'format');
-  const chain = statements.slice(0, place).filter(({ type }) => type !== 'remark');
-  return (
-    statements[place]?.text.startsWith('repeat') &&
-    chain.at(-2)?.type === 'break' &&
-    !chain.filter(isWork).flatMap(tokensIn).some(isBookend) &&
-    isWork(chain[0]) &&
-    !statements.slice(place).some(isWork)
-  );
+  const count = statements[place];
+  if (!count?.format.rounds) return statements;
+  const { line, text } = count;
+  const isOutside = (each) =>
+    each.type === 'heading' || (isWork(each) && tokensIn(each).some(isBookend));
+  const [before, after] = [statements.slice(0, place), statements.slice(place + 1)];
+  const chain = before
+    .splice(before.findLastIndex(isOutside) + 1)
+    .filter(({ type }) => type !== 'break');
+  const next = after.find(({ type }) => ['work', 'break'].includes(type));
+  const headsMore = fits(line.tokens, 'colon $') || (isWork(next) && !isOutside(next));
+  if (
+    !(opensSentence(count) || text.startsWith('repeat')) ||
+    headsMore ||
+    chain.filter(isWork).length < 2
+  )
+    return statements;
+  const end = { type: 'break', opener: 'end', line };
+  return [...before, end, { ...count, trails: true }, ...chain, ...after];
 }
 
 /** "A + B, 3 rounds" is "3 rounds: A + B". */
@@ -153,6 +174,12 @@ export function statementsOf(line, tokens) {
       (opener === 'colon' && !voice?.advises)
     )
       voice = null;
+    if (
+      opener === 'into' &&
+      statements.at(-1)?.type === 'remark' &&
+      isSentence(statements.at(-1).tokens)
+    )
+      voice ??= {};
     if (['then', 'into', 'end'].includes(opener) && !aside && !voice) said.add('break', { opener });
     const phrase = voice ? written : withoutLabel(written, said);
     if (phrase.tokens.length === 0) continue;
@@ -176,7 +203,9 @@ export function statementsOf(line, tokens) {
       (aside &&
         fits(phrase.tokens, '^ prose | word .* (every|scope|prose)') &&
         !fits(phrase.tokens, 'format|rest'));
-    if (opens && (advises || isProse))
+    // "30 min run or active recovery: 40 min bike".
+    const headsAlternative = advises && phrase.closer === 'colon' && opener === 'tail';
+    if ((opens && (advises || isProse)) || headsAlternative)
       voice ??= { advises, aside, isAlternative: fits(phrase.tokens, '^ or') };
   }
   // The "then" of a sentence ends no list.
@@ -185,6 +214,7 @@ export function statementsOf(line, tokens) {
     statements.at(-1)?.type !== 'break' &&
     !tokens.some(isFigure) &&
     fits(tokens, 'prose|verb');
-  const runsOn = isCue || repeatsChain(statements);
-  return withFormatsFirst(statements.filter(({ type }) => !runsOn || type !== 'break'));
+  return withFormatsFirst(
+    withChainRepeated(statements.filter(({ type }) => !isCue || type !== 'break')),
+  );
 }

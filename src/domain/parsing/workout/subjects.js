@@ -1,9 +1,11 @@
 // Reads the lines together: amounts find the name above them, a name with no amount may be
 // a heading, and what stands under "Scaling:" or "Or" is not more work.
+import { isQuoted } from './asides.js';
 import { withBookends } from './bookends.js';
 import { withAmountsJoined } from './joining.js';
 import { isSentence } from './prose.js';
-import { FIGURE, firstOf, fits, WORK } from './shapes.js';
+import { sizeOf } from './series.js';
+import { allOf, FIGURE, firstOf, fits, WORK } from './shapes.js';
 import {
   hasAmount,
   idsIn,
@@ -15,9 +17,9 @@ import {
 } from './works.js';
 
 const HIGHEST_TITLE_NUMBER = 20;
-const FORFEIT = /\b(penalty|forfeit|(each|every|per) (break|drop|miss|no.rep))/;
+const FORFEIT =
+  /\b(penalty|forfeit|(each|every|per) (break|drop|miss|no.rep))|^\W*[io]n the (last|final|\d\w\w) round/;
 
-const isQuoted = ({ text }) => /^["“][^"”]*["”]$/.test(text);
 const isBare = (work) => !fits(tokensIn(work), `${FIGURE}|max`);
 const asType = (type, work) => ({
   type,
@@ -25,35 +27,7 @@ const asType = (type, work) => ({
   tokens: [...tokensIn(work), ...work.remarks],
 });
 
-/** A title in quotes, another version of the workout, or advice under its own heading. */
-export function linesAside(lines) {
-  const aside = new Set();
-  lines.forEach((line, index) => {
-    if (line.headsTable && !fits(line.tokens, 'format')) aside.add(line);
-    if (line.isFirst && isQuoted(line) && lines.length > 1 && !fits(line.tokens, 'format'))
-      aside.add(line);
-    const heads = fits(line.tokens, '^ (advice (advice|word|plus)* | dash? or dash?) colon? $');
-    if (
-      !heads ||
-      !lines.slice(0, index).some(({ tokens }) => fits(tokens, WORK) && fits(tokens, 'exercise'))
-    )
-      return;
-    const below = lines.slice(index + 1);
-    const isOneLine = fits(line.tokens, 'or') && !fits(below[0]?.tokens ?? [], 'format');
-    const end = below.findIndex(
-      ({ gap, tokens }, place) =>
-        place > 0 && (gap > 1 || isOneLine || fits(tokens, '^ section+ colon? $')),
-    );
-    const isOwnRest = ({ tokens }) =>
-      line.text.startsWith('note') && fits(tokens, '^ rest stop? $');
-    [line, ...below.slice(0, end < 0 ? undefined : end)]
-      .filter((each) => !isOwnRest(each))
-      .forEach((each) => aside.add(each));
-  });
-  return aside;
-}
-
-/** The 2 of "Engine builder 2" is not reps, unless the lines below are written that way too. */
+/** The 2 of "Engine builder 2" is not reps, and a title may repeat the figures of the work below. */
 function withNumberedTitle([first, ...others]) {
   if (!first) return [];
   const { tokens } = first.line;
@@ -63,7 +37,15 @@ function withNumberedTitle([first, ...others]) {
     firstOf(tokens, 'number').count <= HIGHEST_TITLE_NUMBER &&
     others.some(isWork) &&
     !others.some(({ line }) => fits(line.tokens, '(exercise|word) number $'));
-  return [isTitle ? { type: 'heading', line: first.line, tokens } : first, ...others];
+  const below = others.filter(isWork).flatMap(tokensIn).map(sizeOf);
+  const figures = allOf(tokens, FIGURE);
+  const sumsUp =
+    first.type === 'doubt' &&
+    first.line !== others[0]?.line &&
+    figures.length > 0 &&
+    !fits(tokens, 'format|rest') &&
+    figures.every((figure) => sizeOf(figure) && below.includes(sizeOf(figure)));
+  return [isTitle || sumsUp ? { type: 'heading', line: first.line, tokens } : first, ...others];
 }
 
 function isHeading(work, { before, after }) {
@@ -88,14 +70,22 @@ function isHeading(work, { before, after }) {
   )
     return false;
   if (headsList || /^\s*(#|\*\*)/.test(work.line.typed) || isQuoted(work.line)) return true;
-  if (idsIn(work).includes('warmUp')) return true;
+  const titlesDay = work.line.isFirst && /^\W*(day|week|workout|session) \d/.test(work.line.text);
+  if (
+    idsIn(work).includes('warmUp') ||
+    (titlesDay &&
+      !fits(work.line.tokens, FIGURE) &&
+      after.some((each) => isWork(each) && hasAmount(each)))
+  )
+    return true;
   // "Run and wall balls" is one heading.
   const above = before.filter(
     (other) => !(other.line === work.line && isWork(other) && isBare(other)),
   );
   const opens = !above.some(({ type }) => ['work', 'format'].includes(type)) || work.line.gap > 1;
   const later = after.filter(isWork);
-  if (!opens || work.line.depth > 0 || !later.some(hasAmount))
+  const isListed = work.line.depth > 0 && !(work.line.isFirst && next.line.depth === 0);
+  if (!opens || isListed || !later.some(hasAmount))
     return opens && next.type === 'format' && idsIn(work).length === 0;
   return (
     fits(tokensIn(work), 'word|manner') ||
@@ -161,7 +151,7 @@ function settleBare(work, { before, after }) {
   return asType(isListed ? 'doubt' : 'remark', work);
 }
 
-/** A forfeit may never be done, so it is not planned work. */
+/** A forfeit may never be done, and a change to one round is not more work. */
 const withoutForfeits = (statements) =>
   statements.map((statement, index) =>
     isWork(statement) &&
@@ -184,15 +174,23 @@ function withSubjects(statements) {
       [previousId] = idsIn(statement);
       return statement;
     }
-    const onLine = statements.findLast(
+    const goesOn =
+      statement.follows ||
+      (statement.opener === 'then' && !fits(tokensIn(statement), 'distance|time'));
+    const before = statements.filter(
       (other) =>
         isWork(other) &&
         other.line === statement.line &&
         isNamed(other) &&
         !isPreparation(other) &&
-        statement.follows &&
+        goesOn &&
         tokensIn(other)[0].start < tokensIn(statement)[0].start,
     );
+    // In "lunges + 500m row + 1km at race pace" the last is unlikely to be a row.
+    const onLine =
+      before.length > 1 && fits(tokensIn(statement), 'distance') && statement.opener === 'plus'
+        ? null
+        : before.at(-1);
     // Unread words in front of it may have named another exercise.
     const followsWords = statements.some(
       ({ type, line, tokens }) =>
@@ -206,8 +204,20 @@ function withSubjects(statements) {
   });
 }
 
+/** "On the rower" at the end of a line names the work before it. */
+function withMachinesFirst(statements) {
+  const ordered = [];
+  for (const statement of statements) {
+    const start = ordered.findIndex(({ line }) => line === statement.line);
+    if (start >= 0 && isWork(statement) && fits(tokensIn(statement), '^ on exercise $'))
+      ordered.splice(start, 0, { ...asType('heading', statement), subject: statement });
+    else ordered.push(statement);
+  }
+  return ordered;
+}
+
 export function readTogether(statements) {
-  const joined = withAmountsJoined(withNumberedTitle(statements));
+  const joined = withAmountsJoined(withMachinesFirst(withNumberedTitle(statements)));
   const settled = joined.map((statement, index) =>
     isWork(statement) && !statement.printed && (isBare(statement) || isPreparation(statement))
       ? settleBare(statement, { before: joined.slice(0, index), after: joined.slice(index + 1) })

@@ -18,21 +18,29 @@ const NAME = /^(exercise|movement|lift|station|activity|work|order|round|set)s?$
 const BARE = /^[\d.,]+(?: ?[-/] ?[\d.,]+)*(?=$| (?:each|per)|\/[a-z])/;
 const TIME = /^[\d.:-]+ ?(?:s|sec\w*|min\w*)?$/;
 
-const cellsOf = (text) => text.split('|').map((cell) => cell.trim());
+const SEPARATORS = [/[|\t]/, /;/, /,/];
 
-/** The unit of each column, if this is a heading row. */
-export function columnsOf(text) {
-  const cells = cellsOf(text);
-  if (cells.length < 2 || !cells.some((cell) => NAME.test(cell))) return null;
-  return cells.map((cell) => UNITS.find(([heading]) => heading.test(cell))?.[1]);
+/** The `separator` of a table's cells and the unit of each of its `columns`, if this row heads one. */
+export function tableUnder(text) {
+  const separator = SEPARATORS.find((mark) => mark.test(text));
+  const cells = text.split(separator).map((cell) => cell.replaceAll('"', '').trim());
+  const columns = cells.map((cell) => UNITS.find(([heading]) => heading.test(cell))?.[1]);
+  const isTable =
+    separator === SEPARATORS[0] || (separator && columns.some(Boolean) && !/\d/.test(text));
+  return isTable && cells.some((cell) => NAME.test(cell)) ? { separator, columns } : null;
 }
 
-/** Respellings for a row under these `columns`. */
-export const rowRespellings = (columns) => [
+/** The `respellings` of any line, amid those of a table's row. */
+export const inTable = (respellings, { separator, columns }) => [
+  [
+    new RegExp(`(?<=^|${separator.source}) ?"[^"]*"|${separator.source}(?!\\s*$)`, 'g'),
+    (found) => (found.length > 1 ? found.replaceAll('"', '') : ' | '),
+  ],
+  ...respellings,
   [
     /(?<=^|\| ?)\d[^|]*?(?= ?\||$)/g,
     (cell, { input, index }) => {
-      const unit = columns[cellsOf(input.slice(0, index)).length - 1];
+      const unit = columns[input.slice(0, index).split('|').length - 1];
       if (!unit) return cell;
       if (BARE.test(cell)) return cell.replace(BARE, `$& ${unit}`);
       return unit.endsWith('rest') && TIME.test(cell) ? `${cell} rest` : cell;

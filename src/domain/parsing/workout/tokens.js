@@ -36,7 +36,8 @@ function circuit(run) {
   const count = open > 0 ? run.slice(0, open) : run.slice(close + 1);
   const rounds = count[0].format ? count[0] : roundsFormat(count);
   const holdsWork = fits(inner, WORK) && (!count[0].format || fits(inner, 'exercise'));
-  if (!rounds || !holdsWork || fits(inner, 'prose|verb|advice')) return null;
+  const isRemark = fits(inner, 'prose|verb|advice') && !fits(count, '^ number times');
+  if (!rounds || !holdsWork || isRemark) return null;
   return [
     { ...rounds, ...spanOf(count), looksBack: false },
     ...inner,
@@ -46,11 +47,12 @@ function circuit(run) {
 
 /** "25m sled push/pull" is each of them. */
 function bothSleds(run) {
-  const [push, joiner, pull] = run.slice(-3);
+  const place = placeOf(run, 'exercise');
+  const [push, joiner, pull] = run.slice(place);
   if (push.exerciseId !== 'sledPush' || !/^pulls?$/.test(pull.text)) return null;
-  const amount = run.slice(0, -3);
+  const withAmount = (name) => [...run.slice(0, place), name, ...run.slice(place + 3)];
   const second = { ...pull, type: 'exercise', exerciseId: 'sledPull' };
-  return [...amount, push, { ...joiner, type: 'plus' }, ...amount, second];
+  return [...withAmount(push), { ...joiner, type: 'plus' }, ...withAmount(second)];
 }
 
 /** Of "row or ski" the first is read, and the others are kept in its note. */
@@ -61,8 +63,10 @@ const alternatives =
       isSteady(library.get(exerciseId)),
     );
     const hasOwnAmount = is(before, WORK) && is(after, WORK);
+    const isOneOfList = run.length === 3 && !before && !after && run[0].line.depth > 0;
     const listed =
-      !fits(run, 'or') && ((fits(run, 'slash') && !is(after, 'colon')) || before?.steps);
+      !fits(run, 'or') &&
+      ((fits(run, 'slash') && !is(after, 'colon') && !isOneOfList) || before?.steps);
     if (hasOwnAmount || (!machines && (listed || fits(run, 'comma')))) return null;
     const others = run[1].type === 'or' ? run.slice(1) : run;
     return [run[0], { type: 'detail', ...spanOf(others) }];
@@ -73,7 +77,10 @@ const listRules = (library) => [
   [`(?<= exercise .*) or open ${INSIDE} close`, () => ({ type: 'detail' })],
   [`(number times | format of? | sets of?) open ${INSIDE} close`, circuit],
   [`(?<! exercise|${WORK}) open ${INSIDE} close (times number | format)`, circuit],
-  ['(number times)? distance exercise (stroke|slash|plus) word', bothSleds],
+  [
+    '(number times)? distance exercise (stroke|slash|plus) word | exercise (stroke|slash|plus) word (colon|dash|times)? (number times)? distance',
+    bothSleds,
+  ],
   [
     'exercise ((comma exercise)* comma? or (manner|word|tag)* exercise | stroke manner* exercise | slash exercise)+',
     alternatives(library),
@@ -85,10 +92,15 @@ const SLEDS = new Map([
   ['pull', 'sledPull'],
 ]);
 
+const TIMED_SECTIONS = new Map([
+  ['cardio', { type: 'exercise', exerciseId: 'anyMachine' }],
+  ['core', { type: 'word' }],
+]);
+
 /** Words that name an exercise, or are part of its name, only where they stand. */
 const nameRules = ([first]) => [
   [
-    `(?<= exercise) to (?= exercise) | (?<= ^ exercise) to (?= word+ colon? number times)`,
+    `(?<= exercise) to (?= exercise) | (?<= ^ number? exercise) to (?= word+ (colon? number times | times | $))`,
     () => ({ type: 'word' }),
   ],
   // Of "KB/DB swings" and "ring/TRX rows", the name that is whole is read.
@@ -107,7 +119,10 @@ const nameRules = ([first]) => [
   ],
   [
     `(?<= ^|${WORK}) (tag|word) or (?= (tag|word|manner)* exercise)`,
-    (run, { after }) => (/s$/.test(run[0].text) && !after.equipment ? null : { type: 'detail' }),
+    ([name], { after }) =>
+      name.kind === 'perSide' || (/s$/.test(name.text) && !after.equipment)
+        ? null
+        : { type: 'detail' },
   ],
   [
     `(?<= ^ ${WORK}) prose (?= exercise)`,
@@ -115,8 +130,8 @@ const nameRules = ([first]) => [
   ],
   ['(?<= ^ (number|reps) exercise) with (?= exercise $)', () => ({ type: 'word' })],
   [
-    '(?<= ^ (tag|manner|word|exercise)+) slash (tag|manner|word|exercise)+ (?= (colon|comma) number times)',
-    (run, { before }) => (before.type === 'word' ? { type: 'detail' } : null),
+    '(?<= ^ (tag|manner|word|exercise|open|close)+) slash (tag|manner|word|exercise)+ (?= (colon|comma) number times)',
+    () => ({ type: 'detail' }),
   ],
   // "800m run with walk breaks" is one exercise.
   [
@@ -128,7 +143,21 @@ const nameRules = ([first]) => [
     '(?<= ^ exercise (colon|dash) (number times)? (time|distance) manner*) exercise (?! .* exercise)',
     ([{ text }]) => (/^(walk|sprint)/.test(text) && !isBookend(first) ? { type: 'manner' } : null),
   ],
-  ['(?<= ^ time .*) section', ([{ text }]) => (text === 'cardio' ? { type: 'word' } : null)],
+  [
+    '(?<= time (of|easy|effort|manner)*) section (?! section|colon|amrap|emom)',
+    ([{ text }]) => TIMED_SECTIONS.get(text),
+  ],
+  // Any words may say what a warm-up is made of.
+  [
+    '(?<= ^ exercise (colon|dash) time (of|manner|easy)*) (word|manner|vague|prose|section|to|particle)+ (?= stop? $)',
+    (run) => (isBookend(first) && fits(run, '[^ manner]') ? { type: 'detail' } : null),
+  ],
+  // "15 min to build to a heavy 3" is the time allowed.
+  ['(?<= ^|colon|dash) time to (?= manner .* exercise | exercise)', () => ({ type: 'detail' })],
+  [
+    '(?<= ^ number) dash (?= load? (tag|manner)* (exercise|word|particle) [^ number time distance]* $)',
+    () => [],
+  ],
 ];
 
 const LONGEST_LANE_M = 25;

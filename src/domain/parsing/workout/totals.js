@@ -2,9 +2,8 @@
 import takeWhile from 'lodash/takeWhile.js';
 import { choice } from '../refusal.js';
 import { firstOf, fits, spanOf, typedOf } from './shapes.js';
-import { isBookend, isNamed, tokensIn } from './works.js';
+import { isBookend, isNamed, isSameWork, tokensIn } from './works.js';
 
-const AMOUNTS = ['exerciseId', 'sets', 'reps', 'distanceM', 'durationSec'];
 const TITLE = /\b(test|challenge|workout|session|day|benchmark)\b/;
 
 /** "10km run: 5km easy, 5km tempo" is 10 km and not 20. */
@@ -22,7 +21,7 @@ function isTotal({ work, item }, later) {
 
 /** "Threshold 5 x 1km" above a session that holds those repeats. */
 function isTitle({ work, item }, later) {
-  const twin = later.find((other) => AMOUNTS.every((field) => other.item[field] === item[field]));
+  const twin = later.find((other) => isSameWork(other.item, item));
   if (!twin || !work.line.isFirst || work.line.depth > 0 || later[0].work.line === work.line)
     return false;
   const saysItAgain =
@@ -41,6 +40,9 @@ function isTitle({ work, item }, later) {
 /** "40 min run:" above a list may be how long that list goes on. */
 function askIfHeader({ work, item }, later, report) {
   const { line } = work;
+  if (later[0]?.work.follows && later[0].work.line === line && later[0].work.opener === 'colon') {
+    report.doubt(line, 'Those parts do not add up to the whole. Write how often they repeat');
+  }
   if (
     !item.durationSec ||
     item.sets ||

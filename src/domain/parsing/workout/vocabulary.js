@@ -42,7 +42,7 @@ const MARKS = [
   ...words('plus', 'and, plus, superset(?:ted)? with'),
   ...words('then', '(?:and )?then, finally, (?:and )?(?:finish|end)(?:ed|ing)?(?: off)? with'),
   ...words('into', '(?:straight |directly |immediately |right )?(?:into|followed by)'),
-  ...words('end', 'after that, afterwards'),
+  ...words('end', 'after that, afterwards, (?:finish|after)(?=:)'),
   ['x(?=amrap|max|fail)', () => ({ type: 'link', kind: 'times' })],
   ...words('or', 'or'),
   ...words('to', 'to'),
@@ -72,15 +72,24 @@ const FIGURES = [
   ...words('laps', `${SOME} (?:x )?(?:laps?|lengths?)`),
   ...words(
     'field',
-    '(?<=· )as you like, ^(?:pace|intensity|effort):(?= [^\\d]| \\d+ ?k), ^(?:distance|duration|time|length|weight|load):(?= \\d), (?<=sets |reps )(?:distance|time):?(?= \\d)',
+    '(?<=· )as you like, ^(?:pace|intensity|effort):(?= [^\\d]| \\d+ ?k), ^(?:distance|duration|time|length|weight|load):(?= \\d), ^distance(?= \\d), (?<=sets |reps )(?:distance|time):?(?= \\d)',
   ),
   ...words('inCalories', '(?:for (?:total )?)?(?:max )?cal(?:orie)?s?'),
   ...words(
     'max',
-    `(?:for )?max(?:imum|imal)?(?:[ -](?:unbroken )?(?:reps?|set|distance|met(?:er|re)s|effort|time|hold))?(?: of)?,
+    `(?:for )?max(?:imum|imal)?(?:[ -](?:unbroken )?(?:reps?|set|distance|met(?:er|re)s|effort|time|duration|hold))?(?: of)?,
     for (?:total )?(?:reps|distance|met(?:er|re)s), (?:to |until |till )?failure, as (?:many|far|long) as (?:possible|you can)`,
   ),
   ...words('raceLoad', `(?:of )?${RACE}[ -](?:weight|wt|load|standard)s?, rw`),
+  [
+    `${RACE}[ -](?:weight|load) ?(\\+ ?\\d+|-\\d+) ?(%|kg)`,
+    (amount, unit) => ({
+      type: 'raceLoad',
+      [unit === '%' ? 'morePercent' : 'moreKg']: Number(amount.replace(' ', '')),
+      kept: true,
+    }),
+  ],
+  ...words('same', '(?:for )?(?:the |an )?same distance'),
   ...words('oneRepMax', '(?:of )?(?:your )?1[ -]?(?:rm|rep[ -]max), (?<=% )of (?:your )?max(?! h)'),
   ...words('assist', 'assist(?:ance)?'),
 ];
@@ -90,7 +99,10 @@ const EFFORTS = [
     String.raw`(?:in )?(?:hr )?z(?:one)? ?([1-5])(?!\d)( ?(?:[-/]|to) ?(?:z|zone )?[1-5]${NO_UNIT})?(?: pace| effort)?`,
     (zone, higher) => ({ type: 'effort', effort: `zone${zone}`, kept: Boolean(higher) }),
   ],
-  ...effort('race', `${RACE}(?: run| 1 ?km?)?[ -]pace, (?:goal|target) pace(?!:? \\d), rp`),
+  ...effort(
+    'race',
+    `${RACE}(?: run(?:ning)?| 1 ?km?)?[ -]pace, (?<=m @ )${RACE} pace 1 ?km, (?:your )?(?:goal|target) pace(?!:? \\d), rp`,
+  ),
   ...effort('compromised', `${RACE}[ -](?:effort|intensity)`),
   ...effort('threshold', '(?:lactate )?threshold(?: pace| effort)?, tempo(?: pace| effort)?'),
   ...effort('tenK', '(?:your )?10 ?km?(?: race)? (?:pace|effort)'),
@@ -123,7 +135,7 @@ const FORMATS = [
   ...words('clock', '(?:running )?clock, window, set (?:an?|the|your) (?:timer|clock)'),
   ...words(
     'repeat',
-    'repeat(?:ed)?(?: (?:this|that|it|all|the|above|whole|circuit|sequence|for|a total of)(?![a-z]))*',
+    '(?:repeat(?:ed)?|go through)(?: (?:this|that|it|all|the|above|following|below|whole|circuit|sequence|for|a total of)(?![a-z]))*',
   ),
   ...words('result', '(?:result|score)(?=:? \\d)'),
   ...words('working', '(?:of )?work'),
@@ -142,13 +154,14 @@ const FORMATS = [
 const RESTS = [
   ...words(
     'resting',
-    `(?:${GENTLE}(?: or |[ /]))*(?:rest(?:s|ed|ing)?|recover(?:y(?! (?:jog|row|ski|bike|walk|spin))|ies)?|rec|break|off|(?<=\\d ?[a-z]* )(?:transition|changeover|to (?:rotate|transition|switch|change)))(?: period|/walk|/transition)?,
+    `(?:${GENTLE}(?: or |[ /]))*(?:rest(?:s|ed|ing)?|recover(?:y(?! (?:jog|row|ski|bike|walk|spin))|ies)?|rec|break|off|(?<=\\d ?[a-z]* )(?:transition|changeover|to (?:rotate|transition|switch|change|move)))(?: period|/walk|/transition)?,
     (?<![a-z] ?)r(?=:? ?\\d), (?<= )r(?=\\d)`,
   ),
   ...scope('rounds', 'round|rd|circuit'),
   ...words('scope', '(?<=rest.*)/ ?(?:set|round)', { scope: 'sets' }),
   ...scope('sets', 'set|superset|rep|repeat|interval|effort|run|row|sprint|length'),
   ...scope('exercises', 'exercise|station|movement|move|machine'),
+  ...words('scope', `${EACH} of the following`, { scope: 'exercises' }),
   ...scope('blocks', 'block|part|section|amrap|emom|piece|workout'),
   ...words('scope', '(?:per|each|every) round, at the end of (?:each|every) round', {
     scope: 'rounds',
@@ -176,7 +189,7 @@ const LABELS = [
   ...words(
     'section',
     `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section) ?#?(?:\\d\\d?(?:(?: of |[-.])\\d+)?${NO_UNIT}),
-    (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
+    (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), (?:active )?recovery(?=: [2-9]\\d[-\\d]* ?min), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out)'),
   ...words(
@@ -197,12 +210,12 @@ const DETAILS = words(
   ${SOME} ?%(?: ?- ?\d+%)? (?:of )?(?:your )?(?:(?:max )?(?:effort|intensity|hr|heart rate|speed|pace)(?: ?max)?|mhr|ftp|incline|gradient|grade|body ?weight|bw),
   (?<![\d.])[0-3](?:\.\d+)? ?x (?:body ?weight|bw), tempo:? \d-?[\dx]-?[\dx](?:-?[\dx])?${NO_UNIT}, \d-\d-[\dx](?:-\d)? tempo, \d\dx\d(?<=[01]x[01])(?!\d)(?<=(?:@|\() ?....),
   \d ?-?s(?:ec(?:ond)?s?)? (?:pause|eccentric|lower(?:ing)?|down|up|descent|negative|hinge|squeeze|tempo),
-  ${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?: ?/ ?km| per km)? (?:faster|slower|heavier|lighter|above|below|over|under)[a-z ]*(?:\d+k pace)?,
+  ${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?: ?/ ?km| per km)? (?:faster|slower|heavier|lighter|above|below|over|under)\b[a-z ]*(?:\d+k pace)?,
   (?:${RACE}|\d+ ?km?|threshold) (?:pace|weight) ?[+-] ?${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?,
   (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:(?:your|target|goal) )*(?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
   (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
-  (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12](?! ?[:-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
-  leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap)-\d, (?:l|r|left|right) ?[+/] ?(?:l|r|left|right) ?= ?[12], vo2(?: ?max)?, p[12](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
+  ${SOME}[ -]?(?:kg|lb)s?\.? (?:weight(?:ed)? )?vest, (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12ab](?![\d-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
+  leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap|max)(?:-\d| / ${SOME}(?: reps)?(?= ?[(.]|$)), (?:l|r|left|right) ?[+/] ?(?:l|r|left|right) ?= ?[12], vo2(?: ?max)?, p[12](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
   \d{4}-\d\d-\d\d, \d\d?[-/.]\d\d?[-/.]20\d\d, (?:0\d/\d\d|\d\d?/0\d)/\d\d(?![\d/]), \d{6}(?!\d| ?m), (?<!^)20[12]\d(?<!0)${NO_UNIT},
   \d\d?(?:st|nd|rd|th)? ${MONTH}, ${MONTH} \d\d?${NO_UNIT}`,
 );
@@ -214,17 +227,17 @@ const REMARKS = [
     `(?:in|for|with) (?:the )?(?:time (?:left|remaining)|remaining time|remainder(?: of (?:the )?(?:time|minute))?),
     all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
     (?:work|build)(?:ing)? (?:up )?to, ^rest or(?= \\d), movement prep, (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
-    you go,? i go, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
+    you go,? i go, (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk/jog|walk|jog)[ -](?:back|down)(?: down)?(?: recovery)?`,
   ),
   ...words(
     'advice',
-    '(?:in|into|break into|broken into) sets of, e\\.g\\.?, i\\.e\\.?, your score, (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), (?<=^\\|? ?)totals?(?= ?[:=|]), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~]| [\\d.-]+ ?km), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,
     `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
-    as an?(?= warm| cool), about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), work through, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
+    as an?(?= warm| cool), about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), work through, go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];
 

@@ -10,14 +10,14 @@ const CLASSES = {
     synchronised synchronized sync double dual single forward forwards backward backwards lateral
     together shared partner ygig igyg ygiygo solo outside outdoor outdoors indoor indoors track uphill flat
     full deep standard regular plain paused dynamic optional barbell bb plate vest tt erg machine
-    fresh quality technique ladder pyramid chipper straight steps left right l r mod dbl ctp ctf
+    fresh quality technique practice ladder pyramid chipper straight steps left right l r mod dbl ctp ctf
     standing eccentric accumulated heavyweight variation variations individual include find establish
     assault mixed both`,
   // Opens a remark whose figures are not work to do.
   advice: `goal goals target aim aiming score scoring scale scaled scaling sub substitute swap
     alternative alternatively option options modify modification modifications tip tips focus stimulus
     strategy purpose objective intent note notes equipment kit compare post record if beginner beginners
-    intermediate advanced elite wear duration level why cue cues pacing`,
+    intermediate advanced elite wear wearing duration level why cue cues pacing`,
   // Heads a part of a session.
   section: `main workout wod metcon session strength conditioning condition core accessory accessories
     finisher circuit block part superset skill cardio endurance engine class training hyrox
@@ -29,7 +29,7 @@ const CLASSES = {
     consists equals includes`,
   // May be part of a name, as in "back lunges", when a sentence has nothing else to show for itself.
   particle: 'back over under up down out around through across power drop',
-  prose: `i we you your our my they their them it its this that these those there here what which who
+  prose: `i we you your our my he his she her they their them it its this that thats youre youll these those there here what which who
     when while until where how as so but not no dont never than too also just only even still by from
     after before during throughout above below within without per
     near towards onto any some same other next last middle first final previous more less

@@ -28,9 +28,14 @@ export function addRemark(phrase, said) {
   else said.add('remark', { tokens: phrase.tokens, opener: phrase.opener });
 }
 
+const isRemarkWithFigure = (statement) =>
+  statement?.type === 'remark' && statement.tokens.some(isFigure);
+
 export function addWords(phrase, said) {
   const work = workInHand(said);
-  const afterFigures = work ? hasAmount(work) : said.statements.some(({ sec }) => sec);
+  const afterFigures = work
+    ? hasAmount(work)
+    : said.statements.some((each) => each.sec || isRemarkWithFigure(each));
   if (
     work &&
     phrase.opener !== 'stop' &&
@@ -50,7 +55,12 @@ function isNextPiece({ tokens, opener, aside }, work) {
   const isWhole =
     hasAmount(work) ||
     (opener !== 'dash' && work.parts.length > 1 && tokensIn(work).some(isBookend));
-  if (aside || ['colon', 'tail'].includes(opener) || !isWhole) return false;
+  if (aside || opener === 'tail' || !isWhole) return false;
+  if (opener === 'colon')
+    return (
+      fits(tokens, '^ (distance|time) at? (easy|effort|manner)') &&
+      fits(tokensIn(work), tokens[0].type)
+    );
   if (opener === 'dot')
     return (
       fits(tokens, 'distance') && fits(work.parts[0].tokens, `^ ${WORK} .* (exercise|word|effort)`)
@@ -60,6 +70,8 @@ function isNextPiece({ tokens, opener, aside }, work) {
   const before = tokensIn(work);
   if (!fits(before, 'distance|time')) return false;
   const length = firstOf(tokens, 'distance|time');
+  if (fits(tokens, 'rpe|pace') && fits(before, length.type) && !fits(before, 'rpe|pace'))
+    return true;
   return fits(tokens, 'times|effort|easy|manner')
     ? !length.twoPart || fits(tokens, 'easy')
     : !isNamed(work) && length.type === 'distance';
@@ -96,7 +108,12 @@ export function addWork(phrase, said) {
   );
   const figured = fits(tokens, `${FIGURE}|max`);
 
-  if (mayEndAlternative(phrase)) return addWords(phrase, said);
+  const goesOnInWords =
+    !figured &&
+    ['comma', 'plus'].includes(opener) &&
+    ['remark', 'doubt'].includes(said.statements.at(-1)?.type) &&
+    said.statements.some((each) => each.opener === 'stop');
+  if (goesOnInWords || mayEndAlternative(phrase)) return addWords(phrase, said);
   if (
     mentions(phrase, {
       afterProse: said.statements.some((each) => each.opener === 'stop' && !isWork(each)),
@@ -104,8 +121,9 @@ export function addWork(phrase, said) {
   )
     return addWords(phrase, said);
   if (!work) {
+    const explains = isRemarkWithFigure(said.statements.at(-1)) && !fits(tokens, WORK);
     const isRemark =
-      aside && (known ? !tokens.some(isFigure) : fits(tokens, 'word') || !tokens.some(isFigure));
+      aside && (!tokens.some(isFigure) || (!known && (explains || fits(tokens, 'word'))));
     // "One works" and "three-quarter" count nothing.
     const isPronoun =
       fits(tokens, '^ number (?! times)') &&

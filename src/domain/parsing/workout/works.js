@@ -17,3 +17,6 @@ export const lacksAmount = (work) =>
     `(?! max) ${WORK}`,
   );
 export const isNamed = (work) => fits(tokensIn(work), 'exercise|word');
+
+const AMOUNTS = ['exerciseId', 'sets', 'reps', 'distanceM', 'durationSec'];
+export const isSameWork = (item, other) => AMOUNTS.every((field) => item[field] === other[field]);

@@ -1,0 +1,56 @@
+// Whole lines that are not more work, whatever exercises and figures they hold.
+import { fits, WORK } from './shapes.js';
+
+const DEFINITION = /^\W*1 \D+ (consists of|is|equals) ?:/;
+const SHORTEST_HOW_TO = 50;
+
+export const isQuoted = ({ text }) => /^["“][^"”]*["”]$/.test(text);
+const holdsWork = ({ tokens }) => fits(tokens, WORK) && fits(tokens, 'exercise');
+
+/** A table's heading row, a title in quotes, a footnote's definition, or the end of a second load that was wrapped. */
+function isLabel(line, index, lines) {
+  const isWrapped =
+    /^(kg|lb|cm)s?\b/.test(line.text) && / or [\d./]+$/.test(lines[index - 1]?.text);
+  const isTitle = line.isFirst && isQuoted(line) && lines.length > 1;
+  return (
+    isWrapped ||
+    (!line.isFirst && DEFINITION.test(line.text) && line.typed.startsWith('*')) ||
+    ((line.headsTable || isTitle) && !fits(line.tokens, 'format'))
+  );
+}
+
+/** "Scaling:", "Or" and "1 complex consists of:", with the lines that they head. */
+function adviceUnder(line, index, lines) {
+  const heads =
+    fits(line.tokens, '^ (advice (advice|word|plus)* | dash? or dash?) colon? $') ||
+    (DEFINITION.test(line.text) && line.text.endsWith(':'));
+  if (!heads || !lines.slice(0, index).some(holdsWork)) return [];
+  const below = lines.slice(index + 1);
+  const isOneLine = fits(line.tokens, 'or') && !fits(below[0]?.tokens ?? [], 'format');
+  const end = below.findIndex(
+    ({ gap, tokens }, place) =>
+      place > 0 && (gap > 1 || isOneLine || fits(tokens, '^ section+ colon? $')),
+  );
+  const isOwnRest = ({ tokens }) => line.text.startsWith('note') && fits(tokens, '^ rest stop? $');
+  return [line, ...below.slice(0, end < 0 ? undefined : end)].filter((each) => !isOwnRest(each));
+}
+
+/** An article follows each numbered exercise with a paragraph on how to do it, and a picture's caption. */
+function howTos(lines) {
+  const numbered = lines.filter((line) => line.numbering && holdsWork(line));
+  const paragraphs = numbered.map((line) => {
+    const [first, second] = lines.slice(lines.indexOf(line) + 1);
+    const below = /^\s*[a-z][^\d.]*$/.test(first?.typed ?? '') ? [first, second] : [first];
+    const { text = '', tokens, numbering } = below.at(-1) ?? {};
+    const explains = !numbering && text.length >= SHORTEST_HOW_TO && text.endsWith('.');
+    return explains && !fits(tokens, `format|rest|repeat|sets|times|field|load | ^ ${WORK}`)
+      ? below
+      : [];
+  });
+  return paragraphs.length > 1 && paragraphs.every(({ length }) => length > 0)
+    ? paragraphs.flat()
+    : [];
+}
+
+export const linesAside = (lines) =>
+  new Set([...lines.filter(isLabel), ...lines.flatMap(adviceUnder), ...howTos(lines)]);
