@@ -12,8 +12,6 @@ const ERG_SEC_PER_KM_PER_DOUBLING = 10;
 const STATION_EXPONENT = 1.1;
 const LEAST_STATION_SHARE = 0.5;
 
-export { isErg };
-
 export const isRunToJudgeBy = (metres) => metres === RUN_DISTANCE_M || within(metres, RUN_RANGE_M);
 
 function scale(metric, { sec, amount }) {

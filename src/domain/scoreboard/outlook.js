@@ -1,12 +1,12 @@
 // What an athlete can hope for by race day: three goals to choose from, and what is out of reach.
 import clamp from 'lodash/clamp.js';
 import mapValues from 'lodash/mapValues.js';
+import { isErg } from '../../data/race.js';
 import { daysBetween } from '../../utils/days.js';
 import { formatDuration, formatMinutes } from '../../utils/durations.js';
 import { downToStep, toStep } from '../../utils/numbers.js';
 import { countOf } from '../../utils/words.js';
 import { finishAtRank } from '../race/curves.js';
-import { isErg } from '../race/estimates.js';
 import { FRESH_DOUBT, projectFinish } from '../race/projection.js';
 import { athleteLevel, isFast } from '../targets/level.js';
 import { projectionOf } from './projection.js';

@@ -1,9 +1,9 @@
 // Replaced edits and Recently deleted: versions that are kept for a while, and how they come back.
 import clamp from 'lodash/clamp.js';
 import orderBy from 'lodash/orderBy.js';
-import { DAY_MS, daysBetween } from '../../utils/days.js';
+import { DAY_MS } from '../../utils/days.js';
 import { put, remove } from '../records/changes.js';
-import { LIMITS } from '../records/limits.js';
+import { fitsOneBlock } from '../records/limits.js';
 import { TRASHED_KINDS, contentOf, keyOf } from './versions.js';
 
 export const KEPT_DAYS = 30;
@@ -100,7 +100,7 @@ function bringBack(version, { records, now }) {
       createdAt: now,
     };
   const [startDate, nearestDay, endDate] = [block.startDate, block.endDate, date].sort();
-  const canStretch = daysBetween(startDate, endDate) < LIMITS.blockDays;
+  const canStretch = fitsOneBlock(startDate, endDate);
   return [
     ...(deletedBlock ? undeleteChanges(deletedBlock, { records, now }) : []),
     ...(canStretch
