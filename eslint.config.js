@@ -74,11 +74,12 @@ export default defineConfig([
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
+    // Otherwise the import rules parse every package that is imported, which takes minutes.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
-      // These parse every imported package, which takes minutes.
-      'import/namespace': 'off',
+      'import/named': 'error',
+      'import/default': 'error',
       'no-empty': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',

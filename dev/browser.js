@@ -1,11 +1,11 @@
 // Opens the running app in Chromium as a fresh athlete, and finds things as that athlete would.
-import { randomUUID } from 'node:crypto';
 import { launchChromium } from './chromium.js';
+import { realNow, shiftClock } from './clock.js';
 import { APP_URL } from './ports.js';
-import { seedAthlete } from './seed.js';
+import { newLogin, seedAthlete } from './seed.js';
+import { holdStepsWhileWorking, PATIENCE_MS, patient } from './waiting.js';
 
 const PHONE = { width: 390, height: 844 };
-const PATIENCE_MS = 1000 * Number(process.env.SLEDLINE_PATIENCE_SEC ?? 60);
 // Printed by React Navigation's own views, in development builds only.
 const LIBRARY_NOTICE = /props\.pointerEvents is deprecated|"shadow\*" style props are deprecated/;
 // The browser's own line for a request that failed or was refused.
@@ -13,32 +13,37 @@ const NETWORK_NOTICE = /^Failed to load resource/;
 
 // The open sheet when there is one, else the whole page.
 const top = (page) => page.locator('body:not(:has([role=dialog])), [role=dialog]').last();
-const byRole = (role) => (page, name) => top(page).getByRole(role, { name, exact: true });
+const byRole = (role) => (page, name) => patient(top(page).getByRole(role, { name, exact: true }));
 
 export const button = byRole('button');
 export const tab = byRole('tab');
 export const choice = (page, name) =>
-  byRole('radio')(page, name).or(byRole('checkbox')(page, name));
+  patient(byRole('radio')(page, name).or(byRole('checkbox')(page, name)));
 
 const onScreen = (page, locator) => locator.and(page.locator(':visible:not([aria-hidden=true] *)'));
 export const field = (page, label) =>
-  onScreen(page, top(page).getByLabel(label, { exact: true })).and(
-    page.locator('input, textarea, select'),
+  patient(
+    onScreen(page, top(page).getByLabel(label, { exact: true })).and(
+      page.locator('input, textarea, select'),
+    ),
   );
 export const text = (page, words) => onScreen(page, page.getByText(words)).first();
+export const card = (page, name) => page.getByRole('group', { name, exact: true });
 
 let browser = null;
 let pagesOpen = 0;
 
 /**
  * Seeds `changes`, signs in, and waits for Today, or for Onboarding when there are none.
- * `problems` collects page errors and console complaints.
+ * `problems` collects page errors and console complaints. `now` sets a clock that can be moved.
+ * Tests and tours are `steady`: their steps wait for the app, which shares this process's date.
  */
 export async function openApp({
   changes,
-  login = `sam-${randomUUID().slice(0, 8)}`,
+  login = newLogin(),
   signIn = true,
   now,
+  steady,
   ...options
 } = {}) {
   pagesOpen += 1;
@@ -74,7 +79,9 @@ export async function openApp({
   try {
     // Keeps Metro from reloading the page when a file is saved.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
+    if (steady) await holdStepsWhileWorking(page);
     if (now) await page.clock.install({ time: now });
+    else if (steady) await context.addInitScript(shiftClock, Date.now() - realNow());
     await page.goto(`${APP_URL}/?athlete=${login}`);
     if (signIn) {
       await button(page, 'Continue with Google').click();

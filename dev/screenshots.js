@@ -1,4 +1,5 @@
 // `npm run screenshots [-- subject… --width 320 --large-text --audit --running]`: every screen as a PNG.
+import './fixDate.js';
 import { parseArgs } from 'node:util';
 import { installChromium } from './chromium.js';
 import { startBuiltApp } from './stack/app.js';

@@ -6,6 +6,7 @@ import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk.js';
 import { NEW_ACCOUNT } from '../src/domain/sync/account.js';
 import { readVersion } from '../src/domain/sync/versions.js';
+import { realNow } from './clock.js';
 import { documentsOf } from './device/documents.js';
 import { googleTokenFor } from './emulatorWiring.js';
 import { HOST, PORTS, PROJECT_ID } from './ports.js';
@@ -51,7 +52,7 @@ export async function seedAthlete({ login = newLogin(), changes = [] } = {}) {
   const { exists } = await root.get();
   if (!exists) await root.set(NEW_ACCOUNT);
 
-  const at = exists ? Date.now() : Date.now() - HOUR_MS;
+  const at = realNow() - (exists ? 0 : HOUR_MS);
   const syncedAt = exists ? FieldValue.serverTimestamp() : new Date(at);
   for (const documents of chunk(documentsOf(changes, { uid, at }), BATCH_SIZE)) {
     const batch = admin.firestore.batch();

@@ -4,6 +4,7 @@ import { availableParallelism } from 'node:os';
 
 // Set before the stack's modules read it, so that tests can run beside `npm start`.
 process.env.SLEDLINE_PORT ??= '8500';
+process.env.TZ = 'UTC';
 const { installChromium } = await import('../dev/chromium.js');
 const { startBuiltApp } = await import('../dev/stack/app.js');
 const { startBackend } = await import('../dev/stack/backend.js');
@@ -12,12 +13,13 @@ const { quit, run, stopAll } = await import('../dev/stack/processes.js');
 const FAST_TOKENS_PER_SEC = 20_000;
 const SIDE_BY_SIDE = Math.max(2, availableParallelism() - 1);
 
-function nodeTests(folder) {
+function nodeTests(folder, { fixDate = true } = {}) {
   const files = readdirSync(`test/${folder}`, { recursive: true })
     .filter((file) => file.endsWith('.test.js'))
     .map((file) => `test/${folder}/${file}`);
   return run([
     'node',
+    ...(fixDate ? ['--import=./dev/fixDate.js'] : []),
     '--test',
     '--test-reporter=spec',
     `--test-concurrency=${SIDE_BY_SIDE}`,
@@ -32,11 +34,14 @@ const PARTS = {
   lint: () => run(['npx', 'eslint', '--max-warnings', '0', '.']),
   format: () => run(['npx', 'prettier', '--check', '.']),
   knip: () => run(['npx', 'knip']),
+  // ESLint's rule for this walks the whole import graph again for each file.
+  cycles: () => run(['npx', 'knip', '--cycles']),
   domain: () => nodeTests('domain'),
   stores: () => nodeTests('stores'),
   screens: () => run(['npx', 'jest', `--maxWorkers=${SIDE_BY_SIDE}`]),
   release: () => nodeTests('release'),
-  emulator: () => needBackend().then(() => nodeTests('emulator')),
+  // These compare a phone's clock with the server's. Those that count on the day fix it themselves.
+  emulator: () => needBackend().then(() => nodeTests('emulator', { fixDate: false })),
   async acceptance() {
     installChromium();
     await Promise.all([needBackend(), startBuiltApp()]);

@@ -3,6 +3,7 @@ import { remove } from '../../src/domain/records/changes.js';
 import { FORMAT } from '../../src/domain/records/format.js';
 import { onboardedAthlete } from '../athletes/onboarded.js';
 import { button, tab, text } from '../browser.js';
+import { realNow } from '../clock.js';
 import { aBlock, aLog, aReplacedEdit, aSession, aTrashedCopy, anItem } from '../device/records.js';
 import { admin, seedAthlete } from '../seed.js';
 
@@ -15,12 +16,14 @@ const withReplacedEdits = () => [
   ...onboardedAthlete(),
   rowLog(245, { rpe: 8, note: 'Even splits.' }),
   aBlock('spring', { name: 'Spring build to the championship weekend in Manchester' }),
-  aReplacedEdit(rowLog(241, { rpe: 8, note: 'Went out too fast, and the legs went at 700 m.' })),
-  aReplacedEdit(remove('blocks', { id: 'spring' }), { at: Date.now() - 12 * DAY_MS }),
+  aReplacedEdit(rowLog(241, { rpe: 8, note: 'Went out too fast, and the legs went at 700 m.' }), {
+    at: realNow(),
+  }),
+  aReplacedEdit(remove('blocks', { id: 'spring' }), { at: realNow() - 12 * DAY_MS }),
 ];
 
 const deletedBy = (userId) => {
-  const ago = (days, more) => ({ userId, at: Date.now() - days * DAY_MS, ...more });
+  const ago = (days, more) => ({ userId, at: realNow() - days * DAY_MS, ...more });
   return [
     aTrashedCopy(rowLog(245, { rpe: 8, note: 'Even splits.' }), ago(0)),
     aTrashedCopy(aSession('tempo', { title: 'Tempo row' }), ago(28)),
@@ -105,14 +108,19 @@ export default [
   {
     open: () => ({ changes: [...onboardedAthlete(), rowLog(245), aLog('newer')] }),
     async tour({ page, shot, login, uid }) {
-      await seedAthlete({ login, changes: [aReplacedEdit(rowLog(241), { userId: uid })] });
+      await seedAthlete({
+        login,
+        changes: [aReplacedEdit(rowLog(241), { userId: uid, at: realNow() })],
+      });
       await tab(page, 'Plan').click();
       await tab(page, 'Today').click();
       await button(page, 'Review').waitFor();
       await shot('replaced-notice');
 
       const spoil = (path, fields) =>
-        admin.firestore.doc(`users/${uid}/${path}`).update({ ...fields, syncedAt: new Date() });
+        admin.firestore
+          .doc(`users/${uid}/${path}`)
+          .update({ ...fields, syncedAt: new Date(realNow()) });
       await spoil('loggedSessions/newer', { format: FORMAT + 1 });
       await spoil('loggedSessions/row', { items: 'none' });
       await openSync(page);

@@ -9,7 +9,7 @@ import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer } from '../../dev/seed.js';
 import { weekNumberOf } from '../../src/domain/calendar/weeks.js';
 import { addDays, formatDay, mondayOf, toDay } from '../../src/utils/days.js';
-import { doubleTap, openAppFor, storedIn } from '../support/browser.js';
+import { doubleTap, holds, isGone, openAppFor, storedIn } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 
 const today = toDay(Date.now());
@@ -178,7 +178,7 @@ test('a pasted 12-week plan is a saved block in six taps, offline, and shows on 
     .first()
     .click();
   await button(page, /^Thu \d+ Run and wall balls/).click();
-  expect(await field(page, 'Title').inputValue()).toBe('Run and wall balls');
+  await holds(page, 'Title', 'Run and wall balls');
 });
 
 test('an unsaved session survives Back and a reload, with its own date', async (t) => {
@@ -188,9 +188,9 @@ test('an unsaved session survives Back and a reload, with its own date', async (
     await button(page, 'Add session').click();
     await button(page, /^Continue your draft/).click();
     await text(page, 'Your unsaved draft is back').waitFor();
-    expect(await field(page, 'Title').inputValue()).toBe('Engine room');
-    expect(await field(page, 'Rounds').inputValue()).toBe('4');
-    expect(await field(page, 'Quick add').inputValue()).toBe('2x500m row');
+    await holds(page, 'Title', 'Engine room');
+    await holds(page, 'Rounds', '4');
+    await holds(page, 'Quick add', '2x500m row');
   }
 
   await openBlock(page);
@@ -214,7 +214,7 @@ test('an unsaved session survives Back and a reload, with its own date', async (
 
   await button(page, 'Add session').click();
   await button(page, 'Blank session').waitFor();
-  expect(await button(page, /^Continue your draft/).count()).toBe(0);
+  await isGone(button(page, /^Continue your draft/));
 });
 
 test('a 182-session block opens on this week, draws only the rows near it, and jumps by its strip', async (t) => {

@@ -5,17 +5,15 @@ import { button, field, tab, text } from '../../dev/browser.js';
 import { chatAthlete } from '../../dev/eval/chatAthlete.js';
 import { readServer } from '../../dev/seed.js';
 import { say } from '../../dev/tour/chat.js';
-import { openAppFor } from '../support/browser.js';
+import { holds, openAppFor, shows } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
-
-const card = (page, name) => page.getByRole('group', { name });
 
 test('acceptance 7: "log 1 km row in 4:05" is logged on Confirm and moves the row', async (t) => {
   const { page, uid } = await openAppFor(t, { changes: onboardedAthlete() });
   await tab(page, 'Chat').click();
   await say(page, 'log 1 km row in 4:05');
   await button(page, 'Allow').click();
-  expect(await card(page, 'Log card').innerText()).toMatch(/Row[^]*1,000 m[^]*4:05/);
+  await shows(page, 'Log card', /Row[^]*1,000 m[^]*4:05/);
   expect(await readServer(uid, 'loggedSessions')).toEqual([]);
 
   await button(page, 'Confirm').click();
@@ -34,7 +32,7 @@ test('acceptance 8: cancelling the deletion of yesterday’s log leaves it', asy
   const before = await readServer(uid, 'loggedSessions');
   await tab(page, 'Chat').click();
   await say(page, "delete yesterday's log");
-  expect(await card(page, 'Delete card').innerText()).toMatch(/4:12[^]*7:10[^]*Legs went/);
+  await shows(page, 'Delete card', /4:12[^]*7:10[^]*Legs went/);
 
   await button(page, 'Cancel').click();
   await eventually(async () =>
@@ -65,5 +63,5 @@ test('acceptance 10: offline, the chat input is disabled and keeps what was type
   await field(page, 'Message').click();
   await page.keyboard.press('Enter');
   await text(page, 'You have Kilometre repeats today').waitFor();
-  expect(await field(page, 'Message').inputValue()).toBe('');
+  await holds(page, 'Message', '');
 });

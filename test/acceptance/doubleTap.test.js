@@ -4,7 +4,7 @@ import { expect } from 'expect';
 import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer } from '../../dev/seed.js';
 import { withWorkout } from '../../dev/tour/timer.js';
-import { doubleTap, openAppFor } from '../support/browser.js';
+import { doubleTap, isGone, openAppFor } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 
 test('double taps while planning and logging do one thing each, and leave Undo standing', async (t) => {
@@ -73,5 +73,5 @@ test('a snackbar goes with the athlete who signs out', async (t) => {
   await button(page, 'Settings').click();
   await button(page, /^Sign out/).click();
   await button(page, 'Continue with Google').waitFor();
-  expect(await button(page, 'Undo').count()).toBe(0);
+  await isGone(button(page, 'Undo'));
 });

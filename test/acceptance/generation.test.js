@@ -58,7 +58,7 @@ test('acceptance 5: stopping after 3 cards keeps those 3 sessions, and the statu
   await model.lift();
   await text(page, 'Stopped').waitFor();
   await serverHas(uid, { genStatus: 'partial', sessions: 3 });
-  expect(await cards(page).count()).toBe(3);
+  await eventually(async () => expect(await cards(page).count()).toBe(3));
 
   await button(page, 'View block').click();
   await text(page, 'Partial: 5 sessions still to write').waitFor();

@@ -8,7 +8,7 @@ import { newItem, numberItems } from '../../src/domain/items/items.js';
 import { exerciseFromAi } from '../../src/domain/library/library.js';
 import { put } from '../../src/domain/records/changes.js';
 import { toDay } from '../../src/utils/days.js';
-import { openAppFor } from '../support/browser.js';
+import { isGone, openAppFor } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 
 const expectOnServer = (uid, kind, records) =>
@@ -41,7 +41,7 @@ test('acceptance 9: an exercise used in a plan cannot be deleted, and the only o
   await search.fill('drag');
   await button(page, /^Sled drag/).click();
   await text(page, 'Used in 1 planned session').waitFor();
-  expect(await button(page, 'Delete').count()).toBe(0);
+  await isGone(button(page, 'Delete'));
   await button(page, 'Archive').click();
   await expectOnServer(uid, 'exercises', [{ id: used.id, archived: true }]);
   await button(page, 'Back').click();
@@ -52,7 +52,7 @@ test('acceptance 9: an exercise used in a plan cannot be deleted, and the only o
   await button(page, 'Exercise').click();
   await search.fill('sled');
   await button(page, /^Wall drive/).waitFor();
-  expect(await button(page, /^Sled drag/).count()).toBe(0);
+  await isGone(button(page, /^Sled drag/));
   await button(page, 'Close').click();
   await button(page, 'Back').click();
 

@@ -30,7 +30,7 @@ test('the main job: sign in, set a goal, generate a block and find today’s ses
   await button(page, 'Back').click();
   await tab(page, 'Today').click();
   await button(page, /^Start\/Log/).waitFor();
-  expect(await text(page, title).isVisible()).toBe(true);
+  await text(page, title).waitFor();
 });
 
 test('a new athlete builds a plan offline, and logs a weekly class in two taps', async (t) => {

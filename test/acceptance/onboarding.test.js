@@ -7,26 +7,24 @@ import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer, signInAs } from '../../dev/seed.js';
 import { put } from '../../src/domain/records/changes.js';
 import { addDays, toDay } from '../../src/utils/days.js';
-import { openAppFor, storedIn } from '../support/browser.js';
+import { holds, openAppFor, shows, storedIn } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
-
-const wordsIn = (page, name) => page.getByRole('group', { name, exact: true }).textContent();
 
 test('acceptance 1: a new account sets a goal of 1:25:00, and Today shows it as the target', async (t) => {
   const { page, login } = await openAppFor(t);
-  expect(await field(page, 'Display name').inputValue()).toBe('Sam');
+  await holds(page, 'Display name', 'Sam');
   await choice(page, /^Men Open/).click();
   await button(page, 'Continue').click();
   await choice(page, "I haven't timed it").click();
   await button(page, 'Continue').click();
   await field(page, 'Goal race time').pressSequentially('12500');
-  expect(await field(page, 'Goal race time').inputValue()).toBe('1:25:00');
+  await holds(page, 'Goal race time', '1:25:00');
   await text(page, 'Your splits for 1:25:00').waitFor();
-  expect(await wordsIn(page, 'Splits')).toMatch(/1 km run × 8\s*5:10.*Wall balls\s*6:46/);
+  await shows(page, 'Splits', /1 km run × 8\s*5:10.*Wall balls\s*6:46/);
   await button(page, 'Save and start').click();
 
   expect(await tab(page, 'Today').getAttribute('aria-selected')).toBe('true');
-  expect(await wordsIn(page, 'Scoreboard')).toContain('Target 1:25:00');
+  await shows(page, 'Scoreboard', 'Target 1:25:00');
   const { uid } = await signInAs(login);
   await eventually(async () =>
     expect(await readServer(uid, 'targets')).toContainEqual(
@@ -50,7 +48,7 @@ test('a first-timer who knows only a 5 km time reaches Today with a sensible goa
   await choice(page, /^Realistic/).click();
   await button(page, 'Save and start').click();
 
-  expect(await wordsIn(page, 'Scoreboard')).toMatch(/Projected finish1:49:\d\d.*Target 1:44:00/);
+  await shows(page, 'Scoreboard', /Projected finish1:49:\d\d.*Target 1:44:00/);
   expect(await page.evaluate('taps')).toBeLessThanOrEqual(12);
   const { uid } = await signInAs(login);
   await eventually(async () => {
@@ -66,7 +64,7 @@ test('a pasted result survives a restart and Back, and reaches the board', async
   await page.evaluate((copied) => navigator.clipboard.writeText(copied), resultPage());
   await button(page, /^Paste a race result/).click();
   await button(page, 'Paste from clipboard').click();
-  expect(await wordsIn(page, 'Times read')).toMatch(/1:31:40.*Wall balls\s*8:05/);
+  await shows(page, 'Times read', /1:31:40.*Wall balls\s*8:05/);
   await button(page, 'Use these times').click();
   await button(page, 'Continue').click();
   await field(page, 'Goal race time').pressSequentially('1h25');
@@ -74,17 +72,15 @@ test('a pasted result survives a restart and Back, and reaches the board', async
   await page.reload();
   await text(page, 'From your 1:31:40 race').waitFor();
   await button(page, 'Back').click();
-  expect(await field(page, 'Run split').inputValue()).toBe('5:28');
+  await holds(page, 'Run split', '5:28');
   await button(page, 'Continue').click();
   await button(page, 'Save and start').click();
 
   await tab(page, 'Progress').click();
   await button(page, 'Race baseline 1:31:40 latest 1:31:40 target 1:25:00 gap +6:40').waitFor();
   await button(page, '1 km run baseline 5:28 latest 5:28 target 5:10 gap +0:18').waitFor();
-  expect(await wordsIn(page, 'Projected finish')).toMatch(/Estimate\s*1:31:40/);
-  expect(await wordsIn(page, 'Where the time is')).toMatch(
-    /6:40 in all.*Runs × 8\+2:24Wall balls\+1:19/,
-  );
+  await shows(page, 'Projected finish', /Estimate\s*1:31:40/);
+  await shows(page, 'Where the time is', /6:40 in all.*Runs × 8\+2:24Wall balls\+1:19/);
   expect(await storedIn(page)).not.toContain('Okafor');
 });
 
@@ -100,8 +96,8 @@ test('tapping the trend chart reads out the point nearest by date', async (t) =>
   await tab(page, 'Progress').click();
   const chart = page.getByRole('img', { name: /^Row chart: 3 times/ });
   await chart.locator('circle').first().waitFor();
-  expect(await wordsIn(page, 'Trend')).toContain('4:05 · Today');
+  await shows(page, 'Trend', '4:05 · Today');
   const { width } = await chart.boundingBox();
   await chart.click({ position: { x: width * 0.33, y: 60 } });
-  await eventually(async () => expect(await wordsIn(page, 'Trend')).toContain('4:15 · '));
+  await shows(page, 'Trend', '4:15 · ');
 });

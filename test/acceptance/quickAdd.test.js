@@ -5,7 +5,7 @@ import { button, field, text } from '../../dev/browser.js';
 import { readServer } from '../../dev/seed.js';
 import { openBlankSession, PASTED_WORKOUT, withEmptyBlock } from '../../dev/tour/quickAdd.js';
 import { setsOf } from '../../src/domain/items/sets.js';
-import { doubleTap, openAppFor } from '../support/browser.js';
+import { doubleTap, holds, openAppFor } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 
 test('a pasted workout is answered, fixed in place and saved, with nothing lost', async (t) => {
@@ -48,9 +48,7 @@ test('in a log, Return makes a new line, and a zone gives no pace that nobody me
   await page.keyboard.press('Enter');
   await page.keyboard.type('5k run zone 2');
   await button(page, 'Use Deadlift').click();
-  expect(await field(page, 'Quick add').inputValue()).toBe(
-    'Deadlift 60kg x 8, 80kg x 5\n5k run zone 2',
-  );
+  await holds(page, 'Quick add', 'Deadlift 60kg x 8, 80kg x 5\n5k run zone 2');
   await button(page, 'Add').click();
   await button(page, 'Save').click();
 

@@ -5,12 +5,10 @@ import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { RACE_RESULT, RACED_BASELINES, resultPage } from '../../dev/athletes/raceResult.js';
 import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { say } from '../../dev/tour/chat.js';
-import { openAppFor } from '../support/browser.js';
+import { openAppFor, shows } from '../support/browser.js';
 
 const openAsRacer = (t) =>
   openAppFor(t, { changes: onboardedAthlete({ baselines: RACED_BASELINES }) });
-const shows = (page, name, hasText) =>
-  page.getByRole('group', { name, exact: true }).filter({ hasText }).waitFor();
 
 async function log(page, line) {
   await button(page, 'Log unplanned').click();

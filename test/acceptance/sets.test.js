@@ -6,7 +6,7 @@ import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer } from '../../dev/seed.js';
 import { setsOf } from '../../src/domain/index.js';
-import { openAppFor } from '../support/browser.js';
+import { isGone, openAppFor } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 
 const expectSaved = (uid, { kind = 'loggedSessions', which = Boolean }, sets) =>
@@ -56,23 +56,25 @@ test('a twelve-item session fits 2,048 points, and an added exercise is scrolled
     (note) => note.parentElement.closest('[tabindex="0"]').scrollHeight,
   );
   expect(length).toBeLessThanOrEqual(2048);
-  expect(await page.getByText('Training only').count()).toBe(0);
+  await isGone(page.getByText('Training only'));
 
   await button(page, 'Exercise').click();
   await field(page, 'Search exercises').fill('bike');
   await button(page, /^Bike/).first().click();
-  const card = page.getByRole('group', { name: '13 Bike' });
+  const added = page.getByRole('group', { name: '13 Bike' });
   await eventually(async () => {
     const [box, save] = await Promise.all(
-      [card, button(page, 'Save')].map((each) => each.boundingBox()),
+      [added, button(page, 'Save')].map((each) => each.boundingBox()),
     );
     expect(box.y).toBeGreaterThan(0);
     expect(box.y + box.height).toBeLessThan(save.y);
   });
-  await card.getByLabel('Time').fill('45');
-  await card.getByText('45 min').waitFor();
+  await added.getByLabel('Time').fill('45');
+  await added.getByText('45 min').waitFor();
   await button(page, 'Exercise').click();
-  expect(await page.getByRole('dialog').innerText()).toMatch(/recent\W+Bike/i);
+  await eventually(async () =>
+    expect(await page.getByRole('dialog').innerText()).toMatch(/recent\W+Bike/i),
+  );
 });
 
 test('sets are ticked off, survive a restart, and Save asks about the rest', async (t) => {
@@ -130,5 +132,5 @@ test('a class is logged with a title and minutes, and sleep is asked once that d
 
   await button(page, 'Log unplanned').click();
   await text(page, '7 h 20, from your other log that day').waitFor();
-  expect(await field(page, 'Sleep hours').count()).toBe(0);
+  await isGone(field(page, 'Sleep hours'));
 });

@@ -7,7 +7,7 @@ import { button, field, tab, text } from '../../dev/browser.js';
 import { aBlock, aLog, anItem } from '../../dev/device/records.js';
 import { admin, readServer, signInAs } from '../../dev/seed.js';
 import { LIMITS } from '../../src/domain/records/limits.js';
-import { openAppFor, storedIn } from '../support/browser.js';
+import { holds, openAppFor, storedIn } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 import { readFixture } from '../support/firstRelease.js';
 
@@ -25,7 +25,7 @@ test('a start opens the device copy while every request still hangs', async (t) 
   await tab(page, 'Plan').click();
   await text(page, 'Spring').waitFor();
   // Firestore waits for Auth, so this shows that Auth had not even given up yet.
-  expect(hanging).toEqual([expect.stringContaining('accounts:lookup')]);
+  await eventually(() => expect(hanging).toEqual([expect.stringContaining('accounts:lookup')]));
 });
 
 async function logUnsynced(page, note) {
@@ -73,7 +73,7 @@ test('what the first release left in a browser moves to IndexedDB, opens offline
   await page.context().unroute(FIRESTORE);
   await page.reload();
   await tab(page, 'Chat').click();
-  expect(await page.getByRole('textbox').inputValue()).toBe('How should I pace');
+  await holds(page, 'Message', 'How should I pace');
   await eventually(async () => expect(await readServer(uid, 'loggedSessions')).toHaveLength(4));
 });
 

@@ -9,7 +9,7 @@ import { BUILT_IN_LIBRARY } from '../../src/domain/library/library.js';
 import { LEGS } from '../../src/domain/logs/raceForm.js';
 import { put } from '../../src/domain/records/changes.js';
 import { addDays, toDay } from '../../src/utils/days.js';
-import { openAppFor } from '../support/browser.js';
+import { isGone, openAppFor } from '../support/browser.js';
 import { eventually } from '../support/eventually.js';
 
 const today = toDay(Date.now());
@@ -62,7 +62,7 @@ test('acceptance 6: a planned session is prefilled, logged in two taps and linke
   await button(page, 'Save').click();
 
   await text(page, 'Logged today').waitFor();
-  expect(await button(page, 'Start/Log').count()).toBe(0);
+  await isGone(button(page, 'Start/Log'));
   await serverLogs(uid, [{ plannedSessionId: today, items: [{ reps: 100, durationSec: null }] }]);
 
   await button(page, /^Wall ball test/).click();
@@ -102,7 +102,7 @@ test('History filters by exercise, and a deleted log comes back with Undo', asyn
   await text(page, 'No logs of Deadlift').waitFor();
   await button(page, 'Undo').click();
   await button(page, 'Clear filter').click();
-  await eventually(async () => expect(await text(page, /^\d logs?$/).textContent()).toBe('2 logs'));
+  await text(page, /^2 logs$/).waitFor();
 });
 
 test('a missed session is logged on its own day, with its planned time taken in one tap', async (t) => {
@@ -130,10 +130,12 @@ test('everyday: Today rolls over at midnight in New York', async (t) => {
     now: '2027-01-07T20:00:00-05:00',
   });
   const due = page.getByRole('group').filter({ has: page.getByText('Start/Log') });
-  expect(await due.getAttribute('aria-label')).toBe('Thursday sleds');
+  const isDue = (title) =>
+    eventually(async () => expect(await due.getAttribute('aria-label')).toBe(title));
+  await isDue('Thursday sleds');
   await page.clock.fastForward('04:01:00');
   await choice(page, /^Today, Fri 8 Jan/).waitFor();
-  expect(await due.getAttribute('aria-label')).toBe('Friday ergs');
+  await isDue('Friday ergs');
 });
 
 test('everyday: a log at 00:55 on 8 Jan in Kolkata is dated 8 Jan', async (t) => {

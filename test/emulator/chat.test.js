@@ -1,3 +1,4 @@
+import '../../dev/fixDate.js';
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { until } from '../../dev/device/phone.js';

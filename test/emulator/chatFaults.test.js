@@ -1,12 +1,14 @@
+import '../../dev/fixDate.js';
 import { test } from 'node:test';
 import { expect } from 'expect';
+import { realNow } from '../../dev/clock.js';
 import { until } from '../../dev/device/phone.js';
 import { chatAthlete, logWith } from '../../dev/eval/chatAthlete.js';
 import { watchModel } from '../../dev/model/faults.js';
 import { admin, readServer, seedAthlete } from '../../dev/seed.js';
 import { allowanceOf } from '../../src/domain/ai/allowance.js';
 import { put, remove } from '../../src/domain/records/changes.js';
-import { addDays, toDay } from '../../src/utils/days.js';
+import { addDays, DAY_MS, toDay } from '../../src/utils/days.js';
 import { ask, conversationOn, openChat, replyOn } from '../support/chat.js';
 
 // Here the first hours of a day are still yesterday in UTC.
@@ -149,7 +151,7 @@ test('fault 18: without consent, here or on the server, no model is called', asy
 test('fault 18: over the allowance no model is called, but advice and plain logs go on', async (t) => {
   const device = await openChat(t);
   const account = admin.firestore.doc(`users/${device.uid}`);
-  const { limit, resetsAt } = allowanceOf({ plan: 'free' }, Date.now());
+  const { limit, resetsAt } = allowanceOf({ plan: 'free' }, realNow() + DAY_MS);
   await account.update({ aiUsage: { used: limit - 1, resetsAt } });
   await ask(device, LOG_A_ROW);
   expect((await ask(device, 'thanks')).status).toBe('sent');

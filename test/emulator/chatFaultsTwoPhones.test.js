@@ -1,4 +1,5 @@
 // Chat cards on a slow connection, and on two phones at once.
+import '../../dev/fixDate.js';
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { openDevice } from '../../dev/device.js';

@@ -1,4 +1,5 @@
 // Generation end to end: the real store, the function in the emulator, and the stand-in model.
+import '../../dev/fixDate.js';
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';

@@ -1,16 +1,28 @@
 // The app in Chromium for the length of one test.
 import { expect } from 'expect';
-import { openApp } from '../../dev/browser.js';
+import { card, field, openApp } from '../../dev/browser.js';
+import { eventually } from '../../dev/waiting.js';
 
 /** Any page error, console error or warning fails the test. */
 export async function openAppFor(t, options) {
-  const app = await openApp(options);
+  const app = await openApp({ steady: true, ...options });
   t.after(async () => {
     await app.close();
     expect(app.problems).toEqual([]);
   });
   return app;
 }
+
+/** Waits until the card of this name holds these words. */
+export const shows = (page, name, words) =>
+  eventually(async () => expect(await card(page, name).textContent()).toMatch(words));
+
+/** Waits until the field with this label holds this value. */
+export const holds = (page, label, value) =>
+  eventually(async () => expect(await field(page, label).inputValue()).toBe(value));
+
+/** Waits until there is no such element. Wait for its screen first, or there is none yet. */
+export const isGone = (locator) => locator.first().waitFor({ state: 'detached' });
 
 /** Every key and value that the browser keeps for the app, Firebase Auth's too, as one text. */
 export const storedIn = (page) =>

@@ -1,4 +1,5 @@
 // Stands in for native modules, and fails any screen test that logs an error or a warning.
+import '../../dev/fixDate.js';
 import 'react-native-gesture-handler/jestSetup.js';
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
