@@ -21,7 +21,7 @@ export const Routes = {
   PlanFix: 'PlanFix', // { blockId, kind }
   HurtOrIll: 'HurtOrIll',
   SessionEditor: 'SessionEditor', // { blockId, sessionId?, date?, templateId? }
-  GenerateAsk: 'GenerateAsk', // { blockId, mode?, sessionId? } or { mode, startDate? }
+  GenerateAsk: 'GenerateAsk', // { blockId, mode?, sessionId?, writer? } or { mode, startDate? }
   Generation: 'Generation', // { blockId }
 
   LogSession: 'LogSession', // { plannedSessionId? }, { date }, { testMetric }, { workoutId } or { logId }

@@ -6,7 +6,7 @@ import { planImport } from '../domain/imports/planImport.js';
 import { describeChanges } from '../domain/imports/wording.js';
 import { KINDS } from '../domain/records/schemas.js';
 import { loadReaders } from './fileFormats';
-import { useNotice } from './useNotice.js';
+import { useNotice, useShowFailure } from './useNotice.js';
 import { useStores } from './useStores.js';
 import { useToday } from './useToday.js';
 
@@ -16,11 +16,9 @@ const letTheScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
 export function useUndoImport() {
   const { importer } = useStores();
   const notify = useNotice();
+  const showFailure = useShowFailure();
   return (receiptId) =>
-    importer.undo(receiptId).then(
-      () => notify({ message: 'Import undone' }),
-      ({ message }) => notify({ message, tone: 'error' }),
-    );
+    importer.undo(receiptId).then(() => notify({ message: 'Import undone' }), showFailure);
 }
 
 /** There is a `plan` once files are read, and `work`, { verb, done, total }, while it reads or saves. */
@@ -28,6 +26,7 @@ export function useImport() {
   const { records, importer, pickFiles, now } = useStores();
   const today = useToday();
   const notify = useNotice();
+  const showFailure = useShowFailure();
   const undo = useUndoImport();
   const [readings, setReadings] = useState(null);
   const [choices, setChoices] = useState({});
@@ -48,7 +47,7 @@ export function useImport() {
       setWork({ verb, ...progress });
       await letTheScreenDraw();
       return wanted.current;
-    }).catch(({ message }) => notify({ message, tone: 'error' }));
+    }).catch(showFailure);
     setWork(null);
     return outcome;
   }

@@ -6,6 +6,7 @@ import { countOf } from '../utils/words.js';
 import { useBlockSessions } from './useBlocks.js';
 import { useDraft } from './useDraft.js';
 import { useAthleteFacts } from './useGeneration.js';
+import { useNewRecord } from './useNewRecord.js';
 import { useItemFormat, useUnits } from './useRecords.js';
 import { useSave } from './useSave.js';
 import { useStores } from './useStores.js';
@@ -25,8 +26,8 @@ function useDayReader(facts, now) {
 
 /** Pastes into the `stored` block, or makes a new one. There is a `preview` once the text is a plan. */
 export function usePastedPlan(stored, { previewing }) {
-  const { drafts, newId, now } = useStores();
-  const [fresh] = useState(() => ({ id: newId(), createdAt: now() }));
+  const { drafts } = useStores();
+  const fresh = useNewRecord();
   // As they were on opening, so that saving does not push the preview past its own sessions.
   const [sessions] = useState(useBlockSessions(stored?.id));
   const { library, units } = useItemFormat();

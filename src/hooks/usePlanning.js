@@ -1,5 +1,6 @@
 // What the planning screens know beyond one block's sessions.
 import { buildWeeks } from '../domain/blocks/calendar.js';
+import { skipSession } from '../domain/blocks/reschedule.js';
 import { raceDateFor } from '../domain/calendar/races.js';
 import { useBlockSessions, useSessionLogs } from './useBlocks.js';
 import { useAthleteFacts } from './useGeneration.js';
@@ -23,6 +24,17 @@ export function useReschedule() {
     if (error) notify({ message: error, tone: 'error' });
     return !error && save(changes, { message, undo: true });
   };
+}
+
+/** Gives `toggleSkip(session)`. */
+export function useToggleSkip() {
+  const plan = useWholePlan();
+  const apply = useReschedule();
+  return (session) =>
+    apply(
+      skipSession(session, !session.skipped, plan),
+      session.skipped ? 'Back in the plan' : 'Session skipped',
+    );
 }
 
 export function useBlockWeeks(block) {

@@ -72,6 +72,5 @@ export function useSessionDraft({ block, stored, params }) {
     problem,
     submit,
     estimatedMinutes: items && sessionMinutes({ items, groups }, itemFormat.library),
-    isUnsaved: draft.isUnsaved,
   };
 }

@@ -3,6 +3,9 @@
 /** "1 session", "3 sessions". */
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
+/** "Run · 45 min · Easy", without the parts that are empty. */
+export const inOneLine = (parts) => parts.filter(Boolean).join(' · ');
+
 /** "running, lunges and wall balls". */
 export function listOf(words, joiner = 'and') {
   if (words.length < 2) return words.join('');

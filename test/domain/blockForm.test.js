@@ -123,6 +123,15 @@ describe('changed dates', () => {
     expect(changes).toBeUndefined();
   });
 
+  test('a shift leaves a session that is under way on its day', () => {
+    const { changes } = read(
+      { endDate: '2027-01-31', shiftDays: 7 },
+      { startedIds: new Set(['winter-0']) },
+    );
+    const moved = changes.slice(1).map(({ record }) => record.id);
+    expect(moved).toEqual(sessions.slice(1).map(({ id }) => id));
+  });
+
   test('save once each is moved or deleted, touching nothing else', () => {
     const fixes = [
       { id: 'winter-0', date: '2027-01-14' },

@@ -32,3 +32,8 @@ test('weeks run Monday to Sunday from the first with work, and this one has its 
   expect(weeksOf({ logs: [run('2026-12-21', 5000, 30)] })).toHaveLength(8);
   expect(weeksOf({ logs: [run('2026-12-20', 5000, 30)] })).toEqual([]);
 });
+
+test('a skipped session is not planned volume, as in the block’s own week totals', () => {
+  const sessions = [run('2027-02-08', 5000, 30), { ...run('2027-02-09', 9000, 55), skipped: true }];
+  expect(weeksOf({ sessions })[0].planned).toEqual({ runM: 5000, minutes: 30 });
+});

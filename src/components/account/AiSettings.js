@@ -10,7 +10,7 @@ import Column from '../kit/Column.js';
 import ListCard from '../kit/ListCard.js';
 import ListRow from '../kit/ListRow.js';
 import ProgressBar from '../kit/ProgressBar.js';
-import SwitchMark from '../kit/SwitchMark.js';
+import SwitchRow from '../kit/SwitchRow.js';
 
 function useAllowance() {
   const { account, now } = useStores();
@@ -40,15 +40,13 @@ export default function AiSettings() {
   const { share = 0, words } = useAllowance();
   return (
     <ListCard>
-      <ListRow
-        role="switch"
+      <SwitchRow
         label="Share training with AI"
-        aria-checked={consented}
         icon="sparkles"
         title="Share training with AI"
         detail={consented ? 'On, for the coach and generated blocks' : 'Off: nothing is sent'}
-        trailing={<SwitchMark on={consented} />}
-        onPress={() => (consented ? setConsent(false) : withConsent(() => {}))}
+        on={consented}
+        onChange={(on) => (on ? withConsent(() => {}) : setConsent(false))}
       />
       <Column style={styles.allowance}>
         <ListRow divided icon="speedometer" title="Today’s allowance" detail={words} />

@@ -1,6 +1,4 @@
-// A session in a calendar, with its minutes and the button for its menu.
-import { sessionMinutes } from '../../domain/plan/volume.js';
-import { useLibrary } from '../../hooks/useRecords.js';
+// A session in a calendar, with the button for its menu.
 import RoundButton from '../kit/RoundButton.js';
 import SessionRow from './SessionRow.js';
 
@@ -9,7 +7,6 @@ export default function CalendarSession({ session, state, onOpen, onMenu, ...row
     <SessionRow
       session={session}
       state={state}
-      minutes={sessionMinutes(session, useLibrary())}
       highlighted={state === 'today'}
       onPress={onOpen}
       action={

@@ -9,6 +9,7 @@ import InputBox from '../fields/InputBox.js';
 import Segments from '../fields/Segments.js';
 import SelectField from '../fields/SelectField.js';
 import TextField from '../fields/TextField.js';
+import { bindFields } from '../fields/bindFields.js';
 import AppText from '../kit/AppText.js';
 import Row from '../kit/Row.js';
 import SectionTitle from '../kit/SectionTitle.js';
@@ -25,11 +26,7 @@ export default function SessionFields({
   change,
   children,
 }) {
-  const bind = (name) => ({
-    value: form[name],
-    error: errors[name],
-    onChange: (value) => change({ [name]: value }),
-  });
+  const bind = bindFields({ form, errors, change });
 
   return (
     <>

@@ -2,12 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Routes } from '../../constants/routes.js';
-import { skipSession } from '../../domain/blocks/reschedule.js';
 import { copySession } from '../../domain/blocks/schedule.js';
 import { reasonToKeep } from '../../domain/generation/openings.js';
 import { put, remove } from '../../domain/records/changes.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
-import { useReschedule, useWholePlan } from '../../hooks/usePlanning.js';
+import { useReschedule, useToggleSkip, useWholePlan } from '../../hooks/usePlanning.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useShare } from '../../hooks/useShare.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
@@ -29,6 +28,7 @@ export default function SessionMenu({ session, visible, unsaved, onDeleted, onCl
   const plan = useWholePlan();
   const log = plan.loggedIds.get(sessionId);
   const apply = useReschedule();
+  const toggleSkip = useToggleSkip();
   const templateAction = useTemplateAction();
   const today = useToday();
   const online = useOnline();
@@ -49,6 +49,8 @@ export default function SessionMenu({ session, visible, unsaved, onDeleted, onCl
     if (await save([remove('plannedSessions', session)], notice)) onDeleted?.();
   }
 
+  const onceSaved = unsaved && UNSAVED;
+  const asks = (sheet) => ({ ...onceSaved, onPress: () => setAsking(sheet) });
   const actions = [
     log && {
       icon: 'checkmark-circle',
@@ -61,49 +63,30 @@ export default function SessionMenu({ session, visible, unsaved, onDeleted, onCl
         icon: 'play',
         title: 'Start/Log',
         onPress: () => startLog(session),
-        ...(unsaved && UNSAVED),
+        ...onceSaved,
       },
-    !log && {
-      icon: 'calendar-outline',
-      title: 'Move',
-      onPress: () => setAsking('move'),
-      ...(unsaved && UNSAVED),
-    },
-    !log && {
-      icon: 'swap-horizontal',
-      title: 'Swap',
-      onPress: () => setAsking('swap'),
-      ...(unsaved && UNSAVED),
-    },
-    {
-      icon: 'copy-outline',
-      title: 'Duplicate',
-      onPress: () => setAsking('copy'),
-      ...(unsaved && UNSAVED),
-    },
+    !log && { icon: 'calendar-outline', title: 'Move', ...asks('move') },
+    !log && { icon: 'swap-horizontal', title: 'Swap', ...asks('swap') },
+    { icon: 'copy-outline', title: 'Duplicate', ...asks('copy') },
     !log && {
       icon: skipped ? 'arrow-undo' : 'play-skip-forward-outline',
       title: skipped ? 'Put back in the plan' : 'Skip',
-      onPress: () =>
-        apply(
-          skipSession(session, !skipped, plan),
-          skipped ? 'Back in the plan' : 'Session skipped',
-        ),
+      onPress: () => toggleSkip(session),
     },
-    { ...templateAction(session), ...(unsaved && UNSAVED) },
+    { ...templateAction(session), ...onceSaved },
     !reasonToKeep(session, { logs: log ? [log] : [], today }) && {
       icon: 'sparkles',
       title: 'Rewrite with AI',
       onPress: () =>
         navigation.navigate(Routes.GenerateAsk, { blockId, mode: 'rewrite', sessionId }),
-      ...(unsaved && UNSAVED),
+      ...onceSaved,
       ...(!online && OFFLINE),
     },
     {
       icon: 'share-outline',
       title: 'Share as text',
       onPress: () => shareSession(session),
-      ...(unsaved && UNSAVED),
+      ...onceSaved,
     },
     { icon: 'trash-outline', tone: 'error', title: 'Delete session', onPress: deleteSession },
   ];

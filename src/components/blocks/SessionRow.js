@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import { SessionLook } from '../../constants/theme.js';
 import { PURPOSES, SESSION_TYPES } from '../../data/vocabulary.js';
 import { summariseWork } from '../../domain/items/describe.js';
+import { sessionMinutes } from '../../domain/plan/volume.js';
 import { useItemFormat } from '../../hooks/useRecords.js';
 import { formatDay } from '../../utils/days.js';
 import { formatMinutes } from '../../utils/durations.js';
+import { inOneLine } from '../../utils/words.js';
 import AppText from '../kit/AppText.js';
 import Icon from '../kit/Icon.js';
 import DayRow from './DayRow.js';
@@ -29,17 +31,12 @@ function headlineOf({ purpose, type, fixed, date, ...work }, itemFormat) {
   return summariseWork(work, itemFormat).split(' · ')[0] || SESSION_TYPES[type];
 }
 
-export default function SessionRow({
-  session,
-  minutes = session.minutes,
-  state,
-  highlighted,
-  ...row
-}) {
+export default function SessionRow({ session, state, highlighted, ...row }) {
   const itemFormat = useItemFormat();
   const { word, tone } = WORDED_STATES[state] ?? {};
+  const minutes = sessionMinutes(session, itemFormat.library);
   const work = headlineOf(session, itemFormat);
-  const summary = minutes ? `${formatMinutes(minutes)} · ${work}` : work;
+  const summary = inOneLine([minutes && formatMinutes(minutes), work]);
 
   return (
     <DayRow

@@ -6,6 +6,7 @@ import { summariseWork } from '../../domain/items/describe.js';
 import { sessionMinutes } from '../../domain/plan/volume.js';
 import { useItemFormat } from '../../hooks/useRecords.js';
 import { formatMinutes } from '../../utils/durations.js';
+import { inOneLine } from '../../utils/words.js';
 import ItemLines from '../items/ItemLines.js';
 import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
@@ -41,11 +42,7 @@ export default function TemplateCard({
       <Row>
         <Tap aria-expanded={open} onPress={onToggle} style={styles.head}>
           <IconDisc {...SessionLook[session.type]} />
-          <Titled
-            title={session.title}
-            detail={facts.filter(Boolean).join(' · ')}
-            detailVariant="caption"
-          >
+          <Titled title={session.title} detail={inOneLine(facts)} detailVariant="caption">
             {!open && (
               <AppText variant="caption" tone="secondary" numberOfLines={1}>
                 {summariseWork(session, itemFormat)}

@@ -4,8 +4,8 @@ import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { SESSION_TYPES } from '../../data/vocabulary.js';
 import { useAthleteFacts } from '../../hooks/useGeneration.js';
+import ChoiceChips from '../fields/ChoiceChips.js';
 import AppText from '../kit/AppText.js';
-import Chip from '../kit/Chip.js';
 import Column from '../kit/Column.js';
 import SectionTitle from '../kit/SectionTitle.js';
 import TemplateCard from './TemplateCard.js';
@@ -37,20 +37,17 @@ export default function TemplateList({ templates, action, onAdd, onEdit, onDelet
       </Column>
       <ScrollView
         horizontal
-        role="radiogroup"
-        aria-label="Kind of template"
         showsHorizontalScrollIndicator={false}
         style={styles.kinds}
         contentContainerStyle={styles.content}
       >
-        {Object.entries(kinds).map(([choice, label]) => (
-          <Chip
-            key={choice}
-            label={label}
-            selected={choice === kind}
-            onPress={() => setKind(choice)}
-          />
-        ))}
+        <ChoiceChips
+          wrap={false}
+          label="Kind of template"
+          choices={kinds}
+          value={kind}
+          onChange={setKind}
+        />
       </ScrollView>
     </Column>
   );

@@ -4,14 +4,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { formatMinutes } from '../../utils/durations.js';
 import { feelChoice } from '../kit/haptics.js';
-
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const STEPS = new Map([
-  ['increment', 1],
-  ['ArrowRight', 1],
-  ['decrement', -1],
-  ['ArrowLeft', -1],
-]);
+import { sliderProps } from '../kit/sliderProps.js';
 
 export default function WeekScrubber({ weeks, onPick, children }) {
   const width = useRef(1);
@@ -24,21 +17,17 @@ export default function WeekScrubber({ weeks, onPick, children }) {
     feelChoice();
     onPick(weekNumber);
   }
-  const step = (name) => STEPS.has(name) && pick(within(current + STEPS.get(name)));
+  const slider = sliderProps({
+    label: 'Jump to a week',
+    max: weeks.length,
+    value: current,
+    spoken: `Week ${current} of ${weeks.length}, ${formatMinutes(weeks[current - 1].minutes)}`,
+    onStep: (by) => pick(within(current + by)),
+  });
 
   return (
     <View
-      accessible
-      tabIndex={0}
-      role="slider"
-      aria-label="Jump to a week"
-      aria-valuemin={1}
-      aria-valuemax={weeks.length}
-      aria-valuenow={current}
-      aria-valuetext={`Week ${current} of ${weeks.length}, ${formatMinutes(weeks[current - 1].minutes)}`}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-      onKeyDown={({ nativeEvent }) => step(nativeEvent.key)}
+      {...slider}
       onLayout={({ nativeEvent }) => {
         width.current = nativeEvent.layout.width;
       }}

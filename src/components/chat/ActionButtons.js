@@ -1,6 +1,6 @@
 // Cancel and Confirm. A delete asks once more.
 import { useState } from 'react';
-import { useNotice } from '../../hooks/useNotice.js';
+import { useShowFailure } from '../../hooks/useNotice.js';
 import { useStores } from '../../hooks/useStores.js';
 import { formatDay } from '../../utils/days.js';
 import AppButton from '../kit/AppButton.js';
@@ -12,11 +12,9 @@ import Row from '../kit/Row.js';
 export default function ActionButtons({ card, choices, disabled }) {
   const { type, before } = card.proposedAction;
   const { chat } = useStores();
-  const notify = useNotice();
+  const showFailure = useShowFailure();
   const [askingAgain, setAskingAgain] = useState(false);
   const [waitingFor, setWaitingFor] = useState(null);
-
-  const showFailure = ({ message }) => notify({ message, tone: 'error' });
 
   async function settle(choice) {
     setWaitingFor(choice);

@@ -12,7 +12,7 @@ export default function LogDifferences({ action, tone }) {
       <AppText variant="caption" tone="muted" style={styles.side}>
         {side}
       </AppText>
-      <AppText variant="small" grow style={styles.value} {...look}>
+      <AppText variant="small" grow {...look}>
         {value}
       </AppText>
     </Row>
@@ -33,4 +33,4 @@ export default function LogDifferences({ action, tone }) {
   );
 }
 
-const styles = StyleSheet.create({ side: { minWidth: '22%' }, value: { minWidth: 0 } });
+const styles = StyleSheet.create({ side: { minWidth: '22%' } });

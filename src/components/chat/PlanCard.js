@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { readPlanCard } from '../../domain/chat/planCards.js';
 import { ownAtStake } from '../../domain/suggestions/revise.js';
-import { useNotice } from '../../hooks/useNotice.js';
+import { useShowFailure } from '../../hooks/useNotice.js';
 import { useStores, useStoreState } from '../../hooks/useStores.js';
 import { useWholeTraining } from '../../hooks/useSuggestions.js';
 import ItemLines from '../items/ItemLines.js';
@@ -48,8 +48,7 @@ function Pending({ message }) {
 
 function UndoButton() {
   const { chat } = useStores();
-  const notify = useNotice();
-  const showFailure = ({ message }) => notify({ message, tone: 'error' });
+  const showFailure = useShowFailure();
   return <TextButton label="Undo" onPress={() => chat.getState().undo().catch(showFailure)} />;
 }
 

@@ -8,12 +8,11 @@ import { useDraft } from '../../hooks/useDraft.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useStores } from '../../hooks/useStores.js';
+import ChoiceChips from '../fields/ChoiceChips.js';
 import Field from '../fields/Field.js';
 import TextField from '../fields/TextField.js';
 import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
-import Chip from '../kit/Chip.js';
-import Row from '../kit/Row.js';
 import Sheet from '../kit/Sheet.js';
 
 export default function ReportSheet({ reply, conversation, onClose }) {
@@ -68,16 +67,12 @@ export default function ReportSheet({ reply, conversation, onClose }) {
         The reply and your question are kept for Sledline to review.
       </AppText>
       <Field label="What was wrong?" error={errors.reason}>
-        <Row wrap role="radiogroup" aria-label="What was wrong?">
-          {Object.entries(REPORT_REASONS).map(([reason, label]) => (
-            <Chip
-              key={reason}
-              label={label}
-              selected={reason === form.reason}
-              onPress={() => edit({ reason })}
-            />
-          ))}
-        </Row>
+        <ChoiceChips
+          label="What was wrong?"
+          choices={REPORT_REASONS}
+          value={form.reason}
+          onChange={(reason) => edit({ reason })}
+        />
       </Field>
       <TextField
         multiline

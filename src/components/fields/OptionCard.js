@@ -6,13 +6,13 @@ import IconDisc from '../kit/IconDisc.js';
 import Row from '../kit/Row.js';
 import Titled from '../kit/Titled.js';
 
-export default function OptionCard({ icon, title, detail, selected, disabled, onPress, style }) {
+export default function OptionCard({ icon, title, detail, selected, disabled, onPress }) {
   function choose() {
     feelChoice();
     onPress();
   }
   return (
-    <Card role="radio" aria-checked={selected} onPress={choose} {...{ selected, disabled, style }}>
+    <Card role="radio" aria-checked={selected} onPress={choose} {...{ selected, disabled }}>
       <Row gap="md">
         {icon && <IconDisc icon={icon} tone={disabled ? 'muted' : 'accent'} />}
         <Titled title={title} detail={detail} tone={disabled ? 'muted' : 'text'} />

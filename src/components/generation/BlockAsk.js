@@ -17,7 +17,7 @@ import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useBuild } from '../../hooks/useBuild.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useAthleteFacts, useRun } from '../../hooks/useGeneration.js';
-import { useNotice } from '../../hooks/useNotice.js';
+import { useShowFailure } from '../../hooks/useNotice.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
 import { countOf } from '../../utils/words.js';
@@ -59,7 +59,7 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
   const navigation = useNavigation();
   const { generation } = useStores();
   const online = useOnline();
-  const notify = useNotice();
+  const showFailure = useShowFailure();
   const profile = useProfile();
   const facts = useAthleteFacts();
   const build = useBuild();
@@ -101,7 +101,7 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
     try {
       await generation.getState().start(blockId, { ...ask, remember });
     } catch (error) {
-      return notify({ message: error.message, tone: 'error' });
+      return showFailure(error);
     }
     draft.finish();
     return navigation.replace(Routes.Generation, { blockId });

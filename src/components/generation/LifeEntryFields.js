@@ -8,21 +8,18 @@ import DateField from '../fields/DateField.js';
 import Segments from '../fields/Segments.js';
 import SelectField from '../fields/SelectField.js';
 import TextField from '../fields/TextField.js';
+import { bindFields } from '../fields/bindFields.js';
 import Row from '../kit/Row.js';
 import ChipsField from './ChipsField.js';
 
 export default function LifeEntryFields({ list, entry, errors, onChange }) {
   const today = useToday();
-  const bound = (name) => ({
-    value: entry[name],
-    error: errors[name],
-    onChange: (value) => onChange({ [name]: value }),
-  });
+  const bind = bindFields({ form: entry, errors, change: onChange });
 
   if (list === 'fixedSessions') {
     return (
       <>
-        <TextField label="Class name" placeholder={usualTitleOf(entry)} {...bound('title')} />
+        <TextField label="Class name" placeholder={usualTitleOf(entry)} {...bind('title')} />
         <Row gap="md" align="flex-start">
           <SelectField
             grow
@@ -36,11 +33,11 @@ export default function LifeEntryFields({ list, entry, errors, onChange }) {
             inputMode="numeric"
             placeholder="60"
             style={styles.minutes}
-            {...bound('minutes')}
+            {...bind('minutes')}
           />
         </Row>
-        <SelectField label="Type" choices={SESSION_TYPES} {...bound('type')} />
-        <Segments inset label="Effort" choices={INTENSITIES} {...bound('intensity')} />
+        <SelectField label="Type" choices={SESSION_TYPES} {...bind('type')} />
+        <Segments inset label="Effort" choices={INTENSITIES} {...bind('intensity')} />
       </>
     );
   }
@@ -49,11 +46,11 @@ export default function LifeEntryFields({ list, entry, errors, onChange }) {
       <>
         <DateField
           label="First day away"
-          {...bound('from')}
+          {...bind('from')}
           onChange={(from) => onChange(withFirstDay(entry, from))}
         />
-        <DateField label="Last day away" min={entry.from ?? today} {...bound('to')} />
-        <Segments inset label="Training there" choices={TRAINING_AWAY} {...bound('training')} />
+        <DateField label="Last day away" min={entry.from ?? today} {...bind('to')} />
+        <Segments inset label="Training there" choices={TRAINING_AWAY} {...bind('training')} />
         {entry.training === 'kit' && (
           <ChipsField
             label="Equipment there"
@@ -71,9 +68,9 @@ export default function LifeEntryFields({ list, entry, errors, onChange }) {
         label="Race day"
         min={today}
         hint="It gets two easy days before and three after."
-        {...bound('date')}
+        {...bind('date')}
       />
-      <TextField label="Race name (optional)" placeholder="Half marathon" {...bound('title')} />
+      <TextField label="Race name (optional)" placeholder="Half marathon" {...bind('title')} />
     </>
   );
 }

@@ -1,21 +1,19 @@
 // The head of an import's preview: what it holds, what it needs to know, and what it left out.
-import compact from 'lodash/compact.js';
 import { describeChanges, describeRemarks } from '../../domain/imports/wording.js';
 import { formatDay } from '../../utils/days.js';
-import { countOf } from '../../utils/words.js';
+import { countOf, inOneLine } from '../../utils/words.js';
 import Segments from '../fields/Segments.js';
 import Banner from '../kit/Banner.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
 import ListCard from '../kit/ListCard.js';
 import ListRow from '../kit/ListRow.js';
-import SwitchMark from '../kit/SwitchMark.js';
+import SwitchRow from '../kit/SwitchRow.js';
 
 const UNIT_QUESTIONS = {
   weightUnit: { label: 'Its loads are in', choices: { kg: 'kg', lb: 'lb' } },
   distanceUnit: { label: 'Its distances are in', choices: { km: 'km', mi: 'miles' } },
 };
-const SETUP = 'Restore profile, baseline and goal';
 
 function summaryOf({ entries, known, restored }) {
   const [last, first] = [entries[0], entries.at(-1)].map(
@@ -26,12 +24,12 @@ function summaryOf({ entries, known, restored }) {
     entries.length > 0
       ? countOf(entries.length, 'activity', 'activities')
       : backup && 'Your backup';
-  const detail = compact([
+  const detail = inOneLine([
     first !== last && `${first} to ${last}`,
     backup,
     backup === '' && 'You have everything in this backup',
     known > 0 && `${countOf(known, 'duplicate')} skipped`,
-  ]).join(' · ');
+  ]);
   return { title: title || 'Nothing to import', detail };
 }
 
@@ -58,15 +56,12 @@ export default function ImportQuestions({ importing, onNames }) {
           />
         )}
         {plan.restored && (
-          <ListRow
+          <SwitchRow
             divided
-            role="switch"
-            label={SETUP}
-            aria-checked={choices.withSetup}
             icon="person"
-            title={SETUP}
-            trailing={<SwitchMark on={choices.withSetup} />}
-            onPress={() => setWithSetup(!choices.withSetup)}
+            title="Restore profile, baseline and goal"
+            on={choices.withSetup}
+            onChange={setWithSetup}
           />
         )}
       </ListCard>

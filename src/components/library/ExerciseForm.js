@@ -10,9 +10,9 @@ import { checkExercise, namesakeOf } from '../../domain/library/editing.js';
 import { guessKind } from '../../domain/library/guess.js';
 import { put } from '../../domain/records/changes.js';
 import { useDraft } from '../../hooks/useDraft.js';
+import { useNewRecord } from '../../hooks/useNewRecord.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
-import { useStores } from '../../hooks/useStores.js';
 import Segments from '../fields/Segments.js';
 import SelectField from '../fields/SelectField.js';
 import TextField from '../fields/TextField.js';
@@ -34,9 +34,8 @@ export default function ExerciseForm({ exercise, suggestedName = '' }) {
   const navigation = useNavigation();
   const library = useLibrary();
   const save = useSave();
-  const { newId, now } = useStores();
   const scroll = useRef(null);
-  const [stamp] = useState(() => ({ id: newId(), createdAt: now() }));
+  const stamp = useNewRecord();
   const [tried, setTried] = useState(false);
   const draft = useDraft(
     `exercise/${exercise?.id ?? 'new'}`,

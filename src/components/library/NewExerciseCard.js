@@ -6,9 +6,9 @@ import { archiveChanges, checkExercise } from '../../domain/library/editing.js';
 import { guessKind } from '../../domain/library/guess.js';
 import { findExercise } from '../../domain/library/library.js';
 import { put } from '../../domain/records/changes.js';
+import { useNewRecord } from '../../hooks/useNewRecord.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
-import { useStores } from '../../hooks/useStores.js';
 import FieldError from '../fields/FieldError.js';
 import AppButton from '../kit/AppButton.js';
 import Banner from '../kit/Banner.js';
@@ -16,8 +16,7 @@ import Banner from '../kit/Banner.js';
 export default function NewExerciseCard({ name, onPick }) {
   const library = useLibrary();
   const save = useSave();
-  const { newId, now } = useStores();
-  const [stamp] = useState(() => ({ id: newId(), createdAt: now() }));
+  const stamp = useNewRecord();
   const [savedId, setSavedId] = useState(null);
 
   // Picked a render after the save, when the caller's library holds the exercise too.

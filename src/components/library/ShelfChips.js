@@ -2,12 +2,11 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { CATEGORIES } from '../../data/vocabulary.js';
-import Chip from '../kit/Chip.js';
-import Row from '../kit/Row.js';
+import ChoiceChips from '../fields/ChoiceChips.js';
 
 const SHELVES = { all: 'All', ...CATEGORIES, archived: 'Archived' };
 
-export default function ShelfChips({ value, onChange }) {
+export default function ShelfChips(choice) {
   return (
     <ScrollView
       horizontal
@@ -15,16 +14,7 @@ export default function ShelfChips({ value, onChange }) {
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <Row role="radiogroup" aria-label="Show" style={styles.chips}>
-        {Object.entries(SHELVES).map(([shelf, label]) => (
-          <Chip
-            key={shelf}
-            label={label}
-            selected={shelf === value}
-            onPress={() => onChange(shelf)}
-          />
-        ))}
-      </Row>
+      <ChoiceChips wrap={false} label="Show" choices={SHELVES} style={styles.chips} {...choice} />
     </ScrollView>
   );
 }

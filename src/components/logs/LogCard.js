@@ -1,5 +1,6 @@
 // A log in a list. With `exerciseId` it shows that exercise's items alone, set by set.
-import { CategoryLook, SessionLook } from '../../constants/theme.js';
+import { SessionLook } from '../../constants/theme.js';
+import { sessionTypeOf } from '../../domain/blocks/sessionType.js';
 import { describeItem } from '../../domain/items/describe.js';
 import { isSession } from '../../domain/items/items.js';
 import { isFullRace, logTitle } from '../../domain/logs/logs.js';
@@ -9,6 +10,7 @@ import { useStoreState } from '../../hooks/useStores.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDayFrom } from '../../utils/days.js';
 import { formatHours, formatMinutes } from '../../utils/durations.js';
+import { inOneLine } from '../../utils/words.js';
 import ItemLines from '../items/ItemLines.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
@@ -20,11 +22,8 @@ const DONE = { icon: 'checkmark-sharp', tone: 'ahead' };
 
 function lookOf(log, library) {
   if (isFullRace(log)) return { icon: 'flag', tone: 'behind' };
-  if (log.type) return SessionLook[log.type];
   if (!isSession(log)) return { icon: 'moon', tone: 'secondary' };
-  if (log.items.length === 0) return SessionLook.mixed;
-  const { category = 'station' } = library.get(log.items[0].exerciseId) ?? {};
-  return CategoryLook[category];
+  return SessionLook[log.type ?? sessionTypeOf(log, library)];
 }
 
 export default function LogCard({ log, exerciseId, ticked, onPress, children }) {
@@ -50,9 +49,10 @@ export default function LogCard({ log, exerciseId, ticked, onPress, children }) 
       <CardHeading
         {...(ticked && isSession(log) ? DONE : lookOf(log, library))}
         title={logTitle(log, library)}
-        detail={[formatDayFrom(log.date, today), log.minutes && formatMinutes(log.minutes)]
-          .filter(Boolean)
-          .join(' · ')}
+        detail={inOneLine([
+          formatDayFrom(log.date, today),
+          log.minutes && formatMinutes(log.minutes),
+        ])}
       >
         {pending ? (
           <Badge tone="secondary" icon="cloud-upload-outline" label="Pending" />

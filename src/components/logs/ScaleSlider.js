@@ -8,16 +8,7 @@ import Column from '../kit/Column.js';
 import { feelChoice } from '../kit/haptics.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
-
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const STEPS = {
-  decrement: -1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  increment: 1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-};
+import { sliderProps } from '../kit/sliderProps.js';
 
 export default function ScaleSlider({ label, words, value, onChange }) {
   const max = words.length;
@@ -28,7 +19,13 @@ export default function ScaleSlider({ label, words, value, onChange }) {
     feelChoice();
     onChange(next);
   }
-  const step = (name) => name in STEPS && choose(clamp(value + STEPS[name], 1, max));
+  const spokenSlider = sliderProps({
+    label,
+    max,
+    value: value ?? 1,
+    spoken: isSet ? `${value} of ${max}` : 'Not set',
+    onStep: (by) => choose(clamp(value + by, 1, max)),
+  });
 
   return (
     <Column>
@@ -45,20 +42,7 @@ export default function ScaleSlider({ label, words, value, onChange }) {
       </Row>
       <Row gap="xs" style={styles.track}>
         {/* A phone's slider ignores aria props, and on iOS its label too, so a frame speaks for it. */}
-        <View
-          accessible
-          tabIndex={0}
-          role="slider"
-          aria-label={label}
-          aria-valuemin={1}
-          aria-valuemax={max}
-          aria-valuenow={value ?? 1}
-          aria-valuetext={isSet ? `${value} of ${max}` : 'Not set'}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-          onKeyDown={({ nativeEvent }) => step(nativeEvent.key)}
-          style={styles.frame}
-        >
+        <View {...spokenSlider} style={styles.frame}>
           <View aria-hidden>
             <Slider
               tapToSeek

@@ -10,6 +10,7 @@ import { useWholePlan } from '../../hooks/usePlanning.js';
 import { useItemFormat, useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDay, formatDayRange } from '../../utils/days.js';
+import { inOneLine } from '../../utils/words.js';
 import AddSessionSheet from '../blocks/AddSessionSheet.js';
 import FormScroll from '../kit/FormScroll.js';
 import MenuSheet from '../kit/MenuSheet.js';
@@ -43,7 +44,7 @@ export default function MonthCalendar({ menu }) {
   return (
     <FormScroll>
       <MonthGrid weeks={weeks} value={day} onChange={setChosen} />
-      <SectionTitle small title={totals.filter(Boolean).join(' · ')}>
+      <SectionTitle small title={inOneLine(totals)}>
         <View style={styles.today}>
           {day !== today && (
             <TextButton label="Today" spokenLabel="Show today" onPress={() => setChosen(null)} />

@@ -1,14 +1,14 @@
 // The second part of setup: one recent time, the athlete's experience, and any race or station times.
+import mapValues from 'lodash/mapValues.js';
 import { DIVISIONS, LIFTING, METRIC_CODES, RACES_DONE } from '../../data/race.js';
 import { SPLIT_METRICS } from '../../domain/race/curves.js';
 import { RACE_AGES, raceAgeOf, withResult } from '../../domain/targets/setupForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { addDays } from '../../utils/days.js';
+import ChoiceChips from '../fields/ChoiceChips.js';
 import Field from '../fields/Field.js';
 import Segments from '../fields/Segments.js';
 import AppText from '../kit/AppText.js';
-import Chip from '../kit/Chip.js';
-import Row from '../kit/Row.js';
 import PasteResultCard from '../scoreboard/PasteResultCard.js';
 import BaselineRow from './BaselineRow.js';
 import FoldCard from './FoldCard.js';
@@ -20,16 +20,12 @@ function RaceAge({ form, change }) {
   const today = useToday();
   return (
     <Field label={WHEN}>
-      <Row wrap role="radiogroup" aria-label={WHEN}>
-        {Object.entries(RACE_AGES).map(([label, { daysAgo }]) => (
-          <Chip
-            key={label}
-            label={label}
-            selected={label === raceAgeOf(form.racedOn, today)}
-            onPress={() => change({ racedOn: addDays(today, -daysAgo) })}
-          />
-        ))}
-      </Row>
+      <ChoiceChips
+        label={WHEN}
+        choices={mapValues(RACE_AGES, (_, age) => age)}
+        value={raceAgeOf(form.racedOn, today)}
+        onChange={(age) => change({ racedOn: addDays(today, -RACE_AGES[age].daysAgo) })}
+      />
     </Field>
   );
 }

@@ -1,15 +1,12 @@
 // The first part of setup: name, units and division.
 import Segments from '../fields/Segments.js';
 import TextField from '../fields/TextField.js';
+import { bindFields } from '../fields/bindFields.js';
 import Row from '../kit/Row.js';
 import DivisionPicker from './DivisionPicker.js';
 
 export default function ProfileFields({ form, change, errors }) {
-  const field = (name) => ({
-    value: form[name],
-    error: errors[name],
-    onChange: (value) => change({ [name]: value }),
-  });
+  const bind = bindFields({ form, errors, change });
   return (
     <>
       <TextField
@@ -17,23 +14,23 @@ export default function ProfileFields({ form, change, errors }) {
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="done"
-        {...field('displayName')}
+        {...bind('displayName')}
       />
       <Row gap="md" align="flex-end">
         <Segments
           grow
           label="Weight unit"
           choices={{ kg: 'kg', lb: 'lb' }}
-          {...field('weightUnit')}
+          {...bind('weightUnit')}
         />
         <Segments
           grow
           label="Distance unit"
           choices={{ km: 'km', mi: 'mi' }}
-          {...field('distanceUnit')}
+          {...bind('distanceUnit')}
         />
       </Row>
-      <DivisionPicker weightUnit={form.weightUnit} {...field('division')} />
+      <DivisionPicker weightUnit={form.weightUnit} {...bind('division')} />
     </>
   );
 }

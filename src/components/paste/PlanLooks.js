@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { placesOf } from '../../domain/blocks/paste/doubts.js';
 import { formatDay } from '../../utils/days.js';
-import { countOf } from '../../utils/words.js';
+import { countOf, inOneLine } from '../../utils/words.js';
 import FieldError from '../fields/FieldError.js';
 import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
@@ -37,13 +37,11 @@ function Look({ row, rows, more, onFix, onOpen }) {
         {isRead && <Icon name="checkmark-circle" size={22} tone="ahead" />}
         <Titled
           title={title}
-          detail={[
+          detail={inOneLine([
             formatDay(date),
             isRead && 'read whole',
             more && `also in ${countOf(more, 'other session')}`,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          ])}
           detailVariant="caption"
         />
         <TextButton label="Edit" spokenLabel={`Edit ${title}`} onPress={() => onOpen(id)} />

@@ -7,6 +7,7 @@ import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { addDays, daysBetween, formatDay, formatDayRange } from '../../utils/days.js';
+import { inOneLine } from '../../utils/words.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Figure from '../kit/Figure.js';
@@ -47,13 +48,11 @@ export default function WeekCard({ week }) {
       {week.notes.map((log) => (
         <Tap key={log.id} onPress={() => openLog(log)} style={styles.note}>
           <AppText variant="caption" tone="secondary" numberOfLines={1}>
-            {[
+            {inOneLine([
               formatDay(log.date),
               log.debrief.rpe && `RPE ${log.debrief.rpe}`,
               logTitle(log, library),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            ])}
           </AppText>
           <AppText variant="small" numberOfLines={4}>
             {log.debrief.note}

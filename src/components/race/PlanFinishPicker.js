@@ -6,7 +6,7 @@ import { isPossibleTime } from '../../domain/race/plausibility.js';
 import { judgeTimeText } from '../../domain/targets/setupChecks.js';
 import { useRaceChoices } from '../../hooks/useRaceDay.js';
 import { useProfile } from '../../hooks/useRecords.js';
-import { formatDuration, readDuration } from '../../utils/durations.js';
+import { durationText, formatDuration, readDuration } from '../../utils/durations.js';
 import Segments from '../fields/Segments.js';
 import Card from '../kit/Card.js';
 import JudgedTimeField from './JudgedTimeField.js';
@@ -17,11 +17,11 @@ export default function PlanFinishPicker({ plan: { basis, finishes, finishSec } 
   const profile = useProfile();
   const [choices, choose] = useRaceChoices();
   const [typed, setTyped] = useState(null);
-  const text = typed ?? (finishes.typed ? formatDuration(finishes.typed) : '');
+  const text = typed ?? durationText(finishes.typed);
   const isTyping = choices.basis === 'typed';
   const labels = mapValues(
     pickBy(BASES, (_, each) => finishes[each] || each === 'typed'),
-    (name, each) => `${name}\n${finishes[each] ? formatDuration(finishes[each]) : 'time'}`,
+    (name, each) => `${name}\n${durationText(finishes[each]) || 'time'}`,
   );
 
   function type(next) {

@@ -5,6 +5,6 @@ const ICONS = { raceTotal: 'flag', run1k: 'run', transitions: 'swap-horizontal' 
 
 export const iconOfMetric = (metric) => ICONS[metric] ?? metric;
 
-export default function MetricIcon({ metric, size = 22, tone = 'accent' }) {
-  return <Icon name={iconOfMetric(metric)} {...{ size, tone }} />;
+export default function MetricIcon({ metric, size = 22 }) {
+  return <Icon name={iconOfMetric(metric)} size={size} tone="accent" />;
 }

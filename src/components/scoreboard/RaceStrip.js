@@ -8,13 +8,13 @@ import { SPLIT_METRICS, typicalSplits } from '../../domain/race/curves.js';
 const MIDFIELD = typicalSplits('openMen', 5400);
 
 /** `splits` are seconds by metric, and `lit` lists the metrics drawn in colour. */
-export default function RaceStrip({ splits, lit = SPLIT_METRICS, style }) {
+export default function RaceStrip({ splits, lit = SPLIT_METRICS }) {
   const look = (metric) => [
     { flex: splits?.[metric] ?? MIDFIELD[metric] },
     !lit.includes(metric) && styles.unlit,
   ];
   return (
-    <View aria-hidden style={[styles.strip, style]}>
+    <View aria-hidden style={styles.strip}>
       {STATION_CODES.map((code) => (
         <Fragment key={code}>
           <View style={[styles.run, look('run1k')]} />

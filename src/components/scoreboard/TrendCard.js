@@ -12,11 +12,11 @@ import { useProfile } from '../../hooks/useRecords.js';
 import { useEfforts, useScoreboard, useScoreboardInputs } from '../../hooks/useScoreboard.js';
 import { addDays, toDay } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
+import ChoiceChips from '../fields/ChoiceChips.js';
 import ChoicePicker from '../fields/ChoicePicker';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
 import Card from '../kit/Card.js';
-import Chip from '../kit/Chip.js';
 import Divider from '../kit/Divider.js';
 import EmptyState from '../kit/EmptyState.js';
 import Icon from '../kit/Icon.js';
@@ -27,6 +27,7 @@ import TrendChart from './TrendChart.js';
 import TrendReadout from './TrendReadout.js';
 
 const RANGE_DAYS = { '4 weeks': 28, '3 months': 91, All: null };
+const RANGES = mapValues(RANGE_DAYS, (_, range) => range);
 const METRIC_CHOICES = mapValues(METRICS, 'label');
 
 function Title({ metric, onChoose }) {
@@ -107,16 +108,7 @@ export default function TrendCard({ metric, onChooseMetric }) {
         )}
       </Row>
       {hasTimes && (
-        <Row wrap role="radiogroup" aria-label="Chart range">
-          {Object.keys(RANGE_DAYS).map((label) => (
-            <Chip
-              key={label}
-              label={label}
-              selected={label === range}
-              onPress={() => setRange(label)}
-            />
-          ))}
-        </Row>
+        <ChoiceChips label="Chart range" choices={RANGES} value={range} onChange={setRange} />
       )}
       {trend ? (
         <Trend {...{ metric, trend, targetSec }} />

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { describeEdit, describeTotals } from '../../domain/suggestions/describe.js';
 import { formatDay } from '../../utils/days.js';
-import { countOf } from '../../utils/words.js';
+import { countOf, inOneLine } from '../../utils/words.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import Divider from '../kit/Divider.js';
@@ -28,7 +28,7 @@ function Total({ label, now, was }) {
 }
 
 function Edit({ date, title, lines, more, today }) {
-  const heading = [date === today ? 'Today' : formatDay(date), title].filter(Boolean).join(' · ');
+  const heading = inOneLine([date === today ? 'Today' : formatDay(date), title]);
   // A screen reader does not say that text is struck out.
   const spoken = lines.map(({ from, to }) => (from ? `${from} becomes ${to}` : to));
   return (

@@ -21,10 +21,7 @@ function lastSynced(moment, today) {
 export default function SyncStatusCard() {
   const today = useToday();
   const { label, icon, needsAttention } = useSyncStatus();
-  const { lastSyncedAt, storageFull, damagedCount, unread } = useStoreState(
-    'sync',
-    (state) => state,
-  );
+  const { lastSyncedAt, storageFull, damagedCount, unread } = useStoreState('sync');
 
   return (
     <Column gap="md">

@@ -5,8 +5,7 @@ import ItemLines from '../items/ItemLines.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import ListCard from '../kit/ListCard.js';
-import ListRow from '../kit/ListRow.js';
-import SwitchMark from '../kit/SwitchMark.js';
+import SwitchRow from '../kit/SwitchRow.js';
 
 export default function WorkoutOverview({ workout: { session, transitions = false } }) {
   const { timeTransitions } = useTimer();
@@ -14,15 +13,12 @@ export default function WorkoutOverview({ workout: { session, transitions = fals
     <>
       {isRacePurpose(session.purpose) && (
         <ListCard>
-          <ListRow
-            role="switch"
-            label="Time transitions too"
-            aria-checked={transitions}
+          <SwitchRow
             icon="footsteps"
             title="Time transitions too"
             detail="One more tap into and out of each station"
-            trailing={<SwitchMark on={transitions} />}
-            onPress={() => timeTransitions(!transitions)}
+            on={transitions}
+            onChange={timeTransitions}
           />
         </ListCard>
       )}

@@ -11,6 +11,7 @@ import { useProfile } from '../../hooks/useRecords.js';
 import { useStores } from '../../hooks/useStores.js';
 import { useClock, useToday } from '../../hooks/useToday.js';
 import { formatDay } from '../../utils/days.js';
+import { inOneLine } from '../../utils/words.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import RoundButton from '../kit/RoundButton.js';
@@ -47,7 +48,7 @@ export default function Greeting({ place, onSettings }) {
           {`Good ${part}, ${firstName}`}
         </AppText>
         <AppText variant="small" weight="semibold" tone="onAccent">
-          {line.filter(Boolean).join(' · ')}
+          {inOneLine(line)}
         </AppText>
       </Column>
       <RoundButton

@@ -10,6 +10,7 @@ import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import { useOpenTimer, useTiming } from '../../hooks/useTimer.js';
 import { formatMinutes } from '../../utils/durations.js';
+import { inOneLine } from '../../utils/words.js';
 import ItemLines from '../items/ItemLines.js';
 import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
@@ -62,11 +63,7 @@ export default function PlannedCard({ session, unfinished, onOptions }) {
 
   return (
     <Card selected gap="md" label={session.title}>
-      <CardHeading
-        {...SessionLook[session.type]}
-        title={session.title}
-        detail={facts.filter(Boolean).join(' · ')}
-      >
+      <CardHeading {...SessionLook[session.type]} title={session.title} detail={inOneLine(facts)}>
         <RoundButton
           plain
           icon="ellipsis-horizontal"

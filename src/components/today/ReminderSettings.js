@@ -8,8 +8,7 @@ import { padZeros } from '../../utils/numbers.js';
 import SelectField from '../fields/SelectField.js';
 import Column from '../kit/Column.js';
 import ListCard from '../kit/ListCard.js';
-import ListRow from '../kit/ListRow.js';
-import SwitchMark from '../kit/SwitchMark.js';
+import SwitchRow from '../kit/SwitchRow.js';
 
 const USUAL_HOUR = 7;
 const HOURS = Object.fromEntries(range(4, 22).map((hour) => [hour, `${padZeros(hour)}:00`]));
@@ -28,14 +27,12 @@ export default function ReminderSettings() {
 
   return (
     <ListCard>
-      <ListRow
-        role="switch"
+      <SwitchRow
         label={TITLE}
-        aria-checked={Boolean(hour)}
         icon="notifications"
         title={TITLE}
-        trailing={<SwitchMark on={Boolean(hour)} />}
-        onPress={() => choose(hour ? null : USUAL_HOUR)}
+        on={Boolean(hour)}
+        onChange={(on) => choose(on ? USUAL_HOUR : null)}
       />
       {hour && (
         <Column style={styles.time}>

@@ -2,10 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Routes } from '../../constants/routes.js';
-import { skipSession } from '../../domain/blocks/reschedule.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
-import { useReschedule, useWholePlan } from '../../hooks/usePlanning.js';
+import { useToggleSkip } from '../../hooks/usePlanning.js';
 import { useUnfinishedLogs } from '../../hooks/useUnfinishedLogs.js';
 import MoveSessionSheet from '../blocks/MoveSessionSheet.js';
 import SessionRow from '../blocks/SessionRow.js';
@@ -17,8 +16,7 @@ import UnfinishedLog from './UnfinishedLog.js';
 
 export default function TodaySessions({ due, skipped, doneAnotherDay, missed, isToday }) {
   const navigation = useNavigation();
-  const plan = useWholePlan();
-  const reschedule = useReschedule();
+  const toggleSkip = useToggleSkip();
   const [chosen, setChosen] = useState(null);
   const [moving, setMoving] = useState(null);
   const unfinished = useUnfinishedLogs();
@@ -26,11 +24,6 @@ export default function TodaySessions({ due, skipped, doneAnotherDay, missed, is
   const { openLog } = useOpenLog();
   const begunOf = (session) => unfinished.find(({ log }) => log.plannedSessionId === session.id);
 
-  const toggleSkip = (session) =>
-    reschedule(
-      skipSession(session, !session.skipped, plan),
-      session.skipped ? 'Back in the plan' : 'Session skipped',
-    );
   const edit = ({ blockId, id }) =>
     navigation.navigate(Routes.SessionEditor, { blockId, sessionId: id });
 

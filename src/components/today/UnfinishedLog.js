@@ -2,6 +2,7 @@
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDayFrom } from '../../utils/days.js';
+import { inOneLine } from '../../utils/words.js';
 import Card from '../kit/Card.js';
 import CardHeading from '../kit/CardHeading.js';
 import TextButton from '../kit/TextButton.js';
@@ -9,7 +10,7 @@ import TextButton from '../kit/TextButton.js';
 export default function UnfinishedLog({ unfinished }) {
   const { continueLog } = useOpenLog();
   const { title, date } = unfinished.log;
-  const detail = [title.trim(), formatDayFrom(date, useToday())].filter(Boolean).join(' · ');
+  const detail = inOneLine([title.trim(), formatDayFrom(date, useToday())]);
   return (
     <Card tone="accent">
       <CardHeading icon="document-text-outline" title="Unfinished log" detail={detail}>

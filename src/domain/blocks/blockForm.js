@@ -66,7 +66,7 @@ export function blockToForm(block, { today, raceDate }) {
  * Reads the form over `block`, which for a new one is just { id, createdAt }. Gives `errors` by
  * field, or else the `changes` to commit; and, once the dates are valid, the sessions' `refit`.
  */
-export function readBlockForm(form, { block, sessions, loggedIds }) {
+export function readBlockForm(form, { block, sessions, ...begun }) {
   const fields = { ...pick(form, FIELDS), description: form.description.trim() };
   const { value, errors = {} } = checkForm(Block, {
     genStatus: 'none',
@@ -76,7 +76,7 @@ export function readBlockForm(form, { block, sessions, loggedIds }) {
   });
   if (errors.startDate || errors.endDate) return { errors };
 
-  const refit = refitSessions(sessions, { ...form, loggedIds });
+  const refit = refitSessions(sessions, { ...form, ...begun });
   if (refit.unsettled) {
     errors.sessions = `Move or delete ${countOf(refit.unsettled, 'session')} before saving`;
   }

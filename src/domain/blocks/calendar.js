@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import { formatDayRange } from '../../utils/days.js';
 import { formatMinutes } from '../../utils/durations.js';
 import { formatDistance } from '../../utils/units.js';
+import { inOneLine } from '../../utils/words.js';
 import { totalsOf } from '../plan/volume.js';
 import { commonPhase } from './schedule.js';
 import { daysOfWeek, nearestDayIn, weekCountOf } from '../calendar/weeks.js';
@@ -31,11 +32,9 @@ export const formatWeekRun = (runM, { distanceUnit }) =>
 
 /** "11–17 Jan · 28.2 km · 3 h 56 min". */
 export const describeWeek = ({ days, runM, minutes, sessions }, units) =>
-  [
+  inOneLine([
     formatDayRange(days[0], days.at(-1)),
     formatWeekRun(runM, units),
     minutes && formatMinutes(minutes),
     sessions.length === 0 && 'Nothing planned',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);

@@ -13,10 +13,11 @@ const shifted = (day, days) => (days ? addDays(day, days) : day);
  * many are still `unsettled`, the `movable` ones that a shift takes along, and the `changes` that
  * carry the decisions out.
  */
-export function refitSessions(sessions, { shiftDays, fixes, loggedIds, ...dates }) {
+export function refitSessions(sessions, { shiftDays, fixes, loggedIds, startedIds, ...dates }) {
+  const movable = sessions.filter((session) => !isFixed(session, { loggedIds, startedIds }));
   const fixedDates = new Map(fixes.map(({ id, date }) => [id, date]));
   const outcomes = sessions.map((session) => {
-    const date = isFixed(session, { loggedIds }) ? session.date : shifted(session.date, shiftDays);
+    const date = movable.includes(session) ? shifted(session.date, shiftDays) : session.date;
     // A fix lapses when the dates change again so that it is not needed, or no longer fits.
     if (coversDay(dates, date)) return { session, date };
     const fixed = fixedDates.get(session.id);
@@ -28,7 +29,7 @@ export function refitSessions(sessions, { shiftDays, fixes, loggedIds, ...dates 
   return {
     stranded: outcomes.filter(({ fate }) => fate),
     unsettled: outcomes.filter(({ fate }) => fate === 'outside').length,
-    movable: sessions.filter((session) => !isFixed(session, { loggedIds })),
+    movable,
     changes: outcomes.flatMap(({ session, date, fate }) => {
       if (fate === 'deleted') return remove('plannedSessions', session);
       return date === session.date ? [] : put('plannedSessions', { ...session, date });

@@ -7,6 +7,7 @@ import { METRICS } from '../../data/race.js';
 import { formatDay } from '../../utils/days.js';
 import { formatDuration, formatHours, formatMinutes, formatSpan } from '../../utils/durations.js';
 import { formatDistance, formatLoad, formatPace } from '../../utils/units.js';
+import { inOneLine } from '../../utils/words.js';
 import {
   describeEachPart,
   describeGroup,
@@ -61,7 +62,7 @@ export const logDetails = (log) => labelled(detailsOf(log));
 /** An item's values with its note. */
 function itemInFull(item, itemFormat) {
   const parts = [describeItem(item, itemFormat), item.note && `“${item.note}”`];
-  return parts.filter(Boolean).join(' · ') || 'No values';
+  return inOneLine(parts) || 'No values';
 }
 
 const workOf = (item) => omit(item, 'id', 'order', 'exerciseName', 'groupId');

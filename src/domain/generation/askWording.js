@@ -4,7 +4,7 @@ import toLower from 'lodash/toLower.js';
 import { EMPHASES, EQUIPMENT, INTENSITIES, MOVEMENTS } from '../../data/vocabulary.js';
 import { formatDay, formatDayRange } from '../../utils/days.js';
 import { formatDistance, formatLoad } from '../../utils/units.js';
-import { countOf, listOf } from '../../utils/words.js';
+import { countOf, inOneLine, listOf } from '../../utils/words.js';
 import { WEEKDAYS } from './askForm.js';
 import { usualTitleOf } from './lifeForm.js';
 
@@ -34,8 +34,6 @@ export function describeErrors(errors) {
   const plain = errors.note ?? errors.sessionsPerWeek ?? errors.trainingDays;
   return plain ?? (fold && `Check “${fold.title}”`);
 }
-
-const inOneLine = (parts) => parts.filter(Boolean).join(' · ');
 
 const MOST_NAMED = 2;
 

@@ -7,7 +7,7 @@ import { EFFORTS, GROUP_KINDS, LOAD_BASES } from '../../data/vocabulary.js';
 import { formatDuration, formatMinutes, formatSpan } from '../../utils/durations.js';
 import { formatNumber } from '../../utils/numbers.js';
 import { formatDistance, formatLoad, formatPace, fromMetres, toMetres } from '../../utils/units.js';
-import { countOf } from '../../utils/words.js';
+import { countOf, inOneLine } from '../../utils/words.js';
 import { isTimedWork, partsOf } from './items.js';
 import { asOneSet } from './sets.js';
 
@@ -156,13 +156,13 @@ export function describeResult({ result: { rounds, reps, durationSec } = {} }) {
 
 /** "4 rounds · 2 min rest", "EMOM 12 min" or "AMRAP 20 min · 5 rounds + 12 reps". */
 export const describeGroup = (group) =>
-  compact([
+  inOneLine([
     GROUP_NAMES[group.kind](group),
     group.kind !== 'amrap' && group.capSec && `${formatSpan(group.capSec)} cap`,
     group.restSec && `${formatSpan(group.restSec)} rest`,
     group.restAfterSec && `${formatSpan(group.restAfterSec)} rest after`,
     describeResult(group),
-  ]).join(' · ');
+  ]);
 
 /** Each part of some work in full, given the words for an item: "3 rounds (Row 500 m, Burpees 10 reps)". */
 export const describeEachPart = (work, inWords) =>

@@ -8,12 +8,12 @@ import { totalsOf } from './volume.js';
 const WEEKS = 8;
 
 /**
- * [{ monday, planned, done }], each side as { runM, minutes }, for the weeks up to this one. Empty
- * weeks at the start are left out.
+ * [{ monday, planned, done }], each side as { runM, minutes }, for the weeks up to this one. Skipped
+ * sessions, and empty weeks at the start, are left out.
  */
 export function weeklyVolume({ sessions, logs, today, ...athlete }) {
   const mondays = range(1 - WEEKS, 1).map((week) => addDays(mondayOf(today), 7 * week));
-  const [planned, done] = [sessions, logs].map((records) =>
+  const [planned, done] = [sessions.filter(({ skipped }) => !skipped), logs].map((records) =>
     groupBy(
       records.filter(({ date }) => date >= mondays[0]),
       ({ date }) => mondayOf(date),

@@ -1,6 +1,7 @@
 // What each metric is in a division, and which times stand for race day.
 import { DIVISIONS, METRICS, STATIONS } from '../../data/race.js';
 import { formatDistance, fromKg } from '../../utils/units.js';
+import { inOneLine } from '../../utils/words.js';
 
 /** Coaches' rules of thumb for how much slower an effort is in a race than fresh. */
 export const RACE_DAY_FACTOR = {
@@ -64,7 +65,5 @@ export function describeLoad(metric, { division, weightUnit }) {
 /** "50 m · 152 kg". */
 export function describeStandard(metric, { division, weightUnit }) {
   if (metric === 'raceTotal') return '8 runs and 8 stations';
-  return [describeWork(metric), describeLoad(metric, { division, weightUnit })]
-    .filter(Boolean)
-    .join(' · ');
+  return inOneLine([describeWork(metric), describeLoad(metric, { division, weightUnit })]);
 }

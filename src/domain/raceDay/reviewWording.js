@@ -3,6 +3,7 @@ import { DIVISIONS } from '../../data/race.js';
 import { PURPOSES } from '../../data/vocabulary.js';
 import { formatDay } from '../../utils/days.js';
 import { formatDuration, formatSpan } from '../../utils/durations.js';
+import { inOneLine } from '../../utils/words.js';
 
 export const MARK_NAMES = {
   best: 'Best before',
@@ -50,10 +51,8 @@ export function describeFade(fade) {
 
 /** "1:31:40 · Race · 3 Apr 2027". */
 export const nameResult = ({ id, totalSec, purpose, date }) =>
-  [
+  inOneLine([
     formatDuration(totalSec),
     id === 'baseline' ? 'Baseline' : PURPOSES[purpose],
     date && formatDay(date, 'd MMM yyyy'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);

@@ -6,6 +6,7 @@ import { EFFORTS, INTENSITIES, PHASES } from '../../data/vocabulary.js';
 import { formatDay } from '../../utils/days.js';
 import { formatHours, formatMinutes } from '../../utils/durations.js';
 import { formatDistance, formatLoad, formatPace } from '../../utils/units.js';
+import { inOneLine } from '../../utils/words.js';
 import { describeGroup, describeItem, itemName, mainWork, paceUnitOf } from '../items/describe.js';
 import { isHard, isRun, sessionMinutes, totalsOf } from '../plan/volume.js';
 import { plannedBetween } from './training.js';
@@ -13,15 +14,13 @@ import { plannedBetween } from './training.js';
 const MOST_FIGURES = 3;
 const MOST_LINES = 2;
 
-const inOneLine = (...parts) => compact(parts).join(' · ');
-
 function headline(session, { library }) {
   const minutes = sessionMinutes(session, library);
-  return inOneLine(
+  return inOneLine([
     session.title,
     minutes && formatMinutes(minutes),
     isHard(session) && INTENSITIES.hard,
-  );
+  ]);
 }
 
 /** The items of both versions as [was, now], main work first. */
@@ -37,7 +36,7 @@ function itemLine(item, other, itemFormat) {
     describeItem(one, itemFormat).split(' · '),
   );
   const differing = parts.slice(1).filter((part) => !others.includes(part));
-  return `${itemName(item, itemFormat.library)} ${inOneLine(parts[0], differing[0])}`.trim();
+  return `${itemName(item, itemFormat.library)} ${inOneLine([parts[0], differing[0]])}`.trim();
 }
 
 function workLines(edit, training) {

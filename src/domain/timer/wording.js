@@ -3,6 +3,7 @@ import compact from 'lodash/compact.js';
 import omit from 'lodash/omit.js';
 import uniq from 'lodash/uniq.js';
 import { formatDuration } from '../../utils/durations.js';
+import { inOneLine } from '../../utils/words.js';
 import { describeItem, itemName } from '../items/describe.js';
 import { isTimedWork } from '../items/items.js';
 import { isRacePurpose } from '../scoreboard/efforts.js';
@@ -35,7 +36,7 @@ function describeStep(index, { itemFormat, ...timing }) {
   const [set, ...others] = setsAt(index, timing);
   const amount =
     !others.length && describeSet(omit(set, 'paceSecPerKm', 'effort', 'rpe'), itemFormat);
-  return compact([name, amount]).join(' · ');
+  return inOneLine([name, amount]);
 }
 
 /** The next work, as { step, words }, with any timed rest before it. Null on the last of it. */
@@ -96,7 +97,7 @@ export function describePace({ workout, steps, progress }) {
       ({ index, outcome }) => outcome === 'done' && steps[index].sets?.[0].item === set.item,
     );
   const [earlier] = (last && !isTimedWork(set) && steps[last.index].sets) || [];
-  const words = compact([
+  const words = inOneLine([
     targetSec && `Target ${formatDuration(targetSec)}`,
     earlier &&
       `${part.group ? `Round ${earlier.round + 1}` : `Set ${earlier.index + 1}`} took ${formatDuration(last.ms / 1000)}`,
@@ -104,7 +105,7 @@ export function describePace({ workout, steps, progress }) {
       part.group.kind === 'forTime' &&
       part.group.capSec &&
       `Cap ${formatDuration(window.sec)}`,
-  ]).join(' · ');
+  ]);
 
   const behind = isRacePurpose(workout.session.purpose) ? secondsBehind(progress, steps) : null;
   if (behind === null) return { words };

@@ -15,6 +15,7 @@ import { DIVISIONS } from '../../data/race.js';
 import { useProfile, useRecord, useRecordList } from '../../hooks/useRecords.js';
 import { formatDay } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
+import { inOneLine } from '../../utils/words.js';
 
 export default function SettingsScreen({ navigation }) {
   const { displayName, division, weightUnit, distanceUnit, raceDate } = useProfile();
@@ -47,7 +48,7 @@ export default function SettingsScreen({ navigation }) {
           divided
           icon="flag"
           title="Targets"
-          detail={goal.filter(Boolean).join(' · ')}
+          detail={inOneLine(goal)}
           onPress={open(Routes.EditTargets)}
         />
       </ListCard>

@@ -23,7 +23,7 @@ import { countOf } from '../../utils/words.js';
 export default function SyncScreen() {
   const { records, sync } = useStores();
   const notify = useNotice();
-  const { online, phase, outcome, syncNow, serverNow } = useStoreState('sync', (state) => state);
+  const { online, phase, outcome, syncNow, serverNow } = useStoreState('sync');
   const unsynced = orderBy(
     useRecordList('pending'),
     ['refusal', 'record.updatedAt'],

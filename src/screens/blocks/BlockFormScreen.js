@@ -15,10 +15,12 @@ import { Routes } from '../../constants/routes.js';
 import { blockToForm, readBlockForm, suggestedName } from '../../domain/blocks/blockForm.js';
 import { useBlockSessions, useSessionLogs } from '../../hooks/useBlocks.js';
 import { useDraft } from '../../hooks/useDraft.js';
+import { useNewRecord } from '../../hooks/useNewRecord.js';
 import { useProfile, useRecord } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
-import { useOnline, useStores } from '../../hooks/useStores.js';
+import { useOnline } from '../../hooks/useStores.js';
 import { useToday } from '../../hooks/useToday.js';
+import { useStartedSessionIds } from '../../hooks/useUnfinishedLogs.js';
 
 const DATE_FIELDS = ['startDate', 'endDate', 'weeks', 'shiftDays', 'fixes'];
 
@@ -27,13 +29,13 @@ export default function BlockFormScreen({ navigation, route }) {
   const stored = useRecord('blocks', blockId);
   const sessions = useBlockSessions(blockId);
   const loggedIds = useSessionLogs();
+  const startedIds = useStartedSessionIds();
   const { raceDate } = useProfile();
   const today = useToday();
   const online = useOnline();
-  const { newId, now } = useStores();
   const save = useSave();
   const scroll = useRef(null);
-  const [fresh] = useState(() => ({ id: newId(), createdAt: now() }));
+  const fresh = useNewRecord();
   const [tried, setTried] = useState(false);
   const draft = useDraft(
     `block/${blockId ?? 'new'}`,
@@ -49,7 +51,7 @@ export default function BlockFormScreen({ navigation, route }) {
     errors = {},
     changes,
     refit,
-  } = readBlockForm({ ...form, source }, { block, sessions, loggedIds });
+  } = readBlockForm({ ...form, source }, { block, sessions, loggedIds, startedIds });
 
   async function submit() {
     setTried(true);

@@ -28,12 +28,11 @@ const NO_ITEMS = (
 );
 
 function SessionEditor({ block, stored, params, navigation }) {
-  const { draft, date, logged, errors, problem, estimatedMinutes, isUnsaved, submit } =
-    useSessionDraft({
-      block,
-      stored,
-      params,
-    });
+  const { draft, date, logged, errors, problem, estimatedMinutes, submit } = useSessionDraft({
+    block,
+    stored,
+    params,
+  });
   const { form, change } = draft;
   const scroll = useRef(null);
   const [tried, setTried] = useState(false);
@@ -96,7 +95,7 @@ function SessionEditor({ block, stored, params, navigation }) {
         <ItemsEditor
           work={form.work}
           change={change}
-          date={form.date ?? stored.date}
+          date={date}
           picking={picking}
           scrollRef={scroll}
           onPicked={stopPicking}
@@ -107,7 +106,7 @@ function SessionEditor({ block, stored, params, navigation }) {
         <SessionMenu
           session={stored}
           visible={menuOpen}
-          unsaved={menuOpen && isUnsaved()}
+          unsaved={menuOpen && draft.isUnsaved()}
           onDeleted={navigation.goBack}
           onClose={() => setMenuOpen(false)}
         />

@@ -16,7 +16,7 @@ import { Spacing } from '../../constants/theme.js';
 import { safetyAdvice } from '../../domain/health/safety.js';
 import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useConversation } from '../../hooks/useConversation.js';
-import { useNotice } from '../../hooks/useNotice.js';
+import { useShowFailure } from '../../hooks/useNotice.js';
 import { useOnline, useStores, useStoreState } from '../../hooks/useStores.js';
 
 export default function ChatScreen() {
@@ -24,7 +24,7 @@ export default function ChatScreen() {
   const replying = useStoreState('chat', (state) => state.reply !== null);
   const conversation = useConversation();
   const online = useOnline();
-  const notify = useNotice();
+  const showFailure = useShowFailure();
   const { consented, withConsent, sheet } = useAiConsent();
   const [warning, setWarning] = useState(null);
   const [reporting, setReporting] = useState(null);
@@ -32,13 +32,7 @@ export default function ChatScreen() {
 
   function ask(text, onTaken) {
     const proceed = () =>
-      withConsent(async () => {
-        try {
-          if (await send(text)) onTaken?.();
-        } catch (error) {
-          notify({ message: error.message, tone: 'error' });
-        }
-      });
+      withConsent(() => send(text).then((isTaken) => isTaken && onTaken?.(), showFailure));
     // Advice about a warning sign must not wait for consent, which may be refused.
     const advice = !consented && safetyAdvice(text);
     if (advice) setWarning({ advice, proceed });

@@ -9,8 +9,9 @@ import { Routes } from '../../constants/routes.js';
 import { suggestedBlock } from '../../domain/blocks/blockForm.js';
 import { reasonToKeep } from '../../domain/generation/openings.js';
 import { usePlan } from '../../hooks/useGeneration.js';
+import { useNewRecord } from '../../hooks/useNewRecord.js';
 import { useProfile } from '../../hooks/useRecords.js';
-import { useStores, useStoreState } from '../../hooks/useStores.js';
+import { useStoreState } from '../../hooks/useStores.js';
 import { useToday } from '../../hooks/useToday.js';
 
 const BY_HAND = 'You can still edit it by hand.';
@@ -41,10 +42,9 @@ const OBSTACLES = {
 
 /** A block through race day, which is saved only once it is built. */
 function FirstPlan({ navigation, route }) {
-  const { newId, now } = useStores();
   const { raceDate } = useProfile();
   const today = useToday();
-  const [made] = useState(() => ({ id: newId(), createdAt: now() }));
+  const made = useNewRecord();
   const block = {
     ...suggestedBlock({ today: route.params.startDate ?? today, raceDate }),
     ...made,
