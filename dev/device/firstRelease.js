@@ -1,5 +1,6 @@
 // Leaves on a phone's disk what the first release would have, so that its next start is an update.
 import { asFormat1Reads } from '../../src/domain/sync/toFormat2.js';
+import { unpackEntry } from '../../src/services/deviceValues.js';
 import { newId } from './documents.js';
 
 /**
@@ -10,7 +11,7 @@ export function leaveInFormat1(phone, { kind, id, edit, at = phone.services.now(
   const { uid, disk } = phone;
   phone.kill();
   const key = `v1/${uid}/${kind}/${id}`;
-  const { record } = JSON.parse(disk.values.get(key) ?? '{}');
+  const { record } = unpackEntry(disk.values.get(key)) ?? {};
   const madeFrom = record && asFormat1Reads(kind, record);
   const stamp = { id, userId: uid, updatedAt: at, writeId: newId(), deleted: false };
   const entry = edit

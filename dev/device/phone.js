@@ -17,7 +17,7 @@ export const until = (store, holds) =>
     check(store.getState());
   });
 
-const isSettled = ({ status }) => !['starting', 'opening'].includes(status);
+const isSettled = ({ status }) => !['starting', 'reading', 'opening'].includes(status);
 
 /**
  * `backendOf({ schedule, newId, isAlive })` gives the services that talk to a server, and `network`
@@ -50,6 +50,8 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
     allowsNotifications: true,
     /** The waiting notifications, by channel. */
     alerts: {},
+    /** Set it to a promise, to hold a start back from reading the history. */
+    firstScreen: Promise.resolve(),
     services: null,
     stores: null,
 
@@ -60,7 +62,7 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
     commit: (changes) => phone.state('records').commit(changes),
     syncNow: () => phone.state('sync').syncNow(),
 
-    /** Starts the app, killing it first if it runs. Resolves once the first screen would show. */
+    /** Starts the app, killing it first if it runs. Resolves once it has opened all that it can. */
     async reopen() {
       phone.kill();
       const mine = { timers: new Set(), onOnline: [], onForeground: [] };
@@ -76,6 +78,7 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
         ...timing,
         now: () => now() + phone.skewMs,
         uptime: now,
+        firstScreen: phone.firstScreen,
         cues: {
           give: (cue, { muted }) => phone.cues.push(muted ? 'buzz' : cue),
           keepAwake: (on) => (phone.keptAwake = on),

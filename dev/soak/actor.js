@@ -1,6 +1,7 @@
 // One device in the simulation, and the things that go wrong for it.
 import { EventEmitter, once } from 'node:events';
 import { SYNCED_KINDS } from '../../src/domain/sync/versions.js';
+import { unpackEntry } from '../../src/services/deviceValues.js';
 import { openDevice } from '../device.js';
 import { leaveInFormat1 } from '../device/firstRelease.js';
 
@@ -45,8 +46,8 @@ export async function openActor({ login, skewMs, dice, ledger, consent, onInterr
   function noteWrite(key, text) {
     const kind = key.split('/')[2];
     if (!SYNCED_KINDS.includes(kind)) return;
-    const { record, pending } = JSON.parse(text);
-    const held = JSON.parse(device.disk.values.get(key) ?? '{}');
+    const { record, pending } = unpackEntry(text);
+    const held = unpackEntry(device.disk.values.get(key)) ?? {};
     const seen = held.migrated ? { ...held.record, format: undefined } : held.record;
     ledger.note({ kind, record, madeFrom: pending ? seen : undefined });
     if (kind !== 'profile') return;

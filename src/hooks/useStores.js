@@ -10,4 +10,7 @@ export const useStores = () => use(StoresContext);
 /** Subscribes to part of the named store. */
 export const useStoreState = (name, select) => useStore(useStores()[name], select);
 
+/** False at a start, while the records are only those that Today needs. */
+export const useHasHistory = () => useStoreState('account', ({ status }) => status !== 'reading');
+
 export const useOnline = () => useStoreState('sync', (state) => state.online);

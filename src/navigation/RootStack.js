@@ -93,6 +93,7 @@ const SCREENS_BY_STATUS = {
   deleting: OPENING,
   signedOut: { [Routes.SignIn]: () => SignInScreen, [Routes.DataUse]: () => DataUseScreen },
   onboarding: { [Routes.Onboarding]: () => OnboardingScreen },
+  reading: SIGNED_IN,
   ready: SIGNED_IN,
 };
 
@@ -109,9 +110,11 @@ export default function RootStack() {
   };
 
   // The key drops one state's screens at once, so none of them renders without its athlete.
+  const screens = SCREENS_BY_STATUS[status];
+  const key = screens === SIGNED_IN ? 'signedIn' : status;
   return (
-    <Stack.Navigator key={status} screenOptions={options} screenLayout={coverable}>
-      {Object.entries(SCREENS_BY_STATUS[status]).map(([name, getComponent]) => (
+    <Stack.Navigator key={key} screenOptions={options} screenLayout={coverable}>
+      {Object.entries(screens).map(([name, getComponent]) => (
         <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Stack.Navigator>

@@ -1,88 +1,45 @@
-// What is kept on the device: one key for each record, and no queue or index beside them.
+// What is kept on the device: one key for each record, and no queue beside them.
 import chunk from 'lodash/chunk.js';
-import pickBy from 'lodash/pickBy.js';
-import * as v from 'valibot';
-import { flag, id, moment } from '../domain/records/fields.js';
-import { FORMAT } from '../domain/records/format.js';
+import noop from 'lodash/noop.js';
+import partition from 'lodash/partition.js';
+import without from 'lodash/without.js';
 import { PROFILE_ID } from '../domain/records/profileSchemas.js';
-import { Item } from '../domain/records/workSchemas.js';
-import { NEVER_PULLED, rewound } from '../domain/sync/progress.js';
-import { SYNCED_KINDS, keyOf, readStored, storedVersion } from '../domain/sync/versions.js';
+import { NEVER_PULLED } from '../domain/sync/progress.js';
+import { SYNCED_KINDS, keyOf } from '../domain/sync/versions.js';
+import { TODAY_KINDS, firstRecentDay } from '../domain/today/recent.js';
+import {
+  decodeDraft,
+  decodeEntry,
+  decodePast,
+  decodeProgress,
+  decodeSession,
+  encodeEntry,
+  encodePast,
+  encodeProgress,
+} from './deviceValues.js';
 
 /** Every key of the app's begins with this, whatever the format of its value. */
 export const KEY_PREFIX = 'v1/';
 const SESSION_KEY = `${KEY_PREFIX}session`;
+const PROFILE = `profile/${PROFILE_ID}`;
 const PROGRESS = 'meta/sync';
+const PAST = 'meta/past';
 const DRAFTS = 'drafts/';
 const DAMAGED = 'damaged/';
 const UNREAD = 'unread/';
-// On a phone, AsyncStorage compares each key it is asked for with every other that is waiting.
-const KEYS_PER_READ = 250;
+// Taps are answered between reads. On a phone, AsyncStorage also compares each key that it is
+// asked for with every other that is waiting.
+const KEYS_PER_READ = 150;
 
-/** The schema of a stored value, which gives null for one that is missing or malformed. */
-export const storedJson = (schema) => v.fallback(v.pipe(v.string(), v.parseJson(), schema), null);
-const words = v.nullable(v.string());
+const LATER_KINDS = SYNCED_KINDS.filter((kind) => !TODAY_KINDS.includes(kind));
 
-const Session = storedJson(
-  v.object({
-    user: v.object({ uid: v.string(), displayName: words, email: words }),
-    deletionToken: v.optional(v.string()),
-  }),
-);
-const Entry = storedJson(
-  v.object({
-    record: v.unknown(),
-    pending: v.boolean(),
-    builtOn: v.array(id),
-    bases: v.optional(v.array(v.unknown())),
-    arrived: flag,
-    migrated: flag,
-  }),
-);
-const Progress = storedJson(
-  v.object({
-    format: v.optional(v.number()),
-    offsetMs: v.number(),
-    pulledAt: v.nullable(moment),
-    blockIds: v.array(id),
-  }),
-);
-const Draft = storedJson(v.unknown());
-
-const BLANK_ITEM = v.getDefaults(Item);
-
-/** Most of an item's fields are blank. Leaving them to the schema's defaults halves a log. */
-function encode({ record, pending, builtOn, bases, arrived, migrated }) {
-  const items = record.items?.map((item) =>
-    pickBy(item, (value, field) => value !== BLANK_ITEM[field]),
-  );
-  const marks = pickBy({ bases, arrived, migrated });
-  return JSON.stringify({
-    record: storedVersion({ ...record, items }),
-    pending,
-    builtOn,
-    ...marks,
-  });
-}
-
-/** Gives the entry, or else the `outcome` of reading it. */
-function decode(kind, text, profile) {
-  const entry = v.parse(Entry, text);
-  const { outcome, record, migrated } = readStored(kind, entry?.record, profile);
-  if (!record) return { outcome };
-  return Object.assign(entry, { kind, record, migrated: migrated || entry.migrated });
-}
-
-function decodeProgress(text) {
-  const { format, ...progress } = v.parse(Progress, text) ?? { ...NEVER_PULLED, pulledAt: 0 };
-  return format === FORMAT ? progress : rewound(progress);
-}
+const kindIn = (name) => name.slice(0, name.indexOf('/'));
 
 /** `storage` has AsyncStorage's interface. */
 export function createDevice(storage) {
   return {
     /** Who was signed in last, known long before Firebase Auth has asked its server. */
-    readSession: async () => v.parse(Session, await storage.getItem(SESSION_KEY)),
+    readSession: async () => decodeSession(await storage.getItem(SESSION_KEY)),
     writeSession: (session) => storage.setItem(SESSION_KEY, JSON.stringify(session)),
     clearSession: () => storage.removeItem(SESSION_KEY),
     copyOf: (uid) => createDeviceCopy(storage, uid),
@@ -103,12 +60,6 @@ function createDeviceCopy(storage, uid) {
   const prefix = `${KEY_PREFIX}${uid}/`;
   const ownKeys = async () => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
-  async function getAll(keys) {
-    const pairs = [];
-    for (const some of chunk(keys, KEYS_PER_READ)) pairs.push(...(await storage.multiGet(some)));
-    return pairs;
-  }
-
   // AsyncStorage refuses an empty list.
   const setAll = async (pairs) => pairs.length && storage.multiSet(pairs);
   const removeAll = async (keys) => keys.length && storage.multiRemove(keys);
@@ -117,43 +68,72 @@ function createDeviceCopy(storage, uid) {
    * `damaged` and `newer` are this device's own keys. `unread` has the outcome for each of the
    * server's documents that could not be read.
    */
-  async function read() {
-    const copy = {
+  async function read(names, profile) {
+    const found = {
       entries: [],
       drafts: new Map(),
       progress: NEVER_PULLED,
       damaged: [],
-      newer: new Set(),
+      newer: [],
       unread: new Map(),
     };
-    const pairs = await getAll(await ownKeys());
-    const profileKey = `${prefix}profile/${PROFILE_ID}`;
-    const profile = decode('profile', pairs.find(([key]) => key === profileKey)?.[1]).record;
-    for (const [key, text] of pairs) {
-      const name = key.slice(prefix.length);
-      const kind = name.slice(0, name.indexOf('/'));
-      if (SYNCED_KINDS.includes(kind)) {
-        const entry = decode(kind, text, profile);
-        if (entry.record) copy.entries.push(entry);
-        else if (entry.outcome === 'newer') copy.newer.add(name);
-        else copy.damaged.push([name, text]);
-      } else if (name.startsWith(DRAFTS)) {
-        copy.drafts.set(name.slice(DRAFTS.length), v.parse(Draft, text));
-      } else if (name.startsWith(UNREAD)) {
-        copy.unread.set(name.slice(UNREAD.length), text);
-      } else if (name === PROGRESS) {
-        copy.progress = decodeProgress(text);
+    for (const some of chunk(names, KEYS_PER_READ)) {
+      for (const [key, text] of await storage.multiGet(some.map((name) => prefix + name))) {
+        const name = key.slice(prefix.length);
+        const kind = kindIn(name);
+        if (SYNCED_KINDS.includes(kind)) {
+          const entry = decodeEntry(kind, text, profile);
+          if (entry.record) found.entries.push(entry);
+          else if (entry.outcome === 'newer') found.newer.push(name);
+          else found.damaged.push([name, text]);
+        } else if (name.startsWith(DRAFTS)) {
+          found.drafts.set(name.slice(DRAFTS.length), decodeDraft(text));
+        } else if (name.startsWith(UNREAD)) {
+          found.unread.set(name.slice(UNREAD.length), text);
+        } else if (name === PROGRESS) {
+          found.progress = decodeProgress(text);
+        }
       }
     }
-    return copy;
+    return found;
+  }
+
+  const ownNames = async () => (await ownKeys()).map((key) => key.slice(prefix.length));
+  const readProfile = async () =>
+    decodeEntry('profile', await storage.getItem(prefix + PROFILE)).record;
+
+  /** Reads what Today needs. Gives that, the list of what is `past`, and `readHistory` for the rest. */
+  async function open(today) {
+    const [names, profile, past] = await Promise.all([
+      ownNames(),
+      readProfile(),
+      storage
+        .getItem(prefix + PAST)
+        .catch(noop)
+        .then(decodePast),
+    ]);
+    // The clock may have been put back since the list was made.
+    const skipped = past?.before <= firstRecentDay(today) ? past.keys : new Set();
+    // Without its log, the draft of an edit would look like a log that was never saved.
+    const edited = new Set(
+      names
+        .filter((name) => name.startsWith(DRAFTS))
+        .map((name) => `loggedSessions/${name.split('/').at(-1)}`),
+    );
+    const [later, first] = partition(names, (name) =>
+      skipped.has(name) ? !edited.has(name) : LATER_KINDS.includes(kindIn(name)),
+    );
+    const recent = await read(without(first, PAST), profile);
+    return { ...recent, past, readHistory: () => read(later, profile) };
   }
 
   return {
-    read,
-    write: (entries) => setAll(entries.map((entry) => [prefix + keyOf(entry), encode(entry)])),
+    open,
+    write: (entries) => setAll(entries.map((entry) => [prefix + keyOf(entry), encodeEntry(entry)])),
     remove: (entries) => removeAll(entries.map((entry) => prefix + keyOf(entry))),
-    writeProgress: (progress) =>
-      storage.setItem(prefix + PROGRESS, JSON.stringify({ ...progress, format: FORMAT })),
+    writeProgress: (progress) => storage.setItem(prefix + PROGRESS, encodeProgress(progress)),
+    writePast: (past) => storage.setItem(prefix + PAST, encodePast(past)),
+    removePast: () => storage.removeItem(prefix + PAST),
     writeDraft: (key, value) => storage.setItem(prefix + DRAFTS + key, JSON.stringify(value)),
     removeDraft: (key) => storage.removeItem(prefix + DRAFTS + key),
     markUnread: (pairs) => setAll(pairs.map(([key, outcome]) => [prefix + UNREAD + key, outcome])),
@@ -168,7 +148,7 @@ function createDeviceCopy(storage, uid) {
     /** Leaves only what the server does not have: pending records and drafts. */
     async removeSynced() {
       await removeAll((await ownKeys()).filter((key) => key.startsWith(`${prefix}meta/`)));
-      const { entries, unread } = await read();
+      const { entries, unread } = await read(await ownNames(), await readProfile());
       const names = [
         ...entries.filter((entry) => !entry.pending).map(keyOf),
         ...[...unread.keys()].map((key) => UNREAD + key),

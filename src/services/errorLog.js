@@ -4,7 +4,8 @@ import noop from 'lodash/noop.js';
 import * as v from 'valibot';
 import { describeFailure } from '../domain/sync/failures.js';
 import { createSerialQueue } from '../utils/tasks.js';
-import { KEY_PREFIX, storedJson } from './deviceCopy.js';
+import { KEY_PREFIX } from './deviceCopy.js';
+import { storedJson } from './deviceValues.js';
 
 const KEY = `${KEY_PREFIX}errors`;
 const MOST_KEPT = 30;

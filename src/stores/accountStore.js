@@ -21,6 +21,7 @@ export function createAccountStore({ services, parts, records, sync }) {
   let deletionToken = null;
 
   const store = createStore(() => ({
+    /** While 'reading', the records are only those that Today needs. Once 'ready', they are whole. */
     status: 'starting',
     user: null,
     signingIn: false,
@@ -46,10 +47,13 @@ export function createAccountStore({ services, parts, records, sync }) {
     set({ user, error: null, parting: null, intact: false });
     try {
       session = await openSession(user.uid, { services, parts, onOutcome });
+      if (session.isUsable()) set({ status: 'reading' });
+      await session.whole;
       set({ status: session.isUsable() ? 'ready' : 'opening' });
     } catch (error) {
       errors.report('open', error);
       set({ status: 'unreachable', error: NOT_OPENED.storage });
+      await closeSession();
     }
   }
 

@@ -1,5 +1,6 @@
 // When sync runs, and what the athlete is told about it.
 import isEqual from 'lodash/isEqual.js';
+import noop from 'lodash/noop.js';
 import { createStore } from 'zustand/vanilla';
 import { createSyncLoop } from './sync/loop.js';
 
@@ -78,7 +79,7 @@ export function createSyncStore(services) {
   });
   connection.onForeground((inFront) => inFront && syncNow());
 
-  function attach({ replica, cloud, onOutcome }) {
+  function start({ replica, cloud, onOutcome }) {
     const loop = createSyncLoop({
       services,
       replica,
@@ -104,14 +105,16 @@ export function createSyncStore(services) {
     showUnread(replica);
     store.setState({
       lastSyncedAt: pulledAt ? pulledAt - offsetMs : null,
-      damagedCount: replica.damagedCount,
+      damagedCount: replica.damagedCount(),
     });
     syncNow();
   }
 
+  const attach = (session) => session.replica.whole.then(() => start(session), noop);
+
   function detach() {
-    active.loop.stop();
-    active.endRest?.();
+    active?.loop.stop();
+    active?.endRest?.();
     active = null;
     store.setState(AT_REST);
   }

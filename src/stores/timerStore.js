@@ -26,7 +26,9 @@ export function createTimerStore({ services, account, records, drafts }) {
     units: profile(),
   }));
   const kept = (name) =>
-    account.getState().status === 'ready' ? drafts.getState().read(KEYS[name]) : null;
+    ['reading', 'ready'].includes(account.getState().status)
+      ? drafts.getState().read(KEYS[name])
+      : null;
   let inFront = true;
   let cancelTick = null;
 

@@ -12,7 +12,7 @@ const idsOn = (device) => [...device.state('records')[LOGS].keys()].sort();
 
 test('fault 19: a full device says so, and keeps no part of the save', async (t) => {
   const { uid, phone } = await athleteFor(t, { changes: [aLog('old')] });
-  phone.disk.capacity = phone.disk.bytesUsed + 800;
+  phone.disk.capacity = phone.disk.bytesUsed + 500;
   const changes = [aLog('old', { title: 'Edited' }), aLog('fits'), aLog('spills')];
   await expect(phone.commit(changes)).rejects.toThrow('storage is full');
 
@@ -28,7 +28,7 @@ test('fault 19: a full device says so, and keeps no part of the save', async (t)
 
 test('fault 19: a history that overflows the device all shows, and is stored once there is room', async (t) => {
   const { login, phone } = await athleteFor(t);
-  phone.disk.capacity = 140_000;
+  phone.disk.capacity = 60_000;
   await seedAthlete({ login, changes: times(300, (n) => aLog(`log${n}`)) });
   await phone.syncNow();
   expect(idsOn(phone)).toHaveLength(300);

@@ -120,9 +120,13 @@ describe('the focused field is scrolled clear of the keyboard', () => {
 test('a large account is read from storage a few hundred keys at a time', async () => {
   const keys = Array.from({ length: 2001 }, (_, index) => `v1/sam/drafts/${index}`);
   const multiGet = jest.fn(async (asked) => asked.map((key) => [key, '{}']));
-  const { drafts } = await createDevice({ getAllKeys: async () => keys, multiGet })
+  const { drafts } = await createDevice({
+    getAllKeys: async () => keys,
+    getItem: async () => null,
+    multiGet,
+  })
     .copyOf('sam')
-    .read();
+    .open('2027-01-08');
 
   expect(drafts.size).toBe(keys.length);
   expect(multiGet.mock.calls.filter(([asked]) => asked.length > 500)).toEqual([]);

@@ -2,13 +2,14 @@
 import { addDays } from '../../utils/days.js';
 import { inDateOrder } from '../blocks/schedule.js';
 import { coversDay, weekCountOf, weekNumberOf } from '../calendar/weeks.js';
+import { firstRecentDay } from './recent.js';
 
 const MISSED_DAYS = 3;
 
 /** Where a day falls in the block that is being followed: { week, weeks, phase }, or null. */
 export function placeInBlock(day, { blocks, sessions: all }) {
   const active = blocks.filter((block) => coversDay(block, day));
-  const [from, to] = [addDays(day, -7), addDays(day, 7)];
+  const [from, to] = [firstRecentDay(day), addDays(day, 7)];
   const sessions = inDateOrder(all.filter(({ date }) => date >= from && date <= to));
   const soonest = sessions.find(({ date }) => date >= day);
   const block = active.find(({ id }) => id === soonest?.blockId) ?? active[0];

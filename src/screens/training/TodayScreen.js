@@ -15,6 +15,7 @@ import SuggestionBanner from '../../components/suggestions/SuggestionBanner.js';
 import Greeting from '../../components/today/Greeting.js';
 import NothingPlanned from '../../components/today/NothingPlanned.js';
 import TodaySessions from '../../components/today/TodaySessions.js';
+import WaitingCard from '../../components/today/WaitingCard.js';
 import WeekStrip from '../../components/today/WeekStrip.js';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
@@ -25,6 +26,7 @@ import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useRaceStage } from '../../hooks/useRaceDay.js';
 import { useRecordList } from '../../hooks/useRecords.js';
+import { useHasHistory } from '../../hooks/useStores.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { useTraining } from '../../hooks/useTraining.js';
 import { formatDay } from '../../utils/days.js';
@@ -38,6 +40,7 @@ function SyncLine({ onPress }) {
 export default function TodayScreen({ navigation }) {
   const { today, sessions, logs } = useTraining();
   const blocks = useRecordList('blocks');
+  const hasHistory = useHasHistory();
   const { openLog } = useOpenLog();
   const [chosen, setChosen] = useState({});
   // A day chosen yesterday is no longer wanted.
@@ -80,7 +83,7 @@ export default function TodayScreen({ navigation }) {
         </SectionTitle>
       )}
       <TodaySessions {...agenda} isToday={isToday} />
-      {isToday && race.stage && <RaceToday {...race} />}
+      {isToday && race.stage && hasHistory && <RaceToday {...race} />}
       {agenda.logs.length > 0 && <SectionTitle small title={isToday ? 'Logged today' : 'Logged'} />}
       {agenda.logs.map((log) => (
         <LogCard key={log.id} ticked log={log} onPress={openLog} />
@@ -91,8 +94,11 @@ export default function TodayScreen({ navigation }) {
           {logUnplanned}
         </NothingPlanned>
       )}
-      {isToday && <SuggestionBanner />}
-      {isToday && !isRaceDay && <ScoreboardCard items={items} onPress={open(Routes.Progress)} />}
+      {isToday && !hasHistory && <WaitingCard />}
+      {isToday && hasHistory && <SuggestionBanner />}
+      {isToday && hasHistory && !isRaceDay && (
+        <ScoreboardCard items={items} onPress={open(Routes.Progress)} />
+      )}
       {!agenda.nothingPlanned && logUnplanned}
       <HurtOrIllButton />
       <Row spread wrap>
@@ -102,7 +108,7 @@ export default function TodayScreen({ navigation }) {
           label={`${countOf(sessionsDoneInWeek(logs, today), 'session')} this week`}
           onPress={open(Routes.History)}
         />
-        <SyncLine onPress={open(Routes.Sync)} />
+        {hasHistory && <SyncLine onPress={open(Routes.Sync)} />}
       </Row>
     </Screen>
   );

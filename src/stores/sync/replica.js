@@ -7,6 +7,7 @@ import { rewound } from '../../domain/sync/progress.js';
 import { planSave } from '../../domain/sync/saving.js';
 import { COPY_KINDS, SYNCED_KINDS, keyOf, mapPerKind } from '../../domain/sync/versions.js';
 import { createSerialQueue } from '../../utils/tasks.js';
+import { createPastList } from './pastList.js';
 
 export const SIGNED_OUT = 'You are signed out, so this was not saved.';
 const STORAGE_FULL = 'Not saved: this device’s storage is full. Free some space and try again.';
@@ -17,13 +18,16 @@ const NEWER_HERE =
 // A browser's quota, Android's SQLite and iOS's file system each have their own words for it.
 const isFull = (error) => /quota|full|space/i.test(`${error.name} ${error.message}`);
 
-/** `stored` is what `copy.read()` gave. */
-export function createReplica({ uid, copy, stored, errors, now, newId }) {
+/** `stored` is what `copy.open()` gave. `readHistory` takes the first turn, so every step sees it all. */
+export function createReplica({ uid, copy, stored, readHistory, errors, now, newId }) {
   const inTurn = createSerialQueue();
   const held = mapPerKind();
   const pending = new Map();
   const listeners = { publish: noop, save: noop };
   let changed = new Set([...SYNCED_KINDS, 'pending']);
+  const pastList = createPastList({ copy, held, listed: stored.past, now });
+  const newer = new Set();
+  const damaged = [];
   const { unread } = stored;
   let { progress } = stored;
   let closed = false;
@@ -55,14 +59,16 @@ export function createReplica({ uid, copy, stored, errors, now, newId }) {
       behindMemory = true;
     });
 
+  const write = (entries) => pastList.allowFor(entries).then(() => copy.write(entries));
+
   async function keep(entries) {
-    await orCarryOn(copy.write(entries));
+    await orCarryOn(write(entries));
     entries.forEach(hold);
   }
 
   async function writeWholly(entries) {
     try {
-      await copy.write(entries);
+      await write(entries);
     } catch (cause) {
       errors.report('save', cause);
       // Only Android writes several keys atomically.
@@ -78,7 +84,7 @@ export function createReplica({ uid, copy, stored, errors, now, newId }) {
   /** An earlier release stored only what it knew of a version, so the server's copy is the better. */
   function isNews(entry) {
     const mine = current(entry);
-    if (!mine) return !stored.newer.has(keyOf(entry));
+    if (!mine) return !newer.has(keyOf(entry));
     return !mine.pending && (mine.migrated || !isCurrent(entry));
   }
 
@@ -97,18 +103,44 @@ export function createReplica({ uid, copy, stored, errors, now, newId }) {
     await orCarryOn(copy.markUnread(marks).then(() => copy.unmarkUnread(mended)));
   }
 
-  const allUnread = () => new Map([...unread, ...[...stored.newer].map((key) => [key, 'newer'])]);
+  const allUnread = () => new Map([...unread, ...[...newer].map((key) => [key, 'newer'])]);
 
-  stored.entries.forEach(hold);
-  if (stored.damaged.length > 0) {
-    progress = rewound(progress);
-    inTurn(() => orCarryOn(copy.writeProgress(progress).then(() => copy.setAside(stored.damaged))));
+  function takeIn(found) {
+    found.entries.forEach(hold);
+    for (const key of found.newer) newer.add(key);
+    for (const pair of found.damaged) damaged.push(pair);
   }
+
+  async function takeInHistory() {
+    try {
+      takeIn(await readHistory());
+    } catch (error) {
+      closed = true;
+      throw error;
+    }
+    if (damaged.length > 0) progress = rewound(progress);
+    publish();
+  }
+
+  async function tidy() {
+    if (closed) return;
+    if (damaged.length > 0) {
+      await orCarryOn(copy.writeProgress(progress).then(() => copy.setAside(damaged)));
+    }
+    await pastList.update();
+  }
+
+  takeIn(stored);
+  const whole = inTurn(takeInHistory);
+  inTurn(tidy);
 
   return {
     held,
     pending,
-    damagedCount: stored.damaged.length,
+
+    /** Resolves once the history has been read too. */
+    whole,
+    damagedCount: () => damaged.length,
     progress: () => progress,
     profile: () => held.profile.get(PROFILE_ID)?.record,
 
@@ -129,7 +161,7 @@ export function createReplica({ uid, copy, stored, errors, now, newId }) {
         const at = Math.round(now() + progress.offsetMs);
         const { entries, undo } = planSave(changesOf(held, at), { held, userId: uid, at, newId });
         if (entries.length === 0) return undo;
-        if (entries.some((entry) => stored.newer.has(keyOf(entry)))) throw new Error(NEWER_HERE);
+        if (entries.some((entry) => newer.has(keyOf(entry)))) throw new Error(NEWER_HERE);
         await writeWholly(entries);
         entries.forEach(hold);
         publish();
@@ -193,6 +225,9 @@ export function createReplica({ uid, copy, stored, errors, now, newId }) {
         progress = { ...progress, ...step };
         await orCarryOn(copy.writeProgress(behindMemory ? rewound(progress) : progress));
       }),
+
+    /** Spares the next start from reading what a pull has brought, or time has left behind. */
+    listPast: () => whileOpen(pastList.update),
 
     /** Resolves once nothing more will be written. Saves that were already asked for go first. */
     close: () =>
