@@ -1,6 +1,6 @@
 // What each item card of a log says beside and beneath its figures.
-import { itemRemarks } from '../domain/logs/bests.js';
 import { logsBefore } from '../domain/logs/lastTime.js';
+import { itemRemarks } from '../domain/logs/remarks.js';
 import { buildRows } from '../domain/scoreboard/scoreboard.js';
 import { workSoFar } from '../domain/workForm/workForm.js';
 import { useItemFormat, useLogsOnOpening, useProfile, useRecords } from './useRecords.js';

@@ -2,9 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick.js';
 import { useRef, useState } from 'react';
-import { newsOf } from '../domain/logs/bests.js';
 import { logDraftKey } from '../domain/drafts/logDrafts.js';
 import { newLog } from '../domain/logs/logForm.js';
+import { newsOf } from '../domain/logs/remarks.js';
 import { put, remove } from '../domain/records/changes.js';
 import { timedLog } from '../domain/timer/timedLog.js';
 import { useDraft } from './useDraft.js';

@@ -4,7 +4,7 @@ import {
   BLANK_SESSION,
   dateInForm,
   readSessionForm,
-  sessionChanges,
+  handEditChanges,
   sessionDraftKey,
   sessionToForm,
 } from '../domain/blocks/sessionForm.js';
@@ -58,7 +58,7 @@ export function useSessionDraft({ block, stored, params }) {
     if (!value || !items) return false;
     // Looking at a session and pressing Save does not make it one that was edited by hand.
     if (stored && !deleted && !draft.isUnsaved()) return true;
-    const changes = sessionChanges({ ...value, items, groups }, { stored, block, sessions });
+    const changes = handEditChanges({ ...value, items, groups }, { stored, block, sessions });
     const saved = await save(changes, { message: 'Session saved' });
     if (saved) draft.finish();
     return saved;

@@ -32,11 +32,15 @@ export const daysBetween = (from, to) => differenceInCalendarDays(toDate(to), to
 export const listDays = (first, count) =>
   Array.from({ length: count }, (_, index) => addDays(first, index));
 
+export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
+
 /** 1 for Monday to 7 for Sunday. */
 export const weekdayOf = (day) => toDate(day).getDay() || 7;
 
 /** The Monday of a day's calendar week, remembered because whole histories are grouped by it. */
 export const mondayOf = memoize((day) => toDay(startOfISOWeek(toDate(day))));
+
+export const sundayOf = (day) => addDays(mondayOf(day), 6);
 
 /** "Sat 13 Feb", or any date-fns pattern. */
 export const formatDay = (day, pattern = 'EEE d MMM') => format(toDate(day), pattern);

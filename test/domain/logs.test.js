@@ -5,12 +5,12 @@ import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { STATION_CODES } from '../../src/data/race.js';
 import { newItem } from '../../src/domain/items/items.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
-import { celebration, itemRemarks } from '../../src/domain/logs/bests.js';
 import { debriefFormFrom, readDebriefForm } from '../../src/domain/logs/debriefForm.js';
 import { logsBefore } from '../../src/domain/logs/lastTime.js';
 import { logFormFrom, newLog, readLogForm } from '../../src/domain/logs/logForm.js';
 import { logTitle } from '../../src/domain/logs/logs.js';
 import * as race from '../../src/domain/logs/raceForm.js';
+import { celebration, itemRemarks } from '../../src/domain/logs/remarks.js';
 import { buildRows } from '../../src/domain/scoreboard/scoreboard.js';
 
 const today = '2027-02-13';

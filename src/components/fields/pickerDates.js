@@ -1,10 +1,9 @@
 // The Date props that both native pickers take.
+import { nearestDayIn } from '../../domain/calendar/weeks.js';
 import { toDate } from '../../utils/days.js';
 
 export function pickerDates({ value, today, min, max }) {
-  let opening = value ?? today;
-  if (min && opening < min) opening = min;
-  if (max && opening > max) opening = max;
+  const opening = nearestDayIn({ startDate: min, endDate: max }, value ?? today);
   return {
     value: toDate(opening),
     minimumDate: min ? toDate(min) : undefined,

@@ -6,14 +6,14 @@ import {
   describeDays,
   describeEmphasis,
   describeLife,
-  describeStart,
+  describeStartingPoint,
   FOLDS,
   hasErrorIn,
 } from '../../domain/generation/askWording.js';
 import { PREF_LIMITS } from '../../domain/records/planPrefs.js';
 import { useItemFormat } from '../../hooks/useRecords.js';
+import ChipsField from '../fields/ChipsField.js';
 import Column from '../kit/Column.js';
-import ChipsField from './ChipsField.js';
 import DaysFields from './DaysFields.js';
 import Fold from './Fold.js';
 import LifeFields from './LifeFields.js';
@@ -44,7 +44,7 @@ export default function AskFolds({ prefs, facts, noteNamesDays, ...fields }) {
       <Fold
         icon="barbell"
         title={FOLDS.start.title}
-        summary={describeStart(prefs, itemFormat)}
+        summary={describeStartingPoint(prefs, itemFormat)}
         needsAttention={hasErrorIn(FOLDS.start, errors)}
       >
         <StartFields {...fields} runningIsFromLogs={logged !== null && isMatch(form, logged)} />

@@ -1,10 +1,10 @@
 // When the athlete can train, for how long, and with what.
 import { WEEKDAYS } from '../../domain/generation/askForm.js';
 import { DAY_NAMES } from '../../domain/generation/askWording.js';
+import ChipsField from '../fields/ChipsField.js';
 import Segments from '../fields/Segments.js';
 import SelectField from '../fields/SelectField.js';
 import Banner from '../kit/Banner.js';
-import ChipsField from './ChipsField.js';
 import LimitsFields from './LimitsFields.js';
 
 const SESSION_MINUTES = { 0: 'Auto', 30: '30', 45: '45', 60: '60', 75: '75', 90: '90' };

@@ -4,13 +4,13 @@ import { EQUIPMENT, INTENSITIES, SESSION_TYPES } from '../../data/vocabulary.js'
 import { DAY_NAMES } from '../../domain/generation/askWording.js';
 import { TRAINING_AWAY, usualTitleOf, withFirstDay } from '../../domain/generation/lifeForm.js';
 import { useToday } from '../../hooks/useToday.js';
+import ChipsField from '../fields/ChipsField.js';
 import DateField from '../fields/DateField.js';
 import Segments from '../fields/Segments.js';
 import SelectField from '../fields/SelectField.js';
 import TextField from '../fields/TextField.js';
 import { bindFields } from '../fields/bindFields.js';
 import Row from '../kit/Row.js';
-import ChipsField from './ChipsField.js';
 
 export default function LifeEntryFields({ list, entry, errors, onChange }) {
   const today = useToday();

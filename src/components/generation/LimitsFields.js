@@ -1,8 +1,8 @@
 // What the athlete has to train with, and what they must stay off.
 import { useState } from 'react';
 import { EQUIPMENT, MOVEMENTS } from '../../data/vocabulary.js';
+import ChipsField from '../fields/ChipsField.js';
 import Segments from '../fields/Segments.js';
-import ChipsField from './ChipsField.js';
 
 const ALL_KIT = Object.keys(EQUIPMENT);
 const AMOUNTS = { all: 'Full gym', some: 'Some kit', none: 'No kit' };

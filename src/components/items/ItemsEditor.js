@@ -6,17 +6,12 @@ import { StyleSheet } from 'react-native';
 import { Colors, Spacing } from '../../constants/theme.js';
 import { itemName } from '../../domain/items/describe.js';
 import { newItem } from '../../domain/items/items.js';
-import { groupItems, placeOfRemoved, restoreEntry } from '../../domain/workForm/arrange.js';
+import { TOO_MANY_ITEMS } from '../../domain/records/limits.js';
+import { groupEntries, placeOfRemoved, restoreEntry } from '../../domain/workForm/arrange.js';
 import { openKeys } from '../../domain/workForm/layout.js';
 import { tickSet } from '../../domain/workForm/setEdits.js';
 import { isFinished } from '../../domain/workForm/ticks.js';
-import {
-  addItems,
-  addReading,
-  roomIn,
-  TOO_MANY_ITEMS,
-  typeLine,
-} from '../../domain/workForm/workForm.js';
+import { addItems, addReading, roomIn, typeLine } from '../../domain/workForm/workForm.js';
 import { useItemFormat, useProfile } from '../../hooks/useRecords.js';
 import { useRaiseTapShield } from '../../hooks/useTapShield.js';
 import FieldError from '../fields/FieldError.js';
@@ -126,7 +121,7 @@ export default function ItemsEditor({
   }
 
   const current = ticking && entries.find((entry) => open.has(entry.key) && !isFinished(entry));
-  const runs = groupItems(entries.slice(0, drawn));
+  const runs = groupEntries(entries.slice(0, drawn));
   const cards = runs.map(({ group, items }) => (
     <Card
       key={Math.min(...items.map(({ key }) => key))}

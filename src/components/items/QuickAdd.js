@@ -6,7 +6,7 @@ import { Size } from '../../constants/theme.js';
 import { replaceLine } from '../../domain/parsing/lines.js';
 import { readQuickAdd } from '../../domain/parsing/quickAdd.js';
 import { put } from '../../domain/records/changes.js';
-import { TOO_MANY_ITEMS } from '../../domain/workForm/workForm.js';
+import { TOO_MANY_ITEMS } from '../../domain/records/limits.js';
 import { useAthleteFacts } from '../../hooks/useGeneration.js';
 import { usePause } from '../../hooks/usePause.js';
 import { useLibrary } from '../../hooks/useRecords.js';

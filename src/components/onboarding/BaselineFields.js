@@ -9,9 +9,9 @@ import ChoiceChips from '../fields/ChoiceChips.js';
 import Field from '../fields/Field.js';
 import Segments from '../fields/Segments.js';
 import AppText from '../kit/AppText.js';
+import FoldCard from '../kit/FoldCard.js';
 import PasteResultCard from '../scoreboard/PasteResultCard.js';
 import BaselineRow from './BaselineRow.js';
-import FoldCard from './FoldCard.js';
 import StartCard from './StartCard.js';
 
 const WHEN = 'Roughly when was that race?';

@@ -8,8 +8,8 @@ import { formatPace } from '../../utils/units.js';
 import FieldError from '../fields/FieldError.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
+import FoldCard from '../kit/FoldCard.js';
 import RaceStrip from '../scoreboard/RaceStrip.js';
-import FoldCard from './FoldCard.js';
 import SplitRow from './SplitRow.js';
 
 export default function GoalSplits({ form, choices, outlook, wanted, errors, change }) {

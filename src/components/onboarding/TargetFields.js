@@ -9,7 +9,7 @@ import { daysBetween } from '../../utils/days.js';
 import { readDuration } from '../../utils/durations.js';
 import { countOf } from '../../utils/words.js';
 import DateField from '../fields/DateField.js';
-import Sentence from '../scoreboard/Sentence.js';
+import Sentence from '../kit/Sentence.js';
 import GoalField from './GoalField.js';
 import GoalSplits from './GoalSplits.js';
 import SuggestedGoals from './SuggestedGoals.js';

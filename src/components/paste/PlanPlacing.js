@@ -5,9 +5,9 @@ import { describeShift } from '../../domain/blocks/shift.js';
 import { WEEKDAYS } from '../../domain/generation/askForm.js';
 import { mondayOf } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
+import ChipsField from '../fields/ChipsField.js';
 import DateField from '../fields/DateField.js';
 import Segments from '../fields/Segments.js';
-import ChipsField from '../generation/ChipsField.js';
 import Banner from '../kit/Banner.js';
 
 const FITS = { start: 'From a date', race: 'End on race day', dates: 'As dated' };

@@ -6,7 +6,7 @@ import { useProfile } from '../../hooks/useRecords.js';
 import { countOf } from '../../utils/words.js';
 import Segments from '../fields/Segments.js';
 import TextField from '../fields/TextField.js';
-import FoldCard from '../onboarding/FoldCard.js';
+import FoldCard from '../kit/FoldCard.js';
 import JudgedTimeField from './JudgedTimeField.js';
 
 const KINDS = { fresh: 'Fresh', raceDay: 'In a singles race' };

@@ -1,8 +1,8 @@
 // A race plan at a glance: its strip, and how to start.
 import meanBy from 'lodash/meanBy.js';
 import { describeStart } from '../../domain/raceDay/planWording.js';
+import Sentence from '../kit/Sentence.js';
 import RaceStrip from '../scoreboard/RaceStrip.js';
-import Sentence from '../scoreboard/Sentence.js';
 
 export default function PlanSummary({ plan }) {
   const stations = Object.fromEntries(plan.legs.map((leg) => [leg.station, leg.stationSec]));

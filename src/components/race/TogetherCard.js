@@ -2,6 +2,7 @@
 import { describeSharing } from '../../domain/raceDay/partnerForm.js';
 import { nameBasis } from '../../domain/scoreboard/wording.js';
 import { formatDuration } from '../../utils/durations.js';
+import { formatPace } from '../../utils/units.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
 import Card from '../kit/Card.js';
@@ -12,7 +13,7 @@ function describeFooting({ projection, pair: { name, run } }) {
   if (projection.anchor) {
     return `From ${nameBasis(projection)}, which takes over from the estimate. Shares still set your turns.`;
   }
-  const pace = `${formatDuration(run.sec)}/km`;
+  const pace = formatPace(run.sec, 'km');
   if (run.ownSec === run.partnerSec) return `You both run at about ${pace}.`;
   return `${run.ownSec > run.partnerSec ? 'You set' : `${name} sets`} the pace, at about ${pace}.`;
 }

@@ -9,9 +9,9 @@ import { useScoreboard } from '../../hooks/useScoreboard.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
+import Sentence from '../kit/Sentence.js';
 import Tap from '../kit/Tap.js';
 import RaceStrip from './RaceStrip.js';
-import Sentence from './Sentence.js';
 import Standing from './Standing.js';
 import { toneOfGap } from './toneOfGap.js';
 

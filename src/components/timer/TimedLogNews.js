@@ -1,6 +1,6 @@
 // What to know about a log that the timer wrote: a new best, and any time left blank.
 import { useState } from 'react';
-import { newsOf } from '../../domain/logs/bests.js';
+import { newsOf } from '../../domain/logs/remarks.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useStores } from '../../hooks/useStores.js';
 import { useToday } from '../../hooks/useToday.js';

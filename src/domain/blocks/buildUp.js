@@ -7,7 +7,7 @@ import sortedIndexBy from 'lodash/sortedIndexBy.js';
 import sumBy from 'lodash/sumBy.js';
 import without from 'lodash/without.js';
 import { within } from '../../utils/numbers.js';
-import { tooFar, tooLong } from '../plan/checks/trifles.js';
+import { tooFar, tooLong } from '../plan/checks/tolerances.js';
 import {
   DELOAD_SHARE,
   GROWTH_WEEKS,

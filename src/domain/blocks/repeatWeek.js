@@ -6,7 +6,7 @@ import { sessionMinutes } from '../plan/volume.js';
 import { put, remove } from '../records/changes.js';
 import { buildUp } from './buildUp.js';
 import { withRunIn } from './runIn.js';
-import { copySession, isFixed } from './schedule.js';
+import { copySession, keepsItsDay } from './schedule.js';
 
 /** The weeks that a repeat can still change. */
 export const openWeeks = (weeks, { source, today }) =>
@@ -41,7 +41,7 @@ function copiesOf({ source, targets, raceDate, itemFormat: { library } }) {
 
 /**
  * `source` and `targets` are weeks from `buildWeeks`, in order. Days already past, race day and
- * whatever `isFixed` are left alone. `replace` clears the rest first, but for those `edited` by
+ * whatever `keepsItsDay` are left alone. `replace` clears the rest first, but for those `edited` by
  * hand, which go only with `replaceEdited`. Gives the `changes`, and the sessions `added` and
  * `replaced`.
  */
@@ -50,7 +50,7 @@ export function repeatWeek(options) {
   const isOpen = (day) => day >= today && day !== raceDate;
   const present = targets.flatMap((week) => week.sessions);
   const open = present.filter(
-    (session) => replace && isOpen(session.date) && !isFixed(session, options),
+    (session) => replace && isOpen(session.date) && !keepsItsDay(session, options),
   );
   const replaced = open.filter((session) => replaceEdited || !session.edited);
   const kept = present.filter((session) => !replaced.includes(session));

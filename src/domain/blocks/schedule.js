@@ -34,7 +34,7 @@ export function phaseSpans(sessions) {
  * Bulk changes leave alone what is logged or begun, and a race or weekly class, whose date is not
  * ours to choose.
  */
-export const isFixed = ({ id, purpose, fixed }, { loggedIds, startedIds }) =>
+export const keepsItsDay = ({ id, purpose, fixed }, { loggedIds, startedIds }) =>
   Boolean(loggedIds.has(id) || startedIds?.has(id) || fixed || purpose === 'race');
 
 /** The session on `date`, after whichever of the `sessions` that day already holds. */

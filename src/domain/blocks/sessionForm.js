@@ -60,7 +60,7 @@ export function readSessionForm(form, { session, block, logged }) {
 }
 
 /** The changes that save a session edited by hand, over the `stored` one if there is one. */
-export function sessionChanges(session, { stored, block, sessions }) {
+export function handEditChanges(session, { stored, block, sessions }) {
   const edited = { ...session, edited: true };
   const { date } = edited;
   if (date === stored?.date) return [put('plannedSessions', edited)];

@@ -7,7 +7,7 @@ import { countOf } from '../../utils/words.js';
 import { shiftedOpenings, withOpenings } from '../generation/refit.js';
 import { put, remove } from '../records/changes.js';
 import { fitsOneBlock } from '../records/limits.js';
-import { isFixed } from './schedule.js';
+import { keepsItsDay } from './schedule.js';
 import { coversDay, nearestDayIn } from '../calendar/weeks.js';
 
 // After a longer gap, whole weeks keep each session on its weekday.
@@ -25,7 +25,7 @@ function stretchedOver(block, days) {
  */
 export function catchUpShift({ block, sessions, today, ...begun }) {
   const past = sessions.filter(({ date, fixed }) => date < today && !fixed);
-  const [missed] = takeRightWhile(past, (session) => !isFixed(session, begun));
+  const [missed] = takeRightWhile(past, (session) => !keepsItsDay(session, begun));
   if (!missed) return { fromDate: nearestDayIn(block, today), days: 1 };
   const gap = daysBetween(missed.date, today);
   return { fromDate: missed.date, days: gap > MOST_ODD_DAYS ? Math.ceil(gap / 7) * 7 : gap };
@@ -39,7 +39,7 @@ export function catchUpShift({ block, sessions, today, ...begun }) {
 export function shiftSessions(options) {
   const { block, sessions, fromDate, days, stretch, raceDate, today } = options;
   const moves = sessions
-    .filter((session) => session.date >= fromDate && !isFixed(session, options))
+    .filter((session) => session.date >= fromDate && !keepsItsDay(session, options))
     .map((session) => ({ session, date: addDays(session.date, days) }));
   const moved = moves.map(({ session }) => session);
   const openings = shiftedOpenings(block, { days, moved, fromDate });

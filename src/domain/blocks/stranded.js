@@ -3,7 +3,7 @@
 import clamp from 'lodash/clamp.js';
 import { addDays, daysBetween } from '../../utils/days.js';
 import { put, remove } from '../records/changes.js';
-import { isFixed } from './schedule.js';
+import { keepsItsDay } from './schedule.js';
 import { coversDay } from '../calendar/weeks.js';
 
 const shifted = (day, days) => (days ? addDays(day, days) : day);
@@ -14,7 +14,7 @@ const shifted = (day, days) => (days ? addDays(day, days) : day);
  * carry the decisions out.
  */
 export function refitSessions(sessions, { shiftDays, fixes, loggedIds, startedIds, ...dates }) {
-  const movable = sessions.filter((session) => !isFixed(session, { loggedIds, startedIds }));
+  const movable = sessions.filter((session) => !keepsItsDay(session, { loggedIds, startedIds }));
   const fixedDates = new Map(fixes.map(({ id, date }) => [id, date]));
   const outcomes = sessions.map((session) => {
     const date = movable.includes(session) ? shifted(session.date, shiftDays) : session.date;

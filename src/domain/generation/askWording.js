@@ -70,7 +70,7 @@ export const describeLife = ({ fixedSessions, away, otherRaces }) =>
     ...otherRaces.map(({ title, date }) => `${title || 'Race'} on ${formatDay(date, 'd MMM')}`),
   ]) || 'Nothing to plan around';
 
-export const describeStart = ({ weeklyRunM, lifts }, { library, units }) =>
+export const describeStartingPoint = ({ weeklyRunM, lifts }, { library, units }) =>
   inOneLine([
     weeklyRunM !== null && `${formatDistance(weeklyRunM, units.distanceUnit, 1)} a week`,
     ...lifts.map(

@@ -7,7 +7,7 @@ const STATED = ['date', 'title', 'type', 'minutes', 'intensity'];
 export const isCommitment = ({ fixed, purpose }) => Boolean(fixed) || purpose === 'race';
 
 /** An outline's commitments. Their ids are derived, so two devices add the same ones. */
-export const commitmentsOf = ({ commitments }, block) =>
+export const commitmentSessions = ({ commitments }, block) =>
   commitments.map((commitment) => {
     const order = commitments.filter(({ date }) => date === commitment.date).indexOf(commitment);
     const id = `${block.id}-${commitment.purpose}${order}-${commitment.date}`;

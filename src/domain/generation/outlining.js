@@ -9,15 +9,14 @@ import reject from 'lodash/reject.js';
 import sortBy from 'lodash/sortBy.js';
 import union from 'lodash/union.js';
 import * as v from 'valibot';
-import { addDays, weekdayOf } from '../../utils/days.js';
+import { EVERY_WEEKDAY, addDays, weekdayOf } from '../../utils/days.js';
 import { isSession } from '../items/items.js';
 import { outlineBlock } from '../plan/outline.js';
 import { OutlineOptions } from '../plan/outlineSchemas.js';
-import { commitmentsOf, isCalledOff, isCommitment, lackedBy } from './commitments.js';
+import { commitmentSessions, isCalledOff, isCommitment, lackedBy } from './commitments.js';
 import { emptyOpenings, nextRound, reasonToKeep, writtenSessions } from './openings.js';
 import { openingKey } from './sessions.js';
 
-const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 const NOTHING = { slots: [], commitments: [] };
 
 export function startingVolume({ facts, prefs }) {
@@ -65,7 +64,7 @@ export function outlinePlan(plan, { facts, prefs, focusNote = '', replan, replac
   const asked = { prefs, focusNote, fromDate, volume: startingVolume({ facts, prefs }) };
   const options = optionsOf(plan.block, { ...asked, facts });
   const outlined = fromDate > plan.block.endDate ? NOTHING : outlineBlock(options);
-  const wanted = commitmentsOf(outlined, plan.block);
+  const wanted = commitmentSessions(outlined, plan.block);
 
   const ahead = plan.sessions.filter(
     (session) => replan && session.date >= fromDate && !reasonToKeep(session, plan),
@@ -111,7 +110,7 @@ function onItsOwnDays(plan, open) {
   const trainingDays = union(
     needed,
     weekdaysOf(writtenSessions(plan)),
-    prefs.trainingDays ?? EVERY_DAY,
+    prefs.trainingDays ?? EVERY_WEEKDAY,
   )
     .slice(0, Math.max(prefs.sessionsPerWeek, needed.length))
     .sort();
@@ -147,7 +146,7 @@ export function outlineRemaining(plan, { facts }) {
     ...fresh,
   }));
   // Commitments are saved with a round's first session, so any missing after that were deleted.
-  const wanted = writtenSessions(plan).length > 0 ? [] : commitmentsOf(outlined, plan.block);
+  const wanted = writtenSessions(plan).length > 0 ? [] : commitmentSessions(outlined, plan.block);
   return {
     generation: { ...generation, openings },
     options: outlined.options,

@@ -3,7 +3,7 @@ import { countOf } from '../../utils/words.js';
 import { put } from '../records/changes.js';
 import { FORMAT } from '../records/format.js';
 import { COPY_KINDS, contentOf, readVersion } from '../sync/versions.js';
-import { Unreadable } from './limits.js';
+import { UnreadableFile } from './limits.js';
 
 // In the order that they are restored, so that nothing is saved before what it points at.
 export const BACKUP_KINDS = {
@@ -20,7 +20,7 @@ const STAMP = { userId: '', updatedAt: 0, writeId: 'backup', deleted: false };
 /** Gives { backup, remarks }. A backup has a list of records for each kind. */
 export function readBackup(data) {
   if (data.version > FORMAT)
-    throw new Unreadable('a later version of Sledline wrote it. Update the app');
+    throw new UnreadableFile('a later version of Sledline wrote it. Update the app');
   const listOf = (kind) => data[kind] ?? [];
   const [profile] = listOf('profile');
   const backup = {};

@@ -5,7 +5,7 @@ import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import { countOf } from '../../utils/words.js';
 import { fitExerciseName } from './fitExercises.js';
-import { Unreadable } from './limits.js';
+import { UnreadableFile } from './limits.js';
 import { sportOf } from './sports.js';
 
 // Below this, FIT counts seconds since the device was switched on.
@@ -71,7 +71,7 @@ export async function readFit(bytes) {
   const fit = await new FitParser({ force: false }).parseAsync(bytes);
   const kind = fit.file_ids[0]?.type ?? 'activity';
   if (kind !== 'activity' && fit.sessions.length === 0) {
-    throw new Unreadable(
+    throw new UnreadableFile(
       `it is a watch’s ${String(kind).split('_')[0]} file, not a recorded activity`,
     );
   }

@@ -1,7 +1,7 @@
 // Measures the tracks of a GPX file. No position outlives this reading.
 import mean from 'lodash/mean.js';
 import { within } from '../../utils/numbers.js';
-import { Unreadable } from './limits.js';
+import { UnreadableFile } from './limits.js';
 import { knownSport, sportOf } from './sports.js';
 import { all, momentOf, numberAt, rootOf, textAt } from './xml.js';
 
@@ -79,6 +79,6 @@ function readTrack(track) {
 export function readGpx(text) {
   const activities = all(rootOf(text, 'gpx'), 'trk').flatMap(readTrack);
   if (activities.length === 0)
-    throw new Unreadable('it is a route with no times, not a recorded activity');
+    throw new UnreadableFile('it is a route with no times, not a recorded activity');
   return activities;
 }

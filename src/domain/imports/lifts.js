@@ -3,7 +3,7 @@ import { readDuration } from '../../utils/durations.js';
 import { readTable } from '../../utils/tables.js';
 import { countOf } from '../../utils/words.js';
 import { columnsOf } from './liftColumns.js';
-import { Unreadable } from './limits.js';
+import { UnreadableFile } from './limits.js';
 import { dateReader } from './tableDates.js';
 
 const UNITS = [
@@ -106,6 +106,6 @@ export function readLifts(text) {
   const remarks = [...leftOut].map(
     ([why, count]) => `${countOf(count, 'row')} left out, with ${why}`,
   );
-  if (workouts.size === 0) throw new Unreadable(remarks[0] ?? 'it holds no workouts');
+  if (workouts.size === 0) throw new UnreadableFile(remarks[0] ?? 'it holds no workouts');
   return { activities: [...workouts.values()].flat(), remarks };
 }

@@ -17,4 +17,4 @@ export const tooLarge = (bytes) =>
   `it is larger than ${bytes < 1000 * MB ? `${bytes / MB} MB` : `${bytes / MB / 1000} GB`}`;
 
 /** Why a file cannot be imported, in words that follow its name. */
-export class Unreadable extends Error {}
+export class UnreadableFile extends Error {}

@@ -7,7 +7,7 @@ import { readBackup } from './backup.js';
 import { isFit, readFit } from './fit.js';
 import { readGpx } from './gpx.js';
 import { readLifts } from './lifts.js';
-import { IMPORT_LIMITS, TOO_MANY, tooLarge, Unreadable } from './limits.js';
+import { IMPORT_LIMITS, TOO_MANY, tooLarge, UnreadableFile } from './limits.js';
 import { readTcx } from './tcx.js';
 import { gunzip, isGzip, isZip, listZip } from './unpack.js';
 
@@ -19,26 +19,27 @@ const DEEPEST = 3;
 
 async function readContents(bytes, name) {
   if (bytes.length > IMPORT_LIMITS.fileBytes)
-    throw new Unreadable(tooLarge(IMPORT_LIMITS.fileBytes));
+    throw new UnreadableFile(tooLarge(IMPORT_LIMITS.fileBytes));
   if (isFit(bytes)) return readFit(bytes);
   const head = decodeText(bytes.subarray(0, HEAD_BYTES)).trim();
-  if (!head) throw new Unreadable('it is empty');
+  if (!head) throw new UnreadableFile('it is empty');
   const text = head.includes('\0') ? '' : decodeText(bytes);
   if (/<(\w+:)?TrainingCenterDatabase\b/.test(head)) return { activities: readTcx(text) };
   if (/<(\w+:)?gpx\b/.test(head)) return { activities: readGpx(text) };
   if (head.startsWith('{') && text.includes('"sledline-export"'))
     return readBackup(JSON.parse(text));
   const lifts = readLifts(text);
-  if (!lifts) throw new Unreadable(/\.(fit|tcx|gpx)(\.gz)?$/i.test(name) ? DAMAGED : OTHER_KIND);
+  if (!lifts)
+    throw new UnreadableFile(/\.(fit|tcx|gpx)(\.gz)?$/i.test(name) ? DAMAGED : OTHER_KIND);
   return lifts;
 }
 
 function openZip(bytes, depth) {
-  if (depth >= DEEPEST) throw new Unreadable('it is zipped too many times over');
+  if (depth >= DEEPEST) throw new UnreadableFile('it is zipped too many times over');
   const files = listZip(bytes);
-  if (files.length === 0) throw new Unreadable('it is empty');
+  if (files.length === 0) throw new UnreadableFile('it is empty');
   if (files.some(({ name }) => name === '[Content_Types].xml')) {
-    throw new Unreadable('it is an Excel or Word file. Save it as CSV');
+    throw new UnreadableFile('it is an Excel or Word file. Save it as CSV');
   }
   return files;
 }
@@ -47,11 +48,11 @@ async function readOne({ name, read }, depth) {
   try {
     const bytes = await read();
     if (!bytes || bytes.length > IMPORT_LIMITS.archiveBytes)
-      throw new Unreadable(tooLarge(IMPORT_LIMITS.archiveBytes));
+      throw new UnreadableFile(tooLarge(IMPORT_LIMITS.archiveBytes));
     if (isZip(bytes)) return { inside: openZip(bytes, depth) };
     return { name, ...(await readContents(isGzip(bytes) ? gunzip(bytes) : bytes, name)) };
   } catch (error) {
-    return { name, error: error instanceof Unreadable ? error.message : DAMAGED };
+    return { name, error: error instanceof UnreadableFile ? error.message : DAMAGED };
   }
 }
 

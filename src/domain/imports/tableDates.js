@@ -3,7 +3,7 @@ import deburr from 'lodash/deburr.js';
 import memoize from 'lodash/memoize.js';
 import { isDay, toDate } from '../../utils/days.js';
 import { padZeros } from '../../utils/numbers.js';
-import { Unreadable } from './limits.js';
+import { UnreadableFile } from './limits.js';
 
 // English, German, French, Spanish, Italian, Portuguese and Dutch.
 const MONTHS = [
@@ -53,7 +53,7 @@ function isDayFirst(texts) {
   if (open.some(({ numbers }) => numbers[1] > 12)) return false;
   const unclear = open.find(({ numbers }) => numbers[0] !== numbers[1]);
   if (!unclear || open.some(({ numbers }) => numbers[0] > 12)) return true;
-  throw new Unreadable(
+  throw new UnreadableFile(
     `its date “${unclear.text}” could have the day or the month first. Export it again, or save its dates as year-month-day`,
   );
 }

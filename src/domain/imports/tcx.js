@@ -1,7 +1,7 @@
 // Reads the activities of a TCX file from their laps.
 import mean from 'lodash/mean.js';
 import { addUp } from './laps.js';
-import { Unreadable } from './limits.js';
+import { UnreadableFile } from './limits.js';
 import { knownSport, sportOf } from './sports.js';
 import { all, momentOf, numberAt, rootOf, textAt } from './xml.js';
 
@@ -60,6 +60,6 @@ export function readTcx(text) {
     ...['FirstSport', 'NextSport'].flatMap(inSessions),
   ];
   if (nodes.length === 0)
-    throw new Unreadable('it is a course or a planned workout, not a recorded activity');
+    throw new UnreadableFile('it is a course or a planned workout, not a recorded activity');
   return nodes.map(readActivity);
 }

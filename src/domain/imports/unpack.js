@@ -1,7 +1,7 @@
 // Opens zips and gzips a little at a time, so that an archive is never in memory twice.
 import { Gunzip, unzipSync } from 'fflate';
 import sumBy from 'lodash/sumBy.js';
-import { IMPORT_LIMITS, TOO_MANY, tooLarge, Unreadable } from './limits.js';
+import { IMPORT_LIMITS, TOO_MANY, tooLarge, UnreadableFile } from './limits.js';
 
 const { fileBytes, unpackedBytes, files } = IMPORT_LIMITS;
 const STEP_BYTES = 16_384;
@@ -17,7 +17,7 @@ export function gunzip(bytes) {
   const stream = new Gunzip((chunk) => {
     chunks.push([chunk, length]);
     length += chunk.length;
-    if (length > fileBytes) throw new Unreadable(`unpacked, ${tooLarge(fileBytes)}`);
+    if (length > fileBytes) throw new UnreadableFile(`unpacked, ${tooLarge(fileBytes)}`);
   });
   for (let at = 0; at < bytes.length; at += STEP_BYTES) {
     stream.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= bytes.length);
@@ -32,19 +32,19 @@ export function listZip(bytes) {
   const entries = [];
   unzipSync(bytes, {
     filter(entry) {
-      if (entries.push(entry) > files) throw new Unreadable(TOO_MANY);
+      if (entries.push(entry) > files) throw new UnreadableFile(TOO_MANY);
       return false;
     },
   });
   if (sumBy(entries, 'originalSize') > unpackedBytes) {
-    throw new Unreadable(`unpacked, ${tooLarge(unpackedBytes)}`);
+    throw new UnreadableFile(`unpacked, ${tooLarge(unpackedBytes)}`);
   }
   const listed = entries.filter(({ name }) => !SYSTEM_FILE.test(name));
 
   let unpacked = {};
   function read(index) {
     const { name, originalSize } = listed[index];
-    if (originalSize > fileBytes) throw new Unreadable(tooLarge(fileBytes));
+    if (originalSize > fileBytes) throw new UnreadableFile(tooLarge(fileBytes));
     if (Object.hasOwn(unpacked, name)) return unpacked[name];
     const batch = new Set([name]);
     let size = originalSize;

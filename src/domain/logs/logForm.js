@@ -24,7 +24,7 @@ export const newLog = ({ id, now, today, planned }) => ({
   createdAt: now,
 });
 
-export const TARGETS = ['paceSecPerKm', 'restSec', 'rpe', 'heartRate', 'upTo'];
+export const TARGET_FIELDS = ['paceSecPerKm', 'restSec', 'rpe', 'heartRate', 'upTo'];
 
 /** A target never becomes a result by itself: a planned time is only offered, unless time is the work. */
 function plannedRow(row, { exerciseId }) {
@@ -32,7 +32,7 @@ function plannedRow(row, { exerciseId }) {
   const durationSec = timeIsTheWork ? null : Math.round(completeEffort(row.stored).durationSec);
   return {
     ...row,
-    stored: omit(row.stored, TARGETS, timeIsTheWork ? [] : 'durationSec'),
+    stored: omit(row.stored, TARGET_FIELDS, timeIsTheWork ? [] : 'durationSec'),
     target: { durationSec: durationSec || null, restSec: row.stored.restSec ?? null },
   };
 }

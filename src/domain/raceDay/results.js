@@ -7,7 +7,7 @@ import { METRIC_CODES, RUN_COUNT, RUN_DISTANCE_M } from '../../data/race.js';
 import { setsOf } from '../items/sets.js';
 import { SPLIT_METRICS, sumSplits } from '../race/curves.js';
 import { countingEfforts, isRaceLog } from '../scoreboard/efforts.js';
-import { baselineIn, baselinesHeld } from '../targets/baselines.js';
+import { baselineInUse } from '../targets/baselines.js';
 
 function withTransitions(splits, totalSec) {
   if (!SPLIT_METRICS.every((metric) => splits[metric])) return splits;
@@ -48,8 +48,7 @@ export function resultOf(log, ownDivision) {
 }
 
 function baselineResult({ division, targets }) {
-  const timeAt = (metric) =>
-    baselineIn(division, { metric, held: baselinesHeld(targets.get(metric), division) });
+  const timeAt = (metric) => baselineInUse(targets.get(metric), division);
   const race = timeAt('raceTotal');
   if (!race) return null;
   const { raceTotal: totalSec, ...splits } = Object.fromEntries(

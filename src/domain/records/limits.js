@@ -33,4 +33,6 @@ export const LIMITS = {
   swaps: 19,
 };
 
+export const TOO_MANY_ITEMS = `A session holds at most ${LIMITS.sessionItems} items`;
+
 export const fitsOneBlock = (first, last) => daysBetween(first, last) < LIMITS.blockDays;

@@ -13,7 +13,7 @@ import {
 import { upTo } from '../../utils/upTo.js';
 import { day, flag, id, moment, name, oneOf, orNull, seconds, text, whole } from './fields.js';
 import { Generation } from './generationSchemas.js';
-import { LIMITS, fitsOneBlock } from './limits.js';
+import { LIMITS, TOO_MANY_ITEMS, fitsOneBlock } from './limits.js';
 import { Report, actionOn } from './actionSchemas.js';
 import { Profile, Target } from './profileSchemas.js';
 import { Answers, MadeFor } from './suggestionSchemas.js';
@@ -70,10 +70,7 @@ const sessionFields = {
   purpose: v.optional(oneOf(PURPOSES), 'training'),
   minutes: orNull(whole(1, LIMITS.sessionMinutes)),
   intensity: orNull(oneOf(INTENSITIES)),
-  items: v.pipe(
-    v.array(Item),
-    v.maxLength(LIMITS.sessionItems, `A session holds at most ${LIMITS.sessionItems} items`),
-  ),
+  items: v.pipe(v.array(Item), v.maxLength(LIMITS.sessionItems, TOO_MANY_ITEMS)),
   groups: v.optional(upTo(LIMITS.sessionItems, Group), () => []),
 };
 

@@ -19,14 +19,16 @@ export const baselineIn = (division, { metric, held }) =>
   held.find((time) => time.division === division) ??
   held.find(({ kind, division: from }) => countsAcross({ metric, kind }, { from, to: division }));
 
+export const baselineInUse = (target, division) =>
+  baselineIn(division, { metric: target?.metric, held: baselinesHeld(target, division) });
+
 /** A target's baseline as an effort, { metric, sec, kind, raceDaySec, date }, or null. */
 export function baselineOf(target, division) {
   if (!target) return null;
   const { metric, otherBaseline } = target;
   const isOwnLength = otherBaseline && otherBaseline.distanceM === METRICS[metric].distanceM;
   const time =
-    baselineIn(division, { metric, held: baselinesHeld(target, division) }) ??
-    (isOwnLength && { ...otherBaseline, kind: 'fresh' });
+    baselineInUse(target, division) ?? (isOwnLength && { ...otherBaseline, kind: 'fresh' });
   if (!time) return null;
   const { sec, date } = time;
   const kind = time.kind === 'fresh' && isTeamStation(metric, division) ? 'solo' : time.kind;

@@ -12,7 +12,7 @@ import { fromMetres, toMetres } from '../../utils/units.js';
 import { estimateSec } from '../race/estimates.js';
 import { isPossibleTime } from '../race/plausibility.js';
 import { resultByMetric } from '../race/resultReview.js';
-import { baselineIn, baselinesHeld } from './baselines.js';
+import { baselineInUse } from './baselines.js';
 
 /** By metres. */
 export const RUN_DISTANCES = { 1000: '1 km', 5000: '5 km', 10000: '10 km' };
@@ -38,10 +38,9 @@ function runFields(distanceM, unit) {
 
 /** { baselines, recent } by metric. A fresh kilometre is a recent run like any other. */
 export function storedTimes(targets, division) {
-  const baselines = mapValues(METRICS, (_, metric) => {
-    const held = division ? baselinesHeld(targets.get(metric), division) : [];
-    return baselineIn(division, { metric, held });
-  });
+  const baselines = mapValues(METRICS, (_, metric) =>
+    division ? baselineInUse(targets.get(metric), division) : undefined,
+  );
   const recent = mapValues(
     pick(METRICS, RECENT_METRICS),
     (_, metric) => targets.get(metric)?.otherBaseline,

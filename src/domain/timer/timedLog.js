@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy.js';
 import zipObject from 'lodash/zipObject.js';
 import { assembleWork, newItem, partsOf } from '../items/items.js';
 import { foldSets, setsOf } from '../items/sets.js';
-import { newLog, TARGETS } from '../logs/logForm.js';
+import { newLog, TARGET_FIELDS } from '../logs/logForm.js';
 import { itemsFor, LEGS } from '../logs/raceForm.js';
 import { isPossibleTime } from '../race/plausibility.js';
 import { LIMITS } from '../records/limits.js';
@@ -21,7 +21,7 @@ function itemOf(sets, { rounds = 1, group }) {
   return newItem(
     { id: item.exerciseId, name: item.exerciseName },
     {
-      ...foldSets(sets.map((set) => (set.done ? set : omit(set, TARGETS)))),
+      ...foldSets(sets.map((set) => (set.done ? set : omit(set, TARGET_FIELDS)))),
       ...pick(item, 'easy', 'plannedItemId', 'raceRun'),
       sets: count > 1 ? count : null,
       note: item.loggedNote ?? '',

@@ -7,7 +7,7 @@ import { groupFormFrom, roundsBegun } from './groupForm.js';
 const DEFAULT_ROUNDS = 3;
 
 /** Splits entries into runs of { group, items }: one per group, one per lone entry. */
-export const groupItems = (entries) =>
+export const groupEntries = (entries) =>
   runsOf(entries, ({ group }, first) => group && group.id === first.group?.id).map((items) => ({
     group: items[0].group ?? null,
     items,
@@ -62,7 +62,7 @@ export function restoreEntry(work) {
 
 /** One step up (-1) or down (1). From the edge of a group, the whole group moves. */
 export function moveEntry(work, { key, step }) {
-  const runs = groupItems(work.entries).map(({ items }) => items);
+  const runs = groupEntries(work.entries).map(({ items }) => items);
   const at = runs.findIndex((run) => run.some((entry) => entry.key === key));
   const place = runs[at].findIndex((entry) => entry.key === key);
   if (runs[at][place + step]) {
@@ -125,7 +125,7 @@ function outOfGroup({ setsAlone, ...entry }) {
 
 /** Takes an entry out of its group and puts it just after, so the rest stay together. */
 export function leaveGroup(work, { key }) {
-  const entries = groupItems(work.entries).flatMap(({ items }) => [
+  const entries = groupEntries(work.entries).flatMap(({ items }) => [
     ...items.filter((entry) => entry.key !== key),
     ...items.filter((entry) => entry.key === key).map(outOfGroup),
   ]);

@@ -1,6 +1,6 @@
 // Which sets of a log have been ticked, and the log without the others.
 import sumBy from 'lodash/sumBy.js';
-import { groupItems } from './arrange.js';
+import { groupEntries } from './arrange.js';
 import { rowsOf, setCount, setsPerRound, withUnitsFixed } from './entries.js';
 import { readGroup } from './groupForm.js';
 
@@ -49,7 +49,7 @@ function tickedOfGroup(group, members) {
 
 export function onlyTicked(work) {
   const ticked = (entry) => rowsOf(entry).filter(({ done }) => done);
-  const entries = groupItems(work.entries).flatMap(({ group, items }) => {
+  const entries = groupEntries(work.entries).flatMap(({ group, items }) => {
     if (items.every((entry) => untickedIn(entry).length === 0)) return items;
     if (!group) return alone(items[0], ticked(items[0]));
     return tickedOfGroup(

@@ -12,7 +12,6 @@ import { groupFormFrom, readGroup } from './groupForm.js';
 // Past this many sets alike, a log starts with one row for them all.
 const MOST_ROWS = 12;
 
-export const TOO_MANY_ITEMS = `A session holds at most ${LIMITS.sessionItems} items`;
 export const roomIn = (work) => LIMITS.sessionItems - work.entries.length;
 
 /** Nobody stops the clock of an EMOM, an AMRAP or a group for time to tick off a set. */

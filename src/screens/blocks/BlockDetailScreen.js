@@ -19,6 +19,7 @@ import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
 import { suggestDay } from '../../domain/blocks/schedule.js';
 import { coversDay, weekNumberOf } from '../../domain/calendar/weeks.js';
+import { hasGaps } from '../../domain/generation/openings.js';
 import { useBlockSessions } from '../../hooks/useBlocks.js';
 import { useGenStatus } from '../../hooks/useGeneration.js';
 import { useBlockWeeks } from '../../hooks/usePlanning.js';
@@ -67,7 +68,7 @@ function BlockDetail({ block, navigation }) {
 
   const sheetWeek = weeks[sheet.weekNumber - 1];
   const menuSession = sessions.find((session) => session.id === menuSessionId);
-  const unfinished = ['generating', 'partial', 'failed'].includes(genStatus);
+  const unfinished = genStatus === 'generating' || hasGaps({ genStatus });
   const compact = unfinished || height / fontScale < ROOMY_HEIGHT;
   // Half a plan would be faulted for what is still to write. The menu leads to the check anyway.
   const showsCheck = sessions.length > 0 && !unfinished;

@@ -1,8 +1,8 @@
 // Rest days, or a while without some movements. It asks what the athlete needs, and never diagnoses.
 import { useState } from 'react';
 import SafetyNote from '../../components/chat/SafetyNote.js';
+import ChipsField from '../../components/fields/ChipsField.js';
 import Segments from '../../components/fields/Segments.js';
-import ChipsField from '../../components/generation/ChipsField.js';
 import ChangePreview from '../../components/suggestions/ChangePreview.js';
 import { MOVEMENTS } from '../../data/vocabulary.js';
 import { safetyAdvice } from '../../domain/health/safety.js';

@@ -3,7 +3,7 @@ import max from 'lodash/max.js';
 import memoize from 'lodash/memoize.js';
 import min from 'lodash/min.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { addDays, daysBetween, formatDay, mondayOf } from '../../../utils/days.js';
+import { addDays, daysBetween, formatDay, sundayOf } from '../../../utils/days.js';
 import { formatNumber } from '../../../utils/numbers.js';
 import { decodeText } from '../../../utils/tables.js';
 import { readQuickAdd } from '../../parsing/quickAdd.js';
@@ -78,7 +78,7 @@ function filled(lines, { waiting, most }) {
 /** Whole weeks where they fit, ending on race day where the plan does. */
 function datesOver(days, { start, block, raceDate }) {
   const last = days.at(-1);
-  const sunday = addDays(mondayOf(last), 6);
+  const sunday = sundayOf(last);
   const end = raceDate >= last && raceDate <= addDays(sunday, 1) ? raceDate : sunday;
   const needed = [days[0], last, block.startDate, block.endDate];
   const whole = [...needed, block.startDate ?? start, last <= block.endDate ? last : end];

@@ -20,7 +20,7 @@ import {
   weakestStations,
 } from '../thresholds.js';
 import { canRun, hasOwnTraining, sessionsFrom, sessionsOf, percent, spansOf } from './survey.js';
-import { tooLow } from './trifles.js';
+import { tooLow } from './tolerances.js';
 
 const RISING_SHARE = 1.05;
 

@@ -19,7 +19,7 @@ import {
 } from '../thresholds.js';
 import { sumTotals } from '../volume.js';
 import { sessionsFrom, percent, trimTo } from './survey.js';
-import { tooFar, tooLong } from './trifles.js';
+import { tooFar, tooLong } from './tolerances.js';
 
 const distanceIn = (units) => (metres) => formatDistance(metres, units.distanceUnit, 1);
 

@@ -23,7 +23,7 @@ import {
   TOUCH_DAYS_OUT,
 } from '../thresholds.js';
 import { sessionsFrom, sessionsOf, percent, trimTo } from './survey.js';
-import { tooLong } from './trifles.js';
+import { tooLong } from './tolerances.js';
 
 const outBy = (sessions, days) => sessions.filter(({ daysOut }) => within(daysOut, days));
 const isSimulation = (session) => session.purpose === 'simulation';

@@ -3,20 +3,20 @@ import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
-import sumBy from 'lodash/sumBy.js';
 import { addDays, daysBetween, listDays } from '../../../utils/days.js';
 import { roundTo } from '../../../utils/numbers.js';
-import { coversDay, leadDaysOf, weekOfDay } from '../../calendar/weeks.js';
+import { coversDay } from '../../calendar/weeks.js';
 import { isDisturbed } from '../life.js';
 import { measureSession } from '../measure.js';
 import { blockCalendar, isLoadingPhase } from '../phases.js';
 import { LONGEST_RUN_DAYS } from '../thresholds.js';
+import { sumTotals } from '../volume.js';
 
 // A week with fewer sessions is still being planned, so nothing is called missing from it.
 const PLANNED_FROM_SESSIONS = 2;
 
 function surveyWeek(number, { sessions = [], block, calendar, options }) {
-  const firstDay = (number - 1) * 7 - leadDaysOf(block);
+  const firstDay = calendar.mondayOf(number);
   // A week cut by a trip or another race is as little a measure as one cut by the block's ends.
   const isCut = listDays(addDays(block.startDate, firstDay), 7).some((date) =>
     isDisturbed(date, options),
@@ -32,8 +32,7 @@ function surveyWeek(number, { sessions = [], block, calendar, options }) {
     planned,
     phase: sessions[0]?.phase ?? phases[0],
     loading: phases.every(isLoadingPhase),
-    minutes: sumBy(sessions, 'minutes'),
-    runM: sumBy(sessions, 'runM'),
+    ...sumTotals(sessions),
   };
 }
 
@@ -45,7 +44,7 @@ function surveyWeek(number, { sessions = [], block, calendar, options }) {
 export function surveyBlock({ block, sessions: all, others, library, units, options }) {
   const calendar = blockCalendar({ ...block, raceDate: options.raceDate });
   const dayOf = (date) => daysBetween(block.startDate, date);
-  const weekOf = (day) => weekOfDay(day + leadDaysOf(block));
+  const { weekOf } = calendar;
   const [from, to] = [addDays(block.startDate, -LONGEST_RUN_DAYS), addDays(block.endDate, 7)];
   const [uncounted, counted] = partition(
     [

@@ -7,10 +7,10 @@ import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 import zipObject from 'lodash/zipObject.js';
+import { EVERY_WEEKDAY } from '../../../utils/days.js';
 import { within } from '../../../utils/numbers.js';
 import { LAST_HEAVY_DAYS_OUT, hardDayLimit } from '../thresholds.js';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 // A week of n sessions has the first n roles. Where the first four go is searched for.
 const KEY_ROLES = ['compromised', 'long', 'strength', 'quality'];
 const ROLES = [...KEY_ROLES, 'stations', 'easy', 'recovery'];
@@ -18,7 +18,7 @@ const GYM_ROLES = ['strength', 'stations'];
 
 export const isWeekend = (weekday) => weekday >= 6;
 export const openWeekdays = ({ trainingDays }) =>
-  WEEKDAYS.filter((weekday) => !trainingDays?.length || trainingDays.includes(weekday));
+  EVERY_WEEKDAY.filter((weekday) => !trainingDays?.length || trainingDays.includes(weekday));
 
 const daysUntil = (from, to) => (to - from + 7) % 7;
 

@@ -9,7 +9,7 @@ import { downToStep, roundTo, toStep } from '../../../utils/numbers.js';
 import { scaleSession } from '../../blocks/scaleSession.js';
 import { USUAL_SESSIONS_PER_WEEK } from '../../generation/askForm.js';
 import { optionsOf } from '../../generation/outlining.js';
-import { tooLong } from '../../plan/checks/trifles.js';
+import { tooLong } from '../../plan/checks/tolerances.js';
 import { changeSets } from '../../plan/itemRules.js';
 import { awayOn } from '../../plan/life.js';
 import { isHeavyLegs } from '../../plan/measure.js';

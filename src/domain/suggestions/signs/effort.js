@@ -2,7 +2,7 @@
 import compact from 'lodash/compact.js';
 import meanBy from 'lodash/meanBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { addDays, formatDay, mondayOf } from '../../../utils/days.js';
+import { addDays, formatDay, mondayOf, sundayOf } from '../../../utils/days.js';
 import { formatNumber } from '../../../utils/numbers.js';
 import { speaksOfHarm } from '../../health/pain.js';
 import { mainWork } from '../../items/describe.js';
@@ -90,7 +90,7 @@ export function tiredness(training, { settledTo }) {
   const { evidence, ...strain } = strainIn(training, settledTo);
   if (evidence.length === 0) return null;
 
-  const sunday = addDays(mondayOf(today), 6);
+  const sunday = sundayOf(today);
   const hasRoom = stillToDo(training).filter(({ date }) => date <= sunday).length > 1;
   const to = hasRoom ? sunday : addDays(today, 6);
   const heading = to === sunday ? 'Ease this week' : 'Ease the week ahead';

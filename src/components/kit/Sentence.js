@@ -1,5 +1,5 @@
 // A sentence in which every second part of `words` is stressed: [before, stressed, after, …].
-import AppText from '../kit/AppText.js';
+import AppText from './AppText.js';
 
 export default function Sentence({ words, variant }) {
   const stress = (part, index) => (

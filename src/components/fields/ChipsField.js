@@ -2,7 +2,7 @@
 import intersection from 'lodash/intersection.js';
 import xor from 'lodash/xor.js';
 import { StyleSheet } from 'react-native';
-import Field from '../fields/Field.js';
+import Field from './Field.js';
 import Chip from '../kit/Chip.js';
 import Row from '../kit/Row.js';
 

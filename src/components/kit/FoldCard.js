@@ -1,10 +1,10 @@
 // A card that shows its heading and `summary` until it is opened.
 import { useState } from 'react';
-import Card from '../kit/Card.js';
-import Icon from '../kit/Icon.js';
-import Row from '../kit/Row.js';
-import Tap from '../kit/Tap.js';
-import Titled from '../kit/Titled.js';
+import Card from './Card.js';
+import Icon from './Icon.js';
+import Row from './Row.js';
+import Tap from './Tap.js';
+import Titled from './Titled.js';
 
 /** It opens by itself once its content is `wanted`, and cannot be shut on an `invalid` field. */
 export default function FoldCard({ label, title, detail, summary, wanted, invalid, children }) {
