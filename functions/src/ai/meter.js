@@ -1,20 +1,25 @@
 // What a run costs. It is charged up front, to the athlete's allowance and to the project's daily
 // cap, so that concurrent calls cannot overdraw either. What it did not use is then given back.
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { spendAllowance, usageAfterRefund, waitUntil } from '../../../src/domain/ai/allowance.js';
 import { AiFailure } from '../../../src/domain/ai/failures.js';
 import { firestore } from '../admin.js';
 import { accountOf } from './guards.js';
 
-const chargeAthlete = (uid, spending) =>
-  firestore.runTransaction(async (transaction) => {
-    const account = (await transaction.get(accountOf(uid))).data();
-    if (account?.state !== 'open') throw new AiFailure('closed');
-    const { aiUsage, refusal } = spendAllowance(account, spending);
-    if (refusal) throw new AiFailure('allowance', refusal);
-    transaction.update(accountOf(uid), { aiUsage });
+// Transactions would all hold a lock on the account, and with enough calls at once, all time out.
+async function chargeAthlete(uid, spending) {
+  const account = await accountOf(uid).get();
+  if (account.get('state') !== 'open') throw new AiFailure('closed');
+  const { aiUsage, refusal } = spendAllowance(account.data(), spending);
+  if (refusal) throw new AiFailure('allowance', refusal);
+  try {
+    await account.ref.update({ aiUsage }, { lastUpdateTime: account.updateTime });
     return aiUsage;
-  });
+  } catch (error) {
+    if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+    return chargeAthlete(uid, spending);
+  }
+}
 
 const refundAthlete = (uid, refund) =>
   firestore.runTransaction(async (transaction) => {
