@@ -26,7 +26,10 @@ async function evaluate(settings, { options, inDetail }) {
 
 async function evaluateStandIns(names) {
   console.log('No model is configured. The stand-in’s figures measure our pipeline, not a model.');
-  const { baseUrl, close } = await startStandIn({ minuteMs: 60 * SHORT_SECOND_MS });
+  const { baseUrl, close } = await startStandIn({
+    callsPerMinute: 20,
+    minuteMs: 60 * SHORT_SECOND_MS,
+  });
   const options = { log: noop, waits: { retryMs: SHORT_SECOND_MS } };
   const table = {};
   for (const name of names) {

@@ -1,4 +1,4 @@
-// A request asks the stand-in for a fault or a pace with a tag anywhere in its last message, such as
+// A request asks the stand-in for a fault, pace or server with a tag in its last message, such as
 // `[model fault=length from=2027-01-11]` typed into a focus note. docs/models.md lists them.
 import { HOST, PORTS } from '../ports.js';
 

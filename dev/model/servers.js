@@ -63,10 +63,9 @@ const noMoreThan = (tokens) => (call) =>
 
 /**
  * Beside what it `refuses`, a server may have `contextTokens`, answer `oneAtATime`, `think` aloud,
- * cut answers at `answerTokens`, or refuse for a minute after `callsBeforeLimit`.
+ * cut answers at `answerTokens`, or have a rate limit.
  */
-export const SERVERS = {
-  'stand-in': { refuses: Object.values(REFUSALS) },
+const REAL_SERVERS = {
   openai: { refuses: [REFUSALS.maxTokens, noEffortOfNone] },
   'openai-newest': { refuses: [REFUSALS.maxTokens, REFUSALS.toolsWithReasoning] },
   anthropic: { refuses: [REFUSALS.looseSchema, REFUSALS.blankMessage], shape: 'chatty' },
@@ -81,12 +80,27 @@ export const SERVERS = {
   ollama: { contextTokens: 4096, oneAtATime: true, fingerprint: 'fp_ollama', shape: 'flat' },
   reasoning: { thinks: '<think>', answerTokens: 1200 },
   'reasoning-untagged': { thinks: '', toolCallsAsText: true },
-  'rate-limited': { callsBeforeLimit: 8 },
-  worst: {
-    refuses: [...Object.values(REFUSALS), noSystemRole, noMoreThan(4096)],
-    ...{ contextTokens: 4096, oneAtATime: true, callsBeforeLimit: 30 },
-    ...{ thinks: '<think>', shape: 'chatty', bareToolCalls: true },
+  'rate-limited': { hasRateLimit: true },
+};
+
+// One server needs an effort of none with tools, which another refuses, so that one refusal is
+// kept for calls without them.
+const allRefusals = Object.values(REAL_SERVERS)
+  .flatMap(({ refuses = [] }) => refuses)
+  .map((refusal) =>
+    refusal === noEffortOfNone ? (call) => !call.tools && refusal(call) : refusal,
+  );
+
+export const SERVERS = {
+  'stand-in': {
+    ...REAL_SERVERS.gemini,
+    ...REAL_SERVERS.anthropic,
+    ...REAL_SERVERS['llama.cpp'],
+    ...REAL_SERVERS.reasoning,
+    ...REAL_SERVERS['rate-limited'],
+    refuses: allRefusals,
   },
+  ...REAL_SERVERS,
 };
 
 /** The call as a server with a small window reads it, and the characters left for its answer. */

@@ -10,13 +10,15 @@ import { answerBlock } from './blockAnswer.js';
 import { answerCoach } from './coach.js';
 import { MODEL_TAG, readModelTag } from './faults.js';
 import { SERVERS, withinWindow } from './servers.js';
+import { createTraffic } from './traffic.js';
 import { refuse, sendAnswer } from './wire.js';
 
 /** What a thinking stand-in thinks. It must never reach the app. */
 export const THOUGHT = 'Okay, the user wants {"date":"this"}. Mulling it over in private.';
 
 /** The app's JSON, which follows the instructions when a server has no system role. */
-const dataIn = ({ content }) => attempt(JSON.parse, content.slice(content.lastIndexOf('\n') + 1));
+export const dataIn = ({ content }) =>
+  attempt(JSON.parse, content.slice(content.lastIndexOf('\n') + 1));
 
 function answerByRule({ messages, tools }, wishes) {
   const [first, ...turns] = messages.filter(({ role }) => role !== 'system');
@@ -45,51 +47,50 @@ function inServersManner({ text = '', toolCall, breakAt = null }, { server, room
 
 /**
  * Resolves to its { baseUrl, close } once it listens. `answerOf(call, wishes)` gives the
- * { text, toolCall } to send, and a test may shorten the minute that rate limits count in.
+ * { text, toolCall } to send, and a test may lower the rate limit or shorten its minute.
  */
 export async function startStandIn(options = {}) {
-  const { port = 0, tokensPerSec = 1e6, minuteMs = 60_000, answerOf = answerByRule } = options;
+  const { port = 0, tokensPerSec = 1e6, answerOf = answerByRule } = options;
+  const { callsPerMinute = 60, minuteMs = 60_000 } = options;
   const watchOf = memoize(() => {
     const events = new EventEmitter();
     return { calls: [], isLifted: false, events, lifted: once(events, 'lift') };
   });
-  let [taken, limitedUntil] = [0, 0];
-  let queue = Promise.resolve();
-
-  function isOverLimit({ callsBeforeLimit }) {
-    if (!callsBeforeLimit) return false;
-    if (Date.now() < limitedUntil) return true;
-    if (++taken <= callsBeforeLimit) return false;
-    [taken, limitedUntil] = [0, Date.now() + minuteMs];
-    return true;
-  }
+  // Calls with one tag have a server to themselves, so that tests side by side never share a queue.
+  const trafficOf = memoize(() => createTraffic({ callsPerMinute, minuteMs }), JSON.stringify);
 
   async function complete(request, response) {
     const call = await json(request);
-    const server = SERVERS[call.model] ?? SERVERS['stand-in'];
+    const tag = readModelTag(call.messages.at(-1).content);
+    const server = SERVERS[tag.server ?? call.model] ?? SERVERS['stand-in'];
     const body = server.refuses?.map((refusal) => refusal(call)).find(Boolean);
     if (body) return refuse(response, 400, { body });
-    if (isOverLimit(server)) return refuse(response, 429);
+    const traffic = trafficOf(tag);
+    if (server.hasRateLimit && traffic.isOverLimit()) return refuse(response, 429);
 
-    const tag = readModelTag(call.messages.at(-1).content);
     const watch = watchOf(tag.key);
     if (tag.key) watch.calls.push(call);
     const wishes = { shape: server.shape, ...(watch.isLifted ? { pace: tag.pace } : tag) };
     const { fault, pace = tokensPerSec } = wishes;
     if (/^\d{3}$/.test(fault)) return refuse(response, Number(fault), { retryAfterMs: 5 });
 
-    const { messages, room } = withinWindow(call, server);
-    const written = await answerOf({ ...call, messages }, wishes);
-    const send = () =>
-      sendAnswer(response, {
+    const leaveQueue = server.oneAtATime ? await traffic.takeTurn() : noop;
+    try {
+      const { messages, room } = withinWindow(call, server);
+      const written = await answerOf({ ...call, messages }, wishes);
+      return await sendAnswer(response, {
         ...inServersManner(written, { server, room, fault }),
         server,
         tokensPerSec: Number(pace),
-        lifted: watch.lifted,
+        // It is the connection that stalls. The server goes on to its next call.
+        stall() {
+          leaveQueue();
+          return watch.lifted;
+        },
       });
-    if (!server.oneAtATime) return send();
-    queue = queue.catch(noop).then(send);
-    return queue;
+    } finally {
+      leaveQueue();
+    }
   }
 
   async function route(request, response) {

@@ -23,7 +23,7 @@ export function refuse(response, status, { body = AN_ERROR, retryAfterMs } = {})
   response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
 }
 
-export async function sendAnswer(response, { answer, fault, server, tokensPerSec, lifted }) {
+export async function sendAnswer(response, { answer, fault, server, tokensPerSec, stall }) {
   async function send(data) {
     const event = `data: ${JSON.stringify(data)}\n\n`;
     for (const piece of fault === 'split' ? splitBytes(event) : [event]) {
@@ -66,7 +66,7 @@ export async function sendAnswer(response, { answer, fault, server, tokensPerSec
     if (fault === 'drop') return response.destroy();
     if (fault === 'error') await send(AN_ERROR);
     if (fault !== 'stall') return response.end();
-    await lifted;
+    await stall();
   }
   await sendText(breaks ? text.slice(breakAt) : text);
   if (!toolCall) return finish('stop');

@@ -1,7 +1,8 @@
 // Streams a session for each slot of an outline. It saves nothing: the app does.
 import { BlockRequest, GENERATION_TIMEOUT_SEC } from '../../src/domain/generation/request.js';
+import { weeksOf } from './ai/batches.js';
 import { aiEndpoint } from './ai/endpoint.js';
-import { weeksOf, writeBlock } from './ai/writeBlock.js';
+import { writeBlock } from './ai/writeBlock.js';
 
 export const generateBlock = aiEndpoint({
   schema: BlockRequest,

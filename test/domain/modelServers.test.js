@@ -1,7 +1,9 @@
 // Blocks and chat against the stand-in as each kind of real server, with only the three settings.
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from 'expect';
 import range from 'lodash/range.js';
+import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { askCoach, askForBlock } from '../../dev/eval/ask.js';
 import { ATHLETES, requestFor } from '../../dev/eval/blockAthletes.js';
 import { chatAthlete, logWith } from '../../dev/eval/chatAthlete.js';
@@ -38,7 +40,7 @@ const turns = ['assistant', 'user', 'user', 'assistant', 'assistant', 'user'].ma
 
 for (const name of Object.keys(SERVERS)) {
   test(`${name}: a whole block, a reply and a card, with no thinking in them`, async (t) => {
-    const { newCaller } = await openModel(t, { settings: { name } });
+    const { newCaller } = await openModel(t, { settings: { name }, callsPerMinute: 8 });
     const reply = await askCoach('how heavy is the sled pull?', newCaller(), { changes, turns });
     const card = await askCoach('yesterday’s row was 4:09, not 4:12', newCaller(), {
       changes,
@@ -54,9 +56,15 @@ for (const name of Object.keys(SERVERS)) {
   });
 }
 
+const user = { role: 'user', content: '{}' };
+const callDefault = ({ settings }, extra) =>
+  fetch(`${settings.baseUrl}/chat/completions`, {
+    method: 'POST',
+    body: JSON.stringify({ model: settings.name, messages: [user], ...extra }),
+  });
+
 test('the default stand-in refuses what any of those servers refuses', async (t) => {
   const { model } = await openModel(t);
-  const user = { role: 'user', content: '{}' };
   const withTool = (parameters) => ({
     tools: [{ function: { parameters } }],
     reasoning_effort: 'none',
@@ -70,18 +78,61 @@ test('the default stand-in refuses what any of those servers refuses', async (t)
     withTool({ maxItems: 50 }),
     withTool({ pattern: '\\S' }),
     { messages: [user, user] },
+    { messages: [{ ...user, role: 'system' }, user] },
+    { messages: [{ ...user, content: 'word '.repeat(4096) }] },
+    { reasoning_effort: 'none' },
   ]) {
-    const { status } = await fetch(`${model.settings.baseUrl}/chat/completions`, {
-      method: 'POST',
-      body: JSON.stringify({ model: 'stand-in', messages: [user], ...extra }),
-    });
-    expect([extra, status]).toEqual([extra, 400]);
+    expect([extra, (await callDefault(model, extra)).status]).toEqual([extra, 400]);
   }
+});
+
+test('the default stand-in queues, thinks against its output cap and has a rate limit', async (t) => {
+  const steps = [];
+  async function answerOf() {
+    steps.push('begins');
+    await sleep(20);
+    steps.push('ends');
+    return { text: 'word '.repeat(1000) };
+  }
+  const { model } = await openModel(t, { answerOf, callsPerMinute: 2, minuteMs: 600_000 });
+  const [first] = await Promise.all([callDefault(model), callDefault(model)]);
+  expect(steps).toEqual(['begins', 'ends', 'begins', 'ends']);
+  expect(await first.text()).toMatch(/<think>[^]*"finish_reason":"length"/);
+  const { status, headers } = await callDefault(model);
+  expect([status, headers.get('Retry-After')]).toEqual([429, null]);
+});
+
+test('a prompt of any size leaves room for its answer, before the window is known', async (t) => {
+  const settings = { name: 'llama.cpp' };
+  const cutShort = new Set();
+  async function onANewServer(what, ask, answerOf) {
+    const { newCaller, logged } = await openModel(t, { settings, answerOf });
+    const answer = await ask(newCaller());
+    if (logged.some(({ finishReason }) => finishReason === 'length')) cutShort.add(what);
+    return answer;
+  }
+  const slots = block.slots.slice(0, 1);
+  for (const count of range(10, 20)) {
+    const request = { ...block, slots, recentLogs: block.recentLogs.slice(0, count) };
+    const { written } = await onANewServer('block', (caller) => askForBlock(request, caller));
+    expect([count, written.length]).toEqual([count, 1]);
+  }
+  const text = 'Run easy. '.repeat(50).trim();
+  for (const words of range(0, 1200, 60)) {
+    const said = turns.map(({ role }) => ({ role, text: 'word '.repeat(words / turns.length) }));
+    const athlete = { changes: onboardedAthlete({ today: TODAY }), turns: said };
+    const ask = (caller) => askCoach('what now?', caller, athlete);
+    expect(await onANewServer('reply', ask, () => ({ text }))).toMatchObject({
+      text,
+      failure: null,
+    });
+  }
+  expect([...cutShort]).toEqual(['block', 'reply']);
 });
 
 for (const shape of Object.keys(SHAPES)) {
   test(`ten good sessions sent as "${shape}" are the same ten, at the first ask`, async (t) => {
-    const { newCaller, logged } = await openModel(t);
+    const { newCaller, logged } = await openModel(t, { settings: { name: 'openai' } });
     const ten = { ...block, slots: block.slots.slice(0, 10) };
     const sentAs = (fault) => askForBlock({ ...ten, focusNote: modelTag({ fault }) }, newCaller());
     const { written } = await sentAs(shape);

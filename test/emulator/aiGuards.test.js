@@ -11,6 +11,7 @@ import { admin, seedAthlete } from '../../dev/seed.js';
 import { createModel } from '../../functions/src/ai/provider.js';
 import { allowanceOf } from '../../src/domain/ai/allowance.js';
 import { serveAiFunctions } from '../support/aiFunctions.js';
+import { eventually } from '../support/eventually.js';
 import { expired } from '../support/tokens.js';
 
 const DAY_MS = 86_400_000;
@@ -187,27 +188,29 @@ for (const [name, bodyWith] of Object.entries(BODIES)) {
   });
 }
 
-/** Three weeks, one at a time, with the model silent inside the first. The caller never hangs up. */
+/** Three weeks, a call at a time, with the model silent in the second. The caller never hangs up. */
 async function stallInWeekOne(t) {
   withSettings(t, { MODEL_CONCURRENCY: '1' });
   const athlete = await newAthlete();
   const slots = block.slots.filter(({ week }) => week <= 3);
   const model = watchModel({ pace: 50_000, fault: 'stall', on: slots[1].date });
   const body = { ...block, slots, focusNote: model.tag, runId: 'run-1' };
-  return { athlete, model, body, response: await post('generateBlock', athlete, body) };
+  const response = await post('generateBlock', athlete, body);
+  await eventually(async () => expect(await model.calls()).toHaveLength(2));
+  return { athlete, model, body, response };
 }
 
 test('Stop ends the call under way, starts no further week and gives those back', async (t) => {
   const { athlete, model, body, response } = await stallInWeekOne(t);
   await post('generateBlock', athlete, { stopRun: 'run-1' });
   expect(await endingOf(response)).toMatchObject({ code: 'stopped' });
-  expect([(await model.lift()).length, await usedBy(athlete)]).toEqual([1, 1]);
+  expect([(await model.lift()).length, await usedBy(athlete)]).toEqual([2, 1]);
 
   // A stop can overtake its own request.
   expect(await post('generateBlock', athlete, body).then(endingOf)).toMatchObject({
     code: 'stopped',
   });
-  expect(await model.calls()).toHaveLength(1);
+  expect(await model.calls()).toHaveLength(2);
 });
 
 test('a stop for another run, or from another athlete, stops nothing', async (t) => {
@@ -223,7 +226,7 @@ test('consent withdrawn during a run lets no further call begin', async (t) => {
   await accountOf(athlete).collection('profile').doc('me').update({ aiConsentAt: null });
   await model.lift();
   expect(await endingOf(response)).toMatchObject({ code: 'consent' });
-  expect([(await model.calls()).length, await usedBy(athlete)]).toEqual([1, 1]);
+  expect([(await model.calls()).length, await usedBy(athlete)]).toEqual([2, 1]);
 });
 
 test('the first line is long enough that iOS does not hold it back', async () => {

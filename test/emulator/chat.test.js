@@ -6,7 +6,9 @@ import { chatAthlete, logWith } from '../../dev/eval/chatAthlete.js';
 import { modelTag, watchModel } from '../../dev/model/faults.js';
 import { readServer } from '../../dev/seed.js';
 import { put } from '../../src/domain/records/changes.js';
+import { createAiService } from '../../src/services/ai/aiService.js';
 import { addDays, toDay } from '../../src/utils/days.js';
+import { serveAiFunctions } from '../support/aiFunctions.js';
 import { ask, conversationOn, openChat, replyOn } from '../support/chat.js';
 
 const today = toDay(Date.now());
@@ -78,7 +80,7 @@ test('with two logs on a day the coach asks, then takes the one chosen', async (
   expect((await ask(device, 'the first')).proposedAction.before.id).toBe('morningRun');
 });
 
-test('the model gets 14 days, 30 logs, recent turns and a scoreboard of all time', async (t) => {
+test('a model with room gets 14 days, 30 logs, recent turns and a scoreboard of all time', async (t) => {
   const changes = chatAthlete({ weightUnit: 'lb' });
   const { record: session } = changes.find(({ kind }) => kind === 'plannedSessions');
   for (const days of [-1, 13, 14]) {
@@ -93,6 +95,10 @@ test('the model gets 14 days, 30 logs, recent turns and a scoreboard of all time
     );
   }
   const device = await openChat(t, { changes });
+  const served = await serveAiFunctions({ name: 'openai' });
+  t.after(served.close);
+  const { getIdToken } = device.services.auth;
+  Object.assign(device.services.ai, createAiService({ functionsUrl: served.url, getIdToken }));
   await ask(device, 'log 1 km row in 4:05');
   const model = watchModel({ pace: 5000 });
   await ask(device, `how is my ski going? ${model.tag}`);

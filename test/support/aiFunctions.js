@@ -7,11 +7,11 @@ import { STAND_IN } from '../../dev/model/faults.js';
 import { HOST, PROJECT_ID } from '../../dev/ports.js';
 import '../../dev/seed.js';
 
-export async function serveAiFunctions() {
+export async function serveAiFunctions({ name = STAND_IN.name } = {}) {
   Object.assign(process.env, {
     GCLOUD_PROJECT: PROJECT_ID,
     MODEL_BASE_URL: STAND_IN.baseUrl,
-    MODEL_NAME: STAND_IN.name,
+    MODEL_NAME: name,
     MODEL_API_KEY: STAND_IN.apiKey,
   });
   const { generateBlock, coachChat } = await import('../../functions/src/index.js');

@@ -3,11 +3,12 @@
 import { EventEmitter, setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import noop from 'lodash/noop.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { callOnce } from './callOnce.js';
 import { logFailure } from './logFailure.js';
 import { ModelFailure } from './modelFailure.js';
-import { learnFromRefusal } from './provider.js';
-import { firstThatFits } from './tokens.js';
+import { learnFromRefusal, LEAST_CONTEXT } from './provider.js';
+import { firstThatFits, tokensIn } from './tokens.js';
 
 const WAITS = {
   // Some servers send nothing while their model thinks or loads.
@@ -41,30 +42,47 @@ export function createCaller(model, options = {}) {
   const [billed, delivered] = [new Set(), new Set()];
   let heard = 0;
   run.on('heard', () => (heard += 1));
+  // A prompt that only just fits is not refused: its answer is cut short. An output cap looks the
+  // same, so what this shows holds for the run alone.
+  let roomTokens = Infinity;
+
+  // Calls that start together share one check, and so reach the server in the order they were asked.
+  let checking = null;
+  const mayCall = () =>
+    (checking ??= Promise.resolve(beforeCall()).finally(() => (checking = null)));
 
   async function* ask(prompts, task) {
     let pauses = [];
     let heardBefore = heard;
     for (;;) {
-      await beforeCall();
+      await mayCall();
       signal.throwIfAborted();
       const { needs } = model;
-      const prompt = firstThatFits(prompts(), needs.contextTokens);
-      const wasBilled = billed.has(task);
+      const prompt = firstThatFits(
+        prompts(),
+        Math.min(roomTokens, needs.contextTokens ?? Infinity),
+      );
+      const call = { task };
       let hasAnswered = false;
+      let answer = '';
       try {
-        billed.add(task);
+        billed.add(call);
         yield { type: 'prompt', prompt };
         for await (const part of callOnce(prompt, { model, run, signal, waits })) {
           hasAnswered = true;
+          answer += part.text ?? '';
           yield part;
         }
         return;
       } catch (failure) {
         if (!(failure instanceof ModelFailure)) throw failure;
         if (failure.details.why !== 'outdated') log('A model call failed', failure);
+        if (failure.ranOutOfRoom) {
+          const used = prompt.tokens - prompt.answerTokens + tokensIn(answer);
+          roomTokens = Math.max(LEAST_CONTEXT, used);
+        }
         if (hasAnswered || failure.brokeOff) throw failure;
-        if (!wasBilled) billed.delete(task);
+        billed.delete(call);
         if (model.needs === needs) learnFromRefusal(model, failure, prompt);
         if (model.needs !== needs) continue;
 
@@ -93,6 +111,6 @@ export function createCaller(model, options = {}) {
     /** Marks a task as having given the athlete something. */
     deliver: (task) => delivered.add(task),
 
-    tally: () => ({ billed: billed.size, delivered: delivered.size }),
+    tally: () => ({ billed: uniqBy([...billed], 'task').length, delivered: delivered.size }),
   };
 }

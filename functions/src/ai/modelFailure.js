@@ -28,6 +28,10 @@ export class ModelFailure extends AiFailure {
   get brokeOff() {
     return ['cutOff', 'silent'].includes(this.details.why);
   }
+
+  get ranOutOfRoom() {
+    return this.details.finishReason === 'length';
+  }
 }
 
 const identifier = (value) => (/^[\w.[\]-]{1,60}$/.test(value ?? '') ? String(value) : undefined);

@@ -6,7 +6,7 @@ import { checkSettings, settingsIn } from './settings.js';
 
 /** What local servers give a model unless they are told otherwise. */
 const SMALL_CONTEXT = 4096;
-const LEAST_CONTEXT = 3000;
+export const LEAST_CONTEXT = 3000;
 
 /**
  * `needs` holds what cannot be common to all servers, as this one turns out to need it:

@@ -40,7 +40,7 @@ const Settings = v.object({
   ),
   name: words,
   apiKey: words,
-  concurrency: v.optional(atLeast(1), 13),
+  concurrency: v.optional(atLeast(1), 32),
   contextTokens: v.optional(atLeast(4000)),
   reasoningEffort: v.optional(v.pipe(words, v.toLowerCase())),
   dailyRequests: v.optional(atLeast(0), 5000),

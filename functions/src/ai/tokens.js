@@ -3,7 +3,7 @@
 
 const TOKEN = /[a-z]{1,8}|[!-/:-@[-`{-~]{1,3}|\S/gi;
 
-const tokensIn = (text) => text.match(TOKEN)?.length ?? 0;
+export const tokensIn = (text) => text.match(TOKEN)?.length ?? 0;
 
 function tokensFor({ system, messages, tools = {}, answerTokens }) {
   const definitions = Object.entries(tools).map(([name, { description, inputSchema }]) =>

@@ -25,6 +25,18 @@ function proposalLine(propose) {
   }
 }
 
+/** A reply that its prompt left no room for is taken back, and asked for with a smaller one. */
+async function* askModel(caller, athlete) {
+  const ask = () => caller.ask(() => coachPrompts(athlete));
+  try {
+    yield* ask();
+  } catch (error) {
+    if (!error.ranOutOfRoom) throw error;
+    yield { type: 'retract' };
+    yield* ask();
+  }
+}
+
 /** Yields the model's words as they come, and gives all those `words` and its tool `calls`. */
 async function* streamReply(parts) {
   const calls = [];
@@ -62,7 +74,7 @@ export async function* answerMessage(request, { reader, takeModel, now }) {
 
   const athlete = { ...basics, ...(await reader.training(basics)) };
   const caller = await takeModel(1);
-  const { words, calls } = yield* streamReply(caller.ask(() => coachPrompts(athlete)));
+  const { words, calls } = yield* streamReply(askModel(caller, athlete));
   if (calls.length === 0) {
     if (!words) throw new AiFailure('model');
     caller.deliver();

@@ -1,4 +1,4 @@
-// Asks the model for one week's sessions, and once more for any it left out or got wrong.
+// Asks the model for a few sessions, and once more for any it left out or got wrong.
 import { dayIn } from '../../../src/domain/ai/written.js';
 import { readAnswer } from '../../../src/domain/generation/answer.js';
 import { blockPrompts } from './blockPrompt.js';
@@ -21,7 +21,7 @@ function sessionIn({ source, before }) {
  * Yields a `session` or `skipped` line for each slot that the model answered, as each is settled.
  * Throws, after those, when the model cannot be asked at all.
  */
-export async function* writeWeek(slots, { request, library, caller, task }) {
+export async function* writeBatch(slots, { request, library, caller, task }) {
   const open = new Map(slots.map((slot) => [slot.date, { slot, asks: 0 }]));
   const wanted = () => [...open.values()].filter(({ asks }) => asks < ASKS);
 
