@@ -44,6 +44,8 @@ describe('the same two weeks', () => {
       'Week,Day,Workout,Distance\n,,,(km)\n1.0,Mon,5 km run,\n1.0,Wed,squat 3x5,\n２,Mon,6 km run,\n2.0E+00,Wed,squat 4x5,',
     initials: 'Wk,M,T,W,T,F,S,S\n1,5 km run,-,squat 3x5,,,,\n2,6 km run,-,squat 4x5,,,,',
     'a grid with no week column': 'Mon,Tue,Wed\n5 km run,,squat 3x5\n6 km run,,squat 4x5',
+    'a spaced grid whose header lacks its corner':
+      'Mon | Tue | Wed |\n\nWeek 1 | 5 km run | Rest | squat 3x5 |\n\nWeek 2 | 6 km run | Rest | squat 4x5 |',
     'a column for each week':
       'Day,Week 1,Week 2\nMonday,5 km run,6 km run\nWednesday,squat 3x5,squat 4x5',
     'a row for each session':
@@ -240,4 +242,10 @@ test('no mix of headings, rows and words throws or loses a word', () => {
     }),
     { seed: 16, numRuns: 2000 },
   );
+});
+
+test('a grid with only spaces between its cells is refused', () => {
+  expect(
+    shape('Mon Tue Wed Thu Fri Sat Sun\nWeek 1 Rest 5 km easy Rest Rest Rest 8 km easy Rest'),
+  ).toMatch(/lost its columns/);
 });

@@ -89,7 +89,7 @@ test('no number is lost: changing any one of them changes the work or the notes'
         expect(kept(`${before}${Number(digits) + 1}${after}`)).not.toEqual(reading);
       }
     }),
-    { seed: SEED, numRuns: 800 },
+    { seed: SEED, numRuns: 800, examples: [['21-15-9 amrap\nwith 30/24 cal row → 15m sled pull']] },
   );
 });
 

@@ -107,6 +107,7 @@ const READINGS = {
     '2 rounds\n700m run (targeting race pace)\n9 dips\nRest: 3 minutes totally off between rounds':
       '2 rounds · 3 min rest [Run 700 m · race pace | Dips 9 reps]',
     '3 x (3 x 200m run) w/ 300m jog rec': '3 rounds [Run 3 × 200 m | Run 300 m · easy]',
+    '3M warm-up, then 7x600 @ 5k pace': 'Run 4.83 km · warm-up | Run 7 × 600 m · 5 km pace',
     '14km run (last 3km at tempo)': 'Run 14 km',
     '3 rounds\n3 min row hard\n1 min easy': '3 rounds [Row 3 min | Row 60 s · easy]',
   },
@@ -206,6 +207,8 @@ const READINGS = {
     '300m row\n4 barbell complexes*\n*1 barbell complex consists of:\n3 deadlifts\n3 front squats':
       'Row 300 m | Barbell complexes 4 reps',
     '4 rounds\n300m run\n9 dips\nTime 14:26': '4 rounds · 14:26 [Run 300 m | Dips 9 reps]',
+    '3 min max reps burpee broad jumps\nMax dead hang':
+      'Burpee broad jumps 3 min · max effort | Dead hang max time',
     'Pull-ups: 3xMax-2': 'Pull-ups 3 × max reps',
   },
   'the exercise that is meant': {

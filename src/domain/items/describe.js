@@ -30,7 +30,6 @@ export const itemName = (item, library) => library.get(item.exerciseId)?.name ??
 
 // More differing values than this are given as their range.
 const MOST_LISTED = 8;
-const MAX_OF = { distance: 'distance', time: 'time' };
 const SHARED_UNIT = /^[\d.,:]+( [a-z]+|\/.+)?$/;
 
 /** "60/80/100 kg" from "60 kg", "80 kg" and "100 kg". A gap stands for a set without the figure. */
@@ -76,7 +75,9 @@ function describeAmount(item, { sets, timeIsTheWork, exercise, units }) {
     timeIsTheWork && figure('durationSec', formatSpan),
   ]);
   if (sets.every((set) => set.max)) {
-    parts.push(reps ? 'max effort' : `max ${MAX_OF[exercise?.measure] ?? 'reps'}`);
+    // On a machine or at a station, a max may be of metres, calories or reps.
+    const isOpen = reps || ['distance', 'time'].includes(exercise?.measure);
+    parts.push(exercise?.hold && !reps ? 'max time' : `max ${isOpen ? 'effort' : 'reps'}`);
   } else if (sets.some((set) => set.max)) parts.push(`max on ${describePlaces(sets, 'max')}`);
   if (repeated) parts[0] = parts[0] ? `${count} × ${parts[0]}` : `${count} sets`;
   if (sets.some((set) => set.perSide)) parts[0] = compact([parts[0], 'per side']).join(' ');

@@ -4,11 +4,13 @@
 //   { line }, { note }               more of the session above, to read or only to keep
 //   { weekNote }, { section }        words about the week, or about the weeks that follow
 import { readTable } from '../../../utils/tables.js';
+import { refuse } from '../../parsing/refusal.js';
 import { layoutOf, withUnits } from './columns.js';
 import { dayHeading, isPhaseHeading, splitDays, unmarked, weekHeading } from './headings.js';
 import { piecesOfRow } from './rows.js';
 
 const RULED = /^[\s|:=_*–—-]{3,}$/;
+const DAYS_IN_A_ROW = /\bmon\w* +tue\w* +wed\w* +thu\w* +fri\w* +sat/i;
 const WEEK_TOTAL = /^(week(ly)? (total|volume|mileage)|total (weekly|for the week))/i;
 
 // "Monday, Wednesday, Friday" above a workout is no table.
@@ -88,9 +90,15 @@ export function piecesOf(text, units) {
         ?.unit.slice(0, 2);
       continue;
     }
-    if (!cells) table = null;
+    if (DAYS_IN_A_ROW.test(line) && !cells)
+      refuse(
+        'This table has lost its columns. Copy it again from the page, or paste it into a spreadsheet first',
+      );
+    if (!cells && line.trim()) table = null;
     const standsAlone = cells?.[0] && !cells.slice(1).some(Boolean);
-    pieces.push(...((table && !standsAlone && piecesOfRow(cells, table)) || piecesOfLine(line)));
+    pieces.push(
+      ...((cells && table && !standsAlone && piecesOfRow(cells, table)) || piecesOfLine(line)),
+    );
   }
   return { pieces: pieces.map(asWeekTotal), unit };
 }

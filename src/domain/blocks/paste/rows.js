@@ -163,7 +163,12 @@ const READERS = {
 };
 
 /** A row's pieces, or null if it is no row of this `table`, { kind, columns, units, underHeading }. */
-export function piecesOfRow(row, table) {
+export function piecesOfRow(row, headed) {
+  // A header copied from a page often lacks the empty cell above "Week 1".
+  const lacksCorner = headed.columns[0].day && weekHeading(unmarked(row[0]))?.rest === '';
+  const table = lacksCorner
+    ? { ...headed, columns: [{ role: 'week' }, ...headed.columns] }
+    : headed;
   const cells = row
     .map((text, index) => ({
       ...table.columns[index],

@@ -13,6 +13,7 @@ import { chooseExercise } from './naming.js';
 import { noteOf } from './notes.js';
 import { sizeOf } from './series.js';
 import { allOf, fits, spanOf, WORK } from './shapes.js';
+import { tokensIn } from './works.js';
 
 const joined = (parts, { printed }) =>
   parts.flatMap(({ tokens, opener }, index) => {
@@ -177,7 +178,7 @@ function itemOf(work, { exercise, name, ...context }) {
 export function readItem(work, context) {
   const { report } = context;
   const doubt = ({ error, choices }) =>
-    uniq(work.parts.map(({ tokens }) => tokens[0].line)).forEach((line) =>
+    uniq(tokensIn(work).map(({ line }) => line)).forEach((line) =>
       report.doubt(line, error, choices),
     );
 

@@ -225,7 +225,9 @@ export function impliedBy(lines, works, library) {
   const isRun = ({ category, id }) => category === 'run' || id === 'walk';
   const main = works.map(tokensIn).filter((tokens) => !tokens.some(isBookend));
   return {
-    runs: mentioned.some(isRun) || lines.some(({ text }) => /jog|marathon/.test(text)),
+    runs:
+      mentioned.some(isRun) ||
+      lines.some(({ text }) => /jog|marathon|(5k|10k|mile) pace/.test(text)),
     loadUnits: uniq(
       lines.flatMap(({ tokens }) => allOf(tokens, 'load').flatMap(({ unit }) => unit ?? [])),
     ),

@@ -27,6 +27,12 @@ const BELL = '(?:[dk]b|dumbbell|kettlebell)s?';
 const FOR_SEX = String.raw` ?(?:(?:for )?${SEX}|\((?:for )?${SEX}\))`;
 const BETWEEN = '(?: ?[,/|;] ?| and | )';
 
+// British running plans write "5M easy" for miles.
+const MILES = [
+  /(?<=(?<![\d.])1?\d(?:\.\d)?)M(?= (?:easy|slow|steady|warm|cool|fartlek|tempo)\b)/g,
+  ' mi',
+];
+
 /** Each is a pattern and its replacement, applied in turn. */
 const RESPELLINGS = [
   [/\p{Cf}|\p{M}|\*\*|__|(?<=\p{L})['’]/gu, ''],
@@ -126,18 +132,17 @@ function respell({ text, spans }, [pattern, replacement]) {
 function plainLine(typed, { table, next = '' }) {
   const [margin, indent, bullet, numbering] =
     (FIELD.test(next) && BARE_NUMBERING.exec(typed)) || MARGIN.exec(typed);
-  const text = typed
-    .slice(margin.length, LONGEST_LINE + 1)
-    .replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase());
+  const text = typed.slice(margin.length, LONGEST_LINE + 1);
   const spans = Array.from({ length: text.length }, (_, index) => ({
     start: margin.length + index,
     // An accent that is stored apart stays with its letter.
     end: margin.length + index + (/\p{M}/u.test(text[index + 1] ?? '') ? 2 : 1),
   }));
+  const cased = respell({ text, spans }, MILES);
   return {
     ...(table ? inTable(RESPELLINGS, table) : RESPELLINGS).reduce(respell, {
-      text,
-      spans,
+      text: cased.text.replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase()),
+      spans: cased.spans,
     }),
     depth: indent.length + (bullet || numbering ? 2 : 0),
     numbering: numbering && (/^\(?\d/.test(numbering) ? 'number' : 'letter'),

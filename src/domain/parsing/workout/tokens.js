@@ -152,6 +152,13 @@ const nameRules = ([first]) => [
     '(?<= ^ exercise (colon|dash) time (of|manner|easy)*) (word|manner|vague|prose|section|to|particle)+ (?= stop? $)',
     (run) => (isBookend(first) && fits(run, '[^ manner]') ? { type: 'detail' } : null),
   ],
+  [
+    '(?<= (^|colon|comma|then) number times) number (?= at (effort|detail|pace))',
+    ([{ count, upTo, steps, pair }]) =>
+      count >= 200 && count % 100 === 0 && !upTo && !steps && !pair
+        ? { type: 'distance', distanceM: count }
+        : null,
+  ],
   // "15 min to build to a heavy 3" is the time allowed.
   ['(?<= ^|colon|dash) time to (?= manner .* exercise | exercise)', () => ({ type: 'detail' })],
   [

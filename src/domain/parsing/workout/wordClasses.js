@@ -11,7 +11,7 @@ const CLASSES = {
     together shared partner ygig igyg ygiygo solo outside outdoor outdoors indoor indoors track uphill flat
     full deep standard regular plain paused dynamic optional barbell bb plate vest tt erg machine
     fresh quality technique practice ladder pyramid chipper straight steps left right l r mod dbl ctp ctf
-    standing eccentric accumulated heavyweight variation variations individual include find establish
+    standing eccentric accumulated heavyweight variation variations individual inc include find establish
     assault mixed both`,
   // Opens a remark whose figures are not work to do.
   advice: `goal goals target aim aiming score scoring scale scaled scaling sub substitute swap
