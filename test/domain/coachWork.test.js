@@ -6,6 +6,9 @@ import { coachContext } from '../../functions/src/coach/context.js';
 import { proposeFromCall } from '../../functions/src/coach/proposals.js';
 import { describeGroup, describeItem } from '../../src/domain/items/describe.js';
 import { sessionsDoneInWeek } from '../../src/domain/patterns/weeks.js';
+import { athleteFacts } from '../../src/domain/plan/athlete.js';
+import { weeklyVolume } from '../../src/domain/plan/weeklyVolume.js';
+import { formatDistance } from '../../src/utils/units.js';
 
 const today = '2027-03-12';
 const athlete = asRead(chatAthlete({ today }), { today, message: 'please' });
@@ -118,4 +121,12 @@ test('a class is a session, and the coach counts it as Today does', () => {
   const logs = [...athlete.logs, after];
   const { thisWeek } = coachContext({ ...athlete, logs })({ logs: 1, sessions: 1 });
   expect([thisWeek.sessions, sessionsDoneInWeek(logs, today)]).toEqual([5, 5]);
+});
+
+test('the coach counts a run by time at the athlete’s own easy pace, as Progress does', () => {
+  const logs = [logOf({ items: [{ exercise: 'Run', time: '2:00:00' }] })];
+  const { paces } = athleteFacts({ ...athlete, logs: athlete.scoredLogs });
+  const { done } = weeklyVolume({ ...athlete, logs, paces }).at(-1);
+  const { thisWeek } = coachContext({ ...athlete, logs })({ logs: 1, sessions: 1 });
+  expect(thisWeek.running).toBe(formatDistance(done.runM, 'km', 1));
 });

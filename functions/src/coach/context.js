@@ -2,7 +2,6 @@
 // units here, so the model only has to quote it.
 import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
-import sumBy from 'lodash/sumBy.js';
 import { DIVISIONS, METRICS } from '../../../src/data/race.js';
 import { PHASES, SESSION_TYPES } from '../../../src/data/vocabulary.js';
 import { shorten } from '../../../src/domain/ai/shorten.js';
@@ -11,7 +10,7 @@ import { sessionState } from '../../../src/domain/blocks/status.js';
 import { coversDay, weekCountOf, weekNumberOf } from '../../../src/domain/calendar/weeks.js';
 import { namesToOffer } from '../../../src/domain/generation/brief.js';
 import { describeGroup, describeItem, itemName } from '../../../src/domain/items/describe.js';
-import { runMetres, sessionMinutes } from '../../../src/domain/plan/volume.js';
+import { totalsOf } from '../../../src/domain/plan/volume.js';
 import { logTitle, newestFirst } from '../../../src/domain/logs/logs.js';
 import { countSessions, debriefMean } from '../../../src/domain/patterns/weeks.js';
 import { athleteFacts } from '../../../src/domain/plan/athlete.js';
@@ -81,10 +80,9 @@ function scoreboardOf({ profile: { division, partner }, targets, scoredLogs, uni
   };
 }
 
-function weekOf(monday, { logs, library, units }) {
+function weekOf(monday, { logs, library, units, paces }) {
   const week = logs.filter((log) => mondayOf(log.date) === monday);
-  const runM = sumBy(week, (log) => runMetres(log, { library }));
-  const minutes = sumBy(week, (log) => sessionMinutes(log, library));
+  const { runM, minutes } = totalsOf(week, { library, paces });
   return {
     from: monday,
     sessions: countSessions(week),
@@ -135,6 +133,7 @@ const logsOf = ({ logs, ...itemFormat }, size) =>
 export function coachContext(athlete) {
   const { profile, logs, library, units, today, phases = [] } = athlete;
   const blocks = athlete.blocks.filter(({ endDate }) => endDate >= today);
+  const paces = pacesOf(athlete);
   const planned = withStates(athlete);
   const sessions = planned.filter(({ date }) => date >= today);
   const missed = planned
@@ -149,7 +148,7 @@ export function coachContext(athlete) {
       ...units,
     },
     scoreboard: scoreboardOf(athlete),
-    runPaces: mapValues(pacesOf(athlete), (sec) => formatPace(sec, units.distanceUnit)),
+    runPaces: mapValues(paces, (sec) => formatPace(sec, units.distanceUnit)),
     blocks: blocks.map((block) => ({
       name: block.name,
       startDate: block.startDate,
@@ -160,8 +159,8 @@ export function coachContext(athlete) {
         .map(({ phase, to }) => `${PHASES[phase]} to ${formatDay(to)}`)
         .join(', '),
     })),
-    thisWeek: weekOf(mondayOf(today), athlete),
-    lastWeek: weekOf(mondayOf(addDays(today, -7)), athlete),
+    thisWeek: weekOf(mondayOf(today), { ...athlete, paces }),
+    lastWeek: weekOf(mondayOf(addDays(today, -7)), { ...athlete, paces }),
     logsNotYetSynced: athlete.unsyncedLogs || null,
   };
   return (size) => {

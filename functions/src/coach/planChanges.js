@@ -8,16 +8,9 @@ import { versionsFor } from '../../../src/domain/chat/planCards.js';
 import { secondsIn } from '../../../src/domain/generation/writtenFigures.js';
 import { readQuickAdd } from '../../../src/domain/parsing/quickAdd.js';
 import { athleteFacts } from '../../../src/domain/plan/athlete.js';
-import { LIMITS } from '../../../src/domain/records/limits.js';
+import { LIMITS, fitsOneBlock } from '../../../src/domain/records/limits.js';
 import { PlanIntent } from '../../../src/domain/records/suggestionSchemas.js';
-import {
-  addDays,
-  daysBetween,
-  formatDay,
-  formatDayRange,
-  isDay,
-  mondayOf,
-} from '../../../src/utils/days.js';
+import { addDays, formatDay, formatDayRange, isDay, mondayOf } from '../../../src/utils/days.js';
 import { listOf } from '../../../src/utils/words.js';
 import { Refusal } from './refusal.js';
 
@@ -47,7 +40,7 @@ function dayAhead(input, athlete) {
 
 /** { from, to }, without any days that have passed. */
 function daysAhead(from, to, { today }) {
-  if (!from || to < from || daysBetween(from, to) >= LIMITS.blockDays) throw unclear();
+  if (!from || to < from || !fitsOneBlock(from, to)) throw unclear();
   if (to < today) throw new Refusal('Those days have passed, so there is nothing to change.');
   return { from: from < today ? today : from, to };
 }

@@ -13,7 +13,7 @@ import {
 import { paceUnitOf } from '../../../src/domain/items/describe.js';
 import { groupOf, newItem } from '../../../src/domain/items/items.js';
 import { roundsOf } from '../../../src/domain/items/sets.js';
-import { exerciseNamed, matchExercise } from '../../../src/domain/library/library.js';
+import { exerciseNamed } from '../../../src/domain/library/library.js';
 import { changeSets } from '../../../src/domain/plan/itemRules.js';
 import { LIMITS } from '../../../src/domain/records/limits.js';
 import { Refusal } from './refusal.js';
@@ -33,7 +33,7 @@ const SURELY_METRES = 100;
 
 function exerciseIn(input, athlete) {
   const name = textIn(input, ['exercise', 'name']);
-  return name && (matchExercise(athlete.library, name) ?? exerciseNamed(name, athlete));
+  return name && exerciseNamed(name, athlete);
 }
 
 function figuresIn(input, { exercise, units }) {
