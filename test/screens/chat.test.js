@@ -4,6 +4,7 @@ import { Routes } from '../../src/constants/routes.js';
 import { AiFailure } from '../../src/domain/ai/failures.js';
 import { newMessage } from '../../src/domain/chat/messages.js';
 import { put } from '../../src/domain/records/changes.js';
+import { createAiService } from '../../src/services/ai/aiService.js';
 import { toDay } from '../../src/utils/days.js';
 import { renderApp } from '../support/renderApp.js';
 
@@ -72,22 +73,43 @@ test('a message whose reply was cut short by a restart offers Retry', async () =
   expect(screen.queryByText('Retry')).toBeNull();
 });
 
-test('an expired sign-in offers to sign in again, and the message can then be retried', async () => {
-  const device = await openChat({ lines: [{ type: 'text', text: 'Nearly.' }] });
-  device.services.ai.stream.mockImplementationOnce(() => {
-    throw new AiFailure('signedOut');
-  });
-  type('Am I ready?');
-  await press('Send');
-  expect(await screen.findByText(/Your sign-in has expired/)).toBeOnTheScreen();
-  expect(screen.queryByText('Retry')).toBeNull();
+describe('an expired sign-in', () => {
+  const { code, message } = new AiFailure('signedOut');
 
-  await press('Sign in again');
-  expect(screen.queryByText('Am I ready?')).toBeNull();
-  await act(() => device.signIn());
-  await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Chat' })));
-  await press('Retry');
-  expect(await screen.findByText('Nearly.')).toBeOnTheScreen();
+  // As the function answers: a refusal is a line of the stream too.
+  async function coachChat(url, { headers }) {
+    const lines =
+      headers.Authorization === 'Bearer good'
+        ? [{ type: 'text', text: 'Nearly.' }, { type: 'done' }]
+        : [{ type: 'error', code, message }];
+    const chunks = lines.map((line) => Buffer.from(`${JSON.stringify(line)}\n`)).values();
+    return {
+      headers: new Map([['Content-Type', 'application/x-ndjson']]),
+      body: { getReader: () => ({ read: async () => chunks.next() }) },
+    };
+  }
+
+  const refused = Object.assign(new Error('Refused'), { code: 'auth/invalid-user-token' });
+  test.each([
+    ['the server', async () => 'revoked'],
+    ['Firebase Auth', () => Promise.reject(refused)],
+  ])('that %s refuses offers to sign in again, and then to retry', async (_, firstToken) => {
+    jest.spyOn(globalThis, 'fetch').mockImplementation(coachChat);
+    const getIdToken = jest.fn(async () => 'good').mockImplementationOnce(firstToken);
+    const ai = createAiService({ functionsUrl: 'https://functions.example', getIdToken });
+    const device = await renderApp({ route: Routes.Chat, changes: chatAthlete(), ai });
+    type('Am I ready?');
+    await press('Send');
+    expect(await screen.findByText(/Your sign-in has expired/)).toBeOnTheScreen();
+    expect(screen.queryByText('Retry')).toBeNull();
+
+    await press('Sign in again');
+    expect(screen.queryByText('Am I ready?')).toBeNull();
+    await act(() => device.signIn());
+    await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Chat' })));
+    await press('Retry');
+    expect(await screen.findByText('Nearly.')).toBeOnTheScreen();
+  });
 });
 
 test('a reply is reported with its question, and the report can be withdrawn', async () => {

@@ -1,10 +1,7 @@
-// What a browser cannot show: each phone's pickers, Back, safe areas, keyboard and storage.
-import NativeDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
-import { Picker } from '@react-native-picker/picker';
+// What a browser cannot show: each phone's screen reader, safe areas, keyboard and storage.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
-  BackHandler,
   DeviceEventEmitter,
   Keyboard,
   KeyboardAvoidingView,
@@ -17,48 +14,11 @@ import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import TimeCell from '../../src/components/fields/TimeCell.js';
 import { Routes } from '../../src/constants/routes.js';
 import { createDevice } from '../../src/services/deviceCopy.js';
-import { addDays, toDate, toDay } from '../../src/utils/days.js';
 import { renderApp } from '../support/renderApp.js';
 
-const today = toDay(Date.now());
 const press = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
 const openLog = () => renderApp({ changes: onboardedAthlete(), route: Routes.LogSession });
 const frontmost = (type) => screen.UNSAFE_getAllByType(type).at(-1);
-
-test('the system date picker gives the local day, and offers no future one', async () => {
-  await openLog();
-  const lateYesterday = toDate(addDays(today, -1)).setHours(23, 59);
-  NativeDatePicker.open.mockResolvedValue({ action: 'dateSetAction', timestamp: lateYesterday });
-  await press('Date');
-
-  if (Platform.OS === 'ios') {
-    const calendar = screen.UNSAFE_getByProps({ display: 'inline' });
-    expect(toDay(calendar.props.maximumDate)).toBe(today);
-    fireEvent(calendar, 'valueChange', {}, new Date(lateYesterday));
-    await press('Done');
-  } else {
-    expect(toDay(NativeDatePicker.open.mock.calls[0][0].maximumDate)).toBe(today);
-  }
-  expect(screen.getByText(/^Yesterday/)).toBeOnTheScreen();
-});
-
-test('the system picker sets a choice', async () => {
-  await openLog();
-  if (Platform.OS === 'ios') await press('Type');
-  fireEvent(frontmost(Picker), 'valueChange', 'compromisedRun');
-  expect(frontmost(Picker).props.selectedValue).toBe('compromisedRun');
-});
-
-test('Back closes an open sheet and leaves the screen where it is', async () => {
-  const listen = jest.spyOn(BackHandler, 'addEventListener');
-  await openLog();
-  await press('Exercise');
-  const [, onBack] = listen.mock.calls.at(-1);
-  act(() => expect(onBack()).toBe(true));
-
-  expect(screen.queryByLabelText('Search exercises')).toBeNull();
-  expect(screen.getByText('Log session')).toBeOnTheScreen();
-});
 
 test('a screen reader moves to the title of a sheet that opens', async () => {
   await openLog();

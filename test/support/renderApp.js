@@ -13,9 +13,13 @@ const stateAt = (route) => ({
     : [{ name: Routes.Tabs }, route],
 });
 
-/** Opens at `route` and gives the device. Other options go to `openMemoryDevice`. */
-export async function renderApp({ route, params, ...options } = {}) {
+/**
+ * Opens at `route` and gives the device. `actions` replace the stores' own, such as `pickFiles`.
+ * Other options go to `openMemoryDevice`.
+ */
+export async function renderApp({ route, params, actions, ...options } = {}) {
   const device = await openMemoryDevice(options);
+  Object.assign(device.stores, actions);
   render(
     <AppFrame errors={device.stores.errors}>
       <AppShell stores={device.stores} initialState={route && stateAt({ name: route, params })} />
