@@ -2,7 +2,7 @@
 import mapValues from 'lodash/mapValues.js';
 import random from 'lodash/random.js';
 import range from 'lodash/range.js';
-import sample from 'lodash/aiBlock.js';
+import sample from 'lodash/sample.js';
 import { STATION_CODES } from '../../src/data/race.js';
 import { numberItems } from '../../src/domain/items/items.js';
 import { raceEffort } from '../../src/domain/logs/raceForm.js';
@@ -23,12 +23,12 @@ const CHAT = [
 /** Today holds the sample's session and, after it, one of 16 items named "Sixteen". */
 export function veteranAthlete({ logCount, today = toDay(Date.now()) }) {
   const planning = aiBlockAthlete({ today, aiConsentAt: 1 }).filter(
-    ({ kind }) => kind !== 'loggedSessions',
+    ({ kind, record }) => kind !== 'loggedSessions' || record.id === 'simulation',
   );
   const sessions = planning
     .filter(({ kind }) => kind === 'plannedSessions')
     .map(({ record }) => record);
-  const logs = range(logCount).map((turn) => {
+  const logs = range(logCount - 1).map((turn) => {
     const date = addDays(today, -Math.ceil((turn + 1) * 0.9));
     const raceDaySec = mapValues(LAST_RACE_SEC, (sec) => sec * random(0.93, 1.1));
     return logOf({ ...sample(sessions), id: null, date }, { turn, raceDaySec });
