@@ -192,6 +192,14 @@ const READINGS = {
     '300m run, 9 dips. Repeat for 18 minutes.': 'AMRAP 18 min [Run 300 m | Dips 9 reps]',
     '3 rounds\n- 9 dips\n- 9 burpees\nRest 45s\nCool-down: 6 min walk':
       '3 rounds · 45 s rest [Dips 9 reps | Burpees 9 reps] | Walk 6 min · easy',
+    'Dips — 3 × 9 — RIR 2 — 75 s\nDeadlift — 3 × 4 — 90 kg, RPE 8 — 2–3 min':
+      'Dips 3 × 9 · 75 s rest | Deadlift 3 × 4 · 90 kg · RPE 8 · 2–3 min rest',
+    '9 dips\n9 burpees\nEach goes straight into 300m run':
+      'Dips 9 reps | Run 300 m | Burpees 9 reps | Run 300 m',
+    '3 x 700m run, each followed by 9 dips': '3 rounds [Run 700 m | Dips 9 reps]',
+    '2 rounds:\nR1: 700m + ski 300m\nR2: 700m + sled push 20m':
+      'Run 700 m | SkiErg 300 m | Run 700 m | Sled push 20 m',
+    '4 x 700m run with 75 seconds of rest between each 700m.': 'Run 4 × 700 m · 75 s rest',
     'Dips - 4 rounds of 9 reps': 'Dips 4 × 9',
     '7x700m run at your own pace with 45s rest': 'Run 7 × 700 m · 45 s rest',
     '5x300m run with equal distance jog recovery': '5 rounds [Run 300 m | Run 300 m · easy]',
@@ -209,6 +217,8 @@ const READINGS = {
     '4 rounds\n300m run\n9 dips\nTime 14:26': '4 rounds · 14:26 [Run 300 m | Dips 9 reps]',
     '3 min max reps burpee broad jumps\nMax dead hang':
       'Burpee broad jumps 3 min · max effort | Dead hang max time',
+    'The 3 Trials of Doom:\nTest 1: 300m ski\nTest 2: 300m row': 'SkiErg 300 m | Row 300 m',
+    '4 min row (20s hard / 40s easy x 4 rounds)': 'Row 4 min',
     'Pull-ups: 3xMax-2': 'Pull-ups 3 × max reps',
   },
   'the exercise that is meant': {
@@ -250,6 +260,7 @@ describe('what could be misread is flagged', () => {
     'Fartlek 24 min: 1 min fast / 3 min easy': 'do not add up',
     '300m run between each of the following:\n9 dips': 'Between which exercises?',
     '5 rounds\n9 dips\n300m run\n\nOn the last round, do 12 dips': 'Can’t read',
+    '6x300m alternating ski/row': 'rounds of both',
     '300m row\n15 strokes hard': 'Can’t read “15 strokes hard”',
   })) {
     test(JSON.stringify(text), () => {

@@ -155,7 +155,7 @@ export const CIRCUIT_WORK = {
   },
   jumpRope: {
     name: 'Jump rope',
-    aliases: ['skipping rope', 'rope skips', 'single-unders'],
+    aliases: ['skipping', 'skipping rope', 'rope skips', 'single-unders'],
     cue: 'Keep your elbows in and your jumps low.',
     measure: 'time',
     fields: [...HELD, 'reps'],

@@ -4,7 +4,7 @@ import { HAULED, LIFTED } from './fields.js';
 export const LIFTS = {
   overheadSquat: {
     name: 'Overhead squat',
-    aliases: ['OHS'],
+    aliases: ['OHS', 'OH squat'],
     cue: 'Press up into the bar and keep it over your heels.',
     measure: 'load',
     fields: LIFTED,

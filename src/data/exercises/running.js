@@ -28,7 +28,7 @@ export const RUNNING = {
   },
   strides: {
     name: 'Strides',
-    aliases: ['pick-ups', 'accelerations'],
+    aliases: ['running strides', 'pick-ups', 'accelerations'],
     cue: 'Build smoothly to fast and relaxed, then walk back.',
     measure: 'distance',
     fields: COVERED,

@@ -89,7 +89,7 @@ function namesVariant({ text, exerciseId }, { name, category }) {
     exerciseId &&
     ['strength', 'conditioning'].includes(category) &&
     words.length > 1 &&
-    words.some(isNew)
+    (words.some(isNew) || name.toLowerCase().endsWith(` ${text.replace(/s$/, '')}`))
   );
 }
 

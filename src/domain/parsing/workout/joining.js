@@ -133,6 +133,27 @@ function withFinishTime(statements) {
   );
 }
 
+/** The time that ends "Bench — 3 × 10 — 60 kg — 90 s" is its rest. */
+function withClosingRest(statement) {
+  if (!isWork(statement) || statement.printed || statement.parts.length < 3) return statement;
+  const [last, parts] = [statement.parts.at(-1), statement.parts.slice(0, -1)];
+  const [time] = last.tokens;
+  const before = tokensIn({ parts });
+  const isRest =
+    last.opener === 'dash' &&
+    fits(last.tokens, '^ time $') &&
+    !time.twoPart &&
+    !time.steps &&
+    !time.pair &&
+    fits(before, 'number times (number|reps|distance)') &&
+    !fits(before, 'time');
+  const asRest = (token) =>
+    token && { ...token, type: 'rest', sec: Math.round(token.sec), upTo: asRest(token.upTo) };
+  return isRest
+    ? { ...statement, parts: [...parts, { ...last, tokens: [asRest(time)] }] }
+    : statement;
+}
+
 function joinAmounts(statements) {
   const joined = [];
   for (const statement of statements) {
@@ -145,6 +166,7 @@ function joinAmounts(statements) {
       isNamed(above) &&
       (label
         ? (!isNamed(statement) || isPreparation(statement)) &&
+          !fits(statement.line.tokens, 'plus .* exercise') &&
           !(fits(above.parts[0].tokens, WORK) && joined.filter(isWork).length > 1)
         : !isNamed(statement) &&
           continues(statement, above, { isOnly: joined.filter(isWork).length === 1 }));
@@ -162,6 +184,7 @@ function joinAmounts(statements) {
 
 export const withAmountsJoined = flow(
   withHeadingsAsNames,
+  (statements) => statements.map(withClosingRest),
   withCountsAsWork,
   withFinishTime,
   joinAmounts,

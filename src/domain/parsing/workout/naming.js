@@ -30,6 +30,8 @@ export const SHORTEST_RUN_M = 100;
 
 const kitOf = ({ text }) => KIT.find(([pattern]) => pattern.test(text))?.[1];
 
+const isHyphenated = ({ line, end }) => line.typed[end] === '-';
+
 /** The neighbouring tokens that make up the name around `anchor`. */
 function nameAround(anchor, tokens) {
   const belongs = (token) =>
@@ -37,7 +39,9 @@ function nameAround(anchor, tokens) {
   let [from, to] = [tokens.indexOf(anchor), tokens.indexOf(anchor)];
   while (
     belongs(tokens[from - 1]) ||
-    (is(tokens[from - 1], 'manner') && is(tokens[from - 2], 'word'))
+    (is(tokens[from - 1], 'manner') &&
+      (is(tokens[from - 2], 'word') ||
+        (is(tokens[from], 'word') && isHyphenated(tokens[from - 1]))))
   )
     from -= 1;
   while (belongs(tokens[to + 1])) to += 1;
@@ -138,8 +142,13 @@ function impliedExercise(work, { library, implied }) {
   if (fits(tokens, 'calories|inCalories')) return library.get('anyMachine');
   const paced =
     fits(tokens, 'effort|easy|pace|at time') && !/500/.test(firstOf(tokens, 'pace')?.text);
+  // The distance of "1km + sled push" is a run.
+  const isLeg =
+    implied.stations &&
+    firstOf(tokens, 'distance')?.distanceM > LONGEST_STATION_M &&
+    fits(work.line.tokens, 'plus|into');
   const runs = far
-    ? paced || bookend || implied.runs || isTrackWork(tokens) || fits(tokens, 'manner|rpe')
+    ? paced || bookend || implied.runs || isLeg || isTrackWork(tokens) || fits(tokens, 'manner|rpe')
     : fits(tokens, 'time') &&
       (bookend ||
         (paced && (implied.runs || implied.onlyRuns)) ||
@@ -147,7 +156,7 @@ function impliedExercise(work, { library, implied }) {
   if (
     runs &&
     !fits(tokens, 'load|raceLoad') &&
-    (!implied.ergs || /km|mi/.test(firstOf(tokens, 'pace')?.text))
+    (!implied.ergs || isLeg || /km|mi/.test(firstOf(tokens, 'pace')?.text))
   )
     return library.get('run');
 
@@ -231,6 +240,7 @@ export function impliedBy(lines, works, library) {
     loadUnits: uniq(
       lines.flatMap(({ tokens }) => allOf(tokens, 'load').flatMap(({ unit }) => unit ?? [])),
     ),
+    stations: mentioned.some(({ category, calories }) => category === 'station' && !calories),
     ergs: mentioned.some(({ calories }) => calories),
     onlyRuns:
       main.length > 0 &&

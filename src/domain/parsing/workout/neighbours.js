@@ -27,7 +27,8 @@ function followsEachSet(first, second) {
   if (second.item.sets > 1) return recovers && second.item.sets === first.item.each?.length;
   // On a line of its own, "after each run" is for all of that line's work.
   const said = second.work.line === first.work.line ? tokens : second.work.line.tokens;
-  if (recovers || ['sets', 'rounds'].includes(firstOf(said, 'scope')?.scope)) return true;
+  if (recovers || ['sets', 'rounds', 'exercises'].includes(firstOf(said, 'scope')?.scope))
+    return true;
   const { easy, exerciseId } = second.item;
   const isGentle = easy || tokens.some(({ text }) => /^(jog|walk|float)/.test(text));
   const isShort = mayBeRecovery(
@@ -128,11 +129,14 @@ function askReach(first, second, report) {
 }
 
 /** "1km run between each station" stands between the others, or before or after each. */
-function interleaved(members, report) {
-  const [[between], others] = partition(
-    members,
-    (member) => scopeOf(member)?.scope === 'exercises',
-  );
+function interleaved({ members, header }, report) {
+  // Where nothing repeats, "between each" can only mean each exercise.
+  const repeats = header || members.some(({ item }) => item.sets > 1);
+  const [[between], others] = partition(members, (member) => {
+    const { scope, text } = scopeOf(member) ?? {};
+    return scope === 'exercises' || (!repeats && /^(between|after) each$/.test(text));
+  });
+  if (others.length === 1 && others[0].item.sets > 1) return members;
   if (!between || others.length !== members.length - 1) return members;
   if (others.length < 2) {
     report.doubt(between.work.line, 'Between which exercises? List them beside this line');
@@ -142,7 +146,7 @@ function interleaved(members, report) {
   const woven = others.flatMap((member) =>
     text.startsWith('before') ? [between, member] : [member, between],
   );
-  return /^(before|after)/.test(text) ? woven : woven.slice(0, -1);
+  return /^(before|after|each)/.test(text) ? woven : woven.slice(0, -1);
 }
 
 /** "Round 1: ski" and "Round 2: row" under "2 rounds" are each done once. */
@@ -189,6 +193,7 @@ function splitAtRecoveries(block, report) {
         first.item,
         spanOf(tokensIn(member.work).filter(({ line }) => line === member.work.line)),
       );
+      member.work.remarks.forEach(report.note);
     } else last.members.push(member);
   }
   return blocks.map(({ members: [first, ...others] }, index) => {
@@ -215,7 +220,7 @@ function splitAtRecoveries(block, report) {
 /** The blocks that this one comes to. */
 export function withNeighbours(written, { placeholder, report }) {
   const block = unrolled(
-    { ...written, members: interleaved(written.members, report) },
+    { ...written, members: interleaved(written, report) },
     { placeholder, report },
   );
   return Object.keys(block.format).length > 0 || block.roundRest

@@ -193,7 +193,9 @@ const loadRules = ({ exercise, tokens, units }) => [
     'load tag',
     (run) =>
       run[1].kind === 'perHand' ||
-      (run[1].kind === 'each' && exercise.equipment.includes('weights')) ||
+      (run[1].kind === 'each' &&
+        (exercise.equipment.includes('weights') ||
+          /\b([dk]b|dumbbell|kettlebell)/i.test(exercise.name))) ||
       (run[1].kind === 'perSide' && isCarry(exercise))
         ? twoWeights(run, exercise)
         : null,
@@ -214,7 +216,9 @@ const loadRules = ({ exercise, tokens, units }) => [
 const countRules = ({ exercise, tokens }) => {
   const counted = !isSteady(exercise)
     ? !isCarry(exercise) && !exercise.equipment.includes('sled') && !exercise.hold
-    : !TIMED_OUTINGS.includes(exercise.id) && fieldsOf(exercise).length > 1;
+    : exercise.id === 'stretching'
+      ? fits(tokens, 'times number tag')
+      : !TIMED_OUTINGS.includes(exercise.id) && fieldsOf(exercise).length > 1;
   const isOnlyAmount = allOf(tokens, 'number|reps|distance|time|calories|max').length === 1;
   return [
     [

@@ -37,6 +37,7 @@ function withNumberedTitle([first, ...others]) {
     firstOf(tokens, 'number').count <= HIGHEST_TITLE_NUMBER &&
     others.some(isWork) &&
     !others.some(({ line }) => fits(line.tokens, '(exercise|word) number $'));
+  const isCaption = fits(tokens, '^ (word|prose)* number word+ of (word|section|prose)+ colon $');
   const below = others.filter(isWork).flatMap(tokensIn).map(sizeOf);
   const figures = allOf(tokens, FIGURE);
   const sumsUp =
@@ -45,7 +46,10 @@ function withNumberedTitle([first, ...others]) {
     figures.length > 0 &&
     !fits(tokens, 'format|rest') &&
     figures.every((figure) => sizeOf(figure) && below.includes(sizeOf(figure)));
-  return [isTitle || sumsUp ? { type: 'heading', line: first.line, tokens } : first, ...others];
+  return [
+    isTitle || isCaption || sumsUp ? { type: 'heading', line: first.line, tokens } : first,
+    ...others,
+  ];
 }
 
 function isHeading(work, { before, after }) {
@@ -134,6 +138,8 @@ function settleBare(work, { before, after }) {
       labelled.parts.push({ ...work.parts[0], opener: 'comma', isLabel: true });
     return { ...asType('heading', work), subject: !isPreparation(work) && work };
   }
+  if (isBare(work) && fits(work.line.tokens, 'format .* colon $') && !givesAmounts(before))
+    return asType('remark', work);
   if (!isBare(work) || idsIn(work).length > 0 || !isNamed(work)) return work;
   const header = before.findLast(({ type }) => ['format', 'heading'].includes(type));
   if (header?.type !== 'format' || work.line.gap > 1) return asType('remark', work);

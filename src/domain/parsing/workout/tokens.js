@@ -99,6 +99,19 @@ const TIMED_SECTIONS = new Map([
 
 /** Words that name an exercise, or are part of its name, only where they stand. */
 const nameRules = ([first]) => [
+  // "Test 2: …" is a label, and "race order" is not the race.
+  ['^ word number (?= colon .* exercise)', () => ({ type: 'section' })],
+  ['exercise (?= word|advice|vague)', ([{ text }]) => (text === 'race' ? { type: 'word' } : null)],
+  // What "4 min row (30s hard / 30s easy)" holds in brackets is how that time is spent.
+  [
+    '(?<= ^ time (manner|easy)* exercise) open time [^ close rest]* time [^ close rest]* close',
+    () => ({ type: 'detail' }),
+  ],
+  [
+    'manner (?= scope? exercise (stroke|slash) exercise)',
+    ([{ text }]) =>
+      text.startsWith('alt') ? { type: 'unclear', advice: 'Write it as rounds of both' } : null,
+  ],
   [
     `(?<= exercise) to (?= exercise) | (?<= ^ number? exercise) to (?= word+ (colon? number times | times | $))`,
     () => ({ type: 'word' }),
@@ -153,9 +166,14 @@ const nameRules = ([first]) => [
     (run) => (isBookend(first) && fits(run, '[^ manner]') ? { type: 'detail' } : null),
   ],
   [
-    '(?<= (^|colon|comma|then) number times) number (?= at (effort|detail|pace))',
-    ([{ count, upTo, steps, pair }]) =>
-      count >= 200 && count % 100 === 0 && !upTo && !steps && !pair
+    '(?<= (^|colon|comma|then) number times) number (?= (at|open) (effort|detail|pace) | exercise (open|$)) | (?<= dash|comma|with) number (?= resting)',
+    ([{ count, upTo, steps, pair }], { after }) =>
+      (!is(after, 'exercise|resting') || isBookend(after) || /rec|jog/.test(after.text)) &&
+      count >= 200 &&
+      count % 100 === 0 &&
+      !upTo &&
+      !steps &&
+      !pair
         ? { type: 'distance', distanceM: count }
         : null,
   ],

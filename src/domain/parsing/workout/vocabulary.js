@@ -41,7 +41,10 @@ const MARKS = [
   mark('stop', '[.!?]+'),
   ...words('plus', 'and, plus, superset(?:ted)? with'),
   ...words('then', '(?:and )?then, finally, (?:and )?(?:finish|end)(?:ed|ing)?(?: off)? with'),
-  ...words('into', '(?:straight |directly |immediately |right )?(?:into|followed by)'),
+  ...words(
+    'into',
+    '(?:straight |directly |immediately |right )?(?:into|followed by|follow (?:it|this|that) with)',
+  ),
   ...words('end', 'after that, afterwards, (?:finish|after)(?=:)'),
   ['x(?=amrap|max|fail)', () => ({ type: 'link', kind: 'times' })],
   ...words('or', 'or'),
@@ -159,9 +162,16 @@ const RESTS = [
   ),
   ...scope('rounds', 'round|rd|circuit'),
   ...words('scope', '(?<=rest.*)/ ?(?:set|round)', { scope: 'sets' }),
-  ...scope('sets', 'set|superset|rep|repeat|interval|effort|run|row|sprint|length'),
+  ...scope(
+    'sets',
+    'set|superset|rep|repeat|interval|effort|run|row|sprint|length|(?<=each )\\d+ ?k?m?(?=\\.|$)',
+  ),
   ...scope('exercises', 'exercise|station|movement|move|machine'),
-  ...words('scope', `${EACH} of the following`, { scope: 'exercises' }),
+  ...words(
+    'scope',
+    `${EACH} of the following, each (?:1 |goes |is )?(?:straight |immediately )?(?:into|followed by)`,
+    { scope: 'exercises' },
+  ),
   ...scope('blocks', 'block|part|section|amrap|emom|piece|workout'),
   ...words('scope', '(?:per|each|every) round, at the end of (?:each|every) round', {
     scope: 'rounds',
@@ -179,7 +189,7 @@ const LABELS = [
     (?:odd|even)s?(?: min(?:ute)?s?|(?= ?[:-]| \\d))`,
   ).map(([pattern, toToken]) => [`(?<!\\d ?)${pattern}`, toToken]),
   [
-    `(?:round|rd|set) ?(\\d{1,3})${ENDS_LABEL}`,
+    `(?:round|rd|set|^r(?=\\d(?::| \\().*[a-z]))\\s?(\\d{1,3})${ENDS_LABEL}`,
     (count) => ({ type: 'turn', count: Number(count) }),
   ],
   ...words(
@@ -214,7 +224,7 @@ const DETAILS = words(
   (?:${RACE}|\d+ ?km?|threshold) (?:pace|weight) ?[+-] ?${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?,
   (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:(?:your|target|goal) )*(?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
   (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
-  ${SOME}[ -]?(?:kg|lb)s?\.? (?:weight(?:ed)? )?vest, (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12ab](?![\d-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
+  ${SOME}[ -]?(?:kg|lb)s?\.? (?:weight(?:ed)? )?vest, ${N} times around, (?<=[a-z] )/500 ?m, (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12ab](?![\d-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
   leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap|max)(?:-\d| / ${SOME}(?: reps)?(?= ?[(.]|$)), (?:l|r|left|right) ?[+/] ?(?:l|r|left|right) ?= ?[12], vo2(?: ?max)?, p[12](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
   \d{4}-\d\d-\d\d, \d\d?[-/.]\d\d?[-/.]20\d\d, (?:0\d/\d\d|\d\d?/0\d)/\d\d(?![\d/]), \d{6}(?!\d| ?m), (?<!^)20[12]\d(?<!0)${NO_UNIT},
   \d\d?(?:st|nd|rd|th)? ${MONTH}, ${MONTH} \d\d?${NO_UNIT}`,
@@ -227,17 +237,17 @@ const REMARKS = [
     `(?:in|for|with) (?:the )?(?:time (?:left|remaining)|remaining time|remainder(?: of (?:the )?(?:time|minute))?),
     all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
     (?:work|build)(?:ing)? (?:up )?to, ^rest or(?= \\d), movement prep, (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
-    you go,? i go, (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
+    you go,? i go, up to(?= \\d+ ?(?:x|rounds|sets)), (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk/jog|walk|jog)[ -](?:back|down)(?: down)?(?: recovery)?`,
   ),
   ...words(
     'advice',
-    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~]| [\\d.-]+ ?km), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,
     `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
-    as an?(?= warm| cool), about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), work through, go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
+    as an?(?= warm| cool), about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), work through, use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];
 

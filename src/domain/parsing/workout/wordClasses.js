@@ -8,7 +8,7 @@ const CLASSES = {
     intensity speed weight weights load loaded unloaded weighted unweighted empty bw rx unbroken ub
     alt alternating alternate alternated strict kipping butterfly abmat russian american synchro
     synchronised synchronized sync double dual single forward forwards backward backwards lateral
-    together shared partner ygig igyg ygiygo solo outside outdoor outdoors indoor indoors track uphill flat
+    together shared partner ygig igyg ygiygo solo outside outdoor outdoors indoor indoors track steep seated uphill flat
     full deep standard regular plain paused dynamic optional barbell bb plate vest tt erg machine
     fresh quality technique practice ladder pyramid chipper straight steps left right l r mod dbl ctp ctf
     standing eccentric accumulated heavyweight variation variations individual inc include find establish
