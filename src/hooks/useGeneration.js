@@ -1,9 +1,11 @@
 // A block's generation, and what an outline starts from.
 import omit from 'lodash/omit.js';
+import once from 'lodash/once.js';
 import { useShallow } from 'zustand/react/shallow';
 import { genStatusOf, hasGaps, planOf } from '../domain/generation/openings.js';
 import { progressOf } from '../domain/generation/progress.js';
 import { athleteFacts } from '../domain/plan/athlete.js';
+import { weakMemo } from '../utils/weakMemo.js';
 import { useNotice } from './useNotice.js';
 import { useLibrary, useProfile, useRecordList, useRecords } from './useRecords.js';
 import { useScoreboard } from './useScoreboard.js';
@@ -70,6 +72,10 @@ export function useGeneration(blockId) {
   };
 }
 
+// The scoreboard is made anew for other targets, logs or day, so it stands for them here.
+const slotFor = weakMemo(() => weakMemo(() => weakMemo(() => weakMemo(() => once(athleteFacts)))));
+
+/** Worked out once, for every card and screen that asks. */
 export function useAthleteFacts() {
   const profile = useProfile();
   const targets = useRecords('targets');
@@ -78,5 +84,6 @@ export function useAthleteFacts() {
   const today = useToday();
   const plannedSessions = useRecords('plannedSessions');
   const scoreboard = useScoreboard();
-  return athleteFacts({ profile, targets, logs, library, today, plannedSessions, scoreboard });
+  const factsOf = slotFor(scoreboard)(profile)(library)(plannedSessions);
+  return factsOf({ profile, targets, logs, library, today, plannedSessions, scoreboard });
 }

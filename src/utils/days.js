@@ -24,10 +24,15 @@ export function isDay(text) {
   return text.slice(8) <= '28' || toDay(toDate(text)) === text;
 }
 
-export const addDays = (day, count) => toDay(addDaysToDate(toDate(day), count));
+// Plans and histories ask about the same few hundred days many thousands of times.
+const DAY_ZERO = '2000-01-01';
+const numberOfDay = memoize((day) => differenceInCalendarDays(toDate(day), toDate(DAY_ZERO)));
+const dayOfNumber = memoize((number) => toDay(addDaysToDate(toDate(DAY_ZERO), number)));
+
+export const addDays = (day, count) => dayOfNumber(numberOfDay(day) + count);
 
 /** Negative when `to` is the earlier day. */
-export const daysBetween = (from, to) => differenceInCalendarDays(toDate(to), toDate(from));
+export const daysBetween = (from, to) => numberOfDay(to) - numberOfDay(from);
 
 export const listDays = (first, count) =>
   Array.from({ length: count }, (_, index) => addDays(first, index));

@@ -1,5 +1,10 @@
 // Derivations that are worked out once for each version of their source.
-import memoize from 'lodash/memoize.js';
 
 /** Remembers `derive(source)` for as long as that source object lives. */
-export const weakMemo = (derive) => Object.assign(memoize(derive), { cache: new WeakMap() });
+export function weakMemo(derive) {
+  const known = new WeakMap();
+  return (source) => {
+    if (!known.has(source)) known.set(source, derive(source));
+    return known.get(source);
+  };
+}

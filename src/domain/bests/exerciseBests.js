@@ -5,7 +5,7 @@ import { formatNumber, toStep } from '../../utils/numbers.js';
 import { fromKg, fromMetres } from '../../utils/units.js';
 import { distanceUnitOf } from '../items/describe.js';
 import { isTimedWork } from '../items/items.js';
-import { effortsOf } from '../items/sets.js';
+import { effortsOfExercise } from '../items/sets.js';
 import { timesByWork } from './fastest.js';
 import { estimateOneRepMax } from './oneRepMax.js';
 import { assistOf } from './topSet.js';
@@ -21,8 +21,8 @@ function measuresOf(exercise, { sets, ...athlete }) {
     label,
     format: formatNumber,
     marks: sets
-      .map((set) => ({ ...set, amount: amountOf(set) }))
-      .filter(({ amount }) => Number.isFinite(amount)),
+      .filter((set) => Number.isFinite(amountOf(set)))
+      .map((set) => ({ amount: amountOf(set), ...set })),
     ...look,
   });
   const inUnit = (unit) => ({ format: (amount) => `${formatNumber(amount)} ${unit}` });
@@ -61,9 +61,9 @@ function measuresOf(exercise, { sets, ...athlete }) {
  */
 export function bestsOf(exercise, { logs, ...athlete }) {
   const sets = logs.flatMap((log) =>
-    effortsOf(log)
-      .filter((set) => set.exerciseId === exercise.id && !set.warmUp)
-      .map((set) => ({ ...set, date: log.date, logId: log.id })),
+    effortsOfExercise(log, exercise.id)
+      .filter((set) => !set.warmUp)
+      .map((set) => ({ date: log.date, logId: log.id, ...set })),
   );
   return measuresOf(exercise, { sets, logs, ...athlete }).map(
     ({ label, marks, format, lowerIsBetter }) => {

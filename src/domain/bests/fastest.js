@@ -1,5 +1,6 @@
 // Times over the same work, which are the only ones that compare.
 import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
 import orderBy from 'lodash/orderBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -56,10 +57,14 @@ export function timesByWork(exercise, { sets, logs, division, units }) {
   if (metric === 'raceTotal') return [race];
 
   const raceWork = metric && workOf(METRICS[metric], itemFormat).work;
+  const workIn = memoize(
+    (set) => workOf(set, itemFormat),
+    ({ reps, distanceM, calories, loadKg }) => `${reps} ${distanceM} ${calories} ${loadKg}`,
+  );
   const timed = sets
-    .filter((set) => !set.easy && !isTimedWork(set))
-    .map((set) => ({ ...set, ...workOf(set, itemFormat), amount: completeEffort(set).durationSec }))
-    .filter(({ amount, work }) => amount && work.split(' at ')[0] !== raceWork);
+    .filter((set) => !set.easy && !isTimedWork(set) && completeEffort(set).durationSec)
+    .map((set) => ({ amount: completeEffort(set).durationSec, ...set, ...workIn(set) }))
+    .filter(({ work }) => work.split(' at ')[0] !== raceWork);
   const daysOf = (marks) => uniqBy(marks, 'date').length;
   const works = Object.values(groupBy(timed, 'work')).filter(
     (marks) => marks[0].isUsual || daysOf(marks) > 1,

@@ -1,6 +1,7 @@
 // A session's work as the sets it is done in. Nothing else multiplies sets by rounds.
 import isEqual from 'lodash/isEqual.js';
 import sumBy from 'lodash/sumBy.js';
+import times from 'lodash/times.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { SET_FIELDS } from '../records/workSchemas.js';
 import { partsOf } from './items.js';
@@ -18,9 +19,10 @@ export function emomOf({ rounds: given, capSec, intervalSec = 60, intervalsPerRo
 function setsInRound(item, round) {
   const { id, order, sets, each, ...shared } = item;
   const count = sets ?? 1;
-  return Array.from({ length: count }, (_, place) => {
+  return times(count, (place) => {
     const index = round * count + place;
-    return { ...shared, ...each?.[index], item, round, index };
+    // Beginning with the spread would give each set a shape of its own, which is slow to make and read.
+    return { item, round, index, ...shared, ...each?.[index] };
   });
 }
 
@@ -37,19 +39,31 @@ function partOfRound(sets, reps) {
   return done.slice(0, done.findLastIndex((set) => set.reps || set.calories) + 1);
 }
 
+/** The sets of one of a session's `partsOf`. */
+export function setsOfPart({ group, items }) {
+  if (!group) return setsInRound(items[0], 0);
+  const inRound = (round) => items.flatMap((item) => setsInRound(item, round));
+  const rounds = roundsOf(group);
+  const whole = times(rounds, inRound).flat();
+  const reps = group.result?.reps;
+  return reps ? [...whole, ...partOfRound(inRound(rounds), reps)] : whole;
+}
+
 /**
  * Every set in the order it is done, with its own figures, its `item`, its `round` and its `index`
  * among that item's sets, both from 0. A range gives its lower end.
  */
-export const setsOf = weakMemo((work) =>
-  partsOf(work).flatMap(({ group, items }) => {
-    const inRound = (round) => items.flatMap((item) => setsInRound(item, round));
-    const rounds = roundsOf(group);
-    const whole = Array.from({ length: rounds }, (_, round) => inRound(round)).flat();
-    const reps = group?.result?.reps;
-    return reps ? [...whole, ...partOfRound(inRound(rounds), reps)] : whole;
-  }),
-);
+export const setsOf = weakMemo((work) => partsOf(work).flatMap(setsOfPart));
+
+/** Those of one exercise. It is for searching a history, so it makes few sets and keeps none. */
+export function setsOfExercise(work, id) {
+  const isWanted = ({ exerciseId }) => exerciseId === id;
+  // How far an unfinished round got depends on everything in it.
+  const needsAll = work.groups?.some(({ result }) => result?.reps);
+  return partsOf(needsAll ? work : { groups: work.groups, items: work.items.filter(isWanted) })
+    .flatMap(setsOfPart)
+    .filter(isWanted);
+}
 
 /** An unbroken item's laps as the one set that they add up to. */
 export function asOneSet(item) {
@@ -65,12 +79,14 @@ export function asOneSet(item) {
   };
 }
 
-/** The sets as efforts, to judge speed by: a lap in the middle of a run is not one. */
-export const effortsOf = (work) =>
-  setsOf(work).flatMap((set) => {
-    if (!set.unbroken) return set;
-    return set.index === 0 ? asOneSet(set.item) : [];
-  });
+/** Sets as efforts, to judge speed by: a lap in the middle of a run is not one. */
+const asEfforts = (sets) =>
+  sets
+    .filter(({ unbroken, index }) => !unbroken || index === 0)
+    .map((set) => (set.unbroken ? asOneSet(set.item) : set));
+
+export const effortsOf = (work) => asEfforts(setsOf(work));
+export const effortsOfExercise = (work, id) => asEfforts(setsOfExercise(work, id));
 
 /** The figures and marks that a set has, without those it lacks. */
 export function figuresOf(set) {

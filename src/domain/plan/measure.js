@@ -90,6 +90,7 @@ export function measureSession(session, athlete) {
     return code && !isErg(code) && !isHard(session) && type !== 'compromisedRun';
   });
   return {
+    sets,
     minutes,
     hard: isHard(session),
     runM: runMetres(session, athlete),

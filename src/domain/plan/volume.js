@@ -1,8 +1,9 @@
 // How long planned work takes, and how hard it is.
 import sumBy from 'lodash/sumBy.js';
 import { raceAmountOf } from '../../data/race.js';
+import { weakMemo } from '../../utils/weakMemo.js';
 import { completeEffort, partsOf } from '../items/items.js';
-import { emomOf, roundsOf, setsOf } from '../items/sets.js';
+import { emomOf, roundsOf, setsOf, setsOfPart } from '../items/sets.js';
 import { paceOf } from './paces.js';
 
 // A mid-field athlete's speeds, for work that gives no time of its own.
@@ -54,7 +55,7 @@ function partSeconds({ group, items }, athlete) {
   if (group?.result?.durationSec) return group.result.durationSec;
   if (group?.kind === 'amrap' && group.capSec) return group.capSec;
   if (group?.kind === 'emom') return emomOf(group).totalSec;
-  const sets = setsOf({ items, groups: group && [group] });
+  const sets = setsOfPart({ group, items });
   const seconds = sumBy(sets, (set) => setSeconds(set, athlete) + (set.restSec ?? 0));
   return Math.min(
     seconds + Math.max(0, rounds - 1) * (group?.restSec ?? 0),
@@ -77,16 +78,23 @@ export function setRunMetres(set, { library, paces }) {
 export const runMetres = (work, athlete) =>
   sumBy(setsOf(work), (set) => setRunMetres(set, athlete));
 
+const estimatedMinutes = weakMemo((library) =>
+  weakMemo((session) => {
+    // A simulation's total already holds the splits listed after it.
+    const totalSec = session.items.find((item) => item.exerciseId === 'race')?.durationSec;
+    const items = session.items.map((item) =>
+      item.sets > 1 && !item.groupId ? { ...item, restSec: item.restSec ?? USUAL_REST_SEC } : item,
+    );
+    return Math.round(
+      (totalSec ?? elapsedSeconds({ items, groups: session.groups }, { library })) / 60,
+    );
+  }),
+);
+
 /** The session's own minutes, else an estimate from its items. The race itself is not volume. */
 export function sessionMinutes(session, library) {
   if (session.purpose === 'race') return 0;
-  if (session.minutes) return session.minutes;
-  // A simulation's total already holds the splits listed after it.
-  const totalSec = session.items.find((item) => item.exerciseId === 'race')?.durationSec;
-  const items = session.items.map((item) =>
-    item.sets > 1 && !item.groupId ? { ...item, restSec: item.restSec ?? USUAL_REST_SEC } : item,
-  );
-  return Math.round((totalSec ?? elapsedSeconds({ ...session, items }, { library })) / 60);
+  return session.minutes || estimatedMinutes(library)(session);
 }
 
 /** The {minutes, runM} of some sessions or logs. `athlete` is {library, paces}. */

@@ -2,7 +2,8 @@
 import max from 'lodash/max.js';
 import { DIVISIONS, STATIONS } from '../../data/race.js';
 import { toSomeSteps } from '../../utils/numbers.js';
-import { setsOf } from '../items/sets.js';
+import { setsOfExercise } from '../items/sets.js';
+import { sessionsWith } from '../library/usage.js';
 import { RACE_LOAD_SHARE } from '../race/standards.js';
 
 const RACE_REPS = STATIONS.wallBall.reps;
@@ -10,17 +11,15 @@ const STEP = 5;
 // Of the biggest set in training.
 const SHARES = { opening: 0.6, later: 0.5 };
 
-const isWallBall = ({ exerciseId }) => exerciseId === 'wallBall';
-
 /** The most reps logged in one set at race load, or null. A whole station is timed through its breaks. */
 export function biggestWallBallSet(logs, division) {
   const ballIn = (each) => DIVISIONS[each ?? division].loadsKg.wallBall;
   const repsIn = (log) =>
-    setsOf(log)
-      .filter((set) => isWallBall(set) && set.reps >= STEP && set.reps < RACE_REPS)
+    setsOfExercise(log, 'wallBall')
+      .filter((set) => set.reps >= STEP && set.reps < RACE_REPS)
       .filter(({ loadKg }) => (loadKg ?? ballIn(log.division)) >= ballIn() * RACE_LOAD_SHARE)
       .map(({ reps }) => reps);
-  return max(logs.filter(({ items }) => items.some(isWallBall)).flatMap(repsIn)) ?? null;
+  return max(sessionsWith(logs, 'wallBall').flatMap(repsIn)) ?? null;
 }
 
 /** Sets that add up to the race's reps. */

@@ -5,6 +5,7 @@ import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import { addDays, daysBetween, listDays } from '../../../utils/days.js';
 import { roundTo } from '../../../utils/numbers.js';
+import { weakMemo } from '../../../utils/weakMemo.js';
 import { coversDay } from '../../calendar/weeks.js';
 import { isDisturbed } from '../life.js';
 import { measureSession } from '../measure.js';
@@ -14,6 +15,17 @@ import { sumTotals } from '../volume.js';
 
 // A week with fewer sessions is still being planned, so nothing is called missing from it.
 const PLANNED_FROM_SESSIONS = 2;
+
+const NO_PACES = {};
+
+// A change of plan is checked again after each cut, and most sessions are the same each time.
+const measuresOf = weakMemo((library) =>
+  weakMemo((paces) =>
+    weakMemo((session) =>
+      measureSession(session, { library, paces: paces === NO_PACES ? null : paces }),
+    ),
+  ),
+);
 
 function surveyWeek(number, { sessions = [], block, calendar, options }) {
   const firstDay = calendar.mondayOf(number);
@@ -46,17 +58,16 @@ export function surveyBlock({ block, sessions: all, others, library, units, opti
   const dayOf = (date) => daysBetween(block.startDate, date);
   const { weekOf } = calendar;
   const [from, to] = [addDays(block.startDate, -LONGEST_RUN_DAYS), addDays(block.endDate, 7)];
+  const measure = measuresOf(library)(options.paces ?? NO_PACES);
+  const owned = new Set(all);
   const [uncounted, counted] = partition(
-    [
-      ...all.map((session) => ({ ...session, own: true })),
-      ...others.filter(({ date }) => date >= from && date <= to),
-    ],
+    [...all, ...others.filter(({ date }) => date >= from && date <= to)],
     ({ skipped, purpose }) => skipped || purpose === 'race',
   );
   const around = sortBy(counted, ['date', 'order']).map((session) => {
     const day = dayOf(session.date);
-    const measures = measureSession(session, { library, paces: options.paces });
-    return { ...session, day, week: weekOf(day), daysOut: calendar.raceDay - day, ...measures };
+    const place = { day, week: weekOf(day), daysOut: calendar.raceDay - day };
+    return { own: owned.has(session), ...session, ...place, ...measure(session) };
   });
   const sessions = around.filter(({ own, date }) => own || coversDay(block, date));
   const replanDay = dayOf(block.generation?.fromDate ?? block.startDate);
@@ -73,7 +84,7 @@ export function surveyBlock({ block, sessions: all, others, library, units, opti
     sessions,
     own: sessions.filter(({ own }) => own),
     around,
-    uncounted,
+    uncounted: uncounted.map((session) => ({ own: owned.has(session), ...session })),
     weeks,
     weekOf,
     // A replan starts afresh, so the plan before it is no measure of what is lacking after it.
