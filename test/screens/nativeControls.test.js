@@ -5,7 +5,6 @@ import {
   DeviceEventEmitter,
   Keyboard,
   KeyboardAvoidingView,
-  Platform,
   ScrollView,
   TextInput,
 } from 'react-native';
