@@ -14,7 +14,10 @@ export default {
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+        {
+          caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
       ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],

@@ -2,7 +2,7 @@
 import { inMemoryPersistence } from 'firebase/auth';
 import mapValues from 'lodash/mapValues.js';
 import { createBackend } from '../src/services/backend/createBackend.js';
-import { startFirebase } from '../src/services/backend/firebase.js';
+import { servicesOn, startFirebase } from '../src/services/backend/firebase.js';
 import { newId } from './device/documents.js';
 import { openNetwork } from './device/network.js';
 import { createPhone } from './device/phone.js';
@@ -29,9 +29,10 @@ export async function openDevice({ login, skewMs = 0, signIn = true, realTimers 
   const credentials = { obtain: () => wiringFor(device.login).credentials.obtain() };
   const persistence = inMemoryPersistence;
   const firebase = startFirebase({ settings, connect, persistence, name: newId() });
+  const openFirebase = (options) => servicesOn(firebase, { ...options, credentials });
 
   function backendOf({ isAlive, ...timing }) {
-    const backend = createBackend({ firebase, settings, credentials, ...timing });
+    const backend = createBackend({ openFirebase, settings, ...timing });
     return {
       ...backend,
       auth: whileAlive(backend.auth, isAlive),

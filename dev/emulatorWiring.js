@@ -2,7 +2,8 @@
 import { GoogleAuthProvider, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import upperFirst from 'lodash/upperFirst.js';
-import { PROJECT_ID, REGION, portsBeside } from './ports.js';
+import { emulatorSettings } from './emulatorSettings.js';
+import { portsBeside } from './ports.js';
 
 /** The Auth emulator takes plain claims in place of a Google ID token. 'sam-4f2a' is named Sam. */
 export const googleTokenFor = (login) =>
@@ -15,14 +16,7 @@ export const googleTokenFor = (login) =>
 
 export function emulatorWiring({ host, appPort, login, ports = portsBeside(appPort) }) {
   return {
-    settings: {
-      firebase: { apiKey: 'emulator', projectId: PROJECT_ID },
-      functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`,
-      disclosure: {
-        aiProvider: 'Example AI',
-        privacyPolicyUrl: 'https://sledline.example/privacy',
-      },
-    },
+    settings: emulatorSettings({ host, ports }),
     credentials: {
       obtain: async () => ({ credential: GoogleAuthProvider.credential(googleTokenFor(login)) }),
     },

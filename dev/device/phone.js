@@ -1,6 +1,7 @@
 // A phone for Node: its disk, clock, timers and signals, and the app's real stores running on them.
 import { createDevice } from '../../src/services/deviceCopy.js';
 import { createErrorLog } from '../../src/services/errorLog.js';
+import { createLaterStores } from '../../src/stores/createLaterStores.js';
 import { createStores } from '../../src/stores/createStores.js';
 import { newId } from './documents.js';
 import { createDisk, storageOn } from './storage.js';
@@ -79,6 +80,7 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
         now: () => now() + phone.skewMs,
         uptime: now,
         firstScreen: phone.firstScreen,
+        loadAfterPaint: (load) => load(),
         cues: {
           give: (cue, { muted }) => phone.cues.push(muted ? 'buzz' : cue),
           keepAwake: (on) => (phone.keptAwake = on),
@@ -107,7 +109,7 @@ export function createPhone({ backendOf, network, realTimers, now = () => Date.n
           onForeground: (listener) => mine.onForeground.push(listener),
         },
       };
-      phone.stores = createStores(phone.services);
+      phone.stores = createStores(phone.services).extend(createLaterStores);
       await until(phone.stores.account, isSettled);
     },
 

@@ -50,3 +50,5 @@ export const Routes = {
   Sync: 'Sync',
   DataUse: 'DataUse',
 };
+
+export const TABS = [Routes.Today, Routes.Plan, Routes.Chat, Routes.Library, Routes.Progress];

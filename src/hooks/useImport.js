@@ -4,8 +4,8 @@ import { unitsUnsaid } from '../domain/imports/checkedLogs.js';
 import { IMPORT_LIMITS } from '../domain/imports/limits.js';
 import { planImport } from '../domain/imports/planImport.js';
 import { describeChanges } from '../domain/imports/wording.js';
+import { readFiles } from '../domain/imports/readFile.js';
 import { KINDS } from '../domain/records/schemas.js';
-import { loadReaders } from './fileFormats';
 import { useNotice, useShowFailure } from './useNotice.js';
 import { useStores } from './useStores.js';
 import { useToday } from './useToday.js';
@@ -54,10 +54,7 @@ export function useImport() {
 
   const pick = () =>
     run('Reading', async (goOn) => {
-      const [files, { readFiles }] = await Promise.all([
-        pickFiles({ multiple: true, mostBytes: IMPORT_LIMITS.archiveBytes }),
-        loadReaders(),
-      ]);
+      const files = await pickFiles({ multiple: true, mostBytes: IMPORT_LIMITS.archiveBytes });
       const read = await readFiles(
         files.map(({ name, bytes }) => ({ name, read: () => bytes })),
         goOn,

@@ -1,7 +1,7 @@
 // Opens the right screen for a log: a race has its own form, and a review once it has a time.
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../constants/routes.js';
-import { fitsRaceForm } from '../domain/logs/raceForm.js';
+import { fitsRaceForm } from '../domain/logs/raceItems.js';
 import { resultOf } from '../domain/raceDay/results.js';
 import { plansWholeRace } from '../domain/scoreboard/efforts.js';
 import { useProfile } from './useRecords.js';

@@ -1,11 +1,9 @@
 // What the planning screens know beyond one block's sessions.
-import { buildWeeks } from '../domain/blocks/calendar.js';
 import { skipSession } from '../domain/blocks/reschedule.js';
 import { raceDateFor } from '../domain/calendar/races.js';
-import { useBlockSessions, useSessionLogs } from './useBlocks.js';
-import { useAthleteFacts } from './useGeneration.js';
+import { useSessionLogs } from './useBlocks.js';
 import { useNotice } from './useNotice.js';
-import { useLibrary, useProfile, useRecordList, useRecords } from './useRecords.js';
+import { useProfile, useRecordList, useRecords } from './useRecords.js';
 import { useSave } from './useSave.js';
 
 /** The `plan` that moving, swapping and skipping take. */
@@ -35,13 +33,6 @@ export function useToggleSkip() {
       skipSession(session, !session.skipped, plan),
       session.skipped ? 'Back in the plan' : 'Session skipped',
     );
-}
-
-export function useBlockWeeks(block) {
-  const sessions = useBlockSessions(block.id);
-  const library = useLibrary();
-  const { paces } = useAthleteFacts();
-  return buildWeeks({ block, sessions, library, paces });
 }
 
 export function useRaceDateFor(block) {

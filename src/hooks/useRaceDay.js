@@ -1,6 +1,5 @@
 // The athlete's race plan, where today stands to their race, and the review of a result.
 import { chooseForRace, ownPlan, raceChoicesOf } from '../domain/raceDay/ownPlan.js';
-import { raceStage } from '../domain/raceDay/raceWeek.js';
 import { reviewOf } from '../domain/raceDay/review.js';
 import { biggestWallBallSet } from '../domain/raceDay/wallBallSets.js';
 import { useLogs, useProfile, useRecord, useRecords } from './useRecords.js';
@@ -23,9 +22,6 @@ export function useRaceChoices() {
   const save = useSave();
   return [raceChoicesOf(profile), (fields) => save([chooseForRace(profile, fields)])];
 }
-
-export const useRaceStage = () =>
-  raceStage({ profile: useProfile(), logs: useLogs(), today: useToday() });
 
 /** Null once the log is gone, or has no race time. */
 export function useReview(logId) {

@@ -1,7 +1,7 @@
 // Taking training out of Sledline: a block as a calendar, logs as a spreadsheet, a session as text.
+import { calendarFile } from '../domain/exports/calendarFile.js';
 import { logsFile } from '../domain/exports/logsFile.js';
 import { sessionAsText } from '../domain/parsing/sessionText.js';
-import { loadCalendarWriter } from './fileFormats';
 import { useNotice } from './useNotice.js';
 import { useItemFormat } from './useRecords.js';
 import { useStores } from './useStores.js';
@@ -18,9 +18,7 @@ export function useShare() {
 
   return {
     shareBlock: (block, sessions) =>
-      loadCalendarWriter()
-        .then(({ calendarFile }) => shareFile(calendarFile(block, { sessions, itemFormat })))
-        .catch(sayItFailed),
+      shareFile(calendarFile(block, { sessions, itemFormat })).catch(sayItFailed),
     shareLogs: (logs) => shareFile(logsFile(logs, itemFormat)).catch(sayItFailed),
     shareSession: (session) => shareText(sessionAsText(session, itemFormat)).catch(sayItFailed),
   };

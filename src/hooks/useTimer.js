@@ -1,9 +1,8 @@
 // The workout in hand, and the ways into the timer.
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../constants/routes.js';
-import { sessionFromForm, sessionFromPlan } from '../domain/timer/sessions.js';
+import { sessionFromPlan } from '../domain/timer/sessions.js';
 import { useNotice } from './useNotice.js';
-import { useItemFormat } from './useRecords.js';
 import { useStores, useStoreState } from './useStores.js';
 
 /** { workout, steps, events, progress }, or null. It does not change as the clock ticks. */
@@ -15,7 +14,6 @@ export const useTimer = () => useStores().timer.getState();
 /** Opens the timer over this screen, or with 'replace' in its place. A workout still to be saved comes first. */
 export function useOpenTimer(way = 'navigate') {
   const navigation = useNavigation();
-  const itemFormat = useItemFormat();
   const { prepare } = useTimer();
   const notify = useNotice();
   const showTimer = () => navigation[way](Routes.Timer);
@@ -30,10 +28,5 @@ export function useOpenTimer(way = 'navigate') {
     showTimer,
     timeSession,
     timePlan: (planned) => timeSession(sessionFromPlan(planned)),
-    timeForm(form) {
-      const { session, problem } = sessionFromForm(form, itemFormat);
-      if (session) timeSession(session);
-      else notify({ message: problem, tone: 'error' });
-    },
   };
 }

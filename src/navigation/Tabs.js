@@ -1,16 +1,14 @@
 // The five tabs.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { laterPart } from '../components/kit/laterPart.js';
 import TimerBar from '../components/timer/TimerBar.js';
-import { Routes } from '../constants/routes.js';
-import PlanScreen from '../screens/blocks/PlanScreen.js';
-import ChatScreen from '../screens/chat/ChatScreen.js';
-import LibraryScreen from '../screens/library/LibraryScreen.js';
-import ProgressScreen from '../screens/progress/ProgressScreen.js';
+import { Routes, TABS } from '../constants/routes.js';
 import TodayScreen from '../screens/training/TodayScreen.js';
 import { coverable } from './coverable.js';
 import TabBar from './TabBar.js';
 
 const Tab = createBottomTabNavigator();
+const SCREENS = TABS.map((name) => (name === Routes.Today ? TodayScreen : laterPart(name)));
 
 const drawTabBar = (props) => (
   <>
@@ -26,11 +24,9 @@ export default function Tabs() {
       screenLayout={coverable}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name={Routes.Today} getComponent={() => TodayScreen} />
-      <Tab.Screen name={Routes.Plan} getComponent={() => PlanScreen} />
-      <Tab.Screen name={Routes.Chat} getComponent={() => ChatScreen} />
-      <Tab.Screen name={Routes.Library} getComponent={() => LibraryScreen} />
-      <Tab.Screen name={Routes.Progress} getComponent={() => ProgressScreen} />
+      {TABS.map((name, place) => (
+        <Tab.Screen key={name} name={name} component={SCREENS[place]} />
+      ))}
     </Tab.Navigator>
   );
 }

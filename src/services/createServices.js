@@ -3,8 +3,6 @@ import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { createBackend } from './backend/createBackend.js';
-import { startFirebase } from './backend/firebase.js';
-import { persistence } from './backend/persistence';
 import { capturePng } from './capturePng.js';
 import { createConnection } from './connection.js';
 import { createCues } from './cues.js';
@@ -14,6 +12,7 @@ import { createNotifications } from './notifications';
 import { pickFiles } from './pickFiles.js';
 import { forgetSharedFiles, shareFile } from './shareFile';
 import { shareText } from './shareText';
+import { createStartUp } from './startUp.js';
 import { claimStorage } from './storage';
 import { schedule } from './time.js';
 import { onUncaught } from './uncaught';
@@ -22,14 +21,18 @@ import { onUncaught } from './uncaught';
 const newId = () =>
   Array.from(getRandomValues(new Uint8Array(20)), (byte) => (byte % 32).toString(32)).join('');
 
-export function createServices({ settings, credentials, connect }) {
-  const firebase = startFirebase({ settings, persistence, connect });
+/** `importFirebase` loads the module that has `openFirebase`. */
+export function createServices({ settings, importFirebase }) {
   const storage = claimStorage();
   const now = () => Date.now();
   const errors = createErrorLog({ storage, now });
   onUncaught((error) => errors.report('uncaught', error));
+  const startUp = createStartUp({ errors });
+  const openFirebase = async (options) =>
+    (await startUp.loadCode(importFirebase)).openFirebase(options);
   return {
-    ...createBackend({ firebase, settings, credentials, schedule, newId }),
+    ...startUp,
+    ...createBackend({ openFirebase, settings, schedule, newId }),
     device: createDevice(storage),
     errors,
     release: {

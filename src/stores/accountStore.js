@@ -240,11 +240,11 @@ export function createAccountStore({ services, parts, records, sync }) {
   // Auth asks its server before it names a stored user, which can take a minute on a poor network.
   // So the last athlete's copy opens first, and Auth's latest word is followed when it comes.
   const wipeOnce = once(wipeLeftovers);
-  inTurn(start);
-  auth.onUser((user) => {
+  function onUser(user) {
     authUser = user;
     inTurn(() => followAuth(authUser)).then(wipeOnce);
-  });
+  }
+  inTurn(start).finally(() => auth.onUser(onUser));
   records.subscribe(() => get().status === 'onboarding' && session?.isUsable() && show('ready'));
   connection.onOnline((online) => online && onReachable());
   connection.onForeground((inFront) => inFront && onReachable());

@@ -1,10 +1,8 @@
-// Builds every store from the services.
+// Builds the stores that Today needs from the services. `extend` adds the others.
+import once from 'lodash/once.js';
 import { createAccountStore } from './accountStore.js';
-import { createChatStore } from './chatStore.js';
 import { createDraftsStore } from './draftsStore.js';
-import { createDataExport, shareErrorReport } from './exportData.js';
-import { createGenerationStore } from './generationStore.js';
-import { createImporter } from './importer.js';
+import { shareErrorReport } from './exportData.js';
 import { createRecordsStore } from './recordsStore.js';
 import { createRemindersStore } from './remindersStore.js';
 import { createSyncStore } from './syncStore.js';
@@ -18,17 +16,13 @@ export function createStores(services) {
   account.subscribe(
     ({ user }, before) => user?.uid !== before.user?.uid && services.forgetSharedFiles(),
   );
-  return {
+  const stores = {
     account,
     records,
     sync,
     drafts,
-    generation: createGenerationStore({ services, account, records, sync, drafts }),
-    chat: createChatStore({ services, account, records, sync, drafts }),
     timer: createTimerStore({ services, account, records, drafts }),
     reminders: createRemindersStore({ services, account, records, drafts }),
-    importer: createImporter({ services, records, drafts }),
-    prepareExport: createDataExport({ services, account, records, sync }),
     pickFiles: services.pickFiles,
     shareFile: services.shareFile,
     sharePicture: async ({ view, name }) =>
@@ -39,5 +33,8 @@ export function createStores(services) {
     disclosure: services.disclosure,
     newId: services.newId,
     now: services.now,
+    loadAfterPaint: services.loadAfterPaint,
+    extend: once((createMore) => ({ ...stores, ...createMore({ ...stores, services }) })),
   };
+  return stores;
 }

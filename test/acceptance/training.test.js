@@ -6,7 +6,7 @@ import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer } from '../../dev/seed.js';
 import { newItem, numberItems } from '../../src/domain/items/items.js';
 import { BUILT_IN_LIBRARY } from '../../src/domain/library/library.js';
-import { LEGS } from '../../src/domain/logs/raceForm.js';
+import { LEGS } from '../../src/domain/logs/raceItems.js';
 import { put } from '../../src/domain/records/changes.js';
 import { addDays, toDay } from '../../src/utils/days.js';
 import { isGone, openAppFor } from '../support/browser.js';

@@ -10,6 +10,7 @@ import { logsBefore } from '../../src/domain/logs/lastTime.js';
 import { logFormFrom, newLog, readLogForm } from '../../src/domain/logs/logForm.js';
 import { logTitle } from '../../src/domain/logs/logs.js';
 import * as race from '../../src/domain/logs/raceForm.js';
+import { fitsRaceForm } from '../../src/domain/logs/raceItems.js';
 import { celebration, itemRemarks } from '../../src/domain/logs/remarks.js';
 import { buildRows } from '../../src/domain/scoreboard/scoreboard.js';
 
@@ -104,11 +105,11 @@ test('splits past the total are refused, and a pasted result without one offers 
 test('a race with gaps reopens with each split in its place; one with more in it opens as a session', () => {
   const form = raceWith({ runsSec: [null, null, 320, null, 333], stationsSec: { skiErg: 270 } });
   const { value } = race.readRaceForm(form, { today, itemFormat });
-  expect(race.fitsRaceForm(value)).toBe(true);
+  expect(fitsRaceForm(value)).toBe(true);
   expect(race.raceFormFrom(value, { division }).times).toEqual(form.times);
-  expect(race.fitsRaceForm({ ...value, items: [...value.items, item('plank')] })).toBe(false);
+  expect(fitsRaceForm({ ...value, items: [...value.items, item('plank')] })).toBe(false);
   const twice = value.items.map((each) => ({ ...each, sets: 2 }));
-  expect(race.fitsRaceForm({ ...value, items: twice })).toBe(false);
+  expect(fitsRaceForm({ ...value, items: twice })).toBe(false);
 });
 
 test('a best is celebrated once, and only when it beats the baseline too', () => {

@@ -2,7 +2,7 @@
 import { describeDates, describeLogged } from '../../domain/blocks/status.js';
 import { coversDay, weekNumberOf } from '../../domain/calendar/weeks.js';
 import { useBlockSessions, useSessionLogs } from '../../hooks/useBlocks.js';
-import { useBlockWeeks } from '../../hooks/usePlanning.js';
+import { useBlockWeeks } from '../../hooks/useBlockWeeks.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDayFrom } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';

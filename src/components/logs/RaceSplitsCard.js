@@ -1,6 +1,6 @@
 // The 16 splits of a race, each run beside its station.
 import { Fragment } from 'react';
-import { LEGS } from '../../domain/logs/raceForm.js';
+import { LEGS } from '../../domain/logs/raceItems.js';
 import { formatDuration } from '../../utils/durations.js';
 import Field from '../fields/Field.js';
 import TimeCell from '../fields/TimeCell.js';

@@ -4,6 +4,7 @@ import { SIMULATIONS, simulationSession } from '../../domain/timer/simulation.js
 import { useProfile, useRecord } from '../../hooks/useRecords.js';
 import { useScoreboard } from '../../hooks/useScoreboard.js';
 import { useTemplates } from '../../hooks/useTemplates.js';
+import { useTimeForm } from '../../hooks/useTimeForm.js';
 import { useOpenTimer } from '../../hooks/useTimer.js';
 import TemplateList from '../blocks/TemplateList.js';
 import ListCard from '../kit/ListCard.js';
@@ -35,7 +36,8 @@ function Choices({ onChoose }) {
 }
 
 export default function FormTimerButton({ form }) {
-  const { timeForm, timePlan, timeSession } = useOpenTimer('replace');
+  const { timePlan, timeSession } = useOpenTimer('replace');
+  const timeForm = useTimeForm('replace');
   const [choosing, setChoosing] = useState(false);
   const { log, work } = form;
   const planned = useRecord('plannedSessions', log.plannedSessionId);

@@ -16,20 +16,22 @@ import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import CardHeading from '../kit/CardHeading.js';
+import { laterPart } from '../kit/laterPart.js';
 import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 import TextButton from '../kit/TextButton.js';
 
 const MOST_LINES = 5;
+const TIMER = { grow: true, kind: 'secondary', icon: 'stopwatch-outline', label: 'Timer' };
+const TimeFormButton = laterPart('TimeFormButton');
 
 function StartButtons({ session, unfinished }) {
   const { startLog, continueLog } = useOpenLog();
-  const { showTimer, timePlan, timeForm } = useOpenTimer();
+  const { showTimer, timePlan } = useOpenTimer();
   const timing = useTiming();
   if (timing?.progress.startedAt && timing.workout.session?.plannedSessionId === session.id) {
     return <AppButton icon="stopwatch-outline" label="Back to the timer" onPress={showTimer} />;
   }
-  const time = () => (unfinished?.form.work ? timeForm(unfinished.form) : timePlan(session));
   return (
     <Row gap="md">
       {unfinished ? (
@@ -37,9 +39,12 @@ function StartButtons({ session, unfinished }) {
       ) : (
         <AppButton grow label="Start/Log" onPress={() => startLog(session)} />
       )}
-      {session.items.length > 0 && (
-        <AppButton grow kind="secondary" icon="stopwatch-outline" label="Timer" onPress={time} />
-      )}
+      {session.items.length > 0 &&
+        (unfinished?.form.work ? (
+          <TimeFormButton {...TIMER} form={unfinished.form} />
+        ) : (
+          <AppButton {...TIMER} onPress={() => timePlan(session)} />
+        ))}
     </Row>
   );
 }

@@ -6,13 +6,15 @@ import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useToggleSkip } from '../../hooks/usePlanning.js';
 import { useUnfinishedLogs } from '../../hooks/useUnfinishedLogs.js';
-import MoveSessionSheet from '../blocks/MoveSessionSheet.js';
 import SessionRow from '../blocks/SessionRow.js';
+import { laterPart } from '../kit/laterPart.js';
 import MenuSheet from '../kit/MenuSheet.js';
 import LogCard from '../logs/LogCard.js';
 import MissedCard from './MissedCard.js';
 import PlannedCard from './PlannedCard.js';
 import UnfinishedLog from './UnfinishedLog.js';
+
+const MoveSessionSheet = laterPart('MoveSessionSheet');
 
 export default function TodaySessions({ due, skipped, doneAnotherDay, missed, isToday }) {
   const navigation = useNavigation();

@@ -1,5 +1,4 @@
 // Reads a FIT file's summaries. Its track is looked at only when it has none.
-import FitParser from 'fit-file-parser';
 import meanBy from 'lodash/meanBy.js';
 import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
@@ -68,6 +67,7 @@ function localDay(startedAt, { timestamp, local_timestamp: local } = {}) {
 }
 
 export async function readFit(bytes) {
+  const { default: FitParser } = await import('fit-file-parser');
   const fit = await new FitParser({ force: false }).parseAsync(bytes);
   const kind = fit.file_ids[0]?.type ?? 'activity';
   if (kind !== 'activity' && fit.sessions.length === 0) {

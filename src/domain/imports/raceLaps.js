@@ -1,6 +1,6 @@
 // A race that was lapped on a watch: 16 laps, or 31 with the way into and out of each station.
 import sumBy from 'lodash/sumBy.js';
-import { SPLITS, itemsFor } from '../logs/raceForm.js';
+import { SPLITS, itemsFor } from '../logs/raceItems.js';
 import { isPossibleTime, judgeTime } from '../race/plausibility.js';
 import { inWholeSeconds } from './laps.js';
 

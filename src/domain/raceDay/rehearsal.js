@@ -1,6 +1,6 @@
 // A race plan as a session for the timer, with its times as the targets.
 import { assembleWork } from '../items/items.js';
-import { raceEffort } from '../logs/raceForm.js';
+import { raceEffort } from '../logs/raceItems.js';
 import { ownTurns, turnsOf } from '../race/turns.js';
 import { describeRhythm, describeTurns } from './planWording.js';
 

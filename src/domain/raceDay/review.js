@@ -4,7 +4,7 @@ import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { addDays, toDay } from '../../utils/days.js';
-import { SPLITS } from '../logs/raceForm.js';
+import { SPLITS } from '../logs/raceItems.js';
 import { SEGMENTS, SPLIT_METRICS, timesInRace, typicalSplits } from '../race/curves.js';
 import { MIN_TRANSITIONS_SEC } from '../race/splits.js';
 import { comparesAcross } from '../race/standards.js';

@@ -1,7 +1,7 @@
 // Races and simulations in the timer: their 16 legs, and how each compares with its target.
 import sum from 'lodash/sum.js';
 import { assembleWork, completeEffort, isTimedWork, numberItems } from '../items/items.js';
-import { SPLITS, raceEffort } from '../logs/raceForm.js';
+import { SPLITS, raceEffort } from '../logs/raceItems.js';
 import { partOfTurns, turnsOf } from '../race/turns.js';
 import { describeTurns } from '../raceDay/planWording.js';
 import { isRaceLog, isRaceTotal, metricOfExercise } from '../scoreboard/efforts.js';

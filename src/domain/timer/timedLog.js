@@ -7,7 +7,7 @@ import zipObject from 'lodash/zipObject.js';
 import { assembleWork, newItem, partsOf } from '../items/items.js';
 import { foldSets, setsOf } from '../items/sets.js';
 import { newLog, TARGET_FIELDS } from '../logs/logForm.js';
-import { itemsFor, LEGS } from '../logs/raceForm.js';
+import { itemsFor, LEGS } from '../logs/raceItems.js';
 import { isPossibleTime } from '../race/plausibility.js';
 import { LIMITS } from '../records/limits.js';
 import { plansWholeRace } from '../scoreboard/efforts.js';

@@ -22,7 +22,7 @@ import { coversDay, weekNumberOf } from '../../domain/calendar/weeks.js';
 import { hasGaps } from '../../domain/generation/openings.js';
 import { useBlockSessions } from '../../hooks/useBlocks.js';
 import { useGenStatus } from '../../hooks/useGeneration.js';
-import { useBlockWeeks } from '../../hooks/usePlanning.js';
+import { useBlockWeeks } from '../../hooks/useBlockWeeks.js';
 import { useProfile, useRecord } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 

@@ -21,9 +21,9 @@ import {
   raceFormFrom,
   readRaceForm,
   readRaceTimes,
-  TOTAL,
   withResult,
 } from '../../domain/logs/raceForm.js';
+import { TOTAL } from '../../domain/logs/raceItems.js';
 import { withAim } from '../../domain/raceDay/ownPlan.js';
 import { useLogDraft } from '../../hooks/useLogDraft.js';
 import { usePause } from '../../hooks/usePause.js';

@@ -3,15 +3,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import BuildPlanCard from '../../components/generation/BuildPlanCard.js';
 import AppButton from '../../components/kit/AppButton.js';
+import { laterPart } from '../../components/kit/laterPart.js';
 import Row from '../../components/kit/Row.js';
 import Screen from '../../components/kit/Screen.js';
 import SectionTitle from '../../components/kit/SectionTitle.js';
 import TextButton from '../../components/kit/TextButton.js';
 import LogCard from '../../components/logs/LogCard.js';
-import RaceToday from '../../components/race/RaceToday.js';
-import ScoreboardCard from '../../components/scoreboard/ScoreboardCard.js';
 import HurtOrIllButton from '../../components/suggestions/HurtOrIllButton.js';
-import SuggestionBanner from '../../components/suggestions/SuggestionBanner.js';
 import Greeting from '../../components/today/Greeting.js';
 import NothingPlanned from '../../components/today/NothingPlanned.js';
 import TodaySessions from '../../components/today/TodaySessions.js';
@@ -20,17 +18,20 @@ import WeekStrip from '../../components/today/WeekStrip.js';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
 import { sessionsDoneInWeek } from '../../domain/patterns/weeks.js';
-import { besideRace } from '../../domain/raceDay/raceWeek.js';
+import { besideRace, raceStage } from '../../domain/raceDay/raceWeek.js';
 import { agendaOf, placeInBlock } from '../../domain/today/agenda.js';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
-import { useRaceStage } from '../../hooks/useRaceDay.js';
-import { useRecordList } from '../../hooks/useRecords.js';
+import { useProfile, useRecordList } from '../../hooks/useRecords.js';
 import { useHasHistory } from '../../hooks/useStores.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { useTraining } from '../../hooks/useTraining.js';
 import { formatDay } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
+
+const RaceToday = laterPart('RaceToday');
+const ScoreboardCard = laterPart('ScoreboardCard', WaitingCard);
+const SuggestionBanner = laterPart('SuggestionBanner');
 
 function SyncLine({ onPress }) {
   const { icon, label, needsAttention } = useSyncStatus();
@@ -46,7 +47,7 @@ export default function TodayScreen({ navigation }) {
   // A day chosen yesterday is no longer wanted.
   const day = chosen[today] ?? today;
   const isToday = day === today;
-  const race = useRaceStage();
+  const race = raceStage({ profile: useProfile(), logs, today });
   const isRaceDay = isToday && race.isToday;
   const planned = agendaOf(day, { sessions, logs, logOf: useSessionLogs() });
   const agenda = isRaceDay ? besideRace(planned) : planned;
@@ -83,7 +84,7 @@ export default function TodayScreen({ navigation }) {
         </SectionTitle>
       )}
       <TodaySessions {...agenda} isToday={isToday} />
-      {isToday && race.stage && hasHistory && <RaceToday {...race} />}
+      {isToday && race.stage && <RaceToday {...race} />}
       {agenda.logs.length > 0 && <SectionTitle small title={isToday ? 'Logged today' : 'Logged'} />}
       {agenda.logs.map((log) => (
         <LogCard key={log.id} ticked log={log} onPress={openLog} />
@@ -94,11 +95,8 @@ export default function TodayScreen({ navigation }) {
           {logUnplanned}
         </NothingPlanned>
       )}
-      {isToday && !hasHistory && <WaitingCard />}
-      {isToday && hasHistory && <SuggestionBanner />}
-      {isToday && hasHistory && !isRaceDay && (
-        <ScoreboardCard items={items} onPress={open(Routes.Progress)} />
-      )}
+      {isToday && <SuggestionBanner />}
+      {isToday && !isRaceDay && <ScoreboardCard items={items} onPress={open(Routes.Progress)} />}
       {!agenda.nothingPlanned && logUnplanned}
       <HurtOrIllButton />
       <Row spread wrap>

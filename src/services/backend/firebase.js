@@ -1,7 +1,9 @@
-// Starts the Firebase SDK.
+// Starts the Firebase SDK, and gives the two services that stand on it.
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { initializeFirestore, setLogLevel } from 'firebase/firestore/lite';
+import { createAuthService } from './authService.js';
+import { createDatabase } from './database.js';
 
 /** `connect` may point the SDK at other addresses before its first request. */
 export function startFirebase({ settings, persistence, connect, name }) {
@@ -13,3 +15,8 @@ export function startFirebase({ settings, persistence, connect, name }) {
   connect?.({ auth, firestore });
   return { auth, firestore };
 }
+
+export const servicesOn = ({ auth, firestore }, { credentials, settings, within }) => ({
+  auth: createAuthService({ auth, credentials, settings, within }),
+  database: createDatabase({ firestore, within }),
+});

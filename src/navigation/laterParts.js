@@ -1,0 +1,94 @@
+// Everything that Today's first paint does without. A browser fetches it as one more file.
+import MoveSessionSheet from '../components/blocks/MoveSessionSheet.js';
+import RaceToday from '../components/race/RaceToday.js';
+import ScoreboardCard from '../components/scoreboard/ScoreboardCard.js';
+import SuggestionBanner from '../components/suggestions/SuggestionBanner.js';
+import TimeFormButton from '../components/today/TimeFormButton.js';
+import DataUseScreen from '../screens/account/DataUseScreen.js';
+import RecentlyDeletedScreen from '../screens/account/RecentlyDeletedScreen.js';
+import SettingsScreen from '../screens/account/SettingsScreen.js';
+import SyncScreen from '../screens/account/SyncScreen.js';
+import BlockDetailScreen from '../screens/blocks/BlockDetailScreen.js';
+import BlockFormScreen from '../screens/blocks/BlockFormScreen.js';
+import PastePlanScreen from '../screens/blocks/PastePlanScreen.js';
+import PlanCheckScreen from '../screens/blocks/PlanCheckScreen.js';
+import PlanScreen from '../screens/blocks/PlanScreen.js';
+import SessionEditorScreen from '../screens/blocks/SessionEditorScreen.js';
+import ChatScreen from '../screens/chat/ChatScreen.js';
+import GenerateAskScreen from '../screens/generation/GenerateAskScreen.js';
+import GenerationScreen from '../screens/generation/GenerationScreen.js';
+import ImportScreen from '../screens/imports/ImportScreen.js';
+import ExerciseDetailScreen from '../screens/library/ExerciseDetailScreen.js';
+import ExerciseFormScreen from '../screens/library/ExerciseFormScreen.js';
+import LibraryScreen from '../screens/library/LibraryScreen.js';
+import MetricScreen from '../screens/progress/MetricScreen.js';
+import PatternsScreen from '../screens/progress/PatternsScreen.js';
+import ProgressScreen from '../screens/progress/ProgressScreen.js';
+import NextGoalScreen from '../screens/race/NextGoalScreen.js';
+import RaceChecklistScreen from '../screens/race/RaceChecklistScreen.js';
+import RaceCompareScreen from '../screens/race/RaceCompareScreen.js';
+import RacePictureScreen from '../screens/race/RacePictureScreen.js';
+import RacePlanScreen from '../screens/race/RacePlanScreen.js';
+import RaceReviewScreen from '../screens/race/RaceReviewScreen.js';
+import SharesScreen from '../screens/race/SharesScreen.js';
+import HurtOrIllScreen from '../screens/suggestions/HurtOrIllScreen.js';
+import PlanFixScreen from '../screens/suggestions/PlanFixScreen.js';
+import SuggestionScreen from '../screens/suggestions/SuggestionScreen.js';
+import EditBaselineScreen from '../screens/targets/EditBaselineScreen.js';
+import EditProfileScreen from '../screens/targets/EditProfileScreen.js';
+import EditTargetsScreen from '../screens/targets/EditTargetsScreen.js';
+import OnboardingScreen from '../screens/targets/OnboardingScreen.js';
+import TimerScreen from '../screens/timer/TimerScreen.js';
+import HistoryScreen from '../screens/training/HistoryScreen.js';
+import LogRaceScreen from '../screens/training/LogRaceScreen.js';
+import LogSessionScreen from '../screens/training/LogSessionScreen.js';
+
+export { createLaterStores } from '../stores/createLaterStores.js';
+
+// Screens go by their route's name. Each is behind a function, so its code runs when it is first drawn.
+export const parts = {
+  MoveSessionSheet: () => MoveSessionSheet,
+  RaceToday: () => RaceToday,
+  ScoreboardCard: () => ScoreboardCard,
+  SuggestionBanner: () => SuggestionBanner,
+  TimeFormButton: () => TimeFormButton,
+
+  BlockDetail: () => BlockDetailScreen,
+  BlockForm: () => BlockFormScreen,
+  Chat: () => ChatScreen,
+  DataUse: () => DataUseScreen,
+  EditBaseline: () => EditBaselineScreen,
+  EditProfile: () => EditProfileScreen,
+  EditTargets: () => EditTargetsScreen,
+  ExerciseDetail: () => ExerciseDetailScreen,
+  ExerciseForm: () => ExerciseFormScreen,
+  GenerateAsk: () => GenerateAskScreen,
+  Generation: () => GenerationScreen,
+  History: () => HistoryScreen,
+  HurtOrIll: () => HurtOrIllScreen,
+  Import: () => ImportScreen,
+  Library: () => LibraryScreen,
+  LogRace: () => LogRaceScreen,
+  LogSession: () => LogSessionScreen,
+  Metric: () => MetricScreen,
+  NextGoal: () => NextGoalScreen,
+  Onboarding: () => OnboardingScreen,
+  PastePlan: () => PastePlanScreen,
+  Patterns: () => PatternsScreen,
+  Plan: () => PlanScreen,
+  PlanCheck: () => PlanCheckScreen,
+  PlanFix: () => PlanFixScreen,
+  Progress: () => ProgressScreen,
+  RaceChecklist: () => RaceChecklistScreen,
+  RaceCompare: () => RaceCompareScreen,
+  RacePicture: () => RacePictureScreen,
+  RacePlan: () => RacePlanScreen,
+  RaceReview: () => RaceReviewScreen,
+  RecentlyDeleted: () => RecentlyDeletedScreen,
+  SessionEditor: () => SessionEditorScreen,
+  Settings: () => SettingsScreen,
+  Shares: () => SharesScreen,
+  Suggestion: () => SuggestionScreen,
+  Sync: () => SyncScreen,
+  Timer: () => TimerScreen,
+};

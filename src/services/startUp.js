@@ -1,0 +1,25 @@
+// The order of a start: the first screen is painted, and then the rest of the code is loaded.
+
+const RETRY_MS = 3000;
+
+/** `firstScreen` resolves after the paint that the first `loadAfterPaint` waits for. */
+export function createStartUp({ errors }) {
+  let onPainted;
+  const firstScreen = new Promise((resolve) => (onPainted = resolve));
+
+  /** A browser fetches the code, and may have lost its connection since it fetched the page. */
+  const loadCode = (load) =>
+    load().catch(async (error) => {
+      errors.report('load', error);
+      await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+      return loadCode(load);
+    });
+
+  async function loadAfterPaint(load) {
+    requestAnimationFrame(() => setTimeout(onPainted));
+    await firstScreen;
+    return loadCode(load);
+  }
+
+  return { firstScreen, loadCode, loadAfterPaint };
+}
