@@ -1,4 +1,5 @@
 // The stand-in coach. It knows only what a real model would: the messages of the request.
+import sortBy from 'lodash/sortBy.js';
 import { safetyAdvice } from '../../src/domain/health/safety.js';
 import { foldText } from '../../src/domain/library/names.js';
 import { answerQuestion } from './coachAnswers.js';
@@ -14,8 +15,17 @@ const GET_HELP =
   'I can’t judge that from here, and it matters more than any session. Please follow the advice ' +
   'above. Your plan can wait.';
 
-/** `turns` are the texts of the conversation, and `context` the app's data. */
-export function answerCoach(turns, context) {
+/** A session known only by its title goes by its date. */
+function withWholePlan({ alsoPlanned = {}, ...data }) {
+  const others = Object.entries(alsoPlanned).map(([date, title]) => {
+    return { id: date, date, title, state: date === data.today ? 'today' : 'toCome' };
+  });
+  return { ...data, plan: sortBy([...data.plan, ...others], 'date') };
+}
+
+/** `turns` are the texts of the conversation, and `data` the app's. */
+export function answerCoach(turns, data) {
+  const context = withWholePlan(data);
   const [message, lastReply, earlier] = turns.toReversed();
   const words = foldText(message);
   if (safetyAdvice(message)) return { text: GET_HELP, toolCall: null };

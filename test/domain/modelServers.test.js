@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from 'expect';
 import range from 'lodash/range.js';
+import { midBlockAthlete } from '../../dev/athletes/midBlock.js';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { askCoach, askForBlock } from '../../dev/eval/ask.js';
 import { ATHLETES, requestFor } from '../../dev/eval/blockAthletes.js';
@@ -13,7 +14,7 @@ import { SHAPES } from '../../dev/model/blockAnswer.js';
 import { modelTag } from '../../dev/model/faults.js';
 import { SERVERS } from '../../dev/model/servers.js';
 import { put } from '../../src/domain/records/changes.js';
-import { addDays } from '../../src/utils/days.js';
+import { addDays, formatDay } from '../../src/utils/days.js';
 import { generatedBlock } from '../support/generatedBlock.js';
 import { openModel, SECOND_MS } from '../support/standIn.js';
 
@@ -55,6 +56,20 @@ for (const name of Object.keys(SERVERS)) {
     expect(JSON.stringify([reply.lines, card.lines, written])).not.toMatch(/Mulling|think>/);
   });
 }
+
+test('a small window is given the session or log that the message speaks of', async (t) => {
+  const { newCaller } = await openModel(t);
+  const athlete = { changes: midBlockAthlete({ today: TODAY, source: 'planner' }) };
+  const ask = (message) => askCoach(message, newCaller(), athlete);
+  const weekdayIn = (days) => formatDay(addDays(TODAY, days), 'EEEE');
+
+  expect((await ask('what is on tomorrow?')).text).toMatch(/tomorrow[^]*Warm-up/);
+  expect((await ask('what is coming up?')).text.match(/^- /gm)).toHaveLength(4);
+  const skip = await ask(`skip ${weekdayIn(5)}’s session`);
+  expect(skip.action.summary).toContain(formatDay(addDays(TODAY, 5)));
+  const deletion = await ask(`delete ${weekdayIn(-6)}’s log`);
+  expect(deletion.action.before.date).toBe(addDays(TODAY, -6));
+});
 
 const user = { role: 'user', content: '{}' };
 const callDefault = ({ settings }, extra) =>

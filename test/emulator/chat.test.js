@@ -97,6 +97,8 @@ test('a model with room gets 14 days, 30 logs, recent turns and a scoreboard of 
   const device = await openChat(t, { changes });
   const served = await serveAiFunctions({ name: 'openai' });
   t.after(served.close);
+  // By this process's date, no token is in force.
+  t.mock.method(served.auth, 'verifyIdToken', async () => ({ uid: device.uid }));
   const { getIdToken } = device.services.auth;
   Object.assign(device.services.ai, createAiService({ functionsUrl: served.url, getIdToken }));
   await ask(device, 'log 1 km row in 4:05');

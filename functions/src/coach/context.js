@@ -1,5 +1,6 @@
 // What the model is told about the athlete. Every figure is worked out and put in the athlete's
 // units here, so the model only has to quote it.
+import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 import { DIVISIONS, METRICS } from '../../../src/data/race.js';
@@ -21,6 +22,7 @@ import { addDays, daysBetween, formatDay, listDays, mondayOf } from '../../../sr
 import { formatDuration, formatGap, formatMinutes } from '../../../src/utils/durations.js';
 import { roundTo } from '../../../src/utils/numbers.js';
 import { formatDistance, formatPace } from '../../../src/utils/units.js';
+import { byRelevance } from './relevance.js';
 
 const ITEM_NOTE_LENGTH = 160;
 
@@ -108,26 +110,33 @@ function withStates({ sessions, logs, today }) {
 }
 
 function planOf(sessions, { size, ...itemFormat }) {
-  return sessions.slice(0, size.sessions).map((session, index) => ({
+  return inDateOrder(sessions.slice(0, size.sessions)).map((session) => ({
     ...pick(session, 'id', 'date', 'weekday', 'title', 'phase', 'minutes', 'intensity', 'state'),
     type: SESSION_TYPES[session.type],
-    ...(index < size.inFull && {
+    ...(sessions.indexOf(session) < size.inFull && {
       notes: shorten(session.notes, size.text),
       ...workOf(session, { ...itemFormat, size }),
     }),
   }));
 }
 
-const logsOf = ({ logs, ...itemFormat }, size) =>
-  newestFirst(logs)
-    .slice(0, size.logs)
-    .map((log) => ({
-      ...pick(log, 'id', 'date', 'minutes'),
-      weekday: weekdayOf(log.date),
-      title: logTitle(log, itemFormat.library),
-      ...workOf(log, { ...itemFormat, size }),
-      debrief: log.debrief && { ...log.debrief, note: shorten(log.debrief.note, size.text) },
-    }));
+/** Only the titles, by date, of the coming week's sessions that `plan` has no room for. */
+function alsoPlanned(sessions, { size, today }) {
+  const rest = inDateOrder(sessions.slice(size.sessions)).filter(
+    ({ date, state }) => date < addDays(today, 7) && (state === 'today' || state === 'toCome'),
+  );
+  if (rest.length === 0) return null;
+  return mapValues(groupBy(rest, 'date'), (day) => day.map(({ title }) => title).join(', '));
+}
+
+const logsOf = (logs, { size, ...itemFormat }) =>
+  newestFirst(logs.slice(0, size.logs)).map((log) => ({
+    ...pick(log, 'id', 'date', 'minutes'),
+    weekday: weekdayOf(log.date),
+    title: logTitle(log, itemFormat.library),
+    ...workOf(log, { ...itemFormat, size }),
+    debrief: log.debrief && { ...log.debrief, note: shorten(log.debrief.note, size.text) },
+  }));
 
 /** Gives the data at any of the prompt's sizes. */
 export function coachContext(athlete) {
@@ -135,7 +144,11 @@ export function coachContext(athlete) {
   const blocks = athlete.blocks.filter(({ endDate }) => endDate >= today);
   const paces = pacesOf(athlete);
   const planned = withStates(athlete);
-  const sessions = planned.filter(({ date }) => date >= today);
+  const sessions = byRelevance(
+    planned.filter(({ date }) => date >= today),
+    athlete,
+  );
+  const logged = byRelevance(newestFirst(logs), athlete);
   const missed = planned
     .filter(({ date, state }) => date < today && state !== 'logged')
     .map((session) => pick(session, 'id', 'date', 'weekday', 'title', 'state'));
@@ -172,8 +185,9 @@ export function coachContext(athlete) {
       ...standing,
       missed: missed.length > 0 ? missed.slice(-size.sessions) : null,
       plan: planOf(sessions, { library, units, size }),
-      logs: logsOf(athlete, size),
-      leftOut: isCut ? 'Older logs and the detail of later sessions' : null,
+      alsoPlanned: alsoPlanned(sessions, { size, today }),
+      logs: logsOf(logged, { library, units, size }),
+      leftOut: isCut ? 'Other logs, and other sessions’ detail' : null,
       exercises: namesToOffer([...library.values()]).slice(0, size.names),
     };
   };

@@ -30,14 +30,18 @@ Health
 - For chest pain, fainting, palpitations, breathing trouble, a head injury, dark urine, severe swelling or heat illness, say to stop and get medical help, and give no training advice.
 - For other pain, say to stop what hurts and to see a professional if it is sharp, getting worse or lasts.`;
 
+const TIGHT = { turns: 2, names: 0, text: 120, days: 2 };
+
 /** How much the model is told, from everything down to what fits the smallest window. */
 const SIZES = [
   { turns: 12, logs: 30, sessions: Infinity, inFull: Infinity, names: Infinity, text: 2000 },
   { turns: 6, logs: 14, sessions: Infinity, inFull: 3, names: 80, text: 400 },
   { turns: 4, logs: 6, sessions: 6, inFull: 1, names: 0, text: 240 },
-  { turns: 2, logs: 4, sessions: 3, inFull: 1, names: 0, text: 160, days: 2 },
-  { turns: 2, logs: 3, sessions: 2, inFull: 0, names: 0, text: 120, days: 2 },
-  { turns: 2, logs: 1, sessions: 1, inFull: 0, names: 0, text: 120, days: 2 },
+  { ...TIGHT, logs: 4, sessions: 3, inFull: 1 },
+  { ...TIGHT, logs: 2, sessions: 2, inFull: 1 },
+  { ...TIGHT, logs: 1, sessions: 1, inFull: 1 },
+  { ...TIGHT, logs: 2, sessions: 1, inFull: 0 },
+  { ...TIGHT, logs: 1, sessions: 1, inFull: 0 },
 ];
 
 const withoutBlanks = (key, value) => (value === null || value === '' ? undefined : value);

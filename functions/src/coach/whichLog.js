@@ -22,12 +22,12 @@ const COMMON = new Set(
 const DAY_WORD =
   /^((mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?|jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|(sept?|nov|dec)(ember)?|oct(ober)?|\d+)$/;
 
-const keyWords = (text) =>
+export const keyWords = (text) =>
   wordsOf(text)
     .map(singularOf)
     .filter((word) => !COMMON.has(word) && !DAY_WORD.test(word));
 
-function wordsFor(log, library) {
+export function wordsFor(log, library) {
   const names = log.items.flatMap(({ exerciseId, exerciseName }) => [
     exerciseName,
     ...(library.get(exerciseId)?.aliases ?? []),
