@@ -30,13 +30,13 @@ const config = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: IDENTIFIER,
-    buildNumber: '1',
+    buildNumber: '2',
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: IDENTIFIER,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',

@@ -1,12 +1,12 @@
 // Refits src/data/splitModel.js from a CSV of finish bands: node dev/fitSplits.js bands.csv
-// docs/scoreboard.md describes the columns.
+// docs/splits.md describes the columns.
 import { readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { format, resolveConfig } from 'prettier';
 import { fitSplitModel } from './splitFit.js';
 
 const MODEL_FILE = fileURLToPath(new URL('../src/data/splitModel.js', import.meta.url));
-const HEADER = `// Written by dev/fitSplits.js; docs/scoreboard.md credits the results behind it.
+const HEADER = `// Written by dev/fitSplits.js; docs/splits.md credits the results behind it.
 // A segment's share of a finish is a + bx + cx², where x = ln(finish / PIVOT_SEC) and the finish
 // lies between minSec and maxSec. rankSec is the finish at each of RANK_PERCENTS.`;
 

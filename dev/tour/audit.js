@@ -32,7 +32,10 @@ function findLayoutFaults(touch) {
 /** Serious axe-core findings, targets under 44 points, and content cut off, each as a line. */
 export async function audit(page) {
   if (!(await page.evaluate('Boolean(window.axe)'))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate("axe.run({ resultTypes: ['violations'] })");
+  const violations = await page.evaluate(async () => {
+    const options = { resultTypes: ['violations'], preload: false, selectors: false };
+    return (await window.axe.run(options)).violations;
+  });
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>

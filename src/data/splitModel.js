@@ -1,4 +1,4 @@
-// Written by dev/fitSplits.js; docs/scoreboard.md credits the results behind it.
+// Written by dev/fitSplits.js; docs/splits.md credits the results behind it.
 // A segment's share of a finish is a + bx + cx², where x = ln(finish / PIVOT_SEC) and the finish
 // lies between minSec and maxSec. rankSec is the finish at each of RANK_PERCENTS.
 

@@ -1,5 +1,5 @@
 // The content of every kind of record. Saving adds userId, updatedAt, writeId and deleted.
-// docs/sync-and-security.md has the steps for adding a field or a kind.
+// docs/data-model.md has the steps for adding a field or a kind.
 import * as v from 'valibot';
 import { DIVISIONS, STATIONS } from '../../data/race.js';
 import {
