@@ -200,6 +200,9 @@ const READINGS = {
     '2 rounds:\nR1: 700m + ski 300m\nR2: 700m + sled push 20m':
       'Run 700 m | SkiErg 300 m | Run 700 m | Sled push 20 m',
     '4 x 700m run with 75 seconds of rest between each 700m.': 'Run 4 × 700 m · 75 s rest',
+    '4 Smooth Rounds:\n9 dips\n9 burpees': '4 rounds [Dips 9 reps | Burpees 9 reps]',
+    '2 x 700m run + 2 stations:\n300m ski\n300m row':
+      'Run 700 m | SkiErg 300 m | Run 700 m | Row 300 m',
     'Dips - 4 rounds of 9 reps': 'Dips 4 × 9',
     '7x700m run at your own pace with 45s rest': 'Run 7 × 700 m · 45 s rest',
     '5x300m run with equal distance jog recovery': '5 rounds [Run 300 m | Run 300 m · easy]',
@@ -227,6 +230,8 @@ const READINGS = {
     '25 sec overhead hold\n25 sec front rack hold': 'Overhead hold 25 s | Front rack hold 25 s',
     '9 dips\n14 cal sprint (any machine)': 'Dips 9 reps | Any machine 14 cal',
     'Sled push/pull: 3 x 20m': 'Sled push 3 × 20 m | Sled pull 3 × 20 m',
+    '20m sled push @ pro weight\n35 wall balls: 4kg (W) - 6kg (M)':
+      'Sled push 20 m · 202 kg | Wall balls 35 reps · 6 kg',
     '20m sled pull at race weight + 10kg': 'Sled pull 20 m · 113 kg',
     '80m farmers carry at race weight + 25%': 'Farmers carry 80 m · 30 kg · 125% of race load',
   },
@@ -261,6 +266,10 @@ describe('what could be misread is flagged', () => {
     '300m run between each of the following:\n9 dips': 'Between which exercises?',
     '5 rounds\n9 dips\n300m run\n\nOn the last round, do 12 dips': 'Can’t read',
     '6x300m alternating ski/row': 'rounds of both',
+    '3 rounds\n300m run\n9 dips / 12 push-ups\n9 burpees': 'Are both done',
+    '2 blocks, 9:00 on / 1:00 off\nBlock A:\n300m run\n9 dips\n\nBlock B:\n300m run\n9 burpees':
+      'for each part below',
+    '20m push + 20m pull combo x 4': 'Do both exercises repeat?',
     '300m row\n15 strokes hard': 'Can’t read “15 strokes hard”',
   })) {
     test(JSON.stringify(text), () => {

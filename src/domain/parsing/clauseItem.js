@@ -5,17 +5,16 @@ import { fieldsOf } from '../library/library.js';
 import { isAmount, listAmounts } from './amounts.js';
 import { choice, quote, refuse } from './refusal.js';
 import { isSteady } from './speeds.js';
-import { isExercise } from './tokenise.js';
+import { isBookend, isExercise } from './tokenise.js';
 import { readValues } from './values.js';
 
-const BOOKENDS = ['warmUp', 'coolDown'];
 const LOADS = ['barbell', 'sandbag', 'wallBall'];
 const HIGHEST_TARGET_M = 4;
 
 /** The clause's one exercise. "Rowed 2k on the rower" names one, and so does "warm-up jog". */
 function chooseExercise(tokens) {
   const named = tokens.filter(isExercise);
-  const [bookends, others] = partition(named, ({ exerciseId }) => BOOKENDS.includes(exerciseId));
+  const [bookends, others] = partition(named, isBookend);
   // In "5 min warm-up 1k row" the warm-up has an amount of its own.
   const [from, to] = [named[0], named.at(-1)].map((token) => tokens.indexOf(token));
   const describes =

@@ -16,8 +16,13 @@ const tidy = (text) =>
     .replace(/\s+/g, ' ')
     .trim();
 
+/** "5 point 2" and "4 oh 5", each with the mark that it stands for. */
+export const DICTATED = [
+  [/(?<=\d) point (?=\d)/g, '.'],
+  [/(?<=\d) oh (?=\d\b)/g, ':0'],
+];
 const joinDictated = (text) =>
-  text.replace(/(\d) point (?=\d)/g, '$1.').replace(/(\d) oh (?=\d\b)/g, '$1:0');
+  DICTATED.reduce((joined, [words, mark]) => joined.replace(words, mark), text);
 
 // Rounds reach to the end of their line, so a bracketed circuit gets a line to itself.
 const unbracket = (text) =>

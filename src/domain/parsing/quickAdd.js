@@ -12,7 +12,7 @@ import { doubtUnplaced, noteOverruled } from './workout/audit.js';
 import { gatherBlocks } from './workout/blocks.js';
 import { itemsOf } from './workout/groups.js';
 import { tokensFor, withLegends } from './workout/legend.js';
-import { askListEnds } from './workout/listEnds.js';
+import { askWhatIsListed } from './workout/listQuestions.js';
 import { askAmounts, withMembers } from './workout/members.js';
 import { impliedBy } from './workout/naming.js';
 import { withNeighbours } from './workout/neighbours.js';
@@ -75,7 +75,7 @@ function readItems(statements, context) {
     parts.map((block) => withMembers(block, context)),
     report,
   );
-  askListEnds(gathered, report);
+  askWhatIsListed(gathered, report);
   placeRests(gathered, report);
   const blocks = gathered
     .filter(({ members }) => members.length > 0)

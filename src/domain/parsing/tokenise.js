@@ -6,6 +6,7 @@ import { nameIndex } from '../library/library.js';
 import { singularOf, WORD } from '../library/names.js';
 
 export const isExercise = ({ type }) => type === 'exercise';
+export const isBookend = ({ exerciseId }) => ['warmUp', 'coolDown'].includes(exerciseId);
 
 const UNKNOWN_RULE = [String.raw`[\p{L}\p{M}]+|\S`, () => ({ type: 'unknown' })];
 

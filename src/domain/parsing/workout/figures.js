@@ -7,7 +7,7 @@ import { isAmount } from '../amounts.js';
 import { readAmounts } from '../clauseItem.js';
 import { quote, refuse } from '../refusal.js';
 import { isPaced, isSteady } from '../speeds.js';
-import { settleFigures } from './settle.js';
+import { isWomens, settleFigures } from './settle.js';
 import { firstOf, fits, is, typedOf } from './shapes.js';
 import { isBookend } from './works.js';
 
@@ -52,12 +52,12 @@ const MARKS = {
   },
   percent: readShare,
   oneRepMax: (token, { tokens }) => (fits(tokens, 'percent') ? {} : null),
-  raceLoad({ morePercent = 0, moreKg }, { tokens, exercise, printed, division }) {
+  raceLoad({ morePercent = 0, moreKg = 0, level }, { tokens, exercise, printed, division }) {
     if (!printed && !hasRaceLoad(exercise)) return null;
-    if (moreKg)
-      return fits(tokens, 'load')
-        ? null
-        : { loadKg: DIVISIONS[division].loadsKg[exercise.id] + moreKg };
+    const { loadsKg } =
+      DIVISIONS[level ? level + (isWomens(division) ? 'Women' : 'Men') : division];
+    if (moreKg || level)
+      return fits(tokens, 'load|percent') ? null : { loadKg: loadsKg[exercise.id] + moreKg };
     return fits(tokens, 'percent')
       ? {}
       : { loadShare: { of: 'race', share: (100 + morePercent) / 100 } };
@@ -80,13 +80,13 @@ const MARKS = {
 };
 
 /** A "kettlebell snatch" is stored as a dumbbell snatch, so its own name stays in the note. */
-function namesVariant({ text, exerciseId }, { name, category }) {
+function namesVariant({ text, exerciseId }, { id, name, category }) {
   const words = text
     .split(/[ -]/)
     .filter((word) => !/^(barbell|bodyweight|hold|db|bb|bw)$/.test(word));
   const isNew = (word) => !name.toLowerCase().includes(word === 'kb' ? 'kettle' : word.slice(0, 2));
   return (
-    exerciseId &&
+    exerciseId === id &&
     ['strength', 'conditioning'].includes(category) &&
     words.length > 1 &&
     (words.some(isNew) || name.toLowerCase().endsWith(` ${text.replace(/s$/, '')}`))

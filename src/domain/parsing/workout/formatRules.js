@@ -114,6 +114,21 @@ export const FORMAT_RULES = [
     '(?<= ^ manner* exercise (colon|dash|comma)) rounds (?= of? (reps|number|distance|time) [^ exercise word]* $)',
     ([rounds]) => [{ ...rounds, type: 'sets' }],
   ],
+  [
+    '^ number manner prose (?= of? colon? $)',
+    (run) => {
+      const made = /^(rounds|sets)$/.test(run[2].text) && roundsFormat(run);
+      return made ? { ...made, kept: true } : null;
+    },
+  ],
+  // "8 x 1km run + 8 stations:" is 8 rounds, each with its station from the list below.
+  [
+    '^ number times distance exercise plus number vague (?= colon? $)',
+    (run) => {
+      const made = run[0].count === run[5].count && isSingle(run[5]) && roundsFormat(run);
+      return made ? [{ ...made, ...spanOf(run.slice(0, 2)) }, ...run.slice(2, 5), run[6]] : null;
+    },
+  ],
   ['^ number times (?= number times distance)', roundsFormat],
   ['time cap', timed('capSec')],
   [`cap ${GAP} (of|at|verb)? ${LENGTH}`, timed('capSec')],

@@ -1,10 +1,12 @@
 // A block's work as `members` of { work, exercise, item }, with the amounts that its format gives.
+import { formatSpan } from '../../../utils/durations.js';
 import { LIMITS } from '../../records/limits.js';
 import { choice } from '../refusal.js';
 import { isSteady } from '../speeds.js';
 import { readItem } from './item.js';
 import { worksOf } from './layout.js';
 import { noteHeader, withLengths } from './lengths.js';
+import { extendNote } from './notes.js';
 import { fits, spanOf, typedOf } from './shapes.js';
 import { hasAmount, lacksAmount, tokensIn } from './works.js';
 
@@ -100,6 +102,10 @@ export function withMembers(written, context) {
   doubtUnusedLadders(block, works, context.report);
   if (format.workSec && (format.ladder || !works.every(({ takes }) => takes)))
     noteHeader(block, 'workSec', context.report);
+  for (const { work, item } of format.workSec ? members : []) {
+    if (!work.takes && !item.durationSec)
+      extendNote(item, `for up to ${formatSpan(format.workSec)}`);
+  }
   const [only, second] = members;
   if (format.kind === 'amrap' && only && !second && !only.work.printed && !hasFigures(only.item))
     only.item.max = true;

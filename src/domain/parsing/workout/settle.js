@@ -143,6 +143,7 @@ const pairRules = ({ exercise, tokens, ...athlete }) => [
         (is(before, 'times') && !isCarry(exercise) && others === 1);
       if (!token.pair || isAmount) return null;
       if (exercise.equipment.includes('box') && exercise.measure === 'reps') return detail();
+      if (token.pair[0].count === token.pair[1].count) refuse(`What is ${quote(token)}?`);
       return [asLoads(token, exercise, athlete.implied)];
     },
   ],

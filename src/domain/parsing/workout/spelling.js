@@ -1,7 +1,7 @@
 // Each typed line in one plain spelling, remembering where each character was typed.
 import { foldText } from '../../library/names.js';
 import { inDigits, WORDED_NUMBER } from '../../library/numberWords.js';
-import { LINE_BREAK } from '../lines.js';
+import { DICTATED, LINE_BREAK } from '../lines.js';
 import { inTable, tableUnder } from './tables.js';
 
 export const LONGEST_LINE = 1200;
@@ -25,7 +25,7 @@ const LOAD = String.raw`(?:2 ?x ?)?(\d[\d.]* ?(?:kgs?|lbs?|#|reps|cals?))(?:(?<=
 const LABELLED = String.raw`(?<=^\D*(?:(?:sets|reps|rounds)\b.*)?)\b`;
 const BELL = '(?:[dk]b|dumbbell|kettlebell)s?';
 const FOR_SEX = String.raw` ?(?:(?:for )?${SEX}|\((?:for )?${SEX}\))`;
-const BETWEEN = '(?: ?[,/|;] ?| and | )';
+const BETWEEN = '(?: ?[,/|;-] ?| and | )';
 
 // British running plans write "5M easy" for miles.
 const MILES = [
@@ -68,8 +68,7 @@ const RESPELLINGS = [
     ),
     '$2 $1',
   ],
-  [/(?<=\d) point (?=\d)/g, '.'],
-  [/(?<=\d) oh (?=\d\b)/g, ':0'],
+  ...DICTATED,
   [/\btwice(?: through)?\b/g, '2 times'],
   [
     /(?<=repeat\D*)(?:once more|\d+ (?:more (?:times?|rounds?)|times more))/g,
@@ -78,7 +77,10 @@ const RESPELLINGS = [
   [/(?<![\w)]):(?=\d\d\b)/g, '0:'],
   [/(?<=\b0:\d\d) ?sec(?:ond)?s?\b/g, ''],
   [/(?<=\d ?(?:sec|min))\.(?=[a-z])/g, ' '],
-  [/(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|cal|rd|alt|approx|max|incl|ea))\.(?! rest \d| \d+ ?x)/g, ''],
+  [
+    /(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|cal|rd|alt|approx|max|incl|ea|yd))\.(?! rest \d| \d+ ?x)/g,
+    '',
+  ],
   [/(?<=\. )[a-h]\d?[.)] /g, ''],
   [/(?<=(?:^|[^\d x]|[a-wyz] )\d) (?=000 ?m)/g, ''],
   [/(?<![\d,])\d+(?:,\d{1,3}){2,}/g, (list) => list.replaceAll(',', '-')],
@@ -88,7 +90,7 @@ const RESPELLINGS = [
   [/(?<=\d ?|\b)rft\b/g, ' rounds for time'],
   [/(?<=^\d\d?)r\b/g, ' rounds'],
   [/(?<=\d)(?: ?x| total| full| big)? +(?=(?:rounds|sets)\b)/g, ' '],
-  [new RegExp(`(?<![a-z]|\\d ?)${SEX}:? ?${LOAD}${BETWEEN}${SEX}:? ?${LOAD}`, 'g'), '$1/$2'],
+  [new RegExp(`(?<![a-z]|\\d ?)${SEX}[:-]? ?${LOAD}${BETWEEN}${SEX}[:-]? ?${LOAD}`, 'g'), '$1/$2'],
   [new RegExp(`${LOAD}${FOR_SEX}${BETWEEN}${LOAD}${FOR_SEX}`, 'g'), '$1/$2'],
   [/(?<=2 ?x ?[\d.]+ ?(?:kg|lb)?s?) ?\/ ?2 ?x ?/g, '/'],
   [/\b(\d+) ?(?:l|left) ?[/+,] ?\1 ?(?:r|right)\b/g, '$1 e/s'],

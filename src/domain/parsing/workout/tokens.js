@@ -20,6 +20,7 @@ const SHORTHAND = [
   [/^(pickup|surge|acceleration)s$/, { exerciseId: 'strides', loose: true, kept: true }],
   [/^(spin|ride)$/, { exerciseId: 'bike', loose: true }],
   [/^carr(y|ies)$/, { exerciseId: 'farmersCarry', loose: true }],
+  [/^skiing$/, { exerciseId: 'skiErg', loose: true, kept: true }],
   [/^kbs$/, { exerciseId: 'kettlebellSwing', loose: true }],
 ];
 

@@ -92,6 +92,10 @@ const FIGURES = [
       kept: true,
     }),
   ],
+  [
+    '(open|pro)(?: (?:weight|wt|load)s?\\b|(?<=@ ?[a-z]+)$)',
+    (level) => ({ type: 'raceLoad', level, kept: true }),
+  ],
   ...words('same', '(?:for )?(?:the |an )?same distance'),
   ...words('oneRepMax', '(?:of )?(?:your )?1[ -]?(?:rm|rep[ -]max), (?<=% )of (?:your )?max(?! h)'),
   ...words('assist', 'assist(?:ance)?'),
@@ -189,7 +193,7 @@ const LABELS = [
     (?:odd|even)s?(?: min(?:ute)?s?|(?= ?[:-]| \\d))`,
   ).map(([pattern, toToken]) => [`(?<!\\d ?)${pattern}`, toToken]),
   [
-    `(?:round|rd|set|^r(?=\\d(?::| \\().*[a-z]))\\s?(\\d{1,3})${ENDS_LABEL}`,
+    `(?:round|rd|set|^r(?=\\d(?:: | \\().*[a-z]))\\s?(\\d{1,3})${ENDS_LABEL}`,
     (count) => ({ type: 'turn', count: Number(count) }),
   ],
   ...words(
@@ -199,7 +203,7 @@ const LABELS = [
   ...words(
     'section',
     `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section) ?#?(?:\\d\\d?(?:(?: of |[-.])\\d+)?${NO_UNIT}),
-    (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), (?:active )?recovery(?=: [2-9]\\d[-\\d]* ?min), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
+    (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), ^\\d (?:blocks|groups|parts), (?:active )?recovery(?=: [2-9]\\d[-\\d]* ?min), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out)'),
   ...words(
@@ -237,7 +241,7 @@ const REMARKS = [
     `(?:in|for|with) (?:the )?(?:time (?:left|remaining)|remaining time|remainder(?: of (?:the )?(?:time|minute))?),
     all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
     (?:work|build)(?:ing)? (?:up )?to, ^rest or(?= \\d), movement prep, (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
-    you go,? i go, up to(?= \\d+ ?(?:x|rounds|sets)), (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
+    you go,? i go, front/back, up to(?= \\d+ ?(?:x|rounds|sets)), (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk/jog|walk|jog)[ -](?:back|down)(?: down)?(?: recovery)?`,
   ),
   ...words(

@@ -12,7 +12,7 @@ const CLASSES = {
     full deep standard regular plain paused dynamic optional barbell bb plate vest tt erg machine
     fresh quality technique practice ladder pyramid chipper straight steps left right l r mod dbl ctp ctf
     standing eccentric accumulated heavyweight variation variations individual inc include find establish
-    assault mixed both`,
+    assault mixed both combo`,
   // Opens a remark whose figures are not work to do.
   advice: `goal goals target aim aiming score scoring scale scaled scaling sub substitute swap
     alternative alternatively option options modify modification modifications tip tips focus stimulus

@@ -1,10 +1,11 @@
 // What can be told about a statement of work from its tokens.
 import { allOf, fits, WORK } from './shapes.js';
 
+export { isBookend } from '../tokenise.js';
+
 export const tokensIn = ({ parts }) => parts.flatMap(({ tokens }) => tokens);
 export const idsIn = (work) =>
   allOf(tokensIn(work), 'exercise').map(({ exerciseId }) => exerciseId);
-export const isBookend = ({ exerciseId }) => ['warmUp', 'coolDown'].includes(exerciseId);
 export const isPreparation = (work) =>
   idsIn(work).length > 0 &&
   idsIn(work).every((id) => ['warmUp', 'coolDown', 'mobilityFlow'].includes(id));

@@ -1,4 +1,5 @@
-// Asks about work at the end of a list of rounds, where nothing says whether it is one of them.
+// Asks about work that may or may not belong to a list, where nothing in the text says.
+import groupBy from 'lodash/groupBy.js';
 import { choice, quote } from '../refusal.js';
 import { fits, spanOf, typedOf } from './shapes.js';
 import { isBookend, isSameWork, isWork, tokensIn } from './works.js';
@@ -50,8 +51,27 @@ function ask({ work }, report) {
   ]);
 }
 
-export function askListEnds(blocks, report) {
+/** In a list with an exercise on each line, "9 dips / 12 push-ups" may offer a choice. */
+function askSlashes({ header, members }, report) {
+  const lines = Object.values(groupBy(members, 'work.line.number'));
+  if (!header || lines.filter(({ length }) => length === 1).length < 2) return;
+  for (const [first, second, third] of lines) {
+    if (second?.work.opener !== 'slash' || third || first.exercise.id === second.exercise.id)
+      continue;
+    const slash = second.work.line.tokens.findLast(
+      ({ end }) => end <= tokensIn(second.work.source)[0].start,
+    );
+    if (slash)
+      report.doubt(slash.line, 'Are both done, or one of them?', [
+        choice('Both', slash, '+'),
+        choice('One of them', slash, 'or'),
+      ]);
+  }
+}
+
+export function askWhatIsListed(blocks, report) {
   blocks.forEach((block, index) => {
+    askSlashes(block, report);
     if (!(block.format.rounds > 1) || block.members.length === 0 || !isWork(block.entries.at(-1)))
       return;
     if (mayBeCashOut(block, blocks[index - 1])) ask(block.members.at(-1), report);
