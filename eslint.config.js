@@ -7,7 +7,7 @@ const UI = ['components', 'hooks', 'constants', ...PURE];
 
 // What each folder of src may import, beside itself. docs/architecture.md gives the reasons.
 const MAY_IMPORT = {
-  navigation: ['screens', 'components', 'hooks', 'constants'],
+  navigation: ['screens', 'components', 'hooks', 'constants', 'laterCode.js'],
   screens: UI,
   components: UI,
   hooks: ['constants', ...PURE],

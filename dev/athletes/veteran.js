@@ -5,7 +5,7 @@ import range from 'lodash/range.js';
 import sample from 'lodash/sample.js';
 import { STATION_CODES } from '../../src/data/race.js';
 import { numberItems } from '../../src/domain/items/items.js';
-import { raceEffort } from '../../src/domain/logs/raceForm.js';
+import { raceEffort } from '../../src/domain/logs/raceItems.js';
 import { put } from '../../src/domain/records/changes.js';
 import { addDays, toDay } from '../../src/utils/days.js';
 import { plannedBlock, SEVEN_DAYS } from './plannedBlock.js';

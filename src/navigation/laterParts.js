@@ -1,4 +1,4 @@
-// Everything that Today's first paint does without. A browser fetches it as one more file.
+// The screens, and the parts of Today, that are drawn after its first paint.
 import MoveSessionSheet from '../components/blocks/MoveSessionSheet.js';
 import RaceToday from '../components/race/RaceToday.js';
 import ScoreboardCard from '../components/scoreboard/ScoreboardCard.js';
@@ -42,8 +42,6 @@ import TimerScreen from '../screens/timer/TimerScreen.js';
 import HistoryScreen from '../screens/training/HistoryScreen.js';
 import LogRaceScreen from '../screens/training/LogRaceScreen.js';
 import LogSessionScreen from '../screens/training/LogSessionScreen.js';
-
-export { createLaterStores } from '../stores/createLaterStores.js';
 
 // Screens go by their route's name. Each is behind a function, so its code runs when it is first drawn.
 export const parts = {

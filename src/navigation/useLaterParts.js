@@ -19,4 +19,4 @@ export function useLaterParts(first) {
   return later;
 }
 
-const importParts = () => import('./laterParts.js');
+const importParts = () => import('../laterCode.js');

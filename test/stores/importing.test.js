@@ -12,7 +12,7 @@ import { readFiles } from '../../src/domain/imports/readFile.js';
 import { readQuickAdd, setsOf } from '../../src/domain/index.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { newLog } from '../../src/domain/logs/logForm.js';
-import { fitsRaceForm } from '../../src/domain/logs/raceForm.js';
+import { fitsRaceForm } from '../../src/domain/logs/raceItems.js';
 import { athleteFacts } from '../../src/domain/plan/athlete.js';
 import { patch, put } from '../../src/domain/records/changes.js';
 import { KINDS } from '../../src/domain/records/schemas.js';

@@ -64,4 +64,3 @@ export function readRaceForm(form, options) {
   const items = itemsFor(seconds, form.log.division);
   return finishLog(form, { ...options, fields: { items } });
 }
-export { fitsRaceForm, raceEffort } from './raceItems.js';
