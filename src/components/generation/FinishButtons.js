@@ -4,7 +4,7 @@ import { outlineRemaining } from '../../domain/generation/outlining.js';
 import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useBuild } from '../../hooks/useBuild.js';
 import { useAthleteFacts, useRun } from '../../hooks/useGeneration.js';
-import { useNotice } from '../../hooks/useNotice.js';
+import { useShowFailure } from '../../hooks/useNotice.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
 import SignInAgainButton from '../account/SignInAgainButton.js';
 import AppButton from '../kit/AppButton.js';
@@ -15,17 +15,13 @@ import AiConsentSheet from './AiConsentSheet.js';
 export default function FinishButtons({ plan, onRetrying, onBuilt }) {
   const { generation } = useStores();
   const online = useOnline();
-  const notify = useNotice();
+  const showFailure = useShowFailure();
   const facts = useAthleteFacts();
   const { needsSignIn } = useRun(plan.block.id);
   const build = useBuild();
   const { withConsent, sheet } = useAiConsent();
 
-  const retry = () =>
-    generation
-      .getState()
-      .retry(plan.block.id)
-      .then(onRetrying, ({ message }) => notify({ message, tone: 'error' }));
+  const retry = () => generation.getState().retry(plan.block.id).then(onRetrying, showFailure);
 
   async function buildTheRest() {
     if (await build(plan, { outline: outlineRemaining(plan, { facts }) })) onBuilt?.();

@@ -9,7 +9,7 @@ import { keepRewrite, LENGTHS, outlineRewrite } from '../../domain/generation/re
 import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useAthleteFacts } from '../../hooks/useGeneration.js';
-import { useNotice } from '../../hooks/useNotice.js';
+import { useShowFailure } from '../../hooks/useNotice.js';
 import { useLibrary, useProfile } from '../../hooks/useRecords.js';
 import { useSave } from '../../hooks/useSave.js';
 import { useOnline, useStores } from '../../hooks/useStores.js';
@@ -62,7 +62,7 @@ export default function RewriteAsk({ block, session }) {
   const navigation = useNavigation();
   const { generation, now } = useStores();
   const online = useOnline();
-  const notify = useNotice();
+  const showFailure = useShowFailure();
   const save = useSave();
   const profile = useProfile();
   const library = useLibrary();
@@ -93,7 +93,7 @@ export default function RewriteAsk({ block, session }) {
       .getState()
       .rewrite(session, { ...outline, note: form.note.trim() })
       .catch((failure) => {
-        notify({ message: failure.message, tone: 'error' });
+        showFailure(failure);
         setNeedsSignIn(failure.needsSignIn);
       });
     setWriting(false);

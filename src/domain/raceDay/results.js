@@ -3,10 +3,10 @@
 import compact from 'lodash/compact.js';
 import mean from 'lodash/mean.js';
 import times from 'lodash/times.js';
-import { METRIC_CODES, RUN_COUNT, RUN_DISTANCE_M } from '../../data/race.js';
+import { METRIC_CODES, RUN_COUNT } from '../../data/race.js';
 import { setsOf } from '../items/sets.js';
 import { SPLIT_METRICS, sumSplits } from '../race/curves.js';
-import { countingEfforts, isRaceLog } from '../scoreboard/efforts.js';
+import { countingEfforts, isRaceLog, judgeItems } from '../scoreboard/efforts.js';
 import { baselineInUse } from '../targets/baselines.js';
 
 function withTransitions(splits, totalSec) {
@@ -15,14 +15,14 @@ function withTransitions(splits, totalSec) {
 }
 
 /** A run that does not say which it was has a place only among all eight. */
-function runsOf(log) {
-  const laps = setsOf(log).filter(
-    ({ exerciseId, distanceM, easy, warmUp }) =>
-      exerciseId === 'run' && distanceM === RUN_DISTANCE_M && !easy && !warmUp,
-  );
+function runTimesOf(log, division) {
+  const laps = setsOf(log)
+    .filter(({ exerciseId }) => exerciseId === 'run')
+    .map((set) => ({ raceRun: set.raceRun, ...judgeItems({ items: [set] }, { division })[0] }))
+    .filter(({ flaw }) => flaw !== 'easy' && flaw !== 'work');
   const lapAt = (index) =>
     laps.length === RUN_COUNT ? laps[index] : laps.find(({ raceRun }) => raceRun === index + 1);
-  return times(RUN_COUNT, (index) => lapAt(index)?.durationSec ?? null);
+  return times(RUN_COUNT, (index) => lapAt(index)?.sec ?? null);
 }
 
 /** Null for a log without a race time. One that names no division was done in `ownDivision`. */
@@ -33,7 +33,7 @@ export function resultOf(log, ownDivision) {
     countingEfforts(log, division).map(({ metric, sec }) => [metric, sec]),
   );
   if (!totalSec) return null;
-  const runsSec = runsOf(log);
+  const runsSec = runTimesOf(log, division);
   return {
     id: log.id,
     date: log.date,
