@@ -76,7 +76,8 @@ export function useGeneration(blockId) {
 const slotFor = weakMemo(() => weakMemo(() => weakMemo(() => weakMemo(() => once(athleteFacts)))));
 
 /** Worked out once, for every card and screen that asks. */
-export function useAthleteFacts() {
+/** Null with `skip`, for while sessions are landing: each one would have them worked out again. */
+export function useAthleteFacts({ skip } = {}) {
   const profile = useProfile();
   const targets = useRecords('targets');
   const logs = useRecordList('loggedSessions');
@@ -84,6 +85,7 @@ export function useAthleteFacts() {
   const today = useToday();
   const plannedSessions = useRecords('plannedSessions');
   const scoreboard = useScoreboard();
+  if (skip) return null;
   const factsOf = slotFor(scoreboard)(profile)(library)(plannedSessions);
   return factsOf({ profile, targets, logs, library, today, plannedSessions, scoreboard });
 }

@@ -1,6 +1,8 @@
-// One pass over an outline: it reads the stream and saves each session as it arrives, in any order.
+// One pass over an outline: it reads the stream and saves sessions as they arrive, in any order.
+import flatMap from 'lodash/flatMap.js';
+import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
-import { isEmpty, replacedBy } from '../domain/generation/openings.js';
+import { emptyOpenings, replacedBy } from '../domain/generation/openings.js';
 import {
   openingKey,
   plannedSessionOf,
@@ -8,46 +10,60 @@ import {
   WrittenSession,
 } from '../domain/generation/sessions.js';
 import { discard, put } from '../domain/records/changes.js';
+import { inGroups } from '../utils/inGroups.js';
 
-// Weeks are written side by side, so most lines come in a burst.
-const LANDING_GAP_MS = 35;
+// Each save redraws the block and starts a sync. A short block lands session by session, and a long
+// one a few at a time with longer between them, so that its list stays free to scroll.
+const LANDING = { gapMsPerSlot: 4.5, fewestSaves: 16 };
 
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
-
-/** `athlete` reads the live records, which can change between any two lines. */
-export async function landSessions(lines, { blockId, outline, athlete, commit, signal, onSlot }) {
+/** `athlete` reads the live records, which can change between any two saves. */
+export async function landSessions(lines, { blockId, outline, athlete, commit, signal, onSlots }) {
   const { round, openings } = outline.generation;
   const awaited = new Map(
     outline.slots.map((slot, at) => [slot.date, { slot, key: openingKey(openings[at]) }]),
   );
   // These wait for the first session, so that a run which writes none changes nothing.
   let { commitments } = outline;
-  let gap = null;
 
-  for await (const line of lines) {
+  /** The { key, changes } that save a line's session, unless its day no longer wants one. */
+  function landingOf(line, { plan, empty }) {
     const { slot, key } = awaited.get(line.session?.date ?? line.date) ?? {};
-    if (!slot) continue;
+    if (!slot) return [];
     const written = v.safeParse(WrittenSession, line.session);
     if (!written.success) {
-      onSlot('skipped', key);
-      continue;
+      onSlots('skipped', [key]);
+      return [];
     }
+    const opening = empty.find((each) => openingKey(each) === key);
+    if (!opening) return [];
 
-    await gap;
-    gap = pause(LANDING_GAP_MS);
-    const plan = athlete.plan(blockId);
-    if (signal.aborted || plan?.block.generation?.round !== round) return;
-    const opening = plan.block.generation.openings.find((each) => openingKey(each) === key);
-    if (!opening || !isEmpty(opening, plan)) continue;
-
+    awaited.delete(slot.date);
     const session = plannedSessionOf(written.output, { blockId, round, slot, opening });
-    const undo = await commit([
+    const changes = [
       ...sessionChanges(session, { library: athlete.library(), now: athlete.now() }),
       ...replacedBy(opening, plan).map((old) => discard('plannedSessions', old)),
+    ];
+    return { key, changes };
+  }
+
+  const pacing = {
+    gapMs: awaited.size * LANDING.gapMsPerSlot,
+    most: Math.ceil(awaited.size / LANDING.fewestSaves),
+  };
+  for await (const group of inGroups(lines, pacing)) {
+    const plan = athlete.plan(blockId);
+    if (signal.aborted || plan?.block.generation?.round !== round) return;
+    const empty = emptyOpenings(plan);
+    const landings = group.flatMap((line) => landingOf(line, { plan, empty }));
+    if (landings.length === 0) continue;
+
+    // Two sessions may name the same new exercise.
+    const changes = uniqBy(flatMap(landings, 'changes'), 'record.id');
+    const undo = await commit([
+      ...changes,
       ...commitments.map((each) => put('plannedSessions', each)),
     ]);
     commitments = [];
-    awaited.delete(slot.date);
-    onSlot('landed', key, undo);
+    onSlots('landed', flatMap(landings, 'key'), undo);
   }
 }

@@ -106,18 +106,18 @@ export function createGenerationStore({ services, account, records, sync, drafts
     const report = (fields) => isCurrent() && setRun(blockId, fields);
     const awaitNext = () => services.schedule(() => report({ slow: true }), SLOW_AFTER_MS);
     let stopWaiting = awaitNext();
-    function onSlot(list, key, undo = []) {
+    function onSlots(list, keys, undo = []) {
       stopWaiting();
       stopWaiting = awaitNext();
       if (!isCurrent()) return;
       const run = runOf(blockId);
-      report({ slow: false, [list]: [...run[list], key], undo: [...run.undo, ...undo] });
+      report({ slow: false, [list]: [...run[list], ...keys], undo: [...run.undo, ...undo] });
     }
     let failure = null;
     const fail = ({ message, needsSignIn }) => (failure ??= { error: message, needsSignIn });
 
     const lines = askServer({ options, slots, focusNote: generation.focusNote }, signal);
-    await landSessions(lines, { blockId, outline, athlete, commit, signal, onSlot }).catch(fail);
+    await landSessions(lines, { blockId, outline, athlete, commit, signal, onSlots }).catch(fail);
     stopWaiting();
     if (!athlete.profile()?.aiConsentAt) fail(new AiFailure('consent'));
     const plan = athlete.plan(blockId);

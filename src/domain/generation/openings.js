@@ -1,5 +1,6 @@
 // Which of a block's days are still to be written. A `plan` is { block, sessions, logs, startedIds,
 // today }: the block's own sessions, the logs that bear on them, and the ids of those half logged.
+import groupBy from 'lodash/groupBy.js';
 import { coversDay } from '../calendar/weeks.js';
 import { openingKey, sessionIdOf } from './sessions.js';
 
@@ -47,19 +48,19 @@ export function nextRound(plan) {
   return round;
 }
 
-/** Whether an opening still needs its session: not written, its day neither taken nor gone by. */
-export function isEmpty(opening, plan) {
-  const { block, sessions, today } = plan;
-  const { date } = opening;
-  if (date < today || !coversDay(block, date)) return false;
-  const { round } = block.generation;
-  const id = sessionIdOf({ blockId: block.id, round, date: openingKey(opening) });
-  const inTheWay = sessions.filter((session) => session.id === id || session.date === date);
-  return replacedBy(opening, { ...plan, sessions: inTheWay }).length === inTheWay.length;
+/** The openings that still need a session: not written, their days neither taken nor gone by. */
+export function emptyOpenings(plan) {
+  const { id: blockId, generation } = plan.block;
+  const ids = new Set(plan.sessions.map(({ id }) => id));
+  const byDay = groupBy(plan.sessions, 'date');
+  return (generation?.openings ?? []).filter((opening) => {
+    const { date } = opening;
+    const id = sessionIdOf({ blockId, round: generation.round, date: openingKey(opening) });
+    if (ids.has(id) || date < plan.today || !coversDay(plan.block, date)) return false;
+    const sessions = byDay[date];
+    return !sessions || replacedBy(opening, { ...plan, sessions }).length === sessions.length;
+  });
 }
-
-export const emptyOpenings = (plan) =>
-  plan.block.generation?.openings.filter((opening) => isEmpty(opening, plan)) ?? [];
 
 export const hasGaps = ({ genStatus }) => genStatus === 'partial' || genStatus === 'failed';
 

@@ -36,7 +36,7 @@ export default function GenerationScreen({ navigation, route }) {
   const generation = useGeneration(blockId);
   const run = useRun(blockId);
   const undo = useUndoReplan(blockId);
-  const facts = useAthleteFacts();
+  const facts = useAthleteFacts({ skip: run.running });
   const online = useOnline();
   const focused = useIsFocused();
   const notify = useNotice();
