@@ -9,4 +9,4 @@ export { setsOf } from './items/sets.js';
 export { buildScoreboard } from './scoreboard/scoreboard.js';
 export { buildBlock } from './planner/buildBlock.js';
 export { readActivities } from './imports/readActivities.js';
-export { racePlan } from './raceDay/racePlan.js';
+export { racePlan } from './race/racePlan.js';

@@ -1,11 +1,10 @@
 // The athlete's race plan, where today stands to their race, and the review of a result.
-import { chooseForRace, ownPlan, raceChoicesOf } from '../domain/raceDay/ownPlan.js';
+import { chooseForRace, ownPlan, raceChoicesOf } from '../domain/race/ownPlan.js';
 import { reviewOf } from '../domain/raceDay/review.js';
 import { biggestWallBallSet } from '../domain/raceDay/wallBallSets.js';
 import { useLogs, useProfile, useRecord, useRecords } from './useRecords.js';
 import { useSave } from './useSave.js';
 import { useScoreboard } from './useScoreboard.js';
-import { useToday } from './useToday.js';
 
 /** `ownPlan`, with the Doubles `pair` and the `biggestSet` of wall balls, each of which may be null. */
 export function useRacePlan() {

@@ -25,7 +25,7 @@ import {
 import { splitsFromField } from '../../src/domain/race/projection.js';
 import { RACE_DAY_FACTOR } from '../../src/domain/race/standards.js';
 import { turnsOf } from '../../src/domain/race/turns.js';
-import { ownPlan } from '../../src/domain/raceDay/ownPlan.js';
+import { ownPlan } from '../../src/domain/race/ownPlan.js';
 import { partnerFormFrom, readPartnerForm } from '../../src/domain/raceDay/partnerForm.js';
 import { rehearsal, rehearsalAlone } from '../../src/domain/raceDay/rehearsal.js';
 import { describeBasis } from '../../src/domain/scoreboard/wording.js';

@@ -1,20 +1,25 @@
 // Whole blocks from the planner: every rule over seeded athletes, then what a coach would look for.
 import { describe, test } from 'node:test';
 import { expect } from 'expect';
+import * as fc from 'fast-check';
+import meanBy from 'lodash/meanBy.js';
 import uniq from 'lodash/uniq.js';
 import * as v from 'valibot';
 import { LEVELS } from '../../src/data/vocabulary.js';
-import { buildBlock } from '../../src/domain/index.js';
+import { buildBlock, buildScoreboard } from '../../src/domain/index.js';
 import {
   BUILT_IN_LIBRARY,
   buildLibrary,
   exerciseFromAi,
 } from '../../src/domain/library/library.js';
+import { athleteFacts } from '../../src/domain/plan/athlete.js';
 import { pacesFrom } from '../../src/domain/plan/paces.js';
 import { checkPlan } from '../../src/domain/plan/planCheck.js';
+import { ownPlan } from '../../src/domain/race/ownPlan.js';
 import { PlannedSession } from '../../src/domain/records/schemas.js';
 import { addDays, daysBetween, weekdayOf } from '../../src/utils/days.js';
-import { fromKg } from '../../src/utils/units.js';
+import { fromKg, METRIC_UNITS } from '../../src/utils/units.js';
+import { athlete } from '../support/scoredAthlete.js';
 import { seededAthletes } from './plannerAthletes.js';
 import { breachesOf } from './plannerRules.js';
 
@@ -30,32 +35,33 @@ const built = (options) => buildBlock({ ...TWELVE_WEEKS, ...options }).sessions;
 const itemsOf = (id, sessions) =>
   sessions.flatMap(({ items }) => items.filter(({ exerciseId }) => exerciseId === id));
 const between = (from, to, sessions) => sessions.filter(({ date }) => date >= from && date <= to);
+const faultsIn = (sessions, options) => [
+  ...breachesOf(sessions, options),
+  ...checkPlan({
+    block: options,
+    sessions,
+    options,
+    units: METRIC_UNITS,
+    library: BUILT_IN_LIBRARY,
+  }),
+];
 
-test('100 seeded athletes get blocks that keep the rules and can be stored', () => {
+test('100 seeded athletes get blocks that keep the rules, pass Plan check and can be stored', () => {
   const broken = seededAthletes(100, 17).flatMap((options) => {
     const { sessions } = buildBlock(options);
     for (const session of sessions)
       v.parse(PlannedSession, { ...session, id: 's', blockId: 'b', updatedAt: 1, writeId: 'w' });
-    const breaches = breachesOf(sessions, options);
+    const breaches = faultsIn(sessions, options);
     return breaches.length > 0 ? { options: JSON.stringify(options), breaches } : [];
   });
   expect(broken).toEqual([]);
 });
 
 test('twelve weeks at any level and count keep the rules, and pass their own Plan check', () => {
-  const units = { weightUnit: 'kg', distanceUnit: 'km' };
   for (const level of Object.keys(LEVELS)) {
     for (const sessionsPerWeek of [2, 3, 4, 5, 6, 7]) {
       const options = { ...TWELVE_WEEKS, level, sessionsPerWeek };
-      const sessions = built(options);
-      const findings = checkPlan({
-        block: options,
-        sessions,
-        options,
-        units,
-        library: BUILT_IN_LIBRARY,
-      });
-      const faults = [...breachesOf(sessions, options), ...findings];
+      const faults = faultsIn(built(options), options);
       expect({ level, sessionsPerWeek, faults }).toEqual({ level, sessionsPerWeek, faults: [] });
     }
   }
@@ -84,11 +90,35 @@ test('a block is varied, and the same for the same options', () => {
   expect(built(options)).toEqual(sessions);
 });
 
-test('race pace moves from the projection’s towards the goal’s, a second a week', () => {
-  const racePace = { nowSecPerKm: 273, goalSecPerKm: 242 };
+test('race pace moves from the projection’s towards the goal’s, a second a week, and ends on the race plan’s', () => {
+  const racePace = { nowSecPerKm: 273, goalSecPerKm: 242, planSecPerKm: 260 };
   const runs = itemsOf('run', built({ paces: pacesFrom(218), racePace }));
   const paces = runs.filter(({ effort }) => effort === 'race').map((run) => run.paceSecPerKm);
-  expect([paces[0], paces.at(-1)]).toEqual([273, 262]);
+  expect(uniq(paces)).toEqual(expect.arrayContaining([273, 271, 269, 267, 265]));
+  expect(paces.at(-1)).toBe(260);
+});
+
+test('whatever finish the race plan is for, its runs average the last rehearsal’s pace', () => {
+  const choices = fc.record({
+    basis: fc.constantFrom('projection', 'goal', 'typed'),
+    typedSec: fc.integer({ min: 4200, max: 7200 }),
+  });
+  const goals = fc.integer({ min: 4500, max: 6000 });
+  for (const [raceChoices, goalSec] of fc.sample(fc.tuple(fc.option(choices), goals), {
+    seed: 20,
+    numRuns: 12,
+  })) {
+    const inputs = athlete({ goalSec, today: TWELVE_WEEKS.startDate });
+    const profile = { ...TWELVE_WEEKS, raceChoices };
+    const { legs } = ownPlan({ ...inputs, profile, scoreboard: buildScoreboard(inputs) });
+    const runs = itemsOf(
+      'run',
+      built(athleteFacts({ ...inputs, profile, library: BUILT_IN_LIBRARY })),
+    );
+    expect(runs.findLast(({ effort }) => effort === 'race').paceSecPerKm).toBe(
+      Math.round(meanBy(legs, 'runSec')),
+    );
+  }
 });
 
 describe('lifts', () => {

@@ -1,9 +1,12 @@
 // Seeded athletes for the planner's property test: every level, 2–7 sessions and 4–26 weeks, with
-// any kit, fixed sessions, trips and other races.
+// any kit, fixed sessions, trips, other races, race plan and Doubles shares.
 import * as fc from 'fast-check';
-import { DIVISIONS, STATION_CODES } from '../../src/data/race.js';
+import { DIVISIONS, raceAmountOf, STATION_CODES } from '../../src/data/race.js';
 import { EMPHASES, EQUIPMENT, LEVELS, MOVEMENTS } from '../../src/data/vocabulary.js';
 import { pacesFrom } from '../../src/domain/plan/paces.js';
+import { stationSeconds } from '../../src/domain/plan/volume.js';
+import { fitShare, teamSec } from '../../src/domain/race/doubles.js';
+import { turnsOf } from '../../src/domain/race/turns.js';
 import { addDays } from '../../src/utils/days.js';
 
 const FIRST_MONDAY = '2027-01-04';
@@ -21,6 +24,17 @@ const fixedSession = fc.record({
   minutes: fc.constantFrom(45, 60),
   intensity: fc.constantFrom('hard', 'hard', 'moderate', 'easy'),
 });
+
+/** Any split of a station, from none of it to all, between partners of unlike speed. */
+const turnsAt = (code) =>
+  fc
+    .record({ percent: between(0, 100), swaps: between(1, 7), slower: between(80, 125) })
+    .map(({ percent, swaps, slower }) => {
+      const ownSec = stationSeconds(code, {});
+      const share = fitShare(code, { own: (raceAmountOf(code) * percent) / 100, swaps });
+      const shared = { ...share, ownSec, partnerSec: (ownSec * slower) / 100 };
+      return [code, turnsOf(code, { ...shared, sec: teamSec(code, shared) })];
+    });
 
 const draws = fc.record({
   start: between(0, 13),
@@ -52,6 +66,8 @@ const draws = fc.record({
     }),
   ),
   otherRaceAt: oneIn(6, between(0, 999)),
+  planPercent: oneIn(2, between(103, 122)),
+  sharing: oneIn(2, fc.tuple(...STATION_CODES.map(turnsAt))),
 });
 
 function optionsOf({
@@ -68,6 +84,8 @@ function optionsOf({
   fixed,
   trips,
   otherRaceAt,
+  planPercent,
+  sharing,
   ...given
 }) {
   const dateOf = (day) => addDays(FIRST_MONDAY, start + day);
@@ -82,7 +100,12 @@ function optionsOf({
     raceDate: raceDay && dateOf(raceDay),
     trainingDays: weekdays?.slice(0, given.sessionsPerWeek + (draw % 2)),
     paces,
-    racePace: paces && { nowSecPerKm: paces.fiveK * 1.16, goalSecPerKm: paces.fiveK * 1.03 },
+    racePace: paces && {
+      nowSecPerKm: paces.fiveK * 1.16,
+      goalSecPerKm: paces.fiveK * 1.03,
+      planSecPerKm: planPercent && Math.round((paces.fiveK * planPercent) / 100),
+    },
+    turns: sharing && DIVISIONS[given.division].doubles ? Object.fromEntries(sharing) : undefined,
     weeklyRunM: weeklyRunKm && weeklyRunKm * 1000,
     untested: paces && (tested ? [] : STATION_CODES),
     gaps: weakest?.map((metric) => ({ metric, sec: 30 })),

@@ -1,7 +1,9 @@
 // The plan rules, read afresh from their wording and applied to written sessions. Each condition
 // that lets a rule off is a row of "Where a threshold cannot hold" in docs/plan-rules.md.
+import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
 import range from 'lodash/range.js';
+import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { DIVISIONS, STATIONS, STATION_CODES } from '../../src/data/race.js';
@@ -19,6 +21,9 @@ const raceAmount = (code) => STATIONS[code].reps ?? STATIONS[code].distanceM;
 const setsIn = (sessions, id) =>
   sessions.flatMap(({ sets }) => sets.filter((set) => set.exerciseId === id));
 const totalOf = (sessions, code) => sumBy(setsIn(sessions, code), amountOf);
+/** The size of each of the athlete's turns at a station. In singles there is one, the whole of it. */
+const turnsAt = (code, { turns }) =>
+  turns?.[code].flatMap(({ isOwn, amount }) => (isOwn ? amount : [])) ?? [raceAmount(code)];
 const most = (values) => Math.max(0, ...values);
 const mainLifts = ({ items }) =>
   items.filter(
@@ -64,7 +69,9 @@ function read(written, options) {
     const { equipment, movements } = library.get(id);
     return (
       equipment.every((kit) => options.equipment?.includes(kit) ?? true) &&
-      !movements.some((movement) => options.avoid?.includes(movement))
+      !movements.some((movement) => options.avoid?.includes(movement)) &&
+      // Nothing is owed of a station that a Doubles partner does all of.
+      (options.turns?.[id]?.some(({ isOwn }) => isOwn) ?? true)
     );
   };
   const ownCount = options.sessionsPerWeek - fixedSessions.length;
@@ -156,7 +163,13 @@ function* doses({ options, own, weeks, whole, leadIn, has, roomy, ownCount }) {
   if (has('wallBall') && whole.some((week) => !totalOf(week, 'wallBall')) && ownCount > 1)
     yield '18: weekly';
   for (const half of own.filter(({ title }) => title === 'Half simulation')) {
-    const off = (code) => ![0, raceAmount(code) / 2].includes(totalOf([half], code));
+    // A pair's halves are rounded up to whole lengths, of which a sled has four.
+    const off = (code) => {
+      const over = totalOf([half], code) - sum(turnsAt(code, options)) / 2;
+      return (
+        totalOf([half], code) > 0 && (over < 0 || over > (options.turns ? raceAmount(code) / 8 : 0))
+      );
+    };
     if (STATION_CODES.some(off)) yield '19: half is not half';
   }
   if (!roomy) return;
@@ -165,15 +178,18 @@ function* doses({ options, own, weeks, whole, leadIn, has, roomy, ownCount }) {
   const training = own.filter(({ purpose }) => purpose !== 'test');
   for (const code of STATION_CODES.filter(has)) {
     const wallBalls = code === 'wallBall';
-    const full = wallBalls
+    const alone = wallBalls
       ? byLevel(options, [150, 250, 350])
       : raceAmount(code) * byLevel(options, [1, 1.5, 2]);
+    const share = sum(turnsAt(code, options)) / raceAmount(code);
+    const full = options.turns ? alone * clamp(0.5 + share, 0.75, 1.25) : alone;
     const peak = most(weeks.map((week) => totalOf(week, code)));
     if (peak < (options.sessionsPerWeek <= 4 || hasClass ? (full * 2) / 3 : full))
       yield `18: peak (${peak} of ${code})`;
     if (wallBalls && leadIn[0] === weeks[0] && peak < totalOf(weeks[0], code) * 1.5)
       yield '18: rise';
-    const set = wallBalls ? byLevel(options, [30, 50, 75]) : raceAmount(code) / 2;
+    const usual = wallBalls ? byLevel(options, [30, 50, 75]) : (raceAmount(code) * share) / 2;
+    const set = Math.min(usual, ...turnsAt(code, options));
     if ((wallBalls || simulates) && most(setsIn(training, code).map(amountOf)) < set)
       yield `19: set of ${code}`;
   }
@@ -181,13 +197,18 @@ function* doses({ options, own, weeks, whole, leadIn, has, roomy, ownCount }) {
 
 function* racePace({ options, own }) {
   if (!options.racePace) return;
-  const { nowSecPerKm, goalSecPerKm } = options.racePace;
-  for (const { day, sets } of own) {
+  // Until the athlete chooses another finish, the race plan is for the projection.
+  const { nowSecPerKm, goalSecPerKm, planSecPerKm = Math.round(nowSecPerKm) } = options.racePace;
+  for (const { day, out, sets } of own) {
     const fastest = Math.max(goalSecPerKm, nowSecPerKm * (1 - (0.005 * day) / 7)) - 1;
     const paces = sets
       .filter((set) => isRun(set) && set.effort === 'race')
       .map((set) => set.paceSecPerKm);
-    if (paces.some((pace) => !(pace >= fastest && pace <= nowSecPerKm + 1))) yield '20: race pace';
+    if (out > 0 && out < 14) {
+      if (paces.some((pace) => pace !== planSecPerKm)) yield '20: not the race plan’s pace';
+    } else if (paces.some((pace) => !(pace >= fastest && pace <= nowSecPerKm + 1))) {
+      yield '20: race pace';
+    }
   }
 }
 

@@ -10,7 +10,7 @@ import { RACE_RESULT, RACED_BASELINES } from '../../dev/athletes/raceResult.js';
 import { DIVISIONS } from '../../src/data/race.js';
 import { buildScoreboard, racePlan } from '../../src/domain/index.js';
 import { SEGMENTS, typicalSplits } from '../../src/domain/race/curves.js';
-import { ownPlan, raceChoicesOf } from '../../src/domain/raceDay/ownPlan.js';
+import { ownPlan, raceChoicesOf } from '../../src/domain/race/ownPlan.js';
 import { describeRhythm } from '../../src/domain/raceDay/planWording.js';
 import { raceStage, warmUpSteps } from '../../src/domain/raceDay/raceWeek.js';
 import { rehearsal } from '../../src/domain/raceDay/rehearsal.js';

@@ -7,7 +7,7 @@ import { effort, effortLog, raceLog } from '../../dev/athletes/efforts.js';
 import { RACE_RESULT } from '../../dev/athletes/raceResult.js';
 import { BEST_RESULT } from '../../dev/athletes/racers.js';
 import { emphasise, nextTraining } from '../../src/domain/raceDay/nextBlock.js';
-import { withAim } from '../../src/domain/raceDay/ownPlan.js';
+import { withAim } from '../../src/domain/race/ownPlan.js';
 import { reviewOf, sideBySide } from '../../src/domain/raceDay/review.js';
 import { describeFade, describeStanding } from '../../src/domain/raceDay/reviewWording.js';
 import { athlete, board, DAY } from '../support/scoredAthlete.js';

@@ -6,6 +6,7 @@ import { logWith } from '../../dev/eval/chatAthlete.js';
 import { speaksOfHarm } from '../../src/domain/health/pain.js';
 import { readQuickAdd } from '../../src/domain/parsing/quickAdd.js';
 import { isHard, totalsOf } from '../../src/domain/plan/volume.js';
+import { chooseForRace } from '../../src/domain/race/ownPlan.js';
 import { patch, put } from '../../src/domain/records/changes.js';
 import { newFindings } from '../../src/domain/suggestions/faults.js';
 import { ownAtStake, revisePlan } from '../../src/domain/suggestions/revise.js';
@@ -226,7 +227,10 @@ test('suggestion 5: a new division changes race loads, a new goal race pace, and
   expect(itemsAhead(phone).find(isRaceSled).loadKg).toBe(202);
 
   const lastRacePace = () =>
-    itemsAhead(phone).findLast((item) => item.exerciseId === 'run' && item.effort === 'race');
+    phone
+      .ahead()
+      .flatMap(({ phase, items }) => (phase === 'taper' ? [] : items))
+      .findLast((item) => item.exerciseId === 'run' && item.effort === 'race');
   const { targets } = phone.training();
   await phone.commit([patch('targets', targets.get('run1k'), { targetSec: 360 })]);
   await phone.changeAim({ goalSec: 6000 });
@@ -290,4 +294,20 @@ test('sessions edited by hand are suggested for, and change only when the athlet
   expect(revisePlan(intent, phone.training()).changes).toEqual([]);
   expect(ownAtStake(intent, phone.training())).toHaveLength(4);
   expect((await phone.apply({ includesOwn: true })).edits).toHaveLength(4);
+});
+
+test('a race plan for another finish offers its pace to the last rehearsals, and to nothing else', async () => {
+  const phone = await openTraining({ source: 'planner' });
+  await phone.commit([chooseForRace(phone.training().profile, { basis: 'goal' })]);
+  expect(phone.suggestion().detail).toBe('Your race plan now averages 5:10/km. Update your paces?');
+
+  const before = phone.ahead();
+  await phone.apply();
+  const changed = phone.ahead().filter((session) => !before.includes(session));
+  const raced = changed.flatMap(({ items }) =>
+    items.filter(({ exerciseId, effort }) => exerciseId === 'run' && effort === 'race'),
+  );
+  expect(changed.map(({ phase }) => phase)).toEqual(['taper', 'taper']);
+  expect(new Set(raced.map(({ paceSecPerKm }) => paceSecPerKm))).toEqual(new Set([310]));
+  expect(phone.suggestion()).toBeNull();
 });

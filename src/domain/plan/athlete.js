@@ -9,6 +9,7 @@ import { STATION_CODES } from '../../data/race.js';
 import { addDays, daysBetween } from '../../utils/days.js';
 import { isSession } from '../items/items.js';
 import { SPLIT_METRICS } from '../race/curves.js';
+import { ownPlan } from '../race/ownPlan.js';
 import { raceDayEquivalent } from '../race/standards.js';
 import { turnsOf } from '../race/turns.js';
 import { buildScoreboard } from '../scoreboard/scoreboard.js';
@@ -62,7 +63,7 @@ function recentVolume(logs, { today, library, paces }) {
   };
 }
 
-/** Plain JSON for the options of `outlineBlock` and `checkPlan`. Paces never come from a goal. */
+/** Plain JSON for the options of `outlineBlock` and `checkPlan`. Training paces never come from a goal. */
 export function athleteFacts({
   profile,
   targets,
@@ -87,6 +88,7 @@ export function athleteFacts({
     racePace: projection && {
       nowSecPerKm: projection.parts.run1k.sec,
       goalSecPerKm: rows.run1k.targetSec,
+      planSecPerKm: ownPlan({ profile, targets, scoreboard: { rows, projection } }).paceSecPerKm,
     },
     raceSec: projection?.sec ?? null,
     gaps,

@@ -30,6 +30,13 @@ const LastLift = v.object({ loadKg: positive, reps: positive, made: v.boolean() 
 const perLift = (schema) =>
   v.optional(v.pipe(v.record(id, schema), v.maxEntries(MOST_LIFTS)), () => ({}));
 
+/** The run pace of the projection, of the goal and of the race plan. */
+const RacePace = v.object({
+  nowSecPerKm: positive,
+  goalSecPerKm: orNull(positive),
+  planSecPerKm: orNull(positive),
+});
+
 const Turn = v.object({ isOwn: v.boolean(), amount: positive, sec: positive });
 
 /** What a session is written for, whichever block its slot is in. */
@@ -57,7 +64,7 @@ export const OutlineOptions = v.pipe(
     ...Athlete.entries,
     raceDate: orNull(day),
     today: orNull(day),
-    racePace: orNull(v.object({ nowSecPerKm: positive, goalSecPerKm: orNull(positive) })),
+    racePace: orNull(RacePace),
     raceSec: orNull(positive),
     gaps: v.optional(perMetric(v.object({ metric: oneOf(METRICS), sec: v.number() })), () => []),
     untested: orNull(perMetric(oneOf(METRICS))),

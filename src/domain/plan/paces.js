@@ -1,7 +1,7 @@
 // Training paces in seconds per km, all multiples of the athlete's current 5 km pace.
 import mapValues from 'lodash/mapValues.js';
 import { daysBetween } from '../../utils/days.js';
-import { toStep } from '../../utils/numbers.js';
+import { toStep, within } from '../../utils/numbers.js';
 import { FIVE_K_OVER_FRESH_KM } from '../race/estimates.js';
 
 /** Rule 13: the band of each kind of running, the point sessions aim for, and how it feels. */
@@ -68,6 +68,8 @@ const ERG_EFFORTS = {
 
 // Rule 20: the most that race pace gains in a week.
 const RACE_PACE_GAIN = 0.005;
+// After the last day on which a simulation may fall.
+const REHEARSAL_DAYS_OUT = { least: 0, most: 13 };
 
 /** Race pace after whole weeks of training: from the projection's, towards the goal's. */
 function racePaceAfter(weeks, { nowSecPerKm, goalSecPerKm }) {
@@ -77,11 +79,18 @@ function racePaceAfter(weeks, { nowSecPerKm, goalSecPerKm }) {
   return Math.max(goal, now - Math.max(0, weeks) * Math.floor(goal * RACE_PACE_GAIN));
 }
 
+/** Rule 20: whether race pace on this day is the race plan's. */
+export const rehearsesRacePlan = ({ date, raceDate }) =>
+  Boolean(date && raceDate) && within(daysBetween(date, raceDate), REHEARSAL_DAYS_OUT);
+
 /** Null with no baseline. Race pace is that of `date`, when the facts have a `today`. */
-export function runPaceAt(effort, { paces, racePace, today, date }) {
+export function runPaceAt(effort, { paces, racePace, today, date, raceDate }) {
   if (!paces) return null;
   if (effort !== 'race') return paces[effort] ?? Math.round(paces.fiveK * RUN_EFFORTS[effort]);
   if (!racePace) return paces.compromised;
+  if (rehearsesRacePlan({ date, raceDate })) {
+    return Math.round(racePace.planSecPerKm ?? racePace.nowSecPerKm);
+  }
   return racePaceAfter(today && date ? Math.floor(daysBetween(today, date) / 7) : 0, racePace);
 }
 

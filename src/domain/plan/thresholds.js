@@ -1,5 +1,6 @@
 // The numbers of the plan rules, shared by the outline, the item check and Plan check.
 import clamp from 'lodash/clamp.js';
+import partition from 'lodash/partition.js';
 import sumBy from 'lodash/sumBy.js';
 import { STATION_CODES, isSled, raceAmountOf } from '../../data/race.js';
 import { RACE_LOAD_SHARE } from '../race/standards.js';
@@ -43,9 +44,12 @@ export const NO_HEAVY_LEGS_DAYS = 7;
 
 // Rule 9
 export const STATION_CYCLE_DAYS = 14;
-export const weakestStations = ({ gaps }) =>
+export const weakestStations = ({ gaps, turns }) =>
   (gaps ?? [])
-    .filter(({ metric, sec }) => sec > 0 && STATION_CODES.includes(metric))
+    .filter(
+      ({ metric, sec }) =>
+        sec > 0 && STATION_CODES.includes(metric) && ownShareOf(metric, turns) > 0,
+    )
     .slice(0, 2)
     .map(({ metric }) => metric);
 
@@ -83,15 +87,22 @@ const FULL_DOSE_FROM_SESSIONS = 5;
 
 const ownAmountOf = (turns) => sumBy(turns, ({ isOwn, amount }) => (isOwn ? amount : 0));
 
-/** In Doubles, the partner's seconds for this much of the athlete's own work. Otherwise 0. */
+/** The athlete's own part of a station in the race, which is all of it but in Doubles. */
+export const ownShareOf = (code, turns) =>
+  turns ? ownAmountOf(turns[code]) / raceAmountOf(code) : 1;
+
+// An athlete with a small share would otherwise spend most of a session waiting.
+const MOST_REST_PER_WORK = 1.25;
+
+/** In Doubles, the rest that stands for the partner's part of this much work. Otherwise 0. */
 export function partnerSecondsFor(code, { amount, turns }) {
-  const own = ownAmountOf(turns?.[code]);
-  return own && (sumBy(turns[code], ({ isOwn, sec }) => (isOwn ? 0 : sec)) * amount) / own;
+  const [own, theirs] = partition(turns?.[code], 'isOwn');
+  const restSec = Math.min(sumBy(theirs, 'sec'), sumBy(own, 'sec') * MOST_REST_PER_WORK);
+  return restSec && (restSec * amount) / ownAmountOf(own);
 }
 
 // Half of a station trains as in singles, since each turn is faster. More of it asks for more.
-const doseOfShare = (code, turns) =>
-  turns ? clamp(0.5 + ownAmountOf(turns[code]) / raceAmountOf(code), 0.75, 1.25) : 1;
+const doseOfShare = (code, turns) => (turns ? clamp(0.5 + ownShareOf(code, turns), 0.75, 1.25) : 1);
 
 /** What a station's biggest week holds, in its own metres or reps. */
 export function peakDoseOf(code, { level, sessionsPerWeek, turns }) {

@@ -38,10 +38,10 @@ export const describeTransitions = ({ legs }) =>
   `Each transition gets ${formatSpan(Math.round(meanBy(legs, 'transitionSec')))}.`;
 
 /** The plan in a sentence, as [before, stressed, after]. */
-export const describeStart = ({ legs }) => [
+export const describeStart = ({ legs, paceSecPerKm }) => [
   'Start no faster than ',
   formatPace(legs[0].runSec, 'km'),
-  `. ${describeTransitions({ legs })}`,
+  `, and average ${formatPace(paceSecPerKm, 'km')}. ${describeTransitions({ legs })}`,
 ];
 
 /** "Swap every 250 m", "One swap, half way" or "Alex starts, 2 swaps". */

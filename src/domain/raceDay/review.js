@@ -9,7 +9,7 @@ import { SEGMENTS, SPLIT_METRICS, timesInRace, typicalSplits } from '../race/cur
 import { MIN_TRANSITIONS_SEC } from '../race/splits.js';
 import { comparesAcross } from '../race/standards.js';
 import { projectionOf } from '../scoreboard/projection.js';
-import { usualRunRatios } from './racePlan.js';
+import { usualRunRatios } from '../race/racePlan.js';
 import { allResults, resultOf } from './results.js';
 
 // The first and last laps differ in length by venue, so fade is judged from run 2 to run 7.

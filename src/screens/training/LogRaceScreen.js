@@ -24,7 +24,7 @@ import {
   withResult,
 } from '../../domain/logs/raceForm.js';
 import { TOTAL } from '../../domain/logs/raceItems.js';
-import { withAim } from '../../domain/raceDay/ownPlan.js';
+import { withAim } from '../../domain/race/ownPlan.js';
 import { useLogDraft } from '../../hooks/useLogDraft.js';
 import { usePause } from '../../hooks/usePause.js';
 import { useProfile } from '../../hooks/useRecords.js';

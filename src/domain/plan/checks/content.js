@@ -17,6 +17,7 @@ import {
   RACE_LOAD,
   STATION_CYCLE_DAYS,
   leastEasyShare,
+  ownShareOf,
   weakestStations,
 } from '../thresholds.js';
 import { canRun, hasOwnTraining, sessionsFrom, sessionsOf, percent, spansOf } from './survey.js';
@@ -47,10 +48,14 @@ export function* items({ own, library, options, units }) {
   }
 }
 
+const rises = (metres) =>
+  metres.filter((one, index) => one > metres[index - 1] * RISING_SHARE).length >= 2 ||
+  Math.max(...metres) > metres[0] * RISING_SHARE ** 2;
+
 // Growth outranks balance, so running that is already being built up is not called too little.
 const isRunningRising = (span) =>
-  span.filter((week, index) => week.runM > span[index - 1]?.runM * RISING_SHARE).length >= 2 ||
-  maxBy(span, 'runM').runM > span[0].runM * RISING_SHARE ** 2;
+  rises(span.map(({ runM }) => runM)) ||
+  rises(span.map(({ sessions }) => maxBy(sessions, 'runM').runM));
 
 export function* balance({ trainingWeeks, options }) {
   for (const weeks of spansOf(trainingWeeks, BALANCE_WEEKS)) {
@@ -60,7 +65,7 @@ export function* balance({ trainingWeeks, options }) {
     if (known.length <= sessions.length / 2) continue;
     const total = (field) => sumBy(known, field);
     const easyShare = 1 - total('effortMinutes') / total('enduranceMinutes');
-    const least = leastEasyShare(Math.round(sessions.length / BALANCE_WEEKS));
+    const least = leastEasyShare(Math.round(known.length / BALANCE_WEEKS));
     if (tooLow(easyShare, least)) {
       const advice = `${percent(easyShare)} of your endurance work is easy. Aim for ${percent(least)} or more.`;
       const session = maxBy(weeks.at(-1).sessions, 'effortMinutes');
@@ -110,7 +115,9 @@ export function* strength({ around, trainingWeeks }) {
 }
 
 export function* stationCycle({ trainingWeeks, library, options }) {
-  const { trainable } = stationChoices({ library, options });
+  const trainable = stationChoices({ library, options }).trainable.filter((code) =>
+    ownShareOf(code, options.turns),
+  );
   const sessions = sessionsOf(trainingWeeks);
   for (const pair of spansOf(trainingWeeks, 2)) {
     const third = trainingWeeks.find(({ number }) => number === pair[1].number + 1);

@@ -11,6 +11,7 @@ import {
   LONG_BLOCK_DAYS,
   MOST_LOADING_WEEKS,
   RETURN,
+  TAPER_WEEKS,
   longestRunLimitM,
   starterWeek,
   usualWeek,
@@ -29,6 +30,15 @@ const weeksLeadingIn = ({ around, today }) =>
     const sessions = first + 7 > today ? sessionsFrom(around, { first, dayCount: 7 }) : [];
     return { ...sumTotals(sessions), planned: sessions.length > 1, full: true };
   });
+
+/** The taper outranks growth: it is a share of the peak, whatever has cut the weeks since. */
+function isWithinTaper(week, field, { weeks, calendar }) {
+  const earlier = weeks.filter(({ number }) => number < week.number);
+  return (
+    week.sessions.some(({ day }) => calendar.phaseOn(day) === 'taper') &&
+    week[field] <= maxBy(earlier, field)?.[field] * TAPER_WEEKS[0].share.most
+  );
+}
 
 export function* weeklyGrowth(survey) {
   const { weeks, around, options, units, today } = survey;
@@ -59,7 +69,7 @@ export function* weeklyGrowth(survey) {
     const highestM = maxBy(usual.runKnown || guessed ? known : [...before, starter], 'runM').runM;
     const afterM = Math.max(guessed ? 0 : highestM, highestOf('runM'));
     const limitM = Math.max(highestM, weeklyRunLimitM(afterM));
-    if (tooFar(week.runM, limitM)) {
+    if (tooFar(week.runM, limitM) && !isWithinTaper(week, 'runM', survey)) {
       const from = guessed ? 'with no running logged' : `after ${far(afterM)}`;
       yield {
         rule: 'weeklyGrowth',
@@ -73,7 +83,8 @@ export function* weeklyGrowth(survey) {
 
     const knownMinutes = maxBy(known, 'minutes')?.minutes;
     const highest = knownMinutes && Math.max(knownMinutes, highestOf('minutes'));
-    if (highest && tooLong(week.minutes, weeklyMinutesLimit(highest))) {
+    const jumps = highest && tooLong(week.minutes, weeklyMinutesLimit(highest));
+    if (jumps && !isWithinTaper(week, 'minutes', survey)) {
       const [now, was, limit] = [week.minutes, highest, weeklyMinutesLimit(highest)].map(
         formatMinutes,
       );

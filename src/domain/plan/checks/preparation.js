@@ -7,22 +7,22 @@ import { amountFieldOf, raceAmountOf } from '../../../data/race.js';
 import { toStep } from '../../../utils/numbers.js';
 import { formatDistance } from '../../../utils/units.js';
 import { listOf } from '../../../utils/words.js';
-import { setsOf } from '../../items/sets.js';
 import { metricInSentence } from '../../race/standards.js';
 import { hasWallBallsAfterRun } from '../measure.js';
 import { stationChoices } from '../substitutes.js';
-import { ENDURANCE, longestRunLimitM, peakDoseOf, peakSetOf } from '../thresholds.js';
+import { ENDURANCE, longestRunLimitM, ownShareOf, peakDoseOf, peakSetOf } from '../thresholds.js';
 import { canRun, sessionsOf } from './survey.js';
 
 // These rules give way to growth and to the length of a session, so a small plan owes none of them.
-const ROOM = { weeks: 8, sessions: 2.5, sessionMinutes: 45 };
+const ROOM = { weeks: 8, sessions: 2.5, sessionMinutes: 45, allowedMinutes: 60 };
 const NEAR_ENOUGH = { stations: 0.6, run: 0.85 };
 const MOST_NAMED = 3;
 
 const ownPerWeek = (weeks) => meanBy(weeks, ({ sessions }) => reject(sessions, 'fixed').length);
 
-const hasRoom = ({ trainingWeeks, calendar }) =>
+const hasRoom = ({ trainingWeeks, calendar, options }) =>
   calendar.tapers &&
+  (options.sessionMinutes ?? Infinity) >= ROOM.allowedMinutes &&
   trainingWeeks.length >= ROOM.weeks &&
   ownPerWeek(trainingWeeks) >= ROOM.sessions &&
   meanBy(sessionsOf(trainingWeeks), 'minutes') >= ROOM.sessionMinutes;
@@ -30,15 +30,14 @@ const hasRoom = ({ trainingWeeks, calendar }) =>
 /** The size of each set of a station. One given in time or calories has none. */
 const amountsOf = (code, sessions) =>
   sessions
-    .flatMap(setsOf)
-    .filter(({ exerciseId }) => exerciseId === code)
+    .flatMap(({ sets }) => sets.filter(({ exerciseId }) => exerciseId === code))
     .map((set) => set[amountFieldOf(code)]);
 
 /** A station that is never trained is reported as left out, and one in other units cannot be added up. */
 function countableStations({ trainingWeeks, library, options }) {
   return stationChoices({ library, options }).timed.filter((code) => {
     const amounts = amountsOf(code, sessionsOf(trainingWeeks));
-    return amounts.length > 0 && amounts.every(Boolean);
+    return amounts.length > 0 && amounts.every(Boolean) && ownShareOf(code, options.turns) > 0;
   });
 }
 
@@ -53,7 +52,9 @@ export function* stationWork(survey) {
     sessionsPerWeek: Math.round(ownPerWeek(weeks)),
   };
   const codes = countableStations(survey);
-  const peakOf = (code) => Math.max(...weeks.map(({ sessions }) => sum(amountsOf(code, sessions))));
+  // A week that a trip cuts short may still be the biggest.
+  const peakOf = (code) =>
+    Math.max(...survey.weeks.map(({ sessions }) => sum(amountsOf(code, sessions))));
   const short = codes.filter(
     (code) => peakOf(code) < peakDoseOf(code, athlete) * NEAR_ENOUGH.stations,
   );
@@ -88,7 +89,7 @@ export function* wallBallsAfterRuns(survey) {
   const { trainingWeeks, library, options } = survey;
   const session = lastWith('wallBall', trainingWeeks);
   if (!session || !hasRoom(survey) || !canRun(options)) return;
-  if (sessionsOf(trainingWeeks).some((each) => hasWallBallsAfterRun(setsOf(each), library))) return;
+  if (sessionsOf(trainingWeeks).some(({ sets }) => hasWallBallsAfterRun(sets, library))) return;
   const advice = 'The race ends that way. Practise it once a week in the second half of the block.';
   yield { rule: 'raceLike', session, headline: 'No wall balls straight after a run', advice };
 }

@@ -6,8 +6,8 @@ import sumBy from 'lodash/sumBy.js';
 import { isErg, isSled, raceAmountOf } from '../../../data/race.js';
 import { STATION_SETS } from '../../../data/stationSets.js';
 import { upToStep } from '../../../utils/numbers.js';
-import { SLOT_KINDS, isHardKind, isRaceLike } from '../kinds.js';
-import { partnerSecondsFor, peakDoseOf, peakSetOf } from '../thresholds.js';
+import { SLOT_KINDS, isHardKind, isRaceLike, isSimulation } from '../kinds.js';
+import { ownShareOf, partnerSecondsFor, peakDoseOf, peakSetOf } from '../thresholds.js';
 import { liftSeconds, stationSeconds } from '../volume.js';
 import { gymSecondsOf } from './shareOut.js';
 
@@ -62,6 +62,10 @@ export function peakOf(code, { options, pattern, roles, focus }) {
   const peak = peakDoseOf(code, { ...options, sessionsPerWeek: hasGymDays ? pattern.length : 0 });
   return peak * (focus.includes(code) ? (FOCUS_SHARE[code] ?? FOCUS_SHARE.others) : 1);
 }
+
+/** What the athlete does of a station in a session. In a pair's simulation, the partner does the rest. */
+export const ownDoseOf = (code, { kind, doses }, { turns }) =>
+  (doses?.[code]?.total ?? 0) * (isSimulation(kind) ? ownShareOf(code, turns) : 1);
 
 function biggestSet(code, draft, options) {
   const peak = peakSetOf(code, options);
@@ -173,7 +177,11 @@ export function doseWeek(week, { plan, peaked }) {
     const held = simulates || (!wallBalls && peaked.has(code) && !plan.focus.includes(code));
     const weekly = usual * (isLighter(draft) ? LIGHTER_SHARE : held ? HELD_SHARE : 1);
     // At the peak, what one session had no time for falls to the next.
-    const left = weekly - sumBy(draft.peak ? given : settled, (doses) => doses?.[code]?.total ?? 0);
+    const done = (draft.peak ? given : settled).map((doses, at) => ({
+      kind: week[at].kind,
+      doses,
+    }));
+    const left = weekly - sumBy(done, (one) => ownDoseOf(code, one, options));
     const holders = holdersOf(code).filter(
       ({ day, peak }) => !draft.peak || (peak && day >= draft.day),
     );

@@ -135,6 +135,17 @@ function lighterTarget(period, state) {
   return scaled(sumTotals(last), DELOAD_SHARE.aim);
 }
 
+/** The first 7 days back may fall in two periods, which then share what those days may hold. */
+function comebackMinutes(period, state) {
+  const back = period.find(({ comeback }) => comeback);
+  const before = back && weekBefore(back, state);
+  if (!before) return Infinity;
+  const all = Object.values(state.weeks)
+    .flat()
+    .filter(({ comeback }) => comeback?.day === back.comeback.day);
+  return (before.minutes * RETURN.share * period.length) / all.length;
+}
+
 function grownRunM(highestM, { start, plan }) {
   const topM = Math.max(
     start.runM * TOP_RUN.overUsual,
@@ -181,7 +192,8 @@ function sizeLighterPeriod(period, { target, state }) {
   const own = shareWithLongRun(ownOf(period), { runM: target.runM * coverage.runM, state });
   const unhurried = unhurriedMinutes(own, options);
   const most = period[0].phase === 'recovery' ? unhurried : Infinity;
-  const minutes = Math.min(nearestStep(target.minutes * coverage.minutes), most);
+  const wanted = nearestStep(target.minutes * coverage.minutes);
+  const minutes = Math.min(wanted, most, comebackMinutes(period, state));
   const ownLeast = Math.min(unhurried, (0.9 * minutes * own.length) / period.length);
   return withMinutes(period, { own, minutes, ownLeast, options });
 }
@@ -190,7 +202,8 @@ function sizeLighterPeriod(period, { target, state }) {
 function limitsOf(week, state) {
   const { start, firstWeek, comeback, standard, sized, plan } = state;
   const beenAway = sized.some((draft) => draft.comeback?.planned && draft.day >= plan.firstDay);
-  if (week <= firstWeek && !beenAway) {
+  const hasRaced = sized.some(({ phase, day }) => phase === 'recovery' && day >= plan.firstDay + 7);
+  if (week <= firstWeek && !beenAway && !hasRaced) {
     const { share, longBreakDays, longBreakShare } = AFTER_RETURN;
     const eased = comeback?.daysOff < longBreakDays ? share : longBreakShare;
     const part = start.logged && comeback ? eased : 1;

@@ -10,6 +10,7 @@ import { SLOT_KINDS, isRaceLike } from '../kinds.js';
 import { isLoadingPhase } from '../phases.js';
 import { loadAt } from '../resolve.js';
 import { RACE_LOAD } from '../thresholds.js';
+import { ownDoseOf } from './doses.js';
 
 // A first-timer's share of race load, from their first week to the middle of the climb.
 const FIRST_SHARES = [0.7, 0.8, 0.9];
@@ -45,7 +46,7 @@ function withLoads(drafts, plan) {
       plan.calendar.tapers && isLoadingPhase(phase) && daysOut > 0 && !awayKit,
   );
   const rehearsals = mapValues(raceLoads, (_, code) =>
-    leading.filter(({ doses }) => doses[code]).slice(-RACE_LOAD.sessions),
+    leading.filter((draft) => ownDoseOf(code, draft, plan.options)).slice(-RACE_LOAD.sessions),
   );
   const withLoad = (draft) => (dose, code) => {
     if (!raceLoads[code]) return dose;

@@ -1,6 +1,7 @@
 // How far each week is along the way from a block's first work to its peak.
 import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
+import reject from 'lodash/reject.js';
 import { isSimulation } from '../kinds.js';
 import { isLoadingPhase } from '../phases.js';
 
@@ -12,12 +13,12 @@ const PEAK_WEEKS = { least: 2, most: 4, share: 0.3 };
 const isOrdinary = ({ phase, deload, comeback, quiet, awayKit, kind }) =>
   isLoadingPhase(phase) && !deload && !comeback && !quiet && !awayKit && kind !== 'simulation';
 
-function rampOf(drafts, { pattern, options }) {
+function rampOf(drafts, { roles, options, morePeakWeeks = 0 }) {
   const ordinary = Object.values(groupBy(drafts, 'week'))
-    .filter((week) => week.length === pattern.length && week.every(isOrdinary))
+    .filter((week) => reject(week, 'fixed').length === roles.length && week.every(isOrdinary))
     .map(([{ week }]) => week);
   const { least, most, share } = PEAK_WEEKS;
-  const peakWeeks = clamp(Math.round(ordinary.length * share), least, most);
+  const peakWeeks = clamp(Math.round(ordinary.length * share), least, most) + morePeakWeeks;
   const rises = Math.max(ordinary.length - peakWeeks, LEAST_RISES[options.level]);
   const peaks = ordinary.slice(rises);
   const onlyTrains = (week) =>

@@ -1,18 +1,21 @@
 // Rules 9, 18 and 19: the stations that each session trains or tests.
 import clamp from 'lodash/clamp.js';
+import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 import intersection from 'lodash/intersection.js';
 import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
+import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 import { STATION_CODES, isErg, raceAmountOf } from '../../../data/race.js';
 import { listDays } from '../../../utils/days.js';
 import { isRaceLike, isSimulation } from '../kinds.js';
 import { awayOn, isDisturbed } from '../life.js';
 import { isLoadingPhase } from '../phases.js';
-import { RECOVERY_DAYS, STATION_CYCLE_DAYS } from '../thresholds.js';
-import { doseWeek, peakOf } from './doses.js';
+import { ownShareOf, RECOVERY_DAYS, STATION_CYCLE_DAYS } from '../thresholds.js';
+import { doseWeek, ownDoseOf, peakOf } from './doses.js';
+import { withProgress } from './ramp.js';
 import { gymSecondsOf } from './shareOut.js';
 
 const HEAVY = ['sledPush', 'sledPull', 'farmersCarry', 'sandbagLunge'];
@@ -34,6 +37,8 @@ const CLAIM_DAYS = { mostWaited: 21, suited: 18, real: 12, owed: 40, yesterdays:
 // Simplest to pace and safest to do flat out first.
 const TEST_ORDER = union(['row', 'skiErg', 'farmersCarry', 'sledPush', 'wallBall'], STATION_CODES);
 const TEST_SEC_EACH = 510;
+// With more stations short than this, it is the sessions that are too small, not the weeks too few.
+const LONGER_PEAK = { mostShort: 3, weeks: [1, 2, 3] };
 
 const carrier = (minutesEach, most, suits = []) => ({ minutesEach, most, suits });
 const CARRIERS = {
@@ -141,9 +146,11 @@ const daysOffIn = ({ options, calendar }) =>
     isDisturbed(date, options) && !awayOn(date, options)?.kit ? day : [],
   );
 
-/** The drafts with `stations`, in race order, and their `doses`. */
-export function assignStations(drafts, plan) {
-  const carriers = drafts.filter(carries);
+function stationsThrough(drafts, plan) {
+  // A simulation does not train a station that the athlete's Doubles partner does all of.
+  const partners = plan.trainable.filter((code) => !ownShareOf(code, plan.options.turns));
+  const leftOutOf = ({ kind }) => (isSimulation(kind) ? partners : []);
+  const carriers = drafts.filter((draft) => carries(draft) && leftOutOf(draft).length === 0);
   const memory = {
     plan,
     lastDays: new Map(plan.trainable.map((code) => [code, -1])),
@@ -160,7 +167,7 @@ export function assignStations(drafts, plan) {
     const besideHalfSimulation = week.some(({ kind }) => kind === 'halfSimulation');
     const chosen = stationsOf(draft, { ...memory, next, besideHalfSimulation });
     if (draft.kind in CARRIERS && chosen.some(isErg)) memory.ergWeek = draft.week;
-    for (const code of chosen) {
+    for (const code of difference(chosen, leftOutOf(draft))) {
       memory.lastDays.set(code, draft.day);
       if (!isSimulation(draft.kind)) memory.lastInRole.set(`${draft.role} ${code}`, draft.day);
       if (draft.kind === 'test' && draft.day >= plan.firstDay) memory.toTest.delete(code);
@@ -172,10 +179,35 @@ export function assignStations(drafts, plan) {
     const dosed = doseWeek(week.map(withStations), memory);
     const atHome = dosed.filter(({ awayKit }) => !awayKit);
     for (const code of plan.trainable) {
-      const totals = atHome.map(({ doses }) => doses[code]?.total ?? 0);
+      const totals = atHome.map((draft) => ownDoseOf(code, draft, plan.options));
       if (sum(totals) >= peakOf(code, plan)) memory.peaked.add(code);
       memory.biggestSession[code] = Math.max(memory.biggestSession[code] ?? 0, ...totals);
     }
     return dosed;
   });
+}
+
+function shortOfPeak(drafts, plan) {
+  const leadIn = drafts.filter(({ daysOut, awayKit }) => daysOut > 0 && !awayKit);
+  const weeks = Object.values(groupBy(leadIn, 'week'));
+  return plan.timed.filter((code) =>
+    weeks.every(
+      (week) => sumBy(week, (one) => ownDoseOf(code, one, plan.options)) < peakOf(code, plan),
+    ),
+  );
+}
+
+/**
+ * The drafts with `stations`, in race order, and their `doses`. Stations take turns to peak, so
+ * where the last of them gets no turn, the peak starts sooner.
+ */
+export function assignStations(drafts, plan) {
+  const usual = stationsThrough(drafts, plan);
+  const short = shortOfPeak(usual, plan).length;
+  if (short === 0 || short > LONGER_PEAK.mostShort) return usual;
+  for (const morePeakWeeks of LONGER_PEAK.weeks) {
+    const sooner = stationsThrough(withProgress(drafts, { ...plan, morePeakWeeks }), plan);
+    if (shortOfPeak(sooner, plan).length === 0) return sooner;
+  }
+  return usual;
 }

@@ -6,12 +6,19 @@ import { roundTo } from '../../../utils/numbers.js';
 import { isWritten } from '../../generation/sessions.js';
 import { changeSets } from '../../plan/itemRules.js';
 import { loadAtRpe } from '../../plan/liftFacts.js';
+import { rehearsesRacePlan } from '../../plan/paces.js';
 import { resolveItem, stockedLoadKg } from '../../plan/resolve.js';
 import { exerciseOf, isRun } from '../../plan/volume.js';
 import { stillToDo } from '../training.js';
 
 /** Every kind of run follows one pace. Anything else has its own figure. */
 export const subjectOf = (item, library) => (isRun(item, library) ? 'run' : item.exerciseId);
+
+/** The subject of the runs that follow the race plan, which can change while the athlete has not. */
+export const REHEARSALS = 'rehearsals';
+
+export const isRehearsal = (item, { date }, { library, facts: { raceDate } }) =>
+  item.effort === 'race' && isRun(item, library) && rehearsesRacePlan({ date, raceDate });
 
 export function repaced(item, { date }, { library, units, facts }) {
   // The time beside a distance is one that somebody chose.
@@ -47,7 +54,8 @@ function reloaded(item, session, { factor, maxKg, ...training }) {
 export function updateFigures({ paces, lifts }, training) {
   function updated(item, session) {
     const subject = subjectOf(item, training.library);
-    if (paces.includes(subject)) return repaced(item, session, training);
+    const followsRacePlan = paces.includes(REHEARSALS) && isRehearsal(item, session, training);
+    if (followsRacePlan || paces.includes(subject)) return repaced(item, session, training);
     return lifts[subject] ? reloaded(item, session, { ...training, ...lifts[subject] }) : item;
   }
   return {

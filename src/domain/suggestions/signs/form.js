@@ -3,15 +3,23 @@ import maxBy from 'lodash/maxBy.js';
 import { addDays, daysBetween, formatDay } from '../../../utils/days.js';
 import { formatDuration } from '../../../utils/durations.js';
 import { roundTo } from '../../../utils/numbers.js';
-import { formatLoad } from '../../../utils/units.js';
+import { formatLoad, formatPace } from '../../../utils/units.js';
 import { listOf } from '../../../utils/words.js';
 import { shareForReps } from '../../bests/oneRepMax.js';
 import { setsOf } from '../../items/sets.js';
 import { loggedLifts } from '../../plan/liftFacts.js';
 import { stockedLoadKg } from '../../plan/resolve.js';
+import { TAPER_DAYS } from '../../plan/thresholds.js';
 import { nameEffort, workName } from '../../scoreboard/wording.js';
-import { isWorkedOut, repaced, shareOfMax, subjectOf } from '../revisions/figures.js';
-import { stillToDo } from '../training.js';
+import {
+  isRehearsal,
+  isWorkedOut,
+  REHEARSALS,
+  repaced,
+  shareOfMax,
+  subjectOf,
+} from '../revisions/figures.js';
+import { daysToRace, stillToDo } from '../training.js';
 
 const LEAST_MOVE = 0.03;
 const LIFT_DAYS = 21;
@@ -63,6 +71,32 @@ function paceMoves(ahead, training) {
     }
   }
   return [...moves.values()];
+}
+
+/** A race plan that the last rehearsals no longer match. Until they are near, only a big choice counts. */
+function rehearsalMoves(ahead, training) {
+  const { facts, profile, today, units } = training;
+  const isNear = daysToRace({ date: today }, training) <= TAPER_DAYS;
+  const now = facts.racePace.planSecPerKm;
+  const stale = ahead
+    .flatMap((session) =>
+      session.items.filter(
+        (item) =>
+          isRehearsal(item, session, training) &&
+          repaced(item, session, training).paceSecPerKm !== item.paceSecPerKm,
+      ),
+    )
+    .at(-1);
+  if (!stale || !(isNear || (profile.raceChoices && movesBy(now / stale.paceSecPerKm)))) return [];
+  return [
+    {
+      subject: REHEARSALS,
+      evidence: `${REHEARSALS} ${now}`,
+      title: 'Rehearse your race plan',
+      isGain: now < stale.paceSecPerKm,
+      fact: ['Your race plan now averages ', formatPace(now, units.distanceUnit)],
+    },
+  ];
 }
 
 const strengthOf = ({ loadKg, reps }) => loadKg / shareForReps(reps);
@@ -149,7 +183,9 @@ function liftMoves(ahead, training) {
 
 export function newForm(training) {
   const ahead = stillToDo(training);
-  const paces = training.projection ? paceMoves(ahead, training) : [];
+  const paces = training.projection
+    ? [...paceMoves(ahead, training), ...rehearsalMoves(ahead, training)]
+    : [];
   const lifts = liftMoves(ahead, training);
   const moves = [...paces, ...lifts];
   if (moves.length === 0) return null;

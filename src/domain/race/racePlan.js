@@ -7,9 +7,9 @@ import times from 'lodash/times.js';
 import { RUN_COUNT, STATION_CODES } from '../../data/race.js';
 import { RUN_RATIOS } from '../../data/raceDay.js';
 import { shareEvenly } from '../../utils/numbers.js';
-import { sumSplits, typicalSplits } from '../race/curves.js';
-import { interpolate } from '../race/solve.js';
-import { MIN_TRANSITIONS_SEC } from '../race/splits.js';
+import { sumSplits, typicalSplits } from './curves.js';
+import { interpolate } from './solve.js';
+import { MIN_TRANSITIONS_SEC } from './splits.js';
 
 /** Each run as a multiple of the first, for those who finish in this time. */
 export function usualRunRatios(finishSec) {

@@ -1,7 +1,8 @@
 // The athlete's own race plan: which finish it is for, and what is kept of it.
 import mapValues from 'lodash/mapValues.js';
+import meanBy from 'lodash/meanBy.js';
 import { daysBetween } from '../../utils/days.js';
-import { SPLIT_METRICS } from '../race/curves.js';
+import { SPLIT_METRICS } from './curves.js';
 import { patch } from '../records/changes.js';
 import { racePlan } from './racePlan.js';
 
@@ -30,7 +31,7 @@ function plannedFinish(profile, { projection, rows }) {
   return { basis, finishSec: finishes[basis], finishes };
 }
 
-/** The same with the plan's `legs`. */
+/** The same with the plan's `legs`, and the pace that its runs average. */
 export function ownPlan({ profile, targets, scoreboard }) {
   const finish = plannedFinish(profile, scoreboard);
   const { projection } = scoreboard;
@@ -43,7 +44,7 @@ export function ownPlan({ profile, targets, scoreboard }) {
     own: projection && mapValues(projection.parts, 'sec'),
     typed: Object.fromEntries(goals.map(({ metric, targetSec }) => [metric, targetSec])),
   });
-  return { ...finish, legs };
+  return { ...finish, legs, paceSecPerKm: Math.round(meanBy(legs, 'runSec')) };
 }
 
 /** A new result with the plan and goal it was raced against, since both move on. An old race had neither. */
