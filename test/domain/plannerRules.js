@@ -204,7 +204,7 @@ function* racePace({ options, own }) {
     const paces = sets
       .filter((set) => isRun(set) && set.effort === 'race')
       .map((set) => set.paceSecPerKm);
-    if (out > 0 && out < 14) {
+    if (out > 0 && out <= 14) {
       if (paces.some((pace) => pace !== planSecPerKm)) yield '20: not the race plan’s pace';
     } else if (paces.some((pace) => !(pace >= fastest && pace <= nowSecPerKm + 1))) {
       yield '20: race pace';

@@ -68,8 +68,8 @@ const ERG_EFFORTS = {
 
 // Rule 20: the most that race pace gains in a week.
 const RACE_PACE_GAIN = 0.005;
-// After the last day on which a simulation may fall.
-const REHEARSAL_DAYS_OUT = { least: 0, most: 13 };
+// The taper, and race day.
+const REHEARSAL_DAYS_OUT = { least: 0, most: 14 };
 
 /** Race pace after whole weeks of training: from the projection's, towards the goal's. */
 function racePaceAfter(weeks, { nowSecPerKm, goalSecPerKm }) {
