@@ -2,15 +2,8 @@
 import { useNotice } from './useNotice.js';
 import { useStores } from './useStores.js';
 
-/**
- * Gives `save(changes, { message, undo, onUndone })`, which resolves to whether they were stored.
- * A failure is shown, so the caller has only to keep its form open.
- */
-export function useSave() {
-  const { records } = useStores();
-  const notify = useNotice();
-
-  return async function save(changes, { undo, onUndone, ...notice } = {}) {
+const saveWith = ({ records, notify }) =>
+  async function save(changes, { undo, onUndone, ...notice } = {}) {
     try {
       const inverse = await records.getState().commit(changes);
       const onPress = async () => (await save(inverse, { message: 'Undone' })) && onUndone?.();
@@ -21,4 +14,13 @@ export function useSave() {
       return false;
     }
   };
+
+/**
+ * Gives `save(changes, { message, undo, onUndone })`, which resolves to whether they were stored.
+ * A failure is shown, so the caller has only to keep its form open.
+ */
+export function useSave() {
+  const { records } = useStores();
+  const notify = useNotice();
+  return saveWith({ records, notify });
 }

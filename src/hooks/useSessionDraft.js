@@ -1,5 +1,6 @@
 // The Session Editor's form: its draft, what is wrong with it, and saving it.
 import { useState } from 'react';
+import { listTemplates } from '../domain/blocks/ownTemplates.js';
 import {
   BLANK_SESSION,
   dateInForm,
@@ -14,10 +15,9 @@ import { sessionMinutes } from '../domain/plan/volume.js';
 import { useBlockSessions, useSessionLogs } from './useBlocks.js';
 import { useDraft } from './useDraft.js';
 import { useAthleteFacts } from './useGeneration.js';
-import { useItemFormat } from './useRecords.js';
+import { useItemFormat, useRecordList } from './useRecords.js';
 import { useSave } from './useSave.js';
 import { useStores } from './useStores.js';
-import { useTemplates } from './useTemplates.js';
 import { useToday } from './useToday.js';
 
 /** Edits the `stored` session, or starts one from the route's `templateId` and `date`. */
@@ -25,7 +25,7 @@ export function useSessionDraft({ block, stored, params }) {
   const sessions = useBlockSessions(block.id);
   const itemFormat = useItemFormat();
   const facts = useAthleteFacts();
-  const templates = useTemplates();
+  const templates = useRecordList('templates');
   const logged = useSessionLogs().has(stored?.id);
   const today = useToday();
   const save = useSave();
@@ -34,7 +34,8 @@ export function useSessionDraft({ block, stored, params }) {
   function makeForm() {
     if (stored) return sessionToForm(stored, { itemFormat });
     const { templateId, date = today } = params;
-    const start = templates.find((each) => each.id === templateId)?.session ?? BLANK_SESSION;
+    const listed = listTemplates({ templates, facts, ...itemFormat });
+    const start = listed.find((each) => each.id === templateId)?.session ?? BLANK_SESSION;
     return sessionToForm(start, { date: nearestDayIn(block, date), itemFormat });
   }
   const draft = useDraft(sessionDraftKey(params), makeForm, {

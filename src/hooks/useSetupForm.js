@@ -8,8 +8,11 @@ import { applyEdit, formWithEdits } from '../domain/targets/setupDraft.js';
 import { useDraft } from './useDraft.js';
 import { useProfile, useRecordList, useRecords } from './useRecords.js';
 import { useSave } from './useSave.js';
+import { useSteadyHandler } from './useSteadyHandler.js';
 import { useStores, useStoreState } from './useStores.js';
 import { useToday } from './useToday.js';
+
+const NO_ERRORS = {};
 
 /** Gives { form, draft, fieldsOf(part), check(part), save(options) }. */
 export function useSetupForm(draftKey) {
@@ -26,7 +29,9 @@ export function useSetupForm(draftKey) {
 
   const account = { profile: profile ?? { displayName }, targets };
   const form = formWithEdits(draft.form, account);
-  const change = (update) => draft.change((edits) => applyEdit(edits, { update, account }));
+  const change = useSteadyHandler((update) =>
+    draft.change((edits) => applyEdit(edits, { update, account })),
+  );
   const errorsOf = (part) => checkSetup(form, { part, today, savedRaceDate: profile?.raceDate });
 
   /** Whether the part is sound. If not, its errors show until they are put right. */
@@ -61,7 +66,7 @@ export function useSetupForm(draftKey) {
   const fieldsOf = (part) => ({
     form,
     change,
-    errors: refusedPart === part ? errorsOf(part) : {},
+    errors: refusedPart === part ? errorsOf(part) : NO_ERRORS,
   });
 
   return { form, draft, fieldsOf, check, save };

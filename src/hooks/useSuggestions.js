@@ -1,9 +1,10 @@
 // The training that suggestions and changes of plan are worked out from.
 import pick from 'lodash/pick.js';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { suggestionFor } from '../domain/suggestions/suggestions.js';
 import { trainingOf } from '../domain/suggestions/training.js';
+import { useAfterPaint } from './useAfterPaint';
 import { useScoreboard } from './useScoreboard.js';
 import { useStoreState } from './useStores.js';
 import { useToday } from './useToday.js';
@@ -27,7 +28,7 @@ export const useWholeTraining = () => trainingOf(useSources());
 
 /** Today's suggestion, or null. It is worked out after the screen has been drawn. */
 export function useSuggestion() {
-  const sources = useDeferredValue(useSources(), null);
+  const sources = useAfterPaint(useSources(), null);
   return sources && suggestionFor(trainingOf(sources));
 }
 

@@ -1,7 +1,7 @@
 // Plan check's verdict on a block, leading to its findings.
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { Routes } from '../../constants/routes.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { usePlanCheck } from '../../hooks/usePlanCheck.js';
 import { countOf } from '../../utils/words.js';
 import Banner from '../kit/Banner.js';
@@ -34,7 +34,7 @@ function Verdict({ block, sessions, compact }) {
 
 export default function PlanCheckBanner({ block, sessions, compact }) {
   // The list is drawn first, on opening and after each change, and the check catches up.
-  const checked = useDeferredValue(sessions, null);
+  const checked = useAfterPaint(sessions, null);
   if (checked) return <Verdict block={block} sessions={checked} compact={compact} />;
   return (
     <Banner

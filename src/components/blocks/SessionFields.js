@@ -11,6 +11,7 @@ import SelectField from '../fields/SelectField.js';
 import TextField from '../fields/TextField.js';
 import { bindFields } from '../fields/bindFields.js';
 import AppText from '../kit/AppText.js';
+import Later from '../kit/Later.js';
 import Row from '../kit/Row.js';
 import SectionTitle from '../kit/SectionTitle.js';
 
@@ -51,31 +52,43 @@ export default function SessionFields({
         <SelectField label="Type" choices={SESSION_TYPES} style={styles.type} {...bind('type')} />
       </Row>
       {children}
-      <SectionTitle title="Details" />
-      <TextField
-        label="Notes"
-        multiline
-        placeholder="What this session is for"
-        {...bind('notes')}
-      />
-      <Segments
-        label="Effort"
-        choices={INTENSITIES}
-        hint="Hard is 7 out of 10 or more."
-        {...bind('intensity')}
-      />
-      <Row wrap align="flex-start">
-        <SelectField style={styles.half} label="Purpose" choices={PURPOSES} {...bind('purpose')} />
-        <SelectField style={styles.half} label="Phase" choices={PHASE_CHOICES} {...bind('phase')} />
-      </Row>
-      <TextField
-        label="Minutes"
-        icon="time-outline"
-        inputMode="numeric"
-        placeholder={estimatedMinutes ? `About ${estimatedMinutes}` : 'Optional'}
-        hint="Left blank, it is worked out from the items."
-        {...bind('minutes')}
-      />
+      <Later>
+        <SectionTitle title="Details" />
+        <TextField
+          label="Notes"
+          multiline
+          placeholder="What this session is for"
+          {...bind('notes')}
+        />
+        <Segments
+          label="Effort"
+          choices={INTENSITIES}
+          hint="Hard is 7 out of 10 or more."
+          {...bind('intensity')}
+        />
+        <Row wrap align="flex-start">
+          <SelectField
+            style={styles.half}
+            label="Purpose"
+            choices={PURPOSES}
+            {...bind('purpose')}
+          />
+          <SelectField
+            style={styles.half}
+            label="Phase"
+            choices={PHASE_CHOICES}
+            {...bind('phase')}
+          />
+        </Row>
+        <TextField
+          label="Minutes"
+          icon="time-outline"
+          inputMode="numeric"
+          placeholder={estimatedMinutes ? `About ${estimatedMinutes}` : 'Optional'}
+          hint="Left blank, it is worked out from the items."
+          {...bind('minutes')}
+        />
+      </Later>
     </>
   );
 }

@@ -1,6 +1,6 @@
 // The questions before a block is built, generated or replanned, under a live preview of its outline.
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
@@ -13,6 +13,7 @@ import {
 } from '../../domain/generation/askForm.js';
 import { describeErrors } from '../../domain/generation/askWording.js';
 import { outlinePlan } from '../../domain/generation/outlining.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useAiConsent } from '../../hooks/useAiConsent.js';
 import { useBuild } from '../../hooks/useBuild.js';
 import { useDraft } from '../../hooks/useDraft.js';
@@ -86,9 +87,9 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
   const { prefs, errors } = readAskForm({ ...form, note });
 
   // Compared as text, so that typing the note does not outline the block again.
-  const previewed = useDeferredValue(JSON.stringify(prefs));
-  const preview = outlinePlan(useDeferredValue(plan), {
-    facts: useDeferredValue(facts),
+  const previewed = useAfterPaint(JSON.stringify(prefs));
+  const preview = outlinePlan(useAfterPaint(plan), {
+    facts: useAfterPaint(facts),
     prefs: JSON.parse(previewed),
     replan,
     replacesOwn,

@@ -1,7 +1,7 @@
 // A session's item cards, its quick-add line and its exercise picker. `change` is the draft's, whose
 // form holds `work`. A log passes `remarks` for each card by its key, and `ticking` until it is saved.
 import pickBy from 'lodash/pickBy.js';
-import { Fragment, useDeferredValue, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Colors, Spacing } from '../../constants/theme.js';
 import { itemName } from '../../domain/items/describe.js';
@@ -12,6 +12,7 @@ import { openKeys } from '../../domain/workForm/layout.js';
 import { tickSet } from '../../domain/workForm/setEdits.js';
 import { isFinished } from '../../domain/workForm/ticks.js';
 import { addItems, addReading, roomIn, typeLine } from '../../domain/workForm/workForm.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useItemFormat, useProfile } from '../../hooks/useRecords.js';
 import { useRaiseTapShield } from '../../hooks/useTapShield.js';
 import FieldError from '../fields/FieldError.js';
@@ -45,7 +46,7 @@ export default function ItemsEditor({
   const raiseShield = useRaiseTapShield();
   const [chosen, setChosen] = useState({});
   const [addedKey, setAddedKey] = useState(null);
-  const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
+  const drawn = useAfterPaint(Infinity, FIRST_SCREENFUL);
   const { entries, removed, logged } = work;
   const division = loggedIn ?? profile.division;
   const room = roomIn(work);

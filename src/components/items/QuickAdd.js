@@ -1,12 +1,13 @@
 // A typed line or a pasted workout, shown as the work it would become before it is added.
 // `date` and `division` are the session's, and `units` are those that the text was begun in.
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Size } from '../../constants/theme.js';
 import { replaceLine } from '../../domain/parsing/lines.js';
 import { readQuickAdd } from '../../domain/parsing/quickAdd.js';
 import { put } from '../../domain/records/changes.js';
 import { TOO_MANY_ITEMS } from '../../domain/records/limits.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useAthleteFacts } from '../../hooks/useGeneration.js';
 import { usePause } from '../../hooks/usePause.js';
 import { useLibrary } from '../../hooks/useRecords.js';
@@ -31,7 +32,7 @@ function QuickAddField({ text, room, onChange, onAdd, ...athlete }) {
   const [focused, setFocused] = useState(false);
   const { paused } = usePause(text);
   // The key is drawn first, and the reading follows it.
-  const shown = useDeferredValue(text);
+  const shown = useAfterPaint(text);
   const reading = shown.trim() ? readQuickAdd(shown, options) : null;
   const errorOf = ({ items, error }) => (items.length > room ? TOO_MANY_ITEMS : error);
   const error = reading && errorOf(reading);

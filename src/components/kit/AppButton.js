@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { Colors, Fonts, Radius, Size, Spacing, tint, Type } from '../../constants/theme.js';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler.js';
 import { useRaiseTapShield } from '../../hooks/useTapShield.js';
 import Icon from './Icon.js';
 
@@ -28,7 +29,7 @@ export default function AppButton({
   const [waiting, setWaiting] = useState(false);
   const raiseShield = useRaiseTapShield();
 
-  async function press() {
+  const press = useSteadyHandler(async () => {
     raiseShield();
     const outcome = busy || pressed.current ? null : onPress();
     if (!outcome?.then) return;
@@ -39,7 +40,7 @@ export default function AppButton({
       setWaiting(false);
       raiseShield();
     });
-  }
+  });
 
   const spinning = busy || waiting;
   const drawIcon = ({ color }) =>

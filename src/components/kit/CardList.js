@@ -7,7 +7,7 @@ const Gap = () => <View style={styles.gap} />;
 export default function CardList(props) {
   return (
     <FlatList
-      initialNumToRender={4}
+      initialNumToRender={3}
       maxToRenderPerBatch={4}
       windowSize={7}
       tabIndex={0}

@@ -1,5 +1,6 @@
 // A race glyph or an Ionicon. Icons are decoration: the control or text beside one carries the meaning.
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, Text } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { GLYPHS } from '../../constants/glyphs.js';
 import { Colors } from '../../constants/theme.js';
@@ -7,7 +8,18 @@ import { Colors } from '../../constants/theme.js';
 export default function Icon({ name, size = 20, tone = 'text', color, style }) {
   const ink = color ?? Colors[tone];
   const glyph = GLYPHS.get(name);
-  if (!glyph) return <Ionicons aria-hidden name={name} size={size} color={ink} style={style} />;
+  // The frame has loaded the font, which the Ionicons component would check again for each icon.
+  if (!glyph) {
+    return (
+      <Text
+        aria-hidden
+        allowFontScaling={false}
+        style={[styles.ionicon, { fontSize: size, color: ink }, style]}
+      >
+        {String.fromCodePoint(Ionicons.glyphMap[name] ?? Ionicons.glyphMap.help)}
+      </Text>
+    );
+  }
 
   const pen = { fill: 'none', stroke: ink, strokeLinecap: 'round', strokeLinejoin: 'round' };
   return (
@@ -18,3 +30,7 @@ export default function Icon({ name, size = 20, tone = 'text', color, style }) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  ionicon: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

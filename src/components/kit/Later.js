@@ -1,6 +1,6 @@
 // Draws its children once the first screenful has been shown. For what starts below the fold.
-import { useDeferredValue } from 'react';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 
 export default function Later({ children }) {
-  return useDeferredValue(true, false) ? children : null;
+  return useAfterPaint(true, false) ? children : null;
 }

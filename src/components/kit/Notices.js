@@ -54,7 +54,10 @@ export default function Notices({ children }) {
   const { account } = useStores();
   // A notice, and its Undo, belong to the athlete who was signed in.
   useEffect(
-    () => account.subscribe((now, before) => now.user?.uid === before.user?.uid || setNotice(null)),
+    () =>
+      account.subscribe((now, before) => {
+        if (now.user?.uid !== before.user?.uid) setNotice(null);
+      }),
     [account],
   );
   return (

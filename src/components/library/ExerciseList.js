@@ -31,7 +31,7 @@ export default function ExerciseList({ query, actionIcon = 'chevron-forward', on
       )}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={12}
+      initialNumToRender={10}
       maxToRenderPerBatch={6}
       windowSize={3}
       contentContainerStyle={styles.content}

@@ -1,7 +1,8 @@
 // The inside of the exercise picker. It mounts as the sheet opens, so each search starts afresh.
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { exerciseSections } from '../../domain/library/sections.js';
 import { recentExerciseIds } from '../../domain/library/usage.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useLibrary, useLogs, useRecordList } from '../../hooks/useRecords.js';
 import EmptyState from '../kit/EmptyState.js';
 import ExerciseList from './ExerciseList.js';
@@ -19,7 +20,7 @@ export default function PickerBody({ only, inUse = [], onPick }) {
     ...new Set([...inUse.slice(0, MOST_IN_USE), ...recentExerciseIds({ logs, sessions })]),
   ]);
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed).trim();
+  const query = useAfterPaint(typed).trim();
 
   const offered = [...library.values()].filter(({ id, archived }) =>
     only ? only.has(id) : !archived,

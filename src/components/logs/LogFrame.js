@@ -1,6 +1,7 @@
 // The screen around either log form: its date at the top, its debrief, and Save at the foot.
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler.js';
 import { useToday } from '../../hooks/useToday.js';
 import DateField from '../fields/DateField.js';
 import FieldError from '../fields/FieldError.js';
@@ -19,6 +20,7 @@ import DebriefCard from './DebriefCard.js';
 export default function LogFrame({ title, editing, beside, after, scrollRef, onSave, children }) {
   const { draft, timed, errors, problem, submit, setLog, deleteLog } = editing;
   const today = useToday();
+  const setDate = useSteadyHandler((date) => setLog({ date }));
 
   const footer = (
     <>
@@ -50,7 +52,7 @@ export default function LogFrame({ title, editing, beside, after, scrollRef, onS
         value={draft.form.log.date}
         max={today}
         error={errors?.date}
-        onChange={(date) => setLog({ date })}
+        onChange={setDate}
       />
       {children}
       <Later>

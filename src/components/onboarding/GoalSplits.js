@@ -12,7 +12,15 @@ import FoldCard from '../kit/FoldCard.js';
 import RaceStrip from '../scoreboard/RaceStrip.js';
 import SplitRow from './SplitRow.js';
 
-export default function GoalSplits({ form, choices, outlook, wanted, errors, change }) {
+export default function GoalSplits({
+  goals,
+  distanceUnit,
+  choices,
+  outlook,
+  wanted,
+  errors,
+  change,
+}) {
   const [lastTyped, setLastTyped] = useState(null);
   const { division, goalSec, typed } = choices;
   const { splits, problem } = planGoal(choices);
@@ -23,7 +31,7 @@ export default function GoalSplits({ form, choices, outlook, wanted, errors, cha
 
   function type(metric, text) {
     setLastTyped(metric);
-    change(({ goals }) => ({ goals: { ...goals, [metric]: text } }));
+    change((form) => ({ goals: { ...form.goals, [metric]: text } }));
   }
 
   return (
@@ -32,7 +40,7 @@ export default function GoalSplits({ form, choices, outlook, wanted, errors, cha
       title={splits ? `Your splits for ${formatDuration(goalSec)}` : 'Your splits'}
       detail={
         usable
-          ? `Runs at ${formatPace(splits.run1k, form.distanceUnit)}. Tap to set your own.`
+          ? `Runs at ${formatPace(splits.run1k, distanceUnit)}. Tap to set your own.`
           : 'They follow your goal'
       }
       summary={<RaceStrip splits={usable ? splits : null} lit={usable ? undefined : []} />}
@@ -47,7 +55,7 @@ export default function GoalSplits({ form, choices, outlook, wanted, errors, cha
             {...{ metric, usable, division }}
             now={describeNow(outlook.projection?.parts[metric])}
             sec={splits?.[metric]}
-            text={form.goals[metric]}
+            text={goals[metric]}
             note={splitOutOfReach(
               { metric, sec: typed[metric], suggestedSec: usual[metric] },
               outlook,

@@ -1,8 +1,9 @@
 // The third part of setup: the race date, a goal to suit it, and splits that add up to the goal.
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { describeOutlook, goalOutOfReach, outlookOf } from '../../domain/scoreboard/outlook.js';
 import { baselinesAsSaved } from '../../domain/targets/setupChanges.js';
 import { choicesOf } from '../../domain/targets/setupForm.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useProfile, useRecordList, useRecords } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { daysBetween } from '../../utils/days.js';
@@ -40,7 +41,7 @@ export default function TargetFields({ form, change, errors }) {
   const today = useToday();
   const isOnboarded = Boolean(useProfile());
   // The key is drawn first, and the splits follow it.
-  const settled = useDeferredValue(form);
+  const settled = useAfterPaint(form);
   const choices = choicesOf(settled);
   const { goalSec } = choices;
   const outlook = useOutlook(settled);
@@ -66,7 +67,7 @@ export default function TargetFields({ form, change, errors }) {
         error={errors.raceDate}
         onChange={(raceDate) => change({ raceDate })}
       />
-      <Sentence words={describeOutlook(outlook, form)} />
+      <Sentence words={describeOutlook(outlook, settled)} />
       <SuggestedGoals
         goals={outlook.goals}
         division={form.division}
@@ -83,7 +84,9 @@ export default function TargetFields({ form, change, errors }) {
       />
       <GoalSplits
         wanted={hasTyped || isOwnGoal || isOnboarded}
-        {...{ form, choices, outlook, errors, change }}
+        goals={form.goals}
+        distanceUnit={form.distanceUnit}
+        {...{ choices, outlook, errors, change }}
       />
     </>
   );

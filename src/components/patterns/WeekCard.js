@@ -18,11 +18,12 @@ export default function WeekCard({ week }) {
   const library = useLibrary();
   const { openLog } = useOpenLog();
   const weeksAgo = Math.floor(daysBetween(week.monday, useToday()) / 7);
+  const done = week.planned && week.extra ? `Done +${week.extra}` : 'Done';
   const figures = {
     'Avg RPE': week.rpe?.toFixed(1),
     Energy: week.energy?.toFixed(1),
     Sleep: week.sleepHours === null ? null : `${week.sleepHours.toFixed(1)} h`,
-    [week.planned && week.extra ? `Done +${week.extra}` : 'Done']: describeDone(week),
+    [done]: describeDone(week),
   };
 
   return (

@@ -7,6 +7,7 @@ import { Line, Svg } from 'react-native-svg';
 import { Colors, Radius, Spacing, tint } from '../../constants/theme.js';
 import { formatDuration } from '../../utils/durations.js';
 import Column from '../kit/Column.js';
+import Later from '../kit/Later.js';
 import Row from '../kit/Row.js';
 import ChartLabel, { LABEL_HEIGHT } from './ChartLabel.js';
 
@@ -99,7 +100,11 @@ export default function TrendChart({ label, format = formatDuration, ...plot }) 
           style={styles.plot}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          {width > 0 && <Plot width={width} {...plot} />}
+          {width > 0 && (
+            <Later>
+              <Plot width={width} {...plot} />
+            </Later>
+          )}
         </View>
         <Row spread style={dateLabels.length === 1 && styles.centred}>
           {dateLabels.map((text) => (

@@ -10,6 +10,7 @@ import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import CardHeading from '../kit/CardHeading.js';
 import Column from '../kit/Column.js';
+import Later from '../kit/Later.js';
 import Sentence from '../kit/Sentence.js';
 import { feelSuccess } from '../kit/haptics.js';
 import ListCard from '../kit/ListCard.js';
@@ -89,7 +90,9 @@ export default function ChangePreview({
         )}
       </Card>
       {edits.length > 0 && <Remark>{assurance}</Remark>}
-      <NewFindings risksOnly revision={revision} training={training} />
+      <Later>
+        <NewFindings risksOnly revision={revision} training={training} />
+      </Later>
     </Screen>
   );
 }

@@ -3,7 +3,6 @@
 import isEqual from 'lodash/isEqual.js';
 import isEqualWith from 'lodash/isEqualWith.js';
 import isPlainObject from 'lodash/isPlainObject.js';
-import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import union from 'lodash/union.js';
 
@@ -16,8 +15,8 @@ function sameTyping(one, other) {
   return isEqualWith(one, other, (a, b) => {
     if (typeof a === 'string' && typeof b === 'string') return a.trim() === b.trim();
     if (!isPlainObject(a) || !isPlainObject(b) || a === b) return undefined;
-    const names = Object.keys(omit({ ...a, ...b }, BOOKKEEPING));
-    return names.every((name) => sameTyping(a[name], b[name]));
+    const names = Object.keys({ ...a, ...b });
+    return names.every((name) => BOOKKEEPING.includes(name) || sameTyping(a[name], b[name]));
   });
 }
 

@@ -121,7 +121,7 @@ function racesOf(block, { raceDate: stated, otherRaces: named = [], sessions }) 
  * Every fault in the days ahead, each with its `kind` and its `weekNumbers`. `others` are the
  * sessions of every other block. `options` are the athlete's facts and preferences.
  */
-export function planFaults({ block, options, others = [], ...plan }) {
+export function planFaults({ block, options, others = [], checks = CHECKS, ...plan }) {
   if (plan.sessions.length === 0) return [];
   const races = racesOf(block, { ...options, sessions: [...plan.sessions, ...others] });
   const survey = surveyBlock({
@@ -132,7 +132,8 @@ export function planFaults({ block, options, others = [], ...plan }) {
     if (!weeks) return session.day >= survey.today ? [session.week] : [];
     return weeks.filter(({ firstDay }) => firstDay + 7 > survey.today).map(({ number }) => number);
   };
-  return CHECKS.flatMap((check) => [...check(survey)])
+  return checks
+    .flatMap((check) => [...check(survey)])
     .map((fault) => ({
       ...fault,
       kind: fault.headline ?? fault.message,

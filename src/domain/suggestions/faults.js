@@ -14,9 +14,11 @@ const RISKS = [
   'longestRun',
 ];
 
-export const faultsIn = (block, { sessions, profile, facts, library, units }) =>
+/** With `checks`, only those are run. */
+export const faultsIn = (block, { sessions, profile, facts, library, units, checks }) =>
   planFaults({
     block,
+    checks,
     library,
     units,
     sessions: sessions.filter(({ blockId }) => blockId === block.id),

@@ -4,6 +4,7 @@ import isEqual from 'lodash/isEqual.js';
 import isPlainObject from 'lodash/isPlainObject.js';
 import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
+import { weakMemo } from '../../utils/weakMemo.js';
 import { comparesAcross } from '../race/standards.js';
 import { moveTargets } from './divisionChange.js';
 import { baselineKind, setupFormOf } from './setupForm.js';
@@ -26,9 +27,12 @@ export function setupDraftToFormat2({ defaultKind, ...edits }) {
     : { ...draft, kinds, times: { ...times, run1k: '' }, recent: { run1k: times.run1k } };
 }
 
+const savedForm = weakMemo((profile) => weakMemo((targets) => setupFormOf({ profile, targets })));
+
 /** What is saved, as it would stand in the `division` that the form has chosen. */
 function savedIn(division, { profile, targets }) {
-  if (!profile.division || !division) return setupFormOf({ profile, targets });
+  if (!profile.division || !division || division === profile.division)
+    return savedForm(profile)(targets);
   return setupFormOf({
     profile: { ...profile, division },
     targets: moveTargets(targets, { from: profile.division, to: division }),

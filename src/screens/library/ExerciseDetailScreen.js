@@ -38,6 +38,7 @@ export default function ExerciseDetailScreen({ navigation, route }) {
     >
       <CardList
         data={logs}
+        initialNumToRender={1}
         renderItem={({ item }) => <LogCard log={item} exerciseId={exerciseId} onPress={openLog} />}
         ListHeaderComponent={
           <Column gap="md" style={styles.header}>

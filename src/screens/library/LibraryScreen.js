@@ -1,6 +1,6 @@
 // Every exercise, by category or by search.
 import upperFirst from 'lodash/upperFirst.js';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import AppButton from '../../components/kit/AppButton.js';
 import EmptyState from '../../components/kit/EmptyState.js';
 import Screen from '../../components/kit/Screen.js';
@@ -9,6 +9,7 @@ import ExerciseSearch from '../../components/library/ExerciseSearch.js';
 import ShelfChips from '../../components/library/ShelfChips.js';
 import { Routes } from '../../constants/routes.js';
 import { exerciseSections } from '../../domain/library/sections.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useLibrary } from '../../hooks/useRecords.js';
 
 const isOnShelf = ({ category, archived }, shelf) =>
@@ -45,7 +46,7 @@ export default function LibraryScreen({ navigation }) {
   const library = useLibrary();
   const [shelf, setShelf] = useState('all');
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed).trim();
+  const query = useAfterPaint(typed).trim();
 
   const exercises = [...library.values()].filter((exercise) => isOnShelf(exercise, shelf));
   const sections = exerciseSections(exercises, { query });

@@ -4,6 +4,7 @@ import AppText from '../../components/kit/AppText.js';
 import Card from '../../components/kit/Card.js';
 import Column from '../../components/kit/Column.js';
 import Divider from '../../components/kit/Divider.js';
+import Later from '../../components/kit/Later.js';
 import RoundButton from '../../components/kit/RoundButton.js';
 import Row from '../../components/kit/Row.js';
 import Screen from '../../components/kit/Screen.js';
@@ -81,7 +82,9 @@ export default function MetricScreen({ navigation, route }) {
       </Card>
       <MetricSources row={row} part={projection?.parts[metric]} onOpenLog={openLogById} />
       <TrendCard metric={metric} />
-      <MetricEfforts metric={metric} onOpenLog={openLogById} />
+      <Later>
+        <MetricEfforts metric={metric} onOpenLog={openLogById} />
+      </Later>
     </Screen>
   );
 }

@@ -33,9 +33,9 @@ export default function ProgressScreen({ navigation }) {
     <Screen tab title="Progress" action={history}>
       <ProjectionCard scoreboard={scoreboard} onOpen={openMetric} />
       {scoreboard.breakdown.length > 0 && <GapsCard scoreboard={scoreboard} onOpen={openMetric} />}
-      <RacePlanLink />
-      <SharesLink />
       <Later>
+        <RacePlanLink />
+        <SharesLink />
         <ScoreboardTable rows={scoreboard.rows} onOpen={openMetric} />
         <ChosenTrend rows={scoreboard.rows} />
         <WeeklyVolumeCard />

@@ -2,6 +2,7 @@
 import AppText from '../../components/kit/AppText.js';
 import Banner from '../../components/kit/Banner.js';
 import Card from '../../components/kit/Card.js';
+import Later from '../../components/kit/Later.js';
 import ListCard from '../../components/kit/ListCard.js';
 import ListRow from '../../components/kit/ListRow.js';
 import Screen from '../../components/kit/Screen.js';
@@ -43,27 +44,29 @@ export default function RaceReviewScreen({ navigation, route }) {
       )}
       <FocusBanner review={review} />
       {result.runsSec.some(Boolean) && <RunsCard runsSec={result.runsSec} fade={fade} />}
-      {gaps.length > 0 && <FieldCard review={review} />}
-      {log.debrief?.note ? (
-        <Card gap="xs">
-          <AppText role="heading" variant="heading">
-            Your debrief
-          </AppText>
-          <AppText variant="small" tone="secondary">
-            {log.debrief.note}
-          </AppText>
-        </Card>
-      ) : null}
-      {others.length > 0 && (
-        <ListCard>
-          <ListRow
-            icon="git-compare"
-            title="Compare"
-            detail="Any two results, side by side"
-            onPress={() => navigation.navigate(Routes.RaceCompare, { logId })}
-          />
-        </ListCard>
-      )}
+      <Later>
+        {gaps.length > 0 && <FieldCard review={review} />}
+        {log.debrief?.note ? (
+          <Card gap="xs">
+            <AppText role="heading" variant="heading">
+              Your debrief
+            </AppText>
+            <AppText variant="small" tone="secondary">
+              {log.debrief.note}
+            </AppText>
+          </Card>
+        ) : null}
+        {others.length > 0 && (
+          <ListCard>
+            <ListRow
+              icon="git-compare"
+              title="Compare"
+              detail="Any two results, side by side"
+              onPress={() => navigation.navigate(Routes.RaceCompare, { logId })}
+            />
+          </ListCard>
+        )}
+      </Later>
     </Screen>
   );
 }

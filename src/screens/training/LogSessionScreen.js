@@ -1,5 +1,5 @@
 // Log Session: what was done, prefilled from the plan when there is one.
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import ItemsEditor from '../../components/items/ItemsEditor.js';
 import AppButton from '../../components/kit/AppButton.js';
 import AppText from '../../components/kit/AppText.js';
@@ -17,6 +17,7 @@ import { raceEffort } from '../../domain/logs/raceItems.js';
 import { restAfter } from '../../domain/timer/fromForm.js';
 import { onlyTicked, setsLeft } from '../../domain/workForm/ticks.js';
 import { withNotes } from '../../domain/workForm/workForm.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useSessionLogs } from '../../hooks/useBlocks.js';
 import { useItemRemarks } from '../../hooks/useItemRemarks.js';
 import { useLogDraft } from '../../hooks/useLogDraft.js';
@@ -54,7 +55,7 @@ export default function LogSessionScreen({ navigation, route: { params } }) {
   });
   const { form, change } = editing.draft;
   const { log, work } = form;
-  const remarks = useItemRemarks(log, useDeferredValue(work));
+  const remarks = useItemRemarks(log, useAfterPaint(work));
   const empty = work.entries.length === 0 && !work.line;
 
   const save = () =>

@@ -1,12 +1,11 @@
 // Carries out the `fix` that Plan check gives a fault.
 import partition from 'lodash/partition.js';
 import { withItems } from '../../items/items.js';
+import { longestRun, weeklyGrowth } from '../../plan/checks/growth.js';
 import { isHard } from '../../plan/volume.js';
 import { asRevised, faultKey, faultsIn } from '../faults.js';
 import { sessionsAfter, sparingTheTaper } from '../training.js';
 import { easyInstead, recoveryInstead, trimmed, withLightLegs } from './lighten.js';
-
-const GROWTH_RULES = ['weeklyGrowth', 'longestRun'];
 
 const FIXES = {
   skip: (session) => ({ ...session, skipped: true }),
@@ -64,9 +63,10 @@ export function fix({ blockId, kind }, training) {
 /** A revision's sessions, with any later week cut that would now be too big a jump. */
 export function withoutNewJumps(revision, training) {
   const revised = asRevised(revision, sparingTheTaper(training));
+  const checks = [weeklyGrowth, longestRun];
   return revised.blocks.reduce((sessions, [before, after]) => {
-    const known = new Set(faultsIn(before, training).map(faultKey));
-    const isNewJump = (fault) => GROWTH_RULES.includes(fault.rule) && !known.has(faultKey(fault));
-    return withFixes(after, isNewJump, { ...revised.training, sessions });
+    const known = new Set(faultsIn(before, { ...training, checks }).map(faultKey));
+    const isNewJump = (fault) => !known.has(faultKey(fault));
+    return withFixes(after, isNewJump, { ...revised.training, sessions, checks });
   }, revision.sessions);
 }
