@@ -43,6 +43,7 @@ export async function openApp({
   login = newLogin(),
   signIn = true,
   now,
+  fontScale,
   steady,
   ...options
 } = {}) {
@@ -80,6 +81,7 @@ export async function openApp({
     // Keeps Metro from reloading the page when a file is saved.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
     if (steady) await holdStepsWhileWorking(page);
+    if (fontScale) await page.addInitScript(`window.tourFontScale = ${fontScale}`);
     if (now) await page.clock.install({ time: now });
     else if (steady) await context.addInitScript(shiftClock, Date.now() - realNow());
     await page.goto(`${APP_URL}/?athlete=${login}`);

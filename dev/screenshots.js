@@ -10,6 +10,7 @@ import { playScenes, SUBJECTS } from './tour/scenes.js';
 
 const HEIGHTS = { 320: 640, 430: 932 };
 const SETTLE_MS = 250;
+const LARGE_TEXT = 1.35;
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -21,9 +22,10 @@ const { values, positionals } = parseArgs({
   },
 });
 const viewport = { width: Number(values.width), height: HEIGHTS[values.width] ?? 844 };
+const fontScale = values['large-text'] && LARGE_TEXT;
 
 // A browser has no text-size setting that the app can read, so the page's own rules are scaled.
-function enlargeText() {
+function enlargeText(scale) {
   window.enlarged ??= new WeakSet();
   for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
     if (!style || window.enlarged.has(style)) continue;
@@ -32,14 +34,14 @@ function enlargeText() {
       style[each].endsWith('px'),
     )) {
       const size = parseFloat(style[property]);
-      style[property] = `${size * (size < 24 ? 1.35 : 1.2)}px`;
+      style[property] = `${size * (size < 24 ? scale : 1.2)}px`;
     }
   }
 }
 
 async function onShot(page, name) {
   const path = `screenshots/${values.width}${values['large-text'] ? '-large' : ''}/${name}.png`;
-  if (values['large-text']) await page.evaluate(enlargeText);
+  if (values['large-text']) await page.evaluate(enlargeText, fontScale);
   await page.mouse.move(0, 0);
   await page.waitForTimeout(SETTLE_MS);
   await page.screenshot({ path });
@@ -49,7 +51,7 @@ async function onShot(page, name) {
 installChromium();
 if (!values.running) await Promise.all([startBackend(), startBuiltApp()]);
 for (const subject of positionals.length ? positionals : SUBJECTS) {
-  const problems = await playScenes(subject, { viewport, onShot });
+  const problems = await playScenes(subject, { viewport, fontScale, onShot });
   for (const problem of problems) console.error(`${subject}: ${problem}`);
   if (problems.length) process.exitCode = 1;
 }

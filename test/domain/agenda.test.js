@@ -11,10 +11,11 @@ const session = (days, more) => ({
   date: addDays(today, days),
   ...more,
 });
-const agenda = (sessions, logs = []) =>
+const agenda = (sessions, logs = [], raceDate = null) =>
   agendaOf(today, {
     sessions,
     logs,
+    raceDate,
     logOf: new Map(logs.map((log) => [log.plannedSessionId, log])),
   });
 
@@ -51,4 +52,9 @@ test('a day has its week and phase in the block that covers it', () => {
   const blocks = [{ id: 'a', startDate: '2027-01-11', endDate: '2027-04-03' }];
   expect(placeInBlock(today, { blocks, sessions })).toEqual({ week: 5, weeks: 12, phase: 'build' });
   expect(placeInBlock(today, { blocks: [], sessions })).toBeNull();
+});
+
+test('what led up to a race is not missed once the race has been', () => {
+  const isMissed = (days) => Boolean(agenda([session(-2)], [], addDays(today, days)).missed);
+  expect([-3, -2, -1, 0, 1].filter(isMissed)).toEqual([-3, 1]);
 });

@@ -32,14 +32,16 @@ export default function DateField({
           style={styles.picker}
         >
           <InputBox icon={icon} invalid={Boolean(field.error)}>
-            <AppText grow tone={value ? 'text' : 'muted'}>
-              {shown}
-            </AppText>
-            {aside ? (
-              <AppText variant="caption" tone="secondary">
-                {aside}
+            <Row grow spread wrap style={styles.words}>
+              <AppText tone={value ? 'text' : 'muted'} style={styles.day}>
+                {shown}
               </AppText>
-            ) : null}
+              {aside ? (
+                <AppText variant="caption" tone="secondary">
+                  {aside}
+                </AppText>
+              ) : null}
+            </Row>
           </InputBox>
         </DatePicker>
         {clearable && value ? (
@@ -55,4 +57,8 @@ export default function DateField({
   );
 }
 
-const styles = StyleSheet.create({ picker: { flex: 1 } });
+const styles = StyleSheet.create({
+  picker: { flex: 1 },
+  words: { rowGap: 0 },
+  day: { flexShrink: 1 },
+});

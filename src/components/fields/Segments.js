@@ -1,14 +1,16 @@
 // One choice among a few. `choices` maps each value to its label. In a card it is `inset`.
-import { StyleSheet } from 'react-native';
-import { Colors, Radius, Spacing } from '../../constants/theme.js';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Colors, Radius, Size, Spacing } from '../../constants/theme.js';
 import Chip from '../kit/Chip.js';
 import Field from './Field.js';
 import Row from '../kit/Row.js';
 
-// More than this share a small phone's width by the length of their words.
-const MOST_EQUAL = 3;
+// Choices with less of the screen than this each share it by the length of their words.
+const EQUAL_WIDTH = 100;
 
 export default function Segments({ choices, value, onChange, inset, ...field }) {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, Size.column) / fontScale / Object.keys(choices).length;
   return (
     <Field {...field}>
       <Row
@@ -18,13 +20,13 @@ export default function Segments({ choices, value, onChange, inset, ...field }) 
         align="stretch"
         style={[styles.track, inset && styles.inset]}
       >
-        {Object.entries(choices).map(([choice, label], _, all) => (
+        {Object.entries(choices).map(([choice, label]) => (
           <Chip
             key={choice}
             label={label}
             selected={choice === value}
             onPress={() => onChange(choice)}
-            style={[styles.segment, all.length > MOST_EQUAL ? styles.fitted : styles.equal]}
+            style={[styles.segment, room < EQUAL_WIDTH ? styles.fitted : styles.equal]}
           />
         ))}
       </Row>

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { inWeeks } from '../../domain/generation/progress.js';
 import { usualWeekOf } from '../../domain/generation/usualWeek.js';
-import { metricInSentence } from '../../domain/race/standards.js';
+import { workName } from '../../domain/scoreboard/wording.js';
 import { useUnits } from '../../hooks/useRecords.js';
 import { formatDay, formatDayRange } from '../../utils/days.js';
 import { formatMinutes } from '../../utils/durations.js';
@@ -21,7 +21,7 @@ import UsualWeek from './UsualWeek.js';
 function pointsOf({ options, slots, generation }, { weeks, distanceUnit }) {
   const peakRunM = max(weeks.map(({ days }) => sumBy(days, 'runM')));
   const running = peakRunM ? `, ${formatDistance(peakRunM, distanceUnit, 0)} of running` : '';
-  const gaps = options.gaps.slice(0, 2).map(({ metric }) => metricInSentence(metric));
+  const gaps = options.gaps.slice(0, 2).map(({ metric }) => workName(metric));
   const tapers = slots.some(({ phase }) => phase === 'taper');
   const replaced = sumBy(generation.openings, ({ replaces }) => replaces.length);
   return Object.entries({

@@ -1,7 +1,7 @@
 // An item of a log as one line: a warm-up, one that is finished, or one that is still some way off.
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
-import { describeItem, itemName } from '../../domain/items/describe.js';
+import { describeBriefly, itemName } from '../../domain/items/describe.js';
 import { readEntry, rowsOf } from '../../domain/workForm/entries.js';
 import { isFinished } from '../../domain/workForm/ticks.js';
 import { useItemFormat } from '../../hooks/useRecords.js';
@@ -15,8 +15,11 @@ export default function FoldedItem({ entry, isBest, onTick, onOpen }) {
   const itemFormat = useItemFormat();
   const { key } = entry;
   const name = itemName(entry, itemFormat.library);
-  const figures = describeItem(readEntry(entry).item, itemFormat);
   const done = isFinished(entry);
+  // Work still to do as planned shows its pace, which a log does not take over.
+  const isAhead =
+    entry.plan && rowsOf(entry).every((row) => row.target && !row.done && row.own.length === 0);
+  const figures = describeBriefly(isAhead ? entry.plan : readEntry(entry).item, itemFormat);
 
   return (
     <Row gap="none" style={onTick && styles.ticked}>

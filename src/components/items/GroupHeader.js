@@ -64,6 +64,7 @@ export default function GroupHeader({ group: form, itemCount, logged, planned, e
               inMinutes={isInMinutes(field, groupCellText(form, field))}
               invalid={paused && Boolean(errors[field])}
               onChange={(text) => change({ text: { [field]: text } })}
+              style={styles.cell}
             />
           </Column>
         ))}
@@ -112,6 +113,7 @@ export default function GroupHeader({ group: form, itemCount, logged, planned, e
 const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
   cells: { gap: 6, marginBottom: Spacing.md },
+  cell: { paddingHorizontal: 3 },
   spaced: { marginBottom: Spacing.sm },
   chip: { alignSelf: 'flex-start' },
 });

@@ -42,5 +42,5 @@ export default function TapShieldHost({ children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
-  patch: { position: 'absolute', width: 2 * REACH, height: 2 * REACH },
+  patch: { position: 'absolute', width: 2 * REACH, height: 2 * REACH, userSelect: 'none' },
 });

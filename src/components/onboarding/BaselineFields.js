@@ -48,7 +48,9 @@ export default function BaselineFields(fields) {
         value={form.lifting}
         onChange={(lifting) => change({ lifting })}
       />
-      <PasteResultCard onApply={(result) => change((latest) => withResult(latest, result))} />
+      {form.racesDone !== 'none' && (
+        <PasteResultCard onApply={(result) => change((latest) => withResult(latest, result))} />
+      )}
       <FoldCard
         title="Race and station times"
         detail="Optional. Your plan tests the rest."

@@ -17,8 +17,12 @@ const TIME_IT = { icon: 'play', word: 'Time' };
 function Choices({ onChoose }) {
   const { division } = useProfile();
   const { pair } = useScoreboard();
+  // Two built-in simulations already head the list.
+  const templates = useTemplates().filter(
+    ({ own, session }) => own || !SIMULATIONS.some(({ title }) => title === session.title),
+  );
   return (
-    <TemplateList templates={useTemplates()} action={TIME_IT} onAdd={onChoose}>
+    <TemplateList templates={templates} action={TIME_IT} onAdd={onChoose}>
       <ListCard>
         {SIMULATIONS.map((simulation, index) => (
           <ListRow

@@ -1,7 +1,10 @@
 // A day with no planned session, and the next one that has.
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../../constants/routes.js';
+import { awayOn } from '../../domain/plan/life.js';
+import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
+import { formatDay } from '../../utils/days.js';
 import SessionRow from '../blocks/SessionRow.js';
 import AppButton from '../kit/AppButton.js';
 import Card from '../kit/Card.js';
@@ -9,17 +12,24 @@ import CardHeading from '../kit/CardHeading.js';
 import Row from '../kit/Row.js';
 import SectionTitle from '../kit/SectionTitle.js';
 
+function lookOf({ away, next }) {
+  if (away) return { icon: 'airplane', detail: `You’re away until ${formatDay(away.to)}.` };
+  return next
+    ? { icon: 'cafe', detail: 'Rest is where the work sinks in.' }
+    : { icon: 'calendar', detail: 'Plan your own, or log what you did.' };
+}
+
 /** `children` go beside the Plan button. */
 export default function NothingPlanned({ day, next, children }) {
   const navigation = useNavigation();
+  const away = awayOn(day, useProfile().planPrefs ?? {});
   const isToday = day === useToday();
   return (
     <>
       <Card gap="md">
         <CardHeading
-          icon={next ? 'cafe' : 'calendar'}
+          {...lookOf({ away, next })}
           title={isToday ? 'No session planned today' : 'No session planned'}
-          detail={next ? 'Rest is where the work sinks in.' : 'Plan your own, or log what you did.'}
         />
         <Row wrap>
           <AppButton

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SessionLook, Spacing } from '../../constants/theme.js';
 import { INTENSITIES, SESSION_TYPES } from '../../data/vocabulary.js';
-import { mainWork } from '../../domain/items/describe.js';
+import { describeBriefly, describeItem, leadingWork } from '../../domain/items/describe.js';
 import { sessionMinutes } from '../../domain/plan/volume.js';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useLibrary } from '../../hooks/useRecords.js';
@@ -53,12 +53,10 @@ export default function PlannedCard({ session, unfinished, onOptions }) {
   const library = useLibrary();
   const minutes = sessionMinutes(session, library);
   const [open, setOpen] = useState(false);
-  const lines =
-    session.items.length > MOST_LINES
-      ? mainWork(session.items, library).slice(0, MOST_LINES)
-      : session.items;
+  const lines = leadingWork(session.items, { library, most: MOST_LINES });
   const more = session.items.length - lines.length;
   const hasNotes = Boolean(session.notes) || session.items.some((item) => item.note);
+  const hasMore = more > 0 || hasNotes;
   const facts = [
     SESSION_TYPES[session.type],
     minutes && formatMinutes(minutes),
@@ -79,9 +77,13 @@ export default function PlannedCard({ session, unfinished, onOptions }) {
       </CardHeading>
       {open && session.notes ? <AppText variant="small">{session.notes}</AppText> : null}
       {lines.length > 0 && (
-        <ItemLines work={open ? session : { ...session, items: lines }} notes={open} />
+        <ItemLines
+          work={open ? session : { ...session, items: lines }}
+          notes={open}
+          describe={open || !hasMore ? describeItem : describeBriefly}
+        />
       )}
-      {(more > 0 || hasNotes) && (
+      {hasMore && (
         <TextButton
           icon={open ? 'chevron-up' : 'chevron-down'}
           label={open ? 'Show less' : folded}

@@ -55,7 +55,9 @@ export default function TodaySessions({ due, skipped, doneAnotherDay, missed, is
       {doneAnotherDay.map(({ id }) => (
         <LogCard key={id} ticked log={logOf.get(id)} onPress={openLog} />
       ))}
-      {isToday && missed && <MissedCard session={missed} onMove={setMoving} onSkip={toggleSkip} />}
+      {isToday && missed && !begunOf(missed) && (
+        <MissedCard session={missed} onMove={setMoving} onSkip={toggleSkip} />
+      )}
       <MenuSheet
         visible={Boolean(chosen)}
         title={chosen?.title}

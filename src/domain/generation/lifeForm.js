@@ -11,7 +11,7 @@ import { checkForm } from '../records/fields.js';
 import { LIMITS } from '../records/limits.js';
 import { PlanPrefs, STATED_LIFTS } from '../records/planPrefs.js';
 
-export const TRAINING_AWAY = { none: 'None', bare: 'No kit', kit: 'Some kit' };
+export const TRAINING_AWAY = { none: 'Rest', bare: 'No kit', kit: 'Some kit' };
 
 /** What each list's new entry starts as. */
 export const BLANKS = {

@@ -1,6 +1,8 @@
 // Items in words. `itemFormat` is { library, units }, with units as { weightUnit, distanceUnit }.
 import compact from 'lodash/compact.js';
+import max from 'lodash/max.js';
 import min from 'lodash/min.js';
+import omit from 'lodash/omit.js';
 import uniq from 'lodash/uniq.js';
 import without from 'lodash/without.js';
 import { EFFORTS, GROUP_KINDS, LOAD_BASES } from '../../data/vocabulary.js';
@@ -63,8 +65,10 @@ function describeAmount(item, { sets, timeIsTheWork, exercise, units }) {
   const alike = measures.every((field) => uniq(sets.map((set) => set[field] || 0)).length === 1);
   const count = uniq(compact([item.sets ?? 1, item.upTo?.sets])).join('–');
   const repeated = count !== '1' && (alike || sets.length > MOST_LISTED);
-  const shortestM = min(compact(sets.map((set) => set.distanceM)));
-  const unit = distanceUnitOf(exercise, { distanceM: shortestM, units });
+  const lengthsM = compact(sets.map((set) => set.distanceM));
+  // A ladder of track distances stays in metres. A watch's uneven laps follow the longest.
+  const isMeasured = lengthsM.some((metres) => metres % 1 > 0);
+  const unit = distanceUnitOf(exercise, { distanceM: (isMeasured ? max : min)(lengthsM), units });
   const figure = (field, show) => describeFigure(field, { sets, show, separator: '-' });
 
   const reps = figure('reps', String);
@@ -133,6 +137,18 @@ function describeParts(item, { library, units }) {
 /** "4 × 800 m · 5:15/km · 90 s rest", or "3 × 5 · 60/80/100 kg" where sets differ. */
 export const describeItem = (item, itemFormat) => describeParts(item, itemFormat).join(' · ');
 
+/** What to do, for a line with little room: no rest, nor what a load or a pace was worked out from. */
+export function describeBriefly(item, itemFormat) {
+  const isPaced = item.paceSecPerKm || (item.durationSec && !isTimedWork(item));
+  const spare = [
+    'restSec',
+    ...(item.loadKg ? ['loadShare', 'rpe'] : []),
+    ...(isPaced ? ['effort'] : []),
+  ];
+  const each = item.each?.map((row) => omit(row, spare));
+  return describeItem({ ...omit(item, spare), each }, itemFormat);
+}
+
 const describeRounds = ({ rounds, roundsUpTo }) =>
   roundsUpTo ? `${rounds}–${roundsUpTo} rounds` : countOf(rounds, 'round');
 
@@ -178,6 +194,15 @@ export function mainWork(items, library) {
     [training.filter((item) => !item.easy && !item.warmUp), training].find((some) => some.length) ??
     items
   );
+}
+
+/** The items for a card of `most` lines. It runs over to end a round, half of which would read as the whole. */
+export function leadingWork(items, { library, most }) {
+  if (items.length <= most) return items;
+  const main = mainWork(items, library);
+  const groupId = main[most - 1]?.groupId;
+  const end = groupId ? main.findLastIndex((item) => item.groupId === groupId) + 1 : most;
+  return main.slice(0, end <= 2 * most ? end : most);
 }
 
 /** A session's main work in one line. */

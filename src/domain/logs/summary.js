@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { runsOf } from '../../utils/runs.js';
 import { formatLoad } from '../../utils/units.js';
 import { assistOf, topSet } from '../bests/topSet.js';
-import { describeItem, mainWork } from '../items/describe.js';
+import { describeBriefly, leadingWork } from '../items/describe.js';
 import { foldSets, setsOf } from '../items/sets.js';
 
 const MOST_LINES = 4;
@@ -28,16 +28,16 @@ function joinLifts(items) {
 /** The `items` to show, of one exercise if it is given, and how many `more` there are. */
 export function cardLines(log, { exerciseId, library }) {
   const all = joinLifts(log.items);
-  const main = all.length > MOST_LINES ? mainWork(all, library).slice(0, MOST_LINES) : all;
+  const main = leadingWork(all, { library, most: MOST_LINES });
   const items = exerciseId ? all.filter((item) => item.exerciseId === exerciseId) : main;
   return { items, more: all.length - items.length };
 }
 
-/** "5 sets · top 122.5 kg × 3" for a lift whose weights differ. Any other item is described in full. */
+/** "5 sets · top 122.5 kg × 3" for a lift whose weights differ. */
 export function describeByTopSet(item, itemFormat) {
   const sets = isLoneLift(item) ? setsIn([item]) : [];
   if (uniqBy(sets, (set) => set.assistKg ?? set.loadKg).length < 2)
-    return describeItem(item, itemFormat);
+    return describeBriefly(item, itemFormat);
   const exercise = itemFormat.library.get(item.exerciseId);
   const top = topSet(sets, exercise);
   const assistKg = assistOf(top, exercise);

@@ -24,9 +24,9 @@ export function placeInBlock(day, { blocks, sessions: all }) {
 /**
  * A day's sessions from every block (`due`, `skipped`, and `doneAnotherDay`) and its `logs`, the
  * latest session `missed` in the three days before, and the `next` one planned. `logOf` is a Map
- * from a planned session's id to its log.
+ * from a planned session's id to its log. Once race day comes, what led up to it is no longer missed.
  */
-export function agendaOf(day, { sessions: all, logs, logOf }) {
+export function agendaOf(day, { sessions: all, logs, logOf, raceDate }) {
   const lately = addDays(day, -MISSED_DAYS);
   const sessions = inDateOrder(all.filter(({ date }) => date >= lately));
   const own = sessions.filter(({ date }) => date === day);
@@ -38,7 +38,8 @@ export function agendaOf(day, { sessions: all, logs, logOf }) {
     doneAnotherDay: own.filter(({ id }) => logOf.has(id) && logOf.get(id).date !== day),
     nothingPlanned: own.length === 0,
     logs: logs.filter(({ date }) => date === day),
-    missed: open.findLast(({ date }) => date < day) ?? null,
+    missed:
+      open.findLast(({ date }) => date < day && !(date <= raceDate && raceDate <= day)) ?? null,
     next: open.find(({ date }) => date > day) ?? null,
   };
 }

@@ -7,6 +7,7 @@ import range from 'lodash/range.js';
 import * as v from 'valibot';
 import { addDays, daysBetween, toDate } from '../../../utils/days.js';
 import { toStep, within } from '../../../utils/numbers.js';
+import { suggestedName } from '../../blocks/blockForm.js';
 import { coversDay } from '../../calendar/weeks.js';
 import { ownDaysOf } from '../../generation/askForm.js';
 import { buildChanges } from '../../generation/build.js';
@@ -40,6 +41,12 @@ const weeksBefore = (day, sessions) =>
 
 const endsAtOldRace = ({ endDate, madeFor: { raceDate } }) =>
   Boolean(raceDate) && Math.abs(daysBetween(raceDate, endDate)) <= RECOVERY_DAYS;
+
+/** A name that the app gave holds the race's date, and follows it. The athlete's own stays. */
+const nameAfter = (block, refitted, { profile }) =>
+  block.name === suggestedName(block, block.madeFor.raceDate)
+    ? suggestedName(refitted, profile.raceDate)
+    : block.name;
 
 /** A block that ended with its race reaches the new one, or the next block if that comes first. */
 function stretched(block, { profile: { raceDate }, blocks }) {
@@ -197,7 +204,13 @@ export function refit(intent, training) {
     sessions = sessionsAfter(left, { revised: dated.revised }).map((session) =>
       isOpen(session) ? refigured(session, changed, training) : session,
     );
-    changes.push(put('blocks', { ...dated.block, madeFor: null }));
+    changes.push(
+      put('blocks', {
+        ...dated.block,
+        name: nameAfter(block, dated.block, training),
+        madeFor: null,
+      }),
+    );
   }
   const keptIds = new Set(sessions.map(({ id }) => id));
   const removed = training.sessions.filter(({ id }) => !keptIds.has(id));

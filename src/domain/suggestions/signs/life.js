@@ -1,6 +1,6 @@
 // Suggestions 3, 4 and 5: missed training, pain or illness, and a new race or goal.
 import { DIVISIONS } from '../../../data/race.js';
-import { addDays, daysBetween, formatDay, formatDayFrom } from '../../../utils/days.js';
+import { addDays, daysBetween, formatDay, formatDayFrom, toDay } from '../../../utils/days.js';
 import { formatDuration } from '../../../utils/durations.js';
 import { countOf } from '../../../utils/words.js';
 import { shorten } from '../../ai/shorten.js';
@@ -25,6 +25,8 @@ export function absence(training, { settledTo = '' }) {
       session.type !== 'recovery' &&
       whyKept(session, training) === 'past' &&
       blocks.get(session.blockId).endDate >= addDays(today, -RETURN.missedDays) &&
+      // A plan joined part-way holds days that were never the athlete's to do.
+      session.date >= toDay(blocks.get(session.blockId).createdAt) &&
       !awayOn(session.date, profile.planPrefs ?? {}),
   );
   if (missed.length === 0) return null;

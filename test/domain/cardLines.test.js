@@ -1,0 +1,37 @@
+// Work in the few short lines that a card has room for.
+import { test } from 'node:test';
+import { expect } from 'expect';
+import { describeBriefly, leadingWork } from '../../src/domain/items/describe.js';
+import { inSets, item, METRIC } from '../support/workForms.js';
+
+const brief = (...args) => describeBriefly(item(...args), METRIC);
+const loadShare = { of: 'race', share: 1.1 };
+
+test('a brief line keeps a share, an RPE or an effort only when it is all there is to go by', () => {
+  const sled = { sets: 3, distanceM: 25, restSec: 90, loadShare };
+  expect(brief('sledPull', { ...sled, loadKg: 115 })).toBe('3 × 25 m · 115 kg');
+  expect(brief('sledPull', sled)).toBe('3 × 25 m · 110% of race load');
+  expect(brief('backSquat', { reps: 5, rpe: 8 })).toBe('5 reps · RPE 8');
+  const run = { distanceM: 400, effort: 'race' };
+  expect(brief('run', { ...run, paceSecPerKm: 300 })).toBe('400 m · 5:00/km');
+  expect(brief('run', run)).toBe('400 m · race pace');
+});
+
+test('a watch’s uneven laps read in kilometres, and a track ladder in metres', () => {
+  const laps = (...metres) =>
+    inSets(
+      'run',
+      metres.map((distanceM) => ({ distanceM })),
+    );
+  expect(describeBriefly(laps(848.9, 2987.9), METRIC)).toBe('0.85-2.99 km');
+  expect(describeBriefly(laps(400, 1200), METRIC)).toBe('400-1,200 m');
+});
+
+test('a card shows a round whole, unless it is very long', () => {
+  const shown = (inRound) => {
+    const round = Array(inRound).fill(item('wallBall', { reps: 10, groupId: 'g1' }));
+    const items = [item('backSquat', { reps: 5 }), ...round, item('row', { distanceM: 500 })];
+    return leadingWork(items, { ...METRIC, most: 4 }).length;
+  };
+  expect([3, 6, 16].map(shown)).toEqual([4, 7, 4]);
+});
