@@ -42,6 +42,17 @@ for (const [platform, signIn] of Object.entries(OWN_SIGN_IN)) {
   });
 }
 
+test('a browser shows Today before it fetches Firebase, charts, parsers or other screens', () => {
+  const page = readFileSync(path.join(folder, 'index.html'), 'utf8');
+  const sources = [...page.matchAll(/<script src="(.+?)"/g)].flatMap(
+    ([, script]) => JSON.parse(readFileSync(path.join(folder, `${script}.map`), 'utf8')).sources,
+  );
+  const forLater = /@firebase|gifted-charts|domain\/(parsing|planner|imports|suggestions)\//;
+
+  expect(sources).toContain('/src/screens/training/TodayScreen.js');
+  expect(sources.filter((source) => forLater.test(source))).toEqual([]);
+});
+
 test('a build without its Firebase settings says which are missing', async (t) => {
   installChromium();
   const browser = await launchChromium();
