@@ -225,3 +225,14 @@ test('the planner reads the projection, also after a slower test, and the athlet
     stationSec: { row: 316 },
   });
 });
+
+test('a watch’s old history does not improve on a race that has no date', () => {
+  const withRun = (days) => {
+    const run = effort('run1k', 1200, { distanceM: 5000 });
+    return projected({
+      logs: [effortLog(DAY, []), effortLog(ago(days), [run], { source: 'import' })],
+    });
+  };
+  expect(withRun(700)).toBe(projected());
+  expect(withRun(20)).toBeLessThan(projected());
+});

@@ -38,14 +38,13 @@ function describeShare(sec, gapSec) {
 const about = (metrics, ...words) => ({ metrics, words });
 
 function restDayLine({ breakdown: [largest], projection, nextTest }) {
-  const rest = 'No race work today.';
   const isGuess = nextTest && projection?.parts[largest?.metric]?.assumed;
   if (largest?.sec > 0 && !isGuess) {
     const { metric, sec } = largest;
     const cost = `: ${formatDuration(sec)} over the race.`;
-    return about([metric], `${rest} Your biggest gap is `, workName(metric), cost);
+    return about([metric], 'Your biggest gap is ', workName(metric), cost);
   }
-  if (!nextTest) return about([], `${rest} `, 'Every part is on target', '.');
+  if (!nextTest) return about([], '', 'Every part is on target', '.');
   return about(
     [nextTest],
     'Time your ',

@@ -1,9 +1,10 @@
 // What an athlete's baselines and logs say about race day, in the order it became true.
 import mapValues from 'lodash/mapValues.js';
+import min from 'lodash/min.js';
 import partition from 'lodash/partition.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { DIVISIONS } from '../../data/race.js';
-import { addDays } from '../../utils/days.js';
+import { addDays, toDay } from '../../utils/days.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { SPLIT_METRICS, sumSplits } from '../race/curves.js';
 import { splitsFromField } from '../race/projection.js';
@@ -68,6 +69,15 @@ function evidenceOfBaselines({ targets, division }) {
   ];
 }
 
+/** A baseline with no date was current when the athlete began, so a watch's older history is not news. */
+function sinceUndated({ targets, logs }) {
+  const savedAt = min([...targets.values()].map(({ updatedAt }) => updatedAt));
+  const ownDays = logs.filter(({ source }) => source !== 'import').map(({ date }) => date);
+  const began = min([...ownDays, savedAt && toDay(savedAt)]);
+  const from = began ? currentSince(began) : '';
+  return logs.filter(({ date }) => date >= from);
+}
+
 function earlierFirst(a, b) {
   if (a.from !== b.from) return a.from < b.from ? -1 : 1;
   return (
@@ -81,8 +91,9 @@ function earlierFirst(a, b) {
  * [{ source, efforts, totalSec, logId, date, from }], by the day each holds `from`. `source` is
  * 'baseline' or a log's purpose, and only a whole race or simulation has a `totalSec`.
  */
-export const evidenceOf = ({ division, targets, logs }) =>
-  [
-    ...evidenceOfBaselines({ targets, division }),
-    ...logs.map((log) => evidenceIn[division](log)).filter(Boolean),
-  ].sort(earlierFirst);
+export function evidenceOf({ division, targets, logs }) {
+  const baselines = evidenceOfBaselines({ targets, division });
+  const since = baselines.some(({ from }) => !from) ? sinceUndated({ targets, logs }) : logs;
+  const logged = since.map((log) => evidenceIn[division](log)).filter(Boolean);
+  return [...baselines, ...logged].sort(earlierFirst);
+}

@@ -47,9 +47,15 @@ export default function TodayScreen({ navigation }) {
   // A day chosen yesterday is no longer wanted.
   const day = chosen[today] ?? today;
   const isToday = day === today;
-  const race = raceStage({ profile: useProfile(), logs, today });
+  const profile = useProfile();
+  const race = raceStage({ profile, logs, today });
   const isRaceDay = isToday && race.isToday;
-  const planned = agendaOf(day, { sessions, logs, logOf: useSessionLogs() });
+  const planned = agendaOf(day, {
+    sessions,
+    logs,
+    logOf: useSessionLogs(),
+    raceDate: profile.raceDate,
+  });
   const agenda = isRaceDay ? besideRace(planned) : planned;
   const needsPlan = !race.stage && !blocks.some(({ endDate }) => endDate >= today);
   const items = [...agenda.due, ...agenda.logs].flatMap((session) => session.items);
