@@ -1,8 +1,10 @@
 // Editing work set by set, and in the four kinds of group.
 import { test } from 'node:test';
 import { expect } from 'expect';
+import sumBy from 'lodash/sumBy.js';
 import { describeGroup, describeItem } from '../../src/domain/items/describe.js';
-import { assembleWork } from '../../src/domain/items/items.js';
+import { assembleWork, partsOf } from '../../src/domain/items/items.js';
+import { setsOf, setsOfExercise, sumOverSets } from '../../src/domain/items/sets.js';
 import { buildLibrary } from '../../src/domain/library/library.js';
 import * as arrange from '../../src/domain/workForm/arrange.js';
 import { columnsOf } from '../../src/domain/workForm/layout.js';
@@ -201,4 +203,16 @@ test('text left in quick add keeps the units that it was typed in', () => {
   const finished = (work) => readWork(typeLine(work, { line, units: IMPERIAL.units }), IMPERIAL);
   expect(finished(begun).items[0].loadKg).toBe(100);
   expect(finished(typeLine(begun, { line: '' })).items[0].loadKg).toBe(45.36);
+});
+
+test('the short cuts to some sets, or to their sum, agree with the whole list', () => {
+  const group = { id: 'g9', kind: 'amrap', capSec: 600, result: { rounds: 2, reps: 25 } };
+  const unfinished = [item('wallBall', { reps: 20, group }), item('burpee', { reps: 10, group })];
+  const repsIn = ({ reps }) => reps ?? 0;
+  for (const work of [RICH, [...RICH, ...unfinished]].map(assembleWork)) {
+    const all = setsOf(work);
+    expect(sumBy(partsOf(work), (part) => sumOverSets(part, repsIn))).toBe(sumBy(all, repsIn));
+    for (const { exerciseId: id } of work.items)
+      expect(setsOfExercise(work, id)).toEqual(all.filter(({ exerciseId }) => exerciseId === id));
+  }
 });

@@ -1,6 +1,6 @@
 // A block in the Plan list.
 import { describeDates, describeLogged } from '../../domain/blocks/status.js';
-import { coversDay, weekNumberOf } from '../../domain/calendar/weeks.js';
+import { coversDay, weekCountOf, weekNumberOf } from '../../domain/calendar/weeks.js';
 import { useBlockSessions, useSessionLogs } from '../../hooks/useBlocks.js';
 import { useBlockWeeks } from '../../hooks/useBlockWeeks.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -14,15 +14,20 @@ import Row from '../kit/Row.js';
 import BlockBadges from './BlockBadges.js';
 import VolumeStrip from './VolumeStrip.js';
 
+function Weeks({ block, litWeek }) {
+  const weeks = useBlockWeeks(block).map((week) => ({ ...week, lit: week.number === litWeek }));
+  return <VolumeStrip height={44} weeks={weeks} />;
+}
+
 export default function BlockCard({ block, onOpen }) {
   const today = useToday();
   const sessions = useBlockSessions(block.id);
   const logs = useSessionLogs();
-  const weeks = useBlockWeeks(block);
+  const weekCount = weekCountOf(block);
 
   const active = coversDay(block, today);
   const weekNumber = active ? weekNumberOf(block, today) : null;
-  const length = active ? `Week ${weekNumber} of ${weeks.length}` : countOf(weeks.length, 'week');
+  const length = active ? `Week ${weekNumber} of ${weekCount}` : countOf(weekCount, 'week');
   const next = sessions.find(({ id, date, skipped }) => date >= today && !skipped && !logs.has(id));
 
   return (
@@ -48,10 +53,7 @@ export default function BlockCard({ block, onOpen }) {
       </Column>
       {next && (
         <>
-          <VolumeStrip
-            height={44}
-            weeks={weeks.map((week) => ({ ...week, lit: week.number === weekNumber }))}
-          />
+          <Weeks block={block} litWeek={weekNumber} />
           <Row>
             <Column grow>
               <AppText variant="caption" tone="secondary">

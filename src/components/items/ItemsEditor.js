@@ -28,6 +28,15 @@ import QuickAdd from './QuickAdd.js';
 
 const FIRST_SCREENFUL = 3;
 
+/** Most cards of a long log. Its props last from key to key, so nothing in it redraws. */
+function FoldedCard({ entry, isBest, onTick, onOpen }) {
+  return (
+    <Card style={styles.card}>
+      <FoldedItem {...{ entry, isBest, onTick, onOpen }} />
+    </Card>
+  );
+}
+
 export default function ItemsEditor({
   work,
   change,
@@ -97,14 +106,16 @@ export default function ItemsEditor({
     if (reading.notes.length > 0) onNotes(reading.notes, reading.title);
   }
 
+  const onTick = ticking ? tick : undefined;
+  const isFolded = ({ key }) => open && !open.has(key);
+
   function drawEntry(entry) {
     const index = entries.indexOf(entry);
     const { isBest, ...remark } = remarks?.get(entry.key) ?? {};
-    const onTick = ticking ? tick : undefined;
     return (
       <Fragment key={entry.key}>
         {entry.group && <Divider />}
-        {open && !open.has(entry.key) ? (
+        {isFolded(entry) ? (
           <FoldedItem entry={entry} isBest={isBest} onTick={onTick} onOpen={unfold} />
         ) : (
           <ItemCard
@@ -123,21 +134,31 @@ export default function ItemsEditor({
 
   const current = ticking && entries.find((entry) => open.has(entry.key) && !isFinished(entry));
   const runs = groupEntries(entries.slice(0, drawn));
-  const cards = runs.map(({ group, items }) => (
-    <Card
-      key={Math.min(...items.map(({ key }) => key))}
-      style={[styles.card, (ticking ? items.includes(current) : group) && styles.marked]}
-    >
-      {group && (
-        <GroupHeader
-          {...{ group, logged, edit }}
-          itemCount={items.length}
-          planned={Boolean(items[0].plan)}
-        />
-      )}
-      {items.map(drawEntry)}
-    </Card>
-  ));
+  const cards = runs.map(({ group, items, items: [first] }) =>
+    !group && isFolded(first) ? (
+      <FoldedCard
+        key={first.key}
+        entry={first}
+        isBest={remarks?.get(first.key)?.isBest}
+        onTick={onTick}
+        onOpen={unfold}
+      />
+    ) : (
+      <Card
+        key={Math.min(...items.map(({ key }) => key))}
+        style={[styles.card, (ticking ? items.includes(current) : group) && styles.marked]}
+      >
+        {group && (
+          <GroupHeader
+            {...{ group, logged, edit }}
+            itemCount={items.length}
+            planned={Boolean(items[0].plan)}
+          />
+        )}
+        {items.map(drawEntry)}
+      </Card>
+    ),
+  );
   // It stands where the item did, so it is in view however long the session is.
   if (removed && room > 0) {
     const place = placeOfRemoved(work);

@@ -2,7 +2,7 @@
 // grey, and so is one that follows from two others, which is never stored.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Colors, Fonts, Spacing } from '../../constants/theme.js';
+import { Spacing } from '../../constants/theme.js';
 import { completeEffort } from '../../domain/items/items.js';
 import { FIGURES, readRange, showFigure } from '../../domain/workForm/figures.js';
 import { cellText, readRow, unitsOf } from '../../domain/workForm/rows.js';
@@ -12,7 +12,7 @@ import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import Row from '../kit/Row.js';
 import Tap from '../kit/Tap.js';
-import FigureCell from './FigureCell.js';
+import SetCell from './SetCell.js';
 import { columnStyles, linesOf } from './setColumns.js';
 import Tick from './Tick.js';
 
@@ -60,28 +60,17 @@ export default function SetRow({
     const isTarget = row.target && !row.done && !row.own.includes(field);
     const blank = set.max && field === 'reps' ? 'max' : '–';
     return (
-      <View key={field} style={columnStyles.cell}>
-        <FigureCell
-          ref={(input) => {
-            cellsRef.current[`${index} ${field}`] = input;
-          }}
-          field={field}
-          label={name ? `${FIGURES[field].label}, ${name}` : FIGURES[field].label}
-          accessibilityHint={units[field]}
-          unit={suffixOf(field, { units, headed, unitsDiffer })}
-          inMinutes={inMinutes && field === 'durationSec'}
-          value={field === 'sets' ? sets : cellText(row, field, units)}
-          placeholder={showFigure(field, derived[field], units[field]) || blank}
-          invalid={faults.includes(field)}
-          enterKeyHint={next ? 'next' : 'done'}
-          blurOnSubmit={!next}
-          onSubmitEditing={() => cellsRef.current[next]?.focus()}
-          onChange={(text) => onText({ index, field, text })}
-          onFocus={() => setTypingIn(field)}
-          style={styles.cell}
-          inputStyle={isTarget && styles.target}
-        />
-      </View>
+      <SetCell
+        key={field}
+        {...{ field, index, name, next, isTarget, cellsRef, onText }}
+        hint={units[field]}
+        unit={suffixOf(field, { units, headed, unitsDiffer })}
+        inMinutes={field === 'durationSec' && inMinutes}
+        value={field === 'sets' ? sets : cellText(row, field, units)}
+        placeholder={showFigure(field, derived[field], units[field]) || blank}
+        invalid={faults.includes(field)}
+        onFocus={setTypingIn}
+      />
     );
   }
 
@@ -147,7 +136,5 @@ const styles = StyleSheet.create({
     gap: Spacing.xs + 2,
   },
   number: { width: Spacing.gutter },
-  cell: { paddingHorizontal: 3 },
-  target: { color: Colors.muted, fontFamily: Fonts.regular },
   beneath: { marginLeft: Spacing.xxl },
 });

@@ -7,6 +7,9 @@ import { useSteadyHandler } from '../../hooks/useSteadyHandler.js';
 import { useRaiseTapShield } from '../../hooks/useTapShield.js';
 import Icon from './Icon.js';
 
+// A save on the device is over sooner, and a spinner would only flash and hold it up.
+const SPIN_AFTER_MS = 200;
+
 const KINDS = {
   primary: { mode: 'contained', buttonColor: Colors.accentFill, textColor: Colors.onAccent },
   secondary: { mode: 'outlined', buttonColor: Colors.surface, textColor: Colors.text },
@@ -34,8 +37,9 @@ export default function AppButton({
     const outcome = busy || pressed.current ? null : onPress();
     if (!outcome?.then) return;
     pressed.current = true;
-    setWaiting(true);
+    const spin = setTimeout(() => setWaiting(true), SPIN_AFTER_MS);
     await outcome.finally(() => {
+      clearTimeout(spin);
       pressed.current = false;
       setWaiting(false);
       raiseShield();

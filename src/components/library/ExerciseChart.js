@@ -24,7 +24,7 @@ export default function ExerciseChart({ best: { label, days, format } }) {
   const trend = buildTrend({
     efforts: days
       .slice(-MOST_DAYS)
-      .map((set) => ({ date: set.date, logId: set.logId, sec: set.amount, set })),
+      .map(({ date, logId, amount, set }) => ({ date, logId, sec: amount, set })),
   });
   const { points } = trend;
   const selected = points.find(({ date }) => date === picked?.date) ?? points.at(-1);
@@ -39,7 +39,7 @@ export default function ExerciseChart({ best: { label, days, format } }) {
       />
       <TrendReadout
         {...{ points, selected, format }}
-        detail={describeItem(selected.set, itemFormat) || label}
+        detail={(selected.set && describeItem(selected.set, itemFormat)) || label}
         onSelect={setPicked}
       />
     </>

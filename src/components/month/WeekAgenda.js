@@ -13,6 +13,7 @@ import DayRow from '../blocks/DayRow.js';
 import RaceDayRow from '../blocks/RaceDayRow.js';
 import SessionMenu from '../blocks/SessionMenu.js';
 import Column from '../kit/Column.js';
+import Later from '../kit/Later.js';
 import MenuSheet from '../kit/MenuSheet.js';
 import RoundButton from '../kit/RoundButton.js';
 
@@ -84,12 +85,14 @@ export default function WeekAgenda({ days, onAdd }) {
           }
         />
       )}
-      {days.map(({ day, isRace, entries }) => (
-        <Fragment key={day}>
-          {isRace && <RaceDayRow day={day} />}
-          {entries.map(drawEntry)}
-        </Fragment>
-      ))}
+      <Later after={3}>
+        {days.map(({ day, isRace, entries }) => (
+          <Fragment key={day}>
+            {isRace && <RaceDayRow day={day} />}
+            {entries.map(drawEntry)}
+          </Fragment>
+        ))}
+      </Later>
       {menuSession && (
         <SessionMenu
           session={menuSession}

@@ -9,6 +9,7 @@ import FieldError from '../fields/FieldError.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import FoldCard from '../kit/FoldCard.js';
+import Later from '../kit/Later.js';
 import RaceStrip from '../scoreboard/RaceStrip.js';
 import SplitRow from './SplitRow.js';
 
@@ -49,22 +50,24 @@ export default function GoalSplits({
     >
       {problem && !problemRow && <FieldError>{problem}</FieldError>}
       <Column>
-        {SEGMENTS.map((metric) => (
-          <SplitRow
-            key={metric}
-            {...{ metric, usable, division }}
-            now={describeNow(outlook.projection?.parts[metric])}
-            sec={splits?.[metric]}
-            text={goals[metric]}
-            note={splitOutOfReach(
-              { metric, sec: typed[metric], suggestedSec: usual[metric] },
-              outlook,
-            )}
-            problem={metric === problemRow ? problem : null}
-            refused={metric in errors}
-            onChange={(text) => type(metric, text)}
-          />
-        ))}
+        <Later after={3}>
+          {SEGMENTS.map((metric) => (
+            <SplitRow
+              key={metric}
+              {...{ metric, usable, division }}
+              now={describeNow(outlook.projection?.parts[metric])}
+              sec={splits?.[metric]}
+              text={goals[metric]}
+              note={splitOutOfReach(
+                { metric, sec: typed[metric], suggestedSec: usual[metric] },
+                outlook,
+              )}
+              problem={metric === problemRow ? problem : null}
+              refused={metric in errors}
+              onChange={(text) => type(metric, text)}
+            />
+          ))}
+        </Later>
       </Column>
       <AppText variant="caption" tone="secondary">
         {explainSplits(choices, outlook.projection)}

@@ -3,6 +3,7 @@ import { partName } from '../../domain/scoreboard/wording.js';
 import { formatDuration } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
+import Later from '../kit/Later.js';
 import GapRow from '../scoreboard/GapRow.js';
 import { iconOfMetric } from '../scoreboard/MetricIcon.js';
 
@@ -13,14 +14,16 @@ export default function FieldCard({ review: { result, gaps } }) {
       <AppText role="heading" variant="heading">
         {`Against others who finish in ${formatDuration(result.totalSec)}`}
       </AppText>
-      {gaps.map(({ metric, sec }) => (
-        <GapRow
-          key={metric}
-          icon={iconOfMetric(metric)}
-          name={partName(metric)}
-          {...{ sec, largestSec }}
-        />
-      ))}
+      <Later after={3}>
+        {gaps.map(({ metric, sec }) => (
+          <GapRow
+            key={metric}
+            icon={iconOfMetric(metric)}
+            name={partName(metric)}
+            {...{ sec, largestSec }}
+          />
+        ))}
+      </Later>
     </Card>
   );
 }

@@ -22,7 +22,7 @@ function measuresOf(exercise, { sets, ...athlete }) {
     format: formatNumber,
     marks: sets
       .filter((set) => Number.isFinite(amountOf(set)))
-      .map((set) => ({ amount: amountOf(set), ...set })),
+      .map((set) => ({ amount: amountOf(set), date: set.date, logId: set.logId, set })),
     ...look,
   });
   const inUnit = (unit) => ({ format: (amount) => `${formatNumber(amount)} ${unit}` });
@@ -56,8 +56,8 @@ function measuresOf(exercise, { sets, ...athlete }) {
 }
 
 /**
- * Each best as { label, value, date }, dated when first reached, with the best set of each of its
- * `days`, oldest first, and the `format` of their `amount`s. Warm-up sets are left out.
+ * Each best as { label, value, date }, dated when first reached, with each of its `days`, oldest first,
+ * as { date, logId, amount, set }, and the `format` of an amount. Warm-up sets are left out.
  */
 export function bestsOf(exercise, { logs, ...athlete }) {
   const sets = logs.flatMap((log) =>

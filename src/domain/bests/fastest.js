@@ -63,14 +63,20 @@ export function timesByWork(exercise, { sets, logs, division, units }) {
   );
   const timed = sets
     .filter((set) => !set.easy && !isTimedWork(set) && completeEffort(set).durationSec)
-    .map((set) => ({ amount: completeEffort(set).durationSec, ...set, ...workIn(set) }))
+    .map((set) => ({
+      amount: completeEffort(set).durationSec,
+      date: set.date,
+      logId: set.logId,
+      set,
+      ...workIn(set),
+    }))
     .filter(({ work }) => work.split(' at ')[0] !== raceWork);
   const daysOf = (marks) => uniqBy(marks, 'date').length;
   const works = Object.values(groupBy(timed, 'work')).filter(
     (marks) => marks[0].isUsual || daysOf(marks) > 1,
   );
   const commonest = orderBy(works, daysOf, 'desc').slice(0, MOST_WORKS);
-  const others = sortBy(commonest, ([set]) => set.distanceM ?? set.reps ?? set.calories).map(
+  const others = sortBy(commonest, ([{ set }]) => set.distanceM ?? set.reps ?? set.calories).map(
     (marks) => ({ label: `Fastest ${marks[0].work}`, marks }),
   );
   return race ? [race, ...others] : others;

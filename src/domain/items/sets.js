@@ -16,14 +16,16 @@ export function emomOf({ rounds: given, capSec, intervalSec = 60, intervalsPerRo
   return { rounds, intervalSec, intervalsPerRound, totalSec: rounds * roundSec };
 }
 
-function setsInRound(item, round) {
+/** Gives the item's sets in any one round. */
+function setsByRound(item) {
   const { id, order, sets, each, ...shared } = item;
   const count = sets ?? 1;
-  return times(count, (place) => {
-    const index = round * count + place;
-    // Beginning with the spread would give each set a shape of its own, which is slow to make and read.
-    return { item, round, index, ...shared, ...each?.[index] };
-  });
+  return (round) =>
+    times(count, (place) => {
+      const index = round * count + place;
+      // Beginning with the spread would give each set a shape of its own, which is slow to make and read.
+      return { item, round, index, ...shared, ...each?.[index] };
+    });
 }
 
 /** The part of one more round that `reps` reach. Work with no count is done if a rep follows it. */
@@ -39,14 +41,22 @@ function partOfRound(sets, reps) {
   return done.slice(0, done.findLastIndex((set) => set.reps || set.calories) + 1);
 }
 
-/** The sets of one of a session's `partsOf`. */
-export function setsOfPart({ group, items }) {
-  if (!group) return setsInRound(items[0], 0);
-  const inRound = (round) => items.flatMap((item) => setsInRound(item, round));
+function setsOfPart({ group, items }) {
+  if (!group) return setsByRound(items[0])(0);
+  const byItem = items.map(setsByRound);
+  const inRound = (round) => byItem.flatMap((setsIn) => setsIn(round));
   const rounds = roundsOf(group);
   const whole = times(rounds, inRound).flat();
   const reps = group.result?.reps;
   return reps ? [...whole, ...partOfRound(inRound(rounds), reps)] : whole;
+}
+
+/** The sum over the sets of one of a session's `partsOf`. Sets that are alike are valued once. */
+export function sumOverSets(part, valueOf) {
+  const { group, items } = part;
+  if (group?.result?.reps || items.some(({ each }) => each))
+    return sumBy(setsOfPart(part), valueOf);
+  return roundsOf(group) * sumBy(items, (item) => (item.sets ?? 1) * valueOf(item));
 }
 
 /**
@@ -67,7 +77,7 @@ export function setsOfExercise(work, id) {
 
 /** An unbroken item's laps as the one set that they add up to. */
 export function asOneSet(item) {
-  const laps = setsInRound(item, 0);
+  const laps = setsByRound(item)(0);
   const total = (field) => (laps.every((lap) => lap[field]) ? sumBy(laps, field) : null);
   const distanceM = sumBy(laps, 'distanceM') || null;
   return {

@@ -8,8 +8,7 @@ import { formatDistance, fromKg } from '../../utils/units.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { distanceUnitOf } from '../items/describe.js';
 import { completeEffort } from '../items/items.js';
-import { effortsOf, figuresOf, setsOf } from '../items/sets.js';
-import { sessionsWith } from '../library/usage.js';
+import { effortsOf, effortsOfExercise, figuresOf, setsOf } from '../items/sets.js';
 
 const RESULTS = ['loadKg', 'assistKg', 'reps', 'distanceM', 'calories', 'durationSec'];
 // Two runs are of a kind when the longer is at most this many times the shorter.
@@ -21,25 +20,37 @@ export function logsBefore({ id, date }, logs) {
   return logs.slice(place + 1).filter((log) => log.date <= date && log.id !== id);
 }
 
-const pastOf = weakMemo((logs) => memoize((exerciseId) => sessionsWith(logs, exerciseId)));
+const amountIn = (item) => ['distanceM', 'calories', 'durationSec'].find((name) => item[name]);
 
 /** A warm-up jog is no guide to an interval, nor 400 m repeats to a long run. */
 function isOfKind(set, { item, exercise }) {
   if (set.exerciseId !== item.exerciseId || set.easy !== item.easy) return false;
   if (exercise?.category !== 'run' && !exercise?.erg) return true;
   if (Boolean(set.warmUp) !== Boolean(item.warmUp)) return false;
-  const field = ['distanceM', 'calories', 'durationSec'].find((name) => item[name]);
+  const field = amountIn(item);
   return !field || Math.abs(Math.log(set[field] / item[field])) <= Math.log(ALIKE);
 }
 
-function lastSetsOf(item, { logs, library }) {
-  const kind = { item, exercise: library.get(item.exerciseId) };
-  for (const log of pastOf(logs)(item.exerciseId)) {
-    const sets = effortsOf(log).filter((set) => isOfKind(set, kind));
-    if (sets.length > 0) return sets;
-  }
-  return [];
-}
+// A search may read the whole history, so each is made once.
+const searchOf = weakMemo((logs) =>
+  memoize(
+    (kind) => {
+      const { exerciseId, easy } = kind.item;
+      const isAlike = (set) => isOfKind(set, kind);
+      const last = logs.find(
+        (log) =>
+          log.items.some((item) => item.exerciseId === exerciseId && item.easy === easy) &&
+          effortsOfExercise(log, exerciseId).some(isAlike),
+      );
+      return last ? effortsOf(last).filter(isAlike) : [];
+    },
+    ({ item }) =>
+      [item.exerciseId, item.easy, item.warmUp, amountIn(item), item[amountIn(item)]].join(),
+  ),
+);
+
+const lastSetsOf = (item, { logs, library }) =>
+  searchOf(logs)({ item, exercise: library.get(item.exerciseId) });
 
 /**
  * For each item, the sets that its own compare with. `logs` are the earlier ones, newest first.

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import { raceAmountOf } from '../../data/race.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { completeEffort, partsOf } from '../items/items.js';
-import { emomOf, roundsOf, setsOf, setsOfPart } from '../items/sets.js';
+import { emomOf, roundsOf, sumOverSets } from '../items/sets.js';
 import { paceOf } from './paces.js';
 
 // A mid-field athlete's speeds, for work that gives no time of its own.
@@ -55,8 +55,10 @@ function partSeconds({ group, items }, athlete) {
   if (group?.result?.durationSec) return group.result.durationSec;
   if (group?.kind === 'amrap' && group.capSec) return group.capSec;
   if (group?.kind === 'emom') return emomOf(group).totalSec;
-  const sets = setsOfPart({ group, items });
-  const seconds = sumBy(sets, (set) => setSeconds(set, athlete) + (set.restSec ?? 0));
+  const seconds = sumOverSets(
+    { group, items },
+    (set) => setSeconds(set, athlete) + (set.restSec ?? 0),
+  );
   return Math.min(
     seconds + Math.max(0, rounds - 1) * (group?.restSec ?? 0),
     group?.capSec ?? Infinity,
@@ -76,7 +78,7 @@ export function setRunMetres(set, { library, paces }) {
 
 /** Metres of running in planned or logged work. `athlete` is { library, paces }. */
 export const runMetres = (work, athlete) =>
-  sumBy(setsOf(work), (set) => setRunMetres(set, athlete));
+  sumBy(partsOf(work), (part) => sumOverSets(part, (set) => setRunMetres(set, athlete)));
 
 const estimatedMinutes = weakMemo((library) =>
   weakMemo((session) => {

@@ -5,6 +5,7 @@ import isEqual from 'lodash/isEqual.js';
 import sortBy from 'lodash/sortBy.js';
 import * as v from 'valibot';
 import { toDate } from '../../utils/days.js';
+import { weakMemo } from '../../utils/weakMemo.js';
 import { isOwn } from '../generation/outlining.js';
 import { isWritten, sessionChanges } from '../generation/sessions.js';
 import * as change from '../records/changes.js';
@@ -37,7 +38,7 @@ function obstacleTo(id, training) {
   return reason && `“${session.title}” ${reason}.`;
 }
 
-const contentOf = (session) => v.parse(PlannedSession, session);
+const contentOf = weakMemo((session) => v.parse(PlannedSession, session));
 
 function editsOf({ revised = [], removed = [] }, { plannedSessions }) {
   let gone = removed;

@@ -44,8 +44,8 @@ export default function RaceReviewScreen({ navigation, route }) {
       )}
       <FocusBanner review={review} />
       {result.runsSec.some(Boolean) && <RunsCard runsSec={result.runsSec} fade={fade} />}
+      {gaps.length > 0 && <FieldCard review={review} />}
       <Later>
-        {gaps.length > 0 && <FieldCard review={review} />}
         {log.debrief?.note ? (
           <Card gap="xs">
             <AppText role="heading" variant="heading">
