@@ -8,7 +8,7 @@ import { useProfile, useRecordList, useRecords } from '../../hooks/useRecords.js
 import { useToday } from '../../hooks/useToday.js';
 import { daysBetween } from '../../utils/days.js';
 import { readDuration } from '../../utils/durations.js';
-import { countOf } from '../../utils/words.js';
+import { daysOrWeeks } from '../../utils/words.js';
 import DateField from '../fields/DateField.js';
 import Sentence from '../kit/Sentence.js';
 import GoalField from './GoalField.js';
@@ -17,7 +17,7 @@ import SuggestedGoals from './SuggestedGoals.js';
 
 function describeWait(days) {
   if (days <= 0) return days === 0 ? 'Race day' : 'Past';
-  return `${days < 14 ? countOf(days, 'day') : countOf(Math.round(days / 7), 'week')} away`;
+  return `${daysOrWeeks(days)} away`;
 }
 
 /** Of all that the outlook stands on, these fields change only the race date. */

@@ -2,7 +2,7 @@
 import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
 import { addDays, daysBetween } from '../../utils/days.js';
-import { countOf } from '../../utils/words.js';
+import { daysOrWeeks } from '../../utils/words.js';
 import { evidenceOf } from './evidence.js';
 import { enter, newLedger } from './ledger.js';
 import { projectionsOn } from './projection.js';
@@ -40,8 +40,7 @@ export function projectionCourse(athlete) {
 export function describeCourse(points) {
   const [first, last] = [points[0], points.at(-1)];
   if (first.sec === last.sec) return null;
-  const days = daysBetween(first.date, last.date);
-  const span = days < 14 ? countOf(days, 'day') : countOf(Math.round(days / 7), 'week');
+  const span = daysOrWeeks(daysBetween(first.date, last.date));
   return `${describeChange(last.sec - first.sec)} in ${span}`;
 }
 

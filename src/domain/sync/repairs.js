@@ -1,5 +1,5 @@
 // Mends what two devices can break between them: one deletes a record while the other builds on it.
-import { BUILT_IN_LIBRARY, exerciseFromAi } from '../library/library.js';
+import { BUILT_IN_LIBRARY, exerciseFromName } from '../library/library.js';
 import { discard, put } from '../records/changes.js';
 import { replacedEdit } from './copies.js';
 
@@ -23,10 +23,8 @@ export function repairChanges(held, now) {
     for (const { exerciseId: id, exerciseName } of record.items) {
       // A built-in's tombstone only takes back the athlete's edits to it.
       if (!isDeleted(held.exercises, id) || BUILT_IN_LIBRARY.has(id)) continue;
-      const guessed = exerciseFromAi(exerciseName, { now });
-      changes.push(
-        put('exercises', { ...guessed, id, name: exerciseName, notes: '', archived: true }),
-      );
+      const guessed = exerciseFromName(exerciseName, { now });
+      changes.push(put('exercises', { ...guessed, id, name: exerciseName, archived: true }));
     }
   }
   return changes;
