@@ -80,10 +80,13 @@ export async function openApp({
   try {
     // Keeps Metro from reloading the page when a file is saved.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
-    if (steady) await holdStepsWhileWorking(page);
     if (fontScale) await page.addInitScript(`window.tourFontScale = ${fontScale}`);
+    if (steady) {
+      await holdStepsWhileWorking(page);
+      // Playwright's clock needs this too: it adds the gap between the page's date and this process's.
+      await context.addInitScript(shiftClock, Date.now() - realNow());
+    }
     if (now) await page.clock.install({ time: now });
-    else if (steady) await context.addInitScript(shiftClock, Date.now() - realNow());
     await page.goto(`${APP_URL}/?athlete=${login}`);
     if (signIn) {
       await button(page, 'Continue with Google').click();
