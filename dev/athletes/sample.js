@@ -62,7 +62,7 @@ const timeTrial = (date) => ({
   ...newLog({ id: 'trial', now: toDate(date).getTime(), today: date }),
   title: '5 km time trial',
   purpose: 'test',
-  ...assembleWork([item('run', { distanceM: 5000, durationSec: 1268 })]),
+  ...assembleWork([item('run', { distanceM: 5000, durationSec: 1352 })]),
   debrief: { note: 'Even splits for once.', rpe: 9, energy: 5, sleepHours: 8 },
 });
 

@@ -1,6 +1,7 @@
-// Plans that are joined part-way, or whose race moves.
+// Plans that are joined part-way, whose race moves, or that gain a partner.
 import { test } from 'node:test';
 import { expect } from 'expect';
+import { ALEX } from '../../dev/athletes/racers.js';
 import { patch } from '../../src/domain/records/changes.js';
 import { addDays, toDate } from '../../src/utils/days.js';
 import { MONDAY, openTraining } from '../support/suggestions.js';
@@ -27,3 +28,10 @@ for (const [name, after] of [
     expect(blockOf(phone)).toMatchObject({ name: after, endDate: '2027-05-02' });
   });
 }
+
+test('a partner with no station times suggests no new paces', async () => {
+  const phone = await openTraining({ division: 'doublesMixed', weeksIn: 0 });
+  const partner = { ...ALEX, timesSec: {} };
+  await phone.commit([patch('profile', phone.training().profile, { partner })]);
+  expect(phone.suggestion()).toBeNull();
+});

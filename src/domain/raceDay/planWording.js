@@ -35,7 +35,7 @@ export function describeRhythm({ station, stationSec }, { biggestSet, pair }) {
 }
 
 export const describeTransitions = ({ legs }) =>
-  `Each transition gets ${formatSpan(Math.round(meanBy(legs, 'transitionSec')))}.`;
+  `Each transition gets ${formatSpan(Math.round(meanBy(legs, 'transitionSec'))).replace(' ', '\u00a0')}.`;
 
 /** The plan in a sentence, as [before, stressed, after]. */
 export const describeStart = ({ legs, paceSecPerKm }) => [

@@ -12,6 +12,7 @@ import TrendCard from '../../components/scoreboard/TrendCard.js';
 import WeeklyVolumeCard from '../../components/scoreboard/WeeklyVolumeCard.js';
 import { Routes } from '../../constants/routes.js';
 import { metricToChart } from '../../domain/scoreboard/trend.js';
+import { useProfile } from '../../hooks/useRecords.js';
 import { useScoreboard } from '../../hooks/useScoreboard.js';
 
 function ChosenTrend({ rows }) {
@@ -21,6 +22,7 @@ function ChosenTrend({ rows }) {
 
 export default function ProgressScreen({ navigation }) {
   const scoreboard = useScoreboard();
+  const { partner } = useProfile();
   const openMetric = (metric) => navigation.navigate(Routes.Metric, { metric });
   const history = (
     <RoundButton
@@ -31,11 +33,13 @@ export default function ProgressScreen({ navigation }) {
   );
   return (
     <Screen tab title="Progress" action={history}>
+      {/* Until a partner is added, the projection knows only half of the pair. */}
+      {!partner && <SharesLink />}
       <ProjectionCard scoreboard={scoreboard} onOpen={openMetric} />
       {scoreboard.breakdown.length > 0 && <GapsCard scoreboard={scoreboard} onOpen={openMetric} />}
       <Later>
         <RacePlanLink />
-        <SharesLink />
+        {partner && <SharesLink />}
         <ScoreboardTable rows={scoreboard.rows} onOpen={openMetric} />
         <ChosenTrend rows={scoreboard.rows} />
         <WeeklyVolumeCard />

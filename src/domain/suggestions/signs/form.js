@@ -1,5 +1,6 @@
 // Suggestion 1: a time or a lift that has left the plan's paces or loads behind, or fallen short of them.
 import maxBy from 'lodash/maxBy.js';
+import orderBy from 'lodash/orderBy.js';
 import { addDays, daysBetween, formatDay } from '../../../utils/days.js';
 import { formatDuration } from '../../../utils/durations.js';
 import { roundTo } from '../../../utils/numbers.js';
@@ -35,22 +36,28 @@ function whose(date, today) {
   return `${['Today', 'Yesterday'][days] ?? formatDay(date, 'EEEE')}’s`;
 }
 
-function paceMove(subject, { was, now }, { projection, units, today }) {
-  const part = projection.parts[subject === 'run' ? 'run1k' : subject];
-  const { effort, source, logId, date, metric, sec } = part;
+const partOf = (subject, { projection }) => projection.parts[subject === 'run' ? 'run1k' : subject];
+
+function factBehind({ effort, source, logId, date, metric, sec }, { facts, units, today }) {
   const when = whose(logId && date, today);
+  if (effort) return [`${when} ${nameEffort(effort, units)} was `, formatDuration(effort.sec)];
+  const work = metric === 'run1k' ? 'race kilometre' : workName(metric);
+  // A pair's station is the team's time, and paces come from the athlete's own.
+  return source === 'pair'
+    ? [`Solo times put your ${work} at `, formatDuration(facts.stationSec[metric] ?? sec)]
+    : [`${when} ${source} puts your ${work} at `, formatDuration(sec)];
+}
+
+function paceMove(subject, { was, now }, training) {
+  const part = partOf(subject, training);
   const faster = now < was ? 'You’re faster than your plan' : 'Your paces may be too quick';
   return {
     subject,
-    evidence: `${subject} ${sec}`,
+    evidence: `${subject} ${part.sec}`,
+    date: part.date ?? '',
     title: was ? faster : 'Your plan can have paces now',
     isGain: !was || now < was,
-    fact: effort
-      ? [`${when} ${nameEffort(effort, units)} was `, formatDuration(effort.sec)]
-      : [
-          `${when} ${source} puts your ${subject === 'run' ? 'race kilometre' : workName(metric)} at `,
-          formatDuration(sec),
-        ],
+    fact: factBehind(part, training),
   };
 }
 
@@ -70,7 +77,11 @@ function paceMoves(ahead, training) {
       if (now && movesBy(now / was)) moves.set(subject, paceMove(subject, { was, now }, training));
     }
   }
-  return [...moves.values()];
+  // A station that nobody has timed is no news, and the latest news leads.
+  const timed = [...moves.values()].filter(
+    ({ subject }) => subject === 'run' || !partOf(subject, training).assumed,
+  );
+  return orderBy(timed, 'date', 'desc');
 }
 
 /** A race plan that the last rehearsals no longer match. Until they are near, only a big choice counts. */
