@@ -8,8 +8,10 @@ import { newsOf } from '../domain/logs/remarks.js';
 import { put, remove } from '../domain/records/changes.js';
 import { timedLog } from '../domain/timer/timedLog.js';
 import { useDraft } from './useDraft.js';
+import { useNotice } from './useNotice.js';
 import { useProfile, useRecord, useItemFormat } from './useRecords.js';
 import { useSave } from './useSave.js';
+import { useScoreboardNow } from './useScoreboard.js';
 import { useStores } from './useStores.js';
 import { useToday } from './useToday.js';
 
@@ -25,7 +27,9 @@ export function useLogDraft({ name, params = {}, formFrom, readForm, onSaved }) 
   const today = useToday();
   const itemFormat = useItemFormat();
   const save = useSave();
-  const { division, partner } = useProfile();
+  const notify = useNotice();
+  const scoreboardNow = useScoreboardNow();
+  const { division } = useProfile();
   const stored = useRecord('loggedSessions', logId);
   const planned = useRecord('plannedSessions', plannedSessionId);
   const [timed] = useState(
@@ -79,13 +83,13 @@ export function useLogDraft({ name, params = {}, formFrom, readForm, onSaved }) 
   async function submit(fields) {
     const value = check(fields);
     if (!value) return false;
-    const { targets, loggedSessions } = records.getState();
-    const logs = [...loggedSessions.values()];
-    const { message, isBest } = newsOf(value, { division, partner, targets, logs, today });
-    const notice = { message, ...(isBest && { icon: 'trophy', tone: 'behind' }) };
+    const before = scoreboardNow();
     // The version that was opened: if another device has edited it since, that edit is kept too.
     const { writeId } = draft.form.log;
-    return leaveWith(put('loggedSessions', { ...value, writeId }), notice);
+    if (!(await leaveWith(put('loggedSessions', { ...value, writeId })))) return false;
+    const { message, isBest } = newsOf(value, { before, after: scoreboardNow(), division });
+    notify({ message, ...(isBest && { icon: 'trophy', tone: 'behind' }) });
+    return true;
   }
 
   const { errors, problem } = attempted ? read() : {};

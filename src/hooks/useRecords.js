@@ -6,7 +6,7 @@ import { PROFILE_ID } from '../domain/records/profileSchemas.js';
 import { weakMemo } from '../utils/weakMemo.js';
 import { useStores, useStoreState } from './useStores.js';
 
-const listOf = weakMemo((records) => [...records.values()]);
+export const listOf = weakMemo((records) => [...records.values()]);
 const historyOf = weakMemo((logs) => newestFirst(listOf(logs)));
 
 /** A Map by id, replaced only when a record of that kind changes. */

@@ -3,7 +3,8 @@ import memoize from 'lodash/memoize.js';
 import { effortsAt } from '../domain/scoreboard/history.js';
 import { buildScoreboard } from '../domain/scoreboard/scoreboard.js';
 import { weakMemo } from '../utils/weakMemo.js';
-import { useProfile, useRecordList, useRecords } from './useRecords.js';
+import { listOf, useProfile, useRecordList, useRecords } from './useRecords.js';
+import { useStores } from './useStores.js';
 import { useToday } from './useToday.js';
 
 const scoreboardOf = weakMemo((targets) =>
@@ -28,6 +29,17 @@ export function useScoreboardInputs() {
 export function useScoreboard() {
   const { division, partner, targets, logs, today } = useScoreboardInputs();
   return scoreboardOf(targets)(logs)(division)(partner)(today);
+}
+
+/** Gives `scoreboardNow()`, for actions. It does not subscribe. */
+export function useScoreboardNow() {
+  const { records } = useStores();
+  const { division, partner } = useProfile();
+  const today = useToday();
+  return () => {
+    const { targets, loggedSessions } = records.getState();
+    return scoreboardOf(targets)(listOf(loggedSessions))(division)(partner)(today);
+  };
 }
 
 /** Every logged effort that counts for this metric, in no order. */

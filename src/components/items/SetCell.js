@@ -1,6 +1,6 @@
 // One cell of a set. Its props are plain values, so a key in a neighbour does not redraw it.
-import { StyleSheet, View } from 'react-native';
-import { Colors, Fonts } from '../../constants/theme.js';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Colors, Fonts, Size } from '../../constants/theme.js';
 import { FIGURES } from '../../domain/workForm/figures.js';
 import FigureCell from './FigureCell.js';
 import { columnStyles } from './setColumns.js';
@@ -23,7 +23,7 @@ export default function SetCell({
   onFocus,
 }) {
   return (
-    <View style={columnStyles.cell}>
+    <View style={[columnStyles.cell, styles.slot]}>
       <FigureCell
         ref={(input) => {
           cellsRef.current[`${index} ${field}`] = input;
@@ -36,7 +36,7 @@ export default function SetCell({
         onSubmitEditing={() => cellsRef.current[next]?.focus()}
         onChange={(text) => onText({ index, field, text })}
         onFocus={() => onFocus(field)}
-        style={styles.cell}
+        style={[styles.cell, styles.contained]}
         inputStyle={isTarget && styles.target}
       />
     </View>
@@ -45,5 +45,11 @@ export default function SetCell({
 
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: 3 },
+  // A unit that comes or goes with a key would have a browser lay out the whole form.
+  slot: Platform.select({ web: { display: 'block' }, default: {} }),
+  contained: Platform.select({
+    web: { contain: 'size layout', height: Size.touch + 2 },
+    default: {},
+  }),
   target: { color: Colors.muted, fontFamily: Fonts.regular },
 });

@@ -1,24 +1,16 @@
 // What to know about a log that the timer wrote: a new best, and any time left blank.
 import { useState } from 'react';
 import { newsOf } from '../../domain/logs/remarks.js';
-import { useProfile } from '../../hooks/useRecords.js';
-import { useStores } from '../../hooks/useStores.js';
-import { useToday } from '../../hooks/useToday.js';
+import { buildScoreboard } from '../../domain/scoreboard/scoreboard.js';
+import { useScoreboard, useScoreboardInputs } from '../../hooks/useScoreboard.js';
 import Banner from '../kit/Banner.js';
 
 export default function TimedLogNews({ timed: { log, blank } }) {
-  const { records } = useStores();
-  const today = useToday();
-  const { partner } = useProfile();
+  const athlete = useScoreboardInputs();
+  const before = useScoreboard();
   const [{ message, isBest }] = useState(() => {
-    const { targets, loggedSessions } = records.getState();
-    return newsOf(log, {
-      division: log.division,
-      partner,
-      targets,
-      logs: [...loggedSessions.values()],
-      today,
-    });
+    const after = buildScoreboard({ ...athlete, logs: [...athlete.logs, log] });
+    return newsOf(log, { before, after, division: athlete.division });
   });
   return (
     <>

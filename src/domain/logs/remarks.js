@@ -4,9 +4,8 @@ import { METRICS } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
 import { effortsOf } from '../items/sets.js';
 import { raceDayEquivalent } from '../race/standards.js';
-import { describeProjectionMove } from '../scoreboard/effect.js';
+import { describeNewFinish } from '../scoreboard/effect.js';
 import { countingEfforts, judgeItems } from '../scoreboard/efforts.js';
-import { buildRows } from '../scoreboard/scoreboard.js';
 import { describeLastTime, lastTimes, resultsOf } from './lastTime.js';
 
 // Work within this share of the race's might have been meant to count.
@@ -79,10 +78,9 @@ export function celebration(log, { rows, division }) {
   return `New best: ${METRICS[metric].label} ${formatDuration(sec)}${gain}${others}`;
 }
 
-/** What to say once a log is saved: any best, and how far it moves the projected finish. */
-export function newsOf(log, athlete) {
-  const best = celebration(log, { rows: buildRows(athlete), division: athlete.division });
-  const before = athlete.logs.find(({ id }) => id === log.id) ?? null;
-  const move = describeProjectionMove(athlete, { before, after: log });
+/** A log's bests and its move of the projected finish, from the scoreboard `before` and `after` it. */
+export function newsOf(log, { before, after, division }) {
+  const best = celebration(log, { rows: before.rows, division });
+  const move = describeNewFinish([before.projection, after.projection]);
   return { message: [best ?? 'Log saved', move].filter(Boolean).join('. '), isBest: Boolean(best) };
 }

@@ -29,15 +29,18 @@ export function scoreboardEffect(athlete, change) {
   );
 }
 
-/** "Projected finish 1:31:20, 0:20 faster" for an athlete [before, after], or null for no move. */
-export function describeMove(athletes) {
-  const [from, to] = athletes.map((athlete) => projectionOf(athlete)?.sec);
+/** "Projected finish 1:31:20, 0:20 faster" for a projection [before, after], or null for no move. */
+export function describeNewFinish(projections) {
+  const [from, to] = projections.map((projection) => projection?.sec);
   if (!to || to === from) return null;
   const finish = formatDuration(to);
   return from
     ? `Projected finish ${finish}, ${describeChange(to - from)}`
     : `Your first projected finish: about ${finish}`;
 }
+
+/** The same for an athlete [before, after]. */
+export const describeMove = (athletes) => describeNewFinish(athletes.map(projectionOf));
 
 /** The same when log `before` becomes `after`. */
 export const describeProjectionMove = (athlete, change) =>
