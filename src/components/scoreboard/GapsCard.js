@@ -27,6 +27,8 @@ export default function GapsCard({ scoreboard: { projection, breakdown }, onOpen
   const foldable = bySize.filter(({ metric }) => !kept.includes(metric));
   const folded = showsAll ? [] : foldable.slice(0, FOLDED_AWAY);
   const [ahead, behind] = partition(difference(breakdown, folded), ({ sec }) => sec < 0);
+  // With nothing behind, the biggest gains lead, rather than the fold.
+  const [above, below] = behind.length > 0 ? [behind, ahead] : [sortBy(ahead, 'sec'), []];
   const foldedSec = sumBy(folded, 'sec');
   const largestSec = Math.max(1, Math.abs(bySize.at(-1).sec), Math.abs(foldedSec));
   const totalSec = sumBy(breakdown, 'sec');
@@ -53,7 +55,7 @@ export default function GapsCard({ scoreboard: { projection, breakdown }, onOpen
         />
       </Row>
       <Column>
-        {behind.map(rowOf)}
+        {above.map(rowOf)}
         {!showsAll && (
           <GapRow
             icon="ellipsis-horizontal"
@@ -64,7 +66,7 @@ export default function GapsCard({ scoreboard: { projection, breakdown }, onOpen
             onPress={() => setShowsAll(true)}
           />
         )}
-        {ahead.map(rowOf)}
+        {below.map(rowOf)}
       </Column>
     </Card>
   );
