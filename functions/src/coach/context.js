@@ -49,8 +49,16 @@ function workOf({ items, groups }, { size, ...itemFormat }) {
   };
 }
 
-function scoreboardOf({ profile: { division, partner }, targets, scoredLogs, units, today }) {
-  const board = buildScoreboard({ division, partner, targets, logs: scoredLogs, today });
+function scoreboardOf({ profile, targets, scoredLogs, units, today }) {
+  const { division, partner, planPrefs } = profile;
+  const board = buildScoreboard({
+    division,
+    partner,
+    equipment: planPrefs?.equipment,
+    targets,
+    logs: scoredLogs,
+    today,
+  });
   const { rows, breakdown, projection, nextTest } = board;
   const projected = (metric) => {
     const part = projection?.parts[metric];
