@@ -1,4 +1,5 @@
 // A block built on the phone or written by AI: the questions, the endings, a replan and a rewrite.
+import { AiFailure } from '../../src/domain/ai/failures.js';
 import { addDays, toDay, weekdayOf } from '../../src/utils/days.js';
 import { onboardedAthlete } from '../athletes/onboarded.js';
 import { aiBlockAthlete } from '../athletes/aiBlock.js';
@@ -134,6 +135,12 @@ const secondThoughts = {
   },
 };
 
+const SIGNED_OUT = {
+  type: 'error',
+  code: 'signedOut',
+  message: new AiFailure('signedOut').message,
+};
+
 const fromLogs = {
   open: () => ({
     changes: aiBlockAthlete({
@@ -148,6 +155,15 @@ const fromLogs = {
     await button(page, 'Generate').click();
     await button(page, 'Build the rest').waitFor();
     await shot('failed');
+    await page.route('**/generateBlock', (route) =>
+      route.fulfill({
+        contentType: 'application/x-ndjson',
+        body: `${JSON.stringify(SIGNED_OUT)}\n`,
+      }),
+    );
+    await button(page, 'Retry remaining').click();
+    await button(page, 'Sign in again').waitFor();
+    await shot('sign-in-again');
     await button(page, 'Build the rest').click();
     await button(page, 'Block options').waitFor();
     await shot('rest-built');

@@ -117,7 +117,8 @@ export function createGenerationStore({ services, account, records, sync, drafts
     const fail = ({ message, needsSignIn }) => (failure ??= { error: message, needsSignIn });
 
     const lines = askServer({ options, slots, focusNote: generation.focusNote }, signal);
-    await landSessions(lines, { blockId, outline, athlete, commit, signal, onSlots }).catch(fail);
+    const landing = landSessions(lines, { blockId, outline, athlete, commit, signal, onSlots });
+    await sync.getState().holdDuring(landing).catch(fail);
     stopWaiting();
     if (!athlete.profile()?.aiConsentAt) fail(new AiFailure('consent'));
     const plan = athlete.plan(blockId);

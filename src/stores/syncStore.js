@@ -7,6 +7,8 @@ import { createSyncLoop } from './sync/loop.js';
 /** Moving between screens looks for news at most this often. */
 const GLANCE_EVERY_MS = 15_000;
 
+const LONGEST_HOLD_MS = 30_000;
+
 /** `damagedCount` is of the device's own keys, and `unread` of the account's records. */
 const AT_REST = {
   phase: 'idle',
@@ -21,6 +23,7 @@ const AT_REST = {
 export function createSyncStore(services) {
   const { connection, now, schedule } = services;
   let active = null;
+  let holds = 0;
 
   const syncNow = async () => active?.loop.run({ thorough: true });
 
@@ -35,6 +38,18 @@ export function createSyncStore(services) {
       athlete.endRest = null;
       if (athlete.glanceWanted) glance();
     }, GLANCE_EVERY_MS);
+  }
+
+  function sendSaves() {
+    active.cancelHeld?.();
+    active.cancelHeld = null;
+    // Being offline is only the phone's opinion, so it delays a try and never rules one out.
+    return store.getState().online ? active.loop.run() : active.loop.runLater();
+  }
+
+  function onSave() {
+    if (holds === 0) sendSaves();
+    else active.cancelHeld ??= schedule(sendSaves, LONGEST_HOLD_MS);
   }
 
   function showUnread(replica) {
@@ -54,6 +69,17 @@ export function createSyncStore(services) {
     async replaceDamaged(entry) {
       await active.replica.amend([{ ...entry, overDamaged: true }]);
       await syncNow();
+    },
+
+    /** Saves made during `work` go up together, so that sending them does not compete with it. */
+    async holdDuring(work) {
+      holds += 1;
+      try {
+        return await work;
+      } finally {
+        holds -= 1;
+        if (active?.cancelHeld) sendSaves();
+      }
     },
 
     /** The best guess at the server's time. */
@@ -96,10 +122,7 @@ export function createSyncStore(services) {
         onOutcome(outcome);
       },
     });
-    replica.listen({
-      // Being offline is only the phone's opinion, so it delays a try and never rules one out.
-      save: () => (store.getState().online ? loop.run() : loop.runLater()),
-    });
+    replica.listen({ save: () => active?.loop === loop && onSave() });
     const { pulledAt, offsetMs } = replica.progress();
     active = { loop, cloud, replica };
     showUnread(replica);
@@ -115,6 +138,7 @@ export function createSyncStore(services) {
   function detach() {
     active?.loop.stop();
     active?.endRest?.();
+    active?.cancelHeld?.();
     active = null;
     store.setState(AT_REST);
   }

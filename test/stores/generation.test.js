@@ -33,6 +33,21 @@ test('a burst of lines is saved one session at a time, and the answers are remem
   });
 });
 
+test('a long block is saved a few sessions at a time, and goes to the server once it has ended', async () => {
+  const { device, stores } = await open(undefined, { weeks: 4 });
+  const sent = () =>
+    [...device.server.documents.keys()].filter((path) => path.includes('/plannedSessions/'));
+  const counts = new Set();
+  stores.records.subscribe(({ plannedSessions }) => counts.add(plannedSessions.size));
+  await startRun(stores, { prefs: { sessionsPerWeek: 5 } });
+  await untilRun(stores, { landed: 9 });
+  expect([[...counts], sent()]).toEqual([[0, 1, 3, 5, 7, 9], []]);
+
+  const { landed } = await untilRun(stores);
+  await until(stores.records, ({ pending }) => pending.size === 0);
+  expect(sent()).toHaveLength(landed.length);
+});
+
 test('after Stop nothing further is saved, though every line has already arrived', async () => {
   const { stores } = await open();
   await startRun(stores);

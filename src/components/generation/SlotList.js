@@ -17,10 +17,15 @@ const rowsOf = ({ number, phase, days }) => [
   ...days.map((day) => ({ ...day, size: 'day' })),
 ];
 
-function ListedRow({ heading, length, ...slot }) {
+// Each prop is named, since a rest would be a new object and draw every row again at each scroll.
+function ListedRow({ heading, length, date, session, slot, skipped, isNewest, isNext, onOpen }) {
   return (
     <View style={[styles.row, { minHeight: length }]}>
-      {heading ? <SectionTitle small title={heading} /> : <SlotRow {...slot} />}
+      {heading ? (
+        <SectionTitle small title={heading} />
+      ) : (
+        <SlotRow {...{ date, session, slot, skipped, isNewest, isNext, onOpen }} />
+      )}
     </View>
   );
 }

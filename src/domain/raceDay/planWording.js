@@ -41,7 +41,7 @@ export const describeTransitions = ({ legs }) =>
 export const describeStart = ({ legs, paceSecPerKm }) => [
   'Start no faster than ',
   formatPace(legs[0].runSec, 'km'),
-  `, and average ${formatPace(paceSecPerKm, 'km')}. ${describeTransitions({ legs })}`,
+  `, and average ${formatDuration(paceSecPerKm)}. ${describeTransitions({ legs })}`,
 ];
 
 /** "Swap every 250 m", "One swap, half way" or "Alex starts, 2 swaps". */
