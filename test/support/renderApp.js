@@ -1,11 +1,9 @@
 // The whole app under Jest, on services that need no network.
 import { act, render } from '@testing-library/react-native';
-import { Routes } from '../../src/constants/routes.js';
+import { Routes, TABS } from '../../src/constants/routes.js';
 import AppFrame from '../../src/navigation/AppFrame.js';
 import AppShell from '../../src/navigation/AppShell.js';
 import { openMemoryDevice } from './memoryServices.js';
-
-const TABS = [Routes.Today, Routes.Plan, Routes.Chat, Routes.Library, Routes.Progress];
 
 const stateAt = (route) => ({
   routes: TABS.includes(route.name)
