@@ -13,7 +13,7 @@ AMRAP
 25m sled push, race weight
 12 Zercher squats 40kg
 
-Top up with 2 more minutes on the rower
+2 more on the rower
 Goal: keep every run within 10 seconds`;
 
 const nextMonday = addDays(mondayOf(toDay(Date.now())), 7);
