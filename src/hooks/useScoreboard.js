@@ -11,34 +11,40 @@ const scoreboardOf = weakMemo((targets) =>
   weakMemo((logs) =>
     memoize((division) =>
       memoize((partner) =>
-        memoize((today) => buildScoreboard({ division, partner, targets, logs, today })),
+        memoize((equipment) =>
+          memoize((today) =>
+            buildScoreboard({ division, partner, equipment, targets, logs, today }),
+          ),
+        ),
       ),
     ),
   ),
 );
 
-/** { division, partner, targets, logs, today }: what the scoreboard's rules take. */
+/** { division, partner, equipment, targets, logs, today }: what the scoreboard's rules take. */
 export function useScoreboardInputs() {
-  const { division, partner } = useProfile();
+  const { division, partner, planPrefs } = useProfile();
   const targets = useRecords('targets');
   const logs = useRecordList('loggedSessions');
   const today = useToday();
-  return { division, partner, targets, logs, today };
+  return { division, partner, equipment: planPrefs?.equipment, targets, logs, today };
 }
 
 export function useScoreboard() {
-  const { division, partner, targets, logs, today } = useScoreboardInputs();
-  return scoreboardOf(targets)(logs)(division)(partner)(today);
+  const { division, partner, equipment, targets, logs, today } = useScoreboardInputs();
+  return scoreboardOf(targets)(logs)(division)(partner)(equipment)(today);
 }
 
 /** Gives `scoreboardNow()`, for actions. It does not subscribe. */
 export function useScoreboardNow() {
   const { records } = useStores();
-  const { division, partner } = useProfile();
+  const { division, partner, planPrefs } = useProfile();
   const today = useToday();
   return () => {
     const { targets, loggedSessions } = records.getState();
-    return scoreboardOf(targets)(listOf(loggedSessions))(division)(partner)(today);
+    return scoreboardOf(targets)(listOf(loggedSessions))(division)(partner)(planPrefs?.equipment)(
+      today,
+    );
   };
 }
 

@@ -8,6 +8,7 @@ import { describeToday } from '../../src/domain/scoreboard/contribution.js';
 import { scoreboardEffect } from '../../src/domain/scoreboard/effect.js';
 import { judgeItems } from '../../src/domain/scoreboard/efforts.js';
 import { effortsAt, uncountedEfforts } from '../../src/domain/scoreboard/history.js';
+import { buildScoreboard } from '../../src/domain/scoreboard/scoreboard.js';
 import { buildTrend } from '../../src/domain/scoreboard/trend.js';
 import { listDays } from '../../src/utils/days.js';
 import { toKg } from '../../src/utils/units.js';
@@ -256,4 +257,10 @@ test('weekly running and time are summed from Monday, planned against done', () 
       done: { runM: 6000, minutes: 81 },
     },
   ]);
+});
+
+test('the next test is one that the athlete has the kit for', () => {
+  const nextWith = (equipment) =>
+    buildScoreboard({ ...athlete({ baselines: { run1k: fresh(290) } }), equipment }).nextTest;
+  expect([null, []].map(nextWith)).toEqual(['wallBall', 'burpeeBroadJump']);
 });

@@ -5,6 +5,8 @@ import { Size, Spacing } from '../../constants/theme.js';
 
 const GAP = 6;
 const LEAST_CELL = 62;
+// Past the first line, a cell holds its own unit too.
+const LEAST_WITH_UNIT = 66;
 const LEAST_LAST_TIME = 76;
 const NUMBER = Size.touch - Spacing.md;
 
@@ -14,7 +16,10 @@ const NUMBER = Size.touch - Spacing.md;
  */
 export function fitCells(count, { width, numbered, ticked }) {
   const room = width - (ticked ? Size.touch + GAP : 0);
-  const most = Math.max(2, Math.round((room - (numbered ? NUMBER : 0)) / (LEAST_CELL + GAP) - 0.1));
+  const forCells = room - (numbered ? NUMBER : 0);
+  const onOneLine = Math.round(forCells / (LEAST_CELL + GAP) - 0.1);
+  const wrapped = Math.floor(forCells / (LEAST_WITH_UNIT + GAP));
+  const most = Math.max(2, count <= onOneLine ? onOneLine : wrapped);
   const perLine = Math.ceil(count / Math.ceil(count / Math.min(most, 4)));
   return { perLine, beside: room - perLine * (LEAST_CELL + GAP) >= LEAST_LAST_TIME - Spacing.md };
 }

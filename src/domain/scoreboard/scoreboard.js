@@ -2,6 +2,7 @@
 import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 import { METRIC_CODES, METRICS } from '../../data/race.js';
+import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { SPLIT_METRICS, sumSplits, timesInRace } from '../race/curves.js';
 import { mostTellingTest } from '../race/projection.js';
 import { isTeamStation } from '../race/standards.js';
@@ -67,6 +68,12 @@ export function buildRows({ division, targets, logs }) {
   );
 }
 
+const canBeTested = (metric, { division, equipment }) =>
+  !isTeamStation(metric, division) &&
+  BUILT_IN_LIBRARY.get(METRICS[metric].exerciseId).equipment.every(
+    (kit) => equipment?.includes(kit) ?? true,
+  );
+
 function breakdownOf({ parts }, rows) {
   const goalSec = rows.raceTotal.targetSec;
   const splits = mapValues(pick(rows, SPLIT_METRICS), 'targetSec');
@@ -80,10 +87,9 @@ function breakdownOf({ parts }, rows) {
  * { rows, projection, pair, breakdown, gaps, nextTest }. `breakdown` is each part's seconds over its
  * target in the whole race, largest first, and adds up to the projection less the goal. `gaps` are
  * those of its parts that are behind, were timed and can be trained. `nextTest` is the untimed
- * metric that would say most, or null.
+ * metric that would say most, of those that the athlete's `equipment` allows, or null.
  */
 export function buildScoreboard(athlete) {
-  const { division } = athlete;
   const rows = buildRows(athlete);
   const projection = projectionOf(athlete);
   const breakdown = projection && rows.raceTotal.targetSec ? breakdownOf(projection, rows) : [];
@@ -98,7 +104,7 @@ export function buildScoreboard(athlete) {
     breakdown,
     gaps: breakdown.filter(({ metric, sec }) => sec > 0 && metric in rows && isTimed(metric)),
     nextTest: mostTellingTest(
-      SPLIT_METRICS.filter((metric) => isTimed(metric) || isTeamStation(metric, division)),
+      SPLIT_METRICS.filter((metric) => isTimed(metric) || !canBeTested(metric, athlete)),
     ),
   };
 }
