@@ -2,7 +2,7 @@
 import meanBy from 'lodash/meanBy.js';
 import uniq from 'lodash/uniq.js';
 import { STATIONS, isErg, isSled, raceAmountOf } from '../../data/race.js';
-import { formatSpan } from '../../utils/durations.js';
+import { formatDuration, formatSpan } from '../../utils/durations.js';
 import { formatDistance, formatPace } from '../../utils/units.js';
 import { countOf } from '../../utils/words.js';
 import { stepOf, swappingSec } from '../race/doubles.js';
