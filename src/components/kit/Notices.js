@@ -27,7 +27,9 @@ function Snackbar({ notice, onDone }) {
     const matters = notice.action || notice.tone;
     // A phone's keyboard would cover it.
     if (matters && Keyboard.isVisible()) Keyboard.dismiss();
-    const timer = setTimeout(() => onDone(null), matters ? LONG_MS : BRIEF_MS);
+    // Its time can run out while the next notice, and that one's Undo, are still being drawn.
+    const expire = () => onDone((latest) => (latest === notice ? null : latest));
+    const timer = setTimeout(expire, matters ? LONG_MS : BRIEF_MS);
     return () => clearTimeout(timer);
   }, [notice, onDone]);
 
