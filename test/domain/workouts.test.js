@@ -270,6 +270,7 @@ describe('what could be misread is flagged', () => {
     '2 blocks, 9:00 on / 1:00 off\nBlock A:\n300m run\n9 dips\n\nBlock B:\n300m run\n9 burpees':
       'for each part below',
     '20m push + 20m pull combo x 4': 'Do both exercises repeat?',
+    '9 dips\nSqueeze in 3 more minutes on the bike': 'Can’t read',
     '300m row\n15 strokes hard': 'Can’t read “15 strokes hard”',
   })) {
     test(JSON.stringify(text), () => {

@@ -72,6 +72,7 @@ const FIGURES = [
     String.raw`(?<!(?:%|of|your) ?)([2-9]|\d\d)[ -]?(?:rm|rep[ -]max)(?![a-z])`,
     (count) => ({ type: 'reps', count: Number(count), kept: true }),
   ],
+  ...words('unclear', `${N} more (?:min|sec|rep|met|km|cal)[a-z]*`),
   ...words('laps', `${SOME} (?:x )?(?:laps?|lengths?)`),
   ...words(
     'field',
