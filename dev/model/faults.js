@@ -1,5 +1,5 @@
 // A request asks the stand-in for a fault, pace or server with a tag in its last message, such as
-// `[model fault=length from=2027-01-11]` typed into a focus note. docs/models.md lists them.
+// `[model fault=length from=2027-01-11]` typed into a focus note. docs/stand-in.md lists them.
 import { HOST, PORTS } from '../ports.js';
 
 export const STAND_IN = {

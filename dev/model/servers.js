@@ -1,4 +1,4 @@
-// The real servers that the stand-in can be, chosen by the model's name. docs/models.md lists
+// The real servers that the stand-in can be, chosen by the model's name. docs/stand-in.md lists
 // them. A refusal gives the body of its 400, or nothing for a request that it takes.
 
 const CHARACTERS_PER_TOKEN = 3.5;
