@@ -9,7 +9,7 @@ import { onboard } from '../../dev/tour/onboard.js';
 import { put } from '../../src/domain/records/changes.js';
 import { KINDS } from '../../src/domain/records/schemas.js';
 import { openAppFor, storedIn } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 test('a sign-in that hangs fails after 10 s, Retry works, and it lasts through a restart', async (t) => {
   const { page } = await openAppFor(t, { signIn: false, now: Date.now() });

@@ -10,7 +10,7 @@ import { readServer } from '../../dev/seed.js';
 import { weekNumberOf } from '../../src/domain/calendar/weeks.js';
 import { addDays, formatDay, mondayOf, toDay } from '../../src/utils/days.js';
 import { doubleTap, holds, isGone, openAppFor, storedIn } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 const today = toDay(Date.now());
 const nextMonday = addDays(mondayOf(today), 7);

@@ -6,7 +6,7 @@ import { chatAthlete } from '../../dev/eval/chatAthlete.js';
 import { readServer } from '../../dev/seed.js';
 import { say } from '../../dev/tour/chat.js';
 import { holds, openAppFor, shows } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 test('acceptance 7: "log 1 km row in 4:05" is logged on Confirm and moves the row', async (t) => {
   const { page, uid } = await openAppFor(t, { changes: onboardedAthlete() });

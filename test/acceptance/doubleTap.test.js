@@ -5,7 +5,7 @@ import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer } from '../../dev/seed.js';
 import { withWorkout } from '../../dev/tour/timer.js';
 import { doubleTap, isGone, openAppFor } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 test('double taps while planning and logging do one thing each, and leave Undo standing', async (t) => {
   const { page, uid } = await openAppFor(t, withWorkout('Squats', { aiConsentAt: 1 }));

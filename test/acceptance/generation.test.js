@@ -8,7 +8,7 @@ import { askForBlock } from '../../dev/tour/askForBlock.js';
 import { outlineBlock } from '../../src/domain/plan/outline.js';
 import { addDays, toDay } from '../../src/utils/days.js';
 import { doubleTap, openAppFor } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 const cards = (page) =>
   page.getByRole('group', { name: 'Sessions', exact: true }).getByRole('button');

@@ -10,7 +10,7 @@ import { onboard } from '../../dev/tour/onboard.js';
 import { withWorkout } from '../../dev/tour/timer.js';
 import { contentOf } from '../../src/domain/sync/versions.js';
 import { openAppFor } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 const KINDS = ['exercises', 'blocks', 'plannedSessions', 'loggedSessions', 'targets'];
 

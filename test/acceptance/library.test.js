@@ -9,7 +9,7 @@ import { exerciseFromAi } from '../../src/domain/library/library.js';
 import { put } from '../../src/domain/records/changes.js';
 import { toDay } from '../../src/utils/days.js';
 import { isGone, openAppFor } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 const expectOnServer = (uid, kind, records) =>
   eventually(async () => expect(await readServer(uid, kind)).toMatchObject(records));

@@ -6,7 +6,7 @@ import { askForBlock } from '../../dev/tour/askForBlock.js';
 import { onboard } from '../../dev/tour/onboard.js';
 import { toDay, weekdayOf } from '../../src/utils/days.js';
 import { doubleTap, openAppFor } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 test('the main job: sign in, set a goal, generate a block and find today’s session on Today', async (t) => {
   const { page, login } = await openAppFor(t);

@@ -8,7 +8,7 @@ import { readServer, signInAs } from '../../dev/seed.js';
 import { put } from '../../src/domain/records/changes.js';
 import { addDays, toDay } from '../../src/utils/days.js';
 import { holds, openAppFor, shows, storedIn } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 test('acceptance 1: a new account sets a goal of 1:25:00, and Today shows it as the target', async (t) => {
   const { page, login } = await openAppFor(t);

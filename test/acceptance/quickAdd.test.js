@@ -6,7 +6,7 @@ import { readServer } from '../../dev/seed.js';
 import { openBlankSession, PASTED_WORKOUT, withEmptyBlock } from '../../dev/tour/quickAdd.js';
 import { setsOf } from '../../src/domain/items/sets.js';
 import { doubleTap, holds, openAppFor } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 test('a pasted workout is answered, fixed in place and saved, with nothing lost', async (t) => {
   const { page, uid } = await openAppFor(t, withEmptyBlock());

@@ -7,7 +7,7 @@ import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer } from '../../dev/seed.js';
 import { setsOf } from '../../src/domain/index.js';
 import { isGone, openAppFor } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 const expectSaved = (uid, { kind = 'loggedSessions', which = Boolean }, sets) =>
   eventually(async () =>

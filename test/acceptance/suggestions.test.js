@@ -6,7 +6,7 @@ import { readServer } from '../../dev/seed.js';
 import { ask } from '../../dev/tour/chat.js';
 import { addDays, toDay } from '../../src/utils/days.js';
 import { doubleTap, openAppFor } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 const today = toDay(Date.now());
 

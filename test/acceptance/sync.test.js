@@ -8,7 +8,7 @@ import { aBlock, aLog, anItem } from '../../dev/device/records.js';
 import { admin, readServer, signInAs } from '../../dev/seed.js';
 import { LIMITS } from '../../src/domain/records/limits.js';
 import { holds, openAppFor, storedIn } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 import { readFixture } from '../support/firstRelease.js';
 
 const FIRESTORE = /\/v1\/projects\//;

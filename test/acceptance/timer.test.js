@@ -7,7 +7,7 @@ import { readServer } from '../../dev/seed.js';
 import { withWorkout } from '../../dev/tour/timer.js';
 import { setsOf } from '../../src/domain/index.js';
 import { openAppFor } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 const HOUR_MS = 3_600_000;
 

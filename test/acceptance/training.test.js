@@ -10,7 +10,7 @@ import { LEGS } from '../../src/domain/logs/raceItems.js';
 import { put } from '../../src/domain/records/changes.js';
 import { addDays, toDay } from '../../src/utils/days.js';
 import { isGone, openAppFor } from '../support/browser.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 
 const today = toDay(Date.now());
 const WALL_BALLS = newItem(BUILT_IN_LIBRARY.get('wallBall'), {

@@ -19,7 +19,7 @@ import {
   syncInTurn,
   tracesOf,
 } from '../support/devices.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 import { slotDatesIn } from '../support/generation.js';
 
 const LOGS = 'loggedSessions';

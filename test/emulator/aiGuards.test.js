@@ -11,7 +11,7 @@ import { admin, seedAthlete } from '../../dev/seed.js';
 import { createModel } from '../../functions/src/ai/provider.js';
 import { allowanceOf } from '../../src/domain/ai/allowance.js';
 import { serveAiFunctions } from '../support/aiFunctions.js';
-import { eventually } from '../support/eventually.js';
+import { eventually } from '../../dev/waiting.js';
 import { expired } from '../support/tokens.js';
 
 const DAY_MS = 86_400_000;

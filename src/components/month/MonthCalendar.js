@@ -34,7 +34,9 @@ export default function MonthCalendar({ menu }) {
   const { days, runM } = weeks.find((week) => week.days.at(-1).day >= day);
   const block = blockOn(day, plan.blocks);
   const add = block && (() => setAdding(true));
-  const totals = [formatDayRange(days[0].day, days.at(-1).day), formatWeekRun(runM, units)];
+  // Unlike a block's figure, it has what was really run, planned or not.
+  const running = runM > 0 && `${formatWeekRun(runM, units)} in all`;
+  const totals = [formatDayRange(days[0].day, days.at(-1).day), running];
 
   function followAdded(date) {
     setAdding(false);
