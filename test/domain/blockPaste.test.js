@@ -215,3 +215,10 @@ test('a file is read, or refused with its cause', () => {
   expect(file('plan.csv', ' \n').error).toBe('“plan.csv” is empty');
   expect(file('plan.csv', null).error).toMatch(/at most 200,000 characters/);
 });
+
+test('a misspelt week heading still starts its week', () => {
+  for (const word of ['Wek', 'Weeek', 'Weak', 'Weke']) {
+    const text = `Week 1\nMon: 5 km run\n${word} 2\nMon: 6 km run`;
+    expect(days(preview(text))).toEqual(['01-11', '01-18']);
+  }
+});

@@ -11,10 +11,12 @@ const NEXT_DAY = new RegExp(
 );
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const NUMBER = String.raw`(\d{1,3}|(?:${NUMBER_WORDS.join('|')})\b)`;
+// A heading missed for a slip of the thumb would put two weeks into one.
+const WEEK_WORD = '(?:w[ae]{1,3}kk?|weke|ewek|wee|eek)';
 // The number of "Workout 4 rounds", or the second of "Week 1 - 20 km", counts work.
 const NO_UNIT = String.raw`(?!\d|[.,:]\d| ?(?:x|×|km?|m|mi|miles?|min\w*|rounds?|sets?|reps?|days|sessions)(?![a-z]))`;
 const WEEK = new RegExp(
-  `^(?:weeks?|wks?\\.?|w) ?#?${NUMBER}${NO_UNIT}(?:(?:-|–| ?(?:to|&|and) ?| [-–] (?=\\d+(?:$|:)))${NUMBER}${NO_UNIT})?(?: of \\d+)?`,
+  `^(?:${WEEK_WORD}s?|wks?\\.?|w) ?#?${NUMBER}${NO_UNIT}(?:(?:-|–| ?(?:to|&|and) ?| [-–] (?=\\d+(?:$|:)))${NUMBER}${NO_UNIT})?(?: of \\d+)?`,
   'i',
 );
 const NUMBERED = new RegExp(
