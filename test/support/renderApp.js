@@ -1,6 +1,8 @@
 // The whole app under Jest, on services that need no network.
 import { act, render } from '@testing-library/react-native';
 import { Routes, TABS } from '../../src/constants/routes.js';
+// Compiled here, and not inside the first test's time limit.
+import '../../src/laterCode.js';
 import AppFrame from '../../src/navigation/AppFrame.js';
 import AppShell from '../../src/navigation/AppShell.js';
 import { openMemoryDevice } from './memoryServices.js';
