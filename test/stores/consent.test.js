@@ -1,6 +1,7 @@
 // One profile on two phones: each edit survives, and only the athlete turns consent on.
 import { test } from 'node:test';
 import { expect } from 'expect';
+import { leaveInFormat1 } from '../../dev/device/firstRelease.js';
 import { aProfile } from '../../dev/device/records.js';
 import { patch, put } from '../../src/domain/records/changes.js';
 import { consentChange } from '../../src/domain/sync/consent.js';
@@ -111,4 +112,15 @@ test('a field changed back while its first change is being merged stays changed 
   };
   await syncInTurn(b, b, a);
   expectOnBoth([a, b], { displayName: 'Sammy', weightUnit: 'kg' });
+});
+
+test('withdrawn and given again on top of an edit in format 1, the new consent stands', async () => {
+  const [a, b] = await twoApart({ aiConsentAt: 2, aiWithdrawnAt: 1 });
+  leaveInFormat1(a, { kind: 'profile', id: 'me', edit: { weightUnit: 'lb' } });
+  await a.reopen();
+  await setConsent(a, false);
+  await setConsent(a, true);
+  const { aiConsentAt } = profileOn(a);
+  await syncInTurn(a, b);
+  expectOnBoth([a, b], { weightUnit: 'lb', aiConsentAt });
 });

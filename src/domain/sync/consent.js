@@ -16,9 +16,11 @@ export const consentChange = (profile, { given, now }) =>
 
 export const consentOf = (profile) => pick(profile, FIELDS);
 
-/** The consent that stands between two devices' profiles. Where both may have changed it, it is off. */
-export const mergeConsent = (sides) =>
-  mergeAsOne(sides, {
-    names: FIELDS,
-    winner: sides.theirs.aiConsentAt && !sides.mine.aiConsentAt ? 'mine' : 'theirs',
-  });
+/**
+ * The consent that stands between two devices' profiles. Where both may have changed it, it is off
+ * if either has it off, and otherwise the later one.
+ */
+export function mergeConsent(sides) {
+  const [mine, theirs] = [sides.mine, sides.theirs].map((side) => side.aiConsentAt ?? Infinity);
+  return mergeAsOne(sides, { names: FIELDS, winner: mine > theirs ? 'mine' : 'theirs' });
+}
