@@ -3,7 +3,6 @@ import { GoogleAuthProvider, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import upperFirst from 'lodash/upperFirst.js';
 import { emulatorSettings } from './emulatorSettings.js';
-import { portsBeside } from './ports.js';
 
 /** The Auth emulator takes plain claims in place of a Google ID token. 'sam-4f2a' is named Sam. */
 export const googleTokenFor = (login) =>
@@ -14,7 +13,7 @@ export const googleTokenFor = (login) =>
     email_verified: true,
   });
 
-export function emulatorWiring({ host, appPort, login, ports = portsBeside(appPort) }) {
+export function emulatorWiring({ host, ports, login }) {
   return {
     settings: emulatorSettings({ host, ports }),
     credentials: {
