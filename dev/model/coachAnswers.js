@@ -95,8 +95,8 @@ function onTrack(context) {
   const { finish, likely, gapToGoal } = projection;
   const { daysToRace } = context.profile;
   return lines(
-    `Your times point to **${finish}** (likely ${likely}), which is **${gapToGoal}** ` +
-      `against your goal of ${rows[0].target}.` +
+    `Your times point to **${finish}** (likely ${likely}). Against your goal of ` +
+      `${rows[0].target}, that is **${gapToGoal}**.` +
       (daysToRace > 0 ? ` You have ${countOf(daysToRace, 'day')} to go.` : ''),
     biggestGap(context),
   );

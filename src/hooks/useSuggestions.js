@@ -26,10 +26,10 @@ function useSources() {
 
 export const useWholeTraining = () => trainingOf(useSources());
 
-/** Today's suggestion, or null. It is worked out after the screen has been drawn. */
+/** Today's `suggestion`, or null. It `isKnown` only after the screen has been drawn. */
 export function useSuggestion() {
   const sources = useAfterPaint(useSources(), null);
-  return sources && suggestionFor(trainingOf(sources));
+  return { isKnown: Boolean(sources), suggestion: sources && suggestionFor(trainingOf(sources)) };
 }
 
 /** { training, hold(isHeld) }. A preview is held while it is applied, so that it leaves as it was. */

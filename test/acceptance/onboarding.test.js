@@ -48,7 +48,7 @@ test('a first-timer who knows only a 5 km time reaches Today with a sensible goa
   await choice(page, /^Realistic/).click();
   await button(page, 'Save and start').click();
 
-  await shows(page, 'Scoreboard', /Projected finish1:49:\d\d.*Target 1:44:00/);
+  await shows(page, 'Scoreboard', /Projected finish1 h (49|50)\d min behind.*Target 1:44:00/);
   expect(await page.evaluate('taps')).toBeLessThanOrEqual(12);
   const { uid } = await signInAs(login);
   await eventually(async () => {

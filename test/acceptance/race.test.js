@@ -77,14 +77,17 @@ test('race week leads to the plan, race morning, the review and the next block',
 test('a pair’s shares reach the projection, the plan, the timer and a second phone', async (t) => {
   const changes = doublesRacer({ today: inDays(-7), raceDate: inDays(60) });
   const { page, login } = await openAppFor(t, { changes, now: Date.now() });
-  const finishIn = async (name) => (await card(page, name).textContent()).match(/\d:\d\d:\d\d/)[0];
+  const together = async () => {
+    const words = await card(page, 'Together').textContent();
+    return /(?<finish>\d h \d\d)(?<gain>\d:\d\d) faster/.exec(words).groups;
+  };
   await tab(page, 'Progress').click();
   await button(page, /^Add your partner/).click();
   await field(page, 'Partner’s name').fill('Alex');
   await field(page, '5 km run').fill('26');
   await button(page, 'Use 26:00').click();
   await shows(page, 'Together', /Estimate.*faster than half each.*Alex sets the pace/);
-  const suggested = await finishIn('Together');
+  const suggested = await together();
 
   await button(page, /^Sled push/).click();
   await button(page, 'Do less').click();
@@ -92,13 +95,17 @@ test('a pair’s shares reach the projection, the plan, the timer and a second p
   await button(page, 'Done').click();
   await button(page, 'Back').click();
   await button(page, /^Add your partner/).click();
-  const chosen = await finishIn('Together');
-  expect(chosen > suggested).toBe(true);
+  const { finish: chosen, gain } = await together();
+  expect(gain < suggested.gain).toBe(true);
   await doubleTap(button(page, 'Save'));
   await shows(page, 'Projected finish', chosen);
 
   await button(page, /^Race plan/).click();
-  await shows(page, 'Splits', new RegExp(`Yours: 1 length. Alex starts.*${chosen}`));
+  await shows(
+    page,
+    'Splits',
+    new RegExp(`Yours: 1 length. Alex starts.*${chosen.replace(' h ', ':')}:00`),
+  );
   await button(page, 'Rehearse').click();
   await button(page, /^Together/).click();
   for (const label of ['Start', 'Skip', 'Skip', 'Skip']) await after(page, 5, label);

@@ -48,7 +48,7 @@ test('a save says what it moved, and Today, Progress and the coach then agree', 
   await tab(page, 'Chat').click();
   await say(page, 'am I on track?');
   await button(page, 'Allow').click();
-  await text(page, /point to 1:29:40.*\+4:40/).waitFor();
+  await text(page, /point to 1:29:40.*4:40 behind/).waitFor();
   await text(page, range.toLowerCase()).waitFor();
   await text(page, /biggest gap is wall balls: 1:19.*transitions at 0:5\d/).waitFor();
 });

@@ -11,11 +11,11 @@ const session = (days, more) => ({
   date: addDays(today, days),
   ...more,
 });
-const agenda = (sessions, logs = [], raceDate = null) =>
+const agenda = (sessions, logs = [], raceDate = null, answers = {}) =>
   agendaOf(today, {
     sessions,
     logs,
-    raceDate,
+    profile: { raceDate, answers },
     logOf: new Map(logs.map((log) => [log.plannedSessionId, log])),
   });
 
@@ -57,4 +57,10 @@ test('a day has its week and phase in the block that covers it', () => {
 test('what led up to a race is not missed once the race has been', () => {
   const isMissed = (days) => Boolean(agenda([session(-2)], [], addDays(today, days)).missed);
   expect([-3, -2, -1, 0, 1].filter(isMissed)).toEqual([-3, 1]);
+});
+
+test('a way back from a break leaves nothing to make up, but its own first day can be missed', () => {
+  const missedAfter = (days) =>
+    agenda([session(-2)], [], null, { absence: { settledTo: addDays(today, days) } }).missed;
+  expect([0, -2].map(missedAfter)).toEqual([null, session(-2)]);
 });

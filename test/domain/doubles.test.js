@@ -13,6 +13,7 @@ import { decidingLogIds } from '../../src/domain/chat/bestLogs.js';
 import { buildBlock, buildScoreboard, setsOf } from '../../src/domain/index.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { athleteFacts } from '../../src/domain/plan/athlete.js';
+import { pacesOfProjection } from '../../src/domain/plan/impliedPaces.js';
 import { checkPlan } from '../../src/domain/plan/planCheck.js';
 import { SPLIT_METRICS, sumSplits, typicalSplits } from '../../src/domain/race/curves.js';
 import {
@@ -117,6 +118,23 @@ test('a real Doubles result takes over, and singles ignores the partner', () => 
   expect(projected({ division: 'openMen' })).toEqual(
     projected({ division: 'openMen', partner: null }),
   );
+});
+
+test('after a race too, the pair runs no faster than its slower runner', () => {
+  const race = effortLog('2027-01-20', [effort('raceTotal', 5000)], { purpose: 'race', division });
+  const tested = effortLog(DAY, [effort('run1k', 240)], { purpose: 'test', division });
+  const [ahead, level] = [240, 279].map((sec) =>
+    projected({ logs: [race], baselines: { run1k: fresh(sec) } }),
+  );
+  expect(ahead.parts.run1k.sec).toBe(level.parts.run1k.sec);
+  expect(ahead.parts.run1k.sec).toBeGreaterThanOrEqual(ahead.pair.run.partnerSec);
+  expect(pacesOfProjection(ahead).fiveK).toBeLessThan(pacesOfProjection(level).fiveK);
+  expect(projected({ logs: [race, tested] }).sec).toBe(5000);
+
+  const wasSlower = projected({ logs: [race, tested], baselines: { run1k: fresh(288) } });
+  expect(wasSlower.parts.run1k.sec).toBe(349);
+  expect(wasSlower.sec).toBeLessThan(5000);
+  expect(wasSlower.logIds).toContain(tested.id);
 });
 
 test('one athlete’s 2 km row, or own turn in a simulation, is no team time', () => {

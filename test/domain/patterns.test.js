@@ -53,6 +53,12 @@ test('a week runs from Monday, and its averages pass over what was left unset', 
   ]);
 });
 
+test('a skipped session is not planned, unless it was done after all', () => {
+  const sessions = [session(0), session(-1, { skipped: true }), session(-2, { skipped: true })];
+  const logs = [log(-2, null, { plannedSessionId: 's-2' })];
+  expect(weeklyPatterns(training({ logs, sessions }))).toMatchObject([{ done: 1, planned: 2 }]);
+});
+
 test('short sleep is remarked on only with five sessions on each side and a clear difference', () => {
   const nights = (sleepHours, efforts) =>
     efforts.map((rpe, day) => log(-40 - 5 * sleepHours - day, { rpe, sleepHours }));

@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy.js';
 import { effort, effortLog, raceLog } from '../../dev/athletes/efforts.js';
 import { RACE_RESULT, RACED_BASELINES } from '../../dev/athletes/raceResult.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
+import { newsOf } from '../../src/domain/logs/remarks.js';
 import { athleteFacts } from '../../src/domain/plan/athlete.js';
 import {
   describeCourse,
@@ -18,6 +19,8 @@ import { buildTrend } from '../../src/domain/scoreboard/trend.js';
 import {
   describeBasis,
   describePart,
+  finishGap,
+  formatFinish,
   tagOfPart,
   tagOfRow,
 } from '../../src/domain/scoreboard/wording.js';
@@ -210,7 +213,29 @@ test('a save says how far it moved the projection, or nothing', () => {
     });
   expect(say(256)).toBe('Projected finish 1:30:36, 1:04 faster');
   expect(say(300)).toBeNull();
-  expect(say(260, { baselines: {} })).toBe('Your first projected finish: about 1:29:30');
+  expect(say(260, { baselines: {} })).toBe('Your first projected finish: about 1 h 30');
+});
+
+test('a race is saved as a result, and only a simulation says where it moved the projection', () => {
+  const say = (sec, purpose) => {
+    const log = finish(DAY, sec, purpose);
+    return newsOf(log, { before: board(), after: board({ logs: [log] }), division: 'openMen' })
+      .message;
+  };
+  expect(say(5902, 'race')).toBe('Result saved');
+  expect(say(5400, 'race')).toMatch(/^New best: .* 1:30:00, 1:40 faster$/);
+  expect(say(5900, 'simulation')).toBe('Log saved. Projected finish 1:35:00, 3:20 slower');
+});
+
+test('a projection is shown to the second only when it stands on a race or simulation', () => {
+  const shown = ({ projection }, goalSec) => [
+    formatFinish(projection),
+    finishGap(projection, goalSec).gap,
+  ];
+  expect(shown(board(), 5100)).toEqual(['1:31:40', '6:40 behind']);
+  expect(shown(board(FIVE_K), 6240)).toEqual(['1 h 50', '6 min behind']);
+  expect(shown(board(FIVE_K), 6600)).toEqual(['1 h 50', 'on target']);
+  expect(shown({ projection: { sec: 3485 } }, 3600)).toEqual(['58 min', '2 min ahead']);
 });
 
 test('the planner reads the projection, also after a slower test, and the athlete’s experience', () => {

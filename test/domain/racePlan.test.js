@@ -11,14 +11,14 @@ import { DIVISIONS } from '../../src/data/race.js';
 import { buildScoreboard, racePlan } from '../../src/domain/index.js';
 import { SEGMENTS, typicalSplits } from '../../src/domain/race/curves.js';
 import { ownPlan, raceChoicesOf } from '../../src/domain/race/ownPlan.js';
-import { describeRhythm } from '../../src/domain/raceDay/planWording.js';
+import { describeRhythm, describeStart } from '../../src/domain/raceDay/planWording.js';
 import { raceStage, warmUpSteps } from '../../src/domain/raceDay/raceWeek.js';
 import { rehearsal } from '../../src/domain/raceDay/rehearsal.js';
 import { biggestWallBallSet, wallBallSets } from '../../src/domain/raceDay/wallBallSets.js';
 import { plansWholeRace } from '../../src/domain/scoreboard/efforts.js';
 import { targetRecords } from '../../src/domain/targets/targets.js';
 import { sessionToTime, targetSecOf } from '../../src/domain/timer/simulation.js';
-import { athlete, DAY } from '../support/scoredAthlete.js';
+import { athlete, DAY, FIVE_K } from '../support/scoredAthlete.js';
 
 function planFor(raceChoices, inputs = athlete()) {
   const profile = { division: inputs.division, raceDate: null, raceChoices };
@@ -165,4 +165,18 @@ test('the warm-up is timed back from the start, and marks the step in hand until
     when: '90 min',
     isNow: false,
   });
+});
+
+test('paces are in the athlete’s unit, with the time of the run beside a pace per mile', () => {
+  const plan = { legs: [{ runSec: 300, transitionSec: 50 }], paceSecPerKm: 330 };
+  expect(
+    ['km', 'mi'].map((distanceUnit) => describeStart(plan, { distanceUnit }).join('')),
+  ).toEqual([
+    expect.stringContaining('than 5:00/km, and average 5:30/km.'),
+    expect.stringContaining('than 8:03/mi (5:00 for the run), and average 8:51/mi.'),
+  ]);
+});
+
+test('a projection that is shown to the minute is planned for that minute', () => {
+  expect(planFor(null, athlete(FIVE_K)).finishSec).toBe(110 * 60);
 });

@@ -37,3 +37,17 @@ test('a skipped session is not planned volume, as in the block’s own week tota
   const sessions = [run('2027-02-08', 5000, 30), { ...run('2027-02-09', 9000, 55), skipped: true }];
   expect(weeksOf({ sessions })[0].planned).toEqual({ runM: 5000, minutes: 30 });
 });
+
+test('heavy sets that name no rest are given the time that they take', () => {
+  const minutesOf = (fields) => {
+    const items = ['backSquat', 'benchPress', 'deadlift'].map((exerciseId) => ({
+      exerciseId,
+      sets: 3,
+      ...fields,
+    }));
+    return weeksOf({ sessions: [{ date: '2027-02-08', items }] })[0].planned.minutes;
+  };
+  expect([{ reps: 5 }, { reps: 12 }, { reps: 5, restSec: 60 }].map(minutesOf)).toEqual([
+    30, 20, 12,
+  ]);
+});

@@ -35,6 +35,7 @@ test('the month shows every block and log, and a session swaps, moves and opens 
   ]) {
     expect(screen.getByLabelText(day)).toBeTruthy();
   }
+  expect(screen.getByText(/^11–17 Jan · [\d.]+ km done · [\d.]+ km to go$/)).toBeTruthy();
 
   await press('Options for Threshold run');
   await pressText('Swap');

@@ -43,6 +43,23 @@ test('Today offers one suggestion at a time, and an edited session changes only 
   expect(todaysOn(device).title).toBe('My parkrun');
 });
 
+test('a missed session is not offered beside a welcome back, or after it', async () => {
+  await open({ logOf: (session, daysAgo) => daysAgo > 10 && logDone(session) });
+  await screen.findByText('Welcome back');
+  expect(screen.queryByText(/^Missed: /)).toBeNull();
+  await pressText('Welcome back');
+  await press('Apply');
+  expect(screen.queryByText(/^Missed: |Welcome back/)).toBeNull();
+});
+
+test('one missed session can be moved to today', async () => {
+  const device = await open({ logOf: (session, daysAgo) => daysAgo > 2 && logDone(session) });
+  await screen.findByText(/^Missed: /);
+  await press('Move');
+  await press(/^Move to/);
+  expect(sessionsOn(device).filter(({ date }) => date === today)).toHaveLength(2);
+});
+
 test('a warning sign in a debrief gets the safety advice, and only rest is offered', async () => {
   const device = await open({ debrief: { note: 'Chest went tight on the last rep' } });
   await press('I’m hurt or ill');

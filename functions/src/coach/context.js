@@ -17,9 +17,14 @@ import { countSessions, debriefMean } from '../../../src/domain/patterns/weeks.j
 import { athleteFacts } from '../../../src/domain/plan/athlete.js';
 import { describeStandard } from '../../../src/domain/race/standards.js';
 import { buildScoreboard } from '../../../src/domain/scoreboard/scoreboard.js';
-import { describeBasis, describeRange } from '../../../src/domain/scoreboard/wording.js';
+import {
+  describeBasis,
+  describeRange,
+  finishGap,
+  formatFinish,
+} from '../../../src/domain/scoreboard/wording.js';
 import { addDays, daysBetween, formatDay, listDays, mondayOf } from '../../../src/utils/days.js';
-import { formatDuration, formatGap, formatMinutes } from '../../../src/utils/durations.js';
+import { formatDuration, formatMinutes } from '../../../src/utils/durations.js';
 import { roundTo } from '../../../src/utils/numbers.js';
 import { formatDistance, formatPace } from '../../../src/utils/units.js';
 import { byRelevance } from './relevance.js';
@@ -81,10 +86,10 @@ function scoreboardOf({ profile, targets, scoredLogs, units, today }) {
       assumed: projection.parts[metric].assumed || null,
     })),
     projection: projection && {
-      finish: timeOf(projection.sec),
+      finish: formatFinish(projection),
       basis: describeBasis(projection, units),
       likely: describeRange(projection),
-      gapToGoal: formatGap(projection.sec - rows.raceTotal.targetSec),
+      gapToGoal: finishGap(projection, rows.raceTotal.targetSec).gap,
     },
     nextTest: METRICS[nextTest]?.label,
   };

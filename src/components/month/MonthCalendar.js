@@ -2,15 +2,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Size, Spacing } from '../../constants/theme.js';
-import { formatWeekRun } from '../../domain/blocks/calendar.js';
-import { buildMonth } from '../../domain/blocks/month.js';
+import { buildMonth, describeMonthWeek } from '../../domain/blocks/month.js';
 import { blockOn } from '../../domain/blocks/schedule.js';
 import { useAthleteFacts } from '../../hooks/useGeneration.js';
 import { useWholePlan } from '../../hooks/usePlanning.js';
 import { useItemFormat, useRecordList } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatDay, formatDayRange } from '../../utils/days.js';
-import { inOneLine } from '../../utils/words.js';
+import { formatDay } from '../../utils/days.js';
 import AddSessionSheet from '../blocks/AddSessionSheet.js';
 import FormScroll from '../kit/FormScroll.js';
 import MenuSheet from '../kit/MenuSheet.js';
@@ -31,12 +29,9 @@ export default function MonthCalendar({ menu }) {
 
   const day = chosen ?? today;
   const weeks = buildMonth(day, { ...plan, logs, today, raceDate, library, paces });
-  const { days, runM } = weeks.find((week) => week.days.at(-1).day >= day);
+  const week = weeks.find(({ days }) => days.at(-1).day >= day);
   const block = blockOn(day, plan.blocks);
   const add = block && (() => setAdding(true));
-  // Unlike a block's figure, it has what was really run, planned or not.
-  const running = runM > 0 && `${formatWeekRun(runM, units)} in all`;
-  const totals = [formatDayRange(days[0].day, days.at(-1).day), running];
 
   function followAdded(date) {
     setAdding(false);
@@ -46,14 +41,14 @@ export default function MonthCalendar({ menu }) {
   return (
     <FormScroll>
       <MonthGrid weeks={weeks} value={day} onChange={setChosen} />
-      <SectionTitle small title={inOneLine(totals)}>
+      <SectionTitle small title={describeMonthWeek(week, units)}>
         <View style={styles.today}>
           {day !== today && (
             <TextButton label="Today" spokenLabel="Show today" onPress={() => setChosen(null)} />
           )}
         </View>
       </SectionTitle>
-      <WeekAgenda days={days.filter((each) => each.day >= day)} onAdd={add} />
+      <WeekAgenda days={week.days.filter((each) => each.day >= day)} onAdd={add} />
       <MenuSheet
         {...menu}
         actions={[

@@ -3,11 +3,15 @@ import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { describeStandard, metricInSentence } from '../../domain/race/standards.js';
 import { describeCourse, projectionCourse } from '../../domain/scoreboard/course.js';
-import { describeBasis, describeGap, describeRange } from '../../domain/scoreboard/wording.js';
+import {
+  describeBasis,
+  describeRange,
+  finishGap,
+  formatFinish,
+} from '../../domain/scoreboard/wording.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useScoreboardInputs } from '../../hooks/useScoreboard.js';
 import { toDay } from '../../utils/days.js';
-import { formatDuration } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
 import Card from '../kit/Card.js';
@@ -35,6 +39,7 @@ function Estimate({ projection, targetSec }) {
   const athlete = useScoreboardInputs();
   const points = projectionCourse({ ...athlete, joinedOn: toDay(profile.onboardedAt) });
   const { sec } = projection;
+  const { gapSec, gap } = finishGap(projection, targetSec);
   const change = describeCourse(points);
   const hasMoved = points.some((point) => point.sec !== sec);
   return (
@@ -49,10 +54,10 @@ function Estimate({ projection, targetSec }) {
         </Heading>
         <Row spread wrap gap="xs">
           <AppText variant="hero" tone="accent">
-            {formatDuration(sec)}
+            {formatFinish(projection)}
           </AppText>
-          <AppText variant="heading" tone={toneOfGap(sec - targetSec)}>
-            {describeGap(sec - targetSec)}
+          <AppText variant="heading" tone={toneOfGap(gapSec)}>
+            {gap}
           </AppText>
         </Row>
       </Column>

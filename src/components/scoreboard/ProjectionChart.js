@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Polygon, Polyline, Svg } from 'react-native-svg';
 import { Colors, Spacing, tint } from '../../constants/theme.js';
+import { formatFinish } from '../../domain/scoreboard/wording.js';
 import { formatDay } from '../../utils/days.js';
 import { formatDuration } from '../../utils/durations.js';
 import Column from '../kit/Column.js';
@@ -60,8 +61,8 @@ function Plot({ points, targetSec, width }) {
 export default function ProjectionChart({ points, targetSec }) {
   const [width, setWidth] = useState(0);
   const [first, last] = [points[0], points.at(-1)];
-  const start = `${formatDuration(first.sec)} on ${formatDay(first.date, 'd MMMM')}`;
-  const label = `Projection chart: from ${start} to ${formatDuration(last.sec)} today. The target is ${formatDuration(targetSec)}.`;
+  const start = `${formatFinish(first)} on ${formatDay(first.date, 'd MMMM')}`;
+  const label = `Projection chart: from ${start} to ${formatFinish(last)} today. The target is ${formatDuration(targetSec)}.`;
   return (
     <Column accessible role="img" aria-label={label} gap="xs">
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>

@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { describeToday } from '../../domain/scoreboard/contribution.js';
-import { describeGap } from '../../domain/scoreboard/wording.js';
+import { finishGap, formatFinish } from '../../domain/scoreboard/wording.js';
 import { useLibrary } from '../../hooks/useRecords.js';
 import { useScoreboard } from '../../hooks/useScoreboard.js';
 import AppText from '../kit/AppText.js';
@@ -15,14 +15,18 @@ import RaceStrip from './RaceStrip.js';
 import Standing from './Standing.js';
 import { toneOfGap } from './toneOfGap.js';
 
-export default function ScoreboardCard({ items, onPress }) {
+/** It gives way to the result of `raceLog`, which Today shows, while they are the same time. */
+export default function ScoreboardCard({ items, raceLog, onPress }) {
   const library = useLibrary();
   const scoreboard = useScoreboard();
 
   const { rows, projection } = scoreboard;
+  const anchor = projection?.anchor;
+  if (raceLog && anchor?.logId === raceLog.id && anchor.sec === projection.sec) return null;
+
   const { metrics, words } = describeToday({ items, library, scoreboard });
   const { targetSec } = rows.raceTotal;
-  const gapSec = projection?.sec - targetSec;
+  const { gapSec, gap } = projection ? finishGap(projection, targetSec) : {};
 
   return (
     <Card gap="md" label="Scoreboard">
@@ -32,9 +36,9 @@ export default function ScoreboardCard({ items, onPress }) {
             Projected finish
           </AppText>
           <Standing
-            sec={projection?.sec}
+            time={projection && formatFinish(projection)}
             targetSec={targetSec}
-            gap={projection && describeGap(gapSec)}
+            gap={gap}
             tone={toneOfGap(gapSec)}
           />
         </Column>

@@ -2,7 +2,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Type } from '../../constants/theme.js';
 import { NOT_TESTED, timeOrDash } from '../../domain/scoreboard/wording.js';
-import { formatDuration } from '../../utils/durations.js';
 import AppText from '../kit/AppText.js';
 import Column from '../kit/Column.js';
 import Row from '../kit/Row.js';
@@ -10,9 +9,9 @@ import Row from '../kit/Row.js';
 // Any narrower, and the largest type would push the gap onto a line of its own.
 const MIN_HERO_WIDTH = 360;
 
-export default function Standing({ sec, targetSec, gap, tone }) {
+export default function Standing({ time, targetSec, gap, tone }) {
   const { width, fontScale } = useWindowDimensions();
-  if (!sec) {
+  if (!time) {
     return (
       <Row spread wrap align="baseline">
         <AppText variant="title" tone="secondary">
@@ -30,7 +29,7 @@ export default function Standing({ sec, targetSec, gap, tone }) {
   return (
     <Row spread wrap gap="xs">
       <AppText variant={width / fontScale < MIN_HERO_WIDTH ? 'display' : 'hero'} tone="accent">
-        {formatDuration(sec)}
+        {time}
       </AppText>
       <Column align="flex-end" style={styles.beside}>
         <AppText variant="heading" weight="bold" tone={tone ?? 'secondary'} tabular>

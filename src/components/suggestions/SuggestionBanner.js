@@ -1,4 +1,4 @@
-// Today's one suggestion, which leads to its preview.
+// Today's one suggestion, which leads to its preview, and a missed session unless it speaks of that.
 import { useNavigation } from '@react-navigation/native';
 import { Routes } from '../../constants/routes.js';
 import { useStores } from '../../hooks/useStores.js';
@@ -6,6 +6,7 @@ import { useSuggestion } from '../../hooks/useSuggestions.js';
 import Appear from '../kit/Appear.js';
 import Banner from '../kit/Banner.js';
 import ErrorBoundary from '../kit/ErrorBoundary.js';
+import MissedCard from '../today/MissedCard.js';
 
 const LOOKS = {
   harm: { icon: 'medkit', tone: 'behind' },
@@ -17,12 +18,8 @@ const LOOKS = {
 };
 const SETBACK = { icon: 'trending-down', tone: 'behind' };
 
-function Suggestion() {
+function Suggestion({ kind, title, detail, intent, isSetback }) {
   const navigation = useNavigation();
-  const suggestion = useSuggestion();
-  if (!suggestion) return null;
-
-  const { kind, title, detail, intent, isSetback } = suggestion;
   return (
     <Appear>
       <Banner
@@ -35,11 +32,21 @@ function Suggestion() {
   );
 }
 
-export default function SuggestionBanner() {
+function Prompts({ missed }) {
+  const { isKnown, suggestion } = useSuggestion();
+  return (
+    <>
+      {missed && isKnown && suggestion?.kind !== 'absence' && <MissedCard session={missed} />}
+      {suggestion && <Suggestion {...suggestion} />}
+    </>
+  );
+}
+
+export default function SuggestionBanner({ missed }) {
   const { errors } = useStores();
   return (
     <ErrorBoundary quiet errors={errors}>
-      <Suggestion />
+      <Prompts missed={missed} />
     </ErrorBoundary>
   );
 }

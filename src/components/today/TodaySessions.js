@@ -1,4 +1,4 @@
-// A day's planned sessions, and today a recently missed one, with moving and skipping them.
+// A day's planned sessions, with moving and skipping them.
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Routes } from '../../constants/routes.js';
@@ -10,13 +10,12 @@ import SessionRow from '../blocks/SessionRow.js';
 import { laterPart } from '../kit/laterPart.js';
 import MenuSheet from '../kit/MenuSheet.js';
 import LogCard from '../logs/LogCard.js';
-import MissedCard from './MissedCard.js';
 import PlannedCard from './PlannedCard.js';
 import UnfinishedLog from './UnfinishedLog.js';
 
 const MoveSessionSheet = laterPart('MoveSessionSheet');
 
-export default function TodaySessions({ due, skipped, doneAnotherDay, missed, isToday }) {
+export default function TodaySessions({ due, skipped, doneAnotherDay, isToday }) {
   const navigation = useNavigation();
   const toggleSkip = useToggleSkip();
   const [chosen, setChosen] = useState(null);
@@ -55,9 +54,6 @@ export default function TodaySessions({ due, skipped, doneAnotherDay, missed, is
       {doneAnotherDay.map(({ id }) => (
         <LogCard key={id} ticked log={logOf.get(id)} onPress={openLog} />
       ))}
-      {isToday && missed && !begunOf(missed) && (
-        <MissedCard session={missed} onMove={setMoving} onSkip={toggleSkip} />
-      )}
       <MenuSheet
         visible={Boolean(chosen)}
         title={chosen?.title}

@@ -30,11 +30,11 @@ export function buildWeeks({ block, sessions, ...athlete }) {
 export const formatWeekRun = (runM, { distanceUnit }) =>
   runM ? formatDistance(runM, distanceUnit, 1) : '';
 
-/** "11–17 Jan · 28.2 km · 3 h 56 min". */
+/** "11–17 Jan · 28.2 km planned · 3 h 56 min". */
 export const describeWeek = ({ days, runM, minutes, sessions }, units) =>
   inOneLine([
     formatDayRange(days[0], days.at(-1)),
-    formatWeekRun(runM, units),
+    runM && `${formatWeekRun(runM, units)} planned`,
     minutes && formatMinutes(minutes),
     sessions.length === 0 && 'Nothing planned',
   ]);

@@ -18,9 +18,10 @@ export function sessionState(session, { today, logged }) {
   return session.date < today ? 'missed' : 'toCome';
 }
 
-/** "22 of 58 sessions logged". */
-export function describeLogged(sessions, loggedIds) {
-  if (sessions.length === 0) return 'No sessions yet';
+/** "22 of 58 sessions logged", leaving out those skipped. */
+export function describeLogged(all, loggedIds) {
+  if (all.length === 0) return 'No sessions yet';
+  const sessions = all.filter(({ id, skipped }) => !skipped || loggedIds.has(id));
   const logged = sessions.filter((session) => loggedIds.has(session.id));
   return `${logged.length} of ${countOf(sessions.length, 'session')} logged`;
 }

@@ -81,6 +81,9 @@ export function celebration(log, { rows, division }) {
 /** A log's bests and its move of the projected finish, from the scoreboard `before` and `after` it. */
 export function newsOf(log, { before, after, division }) {
   const best = celebration(log, { rows: before.rows, division });
-  const move = describeNewFinish([before.projection, after.projection]);
-  return { message: [best ?? 'Log saved', move].filter(Boolean).join('. '), isBest: Boolean(best) };
+  // A race is the projection's new start, which would only say the result again.
+  const isRace = log.purpose === 'race';
+  const move = !isRace && describeNewFinish([before.projection, after.projection]);
+  const saved = isRace ? 'Result saved' : 'Log saved';
+  return { message: [best ?? saved, move].filter(Boolean).join('. '), isBest: Boolean(best) };
 }

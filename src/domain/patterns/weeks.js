@@ -37,7 +37,7 @@ export function debriefMean(logs, field) {
 
 /**
  * `count` is every session logged in the week. `done` is how many of those `planned` for it have been
- * logged, and `extra` how many of its sessions answer no plan.
+ * logged, and `extra` how many of its sessions answer no plan. A skipped session is not planned.
  */
 function summariseWeek({ logs = [], sessions = [], isLogged, isPlanned }) {
   return {
@@ -45,7 +45,7 @@ function summariseWeek({ logs = [], sessions = [], isLogged, isPlanned }) {
     energy: debriefMean(logs, 'energy'),
     sleepHours: debriefMean(logs, 'sleepHours'),
     count: countSessions(logs),
-    planned: sessions.length,
+    planned: sessions.filter((session) => !session.skipped || isLogged(session)).length,
     done: sessions.filter(isLogged).length,
     extra: countSessions(logs.filter((log) => !isPlanned(log))),
     notes: logs.filter((log) => log.debrief?.note),

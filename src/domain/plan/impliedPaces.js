@@ -12,8 +12,7 @@ const pacesOfRaceKm = (sec) => pacesFrom(sec / RACE_DAY_FACTOR.run1k);
 /** A slower Doubles partner sets the race pace, but not the paces to train at. */
 export function pacesOfProjection(projection) {
   if (!projection) return null;
-  const { source, sec } = projection.parts.run1k;
-  return pacesOfRaceKm(source === 'pair' ? projection.pair.run.ownSec : sec);
+  return pacesOfRaceKm(projection.pair?.run.ownSec ?? projection.parts.run1k.sec);
 }
 
 /** "5:54/km · easy runs at about 7:45/km", or the like for an erg. */

@@ -23,6 +23,7 @@ const SEC_PER_M = new Map([
 const SEC_PER_REP = 3.5;
 // Between sets that name no rest.
 const USUAL_REST_SEC = 90;
+const HEAVY = { mostReps: 6, restSec: 180 };
 
 /** An item's exercise, or what the item itself remembers of one that is gone. */
 export const exerciseOf = (item, library) =>
@@ -80,12 +81,19 @@ export function setRunMetres(set, { library, paces }) {
 export const runMetres = (work, athlete) =>
   sumBy(partsOf(work), (part) => sumOverSets(part, (set) => setRunMetres(set, athlete)));
 
+/** A heavy lift is slow even as one set, since it has to be worked up to. */
+function likelyRestSec(item, library) {
+  const isLift = exerciseOf(item, library).category === 'strength' && !item.easy;
+  if (isLift && item.reps && item.reps <= HEAVY.mostReps) return HEAVY.restSec;
+  return item.sets > 1 ? USUAL_REST_SEC : null;
+}
+
 const estimatedMinutes = weakMemo((library) =>
   weakMemo((session) => {
     // A simulation's total already holds the splits listed after it.
     const totalSec = session.items.find((item) => item.exerciseId === 'race')?.durationSec;
     const items = session.items.map((item) =>
-      item.sets > 1 && !item.groupId ? { ...item, restSec: item.restSec ?? USUAL_REST_SEC } : item,
+      item.groupId ? item : { ...item, restSec: item.restSec ?? likelyRestSec(item, library) },
     );
     return Math.round(
       (totalSec ?? elapsedSeconds({ items, groups: session.groups }, { library })) / 60,

@@ -2,6 +2,7 @@
 import mapValues from 'lodash/mapValues.js';
 import meanBy from 'lodash/meanBy.js';
 import { daysBetween } from '../../utils/days.js';
+import { toStep } from '../../utils/numbers.js';
 import { SPLIT_METRICS } from './curves.js';
 import { patch } from '../records/changes.js';
 import { racePlan } from './racePlan.js';
@@ -26,7 +27,11 @@ export const chooseForRace = (profile, fields) =>
 /** { basis, finishSec, finishes }: the time that the plan is for, among those it could be for. */
 function plannedFinish(profile, { projection, rows }) {
   const { basis: chosen, typedSec } = raceChoicesOf(profile);
-  const finishes = { projection: projection?.sec, goal: rows.raceTotal.targetSec, typed: typedSec };
+  const finishes = {
+    projection: projection ? toStep(projection.sec, projection.anchor ? 1 : 60) : undefined,
+    goal: rows.raceTotal.targetSec,
+    typed: typedSec,
+  };
   const basis = [chosen, 'projection', 'goal'].find((each) => finishes[each]);
   return { basis, finishSec: finishes[basis], finishes };
 }

@@ -38,11 +38,15 @@ export const describeTransitions = ({ legs }) =>
   `Each transition gets ${formatSpan(Math.round(meanBy(legs, 'transitionSec'))).replace(' ', '\u00a0')}.`;
 
 /** The plan in a sentence, as [before, stressed, after]. */
-export const describeStart = ({ legs, paceSecPerKm }) => [
-  'Start no faster than ',
-  formatPace(legs[0].runSec, 'km'),
-  `, and average ${formatDuration(paceSecPerKm)}. ${describeTransitions({ legs })}`,
-];
+export function describeStart({ legs, paceSecPerKm }, { distanceUnit }) {
+  const [{ runSec }] = legs;
+  const lap = distanceUnit === 'km' ? '' : ` (${formatDuration(runSec)} for the run)`;
+  return [
+    'Start no faster than ',
+    formatPace(runSec, distanceUnit),
+    `${lap}, and average ${formatPace(paceSecPerKm, distanceUnit)}. ${describeTransitions({ legs })}`,
+  ];
+}
 
 /** "Swap every 250 m", "One swap, half way" or "Alex starts, 2 swaps". */
 export function describeSwaps(code, { name, stations }) {

@@ -18,7 +18,7 @@ function startOf({ logs, joinedOn }, since = '') {
 }
 
 /**
- * Up to half a year of { date, share, sec, lowSec, highSec }, oldest first and ending today.
+ * Up to half a year of { date, share, sec, lowSec, highSec, anchor }, oldest first and ending today.
  * `share`, 0 to 1, is a point's place by date.
  */
 export function projectionCourse(athlete) {
@@ -31,8 +31,15 @@ export function projectionCourse(athlete) {
   const drawnDays = daysAgo[projections.findIndex(Boolean)] || 1;
   return projections.flatMap((projection, index) => {
     if (!projection) return [];
-    const { sec, lowSec, highSec } = projection;
-    return { date: days[index], share: 1 - daysAgo[index] / drawnDays, sec, lowSec, highSec };
+    const { sec, lowSec, highSec, anchor } = projection;
+    return {
+      date: days[index],
+      share: 1 - daysAgo[index] / drawnDays,
+      sec,
+      lowSec,
+      highSec,
+      anchor,
+    };
   });
 }
 
@@ -56,7 +63,7 @@ export function projectedChange(metric, { since, ...athlete }) {
 
 /** The logged efforts over other distances that have at some time set this part. */
 export function estimatesUsed(metric, athlete) {
-  const ledger = newLedger(athlete.division);
+  const ledger = newLedger(athlete);
   const used = new Set();
   for (const evidence of evidenceOf(athlete)) {
     enter(ledger, evidence);

@@ -1,9 +1,8 @@
 // What saving, editing or deleting one log does to the scoreboard.
 import { METRIC_CODES } from '../../data/race.js';
-import { formatDuration } from '../../utils/durations.js';
 import { projectionOf } from './projection.js';
 import { buildRows } from './scoreboard.js';
-import { describeChange } from './wording.js';
+import { describeChange, formatFinish } from './wording.js';
 
 function logsEitherSide(logs, { before, after }) {
   const { id } = before ?? after;
@@ -33,7 +32,7 @@ export function scoreboardEffect(athlete, change) {
 export function describeNewFinish(projections) {
   const [from, to] = projections.map((projection) => projection?.sec);
   if (!to || to === from) return null;
-  const finish = formatDuration(to);
+  const finish = formatFinish(projections[1]);
   return from
     ? `Projected finish ${finish}, ${describeChange(to - from)}`
     : `Your first projected finish: about ${finish}`;

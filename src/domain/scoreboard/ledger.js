@@ -9,13 +9,15 @@ import takeRightWhile from 'lodash/takeRightWhile.js';
 import { SPLIT_METRICS, sumSplits } from '../race/curves.js';
 import { splitsOfRace } from '../race/projection.js';
 import { currentSince, raceDayTimes } from './evidence.js';
+import { partnerPace, racesAsPair } from './pair.js';
 
 // Splits that leave the others less than this share of their usual time do not fit their total.
 const LEAST_ROOM = 0.5;
 
 /** A part's `behind` lists the other logs without which it would stand elsewhere. */
-export const newLedger = (division) => ({
-  division,
+export const newLedger = (athlete) => ({
+  division: athlete.division,
+  partnerRunSec: racesAsPair(athlete) ? partnerPace(athlete) : 0,
   anchor: null,
   lastRace: null,
   baselineMetrics: [],
@@ -36,12 +38,11 @@ function scaleTo(splits, totalSec) {
 }
 
 /** Every segment of a result. The untimed ones share what is left, shaped by the efforts `known`. */
-function segmentsOf({ totalSec, efforts }, { division, known }) {
+function segmentsOf({ totalSec, efforts }, { division, known, partnerRunSec }) {
   const timed = raceDayTimes(efforts);
-  const likely = splitsOfRace(division, {
-    raceSec: totalSec,
-    timed: { ...timesOf(known), ...timed },
-  });
+  const form = timesOf(known);
+  if (partnerRunSec > (form.run1k ?? 0)) form.run1k = partnerRunSec;
+  const likely = splitsOfRace(division, { raceSec: totalSec, timed: { ...form, ...timed } });
   const untimed = omit(likely, Object.keys(timed));
   const leftSec = totalSec - sumSplits(timed);
   return leftSec < sumSplits(omit(untimed, 'transitions')) * LEAST_ROOM
@@ -50,10 +51,11 @@ function segmentsOf({ totalSec, efforts }, { division, known }) {
 }
 
 /** What the athlete had shown by a result, so that showing it again afterwards is no gain. */
-function formAt(result, { division, proven, training }) {
+function formAt(result, ledger) {
+  const { proven, training } = ledger;
   const known = { ...proven };
   if (training.length === 0) return known;
-  const best = segmentsOf(result, { division, known });
+  const best = segmentsOf(result, { ...ledger, known });
   const since = currentSince(result.date);
   const shown = takeRightWhile(training, ({ date }) => date >= since)
     .filter(({ createdAt }) => createdAt <= result.createdAt)
@@ -106,6 +108,19 @@ function meetHalfWay(ledger, simulation) {
 
 function setPart(ledger, effort, { sec = effort.raceDaySec, source, behind }) {
   const { metric, kind, date, logId } = effort;
+  if (metric === 'run1k' && ledger.anchor && sec < ledger.partnerRunSec) {
+    // A pair runs together, so a quicker run alone gains nothing beyond the partner's pace.
+    const paced = {
+      sec: ledger.partnerRunSec,
+      source: 'pair',
+      date,
+      logId,
+      estimated: true,
+      behind,
+    };
+    if (paced.sec < ledger.parts.run1k.sec) ledger.parts.run1k = paced;
+    return;
+  }
   ledger.parts[metric] = { sec, source, date, logId, effort, estimated: kind === 'fresh', behind };
 }
 

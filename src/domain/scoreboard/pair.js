@@ -39,6 +39,12 @@ function partnerAlone({ fiveKSec, timesSec, kind }, { singles, ownRunSec }) {
   };
 }
 
+/** The partner's race-day kilometre, or 0 when nothing is known of their running. */
+export const partnerPace = ({ division, partner }) =>
+  partner.fiveKSec || partner.timesSec.run1k || partner.timesSec.raceTotal
+    ? partnerAlone(partner, { singles: singlesOf(division) }).splits.run1k
+    : 0;
+
 /**
  * { name, run, stations }, or null with no run pace. `alone` is the athlete's singles projection,
  * and `runSec` any pace known besides. The run and each station have `ownSec`, `partnerSec`, the

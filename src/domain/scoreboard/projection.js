@@ -98,7 +98,7 @@ function readLedger(ledger, { today, partner, alone }) {
 /** The projection as it stood at the end of each of `days`, which run oldest first. */
 export function projectionsOn(days, athlete) {
   const evidence = evidenceOf(athlete);
-  const ledger = newLedger(athlete.division);
+  const ledger = newLedger(athlete);
   const partner = racesAsPair(athlete) ? athlete.partner : null;
   const solos = partner && projectionsOn(days, asSingles(athlete));
   let next = 0;

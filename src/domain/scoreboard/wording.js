@@ -3,7 +3,7 @@ import compact from 'lodash/compact.js';
 import max from 'lodash/max.js';
 import { METRICS, RUN_COUNT } from '../../data/race.js';
 import { formatDay } from '../../utils/days.js';
-import { formatDuration } from '../../utils/durations.js';
+import { formatDuration, formatHours, formatMinutes } from '../../utils/durations.js';
 import { toStep } from '../../utils/numbers.js';
 import { formatDistance } from '../../utils/units.js';
 import { describeStandard, metricInSentence } from '../race/standards.js';
@@ -20,9 +20,22 @@ export const workName = (metric) => WORK_NAMES[metric] ?? metricInSentence(metri
 export const timeOrDash = (sec) => (sec > 0 ? formatDuration(sec) : '–');
 
 /** "0:15 behind", "0:02 ahead" or "on target". */
-export function describeGap(sec) {
+export function describeGap(sec, format = formatDuration) {
   if (sec === 0) return 'on target';
-  return `${formatDuration(Math.abs(sec))} ${sec > 0 ? 'behind' : 'ahead'}`;
+  return `${format(Math.abs(sec))} ${sec > 0 ? 'behind' : 'ahead'}`;
+}
+
+/** "1:31:40" from a race or simulation. With neither it knows no seconds, and is "1 h 50". */
+export const formatFinish = ({ sec, anchor }) =>
+  anchor ? formatDuration(sec) : formatHours(sec / 3600).replace(/^0 h (.*)/, '$1 min');
+
+/** { gapSec, gap }: a projection against the goal, as exactly as it is known, and in words. */
+export function finishGap({ sec, anchor }, targetSec) {
+  const gapSec = anchor ? sec - targetSec : toStep(toStep(sec, 60) - targetSec, 60);
+  return {
+    gapSec,
+    gap: describeGap(gapSec, anchor ? formatDuration : (gap) => formatMinutes(gap / 60)),
+  };
 }
 
 /** How a time bears on race day: "Fresh · about 5:25 on race day". */

@@ -24,9 +24,12 @@ export function placeInBlock(day, { blocks, sessions: all }) {
 /**
  * A day's sessions from every block (`due`, `skipped`, and `doneAnotherDay`) and its `logs`, the
  * latest session `missed` in the three days before, and the `next` one planned. `logOf` is a Map
- * from a planned session's id to its log. Once race day comes, what led up to it is no longer missed.
+ * from a planned session's id to its log. What came before race day, or before a way back from a
+ * break was taken, is no longer missed.
  */
-export function agendaOf(day, { sessions: all, logs, logOf, raceDate }) {
+export function agendaOf(day, { sessions: all, logs, logOf, profile: { raceDate, answers } }) {
+  const isSettled = (date) =>
+    (date <= raceDate && raceDate <= day) || date < answers?.absence?.settledTo;
   const lately = addDays(day, -MISSED_DAYS);
   const sessions = inDateOrder(all.filter(({ date }) => date >= lately));
   const own = sessions.filter(({ date }) => date === day);
@@ -38,8 +41,7 @@ export function agendaOf(day, { sessions: all, logs, logOf, raceDate }) {
     doneAnotherDay: own.filter(({ id }) => logOf.has(id) && logOf.get(id).date !== day),
     nothingPlanned: own.length === 0,
     logs: logs.filter(({ date }) => date === day),
-    missed:
-      open.findLast(({ date }) => date < day && !(date <= raceDate && raceDate <= day)) ?? null,
+    missed: open.findLast(({ date }) => date < day && !isSettled(date)) ?? null,
     next: open.find(({ date }) => date > day) ?? null,
   };
 }

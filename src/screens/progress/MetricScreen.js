@@ -19,7 +19,7 @@ import { describeWhatCounts, tagOfRow } from '../../domain/scoreboard/wording.js
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useProfile, useRecords } from '../../hooks/useRecords.js';
 import { useScoreboard } from '../../hooks/useScoreboard.js';
-import { formatGap } from '../../utils/durations.js';
+import { durationText, formatGap } from '../../utils/durations.js';
 
 export default function MetricScreen({ navigation, route }) {
   const { metric } = route.params;
@@ -64,7 +64,7 @@ export default function MetricScreen({ navigation, route }) {
             </AppText>
           </Row>
           <Standing
-            sec={row.latestSec}
+            time={durationText(row.latestSec)}
             targetSec={row.targetSec}
             gap={row.gapSec === null ? null : formatGap(row.gapSec)}
             tone={row.standing}

@@ -54,7 +54,7 @@ export default function TodayScreen({ navigation }) {
     sessions,
     logs,
     logOf: useSessionLogs(),
-    raceDate: profile.raceDate,
+    profile,
   });
   const agenda = isRaceDay ? besideRace(planned) : planned;
   const needsPlan = !race.stage && !blocks.some(({ endDate }) => endDate >= today);
@@ -101,8 +101,10 @@ export default function TodayScreen({ navigation }) {
           {logUnplanned}
         </NothingPlanned>
       )}
-      {isToday && <SuggestionBanner />}
-      {isToday && !isRaceDay && <ScoreboardCard items={items} onPress={open(Routes.Progress)} />}
+      {isToday && <SuggestionBanner missed={agenda.missed} />}
+      {isToday && !isRaceDay && (
+        <ScoreboardCard items={items} raceLog={race.log} onPress={open(Routes.Progress)} />
+      )}
       {!agenda.nothingPlanned && logUnplanned}
       <HurtOrIllButton />
       <Row spread wrap>
