@@ -62,6 +62,21 @@ describe('a day', () => {
     );
   }
 
+  test('takes its column’s title, unless it is a rest, a simulation or the race', () => {
+    const { sessions } = preview(
+      [
+        'Week,Thu - Strength,Sat - Long run,Sun - Active recovery / Rest',
+        'Wk 1 (Start taper),squat 3x5,Full simulation,Active recovery or rest.',
+        'Wk 2,Rest. Final gear check.,HYROX RACE DAY!,Celebrate!',
+      ].join('\n'),
+    );
+    expect(sessions).toMatchObject([
+      { title: 'Strength' },
+      { title: 'Full simulation', purpose: 'simulation' },
+      { purpose: 'race', phase: 'taper', notes: expect.stringContaining('Final gear check') },
+    ]);
+  });
+
   test('of lifts with no rest written is not over in two minutes', () => {
     expect(sessionMinutes(preview('Mon: squat 5x5').sessions[0], library)).toBe(16);
   });

@@ -25,6 +25,7 @@ function beginWeek(plan, { week: { numbers, rest, date }, level }) {
 function noteWeek(plan, note) {
   const { week } = plan;
   week.phase = phaseIn(note) ?? week.phase;
+  if (phaseIn(note) && /\b(start|begin)/i.test(note)) plan.phase = week.phase;
   if (!week.notes.includes(note)) week.notes.push(note);
   plan.entry = null;
 }

@@ -20,6 +20,7 @@ const NO_DAYS =
 
 const REPEATS = /\b(?:repeat|same as|as) (?:week|wk) ?(\d+)/i;
 const REST = /^((full|complete|total) )?(rest|off|day off)( day)?\b[.!]?/i;
+const OR_REST = /(\bor |\/ ?)rest\.?$/i;
 const NO_RUN = /^0 ?(km?|mi|miles)?$/i;
 const TITLE = /^(?!warm.?up)([^\d:]{3,60}?)(?: [([]~?(\d{2,3}) ?min\w*[)\]])?:?$/i;
 const HALF_DAY = /(?:\n|[,;/] ?|\. )(?=[\s*•-]*(?:pm|evening)\** ?[:–-])/i;
@@ -105,7 +106,8 @@ const wordsOf = ({ title, lines }) => [title, ...lines].map(unmarked).filter(Boo
 // "Rest, or a 30 min walk" may be a session.
 function isRest(day) {
   const [first = 'rest', ...more] = wordsOf(day);
-  return NO_RUN.test(first) ? !/\d/.test(more) : REST.test(first) && !/\d/.test(first + more);
+  if (NO_RUN.test(first)) return !/\d/.test(more);
+  return (REST.test(first) || OR_REST.test(first)) && !/\d/.test(first + more);
 }
 
 function restNotes(day) {

@@ -11,7 +11,11 @@ const EXPORTED_NUMBER = /^\d+(\.00?|(\.\d+)?e[+-]\d\d)$/i;
 const COUNTER = /index|exercise|order/;
 const CLOCK = /\d ?[ap]m\b/i;
 const NOTHING = /^([-–—]*|n\/?a|none|0([.,]0+)?)$/i;
+const NAMES_ITSELF =
+  /^((full|complete|total) )?(rest|off|day off|hyrox)\b|^[^\d\n:]*\b(race ?day|sim(ulation)?|or rest)\b/i;
 
+/** A day's heading says what it usually holds, which a rest, a simulation or the race is not. */
+const titleUnder = (day, text) => (NAMES_ITSELF.test(unmarked(text)) ? '' : day.rest);
 const labelled = ({ label, text }) => (label ? `${label}: ${text}` : text);
 const weekIn = ({ text }) => weekHeading(unmarked(text).replace(/^(?=\d)/, 'Week '));
 const dayIn = ({ text }) => dayHeading(unmarked(text)) ?? dayHeading(`Day ${unmarked(text)}`);
@@ -42,7 +46,12 @@ function weekRow(cells, { columns, underHeading }) {
       .map((cell) => {
         const date = wholeDate(cell);
         const day = { ...cell.day, ...(date && { date }) };
-        return { day, title: cell.day.rest, lines: date ? [] : [cell.text], joins: true };
+        return {
+          day,
+          title: titleUnder(day, cell.text),
+          lines: date ? [] : [cell.text],
+          joins: true,
+        };
       }),
   ];
 }
@@ -54,7 +63,10 @@ function dayRow(cells) {
   const day = dayIn(named);
   return cells
     .filter(({ week }) => week)
-    .flatMap(({ week, text }) => [{ week }, { day, title: day.rest, lines: [text], notes }]);
+    .flatMap(({ week, text }) => [
+      { week },
+      { day, title: titleUnder(day, text), lines: [text], notes },
+    ]);
 }
 
 /** A row's figures as a coach would write them: "3 x 10 60 kg rest 90 s". */
