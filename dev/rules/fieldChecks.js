@@ -7,7 +7,7 @@ const NAMED = new Map([
   [day, 'isDay'],
   [moment, 'isMoment'],
 ]);
-const SCALARS = ['string', 'number', 'boolean', 'picklist', 'literal'];
+const SCALARS = ['string', 'custom', 'boolean', 'picklist', 'literal'];
 
 export const literal = (value) => JSON.stringify(value).replaceAll('"', "'").replaceAll(',', ', ');
 
@@ -25,10 +25,8 @@ const CHECKS = {
     const check = stepOf(schema, 'non_empty') ? 'nameUpTo' : 'textUpTo';
     return `${check}(${value}, ${limitOf(schema, 'max_length')})`;
   },
-  number(value, schema) {
-    const range = `${limitOf(schema, 'min_value')}, ${limitOf(schema, 'max_value')}`;
-    return `${stepOf(schema, 'integer') ? 'whole' : 'amount'}(${value}, ${range})`;
-  },
+  custom: (value, { range: { min, max, isWhole } }) =>
+    `${isWhole ? 'whole' : 'amount'}(${value}, ${min}, ${max})`,
   // Anything deeper than one flat object would use up the expressions that a request may evaluate.
   object(value, { entries }) {
     const isFlat = Object.values(entries).every((field) => SCALARS.includes(bare(field).type));

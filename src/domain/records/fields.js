@@ -9,11 +9,17 @@ export const tooLongFor = (max) => `Keep this to ${formatNumber(max)} characters
 
 const atMost = (max) => v.maxLength(max, tooLongFor(max));
 
+// Start-up checks tens of thousands of ids and numbers, so each is one step and not a pipe of them.
+const textThat = (holds, message) =>
+  v.custom((value) => typeof value === 'string' && holds(value), message);
+
+const ID = new RegExp(`^[A-Za-z0-9][\\w-]{0,${LIMITS.id - 1}}$`);
+
 /** Safe in a Firestore path and in a device key. */
-export const id = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w-]*$/), v.maxLength(LIMITS.id));
-export const day = v.pipe(v.string('Choose a date'), v.check(isDay, 'Choose a date'));
+export const id = textThat((value) => ID.test(value));
+export const day = textThat(isDay, 'Choose a date');
 /** Milliseconds since 1970. */
-export const moment = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+export const moment = v.custom((ms) => Number.isSafeInteger(ms) && ms >= 0);
 export const flag = v.optional(v.boolean(), false);
 
 export const orNull = (schema) => v.nullish(schema, null);
@@ -22,12 +28,18 @@ export const text = (max) => v.optional(v.pipe(v.string(), atMost(max)), '');
 export const name = (max, message) =>
   v.pipe(v.string(message), v.trim(), v.nonEmpty(message), atMost(max));
 
-export function amount(min, max) {
-  const message = `Enter ${formatNumber(min)} to ${formatNumber(max)}`;
-  return v.pipe(v.number(message), v.minValue(min, message), v.maxValue(max, message));
+/** The security rules are written from its `range`. */
+export function amount(min, max, { isWhole = false } = {}) {
+  const fits = (value) => typeof value === 'number' && value >= min && value <= max;
+  const schema = v.custom(
+    isWhole ? (value) => fits(value) && Number.isInteger(value) : fits,
+    ({ input }) =>
+      fits(input) ? 'Enter a whole number' : `Enter ${formatNumber(min)} to ${formatNumber(max)}`,
+  );
+  return { ...schema, range: { min, max, isWhole } };
 }
 
-export const whole = (min, max) => v.pipe(amount(min, max), v.integer('Enter a whole number'));
+export const whole = (min, max) => amount(min, max, { isWhole: true });
 export const seconds = whole(1, LIMITS.durationSec);
 
 /** An object whose `rare` fields are stored only when they say something, which keeps it small. */
