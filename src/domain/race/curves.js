@@ -32,6 +32,7 @@ export function fittedRange(division) {
   return { minSec, maxSec };
 }
 
+// Solving for one simulation comes here about fifty times, hence the plain loops.
 function sharesAt(division, finishSec) {
   if (DERIVED[division]) {
     const [doubles, pro, open] = DERIVED[division].map((each) => sharesAt(each, finishSec));
@@ -39,14 +40,20 @@ function sharesAt(division, finishSec) {
   }
   const { minSec, maxSec, shares } = SPLIT_MODEL[division];
   const x = Math.log(clamp(finishSec, minSec, maxSec) / PIVOT_SEC);
-  return mapValues(shares, ([a, b, c]) => a + b * x + c * x * x);
+  const atFinish = {};
+  for (const segment in shares) {
+    const terms = shares[segment];
+    atFinish[segment] = terms[0] + terms[1] * x + terms[2] * x * x;
+  }
+  return atFinish;
 }
 
 /** The unrounded splits, transitions included, of those who finish in this time. */
 export function typicalSplits(division, finishSec) {
-  const shares = sharesAt(division, finishSec);
-  const secPerShare = finishSec / sum(Object.values(shares));
-  return mapValues(shares, (share, segment) => (share * secPerShare) / timesInRace(segment));
+  const splits = sharesAt(division, finishSec);
+  const secPerShare = finishSec / sum(Object.values(splits));
+  for (const segment in splits) splits[segment] *= secPerShare / timesInRace(segment);
+  return splits;
 }
 
 /** The finish whose typical splits bring `measure`, which must rise with them, to `sec`. */

@@ -6,7 +6,7 @@ import { DIVISIONS, METRIC_CODES, METRICS } from '../../data/race.js';
 import { formatDuration } from '../../utils/durations.js';
 import { weakMemo } from '../../utils/weakMemo.js';
 import { completeEffort, groupOf } from '../items/items.js';
-import { effortsOf, setsOf } from '../items/sets.js';
+import { effortsOfExercise, setsOf } from '../items/sets.js';
 import { SPLIT_METRICS, timesInRace } from '../race/curves.js';
 import { estimatedEffort, estimateSec } from '../race/estimates.js';
 import { meanLapSec } from '../race/laps.js';
@@ -94,22 +94,31 @@ function assessSet(set, context) {
 
 const isLap = ({ metric, flaw }) => metric === 'run1k' && !flaw;
 
+// Start-up reads every log, and one of several equal sets says it all, unless they are a race's laps.
+function standsForItsSets(item, { metric, log, inRace }) {
+  if (item.each || item.unbroken) return false;
+  if (inRace && metric === 'run1k') return !item.groupId && !(item.sets > 1);
+  return !item.groupId || !groupOf(item, log)?.result;
+}
+
 /** For each item, its sets as `assessSet` finds them. A race's runs all carry their mean. */
-function assessItems(log, division) {
+function assessItems(items, { log, division }) {
   const inRace = isRaceLog(log);
-  const items = log.items.map((item) => {
+  const assessed = items.map((item) => {
     const metric = metricOfExercise(item.exerciseId);
     if (!metric) return [];
-    // Start-up reads every log, and outside a race one of several equal sets says it all.
-    const isUniform = !inRace && !item.each && !item.unbroken && !groupOf(item, log)?.result;
-    const sets = isUniform ? [item] : effortsOf(log).filter((set) => set.item === item);
-    return sets.map((set) => assessSet(set, { metric, log, division, inRace }));
+    const context = { metric, log, division, inRace };
+    if (standsForItsSets(item, context)) return [assessSet(item, context)];
+    return effortsOfExercise(log, item.exerciseId)
+      .filter((set) => set.item === item)
+      .map((set) => assessSet(set, context));
   });
-  if (!inRace) return items;
+  if (!inRace) return assessed;
 
-  const sec = meanLapSec(map(items.flat().filter(isLap), 'sec'));
-  const asOneRun = sec ? { sec } : { flaw: 'loneLap' };
-  return items.map((sets) => sets.map((set) => (isLap(set) ? { ...set, ...asOneRun } : set)));
+  const laps = assessed.flat().filter(isLap);
+  const sec = meanLapSec(map(laps, 'sec'));
+  for (const lap of laps) Object.assign(lap, sec ? { sec } : { flaw: 'loneLap' });
+  return assessed;
 }
 
 const fastestCounting = (sets) => minBy(sets, ({ flaw, sec }) => (flaw ? null : sec));
@@ -148,7 +157,7 @@ const REASONS = {
  * kind, sec }. `kind` is 'fresh', 'raceDay' or 'solo'; `reason` says why an item does not count.
  */
 export function judgeItems(log, { division, units }) {
-  return assessItems(log, division).map((sets) => {
+  return assessItems(log.items, { log, division }).map((sets) => {
     const best = fastestCounting(sets) ?? minBy(sets, 'estimateSec') ?? sets.at(-1);
     if (!best) return null;
     const { metric, kind, sec, flaw } = best;
@@ -157,25 +166,41 @@ export function judgeItems(log, { division, units }) {
   });
 }
 
+const mayCount = ({ exerciseId, easy, durationSec, paceSecPerKm, each }) =>
+  !easy && (durationSec || paceSecPerKm || each) && METRIC_OF_EXERCISE.has(exerciseId);
+
+const NO_EFFORTS = { counting: [], estimates: [] };
+
 function readEfforts(log, division) {
-  const sets = assessItems(log, division).flat();
-  const { id: logId, date, purpose } = log;
-  const counting = [];
-  const estimates = [];
-  for (const metric of new Set(sets.map((set) => set.metric))) {
-    const own = sets.filter((set) => set.metric === metric);
-    const whole = fastestCounting(own);
-    if (whole) {
-      const raceDaySec = raceDayEquivalent(metric, whole);
-      counting.push({ metric, kind: whole.kind, sec: whole.sec, raceDaySec, logId, date, purpose });
-    }
-    const scaled = minBy(own, 'estimateSec');
+  const items = log.items.filter(mayCount);
+  if (items.length === 0) return NO_EFFORTS;
+  const whole = {};
+  const scaled = {};
+  for (const set of assessItems(items, { log, division }).flat()) {
+    const { metric, flaw, sec, estimateSec: estimate } = set;
+    if (!flaw && !(whole[metric]?.sec <= sec)) whole[metric] = set;
     // Part of a station may be one partner's turn, which says nothing of the pair's time.
-    if (scaled && !isTeamStation(metric, division)) {
-      estimates.push({ ...estimatedEffort(metric, scaled), logId, date, purpose });
-    }
+    if (estimate && !(scaled[metric]?.estimateSec <= estimate) && !isTeamStation(metric, division))
+      scaled[metric] = set;
   }
-  return { counting, estimates };
+  const { id: logId, date, purpose } = log;
+  return {
+    counting: Object.values(whole).map((set) => {
+      const { metric, kind, sec } = set;
+      return {
+        metric,
+        kind,
+        sec,
+        raceDaySec: raceDayEquivalent(metric, set),
+        logId,
+        date,
+        purpose,
+      };
+    }),
+    estimates: Object.values(scaled).map((set) => {
+      return { logId, date, purpose, ...estimatedEffort(set.metric, set) };
+    }),
+  };
 }
 
 // A stored log never changes in place, so a save costs one log's work however long the history is.

@@ -40,11 +40,13 @@ function scaleTo(splits, totalSec) {
 /** Every segment of a result. The untimed ones share what is left, shaped by the efforts `known`. */
 function segmentsOf({ totalSec, efforts }, { division, known, partnerRunSec }) {
   const timed = raceDayTimes(efforts);
+  const leftSec = totalSec - sumSplits(timed);
+  if (efforts.length === SPLIT_METRICS.length && leftSec >= 0)
+    return { ...timed, transitions: leftSec };
   const form = timesOf(known);
   if (partnerRunSec > (form.run1k ?? 0)) form.run1k = partnerRunSec;
   const likely = splitsOfRace(division, { raceSec: totalSec, timed: { ...form, ...timed } });
   const untimed = omit(likely, Object.keys(timed));
-  const leftSec = totalSec - sumSplits(timed);
   return leftSec < sumSplits(omit(untimed, 'transitions')) * LEAST_ROOM
     ? scaleTo(likely, totalSec)
     : { ...timed, ...scaleTo(untimed, leftSec) };
