@@ -93,6 +93,7 @@ export default function BlockAsk({ plan, isNew, replan, firstWriter, onLeave }) 
     prefs: JSON.parse(previewed),
     replan,
     replacesOwn,
+    sketch: true,
   });
   const hasRoom = preview.slots.length > 0;
   const ask = { prefs, replan, replacesOwn, focusNote: note.trim() };

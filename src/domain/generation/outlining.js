@@ -11,7 +11,7 @@ import union from 'lodash/union.js';
 import * as v from 'valibot';
 import { EVERY_WEEKDAY, addDays, weekdayOf } from '../../utils/days.js';
 import { isSession } from '../items/items.js';
-import { outlineBlock } from '../plan/outline.js';
+import { outlineBlock, sketchBlock } from '../plan/outline.js';
 import { OutlineOptions } from '../plan/outlineSchemas.js';
 import { commitmentSessions, isCalledOff, isCommitment, lackedBy } from './commitments.js';
 import { emptyOpenings, nextRound, reasonToKeep, writtenSessions } from './openings.js';
@@ -58,12 +58,14 @@ export const isOwn = (session) => session.edited || !session.id.startsWith(`${se
  * An outline is { generation, options, slots, commitments }: what the block will store, a slot for
  * each of its openings, and the fixed sessions and races that it lacks. Days that keep a session
  * get no slot. Only `replan` lets a session go, and the athlete's `own` only with `replacesOwn`.
+ * A `sketch` has no gym work, so it can be shown but not filled.
  */
-export function outlinePlan(plan, { facts, prefs, focusNote = '', replan, replacesOwn }) {
+export function outlinePlan(plan, { facts, prefs, focusNote = '', replan, replacesOwn, sketch }) {
   const fromDate = firstDayToPlan(plan, { replan });
   const asked = { prefs, focusNote, fromDate, volume: startingVolume({ facts, prefs }) };
   const options = optionsOf(plan.block, { ...asked, facts });
-  const outlined = fromDate > plan.block.endDate ? NOTHING : outlineBlock(options);
+  const outline = sketch ? sketchBlock : outlineBlock;
+  const outlined = fromDate > plan.block.endDate ? NOTHING : outline(options);
   const wanted = commitmentSessions(outlined, plan.block);
 
   const ahead = plan.sessions.filter(

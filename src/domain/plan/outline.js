@@ -31,25 +31,38 @@ const loadsOf = (doses, options) =>
     ),
   );
 
+function sketchOf({ date, week, kind, phase, deload, minutes, runM }, { avoid }) {
+  const runs = !avoid.includes('running');
+  const { type } = SLOT_KINDS[kind];
+  return {
+    date,
+    week,
+    kind,
+    phase,
+    deload,
+    minutes,
+    type: !runs && isRunningType(type) ? 'mixed' : type,
+    hard: isHardKind(kind),
+    runM: runs ? runM : 0,
+  };
+}
+
 export function slotOf(draft, options) {
-  const { kind, date } = draft;
-  const { type, purpose, intensity, zone } = SLOT_KINDS[kind];
-  const runs = !options.avoid.includes('running');
-  const runM = runs ? draft.runM : 0;
-  const atRacePace = runM > 0 && isRaceLike(kind) && isHardKind(kind);
+  const sketch = sketchOf(draft, options);
+  const { kind, date, hard, runM } = sketch;
+  const { strength, stations, doses, lifts, features, awayKit } = draft;
+  const { purpose, intensity, zone } = SLOT_KINDS[kind];
+  const atRacePace = runM > 0 && isRaceLike(kind) && hard;
   const today = options.today ?? options.startDate;
   return {
-    ...pick(draft, ['date', 'week', 'kind', 'phase', 'deload', 'minutes', 'strength']),
-    ...pick(draft, ['stations', 'doses', 'lifts', 'features', 'awayKit']),
-    type: !runs && isRunningType(type) ? 'mixed' : type,
     purpose,
-    intensity: intensity === 'easy' && draft.strength === 'heavy' ? 'moderate' : intensity,
-    hard: isHardKind(kind),
-    runM,
+    ...sketch,
+    ...{ strength, stations, doses, lifts, features, awayKit },
+    intensity: intensity === 'easy' && strength === 'heavy' ? 'moderate' : intensity,
     paces: options.paces && runM > 0 ? pick(options.paces, ['easy', zone]) : null,
     racePaceSecPerKm: atRacePace ? runPaceAt('race', { ...options, today, date }) : null,
-    loadsKg: loadsOf(draft.doses, options),
-    stationSec: pick(options.stationSec, draft.stations),
+    loadsKg: loadsOf(doses, options),
+    stationSec: pick(options.stationSec, stations),
   };
 }
 
@@ -72,20 +85,30 @@ function planOf(options) {
   };
 }
 
+function outlineWith(options, { withGymWork, toSlot }) {
+  const plan = planOf(options);
+  const sized = sizeSessions(withProgress(scheduleSessions(plan), plan), plan);
+  const [fixed, own] = partition(sized, 'fixed');
+  const isAhead = ({ day }) => day >= plan.firstDay;
+  return {
+    slots: withGymWork(own, plan)
+      .filter(isAhead)
+      .map((draft) => toSlot(draft, options)),
+    commitments: commitmentsOf(fixed.filter(isAhead), plan),
+  };
+}
+
+const withGymWork = (drafts, plan) =>
+  addRaceWork(assignStations(assignLifts(drafts, plan), plan), plan);
+
 /**
  * { slots, commitments }, the same for the same options. Slots are in date order, at most one a
  * day. Commitments are the athlete's fixed sessions and other races. With `fromDate` the block
  * keeps its phases and weekly pattern, and its volume and loads restart there from the athlete's.
  */
-export function outlineBlock(input) {
-  const options = v.parse(OutlineOptions, input);
-  const plan = planOf(options);
-  const sized = sizeSessions(withProgress(scheduleSessions(plan), plan), plan);
-  const [fixed, own] = partition(sized, 'fixed');
-  const drafts = addRaceWork(assignStations(assignLifts(own, plan), plan), plan);
-  const isAhead = ({ day }) => day >= plan.firstDay;
-  return {
-    slots: drafts.filter(isAhead).map((draft) => slotOf(draft, options)),
-    commitments: commitmentsOf(fixed.filter(isAhead), plan),
-  };
-}
+export const outlineBlock = (input) =>
+  outlineWith(v.parse(OutlineOptions, input), { withGymWork, toSlot: slotOf });
+
+/** The same for checked options, with only each slot's day, kind, minutes and running. */
+export const sketchBlock = (options) =>
+  outlineWith(options, { withGymWork: (drafts) => drafts, toSlot: sketchOf });

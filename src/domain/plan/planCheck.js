@@ -119,9 +119,10 @@ function racesOf(block, { raceDate: stated, otherRaces: named = [], sessions }) 
 
 /**
  * Every fault in the days ahead, each with its `kind` and its `weekNumbers`. `others` are the
- * sessions of every other block. `options` are the athlete's facts and preferences.
+ * sessions of every other block. `options` are the athlete's facts and preferences. `onlyJumps` looks
+ * at growth alone, for which it is enough to know each session's volume.
  */
-export function planFaults({ block, options, others = [], checks = CHECKS, ...plan }) {
+export function planFaults({ block, options, others = [], ...plan }) {
   if (plan.sessions.length === 0) return [];
   const races = racesOf(block, { ...options, sessions: [...plan.sessions, ...others] });
   const survey = surveyBlock({
@@ -132,7 +133,7 @@ export function planFaults({ block, options, others = [], checks = CHECKS, ...pl
     if (!weeks) return session.day >= survey.today ? [session.week] : [];
     return weeks.filter(({ firstDay }) => firstDay + 7 > survey.today).map(({ number }) => number);
   };
-  return checks
+  return (plan.onlyJumps ? [weeklyGrowth, longestRun] : CHECKS)
     .flatMap((check) => [...check(survey)])
     .map((fault) => ({
       ...fault,

@@ -1,5 +1,6 @@
 // A revision in words, for its preview.
 import compact from 'lodash/compact.js';
+import isEqual from 'lodash/isEqual.js';
 import uniqBy from 'lodash/uniqBy.js';
 import upperFirst from 'lodash/upperFirst.js';
 import { EFFORTS, INTENSITIES, PHASES } from '../../data/vocabulary.js';
@@ -29,14 +30,14 @@ function itemPairs({ before, after }, { library }) {
   return [...ordered].map((was) => [was, after.items.find(({ id }) => id === was.id)]);
 }
 
-/** An item's name and amount, with whatever else differs from the `other` version of it. */
-function itemLine(item, other, itemFormat) {
-  if (!item) return 'Left out';
-  const [parts, others] = [item, other ?? item].map((one) =>
-    describeItem(one, itemFormat).split(' · '),
-  );
-  const differing = parts.slice(1).filter((part) => !others.includes(part));
-  return `${itemName(item, itemFormat.library)} ${inOneLine([parts[0], differing[0]])}`.trim();
+/** Each version's name and amount, with whatever else differs from the other. */
+function itemLine([was, now], itemFormat) {
+  const [old, fresh] = [was, now ?? was].map((one) => describeItem(one, itemFormat).split(' · '));
+  function words(item, [amount, ...parts], others) {
+    const differing = parts.find((part) => !others.includes(part));
+    return `${itemName(item, itemFormat.library)} ${inOneLine([amount, differing])}`.trim();
+  }
+  return { from: words(was, old, fresh), to: now ? words(now, fresh, old) : 'Left out' };
 }
 
 function workLines(edit, training) {
@@ -45,11 +46,13 @@ function workLines(edit, training) {
     const now = after.groups.find(({ id }) => id === was.id) ?? was;
     return { from: describeGroup(was), to: describeGroup(now) };
   });
-  const items = itemPairs(edit, training).map(([was, now]) => ({
-    from: itemLine(was, now, training),
-    to: itemLine(now, was, training),
-  }));
-  return uniqBy([...groups, ...items], 'from').filter(({ from, to }) => from !== to);
+  const items = itemPairs(edit, training)
+    .filter(([was, now]) => !isEqual(was, now))
+    .map((pair) => itemLine(pair, training));
+  return uniqBy(
+    [...groups, ...items].filter(({ from, to }) => from !== to),
+    'from',
+  );
 }
 
 function linesOf(edit, training) {

@@ -14,11 +14,10 @@ const RISKS = [
   'longestRun',
 ];
 
-/** With `checks`, only those are run. */
-export const faultsIn = (block, { sessions, profile, facts, library, units, checks }) =>
+export const faultsIn = (block, { sessions, profile, facts, library, units, onlyJumps }) =>
   planFaults({
     block,
-    checks,
+    onlyJumps,
     library,
     units,
     sessions: sessions.filter(({ blockId }) => blockId === block.id),

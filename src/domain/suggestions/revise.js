@@ -2,6 +2,7 @@
 // check's fixes and the coach's cards all come through here, so they protect the same sessions.
 import compact from 'lodash/compact.js';
 import isEqual from 'lodash/isEqual.js';
+import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import * as v from 'valibot';
 import { toDate } from '../../utils/days.js';
@@ -16,7 +17,7 @@ import { ease, pickUp, stepUp } from './revisions/load.js';
 import { add, move, rewrite, shorten, skip, swap } from './revisions/oneSession.js';
 import { refit } from './revisions/refit.js';
 import { avoid, away, rest } from './revisions/timeOff.js';
-import { sessionsAfter, stillToDo, whyKept } from './training.js';
+import { sessionsAfter, whyKept } from './training.js';
 
 // Each takes the intent and the training with its `mayChange(session)`. It gives the sessions
 // `revised` and `removed` and any other `changes`, or else a `problem`.
@@ -57,7 +58,7 @@ function editsOf({ revised = [], removed = [] }, { plannedSessions }) {
   );
 }
 
-function changesFor({ before, after }, { intent, library, today }) {
+function changesFor({ before, after }, intent, { library, today }) {
   const drop = before && isWritten(before) && !before.edited ? change.discard : change.remove;
   const dropped = before && before.id !== after?.id ? [drop('plannedSessions', before)] : [];
   if (!after) return dropped;
@@ -66,12 +67,17 @@ function changesFor({ before, after }, { intent, library, today }) {
   return [...dropped, change.put('plannedSessions', after)];
 }
 
-const withMayChange = (training, { intent, includesOwn }) => ({
-  ...training,
-  mayChange: (session) =>
-    !whyKept(session, training) &&
-    (includesOwn || !session.edited || namedIn(intent).includes(session.id)),
-});
+/** `spared` gathers the sessions that were left alone only for being the athlete's own. */
+function withMayChange(training, { intent, includesOwn }) {
+  const spared = [];
+  function mayChange(session) {
+    if (whyKept(session, training)) return false;
+    if (includesOwn || !session.edited || namedIn(intent).includes(session.id)) return true;
+    spared.push(session);
+    return false;
+  }
+  return { ...training, mayChange, spared };
+}
 
 function expand(intent, training) {
   const obstacle = namedIn(intent)
@@ -83,21 +89,30 @@ function expand(intent, training) {
   return { edits: editsOf(outcome, training), sessions, removed, changes, problem };
 }
 
-/**
- * Gives the `edits` as { before, after }, every one of the `sessions` afterwards, the `changes` to
- * commit, and any `problem`. Logged and started sessions and races always stay. Past ones and those
- * edited by hand stay unless the intent names them, or for the latter `includesOwn` is set.
- */
-export function revisePlan(intent, training, { includesOwn = false } = {}) {
+function revisionOf(intent, training, includesOwn) {
   const scope = withMayChange(training, { intent, includesOwn });
   const { removed, ...first } = expand(intent, scope);
   const sessions = LEAVES_A_DIP.includes(intent.type)
     ? withoutNewJumps(first, scope)
     : first.sessions;
   const edits = editsOf({ revised: sessions, removed }, training);
-  const saves = edits.flatMap((edit) => changesFor(edit, { ...training, intent }));
-  return { ...first, edits, sessions, changes: [...first.changes, ...saves] };
+  const saves = edits.flatMap((edit) => changesFor(edit, intent, training));
+  const changes = [...first.changes, ...saves];
+  return { revision: { ...first, edits, sessions, changes }, sparesOwn: scope.spared.length > 0 };
 }
+
+// A preview asks for a revision, and then how it differs from the one that includes own sessions.
+const revisions = weakMemo((training) =>
+  weakMemo((intent) => memoize((includesOwn) => revisionOf(intent, training, includesOwn))),
+);
+
+/**
+ * Gives the `edits` as { before, after }, every one of the `sessions` afterwards, the `changes` to
+ * commit, and any `problem`. Logged and started sessions and races always stay. Past ones and those
+ * edited by hand stay unless the intent names them, or for the latter `includesOwn` is set.
+ */
+export const revisePlan = (intent, training, { includesOwn = false } = {}) =>
+  revisions(training)(intent)(includesOwn).revision;
 
 /** Whether an intent has anything to change, even if only among the athlete's own sessions. */
 export const wouldChange = (intent, training) =>
@@ -105,7 +120,7 @@ export const wouldChange = (intent, training) =>
 
 /** The athlete's own sessions that this intent changes only if they say so. */
 export function ownAtStake(intent, training) {
-  if (!stillToDo(training).some(isOwn)) return [];
+  if (!revisions(training)(intent)(false).sparesOwn) return [];
   const [spared, all] = [false, true].map((includesOwn) =>
     revisePlan(intent, training, { includesOwn }).edits.flatMap(({ before }) => before ?? []),
   );

@@ -11,7 +11,7 @@ import { isDisturbed } from '../life.js';
 import { measureSession } from '../measure.js';
 import { blockCalendar, isLoadingPhase } from '../phases.js';
 import { LONGEST_RUN_DAYS } from '../thresholds.js';
-import { sumTotals } from '../volume.js';
+import { sumTotals, totalsOf } from '../volume.js';
 
 // A week with fewer sessions is still being planned, so nothing is called missing from it.
 const PLANNED_FROM_SESSIONS = 2;
@@ -19,13 +19,16 @@ const PLANNED_FROM_SESSIONS = 2;
 const NO_PACES = {};
 
 // A change of plan is checked again after each cut, and most sessions are the same each time.
-const measuresOf = weakMemo((library) =>
-  weakMemo((paces) =>
-    weakMemo((session) =>
-      measureSession(session, { library, paces: paces === NO_PACES ? null : paces }),
+const remembered = (measure) =>
+  weakMemo((library) =>
+    weakMemo((paces) =>
+      weakMemo((session) =>
+        measure(session, { library, paces: paces === NO_PACES ? null : paces }),
+      ),
     ),
-  ),
-);
+  );
+const measuresOf = remembered(measureSession);
+const volumesOf = remembered((session, athlete) => totalsOf([session], athlete));
 
 function surveyWeek(number, { sessions = [], block, calendar, options }) {
   const firstDay = calendar.mondayOf(number);
@@ -53,12 +56,12 @@ function surveyWeek(number, { sessions = [], block, calendar, options }) {
  * start. They are all that fall on the block's days, its `own` and those of the `others`; `around`
  * adds the weeks on either side. A week's `firstDay` is its Monday, which may be before day 0.
  */
-export function surveyBlock({ block, sessions: all, others, library, units, options }) {
+export function surveyBlock({ block, sessions: all, others, library, units, options, onlyJumps }) {
   const calendar = blockCalendar({ ...block, raceDate: options.raceDate });
   const dayOf = (date) => daysBetween(block.startDate, date);
   const { weekOf } = calendar;
   const [from, to] = [addDays(block.startDate, -LONGEST_RUN_DAYS), addDays(block.endDate, 7)];
-  const measure = measuresOf(library)(options.paces ?? NO_PACES);
+  const measure = (onlyJumps ? volumesOf : measuresOf)(library)(options.paces ?? NO_PACES);
   const owned = new Set(all);
   const [uncounted, counted] = partition(
     [...all, ...others.filter(({ date }) => date >= from && date <= to)],

@@ -56,10 +56,10 @@ const workSeconds = (code, amount, options) =>
   (amount / raceAmountOf(code)) * stationSeconds(code, options);
 
 /** What a station's biggest week should hold. `focus` lists the stations that get extra. */
-export function peakOf(code, { options, pattern, roles, focus }) {
+export function peakOf(code, { options: { level, turns }, pattern, roles, focus }) {
   // A class that takes the place of a gym day is trusted with that day's part.
   const hasGymDays = roles.includes('strength') && roles.includes('stations');
-  const peak = peakDoseOf(code, { ...options, sessionsPerWeek: hasGymDays ? pattern.length : 0 });
+  const peak = peakDoseOf(code, { level, turns, sessionsPerWeek: hasGymDays ? pattern.length : 0 });
   return peak * (focus.includes(code) ? (FOCUS_SHARE[code] ?? FOCUS_SHARE.others) : 1);
 }
 

@@ -199,7 +199,7 @@ function sizeLighterPeriod(period, { target, state }) {
 }
 
 /** The most that a week which builds may hold. */
-function limitsOf(week, state) {
+function limitsOf(week, { recent, state }) {
   const { start, firstWeek, comeback, standard, sized, plan } = state;
   const beenAway = sized.some((draft) => draft.comeback?.planned && draft.day >= plan.firstDay);
   const hasRaced = sized.some(({ phase, day }) => phase === 'recovery' && day >= plan.firstDay + 7);
@@ -209,7 +209,6 @@ function limitsOf(week, state) {
     const part = start.logged && comeback ? eased : 1;
     return { minutes: start.minutes * part, runM: start.runM * part };
   }
-  const recent = recentHighs(week, state);
   const starter = starterWeek(standard.length);
   return {
     minutes: Math.max(Math.floor(weeklyMinutesLimit(recent.minutes)), starter.minutes),
@@ -221,7 +220,8 @@ function sizeBuildingPeriod(period, state) {
   const { options } = state.plan;
   const [{ week }] = period;
   const coverage = coverageOf(period, state);
-  const limits = limitsOf(week, state);
+  const recent = recentHighs(week, state);
+  const limits = limitsOf(week, { recent, state });
   const spent = sumTotals(state.sized.filter((draft) => draft.week === week));
   // A week with fewer runs than usual runs less, instead of making each one far longer.
   const usualShare = runningShareOf(period, state.standard) * MOST_RUN_STRETCH;
@@ -233,10 +233,10 @@ function sizeBuildingPeriod(period, state) {
   const own = shareWithLongRun(fitted, { runM, state, builds: true });
   // A week that loses its long run keeps its gym time, and is never lighter than a deload.
   const least = Math.min(
-    recentHighs(week, state).minutes * HELD_SHARE * coverage.minutes,
+    recent.minutes * HELD_SHARE * coverage.minutes,
     Math.max(
       unhurriedMinutes(own, options) + fixedMinutesOf(period),
-      recentHighs(week, state).minutes * DELOAD_SHARE.aim * coverage.minutes,
+      recent.minutes * DELOAD_SHARE.aim * coverage.minutes,
     ),
   );
   const wanted = Math.max(

@@ -125,7 +125,8 @@ function trainedStations(draft, memory) {
     sortBy(intersection(ROTATION, plan.trainable), (code) => -claimOf(code)),
   );
   // One erg done properly beats a little of each.
-  const waiting = sortBy(claims, (code) => code === claims.findLast(isErg));
+  const lastErg = claims.findLast(isErg);
+  const waiting = sortBy(claims, (code) => code === lastErg);
   // A week with one session for stations has to get through half of them in it.
   const room = clamp(Math.round(draft.minutes / minutesEach), 2, most) + (plan.roles.length <= 2);
   return union(needed, waiting).slice(0, Math.max(room, needed.length));

@@ -1,7 +1,7 @@
 // Carries out the `fix` that Plan check gives a fault.
+import once from 'lodash/once.js';
 import partition from 'lodash/partition.js';
 import { withItems } from '../../items/items.js';
-import { longestRun, weeklyGrowth } from '../../plan/checks/growth.js';
 import { isHard } from '../../plan/volume.js';
 import { asRevised, faultKey, faultsIn } from '../faults.js';
 import { sessionsAfter, sparingTheTaper } from '../training.js';
@@ -63,10 +63,9 @@ export function fix({ blockId, kind }, training) {
 /** A revision's sessions, with any later week cut that would now be too big a jump. */
 export function withoutNewJumps(revision, training) {
   const revised = asRevised(revision, sparingTheTaper(training));
-  const checks = [weeklyGrowth, longestRun];
   return revised.blocks.reduce((sessions, [before, after]) => {
-    const known = new Set(faultsIn(before, { ...training, checks }).map(faultKey));
-    const isNewJump = (fault) => !known.has(faultKey(fault));
-    return withFixes(after, isNewJump, { ...revised.training, sessions, checks });
+    const known = once(() => faultsIn(before, { ...training, onlyJumps: true }).map(faultKey));
+    const isNewJump = (fault) => !known().includes(faultKey(fault));
+    return withFixes(after, isNewJump, { ...revised.training, sessions, onlyJumps: true });
   }, revision.sessions);
 }

@@ -1,5 +1,6 @@
 // The ways of asking less of a session, or of several together.
 import clamp from 'lodash/clamp.js';
+import memoize from 'lodash/memoize.js';
 import minBy from 'lodash/minBy.js';
 import omit from 'lodash/omit.js';
 import range from 'lodash/range.js';
@@ -48,6 +49,7 @@ export function shortened(session, factor, { library, units, paces }) {
     !item.groupId &&
     !isMobility(item, library) &&
     setSeconds(item, { library, paces }) > WARM_UP_SEC;
+  if (!main.items.some(isSpare)) return main;
   const spare = { ...session, items: main.items.filter(isSpare), groups: [], minutes: null };
   const cut = scale(spare);
   const saved = sessionMinutes(spare, library) - sessionMinutes(cut, library);
@@ -149,8 +151,9 @@ export function trimmed(sessions, limit, training) {
   const open = sessions.filter(
     (session) => training.mayChange(session) && (limit.minutes || runMetres(session, training) > 0),
   );
-  const cutTo = (share) =>
-    sessions.map((each) => (open.includes(each) ? shortened(each, share, training) : each));
+  const cutTo = memoize((share) =>
+    sessions.map((each) => (open.includes(each) ? shortened(each, share, training) : each)),
+  );
   const fits = (totals) => totals.minutes <= minutes && totals.runM <= runM;
   if (fits(totalsOf(sessions, training))) return sessions;
   const isEnough = (share) => share === null || fits(totalsOf(cutTo(share), training));
