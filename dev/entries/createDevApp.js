@@ -1,8 +1,7 @@
 // The development entry: the same app on the local emulators, with a test login.
 // In a browser, ?athlete=name chooses the login.
 import Constants from 'expo-constants';
-import AppFrame from '../../src/navigation/AppFrame.js';
-import AppShell from '../../src/navigation/AppShell.js';
+import { createApp } from '../../src/createApp.js';
 import { createServices } from '../../src/services/createServices.js';
 import { createStores } from '../../src/stores/createStores.js';
 import { emulatorSettings } from '../emulatorSettings.js';
@@ -22,12 +21,5 @@ export function createDevApp({ login, onStores }) {
     createServices({ settings: emulatorSettings(place), importFirebase }),
   );
   if (!chosen) onStores?.(stores);
-
-  return function App() {
-    return (
-      <AppFrame errors={stores.errors}>
-        <AppShell stores={stores} />
-      </AppFrame>
-    );
-  };
+  return createApp({ stores });
 }

@@ -1,29 +1,21 @@
 // What surrounds everything: fonts, theme, the error boundary, and a centred column on wide screens.
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { loadAsync, useFonts } from 'expo-font';
+import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import noop from 'lodash/noop.js';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from '../components/kit/ErrorBoundary.js';
 import Icon from '../components/kit/Icon.js';
 import TapShieldHost from '../components/kit/TapShieldHost.js';
+import { FONT_FILES } from '../constants/fontFiles.js';
 import { Colors, Size } from '../constants/theme.js';
 import { ReducedMotionContext, useReducedMotionSetting } from '../hooks/useMotion.js';
 import { paperTheme } from './themes.js';
 
-const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 const PAPER_SETTINGS = { icon: (props) => <Icon {...props} /> };
 
-// Fetched while the device copy is read. `useFonts` joins this load, and reports its failure.
-loadAsync(FONTS).catch(noop);
-
 export default function AppFrame({ errors, children }) {
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const reducedMotion = useReducedMotionSetting();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.page}>

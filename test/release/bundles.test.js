@@ -44,11 +44,13 @@ for (const [platform, signIn] of Object.entries(OWN_SIGN_IN)) {
 
 test('a browser shows Today before it fetches Firebase, charts, parsers or other screens', () => {
   const page = readFileSync(path.join(folder, 'index.html'), 'utf8');
-  const sources = [...page.matchAll(/<script src="(.+?)"/g)].flatMap(
-    ([, script]) => JSON.parse(readFileSync(path.join(folder, `${script}.map`), 'utf8')).sources,
-  );
+  const inPage = (file) => page.includes(path.basename(file, '.map'));
+  const sources = files
+    .filter((file) => file.endsWith('.js.map') && (inPage(file) || file.includes('/Root-')))
+    .flatMap((file) => JSON.parse(readFileSync(file, 'utf8')).sources);
   const forLater = /@firebase|gifted-charts|domain\/(parsing|planner|imports|suggestions)\//;
 
+  expect(sources).toContain('/App.js');
   expect(sources).toContain('/src/screens/training/TodayScreen.js');
   expect(sources.filter((source) => forLater.test(source))).toEqual([]);
 });

@@ -14,6 +14,7 @@ import {
   typeInSet,
 } from '../../domain/workForm/setEdits.js';
 import { useItemFormat } from '../../hooks/useRecords.js';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler.js';
 import FieldError from '../fields/FieldError.js';
 import AppText from '../kit/AppText.js';
 import Badge from '../kit/Badge.js';
@@ -88,6 +89,7 @@ export default function ItemCard({
   const name = itemName(entry, itemFormat.library);
   const fields = columnsOf(entry, { exercise: itemFormat.library.get(exerciseId), asked });
   const rowCount = rowsOf(entry).length;
+  const hasRoom = canAddSet(entry);
   const notes = [plan?.note, !open && entry.note, LOAD_NOTES[exerciseId], reason].filter(Boolean);
 
   useEffect(() => {
@@ -99,10 +101,10 @@ export default function ItemCard({
   const type = (typed) => arrange(typeInSet, typed);
   const tick = (index, done) => onTick({ key, indexes: [index], done });
 
-  function add() {
+  const add = useSteadyHandler(() => {
     cellToFocus.current = `${rowCount} ${cellToChange(fields)}`;
     arrange(addSet);
-  }
+  });
 
   function appear() {
     onAppear(card.current);
@@ -160,7 +162,7 @@ export default function ItemCard({
         {verdict && <Badge tone="ahead" icon="checkmark" label={verdict} style={styles.verdict} />}
       </Column>
       <Row wrap spread style={styles.foot}>
-        {canAddSet(entry) && <TextButton icon="add" label="Add set" onPress={add} />}
+        {hasRoom && <TextButton icon="add" label="Add set" onPress={add} />}
         {!entry.bySet && setCount(entry) > 1 && (
           <TextButton
             icon="list"

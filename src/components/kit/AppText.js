@@ -1,6 +1,7 @@
 // All text. `variant` is a key of Type, `tone` of Colors and `weight` of Fonts.
 import { StyleSheet, Text } from 'react-native';
-import { Colors, Fonts, Type } from '../../constants/theme.js';
+import { Fonts, Type } from '../../constants/theme.js';
+import { tones } from './tones.js';
 
 const LARGE = new Set(['hero', 'display', 'figure']);
 const FIGURES = new Set(['hero', 'figure']);
@@ -20,7 +21,7 @@ export default function AppText({
       maxFontSizeMultiplier={LARGE.has(variant) ? 1.2 : 1.6}
       style={[
         styles[variant],
-        styles[`tone-${tone}`],
+        tones[tone],
         weight && styles[weight],
         align && styles[align],
         (tabular ?? FIGURES.has(variant)) && styles.tabular,
@@ -34,7 +35,6 @@ export default function AppText({
 
 const styles = StyleSheet.create({
   ...Type,
-  ...Object.fromEntries(Object.entries(Colors).map(([tone, color]) => [`tone-${tone}`, { color }])),
   regular: { fontFamily: Fonts.regular },
   semibold: { fontFamily: Fonts.semibold },
   bold: { fontFamily: Fonts.bold },

@@ -21,6 +21,9 @@ export default function LogFrame({ title, editing, beside, after, scrollRef, onS
   const { draft, timed, errors, problem, submit, setLog, deleteLog } = editing;
   const today = useToday();
   const setDate = useSteadyHandler((date) => setLog({ date }));
+  const save = useSteadyHandler(async () => (await (onSave ?? submit)()) && feelSuccess());
+  const formNow = useSteadyHandler(() => draft.form);
+  const { plannedSessionId } = draft.form.log;
 
   const footer = (
     <>
@@ -28,18 +31,14 @@ export default function LogFrame({ title, editing, beside, after, scrollRef, onS
       {problem && <FieldError>{problem}</FieldError>}
       <Row gap="md">
         {beside}
-        <AppButton
-          grow
-          label="Save"
-          onPress={async () => (await (onSave ?? submit)()) && feelSuccess()}
-        />
+        <AppButton grow label="Save" onPress={save} />
       </Row>
     </>
   );
   const action = deleteLog ? (
     <RoundButton icon="trash-outline" tone="error" label="Delete log" onPress={deleteLog} />
   ) : (
-    !timed && <FormTimerButton form={draft.form} />
+    !timed && <FormTimerButton {...{ plannedSessionId, formNow }} />
   );
 
   return (

@@ -10,6 +10,7 @@ import Tap from '../kit/Tap.js';
 
 const MOST_MARKS = 3;
 const MARK_SIZES = [18, 16, 13];
+const MARKS_HEIGHT = 20;
 const STATES = {
   logged: { icon: 'checkmark-circle', word: 'logged' },
   note: { icon: 'document-text-outline', tone: 'secondary' },
@@ -29,28 +30,16 @@ function markOf({ log, session, type, state }, library) {
   };
 }
 
-export default function MonthDay({
-  day,
-  entries,
-  isRace,
-  isToday,
-  outside,
-  selected,
-  withWeekday,
-  onPress,
-}) {
-  const library = useLibrary();
-  const marks = [...(isRace ? [RACE_MARK] : []), ...entries.map((each) => markOf(each, library))];
-  const shown = marks.slice(0, MOST_MARKS);
-  const holds = marks.map(({ spoken }) => spoken).join(', ') || 'free';
-
+/** `marks` is text, so that a save redraws only the day that it changed. */
+function Day({ day, marks, holds, isToday, outside, selected, withWeekday, onPress, style }) {
+  const looks = marks ? marks.split(',').map((mark) => mark.split(' ')) : [];
   return (
     <Tap
       role="radio"
       aria-checked={selected}
       label={`${isToday ? 'Today, ' : ''}${formatDay(day)}, ${holds}`}
       onPress={() => onPress(day)}
-      style={[styles.cell, selected && styles.selected]}
+      style={[styles.cell, !marks && styles.free, selected ? styles.selected : style]}
     >
       {withWeekday && (
         <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.2}>
@@ -66,12 +55,36 @@ export default function MonthDay({
       >
         {Number(day.slice(8))}
       </AppText>
-      <View style={[styles.marks, outside && styles.faint]}>
-        {shown.map(({ icon, tone }, index) => (
-          <Icon key={index} name={icon} tone={tone} size={MARK_SIZES[shown.length - 1]} />
-        ))}
-      </View>
+      {looks.length > 0 && (
+        <View style={[styles.marks, outside && styles.faint]}>
+          {looks.map(([icon, tone], index) => (
+            <Icon key={index} name={icon} tone={tone} size={MARK_SIZES[looks.length - 1]} />
+          ))}
+        </View>
+      )}
     </Tap>
+  );
+}
+
+export default function MonthDay({
+  day,
+  entries,
+  isRace,
+  isToday,
+  outside,
+  selected,
+  withWeekday,
+  onPress,
+  style,
+}) {
+  const library = useLibrary();
+  const marks = [...(isRace ? [RACE_MARK] : []), ...entries.map((each) => markOf(each, library))];
+  return (
+    <Day
+      {...{ day, isToday, outside, selected, withWeekday, onPress, style }}
+      marks={String(marks.slice(0, MOST_MARKS).map(({ icon, tone }) => `${icon} ${tone}`))}
+      holds={marks.map(({ spoken }) => spoken).join(', ') || 'free'}
+    />
   );
 }
 
@@ -85,6 +98,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   selected: { borderColor: Colors.accentFill },
-  marks: { flexDirection: 'row', alignItems: 'center', height: 20 },
+  marks: { flexDirection: 'row', alignItems: 'center', height: MARKS_HEIGHT },
+  free: { paddingBottom: 2 + MARKS_HEIGHT },
   faint: { opacity: 0.5 },
 });

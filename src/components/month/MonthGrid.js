@@ -1,7 +1,7 @@
 // A month to choose a day from, with each week's running beside it and time away shaded.
 import uniq from 'lodash/uniq.js';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Radius, Size, Spacing, tint } from '../../constants/theme.js';
+import { Size, Spacing, tint } from '../../constants/theme.js';
 import { firstOfMonth, turnMonth } from '../../domain/blocks/month.js';
 import { awayOn } from '../../domain/plan/life.js';
 import { useProfile } from '../../hooks/useRecords.js';
@@ -56,23 +56,21 @@ export default function MonthGrid({ weeks, value, onChange }) {
   const turn = (count) => choose(turnMonth(value, { count, today }));
 
   const drawDay = (cell, index, days) => (
-    <View
+    <MonthDay
       key={cell.day}
-      style={[
-        styles.day,
-        tripOn(cell) && styles.away,
-        !tripOn(days[index - 1]) && styles.awayStart,
-        !tripOn(days[index + 1]) && styles.awayEnd,
-      ]}
-    >
-      <MonthDay
-        {...cell}
-        isToday={cell.day === today}
-        outside={firstOfMonth(cell.day) !== firstOfMonth(value)}
-        selected={cell.day === value}
-        onPress={choose}
-      />
-    </View>
+      {...cell}
+      isToday={cell.day === today}
+      outside={firstOfMonth(cell.day) !== firstOfMonth(value)}
+      selected={cell.day === value}
+      onPress={choose}
+      style={
+        tripOn(cell) && [
+          styles.away,
+          tripOn(days[index - 1]) && styles.joinsLeft,
+          tripOn(days[index + 1]) && styles.joinsRight,
+        ]
+      }
+    />
   );
 
   return (
@@ -122,7 +120,7 @@ const styles = StyleSheet.create({
   day: { flex: 1, flexDirection: 'row' },
   total: { width: TOTAL_WIDTH },
   away: { backgroundColor: tint('text', 0.05) },
-  awayStart: { borderTopLeftRadius: Radius.input, borderBottomLeftRadius: Radius.input },
-  awayEnd: { borderTopRightRadius: Radius.input, borderBottomRightRadius: Radius.input },
+  joinsLeft: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  joinsRight: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   trip: { paddingHorizontal: Spacing.md, paddingVertical: Spacing.xs },
 });

@@ -39,14 +39,15 @@ function Choices({ onChoose }) {
   );
 }
 
-export default function FormTimerButton({ form }) {
+export default function FormTimerButton({ plannedSessionId, formNow }) {
   const { timePlan, timeSession } = useOpenTimer('replace');
   const timeForm = useTimeForm('replace');
   const [choosing, setChoosing] = useState(false);
-  const { log, work } = form;
-  const planned = useRecord('plannedSessions', log.plannedSessionId);
+  const planned = useRecord('plannedSessions', plannedSessionId);
 
   function time() {
+    const form = formNow();
+    const { work } = form;
     if (work?.entries.length > 0 || work?.line.trim()) timeForm(form);
     else if (planned && !work) timePlan(planned);
     else setChoosing(true);
@@ -62,11 +63,7 @@ export default function FormTimerButton({ form }) {
         title="What to time"
         onClose={() => setChoosing(false)}
       >
-        <Choices
-          onChoose={({ id, ...session }) =>
-            timeSession({ ...session, plannedSessionId: log.plannedSessionId })
-          }
-        />
+        <Choices onChoose={({ id, ...session }) => timeSession({ ...session, plannedSessionId })} />
       </Sheet>
     </>
   );

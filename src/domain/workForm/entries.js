@@ -89,20 +89,22 @@ export function entryFrom(item, { key, group, logged, itemFormat: { library, uni
     distanceUnit: stored.distanceM ? distanceUnitOf(exercise, { ...stored, units }) : null,
     done: false,
   });
+  const { order, groupId, ...unplaced } = item;
   const entry = {
     key,
     group,
     logged,
-    item: omit(item, 'order', 'groupId'),
+    item: unplaced,
     ...pick(item, 'exerciseId', 'exerciseName', 'easy', 'note'),
     scales: scalesFor(exercise, units),
     sets: showRange(item.sets, item.upTo?.sets),
     bySet: Boolean(item.each?.length),
     rows: writtenSets(item).map(rowFrom),
   };
+  if (!entry.bySet) return entry;
   // A set past the end of `each` has the item's own figures.
   const [usual] = writtenSets(omit(item, 'each'));
-  const wanted = entry.bySet ? Math.min(setCount(entry), LIMITS.setRows) : 1;
+  const wanted = Math.min(setCount(entry), LIMITS.setRows);
   while (entry.rows.length < wanted) entry.rows.push(rowFrom(usual, entry.rows.length));
   return entry;
 }

@@ -1,6 +1,5 @@
 // A row is one set while it is being edited: its `stored` figures under the `text` typed over them.
 import isEmpty from 'lodash/isEmpty.js';
-import omit from 'lodash/omit.js';
 import { formatDuration } from '../../utils/durations.js';
 import { effortDisagrees, isTimedWork } from '../items/items.js';
 import { isTooFast } from '../items/possible.js';
@@ -50,9 +49,10 @@ function meansMinutes(text, { set, scales, repeated }) {
 }
 
 function withFigure(set, field, { value = null, top }) {
-  const upTo = { ...omit(set.upTo, field), ...(top && { [field]: top }) };
+  const { [field]: oldTop, ...upTo } = set.upTo ?? {};
+  if (top) upTo[field] = top;
   const timeWasPaced = field === 'durationSec' && set.durationSec && set.distanceM;
-  const kept = omit(set, timeWasPaced ? 'effort' : SOURCES[field]);
+  const { [timeWasPaced ? 'effort' : SOURCES[field]]: source, ...kept } = set;
   return { ...kept, [field]: value, upTo: isEmpty(upTo) ? null : upTo };
 }
 

@@ -16,6 +16,7 @@ export default function PatternsScreen() {
     <Screen title="Patterns" scroll={false}>
       <CardList
         data={weeks}
+        initialNumToRender={2}
         keyExtractor={(week) => week.monday}
         renderItem={({ item }) => <WeekCard week={item} />}
         ListHeaderComponent={weeks.length ? ObservationsCard : null}
