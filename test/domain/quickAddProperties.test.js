@@ -18,7 +18,10 @@ const WORKOUTS = readFileSync(new URL('workouts.jsonl', import.meta.url), 'utf8'
 const LINES = [
   ...WORKOUTS.flatMap((text) => text.split('\n')),
   ...`|0:00-4:00|4:00-9:00 rest|Round 2: 9 dips|Set 1 · 5 reps|Row · 500 m|Block A|Warm-up|Sets: 3|Women: 6kg|x 3
-    |Repeat|Station|Or|Exercise\tSets\tReps|Dips\t3\t9|40s on 20s off|Result: 4 rounds + 3 reps`.split(
+    |Repeat|Station|Or|Exercise\tSets\tReps|Dips\t3\t9|40s on 20s off|Result: 4 rounds + 3 reps
+    |Odd rounds: 9 dips|Add 2 reps each round|Every 200m do 9 dips|Beginner: 2 rounds|Barbell: 40kg|20 min:
+    |9 dips (men 6kg, women 4kg)|The run should be 300m|Repeat twice|A1) Dips 3x9|A2) Row 3x200m|6 to 1
+    |4x300m alternating ski/row|40 min run including 4 x 1 min|We will do 3 rounds of:|2 blocks of 6 min`.split(
     /\s*\|/,
   ),
 ];

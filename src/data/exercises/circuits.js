@@ -47,7 +47,7 @@ export const CIRCUIT_WORK = {
   },
   medBallClean: {
     name: 'Med ball cleans',
-    aliases: ['medicine ball cleans'],
+    aliases: ['medicine ball cleans', 'med ball squat cleans'],
     cue: 'Shrug the ball up and drop under it.',
     measure: 'reps',
     fields: LIFTED,
@@ -198,7 +198,7 @@ export const CIRCUIT_WORK = {
   },
   anyMachine: {
     name: 'Any machine',
-    aliases: ['cardio machine', 'machine of choice', 'any erg'],
+    aliases: ['cardio machine', 'machine of choice', 'erg of choice', 'any erg'],
     cue: 'Row, ski or ride, whichever is free.',
     measure: 'time',
     fields: COVERED,

@@ -10,8 +10,9 @@ import { orRefusal } from './refusal.js';
 import { linesAside } from './workout/asides.js';
 import { doubtUnplaced, noteOverruled } from './workout/audit.js';
 import { gatherBlocks } from './workout/blocks.js';
+import { markCommentary } from './workout/commentary.js';
 import { itemsOf } from './workout/groups.js';
-import { tokensFor, withLegends } from './workout/legend.js';
+import { withLegends } from './workout/legend.js';
 import { askWhatIsListed } from './workout/listQuestions.js';
 import { askAmounts, withMembers } from './workout/members.js';
 import { impliedBy } from './workout/naming.js';
@@ -22,13 +23,14 @@ import { filledPlaceholder, withTurns } from './workout/placeholders.js';
 import { printedWork } from './workout/printed.js';
 import { startReport } from './workout/report.js';
 import { placeRests } from './workout/rests.js';
-import { FIGURE, fits, spanOf } from './workout/shapes.js';
+import { FIGURE, fits } from './workout/shapes.js';
 import { plainLines } from './workout/spelling.js';
 import { statementsOf } from './workout/statements.js';
 import { readTogether } from './workout/subjects.js';
 import { tokensOf } from './workout/tokens.js';
 import { withoutTotals } from './workout/totals.js';
 import { reportUnread } from './workout/unread.js';
+import { chooseVariantLines } from './workout/variants.js';
 import { withWindows } from './workout/windows.js';
 import { hasAmount, isWork } from './workout/works.js';
 
@@ -52,12 +54,14 @@ function readStatements(lines, context) {
     if (tokens.error) report.doubt(line, tokens.error);
     line.tokens = tokens.error ? [] : tokens;
   }
+  chooseVariantLines(lines, division);
   const aside = linesAside(lines);
+  markCommentary(lines);
   const printed = compact(lines.map((line, index) => printedWork(lines.slice(index))));
   const said = lines.flatMap((line) => {
     const work = printed.find((each) => each.lines.includes(line));
     if (work) return work.line === line ? [work] : [];
-    return aside.has(line) ? [] : statementsOf(line, tokensFor(line, division));
+    return aside.has(line) ? [] : statementsOf(line);
   });
   const statements = withTurns(readTogether(withLegends(said, library)));
   const filled = filledPlaceholder(statements);
@@ -92,7 +96,7 @@ function readItems(statements, context) {
   );
   for (const { headers, members } of gathered) {
     const isUnsure = members.length === 0 || headers.some(({ line }) => report.doubts(line));
-    if (isUnsure) headers.forEach(({ line }) => report.note(spanOf(line.tokens)));
+    if (isUnsure) headers.forEach(({ line }) => report.noteLine(line));
   }
   // A list of bare names is a way to pick exercises, whose figures are filled in afterwards.
   if (statements.some((each) => each.type === 'format' || (isWork(each) && hasAmount(each)))) {
@@ -135,7 +139,7 @@ function titleOf([first], { working, unread }) {
     !first ||
     working.has(first) ||
     unread[0]?.line === first.number ||
-    fits(first.tokens, 'note|verb')
+    fits(first.tokens, 'note|verb|comment')
   )
     return '';
   const title = first.typed.replace(/^[\s\p{Cf}#*_"“]+|[\s*_:"”]+$/gu, '');
@@ -175,7 +179,7 @@ export function readQuickAdd(text, options = {}) {
     if (fits(line.tokens, FIGURE)) report.doubt(line, 'Name an exercise, like 100 wall balls 6kg');
   }
   noteOverruled(statements, { items, report });
-  doubtUnplaced(lines, { statements, items, library, division, report });
+  doubtUnplaced(lines, { statements, items, library, report });
 
   const working = new Set([
     ...statements

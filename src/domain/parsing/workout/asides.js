@@ -1,7 +1,7 @@
 // Whole lines that are not more work, whatever exercises and figures they hold.
 import { fits, WORK } from './shapes.js';
 
-const DEFINITION = /^\W*1 \D+ (consists of|is|equals) ?:/;
+const DEFINITION = /^\W*1 (?!round)\D+ (consists of|is ?:|equals|=)/;
 const SHORTEST_HOW_TO = 50;
 
 export const isQuoted = ({ text }) => /^["“][^"”]*["”]$/.test(text);
@@ -24,7 +24,12 @@ function adviceUnder(line, index, lines) {
   const heads =
     fits(line.tokens, '^ (advice (advice|word|plus)* | dash? or dash?) colon? $') ||
     (DEFINITION.test(line.text) && line.text.endsWith(':'));
-  if (!heads || !lines.slice(0, index).some(holdsWork)) return [];
+  if (
+    !heads ||
+    (!lines.slice(1, index).some(({ tokens }) => fits(tokens, 'exercise')) &&
+      !(index > 0 && holdsWork(lines[0])))
+  )
+    return [];
   const below = lines.slice(index + 1);
   const isOneLine = fits(line.tokens, 'or') && !fits(below[0]?.tokens ?? [], 'format');
   const end = below.findIndex(

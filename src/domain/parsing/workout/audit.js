@@ -1,7 +1,6 @@
 // Holds the finished work against the text, to catch the figures that found no place in it.
 import countBy from 'lodash/countBy.js';
 import { quote } from '../refusal.js';
-import { tokensFor } from './legend.js';
 import { fits, typedOf } from './shapes.js';
 
 const numbersIn = (value) =>
@@ -32,7 +31,10 @@ const KINDS = [
   {
     says: (token, before) =>
       token.type === 'rest' ||
-      (token.type === 'time' && fits(before, 'resting open? prose [^ stop exercise]* $')),
+      (token.type === 'time' &&
+        /\d/.test(token.text) &&
+        fits(before, 'resting open? prose [^ stop exercise]* $') &&
+        !token.line.text.includes('rest until')),
     holds: ({ restSec, group }) =>
       [restSec, group?.restSec, group?.restAfterSec, group?.intervalSec].some(Number.isFinite),
   },
@@ -45,14 +47,14 @@ const KINDS = [
 ];
 
 /** Beside work that has its own, such a figure is advice. Where no work has one, it was missed. */
-export function doubtUnplaced(lines, { statements, items, library, division, report }) {
+export function doubtUnplaced(lines, { statements, items, library, report }) {
   const kit = items.flatMap(({ exerciseId }) => library.get(exerciseId)?.equipment ?? []);
   const rows = items.flatMap((item) => [item, ...(item.each ?? [])]);
   const missed = KINDS.filter(({ holds }) => !rows.some(holds)).map(({ says }) => says);
   const repeats = statements.some(({ format }) => format) || items.some(({ sets }) => sets);
   if (!repeats) missed.push(({ format }) => format?.rounds);
   for (const line of lines) {
-    const tokens = tokensFor(line, division);
+    const { tokens } = line;
     const place = tokens.findIndex((token, index) =>
       missed.some((says) => says(token, tokens.slice(0, index))),
     );

@@ -2,6 +2,7 @@
 // that are done in one way. Work under no header makes a block with an empty format. Its `section`
 // is the heading above its header, and its `heading` the last one above its work.
 import isEqual from 'lodash/isEqual.js';
+import isMatch from 'lodash/isMatch.js';
 import { choice, quote } from '../refusal.js';
 import {
   askReach,
@@ -13,7 +14,7 @@ import {
   worksOf,
 } from './layout.js';
 import { fits, spanOf, typedOf, WORK } from './shapes.js';
-import { idsIn, isNamed, isWork, tokensIn } from './works.js';
+import { idsIn, isNamed, isWork, lacksAmount, tokensIn } from './works.js';
 
 const names = (work, id) => idsIn(work).includes(id);
 const agrees = (format, more) =>
@@ -97,10 +98,10 @@ function addFormat(statement, state, next) {
   if (looksBack && last) {
     state.open = null;
     joinSpaced(blocks);
-    if (agrees(last.format, format) && !last.format.rounds) return extend(last, statement);
+    if (agrees(last.format, format)) return extend(last, statement);
     return report.doubt(line, 'Rounds inside rounds can’t be stored. Write each list out');
   }
-  if (isNested(line, open)) {
+  if (isNested(line, open) && !(format.kind && format.kind === open.format.kind)) {
     report.doubt(line, 'Rounds inside rounds can’t be stored. Write each list out');
   }
   // In "For time: run, then 3 rounds of…" the rounds are what is timed.
@@ -109,11 +110,21 @@ function addFormat(statement, state, next) {
     last === blocks.at(-1) &&
     isWork(last.entries.at(-1)) &&
     (format.kind === 'amrap'
-      ? last.format.kind === 'amrap' && isWork(next) && !format.capSec && !format.lengthSec
+      ? (last.format.kind === 'amrap' || last.format.lengthSec) &&
+        isWork(next) &&
+        !format.capSec &&
+        !format.lengthSec &&
+        !line.numbering
       : isChipper(last) &&
         open &&
         !format.kind &&
         !last.headers.some((header) => header.line.window));
+  // "Then AMRAP of wall balls" is a max in what is left of the time.
+  if (timed && format.kind === 'amrap' && lacksAmount(next)) {
+    next.parts.push({ tokens: [{ ...statement, type: 'max' }], isLabel: true });
+    state.open = last;
+    return undefined;
+  }
   begin(state, statement);
   if (timed) {
     state.open.format = { ...last.format, ...format };
@@ -166,7 +177,7 @@ function addWork(work, state) {
         work.line,
         `Which exercise is ${quote({ text: typedOf(spanOf(work.parts[0].tokens)) })} for? Put it on that line`,
       );
-    state.report.note(spanOf(work.line.tokens));
+    state.report.noteLine(work.line);
     return;
   }
   const endsRound = ({ scope, recovers }) =>
@@ -190,14 +201,24 @@ function addWork(work, state) {
     begin(state);
   }
   if (worksOf(state.open).length === 0) state.open.heading = state.heading;
+  if (
+    state.open.heading &&
+    fits(state.heading?.tokens ?? [], '^ effort $') &&
+    state.open.heading === state.heading
+  )
+    state.open.shared = [{ tokens: state.heading.tokens, isLabel: true }];
   state.heading = null;
-  state.open.entries.push({ ...work, label: state.label, ladder: state.ladder });
+  state.open.entries.push({ label: state.label, ...work, ladder: state.ladder });
   if (isBookend && !state.open.header) state.open = null;
 }
 
 function addRest(rest, state) {
   const block = state.open ?? state.blocks.at(-1);
   if (!block) begin(state);
+  const above = block?.entries.at(-1);
+  // A second rest, under sets that have their own, comes after them all.
+  if (above?.type === 'rest' && above.line !== rest.line && rest.sec > above.sec && !above.label)
+    rest.scope ??= block.header && !above.scope ? undefined : 'after';
   const apart = !state.open && block.entries.at(-1)?.line !== rest.line;
   (block ?? state.open).entries.push({ ...rest, apart, label: state.label });
   if (['rounds', 'after', 'blocks'].includes(rest.scope) && worksOf(state.open).length > 0)
@@ -220,9 +241,8 @@ const STEPS = {
     const last = state.blocks.at(-1);
     const opensTurns =
       label.type === 'turn' &&
-      label.count === 1 &&
       last?.format.rounds > 1 &&
-      label.line.gap === 1 &&
+      (label.line.gap === 1 || label.count !== 1) &&
       !fits(state.heading?.tokens ?? [], 'section');
     if (
       label.reopens ||
@@ -237,14 +257,28 @@ const STEPS = {
 function withoutEmpty(blocks, report) {
   const filled = [];
   for (const [index, block] of blocks.entries()) {
+    if (worksOf(block).length === 0 && block.header && !fits(block.header.line.tokens, 'exercise'))
+      joinSpaced(filled);
     const above = filled.at(-1);
     const { kind, rounds } = block.format;
+    // Rounds "each for time" may go on to start on the clock.
+    if (
+      kind === 'emom' &&
+      block.entries.length === 0 &&
+      above?.format.rounds &&
+      above.format.kind === 'forTime'
+    )
+      delete above.format.kind;
     const announced = blocks.slice(index + 1).filter(({ format }) => kind && format.kind === kind);
     const isOverall =
       !above && Object.keys(block.format).join() === 'lengthSec' && blocks.length > 2;
+    const isEcho =
+      Boolean(block.header) &&
+      ((!rounds && kind && blocks[index + 1]?.format.kind === kind) ||
+        blocks.some((other) => worksOf(other).length > 0 && isMatch(other.format, block.format)));
     if (worksOf(block).length > 0) filled.push(block);
     else if ((announced.length === rounds || isOverall) && block.entries.length === 0)
-      report.note(spanOf(block.header.line.tokens));
+      report.noteLine(block.header.line);
     else if (
       above &&
       agrees(above.format, block.format) &&
@@ -252,7 +286,8 @@ function withoutEmpty(blocks, report) {
     ) {
       block.headers.forEach((header) => extend(above, header));
       above.entries.push(...block.entries);
-    } else {
+    } else if (isEcho && block.entries.length === 0) report.noteLine(block.header.line);
+    else {
       for (const { line } of [...block.headers, ...block.entries]) {
         report.doubt(line, 'Which exercises is this for? List them below it');
       }

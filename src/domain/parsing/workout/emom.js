@@ -1,13 +1,15 @@
 // An EMOM's rounds, and whether its exercises share each interval or take one each.
 import dropRightWhile from 'lodash/dropRightWhile.js';
+import isEmpty from 'lodash/isEmpty.js';
 import sumBy from 'lodash/sumBy.js';
+import times from 'lodash/times.js';
 import uniq from 'lodash/uniq.js';
 import { formatDuration } from '../../../utils/durations.js';
 import { choice } from '../refusal.js';
 import { fastestSec } from '../speeds.js';
 import { extendNote } from './notes.js';
 import { isEmptyInterval } from './rests.js';
-import { spanOf, typedOf } from './shapes.js';
+import { typedOf } from './shapes.js';
 import { isWork } from './works.js';
 
 const USUAL_OVER_FASTEST = 2.5;
@@ -50,12 +52,15 @@ function takesTurns(block, { empty, report }) {
 }
 
 /** The members of each interval of a round, in order. An interval of rest has none. */
-function turnsOf({ members, entries }, empty) {
+function turnsOf({ members, entries, format }, empty) {
   const isListed = members.some(({ work }) => work.line !== members[0].work.line);
   const slotOf = (entry) =>
     isWork(entry) ? (entry.label ?? (isListed ? entry.line : entry)) : entry;
   const slots = uniq(entries.filter((entry) => isWork(entry) || empty.includes(entry)).map(slotOf));
-  return slots.map((slot) => members.filter(({ work }) => slotOf(work.source) === slot));
+  return slots.flatMap((slot) => [
+    members.filter(({ work }) => slotOf(work.source) === slot),
+    ...times((slot.label ?? slot).sec / format.intervalSec - 1, () => []),
+  ]);
 }
 
 /** A group's intervals hold one exercise each, and then any that are rest. */
@@ -98,6 +103,21 @@ export function emomFields(block, report) {
   turns.forEach(([first], place) => {
     if (first) extendNote(first.item, `start at ${formatDuration(place * intervalSec)}`);
   });
-  report.note(spanOf(header.line.tokens));
+  report.noteLine(header.line);
   return { rounds, intervalSec: intervalSec * perRound };
+}
+
+/** Under an "E3MOM" of no length, a 4 km row is the work that the burpees interrupt. */
+export function withoutMainPiece(block) {
+  const { kind, intervalSec, ...lengths } = block.format;
+  const [first, ...others] = block.members;
+  return kind === 'emom' &&
+    isEmpty(lengths) &&
+    others.length > 0 &&
+    usualSec(first) > intervalSec * 4
+    ? [
+        { format: {}, members: [first] },
+        { ...block, members: others },
+      ]
+    : block;
 }

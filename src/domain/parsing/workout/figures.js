@@ -7,8 +7,9 @@ import { isAmount } from '../amounts.js';
 import { readAmounts } from '../clauseItem.js';
 import { quote, refuse } from '../refusal.js';
 import { isPaced, isSteady } from '../speeds.js';
-import { isWomens, settleFigures } from './settle.js';
+import { settleFigures } from './settle.js';
 import { firstOf, fits, is, typedOf } from './shapes.js';
+import { isWomens } from './variants.js';
 import { isBookend } from './works.js';
 
 const EASY_EFFORTS = ['easy', 'zone1', 'zone2'];
@@ -23,6 +24,8 @@ const SAYS_WHAT_COUNTS = {
   time: /cal|rep|dist|met/,
   reps: /cal|dist|met/,
 };
+
+const ONE_SIDED = /lunge|split|single|step-|side|curl|dumbbell (row|snatch)|get-up|pistol/i;
 
 const hasRaceLoad = ({ id }) => id in DIVISIONS.openMen.loadsKg;
 
@@ -64,7 +67,11 @@ const MARKS = {
   },
   max: readMax,
   inCalories: (token, context) => (fits(context.tokens, 'calories') ? {} : readMax(token, context)),
-  tag: ({ kind }) => (kind === 'perSide' ? { perSide: true } : null),
+  tag({ kind, text }, { exercise, before }) {
+    const isEachSide =
+      /^ea(ch)?$/.test(text) && is(before, 'number|reps') && ONE_SIDED.test(exercise.name);
+    return kind === 'perSide' || isEachSide ? { perSide: true } : null;
+  },
   exercise(token, { printed }) {
     if (!isBookend(token)) return null;
     return {

@@ -2,13 +2,15 @@
 // rounds, roundsUpTo, capSec, intervalSec, intervals, totalSec, inTurn, workSec, offSec, amount and result.
 // `lengthSec` is how long the list lasts, said before its kind is known.
 import { LIMITS } from '../../records/limits.js';
-import { allOf, firstOf, fits, is, spanOf } from './shapes.js';
+import { isSingle } from './series.js';
+import { allOf, firstOf, fits, is, spanOf, WORK } from './shapes.js';
 
 const GAP = '(colon|dash|comma|open)?';
 // "AMRAP 20" and "20m AMRAP" are minutes, unless the figure is an exercise's.
 const LENGTH = '(time | (number|distance) (?! manner* (exercise|word|tag|times|inCalories)))';
 const ASIDE = '(open (manner|detail|word|section|prose|in|with)+ close)?';
 const LONGEST_MINUTES = 120;
+const SHORTEST_WHOLE_SEC = 300;
 
 function secondsOf({ type, sec, count, distanceM, letter }) {
   if (type === 'time') return Math.round(sec);
@@ -50,7 +52,6 @@ function result(run) {
   return format({ result: fields });
 }
 
-const isSingle = ({ upTo, steps, pair }) => !upTo && !steps && !pair;
 const ifSingle = (make) => (run) => (run.every(isSingle) ? make(run) : null);
 
 function timedResult(run) {
@@ -123,13 +124,34 @@ export const FORMAT_RULES = [
   ],
   // "8 x 1km run + 8 stations:" is 8 rounds, each with its station from the list below.
   [
-    '^ number times distance exercise plus number vague (?= colon? $)',
+    '^ number times distance exercise (plus | comma? scope) number? (word|section)* vague',
     (run) => {
-      const made = run[0].count === run[5].count && isSingle(run[5]) && roundsFormat(run);
-      return made ? [{ ...made, ...spanOf(run.slice(0, 2)) }, ...run.slice(2, 5), run[6]] : null;
+      const [rounds, stations = rounds] = allOf(run, 'number');
+      const made =
+        [1, rounds.count].includes(stations.count) && isSingle(stations) && roundsFormat(run);
+      const station = { ...spanOf(run.slice(5)), type: 'vague' };
+      return made
+        ? [
+            { ...made, ...spanOf(run.slice(0, 2)) },
+            run[2],
+            run[3],
+            { ...run[4], type: 'plus' },
+            station,
+          ]
+        : null;
     },
   ],
   ['^ number times (?= number times distance)', roundsFormat],
+  // The count that ends "5 min row, 5 min ski, 5 min bike x 3" is for them all.
+  [
+    `(?<= ^ [^ times sets rounds then stop]* exercise (into | [^ times sets]* exercise [^ times sets]+) ${WORK} manner* exercise) times number (?= $|comma|open|stop)`,
+    (run) => [{ ...run[0], type: 'comma' }, ...run],
+  ],
+  // "20 min alternating 1 min hard, 1 min easy".
+  [
+    '(?<= time exercise?) (manner|of) scope? (?= time)',
+    ([{ text }]) => (/^(alt|of)/.test(text) ? { type: 'colon' } : null),
+  ],
   ['time cap', timed('capSec')],
   [`cap ${GAP} (of|at|verb)? ${LENGTH}`, timed('capSec')],
   [
@@ -149,7 +171,7 @@ export const HEADER_RULES = [
     ),
   ],
   [
-    '(?<! (distance|reps|number) .*) time (at|on|working)? (tag vague? | prose vague) | tag vague for time',
+    '(?<! (distance|reps|number) .*) time (at|on|working)? (of? tag vague? | prose vague) | tag vague for time',
     ifSingle((run) =>
       allOf(run, 'tag|prose').every(({ text }) => /^(each|per)$/.test(text))
         ? format({ workSec: firstOf(run, 'time').sec })
@@ -177,17 +199,26 @@ export const HEADER_RULES = [
         : null,
   ],
   [
-    '^ number times? time prose (?= of? colon? $)',
-    ifSingle((run) =>
-      run.at(-1).text === 'rounds'
-        ? format({ ...amrap(), rounds: run[0].count, capSec: Math.round(run.at(-2).sec) })
-        : null,
-    ),
+    '^ (number times? time (prose|word) | format (of|times) time tag?) (?= of? colon? $ | (comma|open|dash)? rest)',
+    ifSingle((run) => {
+      const rounds = run[0].count ?? run[0].format.rounds;
+      return rounds && /rounds|blocks|windows/.test(spanOf(run).text) && !fits(run, 'tag')
+        ? timed('lengthSec', () => ({ rounds, isEach: true }))(allOf(run, 'time'))
+        : null;
+    }),
+  ],
+  ['^ sets (?= (of|times) (reps|number|time) (of? tag vague?)? colon $)', roundsFormat],
+  ['(?<= section|vague|prose) repeats', roundsFormat],
+  [
+    '^ laps stop? $',
+    ([{ text }]) => (/^\d+ laps/.test(text) ? format({ rounds: parseInt(text) }) : null),
   ],
   [
-    '(?<= ^|format|open|comma|dash|colon) at? (reps|distance|number) of? tag (vague|of)? (?= close? colon? $)',
+    '(?<= ^|format|open|comma|dash|colon) (at|of|times)? (reps|distance|number) (of? tag (vague|of)? (?= close? colon? $ | comma? format) | (?<= (of|times) .) (?= colon $))',
     (run) =>
-      firstOf(run, 'tag').text === 'each' && fits(run, 'of|vague')
+      (firstOf(run, 'tag')?.text ?? 'each') === 'each' &&
+      fits(run, 'of|vague|times') &&
+      !run.at(-1).steps
         ? format({ amount: firstOf(run, 'reps|distance|number') }, { kept: true })
         : null,
   ],
@@ -202,8 +233,27 @@ export const HEADER_RULES = [
     (run) => (run[0].text.endsWith('time') ? null : timed('lengthSec')(run)),
   ],
   [
-    '^ (for time | time of) (?= (comma? manner)* comma? colon? $) | ^ time manner? (?= colon $)',
+    '^ (for time | time of) (?= (comma? manner)* comma? colon? $) | ^ time manner? (?= colon $) | ^ time of? manner working (?= colon? $)',
     timed('capSec', amrap),
   ],
-  ['(?<= format) open time tag? close (?= colon? $)', timed('roughSec')],
+  [
+    '^ time (dash|comma|of)? manner+ $',
+    (run) =>
+      /^(contin|nonstop|ladder)/.test(run.at(-1).text) ? timed('capSec', amrap)(run) : null,
+  ],
+  [
+    '^ working for time (tag|manner)? (colon|stop)? $',
+    (run) =>
+      run[2].sec >= SHORTEST_WHOLE_SEC
+        ? timed('lengthSec', () => ({ goesRound: true }))(run)
+        : null,
+  ],
+  // Any other time beside a header is how long it all takes.
+  [
+    '(?<= format [^ number distance time]* (open|dash|comma)) time tag? (?= close? colon? $) | ^ time (?= (dash|comma) format)',
+    (run) =>
+      run[0].sec >= SHORTEST_WHOLE_SEC || run[0].line.text.includes('(')
+        ? timed('roughSec')(run)
+        : null,
+  ],
 ];

@@ -64,7 +64,8 @@ function groupFields(block, { isOnly, report }) {
   };
   if (kind === 'amrap' && !capSec) askLength(block, 'AMRAP', report);
   // "Every 4 min do 8 squats" lasts as long as the work beside it.
-  if (kind === 'emom' && !fields.rounds && isOnly) askLength(block, 'EMOM', report);
+  if (kind === 'emom' && !fields.rounds && (isOnly || fields.intervalsPerRound))
+    askLength(block, 'EMOM', report);
   return omitBy(fields, isNil);
 }
 

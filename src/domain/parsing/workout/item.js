@@ -162,7 +162,7 @@ function itemOf(work, { exercise, name, ...context }) {
     ...reading.kept.filter((token) => !labels.includes(token)),
     ...work.remarks,
   ]);
-  if (note.length > LIMITS.itemNote) context.report.note(spanOf(work.line.tokens));
+  if (note.length > LIMITS.itemNote) context.report.noteLine(work.line);
   const item = newItem(exercise, {
     ...withRows(reading, context.roundCount),
     note: note.length > LIMITS.itemNote ? '' : note,

@@ -1,6 +1,7 @@
 // Amounts that are written apart from their exercise find its name, before or above them.
 import flow from 'lodash/flow.js';
 import { SHORTEST_RUN_M } from './naming.js';
+import { isTurn } from './placeholders.js';
 import { firstOf, fits, spanOf, WORK } from './shapes.js';
 import { hasAmount, isBookend, isNamed, isPreparation, isWork, tokensIn } from './works.js';
 
@@ -140,7 +141,7 @@ function withClosingRest(statement) {
   const [time] = last.tokens;
   const before = tokensIn({ parts });
   const isRest =
-    last.opener === 'dash' &&
+    (last.opener === 'dash' || statement.line.text.includes('|')) &&
     fits(last.tokens, '^ time $') &&
     !time.twoPart &&
     !time.steps &&
@@ -157,7 +158,7 @@ function withClosingRest(statement) {
 function joinAmounts(statements) {
   const joined = [];
   for (const statement of statements) {
-    const label = joined.at(-1)?.label?.type === 'turn' && joined.at(-1);
+    const label = joined.at(-1)?.type === 'label' && isTurn(joined.at(-1));
     const above = joined.at(label ? -2 : -1);
     const isMore =
       isWork(statement) &&

@@ -9,6 +9,8 @@ export const worksOf = (block) => block?.entries.filter(isWork) ?? [];
 export const isChipper = (block) =>
   block?.format.kind === 'forTime' && !block.format.rounds && !block.format.ladder;
 
+export const isDoneOnce = (block) => isChipper(block) || Object.keys(block.format).length === 0;
+
 export function layoutEnds(line, block) {
   const listed = block.entries
     .map((entry) => entry.line)
@@ -54,8 +56,13 @@ export const isNested = (line, block) =>
 /** A heading ends a list, unless it stands in it or labels one of its lines. */
 export function headingEnds({ line, tokens }, block) {
   if (worksOf(block).length === 0) return false;
-  if (fits(tokens, 'scope')) return false;
-  if (fits(tokens, 'section|bookend')) return true;
+  if (fits(tokens, 'scope') || /\b(partner |athlete |p)[12ab]\b/.test(spanOf(tokens).text))
+    return false;
+  if (
+    fits(tokens, 'section|bookend | ^ effort $') &&
+    (!block.header || !fits(tokens, '^ effort $'))
+  )
+    return true;
   const isInList = block.header && line.depth > block.header.line.depth;
   const labelsLine =
     line.tokens.at(-1).type !== 'colon' &&

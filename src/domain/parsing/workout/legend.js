@@ -1,56 +1,88 @@
-// Loads that are listed under a workout, as in "Women: 14 lb ball" or "Sled push: 152/102 kg".
+// Loads that are listed apart from the work, as in "Women: 14 lb ball" or "Sled push: 152/102 kg".
+import intersection from 'lodash/intersection.js';
 import uniq from 'lodash/uniq.js';
-import { isWomens } from './settle.js';
-import { allOf, fits, WORK } from './shapes.js';
-import { hasAmount, idsIn, isWork, tokensIn } from './works.js';
+import { allOf, FIGURE, fits, fuse, is } from './shapes.js';
+import { idsIn, isWork, lacksAmount, tokensIn } from './works.js';
 
-const WHO =
-  /^\(?(?:rxd?:? )?(?:(open|pro) )?(?:(♀|women|female|ladies)|♂|men|male)s?(?: (open|pro|rx))?(?![a-z]) ?[:=-]?/;
 const LOADED = ['barbell', 'weights', 'sandbag', 'wallBall', 'sled'];
+const KIT = [
+  ['weights', /\b([dk]b|dumbbell|kettlebell)/],
+  ['sandbag', /bag\b/],
+  ['wallBall', /\bball/],
+  ['barbell', /^bar(bell)?\b/],
+  ['sled', /^sled$/],
+];
 
-function whoseLoads({ text, tokens }) {
-  const listsLoads = fits(tokens, 'load') && !fits(tokens, `${WORK} exercise`);
-  return listsLoads ? WHO.exec(text) : null;
+const ENTRY = '[^ comma plus slash dot stop]*';
+
+const kitIn = (tokens) => KIT.find(([, name]) => tokens.some(({ text }) => name.test(text)))?.[0];
+const isLoad = (token) =>
+  is(token, 'load') ||
+  (is(token, 'number') && token.pair && /[:(] ?$/.test(token.line.typed.slice(0, token.start)));
+
+function kitOf(work, library) {
+  const named = kitIn(tokensIn(work));
+  const usual = idsIn(work).flatMap((id) => library.get(id).equipment);
+  if (named) return [named];
+  return intersection(idsIn(work).includes('thruster') ? ['barbell', ...usual] : usual, LOADED);
 }
 
-/** A line's tokens without the "Women:" in front, and none if it is for another division. */
-export function tokensFor(line, division) {
-  const [who, before, women, after] = whoseLoads(line) ?? [];
-  if (!who) return line.tokens;
-  const level = before ?? after ?? 'rx';
-  const isOwn =
-    Boolean(women) === isWomens(division) &&
-    (level === 'rx' || (level === 'pro') === division.startsWith('pro'));
-  return isOwn ? line.tokens.filter(({ start }) => start >= line.spans[who.length - 1].end) : [];
+/** The work that one load's `words` name, by its exercise or its kit. */
+function worksFor(words, { works, library }) {
+  const named = works.filter((work) => words.some((each) => idsIn(work).includes(each.exerciseId)));
+  if (fits(words, 'exercise')) return named;
+  const loaded = works.filter((work) => kitOf(work, library).length > 0);
+  const kit = kitIn(words) ?? intersection(...loaded.map((work) => kitOf(work, library)))[0];
+  return loaded.filter((work) => kitOf(work, library).includes(kit));
 }
 
-function worksFor(legend, { above, library }) {
-  const unloaded = above.filter(
-    (work) => work.line !== legend.line && !fits(tokensIn(work), 'load'),
+function listsLoads(line, statements) {
+  const { tokens } = line;
+  const next = statements.find((each) => each.line.number > line.number);
+  return (
+    allOf(tokens, FIGURE).every((token) => isLoad(token) || token.count <= 2) &&
+    !fits(tokens, 'format|rest|verb|turn|slot | prose .* prose .* prose') &&
+    allOf(tokens, 'advice').every(({ text }) => /^(equipment|kit)$/.test(text)) &&
+    !statements.some((each) => each.line === line && each.printed) &&
+    // "Deadlift 100kg" may have its sets on the next line.
+    !(fits(tokens, '^ . ? exercise') && isWork(next) && !lacksAmount(next))
   );
-  const [named] = idsIn(legend);
-  if (named) return unloaded.filter((work) => idsIn(work).includes(named));
-  const [label] = legend.line.tokens;
-  const kit = [...tokensIn(legend), label].find(({ equipment }) => equipment)?.equipment;
-  if (!kit && label.text !== 'barbell' && !whoseLoads(legend.line)) return [];
-  const takesIt = (id) =>
-    library.get(id).equipment.some((each) => (kit ? each === kit : LOADED.includes(each)));
-  const works = unloaded.filter((work) => idsIn(work).some(takesIt));
-  return uniq(works.flatMap(idsIn)).length === 1 ? works : [];
 }
 
-/** Gives each such load to the work above that it is for, and keeps its words as a remark. */
+/** Gives each such load to the work that it is for, and keeps its line as a remark. */
 export function withLegends(statements, library) {
-  return statements.map((legend, index) => {
-    const next = statements[index + 1];
-    const isLoadAlone =
-      isWork(legend) && !legend.printed && !hasAmount(legend) && fits(tokensIn(legend), 'load');
-    if (!isLoadAlone || (isWork(next) && hasAmount(next))) return legend;
-    const above = statements.slice(0, index).filter(isWork);
-    const works = worksFor(legend, { above, library });
-    const tokens = allOf(tokensIn(legend), 'load');
-    if (works.length === 0 || tokens.length > 1) return legend;
-    for (const { parts } of works) parts.push({ opener: 'comma', tokens, isLabel: true });
-    return { type: 'remark', line: legend.line, tokens: tokensIn(legend) };
+  const legends = uniq(statements.map(({ line }) => line)).filter((line) => {
+    if (!line.tokens.some(isLoad) || !listsLoads(line, statements)) return false;
+    const isAbove = fits(line.tokens, '^ advice');
+    const section = statements.findLastIndex(
+      (each, index) =>
+        each.type === 'heading' &&
+        statements[index + 2]?.line.number < line.number &&
+        fits(each.tokens, 'section'),
+    );
+    const works = statements
+      .slice(section + 1)
+      .filter(
+        (work) =>
+          isWork(work) &&
+          (work.line.number < line.number || (isAbove && work.line !== line)) &&
+          !fits(tokensIn(work), 'load'),
+      );
+    const entries = fuse(line.tokens, [
+      `${ENTRY} (load|number (?! times|word|tag)) ${ENTRY}`,
+      (words) => ({
+        words,
+        loads: words.filter(isLoad),
+        given: worksFor(words, { works, library }),
+      }),
+    ]).filter(({ words }) => words);
+    const isLabelled = line.isVariant || fits(line.tokens, 'exercise|detail') || kitIn(line.tokens);
+    const fitting = entries.filter(({ loads, given }) => loads.length === 1 && given.length > 0);
+    if (fitting.length < Math.max(entries.length, 1) || !(isLabelled || /^\W*rx/.test(line.text)))
+      return false;
+    for (const { loads, given } of entries)
+      given.forEach(({ parts }) => parts.push({ opener: 'comma', tokens: loads, isLabel: true }));
+    return true;
   });
+  return statements.filter(({ line }) => !legends.includes(line));
 }

@@ -2,15 +2,31 @@
 import omit from 'lodash/omit.js';
 import uniq from 'lodash/uniq.js';
 import { worksOf } from './layout.js';
-import { spanOf } from './shapes.js';
-import { lacksAmount } from './works.js';
+import { fits } from './shapes.js';
+import { lacksAmount, tokensIn } from './works.js';
 
-const headerWith = ({ headers }, field) => headers.find(({ format }) => field in format);
-export const noteHeader = (block, field, report) =>
-  report.note(spanOf(headerWith(block, field).line.tokens));
+const headerWith = ({ headers }, field) =>
+  headers.find(({ format }) => field in format) ?? headers[0];
+export const noteHeader = (block, field, report) => report.noteLine(headerWith(block, field).line);
+
+/** The max of "400m run, max wall balls" takes what is left of a time. */
+function endsInMax(block) {
+  const works = worksOf(block);
+  const last = tokensIn(works.at(-1));
+  return works.length > 1 && !lacksAmount(works[0]) && fits(last, 'max') && !fits(last, 'time');
+}
 
 function withLength(block, report) {
-  const { lengthSec, roughSec, ...format } = block.format;
+  const { lengthSec, roughSec, goesRound, isEach, ...format } = block.format;
+  if (isEach && worksOf(block).every(lacksAmount))
+    return { ...block, format: { ...format, workSec: lengthSec } };
+  if (
+    lengthSec &&
+    (isEach ||
+      ((goesRound || format.workSec) && !format.rounds && !format.ladder) ||
+      endsInMax(block))
+  )
+    format.kind ??= 'amrap';
   const isTimed = ['amrap', 'emom'].includes(format.kind);
   const field = format.kind === 'emom' ? 'totalSec' : 'capSec';
   const sec = lengthSec ?? (isTimed ? roughSec : undefined);
@@ -57,7 +73,7 @@ function withRoundsInside(block) {
   const [timed, counted] = [headerWith(block, 'kind'), headerWith(block, 'rounds')];
   const isInside =
     block.format.kind === 'amrap' &&
-    counted?.line.number > timed.line.number &&
+    counted?.line.number > timed?.line.number &&
     counted.line.number <= worksOf(block)[0].line.number &&
     !counted.looksBack;
   return isInside ? { ...block, format: omit(block.format, 'kind') } : block;
@@ -76,13 +92,22 @@ function withTimeOff(block, report) {
   const isForRound =
     kind !== 'emom' &&
     (workSec === capSec ||
-      (works.length > 1 && counted.length >= works.length - 1 && workSec > 60));
+      (works.length > 1 &&
+        counted.length * 2 >= works.length &&
+        workSec > 60 &&
+        (counted.length >= works.length - 1 || endsInMax(block))));
   if (!offSec || !isForRound) return { ...block, entries };
-  if (workSec !== capSec) noteHeader(block, 'workSec', report);
-  const rest = { ...headerWith(block, 'offSec'), type: 'rest', sec: offSec, scope: 'rounds' };
+  const isWindow =
+    !kind && !capSec && !block.format.ladder && !/each|per/.test(headerWith(block, 'workSec').text);
+  if (workSec !== capSec && !isWindow) noteHeader(block, 'workSec', report);
+  const scope = block.format.rounds || block.format.ladder ? 'rounds' : 'after';
+  const rest = { ...headerWith(block, 'offSec'), type: 'rest', sec: offSec, scope };
   return {
     ...block,
-    format: omit(block.format, ['workSec', 'offSec']),
+    format: {
+      ...omit(block.format, ['workSec', 'offSec']),
+      ...(isWindow && { kind: 'amrap', capSec: workSec }),
+    },
     entries: [...entries, rest],
   };
 }

@@ -56,7 +56,12 @@ function askSlashes({ header, members }, report) {
   const lines = Object.values(groupBy(members, 'work.line.number'));
   if (!header || lines.filter(({ length }) => length === 1).length < 2) return;
   for (const [first, second, third] of lines) {
-    if (second?.work.opener !== 'slash' || third || first.exercise.id === second.exercise.id)
+    if (
+      second?.work.opener !== 'slash' ||
+      third ||
+      second.work.source.label ||
+      first.exercise.id === second.exercise.id
+    )
       continue;
     const slash = second.work.line.tokens.findLast(
       ({ end }) => end <= tokensIn(second.work.source)[0].start,

@@ -8,7 +8,7 @@ import { worksOf } from './layout.js';
 import { noteHeader, withLengths } from './lengths.js';
 import { extendNote } from './notes.js';
 import { fits, spanOf, typedOf } from './shapes.js';
-import { hasAmount, lacksAmount, tokensIn } from './works.js';
+import { hasAmount, isBookend, lacksAmount, tokensIn } from './works.js';
 
 const USUAL_AMOUNTS = {
   reps: ['10 reps', '20 reps', 'max reps'],
@@ -42,7 +42,9 @@ function withGivenAmount(work, { ladder: usual, workSec, amount }, { header, sha
   const [first, ...others] = work.parts;
   const takes = given && lacksAmount(work) && !(ladder && fits(first.tokens, 'max'));
   const parts = [takes ? { ...first, tokens: [...given, ...first.tokens] } : first, ...others];
-  return { ...work, source: work, takes, parts: [...parts, ...shared] };
+  const isNew = ({ tokens }) =>
+    ![tokens, tokensIn(work)].every((said) => fits(said, 'easy|effort'));
+  return { ...work, source: work, takes, parts: [...parts, ...shared.filter(isNew)] };
 }
 
 const hasFigures = ({ reps, distanceM, durationSec, calories, max }) =>
@@ -55,6 +57,7 @@ export function askAmounts(members, report) {
       doubted ||
       work.printed ||
       work.needsNoAmount ||
+      isBookend(work.line.tokens[0]) ||
       hasFigures(item) ||
       item.sets > 1 ||
       tokensIn(work).some(({ text }) => /^(technique|practice|drills)$/.test(text)) ||
@@ -106,10 +109,12 @@ export function withMembers(written, context) {
     if (!work.takes && !item.durationSec)
       extendNote(item, `for up to ${formatSpan(format.workSec)}`);
   }
-  const [only, second] = members;
-  if (format.kind === 'amrap' && only && !second && !only.work.printed && !hasFigures(only.item))
-    only.item.max = true;
-  for (const { item } of members) {
+  for (const { work, item } of members) {
+    const fillsTime =
+      (format.kind === 'amrap' && members.length === 1) ||
+      work.line.tokens.some((token) => token.fillsTime);
+    if (fillsTime && item.easy) work.needsNoAmount = true;
+    else if (fillsTime && !work.printed && !hasFigures(item)) item.max = true;
     if (format.offSec) item.restSec ??= format.offSec;
     if (format.sets && !format.rounds) item.sets ??= format.sets;
   }

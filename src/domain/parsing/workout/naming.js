@@ -23,7 +23,6 @@ const UNLOADED = new Map([
   ['squat', 'airSquat'],
   ['lunge', 'walkingLunge'],
 ]);
-const TRACK_REPEATS_M = [200, 400, 600, 800, 1200, 1600];
 const LONGEST_STATION_M = 200;
 const MOST_LIFTED_REPS = 12;
 export const SHORTEST_RUN_M = 100;
@@ -57,7 +56,10 @@ function isProse(name) {
   return (
     !fits(name, 'exercise|tag') &&
     (fits(before, `(${SENTENCE}|detail) [^ colon stop then into plus comma dot slash]* $`) ||
-      fits(after, '^ (verb|vague) | ^ [^ open comma dash stop plus]* (verb | scope .* vague)'))
+      fits(
+        after,
+        '^ (verb|vague|scope? number word) | ^ [^ open comma dash stop plus]* (verb | scope .* vague)',
+      ))
   );
 }
 
@@ -75,7 +77,7 @@ function newExercise(name, { library, now }) {
 }
 
 /** "KB lunges" are not the station, and "20 squats" had no barbell. */
-function variantOf(anchor, { tokens, remarks, library }) {
+function variantOf(anchor, { tokens, remarks, library, implied }) {
   // "Push-ups (hand release)".
   const described = remarks
     .map(({ text }) => findExercise(library, `${text} ${anchor.text}`))
@@ -112,8 +114,15 @@ function variantOf(anchor, { tokens, remarks, library }) {
 
   const travels =
     anchor.exerciseId === 'burpee' && firstOf(tokens, '(?<! in) distance')?.distanceM >= 10;
-  const lifted = anchor.text === 'rows' && !fits(tokens, 'distance|time|calories');
+  const lifted =
+    (anchor.text === 'rows' ||
+      (anchor.text === 'row' &&
+        firstOf(tokens, '(?<= number times) number')?.count <= MOST_LIFTED_REPS &&
+        implied.lifts)) &&
+    !fits(tokens, 'distance|time|calories');
   const raced = anchor.exerciseId === 'walkingLunge' && fits(tokens, 'raceLoad');
+  const isLong = anchor.exerciseId === 'strides' && firstOf(tokens, 'time')?.sec > 60;
+  if (isLong) return { exercise: library.get('run'), name: [] };
   const id =
     (raced && 'sandbagLunge') ||
     (travels && 'burpeeBroadJump') ||
@@ -121,9 +130,6 @@ function variantOf(anchor, { tokens, remarks, library }) {
     anchor.exerciseId;
   return { exercise: library.get(id), name: [anchor] };
 }
-
-const isTrackWork = (tokens) =>
-  TRACK_REPEATS_M.includes(firstOf(tokens, '(?<= number times) distance')?.distanceM);
 
 function impliedExercise(work, { library, implied }) {
   const tokens = tokensIn(work);
@@ -140,24 +146,19 @@ function impliedExercise(work, { library, implied }) {
   const goesOn = !bookend && !far && fits(tokens, 'time') && fits(tokens, 'easy|effort|manner|rpe');
   if (goesOn && previous?.calories) return previous;
   if (fits(tokens, 'calories|inCalories')) return library.get('anyMachine');
-  const paced =
-    fits(tokens, 'effort|easy|pace|at time') && !/500/.test(firstOf(tokens, 'pace')?.text);
-  // The distance of "1km + sled push" is a run.
-  const isLeg =
-    implied.stations &&
-    firstOf(tokens, 'distance')?.distanceM > LONGEST_STATION_M &&
-    fits(work.line.tokens, 'plus|into');
+  // With no machine above it, a stretch of ground or a time at an effort is a run.
+  const pace = firstOf(tokens, 'pace')?.text ?? '';
+  const isLong = firstOf(tokens, 'distance')?.distanceM > LONGEST_STATION_M;
+  const isPaced = fits(tokens, 'effort|easy|pace|at time');
   const runs = far
-    ? paced || bookend || implied.runs || isLeg || isTrackWork(tokens) || fits(tokens, 'manner|rpe')
+    ? isPaced || bookend || implied.runs || fits(tokens, 'manner|rpe|times|percent')
     : fits(tokens, 'time') &&
-      (bookend ||
-        (paced && (implied.runs || implied.onlyRuns)) ||
-        (implied.runs && implied.onlyRuns && fits(tokens, 'times|manner|rpe')));
-  if (
-    runs &&
-    !fits(tokens, 'load|raceLoad') &&
-    (!implied.ergs || isLeg || /km|mi/.test(firstOf(tokens, 'pace')?.text))
-  )
+      (bookend || isPaced || (implied.onlyRuns && fits(tokens, 'times|manner|rpe')));
+  // The distance of "1km + sled push" is one too.
+  const isLeg = implied.stations && isLong && fits(work.line.tokens, 'plus|into');
+  const mayBeErg =
+    implied.ergs && (previous ? previous.calories : !implied.namesErgs) && !/km|mi/.test(pace);
+  if ((isLeg || (runs && !mayBeErg)) && !fits(tokens, 'load|raceLoad') && !pace.includes('500'))
     return library.get('run');
 
   const amount = firstOf(tokens, 'distance|time');
@@ -221,7 +222,7 @@ export function chooseExercise(work, context) {
     !exercise || isOtherCarry || name.some(isOther) || (fits(name, 'word') && !takesAnyWord);
   return isNew
     ? newExercise(name, context)
-    : variantOf(anchor, { tokens, remarks: work.remarks, library });
+    : variantOf(anchor, { ...context, tokens, remarks: work.remarks });
 }
 
 /** What the whole text says about work with no name: whether it mentions `runs`, `ergs`, or `onlyRuns`, and its `loadUnits`. */
@@ -241,7 +242,9 @@ export function impliedBy(lines, works, library) {
       lines.flatMap(({ tokens }) => allOf(tokens, 'load').flatMap(({ unit }) => unit ?? [])),
     ),
     stations: mentioned.some(({ category, calories }) => category === 'station' && !calories),
+    lifts: mentioned.some(({ measure }) => measure === 'load'),
     ergs: mentioned.some(({ calories }) => calories),
+    namesErgs: exercisesIn(main.flat()).some(({ calories }) => calories),
     onlyRuns:
       main.length > 0 &&
       main.every(

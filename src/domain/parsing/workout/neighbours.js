@@ -1,20 +1,20 @@
 // What one piece of work says about the others in its block: a jog between repeats, a run between
 // stations, or a station for each round.
-import groupBy from 'lodash/groupBy.js';
 import omit from 'lodash/omit.js';
 import partition from 'lodash/partition.js';
 import { choice } from '../refusal.js';
 import { isPaced } from '../speeds.js';
 import { mayBeRecovery, mayTimeBoth } from '../work.js';
+import { withoutMainPiece } from './emom.js';
+import { breakUp, placeBursts } from './inside.js';
+import { isChipper } from './layout.js';
 import { addToNote } from './notes.js';
 import { firstOf, fits, spanOf, typedOf } from './shapes.js';
+import { withAlternates, withTurnsPlaced } from './turns.js';
 import { hasAmount, isBookend, tokensIn } from './works.js';
 
 // A longer jog on a line of its own may be the cool-down.
 const LONGEST_PLAIN_RECOVERY_SEC = 180;
-
-const INSIDE = /\b(includ\w+|within|during|throughout|middle|mid-run|pick.?ups|surges)\b/;
-const JOINER = / ?(with|w\/|and|[+,&])? ?$/i;
 
 const scopeOf = ({ work }) => firstOf(tokensIn(work), 'scope');
 const placeOf = ({ work }) => spanOf(work.source.parts[0].tokens);
@@ -24,10 +24,22 @@ function followsEachSet(first, second) {
   if (!(first.item.sets > 1) || second.work.printed) return false;
   const tokens = tokensIn(second.work);
   const recovers = tokens.some((token) => token.recovers);
+  const { superset } = second.work.line;
+  if (superset && superset === first.work.line.superset && second.item.sets > 1)
+    return first.item.sets === second.item.sets && !second.item.upTo?.sets;
   if (second.item.sets > 1) return recovers && second.item.sets === first.item.each?.length;
   // On a line of its own, "after each run" is for all of that line's work.
   const said = second.work.line === first.work.line ? tokens : second.work.line.tokens;
   if (recovers || ['sets', 'rounds', 'exercises'].includes(firstOf(said, 'scope')?.scope))
+    return true;
+  const isOnLine = first.work.line === second.work.line;
+  if (
+    isOnLine &&
+    !first.item.restSec &&
+    ((/(straight|directly|immediately) into/.test(second.work.line.text) &&
+      second.work.opener === 'into') ||
+      tokens.at(-1).text === 'each time')
+  )
     return true;
   const { easy, exerciseId } = second.item;
   const isGentle = easy || tokens.some(({ text }) => /^(jog|walk|float)/.test(text));
@@ -38,35 +50,10 @@ function followsEachSet(first, second) {
   const isBrief =
     second.item.durationSec <= LONGEST_PLAIN_RECOVERY_SEC ||
     second.item.distanceM <= first.item.distanceM;
-  const isBeside =
-    first.work.line === second.work.line ||
-    (isBrief && isPaced(first.exercise) && second.work.line.gap === 1);
+  const isBeside = isOnLine || (isBrief && isPaced(first.exercise) && second.work.line.gap === 1);
   return (
     isGentle && isShort && isBeside && second.work.opener !== 'then' && !tokens.some(isBookend)
   );
-}
-
-/** The bursts of "40 min run with 6 x 30s hard" may be in the 40 minutes, or on top of them. */
-function askIfInside(first, second, report) {
-  const { line, opener } = second.work;
-  const mayHold =
-    [first, second].every(({ exercise }) => exercise.category === 'run') &&
-    !first.item.sets &&
-    // Strides are too brief for it to matter.
-    !placeOf(second).text.includes('stride') &&
-    (second.item.sets > 1 ||
-      second.exercise.id === 'strides' ||
-      opener === 'with' ||
-      placeOf(second).text.startsWith('includ'));
-  if (!mayHold || !(opener === 'with' || INSIDE.test(line.text))) return;
-  const next = placeOf(second);
-  const above = line === first.work.line && tokensIn(first.work).at(-1);
-  const span = above ? { ...next, start: line.typed.slice(0, next.start).search(JOINER) } : next;
-  const lead = above ? ', ' : '';
-  report.doubt(line, 'Is that part of the run, or after it?', [
-    choice('Part of it', span, `${lead}note: ${typedOf(next)}`),
-    choice('After it', span, `${lead}then ${typedOf(next)}`),
-  ]);
 }
 
 function askReach(first, second, report) {
@@ -74,7 +61,6 @@ function askReach(first, second, report) {
   const next = placeOf(second);
   const once = (label) => choice(label, next, `then ${typedOf(next)}`);
   if (second.work.printed || opener === 'then') return;
-  askIfInside(first, second, report);
   if (line !== first.work.line) {
     if (
       mayBeRecovery(second.item, first.item) &&
@@ -149,30 +135,6 @@ function interleaved({ members, header }, report) {
   return /^(before|after|each)/.test(text) ? woven : woven.slice(0, -1);
 }
 
-/** "Round 1: ski" and "Round 2: row" under "2 rounds" are each done once. */
-function unrolled(block, { placeholder, report }) {
-  const isTurn = ({ work }) => work.label?.type === 'turn';
-  const turns = Object.values(groupBy(block.members.filter(isTurn), 'work.label.count'));
-  const { rounds, kind } = block.format;
-  if (turns.length === 0 || (!rounds && kind !== 'emom')) return block;
-  if (turns.length !== rounds || kind === 'emom') {
-    report.doubt(
-      block.header.line,
-      'These rounds differ. Write each one out, with no count above them',
-    );
-    return block;
-  }
-  const isLater = (member) => isTurn(member) || member.work.line.number > placeholder?.line.number;
-  const before = block.members.slice(0, block.members.findIndex(isLater));
-  const after = block.members.slice(before.length).filter((member) => !isTurn(member));
-  const rested = (member, index, round) =>
-    block.roundRest && index === round.length - 1
-      ? { ...member, item: { ...member.item, restSec: block.roundRest.sec } }
-      : member;
-  const members = turns.flatMap((turn) => [...before, ...turn, ...after].map(rested));
-  return { ...block, members, roundRest: null, format: omit(block.format, 'rounds') };
-}
-
 /** Sets with work between them are rounds, and a timed jog between them is their rest. */
 function splitAtRecoveries(block, report) {
   const blocks = [];
@@ -186,6 +148,7 @@ function splitAtRecoveries(block, report) {
       member.item.durationSec &&
       first.item.restSec === null &&
       !member.item.restSec &&
+      !member.work.line.superset &&
       /jog|walk|rec/.test(placeOf(member).text)
     ) {
       first.item.restSec = member.item.durationSec;
@@ -196,6 +159,9 @@ function splitAtRecoveries(block, report) {
       member.work.remarks.forEach(report.note);
     } else last.members.push(member);
   }
+  blocks.slice(1).forEach(({ members }, index) => {
+    placeBursts(blocks[index].members.at(-1), members, report);
+  });
   return blocks.map(({ members: [first, ...others] }, index) => {
     const restAfter = index === blocks.length - 1 ? block.restAfter : null;
     if (others.length === 0) return { format: {}, members: [first], restAfter };
@@ -217,13 +183,30 @@ function splitAtRecoveries(block, report) {
   });
 }
 
-/** The blocks that this one comes to. */
-export function withNeighbours(written, { placeholder, report }) {
-  const block = unrolled(
+function splitBlock(written, { placeholder, report }) {
+  const block = withTurnsPlaced(
     { ...written, members: interleaved(written, report) },
     { placeholder, report },
   );
+  breakUp(block, report);
+  if (
+    isChipper(block) &&
+    !block.roundRest &&
+    block.members.some(({ work }) => fits(work.line.tokens, 'scope'))
+  ) {
+    const parts = splitAtRecoveries(block, report);
+    const timed = parts.find(({ header }) => header);
+    if (!timed) return [{ ...block, members: parts.flatMap(({ members }) => members) }];
+    Object.assign(timed.format, block.format);
+    return parts;
+  }
   return Object.keys(block.format).length > 0 || block.roundRest
     ? [block]
     : splitAtRecoveries(block, report);
 }
+
+/** The blocks that this one comes to. */
+export const withNeighbours = (block, context) =>
+  splitBlock(block, context)
+    .flatMap(withoutMainPiece)
+    .map((part) => withAlternates(part, context));

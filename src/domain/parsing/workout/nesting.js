@@ -1,16 +1,30 @@
-// A group cannot hold another, so rounds inside a list of rounds are written out.
+// A group cannot hold another, so rounds inside rounds and a count over several parts are written out.
 import dropRightWhile from 'lodash/dropRightWhile.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
 import times from 'lodash/times.js';
 import { LIMITS } from '../../records/limits.js';
-import { isWork } from './works.js';
+import { isTurn } from './placeholders.js';
+import { fits } from './shapes.js';
+import { isBookend, isWork } from './works.js';
 
-const isPlainCount = ({ format, trails, looksBack }) =>
-  Object.keys(format ?? {}).join() === 'rounds' &&
-  Number.isInteger(format.rounds) &&
-  format.rounds > 1 &&
-  !trails &&
-  !looksBack;
+const isCount = ({ format: { rounds, lengthSec, kind = 'forTime', ...others } = {} }) =>
+  Number.isInteger(rounds) && rounds > 1 && kind === 'forTime' && Object.keys(others).length === 0;
+const isPlainCount = (header) =>
+  isCount(header) && Object.keys(header.format).length === 1 && !header.trails && !header.looksBack;
+
+const headsPart = ({ format = {} }) =>
+  format.rounds || format.ladder || format.lengthSec || ['amrap', 'emom'].includes(format.kind);
+const countParts = (list) =>
+  list
+    .filter((each) => isWork(each) || headsPart(each))
+    .filter((each, index, all) => !isWork(each) && isWork(all[index + 1])).length;
+const staysInside = (statement) =>
+  !isTurn(statement) &&
+  !statement.looksBack &&
+  !statement.line.tokens.some(isBookend) &&
+  !fits(statement.line.tokens, 'bookend') &&
+  !(statement.type === 'heading' && /^(main|finisher|strength|core)/.test(statement.line.text));
 
 /** The statements under `header`, if it stands in the list of a header `before` it. */
 function innerList(header, { before, after }) {
@@ -29,22 +43,62 @@ function innerList(header, { before, after }) {
   );
 }
 
+/** The parts, each with a header of its own, that a count on the line above them is for. */
+function partsBelow(count, after) {
+  const list = takeWhile(after, staysInside);
+  const first = list.find((each) => isWork(each) || headsPart(each));
+  const isAbove =
+    isCount(count) && !count.looksBack && !isWork(first) && first?.line !== count.line;
+  return isAbove && countParts(list) > 1 && !first.looksBack ? list : [];
+}
+
+/** Those that "Repeat twice" beneath them is for. Under "3 rounds", "repeat 3 times" only says it again. */
+function partsAbove(count, { before, after }) {
+  if (!isCount(count) || !count.text.startsWith('repeat') || after[0]?.line === count.line)
+    return [];
+  const above = takeRightWhile(before, staysInside);
+  const list = above.slice(Math.max(above.findIndex(headsPart), 0));
+  const isOther = list.some(
+    ({ format }) => format?.rounds && format.rounds !== count.format.rounds,
+  );
+  const isLast = !after.some((each) => isWork(each) && staysInside(each));
+  return isLast && countParts(list) > (isOther ? 0 : 1) ? list : [];
+}
+
+/** A rest between rounds that ends the list is between its copies, where it has the `scope` given. */
+function repeated(list, { format }, scope) {
+  const size = list.filter(isWork).length * format?.rounds;
+  if (!(size > 0 && size <= LIMITS.sessionItems - 10)) return [];
+  const { length } = dropRightWhile(list, (each) => !isWork(each));
+  const opening = list.findIndex((each) => isWork(each) || headsPart(each));
+  const rests = list.filter(
+    ({ type, scope }, index) => type === 'rest' && (index < opening || (scope && index >= length)),
+  );
+  const [between] = rests.slice(-1);
+  return times(format.rounds, (round) => [
+    ...(round > 0 && between ? [{ ...between, scope }] : []),
+    ...list.filter((each) => each !== between).map((each) => ({ ...each })),
+  ]).flat();
+}
+
 export function withInnerRoundsWrittenOut(statements) {
   const written = [];
   for (let index = 0; index < statements.length; index += 1) {
     const header = statements[index];
-    const list = innerList(header, { before: written, after: statements.slice(index + 1) });
-    const size = list.filter(isWork).length * header.format?.rounds;
-    if (size > 0 && size <= LIMITS.sessionItems / 2) {
-      const rounds = times(header.format.rounds, () => list).flat();
-      written.push(
-        ...dropRightWhile(rounds, { scope: 'rounds' }).map(({ scope, ...statement }) => ({
-          ...statement,
-          ...(scope !== 'rounds' && { scope }),
-        })),
-      );
+    const around = { before: written, after: statements.slice(index + 1) };
+    const [inner, below, above] = [
+      innerList(header, around),
+      partsBelow(header, around.after),
+      partsAbove(header, around),
+    ];
+    const list = [inner, below, above].find(({ length }) => length > 0) ?? [];
+    const copies = repeated(list, header, list === inner ? undefined : 'after');
+    if (copies.length === 0) written.push(header);
+    else if (list === above) written.splice(-list.length, list.length, ...copies);
+    else {
+      written.push(...copies);
       index += list.length;
-    } else written.push(header);
+    }
   }
   return written;
 }

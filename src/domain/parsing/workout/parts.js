@@ -3,16 +3,18 @@ import groupBy from 'lodash/groupBy.js';
 import omit from 'lodash/omit.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { worksOf } from './layout.js';
-import { spanOf } from './shapes.js';
 import { isWork } from './works.js';
 
+const LONGEST_STATION_SEC = 180;
+
 const stemOf = ({ heading }) => heading?.tokens[0].text.split(/[ \d#]/)[0];
-const isTimed = ({ kind, totalSec }) => kind === 'amrap' || Boolean(totalSec);
+const isTimed = ({ kind, totalSec, isEach, workSec }) =>
+  kind === 'amrap' || Boolean(totalSec || isEach) || workSec > LONGEST_STATION_SEC;
 
 /** The header's rest comes after each part but the last. */
 function withRests(parts, { entries, header }) {
   const rest = entries.find(({ type, line }) => type === 'rest' && line === header.line);
-  if (!rest) return parts;
+  if (!rest || parts.length === 1) return parts;
   return parts.map((part, index) => {
     const own = part.entries.filter((entry) => entry !== rest);
     const rests = index < parts.length - 1 && isWork(own.at(-1));
@@ -30,6 +32,11 @@ function partsOf(block, { later, report }) {
     (other) => named && !other.header && stemOf(other) === stemOf(block),
   );
   if (alike.length > 0) {
+    if (!isTimed(format) && [block, ...alike].every((part) => worksOf(part).length === 1)) {
+      const listed = [block, ...alike].flatMap((part) => part.entries);
+      const joined = { ...block, entries: listed.map((entry) => ({ ...entry, apart: false })) };
+      return { parts: [joined], used: alike.length };
+    }
     if (!isTimed(format) || format.rounds !== alike.length + 1) {
       if (format.rounds || format.kind !== 'forTime') {
         report.doubt(
@@ -49,12 +56,16 @@ function partsOf(block, { later, report }) {
     (other) => other.format.kind === format.kind && !other.format.rounds,
   );
   if (headed.length === format.rounds - 1 && headers.at(-1).line !== header.line) {
-    report.note(spanOf(header.line.tokens));
-    return { parts: [{ ...block, format: once }, ...headed], used: headed.length };
+    report.noteLine(header.line);
+    const parts = [block, ...headed].map((part) => ({
+      ...part,
+      format: { ...once, ...omit(part.format, 'rounds') },
+    }));
+    return { parts, used: headed.length };
   }
   const lines = Object.values(groupBy(entries, 'line.number')).filter((line) => line.some(isWork));
   const eachHasALine =
-    format.kind === 'amrap' &&
+    format.kind !== 'emom' &&
     lines.length === format.rounds &&
     lines.every((line) => line.length > 1) &&
     lines.flat().length + entries.filter(({ line }) => line === header.line).length ===

@@ -12,6 +12,7 @@ const SAID = `(${WORK} .* ${NAME} | ${NAME} .* ${WORK} | ${WORK} .* (effort|easy
 /** Where a phrase goes on to something else with no mark between, and the opener that stands for. */
 const SEAMS = [
   ['(?<= .) note | (?<= ^ at [^ or]*) rest $', 'comma'],
+  [`(?<= ${WORK} .*) holds`, 'with'],
   ['(?<= load|raceLoad|percent|effort) or', 'tail'],
   [
     `(?<= ${SAID} .*) (with|at|in|on|for)? manner* (or|advice|prose|to|vague|section|resting|working|every|repeat|(?<! word) particle)`,
@@ -38,7 +39,7 @@ function cutAtSeams(phrase) {
   const { place, opener } = seams.reduce((first, seam) =>
     seam.place < first.place ? seam : first,
   );
-  const rest = tokens.slice(opener === 'with' ? place + 1 : place);
+  const rest = tokens.slice(is(tokens[place], 'with') && opener === 'with' ? place + 1 : place);
   return [
     { ...phrase, tokens: tokens.slice(0, place), closer: opener },
     ...cutAtSeams({ ...phrase, opener, tokens: rest }),
@@ -56,10 +57,12 @@ function withoutParticles(phrase) {
   const { tokens, opener } = phrase;
   const names =
     opener !== 'tail' && fits(tokens, `^ ${AMOUNT}? ${LEAD} (particle ${NAME} | word+ particle)`);
-  const type = names ? 'word' : 'prose';
+  const types = { particle: names ? 'word' : 'prose', holds: 'manner' };
   return {
     ...phrase,
-    tokens: tokens.map((token) => (token.type === 'particle' ? { ...token, type } : token)),
+    tokens: tokens.map((token) =>
+      token.type in types ? { ...token, type: types[token.type] } : token,
+    ),
   };
 }
 

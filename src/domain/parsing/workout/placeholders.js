@@ -2,7 +2,7 @@
 import takeWhile from 'lodash/takeWhile.js';
 import { isFigure } from './prose.js';
 import { fits } from './shapes.js';
-import { isWork } from './works.js';
+import { isWork, lacksAmount } from './works.js';
 
 export const isPlaceholder = ({ type, tokens }) =>
   type === 'doubt' &&
@@ -16,8 +16,27 @@ export function filledPlaceholder(statements) {
   return statements.slice(0, Math.max(statements.findIndex(isTurn), 0)).findLast(isPlaceholder);
 }
 
+/** "25 reps*" is the amount of each round's exercise, and "Rounds 5-8: repeat" goes round them again. */
+function withSharedAmount(statements) {
+  const start = statements.findIndex(isTurn);
+  const amount = statements
+    .slice(0, Math.max(start, 0))
+    .find((each) => isWork(each) && fits(each.line.tokens, '^ reps $'));
+  return statements.map((each, index) => {
+    if (each === amount)
+      return { ...each, type: 'doubt', tokens: [{ ...each.line.tokens[0], type: 'vague' }] };
+    if (!isTurn(statements[index - 1] ?? {})) return each;
+    if (amount && isWork(each) && lacksAmount(each))
+      each.parts.push({ ...amount.parts[0], isLabel: true });
+    return each.type === 'doubt' && fits(each.tokens, '^ repeat $')
+      ? { ...each, type: 'remark' }
+      : each;
+  });
+}
+
 /** A list with one exercise for each round gets those labels. */
-export function withTurns(statements) {
+export function withTurns(written) {
+  const statements = withSharedAmount(written);
   const place = statements.findIndex(isPlaceholder);
   if (place < 0 || statements.some(isTurn)) return statements;
   const { rounds } =

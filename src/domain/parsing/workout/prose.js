@@ -5,15 +5,16 @@ export const SENTENCE =
   'prose|verb|to|or|advice|vague|resting|working|every|repeat|cap|clock|more|result|same';
 
 // These ask for work though they hold no number.
-const PRESCRIBES = /\b(repeat|reverse order|in reverse|back (down|up) the|(work|build)( up)? to)\b/;
+export const PRESCRIBES =
+  /\b(repeat|reverse order|in reverse|back (down|up) the|(work|build)( up)? to)\b/;
 const LEFT_OPEN =
   /^(your|any|1|choose|pick) |choice|weakest|^(workout |hyrox )?(station|movement)$/;
 const PARTLY = /\b(first|last|final|next|more|less|than|if|build\w*|progress\w*|wom[ae]n|men)\b/;
 // Whatever figures these stand beside are advice, or say how the work is shared out.
-const ADVISES =
-  /\b(should|can|could|may|would|try|if|switch\w*|swap\w*|splits?|drink|gels?|fuel|remainder|per (person|partner|athlete)|\d (works|rests|working|resting))\b/;
-const ADDS =
-  /\b(add\w*|includ\w*|extra|\d more|finish|repeat|then|until|again|^every|stop\w*|penalty|(de|in)creas.* (round|set|minute))\b/;
+export const ADVISES =
+  /\b(should|can|could|may|would|try|if|switch\w*|swap\w*|splits?|drink|gels?|fuel|remainder|rest until|weeks?|working time|per (person|partner|athlete)|\d (works|rests|working|resting))\b/;
+export const ADDS =
+  /\b(add\w*|includ\w*|extra|\d more|finish|repeat|then|until|again|^every|stop\w*|(de|in)creas(?!.*(pace|speed|weight|load|effort)).* (round|set|minute))\b/;
 const AMOUNT_OF_EXERCISE = `(?<! prose) ${WORK} (of|on|manner|easy|effort|tag|inCalories)* exercise | exercise (for|times)? ${WORK}`;
 const AMOUNT_OF_ANYTHING = `^ manner* ${FIGURE} | of time $ | (?<! prose|every) ${WORK} (of|manner|easy|section)* (word|vague) | vague number | sets | repeats | for (time|distance)`;
 
@@ -58,8 +59,8 @@ export const isForAll = (tokens) =>
 /** Whether a sentence's only figure is a load, pace or effort for the work beside it. */
 export function qualifies(tokens) {
   const [figure, second] = tokens.filter(isFigure);
-  const isPlain = is(figure, 'pace|rpe') || (figure === tokens[0] && is(figure, 'load'));
-  return isPlain && !second && !fits(tokens, 'or|advice') && !PARTLY.test(spanOf(tokens).text);
+  const isPlain = is(figure, 'pace|rpe') || fits(tokens, '(^|at) load');
+  return isPlain && !second && !fits(tokens, 'or|advice .') && !PARTLY.test(spanOf(tokens).text);
 }
 
 /** "Jump forward and repeat" is about one rep. */
@@ -76,7 +77,10 @@ function figuresPrescribe({ tokens, aside, opener }, { afterFigures }) {
   if (ADVISES.test(text) && !fits(tokens, `^ (${AMOUNT_OF_EXERCISE} | repeat)`)) return false;
   if (
     ADDS.test(text) ||
-    fits(tokens, `rest | ${WORK} (resting|working) | format (?! tag) | number times | times number`)
+    fits(
+      tokens,
+      `rest | ^ resting time | ${WORK} (resting|working (?! prose|in)) | format (?! tag) | number times | times number`,
+    )
   )
     return true;
   if (aside && (afterFigures || fits(tokens, '^ vague number $')))
@@ -96,7 +100,7 @@ export function prescribes(phrase, { besideWork, afterFigures }) {
   if (tokens.some(isFigure)) return figuresPrescribe(phrase, { afterFigures });
   if (endsACue(phrase)) return false;
   return (
-    (!aside && !besideWork && PRESCRIBES.test(spanOf(tokens).text)) ||
+    (!aside && !besideWork && !fits(tokens, 'verb') && PRESCRIBES.test(spanOf(tokens).text)) ||
     fits(tokens, 'number exercise | ^ repeat | same')
   );
 }

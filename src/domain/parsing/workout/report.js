@@ -14,6 +14,9 @@ export function startReport(library) {
   const doubts = new Map();
   const remarks = new Map();
   const offers = new Map();
+  function note(span) {
+    remarks.set(span.line, [...(remarks.get(span.line) ?? []), span]);
+  }
 
   return {
     /** A line keeps its first doubt, since answering that may settle the others. */
@@ -25,9 +28,9 @@ export function startReport(library) {
 
     doubts: (line) => doubts.has(line),
 
-    note(span) {
-      remarks.set(span.line, [...(remarks.get(span.line) ?? []), span]);
-    },
+    note,
+
+    noteLine: (line) => note({ line, start: line.spans[0]?.start ?? 0, end: line.typed.length }),
 
     offer(exercise, span) {
       if (offers.has(exercise.id)) return;
@@ -41,7 +44,7 @@ export function startReport(library) {
     finish(lines, working) {
       const unread = sortBy([...doubts.values()], 'line');
       const noteFor = (line) =>
-        doubts.has(line) || !working.has(line)
+        doubts.has(line) || !working.has(line) || line.isVariant
           ? line.typed.trim()
           : noteOf(remarks.get(line) ?? []);
       return {

@@ -1,5 +1,6 @@
 // The ways to write a rest. Each becomes a token with its `sec`, and the `scope` that it is between.
-import { firstOf, fits, is, placeOf } from './shapes.js';
+import { isSingle } from './series.js';
+import { firstOf, fits, is, placeOf, WORK } from './shapes.js';
 
 const SHORTEST_BARE_SEC = 15;
 const MOST_BARE_MINUTES = 4;
@@ -41,7 +42,8 @@ function rest(run, { before }) {
     sec,
     upTo: length.upTo && { type: 'rest', sec: secondsOf(length.upTo) },
     scope: firstOf(run, 'scope')?.scope,
-    kept: /jog|walk|float|active|easy/.test(resting?.text),
+    kept:
+      /jog|walk|float|active|easy/.test(resting?.text) || /\d/.test(firstOf(run, 'scope')?.text),
   };
 }
 
@@ -61,13 +63,17 @@ const LENGTH = '(time|number|distance)';
 
 /** Rules for `fuse`. Between two times, as in "@4:30 rest 90s", the word opens the second. */
 export const REST_RULES = [
+  [
+    `(?<! prose|word|tag) every (distance|reps|calories) (?= (comma|colon|dash)? (${WORK} .* exercise | exercise ${WORK})) | (?<= ${WORK} exercise) every (distance|reps|calories)`,
+    ([, every]) => (isSingle(every) ? { type: 'scope', scope: 'sets', every } : null),
+  ],
   [`distance [^ distance]*? ${SAME_RECOVERY}`, sameRecovery],
   // In "40 on, 20 off" a bare number is seconds.
   [
     '(?<= time (on|working) comma?) number (?= resting) | number (?= (on|working) (comma|slash|stroke)? (number|time) resting) | (?<= number (on|working) (comma|slash|stroke)?) number (?= resting)',
-    ([{ count, upTo, steps, pair }]) =>
-      count > MOST_BARE_MINUTES * 2 && !upTo && !steps && !pair
-        ? { type: 'time', sec: count }
+    ([number]) =>
+      number.count > MOST_BARE_MINUTES * 2 && isSingle(number)
+        ? { type: 'time', sec: number.count }
         : null,
   ],
   [
@@ -80,7 +86,10 @@ export const REST_RULES = [
   [
     `with? (scope comma?)? resting scope? (colon|dash|for|of|times|comma)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
     (run, { before }) =>
-      before?.type === 'time' && fits(run, 'comma|dash|times|colon') ? null : rest(run, { before }),
+      before?.type === 'time' &&
+      (fits(run, 'comma|dash|times|colon') || (fits(run, '^ resting for') && run[0].text === 'off'))
+        ? null
+        : rest(run, { before }),
   ],
   [`with? (scope comma?)? (?<! times) ${LENGTH} (of|dash|colon)? resting scope?`, rest],
   [

@@ -6,7 +6,7 @@ import { opensSentence, spanOf } from './shapes.js';
 import { isWork } from './works.js';
 
 // The longest rest that ends a list and is still between its rounds, by what comes next.
-const LONGEST_ROUND_REST_SEC = { header: 60, gap: 150, section: 180 };
+const LONGEST_ROUND_REST_SEC = { header: 90, gap: 150, section: 180 };
 
 const isRest = (entry) => entry?.type === 'rest';
 const repeats = ({ format }) => Boolean(format.rounds || format.ladder || format.kind === 'amrap');
@@ -23,22 +23,26 @@ function restItems(members, rest) {
     if (rest.upTo) item.upTo = { ...item.upTo, restSec: rest.upTo.sec };
     if (rest.kept) addToNote(item, rest);
   }
-  return free.length > 0;
+  return members.some(({ item }) => item.restSec === rest.sec);
 }
 
 /** Sets a block's `roundRest` or `restAfter`, unless it has one. */
 function restBlock(block, field, rest) {
-  if (block[field]) return false;
+  if (block[field]) return block[field].sec === rest.sec;
   block[field] = rest;
   return true;
 }
 
 /** Whether a rest that ends a list of rounds comes once, before the next block. */
-function isBetweenBlocks(rest, { block, later }) {
+function isBetweenBlocks(rest, { block, blocks, later }) {
+  if (block.format.kind === 'amrap' && blocks.some(({ restAfter }) => restAfter?.sec === rest.sec))
+    return true;
   const last = block.members.at(-1).work;
   if (later.length === 0 || (block.format.rounds && later.every(coolsDown))) return false;
   if (rest.apart || !repeats(block) || block.format.kind === 'amrap') return true;
-  const isListed = rest.line === last.line || rest.line.depth > block.header.line.depth;
+  const isListed =
+    rest.line === last.line || Math.min(rest.line.depth, last.line.depth) > block.header.line.depth;
+  if (block.format.offSec && block.members.length === 1) return true;
   if (isListed || block.members.length === 1 || !later[0].header) return false;
   if (isRest(later.findLast(({ header }) => header).entries.at(-1))) return false;
   const { header, section } = later[0];
@@ -49,7 +53,8 @@ function isBetweenBlocks(rest, { block, later }) {
   return rest.sec > LONGEST_ROUND_REST_SEC[next];
 }
 
-function placeUnscoped(rest, { block, above, later }) {
+function placeUnscoped(rest, place) {
+  const { block, above } = place;
   const { entries, header, members } = block;
   // What "Round 1: ski" names beneath a list is done before the list's rest.
   const isFootnote = (work) => isTurn(work) && !above.some((member) => isTurn(member.work));
@@ -57,7 +62,7 @@ function placeUnscoped(rest, { block, above, later }) {
   if (above.length === 0) return header ? restBlock(block, 'roundRest', rest) : false;
   const own = () => restItems(above.slice(-1), rest);
   if (!isLast || !header) return own();
-  if (isBetweenBlocks(rest, { block, later })) return restBlock(block, 'restAfter', rest);
+  if (isBetweenBlocks(rest, place)) return restBlock(block, 'restAfter', rest);
   const othersRest =
     members.length > 1 && members.slice(0, -1).every(({ item }) => item.restSec === rest.sec);
   const isOwn =
@@ -68,6 +73,7 @@ function placeUnscoped(rest, { block, above, later }) {
 }
 
 function placeBetweenSets(rest, { block, above }) {
+  if (rest.sec === block.format.offSec && !/round|set/.test(rest.text)) return true;
   const last = above.at(-1);
   const withSets = (members) => members.filter(({ item }) => item.sets > 1);
   if (last?.item.sets > 1 && last.item.restSec !== null && repeats(block))
@@ -78,7 +84,10 @@ function placeBetweenSets(rest, { block, above }) {
       rest,
     );
   if (repeats(block) && !(last?.item.sets > 1)) return restBlock(block, 'roundRest', rest);
-  const listed = last ? above : block.members;
+  const listed = (last ? above : block.members).filter(
+    ({ work: { line } }, index, all) =>
+      !line.superset || line.superset !== all[index + 1]?.work.line.superset,
+  );
   return restItems(withSets(listed).length > 0 ? withSets(listed) : listed, rest);
 }
 
@@ -89,6 +98,13 @@ const PLACES = {
       section?.tokens[0].text.startsWith('circuit'),
     );
     if (circuits.length > 1 && rest.text.includes('circuit')) return PLACES.blocks(rest, place);
+    const turns = place.block.members.filter(({ work }) => isTurn(work));
+    if (!repeats(place.block) && turns.length > 0) {
+      const all = place.blocks.flatMap(({ members }) => members).filter(({ work }) => isTurn(work));
+      const endsTurn = ({ work }, index) =>
+        all[index + 1] && all[index + 1].work.label !== work.label;
+      return restItems(all.filter(endsTurn), rest);
+    }
     return place.block.header
       ? restBlock(place.block, 'roundRest', rest)
       : placeBetweenSets(rest, place);

@@ -1,13 +1,19 @@
 // Figures written together become one token: the first of them, with the top of its range in
 // `upTo`, a ladder's `steps`, or the `pair` that a man and a woman choose from.
+import times from 'lodash/times.js';
 import { firstOf, is } from './shapes.js';
 
 const ONE = '(number|reps|distance|time|load|pace|calories|percent|rounds|sets|repeats)';
 // How many times the smaller figure the larger can be, for the two to belong together.
 const WIDEST = { range: 4, spacedRange: 2, pair: 1.7, loads: 3, twins: 1.3 };
 
+const FEWEST_FILLED = 5;
+const MOST_FILLED = 25;
+
 export const sizeOf = (token) =>
   token.count ?? token.distanceM ?? token.sec ?? token.loadKg ?? token.paceSecPerKm;
+
+export const isSingle = ({ upTo, steps, pair }) => !upTo && !steps && !pair;
 
 const isImperial = ({ unit }) => ['lb', 'ft', 'yd', 'mi'].includes(unit);
 
@@ -16,7 +22,7 @@ const spreadOf = (figures) => Math.max(...figures.map(sizeOf)) / Math.min(...fig
 /** The figures of a run, all in the unit of its last, or null when they are of different kinds. */
 function figuresOf(run, readFigure) {
   const written = run.filter((token) => is(token, ONE));
-  if (written.some(({ upTo, steps, pair }) => upTo || steps || pair)) return null;
+  if (!written.every(isSingle)) return null;
   const last = written.at(-1);
   const unit = last.text.replace(/^[\d.,:]+/, '');
   const lacksUnit = ({ type, twoPart }) => type === 'number' || (twoPart && last.type === 'pace');
@@ -46,6 +52,8 @@ function pairOrLadder(figures, { run, after }) {
   if (isImperial(first) !== isImperial(second)) return null;
   if (!isLoad && (is(after, 'resting|easy') || /^(jog|walk)$/.test(after?.text))) return null;
   if (!isLoad && run[1].type === 'slash' && run[0].type !== 'number') return null;
+  if (first.type === 'time' && /^(side|single)/.test(after?.text))
+    return { ...first, pair: figures };
   if (first.type === 'time' && !first.prime) {
     return [first, { ...run[1], type: 'working' }, second, { ...second, type: 'resting' }];
   }
@@ -53,7 +61,23 @@ function pairOrLadder(figures, { run, after }) {
   return spreadOf(figures) <= widest ? { ...first, pair: figures } : null;
 }
 
+/** "10 to 1" and "2-4-6…20" leave out the steps between. */
+function filledLadder(figures, { run }) {
+  const counts = figures.map(({ count }) => count);
+  const [first, last] = [counts[0], counts.at(-1)];
+  const step = counts.length > 2 ? counts[1] - first : Math.sign(last - first);
+  const length = (last - first) / step + 1;
+  const isMeant = counts.length > 2 || last === 1 || run[0].line.text.includes('ladder');
+  return isMeant && Number.isInteger(length) && length >= FEWEST_FILLED && length <= MOST_FILLED
+    ? ladder(times(length, (index) => ({ ...figures.at(-1), count: first + index * step })))
+    : null;
+}
+
 const SERIES = [
+  [
+    `number ((hyphen|comma) number)+ (hyphen|comma)? (more (hyphen|comma)? particle? to? | particle? to) (number|reps) | (?<! hyphen) number (hyphen | particle? to) (number|reps) (?! hyphen)`,
+    filledLadder,
+  ],
   [
     `${ONE} (hyphen ${ONE})+ ((hyphen|comma)? more)?`,
     (figures, { run }) => rangeOrLadder(figures, { run, widest: WIDEST.range }),
@@ -68,7 +92,11 @@ const SERIES = [
   ],
   [
     `${ONE} (dash ${ONE})+ | ${ONE} (comma ${ONE}){2,} (comma? more)?`,
-    (figures, { run }) => rangeOrLadder(figures, { run, widest: WIDEST.spacedRange }),
+    (figures, { run, before }) =>
+      rangeOrLadder(figures, {
+        run,
+        widest: is(before, 'open|at') ? WIDEST.range : WIDEST.spacedRange,
+      }),
   ],
   [`${ONE} (slash ${ONE})+`, pairOrLadder],
   // The splits of "4x1k run 4:10 4:05 4:02 3:58".

@@ -7,25 +7,23 @@ import { inTable, tableUnder } from './tables.js';
 export const LONGEST_LINE = 1200;
 
 const BLANK = /^[\s\p{Cf}\p{Pd}=_*+~.…|:,;]*$/u;
-const BULLET = String.raw`[-–—•◦▪‣·>+→●○■✓]+\s*|\*\s+|(?![♀♂])\p{Extended_Pictographic}\uFE0F?\s*`;
-const NUMBERING = String.raw`\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|[a-h]:?\d\s+(?:[-–]\s+)?(?<!:\d\s+)|\d\uFE0F?\u20E3\s*`;
+const BULLET = String.raw`[-–—•◦▪‣·>+→●○■✓\p{Co}]+\s*|[*o]\s+|(?![♀♂])\p{Extended_Pictographic}\uFE0F?\s*`;
+const NUMBERING = String.raw`(?!\d\d?\. ?min(?:ute)?[.:]? (?!\d+ ?[:-]))\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|[a-h]:?\d\s+(?:[-–]\s+)?(?<!:\d\s+)|\d\uFE0F?\u20E3\s*`;
 const MARGIN = new RegExp(
   String.raw`^\p{Cf}*(\s*)(${BULLET})?(?:\*\*)?(${NUMBERING})?(?:(?:\[[ x]?\]|\(\d\))\s*)?`,
   'iu',
 );
 
 // The 1 of "1 Wall balls" above "Sets 3 Reps 20".
-const BARE_NUMBERING = /^(\s*)()(\d )(?=[A-Z]\D+$)/;
+const BARE = /^(\s*)()(\d )(?=[A-Z]\D+$)/;
 const FIELD = /^\W*(sets|reps|time|distance)\W+\d/i;
 
-const MEN = '(?:(?:men|male|guy)s?|m|♂)';
-const WOMEN = '(?:(?:women|female|girl)s?|ladies|[fw]|♀)';
-const SEX = `(?:${MEN}|${WOMEN})(?![a-z])`;
-const LOAD = String.raw`(?:2 ?x ?)?(\d[\d.]* ?(?:kgs?|lbs?|#|reps|cals?))(?:(?<=kg)/\d+ ?lbs?)?`;
+// Numbers that count lines only where they go up from 1, as in "1 - 15 cal row" and "AMRAP 1:".
+const DASHED = /^(\s*)()(\d\d? ?[-–] )(?=.*\d|rest)/i;
+const PART = /^\W*(?:amrap|emom) \d(?:\W*$| ?[-–(]|:(?!\d))/i;
+
 const LABELLED = String.raw`(?<=^\D*(?:(?:sets|reps|rounds)\b.*)?)\b`;
 const BELL = '(?:[dk]b|dumbbell|kettlebell)s?';
-const FOR_SEX = String.raw` ?(?:(?:for )?${SEX}|\((?:for )?${SEX}\))`;
-const BETWEEN = '(?: ?[,/|;-] ?| and | )';
 
 // British running plans write "5M easy" for miles.
 const MILES = [
@@ -57,6 +55,16 @@ const RESPELLINGS = [
   [/(?<=emom|amrap) ?\((?:every min|as many)[a-z /&]*\)|(?<=\d\))['’]s/g, ''],
   [/(?<=\d-\d+),? and (?=\d+ rep)/g, '-'],
   [/(?<=\d )1[ -]legged/g, 'single-leg'],
+  [/^(\d\d?)\. ?min(?:ute)?\b[.:]*/g, 'min $1:'],
+  [
+    /\bas many (?!r(?:ound|ep)s (?:as|and|&)|times|rounds\b)(?:reps of )?([a-z -]+?) as (?:possible|you can)/g,
+    'max $1',
+  ],
+  [/(?<=\(\d\d?) (?=tc\b|cap\b)/g, ' min '],
+  [
+    /(?<![\d:/(@])\b(?=30.30|40.20|45.15|50.10|20.10|20.40)(\d\d)[/:](\d\d)(?= ?x ?(?!2\b)\d| intervals?| work[/:]rest)(?: work.rest| interval\b)?/g,
+    '$1s on $2s off',
+  ],
   [/\bs2oh?\b/g, 'stoh'],
   [/\b(?:equal|same)(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
   // "Sets: 4 Reps: 8" has each unit in front.
@@ -81,7 +89,10 @@ const RESPELLINGS = [
     /(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|cal|rd|alt|approx|max|incl|ea|yd))\.(?! rest \d| \d+ ?x)/g,
     '',
   ],
-  [/(?<=\. )[a-h]\d?[.)] /g, ''],
+  [/(?<=[^.(] )[b-h]\) (?<!\([^)]*\) )/g, 'after that '],
+  [/(?<=\. )[a-h]\d?[.)] |(?<=[→+] )(?:\d[a-d]|[a-h]\d)[.):] /g, ''],
+  [/\bp\. ?(?=clean|snatch)/g, 'power '],
+  [/(?<= to )oh\b/g, 'overhead'],
   [/(?<=(?:^|[^\d x]|[a-wyz] )\d) (?=000 ?m)/g, ''],
   [/(?<![\d,])\d+(?:,\d{1,3}){2,}/g, (list) => list.replaceAll(',', '-')],
   // The 10 of "12 min 10 burpees" is not seconds.
@@ -89,20 +100,24 @@ const RESPELLINGS = [
   [/(?<=\d:\d\d) ?(?=(?:km|mi|mile) pace)/g, '/'],
   [/(?<=\d ?|\b)rft\b/g, ' rounds for time'],
   [/(?<=^\d\d?)r\b/g, ' rounds'],
-  [/(?<=\d)(?: ?x| total| full| big)? +(?=(?:rounds|sets)\b)/g, ' '],
-  [new RegExp(`(?<![a-z]|\\d ?)${SEX}[:-]? ?${LOAD}${BETWEEN}${SEX}[:-]? ?${LOAD}`, 'g'), '$1/$2'],
-  [new RegExp(`${LOAD}${FOR_SEX}${BETWEEN}${LOAD}${FOR_SEX}`, 'g'), '$1/$2'],
+  [/(?<=\d)(?: ?x| total| full| big)? +(?=(?:rounds|sets|intervals)\b)/g, ' '],
   [/(?<=2 ?x ?[\d.]+ ?(?:kg|lb)?s?) ?\/ ?2 ?x ?/g, '/'],
   [/\b(\d+) ?(?:l|left) ?[/+,] ?\1 ?(?:r|right)\b/g, '$1 e/s'],
   [/\b(?:r ?[/+&] ?l|l ?[/+&] ?r)\b(?! ?=)/g, 'e/s'],
   [
     new RegExp(
-      `(?<=\\d |[@(] ?|with )2(?: ?x ?)?(?=${BELL})|(?<=[@(] ?|with )2 (?=${BELL}\\)?$)`,
+      `(?<=\\d |[@(] ?|with )2(?: ?x ?)?(?=${BELL})|(?<=(?:use|using|hold\\w*) )2 (?=${BELL})|(?<=[@(] ?|with )2 (?=${BELL}\\)?$)`,
       'g',
     ),
     'double ',
   ],
-  [new RegExp(`(?<=\\d |[@(] ?|with )1(?: ?x ?)?(?=${BELL})`, 'g'), 'single '],
+  [
+    new RegExp(
+      `(?<=\\d |[@(] ?|with )1(?: ?x ?)?(?=${BELL})|(?<=(?:use|using|hold\\w*) )1 (?=${BELL})`,
+      'g',
+    ),
+    'single ',
+  ],
   [/\bw\/(?:u|up)\b/g, 'warm-up'],
   [/\b[cw]\/d\b/g, 'cool-down'],
 ];
@@ -132,39 +147,59 @@ function respell({ text, spans }, [pattern, replacement]) {
   return { text: respelt.text + text.slice(done), spans: respelt.spans.concat(spans.slice(done)) };
 }
 
-function plainLine(typed, { table, next = '' }) {
+function countsLines(pattern, all) {
+  const numbers = all.filter((typed) => pattern.test(typed)).map((typed) => /\d+/.exec(typed)[0]);
+  return (
+    numbers.length > 1 &&
+    numbers.every((number, index) =>
+      [1, Number(numbers[index - 1]) + 1].includes(Number(number)),
+    ) &&
+    numbers[1] === '2'
+  );
+}
+
+function plainLine(typed, { table, next = '', ordinals }) {
   const [margin, indent, bullet, numbering] =
-    (FIELD.test(next) && BARE_NUMBERING.exec(typed)) || MARGIN.exec(typed);
+    (FIELD.test(next) && (ordinals.includes(BARE) || /^\s*1 /.test(typed)) && BARE.exec(typed)) ||
+    (ordinals.includes(DASHED) && DASHED.exec(typed)) ||
+    MARGIN.exec(typed);
   const text = typed.slice(margin.length, LONGEST_LINE + 1);
   const spans = Array.from({ length: text.length }, (_, index) => ({
     start: margin.length + index,
     // An accent that is stored apart stays with its letter.
     end: margin.length + index + (/\p{M}/u.test(text[index + 1] ?? '') ? 2 : 1),
   }));
-  const cased = respell({ text, spans }, MILES);
+  const ordinal =
+    ordinals.includes(PART) && PART.test(typed) ? [[/(?<=amrap|emom) \d(?<=^\D*\d)/gi, '']] : [];
+  const cased = [MILES, ...ordinal].reduce(respell, { text, spans });
   return {
     ...(table ? inTable(RESPELLINGS, table) : RESPELLINGS).reduce(respell, {
       text: cased.text.replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase()),
       spans: cased.spans,
     }),
     depth: indent.length + (bullet || numbering ? 2 : 0),
-    numbering: numbering && (/^\(?\d/.test(numbering) ? 'number' : 'letter'),
+    numbering: numbering ? (/^\(?\d/.test(numbering) ? 'number' : 'letter') : ordinal[0] && 'part',
+    superset: /^\(?(?:([a-h])(?=\d)|(\d+)(?=[a-d]))/i.exec(numbering)?.[0],
   };
 }
 
 /**
  * The lines that hold anything: `typed` as it came, its plain `text`, and the `spans` of `typed`
  * that each character of that stands for. The layout is in the line's `number`, the `gap` from the
- * line before, the `depth` of its indent and bullet, and its kind of `numbering`.
+ * line before, the `depth` of its indent and bullet, its kind of `numbering`, and the
+ * `superset` that "A1" and "A2" share.
  */
 export function plainLines(pasted) {
   const lines = [];
   let table = null;
-  pasted.split(LINE_BREAK).forEach((typed, index, all) => {
+  const all = pasted.split(LINE_BREAK);
+  const ordinals = [BARE, DASHED, PART].filter((pattern) => countsLines(pattern, all));
+  all.forEach((typed, index) => {
     if (BLANK.test(typed)) return;
     const number = index + 1;
     const line = plainLine(typed, {
       table: table?.separator.test(typed) && table,
+      ordinals,
       next: all[index + 1] || all[index + 2],
     });
     const headed = tableUnder(line.text);

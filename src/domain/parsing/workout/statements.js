@@ -96,8 +96,15 @@ function addPhrase(phrase, said) {
     (token) => tokens.indexOf(token) < named || (named < 0 && token.format),
   );
   const words = named < 0 ? content : [];
+  // A second AMRAP on a line opens the next part.
+  const isSecond = ({ format }) =>
+    said.statements.some(
+      (each) => format.kind && each.format?.kind === format.kind && !each.trails,
+    );
   const add = (trails) => (token) =>
-    token.format ? addFormat(token, said, { trails, words }) : said.add('rest', token);
+    token.format
+      ? addFormat(token, said, { trails: trails && !isSecond(token), words })
+      : said.add('rest', token);
   leading.forEach(
     add(Boolean(work) && named < 0 && phrase.closer !== 'colon' && !fits(content, WORK)),
   );
@@ -115,6 +122,8 @@ function withoutLabel(phrase, said) {
     said.add('heading', { tokens: [bookend] });
     return { ...phrase, tokens: phrase.tokens.filter((token) => token !== bookend) };
   }
+  if (phrase.aside && first?.counts && rest.length === 0 && workInHand(said))
+    workInHand(said).label = first;
   if (!is(first, 'slot|turn|place') || phrase.aside) return phrase;
   said.add('label', { label: first });
   return { ...phrase, tokens: rest };
@@ -129,13 +138,17 @@ function withChainRepeated(statements) {
   const isOutside = (each) =>
     each.type === 'heading' || (isWork(each) && tokensIn(each).some(isBookend));
   const [before, after] = [statements.slice(0, place), statements.slice(place + 1)];
+  const runsOn =
+    count.trails &&
+    before.some(({ opener }) => opener === 'into') &&
+    !fits(line.tokens, 'then|end');
   const chain = before
     .splice(before.findLastIndex(isOutside) + 1)
     .filter(({ type }) => type !== 'break');
   const next = after.find(({ type }) => ['work', 'break'].includes(type));
   const headsMore = fits(line.tokens, 'colon $') || (isWork(next) && !isOutside(next));
   if (
-    !(opensSentence(count) || text.startsWith('repeat')) ||
+    !(runsOn || opensSentence(count) || text.startsWith('repeat')) ||
     headsMore ||
     chain.filter(isWork).length < 2
   )
@@ -156,7 +169,8 @@ function withFormatsFirst(statements) {
   return ordered;
 }
 
-export function statementsOf(line, tokens) {
+export function statementsOf(line) {
+  const { tokens } = line;
   const statements = [];
   const said = {
     line,
@@ -171,7 +185,7 @@ export function statementsOf(line, tokens) {
     if (
       (opener === 'stop' && !voice?.isAlternative) ||
       (voice?.aside && (!aside || opener === 'open')) ||
-      (opener === 'colon' && !voice?.advises)
+      (opener === 'colon' && !voice?.advises && !line.text.includes(' = '))
     )
       voice = null;
     if (
@@ -185,10 +199,11 @@ export function statementsOf(line, tokens) {
     if (phrase.tokens.length === 0) continue;
 
     const advises =
-      fits(phrase.tokens, '^ ((manner|word|section|with|at|in)? advice | manner? or)') &&
+      (fits(phrase.tokens, '^ ((manner|word|section|with|at|in)? advice | manner? or)') ||
+        (phrase.closer === 'colon' && /^(tip|cue|note|strateg)/.test(phrase.tokens.at(-1).text))) &&
       !fits(phrase.tokens, '^ advice .* format');
     const opens = opener === 'open' || opener === 'stop' || !statements.some(isWork);
-    if (fits(phrase.tokens, '^ note')) addRemark(phrase, said);
+    if (fits(phrase.tokens, '^ (note|comment)')) addRemark(phrase, said);
     else if (
       fits(phrase.tokens, '^ format $') &&
       phrase.tokens[0].format.capSec &&
@@ -204,7 +219,10 @@ export function statementsOf(line, tokens) {
         fits(phrase.tokens, '^ prose | word .* (every|scope|prose)') &&
         !fits(phrase.tokens, 'format|rest'));
     // "30 min run or active recovery: 40 min bike".
-    const headsAlternative = advises && phrase.closer === 'colon' && opener === 'tail';
+    const headsAlternative =
+      advises &&
+      phrase.closer === 'colon' &&
+      (opener === 'tail' || /^(goal|score)$/.test(phrase.tokens[0].text));
     if ((opens && (advises || isProse)) || headsAlternative)
       voice ??= { advises, aside, isAlternative: fits(phrase.tokens, '^ or') };
   }

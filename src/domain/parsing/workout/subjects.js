@@ -1,14 +1,18 @@
 // Reads the lines together: amounts find the name above them, a name with no amount may be
 // a heading, and what stands under "Scaling:" or "Or" is not more work.
+import isEqual from 'lodash/isEqual.js';
 import { isQuoted } from './asides.js';
 import { withBookends } from './bookends.js';
 import { withAmountsJoined } from './joining.js';
+import { withProgressions } from './progressions.js';
 import { isSentence } from './prose.js';
 import { sizeOf } from './series.js';
 import { allOf, FIGURE, firstOf, fits, WORK } from './shapes.js';
+import { withTimedLists } from './timedLists.js';
 import {
   hasAmount,
   idsIn,
+  isBookend,
   isNamed,
   isPreparation,
   isWork,
@@ -17,8 +21,7 @@ import {
 } from './works.js';
 
 const HIGHEST_TITLE_NUMBER = 20;
-const FORFEIT =
-  /\b(penalty|forfeit|(each|every|per) (break|drop|miss|no.rep))|^\W*[io]n the (last|final|\d\w\w) round/;
+const SHORTEST_BREAK_SEC = 180;
 
 const isBare = (work) => !fits(tokensIn(work), `${FIGURE}|max`);
 const asType = (type, work) => ({
@@ -31,26 +34,72 @@ const asType = (type, work) => ({
 function withNumberedTitle([first, ...others]) {
   if (!first) return [];
   const { tokens } = first.line;
+  const below = others.filter(({ line }) => line !== first.line);
   const isTitle =
-    fits(tokens, '^ (word|section|prose|particle|exercise|manner)+ number colon? $') &&
+    fits(
+      tokens,
+      `^ (word|section|prose|particle|exercise|manner)+ number ((?! ${FIGURE}) [^ times format exercise])* $`,
+    ) &&
     fits(tokens, 'word|section') &&
-    firstOf(tokens, 'number').count <= HIGHEST_TITLE_NUMBER &&
-    others.some(isWork) &&
-    !others.some(({ line }) => fits(line.tokens, '(exercise|word) number $'));
+    (firstOf(tokens, 'number').count <= HIGHEST_TITLE_NUMBER || !fits(tokens, 'exercise')) &&
+    below.some(isWork) &&
+    !below.some(({ line }) => fits(line.tokens, '(exercise|word) number $'));
+  const named = allOf(tokens, 'exercise');
+  const namesWork =
+    named.length > 0 &&
+    !fits(tokens, `${FIGURE}|rest`) &&
+    (!fits(tokens, 'format') || isEqual(first.format, below[0]?.format)) &&
+    (below[0]?.line.tokens.some(isBookend) ||
+      (named.length > 1 &&
+        fits(tokens, 'plus') &&
+        below.some((each) => isWork(each) && hasAmount(each)) &&
+        !(isWork(below[0]) && !isNamed(below[0]))) ||
+      (below[0]?.type === 'format' &&
+        named.every(({ exerciseId }) =>
+          below.some((each) => isWork(each) && idsIn(each).includes(exerciseId)),
+        ))) &&
+    !tokens.some(isBookend);
+  const isNickname =
+    (/^the \d+(s| \D+)$/.test(first.line.text) && !fits(tokens, 'exercise|format|time|distance')) ||
+    /^the \d+s$/.test(first.line.text);
   const isCaption = fits(tokens, '^ (word|prose)* number word+ of (word|section|prose)+ colon $');
-  const below = others.filter(isWork).flatMap(tokensIn).map(sizeOf);
+  const sizes = below.filter(isWork).flatMap(tokensIn).map(sizeOf);
   const figures = allOf(tokens, FIGURE);
   const sumsUp =
     first.type === 'doubt' &&
     first.line !== others[0]?.line &&
     figures.length > 0 &&
     !fits(tokens, 'format|rest') &&
-    figures.every((figure) => sizeOf(figure) && below.includes(sizeOf(figure)));
-  return [
-    isTitle || isCaption || sumsUp ? { type: 'heading', line: first.line, tokens } : first,
-    ...others,
-  ];
+    figures.every((figure) => sizeOf(figure) && sizes.includes(sizeOf(figure)));
+  return isTitle || isCaption || sumsUp || namesWork || isNickname
+    ? [
+        { type: 'heading', line: first.line, tokens, subject: namesWork && isWork(first) && first },
+        ...below,
+      ]
+    : [first, ...others];
 }
+
+/** "8 stations" above a list of 8 only counts them, and "repeat" under rounds says nothing new. */
+const withCountsAsRemarks = (statements) =>
+  statements.map((statement, index) => {
+    const { type, tokens, line } = statement;
+    const { format } = statements.slice(0, index).findLast((each) => each.format) ?? {};
+    const goesRound = format?.rounds
+      ? !fits(line.tokens, 'then') || !(firstOf(line.tokens, 'rest')?.sec >= SHORTEST_BREAK_SEC)
+      : ['amrap', 'emom'].includes(format?.kind) && !fits(line.tokens, 'rest');
+    if (type === 'doubt' && fits(tokens, '^ repeat $') && goesRound)
+      return { ...statement, type: 'remark' };
+    // "*10 each leg" explains the line with the star.
+    if (isWork(statement) && /^\*\d/.test(line.typed) && fits(line.tokens, '^ (number|reps) tag $'))
+      return asType('remark', statement);
+    if (type !== 'doubt' || !fits(tokens, '^ number (word|manner|section)* vague times? $'))
+      return statement;
+    const listed = statements
+      .slice(index)
+      .filter((each) => ['work', 'rest'].includes(each.type) && each.line !== line);
+    const { count } = tokens[0];
+    return count > 1 && listed.length >= count ? { ...statement, type: 'remark' } : statement;
+  });
 
 function isHeading(work, { before, after }) {
   const next = after.find(({ type }) => ['work', 'format'].includes(type));
@@ -62,10 +111,10 @@ function isHeading(work, { before, after }) {
   const headsList = closer === 'colon' || next.line.depth > work.line.depth + 1;
   if (isPreparation(work)) {
     const isInBrackets = work.parts.at(-1).aside && !fits(work.parts[0].tokens, WORK);
-    const isLettered = next.line.numbering === 'letter';
+    const isApart = next.line.numbering === 'letter' || work.line.text.endsWith('.');
     const isNext = after.find(({ type }) => type !== 'remark') === next;
     return (
-      (isInBrackets || (headsList && !isLettered)) && isNext && (!isWork(next) || hasAmount(next))
+      (isInBrackets || (headsList && !isApart)) && isNext && (!isWork(next) || hasAmount(next))
     );
   }
   if (
@@ -73,7 +122,11 @@ function isHeading(work, { before, after }) {
     (fits(work.line.tokens, '(prose|verb) .* stop $') && !fits(work.line.tokens, FIGURE))
   )
     return false;
-  if (headsList || /^\s*(#|\*\*)/.test(work.line.typed) || isQuoted(work.line)) return true;
+  const isMarked =
+    /^\s*(#|\*\*)/.test(work.line.typed) && !(givesAmounts(before) && work.line.gap === 1);
+  if (headsList || isMarked || isQuoted(work.line)) return true;
+  if (givesAmounts(before) && !isWork(before.findLast(({ type }) => type !== 'remark')))
+    return false;
   const titlesDay = work.line.isFirst && /^\W*(day|week|workout|session) \d/.test(work.line.text);
   if (
     idsIn(work).includes('warmUp') ||
@@ -140,6 +193,16 @@ function settleBare(work, { before, after }) {
   }
   if (isBare(work) && fits(work.line.tokens, 'format .* colon $') && !givesAmounts(before))
     return asType('remark', work);
+  const isCue =
+    isBare(work) &&
+    work.line.tokens.length > 1 &&
+    (work.line.gap > before.at(-1)?.line.gap ||
+      before.at(-1)?.type === 'remark' ||
+      fits(work.line.tokens, '^ . . ? colon . .')) &&
+    !after.some((each) => isWork(each) && hasAmount(each)) &&
+    !fits(work.line.tokens, 'load|same') &&
+    before.some((each) => isWork(each) && idsIn(each).includes(idsIn(work)[0]));
+  if (isCue) return asType('remark', work);
   if (!isBare(work) || idsIn(work).length > 0 || !isNamed(work)) return work;
   const header = before.findLast(({ type }) => ['format', 'heading'].includes(type));
   if (header?.type !== 'format' || work.line.gap > 1) return asType('remark', work);
@@ -156,17 +219,6 @@ function settleBare(work, { before, after }) {
   if (givesAmounts(before) || before.at(-1).type === 'label') return work;
   return asType(isListed ? 'doubt' : 'remark', work);
 }
-
-/** A forfeit may never be done, and a change to one round is not more work. */
-const withoutForfeits = (statements) =>
-  statements.map((statement, index) =>
-    isWork(statement) &&
-    !statement.printed &&
-    FORFEIT.test(statement.line.text.replace(/\(.*?\)/g, '')) &&
-    !statements.slice(index + 1).some((later) => isWork(later) && later.line === statement.line)
-      ? asType('doubt', statement)
-      : statement,
-  );
 
 /** Work with no name gets the `subject` that a heading or "Row:" above it gave. */
 function withSubjects(statements) {
@@ -215,19 +267,26 @@ function withMachinesFirst(statements) {
   const ordered = [];
   for (const statement of statements) {
     const start = ordered.findIndex(({ line }) => line === statement.line);
-    if (start >= 0 && isWork(statement) && fits(tokensIn(statement), '^ on exercise $'))
+    const tokens = isWork(statement) && start >= 0 ? tokensIn(statement) : [];
+    if (
+      fits(tokens, 'on exercise $') &&
+      (tokens.length === 2 || ordered.slice(start).some((each) => isWork(each) && !isNamed(each)))
+    )
       ordered.splice(start, 0, { ...asType('heading', statement), subject: statement });
-    else ordered.push(statement);
+    if (!fits(tokens, '^ on exercise $') || ordered[start].subject !== statement)
+      ordered.push(statement);
   }
   return ordered;
 }
 
 export function readTogether(statements) {
-  const joined = withAmountsJoined(withMachinesFirst(withNumberedTitle(statements)));
+  const joined = withProgressions(
+    withTimedLists(withAmountsJoined(withMachinesFirst(withNumberedTitle(statements)))),
+  );
   const settled = joined.map((statement, index) =>
     isWork(statement) && !statement.printed && (isBare(statement) || isPreparation(statement))
       ? settleBare(statement, { before: joined.slice(0, index), after: joined.slice(index + 1) })
       : statement,
   );
-  return withSubjects(withBookends(withStrayNames(withoutForfeits(settled))));
+  return withSubjects(withBookends(withStrayNames(withCountsAsRemarks(settled))));
 }

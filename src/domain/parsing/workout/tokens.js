@@ -4,9 +4,10 @@ import { isSteady } from '../speeds.js';
 import { buildGrammar, tokenise } from '../tokenise.js';
 import { FORMAT_RULES, HEADER_RULES, roundsFormat } from './formatRules.js';
 import { REST_RULES } from './restRules.js';
-import { seriesRules, twinRules } from './series.js';
+import { isSingle, seriesRules, twinRules } from './series.js';
 import { allOf, FIGURE, fits, fuse, is, placeOf, spanOf, WORK } from './shapes.js';
 import { LONGEST_LINE } from './spelling.js';
+import { withOneVariant } from './variants.js';
 import { WORKOUT_RULES } from './vocabulary.js';
 import { WINDOW_RULES } from './windows.js';
 import { classOf } from './wordClasses.js';
@@ -21,6 +22,7 @@ const SHORTHAND = [
   [/^(spin|ride)$/, { exerciseId: 'bike', loose: true }],
   [/^carr(y|ies)$/, { exerciseId: 'farmersCarry', loose: true }],
   [/^skiing$/, { exerciseId: 'skiErg', loose: true, kept: true }],
+  [/^fc$/, { exerciseId: 'farmersCarry', loose: true }],
   [/^kbs$/, { exerciseId: 'kettlebellSwing', loose: true }],
 ];
 
@@ -64,7 +66,9 @@ const alternatives =
       isSteady(library.get(exerciseId)),
     );
     const hasOwnAmount = is(before, WORK) && is(after, WORK);
-    const isOneOfList = run.length === 3 && !before && !after && run[0].line.depth > 0;
+    const isOneOfList =
+      run.length === 3 &&
+      (is(before, 'number|reps') || (!before && !after && run[0].line.depth > 0));
     const listed =
       !fits(run, 'or') &&
       ((fits(run, 'slash') && !is(after, 'colon') && !isOneOfList) || before?.steps);
@@ -93,13 +97,18 @@ const SLEDS = new Map([
   ['pull', 'sledPull'],
 ]);
 
+const MACHINES = new Map([
+  ['erg', 'row'],
+  ['machine', 'anyMachine'],
+]);
+
 const TIMED_SECTIONS = new Map([
   ['cardio', { type: 'exercise', exerciseId: 'anyMachine' }],
   ['core', { type: 'word' }],
 ]);
 
 /** Words that name an exercise, or are part of its name, only where they stand. */
-const nameRules = ([first]) => [
+const nameRules = ([first], library) => [
   // "Test 2: …" is a label, and "race order" is not the race.
   ['^ word number (?= colon .* exercise)', () => ({ type: 'section' })],
   ['exercise (?= word|advice|vague)', ([{ text }]) => (text === 'race' ? { type: 'word' } : null)],
@@ -109,13 +118,27 @@ const nameRules = ([first]) => [
     () => ({ type: 'detail' }),
   ],
   [
-    'manner (?= scope? exercise (stroke|slash) exercise)',
-    ([{ text }]) =>
-      text.startsWith('alt') ? { type: 'unclear', advice: 'Write it as rounds of both' } : null,
+    'manner scope? exercise (stroke|slash|plus) exercise (?! times? (number|distance|time|calories))',
+    (run) => {
+      const [name, { exerciseId }] = allOf(run, 'exercise');
+      const other = library.get(exerciseId);
+      return run[0].text.startsWith('alt') && other.calories
+        ? [name, { ...spanOf(run), type: 'detail', other }]
+        : null;
+    },
+  ],
+  // "Knees to chest" is one name.
+  [
+    `(?<= ^ ${WORK}+ (tag|manner|word)* word) to (?= (word|manner){1,2} ($|open|at|load)) | (?<= exercise) to (?= word+ number times)`,
+    () => ({ type: 'word' }),
   ],
   [
-    `(?<= exercise) to (?= exercise) | (?<= ^ number? exercise) to (?= word+ (colon? number times | times | $))`,
-    () => ({ type: 'word' }),
+    '(?<! exercise .*) load (?! .* exercise)',
+    () => (first.line.text.includes('vest') ? { type: 'detail' } : null),
+  ],
+  [
+    `(?<= exercise) (to (?= exercise) | (?<! into .*) into (?= exercise [^ into]* $) (?! exercise (for|times)? ${WORK})) | (?<= ^ number? exercise) to (?= word+ (colon? number times | times | $))`,
+    ([{ text }]) => (/^(in)?to$/.test(text) ? { type: 'word' } : null),
   ],
   // Of "KB/DB swings" and "ring/TRX rows", the name that is whole is read.
   [
@@ -128,8 +151,9 @@ const nameRules = ([first]) => [
     ([{ text }]) => SLEDS.get(text) && { type: 'exercise', exerciseId: SLEDS.get(text) },
   ],
   [
-    '(?<= ^ (number times)? (distance|calories|time)) manner (?! .* (exercise|word))',
-    ([{ text }]) => (text === 'erg' ? { type: 'exercise', exerciseId: 'row', kept: true } : null),
+    '(?<= ^ ((number times)? (distance|calories|time|max|inCalories))?) manner (?! .* (exercise|word|section|colon $))',
+    ([{ text }]) =>
+      MACHINES.get(text) && { type: 'exercise', exerciseId: MACHINES.get(text), kept: true },
   ],
   [
     `(?<= ^|${WORK}) (tag|word) or (?= (tag|word|manner)* exercise)`,
@@ -168,13 +192,11 @@ const nameRules = ([first]) => [
   ],
   [
     '(?<= (^|colon|comma|then) number times) number (?= (at|open) (effort|detail|pace) | exercise (open|$)) | (?<= dash|comma|with) number (?= resting)',
-    ([{ count, upTo, steps, pair }], { after }) =>
+    ([{ count, ...number }], { after }) =>
       (!is(after, 'exercise|resting') || isBookend(after) || /rec|jog/.test(after.text)) &&
       count >= 200 &&
       count % 100 === 0 &&
-      !upTo &&
-      !steps &&
-      !pair
+      isSingle(number)
         ? { type: 'distance', distanceM: count }
         : null,
   ],
@@ -210,7 +232,7 @@ const HYPHEN_RULES = [
 ];
 
 /** Each token has its `line`, and the `start` and `end` of what was typed for it. */
-export function tokensOf(line, { library, units }) {
+export function tokensOf(line, { library, units, division }) {
   if (line.typed.length > LONGEST_LINE) refuse('This line is too long to read. Break it up');
   const read = (text) => tokenise(text, { grammar: GRAMMAR, library });
   const words = read(line.text)
@@ -226,16 +248,19 @@ export function tokensOf(line, { library, units }) {
   const rounds = allOf(words, 'turn').length;
   if (line.headsTable && rounds > 1)
     return [{ type: 'format', format: { rounds }, kept: true, ...spanOf(words) }];
+  const figured = seriesRules((text) => read(text)[0]).reduce(
+    fuse,
+    line.window ? [{ ...line.window, line }, ...words] : words,
+  );
   return [
-    ...seriesRules((text) => read(text)[0]),
     ...twinRules(units),
     ...HYPHEN_RULES,
-    ...nameRules(words),
+    ...nameRules(words, library),
     ...LAP_RULES,
     ...REST_RULES,
     ...FORMAT_RULES,
     ...(fits(words, '^ [^ colon]* exercise') ? [] : HEADER_RULES),
     ...WINDOW_RULES,
     ...listRules(library),
-  ].reduce(fuse, line.window ? [{ ...line.window, line }, ...words] : words);
+  ].reduce(fuse, withOneVariant(figured, division));
 }

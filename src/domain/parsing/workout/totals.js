@@ -1,7 +1,6 @@
 // Work that only names or sums up what follows it, and would be counted twice.
 import takeWhile from 'lodash/takeWhile.js';
-import { choice } from '../refusal.js';
-import { firstOf, fits, spanOf, typedOf } from './shapes.js';
+import { fits } from './shapes.js';
 import { isBookend, isNamed, isSameWork, tokensIn } from './works.js';
 
 const TITLE = /\b(test|challenge|workout|session|day|benchmark)\b/;
@@ -9,10 +8,12 @@ const TITLE = /\b(test|challenge|workout|session|day|benchmark)\b/;
 /** "10km run: 5km easy, 5km tempo" is 10 km and not 20. */
 function isTotal({ work, item }, later) {
   const field = item.distanceM ? 'distanceM' : 'durationSec';
+  const leadsIn = work.parts.at(-1).closer === 'colon';
   const pieces = takeWhile(
     later,
     (other) =>
-      !isNamed(other.work) && other.item.exerciseId === item.exerciseId && other.item[field],
+      (leadsIn || (!isNamed(other.work) && other.item.exerciseId === item.exerciseId)) &&
+      other.item[field],
   );
   let sum = 0;
   const sums = pieces.map((piece) => (sum += piece.item[field] * (piece.item.sets ?? 1)));
@@ -37,25 +38,14 @@ function isTitle({ work, item }, later) {
   );
 }
 
-/** "40 min run:" above a list may be how long that list goes on. */
-function askIfHeader({ work, item }, later, report) {
-  const { line } = work;
-  if (later[0]?.work.follows && later[0].work.line === line && later[0].work.opener === 'colon') {
-    report.doubt(line, 'Those parts do not add up to the whole. Write how often they repeat');
-  }
+/** What follows "40 min run:" is all of it. */
+function doubtParts({ work: { line }, item }, [next, third], report) {
+  const headsList = item.durationSec && !item.sets && !item.warmUp && fits(line.tokens, 'colon $');
   if (
-    !item.durationSec ||
-    item.sets ||
-    item.warmUp ||
-    !fits(line.tokens, 'colon $') ||
-    later.length < 2
+    (headsList && third) ||
+    (next?.work.follows && next.work.line === line && next.work.opener === 'colon')
   )
-    return;
-  const length = typedOf(firstOf(tokensIn(work), 'time') ?? spanOf(line.tokens));
-  report.doubt(line, 'Is the list below repeated for that long?', [
-    choice('Repeated', spanOf(line.tokens), `AMRAP ${length}`),
-    choice('Once, after it', line.tokens.at(-1), ''),
-  ]);
+    report.doubt(line, 'Those parts do not add up to the whole. Write how often they repeat');
 }
 
 export function withoutTotals(blocks, report) {
@@ -66,8 +56,8 @@ export function withoutTotals(blocks, report) {
       const repeats =
         isTotal(member, block.members.slice(index + 1)) ||
         (member === all[0] && !block.header && isTitle(member, all.slice(1)));
-      if (repeats) report.note(spanOf(member.work.line.tokens));
-      else askIfHeader(member, block.members.slice(index + 1), report);
+      if (repeats) report.noteLine(member.work.line);
+      else doubtParts(member, block.members.slice(index + 1), report);
       return !repeats;
     }),
   }));

@@ -1,4 +1,6 @@
 // The tokeniser's rules for what coaches write. The longest match wins, then the first.
+import range from 'lodash/range.js';
+import { LIMITS } from '../../records/limits.js';
 import { AMOUNT_RULES } from '../amountRules.js';
 import { MONTH } from '../dayRules.js';
 import { FILLER, LINK_RULES, phrases, TAG_RULES } from '../wordRules.js';
@@ -12,6 +14,8 @@ const RACE =
   '(?:(?:target|goal|your|full) )*(?:hyrox (?:1 ?km? )?race|race|comp|competition|hyrox|event)(?:[ -]day)?';
 const GENTLE =
   '(?:easy|light|slow|full|complete|active|passive|static|standing|walk(?:ing)?|jog(?:ging)?|float)';
+const GO = '(?:go|mov|head|jump|transition)(?:e|ing)?';
+const AT_ONCE = '(?:straight |directly |immediately |right )?(?:back )?';
 const EACH =
   '(?:(?:in[ -]?)?between|b/[tw]|bw(?= [rs])|btwn?|after|before)(?: each| every| all| the)?';
 
@@ -20,6 +24,13 @@ const mark = (type, pattern) => [pattern, () => ({ type })];
 const effort = (key, list) => words('effort', list, { effort: key });
 const format = (fields, list) => words('format', list, { format: fields });
 const scope = (key, nouns) => words('scope', `${EACH} (?:${nouns})s?`, { scope: key });
+const raceLoadPlus = (amount, unit) => ({
+  type: 'raceLoad',
+  [unit === '%' ? 'morePercent' : 'moreKg']: Number(amount.replace(' ', '')),
+  kept: true,
+});
+const turns = (counts) => ({ type: 'turn', count: counts[0], counts });
+export const everyOtherTurn = (first) => turns(range(first, LIMITS.rounds + 1, 2));
 const rpe = (low, high) => ({
   type: 'rpe',
   rpe: Number(low),
@@ -43,10 +54,12 @@ const MARKS = [
   ...words('then', '(?:and )?then, finally, (?:and )?(?:finish|end)(?:ed|ing)?(?: off)? with'),
   ...words(
     'into',
-    '(?:straight |directly |immediately |right )?(?:into|followed by|follow (?:it|this|that) with)',
+    `(?:(?:and )?${GO} )?${AT_ONCE}(?:into|followed (?:immediately )?by|follow (?:it|this|that) (?:up )?with),
+    (?:and )?${GO} ${AT_ONCE}(?:on ?to|to|out for)(?= (?:an? |the )?\\d)`,
   ),
   ...words('end', 'after that, afterwards, (?:finish|after)(?=:)'),
   ['x(?=amrap|max|fail)', () => ({ type: 'link', kind: 'times' })],
+  ...words('holds', 'incl(?:\\.|ud(?:e|es|ing))?(?= \\d), middle(?= \\d)'),
   ...words('or', 'or'),
   ...words('to', 'to'),
 ];
@@ -61,7 +74,7 @@ const FIGURES = [
   [`(${N})(?:-(${N}))?(?:/| out of )10 (?:effort|intensity)`, rpe],
   [String.raw`(?<=(?:@|at) ?)(\d)(?:-(\d))?/10(?! ?[\dkl])`, rpe],
   [
-    String.raw`(\d+) (?:circuits|cycles|super[ -]?sets|giant sets|times through)`,
+    String.raw`(\d+) (?:circuits|cycles|blocks|super[ -]?sets|giant sets|times through)`,
     (count) => ({ type: 'rounds', count: Number(count) }),
   ],
   [
@@ -85,17 +98,14 @@ const FIGURES = [
     for (?:total )?(?:reps|distance|met(?:er|re)s), (?:to |until |till )?failure, as (?:many|far|long) as (?:possible|you can)`,
   ),
   ...words('raceLoad', `(?:of )?${RACE}[ -](?:weight|wt|load|standard)s?, rw`),
+  [`${RACE}[ -](?:weight|load) ?(\\+ ?\\d+|-\\d+) ?(%|kg)`, raceLoadPlus],
   [
-    `${RACE}[ -](?:weight|load) ?(\\+ ?\\d+|-\\d+) ?(%|kg)`,
-    (amount, unit) => ({
-      type: 'raceLoad',
-      [unit === '%' ? 'morePercent' : 'moreKg']: Number(amount.replace(' ', '')),
-      kept: true,
-    }),
+    '(?:hyrox )?(open|pro)(?: (?:race )?(?:weight|wt|load)s?\\b|(?<=@ ?[a-z]+)$)',
+    (level) => ({ type: 'raceLoad', level, kept: true }),
   ],
   [
-    '(open|pro)(?: (?:weight|wt|load)s?\\b|(?<=@ ?[a-z]+)$)',
-    (level) => ({ type: 'raceLoad', level, kept: true }),
+    `(\\d+) ?(%|kg) (?:(more than|heavier than|above|over)|less than|lighter than|below|under) ${RACE}[ -](?:weight|load)`,
+    (amount, unit, more) => raceLoadPlus(more ? amount : `-${amount}`, unit),
   ],
   ...words('same', '(?:for )?(?:the |an )?same distance'),
   ...words('oneRepMax', '(?:of )?(?:your )?1[ -]?(?:rm|rep[ -]max), (?<=% )of (?:your )?max(?! h)'),
@@ -112,7 +122,10 @@ const EFFORTS = [
     `${RACE}(?: run(?:ning)?| 1 ?km?)?[ -]pace, (?<=m @ )${RACE} pace 1 ?km, (?:your )?(?:goal|target) pace(?!:? \\d), rp`,
   ),
   ...effort('compromised', `${RACE}[ -](?:effort|intensity)`),
-  ...effort('threshold', '(?:lactate )?threshold(?: pace| effort)?, tempo(?: pace| effort)?'),
+  ...effort(
+    'threshold',
+    '(?:(?:lactate )?threshold|lt2)(?: pace| effort)?, tempo(?: pace| effort)?',
+  ),
   ...effort('tenK', '(?:your )?10 ?km?(?: race)? (?:pace|effort)'),
   ...effort('fiveK', '(?:your )?5 ?km?(?: race)? (?:pace|effort)'),
   ...effort('interval', 'interval pace, vo2 ?max (?:pace|effort)'),
@@ -138,12 +151,15 @@ const FORMATS = [
       intervalSec: 60,
     },
   ),
-  ...words('every', '(?:start(?:ing)? |go(?:ing)? )?every'),
+  ...words(
+    'every',
+    '(?:start(?:ing)? |go(?:ing)? )?(?:(?:(?:a )?new|1) (?:set|round) (?:starts |begins )?)?every',
+  ),
   ...words('cap', '(?:time[ -]?)?cap(?:ped)?, time limit, tc, cut[ -]?off'),
   ...words('clock', '(?:running )?clock, window, set (?:an?|the|your) (?:timer|clock)'),
   ...words(
     'repeat',
-    '(?:repeat(?:ed)?|go through)(?: (?:this|that|it|all|the|above|following|below|whole|circuit|sequence|for|a total of)(?![a-z]))*',
+    '(?:repeat(?:ed)?|go through)(?: (?:this|that|it|all|the|above|following|below|whole|entire|thing|circuit|sequence|block|cycle|(?:step|exercise)s(?: 1-\\d)?|for|a total of)(?![a-z]))*',
   ),
   ...words('result', '(?:result|score)(?=:? \\d)'),
   ...words('working', '(?:of )?work'),
@@ -163,13 +179,13 @@ const RESTS = [
   ...words(
     'resting',
     `(?:${GENTLE}(?: or |[ /]))*(?:rest(?:s|ed|ing)?|recover(?:y(?! (?:jog|row|ski|bike|walk|spin))|ies)?|rec|break|off|(?<=\\d ?[a-z]* )(?:transition|changeover|to (?:rotate|transition|switch|change|move)))(?: period|/walk|/transition)?,
-    (?<![a-z] ?)r(?=:? ?\\d), (?<= )r(?=\\d)`,
+    (?<![a-z] ?)r(?=:? ?\\d), (?<= )r(?=(?:[:=] ?)?\\d)`,
   ),
-  ...scope('rounds', 'round|rd|circuit'),
+  ...scope('rounds', 'round|rd|circuit|cycle|lap'),
   ...words('scope', '(?<=rest.*)/ ?(?:set|round)', { scope: 'sets' }),
   ...scope(
     'sets',
-    'set|superset|rep|repeat|interval|effort|run|row|sprint|length|(?<=each )\\d+ ?k?m?(?=\\.|$)',
+    'set|superset|rep|repeat|interval|effort|run|row|sprint|length|mile|km|(?<=each )\\d+ ?k?m?(?=\\.|$)',
   ),
   ...scope('exercises', 'exercise|station|movement|move|machine'),
   ...words(
@@ -177,7 +193,7 @@ const RESTS = [
     `${EACH} of the following, each (?:1 |goes |is )?(?:straight |immediately )?(?:into|followed by)`,
     { scope: 'exercises' },
   ),
-  ...scope('blocks', 'block|part|section|amrap|emom|piece|workout'),
+  ...scope('blocks', 'block|part|section|amrap|emom|piece|workout|zone'),
   ...words('scope', '(?:per|each|every) round, at the end of (?:each|every) round', {
     scope: 'rounds',
   }),
@@ -188,6 +204,10 @@ const RESTS = [
 ];
 
 const LABELS = [
+  [
+    '^min(?:ute)?s? (\\d\\d?)(?:-| ?[&+] ?| and )(\\d\\d?)(?=:| - )',
+    (from, to) => ({ type: 'slot', sec: (to - from + 1) * 60 }),
+  ],
   ...words(
     'slot',
     `(?:min(?:ute)?|interval) ?\\d\\d?(?:${ENDS_LABEL}|(?= \\d)), \\d(?:st|nd|rd|th) min(?:ute)?,
@@ -197,6 +217,21 @@ const LABELS = [
     `(?:round|rd|set|^r(?=\\d(?:: | \\().*[a-z]))\\s?(\\d{1,3})${ENDS_LABEL}`,
     (count) => ({ type: 'turn', count: Number(count) }),
   ],
+  [
+    `(?:rounds?|rds?) (\\d\\d?(?:(?:, | ?[-,&+/] ?| and | to )\\d\\d?)+)(?=:|\\)| - )`,
+    (list) => {
+      const counts = list.match(/\d+/g).map(Number);
+      return turns(/-|to/.test(list) ? range(counts[0], counts.at(-1) + 1) : counts);
+    },
+  ],
+  [
+    '(?:[io]n )?(odd|even)(?:[ -]numbered)? (?:round|set)s?',
+    (which) => everyOtherTurn(which === 'odd' ? 1 : 2),
+  ],
+  [
+    String.raw`(?<=^\W*)(?:[io]n the )?(?:last|final|(\d+)[a-z]{2}) round(?: only)?(?=[,:]| - | do)`,
+    (count) => ({ type: 'turn', count: Number(count), isLast: !count }),
+  ],
   ...words(
     'place',
     `(?:station|exercise|movement) ?#?\\d\\d?${NO_UNIT}, (?<=^run )\\d(?=:)(?!:\\d)`,
@@ -204,7 +239,7 @@ const LABELS = [
   ...words(
     'section',
     `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section) ?#?(?:\\d\\d?(?:(?: of |[-.])\\d+)?${NO_UNIT}),
-    (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), ^\\d (?:blocks|groups|parts), (?:active )?recovery(?=: [2-9]\\d[-\\d]* ?min), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
+    (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), ^\\d (?:groups|parts), main working set, (?:active )?recovery(?=: [2-9]\\d[-\\d]* ?min), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out)'),
   ...words(
@@ -229,18 +264,22 @@ const DETAILS = words(
   (?:${RACE}|\d+ ?km?|threshold) (?:pace|weight) ?[+-] ?${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?,
   (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:(?:your|target|goal) )*(?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
   (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
-  ${SOME}[ -]?(?:kg|lb)s?\.? (?:weight(?:ed)? )?vest, ${N} times around, (?<=[a-z] )/500 ?m, (?:teams?|groups?) of ${SOME}, \d (?:person|partner|athlete)s?, (?:partner|athlete) [12ab](?![\d-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
-  leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap|max)(?:-\d| / ${SOME}(?: reps)?(?= ?[(.]|$)), (?:l|r|left|right) ?[+/] ?(?:l|r|left|right) ?= ?[12], vo2(?: ?max)?, p[12](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
+  ${SOME}[ -]?(?:kg|lb)s?\.? (?:weight(?:ed)? )?vest, ${N} times around, (?<=[a-z] )/500 ?m, (?:teams?|groups?) of \d\d?(?:(?:-| or )\d)?, (?<=day,? )\d\d?[/.]\d\d?(?:[/.]\d+)?${NO_UNIT}, (?<![a-z\d])[a-el]\d(?![\d:.]), \d (?:person|partner|athlete)s?, (?:partner|athlete) [12ab](?![\d-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
+  (?:thats|this is|that is) 1 (?:round|rep|set), leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap|max)(?:-\d| / ${SOME}(?: reps)?(?= ?[(.]|$)), (?:l|r|left|right) ?[+/] ?(?:l|r|left|right) ?= ?[12], vo2(?: ?max)?, p[12](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
   \d{4}-\d\d-\d\d, \d\d?[-/.]\d\d?[-/.]20\d\d, (?:0\d/\d\d|\d\d?/0\d)/\d\d(?![\d/]), \d{6}(?!\d| ?m), (?<!^)20[12]\d(?<!0)${NO_UNIT},
   \d\d?(?:st|nd|rd|th)? ${MONTH}, ${MONTH} \d\d?${NO_UNIT}`,
 );
 
 const REMARKS = [
+  ...words(
+    'manner',
+    '(?:in|for|with) (?:the |any )?(?:time (?:left|remaining)|remaining time|remainder(?: of (?:the )?(?:time|minute))?), ^remaining time:?',
+    { fillsTime: true },
+  ),
   [String.raw`(?<![a-z] )(?:notes?|nb|^title): ?\S.*`, () => ({ type: 'note' })],
   ...words(
     'manner',
-    `(?:in|for|with) (?:the )?(?:time (?:left|remaining)|remaining time|remainder(?: of (?:the )?(?:time|minute))?),
-    all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
+    `(?:arm|leg)s?[ -]only, all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
     (?:work|build)(?:ing)? (?:up )?to, ^rest or(?= \\d), movement prep, (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
     you go,? i go, front/back, up to(?= \\d+ ?(?:x|rounds|sets)), (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk/jog|walk|jog)[ -](?:back|down)(?: down)?(?: recovery)?`,
@@ -252,7 +291,7 @@ const REMARKS = [
   ...phrases(
     FILLER,
     `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
-    as an?(?= warm| cool), about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), work through, use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
+    as an?(?= warm| cool), about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), stop(?:ping)?(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];
 

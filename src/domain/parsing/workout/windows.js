@@ -57,6 +57,7 @@ export const WINDOW_RULES = [
     ([window, ...others]) => {
       const work = others.slice(others.indexOf(firstOf(others, '[^ colon comma dash slash dot]')));
       const hasAmount = fits(work, `(?! max) ${WORK}`);
+      if (hasAmount && fits(work, 'plus max')) return [{ ...window, ...lasting(window) }, ...work];
       return [{ ...window, type: hasAmount ? 'slot' : 'time' }, ...work];
     },
   ],

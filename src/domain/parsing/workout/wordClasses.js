@@ -2,8 +2,8 @@
 
 const CLASSES = {
   // How the work is done. It does not make another exercise, and goes in the item's note.
-  manner: `hard fast faster quick slow moderate medium heavy heavier light lighter strong smooth relaxed
-    controlled comfortable comfortably continuous nonstop consistent explosive progressive progression
+  manner: `hard fast quick slow moderate medium heavy heavier light strong smooth relaxed
+    controlled comfortable continuous nonstop consistent explosive progressive progression
     building increasing descending ascending sustainable challenging brisk aerobic very ahap effort
     intensity speed weight weights load loaded unloaded weighted unweighted empty bw rx unbroken ub
     alt alternating alternate alternated strict kipping butterfly abmat russian american synchro
@@ -12,7 +12,7 @@ const CLASSES = {
     full deep standard regular plain paused dynamic optional barbell bb plate vest tt erg machine
     fresh quality technique practice ladder pyramid chipper straight steps left right l r mod dbl ctp ctf
     standing eccentric accumulated heavyweight variation variations individual inc include find establish
-    assault mixed both combo`,
+    assault mixed both combo nice`,
   // Opens a remark whose figures are not work to do.
   advice: `goal goals target aim aiming score scoring scale scaled scaling sub substitute swap
     alternative alternatively option options modify modification modifications tip tips focus stimulus
@@ -26,7 +26,7 @@ const CLASSES = {
   vague: 'station stations movement movements exercise exercises choice',
   // Only a sentence has these.
   verb: `is are was were be been should will would can could may must has have had takes means counts
-    consists equals includes`,
+    consists equals includes does doesnt isnt wont cant remain remains stays starts ends builds goes gets feels`,
   // May be part of a name, as in "back lunges", when a sentence has nothing else to show for itself.
   particle: 'back over under up down out around through across power drop',
   prose: `i we you your our my he his she her they their them it its this that thats youre youll these those there here what which who
@@ -37,7 +37,7 @@ const CLASSES = {
     feel feeling leave start starting finish add adding increase decrease reduce build switch
     change choose pick share move moving need needed possible remaining whatever today day days
     week weeks round rounds set sets rep reps minute minutes min mins second seconds sec secs km
-    transition transitions form good great well fun capacity minimal minimum including
+    transition transitions form good great well fun capacity minimal minimum including working
     practicing practising strokes breaths
     men women male female open pro doubles people person athlete athletes team teams ♀ ♂`,
 };
@@ -49,5 +49,8 @@ const CLASS_OF = new Map(
 /** Quotes, stars and pictures are `filler`, and a number that no rule reads is `unclear`. */
 export function classOf(text) {
   if (/\p{N}/u.test(text)) return 'unclear';
-  return CLASS_OF.get(text) ?? (/\p{L}/u.test(text) ? 'word' : 'filler');
+  const isManner = /[^lf]ly$/.test(text) || CLASS_OF.get(text.replace(/e(r|st)$/, '')) === 'manner';
+  return (
+    CLASS_OF.get(text) ?? (isManner ? 'manner' : null) ?? (/\p{L}/u.test(text) ? 'word' : 'filler')
+  );
 }

@@ -65,7 +65,8 @@ function isNextPiece({ tokens, opener, aside }, work) {
     return (
       fits(tokens, 'distance') && fits(work.parts[0].tokens, `^ ${WORK} .* (exercise|word|effort)`)
     );
-  if (!fits(tokens, 'distance|time')) return false;
+  if (!fits(tokens, 'distance|time'))
+    return opener === 'plus' && fits(tokens, '^ reps') && fits(tokensIn(work), 'distance');
   if (['plus', 'stop', 'with'].includes(opener)) return true;
   const before = tokensIn(work);
   if (!fits(before, 'distance|time')) return false;
@@ -108,6 +109,8 @@ export function addWork(phrase, said) {
   );
   const figured = fits(tokens, `${FIGURE}|max`);
 
+  if (isForAll(tokens) && said.statements.filter(isWork).length > 1)
+    return beginWork({ ...phrase, tokens: allOf(tokens, 'raceLoad|effort') }, said);
   const goesOnInWords =
     !figured &&
     ['comma', 'plus'].includes(opener) &&

@@ -1,0 +1,119 @@
+// Sentences that talk about the workout and ask for nothing more. Each becomes one `comment` token.
+import compact from 'lodash/compact.js';
+import { ADDS, ADVISES, isFigure, PRESCRIBES } from './prose.js';
+import { isSingle, sizeOf } from './series.js';
+import { allOf, firstOf, fits, fuse, is, spanOf, typedOf, WORK } from './shapes.js';
+
+const SENTENCE = '[^ stop]+ stop?';
+const WORDS = 'word|prose|verb|advice|to|vague|section|particle';
+const CLAUSE = '[^ colon dash open comma]*';
+const AMOUNT = `(?! max) (${WORK}|sets|laps)`;
+const NAME = '(manner|tag|word|effort|easy|max|inCalories|particle)* (exercise|word)';
+const OPENING = '(^|colon) (then|into|end|slot|turn|place|plus|dash)* (manner|effort|easy)*';
+const WORK_FIRST = `${OPENING} (${WORK}|sets|format|rest| ${NAME} (open [^ close]* close)? [^ prose verb open scope]* (${AMOUNT} (?! exercise)|format))`;
+
+// A forfeit may never be done, and what follows "No sled?" is for others.
+const CONDITIONAL =
+  /^\W*((for|on|after) )?(each|every|any) ?(time (you|the)|break|drop|miss|no.rep)|^\W*whenever|^\W*(no|dont have|cant)\b[^.?]*\?|^[^(]*\b(penalty|forfeit)\b/;
+const ROTATION = /^\W*(rotate|switch) between[^\d:]*$/;
+const HEDGES = /^(if|can|could|may|would|not|dont|first|last|final|next|weeks?|more|after|until)$/;
+
+const isTalk = (tokens) =>
+  allOf(tokens, WORDS).length > (fits(tokens, 'verb') ? 0 : fits(tokens, 'prose|advice') ? 2 : 4) ||
+  fits(tokens, `^ (prose|advice) [^ colon]* for exercise`);
+
+/** A line of work comes to its point, where "400m runs should feel easy" has a verb first. */
+const isWorkLike = (tokens) =>
+  !isTalk(tokens) ||
+  (!fits(tokens, '^ [^ colon dash open comma prose to]* verb') && fits(tokens, WORK_FIRST));
+
+/** What a token says of the work, so that another can be seen to say it again. */
+const factsOf = ({ format, exerciseId, ...token }) =>
+  format
+    ? Object.entries(format).map(
+        ([field, value]) => (field.endsWith('Sec') ? 'time' : field) + value,
+      )
+    : [exerciseId ?? `${token.sec ? 'time' : token.type}${sizeOf(token)}`];
+
+function isCommentary(sentence, { known, isAfterWork, isApart }) {
+  const isKnown = (token) => factsOf(token).every((fact) => known.has(fact));
+  const typed = typedOf(spanOf(sentence)).toLowerCase();
+  const figures = sentence.filter((token) => isFigure(token) || is(token, 'format'));
+  const hasVerb = fits(sentence, `^ ${CLAUSE} verb`);
+  if (
+    isWorkLike(sentence) ||
+    fits(sentence, 'colon $ | note | same | ^ (then|into|end|slot|turn|place)')
+  )
+    return false;
+  if (figures.length === 0) {
+    const opensWithName =
+      fits(sentence, `^ (manner|tag|max|inCalories)* word? exercise`) && !hasVerb;
+    return (
+      (isAfterWork || fits(sentence, 'exercise')) &&
+      (hasVerb ||
+        isApart ||
+        !(PRESCRIBES.test(typed) || fits(sentence, 'vague|effort|raceLoad'))) &&
+      !fits(sentence, 'repeat') &&
+      (!opensWithName ||
+        (isApart && fits(sentence, 'stop $')) ||
+        (isAfterWork && isKnown(firstOf(sentence, 'exercise'))))
+    );
+  }
+  const mayAdd =
+    ADDS.test(typed.replace('until', '')) ||
+    /another|each round/.test(typed) ||
+    fits(sentence, `${WORK} .* scope`);
+  const namesWork = fits(sentence, `${WORK} .* (exercise|vague) | exercise .* ${WORK} | times`);
+  const isAdvice =
+    isAfterWork && (hasVerb || /\bif\b/.test(typed)) && !namesWork && ADVISES.test(typed);
+  return (
+    (!mayAdd || (hasVerb && !ADDS.test(typed))) &&
+    figures.every((token) => isKnown(token) || (isAdvice && !is(token, 'format|rest|load'))) &&
+    (!namesWork || hasVerb || isApart || /\b(the|each|every|your) \d/.test(sentence[0].line.text))
+  );
+}
+
+/** The formats and rests of "For this one you will do 5 rounds of:", without the words around them. */
+function headerIn(sentence, { fields }) {
+  const said = allOf(sentence, 'format|rest');
+  const [time, other] = sentence.filter((token) => isFigure(token) && !said.includes(token));
+  const keys = said.flatMap(({ format = {} }) => Object.keys(format));
+  const isLength = is(time, 'time') && isSingle(time) && keys.every((key) => key === 'kind');
+  const isHeader =
+    fits(sentence, '(prose|verb|to) .* (format|clock) | clock prose | time .* word .* format') &&
+    !fits(sentence, 'exercise|advice|or|max|turn') &&
+    !sentence.some(({ text }) => HEDGES.test(text)) &&
+    (time ? isLength && !other : keys.length > 0) &&
+    (fits(sentence, 'colon $') || !keys.some((key) => fields.has(key)));
+  const length = time && { ...time, type: 'format', format: { lengthSec: Math.round(time.sec) } };
+  return isHeader && compact([...said, length]).map((token) => ({ ...token, kept: false }));
+}
+
+export function markCommentary(lines) {
+  const workIn = lines.map(({ tokens }) =>
+    fuse(tokens, [SENTENCE, (run) => (isWorkLike(run) ? null : [])]),
+  );
+  const work = workIn.flat();
+  if (!fits(work, `${WORK}|format`) || !fits(work, 'exercise')) return;
+  const known = new Set(work.flatMap(factsOf));
+  const fields = new Set(work.flatMap(({ format = {} }) => Object.keys(format)));
+  const last = workIn.findLastIndex((tokens) => fits(tokens, 'exercise'));
+  lines.forEach((line, index) => {
+    const context = {
+      known,
+      fields,
+      isAfterWork: index > last,
+      isApart: lines.slice(last + 1, index + 1).some(({ gap }) => gap > lines[last].gap),
+    };
+    let isAnswer = false;
+    function mark(run) {
+      const span = spanOf(run);
+      const isAside = isAnswer || CONDITIONAL.test(span.text) || ROTATION.test(span.text);
+      isAnswer = isAside && span.text.endsWith('?');
+      const header = isAside || isCommentary(run, context) ? [] : headerIn(run, context);
+      const stop = { ...spanOf(run.slice(-1)), type: 'stop' };
+      return header ? [{ ...span, type: 'comment' }, stop, ...header, stop] : null;
+    }
+    line.tokens = fuse(line.tokens, [SENTENCE, mark]);
+  });
+}

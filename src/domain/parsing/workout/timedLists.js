@@ -1,0 +1,86 @@
+// A length of time that is for a whole list: "30 min:" above it, or a title's above "AMRAP".
+import takeRightWhile from 'lodash/takeRightWhile.js';
+import takeWhile from 'lodash/takeWhile.js';
+import { allOf, FIGURE, firstOf, fits, spanOf, WORK } from './shapes.js';
+import { hasAmount, isNamed, isPreparation, isWork, tokensIn } from './works.js';
+
+const LENGTHS = ['capSec', 'totalSec', 'lengthSec', 'roughSec', 'intervals', 'rounds'];
+
+const SHORTEST_LIST_SEC = 120;
+
+const lengthOf = (time, fields) => ({
+  ...spanOf([time]),
+  type: 'format',
+  format: { lengthSec: Math.round(time.sec), ...fields },
+});
+
+function headsList(work, { above, below }) {
+  const tokens = tokensIn(work);
+  const [time, other] = allOf(tokens, WORK);
+  if (time?.type !== 'time' || time.steps || time.pair || other || work.printed) return false;
+  const listed = takeWhile(below, (each) => ['work', 'rest'].includes(each.type));
+  const works = listed.filter((each) => isWork(each) && !isPreparation(each));
+  const lengths = works.map((each) => firstOf(tokensIn(each), 'time')?.sec);
+  const leadsIn = work.parts.at(-1).closer === 'colon';
+  if (isNamed(work) || fits(tokens, 'easy|effort|manner|rpe|sets|repeats')) {
+    const sum = lengths.reduce((all, sec) => all + sec, 0);
+    return (
+      leadsIn &&
+      !isPreparation(work) &&
+      works.length > 1 &&
+      ![work, ...works].some((each) => fits(tokensIn(each), 'times|sets|repeats')) &&
+      (isNamed(work) || sum ? sum * 2 <= time.sec : works.every(hasAmount))
+    );
+  }
+  return (
+    (leadsIn ||
+      (!['work', 'label', 'rest'].includes(above?.type) && listed[0]?.line !== work.line)) &&
+    !fits(tokens, 'field|tag|scope') &&
+    time.sec >= SHORTEST_LIST_SEC &&
+    ((works.length > 1 && works.every(hasAmount)) || (!isWork(above) && Boolean(below[0]?.format)))
+  );
+}
+
+/** "Fartlek 30 min: 1 min fast, 2 min easy" goes round for that long. */
+const withTimesAsHeaders = (statements) =>
+  statements.flatMap((work, index) => {
+    const around = { above: statements[index - 1], below: statements.slice(index + 1) };
+    if (!isWork(work) || !headsList(work, around)) return work;
+    const { line } = work;
+    const tokens = tokensIn(work);
+    const time = firstOf(tokens, 'time');
+    const efforts = allOf(tokens, 'effort|easy|rpe');
+    const isMixed = around.below.some((each) => isWork(each) && !isNamed(each)) || isNamed(work);
+    const saysMore = tokens.length > 1 || time.upTo || work.remarks.length > 0;
+    return [
+      saysMore && {
+        type: 'heading',
+        line,
+        tokens: [...tokens, ...work.remarks],
+        subject: isNamed(work) && work,
+      },
+      lengthOf(time, { goesRound: true }),
+      !isMixed && efforts.length > 0 && { ...work, parts: [{ tokens: efforts }], remarks: [] },
+    ].filter(Boolean);
+  });
+
+/** The AMRAP or EMOM under "Conditioning (15 min)" lasts that long. */
+const withTitledLength = (statements) =>
+  statements.map((header, index) => {
+    if (!['amrap', 'emom'].includes(header.format?.kind)) return header;
+    const above = takeRightWhile(statements.slice(0, index), (each) => !isWork(each));
+    const [time, other] = [...above, ...takeWhile(statements.slice(index), (each) => !isWork(each))]
+      .filter(
+        ({ type, tokens }) =>
+          type === 'heading' || (type === 'remark' && fits(tokens, 'field | ^ time $')),
+      )
+      .flatMap(({ tokens }) => (fits(tokens, 'exercise') ? [] : allOf(tokens, FIGURE)));
+    const isOpen = ![...above, ...statements.slice(index)].some(({ format }) =>
+      LENGTHS.some((key) => format?.[key]),
+    );
+    return isOpen && !other && time?.type === 'time'
+      ? { ...header, format: lengthOf(time, header.format).format }
+      : header;
+  });
+
+export const withTimedLists = (statements) => withTitledLength(withTimesAsHeaders(statements));

@@ -1,0 +1,84 @@
+// Figures given for several divisions or levels, as in "(men 9kg, women 6kg)". The athlete's own are
+// read, or else the first level's, and the others stay in the notes.
+import takeWhile from 'lodash/takeWhile.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { FIGURE, firstOf, fits, fuse, is, placeOf, spanOf, WORK } from './shapes.js';
+
+const MEN = /\b((men|male|guy)s?|m)\b|♂/;
+const WOMEN = /\b((women|female|girl)s?|ladies|[fw])\b(?!\/)|♀/;
+const DIVISION = /\b(open|pro)\b/;
+const LEVEL = /^(beginners?|novice|intermediate|advanced|elite|rxd?|scaled)$/;
+const MARK = '(comma|slash|stroke|dash|hyphen|plus|dot|or)';
+const VALUE = `(${FIGURE}|detail)`;
+
+export const isWomens = (division) => division.endsWith('Women');
+
+const isForDivision = ({ text }) => [MEN, WOMEN, DIVISION].some((who) => who.test(text));
+const isLabel = (token) =>
+  is(token, 'word|prose|advice|manner|with') && (isForDivision(token) || LEVEL.test(token.text));
+
+const suits = ({ text }, division) =>
+  !(isWomens(division) ? MEN : WOMEN).test(text) &&
+  DIVISION.exec(text)?.[0] !== (division.startsWith('pro') ? 'open' : 'pro');
+
+const withLabels = (tokens) =>
+  fuse(
+    tokens.map((token) => (isLabel(token) ? { ...token, type: 'who' } : token)),
+    ['open for? who+ close | for? who+ (colon|hyphen)?', () => ({ type: 'who' })],
+  );
+
+/** The tokens of each label's variant, with the label and the marks that part it from the next. */
+function variantsIn(tokens, labels) {
+  const places = labels.map((label) => tokens.indexOf(label));
+  const between = places.slice(1).map((place, index) => tokens.slice(places[index] + 1, place));
+  const [before, after] = [tokens.slice(0, places[0]), tokens.slice(places.at(-1) + 1)];
+  if ([...between, after].every((said) => fits(said, `^ dash? ${VALUE}`))) {
+    const end = fits(between[0], 'exercise') ? 'close|stop' : 'close|stop|exercise|resting';
+    const last = takeWhile(after, (token) => !is(token, end));
+    const isLonger = fits(last, 'comma') && !fits(between[0], 'comma .');
+    return [...between, isLonger ? last.slice(0, placeOf(last, 'comma')) : last];
+  }
+  const count = between[0].filter((token) => is(token, VALUE)).length;
+  const first = before.filter((token) => is(token, VALUE)).at(-count);
+  return count > 0 && first ? [before.slice(before.indexOf(first)), ...between] : [];
+}
+
+/** A line's tokens, with those of every variant but one as details. */
+export function withOneVariant(written, division) {
+  const tokens = withLabels(written);
+  const labels = tokens.filter(({ type }) => type === 'who');
+  if (uniqBy(labels, 'text').length < 2) return written;
+  const variants = variantsIn(tokens, labels);
+  const own = variants[labels.findIndex((label) => suits(label, division))];
+  if (!own || variants.some((said) => !fits(said, `^ ${MARK}? ${VALUE} [^ verb stop]* $`)))
+    return written;
+  const others = variants.filter((said) => said !== own).flat();
+  const marks = [own[0], own.at(-1)].filter((token) => is(token, MARK));
+  const isShared = (token) => is(token, 'exercise') && !fits(own, 'exercise');
+  return tokens.map((token) => {
+    if ([...labels, ...marks, ...others].includes(token) && !isShared(token))
+      return { ...spanOf([token]), type: 'detail' };
+    return own.includes(token) && is(token, FIGURE) ? { ...token, kept: true } : token;
+  });
+}
+
+/** Of lines such as "Women: 14 lb ball", the athlete's loses its label, and the others their tokens. */
+export function chooseVariantLines(lines, division) {
+  const opening = lines.findIndex(({ tokens }) => !isLabel(tokens[0]) && fits(tokens, 'exercise'));
+  const labelled = lines.filter(({ tokens }) =>
+    fits(withLabels(tokens), `^ open? who [^ who]* (${FIGURE}|format) [^ who]* $`),
+  );
+  // Levels beneath the work say how to scale it, where it has figures of its own.
+  const levels = labelled.filter(({ tokens }) => !tokens.slice(0, 3).some(isForDivision));
+  const isCounted = lines.some((line) => !levels.includes(line) && fits(line.tokens, 'format'));
+  const [level] = levels.filter(
+    ({ tokens }) => opening < 0 || (!isCounted && fits(tokens, '^ . (colon|dash)? format')),
+  );
+  for (const line of labelled) {
+    const label = firstOf(withLabels(line.tokens), 'who');
+    const listsLoads = fits(line.tokens, 'load') && !fits(line.tokens, `${WORK} exercise`);
+    if (line !== level && (levels.includes(line) || !listsLoads)) continue;
+    line.isVariant = true;
+    line.tokens = line.tokens.filter(({ start }) => start >= label.end && suits(label, division));
+  }
+}

@@ -1,0 +1,148 @@
+// Workouts whose lines bear on each other. All are model-written and model-labelled.
+import { describe, test } from 'node:test';
+import { expect } from 'expect';
+import { readQuickAdd } from '../../src/domain/index.js';
+import { workInWords } from './workInWords.js';
+
+const READINGS = {
+  'rounds that differ': {
+    '3 rounds\n9 thrusters 30kg\n300m run\n\nOn the last round, do 12 thrusters':
+      '3 rounds [Thrusters 9-9-12 reps · 30 kg | Run 300 m]',
+    '4 rounds\n300m run\nOdd rounds: 9 dips\nEven rounds: 9 burpees':
+      '2 rounds [Run 300 m | Dips 9 reps | Run 300 m | Burpees 9 reps]',
+    '3 rounds\nRounds 1 & 3: 300m ski\nRound 2: 300m row':
+      'SkiErg 300 m | Row 300 m | SkiErg 300 m',
+    '4 rounds\n9 dips\n300m ski (odd rounds) / 300m row (even rounds)\n9 burpees':
+      '2 rounds [Dips 9 reps | SkiErg 300 m | Burpees 9 reps | Dips 9 reps | Row 300 m | Burpees 9 reps]',
+    '4 rounds\n300m run\n14 reps*\n*Round 1: dips\n*Round 2: burpees\n*Rounds 3-4: repeat':
+      '2 rounds [Run 300 m | Dips 14 reps | Run 300 m | Burpees 14 reps]',
+    'Round 1: 300m run + 9 dips\nRound 2: 300m run + 9 burpees\nRest 2 min between rounds':
+      'Run 300 m | Dips 9 reps · 2 min rest | Run 300 m | Burpees 9 reps',
+    '6x300m alternating ski/row, 45s rest':
+      '3 rounds [SkiErg 300 m · 45 s rest | Row 300 m · 45 s rest]',
+    '3 rounds\n300m run\n6 dips\n8 burpees\nAdd 2 reps each round':
+      '3 rounds [Run 300 m | Dips 6-8-10 reps | Burpees 8-10-12 reps]',
+    '3 rounds\n900m run\n6 dips\nReduce the run by 300m every round':
+      '3 rounds [Run 900-600-300 m | Dips 6 reps]',
+    '6 to 1\nDips\nBurpees': '6 rounds [Dips 6-5-4-3-2-1 reps | Burpees 6-5-4-3-2-1 reps]',
+    '3-6-9...18 dips': 'Dips 3-6-9-12-15-18 reps',
+  },
+  'a count over several parts': {
+    '2 rounds:\n4 min AMRAP\n9 dips\n1 min rest\n3 min AMRAP\n9 burpees\nRest 2 min between rounds':
+      'AMRAP 4 min · 60 s rest after [Dips 9 reps] | AMRAP 3 min · 2 min rest after [Burpees 9 reps] | AMRAP 4 min · 60 s rest after [Dips 9 reps] | AMRAP 3 min [Burpees 9 reps]',
+    '4 min AMRAP\n9 dips\n3 min AMRAP\n9 burpees\nRepeat twice':
+      'AMRAP 4 min [Dips 9 reps] | AMRAP 3 min [Burpees 9 reps] | AMRAP 4 min [Dips 9 reps] | AMRAP 3 min [Burpees 9 reps]',
+    '2 x 7 min AMRAP (1 min rest between)\nAMRAP 1:\n9 dips\nAMRAP 2:\n9 burpees':
+      'AMRAP 7 min · 60 s rest after [Dips 9 reps] | AMRAP 7 min [Burpees 9 reps]',
+    '2 blocks of 7 minutes\nBlock 1: 300m run + 9 dips\nBlock 2: 300m row + 9 burpees':
+      'AMRAP 7 min [Run 300 m | Dips 9 reps] | AMRAP 7 min [Row 300 m | Burpees 9 reps]',
+    '3 rounds\n9 dips\n9 burpees\nRest 45s and repeat':
+      '3 rounds · 45 s rest [Dips 9 reps | Burpees 9 reps]',
+    '4 min AMRAP, 9 dips, 9 sit-ups, 2 min rest, 4 min AMRAP, 9 burpees':
+      'AMRAP 4 min · 2 min rest after [Dips 9 reps | Sit-ups 9 reps] | AMRAP 4 min [Burpees 9 reps]',
+    'A1) Deadlift 3x4\nA2) Dips 3x9\nB) Plank 2x40s':
+      '3 rounds [Deadlift 4 reps | Dips 9 reps] | Plank 2 × 40 s',
+    '4 min row, 4 min ski, 4 min bike x 2': '2 rounds [Row 4 min | SkiErg 4 min | Bike 4 min]',
+    '300m run into 9 dips x 4': '4 rounds [Run 300 m | Dips 9 reps]',
+    'Sled push 3 x 15m, straight into 300m run': '3 rounds [Sled push 15 m | Run 300 m]',
+  },
+  'a time for the whole list': {
+    '14 min: 9 burpees + 300m run': 'AMRAP 14 min [Burpees 9 reps | Run 300 m]',
+    'Fartlek 24 min: 1 min fast / 3 min easy': 'AMRAP 24 min [Run 60 s | Run 3 min · easy]',
+    '28 mins nonstop work\n300m row\n9 dips': 'AMRAP 28 min [Row 300 m | Dips 9 reps]',
+    'Conditioning (12 min)\nEMOM\n1. 9 dips\n2. 9 burpees':
+      'EMOM 12 min [Dips 9 reps | Burpees 9 reps]',
+    '3 min on / 1 min off x 2\n9 burpees\nMax dips':
+      'AMRAP 3 min · 60 s rest after [Burpees 9 reps | Dips max reps] | AMRAP 3 min [Burpees 9 reps | Dips max reps]',
+    'In 5 minutes:\n300m run\nthen AMRAP of:\nDips': 'AMRAP 5 min [Run 300 m | Dips max reps]',
+    '18 min - 3 rounds\n300m run\n9 dips': '3 rounds [Run 300 m | Dips 9 reps]',
+    'You get 14 minutes to fit in as many rounds as possible:\n300m run\n9 dips':
+      'AMRAP 14 min [Run 300 m | Dips 9 reps]',
+    '3 rounds for time\n300m run\n9 dips\nStart a new round every 4 minutes':
+      'Every 4 min × 3 [Run 300 m | Dips 9 reps]',
+    'EMOM 9\n1. Min. 9 dips\n2. Min. 7 burpees\n3. Min. rest':
+      'EMOM 9 min [Dips 9 reps | Burpees 7 reps]',
+    'EMOM 9\n1 - 9 dips\n2 - 7 burpees\n3 - rest': 'EMOM 9 min [Dips 9 reps | Burpees 7 reps]',
+    'EMOM 12\nMin 1-2: 300m run\nMin 3: 9 dips': 'Every 3 min × 4 [Run 300 m | Dips 9 reps]',
+    'Ski 40/20 x 6': 'SkiErg 6 × 40 s · 20 s rest',
+  },
+  'work inside other work': {
+    'For time\n1200m row\nEvery 300m stop and do 9 dips':
+      '4 rounds for time [Row 300 m | Dips 9 reps]',
+    '3km run, stopping every 500m to do 9 dips': '6 rounds [Run 500 m | Dips 9 reps]',
+    '40 min run including 5 x 2 min hard': 'Run 30 min | Run 5 × 2 min',
+    'E2MOM\n3km row\n4 burpees': 'Row 3,000 m | Every 2 min [Burpees 4 reps]',
+  },
+  'figures given apart from their work': {
+    'Today we will go for 3 rounds of:\n300m run\n9 dips': '3 rounds [Run 300 m | Dips 9 reps]',
+    '2 sets of 9 reps of each:\nDips\nBurpees': '2 rounds [Dips 9 reps | Burpees 9 reps]',
+    'Beginner: 2 rounds\nAdvanced: 4 rounds\n300m row\n9 dips':
+      '2 rounds [Row 300 m | Dips 9 reps]',
+    'Kit: rower, 12kg kettlebell\n300m row\n9 goblet squats\n9 dips':
+      'Row 300 m | Goblet squat 9 reps · 12 kg | Dips 9 reps',
+    '9 deadlifts\n9 front squats\n9 dips\nRx: 50/35kg':
+      'Deadlift 9 reps · 50 kg | Front squat 9 reps · 50 kg | Dips 9 reps',
+    'Zone 2: 15 min row, 15 min ski': 'Row 15 min · zone 2 · easy | SkiErg 15 min · zone 2 · easy',
+    '300m run, 300m row, all at race pace': 'Run 300 m · race pace | Row 300 m · race pace',
+  },
+  'what goes without saying': {
+    '4 x 1200m (75s)': 'Run 4 × 1.2 km · 75 s rest',
+    'Wall balls 20 x 3': 'Wall balls 3 × 20',
+    'Split squat x 9 each': 'Split squat 9 reps per side',
+    '90m farmers carry 2x16': 'Farmers carry 90 m · 16 kg',
+    'Deadlift 3x4\nRow 3x9': 'Deadlift 3 × 4 | Bent-over row 3 × 9',
+    'Ski + Dips\n300m ski\n9 dips': 'SkiErg 300 m | Dips 9 reps',
+    '9 knees to chest': 'Knees to chest 9 reps',
+  },
+};
+for (const [kind, readings] of Object.entries(READINGS)) {
+  describe(kind, () => {
+    for (const [text, meant] of Object.entries(readings)) {
+      test(JSON.stringify(text), () => expectReading(text, meant));
+    }
+  });
+}
+
+function expectReading(text, meant) {
+  const reading = readQuickAdd(text);
+  expect([workInWords(reading), ...reading.unread]).toEqual([meant]);
+  return reading;
+}
+
+describe('a coach’s remark under the work changes nothing, and is kept', () => {
+  for (const remark of [
+    'Every time you stop, do 5 burpees',
+    'Penalty: 5 burpees',
+    'No rings? 12 push-ups.',
+    'The 300m run should feel smooth',
+    'Dips: keep your elbows in and your chest up',
+    'Watch your breathing on the run and stay tall',
+    'Your time for all 3 rounds is your score.',
+    'Wear a vest (9/6 kg)',
+  ]) {
+    test(remark, () => {
+      const text = `3 rounds\n300m run\n9 dips\n\n${remark}`;
+      expect(expectReading(text, '3 rounds [Run 300 m | Dips 9 reps]').notes).toEqual([remark]);
+    });
+  }
+});
+
+describe('each division gets its own load', () => {
+  for (const [text, loads] of Object.entries({
+    '30 wall balls (9/6/4kg)': [4, 6, 6, 9],
+    '30 wall balls (M: 6kg/3m, F: 4kg/2.7m)': [4, 6, 4, 6],
+    '30 wall balls (4kg for women, 6kg for men)': [4, 6, 4, 6],
+    '30 wall balls - Open: 6/4kg, Pro: 9/6kg': [4, 6, 6, 9],
+    '30 wall balls\nWomen: 4kg\nMen: 6kg': [4, 6, 4, 6],
+  })) {
+    test(JSON.stringify(text), () => {
+      const readings = ['openWomen', 'openMen', 'proWomen', 'proMen'].map((division) =>
+        readQuickAdd(text, { division }),
+      );
+      expect(readings.flatMap(({ unread }) => unread)).toEqual([]);
+      expect(readings.map((reading) => workInWords(reading))).toEqual(
+        loads.map((kg) => `Wall balls 30 reps · ${kg} kg`),
+      );
+    });
+  }
+});
