@@ -49,6 +49,11 @@ describe('a day', () => {
       'Mon\nLegs (45 min)\nsquat 5x5\ndeadlift 3x5',
       { title: 'Legs', minutes: 45, items: [{}, {}] },
     ],
+    [
+      'Mon: Full Hyrox simulation (or close to it).\nTreat it as a rehearsal',
+      { title: 'Full Hyrox simulation (or close to it)', items: [{ exerciseId: 'race' }] },
+    ],
+    ['Day,Type,Details\nMon,Intervals,30 min easy run', { intensity: 'easy' }],
     ['Mon: Half simulation', { purpose: 'simulation', intensity: 'hard' }],
     ['Mon: 25 wall balls 9/6 kg', { items: [{ exerciseId: 'wallBall', loadKg: 6 }] }],
     ['Day,Type,Details\nMon,Row,5x500m', { title: 'Row', items: [{ exerciseId: 'row', sets: 5 }] }],

@@ -100,8 +100,9 @@ test('everyday: after 60, 80, 100 kg each set shows its own last time', () => {
   }
 });
 
-test('a run compares with the last run of its kind', () => {
+test('a run compares with the last timed run of its kind', () => {
   const logs = [
+    logOf([item('run', { distanceM: 400 })]),
     logOf([item('run', { distanceM: 5000, durationSec: 1900, easy: true })]),
     logOf([item('run', { distanceM: 400, durationSec: 88 })]),
     logOf([item('run', { distanceM: 5000, durationSec: 1470 })]),

@@ -82,6 +82,7 @@ test('Move and Plan check see every block', async () => {
 test('Plan check says plainly which weeks lack a lighter one', async () => {
   const { changes } = blockFrom('18', undefined, { weeks: 5, endDate: '2027-03-28' });
   await openPlanning(Routes.PlanCheck, { params, changes });
+  await pressText(/^Show \d+ more$/);
   expect(screen.getByText('A lighter week is due in week 5')).toBeTruthy();
   expect(screen.getByText(/^Weeks 1–5 are 5 full weeks in a row/)).toBeTruthy();
 });

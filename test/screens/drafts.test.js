@@ -1,6 +1,7 @@
 // A draft holds only what was changed, catches up with its record, and outlives its session.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { effortLog } from '../../dev/athletes/efforts.js';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { athleteWithWorkout } from '../../dev/athletes/workouts.js';
 import { Routes } from '../../src/constants/routes.js';
@@ -117,6 +118,17 @@ test('an old editor draft does not hide a rewrite, and can still be taken back',
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sled day');
   await press('Use draft');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('My squats');
+});
+
+test('a half-filled log says so when another phone has logged its session', async () => {
+  const device = await open(squatDay);
+  await press('Start/Log');
+  await type('Load, set 1', '85');
+  await press('Back');
+  const [{ id, date }] = stored(device, 'plannedSessions');
+  const log = effortLog(date, [], { plannedSessionId: id, title: 'Squats', minutes: 40 });
+  await onAnotherPhone(device, put('loggedSessions', log));
+  expect(screen.getByText(/Already logged, so saving this adds a second/)).toBeOnTheScreen();
 });
 
 test('a half-filled log shows on Today, and outlives its session', async () => {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { raceLog } from '../../dev/athletes/efforts.js';
+import { effort, effortLog, raceLog } from '../../dev/athletes/efforts.js';
 import { ALEX, BEST_RESULT, doublesRacer, singlesRacer } from '../../dev/athletes/racers.js';
 import { Routes } from '../../src/constants/routes.js';
-import { remove } from '../../src/domain/records/changes.js';
+import { put, remove } from '../../src/domain/records/changes.js';
 import { addDays, toDay } from '../../src/utils/days.js';
 import { renderApp } from '../support/renderApp.js';
 
@@ -40,6 +40,24 @@ test('a beaten goal and a past race date give way, and the findings reach the bl
     planPrefs: { emphasis: ['wallBall', 'sandbagLunge'] },
   });
   expect(targets.get('raceTotal').targetSec).toBeLessThan(BEST_RESULT.totalSec);
+});
+
+test('race day gives its result once, and the review a plan that was the goal once', async () => {
+  const aim = { planSec: 5100, goalSec: 5100 };
+  const logs = [{ ...RESULT, aim }];
+  await renderApp({ changes: singlesRacer({ ...RACE_DAY, logs }) });
+  expect(await screen.findAllByText('1:29:12')).toHaveLength(1);
+  await press('Review');
+  expect(await screen.findAllByText('4:12 behind')).toHaveLength(1);
+});
+
+test('the day after, the projection gives way to the result until it moves', async () => {
+  const raceDate = addDays(today, -1);
+  const logs = [raceLog(raceDate, BEST_RESULT)];
+  const device = await renderApp({ changes: singlesRacer({ ...RACE_DAY, raceDate, logs }) });
+  expect(await screen.findAllByText('1:29:12')).toHaveLength(1);
+  await act(() => device.commit([put('loggedSessions', effortLog(today, [effort('row', 220)]))]));
+  await screen.findByText('Projected finish');
 });
 
 test('a review and its comparison close when the race is deleted', async () => {

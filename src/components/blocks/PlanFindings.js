@@ -1,10 +1,13 @@
 // Everything Plan check has to say about a block, each finding leading to its session or its fix.
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { usePlanCheck } from '../../hooks/usePlanCheck.js';
 import { useRecord } from '../../hooks/useRecords.js';
+import { useTapShield } from '../../hooks/useTapShield.js';
 import { formatDay } from '../../utils/days.js';
 import { countOf } from '../../utils/words.js';
+import AppButton from '../kit/AppButton.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Chip from '../kit/Chip.js';
@@ -17,6 +20,7 @@ import Row from '../kit/Row.js';
 import SectionTitle from '../kit/SectionTitle.js';
 import Tap from '../kit/Tap.js';
 
+const SHOWN_AT_FIRST = 3;
 const AREAS = [
   {
     title: 'Calendar',
@@ -82,6 +86,9 @@ function FindingCard({ finding, onOpen, onFix }) {
 
 export default function PlanFindings({ block, sessions, onOpen, onFix }) {
   const findings = usePlanCheck(block, sessions);
+  const [showsAll, setShowsAll] = useState(false);
+  useTapShield(showsAll);
+  const more = showsAll ? 0 : findings.length - SHOWN_AT_FIRST;
   const clearAreas = AREAS.filter(
     ({ rules }) => !findings.some(({ rule }) => rules.includes(rule)),
   );
@@ -96,9 +103,12 @@ export default function PlanFindings({ block, sessions, onOpen, onFix }) {
           A coach’s rules of thumb, applied to the days ahead. It is advice, and the plan is yours.
         </AppText>
       </Column>
-      {findings.map((finding) => (
+      {(more > 1 ? findings.slice(0, SHOWN_AT_FIRST) : findings).map((finding) => (
         <FindingCard key={finding.message} {...{ finding, onOpen, onFix }} />
       ))}
+      {more > 1 && (
+        <AppButton kind="secondary" label={`Show ${more} more`} onPress={() => setShowsAll(true)} />
+      )}
       {clearAreas.length > 0 && (
         <>
           <SectionTitle small title="Nothing to flag" />

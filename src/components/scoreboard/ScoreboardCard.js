@@ -22,7 +22,7 @@ export default function ScoreboardCard({ items, raceLog, onPress }) {
 
   const { rows, projection } = scoreboard;
   const anchor = projection?.anchor;
-  if (raceLog && anchor?.logId === raceLog.id && anchor.sec === projection.sec) return null;
+  if (raceLog && anchor?.date === raceLog.date && anchor.sec === projection.sec) return null;
 
   const { metrics, words } = describeToday({ items, library, scoreboard });
   const { targetSec } = rows.raceTotal;

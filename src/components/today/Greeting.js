@@ -31,7 +31,7 @@ export default function Greeting({ place, onSettings }) {
   const part = useClock(useStores().now, partOfDay);
   const line = [
     place ? `Week ${place.week} of ${place.weeks}` : formatDay(today),
-    PHASES[place?.phase],
+    raceDate !== today && PHASES[place?.phase],
     raceDate >= today && describeCountdown({ today, raceDate }),
   ];
 

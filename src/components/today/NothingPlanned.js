@@ -1,16 +1,17 @@
 // A day with no planned session, and the next one that has.
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { Routes } from '../../constants/routes.js';
+import { Spacing } from '../../constants/theme.js';
 import { awayOn } from '../../domain/plan/life.js';
 import { useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatDay } from '../../utils/days.js';
-import SessionRow from '../blocks/SessionRow.js';
+import { formatDay, formatDayFrom } from '../../utils/days.js';
 import AppButton from '../kit/AppButton.js';
 import Card from '../kit/Card.js';
 import CardHeading from '../kit/CardHeading.js';
+import ListRow from '../kit/ListRow.js';
 import Row from '../kit/Row.js';
-import SectionTitle from '../kit/SectionTitle.js';
 
 function lookOf({ away, next }) {
   if (away) return { icon: 'airplane', detail: `You’re away until ${formatDay(away.to)}.` };
@@ -24,37 +25,35 @@ export default function NothingPlanned({ day, next, children }) {
   const navigation = useNavigation();
   const away = awayOn(day, useProfile().planPrefs ?? {});
   const isToday = day === useToday();
+  const open = ({ blockId, id }) =>
+    navigation.navigate(Routes.SessionEditor, { blockId, sessionId: id });
   return (
-    <>
-      <Card gap="md">
-        <CardHeading
-          {...lookOf({ away, next })}
-          title={isToday ? 'No session planned today' : 'No session planned'}
+    <Card gap="md">
+      <CardHeading
+        {...lookOf({ away, next })}
+        title={isToday ? 'No session planned today' : 'No session planned'}
+      />
+      <Row wrap>
+        <AppButton
+          kind="secondary"
+          icon="calendar-outline"
+          label="Plan"
+          onPress={() => navigation.navigate(Routes.Plan)}
         />
-        <Row wrap>
-          <AppButton
-            kind="secondary"
-            icon="calendar-outline"
-            label="Plan"
-            onPress={() => navigation.navigate(Routes.Plan)}
-          />
-          {children}
-        </Row>
-      </Card>
+        {children}
+      </Row>
       {isToday && next && (
-        <>
-          <SectionTitle small title="Next session" />
-          <SessionRow
-            session={next}
-            onPress={() =>
-              navigation.navigate(Routes.SessionEditor, {
-                blockId: next.blockId,
-                sessionId: next.id,
-              })
-            }
+        <View style={styles.next}>
+          <ListRow
+            divided
+            title={`Next: ${next.title}`}
+            detail={formatDayFrom(next.date, day)}
+            onPress={() => open(next)}
           />
-        </>
+        </View>
       )}
-    </>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ next: { marginBottom: -Spacing.md } });

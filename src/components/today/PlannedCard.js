@@ -56,7 +56,9 @@ export default function PlannedCard({ session, unfinished, onOptions }) {
   const lines = leadingWork(session.items, { library, most: MOST_LINES });
   const more = session.items.length - lines.length;
   const hasNotes = Boolean(session.notes) || session.items.some((item) => item.note);
-  const hasMore = more > 0 || hasNotes;
+  // With no work listed, the notes are the session.
+  const isAllNotes = session.items.length === 0;
+  const hasMore = more > 0 || (hasNotes && !isAllNotes);
   const facts = [
     SESSION_TYPES[session.type],
     minutes && formatMinutes(minutes),
@@ -75,7 +77,9 @@ export default function PlannedCard({ session, unfinished, onOptions }) {
           style={styles.options}
         />
       </CardHeading>
-      {open && session.notes ? <AppText variant="small">{session.notes}</AppText> : null}
+      {(open || isAllNotes) && session.notes ? (
+        <AppText variant="small">{session.notes}</AppText>
+      ) : null}
       {lines.length > 0 && (
         <ItemLines
           work={open ? session : { ...session, items: lines }}

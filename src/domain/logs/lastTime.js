@@ -25,6 +25,8 @@ const amountIn = (item) => ['distanceM', 'calories', 'durationSec'].find((name) 
 /** A warm-up jog is no guide to an interval, nor 400 m repeats to a long run. */
 function isOfKind(set, { item, exercise }) {
   if (set.exerciseId !== item.exerciseId || set.easy !== item.easy) return false;
+  // A distance alone was the plan, and is nothing to beat.
+  if (!set.paceSecPerKm && !RESULTS.some((name) => name !== 'distanceM' && set[name])) return false;
   if (exercise?.category !== 'run' && !exercise?.erg) return true;
   if (Boolean(set.warmUp) !== Boolean(item.warmUp)) return false;
   const field = amountIn(item);

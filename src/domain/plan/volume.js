@@ -81,10 +81,13 @@ export function setRunMetres(set, { library, paces }) {
 export const runMetres = (work, athlete) =>
   sumBy(partsOf(work), (part) => sumOverSets(part, (set) => setRunMetres(set, athlete)));
 
-/** A heavy lift is slow even as one set, since it has to be worked up to. */
+/** The rest after a set of a lift that names none. */
+export const liftRestSec = ({ reps, easy, warmUp }) =>
+  reps && reps <= HEAVY.mostReps && !easy && !warmUp ? HEAVY.restSec : USUAL_REST_SEC;
+
+/** Even one set of a lift takes a rest, since it has to be worked up to. */
 function likelyRestSec(item, library) {
-  const isLift = exerciseOf(item, library).category === 'strength' && !item.easy;
-  if (isLift && item.reps && item.reps <= HEAVY.mostReps) return HEAVY.restSec;
+  if (exerciseOf(item, library).category === 'strength') return liftRestSec(item);
   return item.sets > 1 ? USUAL_REST_SEC : null;
 }
 

@@ -2,9 +2,9 @@
 import mapValues from 'lodash/mapValues.js';
 import meanBy from 'lodash/meanBy.js';
 import { daysBetween } from '../../utils/days.js';
-import { toStep } from '../../utils/numbers.js';
 import { SPLIT_METRICS } from './curves.js';
 import { patch } from '../records/changes.js';
+import { shownFinishSec } from './projection.js';
 import { racePlan } from './racePlan.js';
 
 const UNCHOSEN = { basis: 'projection', typedSec: null, startMinute: null };
@@ -28,7 +28,7 @@ export const chooseForRace = (profile, fields) =>
 function plannedFinish(profile, { projection, rows }) {
   const { basis: chosen, typedSec } = raceChoicesOf(profile);
   const finishes = {
-    projection: projection ? toStep(projection.sec, projection.anchor ? 1 : 60) : undefined,
+    projection: shownFinishSec(projection),
     goal: rows.raceTotal.targetSec,
     typed: typedSec,
   };

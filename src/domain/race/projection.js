@@ -5,6 +5,7 @@ import pickBy from 'lodash/pickBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { STATION_CODES } from '../../data/race.js';
+import { toStep } from '../../utils/numbers.js';
 import { finishWhere, SPLIT_METRICS, sumSplits, typicalSplits } from './curves.js';
 import { interpolate } from './solve.js';
 
@@ -82,6 +83,10 @@ export const rangeAround = (sec, { covered, doubts }) => ({
   lowSec: Math.round(sec * (1 - Math.hypot(rangeSide(covered, 'under'), ...doubts))),
   highSec: Math.round(sec * (1 + Math.hypot(rangeSide(covered, 'over'), ...doubts))),
 });
+
+/** A projection that stands on no race or simulation knows no seconds. */
+export const shownFinishSec = (projection) =>
+  projection && toStep(projection.sec, projection.anchor ? 1 : 60);
 
 /** Whether times at these metrics narrow the finish enough to plan with. */
 export const isEnoughToProject = (metrics) =>

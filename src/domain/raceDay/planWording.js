@@ -3,7 +3,7 @@ import meanBy from 'lodash/meanBy.js';
 import uniq from 'lodash/uniq.js';
 import { STATIONS, isErg, isSled, raceAmountOf } from '../../data/race.js';
 import { formatDuration, formatSpan } from '../../utils/durations.js';
-import { formatDistance, formatPace } from '../../utils/units.js';
+import { formatDistance, formatPace, fromPacePerKm } from '../../utils/units.js';
 import { countOf } from '../../utils/words.js';
 import { stepOf, swappingSec } from '../race/doubles.js';
 import { turnsOf } from '../race/turns.js';
@@ -40,11 +40,11 @@ export const describeTransitions = ({ legs }) =>
 /** The plan in a sentence, as [before, stressed, after]. */
 export function describeStart({ legs, paceSecPerKm }, { distanceUnit }) {
   const [{ runSec }] = legs;
-  const lap = distanceUnit === 'km' ? '' : ` (${formatDuration(runSec)} for the run)`;
+  const lap = distanceUnit === 'km' ? '' : ' Each run is 1 km.';
   return [
     'Start no faster than ',
     formatPace(runSec, distanceUnit),
-    `${lap}, and average ${formatPace(paceSecPerKm, distanceUnit)}. ${describeTransitions({ legs })}`,
+    `, and average ${formatDuration(fromPacePerKm(paceSecPerKm, distanceUnit))}.${lap} ${describeTransitions({ legs })}`,
   ];
 }
 

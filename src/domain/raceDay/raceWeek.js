@@ -1,6 +1,6 @@
 // Where today stands to the athlete's race, and the clock times of race morning.
-import minBy from 'lodash/minBy.js';
 import range from 'lodash/range.js';
+import sortBy from 'lodash/sortBy.js';
 import { WARM_UP } from '../../data/raceDay.js';
 import { daysBetween } from '../../utils/days.js';
 import { padZeros } from '../../utils/numbers.js';
@@ -17,16 +17,18 @@ export function raceStage({ profile: { raceDate, division }, logs, today }) {
   if (today < raceDate) return { stage: 'week' };
   const isToday = today === raceDate;
   const races = logs.filter(({ purpose, date }) => purpose === 'race' && date >= raceDate);
-  const finished = races.filter((log) => resultOf(log, division));
-  if (finished.length > 0) return { stage: 'raced', log: minBy(finished, 'date'), isToday };
+  const fullestFirst = sortBy(races, 'date', ({ items }) => -items.length);
+  const finished = fullestFirst.find((log) => resultOf(log, division));
+  if (finished) return { stage: 'raced', log: finished, isToday };
   const log = races.find(({ date }) => date === raceDate);
   return { stage: isToday && !log ? 'morning' : 'unlogged', log, isToday };
 }
 
 /** Race day's agenda: the race has its own card, and the day is neither rest nor for catching up. */
-export const besideRace = (agenda) => ({
+export const besideRace = (agenda, race) => ({
   ...agenda,
   due: agenda.due.filter(({ purpose }) => purpose !== 'race'),
+  logs: agenda.logs.filter((log) => race.stage !== 'raced' || log !== race.log),
   missed: null,
   nothingPlanned: false,
 });

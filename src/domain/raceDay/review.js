@@ -9,6 +9,7 @@ import { SEGMENTS, SPLIT_METRICS, timesInRace, typicalSplits } from '../race/cur
 import { MIN_TRANSITIONS_SEC } from '../race/splits.js';
 import { comparesAcross } from '../race/standards.js';
 import { projectionOf } from '../scoreboard/projection.js';
+import { shownFinishSec } from '../race/projection.js';
 import { usualRunRatios } from '../race/racePlan.js';
 import { allResults, resultOf } from './results.js';
 
@@ -35,12 +36,13 @@ const bestBefore = (result, results) =>
 
 /** A log that kept no aim is set against the projection of its eve, and today's goal. */
 function aimsOf(log, { profile, targets, logs }) {
-  if (log.aim) return { plan: log.aim.planSec, goal: log.aim.goalSec };
+  const { planSec, goalSec } = log.aim ?? {};
+  if (log.aim) return { plan: planSec !== goalSec && planSec, goal: goalSec };
   const { division, partner, onboardedAt } = profile;
   if ((log.division ?? division) !== division) return {};
   const eve = { division, partner, targets, logs, today: addDays(log.date, -1) };
   return {
-    projection: log.date >= toDay(onboardedAt) && projectionOf(eve)?.sec,
+    projection: log.date >= toDay(onboardedAt) && shownFinishSec(projectionOf(eve)),
     goalNow: targets.get('raceTotal')?.targetSec,
   };
 }

@@ -6,7 +6,7 @@ import { formatDuration, formatSpan } from '../../utils/durations.js';
 import { inOneLine } from '../../utils/words.js';
 
 export const MARK_NAMES = {
-  best: 'Best before',
+  best: 'Prior best',
   plan: 'Plan',
   goal: 'Goal',
   projection: 'Projected',

@@ -6,6 +6,7 @@ import { formatDay } from '../../utils/days.js';
 import { formatDuration, formatHours, formatMinutes } from '../../utils/durations.js';
 import { toStep } from '../../utils/numbers.js';
 import { formatDistance } from '../../utils/units.js';
+import { shownFinishSec } from '../race/projection.js';
 import { describeStandard, metricInSentence } from '../race/standards.js';
 
 const WEEKS_IN_MONTH = 4.35;
@@ -25,13 +26,14 @@ export function describeGap(sec, format = formatDuration) {
   return `${format(Math.abs(sec))} ${sec > 0 ? 'behind' : 'ahead'}`;
 }
 
-/** "1:31:40" from a race or simulation. With neither it knows no seconds, and is "1 h 50". */
+/** "1:31:40", or to the minute "1 h 50". */
 export const formatFinish = ({ sec, anchor }) =>
   anchor ? formatDuration(sec) : formatHours(sec / 3600).replace(/^0 h (.*)/, '$1 min');
 
 /** { gapSec, gap }: a projection against the goal, as exactly as it is known, and in words. */
-export function finishGap({ sec, anchor }, targetSec) {
-  const gapSec = anchor ? sec - targetSec : toStep(toStep(sec, 60) - targetSec, 60);
+export function finishGap(projection, targetSec) {
+  const { anchor } = projection;
+  const gapSec = shownFinishSec({ anchor, sec: shownFinishSec(projection) - targetSec });
   return {
     gapSec,
     gap: describeGap(gapSec, anchor ? formatDuration : (gap) => formatMinutes(gap / 60)),

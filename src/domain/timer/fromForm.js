@@ -3,13 +3,13 @@ import pick from 'lodash/pick.js';
 import times from 'lodash/times.js';
 import { setsOf } from '../items/sets.js';
 import { readDebriefForm } from '../logs/debriefForm.js';
+import { liftRestSec } from '../plan/volume.js';
 import { readEntry, rowsOf, setCount, setsPerRound } from '../workForm/entries.js';
 import { readGroup } from '../workForm/groupForm.js';
 import { readWork } from '../workForm/workForm.js';
 import { ABOUT } from './sessions.js';
 
 const GUIDES = ['durationSec', 'paceSecPerKm', 'restSec', 'rpe'];
-const LIFT_REST_SEC = 90;
 
 /** An entry's set as it is in the form: ticked off, or with the plan's targets for what is blank. */
 function setInForm(entry, index) {
@@ -30,7 +30,8 @@ export function restAfter({ key, index }, { work: { entries }, library }) {
   const betweenRounds = endsRound && readGroup(entry.group).group.restSec;
   if (betweenRounds) return betweenRounds;
   const isLift = !entry.group && library.get(entry.exerciseId)?.category === 'strength';
-  return setInForm(entry, index).guided.restSec ?? (isLift ? LIFT_REST_SEC : null);
+  const { guided } = setInForm(entry, index);
+  return guided.restSec ?? (isLift ? liftRestSec(guided) : null);
 }
 
 /** Gives { session }, in which the sets already ticked are `done`, or the form's first { problem }. */

@@ -56,7 +56,7 @@ export default function TodayScreen({ navigation }) {
     logOf: useSessionLogs(),
     profile,
   });
-  const agenda = isRaceDay ? besideRace(planned) : planned;
+  const agenda = isRaceDay ? besideRace(planned, race) : planned;
   const needsPlan = !race.stage && !blocks.some(({ endDate }) => endDate >= today);
   const items = [...agenda.due, ...agenda.logs].flatMap((session) => session.items);
 

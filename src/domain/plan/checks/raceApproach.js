@@ -54,7 +54,7 @@ export function* taperVolume({ sessions, weeks, trainingWeeks, calendar, replanD
       rule: 'taper',
       session: maxBy(week, 'minutes'),
       headline: over ? 'Not enough taper before the race' : 'The taper cuts too deep',
-      advice: `Days ${daysOut.most} to ${daysOut.least} before it hold ${percent(minutes / peak)} of your biggest week. Aim for ${from} to ${to}.`,
+      advice: `Days ${daysOut.most} to ${daysOut.least} before the race hold ${percent(minutes / peak)} of your biggest week. Aim for ${from} to ${to}.`,
       ...(over && trimTo({ minutes: peak * share.most }, week)),
     };
   }
