@@ -85,7 +85,46 @@ const READINGS = {
     'Zone 2: 15 min row, 15 min ski': 'Row 15 min · zone 2 · easy | SkiErg 15 min · zone 2 · easy',
     '300m run, 300m row, all at race pace': 'Run 300 m · race pace | Row 300 m · race pace',
   },
+  'where a list ends': {
+    '20 min AMRAP\n300m run\n9 dips\n\n300m run\n9 burpees':
+      'AMRAP 20 min [Run 300 m | Dips 9 reps | Run 300 m | Burpees 9 reps]',
+    '3 rounds\nCardio: 300m row\nStrength: 9 dips': '3 rounds [Row 300 m | Dips 9 reps]',
+    '3 rounds\n300m run\n9 dips\nAfter the last round: 700m row':
+      '3 rounds [Run 300 m | Dips 9 reps] | Row 700 m',
+    '3 rounds\n300m run\n9 dips\n6 min walk to finish':
+      '3 rounds [Run 300 m | Dips 9 reps] | Walk 6 min',
+    'AMRAP 8\n9 dips\n9 burpees\nRest 3 min\n700m run':
+      'AMRAP 8 min · 3 min rest after [Dips 9 reps | Burpees 9 reps] | Run 700 m',
+    'EMOM 8\n9 dips\n3km run': 'EMOM 8 min [Dips 9 reps] | Run 3 km',
+    'AMRAP 14\nBuy-in: 700m run\n9 dips\n9 burpees':
+      'Run 700 m | AMRAP 14 min [Dips 9 reps | Burpees 9 reps]',
+    'Buy in & cash out: 700m run\n3 rounds\n9 dips\n9 burpees':
+      'Run 700 m | 3 rounds [Dips 9 reps | Burpees 9 reps] | Run 700 m',
+    '700m run\n12-9-6\nDips\nBurpees\n700m run':
+      'Run 700 m | 3 rounds [Dips 12-9-6 reps | Burpees 12-9-6 reps] | Run 700 m',
+    '6 min jog\nx3\n9 dips\n9 burpees': 'Run 6 min | 3 rounds [Dips 9 reps | Burpees 9 reps]',
+    'Deadlift 3x4\n300m run\n9 dips\nx 3 rounds':
+      'Deadlift 3 × 4 | 3 rounds [Run 300 m | Dips 9 reps]',
+    '7 minute AMRAPs\nA: 300m run, 9 dips\nB: 300m row, 9 burpees':
+      'AMRAP 7 min [Run 300 m | Dips 9 reps] | AMRAP 7 min [Row 300 m | Burpees 9 reps]',
+    'Sled push\n2 x 15m @ 90kg\n2 x 15m @ 110kg':
+      'Sled push 2 × 15 m · 90 kg | Sled push 2 × 15 m · 110 kg',
+    '300m\nRun\n9\nDips': 'Run 300 m | Dips 9 reps',
+  },
+  'titles and other versions': {
+    'The "Nifty 9"\n9 dips\n9 burpees': 'Dips 9 reps | Burpees 9 reps',
+    '3K + 60\n3km run\n60 dips': 'Run 3 km | Dips 60 reps',
+    'Day 2 - Legs + Lungs (50 min)\nDeadlift 3x4\n3km run': 'Deadlift 3 × 4 | Run 3 km',
+    'Option 1: 35 min run\nOption 2: 50 min bike': 'Run 35 min',
+    'Gym version:\n300m ski\n9 dips\nHome version:\n19 burpees': 'SkiErg 300 m | Dips 9 reps',
+    'Women\n30 wall balls\nMen\n40 wall balls': 'Wall balls 40 reps',
+    '300m run\n9 dips\n\nSubstitutions\nRun: 400m row': 'Run 300 m | Dips 9 reps',
+  },
   'what goes without saying': {
+    '300m run\n9 dips\n300m run\nAll runs at 5k pace':
+      'Run 300 m · 5 km pace | Dips 9 reps | Run 300 m · 5 km pace',
+    '2 x 700m, 3 x 300m with 45s rest': 'Run 2 × 700 m · 45 s rest | Run 3 × 300 m · 45 s rest',
+    '8 lunges (4/4)': 'Walking lunges 8 reps',
     '4 x 1200m (75s)': 'Run 4 × 1.2 km · 75 s rest',
     'Wall balls 20 x 3': 'Wall balls 3 × 20',
     'Split squat x 9 each': 'Split squat 9 reps per side',
@@ -123,6 +162,21 @@ describe('a coach’s remark under the work changes nothing, and is kept', () =>
     test(remark, () => {
       const text = `3 rounds\n300m run\n9 dips\n\n${remark}`;
       expect(expectReading(text, '3 rounds [Run 300 m | Dips 9 reps]').notes).toEqual([remark]);
+    });
+  }
+});
+
+describe('what would change the rounds, and cannot be placed, is flagged', () => {
+  for (const [text, reason] of Object.entries({
+    '4 rounds\n300m run\n9 dips\n*Run 700m on the first and last round': 'Write those rounds out',
+    '4 rounds\n300m run\n9 dips\nRest 2 min after round 2': 'What does this rest follow?',
+    'In 4 minutes\n700m run\n9 dips\n6 rounds': 'take longer than that time',
+    '1000m row\nEvery 300m do 9 dips': 'What does this break up?',
+  })) {
+    test(JSON.stringify(text), () => {
+      expect(readQuickAdd(text).unread).toMatchObject([
+        { reason: expect.stringContaining(reason) },
+      ]);
     });
   }
 });

@@ -19,6 +19,7 @@ export const RUNNING = {
       'road run',
       'treadmill',
       'treadmill run',
+      'air runner',
       'compromised run',
     ],
     cue: 'Run tall with quick, quiet steps and loose shoulders.',

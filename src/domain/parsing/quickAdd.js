@@ -30,7 +30,7 @@ import { readTogether } from './workout/subjects.js';
 import { tokensOf } from './workout/tokens.js';
 import { withoutTotals } from './workout/totals.js';
 import { reportUnread } from './workout/unread.js';
-import { chooseVariantLines } from './workout/variants.js';
+import { chooseVariantLines, otherVersions } from './workout/variants.js';
 import { withWindows } from './workout/windows.js';
 import { hasAmount, isWork } from './workout/works.js';
 
@@ -54,8 +54,9 @@ function readStatements(lines, context) {
     if (tokens.error) report.doubt(line, tokens.error);
     line.tokens = tokens.error ? [] : tokens;
   }
+  const others = otherVersions(lines, division);
   chooseVariantLines(lines, division);
-  const aside = linesAside(lines);
+  const aside = new Set([...others, ...linesAside(lines)]);
   markCommentary(lines);
   const printed = compact(lines.map((line, index) => printedWork(lines.slice(index))));
   const said = lines.flatMap((line) => {

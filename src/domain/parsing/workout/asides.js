@@ -1,5 +1,6 @@
 // Whole lines that are not more work, whatever exercises and figures they hold.
 import { fits, WORK } from './shapes.js';
+import { isBookend } from './works.js';
 
 const DEFINITION = /^\W*1 (?!round)\D+ (consists of|is ?:|equals|=)/;
 const SHORTEST_HOW_TO = 50;
@@ -14,7 +15,10 @@ function isLabel(line, index, lines) {
   const isTitle = line.isFirst && isQuoted(line) && lines.length > 1;
   return (
     isWrapped ||
-    (!line.isFirst && DEFINITION.test(line.text) && line.typed.startsWith('*')) ||
+    (!line.isFirst &&
+      line.typed.startsWith('*') &&
+      (DEFINITION.test(line.text) ||
+        (line.text.includes(' = ') && fits(line.tokens, 'exercise colon')))) ||
     ((line.headsTable || isTitle) && !fits(line.tokens, 'format'))
   );
 }
@@ -34,7 +38,11 @@ function adviceUnder(line, index, lines) {
   const isOneLine = fits(line.tokens, 'or') && !fits(below[0]?.tokens ?? [], 'format');
   const end = below.findIndex(
     ({ gap, tokens }, place) =>
-      place > 0 && (gap > 1 || isOneLine || fits(tokens, '^ section+ colon? $')),
+      place > 0 &&
+      (gap > below[0].gap ||
+        isOneLine ||
+        fits(tokens, '^ section+ (colon|$)') ||
+        isBookend(tokens[0] ?? {})),
   );
   const isOwnRest = ({ tokens }) => line.text.startsWith('note') && fits(tokens, '^ rest stop? $');
   return [line, ...below.slice(0, end < 0 ? undefined : end)].filter((each) => !isOwnRest(each));
@@ -57,5 +65,8 @@ function howTos(lines) {
     : [];
 }
 
-export const linesAside = (lines) =>
-  new Set([...lines.filter(isLabel), ...lines.flatMap(adviceUnder), ...howTos(lines)]);
+export const linesAside = (lines) => [
+  ...lines.filter(isLabel),
+  ...lines.flatMap(adviceUnder),
+  ...howTos(lines),
+];

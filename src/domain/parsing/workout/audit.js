@@ -1,7 +1,7 @@
 // Holds the finished work against the text, to catch the figures that found no place in it.
 import countBy from 'lodash/countBy.js';
 import { quote } from '../refusal.js';
-import { fits, typedOf } from './shapes.js';
+import { fits, is, typedOf } from './shapes.js';
 
 const numbersIn = (value) =>
   value && typeof value === 'object'
@@ -16,6 +16,8 @@ function heldNumbers(item) {
 
 /** A header or a rest that another one overruled keeps its words. */
 export function noteOverruled(statements, { items, report }) {
+  for (const { line } of statements)
+    line.tokens.filter((token) => is(token, 'end') && /\d/.test(token.text)).forEach(report.note);
   // Rounds may be stored by writing the work out that many times.
   const copies = Object.values(countBy(items, 'exerciseId'));
   const held = new Set([1, ...copies, ...items.flatMap(heldNumbers)]);
@@ -40,7 +42,7 @@ const KINDS = [
   },
   {
     // A vest is worn for all of it, and is no exercise's load.
-    says: ({ type, line }) => type === 'load' && !line.text.includes('vest'),
+    says: ({ type, line }) => type === 'load' && !/vest|\badd\b/.test(line.text),
     holds: ({ loadKg, assistKg, loadShare }) =>
       loadShare || [loadKg, assistKg].some(Number.isFinite),
   },
@@ -52,7 +54,8 @@ export function doubtUnplaced(lines, { statements, items, library, report }) {
   const rows = items.flatMap((item) => [item, ...(item.each ?? [])]);
   const missed = KINDS.filter(({ holds }) => !rows.some(holds)).map(({ says }) => says);
   const repeats = statements.some(({ format }) => format) || items.some(({ sets }) => sets);
-  if (!repeats) missed.push(({ format }) => format?.rounds);
+  if (!repeats)
+    missed.push(({ format }) => format?.rounds || (format?.kind && numbersIn(format).length > 0));
   for (const line of lines) {
     const { tokens } = line;
     const place = tokens.findIndex((token, index) =>

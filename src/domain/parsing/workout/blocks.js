@@ -1,137 +1,14 @@
 // Gathers statements into blocks of { format, header, entries }: lists of work and rests
 // that are done in one way. Work under no header makes a block with an empty format. Its `section`
 // is the heading above its header, and its `heading` the last one above its work.
-import isEqual from 'lodash/isEqual.js';
-import isMatch from 'lodash/isMatch.js';
 import { choice, quote } from '../refusal.js';
-import {
-  askReach,
-  headingEnds,
-  isChipper,
-  isNested,
-  joinSpaced,
-  layoutEnds,
-  worksOf,
-} from './layout.js';
+import { addFormat, begin, withoutEmpty } from './headers.js';
+import { askReach, headingEnds, isChipper, layoutEnds, workEnds, worksOf } from './layout.js';
 import { fits, spanOf, typedOf, WORK } from './shapes.js';
-import { idsIn, isNamed, isWork, lacksAmount, tokensIn } from './works.js';
+import { withStanzasJoined } from './stanzas.js';
+import { isNamed, isWork, names, tokensIn } from './works.js';
 
-const names = (work, id) => idsIn(work).includes(id);
-const agrees = (format, more) =>
-  Object.keys(more).every(
-    (key) => !(key in format) || (key !== 'ladder' && isEqual(format[key], more[key])),
-  );
-const isFootnote = ({ capSec, result, ...others }) => Object.keys(others).length === 0;
-
-function begin(state, header = null) {
-  state.open = {
-    format: { ...header?.format },
-    header,
-    headers: header ? [header] : [],
-    entries: [],
-    section: state.heading,
-  };
-  state.ladder = null;
-  state.blocks.push(state.open);
-}
-
-function extend(block, statement) {
-  Object.assign(block.format, statement.format);
-  block.header ??= statement;
-  block.headers.push(statement);
-}
-
-/** "21-15-9 swings" straight under "50-40-30 wall balls" gives the same rounds other counts. */
-function sharesRounds({ format, line }, { open, next }) {
-  const works = worksOf(open);
-  return (
-    Object.keys(format).length === 1 &&
-    Boolean(format.ladder) &&
-    isWork(open?.entries.at(-1)) &&
-    (open.format.ladder ? [open.format.ladder] : works.map(tokensIn)).every(
-      ([{ steps }]) => steps?.length === format.ladder[0].steps.length,
-    ) &&
-    isWork(next) &&
-    !line.numbering &&
-    !works.some((work) => idsIn(next).some((id) => names(work, id)))
-  );
-}
-
-function addFormat(statement, state, next) {
-  const { open, blocks, report } = state;
-  const { format, line } = statement;
-  const last = blocks.findLast((block) => worksOf(block).length > 0);
-  const isAlone =
-    next?.line !== line &&
-    !(next && state.heading?.line === line) &&
-    !/(:|following|of)\W*$/.test(line.text);
-  const looksBack =
-    isAlone && (statement.looksBack || (line.gap === 1 && !last?.header && next?.line.gap > 1));
-
-  if (open?.header && worksOf(open).length === 0 && agrees(open.format, format))
-    return extend(open, statement);
-  if (sharesRounds(statement, { open, next })) {
-    state.ladder = format.ladder;
-    open.ladders = [...(open.ladders ?? []), format.ladder];
-    if (!open.format.ladder) extend(open, statement);
-    return undefined;
-  }
-  const opensNext =
-    !format.result && next && (state.heading || (line.gap > 1 && next.line.gap === 1));
-  if (isFootnote(format) && last && !statement.trails && !opensNext) {
-    const timed = blocks.findLast((block) => block.header) ?? last;
-    if (!agrees(timed.format, format))
-      return report.doubt(line, 'The work above already has its time');
-    // The cap may be for more than this block, so its words are kept too.
-    if (blocks.length > 1) report.note(statement);
-    return extend(timed, statement);
-  }
-  if (
-    statement.trails &&
-    open?.header &&
-    !format.rounds &&
-    format.kind !== 'emom' &&
-    format.kind !== 'amrap'
-  ) {
-    return report.note(statement);
-  }
-  if (looksBack && last) {
-    state.open = null;
-    joinSpaced(blocks);
-    if (agrees(last.format, format)) return extend(last, statement);
-    return report.doubt(line, 'Rounds inside rounds can’t be stored. Write each list out');
-  }
-  if (isNested(line, open) && !(format.kind && format.kind === open.format.kind)) {
-    report.doubt(line, 'Rounds inside rounds can’t be stored. Write each list out');
-  }
-  // In "For time: run, then 3 rounds of…" the rounds are what is timed.
-  const timed =
-    Boolean(last) &&
-    last === blocks.at(-1) &&
-    isWork(last.entries.at(-1)) &&
-    (format.kind === 'amrap'
-      ? (last.format.kind === 'amrap' || last.format.lengthSec) &&
-        isWork(next) &&
-        !format.capSec &&
-        !format.lengthSec &&
-        !line.numbering
-      : isChipper(last) &&
-        open &&
-        !format.kind &&
-        !last.headers.some((header) => header.line.window));
-  // "Then AMRAP of wall balls" is a max in what is left of the time.
-  if (timed && format.kind === 'amrap' && lacksAmount(next)) {
-    next.parts.push({ tokens: [{ ...statement, type: 'max' }], isLabel: true });
-    state.open = last;
-    return undefined;
-  }
-  begin(state, statement);
-  if (timed) {
-    state.open.format = { ...last.format, ...format };
-    state.open.headers.unshift(...last.headers);
-    Object.assign(last, { format: {}, header: null, headers: [] });
-  }
-}
+const goesRoundOnce = ({ format: { kind, rounds } }) => (kind === 'amrap') !== Boolean(rounds);
 
 function addBreak({ opener, line }, state, next) {
   const works = worksOf(state.open);
@@ -140,8 +17,21 @@ function addBreak({ opener, line }, state, next) {
   const inLine = last.line === line && next?.line === line && isWork(next);
   const { header } = state.open;
   if (opener !== 'end' && isWork(next)) {
-    state.open.runsOn ||= opener === 'into' && works.length === 1 && last.line !== line;
-    if (opener === 'into' && (inLine || state.open.runsOn || last.line === line)) return;
+    if (
+      fits(tokensIn(next), '^ max [^ time]* $') &&
+      Object.keys(state.open.format).some((field) => field.endsWith('Sec'))
+    )
+      return;
+    // Rounds of one exercise would have a rest.
+    const isUnfinished =
+      opener === 'into' ||
+      (state.open.format.rounds &&
+        state.open.entries.length === 1 &&
+        !state.open.format.kind &&
+        last.line !== header.line &&
+        !state.open.format.offSec);
+    state.open.runsOn ||= isUnfinished && works.length === 1 && last.line !== line;
+    if (state.open.runsOn || (opener === 'into' && (inLine || last.line === line))) return;
     if (
       inLine &&
       (header?.line !== line || works.length === 1 || last.opener === 'then') &&
@@ -192,10 +82,23 @@ function addWork(work, state) {
     state.blocks.push({ format: {}, header: null, headers: [], entries: [work] });
     return;
   }
+  // A buy-in under the header is done once, before its list.
+  if (
+    fits(state.heading?.tokens ?? [], 'bookend') &&
+    state.open?.header &&
+    state.heading.line.number > state.open.header.line.number &&
+    worksOf(state.open).length === 0 &&
+    goesRoundOnce(state.open)
+  ) {
+    state.blocks.splice(-1, 0, { format: {}, header: null, headers: [], entries: [work] });
+    state.heading = null;
+    return;
+  }
   const isBookend =
     names(work, 'coolDown') ||
     (names(work, 'warmUp') && !state.open?.header && !work.needsNoAmount);
-  if (isBookend && !work.printed && worksOf(state.open).length > 0) state.open = null;
+  if (!work.printed && worksOf(state.open).length > 0 && (isBookend || workEnds(work, state)))
+    state.open = null;
   if (!state.open) {
     if (!isBookend) askReach(work, state);
     begin(state);
@@ -219,6 +122,14 @@ function addRest(rest, state) {
   // A second rest, under sets that have their own, comes after them all.
   if (above?.type === 'rest' && above.line !== rest.line && rest.sec > above.sec && !above.label)
     rest.scope ??= block.header && !above.scope ? undefined : 'after';
+  // Nobody rests that much in every round of an AMRAP.
+  if (
+    block?.format.kind === 'amrap' &&
+    !block.format.rounds &&
+    rest.sec * 6 >= block.format.capSec &&
+    isWork(state.later[0])
+  )
+    rest.scope ??= 'after';
   const apart = !state.open && block.entries.at(-1)?.line !== rest.line;
   (block ?? state.open).entries.push({ ...rest, apart, label: state.label });
   if (['rounds', 'after', 'blocks'].includes(rest.scope) && worksOf(state.open).length > 0)
@@ -253,55 +164,14 @@ const STEPS = {
   },
 };
 
-/** A header with nothing under it, as "3 rounds" below its list, is for the block above. */
-function withoutEmpty(blocks, report) {
-  const filled = [];
-  for (const [index, block] of blocks.entries()) {
-    if (worksOf(block).length === 0 && block.header && !fits(block.header.line.tokens, 'exercise'))
-      joinSpaced(filled);
-    const above = filled.at(-1);
-    const { kind, rounds } = block.format;
-    // Rounds "each for time" may go on to start on the clock.
-    if (
-      kind === 'emom' &&
-      block.entries.length === 0 &&
-      above?.format.rounds &&
-      above.format.kind === 'forTime'
-    )
-      delete above.format.kind;
-    const announced = blocks.slice(index + 1).filter(({ format }) => kind && format.kind === kind);
-    const isOverall =
-      !above && Object.keys(block.format).join() === 'lengthSec' && blocks.length > 2;
-    const isEcho =
-      Boolean(block.header) &&
-      ((!rounds && kind && blocks[index + 1]?.format.kind === kind) ||
-        blocks.some((other) => worksOf(other).length > 0 && isMatch(other.format, block.format)));
-    if (worksOf(block).length > 0) filled.push(block);
-    else if ((announced.length === rounds || isOverall) && block.entries.length === 0)
-      report.noteLine(block.header.line);
-    else if (
-      above &&
-      agrees(above.format, block.format) &&
-      !(above.format.rounds && block.format.rounds)
-    ) {
-      block.headers.forEach((header) => extend(above, header));
-      above.entries.push(...block.entries);
-    } else if (isEcho && block.entries.length === 0) report.noteLine(block.header.line);
-    else {
-      for (const { line } of [...block.headers, ...block.entries]) {
-        report.doubt(line, 'Which exercises is this for? List them below it');
-      }
-    }
-  }
-  return filled;
-}
-
 export function gatherBlocks(statements, report) {
-  const state = { blocks: [], open: null, label: null, report };
+  const lastWork = statements.findLast(({ type }) => ['work', 'rest'].includes(type));
+  const state = { blocks: [], open: null, label: null, lastWork, report };
   const steps = statements.filter(({ type }) => STEPS[type]);
   steps.forEach((statement, index) => {
     const { line } = statement;
     const previous = steps[index - 1];
+    Object.assign(state, { previous, later: steps.slice(index + 1) });
     if (line !== previous?.line) {
       if (state.open && layoutEnds(line, state.open)) state.open = null;
       const headsLines =
@@ -310,5 +180,5 @@ export function gatherBlocks(statements, report) {
     }
     STEPS[statement.type](statement, state, steps[index + 1]);
   });
-  return withoutEmpty(state.blocks, report);
+  return withoutEmpty(withStanzasJoined(state.blocks), report);
 }

@@ -2,6 +2,18 @@
 import { fits } from './shapes.js';
 import { isBookend, isWork, tokensIn } from './works.js';
 
+/** "Buy-in and cash-out: 800m run" is done again at the end. */
+function withCashOut(statements) {
+  const place = statements.findIndex(({ type, tokens }) => type === 'heading' && tokens[0].isBoth);
+  const { line } = statements[place + 1] ?? {};
+  const again = statements.slice(place).filter((each, index) => index === 0 || each.line === line);
+  const end = statements.findIndex(
+    (each, index) => index > place && each.line.tokens.some(isBookend),
+  );
+  if (place >= 0) statements.splice(end < 0 ? Infinity : end, 0, ...again);
+  return statements;
+}
+
 /** Such work needs no amount, and is marked as a warm-up where a later heading shows its end. */
 export function withBookends(statements) {
   statements.forEach((heading, index) => {
@@ -23,5 +35,5 @@ export function withBookends(statements) {
       }
     }
   });
-  return statements;
+  return withCashOut(statements);
 }

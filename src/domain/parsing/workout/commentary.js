@@ -14,7 +14,7 @@ const WORK_FIRST = `${OPENING} (${WORK}|sets|format|rest| ${NAME} (open [^ close
 
 // A forfeit may never be done, and what follows "No sled?" is for others.
 const CONDITIONAL =
-  /^\W*((for|on|after) )?(each|every|any) ?(time (you|the)|break|drop|miss|no.rep)|^\W*whenever|^\W*(no|dont have|cant)\b[^.?]*\?|^[^(]*\b(penalty|forfeit)\b/;
+  /^\W*((for|on|after) )?(each|every|any) ?(time (you|the)|break|drop|miss|no.rep)|^\W*(whenever|thats .* total)|^\W*(no|dont have|cant)\b[^.?]*\?|^[^(]*\b(penalty|forfeit)\b/;
 const ROTATION = /^\W*(rotate|switch) between[^\d:]*$/;
 const HEDGES = /^(if|can|could|may|would|not|dont|first|last|final|next|weeks?|more|after|until)$/;
 
@@ -96,9 +96,11 @@ export function markCommentary(lines) {
   const work = workIn.flat();
   if (!fits(work, `${WORK}|format`) || !fits(work, 'exercise')) return;
   const known = new Set(work.flatMap(factsOf));
-  const fields = new Set(work.flatMap(({ format = {} }) => Object.keys(format)));
   const last = workIn.findLastIndex((tokens) => fits(tokens, 'exercise'));
   lines.forEach((line, index) => {
+    const fields = new Set(
+      work.flatMap((token) => (token.line === line ? [] : Object.keys(token.format ?? {}))),
+    );
     const context = {
       known,
       fields,

@@ -4,6 +4,7 @@
 import { LIMITS } from '../../records/limits.js';
 import { isSingle } from './series.js';
 import { allOf, firstOf, fits, is, spanOf, WORK } from './shapes.js';
+import { isBookend } from './works.js';
 
 const GAP = '(colon|dash|comma|open)?';
 // "AMRAP 20" and "20m AMRAP" are minutes, unless the figure is an exercise's.
@@ -71,7 +72,7 @@ export const FORMAT_RULES = [
   // The time that ends "21-15-9 thrusters and pull-ups for time in 6:40" is for all of it.
   ['(format .* exercise .* | exercise .* format) in time stop? $', timedResult],
   [
-    'every time (emom | open emom close)? | (?<= distance exercise? | ^) on time (?! clock)',
+    'every time (emom | open emom close)? | (?<= distance exercise? | ^) on time (?! clock) | (?<= rounds|sets) on time clock?',
     ifSingle((run) => ({ type: 'emom', intervalSec: Math.round(firstOf(run, 'time').sec) })),
   ],
   [
@@ -149,8 +150,17 @@ export const FORMAT_RULES = [
   ],
   // "20 min alternating 1 min hard, 1 min easy".
   [
-    '(?<= time exercise?) (manner|of) scope? (?= time)',
-    ([{ text }]) => (/^(alt|of)/.test(text) ? { type: 'colon' } : null),
+    '(?<= time exercise?) comma? (manner|of) scope? (?= time) | (?<= distance exercise?) comma? manner scope? (?= distance)',
+    (run) => (/^\W*(alt|of)/.test(spanOf(run).text) ? { type: 'colon' } : null),
+  ],
+  [
+    '(?<= exercise .* time) working (?= (comma|slash|stroke)? rest)',
+    ([{ text }]) => (text.endsWith('work') ? [] : null),
+  ],
+  [
+    '(?<= ^ exercise) times number (?= colon? $)',
+    (run, { before }) =>
+      isBookend(before) && roundsFormat(run) ? { ...roundsFormat(run), looksBack: false } : null,
   ],
   ['time cap', timed('capSec')],
   [`cap ${GAP} (of|at|verb)? ${LENGTH}`, timed('capSec')],
@@ -229,7 +239,7 @@ export const HEADER_RULES = [
     ([{ text }]) => (text.startsWith('for') ? { type: 'manner' } : null),
   ],
   [
-    '(in|with|on)? time clock | clock (for|to) time | ^ in time (?= comma? colon? $) | (?<= format) for time',
+    '(in|with|on)? time clock | clock (for|to) time | ^ (in time | time to) (?= comma? colon? $) | (?<= format) for time',
     (run) => (run[0].text.endsWith('time') ? null : timed('lengthSec')(run)),
   ],
   [
@@ -250,7 +260,7 @@ export const HEADER_RULES = [
   ],
   // Any other time beside a header is how long it all takes.
   [
-    '(?<= format [^ number distance time]* (open|dash|comma)) time tag? (?= close? colon? $) | ^ time (?= (dash|comma) format)',
+    '(?<= format [^ number distance time]* (open|dash|comma|colon)) time tag? (?= close? colon? $) | ^ time (?= (dash|comma) format)',
     (run) =>
       run[0].sec >= SHORTEST_WHOLE_SEC || run[0].line.text.includes('(')
         ? timed('roughSec')(run)

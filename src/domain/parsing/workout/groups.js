@@ -1,9 +1,11 @@
 // A block as items, each with the `group` that it is stored under.
 import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
+import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { LIMITS } from '../../records/limits.js';
 import { choice, orRefusal } from '../refusal.js';
+import { fastestSec } from '../speeds.js';
 import { checkGroupLimits } from '../work.js';
 import { emomFields } from './emom.js';
 import { addToNote } from './notes.js';
@@ -62,6 +64,22 @@ function groupFields(block, { isOnly, report }) {
     ...(kind === 'emom' && emomFields(block, report)),
     ...(!kind && block.format.rounds && { kind: 'rounds' }),
   };
+  const roundSec = sumBy(
+    block.members,
+    ({ exercise, item }) => item.durationSec ?? fastestSec(exercise, item),
+  );
+  const isForAll = block.headers?.some(({ line }) => /cap(?! per| each)/.test(line.text));
+  if (
+    capSec &&
+    fields.kind !== 'amrap' &&
+    !isForAll &&
+    roundSec < capSec &&
+    roundSec * fields.rounds > capSec * 1.2
+  )
+    report.doubt(
+      block.header.line,
+      'Those rounds take longer than that time. If it is for each, write Every in front of it',
+    );
   if (kind === 'amrap' && !capSec) askLength(block, 'AMRAP', report);
   // "Every 4 min do 8 squats" lasts as long as the work beside it.
   if (kind === 'emom' && !fields.rounds && (isOnly || fields.intervalsPerRound))

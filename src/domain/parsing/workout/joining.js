@@ -1,9 +1,20 @@
 // Amounts that are written apart from their exercise find its name, before or above them.
+import chunk from 'lodash/chunk.js';
 import flow from 'lodash/flow.js';
+import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import { SHORTEST_RUN_M } from './naming.js';
 import { isTurn } from './placeholders.js';
-import { firstOf, fits, spanOf, WORK } from './shapes.js';
-import { hasAmount, isBookend, isNamed, isPreparation, isWork, tokensIn } from './works.js';
+import { firstOf, fits, is, spanOf, WORK } from './shapes.js';
+import {
+  hasAmount,
+  isBookend,
+  isNamed,
+  isPreparation,
+  isWork,
+  lacksAmount,
+  tokensIn,
+} from './works.js';
 
 /** Whether a line with no name says more about the exercise above it. */
 function continues(work, above, { isOnly }) {
@@ -23,6 +34,7 @@ function continues(work, above, { isOnly }) {
   if (!fits(tokens, WORK))
     return (
       isOnly ||
+      fits(work.line.tokens, '^ (open load | at)') ||
       isOwnLine ||
       work.line.depth > above.line.depth ||
       fits(tokensIn(above), 'times|sets')
@@ -80,7 +92,7 @@ function withHeadingsAsNames(statements) {
   return named;
 }
 
-/** "3 sets" between a name and its amount is not a header. */
+/** "3 sets" between a name and its amount is not a header, nor is a ladder with no names under it. */
 const withCountsAsWork = (statements) =>
   statements.map((statement, index) => {
     const { type, tokens, line } = statement;
@@ -90,7 +102,10 @@ const withCountsAsWork = (statements) =>
       fits(tokens ?? [], '^ sets $') &&
       isWork(above) &&
       (isWork(below) && !isNamed(below) ? !hasAmount(above) : /^\W*sets/i.test(line.typed));
-    return isCount
+    const isOwnLadder =
+      fits(statement.format?.ladder ?? [], 'time|distance') &&
+      !statements.slice(index).some((each) => isWork(each) && lacksAmount(each));
+    return isCount || isOwnLadder
       ? { type: 'work', line, opener: 'line', parts: [{ tokens }], remarks: [] }
       : statement;
   });
@@ -155,6 +170,43 @@ function withClosingRest(statement) {
     : statement;
 }
 
+/** "500m each of ski, row and run" gives its amount to every name on the line. */
+function withAmountsShared(statements) {
+  for (const works of Object.values(groupBy(statements.filter(isWork), 'line.number'))) {
+    const [[counted, other], bare] = partition(works, hasAmount);
+    const said = counted && !other && tokensIn(counted);
+    if (
+      !said ||
+      (!said.some(({ text }) => text === 'each') &&
+        !fits(counted.line.tokens, `^ ${WORK} of colon`))
+    )
+      continue;
+    const tokens = said.filter((token) => is(token, `${WORK}|times|sets`));
+    for (const { parts } of bare.filter(isNamed)) parts.push({ tokens, isLabel: true });
+  }
+  return statements;
+}
+
+/** A web page's cards put each amount on the line above its name. */
+function withNamesBelow(statements) {
+  const works = statements.filter(isWork);
+  const pairs = chunk(works, 2);
+  const isCard = ([amount, name]) =>
+    name &&
+    !isNamed(amount) &&
+    hasAmount(amount) &&
+    isNamed(name) &&
+    lacksAmount(name) &&
+    name.line !== amount.line;
+  if (pairs.length < 2 || !pairs.every(isCard)) return statements;
+  for (const [amount, { parts }] of pairs) parts[0].tokens.unshift(...tokensIn(amount));
+  return statements.flatMap((each) =>
+    works.indexOf(each) % 2 === 0
+      ? { type: 'remark', line: each.line, tokens: each.remarks }
+      : each,
+  );
+}
+
 function joinAmounts(statements) {
   const joined = [];
   for (const statement of statements) {
@@ -188,6 +240,8 @@ export const withAmountsJoined = flow(
   (statements) => statements.map(withClosingRest),
   withCountsAsWork,
   withFinishTime,
+  withAmountsShared,
+  withNamesBelow,
   joinAmounts,
   withFieldsAsRemarks,
 );

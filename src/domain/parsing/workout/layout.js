@@ -1,7 +1,13 @@
 // What the layout of lines says about where a list ends.
+import takeRightWhile from 'lodash/takeRightWhile.js';
 import { choice, quote } from '../refusal.js';
-import { fits, spanOf, typedOf, WORK } from './shapes.js';
+import { firstOf, fits, spanOf, typedOf, WORK } from './shapes.js';
 import { isBookend, isWork, tokensIn } from './works.js';
+
+const SHORTEST_JOG_SEC = 300;
+const FASTEST_M_PER_SEC = 8;
+
+const isLifting = (work) => fits(tokensIn(work), '(exercise|word) number times (number|reps)');
 
 export const worksOf = (block) => block?.entries.filter(isWork) ?? [];
 
@@ -32,9 +38,46 @@ export function layoutEnds(line, block) {
   );
 }
 
-/** Single lines with blank ones between them are one list, for a "Repeat 4 times" beneath. */
-export function joinSpaced(blocks) {
+/** Work that cannot be in the list above it: too long for its clock, lifting, or the buy-in again. */
+export function workEnds(work, { open, blocks, lastWork, later }) {
+  const isJog = (each) =>
+    fits(tokensIn(each), 'easy') && firstOf(tokensIn(each), 'time')?.sec >= SHORTEST_JOG_SEC;
+  const { kind, ladder, capSec, intervalSec } = open.format;
+  const { sec, distanceM } = firstOf(tokensIn(work), 'time|distance') ?? {};
+  const buyIn = blocks.at(-2)?.header ? null : worksOf(blocks.at(-2)).at(-1);
+  const isCashOut =
+    buyIn?.line.text === work.line.text &&
+    (ladder || kind === 'forTime') &&
+    !isChipper(open) &&
+    worksOf(open).length > 1 &&
+    !['work', 'rest'].includes(later[0]?.type);
+  return (
+    isCashOut ||
+    (kind === 'amrap' && sec >= capSec) ||
+    (kind === 'emom' &&
+      !work.line.numbering &&
+      (sec ?? distanceM / FASTEST_M_PER_SEC) > intervalSec * 2 &&
+      !/\d-\d/.test(work.line.text)) ||
+    (kind === 'amrap' && isLifting(work) && !worksOf(open).some(isLifting)) ||
+    (work === lastWork && isJog(work) && blocks[0] !== open && worksOf(blocks[0]).some(isJog))
+  );
+}
+
+/** "Repeat 4 times" covers single lines with blank ones between them, and not the lifting before a circuit. */
+export function reachBack(blocks) {
   const last = blocks.at(-1);
+  const circuit = takeRightWhile(
+    worksOf(last),
+    (work) => !fits(tokensIn(work), 'number times|sets'),
+  );
+  if (
+    circuit.length > 1 &&
+    !last.header &&
+    worksOf(last).slice(0, -circuit.length).some(isLifting)
+  ) {
+    const entries = last.entries.splice(0, last.entries.indexOf(circuit[0]));
+    blocks.splice(-1, 0, { ...last, format: {}, headers: [], entries });
+  }
   const isSingle = (block) =>
     Boolean(block) &&
     !block.header &&

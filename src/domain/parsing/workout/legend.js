@@ -1,8 +1,8 @@
 // Loads that are listed apart from the work, as in "Women: 14 lb ball" or "Sled push: 152/102 kg".
 import intersection from 'lodash/intersection.js';
 import uniq from 'lodash/uniq.js';
-import { allOf, FIGURE, fits, fuse, is } from './shapes.js';
-import { idsIn, isWork, lacksAmount, tokensIn } from './works.js';
+import { allOf, FIGURE, firstOf, fits, fuse, is } from './shapes.js';
+import { idsIn, isBookend, isWork, lacksAmount, tokensIn } from './works.js';
 
 const LOADED = ['barbell', 'weights', 'sandbag', 'wallBall', 'sled'];
 const KIT = [
@@ -49,6 +49,23 @@ function listsLoads(line, statements) {
   );
 }
 
+/** "All runs at race pace". */
+function withEffort(legend, works) {
+  const tokens = isWork(legend) && !legend.printed ? tokensIn(legend) : [];
+  const given = works.filter(
+    (work) => !lacksAmount(work) && idsIn(work)[0] === firstOf(tokens, 'exercise')?.exerciseId,
+  );
+  const isForAll =
+    fits(tokens, '^ tag? exercise at? (effort|raceLoad|pace|rpe) $') &&
+    /^all$|s$/.test(tokens[0].text);
+  if (!isForAll || given.length === 0) return legend;
+  for (const work of given.filter(
+    (each) => !fits(tokensIn(each), 'effort|easy|pace|raceLoad') && !tokensIn(each).some(isBookend),
+  ))
+    work.parts.push({ opener: 'comma', tokens: tokens.slice(-1), isLabel: true });
+  return { type: 'remark', line: legend.line, tokens };
+}
+
 /** Gives each such load to the work that it is for, and keeps its line as a remark. */
 export function withLegends(statements, library) {
   const legends = uniq(statements.map(({ line }) => line)).filter((line) => {
@@ -84,5 +101,7 @@ export function withLegends(statements, library) {
       given.forEach(({ parts }) => parts.push({ opener: 'comma', tokens: loads, isLabel: true }));
     return true;
   });
-  return statements.filter(({ line }) => !legends.includes(line));
+  return statements
+    .filter(({ line }) => !legends.includes(line))
+    .map((each, index, all) => withEffort(each, all.filter(isWork)));
 }

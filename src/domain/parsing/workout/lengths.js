@@ -96,6 +96,11 @@ function withTimeOff(block, report) {
         counted.length * 2 >= works.length &&
         workSec > 60 &&
         (counted.length >= works.length - 1 || endsInMax(block))));
+  if (!offSec && !kind && workSec && endsInMax(block))
+    return {
+      ...block,
+      format: { ...omit(block.format, 'workSec'), kind: 'amrap', capSec: workSec },
+    };
   if (!offSec || !isForRound) return { ...block, entries };
   const isWindow =
     !kind && !capSec && !block.format.ladder && !/each|per/.test(headerWith(block, 'workSec').text);

@@ -1,9 +1,12 @@
 // Asks about work that may or may not belong to a list, where nothing in the text says.
 import groupBy from 'lodash/groupBy.js';
 import { choice, quote } from '../refusal.js';
+import { isTurn } from './placeholders.js';
 import { fits, spanOf, typedOf } from './shapes.js';
 import { isBookend, isSameWork, isWork, tokensIn } from './works.js';
 
+const HOW_OFTEN =
+  /(?<=^|, )((only )?[io]n (the )?((first|last|final|\d\w\w|and) )+rounds?|(only )?([io]n )?rounds? \d\D*\d? only|every (other|second|third|\d\w\w) round)\b/i;
 const MARKED = 'then|into|end|bookend';
 
 /** The last of the list is just like the work before the rounds, and may close the workout. */
@@ -74,8 +77,18 @@ function askSlashes({ header, members }, report) {
   }
 }
 
+/** Words in an item's note that would change how often it is done. */
+function doubtNotes({ members }, report) {
+  for (const { work, item } of members) {
+    const [words] = (!work.printed && !isTurn(work) && HOW_OFTEN.exec(item.note)) || [];
+    if (words)
+      report.doubt(work.line, `Can’t read ${quote({ text: words })}. Write those rounds out`);
+  }
+}
+
 export function askWhatIsListed(blocks, report) {
   blocks.forEach((block, index) => {
+    doubtNotes(block, report);
     askSlashes(block, report);
     if (!(block.format.rounds > 1) || block.members.length === 0 || !isWork(block.entries.at(-1)))
       return;

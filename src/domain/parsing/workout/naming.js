@@ -101,7 +101,8 @@ function variantOf(anchor, { tokens, remarks, library, implied }) {
     fits(tokens, 'load|percent|raceLoad') ||
     tokens.some(
       ({ text, pair }) =>
-        /^(heavy|weighted|loaded)$/.test(text) || (pair && tokens[0].text !== text),
+        /^(heavy|weighted|loaded)$/.test(text) ||
+        (pair && pair[0].count !== pair[1].count && tokens[0].text !== text),
     );
   const isAnyWeight =
     kit ||
@@ -155,7 +156,8 @@ function impliedExercise(work, { library, implied }) {
     : fits(tokens, 'time') &&
       (bookend || isPaced || (implied.onlyRuns && fits(tokens, 'times|manner|rpe')));
   // The distance of "1km + sled push" is one too.
-  const isLeg = implied.stations && isLong && fits(work.line.tokens, 'plus|into');
+  const isLeg =
+    implied.stations && isLong && (fits(work.line.tokens, 'plus|into') || !implied.ergs);
   const mayBeErg =
     implied.ergs && (previous ? previous.calories : !implied.namesErgs) && !/km|mi/.test(pace);
   if ((isLeg || (runs && !mayBeErg)) && !fits(tokens, 'load|raceLoad') && !pace.includes('500'))

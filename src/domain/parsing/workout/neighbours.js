@@ -32,6 +32,11 @@ function followsEachSet(first, second) {
   const said = second.work.line === first.work.line ? tokens : second.work.line.tokens;
   if (recovers || ['sets', 'rounds', 'exercises'].includes(firstOf(said, 'scope')?.scope))
     return true;
+  if (
+    second.work.line.text.startsWith('superset with') ||
+    second.work.line.tokens.some(({ every }) => every)
+  )
+    return true;
   const isOnLine = first.work.line === second.work.line;
   if (
     isOnLine &&

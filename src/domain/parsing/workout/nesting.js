@@ -29,8 +29,9 @@ const staysInside = (statement) =>
 /** The statements under `header`, if it stands in the list of a header `before` it. */
 function innerList(header, { before, after }) {
   const outer = before.findLast(({ type }) => ['format', 'heading', 'break'].includes(type));
-  if (!isPlainCount(header) || !outer?.format?.rounds || outer.line === header.line) return [];
-  const isStacked = outer === before.at(-1) && outer.text !== header.text && /set/.test(outer.text);
+  if (!isPlainCount(header) || !outer?.format?.rounds) return [];
+  const isStacked =
+    outer === before.at(-1) && outer.text !== header.text && /set|x$/.test(outer.text);
   if (!isStacked && header.line.depth <= outer.line.depth + 1) return [];
   return takeWhile(
     after,

@@ -5,6 +5,7 @@ import takeWhile from 'lodash/takeWhile.js';
 import { worksOf } from './layout.js';
 import { isWork } from './works.js';
 
+const FOR_EACH = /(each|per) (block|part|circuit|pair)|of each\W*$|amraps|emoms/;
 const LONGEST_STATION_SEC = 180;
 
 const stemOf = ({ heading }) => heading?.tokens[0].text.split(/[ \d#]/)[0];
@@ -13,7 +14,10 @@ const isTimed = ({ kind, totalSec, isEach, workSec }) =>
 
 /** The header's rest comes after each part but the last. */
 function withRests(parts, { entries, header }) {
-  const rest = entries.find(({ type, line }) => type === 'rest' && line === header.line);
+  const rest = entries.find(
+    ({ type, line, scope }) =>
+      type === 'rest' && line === header.line && !(scope === 'rounds' && parts[0].format.rounds),
+  );
   if (!rest || parts.length === 1) return parts;
   return parts.map((part, index) => {
     const own = part.entries.filter((entry) => entry !== rest);
@@ -31,6 +35,23 @@ function partsOf(block, { later, report }) {
     later,
     (other) => named && !other.header && stemOf(other) === stemOf(block),
   );
+  const lines = Object.values(groupBy(entries, 'line.number')).filter((line) => line.some(isWork));
+  const areParts =
+    lines.every((line) => line.length > 1) &&
+    worksOf(block).length > lines.length &&
+    lines.flat().length + entries.filter(({ line }) => line === header.line).length ===
+      entries.length;
+  if (FOR_EACH.test(header.line.text) && !(isTimed(format) && format.rounds)) {
+    const parts =
+      alike.length > 0
+        ? [block, ...alike]
+        : areParts && lines.map((line) => ({ ...block, entries: line }));
+    if (parts)
+      return {
+        parts: parts.map((part) => ({ ...part, format, header, headers })),
+        used: alike.length,
+      };
+  }
   if (alike.length > 0) {
     if (!isTimed(format) && [block, ...alike].every((part) => worksOf(part).length === 1)) {
       const listed = [block, ...alike].flatMap((part) => part.entries);
@@ -63,14 +84,7 @@ function partsOf(block, { later, report }) {
     }));
     return { parts, used: headed.length };
   }
-  const lines = Object.values(groupBy(entries, 'line.number')).filter((line) => line.some(isWork));
-  const eachHasALine =
-    format.kind !== 'emom' &&
-    lines.length === format.rounds &&
-    lines.every((line) => line.length > 1) &&
-    lines.flat().length + entries.filter(({ line }) => line === header.line).length ===
-      entries.length;
-  return eachHasALine && worksOf(block).length > lines.length
+  return format.kind !== 'emom' && lines.length === format.rounds && areParts
     ? { parts: lines.map((line) => ({ ...block, format: once, entries: line })), used: 0 }
     : null;
 }

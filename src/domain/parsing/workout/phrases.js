@@ -18,7 +18,10 @@ const SEAMS = [
     `(?<= ${SAID} .*) (with|at|in|on|for)? manner* (or|advice|prose|to|vague|section|resting|working|every|repeat|(?<! word) particle)`,
     'tail',
   ],
-  [`(?<= ${WORK} .*) with ${AMOUNT} ${LEAD} (exercise|easy)`, 'with'],
+  [
+    `(?<= ${WORK} .*) with ${AMOUNT} ${LEAD} (exercise|easy) | (?<= (time|distance) .*) with number times (time|distance)`,
+    'with',
+  ],
   [
     `(?<= ^ format* ${AMOUNT} .* exercise [^ times at in for of number sets]*) ${AMOUNT} ${LEAD} exercise`,
     'comma',

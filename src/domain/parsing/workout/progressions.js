@@ -1,58 +1,78 @@
-// "Add 5 reps each round" turns the amounts of the list above it into ladders.
+// "Add 5 reps each round" turns amounts into ladders: those on its line, or else of the list above.
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import times from 'lodash/times.js';
+import uniq from 'lodash/uniq.js';
 import { LIMITS } from '../../records/limits.js';
 import { isSingle, sizeOf } from './series.js';
 import { allOf, FIGURE, firstOf, fits, is, spanOf } from './shapes.js';
 import { idsIn, isWork, tokensIn } from './works.js';
 
 const CHANGE =
-  /^[^\d]*?(?:\b(add|increas|go(?:ing)? up)|(\+)|\b(?:decreas|reduc|drop|subtract)).*(each|every|per) round\W*$/;
-const AMOUNT = '(number|reps|calories|distance)';
+  /(?:\b(add|increas|go(?:ing)? up)|(?<=^\W*|\()(\+)|\b(?:decreas|reduc|drop|subtract)).*(each|every|per) round\W*$/;
 // An AMRAP's ladder has no end, so its first rounds are given.
 const ROUNDS_SHOWN = 5;
 
-/** Each amount of `works` that the line changes, with how much it changes `by`. */
-function changesOf({ tokens }, works) {
-  return allOf(tokens, AMOUNT).map((step) => {
-    const next = tokens.slice(tokens.indexOf(step) + 1);
-    const named = firstOf(next, 'exercise') ?? firstOf(tokens, 'exercise');
-    const amounts = works
+/** Each figure of `works` that the words change, with how much it changes `by`. */
+function changesOf(words, works) {
+  return allOf(words, FIGURE).map((step) => {
+    const named =
+      firstOf(words.slice(words.indexOf(step)), 'exercise') ?? firstOf(words, 'exercise');
+    const shape = is(step, 'number|reps') ? 'number|reps|calories' : step.type;
+    const figures = works
       .filter((work) => !named || idsIn(work).includes(named.exerciseId))
-      .map((work) => firstOf(tokensIn(work), AMOUNT))
-      .filter((amount) => is(amount, is(step, 'number|reps') ? 'number|reps|calories' : step.type));
-    return { amounts, by: sizeOf(step), isPlain: [step, ...amounts].every(isSingle) };
+      .flatMap((work) =>
+        allOf(tokensIn(work), shape)
+          .filter((each) => !words.includes(each))
+          .slice(0, 1),
+      );
+    const isPlain =
+      is(step, 'number|reps|calories|distance|load') && [step, ...figures].every(isSingle);
+    return { figures, by: sizeOf(step), fits: isPlain && (figures.length > 0 || is(step, 'load')) };
   });
 }
 
-export function withProgressions(statements) {
-  const place = statements.findIndex(({ line }) => CHANGE.test(line.text));
-  const listed = takeRightWhile(statements.slice(0, Math.max(place, 0)), ({ format }) => !format);
-  const header = statements[place - listed.length - 1];
-  if (place < 0 || !header) return statements;
-  const { line } = statements[place];
-  const works = listed.filter(isWork);
-  const changes = changesOf(line, works);
-  const { kind, rounds = kind === 'amrap' && ROUNDS_SHOWN } = header.format;
+function withProgression(statements, line) {
+  const { index, 1: adds, 2: plus } = CHANGE.exec(line.text);
+  const words = line.tokens.filter(({ start }) => start >= line.spans[index].start);
+  const isOwn = (each) =>
+    each.line === line &&
+    isWork(each) &&
+    tokensIn(each)[0].start < words[0]?.start &&
+    idsIn(each).length > 0;
+  const place = statements.findIndex((each) => each.line === line);
+  const listed = takeRightWhile(statements.slice(0, place), ({ format }) => !format);
+  const { format } = statements[place - listed.length - 1] ?? {};
+  const works = statements.some(isOwn) ? statements.filter(isOwn).slice(-1) : listed.filter(isWork);
+  const changes = changesOf(words, works);
+  const rounds = format?.kind === 'amrap' ? ROUNDS_SHOWN : format?.rounds;
   if (
     !(rounds > 1 && rounds <= LIMITS.rounds) ||
     changes.length === 0 ||
-    changes.length < allOf(line.tokens, FIGURE).length ||
-    changes.some(({ amounts, isPlain }) => !isPlain || amounts.length === 0) ||
+    !changes.every((change) => change.fits) ||
+    fits(line.tokens, 'format|rest') ||
     works.some((work) => fits(tokensIn(work), 'number times|sets'))
   )
     return statements;
-  const sign = CHANGE.exec(line.text).slice(1, 3).some(Boolean) ? 1 : -1;
-  for (const { amounts, by } of changes) {
-    for (const amount of amounts) {
-      const field = amount.distanceM ? 'distanceM' : 'count';
-      amount.steps = times(rounds, (round) => ({
-        ...amount,
-        [field]: amount[field] + sign * by * round,
+  for (const { figures, by } of changes) {
+    for (const figure of figures) {
+      const field = ['count', 'distanceM', 'loadKg'].find((each) => figure[each]);
+      const step = adds || plus ? by : -by;
+      figure.steps = times(rounds, (round) => ({
+        ...figure,
+        [field]: figure[field] + step * round,
       }));
     }
   }
-  if (kind === 'amrap') header.format.plannedRounds = rounds;
+  if (format.kind === 'amrap') format.plannedRounds = rounds;
+  for (const work of works)
+    work.parts = work.parts.filter(({ tokens }) => !words.includes(tokens[0]));
   const remark = { type: 'remark', line, tokens: [spanOf(line.tokens)] };
-  return statements.map((each) => (each.line === line ? remark : each));
+  return statements.flatMap((each) =>
+    each.line === line ? [...(isOwn(each) ? [each] : []), remark] : each,
+  );
 }
+
+export const withProgressions = (statements) =>
+  uniq(statements.map(({ line }) => line))
+    .filter(({ text }) => CHANGE.test(text))
+    .reduce(withProgression, statements);

@@ -6,7 +6,7 @@ export const SENTENCE =
 
 // These ask for work though they hold no number.
 export const PRESCRIBES =
-  /\b(repeat|reverse order|in reverse|back (down|up) the|(work|build)( up)? to)\b/;
+  /\b(repeat|reverse order|in reverse|back (down|up) the|(work|build)( up)? to(?! (your )?work))\b/;
 const LEFT_OPEN =
   /^(your|any|1|choose|pick) |choice|weakest|^(workout |hyrox )?(station|movement)$/;
 const PARTLY = /\b(first|last|final|next|more|less|than|if|build\w*|progress\w*|wom[ae]n|men)\b/;
@@ -54,7 +54,8 @@ function leavesOpen({ tokens, opener }, { besideWork }) {
 
 /** "All stations at race weight" is about the whole list. */
 export const isForAll = (tokens) =>
-  /^(all|use)$/.test(tokens[0].text) && fits(tokens, '^ . vague? at? word? (raceLoad|effort) $');
+  /^(all|use)$/.test(tokens[0].text) &&
+  fits(tokens, '^ . vague? at? word? (raceLoad|effort|percent) $');
 
 /** Whether a sentence's only figure is a load, pace or effort for the work beside it. */
 export function qualifies(tokens) {

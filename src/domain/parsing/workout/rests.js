@@ -1,9 +1,10 @@
 // Gives each rest its place: after a set, between rounds, or between two blocks.
+import takeRightWhile from 'lodash/takeRightWhile.js';
 import { LIMITS } from '../../records/limits.js';
 import { addToNote } from './notes.js';
 import { isTurn } from './placeholders.js';
-import { opensSentence, spanOf } from './shapes.js';
-import { isWork } from './works.js';
+import { fits, opensSentence, spanOf } from './shapes.js';
+import { isWork, tokensIn } from './works.js';
 
 // The longest rest that ends a list and is still between its rounds, by what comes next.
 const LONGEST_ROUND_REST_SEC = { header: 90, gap: 150, section: 180 };
@@ -60,7 +61,15 @@ function placeUnscoped(rest, place) {
   const isFootnote = (work) => isTurn(work) && !above.some((member) => isTurn(member.work));
   const isLast = entries.slice(entries.indexOf(rest)).filter(isWork).every(isFootnote);
   if (above.length === 0) return header ? restBlock(block, 'roundRest', rest) : false;
-  const own = () => restItems(above.slice(-1), rest);
+  // The rest that ends "2 x 800m, 4 x 400m" is for both.
+  const alike = takeRightWhile(
+    above,
+    ({ work, item }) =>
+      work.line === rest.line &&
+      item.exerciseId === above.at(-1).item.exerciseId &&
+      fits(tokensIn(work), 'number times'),
+  );
+  const own = () => restItems(alike.length > 0 ? alike : above.slice(-1), rest);
   if (!isLast || !header) return own();
   if (isBetweenBlocks(rest, place)) return restBlock(block, 'restAfter', rest);
   const othersRest =
@@ -98,6 +107,8 @@ const PLACES = {
       section?.tokens[0].text.startsWith('circuit'),
     );
     if (circuits.length > 1 && rest.text.includes('circuit')) return PLACES.blocks(rest, place);
+    if (/all rounds/.test(rest.text) || rest.line.tokens.some(({ scope }) => scope === 'blocks'))
+      place.blocks.filter(repeats).forEach((block) => restBlock(block, 'roundRest', rest));
     const turns = place.block.members.filter(({ work }) => isTurn(work));
     if (!repeats(place.block) && turns.length > 0) {
       const all = place.blocks.flatMap(({ members }) => members).filter(({ work }) => isTurn(work));
@@ -116,6 +127,7 @@ const PLACES = {
         : block.members,
       rest,
     ),
+  turn: () => false,
   after: (rest, { block }) => restBlock(block, 'restAfter', rest),
   blocks(rest, { block, blocks }) {
     const parted = blocks.filter(({ header }) => header).slice(0, -1);

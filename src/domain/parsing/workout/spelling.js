@@ -8,7 +8,7 @@ export const LONGEST_LINE = 1200;
 
 const BLANK = /^[\s\p{Cf}\p{Pd}=_*+~.…|:,;]*$/u;
 const BULLET = String.raw`[-–—•◦▪‣·>+→●○■✓\p{Co}]+\s*|[*o]\s+|(?![♀♂])\p{Extended_Pictographic}\uFE0F?\s*`;
-const NUMBERING = String.raw`(?!\d\d?\. ?min(?:ute)?[.:]? (?!\d+ ?[:-]))\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|[a-h]:?\d\s+(?:[-–]\s+)?(?<!:\d\s+)|\d\uFE0F?\u20E3\s*`;
+const NUMBERING = String.raw`(?!\d\d?\. ?min(?:ute)?[.:]? (?!\d+ ?[:-]))\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|(?!c2 (?:bike|row|ski|erg))[a-h]:?\d\s+(?:[-–]\s+)?(?<!:\d\s+)|\d\uFE0F?\u20E3\s*`;
 const MARGIN = new RegExp(
   String.raw`^\p{Cf}*(\s*)(${BULLET})?(?:\*\*)?(${NUMBERING})?(?:(?:\[[ x]?\]|\(\d\))\s*)?`,
   'iu',
@@ -38,7 +38,7 @@ const RESPELLINGS = [
   [/(?<![a-z])x(?=amrap|max|fail)/g, 'x '],
   [/(?<=\d)(?: ?½| 1\/2(?= (?:times|laps|mi)))/g, '.5'],
   [/½|(?<![\d/])1\/2(?= ?(?:mi|k|h))/g, '0.5'],
-  [/¼|(?<![\d/])1\/4(?= ?mi)/g, '0.25'],
+  [/¼|(?:(?<![\d/])1\/4|(?:a )?quarter)(?=[ -]?mi)/g, '0.25'],
   [/[‐-–−]/g, '-'],
   [/(?<= )—/g, '-- '],
   [/—/g, ' - '],
@@ -65,6 +65,15 @@ const RESPELLINGS = [
     /(?<![\d:/(@])\b(?=30.30|40.20|45.15|50.10|20.10|20.40)(\d\d)[/:](\d\d)(?= ?x ?(?!2\b)\d| intervals?| work[/:]rest)(?: work.rest| interval\b)?/g,
     '$1s on $2s off',
   ],
+  [/(?<=every )(?:other|(\d)[a-z]{2})(?= min)/g, (which) => String(parseInt(which) || 2)],
+  [/^(rounds|sets) ?x ?(\d+)/g, '$2 $1'],
+  [/(?<=\d) ?x (?=cal)/g, ' '],
+  [/ \/ (?=.*(?:choose|pick) 1\W*$)/g, ' or '],
+  [/(?<=["“][a-z][^"”]*\d)["”]/g, ' ”'],
+  [/\b(?:a |1 )?pair of (?=\d)/g, '2 x '],
+  [/(?:after )?every (?=(?:km|kilomet|mile)|\d+ ?(?:reps|cal|k?m\b))/g, 'every '],
+  [/(?<=every) (?=km|kilomet|mile)/g, ' 1 '],
+  [/(?<=\d ?k?m(?: [a-z]+)?,?) as(?= \d+ ?x)/g, ':'],
   [/\bs2oh?\b/g, 'stoh'],
   [/\b(?:equal|same)(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
   // "Sets: 4 Reps: 8" has each unit in front.

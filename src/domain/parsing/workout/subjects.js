@@ -1,18 +1,16 @@
 // Reads the lines together: amounts find the name above them, a name with no amount may be
 // a heading, and what stands under "Scaling:" or "Or" is not more work.
-import isEqual from 'lodash/isEqual.js';
 import { isQuoted } from './asides.js';
 import { withBookends } from './bookends.js';
 import { withAmountsJoined } from './joining.js';
 import { withProgressions } from './progressions.js';
 import { isSentence } from './prose.js';
-import { sizeOf } from './series.js';
-import { allOf, FIGURE, firstOf, fits, WORK } from './shapes.js';
+import { FIGURE, firstOf, fits, WORK } from './shapes.js';
 import { withTimedLists } from './timedLists.js';
+import { withTitles } from './titles.js';
 import {
   hasAmount,
   idsIn,
-  isBookend,
   isNamed,
   isPreparation,
   isWork,
@@ -20,7 +18,6 @@ import {
   tokensIn,
 } from './works.js';
 
-const HIGHEST_TITLE_NUMBER = 20;
 const SHORTEST_BREAK_SEC = 180;
 
 const isBare = (work) => !fits(tokensIn(work), `${FIGURE}|max`);
@@ -29,55 +26,6 @@ const asType = (type, work) => ({
   line: work.line,
   tokens: [...tokensIn(work), ...work.remarks],
 });
-
-/** The 2 of "Engine builder 2" is not reps, and a title may repeat the figures of the work below. */
-function withNumberedTitle([first, ...others]) {
-  if (!first) return [];
-  const { tokens } = first.line;
-  const below = others.filter(({ line }) => line !== first.line);
-  const isTitle =
-    fits(
-      tokens,
-      `^ (word|section|prose|particle|exercise|manner)+ number ((?! ${FIGURE}) [^ times format exercise])* $`,
-    ) &&
-    fits(tokens, 'word|section') &&
-    (firstOf(tokens, 'number').count <= HIGHEST_TITLE_NUMBER || !fits(tokens, 'exercise')) &&
-    below.some(isWork) &&
-    !below.some(({ line }) => fits(line.tokens, '(exercise|word) number $'));
-  const named = allOf(tokens, 'exercise');
-  const namesWork =
-    named.length > 0 &&
-    !fits(tokens, `${FIGURE}|rest`) &&
-    (!fits(tokens, 'format') || isEqual(first.format, below[0]?.format)) &&
-    (below[0]?.line.tokens.some(isBookend) ||
-      (named.length > 1 &&
-        fits(tokens, 'plus') &&
-        below.some((each) => isWork(each) && hasAmount(each)) &&
-        !(isWork(below[0]) && !isNamed(below[0]))) ||
-      (below[0]?.type === 'format' &&
-        named.every(({ exerciseId }) =>
-          below.some((each) => isWork(each) && idsIn(each).includes(exerciseId)),
-        ))) &&
-    !tokens.some(isBookend);
-  const isNickname =
-    (/^the \d+(s| \D+)$/.test(first.line.text) && !fits(tokens, 'exercise|format|time|distance')) ||
-    /^the \d+s$/.test(first.line.text);
-  const isCaption = fits(tokens, '^ (word|prose)* number word+ of (word|section|prose)+ colon $');
-  const sizes = below.filter(isWork).flatMap(tokensIn).map(sizeOf);
-  const figures = allOf(tokens, FIGURE);
-  const sumsUp =
-    first.type === 'doubt' &&
-    first.line !== others[0]?.line &&
-    figures.length > 0 &&
-    !fits(tokens, 'format|rest') &&
-    figures.every((figure) => sizeOf(figure) && sizes.includes(sizeOf(figure)));
-  return isTitle || isCaption || sumsUp || namesWork || isNickname
-    ? [
-        { type: 'heading', line: first.line, tokens, subject: namesWork && isWork(first) && first },
-        ...below,
-      ]
-    : [first, ...others];
-}
 
 /** "8 stations" above a list of 8 only counts them, and "repeat" under rounds says nothing new. */
 const withCountsAsRemarks = (statements) =>
@@ -281,7 +229,7 @@ function withMachinesFirst(statements) {
 
 export function readTogether(statements) {
   const joined = withProgressions(
-    withTimedLists(withAmountsJoined(withMachinesFirst(withNumberedTitle(statements)))),
+    withTimedLists(withAmountsJoined(withMachinesFirst(withTitles(statements)))),
   );
   const settled = joined.map((statement, index) =>
     isWork(statement) && !statement.printed && (isBare(statement) || isPreparation(statement))

@@ -74,7 +74,12 @@ const alternatives =
       ((fits(run, 'slash') && !is(after, 'colon') && !isOneOfList) || before?.steps);
     if (hasOwnAmount || (!machines && (listed || fits(run, 'comma')))) return null;
     const others = run[1].type === 'or' ? run.slice(1) : run;
-    return [run[0], { type: 'detail', ...spanOf(others) }];
+    const alternates =
+      machines && run.length === 3 && /alternat(?!iv)|rotat/.test(run[0].line.text);
+    return [
+      run[0],
+      { type: 'detail', ...spanOf(others), other: alternates && library.get(run[2].exerciseId) },
+    ];
   };
 
 const INSIDE = '[^ open close]+';

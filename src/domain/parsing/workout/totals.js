@@ -17,7 +17,12 @@ function isTotal({ work, item }, later) {
   );
   let sum = 0;
   const sums = pieces.map((piece) => (sum += piece.item[field] * (piece.item.sets ?? 1)));
-  return isNamed(work) && !item.sets && !item.easy && sums.indexOf(item[field]) > 0;
+  return (
+    isNamed(work) &&
+    !item.sets &&
+    !item.easy &&
+    sums.indexOf(item[field]) >= (leadsIn && pieces[0]?.item.sets ? 0 : 1)
+  );
 }
 
 /** "Threshold 5 x 1km" above a session that holds those repeats. */
@@ -27,6 +32,9 @@ function isTitle({ work, item }, later) {
     return false;
   const saysItAgain =
     twin === later[0] &&
+    tokensIn(work).every(({ line }) => line === work.line) &&
+    [null, twin.item.loadKg].includes(item.loadKg) &&
+    [null, twin.item.paceSecPerKm].includes(item.paceSecPerKm) &&
     !isNamed(twin.work) &&
     twin.item.effort === (item.effort ?? twin.item.effort) &&
     twin.item.easy >= item.easy &&
@@ -50,13 +58,18 @@ function doubtParts({ work: { line }, item }, [next, third], report) {
 
 export function withoutTotals(blocks, report) {
   const all = blocks.flatMap(({ members }) => members);
-  return blocks.map((block) => ({
+  return blocks.map((block, place) => ({
     ...block,
     members: block.members.filter((member, index) => {
+      const { format, members = [] } = blocks[place + 1] ?? {};
+      const inRounds = members.map((each) => ({
+        ...each,
+        item: { ...each.item, sets: format.rounds },
+      }));
       const repeats =
-        isTotal(member, block.members.slice(index + 1)) ||
+        isTotal(member, [...block.members.slice(index + 1), ...(format?.rounds ? inRounds : [])]) ||
         (member === all[0] && !block.header && isTitle(member, all.slice(1)));
-      if (repeats) report.noteLine(member.work.line);
+      if (repeats) tokensIn(member.work).forEach(({ line }) => report.noteLine(line));
       else doubtParts(member, block.members.slice(index + 1), report);
       return !repeats;
     }),

@@ -82,3 +82,41 @@ export function chooseVariantLines(lines, division) {
     line.tokens = line.tokens.filter(({ start }) => start >= label.end && suits(label, division));
   }
 }
+
+const VERSION =
+  /^\W*(?:(?:\w+ )?(?:option|version|variation)(?: [a-d1-4])?|level [1-4]|rx)\b(?: \([^)]*\))? ?(?::|$)/;
+
+/** The lines under "Option B", "Level 2" or "Women", where another such heading has the athlete's. */
+export function otherVersions(lines, division) {
+  const labelOf = ({ text, tokens }) =>
+    VERSION.exec(text)?.[0] ?? (fits(withLabels(tokens), '^ who $') ? text : null);
+  const headings = lines.filter(labelOf);
+  const versions = headings.map((heading) => [
+    heading,
+    ...takeWhile(
+      lines.slice(lines.indexOf(heading) + 1),
+      (line) =>
+        !labelOf(line) &&
+        !fits(heading.tokens, 'colon .') &&
+        !/^\W*(cool|finisher)/.test(line.text),
+    ),
+  ]);
+  const own = versions.find(([heading]) => suits({ text: labelOf(heading) }, division));
+  const isWork = (version) =>
+    fits(
+      version.flatMap(({ tokens }) => tokens),
+      `${WORK} exercise | exercise colon? ${WORK}`,
+    );
+  if (versions.length < 2 || !own || !versions.every(isWork)) return [];
+  const [heading] = own;
+  const isScaling =
+    lines.slice(0, lines.indexOf(headings[0])).some(({ tokens }) => fits(tokens, 'format')) &&
+    isWork(lines.slice(0, lines.indexOf(headings[0]))) &&
+    !lines.some(({ text }) => text.includes('warm'));
+  if (isScaling) return versions.flat();
+  heading.isVariant = true;
+  heading.tokens = heading.tokens.filter(
+    ({ start }) => start >= heading.spans[labelOf(heading).length - 1].end,
+  );
+  return versions.filter((version) => version !== own).flat();
+}

@@ -8,7 +8,7 @@ import { FILLER, LINK_RULES, phrases, TAG_RULES } from '../wordRules.js';
 const KG_IN_A_POOD = 16;
 const N = String.raw`\d+(?:\.\d+)?`;
 const SOME = String.raw`\d[\d.:]*(?: ?(?:[-/]|to) ?\d[\d.:]*){0,3}`;
-const NO_UNIT = String.raw`(?![\d.,:]?\d| ?(?:x|k|km|m|mi|miles?|min\w*|sec\w*|rounds?|sets?|reps?)(?![a-z]))`;
+const NO_UNIT = String.raw`(?![\d.,:]?\d| ?(?:x|k|km|m|mi|miles?|min\w*|sec\w*|rounds?|sets?|reps?|times)(?![a-z]))`;
 const ENDS_LABEL = String.raw`(?= ?(?:[:.)(|,=·]|-(?!\d)|$))`;
 const RACE =
   '(?:(?:target|goal|your|full) )*(?:hyrox (?:1 ?km? )?race|race|comp|competition|hyrox|event)(?:[ -]day)?';
@@ -57,7 +57,12 @@ const MARKS = [
     `(?:(?:and )?${GO} )?${AT_ONCE}(?:into|followed (?:immediately )?by|follow (?:it|this|that) (?:up )?with),
     (?:and )?${GO} ${AT_ONCE}(?:on ?to|to|out for)(?= (?:an? |the )?\\d)`,
   ),
-  ...words('end', 'after that, afterwards, (?:finish|after)(?=:)'),
+  ...words(
+    'end',
+    `after that, afterwards, lastly, (?:finish|after)(?=:), ^(?:to finish|at the end)(?=[:,]),
+    ^(?:once|when) (?:youre |youve )?(?:finished|done|completed?)(?=[:,]),
+    ^after (?:completing |finishing )?(?:the (?:last|final) round|all(?: \\d+| the)? rounds)`,
+  ),
   ['x(?=amrap|max|fail)', () => ({ type: 'link', kind: 'times' })],
   ...words('holds', 'incl(?:\\.|ud(?:e|es|ing))?(?= \\d), middle(?= \\d)'),
   ...words('or', 'or'),
@@ -138,11 +143,14 @@ const EFFORTS = [
 const FORMATS = [
   ...words(
     'amrap',
-    'amraps?, as many (?:rounds|reps|times)(?: (?:and|&|\\+) reps|/reps)? as (?:possible|you can)(?: \\(amrap\\))?, max rounds',
+    'amraps?, as many (?:rounds|reps|times)(?: (?:and|&|\\+) reps|/reps)? as (?:possible|you can)(?: \\(amrap\\))?, max rounds, how many rounds you can(?: get(?: through)?)?',
   ),
   [
-    String.raw`e(\d+)(?:m(?:o[mt]m?)?|om)(?![a-z])`,
-    (minutes) => ({ type: 'emom', intervalSec: minutes * 60 }),
+    `e(${N})(?:m(?:o[mt]m?)?|om|(s))(?![a-z])`,
+    (length, seconds) => ({
+      type: 'emom',
+      intervalSec: Math.round(seconds ? length : length * 60),
+    }),
   ],
   ...words(
     'emom',
@@ -159,13 +167,13 @@ const FORMATS = [
   ...words('clock', '(?:running )?clock, window, set (?:an?|the|your) (?:timer|clock)'),
   ...words(
     'repeat',
-    '(?:repeat(?:ed)?|go through)(?: (?:this|that|it|all|the|above|following|below|whole|entire|thing|circuit|sequence|block|cycle|(?:step|exercise)s(?: 1-\\d)?|for|a total of)(?![a-z]))*',
+    '(?:repeat(?:ed)?|go through|(?:keep going|continue)(?= for \\d))(?: (?:this|that|it|all|the|above|following|below|whole|entire|thing|circuit|sequence|block|cycle|(?:step|exercise)s(?: 1-\\d)?|for|a total of)(?![a-z]))*',
   ),
   ...words('result', '(?:result|score)(?=:? \\d)'),
   ...words('working', '(?:of )?work'),
   ...format(
     { kind: 'forTime' },
-    '(?:all |each )?for (?:total )?time, as (?:fast|quickly) as possible, afap',
+    '(?:all |each )?for (?:total )?time, as (?:fast|quickly) as (?:possible|you can(?=:)), afap, (?<=(?:rds|rounds) )ft',
   ),
   [
     String.raw`(\d+) rounds? planned`,
@@ -178,7 +186,7 @@ const FORMATS = [
 const RESTS = [
   ...words(
     'resting',
-    `(?:${GENTLE}(?: or |[ /]))*(?:rest(?:s|ed|ing)?|recover(?:y(?! (?:jog|row|ski|bike|walk|spin))|ies)?|rec|break|off|(?<=\\d ?[a-z]* )(?:transition|changeover|to (?:rotate|transition|switch|change|move)))(?: period|/walk|/transition)?,
+    `(?:${GENTLE}(?: or |[ /]))*(?:rest(?:s|ed|ing)?|recover(?:y(?! (?:jog|row|ski|bike|walk|spin))|ies)?|rec|break|off|(?<=\\d ?[a-z]* )(?:transition|changeover|to (?:recover|rest|rotate|transition|switch|change|move)))(?: period|/walk|/transition)?,
     (?<![a-z] ?)r(?=:? ?\\d), (?<= )r(?=(?:[:=] ?)?\\d)`,
   ),
   ...scope('rounds', 'round|rd|circuit|cycle|lap'),
@@ -187,6 +195,8 @@ const RESTS = [
     'sets',
     'set|superset|rep|repeat|interval|effort|run|row|sprint|length|mile|km|(?<=each )\\d+ ?k?m?(?=\\.|$)',
   ),
+  ...words('scope', 'after rounds 1-\\d', { scope: 'rounds' }),
+  ...words('scope', '(?<=rest.*)after (?:the \\d+[a-z]{2} round|round \\d+)', { scope: 'turn' }),
   ...scope('exercises', 'exercise|station|movement|move|machine'),
   ...words(
     'scope',
@@ -210,7 +220,7 @@ const LABELS = [
   ],
   ...words(
     'slot',
-    `(?:min(?:ute)?|interval) ?\\d\\d?(?:${ENDS_LABEL}|(?= \\d)), \\d(?:st|nd|rd|th) min(?:ute)?,
+    `(?:min(?:ute)?|interval) ?\\d\\d?(?:${ENDS_LABEL}|(?= \\d)), ^m\\d(?=:), \\d(?:st|nd|rd|th) min(?:ute)?,
     (?:odd|even)s?(?: min(?:ute)?s?|(?= ?[:-]| \\d))`,
   ).map(([pattern, toToken]) => [`(?<!\\d ?)${pattern}`, toToken]),
   [
@@ -234,14 +244,21 @@ const LABELS = [
   ],
   ...words(
     'place',
-    `(?:station|exercise|movement) ?#?\\d\\d?${NO_UNIT}, (?<=^run )\\d(?=:)(?!:\\d)`,
+    `(?:station|exercise|movement) ?#?\\d\\d?${NO_UNIT}, (?<=^run )\\d(?=:)(?!:\\d), ^\\d(?:st|nd|rd|th)(?=:)`,
   ),
   ...words(
     'section',
     `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section) ?#?(?:\\d\\d?(?:(?: of |[-.])\\d+)?${NO_UNIT}),
     (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), ^\\d (?:groups|parts), main working set, (?:active )?recovery(?=: [2-9]\\d[-\\d]* ?min), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
-  ...words('bookend', '(?:buy|cash)[ -]?(?:in|out)'),
+  ...words('bookend', '(?:buy|cash)[ -]?(?:in|out), to finish(?=\\W*$)'),
+  ...words(
+    'bookend',
+    'buy[ -]?in ?(?:[&+/]|and) ?(?:(?:buy|cash)[ -]?)?out, start and (?:finish|end) with',
+    {
+      isBoth: true,
+    },
+  ),
   ...words(
     'detail',
     '(?<=accumulate .*)(?:throughout|across|over)(?: the| all)?(?: \\d+)?(?: rounds| workout)?',
@@ -256,16 +273,16 @@ const DETAILS = words(
   'detail',
   String.raw`${SOME}[ -]?(?:inch(?:es)?(?![ -]?worm)|cm|in(?! ?\w)|in(?= box))(?: box)?, ${SOME}[ -]?(?:ft|foot|m|') target, to (?:an? )?(?:10/9|9/10|8|9|10)[ -]?(?:ft|feet|foot)(?: target)?,
   ${SOME} ?(?:spm|rpm|s/m|watts?|w(?![/ ])|rir|reps? in reserve|km/?h|kph|mph), \d+-\d+ ?bpm,
-  (?:damper|level|resistance|rpm|spm|rir|incline|cadence|stroke rate|rate|hr|heart rate)(?: setting| at| of| below| under| above|:)? ?[<>]?${SOME}(?: ?%| ?bpm)?,
+  (?:damper|level|resistance|rpm|spm|rir|incline|cadence|stroke rate|rate|hr|heart rate)(?: is| drops)?(?: setting| at| of| below| under| above|:)? ?[<>]?${SOME}(?: ?%| ?bpm)?,
   ${SOME} ?%(?: ?- ?\d+%)? (?:of )?(?:your )?(?:(?:max )?(?:effort|intensity|hr|heart rate|speed|pace)(?: ?max)?|mhr|ftp|incline|gradient|grade|body ?weight|bw),
   (?<![\d.])[0-3](?:\.\d+)? ?x (?:body ?weight|bw), tempo:? \d-?[\dx]-?[\dx](?:-?[\dx])?${NO_UNIT}, \d-\d-[\dx](?:-\d)? tempo, \d\dx\d(?<=[01]x[01])(?!\d)(?<=(?:@|\() ?....),
   \d ?-?s(?:ec(?:ond)?s?)? (?:pause|eccentric|lower(?:ing)?|down|up|descent|negative|hinge|squeeze|tempo),
   ${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?: ?/ ?km| per km)? (?:faster|slower|heavier|lighter|above|below|over|under)\b[a-z ]*(?:\d+k pace)?,
-  (?:${RACE}|\d+ ?km?|threshold) (?:pace|weight) ?[+-] ?${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?,
+  (?:${RACE}|\d+ ?km?|threshold) (?:pace|weight) ?(?:[+-]|plus|minus) ?${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?,
   (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:(?:your|target|goal) )*(?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
   (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
   ${SOME}[ -]?(?:kg|lb)s?\.? (?:weight(?:ed)? )?vest, ${N} times around, (?<=[a-z] )/500 ?m, (?:teams?|groups?) of \d\d?(?:(?:-| or )\d)?, (?<=day,? )\d\d?[/.]\d\d?(?:[/.]\d+)?${NO_UNIT}, (?<![a-z\d])[a-el]\d(?![\d:.]), \d (?:person|partner|athlete)s?, (?:partner|athlete) [12ab](?![\d-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
-  (?:thats|this is|that is) 1 (?:round|rep|set), leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap|max)(?:-\d| / ${SOME}(?: reps)?(?= ?[(.]|$)), (?:l|r|left|right) ?[+/] ?(?:l|r|left|right) ?= ?[12], vo2(?: ?max)?, p[12](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
+  (?:thats|this is|that is|=) 1 (?:round|rep|set), in ${SOME}(?: sets| ?m (?:segment|length|chunk|section|piece)s), (?:swap|switch) and(?= repeat), \d/\d (?:of )?(?:your )?(?:body ?weight|bw), leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap|max)(?:-\d| / ${SOME}(?: reps)?(?= ?[(.]|$)), (?:l|r|left|right) ?[+/] ?(?:l|r|left|right) ?= ?[12], vo2(?: ?max)?, p[12](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
   \d{4}-\d\d-\d\d, \d\d?[-/.]\d\d?[-/.]20\d\d, (?:0\d/\d\d|\d\d?/0\d)/\d\d(?![\d/]), \d{6}(?!\d| ?m), (?<!^)20[12]\d(?<!0)${NO_UNIT},
   \d\d?(?:st|nd|rd|th)? ${MONTH}, ${MONTH} \d\d?${NO_UNIT}`,
 );
@@ -286,12 +303,12 @@ const REMARKS = [
   ),
   ...words(
     'advice',
-    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, make it (?:easier|harder), good (?:times?|scores?), progressions?(?=:), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,
     `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
-    as an?(?= warm| cool), about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), stop(?:ping)?(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
+    as an?(?= warm| cool), about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), (?:stop(?:ping)?|get off)(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];
 

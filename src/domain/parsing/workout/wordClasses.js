@@ -14,7 +14,7 @@ const CLASSES = {
     standing eccentric accumulated heavyweight variation variations individual inc include find establish
     assault mixed both combo nice`,
   // Opens a remark whose figures are not work to do.
-  advice: `goal goals target aim aiming score scoring scale scaled scaling sub substitute swap
+  advice: `goal goals target aim aiming score scoring scale scaled scaling sub subs substitute substitution substitutions replace example swap
     alternative alternatively option options modify modification modifications tip tips focus stimulus
     strategy purpose objective intent note notes equipment kit compare post record if beginner beginners
     intermediate advanced elite wear wearing duration level why cue cues pacing`,

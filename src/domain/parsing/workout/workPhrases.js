@@ -44,7 +44,7 @@ export function addWords(phrase, said) {
   )
     work.parts.push(phrase);
   else if (!work && isForAll(phrase.tokens))
-    beginWork({ ...phrase, tokens: allOf(phrase.tokens, 'raceLoad|effort') }, said);
+    beginWork({ ...phrase, tokens: allOf(phrase.tokens, 'raceLoad|effort|percent') }, said);
   else if (prescribes(phrase, { besideWork: Boolean(work), afterFigures }))
     said.add('doubt', { tokens: phrase.tokens, opener: phrase.opener });
   else addRemark(phrase, said);
@@ -110,7 +110,7 @@ export function addWork(phrase, said) {
   const figured = fits(tokens, `${FIGURE}|max`);
 
   if (isForAll(tokens) && said.statements.filter(isWork).length > 1)
-    return beginWork({ ...phrase, tokens: allOf(tokens, 'raceLoad|effort') }, said);
+    return beginWork({ ...phrase, tokens: allOf(tokens, 'raceLoad|effort|percent') }, said);
   const goesOnInWords =
     !figured &&
     ['comma', 'plus'].includes(opener) &&
@@ -134,7 +134,7 @@ export function addWork(phrase, said) {
       tokens[0].count < FEWEST_WORDED_REPS;
     const mayBeWork =
       known ||
-      fits(tokens, '^ field .* (effort|easy)') ||
+      fits(tokens, '^ field .* (effort|easy) | ^ at (effort|raceLoad) $') ||
       (figured && !isPronoun) ||
       fits(tokens, '^ (manner|tag)* word+ $');
     return mayBeWork && !isRemark ? beginWork(phrase, said) : addWords(phrase, said);

@@ -21,3 +21,4 @@ export const isNamed = (work) => fits(tokensIn(work), 'exercise|word');
 
 const AMOUNTS = ['exerciseId', 'sets', 'reps', 'distanceM', 'durationSec'];
 export const isSameWork = (item, other) => AMOUNTS.every((field) => item[field] === other[field]);
+export const names = (work, id) => idsIn(work).includes(id);
