@@ -1,18 +1,40 @@
 // A phone in the middle of a block, and what its suggestions would do.
-import { midBlockAthlete } from '../../dev/athletes/midBlock.js';
+import { logDone, midBlockAthlete } from '../../dev/athletes/midBlock.js';
+import { logWith } from '../../dev/eval/chatAthlete.js';
 import { startedSessionIds } from '../../src/domain/drafts/logDrafts.js';
 import { findingsOf } from '../../src/domain/plan/planCheck.js';
-import { patch } from '../../src/domain/records/changes.js';
+import { totalsOf } from '../../src/domain/plan/volume.js';
+import { patch, put } from '../../src/domain/records/changes.js';
 import { rememberAims } from '../../src/domain/suggestions/aim.js';
 import { faultsIn } from '../../src/domain/suggestions/faults.js';
 import { revisePlan } from '../../src/domain/suggestions/revise.js';
 import { answerChange, suggestionFor } from '../../src/domain/suggestions/suggestions.js';
-import { stillToDo, trainingOf } from '../../src/domain/suggestions/training.js';
-import { toDate } from '../../src/utils/days.js';
+import { plannedBetween, stillToDo, trainingOf } from '../../src/domain/suggestions/training.js';
+import { addDays, toDate } from '../../src/utils/days.js';
 import { openMemoryDevice } from './memoryServices.js';
 
 export const MONDAY = '2027-02-08';
 export const SOURCES = ['manual', 'planner', 'ai'];
+
+export const day = (offset) => addDays(MONDAY, offset);
+export const RACE = day(69);
+export const log = (fields) =>
+  put('loggedSessions', logWith({ id: 'extra', date: day(-1), ...fields }));
+export const kilometreIn = (durationSec) =>
+  log({ purpose: 'test', work: [['run', { distanceM: 1000, durationSec }]] });
+export const note = (words) => log({ work: [], debrief: { note: words } });
+
+export const itemsAhead = (phone) => phone.ahead().flatMap(({ items }) => items);
+export const weekFrom = (from, phone) =>
+  plannedBetween(phone.training().sessions, { from, to: addDays(from, 6) });
+export const minutesFrom = (from, phone) =>
+  totalsOf(weekFrom(from, phone), phone.training()).minutes;
+export const rulesBroken = (phone) =>
+  phone.findings().flatMap(({ rule, fix }) => (fix ? rule : []));
+/** Logs the last `days` with this debrief, and everything before them as planned. */
+export const lately = (days, debrief) => (session, ago) =>
+  logDone(session, ago <= days ? debrief : {});
+export const until = (days) => (session, ago) => ago > days && logDone(session);
 
 /** The options are those of `midBlockAthlete`, or the `changes` to start from. `today` can be set. */
 export async function openTraining({ today = MONDAY, changes, ...options } = {}) {

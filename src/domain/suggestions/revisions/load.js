@@ -4,6 +4,7 @@ import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import { addDays, daysBetween, mondayOf } from '../../../utils/days.js';
 import { scaleSession } from '../../blocks/scaleSession.js';
+import { tooFar } from '../../plan/checks/tolerances.js';
 import {
   DELOAD_SHARE,
   GROWTH_WEEKS,
@@ -19,8 +20,10 @@ import { openBetween, plannedBetween, sessionsAfter, sparingTheTaper } from '../
 import { eased, easyInstead, trimmed } from './lighten.js';
 
 export const MISSED_SESSIONS = 3;
+const LONG_BREAK_DAYS = 28;
 // The share of the week before a break that each week after it may hold.
 const WAYS_BACK = [
+  { daysOff: LONG_BREAK_DAYS, shares: [0.5, 0.57, 0.65, 0.74, 0.85, 0.97, 1.08] },
   { daysOff: 14, shares: [RETURN.share, 0.78, 0.87, 0.97, 1.08] },
   { daysOff: RETURN.missedDays, shares: [RETURN.share, 0.9, 1.03] },
   { daysOff: 0, shares: [0.85] },
@@ -43,28 +46,49 @@ function minutesBefore(lastDay, { count, ...training }) {
   return Math.min(totalsOf(week, training).minutes || Infinity, logged || Infinity);
 }
 
+/** Rule 4 has no run left to go by, so running starts again as a newcomer's and grows by the week. */
+function runAfresh(session, firstDay, training) {
+  const weeks = Math.floor(daysBetween(firstDay, session.date) / 7);
+  const runM = usualWeek({}, 0).longestRunM * longestRunLimitM(1) ** weeks;
+  const cut = (one) => trimmed([one], { runM }, training)[0];
+  const shorter = cut(session);
+  // A simulation cannot be made shorter.
+  return tooFar(runMetres(shorter, training), runM) && training.mayChange(session)
+    ? cut(easyInstead(session, training))
+    : shorter;
+}
+
 /** The way back, `from` a day on, for an athlete who last trained on `lastDay`. */
 export function pickUp({ from, lastDay }, whole) {
-  const training = sparingTheTaper(whole);
-  const ahead = plannedBetween(training.sessions, { from });
+  const ahead = plannedBetween(whole.sessions, { from });
   if (ahead.length === 0) return {};
   const firstDay = ahead[0].date;
   const daysOff = daysBetween(lastDay, firstDay) - 1;
+  const isLong = daysOff >= LONG_BREAK_DAYS;
+  // Rule 16 outranks the taper in the first week back, and after a long break in all of them.
+  const training = daysOff >= RETURN.missedDays ? whole : sparingTheTaper(whole);
+  const later = isLong ? whole : sparingTheTaper(whole);
   const missed = training.sessions.filter(({ date }) => date > lastDay && date < firstDay);
   const isBreak = daysOff >= RETURN.missedDays || missed.length >= MISSED_SESSIONS;
 
   const quietUntil = addDays(firstDay, isBreak ? RETURN.quietDays : 1);
-  const calm = ahead.map((session) =>
-    session.date < quietUntil && isHard(session) && training.mayChange(session)
-      ? easyInstead(session, training)
-      : session,
-  );
+  const calm = ahead
+    .map((session) =>
+      session.date < quietUntil && isHard(session) && training.mayChange(session)
+        ? easyInstead(session, training)
+        : session,
+    )
+    .map((session) => (isLong ? runAfresh(session, firstDay, training) : session));
   if (!isBreak) return { revised: calm };
 
   const usual = minutesBefore(lastDay, { ...training, count: weekFrom(firstDay, calm).length });
   const { shares } = WAYS_BACK.find((way) => daysOff >= way.daysOff);
   const weeks = shares.flatMap((share, week) =>
-    trimmed(weekFrom(addDays(firstDay, 7 * week), calm), { minutes: usual * share }, training),
+    trimmed(
+      weekFrom(addDays(firstDay, 7 * week), calm),
+      { minutes: usual * share },
+      week ? later : training,
+    ),
   );
   return { revised: sessionsAfter(calm, { revised: weeks }) };
 }

@@ -45,7 +45,7 @@ export function absence(training, { settledTo = '' }) {
     detail: `${count} missed ${since}. Pick up gently?`,
     heading: 'Pick up gently',
     reason: ['You have missed ', count, ` ${since}. There is no need to make anything up.`],
-    assurance: 'Race day and the taper stay as they are.',
+    assurance: 'Race day stays as it is.',
   };
 }
 
