@@ -2,6 +2,7 @@
 import { describe, test } from 'node:test';
 import { expect } from 'expect';
 import * as fc from 'fast-check';
+import at from 'lodash/at.js';
 import meanBy from 'lodash/meanBy.js';
 import uniq from 'lodash/uniq.js';
 import * as v from 'valibot';
@@ -13,6 +14,8 @@ import {
   exerciseFromAi,
 } from '../../src/domain/library/library.js';
 import { athleteFacts } from '../../src/domain/plan/athlete.js';
+import { outlineBlock, sketchBlock } from '../../src/domain/plan/outline.js';
+import { OutlineOptions } from '../../src/domain/plan/outlineSchemas.js';
 import { pacesFrom } from '../../src/domain/plan/paces.js';
 import { checkPlan } from '../../src/domain/plan/planCheck.js';
 import { ownPlan } from '../../src/domain/race/ownPlan.js';
@@ -55,6 +58,17 @@ test('100 seeded athletes get blocks that keep the rules, pass Plan check and ca
     return breaches.length > 0 ? { options: JSON.stringify(options), breaches } : [];
   });
   expect(broken).toEqual([]);
+});
+
+test('so do pairs with little room to peak, and athletes with two trips or 30-minute sessions', () => {
+  const awkward = at(seededAthletes(1000, 91), [319, 574, 856, 942, 532, 498, 723, 954]);
+  expect(awkward.flatMap((options) => faultsIn(buildBlock(options).sessions, options))).toEqual([]);
+});
+
+test('a sketch has the days, kinds, minutes and running of the whole outline', () => {
+  for (const options of seededAthletes(10, 3)) {
+    expect(outlineBlock(options)).toMatchObject(sketchBlock(v.parse(OutlineOptions, options)));
+  }
 });
 
 test('twelve weeks at any level and count keep the rules, and pass their own Plan check', () => {
@@ -212,6 +226,23 @@ describe('life', () => {
     expect([on(2), on(3)]).toMatchObject([
       { title: 'Class', fixed: true },
       { title: 'Long easy run' },
+    ]);
+  });
+
+  test('a class keeps its length in lighter weeks, and is missed whole where even that is too much', () => {
+    const classOn = (weekday) => ({ weekday, title: 'Class', minutes: 50 });
+    const classesOf = (options) => built({ away: [away], ...options }).filter(({ fixed }) => fixed);
+    const one = classesOf({ sessionsPerWeek: 4, weeklyMinutes: 150, fixedSessions: [classOn(2)] });
+    expect(uniq(one.map(({ minutes }) => minutes))).toEqual([50]);
+
+    const two = classesOf({
+      sessionsPerWeek: 3,
+      sessionMinutes: 30,
+      fixedSessions: [2, 4].map(classOn),
+    });
+    expect(between(away.to, addDays(away.to, 7), two)).toMatchObject([
+      { type: 'recovery', notes: expect.stringMatching('no room for “Class”') },
+      { title: 'Class', minutes: 50 },
     ]);
   });
 });

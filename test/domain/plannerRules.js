@@ -2,94 +2,27 @@
 // that lets a rule off is a row of "Where a threshold cannot hold" in docs/plan-rules.md.
 import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
-import range from 'lodash/range.js';
 import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
-import { DIVISIONS, STATIONS, STATION_CODES } from '../../src/data/race.js';
-import { setsOf } from '../../src/domain/index.js';
+import { DIVISIONS, STATION_CODES } from '../../src/data/race.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
 import { elapsedSeconds } from '../../src/domain/plan/volume.js';
 import { daysBetween, weekdayOf } from '../../src/utils/days.js';
-
-const byLevel = ({ level }, triple) => triple[['first', 'raced', 'competitive'].indexOf(level)];
-const exerciseOf = (set) => library.get(set.exerciseId);
-const isRun = (set) => exerciseOf(set).category === 'run';
-const isFor = (code) => (set) => set.exerciseId === code || exerciseOf(set).standsInFor === code;
-const amountOf = (set) => set.reps ?? set.distanceM ?? 0;
-const raceAmount = (code) => STATIONS[code].reps ?? STATIONS[code].distanceM;
-const setsIn = (sessions, id) =>
-  sessions.flatMap(({ sets }) => sets.filter((set) => set.exerciseId === id));
-const totalOf = (sessions, code) => sumBy(setsIn(sessions, code), amountOf);
-/** The size of each of the athlete's turns at a station. In singles there is one, the whole of it. */
-const turnsAt = (code, { turns }) =>
-  turns?.[code].flatMap(({ isOwn, amount }) => (isOwn ? amount : [])) ?? [raceAmount(code)];
-const most = (values) => Math.max(0, ...values);
-const mainLifts = ({ items }) =>
-  items.filter(
-    (item) =>
-      exerciseOf(item).category === 'strength' && !exerciseOf(item).standsInFor && !item.groupId,
-  );
-
-function read(written, options) {
-  const { startDate, endDate, raceDate, away = [], otherRaces = [], fixedSessions = [] } = options;
-  const dayOf = (date) => daysBetween(startDate, date);
-  const weekOf = (day) => Math.floor((day + weekdayOf(startDate) - 1) / 7);
-  const race = raceDate ? dayOf(raceDate) : Infinity;
-  const sessions = written
-    .filter(({ purpose }) => purpose !== 'race')
-    .map((session) => {
-      const [sets, day] = [setsOf(session), dayOf(session.date)];
-      const runM = sumBy(sets.filter(isRun), 'distanceM');
-      const trips = away.filter(({ from, to }) => from <= session.date && session.date <= to);
-      return {
-        ...session,
-        sets,
-        day,
-        runM,
-        trips,
-        out: race - day,
-        hard: session.intensity === 'hard',
-      };
-    });
-  const cut = [
-    -1,
-    dayOf(endDate) + 1,
-    ...away.flatMap(({ from, to }) => range(dayOf(from), dayOf(to) + 14)),
-    ...otherRaces.flatMap(({ date }) => range(dayOf(date) - 2, dayOf(date) + 4)),
-  ].map(weekOf);
-  const weeks = range(weekOf(dayOf(endDate)) + 1).map((week) =>
-    sessions.filter(({ day }) => weekOf(day) === week),
-  );
-  const loading = ({ phase }) => phase !== 'taper' && phase !== 'recovery';
-  const whole = weeks.filter(
-    (week, index) => !cut.includes(index) && week.every(loading) && index !== weekOf(race),
-  );
-  const has = (id) => {
-    const { equipment, movements } = library.get(id);
-    return (
-      equipment.every((kit) => options.equipment?.includes(kit) ?? true) &&
-      !movements.some((movement) => options.avoid?.includes(movement)) &&
-      // Nothing is owed of a station that a Doubles partner does all of.
-      (options.turns?.[id]?.some(({ isOwn }) => isOwn) ?? true)
-    );
-  };
-  const ownCount = options.sessionsPerWeek - fixedSessions.length;
-  const leadIn = whole.filter((week) => week[0].out > 0);
-  return {
-    ...{ options, sessions, weeks, whole, leadIn, has, ownCount, dayOf },
-    own: sessions.filter(({ fixed }) => !fixed),
-    later: whole.filter((week) => week.every(({ phase }) => phase !== 'base')),
-    // Rules 17 to 24 give way to growth and to the session length.
-    roomy:
-      leadIn.length >= 9 &&
-      ownCount >= 3 &&
-      (options.sessionsPerWeek >= 5 || fixedSessions.every(({ type }) => type !== 'strength')) &&
-      (options.sessionMinutes ?? 75) >= 75 &&
-      (options.weeklyRunM ?? 15_000) >= 15_000 &&
-      has('run'),
-  };
-}
+import {
+  amountOf,
+  byLevel,
+  exerciseOf,
+  isFor,
+  isRun,
+  mainLifts,
+  most,
+  raceAmount,
+  readBlock,
+  setsIn,
+  totalOf,
+  turnsAt,
+} from './plannerReading.js';
 
 function* safety({ options, sessions, own, weeks, whole }) {
   for (const week of whole) {
@@ -296,7 +229,7 @@ function* life({ options, sessions, whole, dayOf }) {
 
 /** What a block's written sessions break, by rule number. */
 export function breachesOf(sessions, options) {
-  const block = read(sessions, options);
+  const block = readBlock(sessions, options);
   const rules = [safety, length, level, doses, racePace, lifts, endurance, raceLike, life];
   return uniq(rules.flatMap((rule) => [...rule(block)]));
 }

@@ -64,8 +64,10 @@ function returnDays(drafts, { options, firstDay }) {
   const first = missed && drafts.find(({ day }) => day >= Math.max(firstDay, today));
   return drafts.flatMap((draft, index) => {
     const daysOff = draft.day - (drafts[index - 1]?.day ?? -1) - 1;
-    if (draft === first) return { day: draft.day, daysOff: options.daysMissed };
-    return daysOff >= RETURN.missedDays ? { day: draft.day, daysOff, planned: true } : [];
+    if (draft === first) return { day: draft.day, daysOff: options.daysMissed, followsWeek: true };
+    if (daysOff < RETURN.missedDays) return [];
+    const followsWeek = index > 1 && drafts[index - 1].day - drafts[index - 2].day < 7;
+    return { day: draft.day, daysOff, planned: true, followsWeek };
   });
 }
 

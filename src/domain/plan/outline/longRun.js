@@ -45,11 +45,22 @@ export function shareWithLongRun(drafts, { runM, state, builds }) {
     earlier.every((run) => run.runM < ENDURANCE.longRunM);
   const grows = builds || catchesUp;
   const limitOf = grows ? longestAllowedM : recentLongestM;
+  // With no run in the last 30 days, these are one another's measure, so they are alike.
+  const lastRunDay = sized.findLast((draft) => draft.runM > 0)?.day ?? plan.firstDay;
+  const alikeM =
+    drafts.at(-1).day - lastRunDay > LONGEST_RUN_DAYS
+      ? Math.max(runM / drafts.length, starterWeek(0).longestRunM)
+      : Infinity;
   const longestM = Math.min(limitOf(drafts[0], state), limitOf(drafts.at(-1), state));
   const ofWeek = drafts.length <= 2 || catchesUp ? MOST_OF_WEEK.ofTwo : MOST_OF_WEEK.ofMore;
   const least = grows ? Math.min(ENDURANCE.longRunM, runM * ofWeek) : 0;
   const share = (most, leastM = least) =>
-    shareRunning(drafts, { runM, longestM, long: { least: leastM, most }, options });
+    shareRunning(drafts, {
+      runM,
+      longestM: Math.min(longestM, alikeM),
+      long: { least: leastM, most },
+      options,
+    });
 
   const topM = Math.max(LONGEST_M[options.level], start.longestRunM);
   const shared = share(grows ? topM : longestM * LIGHTER_SHARE);

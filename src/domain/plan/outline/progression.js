@@ -2,16 +2,12 @@
 import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
-import sumBy from 'lodash/sumBy.js';
 import { RUN_COUNT, RUN_DISTANCE_M } from '../../../data/race.js';
-import { downToStep, toStep } from '../../../utils/numbers.js';
 import { paceOf } from '../paces.js';
-import { isLoadingPhase } from '../phases.js';
 import {
   DELOAD_SHARE,
   GROWTH_WEEKS,
   LEAST_RUN_SHARE,
-  RETURN,
   STARTER_SESSION_MINUTES,
   starterWeek,
   usualWeek,
@@ -19,11 +15,12 @@ import {
   weeklyRunLimitM,
 } from '../thresholds.js';
 import { sumTotals } from '../volume.js';
+import { fixedMinutesOf, ownOf, withClassesThatFit } from './commitments.js';
+import { comebackMinutes, lighterTarget, nearestStep, recentHighs } from './earlierWeeks.js';
 import { shareWithLongRun, longestAllowedM } from './longRun.js';
-import { coverageOf, periodOf, taperWeekOf } from './periods.js';
+import { coverageOf, periodOf } from './periods.js';
 import { standardKind } from './schedule.js';
 import {
-  STEP_MINUTES,
   briskMinutes,
   runMinutesOf,
   runningShareOf,
@@ -38,30 +35,12 @@ const TOP_RUN = { leastM: 14_000, overUsual: 1.2 };
 // Running reaches its top in about this share of the weeks, in steps short of rule 3's limit.
 const RUN_STEP = { ofWeeks: 0.55, ofLimit: 0.9, leastM: 1200 };
 const MOST_RUN_STRETCH = 1.35;
-// A taper takes more from the gym than from running.
-const TAPER_RUN_EXTRA = 0.08;
 const HELD_SHARE = 0.92;
-const RECOVERY_SHARE = 0.45;
-const RETURN_SHARE_AIM = RETURN.share - 0.05;
 const AFTER_RETURN = { share: 0.88, longBreakDays: 14, longBreakShare: 0.75 };
 const FULL_SIMULATION_FROM_WEEKLY_M = 22_000;
 const CLUB_RUN_SHARE = 0.8;
 const SHORTEST_OWN_MINUTES = 20;
 
-const nearestStep = (minutes) => toStep(minutes, STEP_MINUTES);
-const scaled = ({ minutes, runM }, share) => ({
-  minutes: nearestStep(minutes * share),
-  runM: runM * share,
-});
-const fixedMinutesOf = (drafts) => sumBy(drafts, ({ fixed }) => fixed?.minutes ?? 0);
-const ownOf = (drafts) => drafts.filter(({ fixed }) => !fixed);
-
-function highestOf(totals) {
-  const highest = (field) => Math.max(0, ...totals.map((total) => total[field]));
-  return { minutes: highest('minutes'), runM: highest('runM') };
-}
-
-const totalsBy = (drafts, key) => Object.values(groupBy(drafts, key)).map(sumTotals);
 // Gym time is cut, as far as its work allows, to keep running near half of the week.
 function balancedMinutes(drafts, options) {
   const starter = Math.min(STARTER_SESSION_MINUTES, options.sessionMinutes ?? Infinity);
@@ -86,64 +65,6 @@ function startingWeek(standard, { options }) {
     minutes: Math.min(minutes, usual.minutes ?? minutes),
     logged: usual.minutes !== null,
   };
-}
-
-/** The highest of the last three weeks, where the first 7 days back from a break are one too. */
-function recentHighs(week, { sized }) {
-  const recent = (draft) => draft.week >= week - GROWTH_WEEKS;
-  const weeks = totalsBy(
-    sized.filter((draft) => recent(draft) && draft.week < week),
-    'week',
-  );
-  const comebacks = totalsBy(
-    sized.filter((draft) => recent(draft) && draft.comeback),
-    'comeback.day',
-  );
-  return highestOf([...weeks, ...comebacks]);
-}
-
-// Until the block has a full week of its own, its peak is the athlete's usual week.
-function peakWeek({ sized, start, plan }) {
-  const loading = sized.filter(({ phase, daysOut }) => isLoadingPhase(phase) && daysOut > 0);
-  const weeks = Object.values(groupBy(loading, 'week'));
-  const hasFullWeek = weeks.some((week) => week.length === plan.pattern.length);
-  return highestOf([...weeks.map(sumTotals), ...(hasFullWeek ? [] : [start])]);
-}
-
-/** The last 7 days of training before a break, or null when nothing is known of them. */
-function weekBefore({ comeback }, { sized, start, plan }) {
-  const before = sized.filter(({ day }) => day < comeback.day && day >= plan.firstDay);
-  const week = before.filter(({ day }) => day > before.at(-1).day - 7);
-  if (week.length > 1 && before.length >= plan.pattern.length) return sumTotals(week);
-  return start.logged || comeback.day >= RETURN.missedDays ? start : null;
-}
-
-/** The volume of a week that is a share of another, or null for one that builds. */
-function lighterTarget(period, state) {
-  const [first] = period;
-  const back = period.find(({ comeback }) => comeback);
-  const before = back && weekBefore(back, state);
-  const eased = before && scaled(before, RETURN_SHARE_AIM);
-  if (!isLoadingPhase(first.phase)) {
-    const share = first.phase === 'taper' ? taperWeekOf(first).share.aim : RECOVERY_SHARE;
-    const peak = peakWeek(state);
-    const target = { ...scaled(peak, share), runM: peak.runM * (share + TAPER_RUN_EXTRA) };
-    return eased?.minutes < target.minutes ? eased : target;
-  }
-  if (eased || !first.deload) return eased;
-  const last = state.sized.filter(({ week }) => week === first.week - 1);
-  return scaled(sumTotals(last), DELOAD_SHARE.aim);
-}
-
-/** The first 7 days back may fall in two periods, which then share what those days may hold. */
-function comebackMinutes(period, state) {
-  const back = period.find(({ comeback }) => comeback);
-  const before = back && weekBefore(back, state);
-  if (!before) return Infinity;
-  const all = Object.values(state.weeks)
-    .flat()
-    .filter(({ comeback }) => comeback?.day === back.comeback.day);
-  return (before.minutes * RETURN.share * period.length) / all.length;
 }
 
 function grownRunM(highestM, { start, plan }) {
@@ -172,30 +93,31 @@ function fitSimulation(drafts, { runM, state }) {
   });
 }
 
-/** Fixed sessions keep their length while our own are left `ownLeast`, and are cut short past that. */
-function withMinutes(period, { own, minutes, ownLeast, options }) {
-  const share = clamp((minutes - ownLeast) / fixedMinutesOf(period), 0, 1);
-
+/** A class is as long as it is, so our own sessions share what it leaves. */
+function withMinutes(period, { own, minutes, options }) {
   const kept = period
     .filter(({ fixed }) => fixed)
-    .map((draft) => {
-      const cut = Math.max(2 * STEP_MINUTES, downToStep(draft.fixed.minutes * share, STEP_MINUTES));
-      return { ...draft, runM: 0, minutes: share < 1 ? cut : draft.fixed.minutes };
-    });
-  const left = minutes - sumBy(kept, 'minutes');
+    .map((draft) => ({ ...draft, runM: 0, minutes: draft.fixed.minutes }));
+  const left = minutes - fixedMinutesOf(period);
   return sortBy([...kept, ...shareMinutes(own, { minutes: left, options })], 'day');
 }
 
-function sizeLighterPeriod(period, { target, state }) {
+function sizeLighterPeriod(drafts, { target, state }) {
   const { options } = state.plan;
-  const coverage = coverageOf(period, state);
+  const coverage = coverageOf(drafts, state);
+  const limit = Math.min(target.mostMinutes * coverage.minutes, comebackMinutes(drafts, state));
+  const period = withClassesThatFit(
+    drafts,
+    Math.min(target.mostMinutes, comebackMinutes(drafts, state)),
+  );
   const own = shareWithLongRun(ownOf(period), { runM: target.runM * coverage.runM, state });
   const unhurried = unhurriedMinutes(own, options);
   const most = period[0].phase === 'recovery' ? unhurried : Infinity;
   const wanted = nearestStep(target.minutes * coverage.minutes);
-  const minutes = Math.min(wanted, most, comebackMinutes(period, state));
+  const minutes = Math.min(wanted, most, comebackMinutes(drafts, state));
   const ownLeast = Math.min(unhurried, (0.9 * minutes * own.length) / period.length);
-  return withMinutes(period, { own, minutes, ownLeast, options });
+  const needed = Math.min(fixedMinutesOf(period) + ownLeast, limit);
+  return withMinutes(period, { own, minutes: Math.max(minutes, needed), options });
 }
 
 /** The most that a week which builds may hold. */
@@ -246,18 +168,18 @@ function sizeBuildingPeriod(period, state) {
   const ownLeast = own.length * SHORTEST_OWN_MINUTES;
   const share = Math.max(limits.minutes * coverage.minutes, fixedMinutesOf(period) + ownLeast);
   const minutes = Math.min(wanted, share, limits.minutes - spent.minutes);
-  return withMinutes(period, { own, minutes, ownLeast, options });
+  return withMinutes(period, { own, minutes, options });
 }
 
 /** The last week that is sized from the athlete's own volume: the first that nothing cuts short. */
-function firstWholeWeek(weeks, { pattern, firstDay }) {
+function firstWholeWeek(weeks, { pattern, firstDay, calendar }) {
   const whole = Object.values(weeks).find(
     (week) =>
       week.length === pattern.length &&
       week.at(-1).day >= firstDay &&
       !week.some(({ comeback, quiet, awayKit }) => comeback || quiet || awayKit),
   );
-  return whole?.[0].week ?? Infinity;
+  return Math.min(whole?.[0].week ?? Infinity, calendar.weekOf(firstDay) + GROWTH_WEEKS);
 }
 
 /** The drafts with `minutes` and `runM`. */

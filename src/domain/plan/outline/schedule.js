@@ -23,6 +23,7 @@ import { trainedDays } from './days.js';
 const TOUCH_AIM_DAYS_OUT = 4.4;
 const EXTRA_REST_FROM_SESSIONS = 6;
 const RUN_EVERY_DAY_FROM_M = 9000;
+const SHORT_MINUTES = 45;
 const HARD_RUNS_FROM_WEEKLY_M = 12_000;
 // Hard kinds in the order they keep their place, each with what it becomes when it cannot.
 const SOFTENED = new Map([
@@ -44,6 +45,9 @@ const isHard = ({ fixed, eased, kind }) =>
 export function standardKind({ role, fixed }, { roles, options }) {
   if (fixed) return 'fixed';
   if (role !== 'strength') return ROLE_KINDS[role] ?? role;
+  // Short sessions hold too little running once a class has taken the hard run's place.
+  if ((options.sessionMinutes ?? Infinity) <= SHORT_MINUTES && !roles.includes('quality'))
+    return 'runAndStrength';
   const runsToo = roles.length <= 3 || options.weeklyRunM / roles.length > RUN_EVERY_DAY_FROM_M;
   return runsToo && !roles.includes('easy') ? 'runAndStrength' : 'strength';
 }

@@ -87,9 +87,11 @@ function minutesPerM(kind, { paces }) {
   return (2 * paceOf(paces, SLOT_KINDS[kind].zone) + paceOf(paces, 'easy')) / 3 / 60_000;
 }
 
-function longestMinutes(kind, { sessionMinutes, longMinutes, level }) {
+function longestMinutes({ kind, role }, { sessionMinutes, longMinutes, level }) {
   const most = SHAPES[kind].most + (SHAPES[kind].grows ? MORE_MINUTES[level] : 0);
-  const longer = (isLongRun(kind) || kind === 'halfSimulation') && longMinutes;
+  const isLongDay =
+    isLongRun(kind) || kind === 'halfSimulation' || (kind === 'test' && role === 'long');
+  const longer = isLongDay && longMinutes;
   const asked = longer ? Math.max(longer, sessionMinutes ?? 0) : sessionMinutes;
   if (!asked || kind === 'simulation') return most;
   // Asking for long sessions lengthens the main ones, not the easy days between them.
@@ -150,7 +152,7 @@ function wantedMinutes(draft, { stretch, options }) {
 
 const minutesAt = (drafts, { stretch, options }) =>
   sumBy(drafts, (draft) =>
-    Math.min(wantedMinutes(draft, { stretch, options }), longestMinutes(draft.kind, options)),
+    Math.min(wantedMinutes(draft, { stretch, options }), longestMinutes(draft, options)),
   );
 
 /** How long these sessions would be if nothing but the session length held them back. */
@@ -166,7 +168,7 @@ export function shareRunning(drafts, { runM, longestM, long = {}, options }) {
   const parts = drafts.map((draft) => {
     const { run, leastM, mostM = Infinity } = SHAPES[draft.kind];
     const own = isLongRun(draft.kind) ? long : {};
-    const fitsM = runThatFits({ ...draft, minutes: longestMinutes(draft.kind, options) }, options);
+    const fitsM = runThatFits({ ...draft, minutes: longestMinutes(draft, options) }, options);
     const most = downToStep(Math.min(longestM, mostM, fitsM, own.most ?? Infinity), STEP_M);
     const least = Math.max(leastM, downToStep(Math.min(own.least ?? 0, spareM), STEP_M));
     return { weight: run, least: Math.min(least, most), most };
@@ -204,7 +206,7 @@ export function shareMinutes(drafts, { minutes, options }) {
   const parts = drafts.map((draft) => ({
     weight: wantedMinutes(draft, { stretch, options }),
     least,
-    most: longestMinutes(draft.kind, options),
+    most: longestMinutes(draft, options),
   }));
   // A test, a simulation or a long run that is cut short loses its point, so they come first.
   for (const [index, { kind }] of drafts.entries()) {

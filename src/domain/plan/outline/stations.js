@@ -38,7 +38,7 @@ const CLAIM_DAYS = { mostWaited: 21, suited: 18, real: 12, owed: 40, yesterdays:
 const TEST_ORDER = union(['row', 'skiErg', 'farmersCarry', 'sledPush', 'wallBall'], STATION_CODES);
 const TEST_SEC_EACH = 510;
 // With more stations short than this, it is the sessions that are too small, not the weeks too few.
-const LONGER_PEAK = { mostShort: 3, weeks: [1, 2, 3] };
+const LONGER_PEAK = { mostShort: 3, weeks: [0, 1, 2, 3] };
 
 const carrier = (minutesEach, most, suits = []) => ({ minutesEach, most, suits });
 const CARRIERS = {
@@ -94,7 +94,8 @@ function neededStations(draft, memory) {
   const owed = trainable.filter(
     (code) => draft.lastPeak && lastChance && !peaked.has(code) && lastDays.get(code) < monday,
   );
-  const needed = intersection(union(always, overdue, weekly, owed), trainable);
+  const pushed = plan.behind?.filter((code) => draft.peak && !peaked.has(code)).slice(0, 1);
+  const needed = intersection(union(always, overdue, weekly, owed, pushed), trainable);
   // Past base, every week has an erg for its intervals.
   const ergDue = pastBase && ergWeek !== draft.week && (lastChance || suits.some(isErg));
   const erg = minBy(plan.timed.filter(isErg), (code) => lastDays.get(code));
@@ -200,15 +201,18 @@ function shortOfPeak(drafts, plan) {
 
 /**
  * The drafts with `stations`, in race order, and their `doses`. Stations take turns to peak, so
- * where the last of them gets no turn, the peak starts sooner.
+ * those that get no turn go first on another try, and then the peak starts sooner.
  */
 export function assignStations(drafts, plan) {
   const usual = stationsThrough(drafts, plan);
-  const short = shortOfPeak(usual, plan).length;
-  if (short === 0 || short > LONGER_PEAK.mostShort) return usual;
+  let behind = shortOfPeak(usual, plan);
+  if (behind.length === 0 || behind.length > LONGER_PEAK.mostShort) return usual;
   for (const morePeakWeeks of LONGER_PEAK.weeks) {
-    const sooner = stationsThrough(withProgress(drafts, { ...plan, morePeakWeeks }), plan);
-    if (shortOfPeak(sooner, plan).length === 0) return sooner;
+    const retried = { ...plan, morePeakWeeks, behind };
+    const sooner = stationsThrough(withProgress(drafts, retried), retried);
+    const short = shortOfPeak(sooner, plan);
+    if (short.length === 0) return sooner;
+    behind = union(behind, short);
   }
   return usual;
 }
