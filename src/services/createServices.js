@@ -40,7 +40,7 @@ export function createServices({ settings, importFirebase }) {
       system: `${Platform.OS} ${Platform.Version}`,
     },
     connection: createConnection(),
-    cues: createCues(),
+    cues: createCues(startUp),
     notifications: createNotifications({ now }),
     pickFiles,
     capturePng,

@@ -1,5 +1,4 @@
 // The timer's beeps and buzzes, and a screen that stays on.
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import mapValues from 'lodash/mapValues.js';
@@ -10,8 +9,11 @@ import go from '../../assets/go.wav';
 
 const TAG = 'timer';
 
-export function createCues() {
+export function createCues({ firstScreen, loadCode }) {
+  // Not left until the first beep, by when a browser may be offline.
+  const audio = firstScreen.then(() => loadCode(() => import('expo-audio')));
   const players = once(async () => {
+    const { createAudioPlayer, setAudioModeAsync } = await audio;
     // iOS dips other audio only for sound that also plays with the ringer off.
     await setAudioModeAsync({ interruptionMode: 'duckOthers', playsInSilentMode: true });
     return mapValues({ count, go }, (sound) => createAudioPlayer(sound));

@@ -68,7 +68,10 @@ async function openGym({ answer = 'granted', route } = {}) {
   let at = START;
   const changes = athleteWithWorkout('Intervals', { today: '2027-01-07' });
   const device = await renderApp({ changes, route, now: () => at });
-  Object.assign(device.services.cues, createCues());
+  Object.assign(
+    device.services.cues,
+    createCues({ ...device.services, loadCode: (load) => load() }),
+  );
   Object.assign(device.services.notifications, createNotifications(device.services));
   async function pass(seconds) {
     at += seconds * 1000;
