@@ -115,6 +115,12 @@ const READINGS = {
     'The "Nifty 9"\n9 dips\n9 burpees': 'Dips 9 reps | Burpees 9 reps',
     '3K + 60\n3km run\n60 dips': 'Run 3 km | Dips 60 reps',
     'Day 2 - Legs + Lungs (50 min)\nDeadlift 3x4\n3km run': 'Deadlift 3 × 4 | Run 3 km',
+    'The race ends with 100 wall balls, so get used to them tired.\n3 rounds\n300m run\n19 wall balls':
+      '3 rounds [Run 300 m | Wall balls 19 reps]',
+    'By Sam | 4 comments | 3 min read\n300m run\n9 dips\nPage 8': 'Run 300 m | Dips 9 reps',
+    'Equipment:\n- Rower\n- Wall ball (6/4kg)\n3 rounds\n300m row\n19 wall balls':
+      '3 rounds [Row 300 m | Wall balls 19 reps · 6 kg]',
+    'Dips 3 x 9\nHow to do it:\n1. Lower for 2 seconds\n2. Press up': 'Dips 3 × 9',
     'Option 1: 35 min run\nOption 2: 50 min bike': 'Run 35 min',
     'Gym version:\n300m ski\n9 dips\nHome version:\n19 burpees': 'SkiErg 300 m | Dips 9 reps',
     'Women\n30 wall balls\nMen\n40 wall balls': 'Wall balls 40 reps',
@@ -124,6 +130,15 @@ const READINGS = {
     '300m run\n9 dips\n300m run\nAll runs at 5k pace':
       'Run 300 m · 5 km pace | Dips 9 reps | Run 300 m · 5 km pace',
     '2 x 700m, 3 x 300m with 45s rest': 'Run 2 × 700 m · 45 s rest | Run 3 × 300 m · 45 s rest',
+    '12 min easy\n9 x 1 min on / 1 min off\n8 min easy':
+      'Run 12 min · easy | Run 9 × 60 s · 60 s rest | Run 8 min · easy',
+    'Row 3 x 1500m / 3:00r': 'Row 3 × 1,500 m · 3 min rest',
+    'Run 4 min, walk 1 min for 25 minutes': 'AMRAP 25 min [Run 4 min | Walk 60 s]',
+    '3 x 700m run. After each run do 9 dips and 9 burpees':
+      '3 rounds [Run 700 m | Dips 9 reps | Burpees 9 reps]',
+    'Deadlift\n4-4-2\n3 rounds\n9 deadlifts\n9 dips':
+      'Deadlift 4-4-2 reps | 3 rounds [Deadlift 9 reps | Dips 9 reps]',
+    '25 sec wall ball hold\n9 Around the Worlds': 'Wall ball hold 25 s | Around the Worlds 9 reps',
     '8 lunges (4/4)': 'Walking lunges 8 reps',
     '4 x 1200m (75s)': 'Run 4 × 1.2 km · 75 s rest',
     'Wall balls 20 x 3': 'Wall balls 3 × 20',

@@ -13,7 +13,7 @@ export const CIRCUIT_WORK = {
   },
   dumbbellCleanAndPress: {
     name: 'Dumbbell clean and press',
-    aliases: ['DB clean & press', 'DB clean and jerk', 'DB clean & jerk'],
+    aliases: ['DB clean & press', 'DB clean and jerk', 'DB clean & jerk', 'KB clean & press'],
     cue: 'Catch on bent knees and drive straight up from there.',
     measure: 'reps',
     fields: LIFTED,

@@ -25,7 +25,7 @@ export const STATION_WORK = {
   },
   sledPull: {
     name: 'Sled pull',
-    aliases: ['rope pull', 'pull sled'],
+    aliases: ['rope pull', 'pull sled', 'sled row'],
     cue: 'Lean back on long arms and walk the rope to the back of the box.',
     measure: 'distance',
     fields: HAULED,
@@ -34,7 +34,14 @@ export const STATION_WORK = {
   },
   burpeeBroadJump: {
     name: 'Burpee broad jumps',
-    aliases: ['BBJ', 'burpee jumps', 'burpee broads', 'broad jump burpees'],
+    aliases: [
+      'BBJ',
+      'burpee jumps',
+      'burpee broads',
+      'broad jump burpees',
+      'burpee long jumps',
+      'burpee to broad jump',
+    ],
     cue: 'Chest down, step up beside your hands and jump at a rhythm you can keep.',
     measure: 'distance',
     fields: COVERED,

@@ -64,7 +64,7 @@ function readStatements(lines, context) {
     if (work) return work.line === line ? [work] : [];
     return aside.has(line) ? [] : statementsOf(line);
   });
-  const statements = withTurns(readTogether(withLegends(said, library)));
+  const statements = withTurns(readTogether(withLegends(said, { aside, library })));
   const filled = filledPlaceholder(statements);
   for (const statement of statements) {
     if (['heading', 'remark'].includes(statement.type)) statement.tokens.forEach(report.note);

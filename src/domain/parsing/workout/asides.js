@@ -1,4 +1,5 @@
 // Whole lines that are not more work, whatever exercises and figures they hold.
+import takeWhile from 'lodash/takeWhile.js';
 import { fits, WORK } from './shapes.js';
 import { isBookend } from './works.js';
 
@@ -37,15 +38,25 @@ function adviceUnder(line, index, lines) {
   const below = lines.slice(index + 1);
   const isOneLine = fits(line.tokens, 'or') && !fits(below[0]?.tokens ?? [], 'format');
   const end = below.findIndex(
-    ({ gap, tokens }, place) =>
+    ({ gap, tokens, numbering }, place) =>
       place > 0 &&
       (gap > below[0].gap ||
         isOneLine ||
+        (numbering === 'letter' && !below[0].numbering) ||
         fits(tokens, '^ section+ (colon|$)') ||
         isBookend(tokens[0] ?? {})),
   );
   const isOwnRest = ({ tokens }) => line.text.startsWith('note') && fits(tokens, '^ rest stop? $');
   return [line, ...below.slice(0, end < 0 ? undefined : end)].filter((each) => !isOwnRest(each));
+}
+
+/** The bullets or steps under "Equipment" and "How to do it:". */
+function listUnder(line, index, lines) {
+  const below = takeWhile(lines.slice(index + 1), ({ depth }) => depth > line.depth);
+  const isWork = below.some(({ tokens }) =>
+    fits(tokens, `format | ${WORK} exercise | exercise ${WORK}`),
+  );
+  return /^(equipment|kit|what you|how to)\D*$/.test(line.text) && !isWork ? below : [];
 }
 
 /** An article follows each numbered exercise with a paragraph on how to do it, and a picture's caption. */
@@ -68,5 +79,6 @@ function howTos(lines) {
 export const linesAside = (lines) => [
   ...lines.filter(isLabel),
   ...lines.flatMap(adviceUnder),
+  ...lines.flatMap(listUnder),
   ...howTos(lines),
 ];

@@ -70,9 +70,11 @@ function addWork(work, state) {
     state.report.noteLine(work.line);
     return;
   }
-  const endsRound = ({ scope, recovers }) =>
+  const endsRound = ({ scope, recovers, text }) =>
     scope === 'rounds' ||
-    (recovers && !state.open && headed.header.line === work.line && work.opener === 'comma');
+    (!state.open &&
+      headed.header.line === work.line &&
+      (recovers ? work.opener === 'comma' : text === 'jog' && fits(tokens, '^ with')));
   if (headed && tokens.some(endsRound)) {
     headed.entries.push(work);
     return;
@@ -105,7 +107,7 @@ function addWork(work, state) {
   }
   if (worksOf(state.open).length === 0) state.open.heading = state.heading;
   if (
-    state.open.heading &&
+    !headed &&
     fits(state.heading?.tokens ?? [], '^ effort $') &&
     state.open.heading === state.heading
   )

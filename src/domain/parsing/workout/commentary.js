@@ -6,7 +6,6 @@ import { allOf, firstOf, fits, fuse, is, spanOf, typedOf, WORK } from './shapes.
 
 const SENTENCE = '[^ stop]+ stop?';
 const WORDS = 'word|prose|verb|advice|to|vague|section|particle';
-const CLAUSE = '[^ colon dash open comma]*';
 const AMOUNT = `(?! max) (${WORK}|sets|laps)`;
 const NAME = '(manner|tag|word|effort|easy|max|inCalories|particle)* (exercise|word)';
 const OPENING = '(^|colon) (then|into|end|slot|turn|place|plus|dash)* (manner|effort|easy)*';
@@ -15,6 +14,7 @@ const WORK_FIRST = `${OPENING} (${WORK}|sets|format|rest| ${NAME} (open [^ close
 // A forfeit may never be done, and what follows "No sled?" is for others.
 const CONDITIONAL =
   /^\W*((for|on|after) )?(each|every|any) ?(time (you|the)|break|drop|miss|no.rep)|^\W*(whenever|thats .* total)|^\W*(no|dont have|cant)\b[^.?]*\?|^[^(]*\b(penalty|forfeit)\b/;
+const STARTS = /\b(start|begin|first|warm|buy|before|after|between|open|kick)/;
 const ROTATION = /^\W*(rotate|switch) between[^\d:]*$/;
 const HEDGES = /^(if|can|could|may|would|not|dont|first|last|final|next|weeks?|more|after|until)$/;
 
@@ -35,39 +35,40 @@ const factsOf = ({ format, exerciseId, ...token }) =>
       )
     : [exerciseId ?? `${token.sec ? 'time' : token.type}${sizeOf(token)}`];
 
-function isCommentary(sentence, { known, isAfterWork, isApart }) {
-  const isKnown = (token) => factsOf(token).every((fact) => known.has(fact));
-  const typed = typedOf(spanOf(sentence)).toLowerCase();
-  const figures = sentence.filter((token) => isFigure(token) || is(token, 'format'));
-  const hasVerb = fits(sentence, `^ ${CLAUSE} verb`);
+function isCommentary(sentence, { known, isBefore, isAfter, isApart }) {
   if (
     isWorkLike(sentence) ||
     fits(sentence, 'colon $ | note | same | ^ (then|into|end|slot|turn|place)')
   )
     return false;
+  const isKnown = (token) => factsOf(token).every((fact) => known.has(fact));
+  const typed = typedOf(spanOf(sentence)).toLowerCase();
+  const figures = sentence.filter((token) => isFigure(token) || is(token, 'format'));
+  const hasVerb = fits(sentence, '^ [^ colon dash open comma]* verb');
+  const introduces =
+    isBefore &&
+    !STARTS.test(sentence[0].line.text) &&
+    !fits(sentence, 'format|rest|scope|repeat|repeats|every|load|vague|tag') &&
+    allOf(sentence, 'exercise').every((name) => isKnown(name) || name.exerciseId === 'race');
+  if (introduces && fits(sentence, 'exercise')) return true;
   if (figures.length === 0) {
-    const opensWithName =
-      fits(sentence, `^ (manner|tag|max|inCalories)* word? exercise`) && !hasVerb;
+    const name =
+      !hasVerb && firstOf(sentence, '(?<= ^ (manner|tag|max|inCalories)* word?) exercise');
+    const mayAsk = PRESCRIBES.test(typed) || fits(sentence, 'vague|effort|raceLoad');
     return (
-      (isAfterWork || fits(sentence, 'exercise')) &&
-      (hasVerb ||
-        isApart ||
-        !(PRESCRIBES.test(typed) || fits(sentence, 'vague|effort|raceLoad'))) &&
+      (isAfter || fits(sentence, 'exercise')) &&
+      (hasVerb || isApart || !mayAsk) &&
       !fits(sentence, 'repeat') &&
-      (!opensWithName ||
-        (isApart && fits(sentence, 'stop $')) ||
-        (isAfterWork && isKnown(firstOf(sentence, 'exercise'))))
+      (!name || (isApart && fits(sentence, 'stop $')) || (isAfter && isKnown(name)))
     );
   }
-  const mayAdd =
-    ADDS.test(typed.replace('until', '')) ||
-    /another|each round/.test(typed) ||
-    fits(sentence, `${WORK} .* scope`);
+  const mayAdd = /another|each round/.test(typed) || fits(sentence, `${WORK} .* scope`);
   const namesWork = fits(sentence, `${WORK} .* (exercise|vague) | exercise .* ${WORK} | times`);
   const isAdvice =
-    isAfterWork && (hasVerb || /\bif\b/.test(typed)) && !namesWork && ADVISES.test(typed);
+    isAfter && (hasVerb || /\bif\b/.test(typed)) && !namesWork && ADVISES.test(typed);
   return (
-    (!mayAdd || (hasVerb && !ADDS.test(typed))) &&
+    !ADDS.test(typed.replace('until', '')) &&
+    (!mayAdd || hasVerb) &&
     figures.every((token) => isKnown(token) || (isAdvice && !is(token, 'format|rest|load'))) &&
     (!namesWork || hasVerb || isApart || /\b(the|each|every|your) \d/.test(sentence[0].line.text))
   );
@@ -80,12 +81,22 @@ function headerIn(sentence, { fields }) {
   const keys = said.flatMap(({ format = {} }) => Object.keys(format));
   const isLength = is(time, 'time') && isSingle(time) && keys.every((key) => key === 'kind');
   const isHeader =
-    fits(sentence, '(prose|verb|to) .* (format|clock) | clock prose | time .* word .* format') &&
+    fits(
+      sentence,
+      '(prose|verb|to) .* (format|clock) | clock prose | time .* word .* format | prose for time colon $',
+    ) &&
     !fits(sentence, 'exercise|advice|or|max|turn') &&
     !sentence.some(({ text }) => HEDGES.test(text)) &&
     (time ? isLength && !other : keys.length > 0) &&
     (fits(sentence, 'colon $') || !keys.some((key) => fields.has(key)));
-  const length = time && { ...time, type: 'format', format: { lengthSec: Math.round(time.sec) } };
+  const length = time && {
+    ...time,
+    type: 'format',
+    format: {
+      lengthSec: Math.round(time.sec),
+      ...(fits(sentence, 'for time colon $') && !fits(sentence, 'clock') && { goesRound: true }),
+    },
+  };
   return isHeader && compact([...said, length]).map((token) => ({ ...token, kept: false }));
 }
 
@@ -96,6 +107,9 @@ export function markCommentary(lines) {
   const work = workIn.flat();
   if (!fits(work, `${WORK}|format`) || !fits(work, 'exercise')) return;
   const known = new Set(work.flatMap(factsOf));
+  const first = workIn.findIndex((tokens) =>
+    fits(tokens, `format | ${WORK} .* exercise | exercise .* ${WORK}`),
+  );
   const last = workIn.findLastIndex((tokens) => fits(tokens, 'exercise'));
   lines.forEach((line, index) => {
     const fields = new Set(
@@ -104,13 +118,21 @@ export function markCommentary(lines) {
     const context = {
       known,
       fields,
-      isAfterWork: index > last,
+      isBefore: index < first && fits(workIn[first], 'format'),
+      isAfter: index > last,
       isApart: lines.slice(last + 1, index + 1).some(({ gap }) => gap > lines[last].gap),
     };
+    // All of "Stimulus: …" under the work is advice.
+    const isAdvice =
+      index > first && fits(line.tokens, '^ word? advice colon [^ format rest colon]* $');
     let isAnswer = false;
     function mark(run) {
       const span = spanOf(run);
-      const isAside = isAnswer || CONDITIONAL.test(span.text) || ROTATION.test(span.text);
+      const isAside =
+        isAnswer ||
+        (isAdvice && run[0] !== line.tokens[0]) ||
+        CONDITIONAL.test(span.text) ||
+        ROTATION.test(span.text);
       isAnswer = isAside && span.text.endsWith('?');
       const header = isAside || isCommentary(run, context) ? [] : headerIn(run, context);
       const stop = { ...spanOf(run.slice(-1)), type: 'stop' };

@@ -106,8 +106,13 @@ export const FORMAT_RULES = [
     },
   ],
   [
-    '(?<= ^ manner scope? .* exercise .* exercise) for time',
-    (run) => (run[0].line.text.startsWith('alt') ? timed('capSec', amrap)(run) : null),
+    '(?<= ^ manner scope? .* exercise .* exercise) for time | (?<= exercise time . exercise time | time exercise . time exercise) for time $',
+    (run, { before }) =>
+      run[0].line.text.startsWith('alt') ||
+      is(before, 'time') ||
+      /min|sec/.test(run[0].line.text.split(' for ')[0])
+        ? timed('capSec', amrap)(run)
+        : null,
   ],
   // "At 10:00" is when a part starts.
   ['^ (at time | open on time close) (?= comma|colon|dash|$)', () => ({ type: 'section' })],
@@ -209,16 +214,17 @@ export const HEADER_RULES = [
         : null,
   ],
   [
-    '^ (number times? time (prose|word) | format (of|times) time tag?) (?= of? colon? $ | (comma|open|dash)? rest)',
+    '(?<= ^|dash|comma|colon) (number times? time (prose|word) | format (of|times) time tag?) (?= of? colon? $ | (comma|open|dash)? rest)',
     ifSingle((run) => {
       const rounds = run[0].count ?? run[0].format.rounds;
-      return rounds && /rounds|blocks|windows/.test(spanOf(run).text) && !fits(run, 'tag')
+      return rounds && /rounds|blocks|windows|zones/.test(spanOf(run).text) && !fits(run, 'tag')
         ? timed('lengthSec', () => ({ rounds, isEach: true }))(allOf(run, 'time'))
         : null;
     }),
   ],
   ['^ sets (?= (of|times) (reps|number|time) (of? tag vague?)? colon $)', roundsFormat],
   ['(?<= section|vague|prose) repeats', roundsFormat],
+  ['(?<= format open) number tag (?= close)', () => ({ type: 'detail' })],
   [
     '^ laps stop? $',
     ([{ text }]) => (/^\d+ laps/.test(text) ? format({ rounds: parseInt(text) }) : null),

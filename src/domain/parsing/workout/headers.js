@@ -5,9 +5,14 @@ import { isChipper, isNested, reachBack, worksOf } from './layout.js';
 import { fits } from './shapes.js';
 import { idsIn, isWork, lacksAmount, names, tokensIn } from './works.js';
 
+// Rounds "each for time" may go on to start on the clock.
+const yields = ({ kind, rounds }, more) => rounds && kind === 'forTime' && more.kind === 'emom';
 const agrees = (format, more) =>
   Object.keys(more).every(
-    (key) => !(key in format) || (key !== 'ladder' && isEqual(format[key], more[key])),
+    (key) =>
+      !(key in format) ||
+      (key === 'kind' && yields(format, more)) ||
+      (key !== 'ladder' && isEqual(format[key], more[key])),
   );
 const isFootnote = ({ capSec, result, ...others }) => Object.keys(others).length === 0;
 
@@ -146,14 +151,6 @@ export function withoutEmpty(blocks, report) {
       reachBack(filled);
     const above = filled.at(-1);
     const { kind, rounds } = block.format;
-    // Rounds "each for time" may go on to start on the clock.
-    if (
-      kind === 'emom' &&
-      block.entries.length === 0 &&
-      above?.format.rounds &&
-      above.format.kind === 'forTime'
-    )
-      delete above.format.kind;
     const announced = blocks.slice(index + 1).filter(({ format }) => kind && format.kind === kind);
     const isOverall =
       !above && Object.keys(block.format).join() === 'lengthSec' && blocks.length > 2;

@@ -102,9 +102,12 @@ const withCountsAsWork = (statements) =>
       fits(tokens ?? [], '^ sets $') &&
       isWork(above) &&
       (isWork(below) && !isNamed(below) ? !hasAmount(above) : /^\W*sets/i.test(line.typed));
+    const { ladder } = statement.format ?? {};
+    const isBare = (each) => isWork(each) && lacksAmount(each);
     const isOwnLadder =
-      fits(statement.format?.ladder ?? [], 'time|distance') &&
-      !statements.slice(index).some((each) => isWork(each) && lacksAmount(each));
+      ladder &&
+      !statements.slice(index).some(isBare) &&
+      ((isBare(above) && !isBare(statements[index - 2])) || fits(ladder, 'time|distance'));
     return isCount || isOwnLadder
       ? { type: 'work', line, opener: 'line', parts: [{ tokens }], remarks: [] }
       : statement;

@@ -67,10 +67,11 @@ function withEffort(legend, works) {
 }
 
 /** Gives each such load to the work that it is for, and keeps its line as a remark. */
-export function withLegends(statements, library) {
-  const legends = uniq(statements.map(({ line }) => line)).filter((line) => {
+export function withLegends(statements, { aside, library }) {
+  const kit = [...aside].filter(({ number }) => number < statements.find(isWork)?.line.number);
+  const legends = uniq([...kit, ...statements.map(({ line }) => line)]).filter((line) => {
     if (!line.tokens.some(isLoad) || !listsLoads(line, statements)) return false;
-    const isAbove = fits(line.tokens, '^ advice');
+    const isAbove = kit.includes(line) || fits(line.tokens, '^ advice');
     const section = statements.findLastIndex(
       (each, index) =>
         each.type === 'heading' &&

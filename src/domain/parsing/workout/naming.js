@@ -23,6 +23,8 @@ const UNLOADED = new Map([
   ['squat', 'airSquat'],
   ['lunge', 'walkingLunge'],
 ]);
+// The last word of a name says what is done.
+const MOVEMENT = /^(hold|slam|pass|toss|jump|hop|twist|press|rows$)/;
 const LONGEST_STATION_M = 200;
 const MOST_LIFTED_REPS = 12;
 export const SHORTEST_RUN_M = 100;
@@ -106,8 +108,12 @@ function variantOf(anchor, { tokens, remarks, library, implied }) {
     );
   const isAnyWeight =
     kit ||
+    fits(tokens, 'number times load') ||
     tokens.some(
-      ({ text }) => text.startsWith('front') || (text === 'weighted' && !fits(tokens, 'distance')),
+      ({ text, inEachHand }) =>
+        inEachHand ||
+        text.startsWith('front') ||
+        (text === 'weighted' && !fits(tokens, 'distance')),
     );
   const otherKit = isAnyWeight && unloadedId === 'walkingLunge';
   if (unloadedId && (!loaded || otherKit))
@@ -150,11 +156,11 @@ function impliedExercise(work, { library, implied }) {
   // With no machine above it, a stretch of ground or a time at an effort is a run.
   const pace = firstOf(tokens, 'pace')?.text ?? '';
   const isLong = firstOf(tokens, 'distance')?.distanceM > LONGEST_STATION_M;
-  const isPaced = fits(tokens, 'effort|easy|pace|at time');
+  const isPaced = fits(tokens, 'effort|easy|pace|at time') || (far && /pace/.test(work.line.text));
   const runs = far
     ? isPaced || bookend || implied.runs || fits(tokens, 'manner|rpe|times|percent')
     : fits(tokens, 'time') &&
-      (bookend || isPaced || (implied.onlyRuns && fits(tokens, 'times|manner|rpe')));
+      (bookend || isPaced || (implied.onlyRuns && fits(tokens, 'times|repeats|manner|rpe')));
   // The distance of "1km + sled push" is one too.
   const isLeg =
     implied.stations && isLong && (fits(work.line.tokens, 'plus|into') || !implied.ergs);
@@ -213,6 +219,7 @@ export function chooseExercise(work, context) {
   const takesAnyWord =
     exercise &&
     !(anchor.loose && exercise.category === 'station') &&
+    !MOVEMENT.test(name.at(-1).text) &&
     (['stretching', 'strides'].includes(exercise.id) ||
       (isSteady(exercise)
         ? exercise.id !== 'walk' && fits(tokens, 'distance|time|calories')

@@ -28,8 +28,13 @@ function followsEachSet(first, second) {
   if (superset && superset === first.work.line.superset && second.item.sets > 1)
     return first.item.sets === second.item.sets && !second.item.upTo?.sets;
   if (second.item.sets > 1) return recovers && second.item.sets === first.item.each?.length;
-  // On a line of its own, "after each run" is for all of that line's work.
-  const said = second.work.line === first.work.line ? tokens : second.work.line.tokens;
+  // "After each run" is for all the work behind it, and for all on a line of its own.
+  const isOnLine = first.work.line === second.work.line;
+  const said = second.work.line.tokens.filter(
+    ({ start }) =>
+      !isOnLine ||
+      (start >= placeOf(first).end && start <= Math.max(...tokens.map((token) => token.start))),
+  );
   if (recovers || ['sets', 'rounds', 'exercises'].includes(firstOf(said, 'scope')?.scope))
     return true;
   if (
@@ -37,7 +42,6 @@ function followsEachSet(first, second) {
     second.work.line.tokens.some(({ every }) => every)
   )
     return true;
-  const isOnLine = first.work.line === second.work.line;
   if (
     isOnLine &&
     !first.item.restSec &&
@@ -154,7 +158,7 @@ function splitAtRecoveries(block, report) {
       first.item.restSec === null &&
       !member.item.restSec &&
       !member.work.line.superset &&
-      /jog|walk|rec/.test(placeOf(member).text)
+      /jog|walk|rec|float/.test(placeOf(member).text)
     ) {
       first.item.restSec = member.item.durationSec;
       addToNote(

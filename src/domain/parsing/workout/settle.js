@@ -16,6 +16,7 @@ const SHORTEST_REPEAT_M = 30;
 const LONGEST_REPEAT_MIN = 45;
 const HEAVIEST_BELL_KG = 48;
 const HEAVIEST_PLATE_KG = 25;
+const SHORTEST_SLOT_SEC = 480;
 const MOST_REPEATS = 30;
 const FEWEST_REPS_FIRST = 15;
 const MOST_SETS_LAST = 4;
@@ -82,7 +83,10 @@ const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
       const isLane =
         exercise.id === 'shuttleRun' && fits(tokens, '^ (time|number|reps|max) [^ times]');
       if (isHeight || isLane) return detail();
-      const covers = fieldsOf(exercise).includes('distanceM') || exercise.measure !== 'time';
+      const covers =
+        fieldsOf(exercise).includes('distanceM') ||
+        exercise.measure !== 'time' ||
+        /walk|crawl/i.test(exercise.name);
       const repeated =
         (inList || fits(tokens, 'times')) &&
         token.distanceM >= SHORTEST_REPEAT_M &&
@@ -123,6 +127,13 @@ const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
         !inches &&
         fits(tokens, '(?<! times) (number|reps) (?! times)') &&
         ['wallBall', 'ropeClimb'].includes(exercise.id)
+      )
+        return detail();
+      // That long beside a lift's sets is the time allowed for them.
+      if (
+        exercise.measure === 'load' &&
+        token.sec >= SHORTEST_SLOT_SEC &&
+        fits(tokens, 'times number pause time')
       )
         return detail();
       // Nobody covers the 2 km of "3 x 2km (90s)" in that time.
@@ -265,7 +276,7 @@ const countRules = ({ exercise, tokens }) => {
   const counted = !isSteady(exercise)
     ? !isCarry(exercise) && !exercise.equipment.includes('sled') && !exercise.hold
     : exercise.id === 'stretching'
-      ? fits(tokens, 'times number tag')
+      ? fits(tokens, 'times number tag | ^ number word')
       : !TIMED_OUTINGS.includes(exercise.id) && fieldsOf(exercise).length > 1;
   const isOnlyAmount = allOf(tokens, 'number|reps|distance|time|calories|max').length === 1;
   return [

@@ -36,7 +36,7 @@ const RESPELLINGS = [
   [/\p{Cf}|\p{M}|\*\*|__|(?<=\p{L})['’]/gu, ''],
   [/[×✕]|(?<=\d[a-z]{0,2} ?)\*(?= ?\d)/g, 'x'],
   [/(?<![a-z])x(?=amrap|max|fail)/g, 'x '],
-  [/(?<=\d)(?: ?½| 1\/2(?= (?:times|laps|mi)))/g, '.5'],
+  [/(?<=\d)(?: ?½| 1\/2(?= (?:times|laps|mi|pood)))/g, '.5'],
   [/½|(?<![\d/])1\/2(?= ?(?:mi|k|h))/g, '0.5'],
   [/¼|(?:(?<![\d/])1\/4|(?:a )?quarter)(?=[ -]?mi)/g, '0.25'],
   [/[‐-–−]/g, '-'],
@@ -74,6 +74,8 @@ const RESPELLINGS = [
   [/(?:after )?every (?=(?:km|kilomet|mile)|\d+ ?(?:reps|cal|k?m\b))/g, 'every '],
   [/(?<=every) (?=km|kilomet|mile)/g, ' 1 '],
   [/(?<=\d ?k?m(?: [a-z]+)?,?) as(?= \d+ ?x)/g, ':'],
+  [/(?<=^\d+ ?k?m)\.(?= [a-z])/g, ''],
+  [/(?<=\d['’]|:\d\d)r\b/g, ' rest'],
   [/\bs2oh?\b/g, 'stoh'],
   [/\b(?:equal|same)(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
   // "Sets: 4 Reps: 8" has each unit in front.
@@ -95,7 +97,7 @@ const RESPELLINGS = [
   [/(?<=\b0:\d\d) ?sec(?:ond)?s?\b/g, ''],
   [/(?<=\d ?(?:sec|min))\.(?=[a-z])/g, ' '],
   [
-    /(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|cal|rd|alt|approx|max|incl|ea|yd))\.(?! rest \d| \d+ ?x)/g,
+    /(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|cal|rd|alt|approx|max|incl|ea|yd))\.(?! rest \d| \d+ ?x| x ?\d+$| repeat)/g,
     '',
   ],
   [/(?<=[^.(] )[b-h]\) (?<!\([^)]*\) )/g, 'after that '],

@@ -1,8 +1,18 @@
 // A length of time that is for a whole list: "30 min:" above it, or a title's above "AMRAP".
+import flow from 'lodash/flow.js';
+import isEmpty from 'lodash/isEmpty.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { allOf, FIGURE, firstOf, fits, spanOf, WORK } from './shapes.js';
-import { hasAmount, isNamed, isPreparation, isWork, tokensIn } from './works.js';
+import {
+  hasAmount,
+  isBookend,
+  isNamed,
+  isPreparation,
+  isWork,
+  lacksAmount,
+  tokensIn,
+} from './works.js';
 
 const LENGTHS = ['capSec', 'totalSec', 'lengthSec', 'roughSec', 'intervals', 'rounds'];
 
@@ -83,4 +93,29 @@ const withTitledLength = (statements) =>
       : header;
   });
 
-export const withTimedLists = (statements) => withTitledLength(withTimesAsHeaders(statements));
+/** "12 x 1 min on, 1 min off" with no list beneath it is work of its own. */
+const withIntervalsAsWork = (statements) =>
+  statements.flatMap((statement, index) => {
+    const { line, format } = statement;
+    const { workSec, offSec, rounds, ...others } = Object.assign(
+      {},
+      ...line.tokens.map((token) => token.format),
+    );
+    const isListed = (each, place) =>
+      isWork(each) &&
+      !isPreparation(each) &&
+      (lacksAmount(each) ||
+        (place > index && !fits(each.line.tokens, 'easy') && !each.line.tokens.some(isBookend)));
+    if (!format || !offSec || !rounds || !isEmpty(others) || statements.some(isListed))
+      return statement;
+    const tokens = [
+      { type: 'repeats', count: rounds },
+      { type: 'time', sec: workSec },
+      { type: 'rest', sec: offSec },
+    ].map((token) => ({ ...spanOf([statement]), ...token }));
+    return format.workSec
+      ? { type: 'work', line, opener: 'line', parts: [{ tokens }], remarks: [] }
+      : [];
+  });
+
+export const withTimedLists = flow(withIntervalsAsWork, withTimesAsHeaders, withTitledLength);

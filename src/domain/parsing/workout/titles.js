@@ -3,14 +3,15 @@ import isEqual from 'lodash/isEqual.js';
 import partition from 'lodash/partition.js';
 import { sizeOf } from './series.js';
 import { allOf, FIGURE, firstOf, fits, WORK } from './shapes.js';
-import { hasAmount, idsIn, isBookend, isNamed, isWork } from './works.js';
+import { hasAmount, idsIn, isBookend, isNamed, isWork, lacksAmount } from './works.js';
 
 const HIGHEST_TITLE_NUMBER = 20;
 const NUMBERED = `^ (word|section|prose|particle|exercise|manner)+ number ((?! ${FIGURE}) [^ times format exercise])* $`;
 
 /** The 2 of "Engine builder 2" is not reps, unless the list writes its reps that way. */
-const isNumbered = ({ tokens, text }, { works }) =>
+const isNumbered = ({ tokens, text }, { works, below: [next] }) =>
   /^the \d+s$/.test(text) ||
+  (/^\d+$/.test(text) && !isWork(next)) ||
   (/^the \d/.test(text) && fits(tokens, '^ number word [^ exercise format time distance]* $')) ||
   (fits(tokens, NUMBERED) &&
     fits(tokens, 'word|section') &&
@@ -33,7 +34,7 @@ function namesWork({ tokens }, { said, below, works }) {
     named.length > 0 &&
     !fits(tokens, `${FIGURE}|rest`) &&
     (next.line.tokens.some(isBookend) ||
-      (next.type === 'format' && areBelow) ||
+      (next.type === 'format' && areBelow && (!next.format.ladder || works.some(lacksAmount))) ||
       (fits(tokens, 'exercise .* plus .* exercise') &&
         works.some(hasAmount) &&
         (!isWork(next) || isNamed(next))))

@@ -5,7 +5,7 @@ import { buildGrammar, tokenise } from '../tokenise.js';
 import { FORMAT_RULES, HEADER_RULES, roundsFormat } from './formatRules.js';
 import { REST_RULES } from './restRules.js';
 import { isSingle, seriesRules, twinRules } from './series.js';
-import { allOf, FIGURE, fits, fuse, is, placeOf, spanOf, WORK } from './shapes.js';
+import { allOf, FIGURE, fits, fuse, is, placeOf, spanOf, typedOf, WORK } from './shapes.js';
 import { LONGEST_LINE } from './spelling.js';
 import { withOneVariant } from './variants.js';
 import { WORKOUT_RULES } from './vocabulary.js';
@@ -17,11 +17,12 @@ const GRAMMAR = buildGrammar(WORKOUT_RULES);
 
 // Names that mean an exercise in a workout, and are too loose for the library.
 const SHORTHAND = [
-  [/^(sprints?|fartlek|float)$/, { exerciseId: 'run', loose: true, kept: true }],
+  [/^(sprints?|dash|fartlek|float)$/, { exerciseId: 'run', loose: true, kept: true }],
   [/^(pickup|surge|acceleration)s$/, { exerciseId: 'strides', loose: true, kept: true }],
   [/^(spin|ride)$/, { exerciseId: 'bike', loose: true }],
   [/^carr(y|ies)$/, { exerciseId: 'farmersCarry', loose: true }],
   [/^skiing$/, { exerciseId: 'skiErg', loose: true, kept: true }],
+  [/^echo$/, { exerciseId: 'airBike', loose: true }],
   [/^fc$/, { exerciseId: 'farmersCarry', loose: true }],
   [/^kbs$/, { exerciseId: 'kettlebellSwing', loose: true }],
 ];
@@ -131,6 +132,15 @@ const nameRules = ([first], library) => [
         ? [name, { ...spanOf(run), type: 'detail', other }]
         : null;
     },
+  ],
+  // Capitals make one name of "10 Around the Worlds".
+  [
+    '(?<= ^ (number|reps)) (word|prose|advice|particle|in) (word|prose|particle|plus|to|exercise){1,3} $',
+    (run) =>
+      fits(run, 'prose|advice|particle|in|to') &&
+      run.every((token) => /^([A-Z][a-z]|and$|to$)/.test(typedOf(token)))
+        ? run.map((token) => (token.exerciseId ? token : { ...token, type: 'word' }))
+        : null,
   ],
   // "Knees to chest" is one name.
   [

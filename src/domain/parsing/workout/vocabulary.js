@@ -248,7 +248,7 @@ const LABELS = [
   ),
   ...words(
     'section',
-    `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section) ?#?(?:\\d\\d?(?:(?: of |[-.])\\d+)?${NO_UNIT}),
+    `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section) ?#?(?:\\d\\d?(?:(?: of |[-./])\\d+)?${NO_UNIT}),
     (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), ^\\d (?:groups|parts), main working set, (?:active )?recovery(?=: [2-9]\\d[-\\d]* ?min), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out), to finish(?=\\W*$)'),
@@ -282,7 +282,7 @@ const DETAILS = words(
   (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:(?:your|target|goal) )*(?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
   (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
   ${SOME}[ -]?(?:kg|lb)s?\.? (?:weight(?:ed)? )?vest, ${N} times around, (?<=[a-z] )/500 ?m, (?:teams?|groups?) of \d\d?(?:(?:-| or )\d)?, (?<=day,? )\d\d?[/.]\d\d?(?:[/.]\d+)?${NO_UNIT}, (?<![a-z\d])[a-el]\d(?![\d:.]), \d (?:person|partner|athlete)s?, (?:partner|athlete) [12ab](?![\d-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
-  (?:thats|this is|that is|=) 1 (?:round|rep|set), in ${SOME}(?: sets| ?m (?:segment|length|chunk|section|piece)s), (?:swap|switch) and(?= repeat), \d/\d (?:of )?(?:your )?(?:body ?weight|bw), leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap|max)(?:-\d| / ${SOME}(?: reps)?(?= ?[(.]|$)), (?:l|r|left|right) ?[+/] ?(?:l|r|left|right) ?= ?[12], vo2(?: ?max)?, p[12](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
+  (?:thats|this is|that is|=) 1 (?:round|rep|set), in ${SOME}(?: sets| ?m (?:segment|length|chunk|section|piece)s), (?:swap|switch) and(?= repeat), \d/\d (?:of )?(?:your )?(?:body ?weight|bw), (?<=@ ?)(?:r[1-4]\d|[25]k ?[+-] ?\d\d?${NO_UNIT}), \d+ (?:comments?|likes|min read|degrees), page \d+, difficulty:? \d+/\d+, https?://[^ )]+, \d\d?\.\d\d?\.\d\d(?![\d.]), leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap|max)(?:-\d| / ${SOME}(?: reps)?(?= ?[(.]|$)), (?:l|r|left|right) ?[+/] ?(?:l|r|left|right) ?= ?[12], vo2(?: ?max)?, p[1-4](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+, \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
   \d{4}-\d\d-\d\d, \d\d?[-/.]\d\d?[-/.]20\d\d, (?:0\d/\d\d|\d\d?/0\d)/\d\d(?![\d/]), \d{6}(?!\d| ?m), (?<!^)20[12]\d(?<!0)${NO_UNIT},
   \d\d?(?:st|nd|rd|th)? ${MONTH}, ${MONTH} \d\d?${NO_UNIT}`,
 );
@@ -303,12 +303,12 @@ const REMARKS = [
   ),
   ...words(
     'advice',
-    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, make it (?:easier|harder), good (?:times?|scores?), progressions?(?=:), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, what you(?:ll)? need, ^(?:rx\\+|l[1-3])(?=:), make it (?:easier|harder), good (?:times?|scores?), progressions?(?=:\\D*(?:week|add|increas)), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,
     `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
-    as an?(?= warm| cool), about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), (?:stop(?:ping)?|get off)(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
+    as an?(?= warm| cool), about, around, approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), (?:stop(?:ping)?|get off)(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, hold an?, use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];
 

@@ -93,7 +93,7 @@ function addNamed(phrase, said, { work, known }) {
   if (!known && counted && !hasAmount(work) && !isApart) return work.parts.push(phrase);
   const recovers =
     fits(tokens, '^ (time|distance) easy? exercise easy? scope? $') &&
-    /^(jog|walk|rec)/.test(firstOf(tokens, 'exercise').text);
+    /^(jog|walk|rec|float)/.test(firstOf(tokens, 'exercise').text);
   const isListed =
     (known && (counted || !['dash', 'tail'].includes(opener) || !hasAmount(work))) ||
     (counted && (tokens.some(isFigure) || fits(tokens, '^ max'))) ||
