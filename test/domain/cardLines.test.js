@@ -1,7 +1,7 @@
 // Work in the few short lines that a card has room for.
 import { test } from 'node:test';
 import { expect } from 'expect';
-import { describeBriefly, leadingWork } from '../../src/domain/items/describe.js';
+import { describeBriefly, describeItem, leadingWork } from '../../src/domain/items/describe.js';
 import { inSets, item, METRIC } from '../support/workForms.js';
 
 const brief = (...args) => describeBriefly(item(...args), METRIC);
@@ -34,4 +34,15 @@ test('a card shows a round whole, unless it is very long', () => {
     return leadingWork(items, { ...METRIC, most: 4 }).length;
   };
   expect([3, 6, 16].map(shown)).toEqual([4, 7, 4]);
+});
+
+test('a race load is in whole pounds, while a ball and a load typed in pounds keep their tenths', () => {
+  const units = { weightUnit: 'lb', distanceUnit: 'mi' };
+  const inPounds = (loadKg) => describeItem(item('sledPush', { loadKg }), { ...METRIC, units });
+  expect([152, 24, 6, 62.37].map(inPounds)).toEqual(['335 lb', '53 lb', '13.2 lb', '137.5 lb']);
+});
+
+test('no rest after the last set goes unsaid', () => {
+  const turns = inSets('skiErg', [{ distanceM: 200, restSec: 50 }, { distanceM: 100 }]);
+  expect(describeItem(turns, METRIC)).toBe('200-100 m · 50 s rest');
 });

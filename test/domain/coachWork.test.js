@@ -1,6 +1,7 @@
 // The work in a tool call: as real models write it, with differing sets, and in groups.
 import { test } from 'node:test';
 import { expect } from 'expect';
+import { ALEX, doublesRacer } from '../../dev/athletes/racers.js';
 import { asRead, chatAthlete } from '../../dev/eval/chatAthlete.js';
 import { coachContext } from '../../functions/src/coach/context.js';
 import { proposeFromCall } from '../../functions/src/coach/proposals.js';
@@ -129,4 +130,13 @@ test('the coach counts a run by time at the athlete’s own easy pace, as Progre
   const { done } = weeklyVolume({ ...athlete, logs, paces }).at(-1);
   const { thisWeek } = coachContext({ ...athlete, logs })({ logs: 1, sessions: 1 });
   expect(thisWeek.running).toBe(formatDistance(done.runM, 'km', 1));
+});
+
+test('the coach of a pair knows both paces and the shares, and not the partner’s name', () => {
+  const partner = { ...ALEX, shares: { wallBall: { own: 30, swaps: 3 } } };
+  const read = asRead(doublesRacer({ today, partner }), { today, message: 'wall balls' });
+  const context = JSON.stringify(coachContext(read)({ logs: 1, sessions: 1 }));
+  expect(context).toContain('Wall balls. Yours: 30 reps. Your partner starts, 3 swaps');
+  expect(context).toMatch(/ownRaceKm\W+5:25\W+partnerRaceKm\W+5:49/);
+  expect(context).not.toContain(ALEX.name);
 });

@@ -12,6 +12,7 @@ import { DIVISIONS, STATION_CODES, raceAmountOf } from '../../src/data/race.js';
 import { decidingLogIds } from '../../src/domain/chat/bestLogs.js';
 import { buildBlock, buildScoreboard, setsOf } from '../../src/domain/index.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
+import { celebration } from '../../src/domain/logs/remarks.js';
 import { athleteFacts } from '../../src/domain/plan/athlete.js';
 import { pacesOfProjection } from '../../src/domain/plan/impliedPaces.js';
 import { checkPlan } from '../../src/domain/plan/planCheck.js';
@@ -146,6 +147,15 @@ test('one athlete’s 2 km row, or own turn in a simulation, is no team time', (
   expect(
     projected({ ...alone, others: { row: { sec: 420, distanceM: 2000 } }, logs: [turn] }).sec,
   ).toBe(projected(alone).sec);
+});
+
+test('a team’s split is no new best over a solo time', () => {
+  const { rows } = buildScoreboard(pairWith({ logs: [effortLog(DAY, [effort('skiErg', 263)])] }));
+  const race = effortLog(DAY, [effort('raceTotal', 5000), effort('skiErg', 220)], {
+    purpose: 'race',
+    division,
+  });
+  expect(celebration(race, { rows, division })).toBeNull();
 });
 
 test('with nothing timed there are still shares, and no finish', () => {

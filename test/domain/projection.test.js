@@ -227,6 +227,21 @@ test('a race is saved as a result, and only a simulation says where it moved the
   expect(say(5900, 'simulation')).toBe('Log saved. Projected finish 1:35:00, 3:20 slower');
 });
 
+test('a course begins when the athlete did, and a first race is no change in them', () => {
+  const course = (options) => projectionCourse({ ...athlete(options), joinedOn: ago(13) });
+  const old = effortLog(ago(700), [effort('run1k', 1200, { distanceM: 5000 })], {
+    source: 'import',
+  });
+  expect(describeCourse(course({ logs: [finish(DAY, 5400, 'race'), old] }))).toBe(
+    '1:40 faster in 2 weeks',
+  );
+  const raced = [finish(ago(3), 7000, 'race')];
+  expect(describeCourse(course({ ...FIVE_K, logs: raced }))).toBeNull();
+  expect(
+    describeCourse(course({ ...FIVE_K, logs: [...raced, finish(DAY, 6900, 'simulation')] })),
+  ).toBe('1:40 faster in 3 days');
+});
+
 test('a projection is shown to the second only when it stands on a race or simulation', () => {
   const shown = ({ projection }, goalSec) => [
     formatFinish(projection),

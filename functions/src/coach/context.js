@@ -16,6 +16,7 @@ import { logTitle, newestFirst } from '../../../src/domain/logs/logs.js';
 import { countSessions, debriefMean } from '../../../src/domain/patterns/weeks.js';
 import { athleteFacts } from '../../../src/domain/plan/athlete.js';
 import { describeStandard } from '../../../src/domain/race/standards.js';
+import { describeShare } from '../../../src/domain/raceDay/planWording.js';
 import { buildScoreboard } from '../../../src/domain/scoreboard/scoreboard.js';
 import {
   describeBasis,
@@ -54,6 +55,15 @@ function workOf({ items, groups }, { size, ...itemFormat }) {
   };
 }
 
+/** The partner's name stays out of it. */
+const sharesOf = ({ run, stations }) => ({
+  ownRaceKm: timeOf(run.ownSec),
+  partnerRaceKm: timeOf(run.partnerSec),
+  shares: Object.keys(stations).map(
+    (code) => `${METRICS[code].label}. ${describeShare(code, { stations, name: 'Your partner' })}`,
+  ),
+});
+
 function scoreboardOf({ profile, targets, scoredLogs, units, today }) {
   const { division, partner, planPrefs } = profile;
   const board = buildScoreboard({
@@ -64,7 +74,7 @@ function scoreboardOf({ profile, targets, scoredLogs, units, today }) {
     logs: scoredLogs,
     today,
   });
-  const { rows, breakdown, projection, nextTest } = board;
+  const { rows, breakdown, projection, nextTest, pair } = board;
   const projected = (metric) => {
     const part = projection?.parts[metric];
     return part?.assumed ? null : timeOf(part?.sec);
@@ -91,6 +101,7 @@ function scoreboardOf({ profile, targets, scoredLogs, units, today }) {
       likely: describeRange(projection),
       gapToGoal: finishGap(projection, rows.raceTotal.targetSec).gap,
     },
+    doubles: pair && sharesOf(pair),
     nextTest: METRICS[nextTest]?.label,
   };
 }

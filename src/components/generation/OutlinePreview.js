@@ -26,7 +26,11 @@ function pointsOf({ options, slots, generation }, { weeks, distanceUnit }) {
   const replaced = sumBy(generation.openings, ({ replaces }) => replaces.length);
   return Object.entries({
     'trending-up': `Peak week: ${formatMinutes(max(weeks.map((week) => week.minutes)))}${running}`,
-    locate: gaps.length > 0 && `Biggest ${gaps.length > 1 ? 'gaps' : 'gap'}: ${listOf(gaps)}`,
+    // A chosen emphasis, which a race's review fills in, is named beneath.
+    locate:
+      options.emphasis.length === 0 &&
+      gaps.length > 0 &&
+      `Biggest ${gaps.length > 1 ? 'gaps' : 'gap'}: ${listOf(gaps)}`,
     flag: tapers && `Tapers for your race on ${formatDay(options.raceDate)}`,
     'swap-horizontal':
       replaced > 0 && `Replaces ${countOf(replaced, 'session')}, none past or logged`,

@@ -45,7 +45,7 @@ export default function RunsCard({ runsSec, fade }) {
       </Row>
       <AppText variant="caption" tone="secondary">
         {faded.length > 0 &&
-          `You slowed more than most on ${faded.length > 1 ? 'runs' : 'run'} ${listOf(faded.map((run) => run + 1))}. `}
+          `You lost time on ${faded.length > 1 ? 'runs' : 'run'} ${listOf(faded.map((run) => run + 1))}. `}
         Runs 1 and 8 vary in length by venue.
       </AppText>
     </Card>

@@ -18,7 +18,7 @@ import { toneOfGap } from './toneOfGap.js';
 
 const FOLDED_AWAY = 4;
 
-export default function GapsCard({ scoreboard: { projection, breakdown }, onOpen }) {
+export default function GapsCard({ scoreboard: { projection, breakdown, pair }, onOpen }) {
   const [showsAll, setShowsAll] = useState(false);
   useTapShield(showsAll);
   const bySize = sortBy(breakdown, ({ sec }) => Math.abs(sec));
@@ -32,12 +32,16 @@ export default function GapsCard({ scoreboard: { projection, breakdown }, onOpen
   const foldedSec = sumBy(folded, 'sec');
   const largestSec = Math.max(1, Math.abs(bySize.at(-1).sec), Math.abs(foldedSec));
   const totalSec = sumBy(breakdown, 'sec');
+  const isPartnerPace = (metric) =>
+    metric === 'run1k' &&
+    projection.parts.run1k.estimated &&
+    pair?.run.partnerSec > pair?.run.ownSec;
   const rowOf = ({ metric, sec }) => (
     <GapRow
       key={metric}
       icon={iconOfMetric(metric)}
       name={partName(metric)}
-      tag={tagOfPart(projection.parts[metric])}
+      tag={isPartnerPace(metric) ? 'Partner’s pace' : tagOfPart(projection.parts[metric])}
       faint={projection.parts[metric].assumed}
       {...{ sec, largestSec }}
       onPress={metric === 'transitions' ? undefined : () => onOpen(metric)}

@@ -2,7 +2,7 @@
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { describeStandard, metricInSentence } from '../../domain/race/standards.js';
-import { describeCourse, projectionCourse } from '../../domain/scoreboard/course.js';
+import { courseStart, describeCourse, projectionCourse } from '../../domain/scoreboard/course.js';
 import {
   describeBasis,
   describeRange,
@@ -47,7 +47,7 @@ function Estimate({ projection, targetSec }) {
       <Column>
         <Heading>
           {change ? (
-            <Badge tone={toneOfGap(sec - points[0].sec)} label={change} />
+            <Badge tone={toneOfGap(sec - courseStart(points).sec)} label={change} />
           ) : (
             <Badge label="Estimate" />
           )}

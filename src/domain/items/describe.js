@@ -111,10 +111,11 @@ function describeParts(item, { library, units }) {
   const timeIsTheWork = sets.every(isTimedWork);
   const figure = (field, show, separator) => describeFigure(field, { sets, show, separator });
   const showLoad = (kg) => formatLoad(kg, units.weightUnit);
+  const rested = sets.length > 1 && !sets.at(-1).restSec ? sets.slice(0, -1) : sets;
   const [assist, rpe, rest] = [
     figure('assistKg', showLoad),
     figure('rpe', String),
-    figure('restSec', formatSpan),
+    describeFigure('restSec', { sets: rested, show: formatSpan }),
   ];
   const efforts = uniq(compact(sets.map((set) => set.effort)));
   return compact([

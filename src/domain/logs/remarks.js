@@ -19,7 +19,8 @@ function beatenBy(effort, rows) {
   const { baseline, latest, raceDaySec } = rows[effort.metric];
   const best = minBy([latest, baseline], 'sec');
   const flatters = raceDaySec && raceDayEquivalent(effort.metric, effort) >= raceDaySec;
-  return effort.sec < best?.sec && !flatters ? best : null;
+  const isTeamOverSolo = best?.kind === 'solo' && effort.kind !== 'solo';
+  return effort.sec < best?.sec && !flatters && !isTeamOverSolo ? best : null;
 }
 
 /** Whether a set looks like an attempt at the race's own work, so that not counting needs a reason. */

@@ -69,7 +69,8 @@ function writeSlot(context) {
  * of `Athlete`, with their `library`. Another `variant` gives other sessions for the same slots.
  */
 export function writeSlots(slots, { library = BUILT_IN_LIBRARY, variant = 0, ...options }) {
-  const athlete = v.parse(Athlete, options);
+  // A slot has the times of its own stations, but easy minutes may go on any erg.
+  const athlete = { ...v.parse(Athlete, options), stationSec: options.stationSec };
   return slots.map((slot) => writeSlot(contextFor(slot, { athlete, library, variant })));
 }
 

@@ -42,7 +42,7 @@ export function contextFor(slot, { athlete, library, variant }) {
   const runs = !avoid.includes('running');
   const machine = Object.keys(MACHINES).find(can) ?? 'walk';
   const racePace = racePaceSecPerKm && { nowSecPerKm: racePaceSecPerKm };
-  const facts = { ...athlete, stationSec, racePace };
+  const facts = { ...athlete, stationSec: { ...athlete.stationSec, ...stationSec }, racePace };
   const fill = (lines) => fillLines(lines, { facts, library, units, roundMiles });
   const asDone = (one) =>
     runs || one.exerciseId !== 'run' ? one : onMachine(one, { machine, paces });

@@ -2,7 +2,7 @@
 import max from 'lodash/max.js';
 import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
-import { addDays } from '../../utils/days.js';
+import { addDays, mondayOf } from '../../utils/days.js';
 import { coversDay } from '../calendar/weeks.js';
 import { USUAL_SESSIONS_PER_WEEK } from '../generation/askForm.js';
 import { RECOVERY_DAYS } from '../plan/thresholds.js';
@@ -26,7 +26,9 @@ export function emphasise(profile, { focus }) {
  * race is recovered from first, unless the next comes sooner.
  */
 export function nextTraining({ result }, { blocks, raceDate, today }) {
-  const recovered = max([today, addDays(result.date, RECOVERY_DAYS + 1)]);
+  const rested = addDays(result.date, RECOVERY_DAYS + 1);
+  // A Sunday would be a week 1 of one day.
+  const recovered = max([today, rested, mondayOf(addDays(rested, 1))]);
   const rests = result.purpose === 'race' && (!raceDate || raceDate > recovered);
   const startDate = rests ? recovered : today;
   return { startDate, block: blocks.find((block) => coversDay(block, startDate)) };

@@ -38,15 +38,11 @@ export const describeTransitions = ({ legs }) =>
   `Each transition gets ${formatSpan(Math.round(meanBy(legs, 'transitionSec'))).replace(' ', '\u00a0')}.`;
 
 /** The plan in a sentence, as [before, stressed, after]. */
-export function describeStart({ legs, paceSecPerKm }, { distanceUnit }) {
-  const [{ runSec }] = legs;
-  const lap = distanceUnit === 'km' ? '' : ' Each run is 1 km.';
-  return [
-    'Start no faster than ',
-    formatPace(runSec, distanceUnit),
-    `, and average ${formatDuration(fromPacePerKm(paceSecPerKm, distanceUnit))}.${lap} ${describeTransitions({ legs })}`,
-  ];
-}
+export const describeStart = ({ legs, paceSecPerKm }, { distanceUnit }) => [
+  'Start no faster than ',
+  formatPace(legs[0].runSec, distanceUnit),
+  `, and average ${formatDuration(fromPacePerKm(paceSecPerKm, distanceUnit))}. ${describeTransitions({ legs })}`,
+];
 
 /** "Swap every 250 m", "One swap, half way" or "Alex starts, 2 swaps". */
 export function describeSwaps(code, { name, stations }) {

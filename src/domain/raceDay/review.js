@@ -88,7 +88,7 @@ function worthTraining(gaps) {
 }
 
 /**
- * { result, others, marks, fade, gaps, focus }, or null for a log without a race time. `marks` are
+ * { result, others, marks, isFirst, fade, gaps, focus }, or null for a log without a race time. `marks` are
  * the times to set it against, each { name, sec }. The athlete's `logs` are newest first.
  */
 export function reviewOf(log, athlete) {
@@ -102,6 +102,9 @@ export function reviewOf(log, athlete) {
     result,
     others: results.filter(({ id }) => id !== result.id),
     marks: compact(Object.entries(marks).map(([name, sec]) => sec && { name, sec })),
+    isFirst:
+      athlete.profile.racesDone === 'none' &&
+      results.findLast(({ purpose }) => purpose === 'race')?.id === result.id,
     fade: fadeOf(result),
     gaps,
     focus: worthTraining(gaps),
@@ -114,16 +117,17 @@ const COMPARED = [
   ...SPLITS.map(({ metric, label, raceRun }) => ({
     metric,
     label,
+    needsBoth: Boolean(raceRun),
     read: ({ runsSec, splits }) => (raceRun ? runsSec[raceRun - 1] : splits[metric]),
   })),
   { metric: 'transitions', label: 'Transitions', read: ({ splits }) => splits.transitions },
 ];
 
-/** A row of { metric, label, sec, otherSec, gapSec } for each time that either result has. */
+/** A row of { metric, label, sec, otherSec, gapSec } for each time that either has, and each run that both do. */
 export const sideBySide = (result, other) =>
-  COMPARED.flatMap(({ read, ...row }) => {
+  COMPARED.flatMap(({ read, needsBoth, ...row }) => {
     const [sec, otherSec] = [result, other].map((each) => read(each) || null);
-    return sec || otherSec
+    return (needsBoth ? sec && otherSec : sec || otherSec)
       ? { ...row, sec, otherSec, gapSec: sec && otherSec && sec - otherSec }
       : [];
   });

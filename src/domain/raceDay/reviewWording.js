@@ -19,7 +19,8 @@ const LEAST_TOO_FAST_SEC = 5;
 const percent = (share) => `${Math.round(Math.abs(share) * 100)}%`;
 
 /** { label, isBest }: "Personal best by 2:28", or else what kind of result it is. */
-export function describeStanding({ result, marks }) {
+export function describeStanding({ result, marks, isFirst }) {
+  if (isFirst) return { label: 'Your first finish', isBest: true };
   const gainSec = marks.find(({ name }) => name === 'best')?.sec - result.totalSec;
   const kind = result.purpose === 'race' ? 'Personal best' : 'Fastest yet';
   return gainSec > 0

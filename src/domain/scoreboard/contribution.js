@@ -66,5 +66,6 @@ export function describeToday({ items, library, scoreboard }) {
 export function describeCountdown({ today, raceDate }) {
   const days = daysBetween(today, raceDate);
   if (days === 0) return 'Race day';
+  if (days === -1) return 'Race was yesterday';
   return days > 0 ? `${countOf(days, 'day')} to go` : `Race was ${countOf(-days, 'day')} ago`;
 }

@@ -1,5 +1,5 @@
 // The projection over time.
-import minBy from 'lodash/minBy.js';
+import min from 'lodash/min.js';
 import range from 'lodash/range.js';
 import { addDays, daysBetween } from '../../utils/days.js';
 import { daysOrWeeks } from '../../utils/words.js';
@@ -11,9 +11,9 @@ import { describeChange } from './wording.js';
 const MOST_DAYS = 182;
 const DAILY_UP_TO = 20;
 
-/** The day before the athlete joined or first logged, so that a course starts at the baseline. */
-function startOf({ logs, joinedOn }, since = '') {
-  const [first] = [joinedOn, minBy(logs, 'date')?.date ?? joinedOn].sort();
+/** The day before the athlete joined or first logged a time, so that a course starts at the baseline. */
+function startOf(athlete, since = '') {
+  const first = min([athlete.joinedOn, evidenceOf(athlete).find(({ logId }) => logId)?.date]);
   return first > since ? addDays(first, -1) : since;
 }
 
@@ -43,9 +43,15 @@ export function projectionCourse(athlete) {
   });
 }
 
+// A first race or simulation corrects a guess. The athlete has not changed by that much.
+const compares = (one, other) => !one.anchor === !other.anchor;
+
+/** The point that a course's change is counted from. */
+export const courseStart = (points) => points.find((point) => compares(point, points.at(-1)));
+
 /** "3:20 faster in 5 weeks", or null for a course that ends where it began. */
 export function describeCourse(points) {
-  const [first, last] = [points[0], points.at(-1)];
+  const [first, last] = [courseStart(points), points.at(-1)];
   if (first.sec === last.sec) return null;
   const span = daysOrWeeks(daysBetween(first.date, last.date));
   return `${describeChange(last.sec - first.sec)} in ${span}`;
@@ -58,7 +64,8 @@ const projectedSec = (projection, metric) =>
 /** How far that has moved `since` a day, or from the baseline. */
 export function projectedChange(metric, { since, ...athlete }) {
   const [then, now] = projectionsOn([startOf(athlete, since), athlete.today], athlete);
-  return then ? projectedSec(now, metric) - projectedSec(then, metric) : 0;
+  const isChange = then && (metric !== 'raceTotal' || compares(then, now));
+  return isChange ? projectedSec(now, metric) - projectedSec(then, metric) : 0;
 }
 
 /** The logged efforts over other distances that have at some time set this part. */

@@ -91,7 +91,7 @@ function readLedger(ledger, { today, partner, alone }) {
     anchor: anchor && { sec: Math.round(anchor.totalSec), ...originOf(anchor) },
     hasRaced: Boolean(ledger.lastRace),
     logIds: union(decidingLogIds(ledger), alone?.logIds),
-    ...(pair && { pair }),
+    ...(pair && { pair, alone }),
   };
 }
 

@@ -36,16 +36,16 @@ function whose(date, today) {
   return `${['Today', 'Yesterday'][days] ?? formatDay(date, 'EEEE')}’s`;
 }
 
-const partOf = (subject, { projection }) => projection.parts[subject === 'run' ? 'run1k' : subject];
+// A pair's parts are the team's, and paces come from the athlete's own.
+const partOf = (subject, { projection }) =>
+  (projection.alone ?? projection).parts[subject === 'run' ? 'run1k' : subject];
 
-function factBehind({ effort, source, logId, date, metric, sec }, { facts, units, today }) {
+function factBehind({ effort, source, logId, date, metric, sec }, { units, today }) {
   const when = whose(logId && date, today);
   if (effort) return [`${when} ${nameEffort(effort, units)} was `, formatDuration(effort.sec)];
   const work = metric === 'run1k' ? 'race kilometre' : workName(metric);
-  // A pair's station is the team's time, and paces come from the athlete's own.
-  return source === 'pair'
-    ? [`Solo times put your ${work} at `, formatDuration(facts.stationSec[metric] ?? sec)]
-    : [`${when} ${source} puts your ${work} at `, formatDuration(sec)];
+  const basis = source === 'pair' ? 'training' : source;
+  return [`${when} ${basis} puts your ${work} at `, formatDuration(sec)];
 }
 
 function paceMove(subject, { was, now }, training) {
