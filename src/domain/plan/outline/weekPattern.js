@@ -1,10 +1,8 @@
 // The athlete's standard week: which of its days are trained, and the job of each.
 import difference from 'lodash/difference.js';
 import intersection from 'lodash/intersection.js';
-import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import union from 'lodash/union.js';
 import without from 'lodash/without.js';
 import zipObject from 'lodash/zipObject.js';
 import { EVERY_WEEKDAY } from '../../../utils/days.js';
@@ -26,16 +24,6 @@ function subsetsOf(values, size) {
   if (size === 0) return [[]];
   return values.flatMap((value, index) =>
     subsetsOf(values.slice(index + 1), size - 1).map((rest) => [value, ...rest]),
-  );
-}
-
-function ordersOf(values, size) {
-  if (size === 0) return [[]];
-  return values.flatMap((value) =>
-    ordersOf(
-      values.filter((other) => other !== value),
-      size - 1,
-    ).map((rest) => [value, ...rest]),
   );
 }
 
@@ -89,11 +77,24 @@ function awkwardness(
 // Days that cost more by themselves than the best week so far need not be searched.
 function leastAwkward(choices, { keyRoles, life }) {
   let best = { cost: Infinity };
-  for (const { weekdays, cost } of sortBy(choices, 'cost')) {
-    if (cost >= best.cost) break;
-    const placings = ordersOf(weekdays, keyRoles.length).map((order) => zipObject(keyRoles, order));
-    const key = minBy(placings, (placing) => awkwardness(placing, life));
-    best = minBy([best, { weekdays, key, cost: cost + awkwardness(key, life) }], 'cost');
+  const key = {};
+  function place(count, free, choice) {
+    if (count === keyRoles.length) {
+      const cost = choice.cost + awkwardness(key, life);
+      if (cost < best.cost) best = { weekdays: choice.weekdays, key: { ...key }, cost };
+      return;
+    }
+    free.forEach((weekday) => {
+      key[keyRoles[count]] = weekday;
+      place(
+        count + 1,
+        free.filter((other) => other !== weekday),
+        choice,
+      );
+    });
+  }
+  for (const choice of sortBy(choices, 'cost')) {
+    if (choice.cost < best.cost) place(0, choice.weekdays, choice);
   }
   return best;
 }
@@ -114,7 +115,7 @@ export function weekPattern({ options, calendar }) {
   };
 
   const choices = subsetsOf(open, count).map((weekdays) => {
-    const trained = sortBy(union(weekdays, taken));
+    const trained = EVERY_WEEKDAY.filter((day) => weekdays.includes(day) || taken.includes(day));
     // Unless hard days would crowd, a block has a session on its first day.
     const startsLate = 12 * !trained.includes(calendar.weekdayOn(0));
     return { weekdays, cost: bunching(trained) + startsLate };
