@@ -14,11 +14,12 @@ import {
 import { splitLines } from './lines.js';
 import { areLoggable } from './loggable.js';
 import { MESSAGE_RULES } from './messageRules.js';
+import { readWork } from './messageWork.js';
 import { orRefusal } from './refusal.js';
 import { buildGrammar, isExercise, tokenise } from './tokenise.js';
 import { respell } from './typos.js';
 import { WORD_RULES } from './wordRules.js';
-import { checkLimits, readWork } from './work.js';
+import { checkLimits } from './work.js';
 
 const GRAMMAR = buildGrammar([...AMOUNT_RULES, ...WORD_RULES, ...MESSAGE_RULES]);
 const EARLIEST_HOUR = 5;
