@@ -11,6 +11,10 @@ import { piecesOfRow } from './rows.js';
 
 const RULED = /^[\s|:=_*–—-]{3,}$/;
 const DAYS_IN_A_ROW = /\bmon\w* +tue\w* +wed\w* +thu\w* +fri\w* +sat/i;
+// A page's table may be copied a cell to a line.
+const DAYS_IN_A_COLUMN = /^(\s{0,20}(mon|tue|wed|thu|fri|sat|sun)[a-z]* *\n){7}/im;
+const LOST_COLUMNS =
+  'This table has lost its columns. Copy it again from the page, or paste it into a spreadsheet first';
 const WEEK_TOTAL = /^(week(ly)? (total|volume|mileage)|total (weekly|for the week))/i;
 
 // "Monday, Wednesday, Friday" above a workout is no table.
@@ -76,6 +80,7 @@ function asWeekTotal(piece, index, pieces) {
 
 /** Gives the `pieces`, and the `unit` that a table's header gives its distances. */
 export function piecesOf(text, units) {
+  if (DAYS_IN_A_COLUMN.test(text)) refuse(LOST_COLUMNS);
   const pieces = [];
   let table = null;
   let unit = null;
@@ -90,10 +95,7 @@ export function piecesOf(text, units) {
         ?.unit.slice(0, 2);
       continue;
     }
-    if (DAYS_IN_A_ROW.test(line) && !cells)
-      refuse(
-        'This table has lost its columns. Copy it again from the page, or paste it into a spreadsheet first',
-      );
+    if (DAYS_IN_A_ROW.test(line) && !cells) refuse(LOST_COLUMNS);
     if (!cells && line.trim()) table = null;
     const standsAlone = cells?.[0] && !cells.slice(1).some(Boolean);
     pieces.push(
