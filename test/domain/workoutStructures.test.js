@@ -139,6 +139,7 @@ const READINGS = {
     'Deadlift\n4-4-2\n3 rounds\n9 deadlifts\n9 dips':
       'Deadlift 4-4-2 reps | 3 rounds [Deadlift 9 reps | Dips 9 reps]',
     '25 sec wall ball hold\n9 Around the Worlds': 'Wall ball hold 25 s | Around the Worlds 9 reps',
+    '300m run, 60 wall balls with a 5 burpee penalty': 'Run 300 m | Wall balls 60 reps',
     '8 lunges (4/4)': 'Walking lunges 8 reps',
     '4 x 1200m (75s)': 'Run 4 × 1.2 km · 75 s rest',
     'Wall balls 20 x 3': 'Wall balls 3 × 20',
@@ -167,6 +168,7 @@ describe('a coach’s remark under the work changes nothing, and is kept', () =>
   for (const remark of [
     'Every time you stop, do 5 burpees',
     'Penalty: 5 burpees',
+    'Pay 5 burpees for each missed rep',
     'No rings? 12 push-ups.',
     'The 300m run should feel smooth',
     'Dips: keep your elbows in and your chest up',
@@ -186,6 +188,7 @@ describe('what would change the rounds, and cannot be placed, is flagged', () =>
     '4 rounds\n300m run\n9 dips\n*Run 700m on the first and last round': 'Write those rounds out',
     '4 rounds\n300m run\n9 dips\nRest 2 min after round 2': 'What does this rest follow?',
     'In 4 minutes\n700m run\n9 dips\n6 rounds': 'take longer than that time',
+    '3 rounds\n9 dips\n60 cal bike\nNotes:\nDo the bike once, as a cash-out': 'out of the rounds',
     '1000m row\nEvery 300m do 9 dips': 'What does this break up?',
   })) {
     test(JSON.stringify(text), () => {

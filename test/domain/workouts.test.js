@@ -319,6 +319,7 @@ test('a table reads the same with tabs, commas, semicolons or quotes', () => {
     (row) => row.join('\t'),
     (row) => row.join(),
     (row) => row.join(';'),
+    (row) => `${row.join()},`,
     (row) => `"${row.join('","')}"`,
   ]) {
     const reading = readQuickAdd(rows.map(write).join('\n'));

@@ -80,7 +80,7 @@ function readItems(statements, context) {
     parts.map((block) => withMembers(block, context)),
     report,
   );
-  askWhatIsListed(gathered, report);
+  askWhatIsListed(gathered, context);
   placeRests(gathered, report);
   const blocks = gathered
     .filter(({ members }) => members.length > 0)
@@ -172,7 +172,16 @@ export function readQuickAdd(text, options = {}) {
   const works = statements.filter(isWork);
   const inList = works.length > 1 || statements.some(({ type }) => type === 'format');
   const implied = impliedBy(lines, works, library);
-  const items = readItems(statements, { library, units, division, now, inList, implied, report });
+  const items = readItems(statements, {
+    library,
+    units,
+    division,
+    now,
+    lines,
+    inList,
+    implied,
+    report,
+  });
   if (items.length > LIMITS.sessionItems) {
     return { ...NOTHING, error: `A session holds at most ${LIMITS.sessionItems} items` };
   }

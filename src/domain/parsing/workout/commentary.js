@@ -2,7 +2,7 @@
 import compact from 'lodash/compact.js';
 import { ADDS, ADVISES, isFigure, PRESCRIBES } from './prose.js';
 import { isSingle, sizeOf } from './series.js';
-import { allOf, firstOf, fits, fuse, is, spanOf, typedOf, WORK } from './shapes.js';
+import { allOf, firstOf, fits, fuse, is, placeOf, spanOf, typedOf, WORK } from './shapes.js';
 
 const SENTENCE = '[^ stop]+ stop?';
 const WORDS = 'word|prose|verb|advice|to|vague|section|particle';
@@ -12,10 +12,10 @@ const OPENING = '(^|colon) (then|into|end|slot|turn|place|plus|dash)* (manner|ef
 const WORK_FIRST = `${OPENING} (${WORK}|sets|format|rest| ${NAME} (open [^ close]* close)? [^ prose verb open scope]* (${AMOUNT} (?! exercise)|format))`;
 
 // A forfeit may never be done, and what follows "No sled?" is for others.
-const CONDITIONAL =
-  /^\W*((for|on|after) )?(each|every|any) ?(time (you|the)|break|drop|miss|no.rep)|^\W*(whenever|thats .* total)|^\W*(no|dont have|cant)\b[^.?]*\?|^[^(]*\b(penalty|forfeit)\b/;
+const FORFEIT =
+  /^[^(]*\b((each|every|any|per) ?(time (you|the)|break|drop(?! ?set)|miss|no.rep)|whenever|penalty|forfeit)/;
+const ASIDE = /^\W*(thats .* total|(no|dont have|cant)\b[^.?]*\?|(rotate|switch) between[^\d:]*$)/;
 const STARTS = /\b(start|begin|first|warm|buy|before|after|between|open|kick)/;
-const ROTATION = /^\W*(rotate|switch) between[^\d:]*$/;
 const HEDGES = /^(if|can|could|may|would|not|dont|first|last|final|next|weeks?|more|after|until)$/;
 
 const isTalk = (tokens) =>
@@ -100,6 +100,21 @@ function headerIn(sentence, { fields }) {
   return isHeader && compact([...said, length]).map((token) => ({ ...token, kept: false }));
 }
 
+/** The mark between some work and its forfeit. */
+function forfeitPlace(sentence) {
+  const isForfeit = (tokens) => FORFEIT.test(spanOf(tokens).text);
+  return sentence.findLastIndex((token, place) => {
+    if (!is(token, 'comma|with|dash|plus')) return false;
+    const [work, forfeit] = [sentence.slice(0, place), sentence.slice(place)];
+    return (
+      fits(work, 'exercise') &&
+      fits(forfeit, '^ [^ close]* exercise') &&
+      isForfeit(forfeit) &&
+      !isForfeit(work)
+    );
+  });
+}
+
 export function markCommentary(lines) {
   const workIn = lines.map(({ tokens }) =>
     fuse(tokens, [SENTENCE, (run) => (isWorkLike(run) ? null : [])]),
@@ -128,11 +143,20 @@ export function markCommentary(lines) {
     let isAnswer = false;
     function mark(run) {
       const span = spanOf(run);
+      const cut = forfeitPlace(run);
+      if (cut > 0) {
+        const { type } = run[cut];
+        return [
+          ...run.slice(0, cut),
+          { ...run[cut], type: 'comma' },
+          ...mark(run.slice(type === 'link' ? cut : cut + 1)),
+        ];
+      }
       const isAside =
         isAnswer ||
         (isAdvice && run[0] !== line.tokens[0]) ||
-        CONDITIONAL.test(span.text) ||
-        ROTATION.test(span.text);
+        FORFEIT.test(span.text) ||
+        ASIDE.test(span.text);
       isAnswer = isAside && span.text.endsWith('?');
       const header = isAside || isCommentary(run, context) ? [] : headerIn(run, context);
       const stop = { ...spanOf(run.slice(-1)), type: 'stop' };

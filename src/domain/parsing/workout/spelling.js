@@ -54,7 +54,7 @@ const RESPELLINGS = [
   [/\b(push|pull|drag) (?:the|a) sled\b/g, 'sled $1'],
   [/(?<=emom|amrap) ?\((?:every min|as many)[a-z /&]*\)|(?<=\d\))['’]s/g, ''],
   [/(?<=\d-\d+),? and (?=\d+ rep)/g, '-'],
-  [/(?<=\d )1[ -]legged/g, 'single-leg'],
+  [/(?<=\d )1[ -]legged|\b1l(?= [a-z]{3})/g, 'single-leg'],
   [/^(\d\d?)\. ?min(?:ute)?\b[.:]*/g, 'min $1:'],
   [
     /\bas many (?!r(?:ound|ep)s (?:as|and|&)|times|rounds\b)(?:reps of )?([a-z -]+?) as (?:possible|you can)/g,

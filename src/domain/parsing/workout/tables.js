@@ -33,7 +33,7 @@ export function tableUnder(text) {
 /** The `respellings` of any line, amid those of a table's row. */
 export const inTable = (respellings, { separator, columns }) => [
   [
-    new RegExp(`(?<=^|${separator.source}) ?"[^"]*"|${separator.source}(?!\\s*$)`, 'g'),
+    new RegExp(`(?<=^|${separator.source}) ?"[^"]*"|${separator.source}`, 'g'),
     (found) => (found.length > 1 ? found.replaceAll('"', '') : ' | '),
   ],
   ...respellings,

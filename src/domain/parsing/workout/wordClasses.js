@@ -36,7 +36,7 @@ const CLASSES = {
     most least much many few again try keep keeping stay maintain make take use get go going give let
     feel feeling leave start starting finish add adding increase decrease reduce build switch
     change choose pick share move moving need needed possible remaining whatever today day days
-    week weeks round rounds set sets rep reps minute minutes min mins second seconds sec secs km
+    week weeks round rounds set sets rep reps minute minutes min mins second seconds sec secs km mile miles gym
     transition transitions form good great well fun capacity minimal minimum including working
     practicing practising strokes breaths
     men women male female open pro doubles people person athlete athletes team teams ♀ ♂`,
