@@ -245,6 +245,8 @@ export function createGenerationStore({ services, account, records, sync, drafts
     if (blocks !== before.blocks) settleAbandoned();
   });
   sync.subscribe(settleAbandoned);
+  // This store's code may arrive after the account has opened.
+  settleAbandoned();
 
   return store;
 }

@@ -5,14 +5,19 @@ import fc from 'fast-check';
 import range from 'lodash/range.js';
 import { until } from '../../dev/device/phone.js';
 import { aBlock, aLog, aMessage, aSession } from '../../dev/device/records.js';
+import { startRun } from '../../dev/generate.js';
 import { calendarDays } from '../../src/domain/blocks/calendarDays.js';
 import { BUILT_IN_LIBRARY } from '../../src/domain/library/library.js';
 import { newestFirst } from '../../src/domain/logs/logs.js';
 import { remove } from '../../src/domain/records/changes.js';
 import { sessionFromPlan } from '../../src/domain/timer/sessions.js';
 import { agendaOf, placeInBlock } from '../../src/domain/today/agenda.js';
+import { createStores } from '../../src/stores/createStores.js';
+import { createGenerationStore } from '../../src/stores/generationStore.js';
 import { addDays, DAY_MS, listDays, mondayOf, toDate, toDay } from '../../src/utils/days.js';
+import { statusIn } from '../support/generation.js';
 import { idsOn, openPhone, shownOn } from '../support/memoryPhones.js';
+import { open as openBlock } from '../support/scriptedBlock.js';
 
 const TODAY = '2027-03-17';
 const LOGS = 'loggedSessions';
@@ -43,7 +48,15 @@ function todayOn(phone, today) {
   const logs = newestFirst(shownOn(phone, LOGS));
   const sessions = shownOn(phone, 'plannedSessions');
   const logOf = new Map(logs.map((log) => [log.plannedSessionId, log]));
-  const training = { today, sessions, logs, logOf, loggedIds: logOf, library: BUILT_IN_LIBRARY };
+  const training = {
+    today,
+    sessions,
+    logs,
+    logOf,
+    profile: {},
+    loggedIds: logOf,
+    library: BUILT_IN_LIBRARY,
+  };
   const week = listDays(mondayOf(today), 7);
   return {
     place: placeInBlock(today, { blocks: shownOn(phone, 'blocks'), sessions }),
@@ -150,4 +163,17 @@ test('a damaged list of the past costs nothing but time', async () => {
   phone.disk.values.set('v1/sam/meta/past', '{"before":');
   await startToToday(phone);
   expect(idsOn(phone, LOGS)).toHaveLength(60);
+});
+
+test('a run that died with the app is ended even if its code loads after the first sync', async () => {
+  const { device } = await openBlock(() => [new Promise(() => {})]);
+  await startRun(device.stores);
+  const first = createStores(device.services);
+  await until(first.sync, ({ outcome }) => outcome === 'synced');
+  expect(statusIn(first)).toBe('generating');
+
+  createGenerationStore({ ...first, services: device.services });
+  await first.records.getState().commit([]);
+  expect(statusIn(first)).toBe('failed');
+  device.kill();
 });
