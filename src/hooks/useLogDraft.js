@@ -7,6 +7,7 @@ import { newLog } from '../domain/logs/logForm.js';
 import { newsOf } from '../domain/logs/remarks.js';
 import { put, remove } from '../domain/records/changes.js';
 import { timedLog } from '../domain/timer/timedLog.js';
+import { nextPaint } from '../utils/nextPaint.js';
 import { useDraft } from './useDraft.js';
 import { useNotice } from './useNotice.js';
 import { useProfile, useRecord, useItemFormat } from './useRecords.js';
@@ -87,6 +88,7 @@ export function useLogDraft({ name, params = {}, formFrom, readForm, onSaved }) 
     // The version that was opened: if another device has edited it since, that edit is kept too.
     const { writeId } = draft.form.log;
     if (!(await leaveWith(put('loggedSessions', { ...value, writeId })))) return false;
+    await nextPaint();
     const { message, isBest } = newsOf(value, { before, after: scoreboardNow(), division });
     notify({ message, ...(isBest && { icon: 'trophy', tone: 'behind' }) });
     return true;

@@ -7,7 +7,7 @@ import { listOf, useProfile, useRecordList, useRecords } from './useRecords.js';
 import { useStores } from './useStores.js';
 import { useToday } from './useToday.js';
 
-const scoreboardOf = weakMemo((targets) =>
+const remembered = weakMemo((targets) =>
   weakMemo((logs) =>
     memoize((division) =>
       memoize((partner) =>
@@ -21,6 +21,9 @@ const scoreboardOf = weakMemo((targets) =>
   ),
 );
 
+export const scoreboardOf = ({ division, partner, equipment, targets, logs, today }) =>
+  remembered(targets)(logs)(division)(partner)(equipment)(today);
+
 /** { division, partner, equipment, targets, logs, today }: what the scoreboard's rules take. */
 export function useScoreboardInputs() {
   const { division, partner, planPrefs } = useProfile();
@@ -30,10 +33,7 @@ export function useScoreboardInputs() {
   return { division, partner, equipment: planPrefs?.equipment, targets, logs, today };
 }
 
-export function useScoreboard() {
-  const { division, partner, equipment, targets, logs, today } = useScoreboardInputs();
-  return scoreboardOf(targets)(logs)(division)(partner)(equipment)(today);
-}
+export const useScoreboard = () => scoreboardOf(useScoreboardInputs());
 
 /** Gives `scoreboardNow()`, for actions. It does not subscribe. */
 export function useScoreboardNow() {
@@ -42,9 +42,8 @@ export function useScoreboardNow() {
   const today = useToday();
   return () => {
     const { targets, loggedSessions } = records.getState();
-    return scoreboardOf(targets)(listOf(loggedSessions))(division)(partner)(planPrefs?.equipment)(
-      today,
-    );
+    const [equipment, logs] = [planPrefs?.equipment, listOf(loggedSessions)];
+    return scoreboardOf({ division, partner, equipment, targets, logs, today });
   };
 }
 

@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { suggestionFor } from '../domain/suggestions/suggestions.js';
 import { trainingOf } from '../domain/suggestions/training.js';
 import { useAfterPaint } from './useAfterPaint';
-import { useScoreboard } from './useScoreboard.js';
+import { scoreboardOf, useScoreboardInputs } from './useScoreboard.js';
 import { useStoreState } from './useStores.js';
 import { useToday } from './useToday.js';
 import { useStartedSessionIds } from './useUnfinishedLogs.js';
@@ -18,18 +18,21 @@ function useSources() {
     useShallow((state) => pick(state, KINDS)),
   );
   const today = useToday();
-  const scoreboard = useScoreboard();
+  const athlete = useScoreboardInputs();
   // As text, so that typing in any draft does not work everything out again.
   const started = [...useStartedSessionIds()].join();
-  return { records, today, scoreboard, startedIds: new Set(started.split(',')) };
+  return { records, today, athlete, startedIds: new Set(started.split(',')) };
 }
 
-export const useWholeTraining = () => trainingOf(useSources());
+const trainingFrom = ({ athlete, ...sources }) =>
+  trainingOf({ ...sources, scoreboard: scoreboardOf(athlete) });
+
+export const useWholeTraining = () => trainingFrom(useSources());
 
 /** Today's `suggestion`, or null. It `isKnown` only after the screen has been drawn. */
 export function useSuggestion() {
   const sources = useAfterPaint(useSources(), null);
-  return { isKnown: Boolean(sources), suggestion: sources && suggestionFor(trainingOf(sources)) };
+  return { isKnown: Boolean(sources), suggestion: sources && suggestionFor(trainingFrom(sources)) };
 }
 
 /** { training, hold(isHeld) }. A preview is held while it is applied, so that it leaves as it was. */

@@ -1,4 +1,5 @@
 // The order of a start: the first screen is painted, and then the rest of the code is loaded.
+import { nextPaint } from '../utils/nextPaint.js';
 
 const RETRY_MS = 3000;
 // Sync must not wait for ever on a screen that is hidden, or that failed to draw.
@@ -19,7 +20,7 @@ export function createStartUp({ errors }) {
     });
 
   async function loadAfterPaint(load) {
-    requestAnimationFrame(() => setTimeout(onPainted));
+    nextPaint().then(onPainted);
     await firstScreen;
     return loadCode(load);
   }

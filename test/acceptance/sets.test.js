@@ -107,6 +107,7 @@ test('a plan takes differing sets and another kind of group', async (t) => {
     .first()
     .click();
   await text(page, 'Squats and sleds').click();
+  await button(page, /^Back squat, /).click();
   await button(page, 'Vary by set').first().click();
   await field(page, 'Load, set 3').fill('90');
   await button(page, /^3 rounds/i).click();

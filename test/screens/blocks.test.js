@@ -154,6 +154,28 @@ test('Session Editor states its limits inline, and keeps what was typed when a s
   expect(device.state('records').plannedSessions.get(sessions[1].id).title).toBe('Leg strength');
 });
 
+test('a long session opens as an outline, and one line of it is opened and changed', async () => {
+  const squat = sessions[1].items.find(({ reps }) => reps);
+  const device = await open(Routes.SessionEditor, {
+    params: { blockId, sessionId: sessions[1].id },
+    changes: [
+      ...planned,
+      put('plannedSessions', {
+        ...sessions[1],
+        groups: [],
+        items: numberItems(Array(7).fill(squat)),
+      }),
+    ],
+  });
+  expect(screen.queryByLabelText('Reps')).toBeNull();
+
+  fireEvent.press(screen.getAllByText(squat.exerciseName)[1]);
+  fireEvent.changeText(screen.getByLabelText('Reps'), '17');
+  await press('Save');
+  const { items } = device.state('records').plannedSessions.get(sessions[1].id);
+  expect(items.map(({ reps }) => reps)).toEqual(Array(7).fill(squat.reps).with(1, 17));
+});
+
 test('Plan check leads from a finding to its session', async () => {
   await open(Routes.BlockDetail);
   await pressText(/^Plan check/);

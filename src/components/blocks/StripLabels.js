@@ -4,23 +4,19 @@ import uniq from 'lodash/uniq.js';
 import { StyleSheet, View } from 'react-native';
 import { Colors, PhaseTone, Radius, Spacing } from '../../constants/theme.js';
 import { PHASES } from '../../data/vocabulary.js';
+import { runsOf } from '../../utils/runs.js';
 import AppText from '../kit/AppText.js';
 import Row from '../kit/Row.js';
 
 // How much of the narrowest strip one letter of a label takes.
 const LETTER_SHARE = 1 / 50;
 
-function phaseSpans(phases) {
-  const spans = [];
-  phases.forEach((phase, index) => {
-    if (index > 0 && phases[index - 1] === phase) spans.at(-1).length += 1;
-    else spans.push({ label: PHASES[phase] ?? '', length: 1 });
-  });
-  return spans;
-}
+const spansOf = (labels) =>
+  runsOf(labels, Object.is).map((run) => ({ label: run[0], length: run.length }));
 
+const phaseSpans = (phases) => spansOf(phases.map((phase) => PHASES[phase] ?? ''));
 const numberSpans = (phases, every) =>
-  phases.map((_, index) => ({ label: index % every ? '' : String(index + 1), length: 1 }));
+  spansOf(phases.map((_, index) => (index % every ? '' : String(index + 1))));
 
 function Label(props) {
   return <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1} {...props} />;

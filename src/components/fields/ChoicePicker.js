@@ -1,22 +1,25 @@
 // Android and web: the system's picker lies unseen over whatever draws the current choice.
 import { Picker } from '@react-native-picker/picker';
 import { Platform, StyleSheet, View } from 'react-native';
+import Later from '../kit/Later.js';
 
 export default function ChoicePicker({ label, choices, value, onChange, children }) {
   return (
     <View>
       <View aria-hidden>{children}</View>
-      <Picker
-        accessibilityLabel={label}
-        prompt={label}
-        selectedValue={value}
-        onValueChange={(choice) => onChange(choice)}
-        style={styles.overlay}
-      >
-        {Object.entries(choices).map(([choice, text]) => (
-          <Picker.Item key={choice} value={choice} label={text} />
-        ))}
-      </Picker>
+      <Later>
+        <Picker
+          accessibilityLabel={label}
+          prompt={label}
+          selectedValue={value}
+          onValueChange={(choice) => onChange(choice)}
+          style={styles.overlay}
+        >
+          {Object.entries(choices).map(([choice, text]) => (
+            <Picker.Item key={choice} value={choice} label={text} />
+          ))}
+        </Picker>
+      </Later>
     </View>
   );
 }

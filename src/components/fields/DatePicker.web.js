@@ -1,6 +1,7 @@
 // Web: the browser's date input lies unseen over the field.
 import { View } from 'react-native';
 import { isDay } from '../../utils/days.js';
+import Later from '../kit/Later.js';
 
 const overlay = {
   position: 'absolute',
@@ -17,16 +18,18 @@ export default function DatePicker({ label, value, min, max, onChange, style, ch
   return (
     <View style={style}>
       {children}
-      <input
-        type="date"
-        aria-label={label}
-        value={value ?? ''}
-        min={min}
-        max={max}
-        onClick={({ target }) => target.showPicker()}
-        onChange={({ target }) => isDay(target.value) && onChange(target.value)}
-        style={overlay}
-      />
+      <Later>
+        <input
+          type="date"
+          aria-label={label}
+          value={value ?? ''}
+          min={min}
+          max={max}
+          onClick={({ target }) => target.showPicker()}
+          onChange={({ target }) => isDay(target.value) && onChange(target.value)}
+          style={overlay}
+        />
+      </Later>
     </View>
   );
 }

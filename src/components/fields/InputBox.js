@@ -1,20 +1,22 @@
 // The bordered box that text, date and choice inputs are drawn in.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Colors, Radius, Size, Spacing } from '../../constants/theme.js';
 import Icon from '../kit/Icon.js';
-import Row from '../kit/Row.js';
 
 export default function InputBox({ icon, focused, invalid, style, children }) {
   return (
-    <Row style={[styles.box, style, focused && styles.focused, invalid && styles.invalid]}>
+    <View style={[styles.box, style, focused && styles.focused, invalid && styles.invalid]}>
       {icon && <Icon name={icon} size={18} tone="accent" />}
       {children}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Spacing.sm,
     minHeight: Size.control,
     paddingHorizontal: Spacing.md + 2,
     borderRadius: Radius.input,

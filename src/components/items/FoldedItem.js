@@ -1,4 +1,4 @@
-// An item of a log as one line: a warm-up, one that is finished, or one that is still some way off.
+// An item as one line: in a long plan, or in a log when it is a warm-up, finished or some way off.
 import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { describeBriefly, itemName } from '../../domain/items/describe.js';

@@ -1,5 +1,6 @@
 // A session's item cards, its quick-add line and its exercise picker. `change` is the draft's, whose
 // form holds `work`. A log passes `remarks` for each card by its key, and `ticking` until it is saved.
+import isEmpty from 'lodash/isEmpty.js';
 import pickBy from 'lodash/pickBy.js';
 import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,7 @@ import { itemName } from '../../domain/items/describe.js';
 import { newItem } from '../../domain/items/items.js';
 import { TOO_MANY_ITEMS } from '../../domain/records/limits.js';
 import { groupEntries, placeOfRemoved, restoreEntry } from '../../domain/workForm/arrange.js';
-import { openKeys } from '../../domain/workForm/layout.js';
+import { foldedAtFirst, openKeys, openPlanKeys } from '../../domain/workForm/layout.js';
 import { tickSet } from '../../domain/workForm/setEdits.js';
 import { isFinished } from '../../domain/workForm/ticks.js';
 import { addItems, addReading, roomIn, typeLine } from '../../domain/workForm/workForm.js';
@@ -26,7 +27,7 @@ import GroupHeader from './GroupHeader.js';
 import ItemCard from './ItemCard.js';
 import QuickAdd from './QuickAdd.js';
 
-const FIRST_SCREENFUL = 3;
+const FIRST_SCREENFUL = { cards: 3, lines: 10 };
 
 /** Most cards of a long log. Its props last from key to key, so nothing in it redraws. */
 function FoldedCard({ entry, isBest, onTick, onOpen }) {
@@ -53,13 +54,14 @@ export default function ItemsEditor({
   const itemFormat = useItemFormat();
   const profile = useProfile();
   const raiseShield = useRaiseTapShield();
-  const [chosen, setChosen] = useState({});
+  const [chosen, setChosen] = useState(() => foldedAtFirst(work));
+  const [isOutline] = useState(!isEmpty(chosen));
   const [addedKey, setAddedKey] = useState(null);
-  const drawn = useAfterPaint(Infinity, FIRST_SCREENFUL);
+  const drawn = useAfterPaint(Infinity, FIRST_SCREENFUL[isOutline ? 'lines' : 'cards']);
   const { entries, removed, logged } = work;
   const division = loggedIn ?? profile.division;
   const room = roomIn(work);
-  const open = logged && openKeys(entries, { chosen, library: itemFormat.library });
+  const open = (logged ? openKeys : openPlanKeys)(entries, { chosen, library: itemFormat.library });
 
   const edit = (rule, options) => change((form) => ({ work: rule(form.work, options) }));
 
@@ -107,7 +109,7 @@ export default function ItemsEditor({
   }
 
   const onTick = ticking ? tick : undefined;
-  const isFolded = ({ key }) => open && !open.has(key);
+  const isFolded = ({ key }) => !open.has(key);
 
   function drawEntry(entry) {
     const index = entries.indexOf(entry);
@@ -124,7 +126,7 @@ export default function ItemsEditor({
             ordinal={index + 1}
             last={index === entries.length - 1}
             afterGroup={Boolean(entries[index - 1]?.group)}
-            onFold={logged ? fold : undefined}
+            onFold={logged || isOutline ? fold : undefined}
             onAppear={entry.key === addedKey ? scrollTo : undefined}
           />
         )}

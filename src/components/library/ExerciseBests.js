@@ -9,6 +9,7 @@ import { formatDayFrom } from '../../utils/days.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
+import Later from '../kit/Later.js';
 import Tap from '../kit/Tap.js';
 import ExerciseChart from './ExerciseChart.js';
 
@@ -65,7 +66,9 @@ export default function ExerciseBests({ exercise, logs }) {
           ))}
         </Column>
       )}
-      <ExerciseChart key={charted.label} best={charted} />
+      <Later>
+        <ExerciseChart key={charted.label} best={charted} />
+      </Later>
     </Card>
   );
 }

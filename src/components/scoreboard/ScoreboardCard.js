@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Spacing } from '../../constants/theme.js';
 import { describeToday } from '../../domain/scoreboard/contribution.js';
 import { finishGap, formatFinish } from '../../domain/scoreboard/wording.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useLibrary } from '../../hooks/useRecords.js';
-import { useScoreboard } from '../../hooks/useScoreboard.js';
+import { scoreboardOf, useScoreboardInputs } from '../../hooks/useScoreboard.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
 import Column from '../kit/Column.js';
@@ -16,9 +17,9 @@ import Standing from './Standing.js';
 import { toneOfGap } from './toneOfGap.js';
 
 /** It gives way to the result of `raceLog`, which Today shows, while they are the same time. */
-export default function ScoreboardCard({ items, raceLog, onPress }) {
+function Summary({ athlete, items, raceLog, onPress }) {
   const library = useLibrary();
-  const scoreboard = useScoreboard();
+  const scoreboard = scoreboardOf(athlete);
 
   const { rows, projection } = scoreboard;
   const anchor = projection?.anchor;
@@ -47,6 +48,12 @@ export default function ScoreboardCard({ items, raceLog, onPress }) {
       </Tap>
     </Card>
   );
+}
+
+/** It follows a save by a frame, so that the log is shown first. */
+export default function ScoreboardCard(props) {
+  const athlete = useScoreboardInputs();
+  return <Summary {...useAfterPaint({ ...props, athlete })} />;
 }
 
 const styles = StyleSheet.create({ summary: { gap: Spacing.sm + 2 } });

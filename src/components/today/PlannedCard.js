@@ -73,7 +73,7 @@ export default function PlannedCard({ session, unfinished, onOptions }) {
           plain
           icon="ellipsis-horizontal"
           label={`Options for ${session.title}`}
-          onPress={onOptions}
+          onPress={() => onOptions(session)}
           style={styles.options}
         />
       </CardHeading>

@@ -40,7 +40,7 @@ export default function TodaySessions({ due, skipped, doneAnotherDay, isToday })
           key={session.id}
           session={session}
           unfinished={begunOf(session)}
-          onOptions={() => setChosen(session)}
+          onOptions={setChosen}
         />
       ))}
       {skipped.map((session) => (

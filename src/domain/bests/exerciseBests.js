@@ -57,12 +57,13 @@ function measuresOf(exercise, { sets, ...athlete }) {
 
 /**
  * Each best as { label, value, date }, dated when first reached, with each of its `days`, oldest first,
- * as { date, logId, amount, set }, and the `format` of an amount. Warm-up sets are left out.
+ * as { date, logId, amount, set }, and the `format` of an amount. Warm-up sets are left out, and so are
+ * those that only repeat an item's first.
  */
 export function bestsOf(exercise, { logs, ...athlete }) {
   const sets = logs.flatMap((log) =>
     effortsOfExercise(log, exercise.id)
-      .filter((set) => !set.warmUp)
+      .filter(({ warmUp, index, item }) => !warmUp && (index === 0 || item.each))
       .map((set) => ({ date: log.date, logId: log.id, ...set })),
   );
   return measuresOf(exercise, { sets, logs, ...athlete }).map(

@@ -2,7 +2,7 @@
 import groupBy from 'lodash/groupBy.js';
 import mean from 'lodash/mean.js';
 import sortBy from 'lodash/sortBy.js';
-import { mondayOf } from '../../utils/days.js';
+import { mondayOf, sundayOf } from '../../utils/days.js';
 import { isSession } from '../items/items.js';
 
 export const SHORT_SLEEP_HOURS = 6;
@@ -27,8 +27,10 @@ export const debriefValues = (logs, field) =>
 export const countSessions = (logs) => logs.filter(isSession).length;
 
 /** How many sessions were done in the week of this day, planned or not. */
-export const sessionsDoneInWeek = (logs, day) =>
-  countSessions(logs.filter(({ date }) => mondayOf(date) === mondayOf(day)));
+export function sessionsDoneInWeek(logs, day) {
+  const [monday, sunday] = [mondayOf(day), sundayOf(day)];
+  return countSessions(logs.filter(({ date }) => date >= monday && date <= sunday));
+}
 
 export function debriefMean(logs, field) {
   const values = debriefValues(logs, field);

@@ -9,6 +9,8 @@ import { isFinished } from './ticks.js';
 const ROWS_OPEN = 12;
 const ROWS_AROUND = 3;
 
+const MOST_OPEN_IN_PLAN = 6;
+
 const filledFields = (entry) =>
   ROW_FIELDS.filter((field) =>
     rowsOf(entry).some(({ stored, text }) => field in stored || field in text),
@@ -27,6 +29,20 @@ export function columnsOf(entry, { exercise, asked }) {
   );
 }
 
+const isFaulty = (entry) => Object.keys(readEntry(entry).errors).length > 0;
+
+/** The `chosen` that a form starts with. A long plan opens as an outline, one line to an item. */
+export function foldedAtFirst({ entries, logged }) {
+  if (logged || entries.length <= MOST_OPEN_IN_PLAN) return {};
+  return Object.fromEntries(entries.map((entry) => [entry.key, isFaulty(entry)]));
+}
+
+/** The keys of the entries that a plan shows in full. */
+export const openPlanKeys = (entries, { chosen }) =>
+  new Set(
+    entries.flatMap((entry) => (chosen[entry.key] !== false || isFaulty(entry) ? entry.key : [])),
+  );
+
 /**
  * The keys of the entries that a log shows in full: a screenful of what is still to do, less warm-ups
  * and cool-downs. `chosen` says, by key, which the athlete has opened or folded.
@@ -42,8 +58,7 @@ export function openKeys(entries, { chosen, library }) {
     // The items of a round are done in turn, so they are open together.
     const fits = rows < ROWS_OPEN || (circuit && entry.group?.id === circuit);
     const isDue = fits && !isSide && !isFinished(entry);
-    const isFaulty = Object.keys(readEntry(entry).errors).length > 0;
-    if (isFaulty || (chosen[entry.key] ?? isDue)) keys.add(entry.key);
+    if (isFaulty(entry) || (chosen[entry.key] ?? isDue)) keys.add(entry.key);
     if (!isDue) continue;
     if (rows === 0 && rowsOf(entry).length > 1) circuit = entry.group?.id;
     rows += rowsOf(entry).length + ROWS_AROUND;

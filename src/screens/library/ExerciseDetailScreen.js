@@ -5,6 +5,7 @@ import CardList from '../../components/kit/CardList.js';
 import Column from '../../components/kit/Column.js';
 import EmptyState from '../../components/kit/EmptyState.js';
 import RoundButton from '../../components/kit/RoundButton.js';
+import Later from '../../components/kit/Later.js';
 import Screen from '../../components/kit/Screen.js';
 import SectionTitle from '../../components/kit/SectionTitle.js';
 import ExerciseActions from '../../components/library/ExerciseActions.js';
@@ -16,6 +17,7 @@ import LogCard from '../../components/logs/LogCard.js';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
 import { sessionsWith } from '../../domain/library/usage.js';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useOpenLog } from '../../hooks/useOpenLog.js';
 import { useLibrary, useLogs } from '../../hooks/useRecords.js';
 
@@ -24,6 +26,7 @@ export default function ExerciseDetailScreen({ navigation, route }) {
   const exercise = useLibrary().get(exerciseId);
   const everyLog = useLogs();
   const logs = sessionsWith(everyLog, exerciseId);
+  const isPainted = useAfterPaint(true, false);
   const { openLog } = useOpenLog();
   if (!exercise) return <MissingExercise />;
 
@@ -37,26 +40,30 @@ export default function ExerciseDetailScreen({ navigation, route }) {
       footer={<ExerciseActions exercise={exercise} logs={logs} />}
     >
       <CardList
-        data={logs}
+        data={isPainted ? logs : []}
         initialNumToRender={1}
         renderItem={({ item }) => <LogCard log={item} exerciseId={exerciseId} onPress={openLog} />}
         ListHeaderComponent={
           <Column gap="md" style={styles.header}>
             <ExerciseSummary exercise={exercise} />
             <ExerciseBests exercise={exercise} logs={logs} />
-            <Substitutes exerciseId={exerciseId} />
-            <SectionTitle small title="Past logs" />
+            <Later>
+              <Substitutes exerciseId={exerciseId} />
+              <SectionTitle small title="Past logs" />
+            </Later>
           </Column>
         }
         ListEmptyComponent={
-          <Card>
-            <EmptyState
-              compact
-              icon="time-outline"
-              title="Not logged yet"
-              message="Log it in a session, and your best and its history appear here."
-            />
-          </Card>
+          logs.length === 0 ? (
+            <Card>
+              <EmptyState
+                compact
+                icon="time-outline"
+                title="Not logged yet"
+                message="Log it in a session, and your best and its history appear here."
+              />
+            </Card>
+          ) : null
         }
       />
     </Screen>
