@@ -1,4 +1,5 @@
 const { withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
+const { withHermesFlags } = require('./plugins/withHermesFlags.cjs');
 
 const IDENTIFIER = process.env.EXPO_PUBLIC_IOS_BUNDLE_ID || 'app.sledline';
 const BLACK = '#000000';
@@ -68,4 +69,4 @@ const config = {
   ],
 };
 
-module.exports = withoutPush(withRoomForLogs(config));
+module.exports = withoutPush(withRoomForLogs(withHermesFlags(config)));
