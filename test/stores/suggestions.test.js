@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import { logDone } from '../../dev/athletes/midBlock.js';
 import { isHard, totalsOf } from '../../src/domain/plan/volume.js';
+import { patch } from '../../src/domain/records/changes.js';
 import { newFindings } from '../../src/domain/suggestions/faults.js';
 import { revisePlan } from '../../src/domain/suggestions/revise.js';
 import { answerChange } from '../../src/domain/suggestions/suggestions.js';
@@ -134,3 +135,12 @@ for (const source of SOURCES) {
     expect(phone.suggestion()).toBeNull();
   });
 }
+
+test('nobody is welcomed back until their holiday is over', async () => {
+  const phone = await openTraining({ logOf: (session, ago) => ago > 9 && logDone(session) });
+  const planPrefs = { sessionsPerWeek: 4, away: [{ from: day(-1), to: day(1), kit: null }] };
+  await phone.commit([patch('profile', phone.training().profile, { planPrefs })]);
+  expect(phone.suggestion()).toBeNull();
+  phone.today = day(2);
+  expect(phone.suggestion().title).toBe('Welcome back');
+});

@@ -55,10 +55,10 @@ function workOf({ items, groups }, { size, ...itemFormat }) {
   };
 }
 
-/** The partner's name stays out of it. */
+/** The partner's name and times stay out of it. */
 const sharesOf = ({ run, stations }) => ({
   ownRaceKm: timeOf(run.ownSec),
-  partnerRaceKm: timeOf(run.partnerSec),
+  partnerSetsPace: run.partnerSec > run.ownSec,
   shares: Object.keys(stations).map(
     (code) => `${METRICS[code].label}. ${describeShare(code, { stations, name: 'Your partner' })}`,
   ),

@@ -6,7 +6,7 @@ import { useHasHistory } from '../../hooks/useStores.js';
 /** The parts of navigation/laterParts.js, or null until they are loaded. */
 export const LaterPartsContext = createContext(null);
 
-const Waiting = () => <View aria-busy style={styles.waiting} />;
+export const Waiting = () => <View aria-busy style={styles.waiting} />;
 
 /** The part of this name. It is drawn once its code is loaded and the whole history is read. */
 export function laterPart(name, Placeholder = Waiting) {

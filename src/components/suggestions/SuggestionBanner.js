@@ -6,6 +6,7 @@ import { useSuggestion } from '../../hooks/useSuggestions.js';
 import Appear from '../kit/Appear.js';
 import Banner from '../kit/Banner.js';
 import ErrorBoundary from '../kit/ErrorBoundary.js';
+import { Waiting } from '../kit/laterPart.js';
 import MissedCard from '../today/MissedCard.js';
 
 const LOOKS = {
@@ -34,9 +35,10 @@ function Suggestion({ kind, title, detail, intent, isSetback }) {
 
 function Prompts({ missed }) {
   const { isKnown, suggestion } = useSuggestion();
+  if (missed && !isKnown) return <Waiting />;
   return (
     <>
-      {missed && isKnown && suggestion?.kind !== 'absence' && <MissedCard session={missed} />}
+      {missed && suggestion?.kind !== 'absence' && <MissedCard session={missed} />}
       {suggestion && <Suggestion {...suggestion} />}
     </>
   );

@@ -65,7 +65,9 @@ function linesOf(edit, training) {
     return [{ from: from === to ? null : from, to }];
   }
   const work = workLines(edit, training);
-  if (isHard(before) !== isHard(after)) return [{ from, to }, ...work];
+  if (isHard(before) !== isHard(after)) {
+    return [{ from, to: inOneLine([to, !isHard(after) && INTENSITIES[after.intensity]]) }, ...work];
+  }
   if (work.length > 0) return work;
   return [from === to ? { from: PHASES[before.phase], to: PHASES[after.phase] } : { from, to }];
 }

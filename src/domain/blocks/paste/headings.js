@@ -26,7 +26,8 @@ const NUMBERED = new RegExp(
 // "Sunday is for rest" and "Sun salutations" head nothing.
 const GOES_ON =
   /^(['’]s| ((session |workout )?is|are|was|will|should|can|has|we|you|focus\w+|salut\w*))\b/i;
-const PHASE = /^(phase|month|cycle) (\d+|[ivx]+|one|two|three|four)\b|^\w+ phase\b/i;
+const PHASE =
+  /^(phase|month|cycle) (\d+|[ivx]+|one|two|three|four)\b|^\w+ (\d+[ -]week (block|cycle)|phase)\b|^(first|second|third|fourth|next|final) (cycle|month)\b/i;
 const PHASE_WORDS = {
   base: /\b(base|foundation)\b/i,
   build: /\bbuild\b/i,
@@ -41,7 +42,7 @@ export const unmarked = (line) =>
     .replace(/^[^\p{L}\p{N}(]+|[\s*_]+$/gu, '')
     .replace(/\s+/g, ' ');
 
-const after = (text, length) => text.slice(length).replace(/^[\s:.,)|·/*_–—-]+/, '');
+const after = (text, length) => text.slice(length).replace(/^[\s:=.,)|·/*_–—-]+/, '');
 const numberOf = (word) => NUMBER_WORDS.indexOf(word.toLowerCase()) + 1 || Number(word);
 
 /** { numbers, rest } for "Week 3: Build" or "Weeks 1–4", else null. */

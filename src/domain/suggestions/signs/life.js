@@ -17,6 +17,8 @@ const QUOTE_LENGTH = 60;
 
 export function absence(training, { settledTo = '' }) {
   const { today, logs, profile, blocks } = training;
+  const away = awayOn(today, profile.planPrefs ?? {});
+  if (away && !away.kit) return null;
   const lastTrained = logs.find(isSession)?.date ?? '';
   const missed = training.sessions.filter(
     (session) =>
