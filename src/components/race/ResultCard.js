@@ -1,4 +1,5 @@
 // A result against the athlete's best, plan and goal.
+import uniqBy from 'lodash/uniqBy.js';
 import { StyleSheet } from 'react-native';
 import { MARK_NAMES } from '../../domain/raceDay/reviewWording.js';
 import { describeGap } from '../../domain/scoreboard/wording.js';
@@ -22,7 +23,7 @@ export default function ResultCard({ review, title }) {
       </AppText>
       {review.marks.length > 0 && <Divider />}
       <Row wrap align="flex-start" style={styles.marks}>
-        {review.marks.map(({ name, sec }) => (
+        {uniqBy(review.marks, 'sec').map(({ name, sec }) => (
           <Figure
             key={name}
             variant="small"
