@@ -109,6 +109,16 @@ const READINGS = {
       'AMRAP 7 min [Run 300 m | Dips 9 reps] | AMRAP 7 min [Row 300 m | Burpees 9 reps]',
     'Sled push\n2 x 15m @ 90kg\n2 x 15m @ 110kg':
       'Sled push 2 × 15 m · 90 kg | Sled push 2 × 15 m · 110 kg',
+    'a) 12-9-6\nDips\nBurpees\nb) 3km run':
+      '3 rounds [Dips 12-9-6 reps | Burpees 12-9-6 reps] | Run 3 km',
+    '700m run + 9 dips\n300m run + 7 dips\n75s rest between each':
+      'Run 700 m | Dips 9 reps · 75 s rest | Run 300 m | Dips 7 reps',
+    '2 x 4 min alt EMOM, 1 min rest between\n9 dips\n9 burpees':
+      'EMOM 4 min · 60 s rest after [Dips 9 reps | Burpees 9 reps] | EMOM 4 min [Dips 9 reps | Burpees 9 reps]',
+    '2 x 700m run alternating with 300m ski, 9 dips':
+      'Run 700 m | SkiErg 300 m | Run 700 m | Dips 9 reps',
+    'Each exercise is preceded by a 300m run\n9 dips\n9 burpees':
+      'Run 300 m | Dips 9 reps | Run 300 m | Burpees 9 reps',
     '300m\nRun\n9\nDips': 'Run 300 m | Dips 9 reps',
   },
   'titles and other versions': {

@@ -2,7 +2,7 @@
 import compact from 'lodash/compact.js';
 import { ADDS, ADVISES, isFigure, PRESCRIBES } from './prose.js';
 import { isSingle, sizeOf } from './series.js';
-import { allOf, firstOf, fits, fuse, is, placeOf, spanOf, typedOf, WORK } from './shapes.js';
+import { allOf, firstOf, fits, fuse, is, spanOf, typedOf, WORK } from './shapes.js';
 
 const SENTENCE = '[^ stop]+ stop?';
 const WORDS = 'word|prose|verb|advice|to|vague|section|particle';

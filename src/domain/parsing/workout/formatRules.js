@@ -130,8 +130,9 @@ export const FORMAT_RULES = [
   ],
   // "8 x 1km run + 8 stations:" is 8 rounds, each with its station from the list below.
   [
-    '^ number times distance exercise (plus | comma? scope) number? (word|section)* vague',
+    '(?<= ^|colon) number times distance exercise ((plus | comma? scope) number? (word|section)* vague | comma? manner with)',
     (run) => {
+      if (is(run.at(-1), 'with') && !run.at(-2).text.startsWith('alt')) return null;
       const [rounds, stations = rounds] = allOf(run, 'number');
       const made =
         [1, rounds.count].includes(stations.count) && isSingle(stations) && roundsFormat(run);
@@ -143,6 +144,7 @@ export const FORMAT_RULES = [
             run[3],
             { ...run[4], type: 'plus' },
             station,
+            ...(is(run.at(-1), 'with') ? [{ ...station, type: 'comma' }] : []),
           ]
         : null;
     },

@@ -31,7 +31,8 @@ export function layoutEnds(line, block) {
   if (isChipper(block) && !block.header.trails)
     return line.gap > 1 && line.depth < listed[0]?.depth - 1;
   if (!block.header) return line.gap > 1;
-  if (listed.length === 0) return line.depth <= block.header.line.depth;
+  if (listed.length === 0)
+    return line.depth <= block.header.line.depth && !fits(block.header.line.tokens, 'colon $');
   return (
     line.depth < listed[0].depth - 1 ||
     listed.every(({ gap }, index) => line.gap > gap || (index === 0 && listed.length > 1))
@@ -46,7 +47,8 @@ export function workEnds(work, { open, blocks, lastWork, later }) {
   const { sec, distanceM } = firstOf(tokensIn(work), 'time|distance') ?? {};
   const buyIn = blocks.at(-2)?.header ? null : worksOf(blocks.at(-2)).at(-1);
   const isCashOut =
-    buyIn?.line.text === work.line.text &&
+    buyIn &&
+    spanOf(buyIn.parts[0].tokens).text === spanOf(work.parts[0].tokens).text &&
     (ladder || kind === 'forTime') &&
     !isChipper(open) &&
     worksOf(open).length > 1 &&

@@ -29,7 +29,10 @@ function withLadder(block) {
   if (works.slice(1).every((work) => !hasAmount(work))) return { ...format, ladder: [ladders[0]] };
   const { length } = ladders[0].steps;
   const fitsIn = (work, index) =>
-    ladders[index]?.steps.length === length || fits(tokensIn(work), 'scope');
+    ladders[index]
+      ? ladders[index].steps.length === length
+      : fits(tokensIn(work), 'scope') ||
+        (index > 1 && index === works.length - 1 && !fits(tokensIn(work), 'times|easy'));
   return works.every(fitsIn) ? { ...format, ladder: [ladders[0]] } : format;
 }
 

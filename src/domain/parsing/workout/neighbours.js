@@ -139,9 +139,9 @@ function interleaved({ members, header }, report) {
   }
   const { text } = scopeOf(between);
   const woven = others.flatMap((member) =>
-    text.startsWith('before') ? [between, member] : [member, between],
+    /^(before|with)|preceded/.test(text) ? [between, member] : [member, between],
   );
-  return /^(before|after|each)/.test(text) ? woven : woven.slice(0, -1);
+  return /^(before|after|each|with)/.test(text) ? woven : woven.slice(0, -1);
 }
 
 /** Sets with work between them are rounds, and a timed jog between them is their rest. */

@@ -50,7 +50,13 @@ function partsBelow(count, after) {
   const first = list.find((each) => isWork(each) || headsPart(each));
   const isAbove =
     isCount(count) && !count.looksBack && !isWork(first) && first?.line !== count.line;
-  return isAbove && countParts(list) > 1 && !first.looksBack ? list : [];
+  const isEmomAgain =
+    isPlainCount(count) &&
+    count.text.endsWith('x') &&
+    after[0]?.format?.totalSec &&
+    countParts(list) === 1 &&
+    !list.some(({ type, opener }) => type === 'heading' || opener === 'plus');
+  return isEmomAgain || (isAbove && countParts(list) > 1 && !first.looksBack) ? list : [];
 }
 
 /** Those that "Repeat twice" beneath them is for. Under "3 rounds", "repeat 3 times" only says it again. */
@@ -67,13 +73,15 @@ function partsAbove(count, { before, after }) {
 }
 
 /** A rest between rounds that ends the list is between its copies, where it has the `scope` given. */
-function repeated(list, { format }, scope) {
+function repeated(list, { format, line: heading }, scope) {
   const size = list.filter(isWork).length * format?.rounds;
   if (!(size > 0 && size <= LIMITS.sessionItems - 10)) return [];
   const { length } = dropRightWhile(list, (each) => !isWork(each));
   const opening = list.findIndex((each) => isWork(each) || headsPart(each));
   const rests = list.filter(
-    ({ type, scope }, index) => type === 'rest' && (index < opening || (scope && index >= length)),
+    ({ type, scope, line }, index) =>
+      type === 'rest' &&
+      (index < opening || (scope && line === heading) || (scope && index >= length)),
   );
   const [between] = rests.slice(-1);
   return times(format.rounds, (round) => [

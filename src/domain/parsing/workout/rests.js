@@ -1,5 +1,6 @@
 // Gives each rest its place: after a set, between rounds, or between two blocks.
 import takeRightWhile from 'lodash/takeRightWhile.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { LIMITS } from '../../records/limits.js';
 import { addToNote } from './notes.js';
 import { isTurn } from './placeholders.js';
@@ -81,6 +82,12 @@ function placeUnscoped(rest, place) {
   return (isOwn && own()) || restBlock(block, 'roundRest', rest);
 }
 
+const turnOf = ({ work }) => work.label ?? work.line;
+
+/** The last of each line or labelled round, but for the final one. */
+const endsOfTurns = (members) =>
+  members.slice(0, -1).filter((member, index) => turnOf(member) !== turnOf(members[index + 1]));
+
 function placeBetweenSets(rest, { block, above }) {
   if (rest.sec === block.format.offSec && !/round|set/.test(rest.text)) return true;
   const last = above.at(-1);
@@ -97,7 +104,9 @@ function placeBetweenSets(rest, { block, above }) {
     ({ work: { line } }, index, all) =>
       !line.superset || line.superset !== all[index + 1]?.work.line.superset,
   );
-  return restItems(withSets(listed).length > 0 ? withSets(listed) : listed, rest);
+  if (withSets(listed).length > 0) return restItems(withSets(listed), rest);
+  const { length } = uniqBy(listed, turnOf);
+  return restItems(length > 1 && length < listed.length ? endsOfTurns(listed) : listed, rest);
 }
 
 const PLACES = {
@@ -109,13 +118,13 @@ const PLACES = {
     if (circuits.length > 1 && rest.text.includes('circuit')) return PLACES.blocks(rest, place);
     if (/all rounds/.test(rest.text) || rest.line.tokens.some(({ scope }) => scope === 'blocks'))
       place.blocks.filter(repeats).forEach((block) => restBlock(block, 'roundRest', rest));
-    const turns = place.block.members.filter(({ work }) => isTurn(work));
-    if (!repeats(place.block) && turns.length > 0) {
-      const all = place.blocks.flatMap(({ members }) => members).filter(({ work }) => isTurn(work));
-      const endsTurn = ({ work }, index) =>
-        all[index + 1] && all[index + 1].work.label !== work.label;
-      return restItems(all.filter(endsTurn), rest);
-    }
+    if (!repeats(place.block) && place.block.members.some(({ work }) => isTurn(work)))
+      return restItems(
+        endsOfTurns(
+          place.blocks.flatMap(({ members }) => members).filter(({ work }) => isTurn(work)),
+        ),
+        rest,
+      );
     return place.block.header
       ? restBlock(place.block, 'roundRest', rest)
       : placeBetweenSets(rest, place);

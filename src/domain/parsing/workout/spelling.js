@@ -76,6 +76,7 @@ const RESPELLINGS = [
   [/(?<=\d ?k?m(?: [a-z]+)?,?) as(?= \d+ ?x)/g, ':'],
   [/(?<=^\d+ ?k?m)\.(?= [a-z])/g, ''],
   [/(?<=\d['’]|:\d\d)r\b/g, ' rest'],
+  [/\bhalf (?:of )?(?=(?:your )?(?:race|comp\w*) (?:weight|load))/g, '50% '],
   [/\bs2oh?\b/g, 'stoh'],
   [/\b(?:equal|same)(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
   // "Sets: 4 Reps: 8" has each unit in front.

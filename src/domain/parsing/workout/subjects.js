@@ -56,7 +56,9 @@ function isHeading(work, { before, after }) {
   }
   if (!next) return false;
   const { closer } = work.parts.at(-1);
-  const headsList = closer === 'colon' || next.line.depth > work.line.depth + 1;
+  const headsList =
+    closer === 'colon' ||
+    (next.line.depth > work.line.depth + 1 && !(givesAmounts(before) && work.line.gap === 1));
   if (isPreparation(work)) {
     const isInBrackets = work.parts.at(-1).aside && !fits(work.parts[0].tokens, WORK);
     const isApart = next.line.numbering === 'letter' || work.line.text.endsWith('.');

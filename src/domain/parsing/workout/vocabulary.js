@@ -103,7 +103,7 @@ const FIGURES = [
     for (?:total )?(?:reps|distance|met(?:er|re)s), (?:to |until |till )?failure, as (?:many|far|long) as (?:possible|you can)`,
   ),
   ...words('raceLoad', `(?:of )?${RACE}[ -](?:weight|wt|load|standard)s?, rw`),
-  [`${RACE}[ -](?:weight|load) ?(\\+ ?\\d+|-\\d+) ?(%|kg)`, raceLoadPlus],
+  [`${RACE}[ -](?:weight|load) ?(\\+ ?\\d+|-\\d+|- \\d+(?= ?%)) ?(%|kg)`, raceLoadPlus],
   [
     '(?:hyrox )?(open|pro)(?: (?:race )?(?:weight|wt|load)s?\\b|(?<=@ ?[a-z]+)$)',
     (level) => ({ type: 'raceLoad', level, kept: true }),
@@ -200,7 +200,8 @@ const RESTS = [
   ...scope('exercises', 'exercise|station|movement|move|machine'),
   ...words(
     'scope',
-    `${EACH} of the following, each (?:1 |goes |is )?(?:straight |immediately )?(?:into|followed by)`,
+    `(?:${EACH}|(?<=^alternate .*)with each) of (?:these|the following), each (?:station|exercise|movement) is (?:preced|follow)ed by,
+    each (?:1 |goes |is )?(?:straight |immediately )?(?:into|followed by)`,
     { scope: 'exercises' },
   ),
   ...scope('blocks', 'block|part|section|amrap|emom|piece|workout|zone'),
