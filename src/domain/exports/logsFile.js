@@ -1,12 +1,13 @@
 // Logs as a spreadsheet, with a row for each set.
 import { csvFormatRows } from 'd3-dsv';
+import { unicodePattern } from '../../utils/letters.js';
 import { fromKg } from '../../utils/units.js';
 import { itemName } from '../items/describe.js';
 import { setsOf } from '../items/sets.js';
 import { logTitle } from '../logs/logs.js';
 
 // A spreadsheet would run the first as a formula, and turn the second into a number or a date.
-const NOT_PLAIN = /^\s*[=+\-@]|^[\t\r]|^[^\p{L}]*\d[^\p{L}]*$/u;
+const NOT_PLAIN = unicodePattern(String.raw`^\s*[=+\-@]|^[\t\r]|^[^\p{L}]*\d[^\p{L}]*$`);
 // Excel reads a file as UTF-8 only after this mark.
 const BYTE_ORDER_MARK = '\uFEFF';
 

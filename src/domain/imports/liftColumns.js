@@ -1,7 +1,9 @@
 // Finds the columns of a Strong or Hevy export: by their English names, or else by Strong's order.
 import findKey from 'lodash/findKey.js';
+import { hasLetter, unicodePattern } from '../../utils/letters.js';
 import { looksLikeDate } from './tableDates.js';
 
+const SET_ORDER = unicodePattern(String.raw`^(\d+|\p{L})$`);
 const NAMES = {
   start: /^(date|start time)$/,
   end: /^end time$/,
@@ -54,8 +56,8 @@ function byOrder(header, row = []) {
   const layout = LAYOUTS.find(
     ({ start, name, order, weight, reps }) =>
       looksLikeDate(row[start]) &&
-      /\p{L}/u.test(row[name]) &&
-      /^(\d+|\p{L})$/u.test(row[order]) &&
+      hasLetter(row[name]) &&
+      SET_ORDER.test(row[order]) &&
       [weight, reps].every((place) => /^[-\d.,]*$/.test(row[place])),
   );
   if (!layout) return null;

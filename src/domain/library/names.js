@@ -1,12 +1,13 @@
 // When two spellings name the same exercise.
 import deburr from 'lodash/deburr.js';
+import { unicodePattern } from '../../utils/letters.js';
 import { inDigits } from './numberWords.js';
+
+const INNER_APOSTROPHE = unicodePattern(String.raw`(?<=\p{L})['’]`, 'g');
 
 /** Lower case, without accents or the apostrophes inside words. */
 export const foldText = (text) =>
-  deburr(text.normalize('NFC'))
-    .toLowerCase()
-    .replace(/(?<=\p{L})['’]/gu, '');
+  deburr(text.normalize('NFC')).toLowerCase().replace(INNER_APOSTROPHE, '');
 
 export const singularOf = (word) =>
   word
@@ -14,7 +15,7 @@ export const singularOf = (word) =>
     .replace(/(?<=ss|sh|ch|x)es$/, '')
     .replace(/(?<=[^s\d])s$/, '');
 
-export const WORD = /[\p{L}\p{M}]+|\p{N}+/gu;
+export const WORD = unicodePattern(String.raw`[\p{L}\p{M}]+|\p{N}+`, 'g');
 
 export const wordsOf = (name) => foldText(name).match(WORD) ?? [];
 

@@ -2,6 +2,7 @@
 import findKey from 'lodash/findKey.js';
 import upperFirst from 'lodash/upperFirst.js';
 import { SESSION_TYPES } from '../../../data/vocabulary.js';
+import { unicodePattern } from '../../../utils/letters.js';
 import { assembleWork, newItem } from '../../items/items.js';
 import { setsOf } from '../../items/sets.js';
 import { isMobility } from '../../plan/volume.js';
@@ -10,6 +11,7 @@ import { sessionTypeOf } from '../sessionType.js';
 import { unmarked } from './headings.js';
 
 const LONGEST_LINE_AS_TITLE = 40;
+const IN_WORDS = unicodePattern(String.raw`^\p{L}\D{2,}$`);
 const AMOUNT = String.raw`\d[\d.,–-]* ?(?:km?|m|mi|miles?|min\w*)`;
 const OUTER_AMOUNT = new RegExp(`^${AMOUNT} (?:of )?| (?:for )?${AMOUNT}$`, 'i');
 const LAST_MARK = /[:.]$/;
@@ -54,9 +56,7 @@ function titleOf({ title, text }, reading) {
     text.startsWith('#') && line,
     unmarked(reading.title),
     isAll && label,
-    isAll &&
-      line.length <= LONGEST_LINE_AS_TITLE &&
-      (/^\p{L}\D{2,}$/u.test(name || '') ? name : line),
+    isAll && line.length <= LONGEST_LINE_AS_TITLE && (IN_WORDS.test(name || '') ? name : line),
   ]
     .find((each) => each && each.length <= LIMITS.sessionTitle)
     ?.replace(LAST_MARK, '');

@@ -1,5 +1,6 @@
 // The headings that give a plan its shape: weeks, days and phases.
 import range from 'lodash/range.js';
+import { unicodePattern } from '../../../utils/letters.js';
 import { isPlainlyDate, leadingDate } from './dates.js';
 
 const WEEKDAY_STEMS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
@@ -9,6 +10,7 @@ const NEXT_DAY = new RegExp(
   String.raw`(?<!\b${WEEKDAY} ?)(?:[;,.]| [|/·•]) (?=${WEEKDAY}(?::| [-–—\d]| rest| off))`,
   'i',
 );
+const OUTER_MARKS = unicodePattern(String.raw`^[^\p{L}\p{N}(]+|[\s*_]+$`, 'g');
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const NUMBER = String.raw`(\d{1,3}|(?:${NUMBER_WORDS.join('|')})\b)`;
 // A heading missed for a slip of the thumb would put two weeks into one.
@@ -39,7 +41,7 @@ const PHASE_WORDS = {
 export const unmarked = (line) =>
   line
     .replace(/\*\*|__|`/g, '')
-    .replace(/^[^\p{L}\p{N}(]+|[\s*_]+$/gu, '')
+    .replace(OUTER_MARKS, '')
     .replace(/\s+/g, ' ');
 
 const after = (text, length) => text.slice(length).replace(/^[\s:=.,)|·/*_–—-]+/, '');
