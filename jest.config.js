@@ -10,12 +10,18 @@ export default {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/screens/**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.js'],
-    // As Metro does, so that the tests run what the React Compiler makes.
+    // As Metro does, so that the tests run what the React Compiler makes for Hermes.
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',
         {
-          caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+          caller: {
+            name: 'metro',
+            bundler: 'jest',
+            platform,
+            engine: 'hermes',
+            supportsReactCompiler: true,
+          },
           plugins: ['@babel/plugin-transform-dynamic-import'],
         },
       ],

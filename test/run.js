@@ -49,18 +49,25 @@ const PARTS = {
   },
 };
 
+// Each of these leaves a core idle for much of its time, and none depends on how quickly it runs.
+const AT_ONCE = [['lint', 'format', 'knip', 'cycles'], ['release']];
+
 const names = Object.keys(PARTS);
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : names;
 const unknown = chosen.find((name) => !names.includes(name));
 if (unknown) await quit(`There is no part “${unknown}”. The parts are ${names.join(', ')}.`);
 
 const results = [];
-for (const name of chosen) {
-  console.log(`\n── ${name}`);
-  const began = Date.now();
-  const passed = await PARTS[name]();
-  results.push({ part: name, passed, seconds: Math.round((Date.now() - began) / 1000) });
+async function runInTurn(parts) {
+  for (const name of parts.filter((part) => chosen.includes(part))) {
+    console.log(`\n── ${name}`);
+    const began = Date.now();
+    const passed = await PARTS[name]();
+    results.push({ part: name, passed, seconds: Math.round((Date.now() - began) / 1000) });
+  }
 }
+await Promise.all(AT_ONCE.map(runInTurn));
+await runInTurn(names.filter((name) => !AT_ONCE.flat().includes(name)));
 await stopAll();
 console.table(results);
 process.exit(results.every(({ passed }) => passed) ? 0 : 1);

@@ -5,36 +5,10 @@ import { athleteWithBlock, BLOCK_ID, untilRun } from '../../dev/generate.js';
 import { Routes } from '../../src/constants/routes.js';
 import { AiFailure } from '../../src/domain/ai/failures.js';
 import { put } from '../../src/domain/records/changes.js';
-import { addDays, toDay } from '../../src/utils/days.js';
+import { addDays } from '../../src/utils/days.js';
+import { button, date, openAsk, press, REWRITE } from '../support/askScreen.js';
 import { scriptedAi, sessionLine, sessionsIn, statusIn } from '../support/generation.js';
 import { renderApp } from '../support/renderApp.js';
-
-const date = toDay(Date.now());
-const session = {
-  ...sessionLine({ date }).session,
-  id: 'mine',
-  blockId: BLOCK_ID,
-  type: 'run',
-  title: 'My run',
-};
-const REWRITE = {
-  params: { mode: 'rewrite', sessionId: 'mine' },
-  more: [put('plannedSessions', session)],
-};
-
-const button = (name) => screen.getByRole('button', { name });
-const press = (name, role = 'button') =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
-
-function openAsk({ ai = scriptedAi(), params, more = [], ...athlete } = {}) {
-  const changes = [...athleteWithBlock(athlete), ...more];
-  return renderApp({
-    ai,
-    changes,
-    route: Routes.GenerateAsk,
-    params: { blockId: BLOCK_ID, ...params },
-  });
-}
 
 test('the preview follows the answers, and a problem is shown at its field', async () => {
   await openAsk();

@@ -37,6 +37,8 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 // Animations would outlive their test.
 AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
 
+// React takes a stack for every element that it makes, and Jest asks for 100 frames of each.
+Error.stackTraceLimit = 15;
 configure({ asyncUtilTimeout: 15_000 });
 
 // The stores and the navigator update on their own timers, as they do on a phone, and the stack
