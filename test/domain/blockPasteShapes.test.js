@@ -89,6 +89,11 @@ describe('headings', () => {
       ['1.1 A', '2.1 B'],
     ],
     [
+      'cycles that each count from 1',
+      'First 2 week cycle: easy\nWeek 1\nMon = A\nSecond 2 week cycle\nWeek 1\nMon = B',
+      ['1.1 A', '2.1 B'],
+    ],
+    [
       'two sessions in a day',
       'Mon\nAM: 5k run\nPM: squat 3x5',
       ['1.1 AM: 5k run', '1.1 PM: squat 3x5'],
@@ -244,7 +249,9 @@ test('no mix of headings, rows and words throws or loses a word', () => {
   );
 });
 
-test('a grid with only spaces between its cells is refused', () => {
+test('a grid with only spaces or line breaks between its cells is refused', () => {
+  const cells = 'WEEK,MON,TUES,WED,THU,FRI,SAT,SUN,1,Rest,5 km,Rest,Rest,Rest,8 km,Rest';
+  expect(shape(cells.replaceAll(',', '\n\n  '))).toMatch(/lost its columns/);
   expect(
     shape('Mon Tue Wed Thu Fri Sat Sun\nWeek 1 Rest 5 km easy Rest Rest Rest 8 km easy Rest'),
   ).toMatch(/lost its columns/);

@@ -8,7 +8,7 @@ import { scriptedAi, sessionLine } from './generation.js';
 import { renderApp } from './renderApp.js';
 
 export const date = toDay(Date.now());
-export const session = {
+const session = {
   ...sessionLine({ date }).session,
   id: 'mine',
   blockId: BLOCK_ID,
