@@ -1,23 +1,15 @@
 // The timer's beeps and buzzes, and a screen that stays on.
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import mapValues from 'lodash/mapValues.js';
 import noop from 'lodash/noop.js';
 import once from 'lodash/once.js';
-import count from '../../assets/count.wav';
-import go from '../../assets/go.wav';
 
 const TAG = 'timer';
 
 export function createCues({ firstScreen, loadCode }) {
   // Not left until the first beep, by when a browser may be offline.
-  const audio = firstScreen.then(() => loadCode(() => import('expo-audio')));
-  const players = once(async () => {
-    const { createAudioPlayer, setAudioModeAsync } = await audio;
-    // iOS dips other audio only for sound that also plays with the ringer off.
-    await setAudioModeAsync({ interruptionMode: 'duckOthers', playsInSilentMode: true });
-    return mapValues({ count, go }, (sound) => createAudioPlayer(sound));
-  });
+  const sounds = firstScreen.then(() => loadCode(() => import('./sounds.js')));
+  const players = once(async () => (await sounds).createPlayers());
 
   async function play(cue) {
     const player = (await players())[cue];
