@@ -5,8 +5,8 @@ import { formatNumber } from '../../utils/numbers.js';
 import { assembleWork } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
 import { resolveItem } from '../plan/resolve.js';
-import { LIMITS } from '../records/limits.js';
-import { orRefusal } from './refusal.js';
+import { LIMITS, TOO_MANY_ITEMS } from '../records/limits.js';
+import { orRefusal, refuse } from './refusal.js';
 import { linesAside } from './workout/asides.js';
 import { doubtUnplaced, noteOverruled } from './workout/audit.js';
 import { gatherBlocks } from './workout/blocks.js';
@@ -64,6 +64,7 @@ function readStatements(lines, context) {
     if (work) return work.line === line ? [work] : [];
     return aside.has(line) ? [] : statementsOf(line);
   });
+  if (said.filter(isWork).length > MOST_LINES) refuse(TOO_MANY_ITEMS);
   const statements = withTurns(readTogether(withLegends(said, { aside, library })));
   const filled = filledPlaceholder(statements);
   for (const statement of statements) {
@@ -168,7 +169,8 @@ export function readQuickAdd(text, options = {}) {
 
   const lines = withWindows(plainLines(text));
   if (lines.length > MOST_LINES) return { ...NOTHING, error: `Keep this to ${MOST_LINES} lines` };
-  const statements = readStatements(lines, { library, units, division, report });
+  const statements = orRefusal(() => readStatements(lines, { library, units, division, report }));
+  if (statements.error) return { ...NOTHING, error: statements.error };
   const works = statements.filter(isWork);
   const inList = works.length > 1 || statements.some(({ type }) => type === 'format');
   const implied = impliedBy(lines, works, library);
@@ -183,7 +185,7 @@ export function readQuickAdd(text, options = {}) {
     report,
   });
   if (items.length > LIMITS.sessionItems) {
-    return { ...NOTHING, error: `A session holds at most ${LIMITS.sessionItems} items` };
+    return { ...NOTHING, error: TOO_MANY_ITEMS };
   }
   for (const line of items.length === 0 ? lines : []) {
     if (fits(line.tokens, FIGURE)) report.doubt(line, 'Name an exercise, like 100 wall balls 6kg');

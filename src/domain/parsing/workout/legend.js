@@ -52,13 +52,14 @@ function listsLoads(line, statements) {
 /** "All runs at race pace". */
 function withEffort(legend, works) {
   const tokens = isWork(legend) && !legend.printed ? tokensIn(legend) : [];
-  const given = works.filter(
-    (work) => !lacksAmount(work) && idsIn(work)[0] === firstOf(tokens, 'exercise')?.exerciseId,
-  );
   const isForAll =
     fits(tokens, '^ tag? exercise at? (effort|raceLoad|pace|rpe) $') &&
     /^all$|s$/.test(tokens[0].text);
-  if (!isForAll || given.length === 0) return legend;
+  if (!isForAll) return legend;
+  const given = works.filter(
+    (work) => !lacksAmount(work) && idsIn(work)[0] === firstOf(tokens, 'exercise')?.exerciseId,
+  );
+  if (given.length === 0) return legend;
   for (const work of given.filter(
     (each) => !fits(tokensIn(each), 'effort|easy|pace|raceLoad') && !tokensIn(each).some(isBookend),
   ))

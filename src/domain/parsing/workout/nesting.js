@@ -11,7 +11,7 @@ import { isBookend, isWork } from './works.js';
 const isCount = ({ format: { rounds, lengthSec, kind = 'forTime', ...others } = {} }) =>
   Number.isInteger(rounds) && rounds > 1 && kind === 'forTime' && Object.keys(others).length === 0;
 const isPlainCount = (header) =>
-  isCount(header) && Object.keys(header.format).length === 1 && !header.trails && !header.looksBack;
+  Object.keys(header.format).length === 1 && !header.trails && !header.looksBack;
 
 const headsPart = ({ format = {} }) =>
   format.rounds || format.ladder || format.lengthSec || ['amrap', 'emom'].includes(format.kind);
@@ -48,8 +48,7 @@ function innerList(header, { before, after }) {
 function partsBelow(count, after) {
   const list = takeWhile(after, staysInside);
   const first = list.find((each) => isWork(each) || headsPart(each));
-  const isAbove =
-    isCount(count) && !count.looksBack && !isWork(first) && first?.line !== count.line;
+  const isAbove = !count.looksBack && !isWork(first) && first?.line !== count.line;
   const isEmomAgain =
     isPlainCount(count) &&
     count.text.endsWith('x') &&
@@ -61,8 +60,7 @@ function partsBelow(count, after) {
 
 /** Those that "Repeat twice" beneath them is for. Under "3 rounds", "repeat 3 times" only says it again. */
 function partsAbove(count, { before, after }) {
-  if (!isCount(count) || !count.text.startsWith('repeat') || after[0]?.line === count.line)
-    return [];
+  if (!count.text.startsWith('repeat') || after[0]?.line === count.line) return [];
   const above = takeRightWhile(before, staysInside);
   const list = above.slice(Math.max(above.findIndex(headsPart), 0));
   const isOther = list.some(
@@ -94,6 +92,10 @@ export function withInnerRoundsWrittenOut(statements) {
   const written = [];
   for (let index = 0; index < statements.length; index += 1) {
     const header = statements[index];
+    if (!isCount(header)) {
+      written.push(header);
+      continue;
+    }
     const around = { before: written, after: statements.slice(index + 1) };
     const [inner, below, above] = [
       innerList(header, around),

@@ -15,6 +15,16 @@ export const sizeOf = (token) =>
 
 export const isSingle = ({ upTo, steps, pair }) => !upTo && !steps && !pair;
 
+/** The same change to a token and to every figure of its series. */
+export const recast = (token, change) => ({
+  ...token,
+  ...change(token),
+  ...(token.upTo && { upTo: recast(token.upTo, change) }),
+  ...(token.steps && { steps: token.steps.map((step) => recast(step, change)) }),
+  ...(token.pair && { pair: token.pair.map((each) => recast(each, change)) }),
+});
+export const retype = (token, type) => recast(token, () => ({ type }));
+
 const isImperial = ({ unit }) => ['lb', 'ft', 'yd', 'mi'].includes(unit);
 
 const spreadOf = (figures) => Math.max(...figures.map(sizeOf)) / Math.min(...figures.map(sizeOf));

@@ -71,3 +71,6 @@ export function fuse(tokens, [shape, make]) {
   }
   return fused.concat(tokens.slice(done));
 }
+
+/** For `fuse`: words and figures that stay in a note. */
+export const detail = () => ({ type: 'detail' });

@@ -5,7 +5,7 @@ import { buildGrammar, tokenise } from '../tokenise.js';
 import { FORMAT_RULES, HEADER_RULES, roundsFormat } from './formatRules.js';
 import { REST_RULES } from './restRules.js';
 import { isSingle, seriesRules, twinRules } from './series.js';
-import { allOf, FIGURE, fits, fuse, is, placeOf, spanOf, typedOf, WORK } from './shapes.js';
+import { allOf, detail, FIGURE, fits, fuse, is, placeOf, spanOf, typedOf, WORK } from './shapes.js';
 import { LONGEST_LINE } from './spelling.js';
 import { withOneVariant } from './variants.js';
 import { WORKOUT_RULES } from './vocabulary.js';
@@ -85,7 +85,7 @@ const alternatives =
 
 const INSIDE = '[^ open close]+';
 const listRules = (library) => [
-  [`(?<= exercise .*) or open ${INSIDE} close`, () => ({ type: 'detail' })],
+  [`(?<= exercise .*) or open ${INSIDE} close`, detail],
   [`(number times | format of? | sets of?) open ${INSIDE} close`, circuit],
   [`(?<! exercise|${WORK}) open ${INSIDE} close (times number | format)`, circuit],
   [
@@ -121,7 +121,7 @@ const nameRules = ([first], library) => [
   // What "4 min row (30s hard / 30s easy)" holds in brackets is how that time is spent.
   [
     '(?<= ^ time (manner|easy)* exercise) open time [^ close rest]* time [^ close rest]* close',
-    () => ({ type: 'detail' }),
+    detail,
   ],
   [
     'manner scope? exercise (stroke|slash|plus) exercise (?! times? (number|distance|time|calories))',
@@ -184,7 +184,7 @@ const nameRules = ([first], library) => [
   ['(?<= ^ (number|reps) exercise) with (?= exercise $)', () => ({ type: 'word' })],
   [
     '(?<= ^ (tag|manner|word|exercise|open|close)+) slash (tag|manner|word|exercise)+ (?= (colon|comma) number times)',
-    () => ({ type: 'detail' }),
+    detail,
   ],
   // "800m run with walk breaks" is one exercise.
   [
@@ -216,7 +216,7 @@ const nameRules = ([first], library) => [
         : null,
   ],
   // "15 min to build to a heavy 3" is the time allowed.
-  ['(?<= ^|colon|dash) time to (?= manner .* exercise | exercise)', () => ({ type: 'detail' })],
+  ['(?<= ^|colon|dash) time to (?= manner .* exercise | exercise)', detail],
   [
     '(?<= ^ number) dash (?= load? (tag|manner)* (exercise|word|particle) [^ number time distance]* $)',
     () => [],
