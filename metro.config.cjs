@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -7,11 +8,22 @@ const config = getDefaultConfig(__dirname);
 const entry = process.env.SLEDLINE_ENTRY;
 const index = path.join(__dirname, 'index.js');
 
+// These are loaded late and as a whole, so a require at every use would only lengthen the bytecode.
+const blockList = {};
+for (const folder of ['src/domain/parsing', 'node_modules/gifted-charts-core']) {
+  const root = path.join(__dirname, folder);
+  for (const file of readdirSync(root, { recursive: true }))
+    blockList[path.join(root, file)] = true;
+}
+
 // A module runs when it is first used, so a start pays only for the screen it opens on.
 // Metro defers a default import only with its own import transform, which also makes less code.
 process.env.EXPO_UNSTABLE_LIVE_BINDINGS = 'false';
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+config.transformer.getTransformOptions = async (entryFiles, { platform }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === 'web' || { blockList },
+  },
 });
 
 // Gradle and Xcode each ask for one phone's bundle. Shaking is never cached, so the web goes without.
