@@ -208,6 +208,11 @@ describe('life', () => {
     expect(back.map(({ intensity }) => intensity)).toEqual(['moderate', 'easy']);
   });
 
+  test('a return that runs into the taper holds no more than any other', () => {
+    const options = seededAthletes(755, 201).at(-1);
+    expect(faultsIn(buildBlock(options).sessions, options)).toEqual([]);
+  });
+
   test('a trip with dumbbells keeps its sessions, and needs nothing else', () => {
     const there = between(away.from, away.to, built({ away: [{ ...away, kit: ['weights'] }] }));
     const kit = there.flatMap(({ items }) =>

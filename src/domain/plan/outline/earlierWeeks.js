@@ -100,7 +100,5 @@ export function comebackMinutes(period, state) {
   const all = Object.values(state.weeks)
     .flat()
     .filter(({ comeback }) => comeback?.day === back.comeback.day);
-  // Where other days share the period, those of the return may get more than an even part.
-  const share = period.every(({ comeback }) => comeback) ? RETURN_SHARE.most : RETURN_SHARE.aim;
-  return (before.minutes * share * period.length) / all.length;
+  return (before.minutes * RETURN.share * period.length) / all.length;
 }

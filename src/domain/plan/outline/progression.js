@@ -1,6 +1,7 @@
 // Rules 3, 4, 5, 7, 12, 16 and 22: the minutes and running of each week, from the weeks before it.
 import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { RUN_COUNT, RUN_DISTANCE_M } from '../../../data/race.js';
 import { paceOf } from '../paces.js';
@@ -120,6 +121,15 @@ function sizeLighterPeriod(drafts, { target, state }) {
   return withMinutes(period, { own, minutes: Math.max(minutes, needed), options });
 }
 
+/** A taper week may hold only some days of a return, which must not take more than their part of it. */
+function sizeWithReturn(period, sizing) {
+  const sized = sizeLighterPeriod(period, sizing);
+  const [back, others] = partition(sized, 'comeback');
+  if (others.length === 0 || sumTotals(back).minutes <= comebackMinutes(back, sizing.state))
+    return sized;
+  return sortBy([...sizeLighterPeriod(back, sizing), ...others], 'day');
+}
+
 /** The most that a week which builds may hold. */
 function limitsOf(week, { recent, state }) {
   const { start, firstWeek, comeback, standard, sized, plan } = state;
@@ -203,7 +213,7 @@ export function sizeSessions(drafts, plan) {
   for (const period of Object.values(groupBy(drafts, periodOf))) {
     const target = lighterTarget(period, state);
     const sized = target
-      ? sizeLighterPeriod(period, { target, state })
+      ? sizeWithReturn(period, { target, state })
       : sizeBuildingPeriod(period, state);
     state.sized.push(...sized);
   }
