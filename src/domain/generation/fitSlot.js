@@ -26,7 +26,8 @@ function withSlotPace(item, { slot, options, library }) {
   const paces = { ...options.paces, ...slot.paces, race: slot.racePaceSecPerKm ?? undefined };
   const exercise = exerciseOf(item, library);
   if (exercise.erg && item.effort && !completeEffort(item).paceSecPerKm) {
-    return { ...item, paceSecPerKm: ergPaceAt(item.effort, slot.stationSec[exercise.id]) };
+    const stationSec = { ...options.stationSec, ...slot.stationSec };
+    return { ...item, paceSecPerKm: ergPaceAt(item.effort, stationSec[exercise.id]) };
   }
   if (!isRun(item, library) || item.each?.some((row) => row.paceSecPerKm)) return item;
   const effort =
