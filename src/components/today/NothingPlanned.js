@@ -4,9 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Routes } from '../../constants/routes.js';
 import { Spacing } from '../../constants/theme.js';
 import { awayOn } from '../../domain/plan/life.js';
-import { useProfile } from '../../hooks/useRecords.js';
+import { sessionMinutes } from '../../domain/plan/volume.js';
+import { useLibrary, useProfile } from '../../hooks/useRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDay, formatDayFrom } from '../../utils/days.js';
+import { formatMinutes } from '../../utils/durations.js';
+import { inOneLine } from '../../utils/words.js';
 import AppButton from '../kit/AppButton.js';
 import Card from '../kit/Card.js';
 import CardHeading from '../kit/CardHeading.js';
@@ -25,6 +28,8 @@ export default function NothingPlanned({ day, next, children }) {
   const navigation = useNavigation();
   const away = awayOn(day, useProfile().planPrefs ?? {});
   const isToday = day === useToday();
+  const library = useLibrary();
+  const minutes = next && sessionMinutes(next, library);
   const open = ({ blockId, id }) =>
     navigation.navigate(Routes.SessionEditor, { blockId, sessionId: id });
   return (
@@ -47,7 +52,7 @@ export default function NothingPlanned({ day, next, children }) {
           <ListRow
             divided
             title={`Next: ${next.title}`}
-            detail={formatDayFrom(next.date, day)}
+            detail={inOneLine([formatDayFrom(next.date, day), minutes && formatMinutes(minutes)])}
             onPress={() => open(next)}
           />
         </View>
