@@ -150,6 +150,15 @@ const READINGS = {
       'Deadlift 4-4-2 reps | 3 rounds [Deadlift 9 reps | Dips 9 reps]',
     '25 sec wall ball hold\n9 Around the Worlds': 'Wall ball hold 25 s | Around the Worlds 9 reps',
     '300m run, 60 wall balls with a 5 burpee penalty': 'Run 300 m | Wall balls 60 reps',
+    'Tag 212 EMOM 8\n9 dips': 'EMOM 8 min [Dips 9 reps]',
+    '9 dual DB thrusters (15kg)': 'Thrusters 9 reps · 30 kg',
+    '8 pistols (alternating each leg)': 'Pistol squats 8 reps',
+    '9 BJ 20"': 'Box jumps 9 reps',
+    '5-8 feet elevated dips': 'Feet elevated dips 5–8 reps',
+    '9 cleans\n8 front rack lunges\nBarbell: 35kg':
+      'Clean 9 reps · 35 kg | Walking lunges 8 reps · 35 kg',
+    '2 rounds: 9 dips, 9 sit-ups\n1. 3 rounds\n300m run\n9 burpees':
+      '2 rounds [Dips 9 reps | Sit-ups 9 reps] | 3 rounds [Run 300 m | Burpees 9 reps]',
     '8 lunges (4/4)': 'Walking lunges 8 reps',
     '4 x 1200m (75s)': 'Run 4 × 1.2 km · 75 s rest',
     'Wall balls 20 x 3': 'Wall balls 3 × 20',
@@ -178,6 +187,7 @@ describe('a coach’s remark under the work changes nothing, and is kept', () =>
   for (const remark of [
     'Every time you stop, do 5 burpees',
     'Penalty: 5 burpees',
+    'RX+ vest, 14 dips',
     'Pay 5 burpees for each missed rep',
     'No rings? 12 push-ups.',
     'The 300m run should feel smooth',
@@ -199,6 +209,8 @@ describe('what would change the rounds, and cannot be placed, is flagged', () =>
     '4 rounds\n300m run\n9 dips\nRest 2 min after round 2': 'What does this rest follow?',
     'In 4 minutes\n700m run\n9 dips\n6 rounds': 'take longer than that time',
     '3 rounds\n9 dips\n60 cal bike\nNotes:\nDo the bike once, as a cash-out': 'out of the rounds',
+    'EMOM 8\nMin 1-4: 9 dips\nMin 5-8: 800m run': 'in each of those minutes',
+    'Every 8 min x 2 rounds\n1. 700m row, 9 dips\n2. 700m ski, 9 burpees': 'Is each part one',
     '1000m row\nEvery 300m do 9 dips': 'What does this break up?',
   })) {
     test(JSON.stringify(text), () => {

@@ -104,7 +104,7 @@ export const BODYWEIGHT = {
   },
   hangingKneeRaise: {
     name: 'Hanging knee raises',
-    aliases: ['knee raises', 'knees-to-elbows'],
+    aliases: ['knee raises', 'knees-to-elbows', 'K2E'],
     cue: 'Curl your hips up rather than swinging your legs.',
     measure: 'reps',
     fields: COUNTED,

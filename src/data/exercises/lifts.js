@@ -154,7 +154,7 @@ export const LIFTS = {
   },
   sandbagClean: {
     name: 'Sandbag clean',
-    aliases: ['sandbag over shoulder', 'sandbag to shoulder'],
+    aliases: ['sandbag over shoulder', 'sandbag to shoulder', 'sandbag ground to shoulder'],
     cue: 'Pull the bag to your lap, then pop your hips.',
     measure: 'reps',
     fields: LIFTED,

@@ -40,6 +40,7 @@ export const STATION_WORK = {
       'burpee broads',
       'broad jump burpees',
       'burpee long jumps',
+      'burpee BJ',
       'burpee to broad jump',
     ],
     cue: 'Chest down, step up beside your hands and jump at a rhythm you can keep.',

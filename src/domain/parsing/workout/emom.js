@@ -85,6 +85,26 @@ export function emomFields(block, report) {
   ) {
     report.doubt(header.line, 'That time does not come to whole rounds. Check it');
   }
+  const isLong = (member) =>
+    member.work.label?.sec > intervalSec * 2 && usualSec(member) < intervalSec;
+  for (const { work } of members.filter((member) => isLong(member) && usualSec(member) > 0))
+    report.doubt(
+      work.line,
+      'Is that done once, or in each of those minutes? Give it its own EMOM if so',
+    );
+  const parts = uniq(members.map(({ work }) => work.label ?? (work.line.numbering && work.line)));
+  if (
+    intervalSec > 60 &&
+    !totalSec &&
+    format.inTurn === undefined &&
+    parts.every(Boolean) &&
+    parts.length === format.rounds &&
+    members.length > parts.length
+  )
+    report.doubt(
+      header.line,
+      'Is each part one of those rounds? If so, give the whole time in their place',
+    );
   if (!inTurn) empty.forEach((rest) => report.note(rest));
   for (const member of inTurn ? members : []) {
     if (

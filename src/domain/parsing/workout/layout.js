@@ -96,7 +96,10 @@ export function reachBack(blocks) {
 
 /** Whether a header stands in the list of another, as deep as its work. */
 export const isNested = (line, block) =>
-  Boolean(block?.header) && !isChipper(block) && line.depth > block.headers.at(-1).line.depth + 1;
+  Boolean(block?.header) &&
+  !isChipper(block) &&
+  !(line.numbering && worksOf(block)[0]?.line === block.header.line) &&
+  line.depth > block.headers.at(-1).line.depth + 1;
 
 /** A heading ends a list, unless it stands in it or labels one of its lines. */
 export function headingEnds({ line, tokens }, block) {

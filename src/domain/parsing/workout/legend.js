@@ -24,7 +24,10 @@ function kitOf(work, library) {
   const named = kitIn(tokensIn(work));
   const usual = idsIn(work).flatMap((id) => library.get(id).equipment);
   if (named) return [named];
-  return intersection(idsIn(work).includes('thruster') ? ['barbell', ...usual] : usual, LOADED);
+  return intersection(
+    /thruster|(front|back)[ -]rack/.test(work.line.text) ? ['barbell', ...usual] : usual,
+    LOADED,
+  );
 }
 
 /** The work that one load's `words` name, by its exercise or its kit. */

@@ -127,7 +127,15 @@ export const loadRules = ({ exercise, tokens, units }) => [
         ? [{ ...number, type: 'load', count: undefined, loadKg: number.count }]
         : null,
   ],
-  ['load', (run) => (run[0].inEachHand ? twoWeights(run, exercise) : null)],
+  [
+    'load',
+    (run) => {
+      const isPair = /(?<=\d )(dual|double) ([dk]b|dumbbell|kettlebell)/.test(spanOf(tokens).text);
+      return run[0].inEachHand || (isPair && !fits(tokens, 'times load | load (times|tag)'))
+        ? twoWeights(run, exercise)
+        : null;
+    },
+  ],
   [
     '(?<! times) number times load | load times number (?! times)',
     (run) => {

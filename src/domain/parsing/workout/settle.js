@@ -46,7 +46,12 @@ const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
     'time',
     ([token], { before }) => {
       const inches = token.prime && /["”″]|''/.test(token.text);
-      if (inches && exercise.equipment.includes('box') && fits(tokens, 'number|reps|time .* time'))
+      if (
+        inches &&
+        (exercise.equipment.includes('box') ||
+          (!exercise.builtIn && fits(tokens, '^ number name'))) &&
+        fits(tokens, 'number|reps|time .* time')
+      )
         return detail();
       if (
         token.prime &&

@@ -77,6 +77,7 @@ const RESPELLINGS = [
   [/(?<=^\d+ ?k?m)\.(?= [a-z])/g, ''],
   [/(?<=\d['’]|:\d\d)r\b/g, ' rest'],
   [/\bhalf (?:of )?(?=(?:your )?(?:race|comp\w*) (?:weight|load))/g, '50% '],
+  [/(?<=\d) (?=(?:feet|foot)[ -]elevated)/g, ' reps '],
   [/\bs2oh?\b/g, 'stoh'],
   [/\b(?:equal|same)(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
   // "Sets: 4 Reps: 8" has each unit in front.

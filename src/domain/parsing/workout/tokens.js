@@ -23,6 +23,7 @@ const SHORTHAND = [
   [/^carr(y|ies)$/, { exerciseId: 'farmersCarry', loose: true }],
   [/^skiing$/, { exerciseId: 'skiErg', loose: true, kept: true }],
   [/^echo$/, { exerciseId: 'airBike', loose: true }],
+  [/^bj$/, { exerciseId: 'boxJump', loose: true }],
   [/^fc$/, { exerciseId: 'farmersCarry', loose: true }],
   [/^kbs$/, { exerciseId: 'kettlebellSwing', loose: true }],
 ];
@@ -133,6 +134,7 @@ const nameRules = ([first], library) => [
         : null;
     },
   ],
+  ['(?<= ^ [^ exercise]* word) number (?= (amrap|emom) (number|time))', detail],
   // Capitals make one name of "10 Around the Worlds".
   [
     '(?<= ^ (number|reps)) (word|prose|advice|particle|in) (word|prose|particle|plus|to|exercise){1,3} $',
