@@ -1,9 +1,11 @@
 // Typed or pasted text as tidy lines, keeping what its layout says about structure.
+import { unicodePattern } from '../../utils/letters.js';
 import { foldText } from '../library/names.js';
 import { inDigits } from '../library/numberWords.js';
 
 const MARGIN = /^\s*(?:[-–—•◦▪‣·>]\s*|\*\s+|(?:\d\d?|[a-h]\d?)[.)]\s+)?(?:\[[ x]?\]\s*)?/;
 export const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
+const INVISIBLE = unicodePattern(String.raw`\p{Cf}|\uFE0F`, 'g');
 const RULED_LINE = /^\s*[-=_*–—]{3,}\s*$/;
 const CIRCUIT = String.raw`[([]([^()[\]]*(?:[+&]|, | and | / )[^()[\]]*)[)\]]`;
 const COUNT_FIRST = new RegExp(String.raw`\b(\d+) ?(?:x|rounds(?: of)?) ?${CIRCUIT}`, 'g');
@@ -39,7 +41,7 @@ const unbracket = (text) =>
  */
 export function splitLines(pasted) {
   const lines = [];
-  const visible = pasted.replace(/\p{Cf}|\uFE0F/gu, '');
+  const visible = pasted.replace(INVISIBLE, '');
   visible.split(LINE_BREAK).forEach((typed, index) => {
     const folded = foldText(typed).replace(RULED_LINE, '');
     const depth = MARGIN.exec(folded)[0].length;

@@ -1,6 +1,7 @@
 // Quick add: a typed line or a pasted workout becomes work, notes and questions.
 // docs/quick-add.md follows the steps, which are in ./workout.
 import compact from 'lodash/compact.js';
+import { unicodePattern } from '../../utils/letters.js';
 import { formatNumber } from '../../utils/numbers.js';
 import { assembleWork } from '../items/items.js';
 import { BUILT_IN_LIBRARY } from '../library/library.js';
@@ -36,6 +37,7 @@ import { hasAmount, isWork } from './workout/works.js';
 
 const MOST_CHARACTERS = 8000;
 const MOST_LINES = 300;
+const TITLE_MARKS = unicodePattern(String.raw`^[\s\p{Cf}#*_"“]+|[\s*_:"”]+$`, 'g');
 const METRIC = { weightUnit: 'kg', distanceUnit: 'km' };
 const NOTHING = {
   items: [],
@@ -144,7 +146,7 @@ function titleOf([first], { working, unread }) {
     fits(first.tokens, 'note|verb|comment')
   )
     return '';
-  const title = first.typed.replace(/^[\s\p{Cf}#*_"“]+|[\s*_:"”]+$/gu, '');
+  const title = first.typed.replace(TITLE_MARKS, '');
   return title.length <= LIMITS.sessionTitle && !/^warm.?up$/i.test(title) ? title : '';
 }
 

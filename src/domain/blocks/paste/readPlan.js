@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { daysBetween, mondayOf } from '../../../utils/days.js';
+import { unicodePattern } from '../../../utils/letters.js';
 import { formatNumber } from '../../../utils/numbers.js';
 import { orRefusal, refuse } from '../../parsing/refusal.js';
 import { readDates } from './dates.js';
@@ -136,11 +137,13 @@ function sessionsOf({ lines, title, notes, minutes, phase, week, weekday, number
   }));
 }
 
+const INVISIBLE = unicodePattern(String.raw`(?!\u200d\p{Extended_Pictographic})\p{Cf}`, 'g');
+
 function tidied(pasted) {
   if (pasted.length > PLAN_LIMITS.characters) refuse(TOO_LONG);
   const text = pasted
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/(?!\u200d\p{Extended_Pictographic})\p{Cf}/gu, '')
+    .replace(INVISIBLE, '')
     .replace(/[\u00a0\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'));
   const damaged = text.split('\n').findIndex((line) => line.includes('\uFFFD'));
   if (damaged >= 0)

@@ -1,4 +1,5 @@
 // Each typed line in one plain spelling, remembering where each character was typed.
+import { unicodePattern } from '../../../utils/letters.js';
 import { foldText } from '../../library/names.js';
 import { inDigits, WORDED_NUMBER } from '../../library/numberWords.js';
 import { DICTATED, LINE_BREAK } from '../lines.js';
@@ -6,7 +7,8 @@ import { inTable, tableUnder } from './tables.js';
 
 export const LONGEST_LINE = 1200;
 
-const BLANK = /^[\s\p{Cf}\p{Pd}=_*+~.…|:,;]*$/u;
+const BLANK = unicodePattern(String.raw`^[\s\p{Cf}\p{Pd}=_*+~.…|:,;]*$`);
+const ACCENT = unicodePattern(String.raw`\p{M}`);
 const BULLET = String.raw`[-–—•◦▪‣·>+→●○■✓\p{Co}]+\s*|[*o]\s+|(?![♀♂])\p{Extended_Pictographic}\uFE0F?\s*`;
 const NUMBERING = String.raw`(?!\d\d?\. ?min(?:ute)?[.:]? (?!\d+ ?[:-]))\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|(?!c2 (?:bike|row|ski|erg))[a-h]:?\d\s+(?:[-–]\s+)?(?<!:\d\s+)|\d\uFE0F?\u20E3\s*`;
 const MARGIN = new RegExp(
@@ -33,7 +35,7 @@ const MILES = [
 
 /** Each is a pattern and its replacement, applied in turn. */
 const RESPELLINGS = [
-  [/\p{Cf}|\p{M}|\*\*|__|(?<=\p{L})['’]/gu, ''],
+  [unicodePattern(String.raw`\p{Cf}|\p{M}|\*\*|__|(?<=\p{L})['’]`, 'g'), ''],
   [/[×✕]|(?<=\d[a-z]{0,2} ?)\*(?= ?\d)/g, 'x'],
   [/(?<![a-z])x(?=amrap|max|fail)/g, 'x '],
   [/(?<=\d)(?: ?½| 1\/2(?= (?:times|laps|mi|pood)))/g, '.5'],
@@ -45,7 +47,10 @@ const RESPELLINGS = [
   [/[•∙]/g, '·'],
   [/(?<=[a-z]{2})(?<!etc)(?:…|\.{2,})$/g, ':'],
   [/[➡➔➜⇒⟶]/g, '→'],
-  [/(?![a-z])\p{L}|[！-～₂]/gu, (letter) => foldText(letter.normalize('NFKC'))],
+  [
+    unicodePattern(String.raw`(?![a-z])\p{L}|[！-～₂]`, 'g'),
+    (letter) => foldText(letter.normalize('NFKC')),
+  ],
   [/\t(?!\s*$)/g, ' | '],
   [/\s{2,}|[^\S ]/g, ' '],
   [/^ | $/g, ''],
@@ -180,7 +185,7 @@ function plainLine(typed, { table, next = '', ordinals }) {
   const spans = Array.from({ length: text.length }, (_, index) => ({
     start: margin.length + index,
     // An accent that is stored apart stays with its letter.
-    end: margin.length + index + (/\p{M}/u.test(text[index + 1] ?? '') ? 2 : 1),
+    end: margin.length + index + (ACCENT.test(text[index + 1] ?? '') ? 2 : 1),
   }));
   const ordinal =
     ordinals.includes(PART) && PART.test(typed) ? [[/(?<=amrap|emom) \d(?<=^\D*\d)/gi, '']] : [];

@@ -1,4 +1,7 @@
 // The role of a word that no rule reads. One that is on no list may be part of an exercise's name.
+import { hasLetter, unicodePattern } from '../../../utils/letters.js';
+
+const NUMERAL = unicodePattern(String.raw`\p{N}`);
 
 const CLASSES = {
   // How the work is done. It does not make another exercise, and goes in the item's note.
@@ -48,9 +51,9 @@ const CLASS_OF = new Map(
 
 /** Quotes, stars and pictures are `filler`, and a number that no rule reads is `unclear`. */
 export function classOf(text) {
-  if (/\p{N}/u.test(text)) return 'unclear';
+  if (NUMERAL.test(text)) return 'unclear';
   const isManner = /[^lf]ly$/.test(text) || CLASS_OF.get(text.replace(/e(r|st)$/, '')) === 'manner';
   return (
-    CLASS_OF.get(text) ?? (isManner ? 'manner' : null) ?? (/\p{L}/u.test(text) ? 'word' : 'filler')
+    CLASS_OF.get(text) ?? (isManner ? 'manner' : null) ?? (hasLetter(text) ? 'word' : 'filler')
   );
 }
