@@ -261,7 +261,7 @@ describe('what could be misread is flagged', () => {
     '300m run, 9 dips, 9 burpees. Rest 2 min between rounds': 'How many rounds',
     'Run 700m, take short rests (I do 45 secs) and repeat 5 times': 'What is “45 secs” for?',
     '300m run between each of the following:\n9 dips': 'Between which exercises?',
-    '3 rounds\n300m run\n9 dips / 12 push-ups\n9 burpees': 'Are both done',
+    '3 rounds\n300m run\n9 dips / 12 sit-ups\n9 burpees': 'Are both done',
     '20m push + 20m pull combo x 4': 'Do both exercises repeat?',
     '9 dips\nSqueeze in 3 more minutes on the bike': 'Can’t read',
     '300m row\n15 strokes hard': 'Can’t read “15 strokes hard”',

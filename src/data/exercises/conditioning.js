@@ -31,7 +31,14 @@ export const CONDITIONING = {
   },
   walk: {
     name: 'Walk',
-    aliases: ['walking', 'brisk walk', 'hike', 'incline walk'],
+    aliases: [
+      'walking',
+      'brisk walk',
+      'hike',
+      'incline walk',
+      'treadmill walk',
+      'incline treadmill walk',
+    ],
     cue: 'Walk briskly enough to feel warm, and no harder.',
     measure: 'time',
     fields: ['durationSec', 'distanceM'],
@@ -146,6 +153,7 @@ export const CONDITIONING = {
   },
   mountainClimber: {
     name: 'Mountain climbers',
+    aliases: ['mtn climbers'],
     cue: 'Keep your shoulders over your hands and your knees moving.',
     measure: 'time',
     fields: [...HELD, 'reps'],

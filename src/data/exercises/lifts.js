@@ -233,7 +233,7 @@ export const LIFTS = {
   },
   overheadCarry: {
     name: 'Overhead carry',
-    aliases: ['waiter walk', 'waiter carry'],
+    aliases: ['waiter walk', 'waiter carry', 'OH carry'],
     cue: 'Reach for the ceiling with every step.',
     measure: 'distance',
     fields: HAULED,

@@ -209,7 +209,7 @@ export const STRENGTH = {
   },
   deadHang: {
     name: 'Dead hang',
-    aliases: ['bar hang'],
+    aliases: ['bar hang', 'hang hold'],
     cue: 'Wrap your thumbs and keep breathing while the grip tires.',
     measure: 'time',
     fields: HELD,

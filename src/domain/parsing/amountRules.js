@@ -7,9 +7,9 @@ import { quote, refuse } from './refusal.js';
 const SPELLINGS = {
   km: 'kilomet(?:er|re)s?|kms?|k',
   mi: 'miles?|miler|mi',
-  m: 'met(?:er|re)s?|mtrs?|m',
+  m: 'met(?:er|re)s?|mtr?s?|m',
   yd: 'yards?|yds?',
-  ft: 'feet|foot|ft',
+  ft: '(?:feet|foot)(?![ -]elevated)|ft',
   kg: 'kilo(?:gram)?s?|kgs?',
   lb: 'pounds?|lbs?|#',
   '500 m': '500 ?m?',

@@ -54,9 +54,27 @@ export function splitLines(pasted) {
   return lines;
 }
 
+// A page's width breaks a line in a bracket, after a joining word, or amid a sentence's words.
+const WRAP =
+  /(?<=\([^()\n]*)\n(?!\s*\w\w?\))(?=[^()\n]*\))|(?<=\w (?:and|or|the|at|per|your) ?)\n(?=[a-z]|\d(?<!Note:.*\n.))|(?<=\d ?)\n(?=(?:kg|lb|cm)s?\b)|(?<=^(?=.*[,.] ).{29,}[a-z,] ?)\n(?=[a-z]{2}(?:.*\n[a-z]){0,3}.*\.$)/gm;
+
+// Some pages lose their breaks when copied: "400m Run15 Burpees20 Dips".
+const GLUE =
+  /(?<=[A-Za-z][a-z]|\))(?<!\b(?:rpe|zone|min|rest|week|day|for|at)|x)(?=\d)|(?<=[a-z]{2}|\))(?=[A-Z][a-z])(?!Erg|Mat|Fit|Bike)/;
+
+function unglued(line) {
+  const parts = line.split(GLUE);
+  return parts.filter((part) => /\d.* |. \d/.test(part)).length > 2 && !line.includes('http')
+    ? parts
+    : line;
+}
+
+/** The lines as their writer meant them, wherever a page has broken or joined them. */
+export const typedLines = (text) =>
+  text.split(LINE_BREAK).join('\n').replace(WRAP, ' ').split('\n').flatMap(unglued);
+
 /** The text with the line of that `number`, from 1, written another way. */
 export const replaceLine = (text, number, written) =>
-  text
-    .split(LINE_BREAK)
+  typedLines(text)
     .map((line, index) => (index + 1 === number ? written : line))
     .join('\n');

@@ -57,7 +57,7 @@ function readStatements(lines, context) {
     line.tokens = tokens.error ? [] : tokens;
   }
   const others = otherVersions(lines, division);
-  chooseVariantLines(lines, division);
+  chooseVariantLines(lines, context);
   const aside = new Set([...others, ...linesAside(lines)]);
   markCommentary(lines);
   const printed = compact(lines.map((line, index) => printedWork(lines.slice(index))));

@@ -9,13 +9,10 @@ const SHORTEST_HOW_TO = 50;
 export const isQuoted = ({ text }) => /^["“][^"”]*["”]$/.test(text);
 const holdsWork = ({ tokens }) => fits(tokens, WORK) && fits(tokens, 'exercise');
 
-/** A table's heading row, a title in quotes, a footnote's definition, or the end of a second load that was wrapped. */
+/** A table's heading row, a title in quotes, or a footnote's definition. */
 function isLabel(line, index, lines) {
-  const isWrapped =
-    /^(kg|lb|cm)s?\b/.test(line.text) && / or [\d./]+$/.test(lines[index - 1]?.text);
   const isTitle = line.isFirst && isQuoted(line) && lines.length > 1;
   return (
-    isWrapped ||
     (!line.isFirst &&
       line.typed.startsWith('*') &&
       (DEFINITION.test(line.text) ||
@@ -76,9 +73,19 @@ function howTos(lines) {
     : [];
 }
 
+/** Of what stands under "Choose one:", the first is read. */
+function othersUnder(line, index, lines) {
+  if (!/(choose|pick) 1( of)?\W*$/.test(line.text)) return [];
+  const [first, ...below] = lines.slice(index + 1);
+  const isOption = (other) =>
+    other.gap === 1 && other.depth === first.depth && !fits(other.tokens, 'format|rest|section');
+  return [line, ...takeWhile(below, isOption)];
+}
+
 export const linesAside = (lines) => [
   ...lines.filter(isLabel),
   ...lines.flatMap(adviceUnder),
   ...lines.flatMap(listUnder),
+  ...lines.flatMap(othersUnder),
   ...howTos(lines),
 ];

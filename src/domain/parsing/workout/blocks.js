@@ -6,7 +6,7 @@ import { addFormat, begin, withoutEmpty } from './headers.js';
 import { askReach, headingEnds, isChipper, layoutEnds, workEnds, worksOf } from './layout.js';
 import { fits, spanOf, typedOf, WORK } from './shapes.js';
 import { withStanzasJoined } from './stanzas.js';
-import { isNamed, isWork, names, tokensIn } from './works.js';
+import { isBookend, isNamed, isWork, names, tokensIn } from './works.js';
 
 const goesRoundOnce = ({ format: { kind, rounds } }) => (kind === 'amrap') !== Boolean(rounds);
 
@@ -74,7 +74,9 @@ function addWork(work, state) {
     scope === 'rounds' ||
     (!state.open &&
       headed.header.line === work.line &&
-      (recovers ? work.opener === 'comma' : text === 'jog' && fits(tokens, '^ with')));
+      (recovers || /^(jog|walk)$/.test(text)) &&
+      !tokens.some(isBookend) &&
+      (work.opener === 'comma' || fits(tokens, '^ with')));
   if (headed && tokens.some(endsRound)) {
     headed.entries.push(work);
     return;
@@ -96,13 +98,13 @@ function addWork(work, state) {
     state.heading = null;
     return;
   }
-  const isBookend =
+  const isApart =
     names(work, 'coolDown') ||
     (names(work, 'warmUp') && !state.open?.header && !work.needsNoAmount);
-  if (!work.printed && worksOf(state.open).length > 0 && (isBookend || workEnds(work, state)))
+  if (!work.printed && worksOf(state.open).length > 0 && (isApart || workEnds(work, state)))
     state.open = null;
   if (!state.open) {
-    if (!isBookend) askReach(work, state);
+    if (!isApart) askReach(work, state);
     begin(state);
   }
   if (worksOf(state.open).length === 0) state.open.heading = state.heading;
@@ -114,7 +116,7 @@ function addWork(work, state) {
     state.open.shared = [{ tokens: state.heading.tokens, isLabel: true }];
   state.heading = null;
   state.open.entries.push({ label: state.label, ...work, ladder: state.ladder });
-  if (isBookend && !state.open.header) state.open = null;
+  if (isApart && !state.open.header) state.open = null;
 }
 
 function addRest(rest, state) {

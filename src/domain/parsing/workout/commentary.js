@@ -1,5 +1,6 @@
 // Sentences that talk about the workout and ask for nothing more. Each becomes one `comment` token.
 import compact from 'lodash/compact.js';
+import groupBy from 'lodash/groupBy.js';
 import { ADDS, ADVISES, isFigure, PRESCRIBES } from './prose.js';
 import { isSingle, sizeOf } from './series.js';
 import { allOf, firstOf, fits, fuse, is, spanOf, typedOf, WORK } from './shapes.js';
@@ -10,6 +11,12 @@ const AMOUNT = `(?! max) (${WORK}|sets|laps)`;
 const NAME = '(manner|tag|word|effort|easy|max|inCalories|particle)* (exercise|word)';
 const OPENING = '(^|colon) (then|into|end|slot|turn|place|plus|dash)* (manner|effort|easy)*';
 const WORK_FIRST = `${OPENING} (${WORK}|sets|format|rest| ${NAME} (open [^ close]* close)? [^ prose verb open scope]* (${AMOUNT} (?! exercise)|format))`;
+
+const NEW_AMOUNT = `(?<! prose) (?! max) ${WORK}`;
+const ASKS = `${NEW_AMOUNT} (of|on|manner|easy|effort|tag|inCalories|particle)* (exercise|word|section|vague) | ^ ${WORK} | exercise [^ prose verb to advice]* (?! max) ${WORK} | (?<! prose) (distance|time) (at|manner|easy|prose)
+  | ^ (then|into|end|slot|turn|place|max) | max (?! time) | colon $ | repeat|same|rest|times|sets|repeats|every|scope|load|pace|rpe|effort|raceLoad|vague|note|unclear|or`;
+const ANOTHER_DAY =
+  /^\W*(week \d+:|(next|last) (week|time)|scale\b)|\b(each|every|per|\d times|next few) (\d )?weeks?\b/;
 
 // A forfeit may never be done, and what follows "No sled?" is for others.
 const FORFEIT =
@@ -34,6 +41,22 @@ const factsOf = ({ format, exerciseId, ...token }) =>
         ([field, value]) => (field.endsWith('Sec') ? 'time' : field) + value,
       )
     : [exerciseId ?? `${token.sec ? 'time' : token.type}${sizeOf(token)}`];
+
+/** Under the work, a sentence that is not for another day has to show that it asks for more. */
+function isFootnote(sentence, { isSaid, repeats }) {
+  const { text } = spanOf(sentence);
+  if (ANOTHER_DAY.test(text)) return repeats || !fits(sentence, 'format');
+  const isRestated = (token) =>
+    isSaid(token) && (!token.format || /\b(all|the|these|your) \d/.test(token.line.text));
+  return (
+    fits(sentence, `prose|verb|advice|to|detail | exercise (manner|easy|tag|at|on) | ^ open`) &&
+    !fits(sentence, ASKS) &&
+    !sentence.some(({ fillsTime }) => fillsTime) &&
+    !ADDS.test(text) &&
+    !PRESCRIBES.test(text) &&
+    allOf(sentence, 'exercise|format').every(isRestated)
+  );
+}
 
 function isCommentary(sentence, { known, isBefore, isAfter, isApart }) {
   if (
@@ -108,7 +131,7 @@ function forfeitPlace(sentence) {
     const [work, forfeit] = [sentence.slice(0, place), sentence.slice(place)];
     return (
       fits(work, 'exercise') &&
-      fits(forfeit, '^ [^ close]* exercise') &&
+      fits(forfeit, '^ [^ close]* (exercise|rest)') &&
       isForfeit(forfeit) &&
       !isForfeit(work)
     );
@@ -121,15 +144,27 @@ export function markCommentary(lines) {
   );
   const work = workIn.flat();
   if (!fits(work, `${WORK}|format`) || !fits(work, 'exercise')) return;
+  const isCounted = !work.some(({ format }) => format?.workSec || format?.amount);
   const known = new Set(work.flatMap(factsOf));
+  const linesOf = groupBy(
+    work.flatMap((token) => factsOf(token).map((fact) => ({ fact, line: token.line }))),
+    'fact',
+  );
   const first = workIn.findIndex((tokens) =>
     fits(tokens, `format | ${WORK} .* exercise | exercise .* ${WORK}`),
   );
   const last = workIn.findLastIndex((tokens) => fits(tokens, 'exercise'));
+  const end = workIn.findLastIndex(
+    (tokens) =>
+      fits(tokens, `${WORK} .* (exercise|word) | (exercise|word) .* ${WORK}`) &&
+      !fits(tokens, '^ (prose|advice)'),
+  );
   lines.forEach((line, index) => {
     const fields = new Set(
       work.flatMap((token) => (token.line === line ? [] : Object.keys(token.format ?? {}))),
     );
+    const isSaid = (token) =>
+      factsOf(token).every((fact) => linesOf[fact]?.some((other) => other.line !== line));
     const context = {
       known,
       fields,
@@ -154,6 +189,10 @@ export function markCommentary(lines) {
       }
       const isAside =
         isAnswer ||
+        (isCounted &&
+          end >= 0 &&
+          index > end &&
+          isFootnote(run, { isSaid, repeats: fits(workIn.slice(0, end).flat(), 'format') })) ||
         (isAdvice && run[0] !== line.tokens[0]) ||
         FORFEIT.test(span.text) ||
         ASIDE.test(span.text);

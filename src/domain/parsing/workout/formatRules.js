@@ -89,12 +89,18 @@ export const FORMAT_RULES = [
   ],
   ['emom', (run) => format(emom(run))],
 
-  ['(?<= (number times|sets of?|sets times)) amrap (?! in? time|number)', () => ({ type: 'max' })],
+  [
+    '(?<= (number times|sets of?|sets times|repeats comma)) amrap (?! in? time|number)',
+    () => ({ type: 'max' }),
+  ],
   [
     'time (manner|word|section){0,2} (dash|colon|comma)? amrap | ^ (number|distance) amrap',
     timed('capSec', amrap),
   ],
-  [`amrap ${ASIDE} ${GAP} (in|for|of|times)? ${LENGTH}`, timed('capSec', amrap)],
+  [
+    `amrap ${ASIDE} ${GAP} (in|for|of|times)? (${LENGTH} | number (?= times number ($|open|comma|colon)))`,
+    timed('capSec', amrap),
+  ],
   ['amrap (?= of? exercise) | (?<= exercise (dash|colon|times)?) amrap', () => ({ type: 'max' })],
   ['amrap', () => format(amrap())],
 
@@ -106,10 +112,10 @@ export const FORMAT_RULES = [
     },
   ],
   [
-    '(?<= ^ manner scope? .* exercise .* exercise) for time | (?<= exercise time . exercise time | time exercise . time exercise) for time $',
+    '(?<= ^ manner scope? .* exercise .* exercise) for time | (?<= exercise time . exercise time | time exercise . time exercise) for time $ | (?<= time .* rest) comma for time $',
     (run, { before }) =>
       run[0].line.text.startsWith('alt') ||
-      is(before, 'time') ||
+      is(before, 'time|rest') ||
       /min|sec/.test(run[0].line.text.split(' for ')[0])
         ? timed('capSec', amrap)(run)
         : null,
@@ -149,7 +155,16 @@ export const FORMAT_RULES = [
         : null;
     },
   ],
-  ['^ number times (?= number times distance)', roundsFormat],
+  ['^ (number times | sets (of|times)) (?= number times (distance|time))', roundsFormat],
+  // "Sandbag complex x 5:" heads what it is made of.
+  [
+    '(?<= ^ (word|tag|section|manner)+) times number (?= colon .* exercise)',
+    (run) =>
+      roundsFormat(run) && [
+        { ...run[0], type: 'colon' },
+        { ...roundsFormat(run), ...spanOf(run) },
+      ],
+  ],
   // The count that ends "5 min row, 5 min ski, 5 min bike x 3" is for them all.
   [
     `(?<= ^ [^ times sets rounds then stop]* exercise (into | [^ times sets]* exercise [^ times sets]+) ${WORK} manner* exercise) times number (?= $|comma|open|stop)`,
@@ -268,9 +283,10 @@ export const HEADER_RULES = [
   ],
   // Any other time beside a header is how long it all takes.
   [
-    '(?<= format [^ number distance time]* (open|dash|comma|colon)) time tag? (?= close? colon? $) | ^ time (?= (dash|comma) format)',
-    (run) =>
-      run[0].sec >= SHORTEST_WHOLE_SEC || run[0].line.text.includes('(')
+    '(?<= format ([^ number distance time]* (open|dash|comma|colon))?) time tag? (?= close? colon? $) | ^ time (?= (dash|comma) format)',
+    (run, { before }) =>
+      (run[0].sec >= SHORTEST_WHOLE_SEC || run[0].line.text.includes('(')) &&
+      (!before?.format || before.looksBack)
         ? timed('roughSec')(run)
         : null,
   ],

@@ -43,7 +43,7 @@ export function placeBursts(first, later, report) {
     (second.item.sets > 1 ||
       second.exercise.id === 'strides' ||
       opener === 'with' ||
-      next.text.startsWith('incl'));
+      /^(incl|middle)/.test(next.text));
   if (!mayHold || !(isSaid || opener === 'with')) return;
   if (isSaid && shareLength(first, later)) return;
   const isBeside = line === first.work.line;
@@ -60,7 +60,10 @@ export function breakUp(block, report) {
   const { members } = block;
   members.forEach(({ work: { line, parts } }, index) => {
     const above = members[index - 1];
-    const said = above?.work.line === line ? tokensIn({ parts }) : line.tokens;
+    const [from, to] = [above?.work, { parts }].map((work) => work && tokensIn(work).at(-1).end);
+    const said = line.tokens.filter(
+      ({ end }) => above?.work.line !== line || (end > from && end <= to),
+    );
     const { every } = said.find((token) => token.every) ?? {};
     if (!every || (!above && members[1]?.work.line === line)) return;
     const field = FIELDS[every.type];

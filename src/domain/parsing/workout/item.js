@@ -79,15 +79,13 @@ function restates({ tokens }, values) {
     .some((whole) => totals.some((total) => Math.abs(total / whole - 1) < 0.1));
 }
 
-/** Whether a part that does not fit is the amount again, a share of it, or another level's load. */
+/** Whether a part that does not fit is the amount again, a share of it, or another level's figure. */
 function onlyExplains(part, values) {
   const { tokens, aside, opener } = part;
-  if (aside && values.loadKg && tokens.some(({ pair }) => pair)) return true;
-  return (
-    !fits(tokens, 'load|pace') &&
-    (restates(part, values) ||
-      (aside && fits(tokens, `^ ${WORK} ${opener === 'colon' ? '' : 'manner+'} $`)))
-  );
+  if (aside && tokens.some(({ pair }) => pair))
+    return Boolean(values.loadKg) || restates(part, values);
+  const shape = `^ (${WORK} manner${/colon|open/.test(opener) ? '*' : '+'}${values.distanceM ? ' | number (times number)?' : ''}) $`;
+  return !fits(tokens, 'load|pace') && (restates(part, values) || (aside && fits(tokens, shape)));
 }
 
 /** Reads as many parts as agree with the first, and reports the others. */

@@ -28,7 +28,7 @@ export function layoutEnds(line, block) {
     (block.headers.some((header) => header.line.numbering === line.numbering) ||
       (line.numbering === 'letter' && Boolean(block.header)));
   if (isNextPart) return true;
-  if (isChipper(block) && !block.header.trails)
+  if (isChipper(block) && !block.header.trails && !fits(block.header.line.tokens, '^ exercise'))
     return line.gap > 1 && line.depth < listed[0]?.depth - 1;
   if (!block.header) return line.gap > 1;
   if (listed.length === 0)
@@ -44,20 +44,22 @@ export function workEnds(work, { open, blocks, lastWork, later }) {
   const isJog = (each) =>
     fits(tokensIn(each), 'easy') && firstOf(tokensIn(each), 'time')?.sec >= SHORTEST_JOG_SEC;
   const { kind, ladder, capSec, intervalSec } = open.format;
-  const { sec, distanceM } = firstOf(tokensIn(work), 'time|distance') ?? {};
+  const { sec, distanceM, prime } = firstOf(tokensIn(work), 'time|distance') ?? {};
   const buyIn = blocks.at(-2)?.header ? null : worksOf(blocks.at(-2)).at(-1);
   const isCashOut =
     buyIn &&
     spanOf(buyIn.parts[0].tokens).text === spanOf(work.parts[0].tokens).text &&
     (ladder || kind === 'forTime') &&
     !isChipper(open) &&
+    open.header.line.gap === 1 &&
     worksOf(open).length > 1 &&
     !['work', 'rest'].includes(later[0]?.type);
   return (
     isCashOut ||
-    (kind === 'amrap' && sec >= capSec) ||
+    (kind === 'amrap' && sec >= capSec && !prime) ||
     (kind === 'emom' &&
       !work.line.numbering &&
+      !prime &&
       (sec ?? distanceM / FASTEST_M_PER_SEC) > intervalSec * 2 &&
       !/\d-\d/.test(work.line.text)) ||
     (kind === 'amrap' && isLifting(work) && !worksOf(open).some(isLifting)) ||
@@ -104,7 +106,11 @@ export const isNested = (line, block) =>
 /** A heading ends a list, unless it stands in it or labels one of its lines. */
 export function headingEnds({ line, tokens }, block) {
   if (worksOf(block).length === 0) return false;
-  if (fits(tokens, 'scope') || /\b(partner |athlete |p)[12ab]\b/.test(spanOf(tokens).text))
+  if (
+    (isChipper(block) && fits(tokens, 'bookend')) ||
+    fits(tokens, 'scope') ||
+    /\b(partner |athlete |p)[12ab]\b/.test(spanOf(tokens).text)
+  )
     return false;
   if (
     fits(tokens, 'section|bookend | ^ effort $') &&

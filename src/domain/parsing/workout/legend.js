@@ -1,6 +1,7 @@
 // Loads that are listed apart from the work, as in "Women: 14 lb ball" or "Sled push: 152/102 kg".
 import intersection from 'lodash/intersection.js';
 import uniq from 'lodash/uniq.js';
+import { isRaced } from './loads.js';
 import { allOf, FIGURE, firstOf, fits, fuse, is } from './shapes.js';
 import { idsIn, isBookend, isWork, lacksAmount, tokensIn } from './works.js';
 
@@ -36,7 +37,15 @@ function worksFor(words, { works, library }) {
   if (fits(words, 'exercise')) return named;
   const loaded = works.filter((work) => kitOf(work, library).length > 0);
   const kit = kitIn(words) ?? intersection(...loaded.map((work) => kitOf(work, library)))[0];
-  return loaded.filter((work) => kitOf(work, library).includes(kit));
+  const { loadKg } = firstOf(words, 'load') ?? {};
+  return (
+    [
+      loaded.filter((work) => kitOf(work, library).includes(kit)),
+      works.filter((work) =>
+        kit ? /lunge/.test(work.line.text) : loadKg && isRaced({ id: idsIn(work)[0] }, loadKg),
+      ),
+    ].find(({ length }) => length > 0) ?? []
+  );
 }
 
 function listsLoads(line, statements) {

@@ -13,7 +13,12 @@ export const noteHeader = (block, field, report) => report.noteLine(headerWith(b
 function endsInMax(block) {
   const works = worksOf(block);
   const last = tokensIn(works.at(-1));
-  return works.length > 1 && !lacksAmount(works[0]) && fits(last, 'max') && !fits(last, 'time');
+  return (
+    works.length > 1 &&
+    !lacksAmount(works[0]) &&
+    fits(last, 'max|inCalories') &&
+    !fits(last, 'time')
+  );
 }
 
 function withLength(block, report) {
@@ -24,9 +29,12 @@ function withLength(block, report) {
     lengthSec &&
     (isEach ||
       ((goesRound || format.workSec) && !format.rounds && !format.ladder) ||
-      endsInMax(block))
+      endsInMax(block) ||
+      worksOf(block).every((work) => fits(tokensIn(work), '^ max')))
   )
     format.kind ??= 'amrap';
+  if (lengthSec && !format.kind && /clock (for|x) ?\d+( rounds|$)/.test(block.header?.line.text))
+    return { ...block, format: { ...format, kind: 'emom', intervalSec: lengthSec } };
   const isTimed = ['amrap', 'emom'].includes(format.kind);
   const field = format.kind === 'emom' ? 'totalSec' : 'capSec';
   const sec = lengthSec ?? (isTimed ? roughSec : undefined);

@@ -16,7 +16,8 @@ const USUAL = {
   lb: [14, 35, 44, 53, 65, 75, 95, 115, 135, 155, 165, 185, 205, 225, 245, 275, 315],
 };
 
-const isRaced = ({ id }, kg) => Object.values(DIVISIONS).some(({ loadsKg }) => loadsKg[id] === kg);
+export const isRaced = ({ id }, kg) =>
+  Object.values(DIVISIONS).some(({ loadsKg }) => loadsKg[id] === kg);
 
 /** "(20/14)" has no unit, so the weights that gyms stock, or the text's other loads, must tell. */
 function asLoads(token, exercise, { loadUnits }) {

@@ -46,7 +46,7 @@ function nameAround(anchor, tokens) {
   )
     from -= 1;
   while (belongs(tokens[to + 1])) to += 1;
-  if (anchor.text === 'hold' && is(tokens[from - 1], 'manner')) from -= 1;
+  if (from === to && is(anchor, 'word') && is(tokens[from - 1], 'manner')) from -= 1;
   return tokens.slice(from, to + 1);
 }
 
@@ -138,7 +138,7 @@ function variantOf(anchor, { tokens, remarks, library, implied }) {
   return { exercise: library.get(id), name: [anchor] };
 }
 
-function impliedExercise(work, { library, implied }) {
+function impliedExercise(work, { library, implied, inList }) {
   const tokens = tokensIn(work);
   const bookend = tokens.find(isBookend);
   const subject = library.get(work.subjectId);
@@ -158,7 +158,11 @@ function impliedExercise(work, { library, implied }) {
   const isLong = firstOf(tokens, 'distance')?.distanceM > LONGEST_STATION_M;
   const isPaced = fits(tokens, 'effort|easy|pace|at time') || (far && /pace/.test(work.line.text));
   const runs = far
-    ? isPaced || bookend || implied.runs || fits(tokens, 'manner|rpe|times|percent')
+    ? isPaced ||
+      bookend ||
+      implied.runs ||
+      fits(tokens, 'manner|rpe|times|percent') ||
+      (implied.onlyRuns && inList)
     : fits(tokens, 'time') &&
       (bookend || isPaced || (implied.onlyRuns && fits(tokens, 'times|repeats|manner|rpe')));
   // The distance of "1km + sled push" is one too.
@@ -222,7 +226,8 @@ export function chooseExercise(work, context) {
     !MOVEMENT.test(name.at(-1).text) &&
     (['stretching', 'strides'].includes(exercise.id) ||
       (isSteady(exercise)
-        ? exercise.id !== 'walk' && fits(tokens, 'distance|time|calories')
+        ? exercise.id !== 'walk' &&
+          (fits(tokens, 'distance|time|calories') || tokens[0].count >= SHORTEST_RUN_M)
         : exercise.category === 'station' &&
           !(UNLOADED.has(nameKey(anchor.text)) && is(name[0], 'word'))));
   const isOtherCarry =

@@ -25,7 +25,10 @@ function followsEachSet(first, second) {
   const tokens = tokensIn(second.work);
   const recovers = tokens.some((token) => token.recovers);
   const { superset } = second.work.line;
-  if (superset && superset === first.work.line.superset && second.item.sets > 1)
+  const isPaired = superset
+    ? superset === first.work.line.superset
+    : second.work.line.text.includes('superset') && first.work.line === second.work.line;
+  if (isPaired && second.item.sets > 1)
     return first.item.sets === second.item.sets && !second.item.upTo?.sets;
   if (second.item.sets > 1) return recovers && second.item.sets === first.item.each?.length;
   // "After each run" is for all the work behind it, and for all on a line of its own.
@@ -51,6 +54,8 @@ function followsEachSet(first, second) {
   )
     return true;
   const { easy, exerciseId } = second.item;
+  // The other half of "8 x 1 min fast / 1 min slow".
+  if (isOnLine && second.work.follows && /^(slash|stroke)$/.test(second.work.opener)) return true;
   const isGentle = easy || tokens.some(({ text }) => /^(jog|walk|float)/.test(text));
   const isShort = mayBeRecovery(
     { ...second.item, exerciseId: exerciseId === first.item.exerciseId ? 'run' : exerciseId },
@@ -124,9 +129,9 @@ function askReach(first, second, report) {
 }
 
 /** "1km run between each station" stands between the others, or before or after each. */
-function interleaved({ members, header }, report) {
+function interleaved({ members, header, format }, report) {
   // Where nothing repeats, "between each" can only mean each exercise.
-  const repeats = header || members.some(({ item }) => item.sets > 1);
+  const repeats = header || format.ladder || members.some(({ item }) => item.sets > 1);
   const [[between], others] = partition(members, (member) => {
     const { scope, text } = scopeOf(member) ?? {};
     return scope === 'exercises' || (!repeats && /^(between|after) each$/.test(text));
@@ -141,6 +146,8 @@ function interleaved({ members, header }, report) {
   const woven = others.flatMap((member) =>
     /^(before|with)|preceded/.test(text) ? [between, member] : [member, between],
   );
+  if (text.includes('and after'))
+    return text.startsWith('at') ? [between, ...woven] : [...woven, between];
   return /^(before|after|each|with)/.test(text) ? woven : woven.slice(0, -1);
 }
 

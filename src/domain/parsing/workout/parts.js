@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy.js';
 import omit from 'lodash/omit.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { worksOf } from './layout.js';
+import { fits } from './shapes.js';
 import { isWork } from './works.js';
 
 const FOR_EACH = /(each|per) (block|part|circuit|pair)|of each\W*$|amraps|emoms/;
@@ -37,8 +38,8 @@ function partsOf(block, { later, report }) {
   );
   const lines = Object.values(groupBy(entries, 'line.number')).filter((line) => line.some(isWork));
   const areParts =
-    lines.every((line) => line.length > 1) &&
-    worksOf(block).length > lines.length &&
+    (lines.every(([{ line }]) => fits(line.tokens, '^ section colon')) ||
+      (lines.every((line) => line.length > 1) && worksOf(block).length > lines.length)) &&
     lines.flat().length + entries.filter(({ line }) => line === header.line).length ===
       entries.length;
   if (FOR_EACH.test(header.line.text) && !(isTimed(format) && format.rounds)) {

@@ -13,7 +13,7 @@ const SAID = `(${WORK} .* ${NAME} | ${NAME} .* ${WORK} | ${WORK} .* (effort|easy
 const SEAMS = [
   ['(?<= .) note | (?<= ^ at [^ or]*) rest $', 'comma'],
   [`(?<= ${WORK} .*) holds`, 'with'],
-  ['(?<= load|raceLoad|percent|effort) or', 'tail'],
+  [`(?<= load|raceLoad|percent|effort | ^ ${WORK}) or`, 'tail'],
   [
     `(?<= ${SAID} .*) (with|at|in|on|for)? manner* (or|advice|prose|to|vague|section|resting|working|every|repeat|(?<! word) particle)`,
     'tail',
@@ -26,7 +26,7 @@ const SEAMS = [
     `(?<= ^ format* ${AMOUNT} .* exercise [^ times at in for of number sets]*) ${AMOUNT} ${LEAD} exercise`,
     'comma',
   ],
-  [`(?<= ^ exercise [^ exercise]* ${WORK}) exercise ${WORK}`, 'comma'],
+  [`(?<= ^ exercise [^ exercise]* ${WORK}) (exercise ${WORK} | number times exercise)`, 'comma'],
   ['(?<= times .* (time|distance) (manner|effort|on)) (time|distance) easy', 'comma'],
   [`(?<= ${WORK} ${LEAD} exercise) format (?= of? ${WORK} ${LEAD} exercise)`, 'comma'],
   ['(?<= ^ (time|distance) (easy|manner|effort)+) times number $ | (?<= load) number tag', 'comma'],

@@ -1,6 +1,6 @@
 // The ways to write a rest. Each becomes a token with its `sec`, and the `scope` that it is between.
 import { isSingle } from './series.js';
-import { firstOf, fits, is, placeOf, WORK } from './shapes.js';
+import { detail, firstOf, fits, is, placeOf, WORK } from './shapes.js';
 
 const SHORTEST_BARE_SEC = 15;
 const MOST_BARE_MINUTES = 4;
@@ -86,7 +86,7 @@ export const REST_RULES = [
   [
     `with? (scope comma?)? resting scope? (colon|dash|for|of|times|comma)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
     (run, { before }) =>
-      before?.type === 'time' &&
+      is(before, fits(run, 'comma') ? 'time|distance' : 'time') &&
       (fits(run, 'comma|dash|times|colon') || (fits(run, '^ resting for') && run[0].text === 'off'))
         ? null
         : rest(run, { before }),
@@ -95,6 +95,11 @@ export const REST_RULES = [
   [
     '^ resting colon? time word resting scope? | (?<! times|exercise) with? time scope | with? resting open time close',
     rest,
+  ],
+  // What a rest comes after is not more work.
+  [
+    '(?<= rest) (of|on|scope)? manner? exercise (?= stop? $)',
+    (run, { before }) => (before.scope || fits(run, 'scope|on') ? detail() : null),
   ],
   [
     '(?<= rest) times number $',

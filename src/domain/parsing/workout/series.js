@@ -5,7 +5,7 @@ import { firstOf, is } from './shapes.js';
 
 const ONE = '(number|reps|distance|time|load|pace|calories|percent|rounds|sets|repeats)';
 // How many times the smaller figure the larger can be, for the two to belong together.
-const WIDEST = { range: 4, spacedRange: 2, pair: 1.7, loads: 3, twins: 1.3 };
+const WIDEST = { range: 4, spacedRange: 2, pair: 1.8, loads: 3, twins: 1.3 };
 
 const FEWEST_FILLED = 5;
 const MOST_FILLED = 25;
@@ -148,7 +148,10 @@ export const twinRules = ({ weightUnit }) => [
       const [load, number] = [firstOf(run, 'load'), firstOf(run, 'number')];
       const isPair =
         number.text === '2' &&
-        (load.pair || is(before, 'open|with') || (is(before, 'at') && run[0] === number));
+        (load.pair ||
+          is(before, 'open|with') ||
+          (run[0] === number &&
+            (is(before, 'at') || /\b([dk]b|dumbbell|kettlebell)/.test(load.line.text))));
       return isPair ? { ...load, inEachHand: true } : null;
     },
   ],

@@ -14,6 +14,7 @@ const LONGEST_REPEAT_MIN = 45;
 const SHORTEST_SLOT_SEC = 480;
 const MOST_REPEATS = 30;
 const FEWEST_REPS_FIRST = 15;
+const FEWEST_STRIDES = 9;
 const MOST_SETS_LAST = 4;
 const TIMED_OUTINGS = ['run', 'trailRun', 'row', 'skiErg', 'bike', 'airBike', 'walk'];
 
@@ -56,7 +57,7 @@ const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
       if (
         token.prime &&
         !inches &&
-        exercise.measure === 'distance' &&
+        (exercise.measure === 'distance' || /lunge|walk|carr/i.test(exercise.name)) &&
         !isSteady(exercise) &&
         token.sec >= 20 * 60
       ) {
@@ -107,7 +108,8 @@ const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
 
 const countRules = ({ exercise, tokens }) => {
   const counted = !isSteady(exercise)
-    ? !isCarry(exercise) && !exercise.equipment.includes('sled') && !exercise.hold
+    ? tokens.some(({ text }) => text === 'steps') ||
+      (!isCarry(exercise) && !exercise.equipment.includes('sled') && !exercise.hold)
     : exercise.id === 'stretching'
       ? fits(tokens, 'times number tag | ^ number word')
       : !TIMED_OUTINGS.includes(exercise.id) && fieldsOf(exercise).length > 1;
@@ -133,13 +135,16 @@ const countRules = ({ exercise, tokens }) => {
           ? [sets, times, reps]
           : null,
     ],
-    // "6 reps of 400m" are sets.
+    // "6 reps of 400m" are sets, and the 12 of "20m burpee broad jumps (12 reps)" is what that takes.
     [
       'reps',
-      ([token]) =>
-        fits(tokens, 'distance | reps (of|times) time | time times reps')
+      ([token]) => {
+        if (counted && token.count >= FEWEST_STRIDES && fits(tokens, 'distance .* pause reps'))
+          return detail();
+        return fits(tokens, 'distance | reps (of|times) time | time times reps')
           ? [retype(token, 'repeats')]
-          : null,
+          : null;
+      },
     ],
     [
       'sets',
@@ -172,8 +177,15 @@ const countRules = ({ exercise, tokens }) => {
 };
 
 const exactRules = () => [
+  [
+    '(?<! (number|reps|percent|sets|max) .*) oneRepMax (?! .* (number|reps|percent|sets|max))',
+    ([token]) => [{ ...token, type: 'reps', count: 1, kept: true }],
+  ],
   ['load assist', ([load]) => retype(load, 'assistance')],
-  ['number times (?= max)', ([number]) => [retype(number, 'sets')]],
+  [
+    'number times (?= max) | (?<= ^ name pause? max) times number $',
+    (run) => [retype(firstOf(run, 'number'), 'sets')],
+  ],
 ];
 
 /** `context` is the athlete's `division` and `units`, the `exercise`, and whether it is `inList`. */

@@ -2,7 +2,7 @@
 import { unicodePattern } from '../../../utils/letters.js';
 import { foldText } from '../../library/names.js';
 import { inDigits, WORDED_NUMBER } from '../../library/numberWords.js';
-import { DICTATED, LINE_BREAK } from '../lines.js';
+import { DICTATED, typedLines } from '../lines.js';
 import { inTable, tableUnder } from './tables.js';
 
 export const LONGEST_LINE = 1200;
@@ -21,7 +21,7 @@ const BARE = /^(\s*)()(\d )(?=[A-Z]\D+$)/;
 const FIELD = /^\W*(sets|reps|time|distance)\W+\d/i;
 
 // Numbers that count lines only where they go up from 1, as in "1 - 15 cal row" and "AMRAP 1:".
-const DASHED = /^(\s*)()(\d\d? ?[-–] )(?=.*\d|rest)/i;
+const DASHED = /^(\s*)()(\d\d? ?[-–] )(?=.*\d|rest|off)/i;
 const PART = /^\W*(?:amrap|emom) \d(?:\W*$| ?[-–(]|:(?!\d))/i;
 
 const LABELLED = String.raw`(?<=^\D*(?:(?:sets|reps|rounds)\b.*)?)\b`;
@@ -32,6 +32,9 @@ const MILES = [
   /(?<=(?<![\d.])1?\d(?:\.\d)?)M(?= (?:easy|slow|steady|warm|cool|fartlek|tempo)\b)/g,
   ' mi',
 ];
+
+// In a line of sentences, the dot of "min." before a capital ends one.
+const FULL_STOP = [/(?<=[A-Za-z]:? \d[\d–-]* ?(?:min|sec))\.(?= [A-Z].*\.$)/g, '!'];
 
 /** Each is a pattern and its replacement, applied in turn. */
 const RESPELLINGS = [
@@ -55,11 +58,15 @@ const RESPELLINGS = [
   [/\s{2,}|[^\S ]/g, ' '],
   [/^ | $/g, ''],
   [WORDED_NUMBER, (words) => inDigits(words)],
+  [
+    /\b(?!e\.g|i\.e|[ap]\.m)[a-z](?:\.[a-z])+\b\.?|\bd\/u\b/g,
+    (dotted) => dotted.replace(/\W/g, ''),
+  ],
+  [/(?<=[\d ]\/)\.(?=\d)/g, '0.'],
   [/\bhr(?=[ -](?:push|press|burpee))/g, 'hand-release'],
   [/\b(push|pull|drag) (?:the|a) sled\b/g, 'sled $1'],
   [/(?<=emom|amrap) ?\((?:every min|as many)[a-z /&]*\)|(?<=\d\))['’]s/g, ''],
   [/(?<=\d-\d+),? and (?=\d+ rep)/g, '-'],
-  [/(?<=\d )1[ -]legged|\b1l(?= [a-z]{3})/g, 'single-leg'],
   [/^(\d\d?)\. ?min(?:ute)?\b[.:]*/g, 'min $1:'],
   [
     /\bas many (?!r(?:ound|ep)s (?:as|and|&)|times|rounds\b)(?:reps of )?([a-z -]+?) as (?:possible|you can)/g,
@@ -73,17 +80,17 @@ const RESPELLINGS = [
   [/(?<=every )(?:other|(\d)[a-z]{2})(?= min)/g, (which) => String(parseInt(which) || 2)],
   [/^(rounds|sets) ?x ?(\d+)/g, '$2 $1'],
   [/(?<=\d) ?x (?=cal)/g, ' '],
-  [/ \/ (?=.*(?:choose|pick) 1\W*$)/g, ' or '],
   [/(?<=["“][a-z][^"”]*\d)["”]/g, ' ”'],
   [/\b(?:a |1 )?pair of (?=\d)/g, '2 x '],
-  [/(?:after )?every (?=(?:km|kilomet|mile)|\d+ ?(?:reps|cal|k?m\b))/g, 'every '],
+  [
+    /(?:(?:after )?every|at (?:each|every)) (?=(?:km|kilomet|mile)|\d+ ?(?:reps|cal|k?m\b))/g,
+    'every ',
+  ],
   [/(?<=every) (?=km|kilomet|mile)/g, ' 1 '],
-  [/(?<=\d ?k?m(?: [a-z]+)?,?) as(?= \d+ ?x)/g, ':'],
+  [/(?<=\d ?(?:k?m|min\w*)(?: [a-z]+)?,?) as(?::|(?= \d+ ?x))/g, ':'],
   [/(?<=^\d+ ?k?m)\.(?= [a-z])/g, ''],
   [/(?<=\d['’]|:\d\d)r\b/g, ' rest'],
   [/\bhalf (?:of )?(?=(?:your )?(?:race|comp\w*) (?:weight|load))/g, '50% '],
-  [/(?<=\d) (?=(?:feet|foot)[ -]elevated)/g, ' reps '],
-  [/\bs2oh?\b/g, 'stoh'],
   [/\b(?:equal|same)(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
   // "Sets: 4 Reps: 8" has each unit in front.
   [new RegExp(`${LABELLED}reps:? (?=\\d[\\d-]* ?(?:m|s|sec\\w*|min\\w*|cals?)\\b)`, 'g'), ''],
@@ -109,7 +116,6 @@ const RESPELLINGS = [
   ],
   [/(?<=[^.(] )[b-h]\) (?<!\([^)]*\) )/g, 'after that '],
   [/(?<=\. )[a-h]\d?[.)] |(?<=[→+] )(?:\d[a-d]|[a-h]\d)[.):] /g, ''],
-  [/\bp\. ?(?=clean|snatch)/g, 'power '],
   [/(?<= to )oh\b/g, 'overhead'],
   [/(?<=(?:^|[^\d x]|[a-wyz] )\d) (?=000 ?m)/g, ''],
   [/(?<![\d,])\d+(?:,\d{1,3}){2,}/g, (list) => list.replaceAll(',', '-')],
@@ -121,21 +127,23 @@ const RESPELLINGS = [
   [/(?<=\d)(?: ?x| total| full| big)? +(?=(?:rounds|sets|intervals)\b)/g, ' '],
   [/(?<=2 ?x ?[\d.]+ ?(?:kg|lb)?s?) ?\/ ?2 ?x ?/g, '/'],
   [/\b(\d+) ?(?:l|left) ?[/+,] ?\1 ?(?:r|right)\b/g, '$1 e/s'],
+  [/^(\d+) ?\+ ?\1(?= [a-z]{2})(?! min| sec)/g, '$1 e/s'],
   [/\b(?:r ?[/+&] ?l|l ?[/+&] ?r)\b(?! ?=)/g, 'e/s'],
   [
     new RegExp(
-      `(?<=\\d |[@(] ?|with )2(?: ?x ?)?(?=${BELL})|(?<=(?:use|using|hold\\w*) )2 (?=${BELL})|(?<=[@(] ?|with )2 (?=${BELL}\\)?$)`,
+      `^2(?=[dk]b)|(?<=\\d |[@(] ?|with )2(?: ?x ?)?(?=${BELL})|(?<=(?:use|using|hold\\w*) )2 (?=${BELL})|(?<=[@(] ?|with )2 (?=(?:[a-z]+ )?${BELL}[.)]?$)`,
       'g',
     ),
     'double ',
   ],
   [
     new RegExp(
-      `(?<=\\d |[@(] ?|with )1(?: ?x ?)?(?=${BELL})|(?<=(?:use|using|hold\\w*) )1 (?=${BELL})`,
+      `^1(?=[dk]b)|(?<=\\d |[@(] ?|with )1(?: ?x ?)?(?=${BELL})|(?<=(?:use|using|hold\\w*) )1 (?=${BELL})`,
       'g',
     ),
     'single ',
   ],
+  [/(?<=(?:[dk]b|bell|carry).*\(\d\d)s\/(\d\d)s/g, '/$1'],
   [/\bw\/(?:u|up)\b/g, 'warm-up'],
   [/\b[cw]\/d\b/g, 'cool-down'],
 ];
@@ -189,7 +197,7 @@ function plainLine(typed, { table, next = '', ordinals }) {
   }));
   const ordinal =
     ordinals.includes(PART) && PART.test(typed) ? [[/(?<=amrap|emom) \d(?<=^\D*\d)/gi, '']] : [];
-  const cased = [MILES, ...ordinal].reduce(respell, { text, spans });
+  const cased = [MILES, FULL_STOP, ...ordinal].reduce(respell, { text, spans });
   return {
     ...(table ? inTable(RESPELLINGS, table) : RESPELLINGS).reduce(respell, {
       text: cased.text.replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase()),
@@ -210,7 +218,7 @@ function plainLine(typed, { table, next = '', ordinals }) {
 export function plainLines(pasted) {
   const lines = [];
   let table = null;
-  const all = pasted.split(LINE_BREAK);
+  const all = typedLines(pasted);
   const ordinals = [BARE, DASHED, PART].filter((pattern) => countsLines(pattern, all));
   all.forEach((typed, index) => {
     if (BLANK.test(typed)) return;

@@ -20,6 +20,8 @@ import {
 
 const SHORTEST_BREAK_SEC = 180;
 
+const MAIN = /^(main|workout|wod|metcon|conditioning)/;
+
 const isBare = (work) => !fits(tokensIn(work), `${FIGURE}|max`);
 const asType = (type, work) => ({
   type,
@@ -63,8 +65,14 @@ function isHeading(work, { before, after }) {
     const isInBrackets = work.parts.at(-1).aside && !fits(work.parts[0].tokens, WORK);
     const isApart = next.line.numbering === 'letter' || work.line.text.endsWith('.');
     const isNext = after.find(({ type }) => type !== 'remark') === next;
+    const isPart =
+      next.format &&
+      next.line.gap === 1 &&
+      after.some(({ type, line }) => type === 'heading' && line.gap > 1 && MAIN.test(line.text));
     return (
-      (isInBrackets || (headsList && !isApart)) && isNext && (!isWork(next) || hasAmount(next))
+      (isInBrackets || isPart || (headsList && !isApart)) &&
+      isNext &&
+      (!isWork(next) || hasAmount(next))
     );
   }
   if (
@@ -173,13 +181,13 @@ function settleBare(work, { before, after }) {
 /** Work with no name gets the `subject` that a heading or "Row:" above it gave. */
 function withSubjects(statements) {
   let subject = null;
-  let previousId;
+  let previous;
   return statements.map((statement) => {
     if (statement.type === 'heading' && statement.subject) subject = statement.subject;
     if (!isWork(statement)) return statement;
     if (isNamed(statement) && !isPreparation(statement)) {
       subject = hasAmount(statement) && !fits(statement.parts[0].tokens, WORK) ? statement : null;
-      [previousId] = idsIn(statement);
+      previous = statement;
       return statement;
     }
     const goesOn =
@@ -206,9 +214,16 @@ function withSubjects(statements) {
         line === statement.line &&
         tokens[0].start < tokensIn(statement)[0].start,
     );
-    const named = onLine ?? (followsWords ? null : subject);
+    // Nothing else can be meant by "then 2 x 15".
+    const above =
+      fits(tokensIn(statement), '^ number times (number|reps) [^ distance time]* $') && previous;
+    const named = onLine ?? (followsWords ? null : (subject ?? above));
     const [exerciseId, other] = named ? idsIn(named) : [];
-    return { ...statement, previousId, subjectId: other ? undefined : exerciseId };
+    return {
+      ...statement,
+      previousId: previous && idsIn(previous)[0],
+      subjectId: other ? undefined : exerciseId,
+    };
   });
 }
 

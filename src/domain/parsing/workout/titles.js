@@ -1,59 +1,100 @@
 // Opening lines that name the workout, though they hold figures or exercises.
-import isEqual from 'lodash/isEqual.js';
+import isMatch from 'lodash/isMatch.js';
 import partition from 'lodash/partition.js';
 import { sizeOf } from './series.js';
-import { allOf, FIGURE, firstOf, fits, WORK } from './shapes.js';
+import { allOf, FIGURE, fits, WORK } from './shapes.js';
 import { hasAmount, idsIn, isBookend, isNamed, isWork, lacksAmount } from './works.js';
 
 const HIGHEST_TITLE_NUMBER = 20;
-const NUMBERED = `^ (word|section|prose|particle|exercise|manner)+ number ((?! ${FIGURE}) [^ times format exercise])* $`;
+const SHORTEST_SESSION_SEC = 1800;
+const WORDS = '(word|section|prose|particle|vague|advice|verb)';
+// No title has these.
+const OF_WORK = `bookend|slot|turn|place|load|pace|rest|sets|laps|max|scope|same | times ${WORK} .* exercise | exercise .* times`;
 
-/** The 2 of "Engine builder 2" is not reps, unless the list writes its reps that way. */
-const isNumbered = ({ tokens, text }, { works, below: [next] }) =>
-  /^the \d+s$/.test(text) ||
-  (/^\d+$/.test(text) && !isWork(next)) ||
-  (/^the \d/.test(text) && fits(tokens, '^ number word [^ exercise format time distance]* $')) ||
-  (fits(tokens, NUMBERED) &&
-    fits(tokens, 'word|section') &&
-    (firstOf(tokens, 'number').count <= HIGHEST_TITLE_NUMBER || !fits(tokens, 'exercise')) &&
-    !works.some(({ line }) => fits(line.tokens, '(exercise|word) number $')));
-
-/** "Run + sled (45 min)". */
-function namesWork({ tokens }, { said, below, works }) {
-  const named = allOf(tokens, 'exercise');
-  const [next] = below;
-  const areBelow = named.every(({ exerciseId }) => works.flatMap(idsIn).includes(exerciseId));
-  if (tokens.some(isBookend) || (fits(tokens, 'format') && !isEqual(said[0].format, next.format)))
-    return false;
-  if (
-    allOf(tokens, `${FIGURE}|rest`).length === 1 &&
-    fits(tokens, '(open|dash|comma) time close? $')
-  )
-    return named.length === 0 ? fits(tokens, 'section') : areBelow && fits(tokens, 'plus');
-  return (
-    named.length > 0 &&
-    !fits(tokens, `${FIGURE}|rest`) &&
-    (next.line.tokens.some(isBookend) ||
-      (next.type === 'format' && areBelow && (!next.format.ladder || works.some(lacksAmount))) ||
-      (fits(tokens, 'exercise .* plus .* exercise') &&
-        works.some(hasAmount) &&
-        (!isWork(next) || isNamed(next))))
+/** "5K + 100" and "AMRAP 20: Ski, Row" only repeat what is below them. */
+function saysNothingNew(figures, below) {
+  const said = below.flatMap(({ line }) => line.tokens);
+  return figures.every((figure) =>
+    said.some((other) =>
+      figure.format
+        ? isMatch(other.format, figure.format)
+        : sizeOf(figure) && sizeOf(figure) === (other.format?.rounds ?? sizeOf(other)),
+    ),
   );
 }
 
-/** "5K + 100" only repeats the figures below it. */
-function sumsUp({ tokens }, { said, below }) {
-  const sizes = below
-    .flatMap(({ line }) => line.tokens)
-    .map((token) => token.format?.rounds ?? sizeOf(token));
-  const figures = allOf(tokens, FIGURE);
-  const isUnread = said.length === 1 && said[0].type === 'doubt' && !fits(tokens, 'format|rest');
-  const isBare =
-    fits(tokens, `^ ${WORK} ((plus|times) ${WORK})* $`) && !fits(tokens, 'times (distance|time)');
+/** A figure amid words that name no exercise, as in "Engine builder 2" and "500 Club". */
+function isNickname({ tokens, text }, { works, isApart }) {
+  const isUsual = works.some(({ line }) => fits(line.tokens, '(exercise|word) number $'));
+  if (!fits(tokens, WORDS)) return /^(the )?\d+s?$/.test(text) && (isApart || text.endsWith('s'));
+  if (fits(tokens, `times ${WORK} | easy|effort|rpe`)) return false;
+  if (fits(tokens, `^ [^ colon]* ${WORDS} (stop|dash)? number [^ times]* $`))
+    return isApart || !isUsual;
+  // Some lists open with a movement that the library lacks.
+  const mayBeWork =
+    fits(
+      tokens,
+      `^ (${WORK} (of|tag|manner|word|section|particle)+ (open|$) | word+ (colon|dash) ${WORK})`,
+    ) && !/^\W*(the|\d+k|\d00 \w+[^s]$)/.test(text);
+  return isApart
+    ? !mayBeWork && !fits(tokens, 'time on|same')
+    : /^(the \d|\d+ (day|week))/.test(text);
+}
+
+function isTitle(line, { said, below, works }) {
+  const { tokens } = line;
+  const [next] = below;
+  const isApart = !isWork(next) || next.line.gap > 1 || next.line.tokens.some(isBookend);
+  const figures = allOf(tokens, `${FIGURE}|format`);
+  const named = allOf(tokens, 'exercise').filter(({ exerciseId }) => exerciseId !== 'race');
+  const areBelow = named.every(({ exerciseId }) => works.flatMap(idsIn).includes(exerciseId));
+  const isEcho = figures.length > 0 && saysNothingNew(figures, below);
+  if (
+    tokens.some(isBookend) ||
+    fits(tokens, OF_WORK) ||
+    (isWork(next) && !isNamed(next) && !fits(tokens, WORK))
+  )
+    return false;
+  if (fits(tokens, 'format'))
+    return (
+      (isEcho && named.length > 0 && !fits(tokens, WORK)) ||
+      (fits(tokens, `^ format word+ $`) && !/\d/.test(line.text) && works.every(hasAmount))
+    );
+  if (
+    isEcho &&
+    (said[0].type === 'doubt' ||
+      (fits(tokens, `^ ${WORK} ((plus|times) ${WORK})* $`) &&
+        !fits(tokens, 'times (distance|time)') &&
+        !tokens[0].steps))
+  )
+    return true;
+  // "Run + sled (45 min)".
+  if (figures.length === 1 && fits(tokens, '(open|dash|comma) time close? $'))
+    return named.length === 0
+      ? fits(tokens, 'section')
+      : areBelow &&
+          (fits(tokens, 'plus') ||
+            (isApart &&
+              figures[0].sec >= SHORTEST_SESSION_SEC &&
+              !/easy|recover|z(one )?\d|^\w+ \W/.test(line.text)));
+  if (!fits(tokens, WORK))
+    return (
+      (works.some(hasAmount) && !next.format?.ladder
+        ? isApart
+          ? areBelow || fits(tokens, WORDS) || next.line.tokens.some(isBookend)
+          : fits(tokens, `(exercise|word) .* plus .* (exercise|vague) | comma repeat | ^ prose`)
+        : isApart && areBelow && works.some(lacksAmount)) &&
+      !fits(tokens, 'rpe|raceLoad | ^ effort')
+    );
+  if (named.length === 0) return isNickname(line, { works, isApart });
+  // "100 Wall Ball Challenge" and "Sled Day 2".
   return (
-    (isUnread || (isBare && !tokens[0].steps)) &&
-    figures.length > 0 &&
-    figures.every((figure) => sizeOf(figure) && sizes.includes(sizeOf(figure)))
+    (isApart &&
+      areBelow &&
+      fits(tokens, `^ ${WORK} exercise (word|section)+ $`) &&
+      !/(test|s)$/.test(line.text)) ||
+    (fits(tokens, `^ [^ colon]* (word|section) number $`) &&
+      figures[0].count <= HIGHEST_TITLE_NUMBER)
   );
 }
 
@@ -65,8 +106,7 @@ export function withTitles(statements) {
   const context = { said, below, works };
   if (said.every(({ type }) => ['heading', 'remark'].includes(type)))
     return [...said, ...withTitles(below)];
-  const isNames = namesWork(line, context);
-  if (!isNames && !isNumbered(line, context) && !sumsUp(line, context)) return statements;
-  const subject = isNames && said.find(isWork);
+  if (!isTitle(line, context)) return statements;
+  const subject = said.find((each) => isWork(each) && idsIn(each).length > 0);
   return [{ type: 'heading', line, tokens: line.tokens, subject }, ...withTitles(below)];
 }

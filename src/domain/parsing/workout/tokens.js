@@ -5,7 +5,7 @@ import { buildGrammar, tokenise } from '../tokenise.js';
 import { FORMAT_RULES, HEADER_RULES, roundsFormat } from './formatRules.js';
 import { REST_RULES } from './restRules.js';
 import { isSingle, seriesRules, twinRules } from './series.js';
-import { allOf, detail, FIGURE, fits, fuse, is, placeOf, spanOf, typedOf, WORK } from './shapes.js';
+import { allOf, detail, FIGURE, fits, fuse, is, placeOf, spanOf, WORK } from './shapes.js';
 import { LONGEST_LINE } from './spelling.js';
 import { withOneVariant } from './variants.js';
 import { WORKOUT_RULES } from './vocabulary.js';
@@ -24,6 +24,7 @@ const SHORTHAND = [
   [/^skiing$/, { exerciseId: 'skiErg', loose: true, kept: true }],
   [/^echo$/, { exerciseId: 'airBike', loose: true }],
   [/^bj$/, { exerciseId: 'boxJump', loose: true }],
+  [/^sus?$/, { exerciseId: 'jumpRope', loose: true }],
   [/^fc$/, { exerciseId: 'farmersCarry', loose: true }],
   [/^kbs$/, { exerciseId: 'kettlebellSwing', loose: true }],
 ];
@@ -64,8 +65,8 @@ function bothSleds(run) {
 const alternatives =
   (library) =>
   (run, { before, after }) => {
-    const machines = allOf(run, 'exercise').every(({ exerciseId }) =>
-      isSteady(library.get(exerciseId)),
+    const machines = allOf(run, 'exercise').every(
+      ({ exerciseId }) => exerciseId === 'swim' || isSteady(library.get(exerciseId)),
     );
     const hasOwnAmount = is(before, WORK) && is(after, WORK);
     const isOneOfList =
@@ -84,10 +85,25 @@ const alternatives =
     ];
   };
 
+/** Other amounts of like work, as in "1000m row/800m run" and "5 pull-ups / 10 ring rows", are a choice. */
+function standsIn([name, slash, amount, ...rest], library) {
+  const [first, second] = [name, rest.at(-1)].map(({ exerciseId }) => library.get(exerciseId));
+  const isAlike = isSteady(first)
+    ? isSteady(second) && second.id !== 'walk' && is(slash, 'stroke') && !amount.sec
+    : second.movements.includes(first.movements[0]) &&
+      amount.count > parseInt(name.line.text) &&
+      first.category !== 'station';
+  return first !== second && isAlike && !name.line.text.startsWith(amount.text);
+}
+
 const INSIDE = '[^ open close]+';
 const listRules = (library) => [
+  [
+    `(?<= ^ ${WORK} manner* exercise) (stroke|slash) ${WORK} manner* exercise $`,
+    (run, { before }) => (standsIn([before, ...run], library) ? detail() : null),
+  ],
   [`(?<= exercise .*) or open ${INSIDE} close`, detail],
-  [`(number times | format of? | sets of?) open ${INSIDE} close`, circuit],
+  [`(number times | (?<! exercise) format of? | sets of?) open ${INSIDE} close`, circuit],
   [`(?<! exercise|${WORK}) open ${INSIDE} close (times number | format)`, circuit],
   [
     '(number times)? distance exercise (stroke|slash|plus) word | exercise (stroke|slash|plus) word (colon|dash|times)? (number times)? distance',
@@ -114,6 +130,29 @@ const TIMED_SECTIONS = new Map([
   ['core', { type: 'word' }],
 ]);
 
+const LABEL = '((slot|turn|place) (colon|dash)?)?';
+const NAME = '(word|exercise|manner|tag|particle|to|plus|prose|section|in|with){2,7}';
+const JOINT = 'particle|to|plus|prose|section|in|with';
+const IN_NAMES = /^(to|and|[&+]|with|in|core|get|open|same)$/;
+
+/** Beside a count, "side to side jumps" and "curl and press" are names, whatever their words are elsewhere. */
+function asOneName(run, library) {
+  const joints = allOf(run, JOINT);
+  const named = allOf(run, 'exercise');
+  const isName =
+    joints.length > 0 &&
+    joints.every(({ type, text }) => type === 'particle' || IN_NAMES.test(text)) &&
+    fits(run, '^ (in plus | [^ to plus with in])') &&
+    !fits(run, '(to|plus|with|in|prose|section) $ | . in | with (?! exercise) | exercise prose') &&
+    !named.some(({ exerciseId }) => library.get(exerciseId).measure === 'distance');
+  // "Squats and lunges" are two exercises.
+  if (!isName || (fits(run, 'plus') && named.length > 1 && /[^s]s$/.test(named[0].text)))
+    return null;
+  const place = placeOf(run, '(?<= ^ (manner|tag)* exercise) (particle | to (manner|tag))');
+  if (place > 0) return [...run.slice(0, place), { ...spanOf(run.slice(place)), type: 'detail' }];
+  return run.map((token) => (joints.includes(token) ? { ...token, type: 'word' } : token));
+}
+
 /** Words that name an exercise, or are part of its name, only where they stand. */
 const nameRules = ([first], library) => [
   // "Test 2: …" is a label, and "race order" is not the race.
@@ -121,7 +160,7 @@ const nameRules = ([first], library) => [
   ['exercise (?= word|advice|vague)', ([{ text }]) => (text === 'race' ? { type: 'word' } : null)],
   // What "4 min row (30s hard / 30s easy)" holds in brackets is how that time is spent.
   [
-    '(?<= ^ time (manner|easy)* exercise) open time [^ close rest]* time [^ close rest]* close',
+    '(?<= ^ (time (manner|easy)* exercise | exercise (stroke exercise)? time)) open exercise? time [^ close rest]* time [^ close rest]* close',
     detail,
   ],
   [
@@ -135,26 +174,17 @@ const nameRules = ([first], library) => [
     },
   ],
   ['(?<= ^ [^ exercise]* word) number (?= (amrap|emom) (number|time))', detail],
-  // Capitals make one name of "10 Around the Worlds".
   [
-    '(?<= ^ (number|reps)) (word|prose|advice|particle|in) (word|prose|particle|plus|to|exercise){1,3} $',
-    (run) =>
-      fits(run, 'prose|advice|particle|in|to') &&
-      run.every((token) => /^([A-Z][a-z]|and$|to$)/.test(typedOf(token)))
-        ? run.map((token) => (token.exerciseId ? token : { ...token, type: 'word' }))
-        : null,
+    `(?<= ^ ${LABEL} (number|reps) times?) ${NAME} (?= $|open|at|load|comma|dash|stop) | (?<= ^ ${LABEL}) ${NAME} (?= (colon|dash|comma)? (times? number | sets) [^ exercise]* $)`,
+    (run) => asOneName(run, library),
   ],
-  // "Knees to chest" is one name.
-  [
-    `(?<= ^ ${WORK}+ (tag|manner|word)* word) to (?= (word|manner){1,2} ($|open|at|load)) | (?<= exercise) to (?= word+ number times)`,
-    () => ({ type: 'word' }),
-  ],
+  ['(?<= ^ (manner|tag)* exercise) particle (tag|manner|word|exercise)+ (?= $|open)', detail],
   [
     '(?<! exercise .*) load (?! .* exercise)',
     () => (first.line.text.includes('vest') ? { type: 'detail' } : null),
   ],
   [
-    `(?<= exercise) (to (?= exercise) | (?<! into .*) into (?= exercise [^ into]* $) (?! exercise (for|times)? ${WORK})) | (?<= ^ number? exercise) to (?= word+ (colon? number times | times | $))`,
+    `(?<= exercise) (to (?= exercise) | (?<! into .*) into (?= exercise [^ into]* $) (?! exercise (for|times)? ${WORK})) | (?<= ^ ${WORK}+ (tag|manner|word)* word) to (?= (word|manner){1,2} ($|open|at|load))`,
     ([{ text }]) => (/^(in)?to$/.test(text) ? { type: 'word' } : null),
   ],
   // Of "KB/DB swings" and "ring/TRX rows", the name that is whole is read.
@@ -164,7 +194,7 @@ const nameRules = ([first], library) => [
       after.equipment || after.text.includes(' ') ? [{ ...run[0], type: 'detail' }] : null,
   ],
   [
-    '(?<= (^|comma|plus|colon|slash) (number times)? distance) word (?! word|exercise) | (?<= ^|comma|plus) word (?= (number times)? distance)',
+    '(?<= (^|comma|plus|colon|slash) (number times)? distance manner?) word (?! word|exercise) | (?<= ^|comma|plus) word (?= (number times)? distance)',
     ([{ text }]) => SLEDS.get(text) && { type: 'exercise', exerciseId: SLEDS.get(text) },
   ],
   [
@@ -183,7 +213,6 @@ const nameRules = ([first], library) => [
     `(?<= ^ ${WORK}) prose (?= exercise)`,
     ([{ text }]) => (/^(final|more)$/.test(text) ? { type: 'manner' } : null),
   ],
-  ['(?<= ^ (number|reps) exercise) with (?= exercise $)', () => ({ type: 'word' })],
   [
     '(?<= ^ (tag|manner|word|exercise|open|close)+) slash (tag|manner|word|exercise)+ (?= (colon|comma) number times)',
     detail,
@@ -199,7 +228,7 @@ const nameRules = ([first], library) => [
     ([{ text }]) => (/^(walk|sprint)/.test(text) && !isBookend(first) ? { type: 'manner' } : null),
   ],
   [
-    '(?<= time (of|easy|effort|manner)*) section (?! section|colon|amrap|emom)',
+    '(?<= time (of|easy|effort|manner)*) section (?! section|colon|amrap|emom) | ^ section (working | of vague)? (?= colon? time $)',
     ([{ text }]) => TIMED_SECTIONS.get(text),
   ],
   // Any words may say what a warm-up is made of.

@@ -42,7 +42,7 @@ function isTitle({ work, item }, later) {
   return (
     saysItAgain ||
     TITLE.test(work.line.text) ||
-    (item.sets > 1 && tokensIn(later[0].work).some(isBookend))
+    (!item.easy && later[0].work.line.tokens.some(isBookend))
   );
 }
 

@@ -63,13 +63,20 @@ export function withOneVariant(written, division) {
 }
 
 /** Of lines such as "Women: 14 lb ball", the athlete's loses its label, and the others their tokens. */
-export function chooseVariantLines(lines, division) {
+export function chooseVariantLines(lines, { division, report }) {
   const opening = lines.findIndex(({ tokens }) => !isLabel(tokens[0]) && fits(tokens, 'exercise'));
-  const labelled = lines.filter(({ tokens }) =>
-    fits(withLabels(tokens), `^ open? who [^ who]* (${FIGURE}|format) [^ who]* $`),
+  const labelled = lines.filter(
+    ({ tokens, text }) =>
+      fits(
+        withLabels(tokens),
+        `^ (open | (word|manner|prose){1,2})? who [^ who]* (${FIGURE}|format) [^ who]* $`,
+      ) &&
+      (fits(withLabels(tokens), '^ open? who') || /^\D*:/.test(text)),
   );
   // Levels beneath the work say how to scale it, where it has figures of its own.
-  const levels = labelled.filter(({ tokens }) => !tokens.slice(0, 3).some(isForDivision));
+  const levels = labelled.filter(
+    ({ tokens }) => !isForDivision(firstOf(withLabels(tokens), 'who')),
+  );
   const isCounted = lines.some((line) => !levels.includes(line) && fits(line.tokens, 'format'));
   const [level] = levels.filter(
     ({ tokens }) => opening < 0 || (!isCounted && fits(tokens, '^ . (colon|dash)? format')),
@@ -77,9 +84,17 @@ export function chooseVariantLines(lines, division) {
   for (const line of labelled) {
     const label = firstOf(withLabels(line.tokens), 'who');
     const listsLoads = fits(line.tokens, 'load') && !fits(line.tokens, `${WORK} exercise`);
-    if (line !== level && (levels.includes(line) || !listsLoads)) continue;
+    if (line !== level && levels.includes(line)) continue;
+    const isAlone = labelled.length - levels.length === 1 && line !== level && !listsLoads;
+    if (isAlone && suits(label, division)) {
+      if (fits(line.tokens, 'exercise'))
+        report.doubt(line, 'Put this in place of the line that it changes');
+      else continue;
+    }
     line.isVariant = true;
-    line.tokens = line.tokens.filter(({ start }) => start >= label.end && suits(label, division));
+    line.tokens = line.tokens.filter(
+      ({ start }) => start >= label.end && !isAlone && suits(label, division),
+    );
   }
 }
 

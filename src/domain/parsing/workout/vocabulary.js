@@ -12,7 +12,7 @@ const GENTLE =
 const GO = '(?:go|mov|head|jump|transition)(?:e|ing)?';
 const AT_ONCE = '(?:straight |directly |immediately |right )?(?:back )?';
 const EACH =
-  '(?:(?:in[ -]?)?between|b/[tw]|bw(?= [rs])|btwn?|after|before)(?: each| every| all| the)?';
+  '(?:(?:in[ -]?)?between|b/[tw]|bw(?= [rs])|btwn?|(?:(?:before|at (?:the )?start) and )?after|before)(?: each| every| all| the)?';
 
 const words = (type, list, fields) => phrases({ type, ...fields }, list);
 const mark = (type, pattern) => [pattern, () => ({ type })];
@@ -66,13 +66,16 @@ const MARKS = [
 
 const FIGURES = [
   [`(${N})[ -]?k?cal(?:orie)?s?(?![a-z])`, (count) => ({ type: 'calories', count: Number(count) })],
-  [`(${N}) ?poods?`, (count) => ({ type: 'load', loadKg: count * KG_IN_A_POOD })],
+  [`(${N})[ -]?(?:poods?|pd\\b)`, (count) => ({ type: 'load', loadKg: count * KG_IN_A_POOD })],
   [`(${N}) ?%`, (count) => ({ type: 'percent', count: Number(count) })],
   [String.raw`(\d+) ?bpm`, (count) => ({ type: 'heartRate', count: Number(count) })],
   [`rpe(?: of| ?[:=-])? ?(${N})(?: ?(?:-|to|/(?!10)) ?(10|\\d)${NO_UNIT})?(?: ?/ ?10)?`, rpe],
   [`(?<![x\\d] ?)(${N})(?:-(${N}))?(?:/10)? ?rpe(?!:? ?\\d)`, rpe],
   [`(${N})(?:-(${N}))?(?:/| out of )10 (?:effort|intensity)`, rpe],
-  [String.raw`(?<=(?:@|at) ?)(\d)(?:-(\d))?/10(?! ?[\dkl])`, rpe],
+  [
+    String.raw`(?<=(?:@|at|effort:|intensity:|hard,?) ?|\((?=[^)]+0\)))(\d)(?:-(\d))?/10(?! ?[\dklf])`,
+    rpe,
+  ],
   [
     String.raw`(\d+) (?:circuits|cycles|blocks|super[ -]?sets|giant sets|times through)`,
     (count) => ({ type: 'rounds', count: Number(count) }),
@@ -124,7 +127,7 @@ const EFFORTS = [
   ...effort('compromised', `${RACE}[ -](?:effort|intensity)`),
   ...effort(
     'threshold',
-    '(?:(?:lactate )?threshold|lt2)(?: pace| effort)?, tempo(?: pace| effort)?',
+    '(?:(?:lactate )?threshold|lt2?)(?: pace| effort)?, t[ -]pace, tempo(?: pace| effort)?',
   ),
   ...effort('tenK', '(?:your )?10 ?km?(?: race)? (?:pace|effort)'),
   ...effort('fiveK', '(?:your )?5 ?km?(?: race)? (?:pace|effort)'),
@@ -156,7 +159,7 @@ const FORMATS = [
   ),
   ...words(
     'every',
-    '(?:start(?:ing)? |go(?:ing)? )?(?:(?:(?:a )?new|1) (?:set|round) (?:starts |begins )?)?every',
+    '(?:start(?:ing)? |go(?:ing)? )?(?:(?:(?:a )?new|1) (?:set|round) (?:starts |begins )?|(?<=,\\s)1 )?every',
   ),
   ...words('cap', '(?:time[ -]?)?cap(?:ped)?, time limit, tc, cut[ -]?off'),
   ...words('clock', '(?:running )?clock, window, set (?:an?|the|your) (?:timer|clock)'),
@@ -168,7 +171,7 @@ const FORMATS = [
   ...words('working', '(?:of )?work'),
   ...format(
     { kind: 'forTime' },
-    '(?:all |each )?for (?:total )?time, as (?:fast|quickly) as (?:possible|you can(?=:)), afap, (?<=(?:rds|rounds) )ft',
+    '(?:all |each )?for (?:total )?times?, as (?:fast|quickly) as (?:possible|you can(?=:)), afap, (?<=(?:rds|rounds) )ft',
   ),
   [
     String.raw`(\d+) rounds? planned`,
@@ -192,7 +195,7 @@ const RESTS = [
   ),
   ...words('scope', 'after rounds 1-\\d', { scope: 'rounds' }),
   ...words('scope', '(?<=rest.*)after (?:the \\d+[a-z]{2} round|round \\d+)', { scope: 'turn' }),
-  ...scope('exercises', 'exercise|station|movement|move|machine'),
+  ...scope('exercises', '(?:\\d+-rep )?(?:exercise|station|movement|move|machine)'),
   ...words(
     'scope',
     `(?:${EACH}|(?<=^alternate .*)with each) of (?:these|the following), each (?:station|exercise|movement) is (?:preced|follow)ed by,
@@ -274,18 +277,18 @@ const REMARKS = [
   ...words(
     'manner',
     `(?:arm|leg)s?[ -]only, alternating each (?:leg|arm|side), all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
-    (?:work|build)(?:ing)? (?:up )?to, ^rest or(?= \\d), movement prep, (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
+    (?:work|build)(?:ing)? (?:up )?to, ^rest or(?= \\d), movement prep, ^(?:at least|up to|just|now|next)(?= \\d), (?<=^\\d+)\\+(?= [a-z]), (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
     you go,? i go, front/back, up to(?= \\d+ ?(?:x|rounds|sets)), (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk/jog|walk|jog)[ -](?:back|down)(?: down)?(?: recovery)?`,
   ),
   ...words(
     'advice',
-    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, what you(?:ll)? need, ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), progressions?(?=:\\D*(?:week|add|increas)), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, what you(?:ll)? need, ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), progressions?(?=:\\D*(?:week|add|increas)), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km| [a-z]+ [a-z]+ ?[:=]), ^1 (?:lap|length|rep)(?= ?=), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,
     `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
-    as an?(?= warm| cool), about, around(?! the), approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), (?:stop(?:ping)?|get off)(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, hold an?, use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
+    as an?(?= warm| cool), (?:take|spend)(?= \\d+ ?min\\w* to (?:build|work|find|est)), about, around(?! the), approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), (?:stop(?:ping)?|get off)(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, hold an?, use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];
 

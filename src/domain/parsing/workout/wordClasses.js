@@ -9,11 +9,11 @@ const CLASSES = {
     controlled comfortable continuous nonstop consistent explosive progressive progression
     building increasing descending ascending sustainable challenging brisk aerobic very ahap effort
     intensity speed weight weights load loaded unloaded weighted unweighted empty bw rx unbroken ub
-    alt alternating alternate alternated strict kipping butterfly abmat russian american synchro
+    alt alternating alternate alternated strict kipping butterfly abmat russian american synchro syncro
     synchronised synchronized sync double dual single forward forwards backward backwards lateral
     together shared partner ygig igyg ygiygo solo outside outdoor outdoors indoor indoors track steep seated uphill flat
-    full deep standard regular plain paused dynamic optional barbell bb plate vest tt erg machine
-    fresh quality technique practice ladder pyramid chipper straight steps left right l r mod dbl ctp ctf
+    full deep standard regular plain paused dynamic optional barbell bb plate plates vest tt erg machine
+    fresh quality technique practice ladder pyramid chipper straight steps paces ascents left right l r mod dbl ctp ctf
     standing eccentric accumulated heavyweight variation variations individual inc include find establish
     assault mixed both combo nice`,
   // Opens a remark whose figures are not work to do.
@@ -36,8 +36,8 @@ const CLASSES = {
     when while until where how as so but not no dont never than too also just only even still by from
     after before during throughout above below within without per
     near towards onto any some same other next last middle first final previous more less
-    most least much many few again try keep keeping stay maintain make take use get go going give let
-    feel feeling leave start starting finish add adding increase decrease reduce build switch
+    most least much many few again try keep stay maintain make take use get go give let
+    feel leave start finish add increase decrease reduce build switch
     change choose pick share move moving need needed possible remaining whatever today day days
     week weeks round rounds set sets rep reps minute minutes min mins second seconds sec secs km mile miles gym
     transition transitions form good great well fun capacity minimal minimum including working
@@ -53,7 +53,11 @@ const CLASS_OF = new Map(
 export function classOf(text) {
   if (NUMERAL.test(text)) return 'unclear';
   const isManner = /[^lf]ly$/.test(text) || CLASS_OF.get(text.replace(/e(r|st)$/, '')) === 'manner';
+  const isProse = CLASS_OF.get(text.replace(/(?:(.)\1|(.))ing$/, '$1$2')) === 'prose';
   return (
-    CLASS_OF.get(text) ?? (isManner ? 'manner' : null) ?? (hasLetter(text) ? 'word' : 'filler')
+    CLASS_OF.get(text) ??
+    (isProse ? 'prose' : null) ??
+    (isManner ? 'manner' : null) ??
+    (hasLetter(text) ? 'word' : 'filler')
   );
 }

@@ -69,7 +69,12 @@ function isNextPiece({ tokens, opener, aside }, work) {
     return opener === 'plus' && fits(tokens, '^ reps') && fits(tokensIn(work), 'distance');
   if (['plus', 'stop', 'with'].includes(opener)) return true;
   const before = tokensIn(work);
-  if (!fits(before, 'distance|time')) return false;
+  if (!fits(before, 'distance|time'))
+    return (
+      fits(tokens, '^ (distance|time) at? (easy|effort|manner)') &&
+      !(tokens[0].sec < 120) &&
+      !(tokens[0].distanceM < 200)
+    );
   const length = firstOf(tokens, 'distance|time');
   if (fits(tokens, 'rpe|pace') && fits(before, length.type) && !fits(before, 'rpe|pace'))
     return true;
