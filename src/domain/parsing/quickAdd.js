@@ -11,6 +11,7 @@ import { orRefusal, refuse } from './refusal.js';
 import { linesAside } from './workout/asides.js';
 import { doubtUnplaced, noteOverruled } from './workout/audit.js';
 import { gatherBlocks } from './workout/blocks.js';
+import { withMovesNoted } from './workout/bookends.js';
 import { markCommentary } from './workout/commentary.js';
 import { itemsOf } from './workout/groups.js';
 import { withLegends } from './workout/legend.js';
@@ -67,7 +68,9 @@ function readStatements(lines, context) {
     return aside.has(line) ? [] : statementsOf(line);
   });
   if (said.filter(isWork).length > MOST_LINES) refuse(TOO_MANY_ITEMS);
-  const statements = withTurns(readTogether(withLegends(said, { aside, library })));
+  const statements = withTurns(
+    readTogether(withLegends(withMovesNoted(said, lines), { aside, library })),
+  );
   const filled = filledPlaceholder(statements);
   for (const statement of statements) {
     if (['heading', 'remark'].includes(statement.type)) statement.tokens.forEach(report.note);
@@ -83,7 +86,7 @@ function readItems(statements, context) {
     parts.map((block) => withMembers(block, context)),
     report,
   );
-  askWhatIsListed(gathered, context);
+  askWhatIsListed(gathered, report);
   placeRests(gathered, report);
   const blocks = gathered
     .filter(({ members }) => members.length > 0)
@@ -181,7 +184,6 @@ export function readQuickAdd(text, options = {}) {
     units,
     division,
     now,
-    lines,
     inList,
     implied,
     report,

@@ -81,6 +81,8 @@ function addWork(work, state) {
     headed.entries.push(work);
     return;
   }
+  if (!state.open && tokens.some(({ scope }) => scope === 'exercises') && !state.later.some(isWork))
+    state.open = state.blocks.at(-1);
   // "Accumulate 100m of sled push throughout" is done once, whichever list it stands in.
   if (state.open && work.line.tokens.some(({ once }) => once)) {
     state.blocks.push({ format: {}, header: null, headers: [], entries: [work] });

@@ -1,5 +1,5 @@
 // The work that stands under a "Warm-up" or "Cool-down" heading.
-import { fits } from './shapes.js';
+import { firstOf, fits } from './shapes.js';
 import { isBookend, isWork, tokensIn } from './works.js';
 
 /** "Buy-in and cash-out: 800m run" is done again at the end. */
@@ -11,6 +11,28 @@ function withCashOut(statements) {
     (each, index) => index > place && each.line.tokens.some(isBookend),
   );
   if (place >= 0) statements.splice(end < 0 ? Infinity : end, 0, ...again);
+  return statements;
+}
+
+/** A note may say that a listed exercise is the cash-out, or that it opens each round. */
+export function withMovesNoted(statements, lines) {
+  for (const { text, tokens } of lines) {
+    const [, isOnce] = /\b(once),? as a cash|^\W*each round (?:starts|begins) with/.exec(text) ?? [
+      0,
+      null,
+    ];
+    const isNamed = (work) =>
+      isWork(work) && text.includes(firstOf(tokensIn(work), 'exercise')?.text);
+    const place =
+      isOnce === null
+        ? -1
+        : statements.findLastIndex((work) => work.line.tokens !== tokens && isNamed(work));
+    if (place < 0) continue;
+    if (isOnce)
+      statements.splice(place, 0, { type: 'break', opener: 'end', line: statements[place].line });
+    else if (statements[place + 1]?.format)
+      statements.splice(place, 2, statements[place + 1], statements[place]);
+  }
   return statements;
 }
 

@@ -114,7 +114,7 @@ function qualifies(token, { before, after, tokens, exercise }) {
       isAmount(after) ||
       (after?.type === 'tag' &&
         ['pace', 'average'].includes(after.kind) &&
-        fits(tokens, 'time|pace')) ||
+        fits(tokens, 'tag .* (time|pace) | pace')) ||
       (token.kind === 'times' && before?.type === 'number')
     );
   }

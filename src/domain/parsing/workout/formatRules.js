@@ -204,11 +204,10 @@ export const HEADER_RULES = [
   ],
   [
     '(?<! (distance|reps|number) .*) time (at|on|working)? (of? tag vague? | prose vague) | tag vague for time',
-    ifSingle((run) =>
+    (run) =>
       allOf(run, 'tag|prose').every(({ text }) => /^(each|per)$/.test(text))
-        ? format({ workSec: firstOf(run, 'time').sec })
+        ? timed('workSec')(allOf(run, 'time'))
         : null,
-    ),
   ],
   // The rest beside each exercise's time is each exercise's too.
   [

@@ -8,7 +8,8 @@ import { extendNote } from './notes.js';
 import { firstOf, spanOf, typedOf } from './shapes.js';
 import { tokensIn } from './works.js';
 
-const INSIDE = /\b(incl\w*|within|during|throughout|middle|mid-run|pick.?ups?|surges?)\b/;
+const INSIDE =
+  /\b(incl\w*|within|during|throughout|middle|in the (last|final|second)|mid-run|pick.?ups?|surges?)\b/;
 const JOINER = / ?(with|w\/|and|[+,&])? ?$/i;
 const FIELDS = { distance: 'distanceM', reps: 'reps', number: 'reps', calories: 'calories' };
 
@@ -45,7 +46,16 @@ export function placeBursts(first, later, report) {
       opener === 'with' ||
       /^(incl|middle)/.test(next.text));
   if (!mayHold || !(isSaid || opener === 'with')) return;
-  if (isSaid && shareLength(first, later)) return;
+  if (isSaid) {
+    if (shareLength(first, later)) return;
+    // Bursts in another unit cannot be taken out of the length, so they are told in its note.
+    if (first.work.line === line && later.length === 1) {
+      report.noteLine(line);
+      extendNote(first.item, line.typed.slice(next.start));
+      later.pop();
+      return;
+    }
+  }
   const isBeside = line === first.work.line;
   const span = isBeside ? { ...next, start: line.typed.slice(0, next.start).search(JOINER) } : next;
   const lead = isBeside ? ', ' : '';

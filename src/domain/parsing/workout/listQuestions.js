@@ -2,7 +2,7 @@
 import groupBy from 'lodash/groupBy.js';
 import { choice, quote } from '../refusal.js';
 import { isTurn } from './placeholders.js';
-import { allOf, fits, spanOf, typedOf } from './shapes.js';
+import { fits, spanOf, typedOf } from './shapes.js';
 import { isBookend, isSameWork, isWork, tokensIn } from './works.js';
 
 const HOW_OFTEN =
@@ -86,28 +86,8 @@ function doubtNotes({ members }, report) {
   }
 }
 
-/** A remark further down may say that an exercise is done once, or in each round, where the list does not. */
-function doubtAgainstRemarks({ members, format }, { lines, report }) {
-  const repeats = format.rounds > 1 || format.ladder;
-  const remarks = lines.filter(({ text }) =>
-    (repeats ? /\bonce,? as an? (buy|cash)/ : /^\W*each round (starts|ends|begins) with/).test(
-      text,
-    ),
-  );
-  for (const { work, exercise } of members) {
-    const [{ text: name } = {}] = allOf(tokensIn(work), 'exercise');
-    const remark = remarks.find(({ text }) => text.includes(name));
-    if (remark && !format.kind?.match(/amrap|emom/))
-      report.doubt(
-        work.line,
-        `Line ${remark.number} says how often ${exercise.name} is done. Move it ${repeats ? 'out of' : 'into'} the rounds`,
-      );
-  }
-}
-
-export function askWhatIsListed(blocks, { lines, report }) {
+export function askWhatIsListed(blocks, report) {
   blocks.forEach((block, index) => {
-    doubtAgainstRemarks(block, { lines, report });
     doubtNotes(block, report);
     askSlashes(block, report);
     if (!(block.format.rounds > 1) || block.members.length === 0 || !isWork(block.entries.at(-1)))

@@ -13,7 +13,7 @@ const HEAVIEST_PLATE_KG = 25;
 // The heavier of a pair, where only one unit has such a weight.
 const USUAL = {
   kg: [6, 9, 12, 16, 22.5, 24, 28, 32, 42.5, 43],
-  lb: [14, 35, 44, 53, 65, 75, 95, 115, 135, 155, 165, 185, 205, 225, 245, 275, 315],
+  lb: [14, 35, 44, 53, 65, 75],
 };
 
 export const isRaced = ({ id }, kg) =>
@@ -24,6 +24,7 @@ function asLoads(token, exercise, { loadUnits }) {
   const heavier = Math.max(...token.pair.map(sizeOf));
   const isPounds =
     USUAL.lb.includes(heavier) ||
+    (heavier >= 95 && heavier % 10 === 5) ||
     token.pair.some(({ count }) => [14, 33, 35, 53].includes(count)) ||
     (exercise.equipment.includes('wallBall') && heavier >= 20) ||
     (exercise.equipment.join() === 'weights' && heavier > HEAVIEST_BELL_KG);

@@ -157,7 +157,11 @@ function splitAtRecoveries(block, report) {
   for (const member of block.members) {
     const last = blocks.at(-1);
     const first = last?.members[0];
-    if (!first || !followsEachSet(first, member)) {
+    const isAfter =
+      last?.members.length > 1 &&
+      member.work.line !== last.members[1].work.line &&
+      /^(jog|walk)/.test(member.work.line.text);
+    if (!first || isAfter || !followsEachSet(first, member)) {
       if (first) askReach(last.members.at(-1), member, report);
       blocks.push({ format: {}, members: [member] });
     } else if (
@@ -176,27 +180,30 @@ function splitAtRecoveries(block, report) {
     } else last.members.push(member);
   }
   blocks.slice(1).forEach(({ members }, index) => {
-    placeBursts(blocks[index].members.at(-1), members, report);
+    if (blocks[index].members.length > 0)
+      placeBursts(blocks[index].members.at(-1), members, report);
   });
-  return blocks.map(({ members: [first, ...others] }, index) => {
-    const restAfter = index === blocks.length - 1 ? block.restAfter : null;
-    if (others.length === 0) return { format: {}, members: [first], restAfter };
-    const { sets: roundsUpTo, ...upTo } = first.item.upTo ?? {};
-    const item = {
-      ...omit(first.item, 'upTo'),
-      ...(Object.keys(upTo).length > 0 && { upTo }),
-      sets: null,
-    };
-    return {
-      format: { rounds: first.item.sets, roundsUpTo },
-      header: first.work,
-      members: [
-        { ...first, item },
-        ...others.map((other) => ({ ...other, item: { ...other.item, sets: null } })),
-      ],
-      restAfter,
-    };
-  });
+  return blocks
+    .filter(({ members }) => members.length > 0)
+    .map(({ members: [first, ...others] }, index, { length }) => {
+      const restAfter = index === length - 1 ? block.restAfter : null;
+      if (others.length === 0) return { format: {}, members: [first], restAfter };
+      const { sets: roundsUpTo, ...upTo } = first.item.upTo ?? {};
+      const item = {
+        ...omit(first.item, 'upTo'),
+        ...(Object.keys(upTo).length > 0 && { upTo }),
+        sets: null,
+      };
+      return {
+        format: { rounds: first.item.sets, roundsUpTo },
+        header: first.work,
+        members: [
+          { ...first, item },
+          ...others.map((other) => ({ ...other, item: { ...other.item, sets: null } })),
+        ],
+        restAfter,
+      };
+    });
 }
 
 function splitBlock(written, { placeholder, report }) {

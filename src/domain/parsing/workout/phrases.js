@@ -7,7 +7,7 @@ const SEPARATOR = 'comma|dash|colon|dot|slash|stroke|plus|then|into|end|stop';
 const NAME = '(exercise|word)';
 const LEAD = '(manner|tag|easy|effort|inCalories|detail|of)*';
 const AMOUNT = `((number times|sets of)? ${WORK})`;
-const SAID = `(${WORK} .* ${NAME} | ${NAME} .* ${WORK} | ${WORK} .* (effort|easy|pace|rpe|detail) | ^ (number times|sets of) ${WORK} | ^ reps)`;
+const SAID = `(${WORK} .* ${NAME} | ${NAME} .* ${WORK} | ${WORK} .* (effort|easy|pace|rpe|detail) | ^ (number times|sets of) ${WORK} | ^ reps | ^ (time|distance) at)`;
 
 /** Where a phrase goes on to something else with no mark between, and the opener that stands for. */
 const SEAMS = [
@@ -26,7 +26,10 @@ const SEAMS = [
     `(?<= ^ format* ${AMOUNT} .* exercise [^ times at in for of number sets]*) ${AMOUNT} ${LEAD} exercise`,
     'comma',
   ],
-  [`(?<= ^ exercise [^ exercise]* ${WORK}) (exercise ${WORK} | number times exercise)`, 'comma'],
+  [
+    `(?<= ^ exercise [^ exercise]* ${WORK}) exercise ${WORK} | (?<= ${WORK} .*) (?<= exercise|load|distance) number times exercise`,
+    'comma',
+  ],
   ['(?<= times .* (time|distance) (manner|effort|on)) (time|distance) easy', 'comma'],
   [`(?<= ${WORK} ${LEAD} exercise) format (?= of? ${WORK} ${LEAD} exercise)`, 'comma'],
   ['(?<= ^ (time|distance) (easy|manner|effort)+) times number $ | (?<= load) number tag', 'comma'],

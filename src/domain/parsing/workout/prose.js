@@ -75,6 +75,8 @@ const endsACue = ({ tokens: [first], opener }) =>
 /** Most figures in a sentence say how to do the work. These would change how much there is. */
 function figuresPrescribe({ tokens, aside, opener }, { afterFigures }) {
   const { text } = spanOf(tokens);
+  const isInside = /^includ/.test(text) && fits(tokens[0].line.tokens, '^ [^ stop]* time .* stop');
+  if (isInside && !fits(tokens, 'exercise')) return false;
   if (ADVISES.test(text) && !fits(tokens, `^ (${AMOUNT_OF_EXERCISE} | repeat)`)) return false;
   if (
     ADDS.test(text) ||

@@ -14,6 +14,7 @@ const LONGEST_REPEAT_MIN = 45;
 const SHORTEST_SLOT_SEC = 480;
 const MOST_REPEATS = 30;
 const FEWEST_REPS_FIRST = 15;
+const FEWEST_METRES = 300;
 const FEWEST_STRIDES = 9;
 const MOST_SETS_LAST = 4;
 const TIMED_OUTINGS = ['run', 'trailRun', 'row', 'skiErg', 'bike', 'airBike', 'walk'];
@@ -106,7 +107,7 @@ const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
   ],
 ];
 
-const countRules = ({ exercise, tokens }) => {
+const countRules = ({ exercise, tokens, inGroup }) => {
   const counted = !isSteady(exercise)
     ? tokens.some(({ text }) => text === 'steps') ||
       (!isCarry(exercise) && !exercise.equipment.includes('sled') && !exercise.hold)
@@ -119,13 +120,30 @@ const countRules = ({ exercise, tokens }) => {
       '(number|reps) (?! times)',
       ([token]) => (fits(tokens, 'inCalories') ? [retype(token, 'calories')] : null),
     ],
-    // The count in "6 hill repeats (45s)" is sets.
+    // The count in "6 hill repeats (45s)" and "four 400m efforts" is sets.
     [
-      '(?<! times) number (?= manner* name pause? (of|for)? (time|distance))',
-      ([number]) =>
-        exercise.category === 'run' && number.count < MOST_REPEATS
+      '(?<! times) number (?= manner* name pause? (of|for)? (time|distance) | (time|distance) (manner* name|at|$))',
+      ([number], { after }) =>
+        (exercise.category === 'run' || is(after, 'distance')) && number.count < MOST_REPEATS
           ? [retype(number, 'repeats')]
           : null,
+    ],
+    // In a list of rounds, a machine's bare count is its calories.
+    [
+      '^ number (?= name $)',
+      ([number], { after }) => {
+        if (number.count >= FEWEST_METRES && isSteady(exercise))
+          return [
+            recast(number, ({ count }) => ({
+              type: 'distance',
+              count: undefined,
+              distanceM: count,
+            })),
+          ];
+        return inGroup && exercise.calories && number.count <= 60 && after.text !== 'row'
+          ? [retype(number, 'calories')]
+          : null;
+      },
     ],
     // "Wall balls 25 x 4" has its reps first.
     [

@@ -121,6 +121,7 @@ const RESPELLINGS = [
   [/(?<![\d,])\d+(?:,\d{1,3}){2,}/g, (list) => list.replaceAll(',', '-')],
   // The 10 of "12 min 10 burpees" is not seconds.
   [/(?<=\d ?min(?:ute)?s?) (?=\d\d (?![sm]\b|sec|pace|each|per|rest)[a-z])/g, ' , '],
+  [/(?<=^(?:target )?pace):(?= \d+:)/g, ''],
   [/(?<=\d:\d\d) ?(?=(?:km|mi|mile) pace)/g, '/'],
   [/(?<=\d ?|\b)rft\b/g, ' rounds for time'],
   [/(?<=^\d\d?)r\b/g, ' rounds'],
@@ -143,7 +144,7 @@ const RESPELLINGS = [
     ),
     'single ',
   ],
-  [/(?<=(?:[dk]b|bell|carry).*\(\d\d)s\/(\d\d)s/g, '/$1'],
+  [/(?<=(?:[dk]b|bell|carry).*\(\d\d)['’]?s\/(\d\d)['’]?s/g, '/$1'],
   [/\bw\/(?:u|up)\b/g, 'warm-up'],
   [/\b[cw]\/d\b/g, 'cool-down'],
 ];

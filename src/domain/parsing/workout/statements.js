@@ -23,7 +23,7 @@ import { addRemark, addWords, addWork, workInHand } from './workPhrases.js';
 import { isBookend, isWork, tokensIn } from './works.js';
 
 const COUNT =
-  '^ (section|manner)* (for? sets | number times | times number | repeats) (of|tag|manner|section)* $';
+  '^ (word* section|manner)* (for? sets | number times | times number | repeats) (of|tag|manner|section)* $';
 const LADDER =
   '^ manner* (number|reps|calories|distance|time) (of|tag|manner|inCalories|prose|vague|detail)* $';
 

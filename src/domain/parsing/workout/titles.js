@@ -71,7 +71,7 @@ function isTitle(line, { said, below, works }) {
   // "Run + sled (45 min)".
   if (figures.length === 1 && fits(tokens, '(open|dash|comma) time close? $'))
     return named.length === 0
-      ? fits(tokens, 'section')
+      ? fits(tokens, 'section') || (isApart && fits(tokens, '^ (manner|word){2,} open'))
       : areBelow &&
           (fits(tokens, 'plus') ||
             (isApart &&

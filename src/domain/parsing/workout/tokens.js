@@ -41,7 +41,10 @@ function circuit(run) {
   const inner = run.slice(open + 1, close);
   const count = open > 0 ? run.slice(0, open) : run.slice(close + 1);
   const rounds = count[0].format ? count[0] : roundsFormat(count);
-  const holdsWork = fits(inner, WORK) && (!count[0].format || fits(inner, 'exercise'));
+  const holdsWork =
+    fits(inner, WORK) &&
+    (fits(inner, 'exercise') ||
+      (!count[0].format && (!is(count[0], 'sets') || fits(inner, 'times|rest|slash|plus'))));
   const isRemark = fits(inner, 'prose|verb|advice') && !fits(count, '^ number times');
   if (!rounds || !holdsWork || isRemark) return null;
   return [
@@ -98,6 +101,11 @@ function standsIn([name, slash, amount, ...rest], library) {
 
 const INSIDE = '[^ open close]+';
 const listRules = (library) => [
+  // What stands before "Sled + run: 4 rounds of…" only names it.
+  [
+    `^ (exercise|word|manner)+ (plus (exercise|word|manner)+)+ (?= colon (format|number times open) .* ${WORK} manner? (exercise|word))`,
+    () => ({ type: 'section' }),
+  ],
   [
     `(?<= ^ ${WORK} manner* exercise) (stroke|slash) ${WORK} manner* exercise $`,
     (run, { before }) => (standsIn([before, ...run], library) ? detail() : null),
@@ -156,7 +164,8 @@ function asOneName(run, library) {
 /** Words that name an exercise, or are part of its name, only where they stand. */
 const nameRules = ([first], library) => [
   // "Test 2: …" is a label, and "race order" is not the race.
-  ['^ word number (?= colon .* exercise)', () => ({ type: 'section' })],
+  ['^ word (number|unclear) (?= colon .* exercise)', () => ({ type: 'section' })],
+  [`(?<= ^ section+) open time close (?= colon ${WORK})`, detail],
   ['exercise (?= word|advice|vague)', ([{ text }]) => (text === 'race' ? { type: 'word' } : null)],
   // What "4 min row (30s hard / 30s easy)" holds in brackets is how that time is spent.
   [
@@ -194,16 +203,16 @@ const nameRules = ([first], library) => [
       after.equipment || after.text.includes(' ') ? [{ ...run[0], type: 'detail' }] : null,
   ],
   [
-    '(?<= (^|comma|plus|colon|slash) (number times)? distance manner?) word (?! word|exercise) | (?<= ^|comma|plus) word (?= (number times)? distance)',
+    '(?<= (^|comma|plus|colon|slash|open) (number times)? distance manner?) word (?! word|exercise) | (?<= ^|comma|plus) word (?= (number times)? distance)',
     ([{ text }]) => SLEDS.get(text) && { type: 'exercise', exerciseId: SLEDS.get(text) },
   ],
   [
-    '(?<= ^ ((number times)? (distance|calories|time|max|inCalories))?) manner (?! .* (exercise|word|section|colon $))',
+    '(?<= ^ ((number times)? (distance|calories|time|max|inCalories))?) manner (?! .* (exercise|word|section|colon $)) | (?<= ^|amrap) manner (?= inCalories)',
     ([{ text }]) =>
       MACHINES.get(text) && { type: 'exercise', exerciseId: MACHINES.get(text), kept: true },
   ],
   [
-    `(?<= ^|${WORK}) (tag|word) or (?= (tag|word|manner)* exercise)`,
+    `(?<= ^|${WORK}) word? (tag|word) or (?= (tag|word|manner)* exercise)`,
     ([name], { after }) =>
       name.kind === 'perSide' || (/s$/.test(name.text) && !after.equipment)
         ? null

@@ -6,7 +6,7 @@ import { isBookend, isNamed, isSameWork, tokensIn } from './works.js';
 const TITLE = /\b(test|challenge|workout|session|day|benchmark)\b/;
 
 /** "10km run: 5km easy, 5km tempo" is 10 km and not 20. */
-function isTotal({ work, item }, later) {
+function isTotal({ work, item }, later, { entries }) {
   const field = item.distanceM ? 'distanceM' : 'durationSec';
   const leadsIn = work.parts.at(-1).closer === 'colon';
   const pieces = takeWhile(
@@ -19,6 +19,7 @@ function isTotal({ work, item }, later) {
   const sums = pieces.map((piece) => (sum += piece.item[field] * (piece.item.sets ?? 1)));
   return (
     isNamed(work) &&
+    entries[entries.indexOf(work.source) + 1]?.type !== 'rest' &&
     !item.sets &&
     !item.easy &&
     sums.indexOf(item[field]) >= (leadsIn && pieces[0]?.item.sets ? 0 : 1)
@@ -67,7 +68,11 @@ export function withoutTotals(blocks, report) {
         item: { ...each.item, sets: format.rounds },
       }));
       const repeats =
-        isTotal(member, [...block.members.slice(index + 1), ...(format?.rounds ? inRounds : [])]) ||
+        isTotal(
+          member,
+          [...block.members.slice(index + 1), ...(format?.rounds ? inRounds : [])],
+          block,
+        ) ||
         (member === all[0] && !block.header && isTitle(member, all.slice(1)));
       if (repeats) tokensIn(member.work).forEach(({ line }) => report.noteLine(line));
       else doubtParts(member, block.members.slice(index + 1), report);

@@ -129,8 +129,8 @@ const EFFORTS = [
     'threshold',
     '(?:(?:lactate )?threshold|lt2?)(?: pace| effort)?, t[ -]pace, tempo(?: pace| effort)?',
   ),
-  ...effort('tenK', '(?:your )?10 ?km?(?: race)? (?:pace|effort)'),
-  ...effort('fiveK', '(?:your )?5 ?km?(?: race)? (?:pace|effort)'),
+  ...effort('tenK', '(?:your )?10 ?km?(?: race)? (?:pace|effort), (?<=m @ ?)10k'),
+  ...effort('fiveK', '(?:your )?5 ?km?(?: race)? (?:pace|effort), (?<=m @ ?)5k'),
   ...effort('interval', 'interval pace, vo2 ?max (?:pace|effort)'),
   ...effort('steady', 'steady(?:[ -]state)?(?: pace| effort)?'),
   ...effort('easy', '(?:easy|conversation(?:al)?|recovery) (?:pace|effort), conversational'),
@@ -162,7 +162,7 @@ const FORMATS = [
     '(?:start(?:ing)? |go(?:ing)? )?(?:(?:(?:a )?new|1) (?:set|round) (?:starts |begins )?|(?<=,\\s)1 )?every',
   ),
   ...words('cap', '(?:time[ -]?)?cap(?:ped)?, time limit, tc, cut[ -]?off'),
-  ...words('clock', '(?:running )?clock, window, set (?:an?|the|your) (?:timer|clock)'),
+  ...words('clock', '(?:running )?clock, timer, window, set (?:an?|the|your) (?:timer|clock)'),
   ...words(
     'repeat',
     '(?:repeat(?:ed)?|go through|(?:keep going|continue)(?= for \\d))(?: (?:this|that|it|all|the|above|following|below|whole|entire|thing|circuit|sequence|block|cycle|(?:step|exercise)s(?: 1-\\d)?|for|a total of)(?![a-z]))*',
@@ -177,6 +177,10 @@ const FORMATS = [
     String.raw`(\d+) rounds? planned`,
     (count) => ({ type: 'format', format: { plannedRounds: Number(count) } }),
   ],
+  ...format(
+    { kind: 'amrap' },
+    '(?:repeat|keep going|continue) until (?:the )?(?:time|clock)[a-z ]*',
+  ),
   ...format({ inTurn: false }, 'all in each interval'),
   ...format({ sets: 8, workSec: 20, offSec: 10 }, 'tabata'),
 ];
@@ -283,12 +287,12 @@ const REMARKS = [
   ),
   ...words(
     'advice',
-    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, what you(?:ll)? need, ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), progressions?(?=:\\D*(?:week|add|increas)), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km| [a-z]+ [a-z]+ ?[:=]), ^1 (?:lap|length|rep)(?= ?=), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), progressions?(?=:\\D*(?:week|add|increas)), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km| [a-z]+ [a-z]+ ?[:=]), ^1 (?:lap|length|rep)(?= ?=), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,
     `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
-    as an?(?= warm| cool), (?:take|spend)(?= \\d+ ?min\\w* to (?:build|work|find|est)), about, around(?! the), approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), (?:stop(?:ping)?|get off)(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, hold an?, use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
+    as an?(?= warm| cool), (?:take|spend)(?= \\d+ ?min\\w* to (?:build|work|find|est)), spend(?= \\d.* (?:on|at) each), about, around(?! the), approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), (?:stop(?:ping)?|get off)(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, hold an?, set(?= an? \\d), use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];
 
