@@ -42,7 +42,7 @@ export function usePastedPlan(stored, { previewing }) {
   const preview =
     plan.entries &&
     readPasteForm(draft.form, {
-      ...{ plan, sessions, readDay, today, raceDate, library, units },
+      ...{ plan, sessions, readDay, today, raceDate, facts, library, units },
       block: stored ?? fresh,
       batchId: fresh.id,
     });

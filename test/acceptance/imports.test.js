@@ -33,7 +33,7 @@ test('imported training goes out again, and comes back whole after the account i
     'run.fit': fitFile({ at: '2027-01-07T06:00', laps: EASY_LAPS }),
     'hevy.csv': hevyFile({ workouts: 3, lastDay: '2027-01-06' }),
   });
-  await text(page, 'Ticks off “Intervals”').waitFor();
+  await text(page, 'Ticks off the planned session').waitFor();
   await button(page, 'Save').click();
   await text(page, 'Logged today').waitFor();
   await eventually(async () => expect(await readServer(uid, 'loggedSessions')).toHaveLength(4));

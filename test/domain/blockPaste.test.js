@@ -11,7 +11,8 @@ import {
 } from '../../src/domain/blocks/paste/pasteForm.js';
 import { readPlan } from '../../src/domain/blocks/paste/readPlan.js';
 import { BUILT_IN_LIBRARY as library } from '../../src/domain/library/library.js';
-import { sessionMinutes } from '../../src/domain/plan/volume.js';
+import { isFullRace } from '../../src/domain/logs/logs.js';
+import { runMetres, sessionMinutes } from '../../src/domain/plan/volume.js';
 
 const units = { weightUnit: 'kg', distanceUnit: 'km' };
 const THURSDAY = '2027-01-07';
@@ -21,6 +22,7 @@ function preview(text, { form, today = THURSDAY, ...options } = {}) {
     { ...BLANK_PASTE, ...form },
     {
       ...{ today, library, units, raceDate: null, sessions: [], batchId: 'batch' },
+      facts: { division: 'openWomen' },
       plan: readPlan(text, { today, units }),
       block: { id: 'new', createdAt: 1 },
       readDay: dayReader({ library, units, division: 'openWomen', now: 1 }),
@@ -51,7 +53,7 @@ describe('a day', () => {
     ],
     [
       'Mon: Full Hyrox simulation (or close to it).\nTreat it as a rehearsal',
-      { title: 'Full Hyrox simulation (or close to it)', items: [{ exerciseId: 'race' }] },
+      { title: 'Full Hyrox simulation (or close to it)', purpose: 'simulation' },
     ],
     ['Day,Type,Details\nMon,Intervals,30 min easy run', { intensity: 'easy' }],
     ['Mon: Half simulation', { purpose: 'simulation', intensity: 'hard' }],
@@ -66,6 +68,27 @@ describe('a day', () => {
       expect(preview(text)).toMatchObject({ sessions: [expected], looks: [] }),
     );
   }
+
+  test('that names a simulation has its legs, and only the whole course is a race', () => {
+    const shapeOf = (text) => {
+      const [session] = preview(`Sat: ${text}`).sessions;
+      return [isFullRace(session), runMetres(session, { library })];
+    };
+    expect(shapeOf('Full Hyrox simulation')).toEqual([true, 8000]);
+    expect(shapeOf('Full Hyrox simulation (or close to it).\nTreat it as a rehearsal')).toEqual([
+      true,
+      8000,
+    ]);
+    expect(shapeOf('Half simulation')).toEqual([false, 4000]);
+    expect(shapeOf('Mini simulation')).toEqual([false, 0]);
+    expect(shapeOf('Half simulation\n1km run\n1000m ski')).toEqual([false, 1000]);
+    expect(shapeOf('Full simulation in 1:25:00')[0]).toBe(true);
+  });
+
+  test('of lifts and sleds in equal parts is strength', () => {
+    const [session] = preview('Mon: squat 4x5\nRDL 3x8\nsled push 4x25m\nsled pull 4x25m').sessions;
+    expect(session.type).toBe('strength');
+  });
 
   test('takes its column’s title, unless it is a rest, a simulation or the race', () => {
     const { sessions } = preview(
@@ -91,6 +114,15 @@ describe('a day', () => {
     const metres = (form) => preview(sheet, { form }).sessions[0].items[0].distanceM;
     expect([metres(), metres({ bareUnit: 'km' })].map(Math.round)).toEqual([4828, 3000]);
   });
+});
+
+test('a coach’s greeting is no name, a deload stays in its phase, and race week is the taper', () => {
+  const weeks = ['Base', 'Deload', 'Build', 'Race week'].map(
+    (name, index) => `Week ${index + 1} – ${name}\nSat: 5k run`,
+  );
+  const { block, sessions } = preview(['Hi Ravi! Here is your plan', ...weeks].join('\n'));
+  expect(block).toMatchObject({ name: 'My plan', description: 'Hi Ravi! Here is your plan' });
+  expect(sessions.map(({ phase }) => phase)).toEqual(['base', 'base', 'build', 'taper']);
 });
 
 describe('dates', () => {

@@ -123,6 +123,26 @@ test('a saved card shows a lift’s top set, also when each set was an item', ()
   expect(card([inSets('assistedPullUp', helped)])).toEqual(['2 sets · top 20 kg assist × 6']);
 });
 
+test('a saved card adds up a watch’s intervals, and gives a race by its total', () => {
+  const laps = (...metres) =>
+    inSets(
+      'run',
+      metres.map((distanceM) => ({ distanceM, durationSec: distanceM * 0.3 })),
+    );
+  const intervals = [800, 200, 800, 200, 800, 200, 800, 200];
+  for (const all of [
+    [2000, ...intervals],
+    [200, ...intervals.toReversed(), 1800],
+  ])
+    expect(describeByTopSet(laps(...all), METRIC)).toBe(`6 km · 30:00 · ${all.length} laps`);
+  expect(describeByTopSet(laps(...Array(5).fill([400, 410]).flat()), METRIC)).toMatch(/^10 × /);
+  const items = [item('race', { durationSec: 5230 }), item('skiErg', { durationSec: 268 })];
+  expect(cardLines({ purpose: 'race', items }, { library })).toEqual({
+    items: [items[0]],
+    more: 1,
+  });
+});
+
 test('a class is a title and minutes, counts as a session, and takes the division', () => {
   const form = { ...logFormFrom({ ...blank, title: 'Gym class' }, METRIC), minutes: '1:15' };
   const { value } = readLogForm(form, { ...athlete, itemFormat: METRIC });

@@ -59,6 +59,27 @@ test('a race’s best is an earlier real race over the same work', () => {
   expect(review(raceLog(DAY, RACE_RESULT)).others).toEqual([]);
 });
 
+test('a second or two is not worth training', () => {
+  const { gaps, focus } = review(
+    raceLog(DAY, {
+      totalSec: 5230,
+      runsSec: [275, 300, 315, 318, 320, 316, 325, 340],
+      stationsSec: {
+        skiErg: 268,
+        sledPush: 180,
+        sledPull: 305,
+        burpeeBroadJump: 325,
+        row: 290,
+        farmersCarry: 128,
+        sandbagLunge: 315,
+        wallBall: 460,
+      },
+    }),
+  );
+  expect(gaps).toContainEqual({ metric: 'sledPull', sec: 1 });
+  expect(map(focus, 'metric')).toEqual(['wallBall']);
+});
+
 test('a total alone names nothing to train, and nor does one quick station', () => {
   expect(review(finish(DAY, 5352))).toMatchObject({ fade: null, gaps: [], focus: [] });
   const items = [effort('raceTotal', 5352), effort('row', 270)];

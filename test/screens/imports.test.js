@@ -2,7 +2,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { gzipSync } from 'fflate';
 import { Share } from 'react-native';
-import { EASY_LAPS, fitFile, hevyFile } from '../../dev/athletes/files.js';
+import { EASY_LAPS, fitFile, hevyFile, RACE_LAPS } from '../../dev/athletes/files.js';
 import { athleteWithWorkout } from '../../dev/athletes/workouts.js';
 import { Routes } from '../../src/constants/routes.js';
 import { shareText } from '../../src/services/shareText.js';
@@ -21,16 +21,16 @@ const FILES = [
 
 const press = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
 const pressText = async (words) => fireEvent.press(await screen.findByText(words));
-const open = (route, params) =>
+const open = (route, params, workout = 'Intervals') =>
   renderApp({
-    changes: athleteWithWorkout('Intervals', { today }),
+    changes: athleteWithWorkout(workout, { today }),
     route,
     params,
     now: () => toDate(today).getTime(),
   });
 
-async function pickFromHistory(files) {
-  const device = await open(Routes.History);
+async function pickFromHistory(files, workout) {
+  const device = await open(Routes.History, undefined, workout);
   device.filesToPick = [...files];
   await press('Import');
   await press('Choose files');
@@ -44,7 +44,7 @@ test('a batch is previewed, corrected, saved and undone', async () => {
   await press('Front squat');
   await press('Done');
   expect(screen.getByText('It is larger than 1 GB.')).toBeOnTheScreen();
-  await pressText('Ticks off “Intervals”');
+  await pressText('Ticks off the planned session');
   await pressText('Keep it as a log of its own');
   expect(logs()).toEqual([]);
 
@@ -58,6 +58,19 @@ test('a batch is previewed, corrected, saved and undone', async () => {
   ]);
   await press('Undo');
   expect(logs()).toEqual([]);
+});
+
+test('race laps on the day of a planned simulation are that simulation', async () => {
+  const bytes = fitFile({ at: `${today}T06:00`, laps: RACE_LAPS });
+  const device = await pickFromHistory([{ name: 'sim.fit', bytes }], 'Simulation');
+  await pressText(/^A race\?/);
+  await pressText('This was a race or simulation');
+  await pressText('Use these splits');
+  await press('Save');
+  await screen.findByText('Imported 1 log');
+  expect([...device.state('records').loggedSessions.values()]).toMatchObject([
+    { purpose: 'simulation', plannedSessionId: 'planned' },
+  ]);
 });
 
 test('Cancel stops the reading', async () => {

@@ -34,7 +34,7 @@ const AREAS = [
   },
   {
     title: 'Hard and easy',
-    detail: 'Rest, and room between hard days',
+    detail: 'Rest days, and how many are hard',
     rules: ['hardDays', 'mostlyEasy'],
   },
   {

@@ -23,10 +23,10 @@ export default function ImportedCard({ entry, answer = {}, onAnswer }) {
   const isLeftOut = outcome === 'leftOut';
   const mayBeRace = !isLeftOut && couldBeRace(activity);
   // A 16 km run has 16 laps too.
-  const looksLikeRace = mayBeRace && !answer.race && !log.items[0]?.unbroken;
+  const looksLikeRace = mayBeRace && !answer.race && !log.items[0]?.unbroken && !twin?.items[1];
   const tie =
     (twin && `Fills in your log “${logTitle(twin, library)}”`) ||
-    (session && `Ticks off “${session.title}”`);
+    (session && 'Ticks off the planned session');
 
   const actions = [
     mayBeRace && {
@@ -81,6 +81,7 @@ export default function ImportedCard({ entry, answer = {}, onAnswer }) {
       {open === 'race' && (
         <RaceLapsSheet
           activity={activity}
+          date={log.date}
           race={answer.race}
           onChoose={(race) => change({ race })}
           onClose={close}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Size } from '../../constants/theme.js';
 import { raceOfLaps } from '../../domain/imports/raceLaps.js';
 import { RACE_KINDS } from '../../domain/logs/raceForm.js';
-import { useProfile } from '../../hooks/useRecords.js';
+import { useProfile, useRecordList } from '../../hooks/useRecords.js';
 import { useTapShield } from '../../hooks/useTapShield.js';
 import { formatDuration } from '../../utils/durations.js';
 import FieldError from '../fields/FieldError.js';
@@ -18,9 +18,12 @@ import RoundButton from '../kit/RoundButton.js';
 import Row from '../kit/Row.js';
 import Sheet from '../kit/Sheet.js';
 
-export default function RaceLapsSheet({ activity, race, onChoose, onClose }) {
+export default function RaceLapsSheet({ activity, date, race, onChoose, onClose }) {
   const { division } = useProfile();
-  const [purpose, setPurpose] = useState(race?.purpose ?? 'race');
+  const planned = useRecordList('plannedSessions').find(
+    (one) => one.date === date && one.purpose === 'simulation',
+  );
+  const [purpose, setPurpose] = useState((race ?? planned)?.purpose ?? 'race');
   const [joined, setJoined] = useState(race?.joined ?? []);
   const { laps, problem } = raceOfLaps(activity, { joined, division });
   useTapShield(joined);

@@ -19,6 +19,6 @@ export function sessionTypeOf(work, library) {
     return changes.length >= LEAST_CHANGES ? 'compromisedRun' : 'mixed';
   }
   if (main.length === 0) return 'recovery';
-  if (shareOf('strength') > 0.5) return 'strength';
+  if (shareOf('strength') >= 0.5) return 'strength';
   return shareOf('station') >= 0.5 ? 'stations' : 'mixed';
 }

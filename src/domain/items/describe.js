@@ -31,7 +31,7 @@ export const paceUnitOf = (exercise, units) => (exercise?.erg ? '500 m' : units.
 export const itemName = (item, library) => library.get(item.exerciseId)?.name ?? item.exerciseName;
 
 // More differing values than this are given as their range.
-const MOST_LISTED = 8;
+export const MOST_LISTED = 8;
 const SHARED_UNIT = /^[\d.,:]+( [a-z]+|\/.+)?$/;
 
 /** "60/80/100 kg" from "60 kg", "80 kg" and "100 kg". A gap stands for a set without the figure. */

@@ -3,8 +3,9 @@ import uniqBy from 'lodash/uniqBy.js';
 import { runsOf } from '../../utils/runs.js';
 import { formatLoad } from '../../utils/units.js';
 import { assistOf, topSet } from '../bests/topSet.js';
-import { describeBriefly, leadingWork } from '../items/describe.js';
+import { describeBriefly, leadingWork, MOST_LISTED } from '../items/describe.js';
 import { foldSets, setsOf } from '../items/sets.js';
+import { isFullRace } from './logs.js';
 
 const MOST_LINES = 4;
 
@@ -28,13 +29,24 @@ function joinLifts(items) {
 /** The `items` to show, of one exercise if it is given, and how many `more` there are. */
 export function cardLines(log, { exerciseId, library }) {
   const all = joinLifts(log.items);
-  const main = leadingWork(all, { library, most: MOST_LINES });
+  const main = isFullRace(log) ? [all[0]] : leadingWork(all, { library, most: MOST_LINES });
   const items = exerciseId ? all.filter((item) => item.exerciseId === exerciseId) : main;
   return { items, more: all.length - items.length };
 }
 
-/** "5 sets · top 122.5 kg × 3" for a lift whose weights differ. */
+// Intervals among their jogs would read "14 × 190–1,710 m".
+function hasUnevenLaps(item) {
+  const metres = setsIn([item]).map((set) => set.durationSec && set.distanceM);
+  return (
+    metres.length > MOST_LISTED &&
+    metres.every(Boolean) &&
+    Math.max(...metres) > 2 * Math.min(...metres)
+  );
+}
+
+/** "5 sets · top 122.5 kg × 3" for a lift whose weights differ, and the total of many uneven laps. */
 export function describeByTopSet(item, itemFormat) {
+  if (hasUnevenLaps(item)) return describeBriefly({ ...item, unbroken: true }, itemFormat);
   const sets = isLoneLift(item) ? setsIn([item]) : [];
   if (uniqBy(sets, (set) => set.assistKg ?? set.loadKg).length < 2)
     return describeBriefly(item, itemFormat);

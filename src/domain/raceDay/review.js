@@ -17,6 +17,7 @@ import { allResults, resultOf } from './results.js';
 const JUDGED_RUNS = [1, 2, 3, 4, 5, 6];
 const FADE_LEEWAY = 0.03;
 const THINGS_TO_TRAIN = 2;
+const LEAST_WORTH_SEC = 10;
 
 export const areComparable = (one, other) =>
   comparesAcross(
@@ -84,7 +85,9 @@ function againstField({ division, totalSec, splits }) {
 function worthTraining(gaps) {
   const trainable = gaps.filter(({ metric }) => SPLIT_METRICS.includes(metric));
   const isWhole = trainable.length === SPLIT_METRICS.length;
-  return trainable.filter(({ sec }) => isWhole || sec > 0).slice(0, THINGS_TO_TRAIN);
+  return trainable
+    .filter(({ sec }, place) => sec >= LEAST_WORTH_SEC || (isWhole && place === 0))
+    .slice(0, THINGS_TO_TRAIN);
 }
 
 /**

@@ -3,11 +3,12 @@ import findKey from 'lodash/findKey.js';
 import upperFirst from 'lodash/upperFirst.js';
 import { SESSION_TYPES } from '../../../data/vocabulary.js';
 import { unicodePattern } from '../../../utils/letters.js';
-import { assembleWork, newItem } from '../../items/items.js';
 import { setsOf } from '../../items/sets.js';
 import { isMobility } from '../../plan/volume.js';
 import { LIMITS } from '../../records/limits.js';
+import { isRaceTotal } from '../../scoreboard/efforts.js';
 import { sessionTypeOf } from '../sessionType.js';
+import { sessionFromTemplate } from '../templates.js';
 import { unmarked } from './headings.js';
 
 const LONGEST_LINE_AS_TITLE = 40;
@@ -36,7 +37,8 @@ const TYPES = {
   strength: /\b(strength|weights|lift\w*|gym|upper|lower|legs|full body)\b/i,
   stations: /\bstations?\b/i,
 };
-const PART_OF_RACE = /\b(half|mini|part\w*|short|light)\b|\d/i;
+const PART_OF_RACE = /\b(half|mini|part\w*|short|light)\b|\d ?%|\d[ -]station/i;
+const HALF_RACE = /^half[ -](hyrox |race )?sim/i;
 const named = (words, title) => findKey(words, (pattern) => pattern.test(title));
 
 /** The entry with its title as its text's heading, where it tells the reader what "5x500m" is of. */
@@ -86,14 +88,24 @@ function intensityOf(work, { title, type, library }) {
   return type === 'recovery' ? 'easy' : 'moderate';
 }
 
+/** A simulation that is only named is given its legs. Part of the course is never timed as the race. */
+function simulationWork({ items, groups }, { title, ...athlete }) {
+  const isPart = PART_OF_RACE.test(title);
+  const isNamed =
+    items.every((item) => isRaceTotal(item) && !item.durationSec) && !/\d/.test(title);
+  const id = isPart ? HALF_RACE.test(title) && 'halfSimulation' : 'fullSimulation';
+  if (isNamed && id) return sessionFromTemplate(id, athlete);
+  return { items: items.filter((item) => !(isPart && isRaceTotal(item))), groups };
+}
+
 /** The session's content from an entry of `readPlan` and the `reading` of its text. `notes` are lines. */
-export function daySession(entry, { reading, library }) {
+export function daySession(entry, { reading, ...athlete }) {
+  const { library } = athlete;
   const given = titleOf(entry, reading) ?? '';
   const purpose = named(PURPOSES, given) ?? 'training';
-  const work =
-    purpose === 'simulation' && reading.items.length === 0 && !PART_OF_RACE.test(given)
-      ? assembleWork([newItem(library.get('race'))])
-      : { items: reading.items, groups: reading.groups };
+  const { items, groups } =
+    purpose === 'simulation' ? simulationWork(reading, { ...athlete, title: given }) : reading;
+  const work = { items, groups };
   const type = purpose === 'race' ? 'mixed' : typeOf(work, { title: given, library });
   const said = reading.error ? [entry.text] : reading.notes;
   const isTitle = (line) =>

@@ -3,6 +3,9 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { phaseIn, unmarked } from './headings.js';
 
+// A lighter week belongs to the phase that it ends.
+const LIGHTER = /^(deload|recovery|cut.?back)/i;
+
 const whenOf = (day) => pick(day, ['weekdays', 'number', 'date']);
 const newWeek = (values) => ({ entries: [], notes: [], ...values });
 
@@ -25,6 +28,7 @@ function beginWeek(plan, { week: { numbers, rest, date }, level }) {
 function noteWeek(plan, note) {
   const { week } = plan;
   week.phase = phaseIn(note) ?? week.phase;
+  if (LIGHTER.test(note)) week.phase ??= plan.weeks.at(-2)?.phase;
   if (phaseIn(note) && /\b(start|begin)/i.test(note)) plan.phase = week.phase;
   if (!week.notes.includes(note)) week.notes.push(note);
   plan.entry = null;

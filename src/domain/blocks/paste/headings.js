@@ -34,7 +34,7 @@ const PHASE_WORDS = {
   base: /\b(base|foundation)\b/i,
   build: /\bbuild\b/i,
   specific: /\b(specific|peak)\b/i,
-  taper: /\btaper/i,
+  taper: /\b(taper|race week\b)/i,
 };
 
 /** A line without its bullet, emoji or Markdown. */

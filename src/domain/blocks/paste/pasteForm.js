@@ -21,6 +21,7 @@ const BARE_NUMBER = /^\d+([.,]\d+)?$/;
 const BARE_DISTANCE = /^[\d.,–-]+ ?(km?|mi|miles?)$/i;
 const OTHER_SPORT = /\b(bik|cycl|ride|swim|row|ski|walk|hik|cross|strength|gym|yoga)/i;
 const USUAL_NAME = 'My plan';
+const MESSAGE = /^(hi|hey|hello|dear|here)\b|[!?] /i;
 
 /** Null leaves a choice to the plan. `edits` are pairs of a day's text as pasted and as corrected. */
 export const BLANK_PASTE = {
@@ -92,7 +93,7 @@ function datesOver(days, { start, block, raceDate }) {
  * those that need a look (`looks`), how they were placed, and the `changes`, or else `errors`.
  */
 export function readPasteForm(form, { plan, block, sessions, readDay, batchId, ...athlete }) {
-  const { today, raceDate, library, units } = athlete;
+  const { today, raceDate, facts, library, units } = athlete;
   const bareUnit = form.bareUnit ?? plan.unit ?? units.distanceUnit;
   const edits = new Map(form.edits);
   const entries = plan.entries.map((written) => {
@@ -105,7 +106,7 @@ export function readPasteForm(form, { plan, block, sessions, readDay, batchId, .
       pasted,
       text,
       reading,
-      session: daySession({ ...entry, text }, { reading, library }),
+      session: daySession({ ...entry, text }, { reading, facts, library, units }),
     };
   });
   const freeFrom = max([
@@ -119,8 +120,8 @@ export function readPasteForm(form, { plan, block, sessions, readDay, batchId, .
   );
 
   const [heading] = plan.about;
-  const ownName =
-    heading?.length <= LIMITS.blockName ? heading : form.fileName.slice(0, LIMITS.blockName);
+  const isName = heading?.length <= LIMITS.blockName && !MESSAGE.test(heading);
+  const ownName = isName ? heading : form.fileName.slice(0, LIMITS.blockName);
   const name = block.name ?? form.name ?? (ownName || USUAL_NAME);
   const waiting = plan.about.slice(heading === name ? 1 : 0);
   const shown = {
