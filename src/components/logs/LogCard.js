@@ -26,7 +26,7 @@ function lookOf(log, library) {
   return SessionLook[log.type ?? sessionTypeOf(log, library)];
 }
 
-export default function LogCard({ log, exerciseId, ticked, onPress, children }) {
+export default function LogCard({ log, exerciseId, ticked, undated, onPress, children }) {
   const library = useLibrary();
   const today = useToday();
   const pending = useStoreState('records', (state) =>
@@ -50,7 +50,7 @@ export default function LogCard({ log, exerciseId, ticked, onPress, children }) 
         {...(ticked && isSession(log) ? DONE : lookOf(log, library))}
         title={logTitle(log, library)}
         detail={inOneLine([
-          formatDayFrom(log.date, today),
+          !undated && formatDayFrom(log.date, today),
           log.minutes && formatMinutes(log.minutes),
         ])}
       >

@@ -93,7 +93,7 @@ export default function TodayScreen({ navigation }) {
       {isToday && race.stage && <RaceToday {...race} />}
       {agenda.logs.length > 0 && <SectionTitle small title={isToday ? 'Logged today' : 'Logged'} />}
       {agenda.logs.map((log) => (
-        <LogCard key={log.id} ticked log={log} onPress={openLog} />
+        <LogCard key={log.id} ticked undated log={log} onPress={openLog} />
       ))}
       {isToday && needsPlan && <BuildPlanCard />}
       {agenda.nothingPlanned && (
