@@ -91,6 +91,19 @@ test('the reading of the rules notices a block that prepares nobody', () => {
   expect(rules).toEqual(expect.arrayContaining([18, 19, 21]));
 });
 
+test('a long run that makes way for a simulation does not follow the weekend’s', () => {
+  for (const week of [{ sessionsPerWeek: 3 }, { sessionsPerWeek: 2, trainingDays: [1, 6] }]) {
+    const sessions = built({ level: 'first', ...week });
+    const days = sessions
+      .filter(({ title }) => /^Long (easy )?run/.test(title))
+      .map(({ date }) => date);
+    expect(sessions.filter(({ purpose }) => purpose === 'simulation')).toHaveLength(2);
+    expect(
+      Math.min(...days.slice(1).map((day, index) => daysBetween(days[index], day))),
+    ).toBeGreaterThan(2);
+  }
+});
+
 test('a block is varied, and the same for the same options', () => {
   const options = { weeklyRunM: 30_000, paces: pacesFrom(250) };
   const sessions = built(options);
