@@ -2,6 +2,7 @@
 import { describe, test } from 'node:test';
 import { expect } from 'expect';
 import { readQuickAdd } from '../../src/domain/index.js';
+import { replaceLine } from '../../src/domain/parsing/lines.js';
 import { workInWords } from './workInWords.js';
 
 const READINGS = {
@@ -136,6 +137,49 @@ const READINGS = {
     'Women\n30 wall balls\nMen\n40 wall balls': 'Wall balls 40 reps',
     '300m run\n9 dips\n\nSubstitutions\nRun: 400m row': 'Run 300 m | Dips 9 reps',
   },
+  'lines that a page has broken or joined': {
+    '2 rounds of: 300m run, 14 sandbag\nlunges, 9 dips and 7 burpee\nbroad jumps.':
+      '2 rounds [Run 300 m | Sandbag lunges 14 reps | Dips 9 reps | Burpee broad jumps 7 reps]',
+    '19 wall balls (14/10 lb or 6/4\nkg)\n9 dips': 'Wall balls 19 reps · 6 kg | Dips 9 reps',
+    '300m Run19 Wall Balls9 Dips': 'Run 300 m | Wall balls 19 reps | Dips 9 reps',
+    'squat 60kg x 8, 80kg x 5\nbench 3x5, 70kg':
+      'Back squat 8-5 reps · 60/80 kg | Bench press 3 × 5 · 70 kg',
+  },
+  'a name, whatever its words': {
+    '9 side to side hops\nCurl and press x 9': 'Side to side hops 9 reps | Curl and press 9 reps',
+    'Burpees over the dumbbell x 9': 'Burpees 9 reps',
+    '9-6-3\nDB thrusters 2 x 15kg\nBurpee over DB':
+      '3 rounds [Thrusters 9-6-3 reps · 30 kg | Burpees 9-6-3 reps]',
+    '40 D.U\n1RM deadlift\n300 mt run': 'Double-unders 40 reps | Deadlift 1 rep | Run 300 m',
+    '9 box jumps, 20" box': 'Box jumps 9 reps',
+    'Dips 3x9\nCore work: 6 minutes': 'Dips 3 × 9 | Core work 6 min',
+  },
+  'a choice': {
+    '900m row/700m run': 'Row 900 m',
+    '3 rounds\n300m run\n4 pull-ups / 9 ring rows\n9 dips':
+      '3 rounds [Run 300 m | Pull-ups 4 reps | Dips 9 reps]',
+    '3 rounds\n300m run\nChoose one:\n9 dips\n9 burpees': '3 rounds [Run 300 m | Dips 9 reps]',
+    '19 wall balls\n20m sled push\nOpen: 6/4kg, 152/102kg\nPro: 9/6kg, 202/152kg':
+      'Wall balls 19 reps · 6 kg | Sled push 20 m · 152 kg',
+  },
+  'work that looks like a remark or a total': {
+    'Dips 3x9\nFinisher: 60 wall balls for time (any break = 3 burpees)':
+      'Dips 3 × 9 | For time [Wall balls 60 reps]',
+    '90m farmers carry - rest 20s every time you drop\n300m row': 'Farmers carry 90 m | Row 300 m',
+    '3km run\nRest 2 min\n2km\nRest 2 min\n1km':
+      'Run 3 km · 2 min rest | Run 2 km · 2 min rest | Run 1,000 m',
+    'Deadlift: 3 sets (6, 4, 2 reps)': 'Deadlift 6-4-2 reps',
+    '2km easy, 30 lunges, 2km easy': 'Run 2 km · easy | Walking lunges 30 reps | Run 2 km · easy',
+    "AMRAP 9\n200m row\nSled push 50'": 'AMRAP 9 min [Row 200 m | Sled push 15.24 m]',
+    '3 rounds\n9 dips\n60 cal bike\nNotes:\nDo the bike once, as a cash-out':
+      '3 rounds [Dips 9 reps] | Bike 60 cal',
+    'Run 3km. Every 1km, stop and do 9 dips and 9 burpees.':
+      '3 rounds [Run 1,000 m | Dips 9 reps | Burpees 9 reps]',
+    '2 sets of 3 x 300m run (45s between reps, 2 min between sets)':
+      '2 rounds · 2 min rest [Run 3 × 300 m · 45 s rest]',
+    '6 x 1 min fast / 1 min slow': '6 rounds [Run 60 s | Run 60 s]',
+    'Run three 300m efforts': 'Run 3 × 300 m',
+  },
   'what goes without saying': {
     '300m run\n9 dips\n300m run\nAll runs at 5k pace':
       'Run 300 m · 5 km pace | Dips 9 reps | Run 300 m · 5 km pace',
@@ -195,12 +239,37 @@ describe('a coach’s remark under the work changes nothing, and is kept', () =>
     'Watch your breathing on the run and stay tall',
     'Your time for all 3 rounds is your score.',
     'Wear a vest (9/6 kg)',
+    'Dips unbroken',
+    'Women run 200m',
+    'Next week, add one round.',
+    'Stay calm across the 3 rounds',
+    '(about 14 mins)',
   ]) {
     test(remark, () => {
       const text = `3 rounds\n300m run\n9 dips\n\n${remark}`;
       expect(expectReading(text, '3 rounds [Run 300 m | Dips 9 reps]').notes).toEqual([remark]);
     });
   }
+});
+
+describe('a title above the work changes nothing', () => {
+  for (const title of ['90 Dip Challenge', 'Session No. 7', '6 Weeks Out', 'Small Sim (40%)']) {
+    test(title, () => {
+      const text = `${title}\n3 rounds\n300m run\n9 dips`;
+      expect(expectReading(text, '3 rounds [Run 300 m | Dips 9 reps]').title).toBe(title);
+    });
+  }
+});
+
+test('a line that changes the work for the athlete’s own division is flagged', () => {
+  const text = '3 rounds\n300m run\n9 dips\nWomen run 200m';
+  expect(readQuickAdd(text, { division: 'openWomen' }).unread).toMatchObject([{ line: 4 }]);
+});
+
+test('an answer takes the place of all of a wrapped line', () => {
+  const text = '9 thrusters (about\n40/30)\n9 dips';
+  const [{ line, choices }] = readQuickAdd(text).questions;
+  expectReading(replaceLine(text, line, choices[0].text), 'Thrusters 9 reps · 40 kg | Dips 9 reps');
 });
 
 describe('what would change the rounds, and cannot be placed, is flagged', () => {

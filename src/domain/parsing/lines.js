@@ -55,8 +55,15 @@ export function splitLines(pasted) {
 }
 
 // A page's width breaks a line in a bracket, after a joining word, or amid a sentence's words.
-const WRAP =
-  /(?<=\([^()\n]*)\n(?!\s*\w\w?\))(?=[^()\n]*\))|(?<=\w (?:and|or|the|at|per|your) ?)\n(?=[a-z]|\d(?<!Note:.*\n.))|(?<=\d ?)\n(?=(?:kg|lb|cm)s?\b)|(?<=^(?=.*[,.] ).{29,}[a-z,] ?)\n(?=[a-z]{2}(?:.*\n[a-z]){0,3}.*\.$)/gm;
+const WRAP = new RegExp(
+  String.raw`\n(?:${[
+    String.raw`(?=[^()\n]*\))(?!\s*\w\w?\))(?<=\([^()\n]*\n)`,
+    String.raw`(?<=\w (?:and|or|the|at|per|your) ?\n)(?=[a-z]|\d(?<!Note:.*\n.))`,
+    String.raw`(?=(?:kg|lb|cm)s?\b)(?<=\d ?\n)`,
+    String.raw`(?=[a-z]{2}(?:.*\n[a-z]){0,3}.*\.$)(?<=.{24}[a-z,] ?\n)(?<=[,.] .*\n)`,
+  ].join('|')})`,
+  'gm',
+);
 
 // Some pages lose their breaks when copied: "400m Run15 Burpees20 Dips".
 const GLUE =

@@ -1,5 +1,6 @@
 // How the reader gives up: from any depth, with a sentence for the athlete.
-import truncate from 'lodash/truncate.js';
+
+const LONGEST_QUOTE = 40;
 
 class Refusal extends Error {}
 
@@ -12,8 +13,9 @@ export const choice = (label, span, text = label) => ({ label, span, text });
 
 /** The words of some tokens, as a refusal shows them. */
 export function quote(...tokens) {
-  const words = tokens.map(({ text }) => text).join(' ');
-  return `“${truncate(words, { length: 40, omission: '…' })}”`;
+  const letters = [...tokens.map(({ text }) => text).join(' ')];
+  if (letters.length > LONGEST_QUOTE) letters.splice(LONGEST_QUOTE - 1, Infinity, '…');
+  return `“${letters.join('')}”`;
 }
 
 /** What `read` returns, or { error, choices } when it refuses. */

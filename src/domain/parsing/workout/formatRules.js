@@ -3,7 +3,7 @@
 // `lengthSec` is how long the list lasts, said before its kind is known.
 import { LIMITS } from '../../records/limits.js';
 import { isSingle } from './series.js';
-import { allOf, detail, firstOf, fits, is, spanOf, WORK } from './shapes.js';
+import { allOf, firstOf, fits, is, spanOf, WORK } from './shapes.js';
 import { isBookend } from './works.js';
 
 const GAP = '(colon|dash|comma|open)?';
@@ -240,11 +240,6 @@ export const HEADER_RULES = [
   ],
   ['^ sets (?= (of|times) (reps|number|time) (of? tag vague?)? colon $)', roundsFormat],
   ['(?<= section|vague|prose) repeats', roundsFormat],
-  ['(?<= format open) number tag (?= close)', detail],
-  [
-    '^ laps stop? $',
-    ([{ text }]) => (/^\d+ laps/.test(text) ? format({ rounds: parseInt(text) }) : null),
-  ],
   [
     '(?<= ^|format|open|comma|dash|colon) (at|of|times)? (reps|distance|number) (of? tag (vague|of)? (?= close? colon? $ | comma? format) | (?<= (of|times) .) (?= colon $))',
     (run) =>

@@ -1,6 +1,5 @@
 // Amounts that are written apart from their exercise find its name, before or above them.
 import chunk from 'lodash/chunk.js';
-import flow from 'lodash/flow.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import { SHORTEST_RUN_M } from './naming.js';
@@ -238,13 +237,14 @@ function joinAmounts(statements) {
   return joined;
 }
 
-export const withAmountsJoined = flow(
-  withHeadingsAsNames,
-  (statements) => statements.map(withClosingRest),
-  withCountsAsWork,
-  withFinishTime,
-  withAmountsShared,
-  withNamesBelow,
-  joinAmounts,
-  withFieldsAsRemarks,
-);
+export const withAmountsJoined = (written) =>
+  [
+    withHeadingsAsNames,
+    (statements) => statements.map(withClosingRest),
+    withCountsAsWork,
+    withFinishTime,
+    withAmountsShared,
+    withNamesBelow,
+    joinAmounts,
+    withFieldsAsRemarks,
+  ].reduce((statements, step) => step(statements), written);

@@ -116,8 +116,6 @@ const PLACES = {
       section?.tokens[0].text.startsWith('circuit'),
     );
     if (circuits.length > 1 && rest.text.includes('circuit')) return PLACES.blocks(rest, place);
-    if (/all rounds/.test(rest.text) || rest.line.tokens.some(({ scope }) => scope === 'blocks'))
-      place.blocks.filter(repeats).forEach((block) => restBlock(block, 'roundRest', rest));
     if (!repeats(place.block) && place.block.members.some(({ work }) => isTurn(work)))
       return restItems(
         endsOfTurns(

@@ -33,7 +33,8 @@ function spell(tokens) {
 export const placeOf = (tokens, shape) => spell(tokens).search(compile(shape));
 export const fits = (tokens, shape) => placeOf(tokens, shape) >= 0;
 export const firstOf = (tokens, shape) => tokens[placeOf(tokens, shape)];
-export const is = (token, shape) => Boolean(token) && fits([token], shape);
+const fitsRole = memoize((shape) => memoize((role) => markOf(role).search(compile(shape)) >= 0));
+export const is = (token, shape) => Boolean(token) && fitsRole(shape)(roleOf(token));
 export const allOf = (tokens, shape) => tokens.filter((token) => is(token, shape));
 
 /** Where some neighbouring tokens stand, as one token would have it. */

@@ -72,7 +72,6 @@ const RESPELLINGS = [
     /\bas many (?!r(?:ound|ep)s (?:as|and|&)|times|rounds\b)(?:reps of )?([a-z -]+?) as (?:possible|you can)/g,
     'max $1',
   ],
-  [/(?<=\(\d\d?) (?=tc\b|cap\b)/g, ' min '],
   [
     /(?<![\d:/(@])\b(?=30.30|40.20|45.15|50.10|20.10|20.40)(\d\d)[/:](\d\d)(?= ?x ?(?!2\b)\d| intervals?| work[/:]rest)(?: work.rest| interval\b)?/g,
     '$1s on $2s off',
@@ -88,7 +87,6 @@ const RESPELLINGS = [
   ],
   [/(?<=every) (?=km|kilomet|mile)/g, ' 1 '],
   [/(?<=\d ?(?:k?m|min\w*)(?: [a-z]+)?,?) as(?::|(?= \d+ ?x))/g, ':'],
-  [/(?<=^\d+ ?k?m)\.(?= [a-z])/g, ''],
   [/(?<=\d['’]|:\d\d)r\b/g, ' rest'],
   [/\bhalf (?:of )?(?=(?:your )?(?:race|comp\w*) (?:weight|load))/g, '50% '],
   [/\b(?:equal|same)(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
@@ -114,9 +112,7 @@ const RESPELLINGS = [
     /(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|cal|rd|alt|approx|max|incl|ea|yd))\.(?! rest \d| \d+ ?x| x ?\d+$| repeat)/g,
     '',
   ],
-  [/(?<=[^.(] )[b-h]\) (?<!\([^)]*\) )/g, 'after that '],
   [/(?<=\. )[a-h]\d?[.)] |(?<=[→+] )(?:\d[a-d]|[a-h]\d)[.):] /g, ''],
-  [/(?<= to )oh\b/g, 'overhead'],
   [/(?<=(?:^|[^\d x]|[a-wyz] )\d) (?=000 ?m)/g, ''],
   [/(?<![\d,])\d+(?:,\d{1,3}){2,}/g, (list) => list.replaceAll(',', '-')],
   // The 10 of "12 min 10 burpees" is not seconds.

@@ -1,5 +1,4 @@
 // A length of time that is for a whole list: "30 min:" above it, or a title's above "AMRAP".
-import flow from 'lodash/flow.js';
 import isEmpty from 'lodash/isEmpty.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
@@ -118,4 +117,5 @@ const withIntervalsAsWork = (statements) =>
       : [];
   });
 
-export const withTimedLists = flow(withIntervalsAsWork, withTimesAsHeaders, withTitledLength);
+export const withTimedLists = (statements) =>
+  withTitledLength(withTimesAsHeaders(withIntervalsAsWork(statements)));

@@ -219,10 +219,6 @@ const nameRules = ([first], library) => [
         : { type: 'detail' },
   ],
   [
-    `(?<= ^ ${WORK}) prose (?= exercise)`,
-    ([{ text }]) => (/^(final|more)$/.test(text) ? { type: 'manner' } : null),
-  ],
-  [
     '(?<= ^ (tag|manner|word|exercise|open|close)+) slash (tag|manner|word|exercise)+ (?= (colon|comma) number times)',
     detail,
   ],

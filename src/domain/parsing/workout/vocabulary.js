@@ -58,7 +58,6 @@ const MARKS = [
     ^(?:once|when) (?:youre |youve )?(?:finished|done|completed?)(?=[:,]),
     ^after (?:completing |finishing )?(?:the (?:last|final) round|all(?: \\d+| the)? rounds)`,
   ),
-  ['x(?=amrap|max|fail)', () => ({ type: 'link', kind: 'times' })],
   ...words('holds', 'incl(?:\\.|ud(?:e|es|ing))?(?= \\d), middle(?= \\d)'),
   ...words('or', 'or'),
   ...words('to', 'to'),
@@ -122,7 +121,7 @@ const EFFORTS = [
   ],
   ...effort(
     'race',
-    `${RACE}(?: run(?:ning)?| 1 ?km?)?[ -]pace, (?<=m @ )${RACE} pace 1 ?km, (?:your )?(?:goal|target) pace(?!:? \\d), rp`,
+    `${RACE}(?: run(?:ning)?| 1 ?km?)?[ -]pace, (?:your )?(?:goal|target) pace(?!:? \\d), rp`,
   ),
   ...effort('compromised', `${RACE}[ -](?:effort|intensity)`),
   ...effort(
@@ -141,7 +140,7 @@ const EFFORTS = [
 const FORMATS = [
   ...words(
     'amrap',
-    'amraps?, as many (?:rounds|reps|times)(?: (?:and|&|\\+) reps|/reps)? as (?:possible|you can)(?: \\(amrap\\))?, max rounds, how many rounds you can(?: get(?: through)?)?',
+    'amraps?, as many (?:rounds|reps|times)(?: (?:and|&|\\+) reps|/reps)? as (?:possible|you can)(?: \\(amrap\\))?, max rounds',
   ),
   [
     `e(${N})(?:m(?:o[mt]m?)?|om|(s))(?![a-z])`,
@@ -197,7 +196,6 @@ const RESTS = [
     'sets',
     'set|superset|rep|repeat|interval|effort|run|row|sprint|length|mile|km|(?<=each )\\d+ ?k?m?(?=\\.|$)',
   ),
-  ...words('scope', 'after rounds 1-\\d', { scope: 'rounds' }),
   ...words('scope', '(?<=rest.*)after (?:the \\d+[a-z]{2} round|round \\d+)', { scope: 'turn' }),
   ...scope('exercises', '(?:\\d+-rep )?(?:exercise|station|movement|move|machine)'),
   ...words(
@@ -252,7 +250,7 @@ const LABELS = [
   ...words(
     'section',
     `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section) ?#?(?:\\d\\d?(?:(?: of |[-./])\\d+)?${NO_UNIT}),
-    (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), ^\\d (?:groups|parts), main working set, (?:active )?recovery(?=: [2-9]\\d[-\\d]* ?min), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
+    (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out), to finish(?=\\W*$)'),
   ...words(
@@ -281,18 +279,18 @@ const REMARKS = [
   ...words(
     'manner',
     `(?:arm|leg)s?[ -]only, alternating each (?:leg|arm|side), all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
-    (?:work|build)(?:ing)? (?:up )?to, ^rest or(?= \\d), movement prep, ^(?:at least|up to|just|now|next)(?= \\d), (?<=^\\d+)\\+(?= [a-z]), (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
-    you go,? i go, front/back, up to(?= \\d+ ?(?:x|rounds|sets)), (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
+    (?:work|build)(?:ing)? (?:up )?to, ^(?:at least|up to|just|now|next)(?= \\d), (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
+    you go,? i go, up to(?= \\d+ ?(?:x|rounds|sets)), (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk/jog|walk|jog)[ -](?:back|down)(?: down)?(?: recovery)?`,
   ),
   ...words(
     'advice',
-    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), progressions?(?=:\\D*(?:week|add|increas)), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km| [a-z]+ [a-z]+ ?[:=]), ^1 (?:lap|length|rep)(?= ?=), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km| [a-z]+ [a-z]+ ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,
     `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
-    as an?(?= warm| cool), (?:take|spend)(?= \\d+ ?min\\w* to (?:build|work|find|est)), spend(?= \\d.* (?:on|at) each), about, around(?! the), approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), (?:stop(?:ping)?|get off)(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, hold an?, set(?= an? \\d), use(?= the (?:row|ski|bike|tread)), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
+    as an?(?= warm| cool), (?:take|spend)(?= \\d+ ?min\\w* to (?:build|work|find|est)), spend(?= \\d.* (?:on|at) each), about, around(?! the), approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), (?:stop(?:ping)?|get off)(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, hold an?, set(?= an? \\d), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];
 
