@@ -1,11 +1,15 @@
 // Saving from a screen: `commit`, then a snackbar that says how it went.
+import { nextPaint } from '../utils/nextPaint.js';
 import { useNotice } from './useNotice.js';
 import { useStores } from './useStores.js';
 
-const saveWith = ({ records, notify }) =>
+const saveWith = ({ records, sync, notify }) =>
   async function save(changes, { undo, onUndone, ...notice } = {}) {
     try {
-      const inverse = await records.getState().commit(changes);
+      const committing = records.getState().commit(changes);
+      // The screen shows a save before it is sent.
+      sync.getState().holdDuring(committing.then(nextPaint, nextPaint));
+      const inverse = await committing;
       const onPress = async () => (await save(inverse, { message: 'Undone' })) && onUndone?.();
       if (notice.message) notify({ ...notice, action: undo && { label: 'Undo', onPress } });
       return true;
@@ -20,7 +24,7 @@ const saveWith = ({ records, notify }) =>
  * A failure is shown, so the caller has only to keep its form open.
  */
 export function useSave() {
-  const { records } = useStores();
+  const { records, sync } = useStores();
   const notify = useNotice();
-  return saveWith({ records, notify });
+  return saveWith({ records, sync, notify });
 }

@@ -33,6 +33,16 @@ function markOf({ log, session, type, state }, library) {
 /** `marks` is text, so that a save redraws only the day that it changed. */
 function Day({ day, marks, holds, isToday, outside, selected, withWeekday, onPress, style }) {
   const looks = marks ? marks.split(',').map((mark) => mark.split(' ')) : [];
+  const faint = outside && styles.faint;
+  const icons = looks.map(([icon, tone], index) => (
+    <Icon
+      key={index}
+      name={icon}
+      tone={tone}
+      size={MARK_SIZES[looks.length - 1]}
+      style={looks.length === 1 && [styles.onlyMark, faint]}
+    />
+  ));
   return (
     <Tap
       role="radio"
@@ -55,13 +65,7 @@ function Day({ day, marks, holds, isToday, outside, selected, withWeekday, onPre
       >
         {Number(day.slice(8))}
       </AppText>
-      {looks.length > 0 && (
-        <View style={[styles.marks, outside && styles.faint]}>
-          {looks.map(([icon, tone], index) => (
-            <Icon key={index} name={icon} tone={tone} size={MARK_SIZES[looks.length - 1]} />
-          ))}
-        </View>
-      )}
+      {looks.length > 1 ? <View style={[styles.marks, faint]}>{icons}</View> : icons}
     </Tap>
   );
 }
@@ -99,6 +103,7 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: Colors.accentFill },
   marks: { flexDirection: 'row', alignItems: 'center', height: MARKS_HEIGHT },
+  onlyMark: { lineHeight: MARKS_HEIGHT },
   free: { paddingBottom: 2 + MARKS_HEIGHT },
   faint: { opacity: 0.5 },
 });
