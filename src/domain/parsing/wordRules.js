@@ -1,12 +1,11 @@
 // The tokeniser's rules for the words and marks that stand between exercises and amounts.
 
-const INITIAL = /^[a-z](?![?*])/;
+const INITIAL = /^(?:[a-z]|\\d)(?![?*])/;
+const initialsOf = (phrase) => INITIAL.exec(phrase)?.[0].replace('\\d', '0123456789');
 
 /** One rule for each phrase, all giving the same token. Phrases are patterns, split by ", ". */
 export const phrases = (token, list) =>
-  list
-    .split(/,\s+/)
-    .map((phrase) => [`(?:${phrase})(?![a-z])`, () => token, INITIAL.exec(phrase)?.[0]]);
+  list.split(/,\s+/).map((phrase) => [`(?:${phrase})(?![a-z])`, () => token, initialsOf(phrase)]);
 
 const joiner = (kind) => ({ type: 'joiner', kind });
 const link = (kind) => ({ type: 'link', kind });

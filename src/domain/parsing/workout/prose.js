@@ -14,7 +14,7 @@ const PARTLY = /\b(first|last|final|next|more|less|than|if|build\w*|progress\w*|
 export const ADVISES =
   /\b(should|can|could|may|would|try|if|switch\w*|swap\w*|splits?|drink|gels?|fuel|remainder|rest until|weeks?|working time|per (person|partner|athlete)|\d (works|rests|working|resting))\b/;
 export const ADDS =
-  /\b(add\w*|includ\w*|extra|\d more|finish|repeat|then|until|again|^every|stop\w*|(de|in)creas(?!.*(pace|speed|weight|load|effort)).* (round|set|minute))\b/;
+  /\b(add\w*|includ\w*|extra|\d more|finish(?! (the )?(last|final))|repeat|then|until|again|^every|stop\w*|(de|in)creas(?!.*(pace|speed|weight|load|effort)).* (round|set|minute))\b/;
 const AMOUNT_OF_EXERCISE = `(?<! prose) ${WORK} (of|on|manner|easy|effort|tag|inCalories)* exercise | exercise (for|times)? ${WORK}`;
 const AMOUNT_OF_ANYTHING = `^ manner* ${FIGURE} | of time $ | (?<! prose|every) ${WORK} (of|manner|easy|section)* (word|vague) | vague number | sets | repeats | for (time|distance)`;
 

@@ -77,9 +77,9 @@ export const REST_RULES = [
         : null,
   ],
   [
-    '^ resting colon time (manner|easy)? exercise (?= open|stop|scope|$) scope?',
+    '(?<! time) resting colon? time (manner|easy)? exercise (?= open|stop|scope|$) scope?',
     (run, around) => {
-      const made = /^(jog|walk)/.test(firstOf(run, 'exercise').text) && rest(run, around);
+      const made = /^(jog|walk|float)/.test(firstOf(run, 'exercise').text) && rest(run, around);
       return made ? { ...made, kept: true } : null;
     },
   ],

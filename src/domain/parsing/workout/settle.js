@@ -140,7 +140,11 @@ const countRules = ({ exercise, tokens, inGroup }) => {
               distanceM: count,
             })),
           ];
-        return inGroup && exercise.calories && number.count <= 60 && after.text !== 'row'
+        return inGroup &&
+          exercise.calories &&
+          number.count > MOST_SETS_LAST &&
+          number.count <= 60 &&
+          after.text !== 'row'
           ? [retype(number, 'calories')]
           : null;
       },

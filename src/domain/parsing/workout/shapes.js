@@ -1,6 +1,5 @@
 // Patterns over tokens. A shape is a regular expression whose words are the tokens' roles, so
 // 'amrap (in|for)? time' fits "AMRAP in 12 minutes".
-import memoize from 'lodash/memoize.js';
 
 /** How much there is to do. */
 export const WORK = '(number|reps|distance|time|calories|max)';
@@ -8,15 +7,15 @@ export const WORK = '(number|reps|distance|time|calories|max)';
 export const FIGURE =
   '(number|reps|distance|time|calories|sets|repeats|rounds|load|pace|percent|rpe|laps|unclear)';
 
-const FIRST_MARK = 0xe000;
-const marks = new Map();
-
-function markOf(role) {
-  if (!marks.has(role)) marks.set(role, String.fromCharCode(FIRST_MARK + marks.size));
-  return marks.get(role);
+/** For string keys, which a Map finds faster than lodash's `memoize` does. */
+function remembered(make) {
+  const made = new Map();
+  return (key) => made.get(key) ?? made.set(key, make(key, made.size)).get(key);
 }
 
-const compile = memoize(
+const FIRST_MARK = 0xe000;
+const markOf = remembered((role, count) => String.fromCharCode(FIRST_MARK + count));
+const compile = remembered(
   (shape) => new RegExp(shape.replace(/[a-z]+/gi, markOf).replace(/\s/g, ''), 'g'),
 );
 
@@ -33,7 +32,9 @@ function spell(tokens) {
 export const placeOf = (tokens, shape) => spell(tokens).search(compile(shape));
 export const fits = (tokens, shape) => placeOf(tokens, shape) >= 0;
 export const firstOf = (tokens, shape) => tokens[placeOf(tokens, shape)];
-const fitsRole = memoize((shape) => memoize((role) => markOf(role).search(compile(shape)) >= 0));
+const fitsRole = remembered((shape) =>
+  remembered((role) => markOf(role).search(compile(shape)) >= 0),
+);
 export const is = (token, shape) => Boolean(token) && fitsRole(shape)(roleOf(token));
 export const allOf = (tokens, shape) => tokens.filter((token) => is(token, shape));
 

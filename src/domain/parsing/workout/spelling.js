@@ -21,7 +21,7 @@ const BARE = /^(\s*)()(\d )(?=[A-Z]\D+$)/;
 const FIELD = /^\W*(sets|reps|time|distance)\W+\d/i;
 
 // Numbers that count lines only where they go up from 1, as in "1 - 15 cal row" and "AMRAP 1:".
-const DASHED = /^(\s*)()(\d\d? ?[-–] )(?=.*\d|rest|off)/i;
+const DASHED = /^(\s*)()(\d\d? ?[-–] )(?=.*[a-z])/i;
 const PART = /^\W*(?:amrap|emom) \d(?:\W*$| ?[-–(]|:(?!\d))/i;
 
 const LABELLED = String.raw`(?<=^\D*(?:(?:sets|reps|rounds)\b.*)?)\b`;
@@ -34,7 +34,7 @@ const MILES = [
 ];
 
 // In a line of sentences, the dot of "min." before a capital ends one.
-const FULL_STOP = [/(?<=[A-Za-z]:? \d[\d–-]* ?(?:min|sec))\.(?= [A-Z].*\.$)/g, '!'];
+const FULL_STOP = [/(?<=[A-Za-z\d][:,]? \d[\d–-]* ?(?:min|sec))\.(?= [A-Z].*\.$)/g, '!'];
 
 /** Each is a pattern and its replacement, applied in turn. */
 const RESPELLINGS = [

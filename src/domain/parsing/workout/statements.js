@@ -199,7 +199,8 @@ export function statementsOf(line) {
     if (phrase.tokens.length === 0) continue;
 
     const advises =
-      (fits(phrase.tokens, '^ ((manner|word|section|with|at|in)? advice | manner? or)') ||
+      (fits(phrase.tokens, '^ ((manner|word|section|with|at|in)? advice | or)') ||
+        (statements.length > 0 && fits(phrase.tokens, '^ manner or')) ||
         (phrase.closer === 'colon' && /^(tip|cue|note|strateg)/.test(phrase.tokens.at(-1).text))) &&
       !fits(phrase.tokens, '^ advice .* format');
     const opens = opener === 'open' || opener === 'stop' || !statements.some(isWork);

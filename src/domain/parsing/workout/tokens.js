@@ -118,7 +118,7 @@ const listRules = (library) => [
     bothSleds,
   ],
   [
-    'exercise ((comma exercise)* comma? or (manner|word|tag)* exercise | stroke manner* exercise | slash exercise)+',
+    'exercise ((comma manner? exercise)* comma? or (manner|word|tag)* exercise | stroke manner* exercise | slash exercise)+',
     alternatives(library),
   ],
 ];
@@ -203,7 +203,7 @@ const nameRules = ([first], library) => [
       after.equipment || after.text.includes(' ') ? [{ ...run[0], type: 'detail' }] : null,
   ],
   [
-    '(?<= (^|comma|plus|colon|slash|open) (number times)? distance manner?) word (?! word|exercise) | (?<= ^|comma|plus) word (?= (number times)? distance)',
+    '(?<= (^|comma|plus|colon|slash|open) (number times)? distance manner?) word (?! word|exercise) | (?<= ^|comma|plus|colon) word (?= (number times)? distance)',
     ([{ text }]) => SLEDS.get(text) && { type: 'exercise', exerciseId: SLEDS.get(text) },
   ],
   [

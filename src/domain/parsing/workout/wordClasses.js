@@ -15,7 +15,7 @@ const CLASSES = {
     full deep standard regular plain paused dynamic optional barbell bb plate plates vest tt erg machine
     fresh quality technique practice ladder pyramid chipper straight steps paces ascents left right l r mod dbl ctp ctf
     standing eccentric accumulated heavyweight variation variations individual inc include find establish
-    assault mixed both combo nice`,
+    assault mixed both combo nice long short`,
   // Opens a remark whose figures are not work to do.
   advice: `goal goals target aim aiming score scoring scale scaled scaling sub subs substitute substitution substitutions replace example swap
     alternative alternatively option options modify modification modifications tip tips focus stimulus
@@ -29,7 +29,8 @@ const CLASSES = {
   vague: 'station stations movement movements exercise exercises choice',
   // Only a sentence has these.
   verb: `is are was were be been should will would can could may must has have had takes means counts
-    consists equals includes does doesnt isnt wont cant remain remains stays starts ends builds goes gets feels`,
+    consists equals includes does doesnt isnt wont cant remain remains stays starts ends builds goes gets feels
+    drink eat fuel heats`,
   // May be part of a name, as in "back lunges", when a sentence has nothing else to show for itself.
   particle: 'back over under up down out around through across power drop',
   prose: `i we you your our my he his she her they their them it its this that thats youre youll these those there here what which who
