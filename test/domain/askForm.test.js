@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import * as v from 'valibot';
 import { suggestedBlock } from '../../src/domain/blocks/blockForm.js';
+import { buildWeeks } from '../../src/domain/blocks/calendar.js';
 import {
   namesDays,
   newAskForm,
@@ -15,6 +16,8 @@ import { BLANKS, withFirstDay } from '../../src/domain/generation/lifeForm.js';
 import { startingVolume } from '../../src/domain/generation/outlining.js';
 import { inWeeks } from '../../src/domain/generation/progress.js';
 import { usualWeekOf } from '../../src/domain/generation/usualWeek.js';
+import { buildBlock } from '../../src/domain/index.js';
+import { BUILT_IN_LIBRARY } from '../../src/domain/library/library.js';
 import { outlineBlock } from '../../src/domain/plan/outline.js';
 import { PlanPrefs } from '../../src/domain/records/planPrefs.js';
 
@@ -170,6 +173,18 @@ test('equipment is summed up by the little that is missing, or the little that i
     '5 kinds of equipment',
     'No equipment',
   ]);
+});
+
+test('a week split between two phases is previewed in the one that its block will show', () => {
+  const block = { startDate: '2027-01-11', endDate: '2027-03-13' };
+  const options = { ...block, raceDate: block.endDate, division: 'openMen', sessionsPerWeek: 4 };
+  const built = buildWeeks({
+    block,
+    sessions: buildBlock(options).sessions,
+    library: BUILT_IN_LIBRARY,
+  });
+  const phasesOf = (weeks) => weeks.map(({ phase }) => phase);
+  expect(phasesOf(inWeeks(block, outlineBlock(options).slots))).toEqual(phasesOf(built));
 });
 
 test('the usual week shows the class and the long day where they were asked for', () => {

@@ -1,7 +1,12 @@
 // Work in the few short lines that a card has room for.
 import { test } from 'node:test';
 import { expect } from 'expect';
-import { describeBriefly, describeItem, leadingWork } from '../../src/domain/items/describe.js';
+import {
+  describeBriefly,
+  describeItem,
+  leadingWork,
+  summariseWork,
+} from '../../src/domain/items/describe.js';
 import { inSets, item, METRIC } from '../support/workForms.js';
 
 const brief = (...args) => describeBriefly(item(...args), METRIC);
@@ -40,6 +45,18 @@ test('a race load is in whole pounds, while a ball and a load typed in pounds ke
   const units = { weightUnit: 'lb', distanceUnit: 'mi' };
   const inPounds = (loadKg) => describeItem(item('sledPush', { loadKg }), { ...METRIC, units });
   expect([152, 24, 6, 62.37].map(inPounds)).toEqual(['335 lb', '53 lb', '13.2 lb', '137.5 lb']);
+});
+
+test('a long run with a strong finish is not summed up as its finish, and a warm-up is left out', () => {
+  const summary = (easyM, fast) =>
+    summariseWork(
+      { items: [item('run', { distanceM: easyM, easy: true }), item('run', fast)], groups: [] },
+      METRIC,
+    );
+  expect(summary(7000, { distanceM: 2000 })).toBe('Run 7 km · Run 2 km');
+  expect(summary(2000, { distanceM: 5000 })).toBe('Run 5 km');
+  expect(summary(4000, { sets: 4, distanceM: 800 })).toBe('Run 4 × 800 m');
+  expect(summariseWork({ items: [], groups: [] }, METRIC)).toBe('');
 });
 
 test('no rest after the last set goes unsaid', () => {

@@ -182,8 +182,8 @@ test('efforts that did not count are listed once a log, up to the limit', () => 
 });
 
 test('today’s sentence suits a training day, a rest day and day one', () => {
-  const say = ({ items = [], scoreboard = board() }) =>
-    describeToday({ items, library: BUILT_IN_LIBRARY, scoreboard }).words.join('');
+  const say = ({ items = [], scoreboard = board(), ...days }) =>
+    describeToday({ items, library: BUILT_IN_LIBRARY, scoreboard, ...days }).words.join('');
   const scoreboard = board({ baselines: { run1k: fresh(256), wallBall: fresh(380) } });
   const items = [effort('wallBall', null, { reps: 25 }), effort('run1k'), { exerciseId: 'plank' }];
   expect(say({ items, scoreboard })).toBe(
@@ -191,6 +191,10 @@ test('today’s sentence suits a training day, a rest day and day one', () => {
   );
   expect(say({ scoreboard })).toContain('Your biggest gap is running: 1:20 over the race.');
   expect(say({ scoreboard: board({ baselines: {} }) })).toContain('Time your 1 km run next');
+  const ahead = { scoreboard: board({ baselines: { run1k: fresh(200) } }), today: '2027-03-01' };
+  expect(say({ ...ahead, raceDate: '2027-04-03' })).toContain('Time your wall balls next');
+  for (const raceDate of ['2027-03-02', '2027-02-28'])
+    expect(say({ ...ahead, raceDate })).not.toContain('Time your');
 });
 
 function rowTrend(secByDay, options) {

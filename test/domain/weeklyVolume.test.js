@@ -38,6 +38,11 @@ test('a skipped session is not planned volume, as in the block’s own week tota
   expect(weeksOf({ sessions })[0].planned).toEqual({ runM: 5000, minutes: 30 });
 });
 
+test('a race is not set against the week’s planned running', () => {
+  const logs = [run('2027-02-08', 5000, 30), { ...run('2027-02-09', 8000, 90), purpose: 'race' }];
+  expect(weeksOf({ logs })[0].done).toEqual({ runM: 5000, minutes: 30 });
+});
+
 test('heavy sets that name no rest are given the time that they take', () => {
   const minutesOf = (fields) => {
     const items = ['backSquat', 'benchPress', 'deadlift'].map((exerciseId) => ({

@@ -96,6 +96,11 @@ for (const source of SOURCES) {
     const { changes } = revisePlan(intent, phone.training());
     await phone.commit([...changes, answerChange(phone.suggestion(), phone.training(), intent)]);
     expect(totalsOf(weekFrom(MONDAY, phone), phone.training()).runM).toBe(0);
+    expect(
+      weekFrom(MONDAY, phone)
+        .map(({ title }) => title)
+        .join('|'),
+    ).not.toMatch(/ run, no running/);
     expect(weekFrom(MONDAY, phone)).toHaveLength(4);
     expect(totalsOf(weekFrom(day(7), phone), phone.training()).runM).toBeGreaterThan(10_000);
     expect(phone.suggestion()).toBeNull();

@@ -5,7 +5,7 @@ import { Spacing } from '../../constants/theme.js';
 import { describeToday } from '../../domain/scoreboard/contribution.js';
 import { finishGap, formatFinish } from '../../domain/scoreboard/wording.js';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
-import { useLibrary } from '../../hooks/useRecords.js';
+import { useLibrary, useProfile } from '../../hooks/useRecords.js';
 import { scoreboardOf, useScoreboardInputs } from '../../hooks/useScoreboard.js';
 import AppText from '../kit/AppText.js';
 import Card from '../kit/Card.js';
@@ -19,13 +19,20 @@ import { toneOfGap } from './toneOfGap.js';
 /** It gives way to the result of `raceLog`, which Today shows, while they are the same time. */
 function Summary({ athlete, items, raceLog, onPress }) {
   const library = useLibrary();
+  const { raceDate } = useProfile();
   const scoreboard = scoreboardOf(athlete);
 
   const { rows, projection } = scoreboard;
   const anchor = projection?.anchor;
   if (raceLog && anchor?.date === raceLog.date && anchor.sec === projection.sec) return null;
 
-  const { metrics, words } = describeToday({ items, library, scoreboard });
+  const { metrics, words } = describeToday({
+    items,
+    library,
+    scoreboard,
+    raceDate,
+    today: athlete.today,
+  });
   const { targetSec } = rows.raceTotal;
   const { gapSec, gap } = projection ? finishGap(projection, targetSec) : {};
 

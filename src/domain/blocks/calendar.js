@@ -6,8 +6,7 @@ import { formatMinutes } from '../../utils/durations.js';
 import { formatDistance } from '../../utils/units.js';
 import { inOneLine } from '../../utils/words.js';
 import { sessionMinutes, totalsOf } from '../plan/volume.js';
-import { commonPhase } from './schedule.js';
-import { daysOfWeek, nearestDayIn, weekCountOf } from '../calendar/weeks.js';
+import { commonPhase, daysOfWeek, nearestDayIn, weekCountOf } from '../calendar/weeks.js';
 
 /**
  * Each week as { number, days, sessions, phase, minutes, measureRunM() }, since only the weeks

@@ -1,8 +1,7 @@
 // Putting sessions on days.
-import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { coversDay, daysOfWeek, weekNumberOf } from '../calendar/weeks.js';
+import { commonPhase, coversDay, daysOfWeek, weekNumberOf } from '../calendar/weeks.js';
 
 export const inDateOrder = (sessions) => sortBy(sessions, 'date', 'order', 'id');
 
@@ -12,12 +11,6 @@ export const blockOn = (day, blocks) =>
     [...blocks.values()].filter((block) => coversDay(block, day)),
     'startDate',
   );
-
-/** The phase that most of these sessions are in, or null. */
-export function commonPhase(sessions) {
-  const phases = groupBy(sessions.map((session) => session.phase).filter(Boolean));
-  return maxBy(Object.values(phases), 'length')?.[0] ?? null;
-}
 
 /** Each run of a block's sessions in one phase, as { blockId, phase, from, to }, earliest first. */
 export function phaseSpans(sessions) {

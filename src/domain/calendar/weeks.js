@@ -1,4 +1,6 @@
 // Weeks run from Monday to Sunday, so a block's first and last weeks may be short.
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
 import { addDays, daysBetween, listDays, mondayOf, weekdayOf } from '../../utils/days.js';
 
 /** From 1, for a day counted from 0 on the Monday of week 1. */
@@ -23,4 +25,10 @@ export const daysOfWeek = (block, weekNumber) =>
 export function nearestDayIn(block, day) {
   if (day < block.startDate) return block.startDate;
   return day > block.endDate ? block.endDate : day;
+}
+
+/** The phase that most of these sessions are in, or null. */
+export function commonPhase(sessions) {
+  const phases = groupBy(sessions.map((session) => session.phase).filter(Boolean));
+  return maxBy(Object.values(phases), 'length')?.[0] ?? null;
 }

@@ -3,16 +3,16 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { countOf } from '../../utils/words.js';
-import { weekNumberOf } from '../calendar/weeks.js';
+import { commonPhase, weekNumberOf } from '../calendar/weeks.js';
 import { emptyOpenings, writtenSessions } from './openings.js';
 import { openingKey, sessionIdOf } from './sessions.js';
 
-/** Groups days in date order into the block's weeks, each in the phase of its middle. */
+/** Groups days in date order into the block's weeks, each in the phase that its block will show. */
 export const inWeeks = (block, days) =>
   Object.entries(groupBy(days, ({ date }) => weekNumberOf(block, date))).map(
     ([number, members]) => ({
       number: Number(number),
-      phase: members[Math.floor(members.length / 2)].phase,
+      phase: commonPhase(members),
       minutes: sumBy(members, 'minutes'),
       days: members,
     }),

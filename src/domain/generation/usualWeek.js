@@ -11,6 +11,7 @@ const WORDS = { stations: 'Gym', strength: 'Lift', recovery: 'Easy' };
 function wordFor({ fixed, kind, type, hard }) {
   if (fixed) return type === 'run' ? 'Club' : 'Class';
   if (isLongRun(kind)) return 'Long';
+  if (kind === 'runAndStrength') return WORDS.strength;
   if (type === 'run') return hard ? 'Fast' : 'Easy';
   return WORDS[type] ?? 'Mix';
 }

@@ -14,6 +14,7 @@ import { isTimedWork, partsOf } from './items.js';
 import { asOneSet } from './sets.js';
 
 const LONGEST_TRACK_M = 1000;
+const LONGEST_WARM_UP_M = 3000;
 
 // Half a mile is stored as 804.67 m, which nobody typed.
 const wasTypedIn = (unit, distanceM) =>
@@ -208,7 +209,11 @@ export function leadingWork(items, { library, most }) {
 
 /** A session's main work in one line. */
 export function summariseWork({ items, groups }, itemFormat) {
-  const main = partsOf({ items: mainWork(items, itemFormat.library), groups });
+  const work = mainWork(items, itemFormat.library);
+  const [finish, lead] = [work[0], items[items.indexOf(work[0]) - 1]];
+  // Most of a long run with a strong finish is the easy part before it.
+  const isFinish = lead?.distanceM > LONGEST_WARM_UP_M && !finish.sets && !finish.groupId;
+  const main = partsOf({ items: isFinish ? [lead, ...work] : work, groups });
   return main
     .map(({ group, items: members }) => {
       const names = [...new Set(members.map((item) => itemName(item, itemFormat.library)))].join(

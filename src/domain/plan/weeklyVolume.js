@@ -9,13 +9,13 @@ const WEEKS = 8;
 
 /**
  * [{ monday, planned, done }], each side as { runM, minutes }, for the weeks up to this one. Skipped
- * sessions, and empty weeks at the start, are left out.
+ * sessions, races and empty weeks at the start, are left out.
  */
 export function weeklyVolume({ sessions, logs, today, ...athlete }) {
   const mondays = range(1 - WEEKS, 1).map((week) => addDays(mondayOf(today), 7 * week));
   const [planned, done] = [sessions.filter(({ skipped }) => !skipped), logs].map((records) =>
     groupBy(
-      records.filter(({ date }) => date >= mondays[0]),
+      records.filter(({ date, purpose }) => date >= mondays[0] && purpose !== 'race'),
       ({ date }) => mondayOf(date),
     ),
   );

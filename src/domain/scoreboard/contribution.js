@@ -8,6 +8,9 @@ import { metricInSentence } from '../race/standards.js';
 import { metricOfExercise } from './efforts.js';
 import { describeGap, workName } from './wording.js';
 
+// Before a race, and after it.
+const NO_TEST_DAYS = 10;
+
 function metricsTrainedBy({ exerciseId }, library) {
   const metric = metricOfExercise(exerciseId);
   if (metric) return metric === 'raceTotal' ? SPLIT_METRICS : metric;
@@ -37,7 +40,10 @@ function describeShare(sec, gapSec) {
 
 const about = (metrics, ...words) => ({ metrics, words });
 
-function restDayLine({ breakdown: [largest], projection, nextTest }) {
+function restDayLine({ breakdown: [largest], projection, ...board }, { today, raceDate }) {
+  const isNearRace =
+    projection && raceDate && Math.abs(daysBetween(today, raceDate)) <= NO_TEST_DAYS;
+  const nextTest = isNearRace ? null : board.nextTest;
   const isGuess = nextTest && projection?.parts[largest?.metric]?.assumed;
   if (largest?.sec > 0 && !isGuess) {
     const { metric, sec } = largest;
@@ -54,10 +60,10 @@ function restDayLine({ breakdown: [largest], projection, nextTest }) {
 }
 
 /** Today's sentence: its `words` as [before, stressed, after], and the `metrics` it is about. */
-export function describeToday({ items, library, scoreboard }) {
+export function describeToday({ items, library, scoreboard, ...days }) {
   const { breakdown } = scoreboard;
   const { metrics, sec } = contributionOf(items, { library, breakdown });
-  if (metrics.length === 0) return restDayLine(scoreboard);
+  if (metrics.length === 0) return restDayLine(scoreboard, days);
   const share = describeShare(sec, sumBy(breakdown, 'sec'));
   return about(metrics, 'Today works on ', nameWork(metrics), share);
 }

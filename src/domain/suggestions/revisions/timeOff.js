@@ -70,7 +70,7 @@ function restricted(session, options, training) {
   const avoided = new Set(barred.map((item) => avoidedIn(exerciseOf(item, library), options)));
   const lacking = [...avoided].map((movement) => MOVEMENTS[movement]?.toLowerCase() ?? 'kit');
   const renamed =
-    session.type === 'run' && avoided.has('running') && machine
+    avoided.has('running') && machine
       ? session.title.replace(/\brun( and strides)?\b/, MACHINES[machine.id])
       : session.title;
   const title = renamed === session.title ? `${renamed}, no ${listOf(lacking, 'or')}` : renamed;

@@ -58,7 +58,7 @@ export function harm({ logs, today }) {
   if (telling.length === 0) return null;
   const [{ date, debrief }] = telling;
   const sentence = debrief.note.split(/[.!?]\s+|\n/).find(speaksOfHarm) ?? debrief.note;
-  const when = formatDayFrom(date, today).split(',')[0];
+  const when = formatDayFrom(date, today).split(',')[0].replace(/^.*\d/, 'On $&');
   return {
     evidence: telling.map(({ id }) => id),
     title: 'Are you hurt or ill?',
