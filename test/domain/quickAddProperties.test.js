@@ -70,7 +70,7 @@ test('any text gives work that can be stored, and a sentence for each line that 
         for (const choice of choices) readQuickAdd(replaceLine(text, line, choice.text));
       }
     }),
-    { seed: SEED, numRuns: 700 },
+    { seed: SEED, numRuns: 700, examples: [['3 rounds\n4 200m run\nAdd 2 reps each round']] },
   );
 });
 

@@ -127,6 +127,7 @@ function readParts(parts, context) {
 /** A list of figures is one for each round where it fits them, and else one for each set. */
 function withRows({ values, steps, acrossRounds, setsEachRound }, rounds) {
   if (!steps) return values;
+  if (steps.some(({ sets }) => sets !== values.sets)) refuse('Give one number of sets');
   const perRound = acrossRounds
     ? setsEachRound || steps.length % rounds === 0
     : steps.length === rounds * (values.sets ?? 1);
