@@ -6,8 +6,9 @@ import without from 'lodash/without.js';
 import { PROFILE_ID } from '../domain/records/profileSchemas.js';
 import { NEVER_PULLED } from '../domain/sync/progress.js';
 import { SYNCED_KINDS, keyOf } from '../domain/sync/versions.js';
-import { TODAY_KINDS, firstRecentDay } from '../domain/today/recent.js';
+import { TODAY_KINDS, firstRecentDay, lastRecentDay } from '../domain/today/recent.js';
 import {
+  decodeAhead,
   decodeDraft,
   decodeEntry,
   decodePast,
@@ -24,6 +25,7 @@ const SESSION_KEY = `${KEY_PREFIX}session`;
 const PROFILE = `profile/${PROFILE_ID}`;
 const PROGRESS = 'meta/sync';
 const PAST = 'meta/past';
+const AHEAD = 'meta/ahead';
 const DRAFTS = 'drafts/';
 const DAMAGED = 'damaged/';
 const UNREAD = 'unread/';
@@ -102,15 +104,15 @@ function createDeviceCopy(storage, uid) {
   const readProfile = async () =>
     decodeEntry('profile', await storage.getItem(prefix + PROFILE)).record;
 
-  /** Reads what Today needs. Gives that, the list of what is `past`, and `readHistory` for the rest. */
+  const readList = (name) => storage.getItem(prefix + name).catch(noop);
+
+  /** Reads what Today needs. Gives that, the lists `past` and `ahead`, and `readHistory` for the rest. */
   async function open(today) {
-    const [names, profile, past] = await Promise.all([
+    const [names, profile, past, ahead] = await Promise.all([
       ownNames(),
       readProfile(),
-      storage
-        .getItem(prefix + PAST)
-        .catch(noop)
-        .then(decodePast),
+      readList(PAST).then(decodePast),
+      readList(AHEAD).then(decodeAhead),
     ]);
     // The clock may have been put back since the list was made.
     const skipped = past?.before <= firstRecentDay(today) ? past.keys : new Set();
@@ -120,11 +122,14 @@ function createDeviceCopy(storage, uid) {
         .filter((name) => name.startsWith(DRAFTS))
         .map((name) => `loggedSessions/${name.split('/').at(-1)}`),
     );
+    const lastDay = lastRecentDay(today);
     const [later, first] = partition(names, (name) =>
-      skipped.has(name) ? !edited.has(name) : LATER_KINDS.includes(kindIn(name)),
+      skipped.has(name)
+        ? !edited.has(name)
+        : ahead[name] > lastDay || LATER_KINDS.includes(kindIn(name)),
     );
-    const recent = await read(without(first, PAST), profile);
-    return { ...recent, past, readHistory: () => read(later, profile) };
+    const recent = await read(without(first, PAST, AHEAD), profile);
+    return { ...recent, past, ahead, readHistory: () => read(later, profile) };
   }
 
   return {
@@ -134,6 +139,7 @@ function createDeviceCopy(storage, uid) {
     writeProgress: (progress) => storage.setItem(prefix + PROGRESS, encodeProgress(progress)),
     writePast: (past) => storage.setItem(prefix + PAST, encodePast(past)),
     removePast: () => storage.removeItem(prefix + PAST),
+    writeAhead: (ahead) => storage.setItem(prefix + AHEAD, JSON.stringify(ahead)),
     writeDraft: (key, value) => storage.setItem(prefix + DRAFTS + key, JSON.stringify(value)),
     removeDraft: (key) => storage.removeItem(prefix + DRAFTS + key),
     markUnread: (pairs) => setAll(pairs.map(([key, outcome]) => [prefix + UNREAD + key, outcome])),

@@ -39,10 +39,12 @@ const Progress = storedJson(
 );
 // The keys are one text, because thousands of them are read before anything can be shown.
 const Past = storedJson(v.object({ before: day, keys: v.string() }));
+const Ahead = storedJson(v.record(v.string(), v.string()));
 const Draft = storedJson(v.unknown());
 
 export const decodeSession = v.parser(Session);
 export const decodeDraft = v.parser(Draft);
+export const decodeAhead = (text) => v.parse(Ahead, text) ?? {};
 
 const BLANK = mapValues(
   { item: Item, plannedSessions: PlannedSession, loggedSessions: LoggedSession },

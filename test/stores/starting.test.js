@@ -23,14 +23,15 @@ const TODAY = '2027-03-17';
 const LOGS = 'loggedSessions';
 const on = (offset) => ({ date: addDays(TODAY, offset) });
 
-/** Sixty days of sessions, each with its log, and one session today. */
+/** Sixty days of sessions, each with its log, one session today, and forty from three weeks on. */
 async function openVeteran() {
   const clock = { at: toDate(TODAY).getTime() };
   const history = range(1, 61).flatMap((ago) => [
     aSession(`s${ago}`, { ...on(-ago), order: ago, phase: ago % 2 ? 'base' : 'build' }),
     aLog(`l${ago}`, { ...on(-ago), createdAt: ago, plannedSessionId: `s${ago}` }),
   ]);
-  const changes = [aBlock('spring'), aSession('s0', on(0)), aMessage('hello'), ...history];
+  const plan = [0, ...range(21, 61)].map((days) => aSession(`p${days}`, on(days)));
+  const changes = [aBlock('spring'), aMessage('hello'), ...history, ...plan];
   const phone = await openPhone(changes, { now: () => (clock.at += 1) });
   return { phone, clock };
 }
@@ -54,6 +55,7 @@ function todayOn(phone, today) {
     logs,
     logOf,
     profile: {},
+    onlyRecent: true,
     loggedIds: logOf,
     library: BUILT_IN_LIBRARY,
   };
@@ -62,7 +64,7 @@ function todayOn(phone, today) {
     place: placeInBlock(today, { blocks: shownOn(phone, 'blocks'), sessions }),
     strip: calendarDays(week, training),
     agenda: agendaOf(today, training),
-    otherDays: week.map((day) => ({ ...agendaOf(day, training), missed: null })),
+    otherDays: week.map((day) => ({ ...agendaOf(day, training), missed: null, next: null })),
   };
 }
 
@@ -70,10 +72,13 @@ test('Today is drawn from a week of records, and the rest follows', async () => 
   const { phone } = await openVeteran();
   const readHistory = await startToToday(phone);
   expect(idsOn(phone, LOGS)).toEqual(['l1', 'l2', 'l3', 'l4', 'l5', 'l6', 'l7']);
+  expect(idsOn(phone, 'plannedSessions').filter((id) => id.startsWith('p'))).toEqual(['p0']);
   expect(idsOn(phone, 'chatMessages')).toEqual([]);
+  expect(todayOn(phone, TODAY).agenda.next).toBeUndefined();
 
   await readHistory();
   expect(idsOn(phone, LOGS)).toHaveLength(60);
+  expect(idsOn(phone, 'plannedSessions')).toHaveLength(101);
   expect(idsOn(phone, 'chatMessages')).toEqual(['hello']);
 });
 
@@ -85,9 +90,16 @@ test('whatever was changed, here or elsewhere, Today is the same before and afte
     fc
       .tuple(ago, fc.integer({ min: -30, max: 0 }), ago)
       .map(([n, to, of]) => aLog(`l${n}`, { ...on(to), createdAt: n, plannedSessionId: `s${of}` })),
+    fc
+      .tuple(fc.integer({ min: 21, max: 60 }), fc.integer({ min: -2, max: 30 }))
+      .map(([n, to]) => aSession(`p${n}`, { ...on(to), order: 100 + n })),
     ago.map((n) => remove(LOGS, { id: `l${n}` })),
   );
-  const step = fc.record({ change, isHere: fc.boolean(), days: fc.integer({ min: -3, max: 3 }) });
+  const step = fc.record({
+    change,
+    isHere: fc.boolean(),
+    days: fc.constantFrom(-3, -1, 0, 2, 3, 16, 25),
+  });
 
   const property = fc.asyncProperty(fc.array(step, { minLength: 3 }), async (steps) => {
     const { phone, clock } = await openVeteran();
@@ -131,7 +143,7 @@ test('an old log with a draft is read first, so that the draft does not look uns
 
 test('a running workout cannot be replaced while the history is being read', async () => {
   const { phone } = await openVeteran();
-  const session = sessionFromPlan(phone.state('records').plannedSessions.get('s0'));
+  const session = sessionFromPlan(phone.state('records').plannedSessions.get('p0'));
   phone.state('timer').prepare(session);
   phone.state('timer').start();
   await phone.syncNow();
@@ -158,11 +170,13 @@ test('a history that cannot be read is not taken for an empty one, and Retry ope
   expect(idsOn(phone, LOGS)).toHaveLength(60);
 });
 
-test('a damaged list of the past costs nothing but time', async () => {
+test('a damaged list of what can wait costs nothing but time', async () => {
   const { phone } = await openVeteran();
   phone.disk.values.set('v1/sam/meta/past', '{"before":');
+  phone.disk.values.set('v1/sam/meta/ahead', '[');
   await startToToday(phone);
   expect(idsOn(phone, LOGS)).toHaveLength(60);
+  expect(idsOn(phone, 'plannedSessions')).toHaveLength(101);
 });
 
 test('a run that died with the app is ended even if its code loads after the first sync', async () => {

@@ -18,6 +18,7 @@ import Row from '../kit/Row.js';
 
 function lookOf({ away, next }) {
   if (away) return { icon: 'airplane', detail: `You’re away until ${formatDay(away.to)}.` };
+  if (next === undefined) return { icon: 'calendar' };
   return next
     ? { icon: 'cafe', detail: 'Rest is where the work sinks in.' }
     : { icon: 'calendar', detail: 'Plan your own, or log what you did.' };

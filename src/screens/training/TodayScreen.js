@@ -55,6 +55,7 @@ export default function TodayScreen({ navigation }) {
     logs,
     logOf: useSessionLogs(),
     profile,
+    onlyRecent: !hasHistory,
   });
   const agenda = isRaceDay ? besideRace(planned, race) : planned;
   const needsPlan = !race.stage && !blocks.some(({ endDate }) => endDate >= today);

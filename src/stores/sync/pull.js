@@ -55,7 +55,7 @@ export async function pull({ replica, cloud, serverTime }) {
   if (!replica.countUnread().newer) await replica.save(repairChanges);
   await replica.forget(oldChat(held));
   await replica.advance({ pulledAt: serverTime, blockIds });
-  await replica.listPast();
+  await replica.listForLater();
 
   for (const entry of COPY_KINDS.flatMap((kind) => [...held[kind].values()])) {
     if (expiryOf(entry.record) > serverTime) continue;

@@ -7,7 +7,7 @@ import { rewound } from '../../domain/sync/progress.js';
 import { planSave } from '../../domain/sync/saving.js';
 import { COPY_KINDS, SYNCED_KINDS, keyOf, mapPerKind } from '../../domain/sync/versions.js';
 import { createSerialQueue } from '../../utils/tasks.js';
-import { createPastList } from './pastList.js';
+import { createLaterLists } from './laterLists.js';
 
 export const SIGNED_OUT = 'You are signed out, so this was not saved.';
 const STORAGE_FULL = 'Not saved: this device’s storage is full. Free some space and try again.';
@@ -25,7 +25,7 @@ export function createReplica({ uid, copy, stored, readHistory, errors, now, new
   const pending = new Map();
   const listeners = { publish: noop, save: noop };
   let changed = new Set([...SYNCED_KINDS, 'pending']);
-  const pastList = createPastList({ copy, held, listed: stored.past, now });
+  const laterLists = createLaterLists({ copy, held, stored, now });
   const newer = new Set();
   const damaged = [];
   const { unread } = stored;
@@ -59,7 +59,7 @@ export function createReplica({ uid, copy, stored, readHistory, errors, now, new
       behindMemory = true;
     });
 
-  const write = (entries) => pastList.allowFor(entries).then(() => copy.write(entries));
+  const write = (entries) => laterLists.allowFor(entries).then(() => copy.write(entries));
 
   async function keep(entries) {
     await orCarryOn(write(entries));
@@ -127,7 +127,7 @@ export function createReplica({ uid, copy, stored, readHistory, errors, now, new
     if (damaged.length > 0) {
       await orCarryOn(copy.writeProgress(progress).then(() => copy.setAside(damaged)));
     }
-    await pastList.update();
+    await laterLists.update();
   }
 
   takeIn(stored);
@@ -227,7 +227,7 @@ export function createReplica({ uid, copy, stored, readHistory, errors, now, new
       }),
 
     /** Spares the next start from reading what a pull has brought, or time has left behind. */
-    listPast: () => whileOpen(pastList.update),
+    listForLater: () => whileOpen(laterLists.update),
 
     /** Resolves once nothing more will be written. Saves that were already asked for go first. */
     close: () =>
