@@ -178,6 +178,10 @@ const READINGS = {
     '2 sets of 3 x 300m run (45s between reps, 2 min between sets)':
       '2 rounds · 2 min rest [Run 3 × 300 m · 45 s rest]',
     '6 x 1 min fast / 1 min slow': '6 rounds [Run 60 s | Run 60 s]',
+    'Do as many rounds in 14 minutes as you can of:\n9 dips\n20-inch box jumps, 7 reps':
+      'AMRAP 14 min [Dips 9 reps | Box jumps 7 reps]',
+    '3 rounds\nDips (on rings) xAMRAP\n9 burpees': '3 rounds [Dips max reps | Burpees 9 reps]',
+    '50 min run, include 2km at race pace': 'Run 50 min',
     'Run three 300m efforts': 'Run 3 × 300 m',
   },
   'what goes without saying': {

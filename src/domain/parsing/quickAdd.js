@@ -150,7 +150,7 @@ function titleOf([first], { working, unread }) {
   )
     return '';
   const title = first.typed.replace(TITLE_MARKS, '');
-  return title.length <= LIMITS.sessionTitle && !/^warm.?up$/i.test(title) ? title : '';
+  return title.length <= LIMITS.sessionTitle && !/^warm.?up(:|$)/i.test(title) ? title : '';
 }
 
 /**

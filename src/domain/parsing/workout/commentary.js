@@ -23,7 +23,8 @@ const FORFEIT =
   /^[^(]*\b((each|every|any|per) ?(time (you|the)|break|drop(?! ?set)|miss|no.rep)|whenever|penalty|forfeit)/;
 const ASIDE = /^\W*(thats .* total|(no|dont have|cant)\b[^.?]*\?|(rotate|switch) between[^\d:]*$)/;
 const STARTS = /\b(start|begin|first|warm|buy|before|after|between|open|kick)/;
-const HEDGES = /^(if|can|could|may|would|not|dont|first|last|final|next|weeks?|more|after|until)$/;
+const HEDGES =
+  /^(if|can|could|may|would|not|dont|first|last|final|next|weeks?|more|after|until|switch)$/;
 
 const isTalk = (tokens) =>
   allOf(tokens, WORDS).length > (fits(tokens, 'verb') ? 0 : fits(tokens, 'prose|advice') ? 2 : 4) ||

@@ -10,7 +10,7 @@ export const RACE =
 
 export const DETAILS = phrases(
   { type: 'detail' },
-  String.raw`${SOME}[ -]?(?:inch(?:es)?(?![ -]?worm)|cm|in(?! ?\w)|in(?= box))(?: box)?, ${SOME}["”″](?:/\d+["”″])? box(?! [js]), ${SOME}[ -]?(?:ft|foot|m|') target, to (?:an? )?(?:10/9|9/10|8|9|10)[ -]?(?:ft|feet|foot)(?: target)?,
+  String.raw`${SOME}[ -]?(?:inch(?:es)?(?![ -]?worm)|cm|in(?! ?\w)|in(?= box))(?: box(?! [js]))?, [2-8][ -]count, (?<=box \D*\()\d\d["”″](?=\)), ${SOME}["”″](?:/\d+["”″])? box(?! [js]), ${SOME}[ -]?(?:ft|foot|m|') target, to (?:an? )?(?:10/9|9/10|8|9|10)[ -]?(?:ft|feet|foot)(?: target)?,
   ${SOME} ?(?:spm|rpm|s/m|strokes per min(?:ute)?|watts?|w(?![/ ])|rir|reps? in reserve|km/?h|kph|mph), \d+-\d+ ?bpm,
   (?:damper|level|resistance|rpm|spm|rir|incline|cadence|stroke rate|rate|hr|heart rate)(?: is| drops)?(?: setting| at| of| below| under| above|:)? ?[<>]?${SOME}(?: ?%| ?bpm)?,
   ${SOME} ?%(?: ?- ?\d+%)? (?:of )?(?:your )?(?:(?:max )?(?:effort|intensity|hr|heart rate|speed|pace)(?: ?max)?|mhr|ftp|incline|gradient|grade|body ?weight|bw),

@@ -89,10 +89,7 @@ export const FORMAT_RULES = [
   ],
   ['emom', (run) => format(emom(run))],
 
-  [
-    '(?<= (number times|sets of?|sets times|repeats comma)) amrap (?! in? time|number)',
-    () => ({ type: 'max' }),
-  ],
+  ['(?<= times|sets of?|repeats comma) amrap (?! in? time|number)', () => ({ type: 'max' })],
   [
     'time (manner|word|section){0,2} (dash|colon|comma)? amrap | ^ (number|distance) amrap',
     timed('capSec', amrap),

@@ -44,12 +44,13 @@ export function placeBursts(first, later, report) {
     (second.item.sets > 1 ||
       second.exercise.id === 'strides' ||
       opener === 'with' ||
-      /^(incl|middle)/.test(next.text));
+      /^(incl|middle)/.test(next.text) ||
+      line.text.startsWith('mid'));
   if (!mayHold || !(isSaid || opener === 'with')) return;
   if (isSaid) {
     if (shareLength(first, later)) return;
     // Bursts in another unit cannot be taken out of the length, so they are told in its note.
-    if (first.work.line === line && later.length === 1) {
+    if (later.length === 1) {
       report.noteLine(line);
       extendNote(first.item, line.typed.slice(next.start));
       later.pop();

@@ -84,7 +84,7 @@ function onlyExplains(part, values) {
   const { tokens, aside, opener } = part;
   if (aside && tokens.some(({ pair }) => pair))
     return Boolean(values.loadKg) || restates(part, values);
-  const shape = `^ (${WORK} manner${/colon|open/.test(opener) ? '*' : '+'}${values.distanceM ? ' | number (times number|tag)?' : ''}) $`;
+  const shape = `^ (${WORK} manner${/colon|open/.test(opener) ? '*' : '+'}${values.distanceM ? ' | number (times number|tag manner?)?' : ''}) $`;
   return !fits(tokens, 'load|pace') && (restates(part, values) || (aside && fits(tokens, shape)));
 }
 

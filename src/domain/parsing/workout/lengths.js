@@ -81,7 +81,8 @@ function withRoundsInside(block) {
   const [timed, counted] = [headerWith(block, 'kind'), headerWith(block, 'rounds')];
   const isInside =
     block.format.kind === 'amrap' &&
-    counted?.line.number > timed?.line.number &&
+    (counted?.line.number > timed?.line.number ||
+      (counted.line.window && 'rounds' in counted.format)) &&
     counted.line.number <= worksOf(block)[0].line.number &&
     !counted.looksBack;
   return isInside ? { ...block, format: omit(block.format, 'kind') } : block;

@@ -84,7 +84,7 @@ export const REST_RULES = [
     },
   ],
   [
-    `with? (scope comma?)? resting scope? (colon|dash|for|of|times|comma)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
+    `with? (scope comma?)? resting scope? (colon|dash|for|of|in|times|comma)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
     (run, { before }) =>
       is(before, fits(run, 'comma') ? 'time|distance' : 'time') &&
       (fits(run, 'comma|dash|times|colon') || (fits(run, '^ resting for') && run[0].text === 'off'))

@@ -109,7 +109,7 @@ const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
 
 const countRules = ({ exercise, tokens, inGroup }) => {
   const counted = !isSteady(exercise)
-    ? tokens.some(({ text }) => text === 'steps') ||
+    ? tokens.some(({ text, kind }) => text === 'steps' || (exercise.hold && kind === 'perSide')) ||
       (!isCarry(exercise) && !exercise.equipment.includes('sled') && !exercise.hold)
     : exercise.id === 'stretching'
       ? fits(tokens, 'times number tag | ^ number word')

@@ -66,6 +66,7 @@ const RESPELLINGS = [
   [/\bhr(?=[ -](?:push|press|burpee))/g, 'hand-release'],
   [/\b(push|pull|drag) (?:the|a) sled\b/g, 'sled $1'],
   [/(?<=emom|amrap) ?\((?:every min|as many)[a-z /&]*\)|(?<=\d\))['’]s/g, ''],
+  [/as many rounds (in \d+ min\w*) as (?:possible|you can)/g, 'amrap $1'],
   [/(?<=\d-\d+),? and (?=\d+ rep)/g, '-'],
   [/^(\d\d?)\. ?min(?:ute)?\b[.:]*/g, 'min $1:'],
   [
@@ -140,7 +141,7 @@ const RESPELLINGS = [
     ),
     'single ',
   ],
-  [/(?<=(?:[dk]b|bell|carry).*\(\d\d)['’]?s\/(\d\d)['’]?s/g, '/$1'],
+  [/(?<=(?:[dk]b|bell|carry|lunge).*\(\d\d)['’]?s\/(\d\d)['’]?s/g, '/$1'],
   [/\bw\/(?:u|up)\b/g, 'warm-up'],
   [/\b[cw]\/d\b/g, 'cool-down'],
 ];

@@ -224,7 +224,7 @@ export function statementsOf(line) {
       advises &&
       phrase.closer === 'colon' &&
       (opener === 'tail' || /^(goal|score)$/.test(phrase.tokens[0].text));
-    if ((opens && (advises || isProse)) || headsAlternative)
+    if ((opens && isProse) || ((opens || aside) && advises) || headsAlternative)
       voice ??= { advises, aside, isAlternative: fits(phrase.tokens, '^ or') };
   }
   // The "then" of a sentence ends no list.
