@@ -8,7 +8,7 @@ import Row from '../kit/Row.js';
 // Choices with less of the screen than this each share it by the length of their words.
 const EQUAL_WIDTH = 100;
 
-export default function Segments({ choices, value, onChange, inset, ...field }) {
+export default function Segments({ choices, value, onChange, inset, wrap, ...field }) {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, Size.column) / fontScale / Object.keys(choices).length;
   return (
@@ -16,6 +16,7 @@ export default function Segments({ choices, value, onChange, inset, ...field }) 
       <Row
         role="radiogroup"
         aria-label={field.label}
+        wrap={wrap}
         gap="none"
         align="stretch"
         style={[styles.track, inset && styles.inset]}

@@ -31,31 +31,33 @@ export default function StartFields({ form, errors, runningIsFromLogs, onChange 
     const error = wrong.loadKg ?? (wrong.reps && `Reps: ${lowerFirst(wrong.reps)}`);
     return (
       <Column key={id} gap="xs">
-        <Row>
-          <AppText grow variant="small" weight="semibold">
+        <Row wrap>
+          <AppText variant="small" weight="semibold">
             {name}
           </AppText>
-          <TextField
-            hideLabel
-            label={`${name} (${form.weightUnit})`}
-            inputMode="decimal"
-            placeholder={form.weightUnit}
-            value={lift.load}
-            onChange={(load) => change({ load })}
-            style={styles.figure}
-          />
-          <AppText aria-hidden tone="secondary">
-            ×
-          </AppText>
-          <TextField
-            hideLabel
-            label={`${name} reps`}
-            inputMode="numeric"
-            placeholder="5"
-            value={lift.reps}
-            onChange={(reps) => change({ reps })}
-            style={styles.figure}
-          />
+          <Row style={styles.figures}>
+            <TextField
+              hideLabel
+              label={`${name} (${form.weightUnit})`}
+              inputMode="decimal"
+              placeholder={form.weightUnit}
+              value={lift.load}
+              onChange={(load) => change({ load })}
+              style={styles.figure}
+            />
+            <AppText aria-hidden tone="secondary">
+              ×
+            </AppText>
+            <TextField
+              hideLabel
+              label={`${name} reps`}
+              inputMode="numeric"
+              placeholder="5"
+              value={lift.reps}
+              onChange={(reps) => change({ reps })}
+              style={styles.figure}
+            />
+          </Row>
         </Row>
         {error && <FieldError>{error}</FieldError>}
       </Column>
@@ -88,4 +90,4 @@ export default function StartFields({ form, errors, runningIsFromLogs, onChange 
   );
 }
 
-const styles = StyleSheet.create({ figure: { width: 76 } });
+const styles = StyleSheet.create({ figures: { marginLeft: 'auto' }, figure: { width: 76 } });

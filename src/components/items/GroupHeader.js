@@ -81,6 +81,7 @@ export default function GroupHeader({ group: form, itemCount, logged, planned, e
       </Tap>
       {open && (
         <Segments
+          wrap
           hideLabel
           label="Kind of group"
           choices={GROUP_KINDS}

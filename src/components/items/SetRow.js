@@ -58,7 +58,7 @@ export default function SetRow({
     const after = fields[fields.indexOf(field) + 1];
     const next = after ? `${index} ${after}` : !isLast && `${index + 1} ${fields[0]}`;
     const isTarget = row.target && !row.done && !row.own.includes(field);
-    const blank = set.max && field === 'reps' ? 'max' : '–';
+    const blank = { reps: set.max && 'max', durationSec: !headed && 'time' }[field] || '–';
     return (
       <SetCell
         key={field}

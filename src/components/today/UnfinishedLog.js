@@ -5,8 +5,9 @@ import { useToday } from '../../hooks/useToday.js';
 import { formatDayFrom } from '../../utils/days.js';
 import { inOneLine } from '../../utils/words.js';
 import Card from '../kit/Card.js';
-import CardHeading from '../kit/CardHeading.js';
+import Row from '../kit/Row.js';
 import TextButton from '../kit/TextButton.js';
+import Titled from '../kit/Titled.js';
 
 export default function UnfinishedLog({ unfinished }) {
   const { continueLog } = useOpenLog();
@@ -20,9 +21,10 @@ export default function UnfinishedLog({ unfinished }) {
   ]);
   return (
     <Card tone="accent">
-      <CardHeading icon="document-text-outline" title="Unfinished log" detail={detail}>
+      <Row>
+        <Titled title="Unfinished log" detail={detail} detailVariant="caption" />
         <TextButton label="Continue" onPress={() => continueLog(unfinished)} />
-      </CardHeading>
+      </Row>
     </Card>
   );
 }
