@@ -1,11 +1,9 @@
 // A block's generation, and what an outline starts from.
 import omit from 'lodash/omit.js';
-import once from 'lodash/once.js';
 import { useShallow } from 'zustand/react/shallow';
 import { genStatusOf, hasGaps, planOf } from '../domain/generation/openings.js';
 import { progressOf } from '../domain/generation/progress.js';
-import { athleteFacts } from '../domain/plan/athlete.js';
-import { weakMemo } from '../utils/weakMemo.js';
+import { rememberedFacts } from '../domain/plan/athlete.js';
 import { useNotice } from './useNotice.js';
 import { useLibrary, useProfile, useRecordList, useRecords } from './useRecords.js';
 import { useScoreboard } from './useScoreboard.js';
@@ -72,10 +70,6 @@ export function useGeneration(blockId) {
   };
 }
 
-// The scoreboard is made anew for other targets, logs or day, so it stands for them here.
-const slotFor = weakMemo(() => weakMemo(() => weakMemo(() => weakMemo(() => once(athleteFacts)))));
-
-/** Worked out once, for every card and screen that asks. */
 /** Null with `skip`, for while sessions are landing: each one would have them worked out again. */
 export function useAthleteFacts({ skip } = {}) {
   const profile = useProfile();
@@ -86,6 +80,5 @@ export function useAthleteFacts({ skip } = {}) {
   const plannedSessions = useRecords('plannedSessions');
   const scoreboard = useScoreboard();
   if (skip) return null;
-  const factsOf = slotFor(scoreboard)(profile)(library)(plannedSessions);
-  return factsOf({ profile, targets, logs, library, today, plannedSessions, scoreboard });
+  return rememberedFacts({ profile, targets, logs, library, today, plannedSessions, scoreboard });
 }

@@ -2,11 +2,13 @@
 import mapValues from 'lodash/mapValues.js';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
+import once from 'lodash/once.js';
 import pickBy from 'lodash/pickBy.js';
 import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import { STATION_CODES } from '../../data/race.js';
 import { addDays, daysBetween } from '../../utils/days.js';
+import { weakMemo } from '../../utils/weakMemo.js';
 import { isSession } from '../items/items.js';
 import { SPLIT_METRICS } from '../race/curves.js';
 import { ownPlan } from '../race/ownPlan.js';
@@ -111,3 +113,10 @@ export function athleteFacts({
     ...recentVolume(logs, { today, library, paces }),
   };
 }
+
+// The scoreboard is made anew for other targets, logs or day, so it stands for them here.
+const slotFor = weakMemo(() => weakMemo(() => weakMemo(() => weakMemo(() => once(athleteFacts)))));
+
+/** The same, worked out once for every card and screen that has this `scoreboard`. */
+export const rememberedFacts = (athlete) =>
+  slotFor(athlete.scoreboard)(athlete.profile)(athlete.library)(athlete.plannedSessions)(athlete);

@@ -79,7 +79,10 @@ export function setRunMetres(set, { library, paces }) {
 
 /** Metres of running in planned or logged work. `athlete` is { library, paces }. */
 export const runMetres = (work, athlete) =>
-  sumBy(partsOf(work), (part) => sumOverSets(part, (set) => setRunMetres(set, athlete)));
+  sumBy(
+    partsOf(work).filter(({ items }) => items.some((item) => isRun(item, athlete.library))),
+    (part) => sumOverSets(part, (set) => setRunMetres(set, athlete)),
+  );
 
 /** The rest after a set of a lift that names none. */
 export const liftRestSec = ({ reps, easy, warmUp }) =>

@@ -5,7 +5,7 @@ import { inDateOrder } from '../blocks/schedule.js';
 import { reasonToKeep } from '../generation/openings.js';
 import { libraryOf } from '../library/library.js';
 import { newestFirst } from '../logs/logs.js';
-import { athleteFacts } from '../plan/athlete.js';
+import { rememberedFacts } from '../plan/athlete.js';
 import { RECOVERY_DAYS, TAPER_DAYS } from '../plan/thresholds.js';
 import { PROFILE_ID } from '../records/profileSchemas.js';
 import { buildScoreboard } from '../scoreboard/scoreboard.js';
@@ -19,7 +19,7 @@ export function trainingOf({ records, today, startedIds, scoreboard: known }) {
   const { division, partner } = profile;
   const scoreboard = known ?? buildScoreboard({ division, partner, targets, logs, today });
   const shared = { profile, targets, logs, library, today, plannedSessions };
-  const facts = athleteFacts({ ...shared, scoreboard });
+  const facts = rememberedFacts({ ...shared, scoreboard });
   return {
     ...shared,
     blocks,
