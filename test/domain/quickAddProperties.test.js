@@ -92,7 +92,11 @@ test('no number is lost: changing any one of them changes the work or the notes'
         expect(kept(`${before}${Number(digits) + 1}${after}`)).not.toEqual(reading);
       }
     }),
-    { seed: SEED, numRuns: 250, examples: [['21-15-9 amrap\nwith 30/24 cal row → 15m sled pull']] },
+    {
+      seed: SEED,
+      numRuns: 250,
+      examples: [['21-15-9 amrap\nwith 30/24 cal row → 15m sled pull'], ['run 60-70-80%']],
+    },
   );
 });
 

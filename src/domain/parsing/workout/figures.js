@@ -212,6 +212,11 @@ export function readFigures(written, context) {
   return {
     values: readings[0].values,
     steps: readings.map(({ values }) => values),
-    kept: [...readings[0].kept, ...ladders.filter(({ endless, shared }) => endless && !shared)],
+    kept: [
+      ...readings[0].kept,
+      ...ladders.filter(
+        ({ endless, shared, steps }) => (endless && !shared) || readings[0].kept.includes(steps[0]),
+      ),
+    ],
   };
 }

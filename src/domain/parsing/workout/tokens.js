@@ -3,15 +3,15 @@ import { refuse } from '../refusal.js';
 import { isSteady } from '../speeds.js';
 import { buildGrammar, tokenise } from '../tokenise.js';
 import { FORMAT_RULES, HEADER_RULES, roundsFormat } from './formatRules.js';
+import { nameRules } from './nameRules.js';
 import { REST_RULES } from './restRules.js';
-import { isSingle, seriesRules, twinRules } from './series.js';
+import { seriesRules, twinRules } from './series.js';
 import { allOf, detail, FIGURE, fits, fuse, is, placeOf, spanOf, WORK } from './shapes.js';
 import { LONGEST_LINE } from './spelling.js';
 import { withOneVariant } from './variants.js';
 import { WORKOUT_RULES } from './vocabulary.js';
 import { WINDOW_RULES } from './windows.js';
 import { classOf } from './wordClasses.js';
-import { isBookend } from './works.js';
 
 const GRAMMAR = buildGrammar(WORKOUT_RULES);
 
@@ -120,142 +120,6 @@ const listRules = (library) => [
   [
     'exercise ((comma manner? exercise)* comma? or (manner|word|tag)* exercise | stroke manner* exercise | slash exercise)+',
     alternatives(library),
-  ],
-];
-
-const SLEDS = new Map([
-  ['push', 'sledPush'],
-  ['pull', 'sledPull'],
-]);
-
-const MACHINES = new Map([
-  ['erg', 'row'],
-  ['machine', 'anyMachine'],
-]);
-
-const TIMED_SECTIONS = new Map([
-  ['cardio', { type: 'exercise', exerciseId: 'anyMachine' }],
-  ['core', { type: 'word' }],
-]);
-
-const LABEL = '((slot|turn|place) (colon|dash)?)?';
-const NAME = '(word|exercise|manner|tag|particle|to|plus|prose|section|in|with){2,7}';
-const JOINT = 'particle|to|plus|prose|section|in|with';
-const IN_NAMES = /^(to|and|[&+]|with|in|core|get|open|same)$/;
-
-/** Beside a count, "side to side jumps" and "curl and press" are names, whatever their words are elsewhere. */
-function asOneName(run, library) {
-  const joints = allOf(run, JOINT);
-  const named = allOf(run, 'exercise');
-  const isName =
-    joints.length > 0 &&
-    joints.every(({ type, text }) => type === 'particle' || IN_NAMES.test(text)) &&
-    fits(run, '^ (in plus | [^ to plus with in])') &&
-    !fits(run, '(to|plus|with|in|prose|section) $ | . in | with (?! exercise) | exercise prose') &&
-    !named.some(({ exerciseId }) => library.get(exerciseId).measure === 'distance');
-  // "Squats and lunges" are two exercises.
-  if (!isName || (fits(run, 'plus') && named.length > 1 && /[^s]s$/.test(named[0].text)))
-    return null;
-  const place = placeOf(run, '(?<= ^ (manner|tag)* exercise) (particle | to (manner|tag))');
-  if (place > 0) return [...run.slice(0, place), { ...spanOf(run.slice(place)), type: 'detail' }];
-  return run.map((token) => (joints.includes(token) ? { ...token, type: 'word' } : token));
-}
-
-/** Words that name an exercise, or are part of its name, only where they stand. */
-const nameRules = ([first], library) => [
-  // "Test 2: …" is a label, and "race order" is not the race.
-  ['^ word (number|unclear) (?= colon .* exercise)', () => ({ type: 'section' })],
-  [`(?<= ^ section+) open time close (?= colon ${WORK})`, detail],
-  ['exercise (?= word|advice|vague)', ([{ text }]) => (text === 'race' ? { type: 'word' } : null)],
-  // What "4 min row (30s hard / 30s easy)" holds in brackets is how that time is spent.
-  [
-    '(?<= ^ (time (manner|easy)* exercise | exercise (stroke exercise)? time)) open exercise? time [^ close rest]* time [^ close rest]* close',
-    detail,
-  ],
-  [
-    'manner scope? exercise (stroke|slash|plus) exercise (?! times? (number|distance|time|calories))',
-    (run) => {
-      const [name, { exerciseId }] = allOf(run, 'exercise');
-      const other = library.get(exerciseId);
-      return run[0].text.startsWith('alt') && other.calories
-        ? [name, { ...spanOf(run), type: 'detail', other }]
-        : null;
-    },
-  ],
-  ['(?<= ^ [^ exercise]* word) number (?= (amrap|emom) (number|time))', detail],
-  [
-    `(?<= ^ ${LABEL} (number|reps) times?) ${NAME} (?= $|open|at|load|comma|dash|stop) | (?<= ^ ${LABEL}) ${NAME} (?= (colon|dash|comma)? (times? number | sets) [^ exercise]* $)`,
-    (run) => asOneName(run, library),
-  ],
-  ['(?<= ^ (manner|tag)* exercise) particle (tag|manner|word|exercise)+ (?= $|open)', detail],
-  [
-    '(?<! exercise .*) load (?! .* exercise)',
-    () => (first.line.text.includes('vest') ? { type: 'detail' } : null),
-  ],
-  [
-    `(?<= exercise) (to (?= exercise) | (?<! into .*) into (?= exercise [^ into]* $) (?! exercise (for|times)? ${WORK})) | (?<= ^ ${WORK}+ (tag|manner|word)* word) to (?= (word|manner){1,2} ($|open|at|load))`,
-    ([{ text }]) => (/^(in)?to$/.test(text) ? { type: 'word' } : null),
-  ],
-  // Of "KB/DB swings" and "ring/TRX rows", the name that is whole is read.
-  [
-    `(?<= ^|${WORK}) (tag|word) stroke (?= exercise|tag)`,
-    (run, { after }) =>
-      after.equipment || after.text.includes(' ') ? [{ ...run[0], type: 'detail' }] : null,
-  ],
-  [
-    '(?<= (^|comma|plus|colon|slash|open) (number times)? distance manner?) word (?! word|exercise) | (?<= ^|comma|plus|colon) word (?= (number times)? distance)',
-    ([{ text }]) => SLEDS.get(text) && { type: 'exercise', exerciseId: SLEDS.get(text) },
-  ],
-  [
-    '(?<= ^ ((number times)? (distance|calories|time|max|inCalories))?) manner (?! .* (exercise|word|section|colon $)) | (?<= ^|amrap) manner (?= inCalories)',
-    ([{ text }]) =>
-      MACHINES.get(text) && { type: 'exercise', exerciseId: MACHINES.get(text), kept: true },
-  ],
-  [
-    `(?<= ^|${WORK}) word? (tag|word) or (?= (tag|word|manner)* exercise)`,
-    ([name], { after }) =>
-      name.kind === 'perSide' || (/s$/.test(name.text) && !after.equipment)
-        ? null
-        : { type: 'detail' },
-  ],
-  [
-    '(?<= ^ (tag|manner|word|exercise|open|close)+) slash (tag|manner|word|exercise)+ (?= (colon|comma) number times)',
-    detail,
-  ],
-  // "800m run with walk breaks" is one exercise.
-  [
-    `(?<= ${WORK} .* with (word|manner)*) exercise (?! .* ${WORK})`,
-    ([{ exerciseId }]) => (exerciseId === 'walk' ? { type: 'manner' } : null),
-  ],
-  // The last word of "Farmers carry: 3 x 40s walk" is not another exercise.
-  [
-    '(?<= ^ exercise (colon|dash) (number times)? (time|distance) manner*) exercise (?! .* exercise)',
-    ([{ text }]) => (/^(walk|sprint)/.test(text) && !isBookend(first) ? { type: 'manner' } : null),
-  ],
-  [
-    '(?<= time (of|easy|effort|manner)*) section (?! section|colon|amrap|emom) | ^ section (working | of vague)? (?= colon? time $)',
-    ([{ text }]) => TIMED_SECTIONS.get(text),
-  ],
-  // Any words may say what a warm-up is made of.
-  [
-    '(?<= ^ exercise (colon|dash) time (of|manner|easy)*) (word|manner|vague|prose|section|to|particle)+ (?= stop? $)',
-    (run) => (isBookend(first) && fits(run, '[^ manner]') ? { type: 'detail' } : null),
-  ],
-  [
-    '(?<= (^|colon|comma|then) number times) number (?= (at|open) (effort|detail|pace) | exercise (open|$)) | (?<= dash|comma|with) number (?= resting)',
-    ([{ count, ...number }], { after }) =>
-      (!is(after, 'exercise|resting') || isBookend(after) || /rec|jog/.test(after.text)) &&
-      count >= 200 &&
-      count % 100 === 0 &&
-      isSingle(number)
-        ? { type: 'distance', distanceM: count }
-        : null,
-  ],
-  // "15 min to build to a heavy 3" is the time allowed.
-  ['(?<= ^|colon|dash) time to (?= manner .* exercise | exercise)', detail],
-  [
-    '(?<= ^ number) dash (?= load? (tag|manner)* (exercise|word|particle) [^ number time distance]* $)',
-    () => [],
   ],
 ];
 
