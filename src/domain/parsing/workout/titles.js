@@ -2,7 +2,7 @@
 import isMatch from 'lodash/isMatch.js';
 import partition from 'lodash/partition.js';
 import { sizeOf } from './series.js';
-import { allOf, FIGURE, fits, WORK } from './shapes.js';
+import { allOf, FIGURE, firstOf, fits, WORK } from './shapes.js';
 import { hasAmount, idsIn, isBookend, isNamed, isWork, lacksAmount } from './works.js';
 
 const HIGHEST_TITLE_NUMBER = 20;
@@ -41,61 +41,63 @@ function isNickname({ tokens, text }, { works, isApart }) {
     : /^(the \d|\d+ (day|week))/.test(text);
 }
 
+function sumsUp({ tokens }, { said, isEcho }) {
+  const isBare =
+    fits(tokens, `^ ${WORK} ((plus|times) ${WORK})* $`) && !fits(tokens, 'times (distance|time)');
+  return isEcho && (said[0].type === 'doubt' || (isBare && !tokens[0].steps));
+}
+
+/** "Run + sled (45 min)" gives the length of the session, and "Row (20 min)" that of the row. */
+function givesLength({ tokens, text }, { named, areBelow, isApart }) {
+  if (named.length === 0)
+    return fits(tokens, 'section') || (isApart && fits(tokens, '^ (manner|word){2,} open'));
+  const isSession =
+    firstOf(tokens, 'time').sec >= SHORTEST_SESSION_SEC &&
+    !/easy|recover|z(one )?\d|^\w+ \W/.test(text);
+  return areBelow && (fits(tokens, 'plus') || (isApart && isSession));
+}
+
+/** Names with no amount, above work that has its amounts. */
+function onlyNames({ tokens }, { next, works, areBelow, isApart }) {
+  if (fits(tokens, 'rpe|raceLoad | ^ effort')) return false;
+  if (!works.some(hasAmount) || next.format?.ladder)
+    return isApart && areBelow && works.some(lacksAmount);
+  return isApart
+    ? areBelow || fits(tokens, WORDS) || next.line.tokens.some(isBookend)
+    : fits(tokens, '(exercise|word) .* plus .* (exercise|vague) | comma repeat | ^ prose');
+}
+
+/** "100 Wall Ball Challenge" and "Sled Day 2". */
+function goesOnInWords({ tokens, text }, { figures, areBelow, isApart }) {
+  if (fits(tokens, '^ [^ colon]* (word|section) number $'))
+    return figures[0].count <= HIGHEST_TITLE_NUMBER;
+  const isNamedAfter = fits(tokens, `^ ${WORK} exercise (word|section)+ $`);
+  return isApart && areBelow && isNamedAfter && !/(test|s)$/.test(text);
+}
+
 function isTitle(line, { said, below, works }) {
   const { tokens } = line;
   const [next] = below;
-  const isApart = !isWork(next) || next.line.gap > 1 || next.line.tokens.some(isBookend);
+  const isCounted = fits(tokens, WORK);
+  const namesNext = isWork(next) && !isNamed(next) && !isCounted;
+  if (namesNext || tokens.some(isBookend) || fits(tokens, OF_WORK)) return false;
+
   const figures = allOf(tokens, `${FIGURE}|format`);
   const named = allOf(tokens, 'exercise').filter(({ exerciseId }) => exerciseId !== 'race');
-  const areBelow = named.every(({ exerciseId }) => works.flatMap(idsIn).includes(exerciseId));
   const isEcho = figures.length > 0 && saysNothingNew(figures, below);
-  if (
-    tokens.some(isBookend) ||
-    fits(tokens, OF_WORK) ||
-    (isWork(next) && !isNamed(next) && !fits(tokens, WORK))
-  )
-    return false;
+  const areBelow = named.every(({ exerciseId }) => works.flatMap(idsIn).includes(exerciseId));
+  const isApart = !isWork(next) || next.line.gap > 1 || next.line.tokens.some(isBookend);
+  const facts = { said, next, works, figures, named, isEcho, areBelow, isApart };
   if (fits(tokens, 'format'))
     return (
-      (isEcho && named.length > 0 && !fits(tokens, WORK)) ||
-      (fits(tokens, `^ format word+ $`) && !/\d/.test(line.text) && works.every(hasAmount))
+      (isEcho && named.length > 0 && !isCounted) ||
+      (fits(tokens, '^ format word+ $') && !/\d/.test(line.text) && works.every(hasAmount))
     );
-  if (
-    isEcho &&
-    (said[0].type === 'doubt' ||
-      (fits(tokens, `^ ${WORK} ((plus|times) ${WORK})* $`) &&
-        !fits(tokens, 'times (distance|time)') &&
-        !tokens[0].steps))
-  )
-    return true;
-  // "Run + sled (45 min)".
+  if (sumsUp(line, facts)) return true;
   if (figures.length === 1 && fits(tokens, '(open|dash|comma) time close? $'))
-    return named.length === 0
-      ? fits(tokens, 'section') || (isApart && fits(tokens, '^ (manner|word){2,} open'))
-      : areBelow &&
-          (fits(tokens, 'plus') ||
-            (isApart &&
-              figures[0].sec >= SHORTEST_SESSION_SEC &&
-              !/easy|recover|z(one )?\d|^\w+ \W/.test(line.text)));
-  if (!fits(tokens, WORK))
-    return (
-      (works.some(hasAmount) && !next.format?.ladder
-        ? isApart
-          ? areBelow || fits(tokens, WORDS) || next.line.tokens.some(isBookend)
-          : fits(tokens, `(exercise|word) .* plus .* (exercise|vague) | comma repeat | ^ prose`)
-        : isApart && areBelow && works.some(lacksAmount)) &&
-      !fits(tokens, 'rpe|raceLoad | ^ effort')
-    );
-  if (named.length === 0) return isNickname(line, { works, isApart });
-  // "100 Wall Ball Challenge" and "Sled Day 2".
-  return (
-    (isApart &&
-      areBelow &&
-      fits(tokens, `^ ${WORK} exercise (word|section)+ $`) &&
-      !/(test|s)$/.test(line.text)) ||
-    (fits(tokens, `^ [^ colon]* (word|section) number $`) &&
-      figures[0].count <= HIGHEST_TITLE_NUMBER)
-  );
+    return givesLength(line, facts);
+  if (!isCounted) return onlyNames(line, facts);
+  return named.length === 0 ? isNickname(line, facts) : goesOnInWords(line, facts);
 }
 
 export function withTitles(statements) {
