@@ -1,6 +1,6 @@
 // What each metric is in a division, and which times stand for race day.
 import { DIVISIONS, METRICS, STATIONS } from '../../data/race.js';
-import { formatDistance, fromKg } from '../../utils/units.js';
+import { formatDistance, formatLoad } from '../../utils/units.js';
 import { inOneLine } from '../../utils/words.js';
 
 /** Coaches' rules of thumb for how much slower an effort is in a race than fresh. */
@@ -54,11 +54,11 @@ export function describeWork(metric) {
   return reps ? `${reps} reps` : formatDistance(distanceM, 'm');
 }
 
-/** "152 kg", "2 × 53 lb" to the nearest pound, or null for work without a load. */
+/** "152 kg", "2 × 53 lb", or null for work without a load. */
 export function describeLoad(metric, { division, weightUnit }) {
   const loadKg = DIVISIONS[division].loadsKg[metric];
   if (!loadKg) return null;
-  const load = `${Math.round(fromKg(loadKg, weightUnit))} ${weightUnit}`;
+  const load = formatLoad(loadKg, weightUnit);
   return metric === 'farmersCarry' ? `2 × ${load}` : load;
 }
 
