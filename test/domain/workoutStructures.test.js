@@ -182,6 +182,11 @@ const READINGS = {
       'AMRAP 14 min [Dips 9 reps | Box jumps 7 reps]',
     '3 rounds\nDips (on rings) xAMRAP\n9 burpees': '3 rounds [Dips max reps | Burpees 9 reps]',
     '50 min run, include 2km at race pace': 'Run 50 min',
+    '9 DB thrusters (50s/35s)\n9 KB swings #24/16kg\nMax box jumps (24/20")':
+      'Thrusters 9 reps · 45.36 kg | Kettlebell swings 9 reps · 24 kg | Box jumps max reps',
+    'E02:00MOMx4\n9 dips': 'Every 2 min × 4 [Dips 9 reps]',
+    '3 rounds (300m row, then 9 dips)': '3 rounds [Row 300 m | Dips 9 reps]',
+    'Rascal Carry 1\n3 rounds\n9 dips': '3 rounds [Dips 9 reps]',
     'Run three 300m efforts': 'Run 3 × 300 m',
   },
   'what goes without saying': {
@@ -283,6 +288,7 @@ describe('what would change the rounds, and cannot be placed, is flagged', () =>
     'In 4 minutes\n700m run\n9 dips\n6 rounds': 'take longer than that time',
     'EMOM 8\nMin 1-4: 9 dips\nMin 5-8: 800m run': 'in each of those minutes',
     'Every 8 min x 2 rounds\n1. 700m row, 9 dips\n2. 700m ski, 9 burpees': 'Is each part one',
+    '2 rounds (6x 40s row / 20s easy, then 9 dips)': 'Rounds inside rounds',
     '1000m row\nEvery 300m do 9 dips': 'What does this break up?',
   })) {
     test(JSON.stringify(text), () => {

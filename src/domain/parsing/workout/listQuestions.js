@@ -77,6 +77,14 @@ function askSlashes({ header, members }, report) {
   }
 }
 
+/** Rounds cannot hold the repeats of "8 x 50s row / 20s easy". */
+function doubtInnerRepeats({ header, members }, report) {
+  members.slice(1).forEach(({ work, item }, index) => {
+    if (header && work.follows && work.opener === 'slash' && members[index].item.sets && !item.sets)
+      report.doubt(work.line, 'Rounds inside rounds can’t be stored. Write each list out');
+  });
+}
+
 /** Words in an item's note that would change how often it is done. */
 function doubtNotes({ members }, report) {
   for (const { work, item } of members) {
@@ -89,6 +97,7 @@ function doubtNotes({ members }, report) {
 export function askWhatIsListed(blocks, report) {
   blocks.forEach((block, index) => {
     doubtNotes(block, report);
+    doubtInnerRepeats(block, report);
     askSlashes(block, report);
     if (!(block.format.rounds > 1) || block.members.length === 0 || !isWork(block.entries.at(-1)))
       return;

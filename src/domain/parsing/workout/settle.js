@@ -52,7 +52,7 @@ const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
         inches &&
         (exercise.equipment.includes('box') ||
           (!exercise.builtIn && fits(tokens, '^ number name'))) &&
-        fits(tokens, 'number|reps|time .* time')
+        fits(tokens, 'number|reps|max|time .* time')
       )
         return detail();
       if (

@@ -48,6 +48,7 @@ const RESPELLINGS = [
   [/(?<= )—/g, '-- '],
   [/—/g, ' - '],
   [/[•∙]/g, '·'],
+  [/│/g, '|'],
   [/(?<=[a-z]{2})(?<!etc)(?:…|\.{2,})$/g, ':'],
   [/[➡➔➜⇒⟶]/g, '→'],
   [
@@ -141,7 +142,16 @@ const RESPELLINGS = [
     ),
     'single ',
   ],
-  [/(?<=(?:[dk]b|bell|carry|lunge).*\(\d\d)['’]?s\/(\d\d)['’]?s/g, '/$1'],
+  // "50s/35s" are pairs of weights in pounds, where "40s/20s" is work and rest.
+  [
+    /(\d[05]|53)['’]?s\/(\d[05]|53)['’]?s(?! off| rest)(?<=(?:[dk]b|bell|carry|lunge).*)(?<=(?:\(|^\d.* )[^ (]*)/g,
+    (typed, [, men, women]) => (men > women && men < women * 1.7 ? `2x${men}/${women} lb` : typed),
+  ],
+  [
+    /\be(\d\d?(?::\d\d)?) ?(?:min|(?<=:\d\d)mom)(?=x|\b)/g,
+    (typed, [, time]) => `every ${time} min `,
+  ],
+  [/^within(?= \d)/g, 'in'],
   [/\bw\/(?:u|up)\b/g, 'warm-up'],
   [/\b[cw]\/d\b/g, 'cool-down'],
 ];

@@ -24,8 +24,7 @@ function saysNothingNew(figures, below) {
 }
 
 /** A figure amid words that name no exercise, as in "Engine builder 2" and "500 Club". */
-function isNickname({ tokens, text }, { works, isApart }) {
-  const isUsual = works.some(({ line }) => fits(line.tokens, '(exercise|word) number $'));
+function isNickname({ tokens, text }, { isApart, isUsual }) {
   if (!fits(tokens, WORDS)) return /^(the )?\d+s?$/.test(text) && (isApart || text.endsWith('s'));
   if (fits(tokens, `times ${WORK} | easy|effort|rpe`)) return false;
   if (fits(tokens, `^ [^ colon]* ${WORDS} (stop|dash)? number [^ times]* $`))
@@ -68,9 +67,9 @@ function onlyNames({ tokens }, { next, works, areBelow, isApart }) {
 }
 
 /** "100 Wall Ball Challenge" and "Sled Day 2". */
-function goesOnInWords({ tokens, text }, { figures, areBelow, isApart }) {
-  if (fits(tokens, '^ [^ colon]* (word|section) number $'))
-    return figures[0].count <= HIGHEST_TITLE_NUMBER;
+function goesOnInWords({ tokens, text }, { figures, areBelow, isApart, isUsual }) {
+  if (fits(tokens, '^ [^ colon]* (word|section) exercise? number $'))
+    return !isUsual && figures[0].count <= HIGHEST_TITLE_NUMBER;
   const isNamedAfter = fits(tokens, `^ ${WORK} exercise (word|section)+ $`);
   return isApart && areBelow && isNamedAfter && !/(test|s)$/.test(text);
 }
@@ -87,7 +86,8 @@ function isTitle(line, { said, below, works }) {
   const isEcho = figures.length > 0 && saysNothingNew(figures, below);
   const areBelow = named.every(({ exerciseId }) => works.flatMap(idsIn).includes(exerciseId));
   const isApart = !isWork(next) || next.line.gap > 1 || next.line.tokens.some(isBookend);
-  const facts = { said, next, works, figures, named, isEcho, areBelow, isApart };
+  const isUsual = works.some((work) => fits(work.line.tokens, '(exercise|word) number $'));
+  const facts = { said, next, works, figures, named, isEcho, areBelow, isApart, isUsual };
   if (fits(tokens, 'format'))
     return (
       (isEcho && named.length > 0 && !isCounted) ||

@@ -49,7 +49,7 @@ function circuit(run) {
   if (!rounds || !holdsWork || isRemark) return null;
   return [
     { ...rounds, ...spanOf(count), looksBack: false },
-    ...inner,
+    ...inner.map((token) => (is(token, 'then') ? { ...token, type: 'comma' } : token)),
     { ...run[close], type: 'end' },
   ];
 }
