@@ -187,6 +187,8 @@ const READINGS = {
     'E02:00MOMx4\n9 dips': 'Every 2 min × 4 [Dips 9 reps]',
     '3 rounds (300m row, then 9 dips)': '3 rounds [Row 300 m | Dips 9 reps]',
     'Rascal Carry 1\n3 rounds\n9 dips': '3 rounds [Dips 9 reps]',
+    'Lunges:\n20m\n30m': 'Walking lunges 20 m | Walking lunges 30 m',
+    '2 rounds\nSquats 35s/25s': '2 rounds · 25 s rest [Air squats 35 s]',
     'Run three 300m efforts': 'Run 3 × 300 m',
   },
   'what goes without saying': {

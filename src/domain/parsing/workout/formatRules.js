@@ -174,7 +174,7 @@ export const FORMAT_RULES = [
   ],
   [
     '(?<= exercise .* time) working (?= (comma|slash|stroke)? rest)',
-    ([{ text }]) => (text.endsWith('work') ? [] : null),
+    ([{ text }]) => (/(work|\/)$/.test(text) ? [] : null),
   ],
   [
     '(?<= ^ exercise) times number (?= colon? $)',

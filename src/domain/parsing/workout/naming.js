@@ -202,6 +202,13 @@ export function chooseExercise(work, context) {
   const anchor = named.find((token) => !token.loose) ?? loose ?? word;
   if (!anchor) {
     const exercise = impliedExercise(work, context);
+    const above = work.subjectTokens?.find(({ exerciseId }) => exerciseId === exercise.id);
+    if (above && UNLOADED.has(nameKey(above.text)))
+      return variantOf(above, {
+        ...context,
+        tokens: [...work.subjectTokens, ...tokens],
+        remarks: [],
+      });
     return { exercise, name: tokens.filter(({ exerciseId }) => exerciseId === exercise.id) };
   }
 

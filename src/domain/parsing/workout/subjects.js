@@ -223,6 +223,7 @@ function withSubjects(statements) {
       ...statement,
       previousId: previous && idsIn(previous)[0],
       subjectId: other ? undefined : exerciseId,
+      subjectTokens: named ? tokensIn(named) : undefined,
     };
   });
 }
