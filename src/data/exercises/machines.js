@@ -65,7 +65,7 @@ export const MACHINE_WORK = {
   },
   seatedRow: {
     name: 'Seated row',
-    aliases: ['machine row', 'chest-supported row', 'T-bar row'],
+    aliases: ['cable row', 'seated cable row', 'machine row', 'chest-supported row', 'T-bar row'],
     cue: 'Sit tall and squeeze your shoulder blades together.',
     measure: 'load',
     fields: LIFTED,

@@ -189,7 +189,7 @@ export const STRENGTH = {
   },
   bandRow: {
     name: 'Band row',
-    aliases: ['banded row', 'cable row', 'seated cable row'],
+    aliases: ['banded row'],
     cue: 'Sit back against the tension and pull hand over hand.',
     measure: 'reps',
     fields: LIFTED,

@@ -2,7 +2,7 @@
 import omit from 'lodash/omit.js';
 import uniq from 'lodash/uniq.js';
 import { worksOf } from './layout.js';
-import { fits } from './shapes.js';
+import { allOf, fits } from './shapes.js';
 import { lacksAmount, tokensIn } from './works.js';
 
 const headerWith = ({ headers }, field) =>
@@ -17,7 +17,8 @@ function endsInMax(block) {
     works.length > 1 &&
     !lacksAmount(works[0]) &&
     fits(last, 'max|inCalories') &&
-    !fits(last, 'time')
+    // A box's 24" is still a time here.
+    allOf(last, 'time').every(({ text }) => /["”″]/.test(text))
   );
 }
 

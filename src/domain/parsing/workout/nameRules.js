@@ -1,6 +1,6 @@
 // Which tokens make up an exercise's name, where only their place on the line can tell.
 import { isSingle } from './series.js';
-import { allOf, detail, fits, is, placeOf, spanOf, WORK } from './shapes.js';
+import { allOf, detail, firstOf, fits, is, placeOf, spanOf, WORK } from './shapes.js';
 import { isBookend } from './works.js';
 
 const SLEDS = new Map([
@@ -47,6 +47,20 @@ export const nameRules = ([first], library) => [
   ['^ word (number|unclear) (?= colon .* exercise)', () => ({ type: 'section' })],
   [`(?<= ^ section+) open time close (?= colon ${WORK})`, detail],
   ['exercise (?= word|advice|vague)', ([{ text }]) => (text === 'race' ? { type: 'word' } : null)],
+  // A half simulation is no race either, and its time must never be taken for one.
+  [
+    '(word|manner) (word|section)? exercise | exercise open word close',
+    (run) =>
+      firstOf(run, 'exercise').exerciseId === 'race' &&
+      /\b(half|mini|partial|quarter)\b/.test(spanOf(run).text)
+        ? { type: 'word' }
+        : null,
+  ],
+  // Inside a name, "alternative" opens no advice.
+  [
+    '(?<= ^ number? word) advice (?= exercise)',
+    ([{ text }]) => (text === 'alternative' ? { type: 'word' } : null),
+  ],
   // What "4 min row (30s hard / 30s easy)" holds in brackets is how that time is spent.
   [
     '(?<= ^ (time (manner|easy)* exercise | exercise (stroke exercise)? time)) open exercise? time [^ close rest]* time [^ close rest]* close',

@@ -52,10 +52,18 @@ function cutAtSeams(phrase) {
   ];
 }
 
+/** In "12 dips or 15 sit-ups (10kg)" the load goes with the alternative, into the note. */
+function withoutOthersLoad(phrase, index, said) {
+  const before = said.slice(0, index).findLast(({ aside }) => !aside);
+  if (!phrase.aside || !fits(before?.tokens ?? [], `^ or ${AMOUNT} ${LEAD} ${NAME}`)) return phrase;
+  const asWords = (token) => (is(token, 'load') ? { ...token, type: 'detail' } : token);
+  return { ...phrase, tokens: phrase.tokens.map(asWords) };
+}
+
 function withAsides([outer, ...asides]) {
   const [first, ...later] = cutAtSeams(outer);
   const said = [...asides.flatMap(cutAtSeams), ...later].filter(({ tokens }) => tokens.length > 0);
-  return [first, ...sortBy(said, 'tokens.0.start')];
+  return [first, ...sortBy(said, 'tokens.0.start').map(withoutOthersLoad)];
 }
 
 /** "Back" is part of the name in "10 back lunges", and of a sentence in "back down the ladder". */

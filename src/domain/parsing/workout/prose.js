@@ -86,6 +86,9 @@ function figuresPrescribe({ tokens, aside, opener }, { afterFigures }) {
     )
   )
     return true;
+  // "Hill run x (20 squats)" joins the two.
+  const before = tokens[0].line.tokens.filter(({ end }) => end <= tokens[0].start);
+  if (fits(before, '(exercise|word) times open $')) return fits(tokens, AMOUNT_OF_EXERCISE);
   if (aside && (afterFigures || fits(tokens, '^ vague number $')))
     return fits(
       tokens,

@@ -58,8 +58,15 @@ function isHeading(work, { before, after }) {
   }
   if (!next) return false;
   const { closer } = work.parts.at(-1);
+  // "B) Lunges: bodyweight" has nothing under it when "C)" comes next.
+  const isItem =
+    work.line.numbering &&
+    next.line !== work.line &&
+    next.line.numbering === work.line.numbering &&
+    next.line.depth === work.line.depth &&
+    !work.line.text.endsWith(':');
   const headsList =
-    closer === 'colon' ||
+    (closer === 'colon' && !isItem) ||
     (next.line.depth > work.line.depth + 1 && !(givesAmounts(before) && work.line.gap === 1));
   if (isPreparation(work)) {
     const isInBrackets = work.parts.at(-1).aside && !fits(work.parts[0].tokens, WORK);
