@@ -56,7 +56,7 @@ test('a replaced edit is compared with the current one, restored, and that undon
   await press(/^Row test/);
   await press('Keep current');
   expect(note()).toBe('Theirs');
-  expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
 });
 
 test('two versions that differ only in Type are told apart, and each can be restored', async () => {
