@@ -55,7 +55,11 @@ const minutes = between(1, 90).map((count) => count * 60);
 const groupOf = (kind, fields) =>
   fc.record({ kind: fc.constant(kind), restAfterSec: pause, ...fields });
 const anyGroup = fc.oneof(
-  groupOf('rounds', { rounds: between(2, 4), roundsUpTo: rarely(between(5, 6)), restSec: pause }),
+  groupOf('rounds', {
+    rounds: between(2, 4),
+    upTo: rarely(fc.record({ rounds: between(5, 6) })),
+    restSec: pause,
+  }),
   groupOf('forTime', {
     rounds: between(1, 3),
     capSec: maybe(minutes),
@@ -66,7 +70,17 @@ const anyGroup = fc.oneof(
     rounds: rarely(between(2, 3)),
     result: maybe(fc.record({ rounds: between(1, 4), reps: between(1, 30) })),
   }),
+  groupOf('amrap', {
+    capSec: fc.constant(1200),
+    upTo: fc.record({ capSec: fc.constantFrom(1500, 3600) }),
+  }),
+  groupOf('rounds', {
+    rounds: between(2, 4),
+    restSec: fc.constantFrom(45, 60),
+    upTo: fc.record({ restSec: fc.constantFrom(90, 120) }),
+  }),
   groupOf('emom', {
+    upTo: rarely(fc.record({ rounds: between(5, 6) })),
     rounds: between(2, 4),
     intervalSec: fc.constantFrom(30, 60, 90, 150, 240),
     restingIntervals: maybe(between(0, 2)),

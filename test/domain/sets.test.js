@@ -42,7 +42,7 @@ const RICH = [
     each: [{}, { reps: 15 }, { reps: 9 }],
     group: { id: 'g3', kind: 'forTime', rounds: 3, capSec: 600, result: { durationSec: 412 } },
   }),
-  item('burpee', { reps: 10, group: { id: 'g4', rounds: 3, roundsUpTo: 5, restSec: 60 } }),
+  item('burpee', { reps: 10, group: { id: 'g4', rounds: 3, upTo: { rounds: 5 }, restSec: 60 } }),
 ];
 
 test('every field of an item and of a group survives either editor, and an edit beside it', () => {

@@ -168,3 +168,15 @@ test('every removed item can be put back, into its own rounds and no others', ()
   expect(backAfterMove(without(2), { key: 1, step: 1 })).toBe('run* wallBall* row warmUp');
   expect(backAfterMove(without(4), { key: 3, step: -1 })).toBe('warmUp run* wallBall* row');
 });
+
+test('a group’s range stands until its own cell is typed in', () => {
+  const upTo = { rounds: 4, restSec: 120 };
+  const work = formOf([item('run', { group: { id: 'g', rounds: 3, restSec: 60, upTo } })], METRIC);
+  const topsAfter = (text) =>
+    readWork(arrange.changeGroup(work, { id: work.entries[0].group.id, text }), METRIC).groups[0]
+      .upTo;
+
+  expect(topsAfter({})).toEqual(upTo);
+  expect(topsAfter({ restSec: '1:30' })).toEqual({ rounds: 4 });
+  expect(topsAfter({ rounds: '5' })).toEqual({ restSec: 120 });
+});

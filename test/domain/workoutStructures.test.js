@@ -28,6 +28,13 @@ const READINGS = {
     '6 to 1\nDips\nBurpees': '6 rounds [Dips 6-5-4-3-2-1 reps | Burpees 6-5-4-3-2-1 reps]',
     '3-6-9...18 dips': 'Dips 3-6-9-12-15-18 reps',
   },
+  'ranges for a whole list': {
+    '12-15 min AMRAP\n9 dips\n9 burpees': 'AMRAP 12–15 min [Dips 9 reps | Burpees 9 reps]',
+    '3 rounds\n9 dips\n9 burpees\nRest 1-2 min between rounds':
+      '3 rounds · 1–2 min rest [Dips 9 reps | Burpees 9 reps]',
+    'EMOM 10-14 min\n1: 9 dips\n2: 9 burpees': 'EMOM 10–14 min [Dips 9 reps | Burpees 9 reps]',
+    'Every 4 min x 4-6\n300m run\n9 dips': 'Every 4 min × 4–6 [Run 300 m | Dips 9 reps]',
+  },
   'a count over several parts': {
     '2 rounds:\n4 min AMRAP\n9 dips\n1 min rest\n3 min AMRAP\n9 burpees\nRest 2 min between rounds':
       'AMRAP 4 min · 60 s rest after [Dips 9 reps] | AMRAP 3 min · 2 min rest after [Burpees 9 reps] | AMRAP 4 min · 60 s rest after [Dips 9 reps] | AMRAP 3 min [Burpees 9 reps]',

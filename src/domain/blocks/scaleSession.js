@@ -46,7 +46,10 @@ const withFigure = (item, field, figure) => ({
   ...(item.upTo?.[field] && {
     upTo: {
       ...item.upTo,
-      [field]: Math.min(item.upTo[field] + figure - item[field], LIMITS[field]),
+      [field]: Math.min(
+        item.upTo[field] + figure - item[field],
+        LIMITS[field] ?? LIMITS.durationSec,
+      ),
     },
   }),
 });
@@ -93,18 +96,12 @@ function scaleRounds({ group, items }, options) {
     resized(chunk(rowsOf(item, group.rounds), item.sets ?? 1), rounds).flat();
   return {
     items: items.map((item) => (item.each ? { ...item, each: rowsAfter(item) } : item)),
-    group: {
-      ...withCap(group, rounds / group.rounds),
-      rounds,
-      ...(group.roundsUpTo && {
-        roundsUpTo: Math.min(group.roundsUpTo + rounds - group.rounds, LIMITS.rounds),
-      }),
-    },
+    group: withFigure(withCap(group, rounds / group.rounds), 'rounds', rounds),
   };
 }
 
 function withCap(group, factor) {
-  return group?.capSec ? { ...group, capSec: scaleTime(group.capSec, factor) } : group;
+  return group?.capSec ? withFigure(group, 'capSec', scaleTime(group.capSec, factor)) : group;
 }
 
 /** Too few rounds would no longer be a compromised run, so past that its pieces shorten instead. */

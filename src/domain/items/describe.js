@@ -47,12 +47,10 @@ function joinFigures(texts, separator) {
 function describeFigure(field, { sets, show, separator = '/' }) {
   const texts = sets.map((set) => {
     const ends = uniq(compact([set[field], set.upTo?.[field]]));
-    return set[field]
-      ? joinFigures(
-          ends.map((end) => show(end)),
-          '–',
-        )
-      : null;
+    // "1–2 min", and not "60 s–2 min".
+    const inMinutes = show === formatSpan && ends.length > 1 && ends.every((end) => end % 60 === 0);
+    const texts = ends.map((end) => (inMinutes ? formatMinutes(end / 60) : show(end)));
+    return set[field] ? joinFigures(texts, '–') : null;
   });
   if (uniq(texts).length === 1) return texts[0];
   if (sets.length <= MOST_LISTED) return joinFigures(texts, separator);
@@ -151,19 +149,26 @@ export function describeBriefly(item, itemFormat) {
   return describeItem({ ...omit(item, spare), each }, itemFormat);
 }
 
-const describeRounds = ({ rounds, roundsUpTo }) =>
-  roundsUpTo ? `${rounds}–${roundsUpTo} rounds` : countOf(rounds, 'round');
+const describeRounds = ({ rounds, upTo }) =>
+  upTo?.rounds ? `${rounds}–${upTo.rounds} rounds` : countOf(rounds, 'round');
+const describeSpan = (group, field) => describeFigure(field, { sets: [group], show: formatSpan });
 
 const GROUP_NAMES = {
   rounds: (group) => (group.rounds ? describeRounds(group) : GROUP_KINDS.rounds),
-  amrap: ({ capSec }) => compact([GROUP_KINDS.amrap, capSec && formatSpan(capSec)]).join(' '),
+  amrap: (group) => compact([GROUP_KINDS.amrap, describeSpan(group, 'capSec')]).join(' '),
   forTime: (group) =>
-    group.rounds > 1 ? `${describeRounds(group)} for time` : GROUP_KINDS.forTime,
-  emom({ rounds, intervalSec = 60, intervalsPerRound = 1 }) {
-    const intervals = rounds * intervalsPerRound;
+    group.rounds > 1 || group.upTo?.rounds
+      ? `${describeRounds(group)} for time`
+      : GROUP_KINDS.forTime,
+  emom({ intervalSec = 60, intervalsPerRound = 1, ...group }) {
+    const length = (show) =>
+      describeFigure('rounds', {
+        sets: [group],
+        show: (rounds) => show(rounds * intervalsPerRound),
+      });
     return intervalSec === 60
-      ? compact([GROUP_KINDS.emom, intervals && formatMinutes(intervals)]).join(' ')
-      : compact([`Every ${formatSpan(intervalSec)}`, intervals]).join(' × ');
+      ? compact([GROUP_KINDS.emom, length(formatMinutes)]).join(' ')
+      : compact([`Every ${formatSpan(intervalSec)}`, length(String)]).join(' × ');
   },
 };
 
@@ -177,9 +182,9 @@ export function describeResult({ result: { rounds, reps, durationSec } = {} }) {
 export const describeGroup = (group) =>
   inOneLine([
     GROUP_NAMES[group.kind](group),
-    group.kind !== 'amrap' && group.capSec && `${formatSpan(group.capSec)} cap`,
-    group.restSec && `${formatSpan(group.restSec)} rest`,
-    group.restAfterSec && `${formatSpan(group.restAfterSec)} rest after`,
+    group.kind !== 'amrap' && group.capSec && `${describeSpan(group, 'capSec')} cap`,
+    group.restSec && `${describeSpan(group, 'restSec')} rest`,
+    group.restAfterSec && `${describeSpan(group, 'restAfterSec')} rest after`,
     describeResult(group),
   ]);
 

@@ -39,7 +39,7 @@ function plannedRow(row, { exerciseId }) {
 
 /** Each entry keeps the item that it answers as its `plan`, and each row its `target`. */
 function plannedWork({ items, groups }, itemFormat) {
-  const open = { items, groups: groups?.map((group) => omit(group, 'roundsUpTo', 'result')) };
+  const open = { items, groups: groups?.map((group) => omit(group, 'upTo', 'result')) };
   const work = workFrom(open, itemFormat, { logged: true });
   const entries = work.entries.map(({ item, ...entry }) => ({
     ...entry,

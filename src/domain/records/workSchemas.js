@@ -82,9 +82,9 @@ export const Group = withRare(
     restSec: orNull(rest),
   },
   {
-    roundsUpTo: rounds,
     restAfterSec: rest,
     capSec: seconds,
+    upTo: withRare({}, { rounds, restSec: rest, restAfterSec: rest, capSec: seconds }),
     intervalSec: seconds,
     // Above 1, each item of an EMOM has an interval of its own, and any left over are rest.
     intervalsPerRound: whole(1, LIMITS.sessionItems),

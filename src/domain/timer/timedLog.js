@@ -33,7 +33,7 @@ function itemOf(sets, { rounds = 1, group }) {
 /** The rounds that every member finished stay a group, and the sets after them follow it. */
 function groupDone(part, { byItem, laps }) {
   const { kind, rounds: planned } = part.group;
-  const group = omit(part.group, 'roundsUpTo');
+  const group = omit(part.group, 'upTo');
   if (byItem.length === 0) {
     // Its clock ran, but the athlete kept the count.
     const uncounted = kind === 'amrap' && laps.some(({ outcome }) => outcome === 'cut');

@@ -32,7 +32,7 @@ const storedValue = ({ stored }, field) =>
 export const groupCellText = (form, field) =>
   form.text[field] ??
   (field === 'rounds'
-    ? showRange(form.stored.rounds, form.stored.roundsUpTo)
+    ? showRange(form.stored.rounds, form.stored.upTo?.rounds)
     : showFigure(field, storedValue(form, field)));
 
 export const isInMinutes = (field, text) => isBareTime(text) && Number(text) < MINUTES_BELOW[field];
@@ -47,7 +47,9 @@ export function settingsOf(form) {
 function readCell(form, field) {
   const text = groupCellText(form, field);
   if (field === 'rounds') return readRange(field, text);
-  return readFigure(field, isInMinutes(field, text) ? `${text} min` : text);
+  // A time's cell shows the low end of its range, which stands until the cell is typed in.
+  const top = field in form.text ? null : form.stored.upTo?.[field];
+  return { ...readFigure(field, isInMinutes(field, text) ? `${text} min` : text), top };
 }
 
 /** { group, errors }, once for each version of a group. */
@@ -59,7 +61,7 @@ export const readGroup = weakMemo((form) => {
   for (const field of [...settingsOf(form), ...results]) {
     const { value = null, top, error } = readCell(form, field);
     if (error) errors[field] = error;
-    if (top) group.roundsUpTo = top;
+    if (top) group.upTo = { ...group.upTo, [field]: top };
     if (value !== null && field in RESULTS) group.result[RESULTS[field]] = value;
     else if (value !== null) group[field] = value;
   }

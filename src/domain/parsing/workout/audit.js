@@ -9,9 +9,9 @@ const numbersIn = (value) =>
     : [value].filter(Number.isFinite);
 
 function heldNumbers(item) {
-  const { rounds, intervalSec, intervalsPerRound = 1 } = item.group ?? {};
-  const intervals = rounds * intervalsPerRound;
-  return numbersIn([item, intervals, intervals * intervalSec]);
+  const { rounds, upTo, intervalSec, intervalsPerRound = 1 } = item.group ?? {};
+  const intervals = [rounds, upTo?.rounds].map((count) => count * intervalsPerRound);
+  return numbersIn([item, intervals, intervals.map((count) => count * intervalSec)]);
 }
 
 /** A header or a rest that another one overruled keeps its words. */
@@ -23,7 +23,7 @@ export function noteOverruled(statements, { items, report }) {
   const held = new Set([1, ...copies, ...items.flatMap(heldNumbers)]);
   for (const statement of statements.filter(({ type }) => ['format', 'rest'].includes(type))) {
     const { ladder, amount, ...figures } = statement.format ?? {};
-    const said = numbersIn([figures, statement.sec, statement.upTo?.sec]);
+    const said = numbersIn([figures, statement.sec, statement.upTo?.sec, statement.range]);
     if (!said.every((number) => held.has(number))) report.note(statement);
   }
 }

@@ -1,6 +1,7 @@
 // The ways to say how a list is done. Each becomes a token whose `format` holds some of: kind,
 // rounds, roundsUpTo, capSec, intervalSec, intervals, totalSec, inTurn, workSec, offSec, amount and result.
-// `lengthSec` is how long the list lasts, said before its kind is known.
+// `lengthSec` is how long the list lasts, said before its kind is known. Where a length or a count of
+// intervals is the foot of a range, the token has that `range`.
 import { LIMITS } from '../../records/limits.js';
 import { isSingle } from './series.js';
 import { allOf, firstOf, fits, is, spanOf, WORK } from './shapes.js';
@@ -20,13 +21,17 @@ function secondsOf({ type, sec, count, distanceM, letter }) {
 }
 
 const format = (fields, more) => ({ type: 'format', format: fields, ...more });
+const rangeOf = (from, to) => to && { range: { from, to } };
 
 /** A rule's maker for a run with one length of time, which goes in `field`. */
 const timed = (field, fieldsOf) => (run) => {
   const length = firstOf(run, 'time|number|distance');
   const sec = !length.steps && !length.pair && secondsOf(length);
-  const kept = Boolean(length.upTo) || fits(run, 'word|section|manner|detail|prose|max|inCalories');
-  return sec ? format({ ...fieldsOf?.(run), [field]: sec }, { kept }) : null;
+  const top = length.upTo && secondsOf(length.upTo);
+  const kept =
+    (length.upTo && (!top || field === 'workSec')) ||
+    fits(run, 'word|section|manner|detail|prose|max|inCalories');
+  return sec ? format({ ...fieldsOf?.(run), [field]: sec }, { kept, ...rangeOf(sec, top) }) : null;
 };
 
 const amrap = () => ({ kind: 'amrap' });
@@ -81,7 +86,12 @@ export const FORMAT_RULES = [
   ],
   [
     'emom times number | number times emom',
-    ifSingle((run) => format({ ...emom(run), intervals: firstOf(run, 'number').count })),
+    (run) => {
+      const { count, upTo, steps, pair } = firstOf(run, 'number');
+      return steps || pair
+        ? null
+        : format({ ...emom(run), intervals: count }, rangeOf(count, upTo?.count));
+    },
   ],
   [
     `emom manner? ${ASIDE} ${GAP} (for|times)? ${LENGTH} (?! exercise|on|working)`,

@@ -1,6 +1,8 @@
 // A block as items, each with the `group` that it is stored under.
+import isEmpty from 'lodash/isEmpty.js';
 import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
+import pickBy from 'lodash/pickBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { LIMITS } from '../../records/limits.js';
@@ -12,6 +14,8 @@ import { addToNote } from './notes.js';
 import { typedOf } from './shapes.js';
 
 const USUAL_MINUTES = [10, 12, 20, 30];
+
+const withTops = (fields, upTo) => (isEmpty(upTo) ? fields : { ...fields, upTo });
 
 function askLength({ header }, name, report) {
   report.doubt(
@@ -50,13 +54,25 @@ function withSetsShared({ item, work }, { kind, rounds }) {
   return isShared ? { ...item, sets: null } : item;
 }
 
+/** The top of each figure that was given as a range. */
+function topsOf({ format, headers = [], roundRest, restAfter }, { rounds }) {
+  const topOf = (foot) => foot && headers.find(({ range }) => range?.from === foot)?.range.to;
+  const length = format.totalSec ?? format.intervals;
+  const timedRounds = (rounds * topOf(length)) / length;
+  return pickBy({
+    rounds: format.roundsUpTo ?? (Number.isInteger(timedRounds) && timedRounds),
+    capSec: topOf(format.capSec),
+    restSec: roundRest?.upTo?.sec,
+    restAfterSec: restAfter?.upTo?.sec,
+  });
+}
+
 function groupFields(block, { isOnly, report }) {
-  const { kind, ladder, roundsUpTo, capSec, result } = block.format;
+  const { kind, ladder, capSec, result } = block.format;
   const steps = ladder?.[0].steps.length ?? block.format.plannedRounds;
   const fields = {
     kind: kind ?? (capSec ? 'forTime' : 'rounds'),
     rounds: steps ?? (kind === 'amrap' ? null : (block.format.rounds ?? 1)),
-    roundsUpTo,
     capSec,
     result,
     restSec: block.roundRest?.sec,
@@ -84,13 +100,13 @@ function groupFields(block, { isOnly, report }) {
   // "Every 4 min do 8 squats" lasts as long as the work beside it.
   if (kind === 'emom' && !fields.rounds && (isOnly || fields.intervalsPerRound))
     askLength(block, 'EMOM', report);
-  return omitBy(fields, isNil);
+  return withTops(omitBy(fields, isNil), topsOf(block, fields));
 }
 
 /** "4 x" above one exercise is its sets, and a list done once needs no group. */
 function asLoneItems(
   { members, roundRest, restAfter, headers = [] },
-  { kind, rounds, roundsUpTo, capSec, result },
+  { kind, rounds, capSec, result, upTo: { rounds: roundsUpTo } = {} },
 ) {
   const { item, work } = members.at(-1);
   const rest = roundRest ?? restAfter;
@@ -109,12 +125,14 @@ function asLoneItems(
     return null;
   if ((rounds > 1 || roundsUpTo) && (!isSets || work.printed)) return null;
   const upTo = omitBy({ sets: roundsUpTo, restSec: rest?.upTo?.sec, ...item.upTo }, isNil);
-  const last = {
-    ...item,
-    ...((rounds > 1 || roundsUpTo) && { sets: rounds }),
-    ...(rest && { restSec: rest.sec }),
-    ...(Object.keys(upTo).length > 0 && { upTo }),
-  };
+  const last = withTops(
+    {
+      ...item,
+      ...((rounds > 1 || roundsUpTo) && { sets: rounds }),
+      ...(rest && { restSec: rest.sec }),
+    },
+    upTo,
+  );
   if (rest?.kept) addToNote(last, rest);
   return [...members.slice(0, -1).map((member) => member.item), last];
 }
@@ -163,15 +181,18 @@ export function itemsOf(written, { id, ...context }) {
   const lone = times === 1 && asLoneItems(block, fields);
   if (lone) return lone;
 
-  // A group's rest has no range and no note.
-  for (const rest of [roundRest, restAfter]) if (rest?.upTo || rest?.kept) report.note(rest);
+  // A group's rest has no note.
+  for (const rest of [roundRest, restAfter]) if (rest?.kept) report.note(rest);
   return Array.from({ length: times }, (_, time) => {
-    const { restSec, ...others } = fields;
-    const between = time < times - 1 && (restSec ?? others.restAfterSec);
+    // The rest between copies of a group comes after each.
+    const after = (time < times - 1 && roundRest) || restAfter;
     const group =
       times === 1
         ? { ...fields, id }
-        : { ...others, ...(between && { restAfterSec: between }), id: `${id}-${time + 1}` };
+        : {
+            ...groupFields({ ...block, roundRest: null, restAfter: after }, context),
+            id: `${id}-${time + 1}`,
+          };
     return members.map((member) => ({ ...withSetsShared(member, fields), group }));
   }).flat();
 }
