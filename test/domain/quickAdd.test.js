@@ -88,7 +88,7 @@ const UNREAD = {
   'Round\tBuy-in\tBurpees\n1\t300m run\t9 reps': 'beside its amount',
   '15m sled pull or 1 min plank + 9 dips': 'Can’t read “9 dips”',
   '9-7-5\nburpees\n30-20-10\n12 wall balls': 'Which exercises is this ladder for?',
-  'sled push 4 lengths': 'How far is “4 lengths”?',
+  'sled push 4 lengths': 'How far is each of “4 lengths”?',
 };
 for (const [text, words] of Object.entries(UNREAD)) {
   test(`says why it cannot read ${JSON.stringify(text.slice(0, 60))}, and keeps the line`, () => {
@@ -199,7 +199,12 @@ test('headings and remarks are kept as typed, and the first is the title', () =>
   expect(read(pasted)).toMatchObject({
     title: 'Week 3 – Tue 12 Jan',
     items: [{ warmUp: true }, { note: 'long, calm strokes' }, { note: '' }],
-    notes: ['Week 3 – Tue 12 Jan', '**Warm-up**', 'Main set', 'The pace is yours, so ease into it'],
+    notes: [
+      'Week 3 – Tue 12 Jan',
+      '**Warm-up**',
+      'Main set',
+      'The pace is yours, so ease into it.',
+    ],
     unread: [],
   });
 });

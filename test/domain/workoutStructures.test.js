@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 import { expect } from 'expect';
 import { readQuickAdd } from '../../src/domain/index.js';
 import { replaceLine } from '../../src/domain/parsing/lines.js';
+import { describeReadings, expectReading } from './describeReadings.js';
 import { workInWords } from './workInWords.js';
 
 const READINGS = {
@@ -237,19 +238,7 @@ const READINGS = {
     '9 knees to chest': 'Knees to chest 9 reps',
   },
 };
-for (const [kind, readings] of Object.entries(READINGS)) {
-  describe(kind, () => {
-    for (const [text, meant] of Object.entries(readings)) {
-      test(JSON.stringify(text), () => expectReading(text, meant));
-    }
-  });
-}
-
-function expectReading(text, meant) {
-  const reading = readQuickAdd(text);
-  expect([workInWords(reading), ...reading.unread]).toEqual([meant]);
-  return reading;
-}
+describeReadings(READINGS);
 
 describe('a coach’s remark under the work changes nothing, and is kept', () => {
   for (const remark of [
@@ -306,7 +295,7 @@ describe('what would change the rounds, and cannot be placed, is flagged', () =>
     '- Tube alternative lunges (20kg)\n- 300m row': 'has no amount',
     'EMOM 8\nMin 1-4: 9 dips\nMin 5-8: 800m run': 'in each of those minutes',
     'Every 8 min x 2 rounds\n1. 700m row, 9 dips\n2. 700m ski, 9 burpees': 'Is each part one',
-    '2 rounds (6x 40s row / 20s easy, then 9 dips)': 'Rounds inside rounds',
+    '2 rounds (6x 40s row / 20s steady, then 9 dips)': 'Rounds inside rounds',
     '1000m row\nEvery 300m do 9 dips': 'What does this break up?',
   })) {
     test(JSON.stringify(text), () => {

@@ -255,6 +255,7 @@ export const BODYWEIGHT = {
   },
   inclinePushUp: {
     name: 'Incline push-ups',
+    aliases: ['incline press-ups'],
     cue: 'Put your hands on a step or a table and bring your chest to its edge.',
     measure: 'reps',
     fields: COUNTED,

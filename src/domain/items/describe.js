@@ -31,7 +31,7 @@ export const paceUnitOf = (exercise, units) => (exercise?.erg ? '500 m' : units.
 /** The exercise's name today, or the one saved with the item when the exercise is gone. */
 export const itemName = (item, library) => library.get(item.exerciseId)?.name ?? item.exerciseName;
 
-// More differing values than this are given as their range.
+// More differing values than this are given as their range, or as a countdown.
 export const MOST_LISTED = 8;
 const SHARED_UNIT = /^[\d.,:]+( [a-z]+|\/.+)?$/;
 
@@ -55,7 +55,10 @@ function describeFigure(field, { sets, show, separator = '/' }) {
   if (uniq(texts).length === 1) return texts[0];
   if (sets.length <= MOST_LISTED) return joinFigures(texts, separator);
   const values = compact(sets.map((set) => set[field]));
-  return joinFigures(uniq([Math.min(...values), Math.max(...values)]).map(show), '–');
+  const falls = values.length > 1 && values.slice(1).every((value, index) => value < values[index]);
+  return falls
+    ? joinFigures([values[0], values.at(-1)].map(show), ' down to ')
+    : joinFigures(uniq([Math.min(...values), Math.max(...values)]).map(show), '–');
 }
 
 /** "4 × 800 m", "21-15-9 reps" or "3 × max reps per side", as its parts. */

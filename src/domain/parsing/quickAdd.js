@@ -9,7 +9,7 @@ import { resolveItem } from '../plan/resolve.js';
 import { LIMITS, TOO_MANY_ITEMS } from '../records/limits.js';
 import { orRefusal, refuse } from './refusal.js';
 import { linesAside } from './workout/asides.js';
-import { doubtUnplaced, noteOverruled } from './workout/audit.js';
+import { doubtNoted, doubtUnplaced, noteOverruled } from './workout/audit.js';
 import { gatherBlocks } from './workout/blocks.js';
 import { withMovesNoted } from './workout/bookends.js';
 import { markCommentary } from './workout/commentary.js';
@@ -29,6 +29,7 @@ import { FIGURE, fits } from './workout/shapes.js';
 import { plainLines } from './workout/spelling.js';
 import { statementsOf } from './workout/statements.js';
 import { readTogether } from './workout/subjects.js';
+import { failsAsWork } from './workout/titles.js';
 import { tokensOf } from './workout/tokens.js';
 import { withoutTotals } from './workout/totals.js';
 import { reportUnread } from './workout/unread.js';
@@ -56,6 +57,7 @@ function readStatements(lines, context) {
     const tokens = orRefusal(() => tokensOf(line, context));
     if (tokens.error) report.doubt(line, tokens.error);
     line.tokens = tokens.error ? [] : tokens;
+    line.written = line.tokens;
   }
   const others = otherVersions(lines, division);
   chooseVariantLines(lines, context);
@@ -153,27 +155,12 @@ function titleOf([first], { working, unread }) {
   return title.length <= LIMITS.sessionTitle && !/^warm.?up(:|$)/i.test(title) ? title : '';
 }
 
-/**
- * The work in `text` as { items, groups }, beside:
- * - `title`, its first line if that is a heading;
- * - `notes`, its headings, remarks and unread lines as typed;
- * - `unread`, { line, text, reason, choices } for each line that was not read whole;
- * - `questions`, those of them with choices, each a { label, text } to put in the line's place;
- * - `newExercises`, { exercise, line, text, choices } for names that the library lacks.
- * Past a limit there is only an `error`. `facts` are those of `athleteFacts`, which turn efforts
- * and percentages into figures for the session's `date`, and `now` dates the new exercises.
- */
-export function readQuickAdd(text, options = {}) {
-  if (text.length > MOST_CHARACTERS) {
-    return { ...NOTHING, error: `Keep this to ${formatNumber(MOST_CHARACTERS)} characters` };
-  }
+function readLines(lines, options) {
   const { library = BUILT_IN_LIBRARY, facts, date, now = 0 } = options;
   const units = { ...METRIC, ...options.units };
   const division = options.division ?? facts?.division ?? 'openMen';
   const report = startReport(library);
 
-  const lines = withWindows(plainLines(text));
-  if (lines.length > MOST_LINES) return { ...NOTHING, error: `Keep this to ${MOST_LINES} lines` };
   const statements = orRefusal(() => readStatements(lines, { library, units, division, report }));
   if (statements.error) return { ...NOTHING, error: statements.error };
   const works = statements.filter(isWork);
@@ -205,6 +192,7 @@ export function readQuickAdd(text, options = {}) {
       parts.filter(({ isLabel }) => !isLabel).map(({ tokens }) => tokens[0].line),
     ),
   ]);
+  doubtNoted(lines, { working, items, report });
   const said = report.finish(lines, working);
   const athlete = { library, units, date, facts: { ...facts, division } };
   return {
@@ -212,4 +200,29 @@ export function readQuickAdd(text, options = {}) {
     title: titleOf(lines, { working, unread: said.unread }),
     ...said,
   };
+}
+
+/**
+ * The work in `text` as { items, groups }, beside:
+ * - `title`, its first line if that is a heading;
+ * - `notes`, its headings, remarks and unread lines as typed;
+ * - `unread`, { line, text, reason, choices } for each line that was not read whole;
+ * - `questions`, those of them with choices, each a { label, text } to put in the line's place;
+ * - `newExercises`, { exercise, line, text, choices } for names that the library lacks.
+ * Past a limit there is only an `error`. `facts` are those of `athleteFacts`, which turn efforts
+ * and percentages into figures for the session's `date`, and `now` dates the new exercises.
+ */
+export function readQuickAdd(text, options = {}) {
+  if (text.length > MOST_CHARACTERS) {
+    return { ...NOTHING, error: `Keep this to ${formatNumber(MOST_CHARACTERS)} characters` };
+  }
+  const lines = withWindows(plainLines(text));
+  if (lines.length > MOST_LINES) return { ...NOTHING, error: `Keep this to ${MOST_LINES} lines` };
+  const reading = readLines(lines, options);
+  if (reading.error || lines.length < 2 || !failsAsWork(lines, reading)) return reading;
+  const [first, ...others] = withWindows(plainLines(text));
+  const titled = readLines([{ ...first, isTitle: true }, ...others], options);
+  return titled.items.length > 0 && titled.unread.length <= reading.unread.length
+    ? titled
+    : reading;
 }

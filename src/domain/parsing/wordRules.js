@@ -43,7 +43,7 @@ export const TAG_RULES = [
   ...phrases(tag('total'), '(?:in )?total, altogether, overall'),
   ...phrases(tag('perHand'), '(?:(?:in )?each |per |a |/ ?)hand'),
   ...phrases({ ...tag('perHand'), equipment: 'weights' }, '(?:kettle|dumb)?bells, [kd]bs'),
-  ...phrases(tag('perSide'), '(?:each |per |a |/ ?)(?:side|leg|arm), e/[sl]'),
+  ...phrases(tag('perSide'), '(?:each |ea |pe?r |a |/ ?)(?:side|leg|arm), e/[sl]'),
   ...phrases(tag('kit'), '(?:incl?\\.?|including|with) (?:the )?sled, sled included'),
   ...phrases(kit('wallBall'), '(?:med )?ball'),
   ...phrases(kit('sandbag'), '(?:sand)?bag'),

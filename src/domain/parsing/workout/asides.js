@@ -4,7 +4,7 @@ import { fits, WORK } from './shapes.js';
 import { isBookend } from './works.js';
 
 const DEFINITION = /^\W*1 (?!round)\D+ (consists of|is ?:|equals|=)/;
-const SHORTEST_HOW_TO = 50;
+const SHORTEST_HOW_TO = 25;
 
 export const isQuoted = ({ text }) => /^["“][^"”]*["”]$/.test(text);
 const holdsWork = ({ tokens }) => fits(tokens, WORK) && fits(tokens, 'exercise');
@@ -14,7 +14,7 @@ function isLabel(line, index, lines) {
   const isTitle = line.isFirst && isQuoted(line) && lines.length > 1;
   return (
     (!line.isFirst &&
-      line.typed.startsWith('*') &&
+      /^\*(?! )/.test(line.typed) &&
       (DEFINITION.test(line.text) ||
         (line.text.includes(' = ') && fits(line.tokens, 'exercise colon')))) ||
     ((line.headsTable || isTitle) && !fits(line.tokens, 'format'))
@@ -64,7 +64,8 @@ function howTos(lines) {
     const below = /^\s*[a-z][^\d.]*$/.test(first?.typed ?? '') ? [first, second] : [first];
     const { text = '', tokens, numbering } = below.at(-1) ?? {};
     const explains = !numbering && text.length >= SHORTEST_HOW_TO && text.endsWith('.');
-    return explains && !fits(tokens, `format|rest|repeat|sets|times|field|load | ^ ${WORK}`)
+    return explains &&
+      !fits(tokens, `format|rest|^ repeat|sets|times|field|load | ^ ${WORK} | ${WORK} exercise`)
       ? below
       : [];
   });

@@ -1,7 +1,8 @@
 // Holds the finished work against the text, to catch the figures that found no place in it.
 import countBy from 'lodash/countBy.js';
 import { quote } from '../refusal.js';
-import { fits, is, typedOf } from './shapes.js';
+import { isSingle, sizeOf } from './series.js';
+import { fits, is, placeOf, typedOf } from './shapes.js';
 
 const numbersIn = (value) =>
   value && typeof value === 'object'
@@ -14,13 +15,17 @@ function heldNumbers(item) {
   return numbersIn([item, intervals, intervals.map((count) => count * intervalSec)]);
 }
 
+/** Rounds may be stored by writing the work out that many times. */
+const numbersHeld = (items) =>
+  new Set([1, ...Object.values(countBy(items, 'exerciseId')), ...items.flatMap(heldNumbers)]);
+
+const whatFor = (token) => `What is ${quote({ text: typedOf(token) })} for? Put it beside its work`;
+
 /** A header or a rest that another one overruled keeps its words. */
 export function noteOverruled(statements, { items, report }) {
   for (const { line } of statements)
     line.tokens.filter((token) => is(token, 'end') && /\d/.test(token.text)).forEach(report.note);
-  // Rounds may be stored by writing the work out that many times.
-  const copies = Object.values(countBy(items, 'exerciseId'));
-  const held = new Set([1, ...copies, ...items.flatMap(heldNumbers)]);
+  const held = numbersHeld(items);
   for (const statement of statements.filter(({ type }) => ['format', 'rest'].includes(type))) {
     const { ladder, amount, ...figures } = statement.format ?? {};
     const said = numbersIn([figures, statement.sec, statement.upTo?.sec, statement.range]);
@@ -62,11 +67,32 @@ export function doubtUnplaced(lines, { statements, items, library, report }) {
       missed.some((says) => says(token, tokens.slice(0, index))),
     );
     if (place < 0) continue;
-    const needsIt = tokens.some(({ equipment }) => kit.includes(equipment));
+    const isChoice = fits(tokens, 'or') || !isSingle(tokens[place]);
+    const needsIt = !isChoice && tokens.some(({ equipment }) => kit.includes(equipment));
     const isAdvice = !tokens[place].format && !needsIt && !line.text.startsWith('note');
     if (fits(tokens.slice(0, place), isAdvice ? 'or | (^|stop) . ? advice [^ stop]* $' : 'or'))
       continue;
-    const words = quote({ text: typedOf(tokens[place]) });
-    report.doubt(line, `What is ${words} for? Put it beside its work`);
+    report.doubt(line, whatFor(tokens[place]));
+  }
+}
+
+// A line with one of these offers a choice, or tells of something else.
+const HEDGED =
+  /\b(if|or|instead|scal|sub|swap|replace|alternativ|option|beginner|advanced|elite|can|could|may|should|would|e\.?g|last|next|weeks?|penalty|time you|total|score|goal|target|aim|try|i|we|my)/;
+const WOVEN = /\b(between|before|after|each|every)\b/;
+
+/** A count of rounds, or work between other work, that is nowhere but in the notes. */
+export function doubtNoted(lines, { working, items, report }) {
+  const held = numbersHeld(items);
+  for (const line of lines) {
+    if (working.has(line) || line.isFirst || HEDGED.test(line.text)) continue;
+    const shape = WOVEN.test(line.text)
+      ? 'format | (reps|distance) of? manner* exercise'
+      : 'format';
+    const missed = line.written.find((token, place) => {
+      const size = token.format?.rounds ?? token.format?.lengthSec ?? sizeOf(token);
+      return size && !held.has(size) && placeOf(line.written.slice(place), shape) === 0;
+    });
+    if (missed && items.length > 0) report.doubt(line, whatFor(missed));
   }
 }

@@ -6,7 +6,7 @@ import { addFormat, begin, withoutEmpty } from './headers.js';
 import { askReach, headingEnds, isChipper, layoutEnds, workEnds, worksOf } from './layout.js';
 import { fits, spanOf, typedOf, WORK } from './shapes.js';
 import { withStanzasJoined } from './stanzas.js';
-import { isBookend, isNamed, isWork, names, tokensIn } from './works.js';
+import { isBookend, isNamed, isWork, lacksAmount, names, tokensIn } from './works.js';
 
 const goesRoundOnce = ({ format: { kind, rounds } }) => (kind === 'amrap') !== Boolean(rounds);
 
@@ -25,9 +25,10 @@ function addBreak({ opener, line }, state, next) {
     // Rounds of one exercise would have a rest.
     const isUnfinished =
       opener === 'into' ||
-      (state.open.format.rounds &&
+      ((state.open.format.kind
+        ? state.open.format.kind === 'amrap' && !lacksAmount(last)
+        : state.open.format.rounds) &&
         state.open.entries.length === 1 &&
-        !state.open.format.kind &&
         last.line !== header.line &&
         !state.open.format.offSec);
     state.open.runsOn ||= isUnfinished && works.length === 1 && last.line !== line;
@@ -94,7 +95,8 @@ function addWork(work, state) {
     state.open?.header &&
     state.heading.line.number > state.open.header.line.number &&
     worksOf(state.open).length === 0 &&
-    goesRoundOnce(state.open)
+    goesRoundOnce(state.open) &&
+    !(isWork(state.later[0]) && fits(tokensIn(state.later[0]), '^ max'))
   ) {
     state.blocks.splice(-1, 0, { format: {}, header: null, headers: [], entries: [work] });
     state.heading = null;
@@ -103,8 +105,11 @@ function addWork(work, state) {
   const isApart =
     names(work, 'coolDown') ||
     (names(work, 'warmUp') && !state.open?.header && !work.needsNoAmount);
-  if (!work.printed && worksOf(state.open).length > 0 && (isApart || workEnds(work, state)))
-    state.open = null;
+  const ends =
+    worksOf(state.open).length > 0
+      ? isApart || workEnds(work, state)
+      : work.line.tokens[0]?.exerciseId === 'coolDown' && state.open?.header?.line !== work.line;
+  if (ends && !work.printed) state.open = null;
   if (!state.open) {
     if (!isApart) askReach(work, state);
     begin(state);
@@ -134,6 +139,15 @@ function addRest(rest, state) {
     !block.format.rounds &&
     rest.sec * 6 >= block.format.capSec &&
     isWork(state.later[0])
+  )
+    rest.scope ??= 'after';
+  // An EMOM's rest is what its work leaves, so one above the next header is between the two.
+  if (
+    block?.format.kind === 'emom' &&
+    rest.sec > 60 &&
+    !state.label &&
+    state.later[0]?.format &&
+    !rest.line.numbering
   )
     rest.scope ??= 'after';
   const apart = !state.open && block.entries.at(-1)?.line !== rest.line;

@@ -1,7 +1,8 @@
 // Sentences that talk about the workout and ask for nothing more. Each becomes one `comment` token.
 import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
-import { ADDS, ADVISES, isFigure, PRESCRIBES } from './prose.js';
+import { isAction, namesMovement } from './movements.js';
+import { ADDS, ADVISES, isFigure, LEFT_OPEN, PRESCRIBES } from './prose.js';
 import { isSingle, sizeOf } from './series.js';
 import { allOf, firstOf, fits, fuse, is, spanOf, typedOf, WORK } from './shapes.js';
 
@@ -12,11 +13,13 @@ const NAME = '(manner|tag|word|effort|easy|max|inCalories|particle)* (exercise|w
 const OPENING = '(^|colon) (then|into|end|slot|turn|place|plus|dash)* (manner|effort|easy)*';
 const WORK_FIRST = `${OPENING} (${WORK}|sets|format|rest| ${NAME} (open [^ close]* close)? [^ prose verb open scope]* (${AMOUNT} (?! exercise)|format))`;
 
+// Repeats of a distance are runs, though nothing names them.
+const NAMED = 'exercise | number times distance';
 const NEW_AMOUNT = `(?<! prose) (?! max) ${WORK}`;
 const ASKS = `${NEW_AMOUNT} (of|on|manner|easy|effort|tag|inCalories|particle)* (exercise|word|section|vague) | ^ ${WORK} | exercise [^ prose verb to advice]* (?! max) ${WORK} | (?<! prose) (distance|time) (at|manner|easy|prose)
   | ^ (then|into|end|slot|turn|place|max) | max (?! time) | colon $ | repeat|same|rest|times|sets|repeats|every|scope|load|pace|rpe|effort|raceLoad|vague|note|unclear|or`;
 const ANOTHER_DAY =
-  /^\W*(week \d+:|(next|last) (week|time)|scale\b)|\b(each|every|per|\d times|next few) (\d )?weeks?\b/;
+  /^\W*(week \d+:|(next|last) (week|time)|scale\b)|\b((each|every|per|\d times|next few|in) (\d )?weeks?|in week \d)\b/;
 
 // A forfeit may never be done, and what follows "No sled?" is for others.
 const FORFEIT =
@@ -56,6 +59,36 @@ function isFootnote(sentence, { isSaid, repeats }) {
     !ADDS.test(text) &&
     !PRESCRIBES.test(text) &&
     allOf(sentence, 'exercise|format').every(isRestated)
+  );
+}
+
+const TELLS = /\b(i|me|my|we|he|she|his|her|they|took|says|said)\b/;
+const NAMES_WORK = `${WORK} (of|on|manner|easy|effort|tag|inCalories|word|times)* exercise | exercise (for|times|colon|dash|of)? ${WORK}`;
+const MAY_CHANGE_WORK = `repeat|same|rest|times|sets|repeats|laps|load|raceLoad|pace|rpe|effort|format|clock|cap|working|resting|colon $
+  | ${WORK} .* (vague|scope) | (vague|scope) .* ${WORK} | every (number|time|distance) | ^ (then|into|end|slot|turn|place|max|${WORK})`;
+
+/** A sentence is small talk unless it shows some sign of being work, or of saying how much. */
+function isSmallTalk(sentence, { isOutside }) {
+  const { text } = spanOf(sentence);
+  const isStory = isOutside && TELLS.test(text) && !/\b(will|ll|going|want|do)\b|well /.test(text);
+  const isWhole = isOutside || fits(sentence, 'stop $');
+  const [opening, second] = sentence;
+  return (
+    isWhole &&
+    isTalk(sentence) &&
+    allOf(sentence, WORDS).length > 2 &&
+    !fits(sentence, `${NAMES_WORK} | note | colon $`) &&
+    !sentence.some(
+      ({ fillsTime }, place) =>
+        fillsTime || (is(sentence[place - 1], WORK) && isAction(sentence[place])),
+    ) &&
+    (isStory ||
+      (!fits(sentence, MAY_CHANGE_WORK) &&
+        !(namesMovement([opening]) && sentence.some(isFigure)) &&
+        !(!isOutside && namesMovement([opening, second]) && sentence.length < 6) &&
+        !(sentence.some(isFigure) && ADDS.test(text)) &&
+        !PRESCRIBES.test(text) &&
+        !LEFT_OPEN.test(text)))
   );
 }
 
@@ -109,7 +142,10 @@ function headerIn(sentence, { fields }) {
       sentence,
       '(prose|verb|to) .* (format|clock) | clock prose | time .* word .* format | prose for time colon $',
     ) &&
-    !fits(sentence, 'exercise|advice|or|max|turn') &&
+    !fits(
+      sentence,
+      fields.size > 0 ? 'exercise|advice|or|max|turn' : 'exercise|. advice|or|max|turn',
+    ) &&
     !sentence.some(({ text }) => HEDGES.test(text)) &&
     (time ? isLength && !other : keys.length > 0) &&
     (fits(sentence, 'colon $') || !keys.some((key) => fields.has(key)));
@@ -144,7 +180,7 @@ export function markCommentary(lines) {
     fuse(tokens, [SENTENCE, (run) => (isWorkLike(run) ? null : [])]),
   );
   const work = workIn.flat();
-  if (!fits(work, `${WORK}|format`) || !fits(work, 'exercise')) return;
+  if (!fits(work, `${WORK}|format`) || !workIn.some((tokens) => fits(tokens, NAMED))) return;
   const isCounted = !work.some(({ format }) => format?.workSec || format?.amount);
   const known = new Set(work.flatMap(factsOf));
   const linesOf = groupBy(
@@ -154,7 +190,7 @@ export function markCommentary(lines) {
   const first = workIn.findIndex((tokens) =>
     fits(tokens, `format | ${WORK} .* exercise | exercise .* ${WORK}`),
   );
-  const last = workIn.findLastIndex((tokens) => fits(tokens, 'exercise'));
+  const last = workIn.findLastIndex((tokens) => fits(tokens, NAMED));
   const end = workIn.findLastIndex(
     (tokens) =>
       fits(tokens, `${WORK} .* (exercise|word) | (exercise|word) .* ${WORK}`) &&
@@ -195,6 +231,10 @@ export function markCommentary(lines) {
           index > end &&
           isFootnote(run, { isSaid, repeats: fits(workIn.slice(0, end).flat(), 'format') })) ||
         (isAdvice && run[0] !== line.tokens[0]) ||
+        (isCounted &&
+          end >= 0 &&
+          index !== first &&
+          isSmallTalk(run, { isOutside: index < first || index > end })) ||
         FORFEIT.test(span.text) ||
         ASIDE.test(span.text);
       isAnswer = isAside && span.text.endsWith('?');

@@ -25,14 +25,14 @@ const usualSec = ({ exercise, item }) =>
 
 function takesTurns(block, { empty, report }) {
   const { format, members, header } = block;
-  const { inTurn, intervalSec, totalSec, rounds } = format;
+  const { inTurn, intervalSec, totalSec, intervals, rounds } = format;
   if (inTurn !== undefined) return inTurn;
   if (
     members.some(({ work }) => work.label?.type === 'slot') ||
     /(alternat|rotat)\w* between/.test(header.line.text)
   )
     return true;
-  if (totalSec && rounds) return totalSec / intervalSec > rounds;
+  if (rounds && (totalSec || intervals)) return (intervals ?? totalSec / intervalSec) > rounds;
   if (empty.length > 0 && (intervalSec === 60 || empty[0].line.numbering)) return true;
   if (members.length === 1) return false;
   if (intervalSec === 60 && members.every(({ work }) => work.line.numbering || work.label))

@@ -5,7 +5,7 @@ import { DIVISIONS } from '../../../data/race.js';
 import { roundTo } from '../../../utils/numbers.js';
 import { isAmount } from '../amounts.js';
 import { readAmounts } from '../clauseItem.js';
-import { quote, refuse } from '../refusal.js';
+import { choice, quote, refuse } from '../refusal.js';
 import { isPaced, isSteady } from '../speeds.js';
 import { settleFigures } from './settle.js';
 import { firstOf, fits, is, typedOf } from './shapes.js';
@@ -25,7 +25,11 @@ const SAYS_WHAT_COUNTS = {
   reps: /cal|dist|met/,
 };
 
-const ONE_SIDED = /lunge|split|single|step-|side|curl|dumbbell (row|snatch)|get-up|pistol/i;
+const USUAL_LAPS_M = [200, 400];
+const USUAL_LANES_M = [10, 12.5, 15, 20, 25];
+
+const ONE_SIDED =
+  /lunge|split|single|^alt| alt|step-|side|curl|dumbbell (row|snatch)|get-up|pistol/i;
 
 const hasRaceLoad = ({ id }) => id in DIVISIONS.openMen.loadsKg;
 
@@ -67,9 +71,11 @@ const MARKS = {
   },
   max: readMax,
   inCalories: (token, context) => (fits(context.tokens, 'calories') ? {} : readMax(token, context)),
-  tag({ kind, text }, { exercise, before }) {
+  tag({ kind, text }, { exercise, before, tokens }) {
     const isEachSide =
-      /^ea(ch)?$/.test(text) && is(before, 'number|reps') && ONE_SIDED.test(exercise.name);
+      /^ea(ch)?$/.test(text) &&
+      is(before, exercise.hold ? 'time' : 'number|reps') &&
+      ONE_SIDED.test(`${exercise.name} ${tokens[0].text}`);
     return kind === 'perSide' || isEachSide ? { perSide: true } : null;
   },
   exercise(token, { printed }) {
@@ -182,7 +188,14 @@ export function readFigures(written, context) {
       `Can’t read ${quote({ text: typedOf(unclear) })}. ${unclear.advice ?? 'Check its numbers'}`,
     );
   if (fits(written, 'laps') && !fits(written, 'distance')) {
-    refuse(`How far is ${quote(firstOf(written, 'laps'))}? Give it in metres`);
+    const laps = firstOf(written, 'laps');
+    const lengths = context.exercise.category === 'run' ? USUAL_LAPS_M : USUAL_LANES_M;
+    refuse(
+      `How far is each of ${quote(laps)}?`,
+      lengths.map((metres) =>
+        choice(`${metres} m`, laps, `${parseInt(laps.text)} x ${metres} metres`),
+      ),
+    );
   }
   const tokens = settleFigures(written, context);
   const ladders = tokens.filter(({ steps }) => steps);

@@ -3,6 +3,7 @@
 // `lengthSec` is how long the list lasts, said before its kind is known. Where a length or a count of
 // intervals is the foot of a range, the token has that `range`.
 import { LIMITS } from '../../records/limits.js';
+import { namesMovement } from './movements.js';
 import { isSingle } from './series.js';
 import { allOf, firstOf, fits, is, spanOf, WORK } from './shapes.js';
 import { isBookend } from './works.js';
@@ -77,7 +78,7 @@ export const FORMAT_RULES = [
   // The time that ends "21-15-9 thrusters and pull-ups for time in 6:40" is for all of it.
   ['(format .* exercise .* | exercise .* format) in time stop? $', timedResult],
   [
-    'every time (emom | open emom close)? | (?<= distance exercise? | ^) on time (?! clock) | (?<= rounds|sets) on time clock?',
+    'every time (emom | open emom close)? | (?<= distance exercise? | number times number exercise load? | ^) on time (?! clock) | (?<= rounds|sets) on time clock?',
     ifSingle((run) => ({ type: 'emom', intervalSec: Math.round(firstOf(run, 'time').sec) })),
   ],
   [
@@ -131,8 +132,9 @@ export const FORMAT_RULES = [
   ['^ (at time | open on time close) (?= comma|colon|dash|$)', () => ({ type: 'section' })],
 
   [
-    '(?<= ^ manner* exercise (colon|dash|comma)) rounds (?= of? (reps|number|distance|time) [^ exercise word]* $)',
-    ([rounds]) => [{ ...rounds, type: 'sets' }],
+    '^ (manner|tag|word)* (exercise|word) (colon|dash|comma) rounds (?= of? (reps|number|distance|time) (?! manner* word) [^ exercise]* $)',
+    (run) =>
+      namesMovement(run.slice(-3)) ? [...run.slice(0, -1), { ...run.at(-1), type: 'sets' }] : null,
   ],
   [
     '^ number manner prose (?= of? colon? $)',
@@ -177,6 +179,18 @@ export const FORMAT_RULES = [
     `(?<= ^ [^ times sets rounds then stop]* exercise (into | [^ times sets]* exercise [^ times sets]+) ${WORK} manner* exercise) times number (?= $|comma|open|stop)`,
     (run) => [{ ...run[0], type: 'comma' }, ...run],
   ],
+  // So is the count behind the recovery of "30s sprint + 90s jog x 8".
+  [
+    '(?<= (^|then|colon) (time|distance) [^ times sets rounds stop then]* (plus|comma|slash|stroke|into) (time|distance) [^ times comma]*) times number (?= $|comma|open|stop)',
+    (run) =>
+      /(jog|walk|easy|float|slow|ph)\w* ?x ?\d+(?!.*x ?\d)/.test(run[0].line.text) &&
+      roundsFormat(run)
+        ? [
+            { ...run[0], type: 'stop' },
+            { ...roundsFormat(run), ...spanOf(run) },
+          ]
+        : null,
+  ],
   // "20 min alternating 1 min hard, 1 min easy".
   [
     '(?<= time exercise?) comma? (manner|of) scope? (?= time) | (?<= distance exercise?) comma? manner scope? (?= distance)',
@@ -192,7 +206,11 @@ export const FORMAT_RULES = [
       isBookend(before) && roundsFormat(run) ? { ...roundsFormat(run), looksBack: false } : null,
   ],
   ['time cap', timed('capSec')],
-  [`cap ${GAP} (of|at|verb)? ${LENGTH}`, timed('capSec')],
+  // Beside a max, "cap at 100" is reps.
+  [
+    `(?<! max .*) cap ${GAP} (of|at|verb)? ${LENGTH} | cap ${GAP} (of|at|verb)? time`,
+    timed('capSec'),
+  ],
   [
     'repeat (times number | number times? (?! vague) | repeats | rounds | sets) | for? rounds | number times (?= format) | (?<= format) times (number|sets)',
     roundsFormat,
@@ -216,19 +234,50 @@ export const HEADER_RULES = [
         ? timed('workSec')(allOf(run, 'time'))
         : null,
   ],
+  ['^ working colon time $', timed('workSec')],
   // The rest beside each exercise's time is each exercise's too.
   [
     'format (comma|plus)? (then|into)? rest',
     ifSingle((run) => {
-      const [{ format: fields }, { sec, scope = 'exercises' }] = [run[0], run.at(-1)];
+      const [{ format: fields }, { sec, scope = 'exercises', text }] = [run[0], run.at(-1)];
       return Object.keys(fields).join() === 'workSec' &&
-        scope === 'exercises' &&
+        (scope === 'exercises' || text.endsWith('between')) &&
         sec <= LIMITS.restSec
         ? format({ ...fields, offSec: sec })
         : null;
     }),
   ],
-  ['number times (?= format) | (?<= format) times number | ^ number (?= format)', roundsFormat],
+  // Whatever is counted above a list, as in "4 tours:" and "Bloc A x3:", is its rounds.
+  [
+    '^ (number word | word+ times number) (?= colon $)',
+    (run) => {
+      const made = !namesMovement(run) && roundsFormat(run);
+      return made ? { ...made, looksBack: false, kept: true } : null;
+    },
+  ],
+  // With no exercise beside them, laps are of the list.
+  [
+    '(?<= ^|format) comma? times? laps (?= colon? $)',
+    (run, { before }) => {
+      const count = Number(run.at(-1).text.split(' ')[0]);
+      return count && (before || fits(run, 'times')) ? format({ rounds: count }) : null;
+    },
+  ],
+  [
+    '^ sets (?= at (percent|rpe|effort|detail|manner) [^ number time distance]* colon $)',
+    roundsFormat,
+  ],
+  // "3 sets of each" is not three rounds.
+  [
+    'sets (of? tag vague? | prose vague | (on|at|for) tag vague)',
+    ifSingle(([{ count }, ...words]) =>
+      words.some(({ text }) => /^(each|per)$/.test(text)) ? format({ sets: count }) : null,
+    ),
+  ],
+  [
+    'number times (?= format) | (?<= format) times (number|sets) | ^ number (?= format)',
+    roundsFormat,
+  ],
   [
     'format [^ manner]* (dot|comma|dash|open|colon) manner',
     ([header, ...others]) =>
@@ -246,13 +295,13 @@ export const HEADER_RULES = [
     }),
   ],
   ['^ sets (?= (of|times) (reps|number|time) (of? tag vague?)? colon $)', roundsFormat],
-  ['(?<= section|vague|prose) repeats', roundsFormat],
+  ['(?<= section|vague|prose|^) repeats', roundsFormat],
   [
     '(?<= ^|format|open|comma|dash|colon) (at|of|times)? (reps|distance|number) (of? tag (vague|of)? (?= close? colon? $ | comma? format) | (?<= (of|times) .) (?= colon $))',
     (run) =>
       (firstOf(run, 'tag')?.text ?? 'each') === 'each' &&
       fits(run, 'of|vague|times') &&
-      !run.at(-1).steps
+      !firstOf(run, 'reps|distance|number').steps
         ? format({ amount: firstOf(run, 'reps|distance|number') }, { kept: true })
         : null,
   ],
@@ -263,7 +312,7 @@ export const HEADER_RULES = [
     ([{ text }]) => (text.startsWith('for') ? { type: 'manner' } : null),
   ],
   [
-    '(in|with|on)? time clock | clock (for|to) time | ^ (in time | time to) (?= comma? colon? $) | (?<= format) for time',
+    '(in|with|on)? time on? clock | clock (for|to) time | ^ (in time | time to) (?= comma? colon? $) | (?<= format) for time',
     (run) => (run[0].text.endsWith('time') ? null : timed('lengthSec')(run)),
   ],
   [
@@ -271,9 +320,9 @@ export const HEADER_RULES = [
     timed('capSec', amrap),
   ],
   [
-    '^ time (dash|comma|of)? manner+ $',
+    '^ time (dash|comma|of)? (manner+|section) $',
     (run) =>
-      /^(contin|nonstop|ladder)/.test(run.at(-1).text) ? timed('capSec', amrap)(run) : null,
+      /^(contin|nonstop|ladder|block$)/.test(run.at(-1).text) ? timed('capSec', amrap)(run) : null,
   ],
   [
     '^ working for time (tag|manner)? (colon|stop)? $',

@@ -49,8 +49,13 @@ function withSetsAsRounds(block) {
 }
 
 /** Under "Every 2 min x 3", the three sets of "squat 5-3-1" take an interval each. */
-function withSetsShared({ item, work }, { kind, rounds }) {
-  const isShared = kind === 'emom' && item.sets === rounds && !item.upTo?.sets && !work.printed;
+function withSetsShared({ item, work }, { kind, rounds, intervalsPerRound }) {
+  const isShared =
+    kind === 'emom' &&
+    item.sets === rounds &&
+    !(intervalsPerRound && item.distanceM) &&
+    !item.upTo?.sets &&
+    !work.printed;
   return isShared ? { ...item, sets: null } : item;
 }
 
@@ -149,6 +154,7 @@ function timesOver({ format, members, header }, { next, report }) {
     (next &&
       !next.header &&
       !next.members[0].item.easy &&
+      !next.members[0].work.needsNoAmount &&
       next.members[0].exercise.category !== 'mobility');
   if (
     !mayDiffer &&

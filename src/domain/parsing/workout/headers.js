@@ -1,9 +1,9 @@
 // Which list a format is for: the one below it, the one above it, or the one that it stands in.
 import isEqual from 'lodash/isEqual.js';
 import isMatch from 'lodash/isMatch.js';
-import { isChipper, isNested, reachBack, worksOf } from './layout.js';
+import { isChipper, isJog, isNested, reachBack, worksOf } from './layout.js';
 import { fits } from './shapes.js';
-import { idsIn, isWork, lacksAmount, names, tokensIn } from './works.js';
+import { idsIn, isBookend, isWarmUp, isWork, lacksAmount, names, tokensIn } from './works.js';
 
 // Rounds "each for time" may go on to start on the clock.
 const yields = ({ kind, rounds }, more) => rounds && kind === 'forTime' && more.kind === 'emom';
@@ -62,6 +62,18 @@ const headsList = ({ open, later }) =>
     ) &&
   !later.some(({ looksBack }) => looksBack);
 
+/** "Repeat 4 times" is for the list below it where the layout, or the count before it, says so. */
+function leadsOn({ line }, { last, next }) {
+  if (!isWork(next) || next.line.tokens.some(isBookend) || isJog(next)) return false;
+  const above = worksOf(last);
+  return (
+    above.every(isWarmUp) ||
+    line.gap > next.line.gap ||
+    last.header?.line.number < above[0].line.number ||
+    (next.line.depth > line.depth && above.at(-1).line.depth <= line.depth)
+  );
+}
+
 export function addFormat(statement, state, next) {
   const { open, blocks, report } = state;
   const { format, line } = statement;
@@ -73,9 +85,13 @@ export function addFormat(statement, state, next) {
   const looksBack =
     isAlone &&
     !headsList(state) &&
+    !leadsOn(statement, { last, next: state.later.find(({ type }) => type !== 'heading') }) &&
     (statement.looksBack || (line.gap === 1 && !last?.header && next?.line.gap > 1));
 
-  if (open?.header && worksOf(open).length === 0 && agrees(open.format, format))
+  // "Repeat until the time is up" adds nothing to a list that is on the clock.
+  if (format.kind && statement.text.includes('until') && last?.format.kind)
+    return report.note(statement);
+  if (open && worksOf(open).length === 0 && agrees(open.format, format))
     return extend(open, statement);
   if (sharesRounds(statement, { open, next })) {
     state.ladder = format.ladder;
@@ -125,6 +141,7 @@ export function addFormat(statement, state, next) {
         !line.numbering
       : isChipper(last) &&
         open &&
+        !state.heading &&
         !format.kind &&
         !last.headers.some((header) => header.line.window));
   // "Then AMRAP of wall balls" is a max in what is left of the time.

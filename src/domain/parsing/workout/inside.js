@@ -9,7 +9,7 @@ import { firstOf, spanOf, typedOf } from './shapes.js';
 import { tokensIn } from './works.js';
 
 const INSIDE =
-  /\b(incl\w*|within|during|throughout|middle|in the (last|final|second)|mid-run|pick.?ups?|surges?)\b/;
+  /\b(incl(?!ine)\w*|within|during|throughout|middle|in the (last|final|second)|mid-run|pick.?ups?|surges?)\b/;
 const JOINER = / ?(with|w\/|and|[+,&])? ?$/i;
 const FIELDS = { distance: 'distanceM', reps: 'reps', number: 'reps', calories: 'calories' };
 
@@ -44,7 +44,7 @@ export function placeBursts(first, later, report) {
     (second.item.sets > 1 ||
       second.exercise.id === 'strides' ||
       opener === 'with' ||
-      /^(incl|middle)/.test(next.text) ||
+      /^(incl(?!ine)|middle)/.test(next.text) ||
       line.text.startsWith('mid'));
   if (!mayHold || !(isSaid || opener === 'with')) return;
   if (isSaid) {

@@ -82,6 +82,7 @@ function restates({ tokens }, values) {
 /** Whether a part that does not fit is the amount again, a share of it, or another level's figure. */
 function onlyExplains(part, values) {
   const { tokens, aside, opener } = part;
+  if (aside && fits(tokens, '^ manner+ (unclear|number) $')) return true;
   if (aside && tokens.some(({ pair }) => pair))
     return Boolean(values.loadKg) || restates(part, values);
   const shape = `^ (${WORK} manner${/colon|open/.test(opener) ? '*' : '+'}${values.distanceM ? ' | number (times number|tag manner?)?' : ''}) $`;
@@ -177,9 +178,9 @@ function itemOf(work, { exercise, name, ...context }) {
 export function readItem(work, context) {
   const { report } = context;
   const doubt = ({ error, choices }) =>
-    uniq(tokensIn(work).map(({ line }) => line)).forEach((line) =>
-      report.doubt(line, error, choices),
-    );
+    uniq(
+      tokensIn({ parts: work.parts.filter(({ isLabel }) => !isLabel) }).map(({ line }) => line),
+    ).forEach((line) => report.doubt(line, error, choices));
 
   const named = orRefusal(() => chooseExercise(work, context));
   if (named.exercise?.archived)

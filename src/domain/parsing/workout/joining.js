@@ -2,14 +2,17 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
+import { LONGEST_SET_SEC, namesMovement } from './movements.js';
 import { SHORTEST_RUN_M } from './naming.js';
 import { isTurn } from './placeholders.js';
+import { isSingle } from './series.js';
 import { firstOf, fits, is, spanOf, WORK } from './shapes.js';
 import {
   hasAmount,
   isBookend,
   isNamed,
   isPreparation,
+  isWarmUp,
   isWork,
   lacksAmount,
   tokensIn,
@@ -21,6 +24,8 @@ function continues(work, above, { isOnly }) {
   if (!hasAmount(above))
     return (
       above.opener !== 'plus' &&
+      !(isWarmUp(above) && above.opener !== 'line') &&
+      (namesMovement(tokensIn(above)) || !lastsLong(work)) &&
       !(tokensIn(above).some(isBookend) && fits(tokensIn(work), 'times')) &&
       !(
         fits(tokensIn(work), '^ field time') &&
@@ -47,6 +52,8 @@ function continues(work, above, { isOnly }) {
   return fits(above.parts[0].tokens, '^ (manner|tag)* (exercise|word)');
 }
 
+const lastsLong = (work) => isWork(work) && firstOf(tokensIn(work), 'time')?.sec > LONGEST_SET_SEC;
+
 /** "Sissy squats: 3 x 10" opens like a heading, and names the work that follows it. */
 function withHeadingsAsNames(statements) {
   const named = [];
@@ -64,6 +71,7 @@ function withHeadingsAsNames(statements) {
       (opensLine ||
         (heading?.type === 'heading' &&
           fits(heading.tokens, 'word') &&
+          (namesMovement(heading.tokens) || !lastsLong(statement)) &&
           !fits(heading.tokens, 'section'))) &&
       isWork(statement) &&
       !isNamed(statement) &&
@@ -122,7 +130,7 @@ const withFieldsAsRemarks = (statements) =>
     const endsHeading =
       above?.type === 'heading' &&
       above.line === line &&
-      ['dash', 'open', 'comma'].includes(opener) &&
+      (['dash', 'open', 'comma'].includes(opener) || fits(above.tokens, '^ word+ $')) &&
       statements.slice(index + 1).some(isWork);
     const isLength =
       fits(tokens, '^ field (time|distance) tag? $') ||
@@ -149,6 +157,18 @@ function withFinishTime(statements) {
   return statements.map((each) =>
     each === timed ? { ...spanOf([time]), type: 'format', format } : each,
   );
+}
+
+/** An app's export has "Rest" on one line and its length on the next. */
+function withRestsJoined(statements) {
+  const isBare = (rest) => rest?.type === 'rest' && rest.sec === undefined;
+  const lengthIn = (work) =>
+    isWork(work) && fits(work.line.tokens, '^ time $') && work.line.tokens[0];
+  return statements.flatMap((each, index) => {
+    const time = isBare(statements[index - 1]) && lengthIn(each);
+    if (time && isSingle(time)) return { ...time, type: 'rest', sec: Math.round(time.sec) };
+    return isBare(each) && lengthIn(statements[index + 1]) ? [] : each;
+  });
 }
 
 /** The time that ends "Bench — 3 × 10 — 60 kg — 90 s" is its rest. */
@@ -239,6 +259,7 @@ function joinAmounts(statements) {
 
 export const withAmountsJoined = (written) =>
   [
+    withRestsJoined,
     withHeadingsAsNames,
     (statements) => statements.map(withClosingRest),
     withCountsAsWork,

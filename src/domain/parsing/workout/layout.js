@@ -2,12 +2,23 @@
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import { choice, quote } from '../refusal.js';
 import { firstOf, fits, spanOf, typedOf, WORK } from './shapes.js';
-import { isBookend, isWork, tokensIn } from './works.js';
+import { isBookend, isWarmUp, isWork, tokensIn } from './works.js';
 
 const SHORTEST_JOG_SEC = 300;
+const SHORTEST_JOG_M = 1000;
 const FASTEST_M_PER_SEC = 8;
 
 const isLifting = (work) => fits(tokensIn(work), '(exercise|word) number times (number|reps)');
+
+/** Easy work that is long enough to open or close a session. */
+export function isJog(work) {
+  const { sec, distanceM } = firstOf(tokensIn(work), 'time|distance') ?? {};
+  return (
+    (fits(tokensIn(work), 'easy') || /\b(jog|walk(?!ing lunge))/.test(work.line.text)) &&
+    !fits(tokensIn(work), 'times|scope') &&
+    (sec >= SHORTEST_JOG_SEC || distanceM >= SHORTEST_JOG_M)
+  );
+}
 
 export const worksOf = (block) => block?.entries.filter(isWork) ?? [];
 
@@ -40,9 +51,7 @@ export function layoutEnds(line, block) {
 }
 
 /** Work that cannot be in the list above it: too long for its clock, lifting, or the buy-in again. */
-export function workEnds(work, { open, blocks, lastWork, later }) {
-  const isJog = (each) =>
-    fits(tokensIn(each), 'easy') && firstOf(tokensIn(each), 'time')?.sec >= SHORTEST_JOG_SEC;
+export function workEnds(work, { open, blocks, lastWork, later, label }) {
   const { kind, ladder, capSec, intervalSec } = open.format;
   const { sec, distanceM, prime } = firstOf(tokensIn(work), 'time|distance') ?? {};
   const buyIn = blocks.at(-2)?.header ? null : worksOf(blocks.at(-2)).at(-1);
@@ -59,25 +68,32 @@ export function workEnds(work, { open, blocks, lastWork, later }) {
     (kind === 'amrap' && sec >= capSec && !prime) ||
     (kind === 'emom' &&
       !work.line.numbering &&
+      !label &&
       !prime &&
       (sec ?? distanceM / FASTEST_M_PER_SEC) > intervalSec * 2 &&
       !/\d-\d/.test(work.line.text)) ||
     (kind === 'amrap' && isLifting(work) && !worksOf(open).some(isLifting)) ||
-    (work === lastWork && isJog(work) && blocks[0] !== open && worksOf(blocks[0]).some(isJog))
+    (work === lastWork &&
+      isJog(work) &&
+      (work.opener === 'then' || (blocks[0] !== open && worksOf(blocks[0]).some(isJog))))
   );
 }
 
-/** "Repeat 4 times" covers single lines with blank ones between them, and not the lifting before a circuit. */
+/** "Repeat 4 times" covers single lines with blank ones between them, and not the warm-up or lifting before a circuit. */
 export function reachBack(blocks) {
   const last = blocks.at(-1);
   const circuit = takeRightWhile(
     worksOf(last),
-    (work) => !fits(tokensIn(work), 'number times|sets'),
+    (work, index, { length }) =>
+      !fits(tokensIn(work), 'number times|sets') &&
+      !isWarmUp(work) &&
+      !(index === 0 && length > 2 && isJog(work)),
   );
+  const before = worksOf(last).slice(0, -circuit.length);
   if (
-    circuit.length > 1 &&
-    !last.header &&
-    worksOf(last).slice(0, -circuit.length).some(isLifting)
+    !last?.header &&
+    (before.some(isWarmUp) ||
+      (circuit.length > 1 && before.some((work) => isLifting(work) || isJog(work))))
   ) {
     const entries = last.entries.splice(0, last.entries.indexOf(circuit[0]));
     blocks.splice(-1, 0, { ...last, format: {}, headers: [], entries });
@@ -109,7 +125,7 @@ export function headingEnds({ line, tokens }, block) {
   if (
     (isChipper(block) && fits(tokens, 'bookend')) ||
     fits(tokens, 'scope') ||
-    /\b(partner |athlete |p)[12ab]\b/.test(spanOf(tokens).text)
+    /\b(partner |athlete |buddy |person |p)[12ab]\b/.test(spanOf(tokens).text)
   )
     return false;
   if (

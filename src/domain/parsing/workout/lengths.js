@@ -68,13 +68,24 @@ function withWindows(block, report) {
 
 /** Rounds of "Min 1" and "Min 2" are an EMOM, though nothing calls them one. */
 function withMinutes(block) {
-  const { kind, rounds } = block.format;
+  const { kind, rounds, lengthSec } = block.format;
   const isByMinute = worksOf(block).every(
     ({ label }) => label?.type === 'slot' && !label.sec && label.text.includes('min'),
   );
-  return rounds && !kind && isByMinute
+  return (rounds || lengthSec) && !kind && isByMinute
     ? { ...block, format: { ...block.format, kind: 'emom', intervalSec: 60 } }
     : block;
+}
+
+/** The odd and even sets of an EMOM are its intervals. */
+function withOddAndEven(block) {
+  const { kind, rounds, ...format } = block.format;
+  const alternates = worksOf(block).every(
+    ({ label }) => label?.counts && /odd|even/.test(label.text),
+  );
+  if (kind !== 'emom' || !alternates) return block;
+  for (const { label } of worksOf(block)) label.type = 'slot';
+  return { ...block, format: { kind, intervals: rounds, ...format } };
 }
 
 /** "AMRAP 25 min" above "5 rounds of" is five rounds in that time, and not five AMRAPs. */
@@ -87,6 +98,20 @@ function withRoundsInside(block) {
     counted.line.number <= worksOf(block)[0].line.number &&
     !counted.looksBack;
   return isInside ? { ...block, format: omit(block.format, 'kind') } : block;
+}
+
+/** "Rest: 20s" between "Work: 40s" and its list is each exercise's. */
+function withRestAbove(block) {
+  const { format, entries } = block;
+  const [rest, ...others] = entries;
+  const isTimeOff =
+    format.workSec &&
+    !format.offSec &&
+    rest.type === 'rest' &&
+    rest.sec < format.workSec &&
+    !rest.scope &&
+    !rest.upTo;
+  return isTimeOff ? { ...block, format: { ...format, offSec: rest.sec }, entries: others } : block;
 }
 
 /** "3:00 on, 3:00 off" is for each exercise, or for the round when they have their own amounts. */
@@ -128,7 +153,12 @@ function withTimeOff(block, report) {
 }
 
 export const withLengths = (block, report) =>
-  [withMinutes, withLength, withWindows, withRoundsInside, withTimeOff].reduce(
-    (read, step) => step(read, report),
-    block,
-  );
+  [
+    withMinutes,
+    withOddAndEven,
+    withLength,
+    withWindows,
+    withRoundsInside,
+    withRestAbove,
+    withTimeOff,
+  ].reduce((read, step) => step(read, report), block);

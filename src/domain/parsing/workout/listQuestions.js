@@ -1,6 +1,7 @@
 // Asks about work that may or may not belong to a list, where nothing in the text says.
 import groupBy from 'lodash/groupBy.js';
 import { choice, quote } from '../refusal.js';
+import { addToNote } from './notes.js';
 import { isTurn } from './placeholders.js';
 import { fits, spanOf, typedOf } from './shapes.js';
 import { isBookend, isSameWork, isWork, tokensIn } from './works.js';
@@ -77,11 +78,22 @@ function askSlashes({ header, members }, report) {
   }
 }
 
-/** Rounds cannot hold the repeats of "8 x 50s row / 20s easy". */
-function doubtInnerRepeats({ header, members }, report) {
-  members.slice(1).forEach(({ work, item }, index) => {
-    if (header && work.follows && work.opener === 'slash' && members[index].item.sets && !item.sets)
+/** Rounds cannot hold the repeats of "8 x 50s hard / 20s steady", unless the second is a rest. */
+function settleInnerRepeats(block, report) {
+  block.members = block.members.filter(({ work, item }, index) => {
+    const before = block.members[index - 1]?.item;
+    if (!block.header || !work.follows || work.opener !== 'slash' || !before?.sets || item.sets)
+      return true;
+    if (!item.easy || !item.durationSec || before.restSec) {
       report.doubt(work.line, 'Rounds inside rounds can’t be stored. Write each list out');
+      return true;
+    }
+    before.restSec = item.durationSec;
+    addToNote(
+      before,
+      spanOf([...tokensIn(work), ...work.remarks].filter(({ line }) => line === work.line)),
+    );
+    return false;
   });
 }
 
@@ -97,7 +109,7 @@ function doubtNotes({ members }, report) {
 export function askWhatIsListed(blocks, report) {
   blocks.forEach((block, index) => {
     doubtNotes(block, report);
-    doubtInnerRepeats(block, report);
+    settleInnerRepeats(block, report);
     askSlashes(block, report);
     if (!(block.format.rounds > 1) || block.members.length === 0 || !isWork(block.entries.at(-1)))
       return;

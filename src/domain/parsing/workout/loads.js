@@ -1,5 +1,8 @@
 // Loads written as pairs: one for each division, as in "9/6 kg", or one for each hand.
+import compact from 'lodash/compact.js';
+import findKey from 'lodash/findKey.js';
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import { DIVISIONS } from '../../../data/race.js';
 import { toKg } from '../../../utils/units.js';
 import { isCarry } from '../counts.js';
@@ -19,8 +22,24 @@ const USUAL = {
 export const isRaced = ({ id }, kg) =>
   Object.values(DIVISIONS).some(({ loadsKg }) => loadsKg[id] === kg);
 
+const STOCK_PAIRS = {
+  kg: /^(9\/6|6\/4|24\/16|32\/24)$/,
+  lb: /^(20\/14|5[03]\/35|95\/65|135\/95)$/,
+};
+
+/** The one unit that a text's loads have, or failing that its stock weights or its distances. */
+export function loadUnitOf(tokens) {
+  const clues = [
+    ({ type, unit }) => type === 'load' && unit,
+    ({ text }) => findKey(STOCK_PAIRS, (pair) => pair.test(text)),
+    ({ unit }) => ({ km: 'kg', ft: 'lb', yd: 'lb' })[unit],
+  ];
+  const units = clues.map((clue) => uniq(compact(tokens.map(clue)))).find(({ length }) => length);
+  return units?.length === 1 ? units[0] : null;
+}
+
 /** "(20/14)" has no unit, so the weights that gyms stock, or the text's other loads, must tell. */
-function asLoads(token, exercise, { loadUnits }) {
+function asLoads(token, exercise, { loadUnit }) {
   const heavier = Math.max(...token.pair.map(sizeOf));
   const isPounds =
     USUAL.lb.includes(heavier) ||
@@ -31,8 +50,8 @@ function asLoads(token, exercise, { loadUnits }) {
   const unit =
     (isRaced(exercise, heavier) && 'kg') ||
     (isPounds && 'lb') ||
-    (USUAL.kg.includes(heavier) && 'kg') ||
-    (loadUnits.length === 1 && loadUnits[0]);
+    ((USUAL.kg.includes(heavier) || token.text.includes('.5')) && 'kg') ||
+    loadUnit;
   if (!unit) {
     const typed = typedOf(token);
     refuse(
@@ -121,6 +140,18 @@ function twoWeights(run, exercise) {
 }
 
 export const loadRules = ({ exercise, tokens, units }) => [
+  // The "24s" of a carry over a distance are its two bells.
+  [
+    '(?<= distance .*) time',
+    ([{ sec, text, ...token }]) =>
+      isCarry(exercise) &&
+      /^\d\ds$/.test(text) &&
+      sec <= HEAVIEST_BELL_KG &&
+      USUAL.kg.includes(sec) &&
+      !fits(tokens, 'load|in')
+        ? [{ ...token, text, type: 'load', loadKg: sec, kept: true }]
+        : null,
+  ],
   // The "2x24" of a carry is the weights that are raced with.
   [
     '(?<= distance .* number times) number',

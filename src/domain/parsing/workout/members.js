@@ -60,7 +60,7 @@ export function askAmounts(members, report) {
       doubted ||
       work.printed ||
       work.needsNoAmount ||
-      isBookend(work.line.tokens[0]) ||
+      work.line.tokens.slice(0, 2).some(isBookend) ||
       hasFigures(item) ||
       item.sets > 1 ||
       tokensIn(work).some(({ text }) => /^(technique|practice|drills)$/.test(text)) ||

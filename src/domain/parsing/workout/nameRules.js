@@ -1,5 +1,5 @@
 // Which tokens make up an exercise's name, where only their place on the line can tell.
-import { isSingle } from './series.js';
+import { isSingle, recast } from './series.js';
 import { allOf, detail, firstOf, fits, is, placeOf, spanOf, WORK } from './shapes.js';
 import { isBookend } from './works.js';
 
@@ -56,6 +56,11 @@ export const nameRules = ([first], library) => [
         ? { type: 'word' }
         : null,
   ],
+  // Beside an exercise, "as fast as possible" is how that one is done.
+  [
+    '(?<= exercise [^ rounds sets repeats stop]*) format',
+    ([{ text }]) => (text.startsWith('as ') ? { type: 'manner' } : null),
+  ],
   // Inside a name, "alternative" opens no advice.
   [
     '(?<= ^ number? word) advice (?= exercise)',
@@ -78,7 +83,7 @@ export const nameRules = ([first], library) => [
   ],
   ['(?<= ^ [^ exercise]* word) number (?= (amrap|emom) (number|time))', detail],
   [
-    `(?<= ^ ${LABEL} (number|reps) times?) ${NAME} (?= $|open|at|load|comma|dash|stop) | (?<= ^ ${LABEL}) ${NAME} (?= (colon|dash|comma)? (times? number | sets) [^ exercise]* $)`,
+    `(?<= ^ ${LABEL} (number|reps|time) times?) ${NAME} (?= $|open|at|load|comma|dash|stop) | (?<= ^ ${LABEL}) ${NAME} (?= (colon|dash|comma|open)? (times? number | sets | reps | time close) [^ exercise]* $)`,
     (run) => asOneName(run, library),
   ],
   ['(?<= ^ (manner|tag)* exercise) particle (tag|manner|word|exercise)+ (?= $|open)', detail],
@@ -101,7 +106,7 @@ export const nameRules = ([first], library) => [
     ([{ text }]) => SLEDS.get(text) && { type: 'exercise', exerciseId: SLEDS.get(text) },
   ],
   [
-    '(?<= ^ ((number times)? (distance|calories|time|max|inCalories))?) manner (?! .* (exercise|word|section|colon $)) | (?<= ^|amrap) manner (?= inCalories)',
+    '(?<= ^ ((number times)? (distance|calories|time|max|inCalories) (easy|effort)?)?) manner (?! .* (exercise|word|section|colon $)) | (?<= ^|amrap) manner (?= inCalories)',
     ([{ text }]) =>
       MACHINES.get(text) && { type: 'exercise', exerciseId: MACHINES.get(text), kept: true },
   ],
@@ -136,7 +141,7 @@ export const nameRules = ([first], library) => [
     (run) => (isBookend(first) && fits(run, '[^ manner]') ? { type: 'detail' } : null),
   ],
   [
-    '(?<= (^|colon|comma|then) number times) number (?= (at|open) (effort|detail|pace) | exercise (open|$)) | (?<= dash|comma|with) number (?= resting)',
+    '(?<= (^|colon|comma|then) number times) number (?= (at|open) (effort|detail|pace) | exercise (open|$)) | (?<= (^ | (^|comma) (distance|time) manner? exercise comma) number times) number (?= $|comma|open|at|with|resting) | (?<= ^) number (?= at (effort|detail|pace)) | (?<= dash|comma|with) number (?= resting)',
     ([{ count, ...number }], { after }) =>
       (!is(after, 'exercise|resting') || isBookend(after) || /rec|jog/.test(after.text)) &&
       count >= 200 &&
@@ -145,6 +150,15 @@ export const nameRules = ([first], library) => [
         ? { type: 'distance', distanceM: count }
         : null,
   ],
+  // Nobody does "400, 800, 1200" of anything but metres.
+  [
+    '^ number (?= $|at|with|open)',
+    ([number]) =>
+      number.steps?.every(({ count }) => count >= 200 && count % 100 === 0)
+        ? recast(number, ({ count }) => ({ type: 'distance', count: undefined, distanceM: count }))
+        : null,
+  ],
+  ['(?<= ^ number word+) manner $', ([{ text }]) => (text === 'steps' ? { type: 'word' } : null)],
   // "15 min to build to a heavy 3" is the time allowed.
   ['(?<= ^|colon|dash) time to (?= manner .* exercise | exercise)', detail],
   [

@@ -6,6 +6,8 @@ import { nameKey } from '../../library/names.js';
 import { LIMITS } from '../../records/limits.js';
 import { choice, quote, refuse } from '../refusal.js';
 import { isSteady } from '../speeds.js';
+import { loadUnitOf } from './loads.js';
+import { isAction, namesMovement } from './movements.js';
 import { SENTENCE } from './prose.js';
 import { allOf, firstOf, fits, is, spanOf, typedOf } from './shapes.js';
 import { isBookend, tokensIn } from './works.js';
@@ -23,8 +25,6 @@ const UNLOADED = new Map([
   ['squat', 'airSquat'],
   ['lunge', 'walkingLunge'],
 ]);
-// The last word of a name says what is done.
-const MOVEMENT = /^(hold|slam|pass|toss|jump|hop|twist|press|rows$)/;
 const LONGEST_STATION_M = 200;
 const MOST_LIFTED_REPS = 12;
 export const SHORTEST_RUN_M = 100;
@@ -94,7 +94,7 @@ function variantOf(anchor, { tokens, remarks, library, implied }) {
   const unloadedId = UNLOADED.get(nameKey(anchor.text));
   const isLift =
     unloadedId === 'airSquat' &&
-    (fits(tokens, 'rpe') ||
+    ((fits(tokens, 'rpe') && !(firstOf(tokens, 'number|reps')?.count > MOST_LIFTED_REPS)) ||
       firstOf(tokens, '(?<= number times|sets .?) (number|reps)')?.count <= MOST_LIFTED_REPS ||
       (fits(tokens, '^ exercise') &&
         firstOf(tokens, 'number')?.steps?.every(({ count }) => count <= MOST_LIFTED_REPS)));
@@ -138,7 +138,22 @@ function variantOf(anchor, { tokens, remarks, library, implied }) {
   return { exercise: library.get(id), name: [anchor] };
 }
 
-function impliedExercise(work, { library, implied, inList }) {
+/** A "treadmill push" is no run, a "wall ball slam" no wall ball, and a "cable row" is on no rower. */
+function changesMovement(name, { id, category }) {
+  const last = name.at(-1);
+  if (id === 'row') return last.text === 'rows' || namesMovement(allOf(name, 'word'));
+  return (
+    isAction(last) &&
+    category !== 'mobility' &&
+    !(
+      category === 'station'
+        ? /^(push|pull|drag|throw|march|drill|step|lunge|carr)/
+        : /^(drill|step|climb|pull|lift)/
+    ).test(last.text)
+  );
+}
+
+function impliedExercise(work, { library, implied, inList, inGroup }) {
   const tokens = tokensIn(work);
   const bookend = tokens.find(isBookend);
   const subject = library.get(work.subjectId);
@@ -147,6 +162,13 @@ function impliedExercise(work, { library, implied, inList }) {
   const isOuting =
     bookend || fits(tokens, 'pace') || firstOf(tokens, 'distance')?.distanceM > LONGEST_STATION_M;
   if (subject && suits && (!isOuting || isSteady(subject))) return subject;
+  if (
+    implied.machine &&
+    fits(tokens, 'time|distance') &&
+    !fits(tokens, 'load') &&
+    !/[\d/] ?(km?|mi|miles?)\b/.test(work.line.text)
+  )
+    return implied.machine;
   if (bookend && !far && !(implied.onlyRuns && fits(tokens, 'time')))
     return library.get(bookend.exerciseId);
   const previous = library.get(work.previousId);
@@ -161,10 +183,14 @@ function impliedExercise(work, { library, implied, inList }) {
     ? isPaced ||
       bookend ||
       implied.runs ||
-      fits(tokens, 'manner|rpe|times|percent') ||
+      fits(tokens, 'manner|rpe|times|percent|sets | ^ number distance') ||
       (implied.onlyRuns && inList)
     : fits(tokens, 'time') &&
-      (bookend || isPaced || (implied.onlyRuns && fits(tokens, 'times|repeats|manner|rpe')));
+      (bookend ||
+        isPaced ||
+        /[km]ph|km\/h|incline|uphill/.test(work.line.text) ||
+        (implied.onlyRuns && implied.runs && inGroup) ||
+        (implied.onlyRuns && fits(tokens, 'times|repeats|manner|rpe|detail|percent|max')));
   // The distance of "1km + sled push" is one too.
   const isLeg =
     implied.stations && isLong && (fits(work.line.tokens, 'plus|into') || !implied.ergs);
@@ -222,7 +248,8 @@ export function chooseExercise(work, context) {
     (token) =>
       isOther(token) &&
       !name.includes(token) &&
-      !is(tokens[tokens.indexOf(token) - 1], 'on|with|at|in'),
+      !is(tokens[tokens.indexOf(token) - 1], 'on|with|at|in') &&
+      !(tokens[tokens.indexOf(token) - 1]?.kind === 'each'),
   );
   if (second)
     refuse(`Put a + between ${quote(anchor)} and ${quote(second)}, each with its amounts`);
@@ -230,7 +257,7 @@ export function chooseExercise(work, context) {
   const takesAnyWord =
     exercise &&
     !(anchor.loose && exercise.category === 'station') &&
-    !MOVEMENT.test(name.at(-1).text) &&
+    !changesMovement(name, exercise) &&
     (['stretching', 'strides'].includes(exercise.id) ||
       (isSteady(exercise)
         ? exercise.id !== 'walk' &&
@@ -246,7 +273,7 @@ export function chooseExercise(work, context) {
     : variantOf(anchor, { ...context, tokens, remarks: work.remarks });
 }
 
-/** What the whole text says about work with no name: whether it mentions `runs`, `ergs`, or `onlyRuns`, and its `loadUnits`. */
+/** What the whole text says about work with no name: whether it mentions `runs`, `ergs`, `onlyRuns` or one `machine` alone, and its `loadUnit`. */
 export function impliedBy(lines, works, library) {
   const exercisesIn = (tokens) =>
     allOf(tokens, 'exercise')
@@ -255,13 +282,16 @@ export function impliedBy(lines, works, library) {
   const mentioned = exercisesIn(lines.flatMap(({ tokens }) => tokens));
   const isRun = ({ category, id }) => category === 'run' || id === 'walk';
   const main = works.map(tokensIn).filter((tokens) => !tokens.some(isBookend));
+  const [machine, other] = uniq(mentioned);
+  const isNamedOtherwise = main.some((tokens) =>
+    fits(tokens, '^ [^ exercise]* word [^ exercise]* $'),
+  );
   return {
+    machine: machine?.calories && !other && !isNamedOtherwise ? machine : null,
     runs:
       mentioned.some(isRun) ||
       lines.some(({ text }) => /jog|marathon|(5k|10k|mile) pace/.test(text)),
-    loadUnits: uniq(
-      lines.flatMap(({ tokens }) => allOf(tokens, 'load').flatMap(({ unit }) => unit ?? [])),
-    ),
+    loadUnit: loadUnitOf(lines.flatMap(({ tokens }) => tokens)),
     stations: mentioned.some(({ category, calories }) => category === 'station' && !calories),
     lifts: mentioned.some(({ measure }) => measure === 'load'),
     ergs: mentioned.some(({ calories }) => calories),

@@ -61,9 +61,9 @@ function followsEachSet(first, second) {
     { ...second.item, exerciseId: exerciseId === first.item.exerciseId ? 'run' : exerciseId },
     first.item,
   );
-  const isBrief =
-    second.item.durationSec <= LONGEST_PLAIN_RECOVERY_SEC ||
-    second.item.distanceM <= first.item.distanceM;
+  const isBrief = second.item.durationSec
+    ? second.item.durationSec <= LONGEST_PLAIN_RECOVERY_SEC
+    : second.item.distanceM <= (first.item.distanceM ?? Infinity);
   const isBeside = isOnLine || (isBrief && isPaced(first.exercise) && second.work.line.gap === 1);
   return (
     isGentle && isShort && isBeside && second.work.opener !== 'then' && !tokens.some(isBookend)
@@ -189,6 +189,11 @@ function splitAtRecoveries(block, report) {
       const restAfter = index === length - 1 ? block.restAfter : null;
       if (others.length === 0) return { format: {}, members: [first], restAfter };
       const { sets: roundsUpTo, ...upTo } = first.item.upTo ?? {};
+      // A rest beneath "10 x 1 min hard / 1 min easy" comes after all ten.
+      const { rest, work, item: recovery } = others.at(-1);
+      const isAfterAll =
+        recovery.easy && rest && rest.line !== work.line && !rest.scope && !rest.upTo;
+      if (isAfterAll) recovery.restSec = null;
       const item = {
         ...omit(first.item, 'upTo'),
         ...(Object.keys(upTo).length > 0 && { upTo }),
@@ -201,7 +206,7 @@ function splitAtRecoveries(block, report) {
           { ...first, item },
           ...others.map((other) => ({ ...other, item: { ...other.item, sets: null } })),
         ],
-        restAfter,
+        restAfter: isAfterAll ? rest : restAfter,
       };
     });
 }

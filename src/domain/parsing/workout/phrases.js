@@ -19,7 +19,7 @@ const SEAMS = [
     'tail',
   ],
   [
-    `(?<= ${WORK} .*) with ${AMOUNT} ${LEAD} (exercise|easy) | (?<= (time|distance) .*) with number times (time|distance)`,
+    `(?<= ${WORK} .*) with ${AMOUNT} ${LEAD} (exercise|easy) | (?<= times .*) with (time|distance) effort | (?<= (time|distance) .*) with number times (time|distance)`,
     'with',
   ],
   [

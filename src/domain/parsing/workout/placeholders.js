@@ -34,9 +34,15 @@ function withSharedAmount(statements) {
   });
 }
 
+/** "Set 1" above a header of its own is a part, and not one of its rounds. */
+const asPartHeading = (each, index, all) =>
+  isTurn(each) && each.label.text.startsWith('set') && all[index + 1]?.format
+    ? { type: 'heading', line: each.line, tokens: [{ ...each.label, type: 'section' }] }
+    : each;
+
 /** A list with one exercise for each round gets those labels. */
 export function withTurns(written) {
-  const statements = withSharedAmount(written);
+  const statements = withSharedAmount(written.map(asPartHeading));
   const place = statements.findIndex(isPlaceholder);
   if (place < 0 || statements.some(isTurn)) return statements;
   const { rounds } =

@@ -5,7 +5,7 @@ import uniq from 'lodash/uniq.js';
 import { LIMITS } from '../../records/limits.js';
 import { isSingle, sizeOf } from './series.js';
 import { allOf, FIGURE, firstOf, fits, is, spanOf } from './shapes.js';
-import { idsIn, isWork, tokensIn } from './works.js';
+import { idsIn, isWarmUp, isWork, tokensIn } from './works.js';
 
 const CHANGE =
   /(?:\b(add|increas|go(?:ing)? up)|(?<=^\W*|\()(\+)|\b(?:decreas|reduc|drop|subtract)).*(each|every|per) round\W*$/;
@@ -71,6 +71,20 @@ function withProgression(statements, line) {
     each.line === line ? [...(isOwn(each) ? [each] : []), remark] : each,
   );
 }
+
+const REVERSED = /^(repeat |do it |go )?(all |again )?(in reverse( order)?|(the )?reverse order)$/;
+
+/** "Then in reverse order" writes out the list above it again, last first. */
+export const withReversals = (statements) =>
+  statements.flatMap((each, index) => {
+    if (each.type !== 'doubt' || !REVERSED.test(spanOf(each.tokens).text)) return each;
+    const above = takeRightWhile(statements.slice(0, index), ({ type }) => type !== 'heading');
+    const isOnce = above.every(({ format }) => !format || Object.keys(format).join() === 'kind');
+    const works = above.filter((work) => isWork(work) && !isWarmUp(work));
+    return isOnce && works.length > 1
+      ? [{ ...each, type: 'remark' }, ...works.reverse().map((work) => ({ ...work }))]
+      : each;
+  });
 
 export const withProgressions = (statements) =>
   uniq(statements.map(({ line }) => line))

@@ -7,7 +7,7 @@ export const SENTENCE =
 // These ask for work though they hold no number.
 export const PRESCRIBES =
   /\b(repeat|reverse order|in reverse|back (down|up) the|(work|build)( up)? to(?! (your )?work))\b/;
-const LEFT_OPEN =
+export const LEFT_OPEN =
   /^(your|any|1|choose|pick) |choice|weakest|^(workout |hyrox )?(station|movement)$/;
 const PARTLY = /\b(first|last|final|next|more|less|than|if|build\w*|progress\w*|wom[ae]n|men)\b/;
 // Whatever figures these stand beside are advice, or say how the work is shared out.

@@ -1,4 +1,5 @@
 // The ways to write a rest. Each becomes a token with its `sec`, and the `scope` that it is between.
+import { namesMovement } from './movements.js';
 import { isSingle } from './series.js';
 import { detail, firstOf, fits, is, placeOf, WORK } from './shapes.js';
 
@@ -77,17 +78,18 @@ export const REST_RULES = [
         : null,
   ],
   [
-    '(?<! time) resting colon? time (manner|easy)? exercise (?= open|stop|scope|$) scope?',
+    '(?<! time) resting colon? time of? (manner|easy)? exercise (?= open|stop|scope|$) scope?',
     (run, around) => {
       const made = /^(jog|walk|float)/.test(firstOf(run, 'exercise').text) && rest(run, around);
       return made ? { ...made, kept: true } : null;
     },
   ],
   [
-    `with? (scope comma?)? resting scope? (colon|dash|for|of|in|times|comma)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
+    `with? (scope comma?)? resting scope? (colon|dash|dot|for|of|in|times|comma)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
     (run, { before }) =>
       is(before, fits(run, 'comma') ? 'time|distance' : 'time') &&
-      (fits(run, 'comma|dash|times|colon') || (fits(run, '^ resting for') && run[0].text === 'off'))
+      (fits(run, 'comma|dash|dot|times|colon') ||
+        (fits(run, '^ resting for') && run[0].text === 'off'))
         ? null
         : rest(run, { before }),
   ],
@@ -95,6 +97,18 @@ export const REST_RULES = [
   [
     '^ resting colon? time word resting scope? | (?<! times|exercise) with? time scope | with? resting open time close',
     rest,
+  ],
+  // Whatever fills a time between rounds is a rest, if it is a walk or names no movement.
+  [
+    'time of? (word|exercise) scope (?= stop? $) | resting exercise time scope?',
+    (run, around) => {
+      const fills = firstOf(run, 'word|exercise');
+      const isRest = is(fills, 'word')
+        ? !namesMovement([fills])
+        : fills.exerciseId === 'walk' && !around.before;
+      const made = isRest && rest(run, around);
+      return made ? { ...made, kept: true } : null;
+    },
   ],
   // What a rest comes after is not more work.
   [

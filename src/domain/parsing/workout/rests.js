@@ -1,5 +1,6 @@
 // Gives each rest its place: after a set, between rounds, or between two blocks.
 import takeRightWhile from 'lodash/takeRightWhile.js';
+import takeWhile from 'lodash/takeWhile.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { LIMITS } from '../../records/limits.js';
 import { addToNote } from './notes.js';
@@ -20,7 +21,9 @@ const coolsDown = ({ heading, members }) =>
 
 function restItems(members, rest) {
   const free = members.filter(({ item }) => item.restSec === null);
-  for (const { item } of free) {
+  for (const member of free) {
+    const { item } = member;
+    member.rest = rest;
     item.restSec = rest.sec;
     if (rest.upTo) item.upTo = { ...item.upTo, restSec: rest.upTo.sec };
     if (rest.kept) addToNote(item, rest);
@@ -88,7 +91,19 @@ const turnOf = ({ work }) => work.label ?? work.line;
 const endsOfTurns = (members) =>
   members.slice(0, -1).filter((member, index) => turnOf(member) !== turnOf(members[index + 1]));
 
-function placeBetweenSets(rest, { block, above }) {
+/** The sets in the blocks beside this one that only blank lines part from it. */
+function liftsAround(block, others, step) {
+  const near = step < 0 ? [block, ...[...others].reverse()] : [block, ...others];
+  const goesOn = (other, index) =>
+    !other.header &&
+    !near[index].header &&
+    !(step < 0 ? near[index] : other).heading &&
+    !other.entries.some(isRest);
+  const members = takeWhile(near.slice(1), goesOn).map((other) => other.members);
+  return (step < 0 ? members.reverse() : members).flat().filter(({ item }) => item.sets > 1);
+}
+
+function placeBetweenSets(rest, { block, above, earlier, later }) {
   if (rest.sec === block.format.offSec && !/round|set/.test(rest.text)) return true;
   const last = above.at(-1);
   const withSets = (members) => members.filter(({ item }) => item.sets > 1);
@@ -100,7 +115,11 @@ function placeBetweenSets(rest, { block, above }) {
       rest,
     );
   if (repeats(block) && !(last?.item.sets > 1)) return restBlock(block, 'roundRest', rest);
-  const listed = (last ? above : block.members).filter(
+  const listed = (
+    last
+      ? [...liftsAround(block, earlier, -1), ...above]
+      : [...block.members, ...liftsAround(block, later, 1)]
+  ).filter(
     ({ work: { line } }, index, all) =>
       !line.superset || line.superset !== all[index + 1]?.work.line.superset,
   );
@@ -163,7 +182,13 @@ export function placeRests(blocks, report) {
       }
       const before = block.entries.slice(0, block.entries.indexOf(rest));
       const above = block.members.filter(({ work }) => before.includes(work.source));
-      const place = { block, blocks, above, later: blocks.slice(index + 1) };
+      const place = {
+        block,
+        blocks,
+        above,
+        earlier: blocks.slice(0, index),
+        later: blocks.slice(index + 1),
+      };
       if (Math.max(rest.sec, rest.upTo?.sec ?? 0) > LIMITS.restSec || rest.upTo?.sec === null)
         report.doubt(rest.line, 'A rest can last an hour at most');
       else if (

@@ -102,11 +102,15 @@ const SERIES = [
   ],
   [
     `${ONE} (dash ${ONE})+ | ${ONE} (comma ${ONE}){2,} (comma? more)?`,
-    (figures, { run, before }) =>
-      rangeOrLadder(figures, {
-        run,
-        widest: is(before, 'open|at') ? WIDEST.range : WIDEST.spacedRange,
-      }),
+    (figures, { run, before, after }) => {
+      // "3 x 45s - 90s rest" and "x 15 - 24kg" are two figures each.
+      const areTwo =
+        is(before, 'times') &&
+        (is(after, 'resting') ||
+          (is(run.at(-1), 'load') && !/2 ?x$/.test(before.line.typed.slice(0, before.end))));
+      const widest = is(before, 'open|at') ? WIDEST.range : WIDEST.spacedRange;
+      return areTwo ? null : rangeOrLadder(figures, { run, widest });
+    },
   ],
   [`${ONE} (slash ${ONE})+`, pairOrLadder],
   // The splits of "4x1k run 4:10 4:05 4:02 3:58".

@@ -6,6 +6,8 @@
 //   doubt    may be work, and is not read
 import partition from 'lodash/partition.js';
 import { roundsFormat } from './formatRules.js';
+import { isJog } from './layout.js';
+import { isAction } from './movements.js';
 import { splitPhrases } from './phrases.js';
 import { isFigure, isSentence, SENTENCE } from './prose.js';
 import {
@@ -45,6 +47,9 @@ function addFormat(token, said, { trails, words = [] }) {
 
 function isHeading({ tokens, closer, aside }, said) {
   if (aside || fits(tokens, 'exercise') || (workInHand(said) && closer !== 'colon')) return false;
+  // "Landmine press: 3 sets" has its amounts beside it.
+  if (isAction(tokens.at(-1)) && fits(said.line.tokens, `colon (sets|${WORK}) [^ exercise]* $`))
+    return false;
   if (!fits(tokens, FIGURE)) {
     const marked = closer === 'colon' || /^\s*(#|\*\*.*\*\*\s*$)/.test(said.line.typed);
     if (workInHand(said)) return fits(tokens, 'section|bookend');
@@ -136,7 +141,10 @@ function withChainRepeated(statements) {
   if (!count?.format.rounds) return statements;
   const { line, text } = count;
   const isOutside = (each) =>
-    each.type === 'heading' || (isWork(each) && tokensIn(each).some(isBookend));
+    each.type === 'heading' ||
+    (isWork(each) &&
+      (tokensIn(each).some(isBookend) ||
+        (each === statements[0] && isJog(each) && fits(line.tokens, 'stop then'))));
   const [before, after] = [statements.slice(0, place), statements.slice(place + 1)];
   const runsOn =
     count.trails &&

@@ -1,20 +1,24 @@
 // Reads the lines together: amounts find the name above them, a name with no amount may be
 // a heading, and what stands under "Scaling:" or "Or" is not more work.
+import partition from 'lodash/partition.js';
 import { isQuoted } from './asides.js';
 import { withBookends } from './bookends.js';
 import { withAmountsJoined } from './joining.js';
-import { withProgressions } from './progressions.js';
-import { isSentence } from './prose.js';
-import { FIGURE, firstOf, fits, WORK } from './shapes.js';
+import { givesAmounts, withListedNames } from './listedNames.js';
+import { isAction } from './movements.js';
+import { withProgressions, withReversals } from './progressions.js';
+import { allOf, FIGURE, firstOf, fits, WORK } from './shapes.js';
+import { withoutStrayWords } from './strayWords.js';
 import { withTimedLists } from './timedLists.js';
 import { withTitles } from './titles.js';
 import {
   hasAmount,
   idsIn,
+  isBookend,
   isNamed,
   isPreparation,
+  isWarmUp,
   isWork,
-  lacksAmount,
   tokensIn,
 } from './works.js';
 
@@ -33,7 +37,11 @@ const asType = (type, work) => ({
 const withCountsAsRemarks = (statements) =>
   statements.map((statement, index) => {
     const { type, tokens, line } = statement;
-    const { format } = statements.slice(0, index).findLast((each) => each.format) ?? {};
+    const goesOn = ({ format }) => format?.rounds || ['amrap', 'emom'].includes(format?.kind);
+    const { format } =
+      statements.slice(0, index).findLast(goesOn) ??
+      statements.slice(index).find(({ looksBack }) => looksBack) ??
+      {};
     const goesRound = format?.rounds
       ? !fits(line.tokens, 'then') || !(firstOf(line.tokens, 'rest')?.sec >= SHORTEST_BREAK_SEC)
       : ['amrap', 'emom'].includes(format?.kind) && !fits(line.tokens, 'rest');
@@ -69,7 +77,16 @@ function isHeading(work, { before, after }) {
     (closer === 'colon' && !isItem) ||
     (next.line.depth > work.line.depth + 1 && !(givesAmounts(before) && work.line.gap === 1));
   if (isPreparation(work)) {
-    const isInBrackets = work.parts.at(-1).aside && !fits(work.parts[0].tokens, WORK);
+    const isInBrackets =
+      work.parts.at(-1).aside &&
+      !fits(work.parts[0].tokens, WORK) &&
+      (!isWarmUp(work) ||
+        after.some(
+          ({ type, line }, index) =>
+            index > 0 &&
+            (['heading', 'format'].includes(type) || line.gap > 1) &&
+            !line.tokens.some(isBookend),
+        ));
     const isApart = next.line.numbering === 'letter' || work.line.text.endsWith('.');
     const isNext = after.find(({ type }) => type !== 'remark') === next;
     const isPart =
@@ -89,7 +106,8 @@ function isHeading(work, { before, after }) {
     return false;
   const isMarked =
     /^\s*(#|\*\*)/.test(work.line.typed) && !(givesAmounts(before) && work.line.gap === 1);
-  if (headsList || isMarked || isQuoted(work.line)) return true;
+  const namesRounds = next.format && !givesAmounts(before) && !isNamed(after.find(isWork) ?? work);
+  if (headsList || isMarked || namesRounds || isQuoted(work.line)) return true;
   if (givesAmounts(before) && !isWork(before.findLast(({ type }) => type !== 'remark')))
     return false;
   const titlesDay = work.line.isFirst && /^\W*(day|week|workout|session) \d/.test(work.line.text);
@@ -114,31 +132,6 @@ function isHeading(work, { before, after }) {
     next.type === 'format' ||
     idsIn(work).some((id) => id === 'race' || later.some((other) => idsIn(other).includes(id)))
   );
-}
-
-/** Whether the list that these statements leave open has a header with its amounts. */
-function givesAmounts(before) {
-  const listed = before.slice(
-    before.findLastIndex(({ type }) => ['heading', 'break'].includes(type)) + 1,
-  );
-  return listed.some(({ format }) => format?.ladder || format?.workSec || format?.amount);
-}
-
-/** A few words amid the bare names of such a list may be one more of them. */
-function withStrayNames(statements) {
-  return statements.map((statement, index) => {
-    const { type, tokens, line } = statement;
-    const isBareName = (other, step) =>
-      isWork(other) && lacksAmount(other) && other.line.number === line.number + step;
-    const mayBeName =
-      type === 'remark' &&
-      !isSentence(tokens) &&
-      !fits(line.tokens, '^ open') &&
-      isBareName(statements[index - 1], -1) &&
-      isBareName(statements[index + 1], 1) &&
-      givesAmounts(statements.slice(0, index));
-    return mayBeName ? { ...statement, type: 'doubt' } : statement;
-  });
 }
 
 /** Unknown words with no amount are an exercise only where a format gives the amount. */
@@ -185,12 +178,19 @@ function settleBare(work, { before, after }) {
   return asType(isListed ? 'doubt' : 'remark', work);
 }
 
+/** The "sprints" of "Rower sprints" are not a second exercise. */
+function subjectsIn(work) {
+  const [loose, exact] = partition(allOf(tokensIn(work), 'exercise'), 'loose');
+  return (exact.length > 0 ? exact : loose).map(({ exerciseId }) => exerciseId);
+}
+
 /** Work with no name gets the `subject` that a heading or "Row:" above it gave. */
 function withSubjects(statements) {
   let subject = null;
   let previous;
   return statements.map((statement) => {
     if (statement.type === 'heading' && statement.subject) subject = statement.subject;
+    if (isWork(statement) && isWarmUp(statement) && !hasAmount(statement)) return statement;
     if (!isWork(statement)) return statement;
     if (isNamed(statement) && !isPreparation(statement)) {
       subject = hasAmount(statement) && !fits(statement.parts[0].tokens, WORK) ? statement : null;
@@ -217,7 +217,9 @@ function withSubjects(statements) {
     // Unread words in front of it may have named another exercise.
     const followsWords = statements.some(
       ({ type, line, tokens }) =>
-        (type === 'doubt' || (type === 'remark' && fits(tokens, 'exercise|word'))) &&
+        (type === 'doubt' ||
+          (type === 'remark' && fits(tokens, 'exercise|word')) ||
+          (type === 'heading' && tokens.some(isAction))) &&
         line === statement.line &&
         tokens[0].start < tokensIn(statement)[0].start,
     );
@@ -225,7 +227,7 @@ function withSubjects(statements) {
     const above =
       fits(tokensIn(statement), '^ number times (number|reps) [^ distance time]* $') && previous;
     const named = onLine ?? (followsWords ? null : (subject ?? above));
-    const [exerciseId, other] = named ? idsIn(named) : [];
+    const [exerciseId, other] = named ? subjectsIn(named) : [];
     return {
       ...statement,
       previousId: previous && idsIn(previous)[0],
@@ -253,13 +255,22 @@ function withMachinesFirst(statements) {
 }
 
 export function readTogether(statements) {
-  const joined = withProgressions(
-    withTimedLists(withAmountsJoined(withMachinesFirst(withTitles(statements)))),
-  );
+  const joined = [
+    withTitles,
+    withoutStrayWords,
+    withMachinesFirst,
+    withAmountsJoined,
+    withTimedLists,
+    withProgressions,
+    withListedNames,
+  ].reduce((read, step) => step(read), statements);
   const settled = joined.map((statement, index) =>
-    isWork(statement) && !statement.printed && (isBare(statement) || isPreparation(statement))
+    isWork(statement) &&
+    !statement.printed &&
+    !statement.isListed &&
+    (isBare(statement) || isPreparation(statement))
       ? settleBare(statement, { before: joined.slice(0, index), after: joined.slice(index + 1) })
       : statement,
   );
-  return withSubjects(withBookends(withStrayNames(withCountsAsRemarks(settled))));
+  return withSubjects(withBookends(withCountsAsRemarks(withReversals(settled))));
 }

@@ -1,8 +1,9 @@
 // A length of time that is for a whole list: "30 min:" above it, or a title's above "AMRAP".
 import isEmpty from 'lodash/isEmpty.js';
+import sumBy from 'lodash/sumBy.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
-import { allOf, FIGURE, firstOf, fits, spanOf, WORK } from './shapes.js';
+import { allOf, FIGURE, firstOf, fits, is, spanOf, WORK } from './shapes.js';
 import {
   hasAmount,
   isBookend,
@@ -16,11 +17,15 @@ import {
 const LENGTHS = ['capSec', 'totalSec', 'lengthSec', 'roughSec', 'intervals', 'rounds'];
 
 const SHORTEST_LIST_SEC = 120;
+const FULLEST_ROUND = { part: 0.6, title: 0.25 };
+
+const roughSec = ({ distanceM = 0, count = 0 }) => distanceM / 3 + count * 3;
 
 const lengthOf = (time, fields) => ({
   ...spanOf([time]),
   type: 'format',
   format: { lengthSec: Math.round(time.sec), ...fields },
+  range: time.upTo && { from: time.sec, to: time.upTo.sec },
 });
 
 function headsList(work, { above, below }) {
@@ -30,7 +35,9 @@ function headsList(work, { above, below }) {
   const listed = takeWhile(below, (each) => ['work', 'rest'].includes(each.type));
   const works = listed.filter((each) => isWork(each) && !isPreparation(each));
   const lengths = works.map((each) => firstOf(tokensIn(each), 'time')?.sec);
-  const leadsIn = work.parts.at(-1).closer === 'colon';
+  const leadsIn =
+    work.parts.at(-1).closer === 'colon' ||
+    /(rotat|cycl)\w+ (through|between)\W*$/.test(work.line.text);
   if (isNamed(work) || fits(tokens, 'easy|effort|manner|rpe|sets|repeats')) {
     const sum = lengths.reduce((all, sec) => all + sec, 0);
     return (
@@ -73,6 +80,27 @@ const withTimesAsHeaders = (statements) =>
     ].filter(Boolean);
   });
 
+/** "Block 1 (10 min)" or "40 Minute Grind" goes round a list that would take a fraction of that time. */
+const withTimedParts = (statements) =>
+  statements.flatMap((heading, index) => {
+    const { line } = heading;
+    const [time, other] = allOf(line.tokens, `${FIGURE}|format`);
+    const isPart = /^(block|part|circuit|pod)/.test(line.text);
+    const isTimed =
+      ['heading', 'remark'].includes(heading.type) &&
+      (isPart || line.isFirst) &&
+      is(time, 'time') &&
+      !other &&
+      !line.tokens.some(isBookend) &&
+      (isPart || !statements.some(({ format }) => format));
+    const works = isTimed ? takeWhile(statements.slice(index + 1), isWork).map(tokensIn) : [];
+    const isBrief =
+      works.length > 1 &&
+      !fits(works.flat(), 'times|sets|time|max') &&
+      sumBy(works.flat(), roughSec) < time.sec * FULLEST_ROUND[isPart ? 'part' : 'title'];
+    return isBrief ? [heading, lengthOf(time, { goesRound: true })] : heading;
+  });
+
 /** The AMRAP or EMOM under "Conditioning (15 min)" lasts that long. */
 const withTitledLength = (statements) =>
   statements.map((header, index) => {
@@ -96,26 +124,37 @@ const withTitledLength = (statements) =>
 const withIntervalsAsWork = (statements) =>
   statements.flatMap((statement, index) => {
     const { line, format } = statement;
-    const { workSec, offSec, rounds, ...others } = Object.assign(
-      {},
-      ...line.tokens.map((token) => token.format),
-    );
+    const {
+      lengthSec,
+      isEach,
+      workSec = isEach && lengthSec,
+      offSec,
+      rounds,
+      ...others
+    } = Object.assign({}, ...line.tokens.map((token) => token.format));
     const isListed = (each, place) =>
       isWork(each) &&
       !isPreparation(each) &&
       (lacksAmount(each) ||
         (place > index && !fits(each.line.tokens, 'easy') && !each.line.tokens.some(isBookend)));
-    if (!format || !offSec || !rounds || !isEmpty(others) || statements.some(isListed))
+    if (
+      !format ||
+      !(offSec || isEach) ||
+      !rounds ||
+      (lengthSec && !isEach) ||
+      !isEmpty(others) ||
+      statements.some(isListed)
+    )
       return statement;
     const tokens = [
       { type: 'repeats', count: rounds },
       { type: 'time', sec: workSec },
-      { type: 'rest', sec: offSec },
+      ...(offSec ? [{ type: 'rest', sec: offSec }] : []),
     ].map((token) => ({ ...spanOf([statement]), ...token }));
-    return format.workSec
+    return format.workSec || format.isEach
       ? { type: 'work', line, opener: 'line', parts: [{ tokens }], remarks: [] }
       : [];
   });
 
 export const withTimedLists = (statements) =>
-  withTitledLength(withTimesAsHeaders(withIntervalsAsWork(statements)));
+  withTitledLength(withTimedParts(withTimesAsHeaders(withIntervalsAsWork(statements))));

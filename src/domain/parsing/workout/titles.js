@@ -1,11 +1,13 @@
 // Opening lines that name the workout, though they hold figures or exercises.
 import isMatch from 'lodash/isMatch.js';
 import partition from 'lodash/partition.js';
+import { isPastime, LONGEST_SET_SEC, namesMovement } from './movements.js';
 import { sizeOf } from './series.js';
 import { allOf, FIGURE, firstOf, fits, WORK } from './shapes.js';
-import { hasAmount, idsIn, isBookend, isNamed, isWork, lacksAmount } from './works.js';
+import { hasAmount, idsIn, isBookend, isNamed, isWork, lacksAmount, tokensIn } from './works.js';
 
 const HIGHEST_TITLE_NUMBER = 20;
+const LONGEST_TITLE_WORDS = 10;
 const SHORTEST_SESSION_SEC = 1800;
 const WORDS = '(word|section|prose|particle|vague|advice|verb)';
 // No title has these.
@@ -40,52 +42,77 @@ function isNickname({ tokens, text }, { isApart, isUsual }) {
     : /^(the \d|\d+ (day|week))/.test(text);
 }
 
-function sumsUp({ tokens }, { said, isEcho }) {
+function sumsUp({ tokens, text }, { said, isEcho, areBelow }) {
   const isBare =
     fits(tokens, `^ ${WORK} ((plus|times) ${WORK})* $`) && !fits(tokens, 'times (distance|time)');
-  return isEcho && (said[0].type === 'doubt' || (isBare && !tokens[0].steps));
+  const isNamedSo =
+    /\b(repeats|intervals|time trial|tt|test)$/.test(text) && areBelow && !fits(tokens, 'easy');
+  if (isNamedSo && fits(tokens, '^ (effort|manner)* distance $')) return true;
+  return isEcho && (said[0].type === 'doubt' || isNamedSo || (isBare && !tokens[0].steps));
 }
 
 /** "Run + sled (45 min)" gives the length of the session, and "Row (20 min)" that of the row. */
-function givesLength({ tokens, text }, { named, areBelow, isApart }) {
+function givesLength({ tokens, text }, { next, named, areBelow, isApart }) {
   if (named.length === 0)
     return fits(tokens, 'section') || (isApart && fits(tokens, '^ (manner|word){2,} open'));
   const isSession =
     firstOf(tokens, 'time').sec >= SHORTEST_SESSION_SEC &&
     !/easy|recover|z(one )?\d|^\w+ \W/.test(text);
-  return areBelow && (fits(tokens, 'plus') || (isApart && isSession));
+  return (
+    areBelow &&
+    (fits(tokens, 'plus') || ((isApart || fits(next.line.tokens, 'number times')) && isSession))
+  );
 }
 
 /** Names with no amount, above work that has its amounts. */
 function onlyNames({ tokens }, { next, works, areBelow, isApart }) {
   if (fits(tokens, 'rpe|raceLoad | ^ effort')) return false;
   if (!works.some(hasAmount) || next.format?.ladder)
-    return isApart && areBelow && works.some(lacksAmount);
+    return isApart && (areBelow || Boolean(next.format)) && works.some(lacksAmount);
   return isApart
-    ? areBelow || fits(tokens, WORDS) || next.line.tokens.some(isBookend)
+    ? areBelow ||
+        fits(tokens, WORDS) ||
+        next.line.tokens.some(isBookend) ||
+        (works.every(hasAmount) && (isNamed(works[0]) || !next.format) && tokens.length > 1) ||
+        Boolean(next.format && hasAmount(works[0]) && isNamed(works[0]))
     : fits(tokens, '(exercise|word) .* plus .* (exercise|vague) | comma repeat | ^ prose');
 }
 
 /** "100 Wall Ball Challenge" and "Sled Day 2". */
 function goesOnInWords({ tokens, text }, { figures, areBelow, isApart, isUsual }) {
-  if (fits(tokens, '^ [^ colon]* (word|section) exercise? number $'))
+  if (fits(tokens, '^ [^ colon]* (word|section) dash? exercise? number $'))
     return !isUsual && figures[0].count <= HIGHEST_TITLE_NUMBER;
   const isNamedAfter = fits(tokens, `^ ${WORK} exercise (word|section)+ $`);
   return isApart && areBelow && isNamedAfter && !/(test|s)$/.test(text);
 }
 
+const isLength = (work) => isWork(work) && fits(tokensIn(work), '^ field time $');
+
+const opensWithWarmUp = ({ tokens }) =>
+  tokens.slice(0, 3).some(({ exerciseId }) => exerciseId === 'warmUp');
+
 function isTitle(line, { said, below, works }) {
+  if (line.isTitle) return true;
   const { tokens } = line;
-  const [next] = below;
+  // Remarks, and "Time: 40 min", may stand between a title and its work.
+  const next = below.find((each) => each.type !== 'remark' && !isLength(each)) ?? below[0];
   const isCounted = fits(tokens, WORK);
   const namesNext = isWork(next) && !isNamed(next) && !isCounted;
-  if (namesNext || tokens.some(isBookend) || fits(tokens, OF_WORK)) return false;
+  if (namesNext || tokens.some(isBookend)) return false;
+  // Nothing comes before the warm-up.
+  if (
+    opensWithWarmUp(next.line) &&
+    !fits(tokens, `format|rest|easy | ^ ${WORK} manner* exercise $`)
+  )
+    return true;
+  if (fits(tokens, OF_WORK)) return false;
 
   const figures = allOf(tokens, `${FIGURE}|format`);
   const named = allOf(tokens, 'exercise').filter(({ exerciseId }) => exerciseId !== 'race');
   const isEcho = figures.length > 0 && saysNothingNew(figures, below);
   const areBelow = named.every(({ exerciseId }) => works.flatMap(idsIn).includes(exerciseId));
-  const isApart = !isWork(next) || next.line.gap > 1 || next.line.tokens.some(isBookend);
+  const isApart =
+    !isWork(next) || next !== below[0] || next.line.gap > 1 || next.line.tokens.some(isBookend);
   const isUsual = works.some((work) => fits(work.line.tokens, '(exercise|word) number $'));
   const facts = { said, next, works, figures, named, isEcho, areBelow, isApart, isUsual };
   if (fits(tokens, 'format'))
@@ -93,7 +120,9 @@ function isTitle(line, { said, below, works }) {
       (isEcho && named.length > 0 && !isCounted) ||
       (fits(tokens, '^ format word+ $') && !/\d/.test(line.text) && works.every(hasAmount))
     );
-  if (sumsUp(line, facts)) return true;
+  if (said.some(({ format }) => format) && !isEcho) return false;
+  if (sumsUp(line, facts) || (figures.length === 1 && fits(tokens, '^ number dash .* section')))
+    return true;
   if (figures.length === 1 && fits(tokens, '(open|dash|comma) time close? $'))
     return givesLength(line, facts);
   if (!isCounted) return onlyNames(line, facts);
@@ -103,12 +132,38 @@ function isTitle(line, { said, below, works }) {
 export function withTitles(statements) {
   const { line } = statements[0] ?? {};
   const [said, below] = partition(statements, (each) => each.line === line);
-  const works = below.filter(isWork);
-  if (works.length === 0 || said[0].printed) return statements;
+  const works = below.filter((each) => isWork(each) && !isLength(each));
+  if (works.length === 0 || (said[0].printed && below[0].type !== 'heading')) return statements;
   const context = { said, below, works };
   if (said.every(({ type }) => ['heading', 'remark'].includes(type)))
     return [...said, ...withTitles(below)];
   if (!isTitle(line, context)) return statements;
   const subject = said.find((each) => isWork(each) && idsIn(each).length > 0);
   return [{ type: 'heading', line, tokens: line.tokens, subject }, ...withTitles(below)];
+}
+
+/** Whether a first line that would be unread, or a new exercise, is better taken for the title. */
+export function failsAsWork([{ tokens, typed, number, depth }, next], { unread, newExercises }) {
+  const isShort = next && tokens.length <= LONGEST_TITLE_WORDS && (depth === 0 || next.depth === 0);
+  if (
+    !isShort ||
+    fits(
+      tokens,
+      `format|rest|sets|load|pace|laps|slot|turn|bookend | (?<! number) times | times (?! number) | ^ (?! time) ${WORK}`,
+    )
+  )
+    return false;
+  if (newExercises.some(({ line }) => line === number)) {
+    const isLong = firstOf(tokens, 'time')?.sec > LONGEST_SET_SEC * 2;
+    const isOuting = tokens.some(isPastime) || (fits(tokens, '^ time') && !/[A-Z]/.test(typed));
+    return !isOuting && (!namesMovement(tokens) || isLong || !fits(tokens, WORK));
+  }
+  return (
+    unread[0]?.line === number &&
+    fits(tokens, WORDS) &&
+    !fits(
+      tokens,
+      '(distance|time|reps|calories) manner* exercise | exercise [^ word section]* (distance|time|reps|calories|times)',
+    )
+  );
 }

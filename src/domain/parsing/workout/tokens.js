@@ -17,7 +17,7 @@ const GRAMMAR = buildGrammar(WORKOUT_RULES);
 
 // Names that mean an exercise in a workout, and are too loose for the library.
 const SHORTHAND = [
-  [/^(sprints?|dash|fartlek|float)$/, { exerciseId: 'run', loose: true, kept: true }],
+  [/^(sprints?|dash|fartlek|float|parkrun)$/, { exerciseId: 'run', loose: true, kept: true }],
   [/^(pickup|surge|acceleration)s$/, { exerciseId: 'strides', loose: true, kept: true }],
   [/^(spin|ride)$/, { exerciseId: 'bike', loose: true }],
   [/^carr(y|ies)$/, { exerciseId: 'farmersCarry', loose: true }],
@@ -114,7 +114,7 @@ const listRules = (library) => [
   [`(number times | (?<! exercise) format of? | sets of?) open ${INSIDE} close`, circuit],
   [`(?<! exercise|${WORK}) open ${INSIDE} close (times number | format)`, circuit],
   [
-    '(number times)? distance exercise (stroke|slash|plus) word | exercise (stroke|slash|plus) word (colon|dash|times)? (number times)? distance',
+    '(number times)? distance exercise (stroke|slash|plus) word | exercise (stroke|slash|plus) word (colon|dash|times)? (number times)? distance | exercise stroke word (?= $|open)',
     bothSleds,
   ],
   [

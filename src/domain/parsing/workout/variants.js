@@ -4,7 +4,7 @@ import takeWhile from 'lodash/takeWhile.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { FIGURE, firstOf, fits, fuse, is, placeOf, spanOf, WORK } from './shapes.js';
 
-const MEN = /\b((men|male|guy)s?|m)\b|♂/;
+const MEN = /\b((men|male|guy|lad|gent|boy)s?|m)\b|♂/;
 const WOMEN = /\b((women|female|girl)s?|ladies|[fw])\b(?!\/)|♀/;
 const DIVISION = /\b(open|pro)\b/;
 const LEVEL = /^(beginners?|novice|intermediate|advanced|elite|rxd?|scaled)$/;

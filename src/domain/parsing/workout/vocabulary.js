@@ -76,7 +76,7 @@ const FIGURES = [
     rpe,
   ],
   [
-    String.raw`(\d+) (?:circuits|cycles|blocks|super[ -]?sets|giant sets|times through)`,
+    String.raw`(\d+) (?:circuits|cycles|series|blocks|super[ -]?sets|giant sets|times through)`,
     (count) => ({ type: 'rounds', count: Number(count) }),
   ],
   [
@@ -88,15 +88,15 @@ const FIGURES = [
     (count) => ({ type: 'reps', count: Number(count), kept: true }),
   ],
   ...words('unclear', `${N} more (?:min|sec|rep|met|km|cal)[a-z]*`),
-  ...words('laps', `${SOME} (?:x )?(?:laps?|lengths?)`),
+  ...words('laps', `${SOME} (?:x )?(?:laps?|lengths?|trips?)`),
   ...words(
     'field',
-    '(?<=· )as you like, ^(?:pace|intensity|effort):(?= [^\\d]| \\d+ ?k), ^(?:distance|duration|time|length|weight|load):(?= \\d), ^distance(?= \\d), (?<=sets |reps )(?:distance|time):?(?= \\d)',
+    '(?<=· )as you like, ^(?:pace|intensity|effort):(?= [^\\d]| \\d+ ?k), ^(?:distance|duration|time|length|weight|load):(?= (?:about |approx\\w* |around |~ ?)?\\d), ^distance(?= \\d), (?<=sets |reps )(?:distance|time):?(?= \\d)',
   ),
   ...words('inCalories', '(?:for (?:total )?)?(?:max )?cal(?:orie)?s?'),
   ...words(
     'max',
-    `(?:for )?max(?:imum|imal)?(?:[ -](?:unbroken )?(?:reps?|set|distance|met(?:er|re)s|effort|time|duration|hold))?(?: of)?,
+    `(?:for )?max(?:imum|imal)?(?:[ -](?:unbroken )?(?:reps?|set|distance|met(?:er|re)s?|effort|time|duration|hold))?(?: of)?,
     for (?:total )?(?:reps|distance|met(?:er|re)s), (?:to |until |till )?failure, as (?:many|far|long) as (?:possible|you can)`,
   ),
   ...words('raceLoad', `(?:of )?${RACE}[ -](?:weight|wt|load|standard)s?, rw`),
@@ -116,7 +116,7 @@ const FIGURES = [
 
 const EFFORTS = [
   [
-    String.raw`(?:in )?(?:hr )?z(?:one)? ?([1-5])(?!\d)( ?(?:[-/]|to) ?(?:z|zone )?[1-5]${NO_UNIT})?(?: pace| effort)?`,
+    String.raw`(?:in )?(?:hr )?z(?:ones?)? ?([1-5])(?!\d)( ?(?:[-/]|to) ?(?:z|zone )?[1-5]${NO_UNIT})?(?: pace| effort)?`,
     (zone, higher) => ({ type: 'effort', effort: `zone${zone}`, kept: Boolean(higher) }),
   ],
   ...effort(
@@ -128,8 +128,8 @@ const EFFORTS = [
     'threshold',
     '(?:(?:lactate )?threshold|lt2?)(?: pace| effort)?, t[ -]pace, tempo(?: pace| effort)?',
   ),
-  ...effort('tenK', '(?:your )?10 ?km?(?: race)? (?:pace|effort), (?<=m @ ?)10k'),
-  ...effort('fiveK', '(?:your )?5 ?km?(?: race)? (?:pace|effort), (?<=m @ ?)5k'),
+  ...effort('tenK', '(?:your )?10 ?km?(?: race)? (?:pace|effort), (?<=[m0] @ ?)10k'),
+  ...effort('fiveK', '(?:your )?5 ?km?(?: race)? (?:pace|effort), (?<=[m0] @ ?)5k'),
   ...effort('interval', 'interval pace, vo2 ?max (?:pace|effort)'),
   ...effort('steady', 'steady(?:[ -]state)?(?: pace| effort)?'),
   ...effort('easy', '(?:easy|conversation(?:al)?|recovery) (?:pace|effort), conversational'),
@@ -164,8 +164,9 @@ const FORMATS = [
   ...words('clock', '(?:running )?clock, timer, window, set (?:an?|the|your) (?:timer|clock)'),
   ...words(
     'repeat',
-    '(?:repeat(?:ed)?|go through|(?:keep going|continue)(?= for \\d))(?: (?:this|that|it|all|the|above|following|below|whole|entire|thing|circuit|sequence|block|cycle|(?:step|exercise)s(?: 1-\\d)?|for|a total of)(?![a-z]))*',
+    '(?:repeat(?:ed)?|go through|(?:do|complete|perform)(?= (?:this|that|it|the following circuit) \\d+ ?(?:times|x))|(?:keep going|continue)(?= for \\d))(?: (?:this|that|it|all|the|above|following|below|whole|entire|thing|circuit|sequence|block|cycle|(?:step|exercise)s(?: 1-\\d)?|work and (?:rest|recovery)|pair|pattern|process|list|these|them|from the top|for|a total of)(?![a-z]))*',
   ),
+  ...words('vague', '(?<=(?:each|every|per) )move(?!s| as)'),
   ...words('result', '(?:result|score)(?=:? \\d)'),
   ...words('working', '(?:of )?work'),
   ...format(
@@ -187,8 +188,8 @@ const FORMATS = [
 const RESTS = [
   ...words(
     'resting',
-    `(?:${GENTLE}(?: or |[ /]))*(?:rest(?:s|ed|ing)?|recover(?:y(?! (?:jog|row|ski|bike|walk|spin))|ies)?|rec|break|off|(?<=\\d ?[a-z]* )(?:transition|changeover|to (?:recover|rest|rotate|transition|switch|change|move)))(?: period|/walk|/transition)?,
-    (?<![a-z] ?)r(?=:? ?\\d), (?<= )r(?=(?:[:=] ?)?\\d)`,
+    `(?:${GENTLE}(?: or |[ /]))*(?:rest(?:s|ed|ing)?|recover(?:y(?! (?:jog|row|ski|bike|walk|spin))|ies)?|rec|break|off|(?<=(?:min|sec)\\w* )pause(?= ?$|\\.| between| after)|^pause(?=:| \\d)|(?<=\\d ?[a-z]* )(?:transition|changeover|to (?:recover|rest|rotate|transition|switch|change|move)))(?: periods?| timer?(?=:)| intervals?|/walk|/transition)?,
+    (?<![a-z] ?)r(?= ?[:=]? ?\\d), (?<= )r(?=(?:[:=] ?)?\\d)`,
   ),
   ...scope('rounds', 'round|rd|circuit|cycle|lap'),
   ...words('scope', '(?<=rest.*)/ ?(?:set|round)', { scope: 'sets' }),
@@ -221,7 +222,7 @@ const LABELS = [
   ],
   ...words(
     'slot',
-    `(?:min(?:ute)?|interval) ?\\d\\d?(?:${ENDS_LABEL}|(?= \\d)), ^m\\d(?=:), \\d(?:st|nd|rd|th) min(?:ute)?,
+    `(?:min(?:ute)?|interval) ?\\d\\d?(?:${ENDS_LABEL}|(?= \\d)), ^min(?:ute)? \\d(?= [a-z]), ^m\\d(?=:), \\d(?:st|nd|rd|th) min(?:ute)?,
     (?:odd|even)s?(?: min(?:ute)?s?|(?= ?[:-]| \\d))`,
   ).map(([pattern, toToken]) => [`(?<!\\d ?)${pattern}`, toToken]),
   [
@@ -245,12 +246,12 @@ const LABELS = [
   ],
   ...words(
     'place',
-    `(?:station|exercise|movement) ?#?\\d\\d?${NO_UNIT}, (?<=^run )\\d(?=:)(?!:\\d), ^\\d(?:st|nd|rd|th)(?=:)`,
+    `(?:station|exercise|movement|^sta\\.?) ?#?\\d\\d?${NO_UNIT}, ^step \\d(?=:), (?<=^run )\\d(?=:)(?!:\\d), ^\\d(?:st|nd|rd|th)(?=:)`,
   ),
   ...words(
     'section',
-    `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section) ?#?(?:\\d\\d?(?:(?: of |[-./])\\d+)?${NO_UNIT}),
-    (?:block|part|circuit|workout|strength|superset) [a-h], main (?:sets?|work), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
+    `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section|^superset|^pod|^group) ?#?(?:\\d\\d?(?:(?: of |[-./])\\d+)?${NO_UNIT}),
+    (?:block|part|circuit|workout|strength|superset|section|pod) [a-h], main (?:sets?|work), ^ms(?=:), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out), to finish(?=\\W*$)'),
   ...words(
@@ -278,18 +279,18 @@ const REMARKS = [
   [String.raw`(?<![a-z] )(?:notes?|nb|^title): ?\S.*`, () => ({ type: 'note' })],
   ...words(
     'manner',
-    `(?:arm|leg)s?[ -]only, alternating each (?:leg|arm|side), all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
-    (?:work|build)(?:ing)? (?:up )?to, ^(?:at least|up to|just|now|next)(?= \\d), (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
+    `(?:hard|fast|heavy|strong|quick|tough|challenging|smooth|comfortable) (?:but|yet) [a-z]+, best effort, team(?= (?:run|row|ski|carry)), (?:arm|leg)s?[ -]only, alternating each (?:leg|arm|side), all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
+    (?:work|build)(?:ing)? (?:up )?to, ^(?:up to|just|now|next)(?= \\d), (?<=^|,\\s)at least(?= \\d), (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
     you go,? i go, up to(?= \\d+ ?(?:x|rounds|sets)), (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk/jog|walk|jog)[ -](?:back|down)(?: down)?(?: recovery)?`,
   ),
   ...words(
     'advice',
-    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km| [a-z]+ [a-z]+ ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km|(?: [a-z]+){1,2} ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,
-    `an?, the, do, did, complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
+    `an?, the, do, did, allow(?= \\d), you(?: will|ll)?(?= (?:run|row|ski|do|complete|perform) (?:an? |for )?\\d), complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
     as an?(?= warm| cool), (?:take|spend)(?= \\d+ ?min\\w* to (?:build|work|find|est)), spend(?= \\d.* (?:on|at) each), about, around(?! the), approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), (?:stop(?:ping)?|(?:get|hop|jump|step) off)(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, hold an?, set(?= an? \\d), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];

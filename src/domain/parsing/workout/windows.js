@@ -4,7 +4,7 @@ import { firstOf, fits, WORK } from './shapes.js';
 const CLOCK = String.raw`(\d\d?)(?::(\d\d))?`;
 const MINUTES = 'min(?:ute)?s?';
 const WINDOW = new RegExp(
-  `^(?:from )?(${MINUTES} )?${CLOCK} ?(?:-|to) ?${CLOCK}( ?${MINUTES})?(?![\\da-z])`,
+  `^(?:from |(?:part|block) \\w ?[:(-] ?)?(${MINUTES} )?${CLOCK} ?(?:-|to) ?${CLOCK}( ?${MINUTES})?(?![\\da-z])\\)?`,
 );
 const GAP = '(colon|comma|dash|slash|dot)*';
 
@@ -57,7 +57,8 @@ export const WINDOW_RULES = [
     ([window, ...others]) => {
       const work = others.slice(others.indexOf(firstOf(others, '[^ colon comma dash slash dot]')));
       const hasAmount = fits(work, `(?! max) ${WORK}`);
-      if (hasAmount && fits(work, 'plus max')) return [{ ...window, ...lasting(window) }, ...work];
+      if (hasAmount && fits(work, 'plus (max|inCalories)'))
+        return [{ ...window, ...lasting(window) }, ...work];
       return [{ ...window, type: hasAmount ? 'slot' : 'time' }, ...work];
     },
   ],

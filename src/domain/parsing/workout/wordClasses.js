@@ -5,14 +5,14 @@ const NUMERAL = unicodePattern(String.raw`\p{N}`);
 
 const CLASSES = {
   // How the work is done. It does not make another exercise, and goes in the item's note.
-  manner: `hard fast quick slow moderate medium heavy heavier light strong smooth relaxed
+  manner: `hard fast quick slow soft calm moderate medium heavy heavier light strong smooth relaxed
     controlled comfortable continuous nonstop consistent explosive progressive progression
     building increasing descending ascending sustainable challenging brisk aerobic very ahap effort
     intensity speed weight weights load loaded unloaded weighted unweighted empty bw rx unbroken ub
     alt alternating alternate alternated strict kipping butterfly abmat russian american synchro syncro
     synchronised synchronized sync double dual single forward forwards backward backwards lateral
     together shared partner ygig igyg ygiygo solo outside outdoor outdoors indoor indoors track steep seated uphill flat
-    full deep standard regular plain paused dynamic optional barbell bb plate plates vest tt erg machine
+    full deep standard regular usual plain paused dynamic optional barbell bb plate plates vest tt erg machine
     fresh quality technique practice ladder pyramid chipper straight steps paces ascents left right l r mod dbl ctp ctf
     standing eccentric accumulated heavyweight variation variations individual inc include find establish
     assault mixed both combo nice long short`,
@@ -30,10 +30,10 @@ const CLASSES = {
   // Only a sentence has these.
   verb: `is are was were be been should will would can could may must has have had takes means counts
     consists equals includes does doesnt isnt wont cant remain remains stays starts ends builds goes gets feels
-    drink eat fuel heats`,
+    drink eat fuel heats works`,
   // May be part of a name, as in "back lunges", when a sentence has nothing else to show for itself.
   particle: 'back over under up down out around through across power drop',
-  prose: `i we you your our my he his she her they their them it its this that thats youre youll these those there here what which who
+  prose: `i me we us you your our my he his she her they their them it its this that thats youre youll these those there here what which who
     when while until where how as so but not no dont never than too also just only even still by from
     after before during throughout above below within without per
     near towards onto any some same other next last middle first final previous more less
@@ -43,7 +43,7 @@ const CLASSES = {
     week weeks round rounds set sets rep reps minute minutes min mins second seconds sec secs km mile miles gym
     transition transitions form good great well fun capacity minimal minimum including working
     practicing practising strokes breaths
-    men women male female open pro doubles people person athlete athletes team teams ♀ ♂`,
+    partners men women male female open pro doubles people person athlete athletes team teams ♀ ♂`,
 };
 
 const CLASS_OF = new Map(

@@ -78,6 +78,7 @@ function isNextPiece({ tokens, opener, aside }, work) {
   const length = firstOf(tokens, 'distance|time');
   if (fits(tokens, 'rpe|pace') && fits(before, length.type) && !fits(before, 'rpe|pace'))
     return true;
+  if (fits(tokens, `^ ${length.type} at`) && fits(before, `${length.type} at`)) return true;
   return fits(tokens, 'times|effort|easy|manner')
     ? !length.twoPart || fits(tokens, 'easy')
     : !isNamed(work) && length.type === 'distance';

@@ -17,8 +17,14 @@ export const lacksAmount = (work) =>
     tokensIn(work).filter(({ pair }, index) => !pair || index === 0),
     `(?! max) ${WORK}`,
   );
+/** Whether a header gives the amount of each name below it. */
+export const givesAmount = ({ format }) =>
+  Boolean(format?.ladder || format?.workSec || format?.amount);
 export const isNamed = (work) => fits(tokensIn(work), 'exercise|word');
 
 const AMOUNTS = ['exerciseId', 'sets', 'reps', 'distanceM', 'durationSec'];
 export const isSameWork = (item, other) => AMOUNTS.every((field) => item[field] === other[field]);
+/** Whether it is called a warm-up, or stands on a line that opens as one. */
+export const isWarmUp = (work) =>
+  [...tokensIn(work), work.line.tokens[0]].some((token) => token?.exerciseId === 'warmUp');
 export const names = (work, id) => idsIn(work).includes(id);
