@@ -43,6 +43,9 @@ function joinFigures(texts, separator) {
   return bare.join(separator) + unit;
 }
 
+const countsDown = (sets, field) =>
+  sets.slice(1).every((set, index) => set[field] && set[field] < sets[index][field]);
+
 /** One figure across an item's sets: its one value or range, else each set's own. */
 function describeFigure(field, { sets, show, separator = '/' }) {
   const texts = sets.map((set) => {
@@ -55,8 +58,7 @@ function describeFigure(field, { sets, show, separator = '/' }) {
   if (uniq(texts).length === 1) return texts[0];
   if (sets.length <= MOST_LISTED) return joinFigures(texts, separator);
   const values = compact(sets.map((set) => set[field]));
-  const falls = values.length > 1 && values.slice(1).every((value, index) => value < values[index]);
-  return falls
+  return countsDown(sets, field)
     ? joinFigures([values[0], values.at(-1)].map(show), ' down to ')
     : joinFigures(uniq([Math.min(...values), Math.max(...values)]).map(show), '–');
 }
@@ -66,7 +68,8 @@ function describeAmount(item, { sets, timeIsTheWork, exercise, units }) {
   const measures = ['reps', 'distanceM', 'calories', 'max', timeIsTheWork && 'durationSec'];
   const alike = measures.every((field) => uniq(sets.map((set) => set[field] || 0)).length === 1);
   const count = uniq(compact([item.sets ?? 1, item.upTo?.sets])).join('–');
-  const repeated = count !== '1' && (alike || sets.length > MOST_LISTED);
+  const repeated =
+    count !== '1' && (alike || (sets.length > MOST_LISTED && !countsDown(sets, 'reps')));
   const lengthsM = compact(sets.map((set) => set.distanceM));
   // A ladder of track distances stays in metres. A watch's uneven laps follow the longest.
   const isMeasured = lengthsM.some((metres) => metres % 1 > 0);

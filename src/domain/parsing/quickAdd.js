@@ -83,7 +83,10 @@ function readStatements(lines, context) {
 
 function readItems(statements, context) {
   const { report } = context;
-  const parts = withParts(gatherBlocks(withInnerRoundsWrittenOut(statements), report), report);
+  const parts = withParts(
+    gatherBlocks(withInnerRoundsWrittenOut(statements, report), report),
+    report,
+  );
   const gathered = withoutTotals(
     parts.map((block) => withMembers(block, context)),
     report,

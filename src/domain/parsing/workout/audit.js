@@ -79,9 +79,10 @@ export function doubtUnplaced(lines, { statements, items, library, report }) {
 // A line with one of these offers a choice, or tells of something else.
 const HEDGED =
   /\b(if|or|instead|scal|sub|swap|replace|alternativ|option|beginner|advanced|elite|can|could|may|should|would|e\.?g|last|next|weeks?|penalty|time you|total|score|goal|target|aim|try|i|we|my)/;
+const OPENS_AS_WORK = '^ (distance | time (in|at|of|on) | number times) [^ verb]{1,7} $';
 const WOVEN = /\b(between|before|after|each|every)\b/;
 
-/** A count of rounds, or work between other work, that is nowhere but in the notes. */
+/** A count of rounds, work between other work, or the amount that opens a line, that is nowhere but in the notes. */
 export function doubtNoted(lines, { working, items, report }) {
   const held = numbersHeld(items);
   for (const line of lines) {
@@ -91,7 +92,12 @@ export function doubtNoted(lines, { working, items, report }) {
       : 'format';
     const missed = line.written.find((token, place) => {
       const size = token.format?.rounds ?? token.format?.lengthSec ?? sizeOf(token);
-      return size && !held.has(size) && placeOf(line.written.slice(place), shape) === 0;
+      return (
+        size &&
+        !held.has(size) &&
+        (placeOf(line.written.slice(place), shape) === 0 ||
+          (place === 0 && fits(line.written, OPENS_AS_WORK)))
+      );
     });
     if (missed && items.length > 0) report.doubt(line, whatFor(missed));
   }

@@ -133,6 +133,16 @@ function addRest(rest, state) {
   // A second rest, under sets that have their own, comes after them all.
   if (above?.type === 'rest' && above.line !== rest.line && rest.sec > above.sec && !above.label)
     rest.scope ??= block.header && !above.scope ? undefined : 'after';
+  // "Rest 3 min, then run 1km" comes after the list.
+  const [next, other] = state.later;
+  if (
+    block?.header &&
+    above?.line !== rest.line &&
+    next?.opener === 'then' &&
+    isWork(other) &&
+    other.line === rest.line
+  )
+    rest.scope ??= 'after';
   // Nobody rests that much in every round of an AMRAP.
   if (
     block?.format.kind === 'amrap' &&

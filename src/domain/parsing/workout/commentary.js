@@ -24,10 +24,11 @@ const ANOTHER_DAY =
 // A forfeit may never be done, and what follows "No sled?" is for others.
 const FORFEIT =
   /^[^(]*\b((each|every|any|per) ?(time (you|the)|break|drop(?! ?set)|miss|no.rep)|whenever|penalty|forfeit)/;
-const ASIDE = /^\W*(thats .* total|(no|dont have|cant)\b[^.?]*\?|(rotate|switch) between[^\d:]*$)/;
+const ASIDE =
+  /^\W*(how long\?|thats .* total|(no|dont have|cant)\b[^.?]*\?|(rotate|switch) between[^\d:]*$)/;
 const STARTS = /\b(start|begin|first|warm|buy|before|after|between|open|kick)/;
 const HEDGES =
-  /^(if|can|could|may|would|not|dont|first|last|final|next|weeks?|more|after|until|switch)$/;
+  /^(if|can|could|may|would|not|dont|first|last|final|next|weeks?|more|after|until|switch|once|when|increase)$/;
 
 const isTalk = (tokens) =>
   allOf(tokens, WORDS).length > (fits(tokens, 'verb') ? 0 : fits(tokens, 'prose|advice') ? 2 : 4) ||
@@ -70,13 +71,23 @@ const MAY_CHANGE_WORK = `repeat|same|rest|times|sets|repeats|laps|load|raceLoad|
 /** A sentence is small talk unless it shows some sign of being work, or of saying how much. */
 function isSmallTalk(sentence, { isOutside }) {
   const { text } = spanOf(sentence);
-  const isStory = isOutside && TELLS.test(text) && !/\b(will|ll|going|want|do)\b|well /.test(text);
+  const isStory =
+    isOutside &&
+    (TELLS.test(text) || fits(sentence, '^ format verb')) &&
+    !/\b(will|ll|going|want|do)\b|well /.test(text);
   const isWhole = isOutside || fits(sentence, 'stop $');
   const [opening, second] = sentence;
+  // A cue under its exercise may be only a few words.
+  if (
+    sentence.length > 4 &&
+    fits(sentence, '^ (word|manner|comma|plus|particle)+ stop $') &&
+    !namesMovement(sentence)
+  )
+    return true;
   return (
     isWhole &&
     isTalk(sentence) &&
-    allOf(sentence, WORDS).length > 2 &&
+    allOf(sentence, WORDS).length > (isStory ? 1 : 2) &&
     !fits(sentence, `${NAMES_WORK} | note | colon $`) &&
     !sentence.some(
       ({ fillsTime }, place) =>
@@ -202,6 +213,8 @@ export function markCommentary(lines) {
     );
     const isSaid = (token) =>
       factsOf(token).every((fact) => linesOf[fact]?.some((other) => other.line !== line));
+    // "Row four 500 meter pieces" says the line above it again.
+    const isSized = (token) => lines[0].tokens.some((other) => sizeOf(other) === sizeOf(token));
     const context = {
       known,
       fields,
@@ -235,6 +248,9 @@ export function markCommentary(lines) {
           end >= 0 &&
           index !== first &&
           isSmallTalk(run, { isOutside: index < first || index > end })) ||
+        (index > 0 &&
+          /\bpieces\b/.test(line.text) &&
+          line.tokens.filter(isFigure).every(isSized)) ||
         FORFEIT.test(span.text) ||
         ASIDE.test(span.text);
       isAnswer = isAside && span.text.endsWith('?');

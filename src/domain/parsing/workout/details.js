@@ -12,7 +12,7 @@ const BELLS = '(?:[dk]b|dumbbell|kettlebell)s?';
 
 export const DETAILS = phrases(
   { type: 'detail' },
-  String.raw`${SOME}[ -]?(?:inch(?:es)?(?![ -]?worm)|cm|in(?! ?\w)|in(?= box))(?: box(?! [js]))?, [2-8][ -]count, ${SOME} plates, (?<=with )(?:\d+ (?:x |bursts of )?)?\d+[ -]strokes?(?! per), ${SOME} ?g (?:of )?carb\w*, (?<=drag (?:factor )?)1\d\d(?:-1\d\d)?${NO_UNIT}, [2-4][01][01x][01](?<!0.0)(?![\d.]| ?[a-z])(?<=@ ?....), [2-4]010(?<=@ ?....), (?<=\()\+\d+(?=\)), (?<=box \D*\()\d\d["”″](?=\)), ${SOME}["”″](?:/\d+["”″])? box(?! [js]), ${SOME}[ -]?(?:ft|foot|m|') target, to (?:an? )?(?:10/9|9/10|8|9|10)[ -]?(?:ft|feet|foot|')(?: target)?,
+  String.raw`${SOME}[ -]?(?:inch(?:es)?(?![ -]?worm)|cm|in(?! ?\w)|in(?= box))(?: box(?! [js]))?, [2-8][ -]count, \d\d°, ${SOME} plates, (?<=with )(?:\d+ (?:x |bursts of )?)?\d+[ -]strokes?(?! per), ${SOME} ?g (?:of )?carb\w*, (?<=drag (?:factor )?)1\d\d(?:-1\d\d)?${NO_UNIT}, [2-4][01][01x][01](?<!0.0)(?![\d.]| ?[a-z])(?<=@ ?....), [2-4]010(?<=@ ?....), (?<=\()\+\d+(?=\)), (?<=box \D*\()\d\d["”″](?=\)), ${SOME}["”″](?:/\d+["”″])? box(?! [js]), ${SOME}[ -]?(?:ft|foot|m|') target, to (?:an? )?(?:10/9|9/10|8|9|10)[ -]?(?:ft|feet|foot|')(?: target)?,
   ${SOME}\+? ?(?:spm|rpm|s/m|strokes per min(?:ute)?|watts?|w(?![/ ])|rir|reps? in reserve|km/?h|kph|mph), \d+-\d+ ?bpm,
   (?:damper|level|resistance|rpm|spm|rir|incline|cadence|stroke rate|rate|hr|heart rate)(?: is| drops)?(?: setting| at| of| below| under| above|:)? ?[<>]?${SOME}(?: ?%| ?bpm)?,
   ${SOME} ?%(?: ?- ?\d+%)? (?:of )?(?:your )?(?:(?:max )?(?:effort|intensity|hr|heart rate|speed|pace)(?: ?max)?|mhr|hrmax|ftp|incline|gradient|grade|body ?weight|bw),

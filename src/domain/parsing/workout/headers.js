@@ -79,7 +79,7 @@ export function addFormat(statement, state, next) {
   const { format, line } = statement;
   const last = blocks.findLast((block) => worksOf(block).length > 0);
   const isAlone =
-    next?.line !== line &&
+    (next?.line !== line || (statement.looksBack && next.type === 'break')) &&
     !(next && state.heading?.line === line) &&
     !/(:|following|of)\W*$/.test(line.text);
   const looksBack =

@@ -83,6 +83,7 @@ function restates({ tokens }, values) {
 function onlyExplains(part, values) {
   const { tokens, aside, opener } = part;
   if (aside && fits(tokens, '^ manner+ (unclear|number) $')) return true;
+  if (aside && fits(tokens, '^ pace $') && tokens[0].upTo && values.paceSecPerKm) return true;
   if (aside && tokens.some(({ pair }) => pair))
     return Boolean(values.loadKg) || restates(part, values);
   const shape = `^ (${WORK} manner${/colon|open/.test(opener) ? '*' : '+'}${values.distanceM ? ' | number (times number|tag manner?)?' : ''}) $`;

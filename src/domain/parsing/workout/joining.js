@@ -2,7 +2,7 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
-import { LONGEST_SET_SEC, namesMovement } from './movements.js';
+import { isPastime, LONGEST_SET_SEC, namesMovement } from './movements.js';
 import { SHORTEST_RUN_M } from './naming.js';
 import { isTurn } from './placeholders.js';
 import { isSingle } from './series.js';
@@ -25,7 +25,10 @@ function continues(work, above, { isOnly }) {
     return (
       above.opener !== 'plus' &&
       !(isWarmUp(above) && above.opener !== 'line') &&
-      (namesMovement(tokensIn(above)) || !lastsLong(work)) &&
+      (!lastsLong(work) ||
+        (above.line.isFirst
+          ? fits(tokensIn(above), 'exercise') || tokensIn(above).some(isPastime)
+          : namesMovement(tokensIn(above)))) &&
       !(tokensIn(above).some(isBookend) && fits(tokensIn(work), 'times')) &&
       !(
         fits(tokensIn(work), '^ field time') &&
@@ -107,6 +110,7 @@ const withCountsAsWork = (statements) =>
     const isCount =
       type === 'format' &&
       fits(tokens ?? [], '^ sets $') &&
+      !line.text.endsWith(':') &&
       isWork(above) &&
       (isWork(below) && !isNamed(below) ? !hasAmount(above) : /^\W*sets/i.test(line.typed));
     const { ladder } = statement.format ?? {};

@@ -1,6 +1,7 @@
 // Loads that are listed apart from the work, as in "Women: 14 lb ball" or "Sled push: 152/102 kg".
 import intersection from 'lodash/intersection.js';
 import uniq from 'lodash/uniq.js';
+import { STATIONS } from '../../../data/race.js';
 import { isRaced } from './loads.js';
 import { allOf, FIGURE, firstOf, fits, fuse, is } from './shapes.js';
 import { idsIn, isBookend, isWork, lacksAmount, tokensIn } from './works.js';
@@ -16,6 +17,7 @@ const KIT = [
 
 const ENTRY = '[^ comma plus slash dot stop]*';
 
+const isStationLoad = ({ loadKg }) => Object.keys(STATIONS).some((id) => isRaced({ id }, loadKg));
 const kitIn = (tokens) => KIT.find(([, name]) => tokens.some(({ text }) => name.test(text)))?.[0];
 const isLoad = (token) =>
   is(token, 'load') ||
@@ -99,7 +101,12 @@ export function withLegends(statements, { aside, library }) {
           (work.line.number < line.number || (isAbove && work.line !== line)) &&
           !fits(tokensIn(work), 'load'),
       );
-    const entries = fuse(line.tokens, [
+    // "Men: 152kg / 103kg / 6kg" gives one for each station.
+    const spread = (token) =>
+      line.isVariant && is(token, 'load') && token.steps?.every(isStationLoad)
+        ? token.steps.flatMap((step) => [step, { type: 'comma' }])
+        : token;
+    const entries = fuse(line.tokens.flatMap(spread), [
       `${ENTRY} (load|number (?! times|word|tag)) ${ENTRY}`,
       (words) => ({
         words,

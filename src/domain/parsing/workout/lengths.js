@@ -25,7 +25,13 @@ function endsInMax(block) {
 function withLength(block, report) {
   const { lengthSec, roughSec, goesRound, isEach, ...format } = block.format;
   if (isEach && worksOf(block).every(lacksAmount))
-    return { ...block, format: { ...format, workSec: lengthSec } };
+    return {
+      ...block,
+      format: {
+        ...omit(format, format.rounds === worksOf(block).length ? 'rounds' : []),
+        workSec: lengthSec,
+      },
+    };
   if (
     lengthSec &&
     (isEach ||

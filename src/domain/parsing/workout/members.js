@@ -18,13 +18,15 @@ const USUAL_AMOUNTS = {
   steady: ['250 m', '500 m', '1 km'],
 };
 
-const leadingLadder = (work) => (tokensIn(work)[0].steps ? tokensIn(work)[0] : null);
-
 /** "21-15-9 thrusters and pull-ups", and lines that each open with a ladder, are done in turn. */
-function withLadder(block) {
+function withLadder(block, { alternates }) {
   const { format } = block;
   const works = worksOf(block);
-  const ladders = works.map(leadingLadder);
+  const hasRounds =
+    alternates || block.entries.some(({ type, scope }) => type === 'rest' && scope === 'rounds');
+  const ladders = works.map((work) =>
+    tokensIn(work).find(({ steps }, place) => steps && (hasRounds || place === 0)),
+  );
   if (format.ladder || format.rounds || works.length < 2 || !ladders[0]) return format;
   if (works.slice(1).every((work) => !hasAmount(work))) return { ...format, ladder: [ladders[0]] };
   const { length } = ladders[0].steps;
@@ -91,7 +93,7 @@ function doubtUnusedLadders({ format, ladders = [] }, works, report) {
 
 export function withMembers(written, context) {
   const block = withLengths(written, context.report);
-  const format = withLadder(block);
+  const format = withLadder(block, context.implied);
   const steps = format.ladder?.[0].steps.length;
   const roundCount = steps ?? format.result?.rounds ?? format.plannedRounds ?? format.rounds;
   const isStorable = Number.isInteger(roundCount) && roundCount >= 1 && roundCount <= LIMITS.rounds;

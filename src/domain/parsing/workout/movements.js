@@ -17,7 +17,7 @@ const MEANS = setOf(`cable band banded ring trx suspension landmine box bar rope
 /** What is logged by its length alone. */
 const PASTIMES =
   setOf(`pilates padel tennis football soccer rugby netball basketball squash golf boxing climbing bouldering
-  dance hiking ruck rucking surfing spinning crossfit hiit bootcamp sauna parkrun breathing`);
+  dance hiking ruck rucking surfing spinning crossfit hiit bootcamp sauna`);
 
 /** Anything longer is a session or a part of one, unless it is named as a movement. */
 export const LONGEST_SET_SEC = 300;

@@ -1,4 +1,5 @@
 // Which tokens make up an exercise's name, where only their place on the line can tell.
+import { isAction } from './movements.js';
 import { isSingle, recast } from './series.js';
 import { allOf, detail, firstOf, fits, is, placeOf, spanOf, WORK } from './shapes.js';
 import { isBookend } from './works.js';
@@ -86,6 +87,10 @@ export const nameRules = ([first], library) => [
     `(?<= ^ ${LABEL} (number|reps|time) times?) ${NAME} (?= $|open|at|load|comma|dash|stop) | (?<= ^ ${LABEL}) ${NAME} (?= (colon|dash|comma|open)? (times? number | sets | reps | time close) [^ exercise]* $)`,
     (run) => asOneName(run, library),
   ],
+  [
+    '^ (manner|tag)* exercise to manner? word $',
+    (run) => (isAction(run.at(-1)) ? asOneName(run, library) : null),
+  ],
   ['(?<= ^ (manner|tag)* exercise) particle (tag|manner|word|exercise)+ (?= $|open)', detail],
   [
     '(?<! exercise .*) load (?! .* exercise)',
@@ -159,6 +164,12 @@ export const nameRules = ([first], library) => [
         : null,
   ],
   ['(?<= ^ number word+) manner $', ([{ text }]) => (text === 'steps' ? { type: 'word' } : null)],
+  // "Squat + press" is one movement.
+  [
+    '(?<= exercise) plus word (?= manner? ($|open))',
+    ([plus, word]) =>
+      isAction(word) && !word.text.endsWith('ls') ? [{ ...plus, type: 'word' }, word] : null,
+  ],
   // "15 min to build to a heavy 3" is the time allowed.
   ['(?<= ^|colon|dash) time to (?= manner .* exercise | exercise)', detail],
   [

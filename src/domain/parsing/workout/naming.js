@@ -27,6 +27,7 @@ const UNLOADED = new Map([
 ]);
 const LONGEST_STATION_M = 200;
 const MOST_LIFTED_REPS = 12;
+const MOST_STATIONS = 6;
 export const SHORTEST_RUN_M = 100;
 
 const kitOf = ({ text }) => KIT.find(([pattern]) => pattern.test(text))?.[1];
@@ -100,6 +101,7 @@ function variantOf(anchor, { tokens, remarks, library, implied }) {
         firstOf(tokens, 'number')?.steps?.every(({ count }) => count <= MOST_LIFTED_REPS)));
   const loaded =
     isLift ||
+    (unloadedId === 'walkingLunge' && implied.carriesBag && !kit && fits(tokens, 'distance')) ||
     fits(tokens, 'load|percent|raceLoad') ||
     tokens.some(
       ({ text, pair }) =>
@@ -131,6 +133,10 @@ function variantOf(anchor, { tokens, remarks, library, implied }) {
   const isLong = anchor.exerciseId === 'strides' && firstOf(tokens, 'time')?.sec > 60;
   if (isLong) return { exercise: library.get('run'), name: [] };
   const id =
+    (unloadedId === 'airSquat' &&
+      /\bball\b/.test(anchor.line.text) &&
+      fits(tokens, 'tag') &&
+      'gobletSquat') ||
     (raced && 'sandbagLunge') ||
     (travels && 'burpeeBroadJump') ||
     (lifted && 'bentOverRow') ||
@@ -164,7 +170,7 @@ function impliedExercise(work, { library, implied, inList, inGroup }) {
   if (subject && suits && (!isOuting || isSteady(subject))) return subject;
   if (
     implied.machine &&
-    fits(tokens, 'time|distance') &&
+    (far || fits(tokens, 'time')) &&
     !fits(tokens, 'load') &&
     !/[\d/] ?(km?|mi|miles?)\b/.test(work.line.text)
   )
@@ -190,6 +196,7 @@ function impliedExercise(work, { library, implied, inList, inGroup }) {
         isPaced ||
         /[km]ph|km\/h|incline|uphill/.test(work.line.text) ||
         (implied.onlyRuns && implied.runs && inGroup) ||
+        (implied.runs && !implied.ergs && fits(tokens, 'times time .* (manner|detail|rpe)')) ||
         (implied.onlyRuns && fits(tokens, 'times|repeats|manner|rpe|detail|percent|max')));
   // The distance of "1km + sled push" is one too.
   const isLeg =
@@ -221,10 +228,14 @@ export function chooseExercise(work, context) {
     return { exercise: library.get(exact.exerciseId), name: [exact] };
   }
   const named = allOf(tokens, 'exercise').filter((token) => !isBookend(token));
-  // A sprint for calories is on a machine.
-  const loose = named.find(({ exerciseId }) => exerciseId !== 'run' || !fits(tokens, 'calories'));
+  // A sprint for calories, or under a machine's name, is on a machine.
+  const onMachine =
+    fits(tokens, 'calories') ||
+    library.get(work.subjectId)?.calories ||
+    (context.implied.machine && !(firstOf(tokens, 'distance')?.distanceM < SHORTEST_RUN_M));
+  const loose = named.find(({ exerciseId }) => exerciseId !== 'run' || !onMachine);
   // Words after a pace or an effort describe it.
-  const word = firstOf(tokens, '(?<! (pace|effort|rpe|at) .*) word');
+  const word = firstOf(tokens, '(?<! (pace|effort|rpe|at) .* | easy on) word');
   const anchor = named.find((token) => !token.loose) ?? loose ?? word;
   if (!anchor) {
     const exercise = impliedExercise(work, context);
@@ -282,7 +293,13 @@ export function impliedBy(lines, works, library) {
   const mentioned = exercisesIn(lines.flatMap(({ tokens }) => tokens));
   const isRun = ({ category, id }) => category === 'run' || id === 'walk';
   const main = works.map(tokensIn).filter((tokens) => !tokens.some(isBookend));
-  const [machine, other] = uniq(mentioned);
+  const [machine, other] = uniq(
+    exercisesIn(
+      lines.flatMap(({ tokens, written }) =>
+        (mentioned.length > 0 ? tokens : written).filter(({ loose }) => !loose),
+      ),
+    ),
+  );
   const isNamedOtherwise = main.some((tokens) =>
     fits(tokens, '^ [^ exercise]* word [^ exercise]* $'),
   );
@@ -293,6 +310,16 @@ export function impliedBy(lines, works, library) {
       lines.some(({ text }) => /jog|marathon|(5k|10k|mile) pace/.test(text)),
     loadUnit: loadUnitOf(lines.flatMap(({ tokens }) => tokens)),
     stations: mentioned.some(({ category, calories }) => category === 'station' && !calories),
+    alternates: lines.some(({ text }) => /^\W*alternate between/.test(text)),
+    // Lunges are the station beside most of the others, or where one set of them has a bag.
+    carriesBag:
+      uniq(mentioned.filter(({ category }) => category === 'station')).length >= MOST_STATIONS ||
+      main.some(
+        (tokens) =>
+          tokens.some(({ exerciseId }) => exerciseId === 'sandbagLunge') &&
+          fits(tokens, 'load|raceLoad') &&
+          !tokens.some(kitOf),
+      ),
     lifts: mentioned.some(({ measure }) => measure === 'load'),
     ergs: mentioned.some(({ calories }) => calories),
     namesErgs: exercisesIn(main.flat()).some(({ calories }) => calories),

@@ -20,7 +20,7 @@ const scopeOf = ({ work }) => firstOf(tokensIn(work), 'scope');
 const placeOf = ({ work }) => spanOf(work.source.parts[0].tokens);
 
 /** Whether `second` is done after every set of `first`. */
-function followsEachSet(first, second) {
+function followsEachSet([first, ...between], second) {
   if (!(first.item.sets > 1) || second.work.printed) return false;
   const tokens = tokensIn(second.work);
   const recovers = tokens.some((token) => token.recovers);
@@ -33,10 +33,11 @@ function followsEachSet(first, second) {
   if (second.item.sets > 1) return recovers && second.item.sets === first.item.each?.length;
   // "After each run" is for all the work behind it, and for all on a line of its own.
   const isOnLine = first.work.line === second.work.line;
+  const closed = between.findLast(({ work }) => work.parts[0].aside);
+  const from = closed ? tokensIn(closed.work).at(-1).end : placeOf(first).end;
   const said = second.work.line.tokens.filter(
     ({ start }) =>
-      !isOnLine ||
-      (start >= placeOf(first).end && start <= Math.max(...tokens.map((token) => token.start))),
+      !isOnLine || (start >= from && start <= Math.max(...tokens.map((token) => token.start))),
   );
   if (recovers || ['sets', 'rounds', 'exercises'].includes(firstOf(said, 'scope')?.scope))
     return true;
@@ -53,14 +54,26 @@ function followsEachSet(first, second) {
       tokens.at(-1).text === 'each time')
   )
     return true;
+  const isLastGentle = /\d[^,;+/]* (jog|walk)$/.test(second.work.line.text);
+  if (
+    isOnLine &&
+    !first.item.restSec &&
+    first.exercise.category === 'run' &&
+    second.exercise.category !== 'run' &&
+    (second.work.opener === 'with' ||
+      (isLastGentle && ['plus', 'slash'].includes(second.work.opener)))
+  )
+    return true;
   const { easy, exerciseId } = second.item;
   // The other half of "8 x 1 min fast / 1 min slow".
   if (isOnLine && second.work.follows && /^(slash|stroke)$/.test(second.work.opener)) return true;
   const isGentle = easy || tokens.some(({ text }) => /^(jog|walk|float)/.test(text));
-  const isShort = mayBeRecovery(
-    { ...second.item, exerciseId: exerciseId === first.item.exerciseId ? 'run' : exerciseId },
-    first.item,
-  );
+  const isShort =
+    (isOnLine && second.work.parts[0].aside) ||
+    mayBeRecovery(
+      { ...second.item, exerciseId: exerciseId === first.item.exerciseId ? 'run' : exerciseId },
+      first.item,
+    );
   const isBrief = second.item.durationSec
     ? second.item.durationSec <= LONGEST_PLAIN_RECOVERY_SEC
     : second.item.distanceM <= (first.item.distanceM ?? Infinity);
@@ -134,7 +147,7 @@ function interleaved({ members, header, format }, report) {
   const repeats = header || format.ladder || members.some(({ item }) => item.sets > 1);
   const [[between], others] = partition(members, (member) => {
     const { scope, text } = scopeOf(member) ?? {};
-    return scope === 'exercises' || (!repeats && /^(between|after) each$/.test(text));
+    return scope === 'exercises' || (!repeats && scope === 'sets' && members.length > 2);
   });
   if (others.length === 1 && others[0].item.sets > 1) return members;
   if (!between || others.length !== members.length - 1) return members;
@@ -143,12 +156,19 @@ function interleaved({ members, header, format }, report) {
     return members;
   }
   const { text } = scopeOf(between);
-  const woven = others.flatMap((member) =>
-    /^(before|with)|preceded/.test(text) ? [between, member] : [member, between],
-  );
-  if (text.includes('and after'))
-    return text.startsWith('at') ? [between, ...woven] : [...woven, between];
-  return /^(before|after|each|with)/.test(text) ? woven : woven.slice(0, -1);
+  // A "set" of "400m run / 10 dips" is its whole line.
+  const endsSet = (member) =>
+    !/set$/.test(text) || member === others.findLast(({ work }) => work.line === member.work.line);
+  const isMain = (member) => !tokensIn(member.work).some(isBookend) && endsSet(member);
+  const [first, last] = [others.find(isMain), others.findLast(isMain)];
+  const leads = /^(before|with)|preceded/.test(text);
+  const isAround = text.includes('and after');
+  return others.flatMap((member) => {
+    if (!isMain(member)) return member;
+    const isBefore = leads || (isAround && member === first);
+    const isAfter = member === last ? isAround || (!leads && /^(after|each)/.test(text)) : !leads;
+    return [...(isBefore ? [between] : []), member, ...(isAfter ? [between] : [])];
+  });
 }
 
 /** Sets with work between them are rounds, and a timed jog between them is their rest. */
@@ -161,19 +181,20 @@ function splitAtRecoveries(block, report) {
       last?.members.length > 1 &&
       member.work.line !== last.members[1].work.line &&
       /^(jog|walk)/.test(member.work.line.text);
-    if (!first || isAfter || !followsEachSet(first, member)) {
+    if (!first || isAfter || !followsEachSet(last.members, member)) {
       if (first) askReach(last.members.at(-1), member, report);
       blocks.push({ format: {}, members: [member] });
     } else if (
       member.item.durationSec &&
-      first.item.restSec === null &&
+      last.members.every(({ item }) => item.restSec === null) &&
       !member.item.restSec &&
       !member.work.line.superset &&
       /jog|walk|rec|float/.test(placeOf(member).text)
     ) {
-      first.item.restSec = member.item.durationSec;
+      const { item } = last.members.at(-1);
+      item.restSec = member.item.durationSec;
       addToNote(
-        first.item,
+        item,
         spanOf(tokensIn(member.work).filter(({ line }) => line === member.work.line)),
       );
       member.work.remarks.forEach(report.note);

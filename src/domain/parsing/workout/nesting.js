@@ -88,12 +88,20 @@ function repeated(list, { format, line: heading }, scope) {
   ]).flat();
 }
 
-export function withInnerRoundsWrittenOut(statements) {
+export function withInnerRoundsWrittenOut(statements, report) {
   const written = [];
   for (let index = 0; index < statements.length; index += 1) {
     const header = statements[index];
     if (!isCount(header)) {
       written.push(header);
+      continue;
+    }
+    // "3 blocks" above three parts only counts them.
+    const parts = countParts(takeWhile(statements.slice(index + 1), staysInside));
+    if (header.text.includes('blocks') && parts === header.format.rounds) {
+      const rests = statements.filter(({ type, line }) => type === 'rest' && line === header.line);
+      for (const rest of rests) rest.scope = 'blocks';
+      report.note(header);
       continue;
     }
     const around = { before: written, after: statements.slice(index + 1) };

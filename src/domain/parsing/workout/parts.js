@@ -1,12 +1,14 @@
 // A header that speaks for several lists, as "3 x 8 min AMRAP" does for "Block A", B and C.
 import groupBy from 'lodash/groupBy.js';
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { worksOf } from './layout.js';
 import { fits } from './shapes.js';
 import { isWork } from './works.js';
 
-const FOR_EACH = /(each|per) (block|part|circuit|pair)|of each\W*$|amraps|emoms/;
+const FOR_EACH = /(each|per) (block|part|circuit|pair|superset)|of each\W*$|amraps|emoms/;
 const LONGEST_STATION_SEC = 180;
 
 const stemOf = ({ heading }) => heading?.tokens[0].text.split(/[ \d#]/)[0];
@@ -42,7 +44,8 @@ function partsOf(block, { later, report }) {
       (lines.every((line) => line.length > 1) && worksOf(block).length > lines.length)) &&
     lines.flat().length + entries.filter(({ line }) => line === header.line).length ===
       entries.length;
-  if (FOR_EACH.test(header.line.text) && !(isTimed(format) && format.rounds)) {
+  const isForEach = FOR_EACH.test(header.line.text) || format.workSec > LONGEST_STATION_SEC;
+  if (isForEach && !(isTimed(format) && format.rounds)) {
     const parts =
       alike.length > 0
         ? [block, ...alike]
@@ -94,6 +97,18 @@ export function withParts(blocks, report) {
   const split = [];
   for (let index = 0; index < blocks.length; index += 1) {
     const block = blocks[index];
+    // "3 rounds of each superset" may stand beneath them all.
+    const isBelow = block.header?.line.number > worksOf(block).at(-1)?.line.number;
+    if (isBelow && block.heading && FOR_EACH.test(block.header.line.text)) {
+      const rests = block.entries.filter(({ line }) => line === block.header.line);
+      for (const part of takeRightWhile(
+        split,
+        (other) => !other.header && stemOf(other) === stemOf(block),
+      ))
+        Object.assign(part, pick(block, 'format', 'header', 'headers'), {
+          entries: [...part.entries, ...rests],
+        });
+    }
     const found = block.header && partsOf(block, { later: blocks.slice(index + 1), report });
     split.push(...(found ? withRests(found.parts, block) : [block]));
     index += found?.used ?? 0;

@@ -37,6 +37,8 @@ function rest(run, { before }) {
   if (length.steps || length.pair) return null;
   // "1 rests while 1 works" and "2 rest days" give no length.
   if (length.count < SHORTEST_BARE_SEC && !fits(run, 'resting .* number')) return null;
+  if (sec === null && /^(jog|walk)$/.test(before?.text) && fits(run, '^ distance'))
+    return [length, { ...resting, type: 'easy', recovers: true }];
   if (sec === null) return fits(run, 'distance') ? recoveryWork(length, resting, before) : null;
   return {
     type: 'rest',
@@ -78,9 +80,10 @@ export const REST_RULES = [
         : null,
   ],
   [
-    '(?<! time) resting colon? time of? (manner|easy)? exercise (?= open|stop|scope|$) scope?',
+    '(?<! time) resting colon? time of? (manner|easy)* exercise (?= open|stop|scope|$) scope?',
     (run, around) => {
-      const made = /^(jog|walk|float)/.test(firstOf(run, 'exercise').text) && rest(run, around);
+      const isGentle = fits(run, 'easy') || /^(jog|walk|float)/.test(firstOf(run, 'exercise').text);
+      const made = isGentle && rest(run, around);
       return made ? { ...made, kept: true } : null;
     },
   ],

@@ -142,7 +142,7 @@ const PLACES = {
         ),
         rest,
       );
-    return place.block.header
+    return place.block.header || place.block.format.ladder
       ? restBlock(place.block, 'roundRest', rest)
       : placeBetweenSets(rest, place);
   },
@@ -194,6 +194,7 @@ export function placeRests(blocks, report) {
       else if (
         rest.scope === 'rounds' &&
         !block.header &&
+        !block.format.ladder &&
         block.members.length > 1 &&
         !block.members.some(({ item, work }) => item.sets || work.label)
       )

@@ -101,7 +101,7 @@ const SERIES = [
     (figures, { run }) => rangeOrLadder(figures, { run, widest: WIDEST.range }),
   ],
   [
-    `${ONE} (dash ${ONE})+ | ${ONE} (comma ${ONE}){2,} (comma? more)?`,
+    `${ONE} (dash ${ONE})+ | (?! sets|rounds) ${ONE} (comma ${ONE}){2,} (comma? more)?`,
     (figures, { run, before, after }) => {
       // "3 x 45s - 90s rest" and "x 15 - 24kg" are two figures each.
       const areTwo =

@@ -22,7 +22,7 @@ import {
   WORK,
 } from './shapes.js';
 import { addRemark, addWords, addWork, workInHand } from './workPhrases.js';
-import { isBookend, isWork, tokensIn } from './works.js';
+import { hasAmount, isBookend, isWork, tokensIn } from './works.js';
 
 const COUNT =
   '^ (word* section|manner)* (for? sets | number times | times number | repeats) (of|tag|manner|section)* $';
@@ -32,7 +32,10 @@ const LADDER =
 /** A phrase that is only a count or a ladder heads a list, unless it is one exercise's. */
 function asFormat({ tokens, closer }, said) {
   const works = said.statements.filter(isWork).length;
-  if (fits(tokens, COUNT) && (works !== 1 || !workInHand(said))) return roundsFormat(tokens);
+  const work = works === 1 && workInHand(said);
+  const headsLines =
+    work && !hasAmount(work) && said.line.tokens.at(-2) === tokens.at(-1) && closer === 'colon';
+  if (fits(tokens, COUNT) && (!work || headsLines)) return roundsFormat(tokens);
   const ladder = fits(tokens, LADDER) && firstOf(tokens, FIGURE);
   if (!ladder?.steps || (workInHand(said) && closer !== 'colon')) return null;
   const counted = fits(tokens, 'inCalories') ? [ladder, firstOf(tokens, 'inCalories')] : [ladder];

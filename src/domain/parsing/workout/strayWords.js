@@ -1,10 +1,16 @@
 // Unknown words beside a figure, as in "Usually 45 min", which would be offered as an exercise.
 import { LONGEST_SET_SEC, namesMovement } from './movements.js';
 import { allOf, firstOf, fits, spanOf, WORK } from './shapes.js';
-import { givesAmount, hasAmount, isWork, tokensIn } from './works.js';
+import { givesAmount, goesOn, hasAmount, isWork, tokensIn } from './works.js';
 
 const WRITTEN_AS_WORK = `^ (number times)? (?! max) ${WORK} (of|times|manner|tag|inCalories|effort|easy)* word
   | times (number|time) | sets|reps|distance|calories`;
+
+/** "40 min, nasal breathing". */
+const isAfterLength = ({ parts: [{ tokens }] }) =>
+  fits(tokens, '^ time manner? $') &&
+  tokens[0].sec > LONGEST_SET_SEC &&
+  (!tokens[1] || goesOn(tokens[1]));
 
 function isStray(work, { works, takesBare }) {
   const tokens = tokensIn(work);
@@ -12,7 +18,7 @@ function isStray(work, { works, takesBare }) {
   const isUsual = works.some((other) => fits(tokensIn(other), '^ (tag|manner)* exercise number $'));
   return (
     (fits(tokens, `(?! max) ${WORK}`) || (!takesBare && fits(tokens, 'percent|rpe|load'))) &&
-    !fits(tokens, WRITTEN_AS_WORK) &&
+    (!fits(tokens, WRITTEN_AS_WORK) || isAfterLength(work)) &&
     !(
       firstOf(tokens, 'time')?.sec <= LONGEST_SET_SEC &&
       fits(tokens, '^ (tag|manner)* word{1,3} [^ word]') &&
@@ -30,7 +36,9 @@ export function withoutStrayWords(statements) {
     const hasOthers = works.some((other) => other.line !== work.line && hasAmount(other));
     if (!isWork(work) || !hasOthers || !isStray(work, { works, takesBare })) return work;
     const tokens = tokensIn(work);
-    if (work.line.isFirst || !fits(tokens, 'time') || !fits(tokens, 'easy|effort|rpe|pace'))
+    const isEffort =
+      !work.line.isFirst && fits(tokens, 'time') && fits(tokens, 'easy|effort|rpe|pace');
+    if (!isEffort && !isAfterLength(work))
       return { type: 'remark', line: work.line, tokens: [...tokens, ...work.remarks] };
     const parts = work.parts
       .map((part) => ({ ...part, tokens: allOf(part.tokens, '[^ word]') }))

@@ -5,7 +5,7 @@ import { isQuoted } from './asides.js';
 import { withBookends } from './bookends.js';
 import { withAmountsJoined } from './joining.js';
 import { givesAmounts, withListedNames } from './listedNames.js';
-import { isAction } from './movements.js';
+import { isAction, namesMovement } from './movements.js';
 import { withProgressions, withReversals } from './progressions.js';
 import { allOf, FIGURE, firstOf, fits, WORK } from './shapes.js';
 import { withoutStrayWords } from './strayWords.js';
@@ -175,7 +175,10 @@ function settleBare(work, { before, after }) {
       (next) => isWork(next) && hasAmount(next) && next.line.number === work.line.number + 1,
     );
   if (givesAmounts(before) || before.at(-1).type === 'label') return work;
-  return asType(isListed ? 'doubt' : 'remark', work);
+  return asType(
+    isListed && (work.opener !== 'plus' || namesMovement(tokensIn(work))) ? 'doubt' : 'remark',
+    work,
+  );
 }
 
 /** The "sprints" of "Rower sprints" are not a second exercise. */
@@ -183,6 +186,12 @@ function subjectsIn(work) {
   const [loose, exact] = partition(allOf(tokensIn(work), 'exercise'), 'loose');
   return (exact.length > 0 ? exact : loose).map(({ exerciseId }) => exerciseId);
 }
+
+/** "30s sprint" may be on any machine. */
+const isOnlyEffort = (work) =>
+  allOf(tokensIn(work), 'exercise|word').every(
+    ({ loose, exerciseId }) => loose && exerciseId === 'run',
+  );
 
 /** Work with no name gets the `subject` that a heading or "Row:" above it gave. */
 function withSubjects(statements) {
@@ -192,7 +201,7 @@ function withSubjects(statements) {
     if (statement.type === 'heading' && statement.subject) subject = statement.subject;
     if (isWork(statement) && isWarmUp(statement) && !hasAmount(statement)) return statement;
     if (!isWork(statement)) return statement;
-    if (isNamed(statement) && !isPreparation(statement)) {
+    if (isNamed(statement) && !isPreparation(statement) && !(subject && isOnlyEffort(statement))) {
       subject = hasAmount(statement) && !fits(statement.parts[0].tokens, WORK) ? statement : null;
       previous = statement;
       return statement;
@@ -205,6 +214,8 @@ function withSubjects(statements) {
         isWork(other) &&
         other.line === statement.line &&
         isNamed(other) &&
+        !other.parts[0].aside &&
+        !(subject && isOnlyEffort(other)) &&
         !isPreparation(other) &&
         goesOn &&
         tokensIn(other)[0].start < tokensIn(statement)[0].start,

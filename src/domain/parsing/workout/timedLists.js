@@ -5,6 +5,7 @@ import takeRightWhile from 'lodash/takeRightWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { allOf, FIGURE, firstOf, fits, is, spanOf, WORK } from './shapes.js';
 import {
+  goesOn,
   hasAmount,
   isBookend,
   isNamed,
@@ -38,7 +39,13 @@ function headsList(work, { above, below }) {
   const leadsIn =
     work.parts.at(-1).closer === 'colon' ||
     /(rotat|cycl)\w+ (through|between)\W*$/.test(work.line.text);
-  if (isNamed(work) || fits(tokens, 'easy|effort|manner|rpe|sets|repeats')) {
+  if (
+    isNamed(work) ||
+    fits(
+      tokens.filter((token) => !goesOn(token)),
+      'easy|effort|manner|rpe|sets|repeats',
+    )
+  ) {
     const sum = lengths.reduce((all, sec) => all + sec, 0);
     return (
       leadsIn &&

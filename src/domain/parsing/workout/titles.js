@@ -149,7 +149,7 @@ export function failsAsWork([{ tokens, typed, number, depth }, next], { unread, 
     !isShort ||
     fits(
       tokens,
-      `format|rest|sets|load|pace|laps|slot|turn|bookend | (?<! number) times | times (?! number) | ^ (?! time) ${WORK}`,
+      `format|rest|sets|load|pace|laps|slot|turn|bookend | (?<! number) times | times (?! number) | ^ (?! time|number times number $) ${WORK}`,
     )
   )
     return false;
@@ -160,7 +160,7 @@ export function failsAsWork([{ tokens, typed, number, depth }, next], { unread, 
   }
   return (
     unread[0]?.line === number &&
-    fits(tokens, WORDS) &&
+    (fits(tokens, WORDS) || !/\d/.test(typed)) &&
     !fits(
       tokens,
       '(distance|time|reps|calories) manner* exercise | exercise [^ word section]* (distance|time|reps|calories|times)',

@@ -18,7 +18,7 @@ function isTotal({ work, item }, later, { entries }) {
   let sum = 0;
   const sums = pieces.map((piece) => (sum += piece.item[field] * (piece.item.sets ?? 1)));
   return (
-    isNamed(work) &&
+    (isNamed(work) || leadsIn) &&
     entries[entries.indexOf(work.source) + 1]?.type !== 'rest' &&
     !item.sets &&
     !item.easy &&

@@ -18,13 +18,21 @@ const isLabel = (token) =>
   is(token, 'word|prose|advice|manner|with') && (isForDivision(token) || LEVEL.test(token.text));
 
 const suits = ({ text }, division) =>
-  !(isWomens(division) ? MEN : WOMEN).test(text) &&
-  DIVISION.exec(text)?.[0] !== (division.startsWith('pro') ? 'open' : 'pro');
+  text
+    .split(/ ?\/ ?(?=open|pro)/)
+    .some(
+      (who) =>
+        !(isWomens(division) ? MEN : WOMEN).test(who) &&
+        DIVISION.exec(who)?.[0] !== (division.startsWith('pro') ? 'open' : 'pro'),
+    );
 
 const withLabels = (tokens) =>
   fuse(
     tokens.map((token) => (isLabel(token) ? { ...token, type: 'who' } : token)),
-    ['open for? who+ close | for? who+ (colon|hyphen)?', () => ({ type: 'who' })],
+    [
+      '^ who who (slash|stroke) who who colon | open for? who+ close | for? who+ (colon|hyphen)?',
+      () => ({ type: 'who' }),
+    ],
   );
 
 /** The tokens of each label's variant, with the label and the marks that part it from the next. */

@@ -140,7 +140,7 @@ const EFFORTS = [
 const FORMATS = [
   ...words(
     'amrap',
-    'amraps?, as many (?:rounds|reps|times)(?: (?:and|&|\\+) reps|/reps)? as (?:possible|you can)(?: \\(amrap\\))?, max rounds',
+    'amraps?, as many (?:rounds|reps|times|laps)(?: (?:and|&|\\+) reps|/reps)? as (?:possible|you can)(?: \\(amrap\\))?, max rounds',
   ),
   [
     `e(${N})(?:m(?:o[mt]m?)?|om|(s))(?![a-z])`,
@@ -202,7 +202,7 @@ const RESTS = [
   ...words(
     'scope',
     `(?:${EACH}|(?<=^alternate .*)with each) of (?:these|the following), each (?:station|exercise|movement) is (?:preced|follow)ed by,
-    each (?:1 |goes |is )?(?:straight |immediately )?(?:into|followed by)`,
+    each (?:1 |goes |is )?(?:straight |immediately )?(?:into|followed (?:immediately )?by)`,
     { scope: 'exercises' },
   ),
   ...scope('blocks', 'block|part|section|amrap|emom|piece|workout|zone'),
@@ -251,7 +251,7 @@ const LABELS = [
   ...words(
     'section',
     `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section|^superset|^pod|^group) ?#?(?:\\d\\d?(?:(?: of |[-./])\\d+)?${NO_UNIT}),
-    (?:block|part|circuit|workout|strength|superset|section|pod) [a-h], main (?:sets?|work), ^ms(?=:), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
+    (?:block|part|circuit|workout|strength|superset|section|pod) [a-h], ^[a-h]$, main (?:sets?|work), ^ms(?=:), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out), to finish(?=\\W*$)'),
   ...words(
@@ -279,14 +279,14 @@ const REMARKS = [
   [String.raw`(?<![a-z] )(?:notes?|nb|^title): ?\S.*`, () => ({ type: 'note' })],
   ...words(
     'manner',
-    `(?:hard|fast|heavy|strong|quick|tough|challenging|smooth|comfortable) (?:but|yet) [a-z]+, best effort, team(?= (?:run|row|ski|carry)), (?:arm|leg)s?[ -]only, alternating each (?:leg|arm|side), all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
+    `(?:hard|fast|heavy|strong|quick|tough|challenging|smooth|comfortable) (?:but|yet) [a-z]+, best effort, as (?:fast|quickly|hard|heavy|slow|slowly) as you can(?!:)(?: manage)?, team(?= (?:run|row|ski|carry)), (?:arm|leg)s?[ -]only, alternating each (?:leg|arm|side), all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
     (?:work|build)(?:ing)? (?:up )?to, ^(?:up to|just|now|next)(?= \\d), (?<=^|,\\s)at least(?= \\d), (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
     you go,? i go, up to(?= \\d+ ?(?:x|rounds|sets)), (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk/jog|walk|jog)[ -](?:back|down)(?: down)?(?: recovery)?`,
   ),
   ...words(
     'advice',
-    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km|(?: [a-z]+){1,2} ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, repeat (?:if|as desired), ^my time, time cap (?:each|per) (?:set|round), ^(?:type|category)(?=: (?!amrap|emom|for time|\\d)), ^[\\d.]+ ?(?:km?|mi(?:les)?) (?:in )?total$, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km|(?: [a-z]+){1,2} ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,

@@ -104,7 +104,13 @@ function addNamed(phrase, said, { work, known }) {
     (known && (counted || !['dash', 'tail'].includes(opener) || !hasAmount(work))) ||
     (counted && (tokens.some(isFigure) || fits(tokens, '^ max'))) ||
     (opener === 'plus' && !hasAmount(work));
-  return (aside ? recovers : isListed) ? beginWork(phrase, said) : addWords(phrase, said);
+  return (
+    aside
+      ? recovers || (fits(tokens, `^ ${WORK} exercise scope $`) && fits(tokensIn(work), 'times'))
+      : isListed
+  )
+    ? beginWork(phrase, said)
+    : addWords(phrase, said);
 }
 
 export function addWork(phrase, said) {

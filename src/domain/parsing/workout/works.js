@@ -20,6 +20,7 @@ export const lacksAmount = (work) =>
 /** Whether a header gives the amount of each name below it. */
 export const givesAmount = ({ format }) =>
   Boolean(format?.ladder || format?.workSec || format?.amount);
+export const goesOn = ({ text }) => /^(contin|nonstop)/.test(text);
 export const isNamed = (work) => fits(tokensIn(work), 'exercise|word');
 
 const AMOUNTS = ['exerciseId', 'sets', 'reps', 'distanceM', 'durationSec'];
