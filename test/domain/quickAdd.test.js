@@ -226,9 +226,14 @@ test('blank text is no items, and too much text is refused', () => {
 });
 
 test('the athlete’s own names are read, digits and all, and an archived exercise is not', () => {
-  const own = ['90/90 hip switch', 'Clean & jerk', 'Row (banded)', 'Жим ногами'].map((name) =>
-    exerciseFromAi(name, { now: 1 }),
-  );
+  const own = [
+    '90/90 hip switch',
+    'Clean & jerk',
+    'Row (banded)',
+    'Жим ногами',
+    'SA row',
+    'Wattbike',
+  ].map((name) => exerciseFromAi(name, { now: 1 }));
   const [{ record: archived }] = archiveChanges(BUILT_IN_LIBRARY.get('plank'), true);
   const library = buildLibrary([...own, archived]);
   for (const { id, name } of own) expectItems(`${name} 3 x 10 reps`, `${id} 3x 10r`, { library });

@@ -99,4 +99,65 @@ describeReadings({
     '60m farmers carry with two 28kg kettlebells': 'Farmers carry 60 m · 28 kg',
     '3 rounds\n9 DB thrusters 15s/10s\n300m row': '3 rounds [Thrusters 9 reps · 30 kg | Row 300 m]',
   },
+  'a clock that is told in words': {
+    'How far can you get in 9 minutes?\n700m row\n9 dips': 'AMRAP 9 min [Row 700 m | Dips 9 reps]',
+    '700m row\n9 dips\nYou have 14 minutes.': 'For time · 14 min cap [Row 700 m | Dips 9 reps]',
+    '25:00 continuous, nose breathing\n300m row\n9 dips': 'AMRAP 25 min [Row 300 m | Dips 9 reps]',
+    '45 min Z2, rotate through\n5 min row\n5 min ski':
+      'AMRAP 45 min [Row 5 min · zone 2 · easy | SkiErg 5 min · zone 2 · easy]',
+    'Block 1 (0:00-6:00)\nMax distance row\nBlock 2 (8:00-12:00)\nMax dips':
+      'AMRAP 6 min [Row max effort] | AMRAP 4 min [Dips max reps]',
+    'Station 1: 200m row + 9 dips\nStation 2: 200m ski + 9 burpees\n6 mins per station, 1 min transition':
+      'AMRAP 6 min · 60 s rest after [Row 200 m | Dips 9 reps] | AMRAP 6 min · 60 s rest after [SkiErg 200 m | Burpees 9 reps]',
+    'Every 6 minutes, for 18 minutes (3 sets) for times:\n300m row\n9 dips':
+      'Every 6 min × 3 [Row 300 m | Dips 9 reps]',
+  },
+  'counts in other words': {
+    'I did 5 rounds\n9 dips\n9 burpees': '5 rounds [Dips 9 reps | Burpees 9 reps]',
+    '300m row\n9 dips\nRest 2 min, then do it all again.':
+      '2 rounds · 2 min rest [Row 300 m | Dips 9 reps]',
+    '300m row\n9 dips\nRepeat x 3, then finish with a 700m run.':
+      '3 rounds [Row 300 m | Dips 9 reps] | Run 700 m',
+    'Superset 1:\n9 dips\n9 burpees\nSuperset 2:\n7 dips\n7 push-ups\nDo 2 rounds of each superset.':
+      '2 rounds [Dips 9 reps | Burpees 9 reps] | 2 rounds [Dips 7 reps | Push-ups 7 reps]',
+    '2 blocks, 1 min rest between\n1) 6 min AMRAP: 9 dips, 9 burpees\n2) 6 min AMRAP: 7 dips, 200m row':
+      'AMRAP 6 min · 60 s rest after [Dips 9 reps | Burpees 9 reps] | AMRAP 6 min [Dips 7 reps | Row 200 m]',
+    'In pairs, perform four each of:\n200m row\n9 dips': '4 rounds [Row 200 m | Dips 9 reps]',
+    'Two sets for max reps of:\n30s dips\n30s burpees': '2 rounds [Dips 30 s | Burpees 30 s]',
+    'Perform 3x/week:\nDips 3x9\nPlank 2x30s': 'Dips 3 × 9 | Plank 2 × 30 s',
+    'Block 1 x 3\n200m row\n9 dips': '3 rounds [Row 200 m | Dips 9 reps]',
+    'Front squat: 3 sets, 9, 7, 5 reps': 'Front squat 9-7-5 reps',
+    'A1. Push press\n7, 7, 5\nA2. Dips\n3 x 9': '3 rounds [Push press 7-7-5 reps | Dips 9 reps]',
+    'Dips x 15, 10, 5\nRow x 300m, 200m, 100m\nAlternate between the two.':
+      '3 rounds [Dips 15-10-5 reps | Row 300-200-100 m]',
+  },
+  'work between other work': {
+    '3 x 1.2km at race pace (600m float)': '3 rounds [Run 1.2 km · race pace | Run 600 m]',
+    '4 x 3 min run w/ 1 min burpees + 2 min walk':
+      '4 rounds [Run 3 min | Burpees 60 s · 2 min rest]',
+    'Warm-up 1km\n900m fast\n700m fast\nJog 2 min between efforts\nCool-down 1km':
+      'Run 1,000 m · warm-up | Run 900 m | Run 2 min | Run 700 m | Run 1,000 m · easy',
+    '600m run / 9 dips\n300m run / 7 dips\n100m walk after each set':
+      'Run 600 m | Dips 9 reps | Walk 100 m | Run 300 m | Dips 7 reps | Walk 100 m',
+    '3 rounds\n9 dips\n9 burpees\n*200m row to start each round':
+      '3 rounds [Row 200 m | Dips 9 reps | Burpees 9 reps]',
+    '15-10-5\nDips\nBurpees\nRest 2 min, then run 700m':
+      '3 rounds · 2 min rest after [Dips 15-10-5 reps | Burpees 15-10-5 reps] | Run 700 m',
+  },
+  'which exercise and load is meant': {
+    'Air bike: 6 rounds of 10 sec sprint, 40 sec cruise':
+      '6 rounds [Air bike 10 s | Air bike 40 s]',
+    '700m run\n9 dips\n700m as fast as you can': 'Run 700 m | Dips 9 reps | Run 700 m',
+    'Lunges 30m (20kg)\n300m run\nLunges 20m':
+      'Sandbag lunges 30 m · 20 kg | Run 300 m | Sandbag lunges 20 m',
+    '15 squats with a 6kg medicine ball': 'Goblet squat 15 reps · 6 kg',
+    '3 rounds, 30s on 15s off\nSquat + press\nDips':
+      '3 rounds [Squat + press 30 s · 15 s rest | Dips 30 s · 15 s rest]',
+    '20m sled push\n20m sled pull\n9 wall balls\nWomen: 102kg / 78kg / 4kg\nMen: 152kg / 103kg / 6kg':
+      'Sled push 20 m · 152 kg | Sled pull 20 m · 103 kg | Wall balls 9 reps · 6 kg',
+    '20m sled push\n9 wall balls\nOpen Women: 102kg sled, 4kg ball\nOpen Men / Pro Women: 152kg sled, 6kg ball':
+      'Sled push 20 m · 152 kg | Wall balls 9 reps · 6 kg',
+    '20m sled push (race weight +20lb)': 'Sled push 20 m · 161.07 kg',
+    'Deadlift 90kg x 5 x 3': 'Deadlift 3 × 5 · 90 kg',
+  },
 });

@@ -21,7 +21,7 @@ export const BODYWEIGHT = {
   },
   muscleUp: {
     name: 'Muscle-ups',
-    aliases: ['bar muscle-ups', 'ring muscle-ups'],
+    aliases: ['bar muscle-ups', 'ring muscle-ups', 'BMU'],
     cue: 'Pull to your hips and throw your head through.',
     measure: 'reps',
     fields: COUNTED,

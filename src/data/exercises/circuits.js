@@ -198,7 +198,7 @@ export const CIRCUIT_WORK = {
   },
   anyMachine: {
     name: 'Any machine',
-    aliases: ['cardio machine', 'machine of choice', 'erg of choice', 'any erg'],
+    aliases: ['cardio machine', 'machine of choice', 'erg of choice', 'any erg', 'any cardio'],
     cue: 'Row, ski or ride, whichever is free.',
     measure: 'time',
     fields: COVERED,

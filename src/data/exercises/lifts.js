@@ -50,7 +50,7 @@ export const LIFTS = {
   },
   trapBarDeadlift: {
     name: 'Trap bar deadlift',
-    aliases: ['hex bar deadlift'],
+    aliases: ['hex bar deadlift', 'trap bar DL'],
     cue: 'Grip the middle of the handles and push the floor away.',
     measure: 'load',
     fields: LIFTED,

@@ -21,6 +21,8 @@ export const RUNNING = {
       'treadmill run',
       'air runner',
       'compromised run',
+      'tread',
+      'assault runner',
     ],
     cue: 'Run tall with quick, quiet steps and loose shoulders.',
     measure: 'distance',

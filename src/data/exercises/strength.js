@@ -72,7 +72,7 @@ export const STRENGTH = {
   },
   splitSquat: {
     name: 'Bulgarian split squat',
-    aliases: ['BSS', 'Bulgarians', 'rear foot elevated split squat'],
+    aliases: ['BSS', 'Bulgarians', 'rear foot elevated split squat', 'RFESS'],
     cue: 'Drop the back knee straight down and stand through the front foot.',
     measure: 'load',
     fields: LIFTED,

@@ -14,10 +14,10 @@ import { gatherBlocks } from './workout/blocks.js';
 import { withMovesNoted } from './workout/bookends.js';
 import { markCommentary } from './workout/commentary.js';
 import { itemsOf } from './workout/groups.js';
+import { impliedBy } from './workout/implied.js';
 import { withLegends } from './workout/legend.js';
 import { askWhatIsListed } from './workout/listQuestions.js';
 import { askAmounts, withMembers } from './workout/members.js';
-import { impliedBy } from './workout/naming.js';
 import { withNeighbours } from './workout/neighbours.js';
 import { withInnerRoundsWrittenOut } from './workout/nesting.js';
 import { withParts } from './workout/parts.js';
@@ -159,7 +159,7 @@ function titleOf([first], { working, unread }) {
 }
 
 function readLines(lines, options) {
-  const { library = BUILT_IN_LIBRARY, facts, date, now = 0 } = options;
+  const { library, facts, date, now = 0 } = options;
   const units = { ...METRIC, ...options.units };
   const division = options.division ?? facts?.division ?? 'openMen';
   const report = startReport(library);
@@ -219,12 +219,13 @@ export function readQuickAdd(text, options = {}) {
   if (text.length > MOST_CHARACTERS) {
     return { ...NOTHING, error: `Keep this to ${formatNumber(MOST_CHARACTERS)} characters` };
   }
-  const lines = withWindows(plainLines(text));
+  const { library = BUILT_IN_LIBRARY } = options;
+  const lines = withWindows(plainLines(text, library));
   if (lines.length > MOST_LINES) return { ...NOTHING, error: `Keep this to ${MOST_LINES} lines` };
-  const reading = readLines(lines, options);
+  const reading = readLines(lines, { ...options, library });
   if (reading.error || lines.length < 2 || !failsAsWork(lines, reading)) return reading;
-  const [first, ...others] = withWindows(plainLines(text));
-  const titled = readLines([{ ...first, isTitle: true }, ...others], options);
+  const [first, ...others] = withWindows(plainLines(text, library));
+  const titled = readLines([{ ...first, isTitle: true }, ...others], { ...options, library });
   return titled.items.length > 0 && titled.unread.length <= reading.unread.length
     ? titled
     : reading;

@@ -79,7 +79,8 @@ function addWork(work, state) {
       !tokens.some(isBookend) &&
       (work.opener === 'comma' || fits(tokens, '^ with')));
   if (headed && tokens.some(endsRound)) {
-    headed.entries.push(work);
+    const opensRound = /^(to start|at the (start|beg)|before)/.test(tokens.find(endsRound).text);
+    headed.entries.splice(opensRound ? 0 : Infinity, 0, work);
     return;
   }
   if (!state.open && tokens.some(({ scope }) => scope === 'exercises') && !state.later.some(isWork))

@@ -1,18 +1,12 @@
 // Sentences that talk about the workout and ask for nothing more. Each becomes one `comment` token.
 import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
-import { isAction, namesMovement } from './movements.js';
-import { ADDS, ADVISES, isFigure, LEFT_OPEN, PRESCRIBES } from './prose.js';
+import { ADDS, ADVISES, isFigure, PRESCRIBES } from './prose.js';
 import { isSingle, sizeOf } from './series.js';
 import { allOf, firstOf, fits, fuse, is, spanOf, typedOf, WORK } from './shapes.js';
+import { isSmallTalk, isWorkLike } from './talk.js';
 
 const SENTENCE = '[^ stop]+ stop?';
-const WORDS = 'word|prose|verb|advice|to|vague|section|particle';
-const AMOUNT = `(?! max) (${WORK}|sets|laps)`;
-const NAME = '(manner|tag|word|effort|easy|max|inCalories|particle)* (exercise|word)';
-const OPENING = '(^|colon) (then|into|end|slot|turn|place|plus|dash)* (manner|effort|easy)*';
-const WORK_FIRST = `${OPENING} (${WORK}|sets|format|rest| ${NAME} (open [^ close]* close)? [^ prose verb open scope]* (${AMOUNT} (?! exercise)|format))`;
-
 // Repeats of a distance are runs, though nothing names them.
 const NAMED = 'exercise | number times distance';
 const NEW_AMOUNT = `(?<! prose) (?! max) ${WORK}`;
@@ -29,15 +23,6 @@ const ASIDE =
 const STARTS = /\b(start|begin|first|warm|buy|before|after|between|open|kick)/;
 const HEDGES =
   /^(if|can|could|may|would|not|dont|first|last|final|next|weeks?|more|after|until|switch|once|when|increase)$/;
-
-const isTalk = (tokens) =>
-  allOf(tokens, WORDS).length > (fits(tokens, 'verb') ? 0 : fits(tokens, 'prose|advice') ? 2 : 4) ||
-  fits(tokens, `^ (prose|advice) [^ colon]* for exercise`);
-
-/** A line of work comes to its point, where "400m runs should feel easy" has a verb first. */
-const isWorkLike = (tokens) =>
-  !isTalk(tokens) ||
-  (!fits(tokens, '^ [^ colon dash open comma prose to]* verb') && fits(tokens, WORK_FIRST));
 
 /** What a token says of the work, so that another can be seen to say it again. */
 const factsOf = ({ format, exerciseId, ...token }) =>
@@ -60,46 +45,6 @@ function isFootnote(sentence, { isSaid, repeats }) {
     !ADDS.test(text) &&
     !PRESCRIBES.test(text) &&
     allOf(sentence, 'exercise|format').every(isRestated)
-  );
-}
-
-const TELLS = /\b(i|me|my|we|he|she|his|her|they|took|says|said)\b/;
-const NAMES_WORK = `${WORK} (of|on|manner|easy|effort|tag|inCalories|word|times)* exercise | exercise (for|times|colon|dash|of)? ${WORK}`;
-const MAY_CHANGE_WORK = `repeat|same|rest|times|sets|repeats|laps|load|raceLoad|pace|rpe|effort|format|clock|cap|working|resting|colon $
-  | ${WORK} .* (vague|scope) | (vague|scope) .* ${WORK} | every (number|time|distance) | ^ (then|into|end|slot|turn|place|max|${WORK})`;
-
-/** A sentence is small talk unless it shows some sign of being work, or of saying how much. */
-function isSmallTalk(sentence, { isOutside }) {
-  const { text } = spanOf(sentence);
-  const isStory =
-    isOutside &&
-    (TELLS.test(text) || fits(sentence, '^ format verb')) &&
-    !/\b(will|ll|going|want|do)\b|well /.test(text);
-  const isWhole = isOutside || fits(sentence, 'stop $');
-  const [opening, second] = sentence;
-  // A cue under its exercise may be only a few words.
-  if (
-    sentence.length > 4 &&
-    fits(sentence, '^ (word|manner|comma|plus|particle)+ stop $') &&
-    !namesMovement(sentence)
-  )
-    return true;
-  return (
-    isWhole &&
-    isTalk(sentence) &&
-    allOf(sentence, WORDS).length > (isStory ? 1 : 2) &&
-    !fits(sentence, `${NAMES_WORK} | note | colon $`) &&
-    !sentence.some(
-      ({ fillsTime }, place) =>
-        fillsTime || (is(sentence[place - 1], WORK) && isAction(sentence[place])),
-    ) &&
-    (isStory ||
-      (!fits(sentence, MAY_CHANGE_WORK) &&
-        !(namesMovement([opening]) && sentence.some(isFigure)) &&
-        !(!isOutside && namesMovement([opening, second]) && sentence.length < 6) &&
-        !(sentence.some(isFigure) && ADDS.test(text)) &&
-        !PRESCRIBES.test(text) &&
-        !LEFT_OPEN.test(text)))
   );
 }
 
@@ -247,7 +192,7 @@ export function markCommentary(lines) {
         (isCounted &&
           end >= 0 &&
           index !== first &&
-          isSmallTalk(run, { isOutside: index < first || index > end })) ||
+          isSmallTalk(run, { fields, isOutside: index < first || index > end })) ||
         (index > 0 &&
           /\bpieces\b/.test(line.text) &&
           line.tokens.filter(isFigure).every(isSized)) ||

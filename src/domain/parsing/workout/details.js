@@ -12,14 +12,14 @@ const BELLS = '(?:[dk]b|dumbbell|kettlebell)s?';
 
 export const DETAILS = phrases(
   { type: 'detail' },
-  String.raw`${SOME}[ -]?(?:inch(?:es)?(?![ -]?worm)|cm|in(?! ?\w)|in(?= box))(?: box(?! [js]))?, [2-8][ -]count, \d\d°, ${SOME} plates, (?<=with )(?:\d+ (?:x |bursts of )?)?\d+[ -]strokes?(?! per), ${SOME} ?g (?:of )?carb\w*, (?<=drag (?:factor )?)1\d\d(?:-1\d\d)?${NO_UNIT}, [2-4][01][01x][01](?<!0.0)(?![\d.]| ?[a-z])(?<=@ ?....), [2-4]010(?<=@ ?....), (?<=\()\+\d+(?=\)), (?<=box \D*\()\d\d["”″](?=\)), ${SOME}["”″](?:/\d+["”″])? box(?! [js]), ${SOME}[ -]?(?:ft|foot|m|') target, to (?:an? )?(?:10/9|9/10|8|9|10)[ -]?(?:ft|feet|foot|')(?: target)?,
+  String.raw`${SOME}[ -]?(?:inch(?:es)?(?![ -]?worm)|cm|in(?! ?\w)|in(?= box))(?: box(?! [js]))?, [2-8][ -]count, \d(?:-\d)? ?(?:x|times) ?(?:/ ?|per |a )week, \d\d°, ${SOME} plates, (?<=with )(?:\d+ (?:x |bursts of )?)?\d+[ -]strokes?(?! per), ${SOME} ?g (?:of )?carb\w*, (?<=drag (?:factor )?)1\d\d(?:-1\d\d)?${NO_UNIT}, [2-4][01][01x][01](?<!0.0)(?![\d.]| ?[a-z])(?<=@ ?....), [2-4]010(?<=@ ?....), (?<=\()\+\d+(?=\)), (?<=box \D*\()\d\d["”″](?=\)), ${SOME}["”″](?:/\d+["”″])? box(?! [js]), ${SOME}[ -]?(?:ft|foot|m|') target, to (?:an? )?(?:10/9|9/10|8|9|10)[ -]?(?:ft|feet|foot|')(?: target)?,
   ${SOME}\+? ?(?:spm|rpm|s/m|strokes per min(?:ute)?|watts?|w(?![/ ])|rir|reps? in reserve|km/?h|kph|mph), \d+-\d+ ?bpm,
   (?:damper|level|resistance|rpm|spm|rir|incline|cadence|stroke rate|rate|hr|heart rate)(?: is| drops)?(?: setting| at| of| below| under| above|:)? ?[<>]?${SOME}(?: ?%| ?bpm)?,
-  ${SOME} ?%(?: ?- ?\d+%)? (?:of )?(?:your )?(?:(?:max )?(?:effort|intensity|hr|heart rate|speed|pace)(?: ?max)?|mhr|hrmax|ftp|incline|gradient|grade|body ?weight|bw),
+  ${SOME} ?%(?: ?- ?\d+%)? (?:of )?(?:your )?(?:(?:max )?(?:effort|intensity|hr|heart rate|speed|pace)(?: ?max)?|mhr|hrmax|ftp|threshold(?: pace)?|incline|gradient|grade|body ?weight|bw),
   (?<![\d.])[0-3](?:\.\d+)? ?x (?:body ?weight|bw), tempo:? \d-?[\dx]-?[\dx](?:-?[\dx])?${NO_UNIT}, \d-\d-[\dx](?:-\d)? tempo, \d\dx\d(?<=[01]x[01])(?!\d)(?<=(?:@|\() ?....),
   \d ?-?s(?:ec(?:ond)?s?)? (?:pause|eccentric|lower(?:ing)?|down|up|descent|negative|hinge|squeeze|tempo),
   ${SOME} ?(?:%|s|secs?|seconds?|kg|lbs?)(?: ?/ ?km| per km)? (?:faster|slower|heavier|lighter|above|below|over|under)\b(?: (?!with |x |and )[a-z]+)* ?(?:\d+k pace)?,
-  (?:${RACE}|\d+ ?km?|threshold) (?:pace|weight|split) ?(?:[+-]|plus|minus) ?${SOME}(?: ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?|(?=\)|$)), to (?:an? )?${SOME} ?(?:kg|lb) plate,
+  (?:(?:${RACE}|\d+ ?km?|mile|threshold) (?:pace|weight|split)|lt2?(?= ?(?:plus|minus))) ?(?:[+-]|plus|minus) ?${SOME}(?: ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?|(?=\)|$)), to (?:an? )?${SOME} ?(?:kg|lb) plate,
   (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:(?:your|target|goal) )*(?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
   (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|h?m|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
   (?<=(?:kg|lbs?) )${BELLS} or ${BELLS}, ${SOME}[ -]?(?:kg|lb)s?\.? (?:weight(?:ed)? )?vest, (?<=[a-z] )/500 ?m, (?:teams?|groups?) of \d\d?(?:(?:-| or )\d)?, (?<=day,? )\d\d?[/.]\d\d?(?:[/.]\d+)?${NO_UNIT}, (?<![a-z\d])[a-el]\d(?![\d:.]), \d (?:person|partner|athlete|pax)s?, (?:partner|athlete|buddy|person) [12ab](?![\d-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),

@@ -88,9 +88,11 @@ export function addFormat(statement, state, next) {
     !leadsOn(statement, { last, next: state.later.find(({ type }) => type !== 'heading') }) &&
     (statement.looksBack || (line.gap === 1 && !last?.header && next?.line.gap > 1));
 
-  // "Repeat until the time is up" adds nothing to a list that is on the clock.
-  if (format.kind && statement.text.includes('until') && last?.format.kind)
-    return report.note(statement);
+  // "Repeat until the time is up" and "for times" add nothing to a list that is on the clock.
+  const isOnClock = statement.text.includes('until')
+    ? last?.format.kind
+    : open?.header?.line === line && open.format.kind === 'emom' && format.kind === 'forTime';
+  if (format.kind && isOnClock) return report.note(statement);
   if (open && worksOf(open).length === 0 && agrees(open.format, format))
     return extend(open, statement);
   if (sharesRounds(statement, { open, next })) {

@@ -2,8 +2,8 @@
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
+import { SHORTEST_RUN_M } from './implied.js';
 import { isPastime, LONGEST_SET_SEC, namesMovement } from './movements.js';
-import { SHORTEST_RUN_M } from './naming.js';
 import { isTurn } from './placeholders.js';
 import { isSingle } from './series.js';
 import { firstOf, fits, is, spanOf, WORK } from './shapes.js';
@@ -114,10 +114,12 @@ const withCountsAsWork = (statements) =>
       isWork(above) &&
       (isWork(below) && !isNamed(below) ? !hasAmount(above) : /^\W*sets/i.test(line.typed));
     const { ladder } = statement.format ?? {};
+    const givesItsAmount = (each) => each?.format?.ladder || (isWork(each) && !isNamed(each));
     const isBare = (each) => isWork(each) && lacksAmount(each);
+    const needsLadder = (each, place, all) => isBare(each) && !givesItsAmount(all[place + 1]);
     const isOwnLadder =
       ladder &&
-      !statements.slice(index).some(isBare) &&
+      !statements.slice(index).some(needsLadder) &&
       ((isBare(above) && !isBare(statements[index - 2])) || fits(ladder, 'time|distance'));
     return isCount || isOwnLadder
       ? { type: 'work', line, opener: 'line', parts: [{ tokens }], remarks: [] }

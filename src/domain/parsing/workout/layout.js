@@ -14,7 +14,8 @@ const isLifting = (work) => fits(tokensIn(work), '(exercise|word) number times (
 export function isJog(work) {
   const { sec, distanceM } = firstOf(tokensIn(work), 'time|distance') ?? {};
   return (
-    (fits(tokensIn(work), 'easy') || /\b(jog|walk(?!ing lunge))/.test(work.line.text)) &&
+    (fits(tokensIn(work), 'easy') ||
+      /\b(jog|walk(?!ing lunge)|z(one )?[12]\b)/.test(work.line.text)) &&
     !fits(tokensIn(work), 'times|scope') &&
     (sec >= SHORTEST_JOG_SEC || distanceM >= SHORTEST_JOG_M)
   );

@@ -106,6 +106,16 @@ function withRoundsInside(block) {
   return isInside ? { ...block, format: omit(block.format, 'kind') } : block;
 }
 
+/** "Five each of:" above work that has its own amounts is rounds. */
+function withCountAsRounds(block, report) {
+  const { amount, ...format } = block.format;
+  if (!amount || worksOf(block).some(lacksAmount)) return block;
+  if (amount.type === 'number' && !format.rounds)
+    return { ...block, format: { ...format, rounds: amount.count } };
+  report.doubt(amount.line, 'Which exercises is this for? List them with no amounts');
+  return block;
+}
+
 /** "Rest: 20s" between "Work: 40s" and its list is each exercise's. */
 function withRestAbove(block) {
   const { format, entries } = block;
@@ -165,6 +175,7 @@ export const withLengths = (block, report) =>
     withLength,
     withWindows,
     withRoundsInside,
+    withCountAsRounds,
     withRestAbove,
     withTimeOff,
   ].reduce((read, step) => step(read, report), block);

@@ -37,3 +37,15 @@ export const namesMovement = (tokens) =>
       isPastime(token) ||
       isOneOf(MEANS)(token),
   );
+
+const KIT = [
+  [/^(db|dumbbell)s?$/, 'dumbbell'],
+  [/^(kb|kettlebell)s?$/, 'kettlebell'],
+  [/^(sandbag|bag)$/, 'sandbag'],
+  [/^(bb|barbell)$/, 'barbell'],
+  [/^plate$/, 'plate'],
+  [/^(bw|body ?weight|unweighted|unloaded)$/, 'bodyweight'],
+];
+
+/** The kit that a word names, as the library spells it. */
+export const kitOf = ({ text }) => KIT.find(([pattern]) => pattern.test(text))?.[1];

@@ -1,36 +1,22 @@
 // Which exercise a piece of work is: one in the library, a new one, or the run that goes unsaid.
-import uniq from 'lodash/uniq.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { exerciseFromName, fieldsOf, findExercise, matchExercise } from '../../library/library.js';
+import { exerciseFromName, findExercise, matchExercise } from '../../library/library.js';
 import { nameKey } from '../../library/names.js';
 import { LIMITS } from '../../records/limits.js';
-import { choice, quote, refuse } from '../refusal.js';
+import { quote, refuse } from '../refusal.js';
 import { isSteady } from '../speeds.js';
-import { loadUnitOf } from './loads.js';
-import { isAction, namesMovement } from './movements.js';
+import { impliedExercise, SHORTEST_RUN_M } from './implied.js';
+import { isAction, kitOf, namesMovement } from './movements.js';
 import { SENTENCE } from './prose.js';
 import { allOf, firstOf, fits, is, spanOf, typedOf } from './shapes.js';
 import { isBookend, tokensIn } from './works.js';
 
-const KIT = [
-  [/^(db|dumbbell)s?$/, 'dumbbell'],
-  [/^(kb|kettlebell)s?$/, 'kettlebell'],
-  [/^(sandbag|bag)$/, 'sandbag'],
-  [/^(bb|barbell)$/, 'barbell'],
-  [/^plate$/, 'plate'],
-  [/^(bw|body ?weight|unweighted|unloaded)$/, 'bodyweight'],
-];
 // With no sign of a load, the bare name is the bodyweight exercise.
 const UNLOADED = new Map([
   ['squat', 'airSquat'],
   ['lunge', 'walkingLunge'],
 ]);
-const LONGEST_STATION_M = 200;
 const MOST_LIFTED_REPS = 12;
-const MOST_STATIONS = 6;
-export const SHORTEST_RUN_M = 100;
-
-const kitOf = ({ text }) => KIT.find(([pattern]) => pattern.test(text))?.[1];
 
 const isHyphenated = ({ line, end }) => line.typed[end] === '-';
 
@@ -159,63 +145,6 @@ function changesMovement(name, { id, category }) {
   );
 }
 
-function impliedExercise(work, { library, implied, inList, inGroup }) {
-  const tokens = tokensIn(work);
-  const bookend = tokens.find(isBookend);
-  const subject = library.get(work.subjectId);
-  const far = firstOf(tokens, 'distance')?.distanceM >= SHORTEST_RUN_M;
-  const suits = !fits(tokens, 'distance') || (subject && fieldsOf(subject).includes('distanceM'));
-  const isOuting =
-    bookend || fits(tokens, 'pace') || firstOf(tokens, 'distance')?.distanceM > LONGEST_STATION_M;
-  if (subject && suits && (!isOuting || isSteady(subject))) return subject;
-  if (
-    implied.machine &&
-    (far || fits(tokens, 'time')) &&
-    !fits(tokens, 'load') &&
-    !/[\d/] ?(km?|mi|miles?)\b/.test(work.line.text)
-  )
-    return implied.machine;
-  if (bookend && !far && !(implied.onlyRuns && fits(tokens, 'time')))
-    return library.get(bookend.exerciseId);
-  const previous = library.get(work.previousId);
-  const goesOn = !bookend && !far && fits(tokens, 'time') && fits(tokens, 'easy|effort|manner|rpe');
-  if (goesOn && previous?.calories) return previous;
-  if (fits(tokens, 'calories|inCalories')) return library.get('anyMachine');
-  // With no machine above it, a stretch of ground or a time at an effort is a run.
-  const pace = firstOf(tokens, 'pace')?.text ?? '';
-  const isLong = firstOf(tokens, 'distance')?.distanceM > LONGEST_STATION_M;
-  const isPaced = fits(tokens, 'effort|easy|pace|at time') || (far && /pace/.test(work.line.text));
-  const runs = far
-    ? isPaced ||
-      bookend ||
-      implied.runs ||
-      fits(tokens, 'manner|rpe|times|percent|sets | ^ number distance') ||
-      (implied.onlyRuns && inList)
-    : fits(tokens, 'time') &&
-      (bookend ||
-        isPaced ||
-        /[km]ph|km\/h|incline|uphill/.test(work.line.text) ||
-        (implied.onlyRuns && implied.runs && inGroup) ||
-        (implied.runs && !implied.ergs && fits(tokens, 'times time .* (manner|detail|rpe)')) ||
-        (implied.onlyRuns && fits(tokens, 'times|repeats|manner|rpe|detail|percent|max')));
-  // The distance of "1km + sled push" is one too.
-  const isLeg =
-    implied.stations && isLong && (fits(work.line.tokens, 'plus|into') || !implied.ergs);
-  const mayBeErg =
-    implied.ergs && (previous ? previous.calories : !implied.namesErgs) && !/km|mi/.test(pace);
-  if ((isLeg || (runs && !mayBeErg)) && !fits(tokens, 'load|raceLoad') && !pace.includes('500'))
-    return library.get('run');
-
-  const amount = firstOf(tokens, 'distance|time');
-  const typed = amount && typedOf(amount);
-  const options = ['run', 'row', 'skiErg'].map((id) => library.get(id).name);
-  const formats = fits(tokens, '^ (for|in)? time of? $') ? ['AMRAP', 'Time cap'] : [];
-  return refuse(
-    `What is ${quote({ text: typedOf(spanOf(work.parts[0].tokens)) })} for?`,
-    amount ? [...formats, ...options].map((name) => choice(name, amount, `${typed} ${name}`)) : [],
-  );
-}
-
 /**
  * { exercise, name, offered }: `name` holds the tokens that were taken for it, and `offered` is
  * where a name that the library lacks was typed.
@@ -259,8 +188,8 @@ export function chooseExercise(work, context) {
     (token) =>
       isOther(token) &&
       !name.includes(token) &&
-      !is(tokens[tokens.indexOf(token) - 1], 'on|with|at|in') &&
-      !(tokens[tokens.indexOf(token) - 1]?.kind === 'each'),
+      !fits(tokens.slice(0, tokens.indexOf(token)), '(on|with|at|in) tag? $') &&
+      tokens[tokens.indexOf(token) - 1]?.kind !== 'each',
   );
   if (second)
     refuse(`Put a + between ${quote(anchor)} and ${quote(second)}, each with its amounts`);
@@ -282,52 +211,4 @@ export function chooseExercise(work, context) {
   return isNew
     ? newExercise(name, context)
     : variantOf(anchor, { ...context, tokens, remarks: work.remarks });
-}
-
-/** What the whole text says about work with no name: whether it mentions `runs`, `ergs`, `onlyRuns` or one `machine` alone, and its `loadUnit`. */
-export function impliedBy(lines, works, library) {
-  const exercisesIn = (tokens) =>
-    allOf(tokens, 'exercise')
-      .map(({ exerciseId }) => library.get(exerciseId))
-      .filter(({ category }) => category !== 'mobility');
-  const mentioned = exercisesIn(lines.flatMap(({ tokens }) => tokens));
-  const isRun = ({ category, id }) => category === 'run' || id === 'walk';
-  const main = works.map(tokensIn).filter((tokens) => !tokens.some(isBookend));
-  const [machine, other] = uniq(
-    exercisesIn(
-      lines.flatMap(({ tokens, written }) =>
-        (mentioned.length > 0 ? tokens : written).filter(({ loose }) => !loose),
-      ),
-    ),
-  );
-  const isNamedOtherwise = main.some((tokens) =>
-    fits(tokens, '^ [^ exercise]* word [^ exercise]* $'),
-  );
-  return {
-    machine: machine?.calories && !other && !isNamedOtherwise ? machine : null,
-    runs:
-      mentioned.some(isRun) ||
-      lines.some(({ text }) => /jog|marathon|(5k|10k|mile) pace/.test(text)),
-    loadUnit: loadUnitOf(lines.flatMap(({ tokens }) => tokens)),
-    stations: mentioned.some(({ category, calories }) => category === 'station' && !calories),
-    alternates: lines.some(({ text }) => /^\W*alternate between/.test(text)),
-    // Lunges are the station beside most of the others, or where one set of them has a bag.
-    carriesBag:
-      uniq(mentioned.filter(({ category }) => category === 'station')).length >= MOST_STATIONS ||
-      main.some(
-        (tokens) =>
-          tokens.some(({ exerciseId }) => exerciseId === 'sandbagLunge') &&
-          fits(tokens, 'load|raceLoad') &&
-          !tokens.some(kitOf),
-      ),
-    lifts: mentioned.some(({ measure }) => measure === 'load'),
-    ergs: mentioned.some(({ calories }) => calories),
-    namesErgs: exercisesIn(main.flat()).some(({ calories }) => calories),
-    onlyRuns:
-      main.length > 0 &&
-      main.every(
-        (tokens) =>
-          exercisesIn(tokens).every(isRun) && (fits(tokens, 'exercise') || !fits(tokens, 'word')),
-      ),
-  };
 }

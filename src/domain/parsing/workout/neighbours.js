@@ -146,7 +146,7 @@ function interleaved({ members, header, format }, report) {
   // Where nothing repeats, "between each" can only mean each exercise.
   const repeats = header || format.ladder || members.some(({ item }) => item.sets > 1);
   const [[between], others] = partition(members, (member) => {
-    const { scope, text } = scopeOf(member) ?? {};
+    const { scope } = scopeOf(member) ?? {};
     return scope === 'exercises' || (!repeats && scope === 'sets' && members.length > 2);
   });
   if (others.length === 1 && others[0].item.sets > 1) return members;

@@ -44,15 +44,15 @@ function partsOf(block, { later, report }) {
       (lines.every((line) => line.length > 1) && worksOf(block).length > lines.length)) &&
     lines.flat().length + entries.filter(({ line }) => line === header.line).length ===
       entries.length;
-  const isForEach = FOR_EACH.test(header.line.text) || format.workSec > LONGEST_STATION_SEC;
-  if (isForEach && !(isTimed(format) && format.rounds)) {
+  const each = format.workSec > LONGEST_STATION_SEC && { lengthSec: format.workSec, isEach: true };
+  if ((each || FOR_EACH.test(header.line.text)) && !(isTimed(format) && format.rounds)) {
     const parts =
       alike.length > 0
         ? [block, ...alike]
         : areParts && lines.map((line) => ({ ...block, entries: line }));
     if (parts)
       return {
-        parts: parts.map((part) => ({ ...part, format, header, headers })),
+        parts: parts.map((part) => ({ ...part, format: { ...format, ...each }, header, headers })),
         used: alike.length,
       };
   }

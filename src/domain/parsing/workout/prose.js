@@ -77,6 +77,7 @@ function figuresPrescribe({ tokens, aside, opener }, { afterFigures }) {
   const { text } = spanOf(tokens);
   const isInside = /^includ/.test(text) && fits(tokens[0].line.tokens, '^ [^ stop]* time .* stop');
   if (isInside && !fits(tokens, 'exercise')) return false;
+  if (aside && afterFigures && fits(tokens, '^ pace')) return false;
   if (ADVISES.test(text) && !fits(tokens, `^ (${AMOUNT_OF_EXERCISE} | repeat)`)) return false;
   if (
     ADDS.test(text) ||

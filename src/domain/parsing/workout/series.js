@@ -62,7 +62,11 @@ function pairOrLadder(figures, { run, after }) {
   if (isImperial(first) !== isImperial(second)) return null;
   if (!isLoad && (is(after, 'resting|easy') || /^(jog|walk)$/.test(after?.text))) return null;
   if (!isLoad && run[1].type === 'slash' && run[0].type !== 'number') return null;
-  if (first.type === 'time' && /^(side|single)/.test(after?.text))
+  if (
+    first.type === 'time' &&
+    (/^(side|single)/.test(after?.text) ||
+      (first.sec === second.sec && first.line.text.includes('stretch')))
+  )
     return { ...first, pair: figures };
   if (first.type === 'time' && !first.prime) {
     return [first, { ...run[1], type: 'working' }, second, { ...second, type: 'resting' }];

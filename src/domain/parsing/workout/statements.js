@@ -132,6 +132,11 @@ function withoutLabel(phrase, said) {
   }
   if (phrase.aside && first?.counts && rest.length === 0 && workInHand(said))
     workInHand(said).label = first;
+  // "Max dips on odd rounds".
+  if (rest.at(-1)?.counts && !phrase.aside) {
+    said.add('label', { label: rest.at(-1) });
+    return { ...phrase, tokens: phrase.tokens.slice(0, -1) };
+  }
   if (!is(first, 'slot|turn|place') || phrase.aside) return phrase;
   said.add('label', { label: first });
   return { ...phrase, tokens: rest };

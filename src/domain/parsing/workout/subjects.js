@@ -201,7 +201,8 @@ function withSubjects(statements) {
     if (statement.type === 'heading' && statement.subject) subject = statement.subject;
     if (isWork(statement) && isWarmUp(statement) && !hasAmount(statement)) return statement;
     if (!isWork(statement)) return statement;
-    if (isNamed(statement) && !isPreparation(statement) && !(subject && isOnlyEffort(statement))) {
+    const machine = subject && !isOnlyEffort(subject);
+    if (isNamed(statement) && !isPreparation(statement) && !(machine && isOnlyEffort(statement))) {
       subject = hasAmount(statement) && !fits(statement.parts[0].tokens, WORK) ? statement : null;
       previous = statement;
       return statement;
@@ -215,7 +216,7 @@ function withSubjects(statements) {
         other.line === statement.line &&
         isNamed(other) &&
         !other.parts[0].aside &&
-        !(subject && isOnlyEffort(other)) &&
+        !(machine && isOnlyEffort(other)) &&
         !isPreparation(other) &&
         goesOn &&
         tokensIn(other)[0].start < tokensIn(statement)[0].start,

@@ -65,10 +65,10 @@ function givesLength({ tokens, text }, { next, named, areBelow, isApart }) {
 }
 
 /** Names with no amount, above work that has its amounts. */
-function onlyNames({ tokens }, { next, works, areBelow, isApart }) {
+function onlyNames({ tokens, superset }, { next, works, areBelow, isApart }) {
   if (fits(tokens, 'rpe|raceLoad | ^ effort')) return false;
   if (!works.some(hasAmount) || next.format?.ladder)
-    return isApart && (areBelow || Boolean(next.format)) && works.some(lacksAmount);
+    return isApart && (areBelow || (Boolean(next.format) && !superset)) && works.some(lacksAmount);
   return isApart
     ? areBelow ||
         fits(tokens, WORDS) ||

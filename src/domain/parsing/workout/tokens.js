@@ -2,7 +2,8 @@
 import { refuse } from '../refusal.js';
 import { isSteady } from '../speeds.js';
 import { buildGrammar, tokenise } from '../tokenise.js';
-import { FORMAT_RULES, HEADER_RULES, roundsFormat } from './formatRules.js';
+import { FORMAT_RULES, roundsFormat } from './formatRules.js';
+import { HEADER_RULES } from './headerRules.js';
 import { nameRules } from './nameRules.js';
 import { REST_RULES } from './restRules.js';
 import { seriesRules, twinRules } from './series.js';

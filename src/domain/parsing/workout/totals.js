@@ -8,7 +8,9 @@ const TITLE = /\b(test|challenge|workout|session|day|benchmark)\b/;
 /** "10km run: 5km easy, 5km tempo" is 10 km and not 20. */
 function isTotal({ work, item }, later, { entries }) {
   const field = item.distanceM ? 'distanceM' : 'durationSec';
-  const leadsIn = work.parts.at(-1).closer === 'colon';
+  const isTitled =
+    work.line.isFirst && later.length > 2 && !isNamed(work) && fits(tokensIn(work), 'manner');
+  const leadsIn = work.parts.at(-1).closer === 'colon' || isTitled;
   const pieces = takeWhile(
     later,
     (other) =>

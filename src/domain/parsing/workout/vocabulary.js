@@ -1,5 +1,6 @@
 // The tokeniser's rules for what coaches write. The longest match wins, then the first.
 import range from 'lodash/range.js';
+import { toKg } from '../../../utils/units.js';
 import { LIMITS } from '../../records/limits.js';
 import { AMOUNT_RULES } from '../amountRules.js';
 import { FILLER, LINK_RULES, phrases, TAG_RULES } from '../wordRules.js';
@@ -19,9 +20,10 @@ const mark = (type, pattern) => [pattern, () => ({ type })];
 const effort = (key, list) => words('effort', list, { effort: key });
 const format = (fields, list) => words('format', list, { format: fields });
 const scope = (key, nouns) => words('scope', `${EACH} (?:${nouns})s?`, { scope: key });
+const signed = (amount) => Number(amount.replace(' ', ''));
 const raceLoadPlus = (amount, unit) => ({
   type: 'raceLoad',
-  [unit === '%' ? 'morePercent' : 'moreKg']: Number(amount.replace(' ', '')),
+  ...(unit === '%' ? { morePercent: signed(amount) } : { moreKg: toKg(signed(amount), unit) }),
   kept: true,
 });
 const turns = (counts) => ({ type: 'turn', count: counts[0], counts });
@@ -91,7 +93,7 @@ const FIGURES = [
   ...words('laps', `${SOME} (?:x )?(?:laps?|lengths?|trips?)`),
   ...words(
     'field',
-    '(?<=· )as you like, ^(?:pace|intensity|effort):(?= [^\\d]| \\d+ ?k), ^(?:distance|duration|time|length|weight|load):(?= (?:about |approx\\w* |around |~ ?)?\\d), ^distance(?= \\d), (?<=sets |reps )(?:distance|time):?(?= \\d)',
+    '(?<=· )as you like, ^(?:pace|intensity|effort):(?= [^\\d]| \\d+ ?k), ^(?:distance|duration|time|length|weight|load):(?= (?:about |approx\\w* |around |~ ?)?\\d), ^distance(?= \\d), ^(?:load|weight)s?:(?= race| comp), (?<=sets |reps )(?:distance|time):?(?= \\d)',
   ),
   ...words('inCalories', '(?:for (?:total )?)?(?:max )?cal(?:orie)?s?'),
   ...words(
@@ -100,7 +102,7 @@ const FIGURES = [
     for (?:total )?(?:reps|distance|met(?:er|re)s), (?:to |until |till )?failure, as (?:many|far|long) as (?:possible|you can)`,
   ),
   ...words('raceLoad', `(?:of )?${RACE}[ -](?:weight|wt|load|standard)s?, rw`),
-  [`${RACE}[ -](?:weight|load) ?(\\+ ?\\d+|-\\d+|- \\d+(?= ?%)) ?(%|kg)`, raceLoadPlus],
+  [`${RACE}[ -](?:weight|load) ?(\\+ ?\\d+|-\\d+|- \\d+(?= ?%)) ?(%|kg|lb)s?`, raceLoadPlus],
   [
     '(?:hyrox )?(open|pro)(?: (?:race )?(?:weight|wt|load)s?\\b|(?<=@ ?[a-z]+)$)',
     (level) => ({ type: 'raceLoad', level, kept: true }),
@@ -167,6 +169,7 @@ const FORMATS = [
     '(?:repeat(?:ed)?|go through|(?:do|complete|perform)(?= (?:this|that|it|the following circuit) \\d+ ?(?:times|x))|(?:keep going|continue)(?= for \\d))(?: (?:this|that|it|all|the|above|following|below|whole|entire|thing|circuit|sequence|block|cycle|(?:step|exercise)s(?: 1-\\d)?|work and (?:rest|recovery)|pair|pattern|process|list|these|them|from the top|for|a total of)(?![a-z]))*',
   ),
   ...words('vague', '(?<=(?:each|every|per) )move(?!s| as)'),
+  ...words('prose', 'the 2(?=[.:,]|$| (?:movement|exercise)s)'),
   ...words('result', '(?:result|score)(?=:? \\d)'),
   ...words('working', '(?:of )?work'),
   ...format(
@@ -206,9 +209,13 @@ const RESTS = [
     { scope: 'exercises' },
   ),
   ...scope('blocks', 'block|part|section|amrap|emom|piece|workout|zone'),
-  ...words('scope', '(?:per|each|every) round, at the end of (?:each|every) round', {
-    scope: 'rounds',
-  }),
+  ...words(
+    'scope',
+    '(?:per|each|every) round, (?:at the (?:end|start|beginning) of|to start) (?:each|every) round',
+    {
+      scope: 'rounds',
+    },
+  ),
   ...words('scope', '(?:in[ -]?)?between(?: each)?, after each(?: 1)?, b/t', { scope: 'sets' }),
   ...words('scope', '(?<=rest )after(?= ·|$), before (?:the )?next(?: block| part)?', {
     scope: 'after',
@@ -251,7 +258,7 @@ const LABELS = [
   ...words(
     'section',
     `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section|^superset|^pod|^group) ?#?(?:\\d\\d?(?:(?: of |[-./])\\d+)?${NO_UNIT}),
-    (?:block|part|circuit|workout|strength|superset|section|pod) [a-h], ^[a-h]$, main (?:sets?|work), ^ms(?=:), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
+    (?:block|part|circuit|workout|strength|superset|section|pod) [a-h], ^[a-h]$, ^(?:block|part|circuit) \\d(?= ?x ?\\d$), main (?:sets?|work), ^ms(?=:), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out), to finish(?=\\W*$)'),
   ...words(

@@ -5,7 +5,7 @@ const NUMERAL = unicodePattern(String.raw`\p{N}`);
 
 const CLASSES = {
   // How the work is done. It does not make another exercise, and goes in the item's note.
-  manner: `hard fast quick slow soft calm cruise handy moderate medium heavy heavier light strong smooth relaxed
+  manner: `hard fast quick slow soft calm cruise handy paddle moderate medium heavy heavier light strong smooth relaxed
     controlled comfortable continuous nonstop consistent explosive progressive progression
     building increasing descending ascending sustainable challenging brisk aerobic very ahap effort
     intensity speed weight weights load loaded unloaded weighted unweighted empty bw rx unbroken ub

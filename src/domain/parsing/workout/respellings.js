@@ -1,0 +1,221 @@
+// Other ways to write what the rules read. Each is a pattern and its replacement, applied in turn.
+import { unicodePattern } from '../../../utils/letters.js';
+import { foldText } from '../../library/names.js';
+import { inDigits, WORDED_NUMBER } from '../../library/numberWords.js';
+import { DICTATED } from '../lines.js';
+
+const LABELLED = String.raw`(?<=^\D*(?:(?:sets|reps|rounds)\b.*)?)\b`;
+const BELL = '(?:[dk]b|dumbbell|kettlebell)s?';
+
+// British running plans write "5M easy" for miles.
+const MILES = [
+  /(?<=(?<![\d.])1?\d(?:\.\d)?)M(?= (?:easy|slow|steady|warm|cool|fartlek|tempo)\b)/g,
+  ' mi',
+];
+
+// In a line of sentences, the dot of "min." before a capital ends one.
+const FULL_STOP = [/(?<=[A-Za-z\d][:,]? \d[\d–-]* ?(?:min|sec))\.(?= [A-Z].*\.$)/g, '!'];
+
+const MAX_EFFORT = [/(?<=^|[,:+] )ME(?= [A-Za-z])/g, 'max'];
+
+/** These depend on capitals, so they come before the others. */
+export const CASED_RESPELLINGS = [MILES, FULL_STOP, MAX_EFFORT];
+
+const SYNONYMS = {
+  sledge: 'sled',
+  'warming-up': 'warm-up',
+  'warming up': 'warm-up',
+  'cooling-down': 'cool-down',
+  'cooling down': 'cool-down',
+  trot: 'jog',
+  sa: 'single-arm',
+  sl: 'single-leg',
+  sgl: 'single',
+  rev: 'reverse',
+  sek: 'sec',
+  sq: 'squat',
+  stn: 'station',
+  breather: 'rest',
+  ri: 'rest',
+  rkbs: 'russian kbs',
+  akbs: 'american kbs',
+  'cal ab': 'cal air bike',
+};
+
+export const IN_USUAL_WORDS = [
+  new RegExp(String.raw`(?<![a-z])(?:${Object.keys(SYNONYMS).join('|')})\b`, 'g'),
+  (word) => SYNONYMS[word],
+];
+
+export const RESPELLINGS = [
+  [unicodePattern(String.raw`\u200D[♀♂]|\p{Cf}|\p{M}|\*\*|__|(?<=\p{L})['’]`, 'g'), ''],
+  [/[¹²³⁴†‡]/g, ''],
+  [/[×✕]|(?<=\d[a-z]{0,2} ?)\*(?= ?\d)/g, 'x'],
+  [/(?<![a-z])x(?=amrap|max|fail)/g, 'x '],
+  [/(?<=\d)(?: ?½| 1\/2(?= (?:times|laps|mi|pood)))/g, '.5'],
+  [/½|(?<![\d/])1\/2(?= ?(?:mi|k|h))/g, '0.5'],
+  [/¼|(?:(?<![\d/])1\/4|(?:a )?quarter)(?=[ -]?mi)/g, '0.25'],
+  [/[‐-–−]/g, '-'],
+  [/(?<= )—/g, '-- '],
+  [/—/g, ' - '],
+  [/[•∙]/g, '·'],
+  [/│/g, '|'],
+  [/(?<=[a-z]{2})(?<!etc)(?:…|\.{2,})$/g, ':'],
+  [/[➡➔➜⇒⟶]/g, '→'],
+  [
+    unicodePattern(String.raw`(?![a-z])\p{L}|[！-～₂]`, 'g'),
+    (letter) => foldText(letter.normalize('NFKC')),
+  ],
+  [/\t(?!\s*$)/g, ' | '],
+  [/\s{2,}|[^\S ]/g, ' '],
+  [/^ | $/g, ''],
+  [WORDED_NUMBER, (words) => inDigits(words)],
+  [
+    /\b(?!e\.g|i\.e|[ap]\.m)[a-z](?:\.[a-z])+\b\.?|\bd\/u\b/g,
+    (dotted) => dotted.replace(/\W/g, ''),
+  ],
+  [/(?<=[\d ]\/)\.(?=\d)/g, '0.'],
+  [/\bhr(?=[ -](?:push|press|burpee))/g, 'hand-release'],
+  [/\b(push|pull|drag) (?:the|a) sled\b/g, 'sled $1'],
+  [/(?<=emom|amrap) ?\((?:every min|as many)[a-z /&]*\)|(?<=\d\))['’]s/g, ''],
+  [/as many rounds (in \d+ min\w*) as (?:possible|you can)/g, 'amrap $1'],
+  [/(?<=\d-\d+),? and (?=\d+ rep)/g, '-'],
+  [/(?<=\d, \d+),? and (?=\d+ ?(?:rep|cal|m\b))/g, ', '],
+  [/#(\d+)(?:\/#(\d+))+(?![\d.]|\/| ?(?:kg|lb|x))/g, (loads) => `${loads.replaceAll('#', '')} lb`],
+  [/(?<=x ?|[a-z] )(\d+) ?\+ ?\1(?![\d.+]| ?[a-z+])(?<!kg \S+)/g, '$1 e/s'],
+  [/(?<=\d ?(?:s|secs?|m)? ?)es\b(?<=[\d ]es)/g, ' e/s'],
+  [/\b2 (?=\d[\d.]*[ -]?(?:kg|lb|pound)s? (?:[dk]b|dumbbell|kettlebell)s)/g, '2 x '],
+  [/(?<=\d ?x) thr(?:ough|u)\b/g, ' rounds'],
+  [/(?<=\d) ?x rounds/g, ' rounds'],
+  [/\b(?:start|begin) (?:each|every) (station|exercise|movement) with/g, 'before each $1'],
+  [
+    /\b(?:finish|end|follow) (?:each|every) (station|exercise|movement|round) with/g,
+    'after each $1',
+  ],
+  [/^(\d\d?)\. ?min(?:ute)?\b[.:]*/g, 'min $1:'],
+  [
+    /\bas many (?!r(?:ound|ep)s (?:as|and|&)|times|rounds\b|laps)(?:reps of )?([a-z -]+?) as (?:possible|you can)/g,
+    'max $1',
+  ],
+  [
+    /(?<![\d:/(@])\b(?=30.30|40.20|45.15|50.10|20.10|20.40)(\d\d)[/:](\d\d)(?= ?x ?(?!2\b)\d| intervals?| work[/:]rest)(?: work.rest| interval\b)?/g,
+    '$1s on $2s off',
+  ],
+  [/(?<=every )(?:other|(\d)[a-z]{2})(?= min)/g, (which) => String(parseInt(which) || 2)],
+  [/^(rounds|sets) ?[x|] ?(\d+)/g, '$2 $1'],
+  [/^sets (\d)-(\d):/g, (typed, [, from, to]) => `set ${from}: ${to - from + 1} x`],
+  [
+    /(?<=^\d+ ?(?:mi|miles?|km?|min) )(?:up|down)(?=$|,)/g,
+    (way) => (way === 'up' ? 'warm-up' : 'cool-down'),
+  ],
+  [/\d+(?: ?[>→] ?\d+){2,}/g, (steps) => steps.match(/\d+/g).join('-')],
+  [
+    /\d+ reps(?: of each[a-z ]*)?(?:, then \d+){2,}(?:,? (?:all the way )?down to \d+)?/g,
+    (steps) =>
+      `${steps
+        .match(/\d+/g)
+        .join('-')
+        .replace(/-(?=\d+$)/, steps.includes('down') ? '...' : '-')} reps`,
+  ],
+  [/\b1 (?:exercise|movement|station) (?=(?:each|every|per) minute)/g, ''],
+  [/\byou have(?= \d+ min\w*[.!]| \d+ min\w*$)/g, 'time cap'],
+  [/\b(?:to )?get as far as (?:you can|possible)|^how far can you get/g, 'amrap'],
+  [/\b(?:repeat once|do it (?:all )?again)(?=[.!]?$)/g, 'repeat 2 times'],
+  [/^minute off$/g, 'rest'],
+  [/\b(\d+) ?(kg|lb)s? ?x ?(\d\d?) ?x ?(\d)\b(?! ?[a-z])/g, '$4 x $3 @ $1 $2'],
+  [/^(\d)[°º] min\b/g, 'min $1'],
+  [/(?<=rounds )4 time\b/g, 'for time'],
+  [/\bpair(?:ed)? w(?:ith|\/)/g, 'superset with'],
+  [/\b(?:prowler|tank) (?=drag|pull|push\/)/g, 'sled '],
+  [/^mile(?= ?@| at | run)/g, '1 mile'],
+  [/(?<=\d) ?x (?=cal)/g, ' '],
+  [/(?<=["“][a-z][^"”]*\d)["”]/g, ' ”'],
+  [/\b(?:a |1 )?pair of (?=\d)/g, '2 x '],
+  [
+    /(?:(?:after )?every|at (?:each|every)) (?=(?:km|kilomet|mile)|\d+ ?(?:reps|cal|k?m\b))/g,
+    'every ',
+  ],
+  [/(?<=every) (?=km|kilomet|mile)/g, ' 1 '],
+  [/(?<=\d ?(?:k?m|min\w*)(?: [a-z]+)?,?) as(?::|(?= \d+ ?x))/g, ':'],
+  [/(?<=\d['’]|:\d\d|\d ?(?:min|s|sec) )r\b(?! ?\d)/g, ' rest'],
+  [/ to(?= (?:warm|cool)[ -]?(?:up|down))/g, ''],
+  [/\bez\b(?![ -](?:bar|curl))/g, 'easy'],
+  [/(?<=\()i used/g, 'with'],
+  [/\brecover with\b/g, 'recovery:'],
+  [/\b(?:walk or jog|jog or walk)(?= (?:for )?\d)/g, 'jog'],
+  [/^(?:inter-?set (?:rest|recovery)|rest periods)/g, 'rest between sets'],
+  [/^(\d) (?:zone|block|part|station)s, (\d+ ?min\w*) each/g, '$1 x $2 blocks'],
+  [/\bhalf (?:of )?(?=(?:your )?(?:race|comp\w*) (?:weight|load))/g, '50% '],
+  [/\b(?:equal|same)(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
+  // "Sets: 4 Reps: 8" has each unit in front.
+  [new RegExp(`${LABELLED}reps:? (?=\\d[\\d-]* ?(?:m|s|(?:sec|min|met)\\w*|cals?)\\b)`, 'g'), ''],
+  [/^(sets|reps): (\d+(?:(?:-| to )\d+)*)(?! ?[\dx,/-]\d| reps)/g, '$2 $1'],
+  [
+    new RegExp(
+      `${LABELLED}(sets|reps|rounds):? (\\d+(?:-\\d+)*)(?=$|[,;|)]| (?:[-|/·(]|sets|reps|rest|time|distance|each|per|\\d))`,
+      'g',
+    ),
+    '$2 $1',
+  ],
+  [/(?<=\d sets )time:?(?= \d)/g, 'x'],
+  [/^1 lap (?:of|around) (?:the )?track$/g, '400m run'],
+  ...DICTATED,
+  [/\btwice(?: through)?\b/g, '2 times'],
+  [
+    /(?<=repeat.*)(?:once more|\d+ (?:more (?:times?|rounds?)|times more))/g,
+    (more) => `${(parseInt(more) || 1) + 1} times`,
+  ],
+  [/(?<![\w)]):(?=\d\d\b)/g, '0:'],
+  [/(?<=\b0:\d\d) ?sec(?:ond)?s?\b\.?/g, ''],
+  [/(?<=\d ?(?:sec|min))\.(?=[a-z])/g, ' '],
+  [
+    /(?<=(?:\d|\b)(?:sec|min|hr|ft|lb|lbs(?=\. [a-z])|cal|rd|alt|approx|max|incl|ea|yd|rev|rec(?=\. ?\d)))\.(?! rest \d| \d+ ?x| x ?\d+$| repeat)/g,
+    '',
+  ],
+  [/(?<=\. )[a-h]\d?[.)] |(?<=[→+] )(?:\d[a-d]|[a-h]\d)[.):] /g, ''],
+  [/(?<=(?:^|[^\d x]|[a-wyz] )\d) (?=000 ?m)/g, ''],
+  [/(?<![\d,])\d+(?:,\d{1,3}){2,}/g, (list) => list.replaceAll(',', '-')],
+  // The 10 of "12 min 10 burpees" is not seconds.
+  [/(?<=\d ?min(?:ute)?s?) (?=\d\d (?![sm]\b|sec|pace|each|per|rest)[a-z])/g, ' , '],
+  [/(?<=^(?:target )?pace):(?= \d+:)/g, ''],
+  [/(?<=\d:\d\d) ?(?=(?:km|mi|mile) pace)/g, '/'],
+  [/(?<=\d ?|\b)rft\b/g, ' rounds for time'],
+  [/(?<=^\d\d?)r\b/g, ' rounds'],
+  [/(?<=\d)(?: ?x| total| full| big)? +(?=(?:rounds|sets|intervals)\b)/g, ' '],
+  [/(?<=2 ?x ?[\d.]+ ?(?:kg|lb)?s?) ?\/ ?2 ?x ?/g, '/'],
+  [/\b(\d+) ?(?:l|left) ?[/+,] ?\1 ?(?:r|right)\b/g, '$1 e/s'],
+  [/^(\d+) ?\+ ?\1(?= [a-z]{2})(?! min| sec)/g, '$1 e/s'],
+  [/\b(?:r ?[/+&] ?l|l ?[/+&] ?r)\b(?! ?=)/g, 'e/s'],
+  [
+    new RegExp(
+      `^2(?=[dk]b)|(?<=\\d |[@(] ?|with )2(?: ?x ?)?(?=${BELL})|(?<=(?:use|using|hold\\w*) )2 (?=${BELL})|(?<=[@(] ?|with )2 (?=(?:[a-z]+ )?${BELL}[.)]?$)`,
+      'g',
+    ),
+    'double ',
+  ],
+  [
+    new RegExp(
+      `^1(?=[dk]b)|(?<=\\d |[@(] ?|with )1(?: ?x ?)?(?=${BELL})|(?<=(?:use|using|hold\\w*) )1 (?=${BELL})`,
+      'g',
+    ),
+    'single ',
+  ],
+  // "50s/35s" are pairs of weights, where "40s/20s" is work and rest.
+  [
+    /(\d\d)['’]?s\/(\d\d)['’]?s(?! off| rest)(?<=(?:[dk]b|bell|carry|lunge).*)(?<=(?:\(|^\d.* |^[dk]b .*)[^ (]*)/g,
+    (typed, [, men, women]) =>
+      men > women && men < women * 1.8
+        ? `2x${men}/${women} ${men < 25 || men === '32' ? 'kg' : 'lb'}`
+        : typed,
+  ],
+  [
+    /\be(\d\d?(?::\d\d)?) ?(?:min|(?<=:\d\d)mom)(?=x|\b)/g,
+    (typed, [, time]) => `every ${time} min `,
+  ],
+  [/^within(?= \d)/g, 'in'],
+  [/^q(?=\d+ ?min)/g, 'every '],
+  [/^(\d\d?) (?:reps|repeats)(?= of:?$)/g, '$1 x'],
+  [/\b(?:each|every) (station|exercise) is separated by/g, 'between each $1'],
+  [/\bw\/(?:u|up)\b/g, 'warm-up'],
+  [/\b[cw]\/d\b/g, 'cool-down'],
+];
