@@ -29,7 +29,7 @@ function withSharedAmount(statements) {
     if (amount && isWork(each) && lacksAmount(each))
       each.parts.push({ ...amount.parts[0], isLabel: true });
     return each.type === 'doubt' && fits(each.tokens, '^ repeat $')
-      ? { ...each, type: 'remark' }
+      ? { ...each, type: 'remark', tokens: each.line.tokens }
       : each;
   });
 }

@@ -82,7 +82,12 @@ function filledLadder(figures, { run }) {
   const step = counts.length > 2 ? counts[1] - first : Math.sign(last - first);
   const length = (last - first) / step + 1;
   const isMeant = counts.length > 2 || last === 1 || run[0].line.text.includes('ladder');
-  return isMeant && Number.isInteger(length) && length >= FEWEST_FILLED && length <= MOST_FILLED
+  const isEven = counts.slice(0, -1).every((count, index) => count === first + index * step);
+  return isMeant &&
+    isEven &&
+    Number.isInteger(length) &&
+    length >= FEWEST_FILLED &&
+    length <= MOST_FILLED
     ? ladder(times(length, (index) => ({ ...figures.at(-1), count: first + index * step })))
     : null;
 }

@@ -144,8 +144,11 @@ const withIntervalsAsWork = (statements) =>
       !isPreparation(each) &&
       (lacksAmount(each) ||
         (place > index && !fits(each.line.tokens, 'easy') && !each.line.tokens.some(isBookend)));
+    // The first count of "3 sets of 10 x 30s on" stays the header.
+    const counts = line.tokens.filter((token) => token.format?.rounds);
     if (
       !format ||
+      counts.slice(0, -1).some(({ start }) => start === statement.start) ||
       !(offSec || isEach) ||
       !rounds ||
       (lengthSec && !isEach) ||
