@@ -9,12 +9,33 @@ const entry = process.env.SLEDLINE_ENTRY;
 const index = path.join(__dirname, 'index.js');
 
 // These are loaded late and as a whole, so a require at every use would only lengthen the bytecode.
+const LOADED_LATE = {
+  'src/domain': [
+    'parsing',
+    'planner',
+    'generation',
+    'imports',
+    'exports',
+    'chat',
+    'workForm',
+    'plan/outline',
+    'blocks/paste',
+  ],
+  'src/components': ['paste', 'imports', 'chat', 'library', 'reading', 'account', 'patterns'],
+  node_modules: [
+    'gifted-charts-core',
+    'react-native-gifted-charts',
+    'fit-file-parser',
+    'ical-generator',
+  ],
+};
 const blockList = {};
-for (const folder of ['src/domain/parsing', 'node_modules/gifted-charts-core']) {
-  const root = path.join(__dirname, folder);
-  for (const file of readdirSync(root, { recursive: true }))
-    blockList[path.join(root, file)] = true;
-}
+for (const [parent, folders] of Object.entries(LOADED_LATE))
+  for (const folder of folders) {
+    const root = path.join(__dirname, parent, folder);
+    for (const file of readdirSync(root, { recursive: true }))
+      blockList[path.join(root, file)] = true;
+  }
 
 // A module runs when it is first used, so a start pays only for the screen it opens on.
 // Metro defers a default import only with its own import transform, which also makes less code.

@@ -67,7 +67,7 @@ function localDay(startedAt, { timestamp, local_timestamp: local } = {}) {
 }
 
 export async function readFit(bytes) {
-  const { default: FitParser } = await import('fit-file-parser');
+  const { default: FitParser } = await import('./fitParser.js');
   const fit = await new FitParser({ force: false }).parseAsync(bytes);
   const kind = fit.file_ids[0]?.type ?? 'activity';
   if (kind !== 'activity' && fit.sessions.length === 0) {
