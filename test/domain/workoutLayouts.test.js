@@ -160,4 +160,38 @@ describeReadings({
     '20m sled push (race weight +20lb)': 'Sled push 20 m · 161.07 kg',
     'Deadlift 90kg x 5 x 3': 'Deadlift 3 × 5 · 90 kg',
   },
+  'counts and times above a list': {
+    '2 stations, 2 laps\n9 dips\n9 burpees': '2 rounds [Dips 9 reps | Burpees 9 reps]',
+    '3 laps of the following\n300m run\n9 dips': '3 rounds [Run 300 m | Dips 9 reps]',
+    '9 dips\n9 burpees\nRepeat whole routine 4 times': '4 rounds [Dips 9 reps | Burpees 9 reps]',
+    'Do three sets of these two exercises\n9 dips\n9 burpees':
+      '3 rounds [Dips 9 reps | Burpees 9 reps]',
+    '4 sets | 9 reps each | 45 seconds rest\nDips\nPush press':
+      'Dips 4 × 9 · 45 s rest | Push press 4 × 9 · 45 s rest',
+    'IGYG x 8 rounds (4 each)\n9 cal ski\n9 dips': '8 rounds [SkiErg 9 cal | Dips 9 reps]',
+    'On the 3 minute interval for 18 minutes\n9 dips\n9 burpees':
+      'Every 3 min × 6 [Dips 9 reps | Burpees 9 reps]',
+    '2 zones x 7 mins\nZone A: 300m run / 9 dips\nZone B: 200m ski / 9 burpees':
+      'AMRAP 7 min [Run 300 m | Dips 9 reps] | AMRAP 7 min [SkiErg 200 m | Burpees 9 reps]',
+    '0-9 mins: 700m run + 9 dips\n9-18 mins: 700m row + 9 burpees':
+      'For time · 9 min cap [Run 700 m | Dips 9 reps] | For time · 9 min cap [Row 700 m | Burpees 9 reps]',
+    '7 minutes: max metres sandbag lunge': 'Sandbag lunges 7 min · max effort',
+  },
+  'what a count or a recovery reaches': {
+    '6 x 300m with 45 seconds of walking in between, then 40 wall balls':
+      'Run 6 × 300 m · 45 s rest | Wall balls 40 reps',
+    'Run hard for 3 minutes, then walk for 1 minute (x5)': '5 rounds [Run 3 min | Walk 60 s]',
+    '4x\n(3 min at 5K effort, 4 min mod)': '4 rounds [Run 3 min · 5 km pace | Run 4 min]',
+    '3 sets of 6 x 20 s hard / 40 s easy on the rower\n3 min rest between sets':
+      '3 rounds · 3 min rest [Row 6 × 20 s · 40 s rest]',
+    '6 x 300m run\nOdd rounds: 9 dips\nEven rounds: 9 burpees':
+      '3 rounds [Run 300 m | Dips 9 reps | Run 300 m | Burpees 9 reps]',
+    'Push 10m @ 90kg\nPush 10m @ 110kg\nRun 200m after every push':
+      'Sled push 10 m · 90 kg | Run 200 m | Sled push 10 m · 110 kg | Run 200 m',
+    '900m w/200m recovery jog': 'Run 900 m | Run 200 m · easy',
+    '3 rounds\n9 dips\n45 secs x Rest': '3 rounds · 45 s rest [Dips 9 reps]',
+    '40 double unders/120 single skips': 'Double-unders 40 reps',
+    'Warm-up: 12 minutes in heart rate zone 1\n700m run':
+      'Run 12 min · zone 1 · warm-up | Run 700 m',
+  },
 });

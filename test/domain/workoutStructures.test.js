@@ -297,6 +297,11 @@ describe('what would change the rounds, and cannot be placed, is flagged', () =>
     'Every 8 min x 2 rounds\n1. 700m row, 9 dips\n2. 700m ski, 9 burpees': 'Is each part one',
     '2 rounds (6x 40s row / 20s steady, then 9 dips)': 'Rounds inside rounds',
     '1000m row\nEvery 300m do 9 dips': 'What does this break up?',
+    '4 rounds\n9 dips\n9 burpees\nEvery 2 rounds, run 300m': 'What is “Every 2 rounds” for?',
+    '4 mins floor: 9 dips, 9 burpees\n4 mins ski': 'do not add up',
+    '20 minutes, steady pace\n300m row\n9 dips\n9 burpees': 'a run, or the time for the list',
+    '1. Dips\n2. Front squat to push press\n    • 9 reps each movement': 'Is this work?',
+    'Push 10m @ 90kg\nPush 10m @ 110kg\nThen work back down': 'Can’t read',
   })) {
     test(JSON.stringify(text), () => {
       expect(readQuickAdd(text).unread).toMatchObject([

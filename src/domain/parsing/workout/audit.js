@@ -80,13 +80,24 @@ export function doubtUnplaced(lines, { statements, items, library, report }) {
 const HEDGED =
   /\b(if|or|instead|scal|sub|swap|replace|alternativ|option|beginner|advanced|elite|can|could|may|should|would|e\.?g|last|next|weeks?|penalty|time you|total|score|goal|target|aim|try|i|we|my)/;
 const OPENS_AS_WORK = '^ (distance | time (in|at|of|on) | number times) [^ verb]{1,7} $';
+const LISTED_WORK = '^ (manner|tag)* exercise [^ verb stop colon]* (stop .* reps | $)';
 const WOVEN = /\b(between|before|after|each|every)\b/;
 
 /** A count of rounds, work between other work, or the amount that opens a line, that is nowhere but in the notes. */
 export function doubtNoted(lines, { working, items, report }) {
   const held = numbersHeld(items);
   for (const line of lines) {
-    if (working.has(line) || line.isFirst || HEDGED.test(line.text)) continue;
+    if (working.has(line) || line.isFirst) continue;
+    const above = lines[lines.indexOf(line) - 1];
+    if (
+      line.depth > 0 &&
+      line.depth === above?.depth &&
+      working.has(above) &&
+      fits(line.written, LISTED_WORK) &&
+      !/warm|cool|mobil|stretch/.test(line.text)
+    )
+      report.doubt(line, 'Is this work? Put its amount beside its name');
+    if (HEDGED.test(line.text)) continue;
     const shape = WOVEN.test(line.text)
       ? 'format | (reps|distance) of? manner* exercise'
       : 'format';

@@ -189,6 +189,17 @@ export const FORMAT_RULES = [
           ]
         : null,
   ],
+  [
+    '(?<= ^ [^ times sets rounds stop then]* time comma? then exercise for time) open times number close $',
+    ([open, times, count]) => [{ ...open, type: 'stop' }, times, count],
+  ],
+  // "Every 2 rounds" is not a count of them.
+  ['every rounds', () => ({ type: 'unclear' })],
+  [
+    '(?<= rounds) open number tag close',
+    (run) => (run[2].text === 'each' ? { type: 'comment' } : null),
+  ],
+  ['(?<= ^ time) colon (?= max)', () => []],
   // "20 min alternating 1 min hard, 1 min easy".
   [
     '(?<= time exercise?) comma? (manner|of) scope? (?= time) | (?<= distance exercise?) comma? manner scope? (?= distance)',

@@ -86,7 +86,7 @@ export const HEADER_RULES = [
   ['^ sets (?= (of|times) (reps|number|time) (of? tag vague?)? colon $)', roundsFormat],
   ['(?<= section|vague|prose|^) repeats', roundsFormat],
   [
-    '(?<= ^|format|open|comma|dash|colon) (at|of|times)? (reps|distance|number) (of? tag (vague|of)? (?= close? colon? $ | comma? format) | (?<= (of|times) .) (?= colon $))',
+    '(?<= ^|format|open|comma|dash|colon) (at|of|times)? (reps|distance|number) (of? tag (vague|of)? (?= close? colon? $ | comma? (format|rest)) | (?<= (of|times) .) (?= colon $))',
     (run) =>
       (firstOf(run, 'tag')?.text ?? 'each') === 'each' &&
       fits(run, 'of|vague|times') &&

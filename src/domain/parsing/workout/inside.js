@@ -38,6 +38,7 @@ export function placeBursts(first, later, report) {
     !first.item.sets &&
     !first.item.warmUp &&
     !second.work.printed &&
+    !/^\S+ (recovery |easy )?(jog|walk)/.test(next.text) &&
     opener !== 'then' &&
     // Strides are too brief for it to matter.
     !next.text.includes('stride') &&

@@ -82,7 +82,13 @@ function askSlashes({ header, members }, report) {
 function settleInnerRepeats(block, report) {
   block.members = block.members.filter(({ work, item }, index) => {
     const before = block.members[index - 1]?.item;
-    if (!block.header || !work.follows || work.opener !== 'slash' || !before?.sets || item.sets)
+    if (
+      !block.header ||
+      !(work.follows || item.easy) ||
+      work.opener !== 'slash' ||
+      !before?.sets ||
+      item.sets
+    )
       return true;
     if (!item.easy || !item.durationSec || before.restSec) {
       report.doubt(work.line, 'Rounds inside rounds can’t be stored. Write each list out');

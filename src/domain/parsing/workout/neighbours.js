@@ -34,7 +34,12 @@ function followsEachSet([first, ...between], second) {
   // "After each run" is for all the work behind it, and for all on a line of its own.
   const isOnLine = first.work.line === second.work.line;
   const closed = between.findLast(({ work }) => work.parts[0].aside);
-  const from = closed ? tokensIn(closed.work).at(-1).end : placeOf(first).end;
+  const isLater = second.work.opener === 'then' && first.item.restSec;
+  const from = isLater
+    ? placeOf(second).start
+    : closed
+      ? tokensIn(closed.work).at(-1).end
+      : placeOf(first).end;
   const said = second.work.line.tokens.filter(
     ({ start }) =>
       !isOnLine || (start >= from && start <= Math.max(...tokens.map((token) => token.start))),

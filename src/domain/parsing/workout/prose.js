@@ -6,7 +6,7 @@ export const SENTENCE =
 
 // These ask for work though they hold no number.
 export const PRESCRIBES =
-  /\b(repeat|reverse order|in reverse|back (down|up) the|way back (down|up)|(work|build)( up)? to(?! (your )?work))\b/;
+  /\b(repeat|reverse order|in reverse|back (down|up) the|(way|work) back (down|up)|(work|build)( up)? to(?! (your )?work))\b/;
 export const LEFT_OPEN =
   /^(your|any|1|choose|pick) |choice|weakest|^(workout |hyrox )?(station|movement)$/;
 const PARTLY = /\b(first|last|final|next|more|less|than|if|build\w*|progress\w*|wom[ae]n|men)\b/;

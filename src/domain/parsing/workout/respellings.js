@@ -48,6 +48,7 @@ export const IN_USUAL_WORDS = [
 ];
 
 export const RESPELLINGS = [
+  [/(?<=[a-z])\*\*(?=[a-z])/g, '. '],
   [unicodePattern(String.raw`\u200D[♀♂]|\p{Cf}|\p{M}|\*\*|__|(?<=\p{L})['’]`, 'g'), ''],
   [/[¹²³⁴†‡]/g, ''],
   [/[×✕]|(?<=\d[a-z]{0,2} ?)\*(?= ?\d)/g, 'x'],
@@ -144,7 +145,24 @@ export const RESPELLINGS = [
   [/\brecover with\b/g, 'recovery:'],
   [/\b(?:walk or jog|jog or walk)(?= (?:for )?\d)/g, 'jog'],
   [/^(?:inter-?set (?:rest|recovery)|rest periods)/g, 'rest between sets'],
-  [/^(\d) (?:zone|block|part|station)s, (\d+ ?min\w*) each/g, '$1 x $2 blocks'],
+  [
+    /^(\d) (?:zone|block|part|station)s(?:, (?=\d+ ?min\w* each)| ?x ?)(\d+ ?min\w*)(?: each)?/g,
+    (typed, [, count, time]) => `${count} x ${time} blocks`,
+  ],
+  [
+    /(?<=\d (?:station|exercise)s\W+\d+ )laps|(?<=\d )laps(?= of the (?:following|circuit))/g,
+    'rounds',
+  ],
+  [/(?<=repeat) (?:the |this )?(?:whole |entire )?(?:series|routine|main set)/g, ''],
+  [/(?<=\d )sets of (?:these|the following) \d+ (?:exercise|movement)s/g, 'rounds'],
+  [
+    /^(\d+) sets(?:[ ,|]+| of | ?x ?)(\d[\d-]* reps each)(?=:?$| ?[,|])/g,
+    '$1 sets of each, $2 exercise',
+  ],
+  [/heart.rate (?=zone)|(?<=(?:sec|min)\w* )x (?=rest)/g, ''],
+  [/^on the (\d+.?min\w*) (?:interval|mark)/g, 'every $1'],
+  [/^\((\d+ ?(?:min|sec|k?m\b)[^()]*, \d+ ?(?:min|sec|k?m\b)[^()]*)\)$/g, '$1'],
+  [/(?<=double.?unders? ?)\/ ?(?=\d+ single)/g, ' or '],
   [/\bhalf (?:of )?(?=(?:your )?(?:race|comp\w*) (?:weight|load))/g, '50% '],
   [/\b(?:equal|same)(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
   // "Sets: 4 Reps: 8" has each unit in front.

@@ -64,6 +64,7 @@ function placeUnscoped(rest, place) {
   // What "Round 1: ski" names beneath a list is done before the list's rest.
   const isFootnote = (work) => isTurn(work) && !above.some((member) => isTurn(member.work));
   const isLast = entries.slice(entries.indexOf(rest)).filter(isWork).every(isFootnote);
+  if (above.length === 0 && header?.format?.sets) return restItems(members, rest);
   if (above.length === 0) return header ? restBlock(block, 'roundRest', rest) : false;
   // The rest that ends "2 x 800m, 4 x 400m" is for both.
   const alike = takeRightWhile(

@@ -1,8 +1,10 @@
 // Work that only names or sums up what follows it, and would be counted twice.
 import takeWhile from 'lodash/takeWhile.js';
-import { fits } from './shapes.js';
+import { choice } from '../refusal.js';
+import { firstOf, fits, typedOf } from './shapes.js';
 import { isBookend, isNamed, isSameWork, tokensIn } from './works.js';
 
+const SHORTEST_AMRAP_SEC = 900;
 const TITLE = /\b(test|challenge|workout|session|day|benchmark)\b/;
 
 /** "10km run: 5km easy, 5km tempo" is 10 km and not 20. */
@@ -50,13 +52,34 @@ function isTitle({ work, item }, later) {
 }
 
 /** What follows "40 min run:" is all of it. */
-function doubtParts({ work: { line }, item }, [next, third], report) {
+function doubtParts({ work: { line, parts }, item }, [next, third], report) {
   const headsList = item.durationSec && !item.sets && !item.warmUp && fits(line.tokens, 'colon $');
   if (
     (headsList && third) ||
-    (next?.work.follows && next.work.line === line && next.work.opener === 'colon')
+    (next?.work.line === line &&
+      next.work.opener === 'colon' &&
+      (next.work.follows ||
+        (item.durationSec && !item.warmUp && !item.easy && !fits(parts[0].tokens, 'exercise'))))
   )
     report.doubt(line, 'Those parts do not add up to the whole. Write how often they repeat');
+}
+
+/** "25 minutes, steady pace" above a short list may be how long it goes round. */
+function askGoesRound({ work, item }, later, report) {
+  const isCounted = (other) => !other.item.sets && !other.item.durationSec;
+  const time = firstOf(tokensIn(work), 'time');
+  if (
+    !isNamed(work) &&
+    item.durationSec >= SHORTEST_AMRAP_SEC &&
+    !item.easy &&
+    !item.sets &&
+    later.length > 2 &&
+    later.every(isCounted)
+  )
+    report.doubt(work.line, 'Is that a run, or the time for the list below?', [
+      choice('A run', time, `Run ${typedOf(time)}`),
+      choice('The list, as an AMRAP', time, `AMRAP ${typedOf(time)}`),
+    ]);
 }
 
 export function withoutTotals(blocks, report) {
@@ -78,6 +101,7 @@ export function withoutTotals(blocks, report) {
         (member === all[0] && !block.header && isTitle(member, all.slice(1)));
       if (repeats) tokensIn(member.work).forEach(({ line }) => report.noteLine(line));
       else doubtParts(member, block.members.slice(index + 1), report);
+      if (member === all[0] && !block.header) askGoesRound(member, block.members.slice(1), report);
       return !repeats;
     }),
   }));

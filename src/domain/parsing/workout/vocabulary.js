@@ -198,7 +198,7 @@ const RESTS = [
   ...words('scope', '(?<=rest.*)/ ?(?:set|round)', { scope: 'sets' }),
   ...scope(
     'sets',
-    'set|superset|rep|repeat|interval|effort|run|row|sprint|length|mile|km|(?<=each )\\d+ ?k?m?(?=\\.|$)',
+    'set|superset|rep|repeat|interval|effort|run|row|push|pull|carry|sprint|length|mile|km|(?<=each )\\d+ ?k?m?(?=\\.|$)',
   ),
   ...words('scope', '(?<=rest.*)after (?:the \\d+[a-z]{2} round|round \\d+)', { scope: 'turn' }),
   ...scope('exercises', '(?:\\d+-rep )?(?:exercise|station|movement|move|machine)'),
@@ -258,7 +258,7 @@ const LABELS = [
   ...words(
     'section',
     `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section|^superset|^pod|^group) ?#?(?:\\d\\d?(?:(?: of |[-./])\\d+)?${NO_UNIT}),
-    (?:block|part|circuit|workout|strength|superset|section|pod) [a-h], ^[a-h]$, ^(?:block|part|circuit) \\d(?= ?x ?\\d$), main (?:sets?|work), ^ms(?=:), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
+    (?:block|part|circuit|workout|strength|superset|section|pod|^zone) [a-h], ^[a-h]$, ^(?:block|part|circuit) \\d(?= ?x ?\\d$), main (?:sets?|work), ^ms(?=:), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out), to finish(?=\\W*$)'),
   ...words(

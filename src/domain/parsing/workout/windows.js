@@ -26,6 +26,10 @@ function windowAt({ text, spans }) {
 /** Moves each window from a line's text to its `window`. Until a clock starts, they are ranges. */
 export function withWindows(lines) {
   let clock = null;
+  // An interval of an EMOM holds one exercise, so windows with more are parts of their own.
+  const holdLists = lines.some(
+    (line) => windowAt(line) && /[a-z] ?[+,] ?\d+ ?[a-z]* [a-z]/.test(line.text),
+  );
   return lines.map((line) => {
     const { from, to, counted, ...span } = windowAt(line) ?? {};
     // "Min 1-5" and "Min 6-10" hold both of their ends.
@@ -37,7 +41,7 @@ export function withWindows(lines) {
       ...line,
       text: line.text.slice(cut),
       spans: line.spans.slice(cut),
-      window: { ...span, type: 'window', sec: to - begins },
+      window: { ...span, type: 'window', sec: to - begins, holdLists },
     };
   });
 }
@@ -57,7 +61,7 @@ export const WINDOW_RULES = [
     ([window, ...others]) => {
       const work = others.slice(others.indexOf(firstOf(others, '[^ colon comma dash slash dot]')));
       const hasAmount = fits(work, `(?! max) ${WORK}`);
-      if (hasAmount && fits(work, 'plus (max|inCalories)'))
+      if (hasAmount && (window.holdLists || fits(work, 'plus (max|inCalories)')))
         return [{ ...window, ...lasting(window) }, ...work];
       return [{ ...window, type: hasAmount ? 'slot' : 'time' }, ...work];
     },
