@@ -158,9 +158,14 @@ describeReadings({
     '20m sled push\n9 wall balls\nOpen Women: 102kg sled, 4kg ball\nOpen Men / Pro Women: 152kg sled, 6kg ball':
       'Sled push 20 m · 152 kg | Wall balls 9 reps · 6 kg',
     '20m sled push (race weight +20lb)': 'Sled push 20 m · 161.07 kg',
+    '20m sled push*\n9 wall balls\n*half your race weight':
+      'Sled push 20 m · 75 kg · 50% of race load | Wall balls 9 reps',
     'Deadlift 90kg x 5 x 3': 'Deadlift 3 × 5 · 90 kg',
   },
   'counts and times above a list': {
+    '3 rounds, 30-45 sec each\nDips\nBurpees': '3 rounds [Dips 30–45 s | Burpees 30–45 s]',
+    '40-45s on, 15s off x 2 rounds\nDips\nBurpees':
+      '2 rounds [Dips 40–45 s · 15 s rest | Burpees 40–45 s · 15 s rest]',
     '2 stations, 2 laps\n9 dips\n9 burpees': '2 rounds [Dips 9 reps | Burpees 9 reps]',
     '3 laps of the following\n300m run\n9 dips': '3 rounds [Run 300 m | Dips 9 reps]',
     '9 dips\n9 burpees\nRepeat whole routine 4 times': '4 rounds [Dips 9 reps | Burpees 9 reps]',

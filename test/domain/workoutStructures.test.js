@@ -297,6 +297,7 @@ describe('what would change the rounds, and cannot be placed, is flagged', () =>
     'Every 8 min x 2 rounds\n1. 700m row, 9 dips\n2. 700m ski, 9 burpees': 'Is each part one',
     '2 rounds (6x 40s row / 20s steady, then 9 dips)': 'Rounds inside rounds',
     '1000m row\nEvery 300m do 9 dips': 'What does this break up?',
+    'EMOM 10-13 min\nOdd: 9 dips\nEven: 9 burpees': 'does not end on a whole round',
     '4 rounds\n9 dips\n9 burpees\nEvery 2 rounds, run 300m': 'What is “Every 2 rounds” for?',
     '4 mins floor: 9 dips, 9 burpees\n4 mins ski': 'do not add up',
     '20 minutes, steady pace\n300m row\n9 dips\n9 burpees': 'a run, or the time for the list',

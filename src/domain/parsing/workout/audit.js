@@ -29,6 +29,8 @@ export function noteOverruled(statements, { items, report }) {
   for (const statement of statements.filter(({ type }) => ['format', 'rest'].includes(type))) {
     const { ladder, amount, ...figures } = statement.format ?? {};
     const said = numbersIn([figures, statement.sec, statement.upTo?.sec, statement.range]);
+    if (held.has(statement.range?.from) && !held.has(statement.range.to))
+      report.doubt(statement.line, 'This range does not end on a whole round. Write one length');
     if (!said.every((number) => held.has(number))) report.note(statement);
   }
 }

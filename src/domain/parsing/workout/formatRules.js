@@ -28,8 +28,7 @@ export const timed = (field, fieldsOf) => (run) => {
   const sec = !length.steps && !length.pair && secondsOf(length);
   const top = length.upTo && secondsOf(length.upTo);
   const kept =
-    (length.upTo && (!top || field === 'workSec')) ||
-    fits(run, 'word|section|manner|detail|prose|max|inCalories');
+    (length.upTo && !top) || fits(run, 'word|section|manner|detail|prose|max|inCalories');
   return sec ? format({ ...fieldsOf?.(run), [field]: sec }, { kept, ...rangeOf(sec, top) }) : null;
 };
 

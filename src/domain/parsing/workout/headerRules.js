@@ -2,6 +2,7 @@
 import { LIMITS } from '../../records/limits.js';
 import { amrap, format, ifSingle, roundsFormat, timed } from './formatRules.js';
 import { namesMovement } from './movements.js';
+import { isSingle } from './series.js';
 import { allOf, firstOf, fits, spanOf } from './shapes.js';
 
 const SHORTEST_WHOLE_SEC = 300;
@@ -10,11 +11,12 @@ const SHORTEST_WHOLE_SEC = 300;
 export const HEADER_RULES = [
   [
     '(time (on|working) | working (for|colon)? time) (comma|slash|stroke|dash|colon|plus)? then? rest',
-    ifSingle((run) =>
-      run.at(-1).sec <= LIMITS.restSec
-        ? format({ workSec: firstOf(run, 'time').sec, offSec: run.at(-1).sec })
-        : null,
-    ),
+    (run) => {
+      const off = run.at(-1);
+      return isSingle(off) && off.sec <= LIMITS.restSec
+        ? timed('workSec', () => ({ offSec: off.sec }))(allOf(run, 'time'))
+        : null;
+    },
   ],
   [
     '(?<! (distance|reps|number) .*) time (at|on|working)? (of? tag vague? | prose vague) | tag vague for time',
@@ -32,7 +34,7 @@ export const HEADER_RULES = [
       return Object.keys(fields).join() === 'workSec' &&
         (scope === 'exercises' || text.endsWith('between')) &&
         sec <= LIMITS.restSec
-        ? format({ ...fields, offSec: sec })
+        ? format({ ...fields, offSec: sec }, { range: run[0].range })
         : null;
     }),
   ],

@@ -235,6 +235,19 @@ function withNamesBelow(statements) {
   );
 }
 
+/** "*100kg" under a list is for the lines that end in a star. */
+function withStarsJoined(statements) {
+  const starred = statements.filter((each) => isWork(each) && /[^*]\*\s*$/.test(each.line.typed));
+  return statements.map((each) => {
+    const isFootnote =
+      isWork(each) && /^\*[^*]+$/.test(each.line.typed) && !isNamed(each) && !hasAmount(each);
+    if (!isFootnote || starred.length === 0) return each;
+    for (const { parts } of starred)
+      parts.push(...each.parts.map((part) => ({ ...part, isLabel: true })));
+    return { type: 'remark', line: each.line, tokens: each.line.tokens };
+  });
+}
+
 function joinAmounts(statements) {
   const joined = [];
   for (const statement of statements) {
@@ -272,6 +285,7 @@ export const withAmountsJoined = (written) =>
     withFinishTime,
     withAmountsShared,
     withNamesBelow,
+    withStarsJoined,
     joinAmounts,
     withFieldsAsRemarks,
   ].reduce((statements, step) => step(statements), written);

@@ -38,12 +38,19 @@ function withLadder(block, { alternates }) {
   return works.every(fitsIn) ? { ...format, ladder: [ladders[0]] } : format;
 }
 
-function withGivenAmount(work, { ladder: usual, workSec, amount }, { header, shared = [] }) {
+function withGivenAmount(
+  work,
+  { ladder: usual, workSec, amount },
+  { header, headers, shared = [] },
+) {
   const ladder = work.ladder ?? usual;
+  const top = headers.find(({ format }) => format.workSec)?.range?.to;
   const given =
     ladder?.map((token) => ({ ...token, shared: true })) ??
     (amount && [amount]) ??
-    (workSec && [{ ...spanOf([header]), type: 'time', sec: workSec }]);
+    (workSec && [
+      { ...spanOf([header]), type: 'time', sec: workSec, upTo: top && { type: 'time', sec: top } },
+    ]);
   const [first, ...others] = work.parts;
   const takes = given && lacksAmount(work) && !(ladder && fits(first.tokens, 'max'));
   const parts = [takes ? { ...first, tokens: [...given, ...first.tokens] } : first, ...others];
