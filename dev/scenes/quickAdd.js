@@ -2,6 +2,16 @@
 import { button, field, text } from '../browser.js';
 import { openBlankSession, PASTED_WORKOUT, withEmptyBlock } from '../tour/quickAdd.js';
 
+const WITH_RANGES = `Sled day
+3-4 rounds
+Sled push 4 lengths
+30-45s wall balls
+Rest 1-2 min between rounds
+
+AMRAP 12-15 min
+300m row
+10 burpees`;
+
 const bringToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
 export default [
@@ -20,6 +30,20 @@ export default [
       await button(page, 'Add').click();
       await field(page, 'Title').scrollIntoViewIfNeeded();
       await shot('added');
+    },
+  },
+  {
+    open: withEmptyBlock,
+    async tour({ page, shot }) {
+      await openBlankSession(page);
+      await field(page, 'Quick add').fill(WITH_RANGES);
+      await bringToTop(text(page, /How far is each/));
+      await shot('lengths');
+      await button(page, '12.5 m').click();
+      await shot('ranges');
+      await button(page, 'Add').click();
+      await bringToTop(text(page, /3–4 rounds/));
+      await shot('ranges-added');
     },
   },
   {
