@@ -199,4 +199,31 @@ describeReadings({
     'Warm-up: 12 minutes in heart rate zone 1\n700m run':
       'Run 12 min · zone 1 · warm-up | Run 700 m',
   },
+  'wordings beside the work': {
+    'Dips 4x8\nPush press 3x9\nRest 90s each set':
+      'Dips 4 × 8 · 90 s rest | Push press 3 × 9 · 90 s rest',
+    'Dips 4x9\nTotal approx 40min.': 'Dips 4 × 9',
+    '300m run\n9 dips\nTotal 2 sets': '2 rounds [Run 300 m | Dips 9 reps]',
+    '4 lots of:\n300m run\n9 dips': '4 rounds [Run 300 m | Dips 9 reps]',
+    'Perform three (3) rounds:\n300m run\n9 dips': '3 rounds [Run 300 m | Dips 9 reps]',
+    '3-4 rounds depending on your legs\n300m run\n9 dips': '3–4 rounds [Run 300 m | Dips 9 reps]',
+    'Session 2 · Strength · 50 min\nDips 4 x 6\nDeadlift 4 x 6': 'Dips 4 × 6 | Deadlift 4 × 6',
+    'Dips 4x9\nTHE WORK (18 min cap)\n300m run\n9 burpees':
+      'Dips 4 × 9 | For time · 18 min cap [Run 300 m | Burpees 9 reps]',
+    'Workout of the week (Ep. 12)\n300m run\n9 dips': 'Run 300 m | Dips 9 reps',
+    'Run 600m prior to each station\nSki 500m\n9 dips':
+      'Run 600 m | SkiErg 500 m | Run 600 m | Dips 9 reps',
+    'Lunges 3 x 12*\nDips 3 x 9\n*Per leg': 'Walking lunges 3 × 12 per side | Dips 3 × 9',
+    'Group A - 14km @ 5:30 pace\nGroup B - 10km @ 6:15 pace': 'Run 14 km · 5:30/km',
+    'Steady 8K\nRow 8,000m': 'Row 8,000 m',
+    '6 x (200m ski + 300m run)\n12 min jog either side':
+      'Run 12 min | 6 rounds [SkiErg 200 m | Run 300 m] | Run 12 min',
+    '1km RP + 500m ski + 1km RP':
+      'Run 1,000 m · race pace | SkiErg 500 m | Run 1,000 m · race pace',
+    'Bike\n5 min spin\n8s max sprint, 22s easy x 6':
+      'Bike 5 min | 6 rounds [Bike 8 s · max effort | Bike 22 s · easy]',
+    '0-8: Run 1km\n8-16: Ski 700m + Burpees 20':
+      'For time · 8 min cap [Run 1,000 m] | For time · 8 min cap [SkiErg 700 m | Burpees 20 reps]',
+    'Group A: 9 dips\nGroup B: 9 burpees': 'Dips 9 reps | Burpees 9 reps',
+  },
 });

@@ -22,7 +22,7 @@ export const MACHINE_WORK = {
   },
   legExtension: {
     name: 'Leg extension',
-    aliases: ['knee extension'],
+    aliases: ['knee extension', 'leg ext'],
     cue: 'Straighten fully and pause before you lower.',
     measure: 'load',
     fields: LIFTED,

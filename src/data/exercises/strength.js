@@ -43,7 +43,7 @@ export const STRENGTH = {
   },
   romanianDeadlift: {
     name: 'Romanian deadlift',
-    aliases: ['RDL'],
+    aliases: ['RDL', 'SLDL', 'stiff-legged deadlift'],
     cue: 'Push your hips back on soft knees until the hamstrings stop you.',
     measure: 'load',
     fields: LIFTED,
@@ -102,7 +102,7 @@ export const STRENGTH = {
   },
   calfRaise: {
     name: 'Calf raises',
-    aliases: ['heel raises'],
+    aliases: ['heel raises', 'calfs'],
     cue: 'Rise as high as you can and take three seconds to lower.',
     measure: 'reps',
     fields: LIFTED,

@@ -10,7 +10,16 @@ function withCashOut(statements) {
   const end = statements.findIndex(
     (each, index) => index > place && each.line.tokens.some(isBookend),
   );
-  if (place >= 0) statements.splice(end < 0 ? Infinity : end, 0, ...again);
+  if (place < 0) return statements;
+  // Said last, as in "10 min jog either side", it is the start that lacks it.
+  if (statements.findLast(isWork)?.line === line)
+    statements.splice(
+      statements.findIndex((each) => isWork(each) || each.format),
+      0,
+      ...again,
+      { type: 'break', opener: 'end', line },
+    );
+  else statements.splice(end < 0 ? Infinity : end, 0, ...again);
   return statements;
 }
 

@@ -195,7 +195,7 @@ export const FORMAT_RULES = [
   // "Every 2 rounds" is not a count of them.
   ['every rounds', () => ({ type: 'unclear' })],
   [
-    '(?<= rounds) open number tag close',
+    '(?<= rounds manner?) open number tag close',
     (run) => (run[2].text === 'each' ? { type: 'comment' } : null),
   ],
   ['(?<= ^ time) colon (?= max)', () => []],

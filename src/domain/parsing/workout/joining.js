@@ -136,7 +136,7 @@ const withFieldsAsRemarks = (statements) =>
     const endsHeading =
       above?.type === 'heading' &&
       above.line === line &&
-      (['dash', 'open', 'comma'].includes(opener) || fits(above.tokens, '^ word+ $')) &&
+      (['dash', 'dot', 'open', 'comma'].includes(opener) || fits(above.tokens, '^ word+ $')) &&
       statements.slice(index + 1).some(isWork);
     const isLength =
       fits(tokens, '^ field (time|distance) tag? $') ||
@@ -240,10 +240,10 @@ function withStarsJoined(statements) {
   const starred = statements.filter((each) => isWork(each) && /[^*]\*\s*$/.test(each.line.typed));
   return statements.map((each) => {
     const isFootnote =
-      isWork(each) && /^\*[^*]+$/.test(each.line.typed) && !isNamed(each) && !hasAmount(each);
+      /^\*[^*]+$/.test(each.line.typed) &&
+      (isWork(each) ? !isNamed(each) && !hasAmount(each) : fits(each.line.tokens, '^ tag $'));
     if (!isFootnote || starred.length === 0) return each;
-    for (const { parts } of starred)
-      parts.push(...each.parts.map((part) => ({ ...part, isLabel: true })));
+    for (const { parts } of starred) parts.push({ tokens: each.line.tokens, isLabel: true });
     return { type: 'remark', line: each.line, tokens: each.line.tokens };
   });
 }

@@ -223,7 +223,10 @@ function withSubjects(statements) {
     );
     // In "lunges + 500m row + 1km at race pace" the last is unlikely to be a row.
     const onLine =
-      before.length > 1 && fits(tokensIn(statement), 'distance') && statement.opener === 'plus'
+      (before.length > 1 ||
+        before[0] !== statements.find((other) => isWork(other) && other.line === statement.line)) &&
+      fits(tokensIn(statement), 'distance') &&
+      statement.opener === 'plus'
         ? null
         : before.at(-1);
     // Unread words in front of it may have named another exercise.
@@ -239,7 +242,8 @@ function withSubjects(statements) {
     const above =
       fits(tokensIn(statement), '^ number times (number|reps) [^ distance time]* $') && previous;
     const named = onLine ?? (followsWords ? null : (subject ?? above));
-    const [exerciseId, other] = named ? subjectsIn(named) : [];
+    const [exerciseId, other] =
+      named && !(named === onLine && isOnlyEffort(named)) ? subjectsIn(named) : [];
     return {
       ...statement,
       previousId: previous && idsIn(previous)[0],

@@ -32,6 +32,13 @@ function isTotal({ work, item }, later, { entries }) {
 
 /** "Threshold 5 x 1km" above a session that holds those repeats. */
 function isTitle({ work, item }, later) {
+  // "Steady 10K" may be a row.
+  const isNamesake =
+    !isNamed(work) &&
+    item.distanceM &&
+    item.distanceM === later[0]?.item.distanceM &&
+    /^[a-z]+ \d+k$/.test(work.line.text);
+  if (isNamesake && work.line.isFirst) return true;
   const twin = later.find((other) => isSameWork(other.item, item));
   if (!twin || !work.line.isFirst || work.line.depth > 0 || later[0].work.line === work.line)
     return false;

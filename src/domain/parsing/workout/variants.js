@@ -107,7 +107,7 @@ export function chooseVariantLines(lines, { division, report }) {
 }
 
 const VERSION =
-  /^\W*(?:(?:\w+ )?(?:option|version|variation)(?: [a-d1-4])?|level [1-4]|rx)\b(?: \([^)]*\))? ?(?::|$)/;
+  /^\W*(?:(?:\w+ )?(?:option|version|variation)(?: [a-d1-4])?|level [1-4]|rx|group [a-d](?=\W+[\d.]+ ?(?:k|mi)\w* (?:@|at)))\b(?: \([^)]*\))? ?(?::|-(?= )|$)/;
 
 /** The lines under "Option B", "Level 2" or "Women", where another such heading has the athlete's. */
 export function otherVersions(lines, division) {
@@ -128,7 +128,7 @@ export function otherVersions(lines, division) {
   const isWork = (version) =>
     fits(
       version.flatMap(({ tokens }) => tokens),
-      `${WORK} exercise | exercise colon? ${WORK}`,
+      `${WORK} exercise | exercise colon? ${WORK} | distance at`,
     );
   if (versions.length < 2 || !own || !versions.every(isWork)) return [];
   const [heading] = own;

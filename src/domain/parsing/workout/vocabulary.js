@@ -195,7 +195,7 @@ const RESTS = [
     (?<![a-z] ?)r(?= ?[:=]? ?\\d), (?<= )r(?=(?:[:=] ?)?\\d)`,
   ),
   ...scope('rounds', 'round|rd|circuit|cycle|lap'),
-  ...words('scope', '(?<=rest.*)/ ?(?:set|round)', { scope: 'sets' }),
+  ...words('scope', '(?<=rest.*)(?:/ ?(?:set|round)|(?:each|per|every) set$)', { scope: 'sets' }),
   ...scope(
     'sets',
     'set|superset|rep|repeat|interval|effort|run|row|push|pull|carry|sprint|length|mile|km|(?<=each )\\d+ ?k?m?(?=\\.|$)',
@@ -257,13 +257,13 @@ const LABELS = [
   ),
   ...words(
     'section',
-    `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section|^superset|^pod|^group) ?#?(?:\\d\\d?(?:(?: of |[-./])\\d+)?${NO_UNIT}),
-    (?:block|part|circuit|workout|strength|superset|section|pod|^zone) [a-h], ^[a-h]$, ^(?:block|part|circuit) \\d(?= ?x ?\\d$), main (?:sets?|work), ^ms(?=:), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
+    `(?:weeks?|wk|w|day|d|session|workout|wod|block|part|phase|circuit|section|^superset|^pod|^group|episode|ep\\.?) ?#?(?:\\d\\d?(?:(?: of |[-./])\\d+)?${NO_UNIT}),
+    (?:block|part|circuit|workout|strength|superset|section|pod|^zone) [a-h], ^[a-h]$, ^(?:block|part|circuit) \\d(?= ?x ?\\d$), main (?:sets?|work), ^the work(?= ?[(:]|$), ^ms(?=:), (?:amrap|emom) (?:#\\d|[a-d]${ENDS_LABEL})`,
   ),
   ...words('bookend', '(?:buy|cash)[ -]?(?:in|out), to finish(?=\\W*$)'),
   ...words(
     'bookend',
-    'buy[ -]?in ?(?:[&+/]|and) ?(?:(?:buy|cash)[ -]?)?out, start and (?:finish|end) with',
+    'buy[ -]?in ?(?:[&+/]|and) ?(?:(?:buy|cash)[ -]?)?out, start and (?:finish|end) with, (?<=min\\w* (?:easy )?jog )either side$, ^before and after(?= \\d+ ?min)',
     {
       isBoth: true,
     },
@@ -278,6 +278,7 @@ const LABELS = [
 ];
 
 const REMARKS = [
+  ...words('unclear', '^(?:in place|instead) of rest(?:ing)?'),
   ...words(
     'manner',
     '(?:in|for|with) (?:the |any )?(?:time (?:left|remaining)|remaining time|remainder(?: of (?:the )?(?:time|minute))?), ^remaining time:?',
@@ -293,7 +294,7 @@ const REMARKS = [
   ),
   ...words(
     'advice',
-    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, repeat (?:if|as desired), ^my time, time cap (?:each|per) (?:set|round), ^(?:type|category)(?=: (?!amrap|emom|for time|\\d)), ^[\\d.]+ ?(?:km?|mi(?:les)?) (?:in )?total$, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| [\\d.-]+ ?km|(?: [a-z]+){1,2} ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, repeat (?:if|as desired), ^my time, time cap (?:each|per) (?:set|round), ^(?:type|category)(?=: (?!amrap|emom|for time|\\d)), ^[\\d.]+ ?(?:km?|mi(?:les)?) (?:in )?total$, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze|foundations?)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| (?:approx |about )?[\\d.-]+ ?(?:km|min)|(?: [a-z]+){1,2} ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,

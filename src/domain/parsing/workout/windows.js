@@ -12,7 +12,7 @@ function windowAt({ text, spans }) {
   const [written, before, fromMin, fromSec, toMin, toSec, after] = WINDOW.exec(text) ?? [];
   // "Min 1 - 15 burpees" is one minute of an EMOM.
   const isSlot = before && !/^[^-]*\d-\d[\d:]*(:|$| -)/.test(text);
-  if (isSlot || (!before && !after && !toSec)) return null;
+  if (isSlot || (!before && !after && !toSec && text[written?.length] !== ':')) return null;
   return {
     from: fromMin * 60 + Number(fromSec ?? 0),
     to: toMin * 60 + Number(toSec ?? 0),
@@ -28,7 +28,7 @@ export function withWindows(lines) {
   let clock = null;
   // An interval of an EMOM holds one exercise, so windows with more are parts of their own.
   const holdLists = lines.some(
-    (line) => windowAt(line) && /[a-z] ?[+,] ?\d+ ?[a-z]* [a-z]/.test(line.text),
+    (line) => windowAt(line) && /[a-z] ?(\+|, ?\d+ ?[a-z]* [a-z])/.test(line.text),
   );
   return lines.map((line) => {
     const { from, to, counted, ...span } = windowAt(line) ?? {};
