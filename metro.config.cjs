@@ -31,6 +31,7 @@ const LOADED_LATE = {
     'account',
     'patterns',
     'onboarding',
+    'blocks',
   ],
   'src/screens': [
     'account',
