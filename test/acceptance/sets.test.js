@@ -6,7 +6,7 @@ import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { button, choice, field, tab, text } from '../../dev/browser.js';
 import { readServer } from '../../dev/seed.js';
 import { setsOf } from '../../src/domain/index.js';
-import { isGone, openAppFor } from '../support/browser.js';
+import { inTurn, isGone, openAppFor } from '../support/browser.js';
 import { eventually } from '../../dev/waiting.js';
 
 const expectSaved = (uid, { kind = 'loggedSessions', which = Boolean }, sets) =>
@@ -63,9 +63,7 @@ test('a twelve-item session fits 2,048 points, and an added exercise is scrolled
   await button(page, /^Bike/).first().click();
   const added = page.getByRole('group', { name: '13 Bike' });
   await eventually(async () => {
-    const [box, save] = await Promise.all(
-      [added, button(page, 'Save')].map((each) => each.boundingBox()),
-    );
+    const [box, save] = await inTurn([added, button(page, 'Save')], (each) => each.boundingBox());
     expect(box.y).toBeGreaterThan(0);
     expect(box.y + box.height).toBeLessThan(save.y);
   });

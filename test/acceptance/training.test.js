@@ -9,7 +9,7 @@ import { BUILT_IN_LIBRARY } from '../../src/domain/library/library.js';
 import { LEGS } from '../../src/domain/logs/raceItems.js';
 import { put } from '../../src/domain/records/changes.js';
 import { addDays, toDay } from '../../src/utils/days.js';
-import { isGone, openAppFor } from '../support/browser.js';
+import { inTurn, isGone, openAppFor } from '../support/browser.js';
 import { eventually } from '../../dev/waiting.js';
 
 const today = toDay(Date.now());
@@ -55,9 +55,7 @@ async function openHistory(page) {
 test('acceptance 6: a planned session is prefilled, logged in two taps and linked', async (t) => {
   const { page, uid } = await openAppFor(t, { changes: planned({ [today]: 'Wall ball test' }) });
   await button(page, 'Start/Log').click();
-  const shown = await Promise.all(
-    ['Reps', 'Load', 'Time'].map((label) => field(page, label).inputValue()),
-  );
+  const shown = await inTurn(['Reps', 'Load', 'Time'], (label) => field(page, label).inputValue());
   expect(shown).toEqual(['100', '6', '']);
   await button(page, 'Save').click();
 
@@ -158,8 +156,7 @@ test('everyday: 9 of 16 splits return after Back, and the next day after a kill,
     await button(page, 'Log unplanned').click();
     await text(page, 'Race or simulation').click();
   }
-  const shown = () =>
-    Promise.all(['Date', ...labels].map((label) => field(page, label).inputValue()));
+  const shown = () => inTurn(['Date', ...labels], (label) => field(page, label).inputValue());
   const typed = [today, ...labels.map(() => '4:45')];
 
   await openRace();
@@ -186,8 +183,8 @@ test('everyday: under 16 items, the debrief note and Save are both in view', asy
   await field(page, 'Debrief note').click();
   await page.keyboard.type('Made it');
 
-  const [note, save] = await Promise.all(
-    [field(page, 'Debrief note'), button(page, 'Save')].map((each) => each.boundingBox()),
+  const [note, save] = await inTurn([field(page, 'Debrief note'), button(page, 'Save')], (each) =>
+    each.boundingBox(),
   );
   expect(note.y).toBeGreaterThan(0);
   expect(note.y + note.height).toBeLessThanOrEqual(save.y);

@@ -60,3 +60,10 @@ export async function doubleTap(locator) {
   }, DOUBLE_TAP_MS);
   expect(pressedNext).toBeUndefined();
 }
+
+/** Two steps at once on a page can each start its locator handler, and one then waits for ever. */
+export async function inTurn(list, step) {
+  const results = [];
+  for (const each of list) results.push(await step(each));
+  return results;
+}
