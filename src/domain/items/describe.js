@@ -52,8 +52,8 @@ function describeFigure(field, { sets, show, separator = '/' }) {
     const ends = uniq(compact([set[field], set.upTo?.[field]]));
     // "1–2 min", and not "60 s–2 min".
     const inMinutes = show === formatSpan && ends.length > 1 && ends.every((end) => end % 60 === 0);
-    const texts = ends.map((end) => (inMinutes ? formatMinutes(end / 60) : show(end)));
-    return set[field] ? joinFigures(texts, '–') : null;
+    const shown = ends.map((end) => (inMinutes ? formatMinutes(end / 60) : show(end)));
+    return set[field] ? joinFigures(shown, '–') : null;
   });
   if (uniq(texts).length === 1) return texts[0];
   if (sets.length <= MOST_LISTED) return joinFigures(texts, separator);

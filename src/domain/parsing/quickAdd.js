@@ -32,7 +32,7 @@ import { readTogether } from './workout/subjects.js';
 import { failsAsWork } from './workout/titles.js';
 import { tokensOf } from './workout/tokens.js';
 import { withoutTotals } from './workout/totals.js';
-import { withSetsAsRounds } from './workout/turns.js';
+import { withSetsAsTurns } from './workout/turns.js';
 import { reportUnread } from './workout/unread.js';
 import { chooseVariantLines, otherVersions } from './workout/variants.js';
 import { withWindows } from './workout/windows.js';
@@ -89,7 +89,7 @@ function readItems(statements, context) {
     report,
   );
   const gathered = withoutTotals(
-    parts.map((block) => withSetsAsRounds(withMembers(block, context))),
+    parts.map((block) => withSetsAsTurns(withMembers(block, context))),
     report,
   );
   askWhatIsListed(gathered, report);

@@ -85,33 +85,36 @@ const OPENS_AS_WORK = '^ (distance | time (in|at|of|on) | number times) [^ verb]
 const LISTED_WORK = '^ (manner|tag)* exercise [^ verb stop colon]* (stop .* reps | $)';
 const WOVEN = /\b(between|before|after|each|every)\b/;
 
-/** A count of rounds, work between other work, or the amount that opens a line, that is nowhere but in the notes. */
+/** An exercise's name, at the depth of the listed work above it. */
+const continuesList = (line, above) =>
+  line.depth > 0 &&
+  line.depth === above.depth &&
+  fits(line.written, LISTED_WORK) &&
+  !/warm|cool|mobil|stretch/.test(line.text);
+
+/** A count of rounds, work between other work, or the amount that opens the line, if no item holds it. */
+function missedFigure({ text, written }, held) {
+  if (HEDGED.test(text)) return null;
+  const shape = WOVEN.test(text) ? 'format | (reps|distance) of? manner* exercise' : 'format';
+  return written.find((token, place) => {
+    const size = token.format?.rounds ?? token.format?.lengthSec ?? sizeOf(token);
+    return (
+      size &&
+      !held.has(size) &&
+      (placeOf(written.slice(place), shape) === 0 || (place === 0 && fits(written, OPENS_AS_WORK)))
+    );
+  });
+}
+
+/** Flags what looks like work, and is nowhere but in the notes. */
 export function doubtNoted(lines, { working, items, report }) {
   const held = numbersHeld(items);
-  for (const line of lines) {
-    if (working.has(line) || line.isFirst) continue;
-    const above = lines[lines.indexOf(line) - 1];
-    if (
-      line.depth > 0 &&
-      line.depth === above?.depth &&
-      working.has(above) &&
-      fits(line.written, LISTED_WORK) &&
-      !/warm|cool|mobil|stretch/.test(line.text)
-    )
+  lines.forEach((line, index) => {
+    if (working.has(line) || line.isFirst) return;
+    const above = lines[index - 1];
+    if (working.has(above) && continuesList(line, above))
       report.doubt(line, 'Is this work? Put its amount beside its name');
-    if (HEDGED.test(line.text)) continue;
-    const shape = WOVEN.test(line.text)
-      ? 'format | (reps|distance) of? manner* exercise'
-      : 'format';
-    const missed = line.written.find((token, place) => {
-      const size = token.format?.rounds ?? token.format?.lengthSec ?? sizeOf(token);
-      return (
-        size &&
-        !held.has(size) &&
-        (placeOf(line.written.slice(place), shape) === 0 ||
-          (place === 0 && fits(line.written, OPENS_AS_WORK)))
-      );
-    });
-    if (missed && items.length > 0) report.doubt(line, whatFor(missed));
-  }
+    const missed = items.length > 0 && missedFigure(line, held);
+    if (missed) report.doubt(line, whatFor(missed));
+  });
 }

@@ -8,7 +8,7 @@ export const NO_UNIT = String.raw`(?![\d.,:]?\d|[ -]?(?:x|k|km|kg|lbs?|m|mi|mile
 export const RACE =
   '(?:(?:target|goal|your|full) )*(?:hyrox (?:1 ?km? )?race|race|comp|competition|hyrox|event)(?:[ -]day)?';
 
-const BELLS = '(?:[dk]b|dumbbell|kettlebell)s?';
+export const BELL = '(?:[dk]b|dumbbell|kettlebell)s?';
 
 export const DETAILS = phrases(
   { type: 'detail' },
@@ -22,7 +22,7 @@ export const DETAILS = phrases(
   (?:(?:${RACE}|\d+ ?km?|mile|threshold) (?:pace|weight|split)|lt2?(?= ?(?:plus|minus))) ?(?:[+-]|plus|minus) ?${SOME}(?: ?(?:%|s|secs?|seconds?|kg|lbs?)(?! re)(?:/km|/500m)?|(?=\)|$)), to (?:an? )?${SOME} ?(?:kg|lb) plate,
   (?:(?:slightly|just|bit) )?(?:(?:faster|quicker|slower|heavier|lighter) than|above|below|over|under) (?:(?:your|target|goal) )*(?:${RACE}|\d+ ?km?|threshold)(?: pace| weight| effort)?,
   (?:(?:\d+ ?km?[-/])?${SOME} ?(?:km?|mile)|mile|h?m|(?:half[ -])?marathon)(?: race| row| pb)? (?:pace|effort), sub[ -]?\d[\d:]*(?: min\w*)?,
-  (?<=(?:kg|lbs?) )${BELLS} or ${BELLS}, ${SOME}[ -]?(?:kg|lb)s?\.? (?:weight(?:ed)? )?vest, (?<=[a-z] )/500 ?m, (?:teams?|groups?) of \d\d?(?:(?:-| or )\d)?, (?<=day,? )\d\d?[/.]\d\d?(?:[/.]\d+)?${NO_UNIT}, (?<![a-z\d])[a-el]\d(?![\d:.]), \d (?:person|partner|athlete|pax)s?, (?:partner|athlete|buddy|person) [12ab](?![\d-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
+  (?<=(?:kg|lbs?) )${BELL} or ${BELL}, ${SOME}[ -]?(?:kg|lb)s?\.? (?:weight(?:ed)? )?vest, (?<=[a-z] )/500 ?m, (?:teams?|groups?) of \d\d?(?:(?:-| or )\d)?, (?<=day,? )\d\d?[/.]\d\d?(?:[/.]\d+)?${NO_UNIT}, (?<![a-z\d])[a-el]\d(?![\d:.]), \d (?:person|partner|athlete|pax)s?, (?:partner|athlete|buddy|person) [12ab](?![\d-]), [1-3]:[1-3](?!\d), (?<=[a-z] |\()50[:/]50(?!\d)(?<!in 50:50),
   (?:thats|this is|that is|=) 1 (?:round|rep|set), in ${SOME}(?: sets| ?m (?:segment|length|chunk|section|piece)s), \d/\d (?:of )?(?:your )?(?:body ?weight|bw), r[1-3][02468](?<!r[13]0)(?:-\d\d)?(?!\d| ?s), (?<=@ ?)(?:r[1-4]\d|[25]k ?[+-] ?\d\d?${NO_UNIT}), \d+ (?:comments?|likes|min read|degrees), page \d+, difficulty:? \d+/\d+, https?://[^ )]+, \d\d?\.\d\d?\.\d\d(?![\d.]), leave ${SOME}(?: reps?)? in (?:the )?(?:tank|reserve), (?<=amrap|max)-\d, (?<=amrap |max )/ ${SOME}(?: reps)?(?= ?[(.]|$), (?:l|r|left|right) ?[+/] ?(?:l|r|left|right) ?= ?[12], vo2(?: ?max)?, p[1-4](?!\d), concept ?2, c2, [12][ -](?:arm|leg|hand)(?:ed)?, #\d+(?![\d/.x]| ?kg| ?lb), \d\d?(?:st|nd|rd|th), \d\d?(?::\d\d)? ?[ap]m,
   \d{4}-\d\d-\d\d, \d\d?[-/.]\d\d?[-/.]20\d\d, (?:0\d/\d\d|\d\d?/0\d)/\d\d(?![\d/]), \d{6}(?!\d| ?m), (?<!^)20[12]\d(?<!0)${NO_UNIT},
   \d\d?(?:st|nd|rd|th)? ${MONTH}, ${MONTH} \d\d?${NO_UNIT}`,

@@ -7,6 +7,7 @@ import { isAmount } from '../amounts.js';
 import { readAmounts } from '../clauseItem.js';
 import { choice, quote, refuse } from '../refusal.js';
 import { isPaced, isSteady } from '../speeds.js';
+import { withTops } from './series.js';
 import { settleFigures } from './settle.js';
 import { firstOf, fits, is, typedOf } from './shapes.js';
 import { isWomens } from './variants.js';
@@ -177,7 +178,7 @@ function readRanged(tokens, context) {
     context,
   );
   const { loadShare, ...upTo } = differing(tops.values, values);
-  return { values: { ...values, ...(Object.keys(upTo).length > 0 && { upTo }) }, kept };
+  return { values: withTops(values, upTo), kept };
 }
 
 /** { values, steps, kept }: `steps` has the values of each set of a ladder, and `kept` the note's tokens. */

@@ -20,7 +20,7 @@ function secondsOf({ type, sec, count, distanceM, letter }) {
 }
 
 export const format = (fields, more) => ({ type: 'format', format: fields, ...more });
-const rangeOf = (from, to) => to && { range: { from, to } };
+export const rangeOf = (from, to) => to && { range: { from, to } };
 
 /** A rule's maker for a run with one length of time, which goes in `field`. */
 export const timed = (field, fieldsOf) => (run) => {

@@ -1,5 +1,4 @@
 // A block as items, each with the `group` that it is stored under.
-import isEmpty from 'lodash/isEmpty.js';
 import isNil from 'lodash/isNil.js';
 import omitBy from 'lodash/omitBy.js';
 import pickBy from 'lodash/pickBy.js';
@@ -11,11 +10,11 @@ import { fastestSec } from '../speeds.js';
 import { checkGroupLimits } from '../work.js';
 import { emomFields } from './emom.js';
 import { addToNote } from './notes.js';
+import { withTops } from './series.js';
 import { typedOf } from './shapes.js';
+import { firstSetsAsRounds } from './turns.js';
 
 const USUAL_MINUTES = [10, 12, 20, 30];
-
-const withTops = (fields, upTo) => (isEmpty(upTo) ? fields : { ...fields, upTo });
 
 function askLength({ header }, name, report) {
   report.doubt(
@@ -41,11 +40,7 @@ function withSetsAsRounds(block) {
     item.upTo?.sets
   )
     return block;
-  return {
-    ...block,
-    format: { ...format, rounds: item.sets },
-    members: [{ ...members[0], item: { ...item, sets: null } }],
-  };
+  return firstSetsAsRounds(block);
 }
 
 /** Under "Every 2 min x 3", the three sets of "squat 5-3-1" take an interval each. */

@@ -16,10 +16,11 @@ export function impliedExercise(work, { library, implied, inList, inGroup }) {
   const tokens = tokensIn(work);
   const bookend = tokens.find(isBookend);
   const subject = library.get(work.subjectId);
-  const far = firstOf(tokens, 'distance')?.distanceM >= SHORTEST_RUN_M;
+  const { distanceM, unit, letter } = firstOf(tokens, 'distance') ?? {};
+  const far = distanceM >= SHORTEST_RUN_M;
+  const isLong = distanceM > LONGEST_STATION_M;
   const suits = !fits(tokens, 'distance') || (subject && fieldsOf(subject).includes('distanceM'));
-  const isOuting =
-    bookend || fits(tokens, 'pace') || firstOf(tokens, 'distance')?.distanceM > LONGEST_STATION_M;
+  const isOuting = bookend || fits(tokens, 'pace') || isLong;
   if (subject && suits && (!isOuting || isSteady(subject))) return subject;
   if (
     implied.machine &&
@@ -36,7 +37,6 @@ export function impliedExercise(work, { library, implied, inList, inGroup }) {
   if (fits(tokens, 'calories|inCalories')) return library.get('anyMachine');
   // With no machine above it, a stretch of ground or a time at an effort is a run.
   const pace = firstOf(tokens, 'pace')?.text ?? '';
-  const isLong = firstOf(tokens, 'distance')?.distanceM > LONGEST_STATION_M;
   const isPaced = fits(tokens, 'effort|easy|pace|at time') || (far && /pace/.test(work.line.text));
   const runs = far
     ? isPaced ||
@@ -54,7 +54,6 @@ export function impliedExercise(work, { library, implied, inList, inGroup }) {
   // The distance of "1km + sled push" is one too.
   const isLeg =
     implied.stations && isLong && (fits(work.line.tokens, 'plus|into') || !implied.ergs);
-  const { unit, letter } = firstOf(tokens, 'distance') ?? {};
   const isRoad = unit === 'mi' || (unit === 'km' && !letter && (implied.runs || isPaced));
   const mayBeErg =
     implied.ergs &&

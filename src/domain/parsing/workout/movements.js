@@ -27,6 +27,7 @@ const isOneOf = (words) => (token) =>
 
 export const isAction = isOneOf(ACTIONS);
 export const isPastime = isOneOf(PASTIMES);
+const isMeans = isOneOf(MEANS);
 
 export const namesMovement = (tokens) =>
   tokens.some(
@@ -35,7 +36,7 @@ export const namesMovement = (tokens) =>
       token.equipment ||
       isAction(token) ||
       isPastime(token) ||
-      isOneOf(MEANS)(token),
+      isMeans(token),
   );
 
 const KIT = [

@@ -9,6 +9,7 @@ import { withoutMainPiece } from './emom.js';
 import { breakUp, placeBursts } from './inside.js';
 import { isChipper } from './layout.js';
 import { addToNote } from './notes.js';
+import { withTops } from './series.js';
 import { firstOf, fits, spanOf, typedOf } from './shapes.js';
 import { withAlternates, withTurnsPlaced } from './turns.js';
 import { hasAmount, isBookend, tokensIn } from './works.js';
@@ -18,6 +19,13 @@ const LONGEST_PLAIN_RECOVERY_SEC = 180;
 
 const scopeOf = ({ work }) => firstOf(tokensIn(work), 'scope');
 const placeOf = ({ work }) => spanOf(work.source.parts[0].tokens);
+
+/** Where on their line the words that may be about `second` start. */
+function wordsStart([first, ...between], second) {
+  if (second.work.opener === 'then' && first.item.restSec) return placeOf(second).start;
+  const closed = between.findLast(({ work }) => work.parts[0].aside);
+  return closed ? tokensIn(closed.work).at(-1).end : placeOf(first).end;
+}
 
 /** Whether `second` is done after every set of `first`. */
 function followsEachSet([first, ...between], second) {
@@ -33,13 +41,7 @@ function followsEachSet([first, ...between], second) {
   if (second.item.sets > 1) return recovers && second.item.sets === first.item.each?.length;
   // "After each run" is for all the work behind it, and for all on a line of its own.
   const isOnLine = first.work.line === second.work.line;
-  const closed = between.findLast(({ work }) => work.parts[0].aside);
-  const isLater = second.work.opener === 'then' && first.item.restSec;
-  const from = isLater
-    ? placeOf(second).start
-    : closed
-      ? tokensIn(closed.work).at(-1).end
-      : placeOf(first).end;
+  const from = wordsStart([first, ...between], second);
   const said = second.work.line.tokens.filter(
     ({ start }) =>
       !isOnLine || (start >= from && start <= Math.max(...tokens.map((token) => token.start))),
@@ -220,11 +222,7 @@ function splitAtRecoveries(block, report) {
       const isAfterAll =
         recovery.easy && rest && rest.line !== work.line && !rest.scope && !rest.upTo;
       if (isAfterAll) recovery.restSec = null;
-      const item = {
-        ...omit(first.item, 'upTo'),
-        ...(Object.keys(upTo).length > 0 && { upTo }),
-        sets: null,
-      };
+      const item = { ...withTops(omit(first.item, 'upTo'), upTo), sets: null };
       return {
         format: { rounds: first.item.sets, roundsUpTo },
         header: first.work,

@@ -96,15 +96,17 @@ export function withInnerRoundsWrittenOut(statements, report) {
       written.push(header);
       continue;
     }
+    const around = { before: written, after: statements.slice(index + 1) };
     // "3 blocks" above three parts only counts them.
-    const parts = countParts(takeWhile(statements.slice(index + 1), staysInside));
-    if (header.text.includes('blocks') && parts === header.format.rounds) {
+    if (
+      header.text.includes('blocks') &&
+      countParts(takeWhile(around.after, staysInside)) === header.format.rounds
+    ) {
       const rests = statements.filter(({ type, line }) => type === 'rest' && line === header.line);
       for (const rest of rests) rest.scope = 'blocks';
       report.note(header);
       continue;
     }
-    const around = { before: written, after: statements.slice(index + 1) };
     const [inner, below, above] = [
       innerList(header, around),
       partsBelow(header, around.after),

@@ -3,9 +3,9 @@ import { unicodePattern } from '../../../utils/letters.js';
 import { foldText } from '../../library/names.js';
 import { inDigits, WORDED_NUMBER } from '../../library/numberWords.js';
 import { DICTATED } from '../lines.js';
+import { BELL } from './details.js';
 
 const LABELLED = String.raw`(?<=^\D*(?:(?:sets|reps|rounds)\b.*)?)\b`;
-const BELL = '(?:[dk]b|dumbbell|kettlebell)s?';
 
 // British running plans write "5M easy" for miles.
 const MILES = [

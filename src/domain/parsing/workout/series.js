@@ -1,5 +1,6 @@
 // Figures written together become one token: the first of them, with the top of its range in
 // `upTo`, a ladder's `steps`, or the `pair` that a man and a woman choose from.
+import isEmpty from 'lodash/isEmpty.js';
 import times from 'lodash/times.js';
 import { firstOf, is } from './shapes.js';
 
@@ -12,6 +13,9 @@ const MOST_FILLED = 25;
 
 export const sizeOf = (token) =>
   token.count ?? token.distanceM ?? token.sec ?? token.loadKg ?? token.paceSecPerKm;
+
+/** `fields` with the tops of its ranges, where it has any. */
+export const withTops = (fields, upTo) => (isEmpty(upTo) ? fields : { ...fields, upTo });
 
 export const isSingle = ({ upTo, steps, pair }) => !upTo && !steps && !pair;
 

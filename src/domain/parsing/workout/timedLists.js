@@ -3,6 +3,7 @@ import isEmpty from 'lodash/isEmpty.js';
 import sumBy from 'lodash/sumBy.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
+import { rangeOf } from './formatRules.js';
 import { allOf, FIGURE, firstOf, fits, is, spanOf, WORK } from './shapes.js';
 import {
   goesOn,
@@ -26,7 +27,7 @@ const lengthOf = (time, fields) => ({
   ...spanOf([time]),
   type: 'format',
   format: { lengthSec: Math.round(time.sec), ...fields },
-  range: time.upTo && { from: time.sec, to: time.upTo.sec },
+  ...rangeOf(time.sec, time.upTo?.sec),
 });
 
 function headsList(work, { above, below }) {

@@ -35,18 +35,22 @@ function roundsOf({ members, format }, placeholder) {
   });
 }
 
+/** The block with its first exercise's sets as its rounds. */
+export function firstSetsAsRounds({ members: [first, ...others], ...block }) {
+  return {
+    ...block,
+    format: { ...block.format, rounds: first.item.sets },
+    members: [{ ...first, item: { ...first.item, sets: null } }, ...others],
+  };
+}
+
 /** Under "10 x 500m run", the odd and even rounds are its sets. */
-export function withSetsAsRounds(block) {
+export function withSetsAsTurns(block) {
   const [first, ...others] = block.members;
   const alternates =
     others.length > 0 && others.every(({ work }) => isTurn(work) && work.label.counts);
   if (!alternates || !isDoneOnce(block) || !(first.item.sets > 1) || first.item.upTo) return block;
-  return {
-    ...block,
-    header: block.header ?? first.work,
-    format: { ...block.format, rounds: first.item.sets },
-    members: [{ ...first, item: { ...first.item, sets: null } }, ...others],
-  };
+  return { ...firstSetsAsRounds(block), header: block.header ?? first.work };
 }
 
 /** Rounds of the same exercises stay one group. Others are written out until they come round again. */

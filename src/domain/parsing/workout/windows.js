@@ -10,9 +10,10 @@ const GAP = '(colon|comma|dash|slash|dot)*';
 
 function windowAt({ text, spans }) {
   const [written, before, fromMin, fromSec, toMin, toSec, after] = WINDOW.exec(text) ?? [];
+  if (!written) return null;
   // "Min 1 - 15 burpees" is one minute of an EMOM.
   const isSlot = before && !/^[^-]*\d-\d[\d:]*(:|$| -)/.test(text);
-  if (isSlot || (!before && !after && !toSec && text[written?.length] !== ':')) return null;
+  if (isSlot || (!before && !after && !toSec && text[written.length] !== ':')) return null;
   return {
     from: fromMin * 60 + Number(fromSec ?? 0),
     to: toMin * 60 + Number(toSec ?? 0),
