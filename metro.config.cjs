@@ -18,7 +18,6 @@ const LOADED_LATE = {
     'exports',
     'chat',
     'workForm',
-    'raceDay',
     'plan/outline',
     'blocks/paste',
   ],
