@@ -56,7 +56,7 @@ export const CIRCUIT_WORK = {
   },
   boxJumpOver: {
     name: 'Box jump-overs',
-    aliases: ['BJO'],
+    aliases: ['BJO', 'box overs'],
     cue: 'Stay low on top and turn as you step off.',
     measure: 'reps',
     fields: COUNTED,

@@ -42,6 +42,7 @@ export const STATION_WORK = {
       'burpee long jumps',
       'burpee BJ',
       'burpee to broad jump',
+      'burpee + broad jump',
     ],
     cue: 'Chest down, step up beside your hands and jump at a rhythm you can keep.',
     measure: 'distance',
@@ -78,7 +79,7 @@ export const STATION_WORK = {
   },
   sandbagLunge: {
     name: 'Sandbag lunges',
-    aliases: ['lunges', 'SB lunges', 'sandbag walking lunges'],
+    aliases: ['lunges', 'SB lunges', 'sandbag walking lunges', 'sandbag lunge walk'],
     cue: 'Touch the back knee down and stand fully between steps.',
     measure: 'distance',
     fields: HAULED,

@@ -43,7 +43,7 @@ export const STRENGTH = {
   },
   romanianDeadlift: {
     name: 'Romanian deadlift',
-    aliases: ['RDL', 'SLDL', 'stiff-legged deadlift'],
+    aliases: ['RDL', 'Romanian DL', 'SLDL', 'stiff-legged deadlift'],
     cue: 'Push your hips back on soft knees until the hamstrings stop you.',
     measure: 'load',
     fields: LIFTED,
@@ -169,7 +169,7 @@ export const STRENGTH = {
   },
   bentOverRow: {
     name: 'Bent-over row',
-    aliases: ['barbell row', 'BB row'],
+    aliases: ['barbell row', 'BB row', 'bent row', 'barbell bent row'],
     cue: 'Hold a flat back and pull the bar to your belt.',
     measure: 'load',
     fields: LIFTED,

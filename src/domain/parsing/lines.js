@@ -76,9 +76,17 @@ function unglued(line) {
     : line;
 }
 
+const TERMINAL_STYLE = unicodePattern(String.raw`\p{Cc}\[[\d;]*[mK]`, 'g');
+
 /** The lines as their writer meant them, wherever a page has broken or joined them. */
 export const typedLines = (text) =>
-  text.split(LINE_BREAK).join('\n').replace(WRAP, ' ').split('\n').flatMap(unglued);
+  text
+    .replace(TERMINAL_STYLE, '')
+    .split(LINE_BREAK)
+    .join('\n')
+    .replace(WRAP, ' ')
+    .split('\n')
+    .flatMap(unglued);
 
 /** The text with the line of that `number`, from 1, written another way. */
 export const replaceLine = (text, number, written) =>

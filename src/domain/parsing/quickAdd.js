@@ -33,7 +33,7 @@ import { failsAsWork } from './workout/titles.js';
 import { tokensOf } from './workout/tokens.js';
 import { withoutTotals } from './workout/totals.js';
 import { withSetsAsTurns } from './workout/turns.js';
-import { reportUnread } from './workout/unread.js';
+import { askDeathBy, reportUnread } from './workout/unread.js';
 import { chooseVariantLines, otherVersions } from './workout/variants.js';
 import { withWindows } from './workout/windows.js';
 import { hasAmount, isWork } from './workout/works.js';
@@ -182,7 +182,8 @@ function readLines(lines, options) {
   if (items.length > LIMITS.sessionItems) {
     return { ...NOTHING, error: TOO_MANY_ITEMS };
   }
-  for (const line of items.length === 0 ? lines : []) {
+  askDeathBy(lines, { items, report });
+  for (const line of items.length === 0 && !lines.some(report.doubts) ? lines : []) {
     if (fits(line.tokens, FIGURE)) report.doubt(line, 'Name an exercise, like 100 wall balls 6kg');
   }
   noteOverruled(statements, { items, report });

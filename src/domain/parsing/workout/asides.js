@@ -35,9 +35,9 @@ function adviceUnder(line, index, lines) {
   const below = lines.slice(index + 1);
   const isOneLine = fits(line.tokens, 'or') && !fits(below[0]?.tokens ?? [], 'format');
   const end = below.findIndex(
-    ({ gap, tokens, numbering }, place) =>
+    ({ gap, text, tokens, numbering }, place) =>
       place > 0 &&
-      (gap > below[0].gap ||
+      ((gap > below[0].gap && text !== below[0].text) ||
         isOneLine ||
         (numbering === 'letter' && !below[0].numbering) ||
         fits(tokens, '^ section+ (colon|$)') ||

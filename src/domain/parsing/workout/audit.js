@@ -1,5 +1,6 @@
 // Holds the finished work against the text, to catch the figures that found no place in it.
 import countBy from 'lodash/countBy.js';
+import takeRightWhile from 'lodash/takeRightWhile.js';
 import { quote } from '../refusal.js';
 import { isSingle, sizeOf } from './series.js';
 import { fits, is, placeOf, typedOf } from './shapes.js';
@@ -72,7 +73,12 @@ export function doubtUnplaced(lines, { statements, items, library, report }) {
     const isChoice = fits(tokens, 'or') || !isSingle(tokens[place]);
     const needsIt = !isChoice && tokens.some(({ equipment }) => kit.includes(equipment));
     const isAdvice = !tokens[place].format && !needsIt && !line.text.startsWith('note');
-    if (fits(tokens.slice(0, place), isAdvice ? 'or | (^|stop) . ? advice [^ stop]* $' : 'or'))
+    if (
+      fits(
+        tokens.slice(0, place),
+        isAdvice ? 'or | (^|stop|format comma) . ? advice [^ stop]* $' : 'or',
+      )
+    )
       continue;
     report.doubt(line, whatFor(tokens[place]));
   }
@@ -114,7 +120,10 @@ export function doubtNoted(lines, { working, items, report }) {
     const above = lines[index - 1];
     if (working.has(above) && continuesList(line, above))
       report.doubt(line, 'Is this work? Put its amount beside its name');
-    const missed = items.length > 0 && missedFigure(line, held);
+    const isScaling = takeRightWhile(lines.slice(0, index), (each) => !working.has(each)).some(
+      ({ text }) => /^\W*scal/.test(text),
+    );
+    const missed = items.length > 0 && !isScaling && missedFigure(line, held);
     if (missed) report.doubt(line, whatFor(missed));
   });
 }

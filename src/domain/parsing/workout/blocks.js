@@ -3,7 +3,15 @@
 // is the heading above its header, and its `heading` the last one above its work.
 import { choice, quote } from '../refusal.js';
 import { addFormat, begin, withoutEmpty } from './headers.js';
-import { askReach, headingEnds, isChipper, layoutEnds, workEnds, worksOf } from './layout.js';
+import {
+  askReach,
+  headingEnds,
+  isChipper,
+  layoutEnds,
+  SHORTEST_BREAK_SEC,
+  workEnds,
+  worksOf,
+} from './layout.js';
 import { fits, spanOf, typedOf, WORK } from './shapes.js';
 import { withStanzasJoined } from './stanzas.js';
 import { isBookend, isNamed, isWork, lacksAmount, names, tokensIn } from './works.js';
@@ -161,6 +169,18 @@ function addRest(rest, state) {
     !rest.line.numbering
   )
     rest.scope ??= 'after';
+  // So is a long one like that before the list, with more work to come.
+  const before = state.blocks.at(-2)?.entries.at(-1);
+  if (
+    before?.type === 'rest' &&
+    before.sec === rest.sec &&
+    rest.sec >= SHORTEST_BREAK_SEC &&
+    block.format.rounds &&
+    above?.line !== rest.line &&
+    worksOf(block).length > 1 &&
+    isWork(state.later[0])
+  )
+    rest.scope ??= 'after';
   const apart = !state.open && block.entries.at(-1)?.line !== rest.line;
   (block ?? state.open).entries.push({ ...rest, apart, label: state.label });
   if (['rounds', 'after', 'blocks'].includes(rest.scope) && worksOf(state.open).length > 0)
@@ -204,7 +224,13 @@ export function gatherBlocks(statements, report) {
     const previous = steps[index - 1];
     Object.assign(state, { previous, later: steps.slice(index + 1) });
     if (line !== previous?.line) {
-      if (state.open && layoutEnds(line, state.open)) state.open = null;
+      // The blank line may stand above a word or two that head this one.
+      const { gap } =
+        statements.find(
+          ({ type, line: { number, tokens } }) =>
+            type === 'remark' && number === line.number - 1 && tokens.length < 3,
+        )?.line ?? line;
+      if (state.open && layoutEnds({ ...line, gap }, state.open)) state.open = null;
       const headsLines =
         state.label && fits(state.label.line.tokens, '^ . (colon|dash)? $') && state.open;
       if (!headsLines && previous?.type !== 'label') state.label = null;

@@ -131,13 +131,10 @@ export function emomFields(block, report) {
 export function withoutMainPiece(block) {
   const { kind, intervalSec, ...lengths } = block.format;
   const [first, ...others] = block.members;
-  return kind === 'emom' &&
-    isEmpty(lengths) &&
-    others.length > 0 &&
-    usualSec(first) > intervalSec * 4
+  return kind === 'emom' && isEmpty(lengths) && usualSec(first) > intervalSec * 4
     ? [
         { format: {}, members: [first] },
         { ...block, members: others },
-      ]
+      ].filter(({ members }) => members.length > 0)
     : block;
 }

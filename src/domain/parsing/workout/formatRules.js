@@ -83,7 +83,7 @@ export const FORMAT_RULES = [
     timed('totalSec', emom),
   ],
   [
-    'emom times number | number times emom',
+    'emom comma? times number | number times emom',
     (run) => {
       const { count, upTo, steps, pair } = firstOf(run, 'number');
       return steps || pair

@@ -3,14 +3,14 @@ import { LIMITS } from '../../records/limits.js';
 import { amrap, format, ifSingle, roundsFormat, timed } from './formatRules.js';
 import { namesMovement } from './movements.js';
 import { isSingle } from './series.js';
-import { allOf, firstOf, fits, spanOf } from './shapes.js';
+import { allOf, firstOf, fits, is, spanOf } from './shapes.js';
 
 const SHORTEST_WHOLE_SEC = 300;
 
 /** Rules for `fuse`, applied after the other format rules. */
 export const HEADER_RULES = [
   [
-    '(time (on|working) | working (for|colon)? time) (comma|slash|stroke|dash|colon|plus)? then? rest',
+    '(time (on|working) | working (for|colon)? time) (comma|slash|stroke|dash|colon|plus)? (then|into)? rest',
     (run) => {
       const off = run.at(-1);
       return isSingle(off) && off.sec <= LIMITS.restSec
@@ -48,10 +48,12 @@ export const HEADER_RULES = [
   ],
   // With no exercise beside them, laps are of the list.
   [
-    '(?<= ^|format) comma? times? laps (?= colon? $)',
-    (run, { before }) => {
+    '(?<= ^|format) comma? times? laps (?= colon? $ | comma format)',
+    (run, { before, after }) => {
       const count = Number(run.at(-1).text.split(' ')[0]);
-      return count && (before || fits(run, 'times')) ? format({ rounds: count }) : null;
+      return count && (before || is(after, 'comma') || fits(run, 'times'))
+        ? format({ rounds: count })
+        : null;
     },
   ],
   [

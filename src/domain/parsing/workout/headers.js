@@ -16,6 +16,9 @@ const agrees = (format, more) =>
   );
 const isFootnote = ({ capSec, result, ...others }) => Object.keys(others).length === 0;
 
+/** "Every 4 min do 8 squats" has no length of its own. */
+const interrupts = ({ format }) => isEqual(Object.keys(format).sort(), ['intervalSec', 'kind']);
+
 export function begin(state, header = null) {
   state.open = {
     format: { ...header?.format },
@@ -81,12 +84,16 @@ export function addFormat(statement, state, next) {
   const isAlone =
     (next?.line !== line || (statement.looksBack && next.type === 'break')) &&
     !(next && state.heading?.line === line) &&
+    !(isWork(next) && state.previous?.type === 'break') &&
     !/(:|following|of)\W*$/.test(line.text);
   const looksBack =
     isAlone &&
     !headsList(state) &&
     !leadsOn(statement, { last, next: state.later.find(({ type }) => type !== 'heading') }) &&
-    (statement.looksBack || (line.gap === 1 && !last?.header && next?.line.gap > 1));
+    (statement.looksBack ||
+      (line.gap === 1 &&
+        !last?.header &&
+        (next?.line.gap > 1 || (next?.opener === 'then' && open))));
 
   // "Repeat until the time is up" and "for times" add nothing to a list that is on the clock.
   const isOnClock = statement.text.includes('until')
@@ -104,7 +111,7 @@ export function addFormat(statement, state, next) {
   const opensNext =
     !format.result && next && (state.heading || (line.gap > 1 && next.line.gap === 1));
   if (isFootnote(format) && last && !statement.trails && !opensNext) {
-    const timed = blocks.findLast((block) => block.header) ?? last;
+    const timed = blocks.findLast((block) => block.header && !interrupts(block)) ?? last;
     if (!agrees(timed.format, format))
       return report.doubt(line, 'The work above already has its time');
     // The cap may be for more than this block, so its words are kept too.

@@ -50,7 +50,9 @@ export function impliedExercise(work, { library, implied, inList, inGroup }) {
         /[km]ph|km\/h|incline|uphill/.test(work.line.text) ||
         (implied.onlyRuns && implied.runs && inGroup) ||
         (implied.runs && !implied.ergs && fits(tokens, 'times time .* (manner|detail|rpe)')) ||
-        (implied.onlyRuns && fits(tokens, 'times|repeats|manner|rpe|detail|percent|max')));
+        (implied.onlyRuns &&
+          (fits(tokens, 'times|repeats|manner|rpe|detail|percent') ||
+            (fits(tokens, 'max') && !/met|cal/.test(work.line.text)))));
   // The distance of "1km + sled push" is one too.
   const isLeg =
     implied.stations && isLong && (fits(work.line.tokens, 'plus|into') || !implied.ergs);
@@ -112,7 +114,10 @@ export function impliedBy(lines, works, library) {
           !tokens.some(kitOf),
       ),
     lifts: mentioned.some(({ measure }) => measure === 'load'),
-    ergs: mentioned.some(({ calories }) => calories),
+    ergs:
+      mentioned.some(({ calories }) => calories) ||
+      (!mentioned.some(isRun) &&
+        lines.some(({ text }) => /(?<![x\d] ?)2k (pace|split)|damper/.test(text))),
     namesErgs: exercisesIn(main.flat()).some(({ calories }) => calories),
     onlyRuns:
       main.length > 0 &&

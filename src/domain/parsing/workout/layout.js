@@ -4,6 +4,8 @@ import { choice, quote } from '../refusal.js';
 import { firstOf, fits, spanOf, typedOf, WORK } from './shapes.js';
 import { isBookend, isWarmUp, isWork, tokensIn } from './works.js';
 
+/** A rest this long parts two lists. */
+export const SHORTEST_BREAK_SEC = 180;
 const SHORTEST_JOG_SEC = 300;
 const SHORTEST_JOG_M = 1000;
 const FASTEST_M_PER_SEC = 8;
@@ -36,7 +38,7 @@ export function layoutEnds(line, block) {
   if (worksOf(block).length === 0) return false;
   const isNextPart =
     Boolean(line.numbering) &&
-    !listed[0]?.numbering &&
+    !worksOf(block).find((work) => work.line !== block.header?.line)?.line.numbering &&
     (block.headers.some((header) => header.line.numbering === line.numbering) ||
       (line.numbering === 'letter' && Boolean(block.header)));
   if (isNextPart) return true;

@@ -96,7 +96,10 @@ function withOddAndEven(block) {
 
 /** "AMRAP 25 min" above "5 rounds of" is five rounds in that time, and not five AMRAPs. */
 function withRoundsInside(block) {
-  const [timed, counted] = [headerWith(block, 'kind'), headerWith(block, 'rounds')];
+  const [timed, counted] = [
+    headerWith(block, block.format.capSec ? 'capSec' : 'kind'),
+    headerWith(block, 'rounds'),
+  ];
   const isInside =
     block.format.kind === 'amrap' &&
     (counted?.line.number > timed?.line.number ||
@@ -140,8 +143,12 @@ function withTimeOff(block, report) {
       : entry,
   );
   const counted = works.filter((work) => !lacksAmount(work));
+  const isPerLine =
+    /(each|per) (station|exercise|move)/.test(headerWith(block, 'workSec')?.text) &&
+    uniq(works.map(({ line }) => line)).length === works.length;
   const isForRound =
     kind !== 'emom' &&
+    !isPerLine &&
     (workSec === capSec ||
       (works.length > 1 &&
         counted.length * 2 >= works.length &&
@@ -168,6 +175,16 @@ function withTimeOff(block, report) {
   };
 }
 
+/** The 12 sets of "2:00 on, 0:30 off x 12 sets, rotating" are shared among its exercises. */
+function withSetsRotated(block) {
+  const { workSec, rounds, kind } = block.format;
+  const each = rounds / worksOf(block).length;
+  const rotates = /(sets|intervals)\b.*rotat/.test(headerWith(block, 'rounds')?.line.text);
+  return workSec && !kind && rotates && each > 1 && Number.isInteger(each)
+    ? { ...block, format: { ...block.format, rounds: each } }
+    : block;
+}
+
 export const withLengths = (block, report) =>
   [
     withMinutes,
@@ -176,6 +193,7 @@ export const withLengths = (block, report) =>
     withWindows,
     withRoundsInside,
     withCountAsRounds,
+    withSetsRotated,
     withRestAbove,
     withTimeOff,
   ].reduce((read, step) => step(read, report), block);

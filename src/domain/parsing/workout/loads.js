@@ -19,6 +19,9 @@ const USUAL = {
   lb: [14, 35, 44, 53, 65, 75],
 };
 
+export const isOnBox = ({ equipment, name, builtIn }) =>
+  equipment.includes('box') || (!builtIn && /\bbox\b(?! squat)/i.test(name));
+
 export const isRaced = ({ id }, kg) =>
   Object.values(DIVISIONS).some(({ loadsKg }) => loadsKg[id] === kg);
 
@@ -98,10 +101,11 @@ export const pairRules = ({ exercise, tokens, ...athlete }) => [
       const others = allOf(tokens, 'number|reps|distance|time|calories|max').length - 1;
       const isAmount =
         others === 0 ||
-        is(after, 'name|exercise|word|manner|tag|inCalories') ||
+        (is(after, 'name|exercise|word|manner|tag|inCalories') &&
+          !fits(tokens, 'distance .* name .* number')) ||
         (is(before, 'times') && !isCarry(exercise) && others === 1);
       if (!token.pair || isAmount) return null;
-      if (exercise.equipment.includes('box') && exercise.measure === 'reps') return detail();
+      if (isOnBox(exercise) && exercise.measure === 'reps') return detail();
       if (token.pair[0].count === token.pair[1].count) refuse(`What is ${quote(token)}?`);
       return [asLoads(token, exercise, athlete.implied)];
     },

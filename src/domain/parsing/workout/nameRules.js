@@ -1,4 +1,5 @@
 // Which tokens make up an exercise's name, where only their place on the line can tell.
+import { singularOf } from '../../library/names.js';
 import { isAction } from './movements.js';
 import { isSingle, recast } from './series.js';
 import { allOf, detail, firstOf, fits, is, placeOf, spanOf, WORK } from './shapes.js';
@@ -8,6 +9,12 @@ const SLEDS = new Map([
   ['push', 'sledPush'],
   ['pull', 'sledPull'],
 ]);
+
+/** The sled of the `word` in "sled push + pull". */
+export function otherSled({ exerciseId }, word) {
+  const other = SLEDS.get(singularOf(word.text));
+  return other !== exerciseId && [...SLEDS.values()].includes(exerciseId) && other;
+}
 
 const MACHINES = new Map([
   ['erg', 'row'],
@@ -91,6 +98,7 @@ export const nameRules = ([first], library) => [
     '^ (manner|tag)* exercise to manner? word $',
     (run) => (isAction(run.at(-1)) ? asOneName(run, library) : null),
   ],
+  [`(?<= exercise) to (manner|tag) (?= for ${WORK})`, detail],
   ['(?<= ^ (manner|tag)* exercise) particle (tag|manner|word|exercise)+ (?= $|open)', detail],
   [
     '(?<! exercise .*) load (?! .* exercise)',
@@ -146,7 +154,7 @@ export const nameRules = ([first], library) => [
     (run) => (isBookend(first) && fits(run, '[^ manner]') ? { type: 'detail' } : null),
   ],
   [
-    '(?<= (^|colon|comma|then) number times) number (?= (at|open) (effort|detail|pace) | exercise (open|$)) | (?<= (^ | (^|comma) (distance|time) manner? exercise comma) number times) number (?= $|comma|open|at|with|resting) | (?<= ^) number (?= at (effort|detail|pace)) | (?<= dash|comma|with) number (?= resting)',
+    '(?<= (^|colon|comma|then) number times) number (?= (at|open) (effort|detail|pace) | exercise (open|$) | on time) | (?<= (^ | (^|comma) (distance|time) manner? exercise comma) number times) number (?= $|comma|open|at|with|resting) | (?<= ^) number (?= at (effort|detail|pace)) | (?<= dash|comma|with) number (?= resting)',
     ([{ count, ...number }], { after }) =>
       (!is(after, 'exercise|resting') || isBookend(after) || /rec|jog/.test(after.text)) &&
       count >= 200 &&
@@ -167,8 +175,10 @@ export const nameRules = ([first], library) => [
   // "Squat + press" is one movement.
   [
     '(?<= exercise) plus word (?= manner? ($|open))',
-    ([plus, word]) =>
-      isAction(word) && !word.text.endsWith('ls') ? [{ ...plus, type: 'word' }, word] : null,
+    ([plus, word], { before }) =>
+      isAction(word) && !word.text.endsWith('ls') && !otherSled(before, word)
+        ? [{ ...plus, type: 'word' }, word]
+        : null,
   ],
   // "15 min to build to a heavy 3" is the time allowed.
   ['(?<= ^|colon|dash) time to (?= manner .* exercise | exercise)', detail],

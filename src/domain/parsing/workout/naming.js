@@ -1,7 +1,8 @@
 // Which exercise a piece of work is: one in the library, a new one, or the run that goes unsaid.
 import upperFirst from 'lodash/upperFirst.js';
+import { weakMemo } from '../../../utils/weakMemo.js';
 import { exerciseFromName, findExercise, matchExercise } from '../../library/library.js';
-import { nameKey } from '../../library/names.js';
+import { nameKey, singularOf, wordsOf } from '../../library/names.js';
 import { LIMITS } from '../../records/limits.js';
 import { quote, refuse } from '../refusal.js';
 import { isSteady } from '../speeds.js';
@@ -52,12 +53,26 @@ function isProse(name) {
   );
 }
 
+const sortedWords = (name) => wordsOf(name).map(singularOf).sort().join(' ');
+
+/** "Walking sandbag lunges" are "sandbag walking lunges", but a "squat clean" is no "clean squat". */
+const inAnyOrder = weakMemo(
+  (library) =>
+    new Map(
+      [...library.values()].flatMap((exercise) =>
+        [exercise.name, ...exercise.aliases]
+          .filter((name) => wordsOf(name).length > 2 && !/ (to|and) /.test(name))
+          .map((name) => [sortedWords(name), exercise]),
+      ),
+    ),
+);
+
 function newExercise(name, { library, now }) {
   const span = spanOf(name);
   const written = upperFirst(typedOf(span));
   if (written.length > LIMITS.exerciseName || /^[A-Z]$/.test(written) || isProse(name))
     refuse(`Can’t read ${quote(span)} as an exercise`);
-  const known = matchExercise(library, written);
+  const known = matchExercise(library, written) ?? inAnyOrder(library).get(sortedWords(written));
   return {
     exercise: known ?? { ...exerciseFromName(written, { now }), builtIn: false },
     name,
@@ -111,6 +126,7 @@ function variantOf(anchor, { tokens, remarks, library, implied }) {
     anchor.exerciseId === 'burpee' && firstOf(tokens, '(?<! in) distance')?.distanceM >= 10;
   const lifted =
     (anchor.text === 'rows' ||
+      (anchor.text === 'row' && kit) ||
       (anchor.text === 'row' &&
         firstOf(tokens, '(?<= number times) number')?.count <= MOST_LIFTED_REPS &&
         implied.lifts)) &&

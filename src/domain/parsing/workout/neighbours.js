@@ -17,7 +17,8 @@ import { hasAmount, isBookend, tokensIn } from './works.js';
 // A longer jog on a line of its own may be the cool-down.
 const LONGEST_PLAIN_RECOVERY_SEC = 180;
 
-const scopeOf = ({ work }) => firstOf(tokensIn(work), 'scope');
+const scopeOf = ({ work }) =>
+  firstOf(tokensIn(work), 'scope') ?? firstOf(work.line.tokens, '^ scope');
 const placeOf = ({ work }) => spanOf(work.source.parts[0].tokens);
 
 /** Where on their line the words that may be about `second` start. */
@@ -152,12 +153,13 @@ function askReach(first, second, report) {
 function interleaved({ members, header, format }, report) {
   // Where nothing repeats, "between each" can only mean each exercise.
   const repeats = header || format.ladder || members.some(({ item }) => item.sets > 1);
-  const [[between], others] = partition(members, (member) => {
+  const [woven, others] = partition(members, (member) => {
     const { scope } = scopeOf(member) ?? {};
     return scope === 'exercises' || (!repeats && scope === 'sets' && members.length > 2);
   });
   if (others.length === 1 && others[0].item.sets > 1) return members;
-  if (!between || others.length !== members.length - 1) return members;
+  const [between] = woven;
+  if (!between || woven.some((each) => scopeOf(each) !== scopeOf(between))) return members;
   if (others.length < 2) {
     report.doubt(between.work.line, 'Between which exercises? List them beside this line');
     return members;
@@ -174,7 +176,7 @@ function interleaved({ members, header, format }, report) {
     if (!isMain(member)) return member;
     const isBefore = leads || (isAround && member === first);
     const isAfter = member === last ? isAround || (!leads && /^(after|each)/.test(text)) : !leads;
-    return [...(isBefore ? [between] : []), member, ...(isAfter ? [between] : [])];
+    return [...(isBefore ? woven : []), member, ...(isAfter ? woven : [])];
   });
 }
 

@@ -1,12 +1,14 @@
 // A header that speaks for several lists, as "3 x 8 min AMRAP" does for "Block A", B and C.
 import groupBy from 'lodash/groupBy.js';
+import inRange from 'lodash/inRange.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
+import sumBy from 'lodash/sumBy.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { worksOf } from './layout.js';
 import { fits } from './shapes.js';
-import { isWork } from './works.js';
+import { isWork, roughSec, tokensIn } from './works.js';
 
 const FOR_EACH = /(each|per) (block|part|circuit|pair|superset)|of each\W*$|amraps|emoms/;
 const LONGEST_STATION_SEC = 180;
@@ -29,9 +31,28 @@ function withRests(parts, { entries, header }) {
   });
 }
 
+/** Under "EMOM 10", the brief work of "Minutes 1-5" is done in each of those minutes. */
+function spellsOf(block) {
+  const { kind, intervalSec, totalSec, rounds } = block.format;
+  const spells = Object.values(groupBy(block.entries, 'line.number'));
+  const isBrief = (entries) =>
+    entries.every(isWork) &&
+    entries[0].label?.sec > intervalSec * 2 &&
+    inRange(sumBy(entries.flatMap(tokensIn), roughSec), 1, intervalSec + 1);
+  if (kind !== 'emom' || rounds || !spells.every(isBrief)) return null;
+  if (totalSec && totalSec !== sumBy(spells, '0.label.sec')) return null;
+  return spells.map((entries) => ({
+    ...block,
+    format: { kind, intervalSec, totalSec: entries[0].label.sec, inTurn: false },
+    entries: entries.map((work) => omit(work, 'label')),
+  }));
+}
+
 /** The parts that take the place of `block`, and how many `later` blocks they use up. */
 function partsOf(block, { later, report }) {
   const { format, header, headers, entries } = block;
+  const spells = spellsOf(block);
+  if (spells) return { parts: spells, used: 0 };
   const once = omit(format, 'rounds');
   const named = block.heading?.line.number > header.line.number;
   const alike = takeWhile(
@@ -41,7 +62,8 @@ function partsOf(block, { later, report }) {
   const lines = Object.values(groupBy(entries, 'line.number')).filter((line) => line.some(isWork));
   const areParts =
     (lines.every(([{ line }]) => fits(line.tokens, '^ section colon')) ||
-      (lines.every((line) => line.length > 1) && worksOf(block).length > lines.length)) &&
+      ((/\bamraps/.test(header.line.text) || lines.every((line) => line.length > 1)) &&
+        worksOf(block).length > lines.length)) &&
     lines.flat().length + entries.filter(({ line }) => line === header.line).length ===
       entries.length;
   const each = format.workSec > LONGEST_STATION_SEC && { lengthSec: format.workSec, isEach: true };

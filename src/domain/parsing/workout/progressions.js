@@ -8,7 +8,7 @@ import { allOf, FIGURE, firstOf, fits, is, spanOf } from './shapes.js';
 import { idsIn, isWarmUp, isWork, tokensIn } from './works.js';
 
 const CHANGE =
-  /(?:\b(add|increas|go(?:ing)? up)|(?<=^\W*|\()(\+)|\b(?:decreas|reduc|drop|subtract)).*(each|every|per) round\W*$/;
+  /(?:\b(add|increas|go(?:ing)? up)|(?<=^\W*|\()(\+)|\b(?:decreas|reduc|drop|subtract)).*(each|every|per) (round|min(ute)?)\W*$/;
 // An AMRAP's ladder has no end, so its first rounds are given.
 const ROUNDS_SHOWN = 5;
 
@@ -39,17 +39,18 @@ function withProgression(statements, line) {
     isWork(each) &&
     tokensIn(each)[0].start < words[0]?.start &&
     idsIn(each).length > 0;
-  const place = statements.findIndex((each) => each.line === line);
+  const place = statements.findIndex((each) => each.line === line && !each.format);
   const listed = takeRightWhile(statements.slice(0, place), ({ format }) => !format);
   const { format } = statements[place - listed.length - 1] ?? {};
   const works = statements.some(isOwn) ? statements.filter(isOwn).slice(-1) : listed.filter(isWork);
   const changes = changesOf(words, works);
-  const rounds = format?.kind === 'amrap' ? ROUNDS_SHOWN : format?.rounds;
+  const intervals = listed.filter(isWork).length < 2 && format?.totalSec / format?.intervalSec;
+  const rounds = format?.kind === 'amrap' ? ROUNDS_SHOWN : (format?.rounds ?? intervals);
   if (
     !(rounds > 1 && rounds <= LIMITS.rounds) ||
     changes.length === 0 ||
     !changes.every((change) => change.fits) ||
-    fits(line.tokens, 'format|rest') ||
+    fits(words, 'format|rest') ||
     works.some((work) => fits(tokensIn(work), 'number times|sets'))
   )
     return statements;
@@ -63,12 +64,12 @@ function withProgression(statements, line) {
       }));
     }
   }
-  if (format.kind === 'amrap') format.plannedRounds = rounds;
+  if (format.kind === 'amrap' || !format.rounds) format.plannedRounds = rounds;
   for (const work of works)
     work.parts = work.parts.filter(({ tokens }) => !words.includes(tokens[0]));
   const remark = { type: 'remark', line, tokens: [spanOf(line.tokens)] };
   return statements.flatMap((each) =>
-    each.line === line ? [...(isOwn(each) ? [each] : []), remark] : each,
+    each.line === line && !each.format ? [...(isOwn(each) ? [each] : []), remark] : each,
   );
 }
 

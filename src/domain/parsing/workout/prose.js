@@ -95,7 +95,8 @@ function figuresPrescribe({ tokens, aside, opener }, { afterFigures }) {
       tokens,
       ['comma', 'plus'].includes(opener) ? AMOUNT_OF_EXERCISE : 'exercise .* (scope|prose)',
     );
-  if (opener === 'line' && fits(tokens, '^ (manner|max|tag)* exercise')) return true;
+  const opensLine = opener === 'line' || fits(before, '^ (slot|turn|place) . $');
+  if (opensLine && fits(tokens, '^ (manner|max|tag)* exercise')) return true;
   return (
     fits(tokens, AMOUNT_OF_EXERCISE) || (!fits(tokens, 'verb') && fits(tokens, AMOUNT_OF_ANYTHING))
   );

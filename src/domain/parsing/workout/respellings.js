@@ -41,6 +41,12 @@ const SYNONYMS = {
   rkbs: 'russian kbs',
   akbs: 'american kbs',
   'cal ab': 'cal air bike',
+  'ab cal': 'cal air bike',
+  runden: 'rounds',
+  'giant set': 'circuit',
+  'loaded to': '@',
+  'rest minute': 'rest',
+  'p/s': 'e/s',
 };
 
 export const IN_USUAL_WORDS = [
@@ -48,10 +54,21 @@ export const IN_USUAL_WORDS = [
   (word) => SYNONYMS[word],
 ];
 
+const repsOfLift = (typed, [, kind]) =>
+  ` x ${['single', 'double', 'triple'].indexOf(kind) + 1} reps`;
+const womensFigure = (typed) => `/${typed.match(/\d+/)}`;
+// Half of a carry's load may be one hand's.
+const womensLoad = (typed, { 1: men, 2: unit, 3: women, input }) =>
+  women / men < 1 && women / men >= (input.includes('carry') ? 0.6 : 0.5)
+    ? `/${women}${unit}`
+    : typed;
+
 export const RESPELLINGS = [
   [/(?<=[a-z])\*\*(?=[a-z])/g, '. '],
   [unicodePattern(String.raw`\u200D[♀♂]|\p{Cf}|\p{M}|\*\*|__|(?<=\p{L})['’]`, 'g'), ''],
-  [/[¹²³⁴†‡]/g, ''],
+  [/[¹²³⁴†‡™®©]/g, ''],
+  [/′/g, "'"],
+  [/″/g, '"'],
   [/[×✕]|(?<=\d[a-z]{0,2} ?)\*(?= ?\d)/g, 'x'],
   [/(?<![a-z])x(?=amrap|max|fail)/g, 'x '],
   [/(?<=\d)(?: ?½| 1\/2(?= (?:times|laps|mi|pood)))/g, '.5'],
@@ -65,7 +82,7 @@ export const RESPELLINGS = [
   [/(?<=[a-z]{2})(?<!etc)(?:…|\.{2,})$/g, ':'],
   [/[➡➔➜⇒⟶]/g, '→'],
   [
-    unicodePattern(String.raw`(?![a-z])\p{L}|[！-～₂]`, 'g'),
+    unicodePattern(String.raw`(?![a-z])\p{L}|[！-～₂①-⑳]`, 'g'),
     (letter) => foldText(letter.normalize('NFKC')),
   ],
   [/\t(?!\s*$)/g, ' | '],
@@ -94,6 +111,8 @@ export const RESPELLINGS = [
     /\b(?:finish|end|follow) (?:each|every) (station|exercise|movement|round) with/g,
     'after each $1',
   ],
+  [/^(?:each|every) round (?:end|finishe)s with/g, 'after each round'],
+  [/(?<=\d rounds\W+(?:of )?)(30|40|45|50)[/:](30|20|15|10)(?=\)?:?$)/g, '$1s on $2s off'],
   [/^(\d\d?)\. ?min(?:ute)?\b[.:]*/g, 'min $1:'],
   [
     /\bas many (?!r(?:ound|ep)s (?:as|and|&)|times|rounds\b|laps)(?:reps of )?([a-z -]+?) as (?:possible|you can)/g,
@@ -124,6 +143,30 @@ export const RESPELLINGS = [
   [/\b(?:to )?get as far as (?:you can|possible)|^how far can you get/g, 'amrap'],
   [/\b(?:repeat once|do it (?:all )?again)(?=[.!]?$)/g, 'repeat 2 times'],
   [/^minute off$/g, 'rest'],
+  [/(?<=\b\d)\.(?=[0-5]\d ?(?:\/|per) ?(?:km|mi))/g, ':'],
+  [/(?<=\d) ?per ?cent\b/g, '%'],
+  [/(?<=^[\d,.]+ ?(?:k?m|mtrs?|mi))\.(?=:| [a-z-])/g, ''],
+  [/(?<=(?:^|[,(]|with) ?)(\d) ?min (\d\d)(?= re[sc])/g, '$1:$2'],
+  [/(?<=\d ?x ?(?:[2468]|1[026])00)s\b/g, 'm'],
+  [/(?<=\d)-(?=round)/g, ' '],
+  [/(?<=\d ?x ?\d+ )working sets/g, 'reps'],
+  [/(?<=every \d+ ?min\w*),? on the min(?:ute)?|^rounds of (?=\d+-\d+-)|(?<=^min)\.(?= \d)/g, ''],
+  [/^\d+(?:(?: \d+){2,}|(?:\.\d+){3,})(?=:?$| reps)/g, (steps) => steps.replace(/\D/g, '-')],
+  [/\(((?:buy|cash)[ -]?(?:in|out))\)/g, '$1'],
+  [/(?<=\d )both sides/g, 'e/s'],
+  [/(?<=(?:^|then )(?:[2-9]|\d\d)\d )(double|single)s(?=$|,)/g, '$1-unders'],
+  [/(?<=clean|snatch|jerk|squat|lift|press),? (single|double|triple)s\b/g, repsOfLift],
+  [/(?<=^\d[^(]*[a-z] )[2-9]\) /g, ', '],
+  // The women's figure, as in "15(12) cal", "6|4kg" and "20kg (10kg)".
+  [/(?<=\d)(?:\((\d+)\)(?= ?(?:kg|lb|cal))|\|(\d+)(?= ?(?:kg|lb)))/g, womensFigure],
+  [
+    /(?<=([\d.]+) ?(kg|lb)s?) ?\(([\d.]+) ?\2s?\)(?<=(?:ball|lunge|carry|swing|sled).*)/g,
+    womensLoad,
+  ],
+  [
+    /(?<=\b(?:[mfw]|(?:wo)?men):? ?)([\d.]+)(?= ?[/,|] ?(?:[mfw]|(?:wo)?men):? ?[\d.]+ ?(kg|lb))/g,
+    '$1 $2',
+  ],
   [/\b(\d+) ?(kg|lb)s? ?x ?(\d\d?) ?x ?(\d)\b(?! ?[a-z])/g, '$4 x $3 @ $1 $2'],
   [/^(\d)[°º] min\b/g, 'min $1'],
   [/(?<=rounds )4 time\b/g, 'for time'],

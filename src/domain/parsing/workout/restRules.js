@@ -88,7 +88,7 @@ export const REST_RULES = [
     },
   ],
   [
-    `with? (scope comma?)? resting scope? (colon|dash|dot|for|of|in|times|comma)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
+    `with? (scope (comma|colon)?)? resting scope? (colon|dash|dot|for|of|in|times|comma)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
     (run, { before }) =>
       is(before, fits(run, 'comma') ? 'time|distance' : 'time') &&
       (fits(run, 'comma|dash|dot|times|colon') ||
@@ -96,7 +96,7 @@ export const REST_RULES = [
         ? null
         : rest(run, { before }),
   ],
-  [`with? (scope comma?)? (?<! times) ${LENGTH} (of|dash|colon)? resting scope?`, rest],
+  [`with? (scope (comma|colon)?)? (?<! times) ${LENGTH} (of|dash|colon)? resting scope?`, rest],
   [
     '^ resting colon? time word resting scope? | (?<! times|exercise) with? time scope | with? resting open time close',
     rest,

@@ -4,7 +4,7 @@ import { toMetres } from '../../../utils/units.js';
 import { fieldsOf } from '../../library/library.js';
 import { isCarry } from '../counts.js';
 import { fastestSec, isSteady } from '../speeds.js';
-import { loadRules, pairRules } from './loads.js';
+import { isOnBox, loadRules, pairRules } from './loads.js';
 import { recast, retype } from './series.js';
 import { allOf, detail, firstOf, fits, fuse, is } from './shapes.js';
 
@@ -50,8 +50,7 @@ const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
       const inches = token.prime && /["”″]|''/.test(token.text);
       if (
         inches &&
-        (exercise.equipment.includes('box') ||
-          (!exercise.builtIn && fits(tokens, '^ number name'))) &&
+        (isOnBox(exercise) || (!exercise.builtIn && fits(tokens, '^ number name'))) &&
         fits(tokens, 'number|reps|max|time .* time')
       )
         return detail();
@@ -86,7 +85,7 @@ const lengthRules = ({ exercise, tokens, inList, inGroup }) => [
       )
         return detail();
       // Nobody covers the 2 km of "3 x 2km (90s)" in that time.
-      const distance = firstOf(tokens, '(?<= times) distance');
+      const distance = firstOf(tokens, '(?<= times) distance | distance (?= times)');
       if (
         distance &&
         is(before, 'pause') &&

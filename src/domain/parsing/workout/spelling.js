@@ -4,14 +4,14 @@ import { weakMemo } from '../../../utils/weakMemo.js';
 import { foldText } from '../../library/names.js';
 import { typedLines } from '../lines.js';
 import { CASED_RESPELLINGS, IN_USUAL_WORDS, RESPELLINGS } from './respellings.js';
-import { inTable, tableUnder } from './tables.js';
+import { inTable, isRowOf, tableUnder } from './tables.js';
 
 export const LONGEST_LINE = 1200;
 
 const BLANK = unicodePattern(String.raw`^[\s\p{Cf}\p{Pd}=_*+~.…|:,;]*$`);
 const ACCENT = unicodePattern(String.raw`\p{M}`);
 const BULLET = String.raw`[-–—•◦▪‣·・※>+→●○■✓\p{Co}]+\s*|[*o~]\s+|(?![♀♂])\p{Extended_Pictographic}\uFE0F?\s*`;
-const NUMBERING = String.raw`(?!\d\d?\. ?min(?:ute)?[.:]? (?!\d+ ?[:-]))\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|(?!c2 (?:bike|row|ski|erg))[a-h]:?\d\s+(?:[-–]\s+)?(?<!:\d\s+)|\d\uFE0F?\u20E3\s*|0\d\s+(?=[a-z]{3})(?!min|sec)`;
+const NUMBERING = String.raw`(?!\d\d?\. ?min(?:ute)?[.:]? (?!\d+ ?[:-]))\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\.?\)\s*|[.:](?:\s+|$))|\d\d?\.(?=\p{L})|(?!c2 (?:bike|row|ski|erg))[a-h]:?\d\s+(?:[-–]\s+)?(?<!:\d\s+)|\d\uFE0F?\u20E3\s*|[①-⑳❶-❿]\s*(?!\s*rounds)|0\d\s+(?=[a-z]{3})(?!min|sec)`;
 const MARGIN = new RegExp(
   String.raw`^\p{Cf}*(\s*)(${BULLET})?(?:\*\*)?(${NUMBERING})?(?:(?:\[[ x]?\]|\(\d\))\s*)?`,
   'iu',
@@ -22,7 +22,7 @@ const BARE = /^(\s*)()(\d[A-D]? )(?=[A-Z]\D+$)/;
 const FIELD = /^\W*(sets|reps|time|distance)\W+\d/i;
 
 // Numbers that count lines only where they go up from 1, as in "1 - 15 cal row", "1a Dips 3x9" and "AMRAP 1:".
-const DASHED = /^(\s*)()(\d\d? ?[-–] )(?=.*[a-z])/i;
+const DASHED = /^(\s*)()((?:\d\d? ?[-–/]|[#m]\d\d?) )(?=.*[a-z])/i;
 const ZONE = /^\W*zone \d(?:\W*$| ?[-–(:])/i;
 const BEFORE_SETS = /^(\s*)()(\d[a-d]? (?=[a-z]\D+\d ?(?:[x×]|sets))|\d\d?(?:, |\t)(?=[a-z]))/i;
 const PART = /^\W*(?:amrap|emom) \d(?:\W*$| ?[-–(]|:(?!\d))/i;
@@ -123,7 +123,7 @@ export function plainLines(pasted, library) {
     if (BLANK.test(typed)) return;
     const number = index + 1;
     const line = plainLine(typed, {
-      table: table?.separator.test(typed) && table,
+      table: isRowOf(table, typed) && table,
       ordinals,
       ownNames: ownNamesIn(library),
       next: all[index + 1] || all[index + 2],

@@ -4,6 +4,7 @@ import partition from 'lodash/partition.js';
 import { isQuoted } from './asides.js';
 import { withBookends } from './bookends.js';
 import { withAmountsJoined } from './joining.js';
+import { SHORTEST_BREAK_SEC } from './layout.js';
 import { givesAmounts, withListedNames } from './listedNames.js';
 import { isAction, namesMovement } from './movements.js';
 import { withProgressions, withReversals } from './progressions.js';
@@ -22,8 +23,6 @@ import {
   tokensIn,
 } from './works.js';
 
-const SHORTEST_BREAK_SEC = 180;
-
 const MAIN = /^(main|workout|wod|metcon|conditioning)/;
 
 const isBare = (work) => !fits(tokensIn(work), `${FIGURE}|max`);
@@ -40,7 +39,9 @@ const withCountsAsRemarks = (statements) =>
     const goesOn = ({ format }) => format?.rounds || ['amrap', 'emom'].includes(format?.kind);
     const { format } =
       statements.slice(0, index).findLast(goesOn) ??
-      statements.slice(index).find(({ looksBack }) => looksBack) ??
+      statements
+        .slice(index)
+        .find((each) => each.looksBack || (each === statements.at(-1) && each.format)) ??
       {};
     const goesRound = format?.rounds
       ? !fits(line.tokens, 'then') || !(firstOf(line.tokens, 'rest')?.sec >= SHORTEST_BREAK_SEC)

@@ -20,15 +20,29 @@ const TIME = /^[\d.:-]+ ?(?:s|sec\w*|min\w*)?$/;
 
 const SEPARATORS = [/[|\t]/, /;/, /,/];
 
+// A table copied from a PDF has only spaces between its cells, so each figure opens one.
+const SPACED =
+  /^(exercise|movement|lift|station)( (sets|reps|rest|weight|load|distance|time|rpe)( \(\w+\))?){2,}$/;
+const BEFORE_FIGURE = / (?=\d)/;
+
 /** The `separator` of a table's cells and the unit of each of its `columns`, if this row heads one. */
 export function tableUnder(text) {
-  const separator = SEPARATORS.find((mark) => mark.test(text));
-  const cells = text.split(separator).map((cell) => cell.replaceAll('"', '').trim());
+  const isSpaced = SPACED.test(text);
+  const separator = isSpaced ? BEFORE_FIGURE : SEPARATORS.find((mark) => mark.test(text));
+  const cells = text
+    .split(isSpaced ? / (?!\()/ : separator)
+    .map((cell) => cell.replaceAll('"', '').trim());
   const columns = cells.map((cell) => UNITS.find(([heading]) => heading.test(cell))?.[1]);
   const isTable =
     separator === SEPARATORS[0] || (separator && columns.some(Boolean) && !/\d/.test(text));
   return isTable && cells.some((cell) => NAME.test(cell)) ? { separator, columns } : null;
 }
+
+/** With only spaces between them, the cells are known only where none is empty. */
+export const isRowOf = (table, typed) =>
+  table?.separator === BEFORE_FIGURE
+    ? typed.trim().split(BEFORE_FIGURE).length === table.columns.length
+    : table?.separator.test(typed);
 
 /** The `respellings` of any line, amid those of a table's row. */
 export const inTable = (respellings, { separator, columns }) => [

@@ -13,6 +13,7 @@ import {
   isPreparation,
   isWork,
   lacksAmount,
+  roughSec,
   tokensIn,
 } from './works.js';
 
@@ -20,8 +21,6 @@ const LENGTHS = ['capSec', 'totalSec', 'lengthSec', 'roughSec', 'intervals', 'ro
 
 const SHORTEST_LIST_SEC = 120;
 const FULLEST_ROUND = { part: 0.6, title: 0.25 };
-
-const roughSec = ({ distanceM = 0, count = 0 }) => distanceM / 3 + count * 3;
 
 const lengthOf = (time, fields) => ({
   ...spanOf([time]),

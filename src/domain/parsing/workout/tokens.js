@@ -4,7 +4,7 @@ import { isSteady } from '../speeds.js';
 import { buildGrammar, tokenise } from '../tokenise.js';
 import { FORMAT_RULES, roundsFormat } from './formatRules.js';
 import { HEADER_RULES } from './headerRules.js';
-import { nameRules } from './nameRules.js';
+import { nameRules, otherSled } from './nameRules.js';
 import { REST_RULES } from './restRules.js';
 import { seriesRules, twinRules } from './series.js';
 import { allOf, detail, FIGURE, fits, fuse, is, placeOf, spanOf, WORK } from './shapes.js';
@@ -58,11 +58,12 @@ function circuit(run) {
 /** "25m sled push/pull" is each of them. */
 function bothSleds(run) {
   const place = placeOf(run, 'exercise');
-  const [push, joiner, pull] = run.slice(place);
-  if (push.exerciseId !== 'sledPush' || !/^pulls?$/.test(pull.text)) return null;
+  const [first, joiner, word] = run.slice(place);
+  const exerciseId = otherSled(first, word);
+  if (!exerciseId) return null;
   const withAmount = (name) => [...run.slice(0, place), name, ...run.slice(place + 3)];
-  const second = { ...pull, type: 'exercise', exerciseId: 'sledPull' };
-  return [...withAmount(push), { ...joiner, type: 'plus' }, ...withAmount(second)];
+  const second = { ...word, type: 'exercise', exerciseId };
+  return [...withAmount(first), { ...joiner, type: 'plus' }, ...withAmount(second)];
 }
 
 /** Of "row or ski" the first is read, and the others are kept in its note. */
@@ -112,10 +113,15 @@ const listRules = (library) => [
     (run, { before }) => (standsIn([before, ...run], library) ? detail() : null),
   ],
   [`(?<= exercise .*) or open ${INSIDE} close`, detail],
+  // The brackets of "1km run + a station (500m ski, 20 burpees)" list the stations.
+  [
+    `(?<= plus (number|word|manner|section)* vague) open (${WORK} exercise | exercise ${WORK}) comma ${INSIDE} close`,
+    (run) => run.map((token) => (is(token, 'open|close') ? { ...token, type: 'comma' } : token)),
+  ],
   [`(number times | (?<! exercise) format of? | sets of?) open ${INSIDE} close`, circuit],
   [`(?<! exercise|${WORK}) open ${INSIDE} close (times number | format)`, circuit],
   [
-    '(number times)? distance exercise (stroke|slash|plus) word | exercise (stroke|slash|plus) word (colon|dash|times)? (number times)? distance | exercise stroke word (?= $|open)',
+    '(number times)? distance exercise (stroke|slash|plus) word | exercise (stroke|slash|plus) word (colon|dash|times)? (number times)? distance | exercise (stroke|plus) word (?= $|open)',
     bothSleds,
   ],
   [

@@ -2,9 +2,32 @@
 import { STATIONS } from '../../../data/race.js';
 import { choice, quote } from '../refusal.js';
 import { isPlaceholder } from './placeholders.js';
-import { fits, spanOf, typedOf } from './shapes.js';
+import { FIGURE, firstOf, fits, spanOf, typedOf } from './shapes.js';
 
 const USUAL_ROUNDS = [2, 3, 4];
+const USUAL_MINUTES = [10, 15, 20];
+
+/** "Death by burpees" adds a rep each minute until one is missed, unless it only names the work below. */
+export function askDeathBy(lines, { items, report }) {
+  for (const line of lines.filter(({ text }) => /^\W*death by\b/.test(text))) {
+    const name = firstOf(line.written, 'exercise');
+    if (line.isFirst && items.length > 0) continue;
+    const isPlain = name && !fits(line.written, `${FIGURE} | exercise .`);
+    report.doubt(
+      line,
+      isPlain
+        ? 'That adds a rep each minute. Plan it for how long?'
+        : 'Write it like EMOM 10: 1 burpee, add 1 rep each minute',
+      (isPlain ? USUAL_MINUTES : []).map((minutes) =>
+        choice(
+          `${minutes} min`,
+          spanOf(line.written),
+          `EMOM ${minutes}: 1 ${typedOf(name)}, add 1 rep each minute`,
+        ),
+      ),
+    );
+  }
+}
 
 export function reportUnread(statement, { library, report }) {
   const { line, tokens } = statement;

@@ -57,7 +57,10 @@ export function withOneVariant(written, division) {
   const labels = tokens.filter(({ type }) => type === 'who');
   if (uniqBy(labels, 'text').length < 2) return written;
   const variants = variantsIn(tokens, labels);
-  const own = variants[labels.findIndex((label) => suits(label, division))];
+  // Levels in brackets say how to scale the amount before them.
+  const onlyScales =
+    !labels.some(isForDivision) && fits(tokens, `^ ${WORK} exercise open who [^ load]* $`);
+  const own = onlyScales ? [] : variants[labels.findIndex((label) => suits(label, division))];
   if (!own || variants.some((said) => !fits(said, `^ ${MARK}? ${VALUE} [^ verb stop]* $`)))
     return written;
   const others = variants.filter((said) => said !== own).flat();

@@ -48,7 +48,10 @@ const MARKS = [
   mark('more', String.raw`…|\.{2,}|etc\b\.*|and so on`),
   mark('stop', '[.!?]+'),
   ...words('plus', 'and, plus, superset(?:ted)? with'),
-  ...words('then', '(?:and )?then, finally, (?:and )?(?:finish|end)(?:ed|ing)?(?: off)? with'),
+  ...words(
+    'then',
+    '(?:and )?then, finally, (?:and )?(?:finish|end|^close)(?:ed|ing)?(?: off| out)? with',
+  ),
   ...words(
     'into',
     `(?:(?:and )?${GO} )?${AT_ONCE}(?:into|followed (?:immediately )?by|follow (?:it|this|that) (?:up )?with),
@@ -56,9 +59,9 @@ const MARKS = [
   ),
   ...words(
     'end',
-    `after that, afterwards, lastly, (?:finish|after)(?=:), ^(?:to finish|at the end)(?=[:,]),
-    ^(?:once|when) (?:youre |youve )?(?:finished|done|completed?)(?=[:,]),
-    ^after (?:completing |finishing )?(?:the (?:last|final) round|all(?: \\d+| the)? rounds)`,
+    `after that, afterwards, lastly, (?:finish|after|^last)(?=:), ^(?:to finish|at the end)(?=[:,]),
+    ^(?:once|when) (?:youre |youve |(?:all |the )+(?:\\d+ )?rounds are )?(?:finished|done|completed?)(?=[:,]),
+    ^after (?:completing |finishing )?(?:(?:the|your) (?:last|final) round|(?:all|the|all the)(?: \\d+)? rounds)`,
   ),
   ...words('holds', 'incl(?:\\.|ud(?:e|es|ing))?(?= \\d), middle(?= \\d)'),
   ...words('or', 'or'),
@@ -142,7 +145,7 @@ const EFFORTS = [
 const FORMATS = [
   ...words(
     'amrap',
-    'amraps?, as many (?:rounds|reps|times|laps)(?: (?:and|&|\\+) reps|/reps)? as (?:possible|you can)(?: \\(amrap\\))?, max rounds',
+    'amraps?, as many (?:rounds|reps|times|laps)(?: (?:and|&|\\+) reps|/reps)? as (?:possible|you can)(?: \\(amrap\\))?, max rounds, as many rounds(?= of:|:)',
   ),
   [
     `e(${N})(?:m(?:o[mt]m?)?|om|(s))(?![a-z])`,
@@ -153,7 +156,7 @@ const FORMATS = [
   ],
   ...words(
     'emom',
-    'emoms?, ^on the min(?:ute)?, e?otm, alternat(?:e|ing) minutes, (?:every|each) min(?:ute)?(?:,? on the min(?:ute)?)?(?: \\(emom\\))?',
+    'emoms?, ^(?:alternating )?on the min(?:ute)?, e?otm, alternat(?:e|ing) minutes, (?<!(?:add|increas|decreas|reduc).*)(?:every|each) min(?:ute)?(?:,? on the min(?:ute)?)?(?: \\(emom\\))?',
     {
       intervalSec: 60,
     },
@@ -162,6 +165,9 @@ const FORMATS = [
     'every',
     '(?:start(?:ing)? |go(?:ing)? )?(?:(?:(?:a )?new|1) (?:set|round) (?:starts |begins )?|(?<=,\\s)1 )?every',
   ),
+  ...words('scope', '(?<=(?:add|increas|decreas|reduc).*)(?:each|every|per) min(?:ute)?$', {
+    scope: 'rounds',
+  }),
   ...words('cap', '(?:time[ -]?)?cap(?:ped)?, time limit, tc, cut[ -]?off'),
   ...words('clock', '(?:running )?clock, timer, window, set (?:an?|the|your) (?:timer|clock)'),
   ...words(
@@ -184,6 +190,10 @@ const FORMATS = [
     { kind: 'amrap' },
     '(?:repeat|keep going|continue) until (?:the )?(?:time|clock)[a-z ]*',
   ),
+  ...words('format', '(?:repeat|keep going|continue) until the \\d+ min\\w* (?:is|are) up', {
+    format: { kind: 'amrap' },
+    kept: true,
+  }),
   ...format({ inTurn: false }, 'all in each interval'),
   ...format({ sets: 8, workSec: 20, offSec: 10 }, 'tabata'),
 ];
@@ -198,7 +208,7 @@ const RESTS = [
   ...words('scope', '(?<=rest.*)(?:/ ?(?:set|round)|(?:each|per|every) set$)', { scope: 'sets' }),
   ...scope(
     'sets',
-    'set|superset|rep|repeat|interval|effort|run|row|push|pull|carry|sprint|length|mile|km|(?<=each )\\d+ ?k?m?(?=\\.|$)',
+    'set|superset|rep|repeat|interval|effort|run|row|push|pull|carry|sprint|length|mile|km|(?<=each )\\d+ ?k?m?(?=\\.|$)|(?<=each )\\d+ ?k?m (?:effort|rep|interval)',
   ),
   ...words('scope', '(?<=rest.*)after (?:the \\d+[a-z]{2} round|round \\d+)', { scope: 'turn' }),
   ...scope('exercises', '(?:\\d+-rep )?(?:exercise|station|movement|move|machine)'),
@@ -211,15 +221,19 @@ const RESTS = [
   ...scope('blocks', 'block|part|section|amrap|emom|piece|workout|zone'),
   ...words(
     'scope',
-    '(?:per|each|every) round, (?:at the (?:end|start|beginning) of|to start) (?:each|every) round',
+    '(?:per|each|every) round, (?:at the (?:end|start|beginning) of|to start) (?:each|every) round, before (?:starting )?(?:the |your )?next (?:round|set)',
     {
       scope: 'rounds',
     },
   ),
   ...words('scope', '(?:in[ -]?)?between(?: each)?, after each(?: 1)?, b/t', { scope: 'sets' }),
-  ...words('scope', '(?<=rest )after(?= ·|$), before (?:the )?next(?: block| part)?', {
-    scope: 'after',
-  }),
+  ...words(
+    'scope',
+    '(?<=rest )after(?= ·|$), (?<=rest.*)after (?:all|the) \\d+ rounds, before (?:the )?next(?: block| part)?',
+    {
+      scope: 'after',
+    },
+  ),
 ];
 
 const LABELS = [
@@ -229,7 +243,7 @@ const LABELS = [
   ],
   ...words(
     'slot',
-    `(?:min(?:ute)?|interval) ?\\d\\d?(?:${ENDS_LABEL}|(?= \\d)), ^min(?:ute)? \\d(?= [a-z]), ^m\\d(?=:), \\d(?:st|nd|rd|th) min(?:ute)?,
+    `(?:min(?:ute)?|interval) ?\\d\\d?(?:${ENDS_LABEL}|(?= \\d)), ^min(?:ute)? \\d(?= [a-z]), ^m\\d(?=:), (?:\\d(?:st|nd|rd|th)|^(?:first|second|third|fourth|fifth|sixth)) min(?:ute)?,
     (?:odd|even)s?(?: min(?:ute)?s?|(?= ?[:-]| \\d))`,
   ).map(([pattern, toToken]) => [`(?<!\\d ?)${pattern}`, toToken]),
   [
@@ -287,18 +301,18 @@ const REMARKS = [
   [String.raw`(?<![a-z] )(?:notes?|nb|^title): ?\S.*`, () => ({ type: 'note' })],
   ...words(
     'manner',
-    `(?:hard|fast|heavy|strong|quick|tough|challenging|smooth|comfortable) (?:but|yet) [a-z]+, best effort, as (?:fast|quickly|hard|heavy|slow|slowly) as you can(?!:)(?: manage)?, team(?= (?:run|row|ski|carry)), (?:arm|leg)s?[ -]only, alternating each (?:leg|arm|side), all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
+    `(?:hard|fast|heavy|strong|quick|tough|challenging|smooth|comfortable) (?:but|yet) [a-z]+, best effort, as (?:fast|quickly|hard|heavy|slow|slowly) as you can(?!:)(?: manage)?, team(?= (?:run|row|ski|carry|air|bike|sled)), (?:arm|leg)s?[ -]only, alternating each (?:leg|arm|side), all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
     (?:work|build)(?:ing)? (?:up )?to, ^(?:up to|just|now|next)(?= \\d), (?<=^|,\\s)at least(?= \\d), (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
     you go,? i go, up to(?= \\d+ ?(?:x|rounds|sets)), (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk/jog|walk|jog)[ -](?:back|down)(?: down)?(?: recovery)?`,
   ),
   ...words(
     'advice',
-    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.g\\.?, i\\.e\\.?, your score, time to beat, repeat (?:if|as desired), ^my time, time cap (?:each|per) (?:set|round), ^(?:type|category)(?=: (?!amrap|emom|for time|\\d)), ^[\\d.]+ ?(?:km?|mi(?:les)?) (?:in )?total$, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze|foundations?)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| (?:approx |about )?[\\d.-]+ ?(?:km|min)|(?: [a-z]+){1,2} ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.?g\\.?, i\\.?e\\.?, your score, time to beat, repeat (?:if|as desired), ^my time, time cap (?:each|per) (?:set|round), ^(?:type|category)(?=: (?!amrap|emom|for time|\\d)), ^[\\d.]+ ?(?:km?|mi(?:les)?) (?:in )?total$, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze|foundations?)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| (?:approx |about )?[\\d.-]+ ?(?:km|min)|(?: [a-z]+){1,2} ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,
-    `an?, the, do, did, allow(?= \\d), you(?: will|ll)?(?= (?:run|row|ski|do|complete|perform) (?:an? |for )?\\d), complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
+    `an?, the, do, did, allow(?= \\d), (?<=\\d.* )(?:aim(?:ing)? for|target)(?= \\d:\\d\\d ?/), ^add(?= \\d+ ?x ?\\d), exactly, you(?: will|ll)?(?= (?:run|row|ski|do|complete|perform) (?:an? |for )?\\d), complete, perform, accumulate, (?:start|begin)(?:ing)? with, (?:of )?(?:the )?following(?: circuit| exercises)?,
     as an?(?= warm| cool), (?:take|spend)(?= \\d+ ?min\\w* to (?:build|work|find|est)), spend(?= \\d.* (?:on|at) each), about, around(?! the), approx(?:imately)?, roughly, (?:your )?(?:target|goal|current)(?= pace| \\d+ ?km? (?:race )?pace), (?:stop(?:ping)?|(?:get|hop|jump|step) off)(?:,| and| to)?(?= (?:every|do|perform|complete) ), (?:to|and) (?:do|perform|complete)(?= \\d)(?<=every .*), work through, hold an?, set(?= an? \\d), this (?:circuit|sequence|block|workout)(?= \\d), go for, to finish, (?:for )?a total of, another, intervals, repeats, efforts`,
   ),
 ];

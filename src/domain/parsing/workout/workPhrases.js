@@ -2,7 +2,7 @@
 // `said` holds the statements of its line so far.
 import { isFigure, isForAll, mayEndAlternative, mentions, prescribes, qualifies } from './prose.js';
 import { allOf, FIGURE, firstOf, fits, spanOf, WORK } from './shapes.js';
-import { hasAmount, isBookend, isNamed, isWork, tokensIn } from './works.js';
+import { hasAmount, isBookend, isNamed, isPreparation, isWork, tokensIn } from './works.js';
 
 const FEWEST_WORDED_REPS = 4;
 const QUALITY = 'effort|easy|raceLoad|max|inCalories|heartRate|tag|scope';
@@ -90,7 +90,10 @@ function addNamed(phrase, said, { work, known }) {
   const counted = fits(tokens, WORK);
   const isApart = ['stop', 'plus'].includes(opener);
   const repeatsLoad = fits(tokens, 'load') && fits(tokensIn(work), 'load');
-  if (!isNamed(work) && !counted && !isApart && !repeatsLoad) {
+  // "10 min warm-up (row or bike)".
+  const namesMachine =
+    aside && isPreparation(work) && /^(row|ski|bike|jog|run)/.test(tokens[0].text);
+  if ((!isNamed(work) || namesMachine) && !counted && !isApart && !repeatsLoad) {
     const mayName = !aside && !fits(tokensIn(work), 'pace|effort|easy|rpe');
     if (known || mayName) return work.parts.push(phrase);
   }
@@ -117,7 +120,7 @@ export function addWork(phrase, said) {
   const { tokens, aside, opener } = phrase;
   const work = workInHand(said);
   const known = allOf(tokens, 'exercise').some(
-    ({ loose }) => !loose || !work || fits(tokens, WORK),
+    ({ loose }) => !loose || !work || !isNamed(work) || fits(tokens, WORK),
   );
   const figured = fits(tokens, `${FIGURE}|max`);
 

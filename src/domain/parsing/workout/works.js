@@ -23,6 +23,9 @@ export const givesAmount = ({ format }) =>
 export const goesOn = ({ text }) => /^(contin|nonstop)/.test(text);
 export const isNamed = (work) => fits(tokensIn(work), 'exercise|word');
 
+/** About how long a token's amount takes. */
+export const roughSec = ({ distanceM = 0, count = 0 }) => distanceM / 3 + count * 3;
+
 const AMOUNTS = ['exerciseId', 'sets', 'reps', 'distanceM', 'durationSec'];
 export const isSameWork = (item, other) => AMOUNTS.every((field) => item[field] === other[field]);
 /** Whether it is called a warm-up, or stands on a line that opens as one. */
