@@ -3,7 +3,7 @@ import { unicodePattern } from '../../../utils/letters.js';
 import { weakMemo } from '../../../utils/weakMemo.js';
 import { foldText } from '../../library/names.js';
 import { typedLines } from '../lines.js';
-import { CASED_RESPELLINGS, IN_USUAL_WORDS, RESPELLINGS } from './respellings.js';
+import { CASED_RESPELLINGS, IN_USUAL_WORDS, RESPELLINGS } from './respellings/index.js';
 import { inTable, isRowOf, tableUnder } from './tables.js';
 
 export const LONGEST_LINE = 1200;

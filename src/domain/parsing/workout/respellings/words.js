@@ -1,0 +1,62 @@
+// Other words for an exercise, a warm-up, a rest or an effort.
+
+const SYNONYMS = {
+  sledge: 'sled',
+  'warming-up': 'warm-up',
+  'warming up': 'warm-up',
+  'cooling-down': 'cool-down',
+  'cooling down': 'cool-down',
+  trot: 'jog',
+  'prior to': 'before',
+  sa: 'single-arm',
+  sl: 'single-leg',
+  sgl: 'single',
+  rev: 'reverse',
+  sek: 'sec',
+  sq: 'squat',
+  stn: 'station',
+  breather: 'rest',
+  ri: 'rest',
+  rkbs: 'russian kbs',
+  akbs: 'american kbs',
+  'cal ab': 'cal air bike',
+  'ab cal': 'cal air bike',
+  runden: 'rounds',
+  'giant set': 'circuit',
+  'loaded to': '@',
+  'rest minute': 'rest',
+  'p/s': 'e/s',
+};
+
+export const IN_USUAL_WORDS = [
+  new RegExp(String.raw`(?<![a-z])(?:${Object.keys(SYNONYMS).join('|')})\b`, 'g'),
+  (word) => SYNONYMS[word],
+];
+
+export const WORDS = [
+  [/\bhr(?=[ -](?:push|press|burpee))/g, 'hand-release'],
+  [/\b(push|pull|drag) (?:the|a) sled\b/g, 'sled $1'],
+  [
+    /(?<=^\d+ ?(?:mi|miles?|km?|min) )(?:up|down)(?=$|,)/g,
+    (way) => (way === 'up' ? 'warm-up' : 'cool-down'),
+  ],
+  [/^minute off$/g, 'rest'],
+  [/(?<=(?:^|then )(?:[2-9]|\d\d)\d )(double|single)s(?=$|,)/g, '$1-unders'],
+  [/\bpair(?:ed)? w(?:ith|\/)/g, 'superset with'],
+  [/\b(?:prowler|tank) (?=drag|pull|push\/)/g, 'sled '],
+  [/(?<=["“][a-z][^"”]*\d)["”]/g, ' ”'],
+  [/ to(?= (?:warm|cool)[ -]?(?:up|down))/g, ''],
+  [/\bez\b(?![ -](?:bar|curl))/g, 'easy'],
+  [/\brecover with\b/g, 'recovery:'],
+  [/\b(?:walk or jog|jog or walk)(?= (?:for )?\d)/g, 'jog'],
+  [/^(?:inter-?set (?:rest|recovery)|rest periods)/g, 'rest between sets'],
+  [/heart.rate (?=zone)|(?<=(?:sec|min)\w* )x (?=rest)/g, ''],
+  [/(?<=(\d+)) \(\1\)|(?<=^jog) (?:out|home)(?= \d)/g, ''],
+  [/^minutes(?= rest| breather)/g, '1 minute'],
+  [/(?<=double.?unders? ?)\/ ?(?=\d+ single)/g, ' or '],
+  [/\b(?:equal|same)(?: dist(?:ance|\.)?|(?= jog))/g, 'same distance'],
+  [/^1 lap (?:of|around) (?:the )?track$/g, '400m run'],
+  [/(?<=^(?:target )?pace):(?= \d+:)/g, ''],
+  [/\bw\/(?:u|up)\b/g, 'warm-up'],
+  [/\b[cw]\/d\b/g, 'cool-down'],
+];
