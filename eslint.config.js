@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { hermesLookbehind } from './dev/hermesLookbehind.js';
 
 const PURE = ['domain', 'data', 'utils'];
 const UI = ['components', 'hooks', 'constants', ...PURE];
@@ -84,6 +85,11 @@ export default defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
     },
+  },
+  {
+    files: ['src/**'],
+    plugins: { sledline: { rules: { 'hermes-lookbehind': hermesLookbehind } } },
+    rules: { 'sledline/hermes-lookbehind': 'error' },
   },
   {
     files: ['dev/**', 'test/**', 'functions/**', '*.config.*'],

@@ -89,6 +89,7 @@ const HEDGED =
   /\b(if|or|instead|scal|sub|swap|replace|alternativ|option|beginner|advanced|elite|can|could|may|should|would|e\.?g|last|next|weeks?|penalty|time you|total|score|goal|target|aim|try|i|we|my)/;
 const OPENS_AS_WORK = '^ (distance | time (in|at|of|on) | number times) [^ verb]{1,7} $';
 const LISTED_WORK = '^ (manner|tag)* exercise [^ verb stop colon]* (stop .* reps | $)';
+const CLIMBS = /^\W*add \d+ reps? (each|every) (round|minute) until/;
 const WOVEN = /\b(between|before|after|each|every)\b/;
 
 /** An exercise's name, at the depth of the listed work above it. */
@@ -116,7 +117,8 @@ function missedFigure({ text, written }, held) {
 export function doubtNoted(lines, { working, items, report }) {
   const held = numbersHeld(items);
   lines.forEach((line, index) => {
-    if (working.has(line) || line.isFirst) return;
+    if (working.has(line)) return;
+    if (CLIMBS.test(line.text)) report.doubt(line, 'Write it like: add 1 rep each minute');
     const above = lines[index - 1];
     if (working.has(above) && continuesList(line, above))
       report.doubt(line, 'Is this work? Put its amount beside its name');
@@ -124,6 +126,7 @@ export function doubtNoted(lines, { working, items, report }) {
       ({ text }) => /^\W*scal/.test(text),
     );
     const missed = items.length > 0 && !isScaling && missedFigure(line, held);
-    if (missed) report.doubt(line, whatFor(missed));
+    // A title may hold any figure but a count of rounds.
+    if (line.isFirst ? missed?.format?.rounds : missed) report.doubt(line, whatFor(missed));
   });
 }

@@ -92,6 +92,12 @@ export function emomFields(block, report) {
       work.line,
       'Is that done once, or in each of those minutes? Give it its own EMOM if so',
     );
+  const overruns = ({ exercise, item, work }) =>
+    !work.printed &&
+    !work.label?.sec &&
+    (item.durationSec ?? fastestSec(exercise, item)) > intervalSec * 2;
+  for (const { work } of members.filter(overruns))
+    report.doubt(work.line, 'That takes longer than its interval. Check it');
   const parts = uniq(members.map(({ work }) => work.label ?? (work.line.numbering && work.line)));
   if (
     intervalSec > 60 &&

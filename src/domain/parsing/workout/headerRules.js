@@ -99,7 +99,8 @@ export const HEADER_RULES = [
         : null,
   ],
   // "5 rounds for total reps in 20 minutes" says how it is scored.
-  ['(?<= format) (max|inCalories)? in time | ^ (max|inCalories) in time', timed('lengthSec')],
+  ['(?<= format) (max|inCalories)? in time', timed('lengthSec')],
+  ['^ (max|inCalories) in time', timed('lengthSec', () => ({ goesRound: true }))],
   [
     '(?<= format|^) (max|inCalories) (?= of? colon? $ | open)',
     ([{ text }]) => (text.startsWith('for') ? { type: 'manner' } : null),
@@ -126,7 +127,7 @@ export const HEADER_RULES = [
   ],
   // Any other time beside a header is how long it all takes.
   [
-    '(?<= format ([^ number distance time]* (open|dash|comma|colon))?) time tag? (?= close? colon? $) | ^ time (?= (dash|comma) format)',
+    '(?<= format ([^ number distance time]* (open|dash|comma|colon))?) time tag? (?= close? colon? $) | ^ time (?= (effort|easy|manner)? (dash|comma) format)',
     (run, { before }) =>
       (run[0].sec >= SHORTEST_WHOLE_SEC || run[0].line.text.includes('(')) &&
       (!before?.format || before.looksBack)

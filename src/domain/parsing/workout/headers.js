@@ -111,6 +111,7 @@ export function addFormat(statement, state, next) {
   const opensNext =
     !format.result && next && (state.heading || (line.gap > 1 && next.line.gap === 1));
   if (isFootnote(format) && last && !statement.trails && !opensNext) {
+    reachBack(blocks);
     const timed = blocks.findLast((block) => block.header && !interrupts(block)) ?? last;
     if (!agrees(timed.format, format))
       return report.doubt(line, 'The work above already has its time');

@@ -1,4 +1,5 @@
 // What the rest of a text says about work that names no exercise.
+import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { fieldsOf } from '../../library/library.js';
 import { choice, quote, refuse } from '../refusal.js';
@@ -72,7 +73,7 @@ export function impliedExercise(work, { library, implied, inList, inGroup }) {
   const options = ['run', 'row', 'skiErg'].map((id) => library.get(id).name);
   const formats = fits(tokens, '^ (for|in)? time of? $') ? ['AMRAP', 'Time cap'] : [];
   return refuse(
-    `What is ${quote({ text: typedOf(spanOf(work.parts[0].tokens)) })} for?`,
+    `What is ${quote({ text: typedOf(spanOf(sortBy(work.parts[0].tokens, 'start'))) })} for?`,
     amount ? [...formats, ...options].map((name) => choice(name, amount, `${typed} ${name}`)) : [],
   );
 }
@@ -113,6 +114,8 @@ export function impliedBy(lines, works, library) {
           fits(tokens, 'load|raceLoad') &&
           !tokens.some(kitOf),
       ),
+    usesBells: lines.some(({ text }) => /^[^(]*with (a pair of |2 )?(dumb|kettle)bells/.test(text)),
+    restsOut: lines.some(({ text }) => /^\W*rest\b.*remain/.test(text)),
     lifts: mentioned.some(({ measure }) => measure === 'load'),
     ergs:
       mentioned.some(({ calories }) => calories) ||

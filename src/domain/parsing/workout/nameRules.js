@@ -105,7 +105,7 @@ export const nameRules = ([first], library) => [
     () => (first.line.text.includes('vest') ? { type: 'detail' } : null),
   ],
   [
-    `(?<= exercise) (to (?= exercise) | (?<! into .*) into (?= exercise [^ into]* $) (?! exercise (for|times)? ${WORK})) | (?<= ^ ${WORK}+ (tag|manner|word)* word) to (?= (word|manner){1,2} ($|open|at|load))`,
+    `(?<= exercise) (to (?= exercise) | (?<! into .*) into (?= exercise [^ into]* $) (?! exercise (for|times)? ${WORK})) | (?<= (^|slash|comma|plus) ${WORK}+ (tag|manner|word)* word) to (?= (word|manner){1,2} ($|open|at|load|slash|comma|plus))`,
     ([{ text }]) => (/^(in)?to$/.test(text) ? { type: 'word' } : null),
   ],
   // Of "KB/DB swings" and "ring/TRX rows", the name that is whole is read.

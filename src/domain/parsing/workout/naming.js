@@ -116,7 +116,7 @@ function variantOf(anchor, { tokens, remarks, library, implied }) {
       ({ text, inEachHand }) =>
         inEachHand ||
         text.startsWith('front') ||
-        (text === 'weighted' && !fits(tokens, 'distance')),
+        (text === 'weighted' && (implied.usesBells || !fits(tokens, 'distance'))),
     );
   const otherKit = isAnyWeight && unloadedId === 'walkingLunge';
   if (unloadedId && (!loaded || otherKit))

@@ -246,7 +246,9 @@ function splitBlock(written, { placeholder, report }) {
   if (
     isChipper(block) &&
     !block.roundRest &&
-    block.members.some(({ work }) => fits(work.line.tokens, 'scope'))
+    block.members.some(({ work }) =>
+      fits(work.line.tokens, 'scope | number times .* plus .* format'),
+    )
   ) {
     const parts = splitAtRecoveries(block, report);
     const timed = parts.find(({ header }) => header);

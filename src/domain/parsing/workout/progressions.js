@@ -8,7 +8,7 @@ import { allOf, FIGURE, firstOf, fits, is, spanOf } from './shapes.js';
 import { idsIn, isWarmUp, isWork, tokensIn } from './works.js';
 
 const CHANGE =
-  /(?:\b(add|increas|go(?:ing)? up)|(?<=^\W*|\()(\+)|\b(?:decreas|reduc|drop|subtract)).*(each|every|per) (round|min(ute)?)\W*$/;
+  /(?:\b(add|increas|go(?:ing)? up)|(?<=(?<![^])\W*|\()(\+)|\b(?:decreas|reduc|drop|subtract)).*(each|every|per) (round|min(ute)?)\W*$/;
 // An AMRAP's ladder has no end, so its first rounds are given.
 const ROUNDS_SHOWN = 5;
 

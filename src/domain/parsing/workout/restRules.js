@@ -46,7 +46,9 @@ function rest(run, { before }) {
     upTo: length.upTo && { type: 'rest', sec: secondsOf(length.upTo) },
     scope: firstOf(run, 'scope')?.scope,
     kept:
-      /jog|walk|float|active|easy/.test(resting?.text) || /\d/.test(firstOf(run, 'scope')?.text),
+      /jog|walk|float|active|easy/.test(resting?.text) ||
+      fits(run, 'manner') ||
+      /\d/.test(firstOf(run, 'scope')?.text),
   };
 }
 
@@ -88,7 +90,7 @@ export const REST_RULES = [
     },
   ],
   [
-    `with? (scope (comma|colon)?)? resting scope? (colon|dash|dot|for|of|in|times|comma)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
+    `with? (scope (comma|colon)?)? resting scope? (colon|dash|dot|for|of|in|times|comma|manner)? ${LENGTH} (?! exercise|times|word) (resting (?! colon? ${LENGTH}))? scope?`,
     (run, { before }) =>
       is(before, fits(run, 'comma') ? 'time|distance' : 'time') &&
       (fits(run, 'comma|dash|dot|times|colon') ||

@@ -49,7 +49,9 @@ function isBetweenBlocks(rest, { block, blocks, later }) {
     rest.line === last.line || Math.min(rest.line.depth, last.line.depth) > block.header.line.depth;
   if (block.format.offSec && block.members.length === 1) return true;
   if (isListed || block.members.length === 1 || !later[0].header) return false;
-  if (isRest(later.findLast(({ header }) => header).entries.at(-1))) return false;
+  // Each list may end in a rest between its rounds, if they are of a size.
+  const other = later.findLast(({ header }) => header).entries.at(-1);
+  if (isRest(other) && !(rest.sec > other.sec * 3)) return false;
   const { header, section } = later[0];
   const isNewSection =
     header.line.numbering === 'letter' ||

@@ -15,9 +15,13 @@ function remembered(make) {
 
 const FIRST_MARK = 0xe000;
 const markOf = remembered((role, count) => String.fromCharCode(FIRST_MARK + count));
-const compile = remembered(
-  (shape) => new RegExp(shape.replace(/[a-z]+/gi, markOf).replace(/\s/g, ''), 'g'),
-);
+
+// Hermes never matches (?<=^a|b) by its ^a, so a lookbehind's start is "no character before".
+const START_BEHIND = /(?<=\(\?<.*[^[])\^/g;
+const compile = remembered((shape) => {
+  const source = shape.replace(/[a-z]+/gi, markOf).replace(/\s/g, '');
+  return new RegExp(source.replace(START_BEHIND, '(?<![^])'), 'g');
+});
 
 /** A link's role is its kind, such as `at` or `times`, and any other token's is its type. */
 export const roleOf = (token) => (token?.type === 'link' ? token.kind : token?.type);

@@ -216,6 +216,7 @@ export function statementsOf(line) {
 
     const advises =
       (fits(phrase.tokens, '^ ((manner|word|section|with|at|in)? advice | or)') ||
+        (phrase.closer === 'colon' && fits(phrase.tokens, '^ exercise advice $')) ||
         (statements.length > 0 && fits(phrase.tokens, '^ manner or')) ||
         (phrase.closer === 'colon' && /^(tip|cue|note|strateg)/.test(phrase.tokens.at(-1).text))) &&
       !fits(phrase.tokens, '^ advice .* format');
@@ -240,7 +241,8 @@ export function statementsOf(line) {
       advises &&
       phrase.closer === 'colon' &&
       (opener === 'tail' || /^(goal|score)$/.test(phrase.tokens[0].text));
-    if ((opens && isProse) || ((opens || aside) && advises) || headsAlternative)
+    const isOver = phrase.tokens[0].text === 'wearing' && phrase.closer === 'comma';
+    if (!isOver && ((opens && isProse) || ((opens || aside) && advises) || headsAlternative))
       voice ??= { advises, aside, isAlternative: fits(phrase.tokens, '^ or') };
   }
   // The "then" of a sentence ends no list.

@@ -175,8 +175,8 @@ const FORMATS = [
     '(?:repeat(?:ed)?|go through|(?:do|complete|perform)(?= (?:this|that|it|the following circuit) \\d+ ?(?:times|x))|(?:keep going|continue)(?= for \\d))(?: (?:this|that|it|all|the|above|following|below|whole|entire|thing|circuit|sequence|block|cycle|(?:step|exercise)s(?: 1-\\d)?|work and (?:rest|recovery)|pair|pattern|process|list|these|them|from the top|for|a total of)(?![a-z]))*',
   ),
   ...words('vague', '(?<=(?:each|every|per) )move(?!s| as)'),
-  ...words('prose', 'the 2(?=[.:,]|$| (?:movement|exercise)s)'),
-  ...words('result', '(?:result|score)(?=:? \\d)'),
+  ...words('prose', 'the 2(?=[.:,](?!\\d)|$| (?:movement|exercise)s)'),
+  ...words('result', '(?<!(?<!my|final|total)(?<=[a-z]) )(?:result|score)(?=:? \\d)'),
   ...words('working', '(?:of )?work'),
   ...format(
     { kind: 'forTime' },
@@ -302,13 +302,13 @@ const REMARKS = [
   ...words(
     'manner',
     `(?:hard|fast|heavy|strong|quick|tough|challenging|smooth|comfortable) (?:but|yet) [a-z]+, best effort, as (?:fast|quickly|hard|heavy|slow|slowly) as you can(?!:)(?: manage)?, team(?= (?:run|row|ski|carry|air|bike|sled)), (?:arm|leg)s?[ -]only, alternating each (?:leg|arm|side), all[ -]out, max(?:imum|imal)? (?:height|weight|load|speed|power(?! clean| snatch)|intent|intensity|explosive), (?:left|right)[ -](?:arm|leg|side|hand),
-    (?:work|build)(?:ing)? (?:up )?to, ^(?:up to|just|now|next)(?= \\d), (?<=^|,\\s)at least(?= \\d), (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
+    (?:work|build)(?:ing)? (?:up )?to, ^(?:up to|just|now|next)(?= \\d), (?<=^|,\\s)at least(?= \\d), (?<=rest )(?:up to|at most|no more than), (?<=(?:heavy|challenging|top) )set of, for the day, for load, if (?:possible|available|needed|able), as heavy as possible, for quality, not for time, time trial, single[ -](?:arm|leg), side by side,
     you go,? i go, up to(?= \\d+ ?(?:x|rounds|sets)), (?:rotat|cycl)(?:e|ing) through, (?:bar|line|box)[ -](?:facing|over)(?= burpee), over[ -](?:the[ -])?(?:rower|bar|erg|line), chest[ -]to[ -](?:floor|ground), touch[ -](?:and|n)[ -]go,
     (?:front|back)[ -]rack(?:ed)?, pick load, in pairs, with a partner, on the minute, body ?weight, (?:walk/jog|walk|jog)[ -](?:back|down)(?: down)?(?: recovery)?`,
   ),
   ...words(
     'advice',
-    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.?g\\.?, i\\.?e\\.?, your score, time to beat, repeat (?:if|as desired), ^my time, time cap (?:each|per) (?:set|round), ^(?:type|category)(?=: (?!amrap|emom|for time|\\d)), ^[\\d.]+ ?(?:km?|mi(?:les)?) (?:in )?total$, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze|foundations?)(?=:), (?<=^\\|? ?|\\. )totals?(?= ?[:=|~≈]| (?:approx |about )?[\\d.-]+ ?(?:km|min)|(?: [a-z]+){1,2} ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
+    '(?:in|into) sets of, (?:break|broken|split)(?: up| down)? (?:into|as), e\\.?g\\.?, i\\.?e\\.?, your score, time to beat, repeat (?:if|as desired), ^my time, time cap (?:each|per) (?:set|round), ^(?:type|category)(?=: (?!amrap|emom|for time|\\d)), ^[\\d.]+ ?(?:km?|mi(?:les)?) (?:in )?total$, (?:what )?you(?:ll| will)? need, time (?:needed|required), ^rx\\+, ^l[1-3](?=:), make it (?:easier|harder), good (?:times?|scores?), (?:total|estimated|est\\.?|expected) (?:time|duration|distance|volume)(?= ?[:=-]), ^(?:gold|silver|bronze|foundations?)(?=:), (?<=(?<![^])\\|? ?|\\. )totals?(?= ?[:=|~≈]| (?:approx |about )?[\\d.-]+ ?(?:km|min)|(?: [a-z]+){1,2} ?[:=]), (?:coach(?:e?s|ing)?|athlete) notes?',
   ),
   ...phrases(
     FILLER,

@@ -15,7 +15,7 @@ const CLASSES = {
     full deep standard regular usual plain paused dynamic optional barbell bb plate plates vest tt erg machine
     fresh quality technique practice ladder pyramid chipper straight steps paces ascents left right l r mod dbl ctp ctf
     standing eccentric accumulated heavyweight variation variations individual inc include find establish
-    assault rotating mixed both combo nice long short`,
+    assault aka rotating mixed both combo nice long short`,
   // Opens a remark whose figures are not work to do.
   advice: `goal goals target aim aiming score scoring scale scaled scaling sub subs substitute substitution substitutions replace example swap
     alternative alternatively option options modify modification modifications tip tips focus stimulus

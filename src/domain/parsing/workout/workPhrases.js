@@ -55,7 +55,9 @@ function isNextPiece({ tokens, opener, aside }, work) {
   const isWhole =
     hasAmount(work) ||
     (opener !== 'dash' && work.parts.length > 1 && tokensIn(work).some(isBookend));
-  if (aside || opener === 'tail' || !isWhole) return false;
+  if (opener === 'tail' || !isWhole) return false;
+  if (aside)
+    return fits(tokens, '^ time easy $') && fits(tokensIn(work), 'distance .* (pace|effort|at)');
   if (opener === 'colon')
     return (
       fits(tokens, '^ (distance|time) at? (easy|effort|manner)') &&

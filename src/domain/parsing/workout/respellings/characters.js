@@ -24,6 +24,7 @@ export const CHARACTERS = [
   [/′/g, "'"],
   [/″/g, '"'],
   [/[×✕]|(?<=\d[a-z]{0,2} ?)\*(?= ?\d)/g, 'x'],
+  [/(?<=mom|amrap|otm|[a-z]{2}s|squat)x(?= ?\d)/g, ' x'],
   [/(?<![a-z])x(?=amrap|max|fail)/g, 'x '],
   [/(?<=\d)(?: ?½| 1\/2(?= (?:times|laps|mi|pood)))/g, '.5'],
   [/½|(?<![\d/])1\/2(?= ?(?:mi|k|h))/g, '0.5'],

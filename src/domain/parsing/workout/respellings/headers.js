@@ -3,6 +3,7 @@
 const LABELLED = String.raw`(?<=^\D*(?:(?:sets|reps|rounds)\b.*)?)\b`;
 
 export const HEADERS = [
+  [/^(?:example|sample) (?=session|workout|wod)/g, ''],
   [/(?<=emom|amrap) ?\((?:every min|as many)[a-z /&]*\)|(?<=\d\))['’]s/g, ''],
   [/as many rounds (in \d+ min\w*) as (?:possible|you can)/g, 'amrap $1'],
   [/(?<=\d ?x) thr(?:ough|u)\b/g, ' rounds'],

@@ -42,7 +42,7 @@ export const LOADS = [
   ],
   // "50s/35s" are pairs of weights, where "40s/20s" is work and rest.
   [
-    /(\d\d)['’]?s\/(\d\d)['’]?s(?! off| rest)(?<=(?:[dk]b|bell|carry|lunge).*)(?<=(?:\(|^\d.* |^[dk]b .*)[^ (]*)/g,
+    /(\d\d)['’]?s\/(\d\d)['’]?s(?! off| rest)(?<=(?:[dk]b|bell|carry|lunge).*)(?<=(?:\(|(?<![^])(?:\d.* |[dk]b .*))[^ (]*)/g,
     (typed, [, men, women]) =>
       men > women && men < women * 1.8
         ? `2x${men}/${women} ${men < 25 || men === '32' ? 'kg' : 'lb'}`

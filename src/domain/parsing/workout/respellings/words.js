@@ -34,6 +34,7 @@ export const IN_USUAL_WORDS = [
 ];
 
 export const WORDS = [
+  [/figure[ -]?8['’]?s?/g, 'figure eights'],
   [/\bhr(?=[ -](?:push|press|burpee))/g, 'hand-release'],
   [/\b(push|pull|drag) (?:the|a) sled\b/g, 'sled $1'],
   [
