@@ -89,7 +89,17 @@ export default defineConfig([
   {
     files: ['src/**'],
     plugins: { sledline: { rules: { 'hermes-lookbehind': hermesLookbehind } } },
-    rules: { 'sledline/hermes-lookbehind': 'error' },
+    rules: {
+      'sledline/hermes-lookbehind': 'error',
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+        ].map((use) => ({ ...use, message: 'Hermes lacks it. Use lodash.' })),
+      ],
+    },
   },
   {
     files: ['dev/**', 'test/**', 'functions/**', '*.config.*'],

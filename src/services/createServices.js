@@ -16,6 +16,7 @@ import { createStartUp } from './startUp.js';
 import { claimStorage } from './storage';
 import { schedule } from './time.js';
 import { onUncaught } from './uncaught';
+import { provideWebCrypto } from './webCrypto.js';
 
 /** 100 random bits in 20 characters: ids repeat in every key and entry, so a UUID's 36 add up. */
 const newId = () =>
@@ -23,6 +24,7 @@ const newId = () =>
 
 /** `importFirebase` loads the module that has `openFirebase`. */
 export function createServices({ settings, importFirebase }) {
+  provideWebCrypto();
   const storage = claimStorage();
   const now = () => Date.now();
   const errors = createErrorLog({ storage, now });

@@ -9,9 +9,11 @@ import { effort, effortLog } from '../../dev/athletes/efforts.js';
 import { EASY_LAPS, fitFile } from '../../dev/athletes/files.js';
 import { onboardedAthlete } from '../../dev/athletes/onboarded.js';
 import { Routes } from '../../src/constants/routes.js';
+import { calendarFile } from '../../src/domain/exports/calendarFile.js';
 import { put } from '../../src/domain/records/changes.js';
 import { pickFiles } from '../../src/services/pickFiles.js';
 import { forgetSharedFiles, shareFile } from '../../src/services/shareFile.js';
+import { provideWebCrypto } from '../../src/services/webCrypto.js';
 import { renderApp } from '../support/renderApp.js';
 
 jest.mock('expo-document-picker');
@@ -89,6 +91,28 @@ describe('the file picker', () => {
     await picker.close(picked('Base.csv', 'Week,Monday,Thursday\n1,5k run,2000m row'));
     await screen.findByText(/^2 sessions/);
   });
+});
+
+test('a calendar file is written on a phone, which has no crypto of its own', () => {
+  const own = Object.getOwnPropertyDescriptor(globalThis, 'crypto');
+  const session = {
+    id: 's1',
+    date: '2027-01-05',
+    title: 'Legs',
+    updatedAt: 0,
+    items: [],
+    groups: [],
+  };
+  const write = () =>
+    calendarFile({ name: 'Winter' }, { sessions: [session], itemFormat: {} }).text;
+  try {
+    delete globalThis.crypto;
+    expect(write).toThrow(/crypto/);
+    provideWebCrypto();
+    expect(write()).toContain('UID:s1@sledline');
+  } finally {
+    Object.defineProperty(globalThis, 'crypto', own);
+  }
 });
 
 describe('the share sheet', () => {
