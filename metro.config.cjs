@@ -1,5 +1,6 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
+const { buildSync } = require('esbuild');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -8,54 +9,30 @@ const config = getDefaultConfig(__dirname);
 const entry = process.env.SLEDLINE_ENTRY;
 const index = path.join(__dirname, 'index.js');
 
-// These are loaded late and as a whole, so a require at every use would only lengthen the bytecode.
-const LOADED_LATE = {
-  'src/domain': [
-    'parsing',
-    'planner',
-    'generation',
-    'imports',
-    'exports',
-    'chat',
-    'workForm',
-    'plan/outline',
-    'blocks/paste',
-  ],
-  'src/components': [
-    'paste',
-    'imports',
-    'chat',
-    'library',
-    'reading',
-    'account',
-    'patterns',
-    'onboarding',
-    'blocks',
-  ],
-  'src/screens': [
-    'account',
-    'blocks',
-    'chat',
-    'generation',
-    'imports',
-    'library',
-    'race',
-    'targets',
-  ],
-  node_modules: [
-    'gifted-charts-core',
-    'react-native-gifted-charts',
-    'fit-file-parser',
-    'ical-generator',
-  ],
-};
+// What Today's first paint does without is loaded late and as a whole, so a require at every use
+// would only lengthen the bytecode.
+const LOADED_LATE = [
+  'src',
+  'node_modules/gifted-charts-core',
+  'node_modules/react-native-gifted-charts',
+  'node_modules/fit-file-parser',
+  'node_modules/ical-generator',
+];
+const { inputs: loadedFirst } = buildSync({
+  absWorkingDir: __dirname,
+  entryPoints: ['App.js'],
+  external: ['../laterCode.js', '*.wav'],
+  packages: 'external',
+  loader: { '.js': 'jsx' },
+  bundle: true,
+  metafile: true,
+  write: false,
+}).metafile;
 const blockList = {};
-for (const [parent, folders] of Object.entries(LOADED_LATE))
-  for (const folder of folders) {
-    const root = path.join(__dirname, parent, folder);
-    for (const file of readdirSync(root, { recursive: true }))
-      blockList[path.join(root, file)] = true;
-  }
+for (const folder of LOADED_LATE)
+  for (const file of readdirSync(path.join(__dirname, folder), { recursive: true }))
+    if (!loadedFirst[`${folder}/${file.replaceAll(path.sep, '/')}`])
+      blockList[path.join(__dirname, folder, file)] = true;
 
 // A module runs when it is first used, so a start pays only for the screen it opens on.
 // Metro defers a default import only with its own import transform, which also makes less code.

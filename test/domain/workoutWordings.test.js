@@ -63,6 +63,25 @@ describeReadings({
       'AMRAP 4 min · 2 min rest after [Dips 9 reps | Run 200 m] | AMRAP 4 min [Row max effort]',
     '30 20 10\nDips\nBurpees': '3 rounds [Dips 30-20-10 reps | Burpees 30-20-10 reps]',
   },
+  'what a header, a cap or a rest is for': {
+    'On the 2:00 x 6 rounds:\n150m run\n9 dips': 'Every 2 min × 6 [Run 150 m | Dips 9 reps]',
+    'EMOMx12\nOdd: 9 dips\nEven: 9 burpees': 'EMOM 12 min [Dips 9 reps | Burpees 9 reps]',
+    '3 x 6 min rounds\n300m run\n9 dips\nRest in the remaining time':
+      'Every 6 min × 3 [Run 300 m | Dips 9 reps]',
+    'Wearing a 9kg vest, do three rounds:\n300m run\n9 dips': '3 rounds [Run 300 m | Dips 9 reps]',
+    '24 min steady, 3 rounds\n4 min run\n4 min ski': '3 rounds [Run 4 min | SkiErg 4 min]',
+    'As many meters as possible in 9 minutes of:\nSled push': 'AMRAP 9 min [Sled push max effort]',
+    '300m ski\n\n9 dips\n\n200m ski\n\nTime cap: 9 min':
+      'For time · 9 min cap [SkiErg 300 m | Dips 9 reps | SkiErg 200 m]',
+    '3 rounds\n300m run\n9 dips\nRest up to 45s': '3 rounds · 45 s rest [Run 300 m | Dips 9 reps]',
+    '3 rounds\n300m run\n9 dips\nRest 4 min\nThen 2 rounds\n300m ski\nRest 45s':
+      '3 rounds · 4 min rest after [Run 300 m | Dips 9 reps] | 2 rounds · 45 s rest [SkiErg 300 m]',
+    '3 rounds\n300m run\n9 dips\nTarget score: 14 minutes': '3 rounds [Run 300 m | Dips 9 reps]',
+    '3 rounds\n300m run\n9 dips\nRun alternative: 400m row, 900m bike':
+      '3 rounds [Run 300 m | Dips 9 reps]',
+    'Example session: 5 x 600m hard': 'Run 5 × 600 m',
+    '3km at 4:50/km (4 min easy)': 'Run 3 km · 4:50/km | Run 4 min · easy',
+  },
   'the minutes of an EMOM': {
     'EMOM 9\n#1 9 dips\n#2 9 burpees\n#3 rest': 'EMOM 9 min [Dips 9 reps | Burpees 9 reps]',
     'EMOM 9\nFirst minute: 9 dips\nSecond minute: 9 burpees\nThird minute: rest':
@@ -118,6 +137,15 @@ test('“death by” asks how long to plan for, and the answer adds a rep each m
     'Dips 3 × 9 | EMOM 10 min [Burpees 1–10 reps]',
   );
   expectReading('Death by Dips\n3 rounds\n9 dips\n200m run', '3 rounds [Dips 9 reps | Run 200 m]');
+});
+
+test('work that cannot fit its interval, or climbs until it fails, is flagged', () => {
+  for (const text of [
+    'EMOM 10\n1. 9 dips\n2. 20 min flow ladder',
+    'EMOM 10\n9 dips\n*Add one rep every minute until you can no longer finish them.',
+    '4 x 20 cal ski + 600m run for time',
+  ])
+    expect(readQuickAdd(text).unread).toHaveLength(1);
 });
 
 test('a table with only spaces is read where a row has all its cells', () => {
