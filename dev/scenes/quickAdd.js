@@ -12,6 +12,12 @@ AMRAP 12-15 min
 300m row
 10 burpees`;
 
+const FROM_A_PDF = `Exercise  Sets  Reps  Rest
+Deadlift  3  6  90
+Dips  4  9  45
+
+Death by burpees`;
+
 const bringToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
 export default [
@@ -44,6 +50,19 @@ export default [
       await button(page, 'Add').click();
       await bringToTop(text(page, /3–4 rounds/));
       await shot('ranges-added');
+    },
+  },
+  {
+    open: withEmptyBlock,
+    async tour({ page, shot }) {
+      await openBlankSession(page);
+      await field(page, 'Quick add').fill(FROM_A_PDF);
+      await bringToTop(text(page, /adds a rep each minute/));
+      await shot('death-by');
+      await button(page, '15 min').click();
+      await button(page, 'Add').click();
+      await bringToTop(text(page, /EMOM 15/));
+      await shot('death-by-added');
     },
   },
   {
