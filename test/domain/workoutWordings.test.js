@@ -7,6 +7,8 @@ import { describeReadings, expectReading } from './describeReadings.js';
 
 describeReadings({
   'amounts and loads as they are spelt': {
+    'Row\n[400m]\n9 dips': 'Row 400 m | Dips 9 reps',
+    'Run\t[400m]': 'Run 400 m',
     '300 m. Run\n25 m. Sled Push': 'Run 300 m | Sled push 25 m',
     '9 wall balls @ 9(6)kg': 'Wall balls 9 reps · 9 kg',
     '9 wall balls (9|6kg)': 'Wall balls 9 reps · 9 kg',
@@ -137,6 +139,11 @@ test('“death by” asks how long to plan for, and the answer adds a rep each m
     'Dips 3 × 9 | EMOM 10 min [Burpees 1–10 reps]',
   );
   expectReading('Death by Dips\n3 rounds\n9 dips\n200m run', '3 rounds [Dips 9 reps | Run 200 m]');
+});
+
+test('the answer to “death by” keeps every word of the name', () => {
+  const [{ choices }] = readQuickAdd('Death by heavy thrusters').questions;
+  expect(choices[0].text).toBe('EMOM 10: 1 heavy thrusters, add 1 rep each minute');
 });
 
 test('work that cannot fit its interval, or climbs until it fails, is flagged', () => {

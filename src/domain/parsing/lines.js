@@ -76,7 +76,7 @@ function unglued(line) {
     : line;
 }
 
-const TERMINAL_STYLE = unicodePattern(String.raw`\p{Cc}\[[\d;]*[mK]`, 'g');
+const TERMINAL_STYLE = /\u001B\[[\d;]*[mK]/g;
 
 /** The lines as their writer meant them, wherever a page has broken or joined them. */
 export const typedLines = (text) =>

@@ -2,7 +2,7 @@
 import { STATIONS } from '../../../data/race.js';
 import { choice, quote } from '../refusal.js';
 import { isPlaceholder } from './placeholders.js';
-import { FIGURE, firstOf, fits, spanOf, typedOf } from './shapes.js';
+import { FIGURE, fits, placeOf, spanOf, typedOf } from './shapes.js';
 
 const USUAL_ROUNDS = [2, 3, 4];
 const USUAL_MINUTES = [10, 15, 20];
@@ -10,9 +10,9 @@ const USUAL_MINUTES = [10, 15, 20];
 /** "Death by burpees" adds a rep each minute until one is missed, unless it only names the work below. */
 export function askDeathBy(lines, { items, report }) {
   for (const line of lines.filter(({ text }) => /^\W*death by\b/.test(text))) {
-    const name = firstOf(line.written, 'exercise');
     if (line.isFirst && items.length > 0) continue;
-    const isPlain = name && !fits(line.written, `${FIGURE} | exercise .`);
+    const name = line.written.slice(placeOf(line.written, '(?<= prose colon?) [^ colon]'));
+    const isPlain = fits(name, 'exercise') && !fits(line.written, `${FIGURE} | exercise .`);
     report.doubt(
       line,
       isPlain
@@ -22,7 +22,7 @@ export function askDeathBy(lines, { items, report }) {
         choice(
           `${minutes} min`,
           spanOf(line.written),
-          `EMOM ${minutes}: 1 ${typedOf(name)}, add 1 rep each minute`,
+          `EMOM ${minutes}: 1 ${typedOf(spanOf(name))}, add 1 rep each minute`,
         ),
       ),
     );
