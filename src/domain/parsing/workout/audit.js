@@ -1,6 +1,5 @@
 // Holds the finished work against the text, to catch the figures that found no place in it.
 import countBy from 'lodash/countBy.js';
-import takeRightWhile from 'lodash/takeRightWhile.js';
 import { quote } from '../refusal.js';
 import { isSingle, sizeOf } from './series.js';
 import { fits, is, placeOf, typedOf } from './shapes.js';
@@ -116,16 +115,17 @@ function missedFigure({ text, written }, held) {
 /** Flags what looks like work, and is nowhere but in the notes. */
 export function doubtNoted(lines, { working, items, report }) {
   const held = numbersHeld(items);
+  // What stands under "Scaling" is not missed, until the work goes on.
+  let isScaling = false;
   lines.forEach((line, index) => {
+    isScaling &&= !working.has(line);
     if (working.has(line)) return;
     if (CLIMBS.test(line.text)) report.doubt(line, 'Write it like: add 1 rep each minute');
     const above = lines[index - 1];
     if (working.has(above) && continuesList(line, above))
       report.doubt(line, 'Is this work? Put its amount beside its name');
-    const isScaling = takeRightWhile(lines.slice(0, index), (each) => !working.has(each)).some(
-      ({ text }) => /^\W*scal/.test(text),
-    );
     const missed = items.length > 0 && !isScaling && missedFigure(line, held);
+    isScaling ||= /^\W*scal/.test(line.text);
     // A title may hold any figure but a count of rounds.
     if (line.isFirst ? missed?.format?.rounds : missed) report.doubt(line, whatFor(missed));
   });

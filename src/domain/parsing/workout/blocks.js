@@ -169,7 +169,7 @@ function addRest(rest, state) {
     !rest.line.numbering
   )
     rest.scope ??= 'after';
-  // So is a long one like that before the list, with more work to come.
+  // A long rest that matches the one before the list ends it, though more work follows.
   const before = state.blocks.at(-2)?.entries.at(-1);
   if (
     before?.type === 'rest' &&
@@ -215,6 +215,15 @@ const STEPS = {
   },
 };
 
+/** The blank line before a line may stand above a word or two that head it. */
+function withGapAbove(line, statements) {
+  const heading = statements.find(
+    ({ type, line: { number, tokens } }) =>
+      type === 'remark' && number === line.number - 1 && tokens.length < 3,
+  );
+  return heading ? { ...line, gap: heading.line.gap } : line;
+}
+
 export function gatherBlocks(statements, report) {
   const lastWork = statements.findLast(({ type }) => ['work', 'rest'].includes(type));
   const state = { blocks: [], open: null, label: null, lastWork, report };
@@ -224,13 +233,7 @@ export function gatherBlocks(statements, report) {
     const previous = steps[index - 1];
     Object.assign(state, { previous, later: steps.slice(index + 1) });
     if (line !== previous?.line) {
-      // The blank line may stand above a word or two that head this one.
-      const { gap } =
-        statements.find(
-          ({ type, line: { number, tokens } }) =>
-            type === 'remark' && number === line.number - 1 && tokens.length < 3,
-        )?.line ?? line;
-      if (state.open && layoutEnds({ ...line, gap }, state.open)) state.open = null;
+      if (state.open && layoutEnds(withGapAbove(line, statements), state.open)) state.open = null;
       const headsLines =
         state.label && fits(state.label.line.tokens, '^ . (colon|dash)? $') && state.open;
       if (!headsLines && previous?.type !== 'label') state.label = null;

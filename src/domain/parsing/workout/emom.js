@@ -1,12 +1,12 @@
 // An EMOM's rounds, and whether its exercises share each interval or take one each.
 import dropRightWhile from 'lodash/dropRightWhile.js';
-import isEmpty from 'lodash/isEmpty.js';
 import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
 import uniq from 'lodash/uniq.js';
 import { formatDuration } from '../../../utils/durations.js';
 import { choice } from '../refusal.js';
 import { fastestSec } from '../speeds.js';
+import { interrupts } from './layout.js';
 import { extendNote } from './notes.js';
 import { isEmptyInterval } from './rests.js';
 import { typedOf } from './shapes.js';
@@ -22,6 +22,9 @@ const usualSec = ({ exercise, item }) =>
   (item.calories
     ? item.calories * SEC_PER_CALORIE
     : fastestSec(exercise, item) * USUAL_OVER_FASTEST);
+
+/** The least time that a member's work can take. */
+export const leastSec = ({ exercise, item }) => item.durationSec ?? fastestSec(exercise, item);
 
 function takesTurns(block, { empty, report }) {
   const { format, members, header } = block;
@@ -92,10 +95,8 @@ export function emomFields(block, report) {
       work.line,
       'Is that done once, or in each of those minutes? Give it its own EMOM if so',
     );
-  const overruns = ({ exercise, item, work }) =>
-    !work.printed &&
-    !work.label?.sec &&
-    (item.durationSec ?? fastestSec(exercise, item)) > intervalSec * 2;
+  const overruns = (member) =>
+    !member.work.printed && !member.work.label?.sec && leastSec(member) > intervalSec * 2;
   for (const { work } of members.filter(overruns))
     report.doubt(work.line, 'That takes longer than its interval. Check it');
   const parts = uniq(members.map(({ work }) => work.label ?? (work.line.numbering && work.line)));
@@ -135,9 +136,8 @@ export function emomFields(block, report) {
 
 /** Under an "E3MOM" of no length, a 4 km row is the work that the burpees interrupt. */
 export function withoutMainPiece(block) {
-  const { kind, intervalSec, ...lengths } = block.format;
   const [first, ...others] = block.members;
-  return kind === 'emom' && isEmpty(lengths) && usualSec(first) > intervalSec * 4
+  return interrupts(block) && usualSec(first) > block.format.intervalSec * 4
     ? [
         { format: {}, members: [first] },
         { ...block, members: others },

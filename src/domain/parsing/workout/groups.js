@@ -6,9 +6,8 @@ import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { LIMITS } from '../../records/limits.js';
 import { choice, orRefusal } from '../refusal.js';
-import { fastestSec } from '../speeds.js';
 import { checkGroupLimits } from '../work.js';
-import { emomFields } from './emom.js';
+import { emomFields, leastSec } from './emom.js';
 import { addToNote } from './notes.js';
 import { withTops } from './series.js';
 import { typedOf } from './shapes.js';
@@ -80,10 +79,7 @@ function groupFields(block, { isOnly, report }) {
     ...(kind === 'emom' && emomFields(block, report)),
     ...(!kind && block.format.rounds && { kind: 'rounds' }),
   };
-  const roundSec = sumBy(
-    block.members,
-    ({ exercise, item }) => item.durationSec ?? fastestSec(exercise, item),
-  );
+  const roundSec = sumBy(block.members, leastSec);
   const isForAll = block.headers?.some(({ line }) => /cap(?! per| each)/.test(line.text));
   if (
     capSec &&

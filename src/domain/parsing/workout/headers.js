@@ -1,7 +1,7 @@
 // Which list a format is for: the one below it, the one above it, or the one that it stands in.
 import isEqual from 'lodash/isEqual.js';
 import isMatch from 'lodash/isMatch.js';
-import { isChipper, isJog, isNested, reachBack, worksOf } from './layout.js';
+import { interrupts, isChipper, isJog, isNested, reachBack, worksOf } from './layout.js';
 import { fits } from './shapes.js';
 import { idsIn, isBookend, isWarmUp, isWork, lacksAmount, names, tokensIn } from './works.js';
 
@@ -15,9 +15,6 @@ const agrees = (format, more) =>
       (key !== 'ladder' && isEqual(format[key], more[key])),
   );
 const isFootnote = ({ capSec, result, ...others }) => Object.keys(others).length === 0;
-
-/** "Every 4 min do 8 squats" has no length of its own. */
-const interrupts = ({ format }) => isEqual(Object.keys(format).sort(), ['intervalSec', 'kind']);
 
 export function begin(state, header = null) {
   state.open = {

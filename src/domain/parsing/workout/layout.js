@@ -1,4 +1,5 @@
 // What the layout of lines says about where a list ends.
+import isEmpty from 'lodash/isEmpty.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import { choice, quote } from '../refusal.js';
 import { firstOf, fits, spanOf, typedOf, WORK } from './shapes.js';
@@ -28,6 +29,10 @@ export const worksOf = (block) => block?.entries.filter(isWork) ?? [];
 /** "For time" above a plain list covers all that follows. */
 export const isChipper = (block) =>
   block?.format.kind === 'forTime' && !block.format.rounds && !block.format.ladder;
+
+/** "Every 4 min do 8 squats" has no length of its own. */
+export const interrupts = ({ format: { kind, intervalSec, ...lengths } }) =>
+  kind === 'emom' && isEmpty(lengths);
 
 export const isDoneOnce = (block) => isChipper(block) || Object.keys(block.format).length === 0;
 

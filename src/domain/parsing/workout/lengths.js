@@ -185,7 +185,15 @@ function withSetsRotated(block) {
     : block;
 }
 
-export const withLengths = (block, report) =>
+/** "4 x 7 min rounds" start on the clock where the rest is what remains of each. */
+function withRestToStart(block, { restsOut }) {
+  const { isEach, lengthSec, ...format } = block.format;
+  return restsOut && isEach && !format.kind
+    ? { ...block, format: { ...format, kind: 'emom', intervalSec: lengthSec, inTurn: false } }
+    : block;
+}
+
+export const withLengths = (block, { implied, report }) =>
   [
     withMinutes,
     withOddAndEven,
@@ -196,4 +204,4 @@ export const withLengths = (block, report) =>
     withSetsRotated,
     withRestAbove,
     withTimeOff,
-  ].reduce((read, step) => step(read, report), block);
+  ].reduce((read, step) => step(read, report), withRestToStart(block, implied));

@@ -98,16 +98,8 @@ function doubtUnusedLadders({ format, ladders = [] }, works, report) {
   }
 }
 
-/** "4 x 7 min rounds" start on the clock where the rest is what remains of each. */
-function withRestToStart(block, { restsOut }) {
-  const { isEach, lengthSec, ...format } = block.format;
-  return restsOut && isEach && !format.kind
-    ? { ...block, format: { ...format, kind: 'emom', intervalSec: lengthSec, inTurn: false } }
-    : block;
-}
-
 export function withMembers(written, context) {
-  const block = withLengths(withRestToStart(written, context.implied), context.report);
+  const block = withLengths(written, context);
   const format = withLadder(block, context.implied);
   const steps = format.ladder?.[0].steps.length;
   const roundCount = steps ?? format.result?.rounds ?? format.plannedRounds ?? format.rounds;

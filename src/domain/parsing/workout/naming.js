@@ -124,12 +124,10 @@ function variantOf(anchor, { tokens, remarks, library, implied }) {
 
   const travels =
     anchor.exerciseId === 'burpee' && firstOf(tokens, '(?<! in) distance')?.distanceM >= 10;
+  const isAmidLifts =
+    implied.lifts && firstOf(tokens, '(?<= number times) number')?.count <= MOST_LIFTED_REPS;
   const lifted =
-    (anchor.text === 'rows' ||
-      (anchor.text === 'row' && kit) ||
-      (anchor.text === 'row' &&
-        firstOf(tokens, '(?<= number times) number')?.count <= MOST_LIFTED_REPS &&
-        implied.lifts)) &&
+    (anchor.text === 'rows' || (anchor.text === 'row' && (kit || isAmidLifts))) &&
     !fits(tokens, 'distance|time|calories');
   const raced = anchor.exerciseId === 'walkingLunge' && fits(tokens, 'raceLoad');
   const isLong = anchor.exerciseId === 'strides' && firstOf(tokens, 'time')?.sec > 60;

@@ -34,12 +34,13 @@ function withRests(parts, { entries, header }) {
 /** Under "EMOM 10", the brief work of "Minutes 1-5" is done in each of those minutes. */
 function spellsOf(block) {
   const { kind, intervalSec, totalSec, rounds } = block.format;
+  if (kind !== 'emom' || rounds) return null;
   const spells = Object.values(groupBy(block.entries, 'line.number'));
   const isBrief = (entries) =>
     entries.every(isWork) &&
     entries[0].label?.sec > intervalSec * 2 &&
     inRange(sumBy(entries.flatMap(tokensIn), roughSec), 1, intervalSec + 1);
-  if (kind !== 'emom' || rounds || !spells.every(isBrief)) return null;
+  if (!spells.every(isBrief)) return null;
   if (totalSec && totalSec !== sumBy(spells, '0.label.sec')) return null;
   return spells.map((entries) => ({
     ...block,
